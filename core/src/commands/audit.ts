@@ -1,0 +1,51 @@
+import { rulesOf } from '../records/entities';
+import type { Instant } from '../values/dates';
+import type { AuditAction, Write } from './context';
+
+/** A field before and after. A personal field is marked `hidden` and carries no values. */
+export interface FieldChange {
+  from?: unknown;
+  to?: unknown;
+  hidden?: true;
+}
+
+export interface AuditEntry {
+  id: number;
+  orgId: string;
+  userId: string;
+  entity: string;
+  entityId: string;
+  action: AuditAction;
+  diff: Record<string, FieldChange>;
+  at: Instant;
+}
+
+export type AuditedChange = Pick<AuditEntry, 'entity' | 'entityId' | 'action' | 'diff'>;
+
+const BOOKKEEPING = new Set(['id', 'orgId', 'version', 'createdAt', 'createdBy', 'updatedAt']);
+
+/** One write for each record that an op touched, from its first state to its last. */
+export function netWrites(writes: readonly Write[]): readonly Write[] {
+  if (writes.length < 2) return writes;
+  const net = new Map<string, Write>();
+  for (const write of writes) {
+    const key = write.entity + write.after.id;
+    const first = net.get(key);
+    const cite = { ...first?.cite, ...write.cite };
+    net.set(key, first ? { ...first, after: write.after, action: first.action ?? write.action, cite } : write);
+  }
+  return [...net.values()];
+}
+
+export function auditedChange({ entity, before, after, action, cite }: Write): AuditedChange | undefined {
+  const { historyOnly, personal } = rulesOf(entity);
+  if (historyOnly) return undefined;
+  const diff: AuditedChange['diff'] = {};
+  for (const field in after) {
+    const to = after[field];
+    if (to === (before ? before[field] : null) || BOOKKEEPING.has(field)) continue;
+    diff[field] = personal?.includes(field) ? { hidden: true } : before ? { from: before[field], to } : { to };
+  }
+  for (const fact in cite) diff[fact] = { to: cite[fact] };
+  return { entity, entityId: after.id, action: before ? (action ?? 'update') : 'create', diff };
+}

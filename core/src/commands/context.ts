@@ -1,0 +1,166 @@
+import { seesEveryUnit, type Organisation, type Unit } from '../organisation/model';
+import { entityTitle } from '../records/entities';
+import { Overlay } from '../records/overlay';
+import { SourceReader } from '../records/reader';
+import { canSee } from '../records/scope';
+import type { Actor, AnyRecord, Entity, Fields, Records, Source } from '../records/types';
+import type { Op } from '../sync/protocol';
+import { isCalendarDate, toInstant, type CalendarDate, type Instant } from '../values/dates';
+import { timedId } from '../values/ids';
+import { dateIn, endOfDay } from '../values/zones';
+import { reject } from './refusal';
+
+export const AUDIT_ACTIONS = ['create', 'update', 'delete', 'status', 'move', 'login'] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+export interface AuditNote {
+  action?: AuditAction;
+  /** Facts for the audit entry that are not fields of the record, such as a transfer's number. */
+  cite?: Record<string, string | number | null>;
+}
+
+export interface Write extends AuditNote {
+  entity: Entity;
+  before: AnyRecord | undefined;
+  after: AnyRecord;
+}
+
+export interface Circumstances {
+  actor: Actor;
+  /** When the person made the change, by the server's clock. */
+  now: Instant;
+  /** The last number given to each numbered entity. Only the server has these. */
+  numbers?: Record<string, number>;
+}
+
+const same = (a: unknown, b: unknown): boolean =>
+  a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+
+/** What a command may know and do. Reads see its own writes, and are not limited to the actor's units. */
+export class Context extends SourceReader<Overlay> {
+  readonly actor: Actor;
+  readonly now: Instant;
+  /** A device knows only its user's records, so a rule may leave a check to the server. */
+  readonly onServer: boolean;
+  /** Every write, in order. */
+  readonly writes: Write[] = [];
+  /** Set this to tell the author that their op was applied, but not quite as they saw it. */
+  notice: string | undefined;
+  readonly numbersTaken: Record<string, number> = {};
+  private readonly numbers: Circumstances['numbers'];
+
+  constructor(
+    private readonly base: Source,
+    private readonly op: Op,
+    { actor, now, numbers }: Circumstances,
+  ) {
+    super(new Overlay(base));
+    this.actor = actor;
+    this.now = now;
+    this.numbers = numbers;
+    this.onServer = numbers !== undefined;
+  }
+
+  get organisation(): Organisation {
+    return this.need('organisation', this.actor.orgId);
+  }
+
+  get today(): CalendarDate {
+    return dateIn(this.now, this.organisation.timeZone);
+  }
+
+  /** The instant for a date or time that a person typed. It can't lie ahead. */
+  pastInstant(typed: string | null | undefined, label: string): Instant {
+    if (!typed) return this.now;
+    const { timeZone } = this.organisation;
+    const instant = isCalendarDate(typed) ? endOfDay(typed, timeZone) : toInstant(typed);
+    if (dateIn(instant, timeZone) > this.today) reject(`${label} can't be in the future`);
+    return instant < this.now ? instant : this.now;
+  }
+
+  sees<E extends Entity>(entity: E, record: Records[E], actor: Actor = this.actor): boolean {
+    return canSee(this.source, actor, entity, record);
+  }
+
+  /** A record that the actor may see. Any other is treated as one that doesn't exist. */
+  need<E extends Entity>(entity: E, id: string): Records[E] {
+    const record = this.get(entity, id);
+    return record && this.sees(entity, record) ? record : reject(`${entityTitle(entity)} not found`);
+  }
+
+  /** Like `need`, but lets the server load all of them in one query. */
+  needAll<E extends Entity>(entity: E, ids: readonly string[]): Records[E][] {
+    for (const id of ids) this.source.get(entity, id);
+    return ids.map((id) => this.need(entity, id));
+  }
+
+  worksIn(unitId: string): boolean {
+    return seesEveryUnit(this.actor.role) || this.actor.unitIds.includes(unitId);
+  }
+
+  /** A unit that records can be put in. */
+  needOpenUnit(unitId: string): Unit {
+    const unit = this.need('unit', unitId);
+    return unit.archivedAt ? reject(`${unit.name} is archived`) : unit;
+  }
+
+  needOwnUnit(unitId: string): Unit {
+    const unit = this.needOpenUnit(unitId);
+    return this.worksIn(unitId) ? unit : reject(`You don't work in ${unit.name}`);
+  }
+
+  /** An id for a record that this op brings about, the same on the device and on the server. */
+  newId(entity: Entity, ...parts: (string | number)[]): string {
+    const { createdAt, entityId, op } = this.op;
+    for (let attempt = 0; ; attempt++) {
+      const id = timedId(Date.parse(createdAt), this.actor.id, entityId, op, entity, attempt, ...parts);
+      // A script may date two ops alike. On a device, a taken id means that the op's result has arrived.
+      if (!this.onServer || !this.source.get(entity, id)) return id;
+    }
+  }
+
+  /** Null on a device, where the number shows as pending. */
+  nextNumber(entity: Entity): number | null {
+    if (!this.numbers) return null;
+    return (this.numbersTaken[entity] = (this.numbersTaken[entity] ?? this.numbers[entity] ?? 0) + 1);
+  }
+
+  create<E extends Entity>(entity: E, id: string, fields: Fields<E>, note?: AuditNote): Records[E] {
+    if (this.source.get(entity, id)) reject(`${entityTitle(entity)} already exists`);
+    const { actor, now } = this;
+    const stamp = { id, orgId: actor.orgId, version: 1, createdAt: now, createdBy: actor.id };
+    return this.write(entity, undefined, { ...stamp, updatedAt: now, deletedAt: null, ...fields }, note);
+  }
+
+  /** Undefined fields are left alone. An update that changes nothing writes nothing. */
+  update<E extends Entity>(entity: E, id: string, changes: Partial<Fields<E>>, note?: AuditNote): Records[E] {
+    return this.change(entity, id, changes, note);
+  }
+
+  remove(entity: Entity, id: string): void {
+    this.change(entity, id, { deletedAt: this.now }, { action: 'delete' });
+  }
+
+  /** Brings back a deleted record, or gives undefined if there never was one. */
+  revive<E extends Entity>(entity: E, id: string, changes: Partial<Fields<E>>): Records[E] | undefined {
+    return this.source.get(entity, id) && this.change(entity, id, { ...changes, deletedAt: null });
+  }
+
+  private change<E extends Entity>(entity: E, id: string, changes: object, note?: AuditNote): Records[E] {
+    const before = this.source.get(entity, id) ?? reject(`${entityTitle(entity)} not found`);
+    let after: AnyRecord | undefined;
+    for (const [field, value] of Object.entries(changes)) {
+      if (value !== undefined && !same(value, before[field])) (after ??= { ...before })[field] = value;
+    }
+    if (!after) return before as unknown as Records[E];
+    after.version = (this.base.get(entity, id)?.version ?? 0) + 1;
+    if (this.now > before.updatedAt) after.updatedAt = this.now;
+    return this.write(entity, before, after, note);
+  }
+
+  private write<E extends Entity>(entity: E, before: AnyRecord | undefined, after: AnyRecord, note?: AuditNote) {
+    this.source.written.put(entity, after);
+    this.writes.push({ entity, before, after, ...note });
+    return after as unknown as Records[E];
+  }
+}

@@ -1,0 +1,12 @@
+import type { Entity } from '../records/types';
+import type { Op } from '../sync/protocol';
+import type { Instant } from '../values/dates';
+import type { OpName, Payload } from './registry';
+
+/** A change that someone wants, before it has an op id or a time: `['asset move', id, payload]`. */
+export type Intent = { [Name in OpName]: readonly [name: Name, entityId: string, payload: Payload<Name>] }[OpName];
+
+export function makeOp([name, entityId, payload]: Intent, opId: string, createdAt: Instant): Op {
+  const [entity, op] = name.split(' ') as [Entity, string];
+  return { opId, entity, entityId, op, payload, createdAt };
+}

@@ -1,0 +1,57 @@
+import type { InferType } from 'yup';
+import { assetCommands, assetReactions } from '../assets/commands';
+import { attachmentCommands, attachmentReactions } from '../attachments/commands';
+import { checklistCommands, checklistReactions } from '../checklists/commands';
+import { contractCommands, contractReactions } from '../contracts/commands';
+import { equipmentCommands, equipmentReactions } from '../equipment/commands';
+import { fleetCommands, fleetReactions } from '../fleet/commands';
+import { meterCommands, meterReactions } from '../meters/commands';
+import { organisationCommands, organisationReactions } from '../organisation/commands';
+import type { Role } from '../organisation/model';
+import { preventiveCommands, preventiveReactions } from '../preventive/commands';
+import { stocktakeCommands, stocktakeReactions } from '../stocktakes/commands';
+import { groupBy } from '../values/collections';
+import { workOrderCommands, workOrderReactions } from '../work-orders/commands';
+import type { Command, Reaction } from './command';
+
+/** Every op, keyed as "entity op". */
+export const commands = {
+  ...organisationCommands,
+  ...assetCommands,
+  ...stocktakeCommands,
+  ...attachmentCommands,
+  ...equipmentCommands,
+  ...meterCommands,
+  ...workOrderCommands,
+  ...checklistCommands,
+  ...preventiveCommands,
+  ...contractCommands,
+  ...fleetCommands,
+};
+
+export type OpName = keyof typeof commands;
+export type Payload<Name extends OpName> = InferType<(typeof commands)[Name]['payload']>;
+
+const byName = new Map(Object.entries(commands) as [string, Command][]);
+
+export const commandFor = ({ entity, op }: { entity: string; op: string }): Command | undefined =>
+  byName.get(`${entity} ${op}`);
+
+export const roleMay = (role: Role, name: OpName): boolean => commands[name].roles.includes(role);
+
+export const reactions = groupBy<Reaction, string>(
+  [
+    ...organisationReactions,
+    ...assetReactions,
+    ...stocktakeReactions,
+    ...attachmentReactions,
+    ...equipmentReactions,
+    ...meterReactions,
+    ...workOrderReactions,
+    ...checklistReactions,
+    ...preventiveReactions,
+    ...contractReactions,
+    ...fleetReactions,
+  ],
+  (each) => each.entity,
+);

@@ -1,0 +1,64 @@
+import { ValidationError } from 'yup';
+import { ROLE_NAMES } from '../organisation/model';
+import type { Overlay } from '../records/overlay';
+import type { Entity, Records } from '../records/types';
+import type { Op } from '../sync/protocol';
+import { SYSTEM_USER_ID } from '../values/ids';
+import type { Command } from './command';
+import { Context, type Circumstances, type Write } from './context';
+import { Refusal } from './refusal';
+import { commandFor, reactions } from './registry';
+
+export type Outcome =
+  { result: 'applied'; writes: Write[]; notice?: string } | { result: 'rejected' | 'conflict'; reason: string };
+
+// An op is run many times (replays on a device, loading rounds on the server) but checked once.
+const verdicts = new WeakMap<Op, string | null>();
+
+function payloadProblem(command: Command, op: Op): string | null {
+  let verdict = verdicts.get(op);
+  if (verdict === undefined) {
+    try {
+      command.payload.validateSync(op.payload, { strict: true, disableStackTrace: true });
+      verdict = null;
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      verdict = error.message;
+    }
+    verdicts.set(op, verdict);
+  }
+  return verdict;
+}
+
+function react(ctx: Context): void {
+  // Reactions add writes of their own, which this loop then reaches.
+  for (const { entity, after, before } of ctx.writes) {
+    for (const each of reactions.get(entity) ?? []) {
+      each.run(ctx, after as unknown as Records[Entity], before as Records[Entity] | undefined);
+    }
+  }
+}
+
+/** Runs one op. If it is applied its writes land in `world`; otherwise nothing changes. */
+export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Outcome {
+  const command = commandFor(op);
+  if (!command) return { result: 'rejected', reason: 'The server knows no such change' };
+  const { actor, numbers } = circumstances;
+  if (actor.id !== SYSTEM_USER_ID && !command.roles.includes(actor.role)) {
+    return { result: 'rejected', reason: `Your role (${ROLE_NAMES[actor.role]}) may not ${command.act}` };
+  }
+  const problem = payloadProblem(command, op);
+  if (problem) return { result: 'rejected', reason: problem };
+
+  const ctx = new Context(world, op, circumstances);
+  try {
+    command.run(ctx, op.entityId, op.payload);
+    react(ctx);
+  } catch (thrown) {
+    if (thrown instanceof Refusal) return { result: thrown.result, reason: thrown.reason };
+    throw thrown;
+  }
+  for (const { entity, after } of ctx.writes) world.written.put(entity, after);
+  if (numbers) Object.assign(numbers, ctx.numbersTaken);
+  return { result: 'applied', writes: ctx.writes, notice: ctx.notice };
+}

@@ -1,0 +1,54 @@
+import type { Organisation } from '../organisation/model';
+import { html, printablePage, type Html } from './html';
+import { cellText, isNumeric, type Cell, type Table } from './table';
+
+export interface PrintedDocument {
+  title: string;
+  subtitle?: string;
+  facts?: readonly (readonly [label: string, value: string])[];
+  /** Shown between the facts and the tables: a chart, for instance. */
+  figure?: Html;
+  tables: readonly Table[];
+  /** A line to sign on for each of these. */
+  signatures?: readonly string[];
+}
+
+const CSS = `
+@page { margin: 16mm; }
+body { font: 10pt/1.4 system-ui, sans-serif; color: #1f2937; margin: 0; }
+header { border-bottom: 2pt solid #0077b6; padding-bottom: 3mm; margin-bottom: 5mm; }
+header p { margin: 0; color: #4b5563; }
+h1 { font-size: 18pt; margin: 1mm 0; }
+h2 { font-size: 12pt; margin: 7mm 0 2mm; break-after: avoid; }
+dl { display: grid; grid-template-columns: auto 1fr auto 1fr; gap: 1mm 4mm; margin: 0 0 5mm; }
+dt { color: #4b5563; }
+dd { margin: 0; font-weight: 600; overflow-wrap: anywhere; }
+table { width: 100%; border-collapse: collapse; }
+th, td { text-align: left; vertical-align: top; padding: 1.2mm 2mm; border-bottom: 0.5pt solid #d1d5db; overflow-wrap: break-word; }
+th, .totals td { font-weight: 700; background: #f1f5f9; }
+tr { break-inside: avoid; }
+.number { text-align: right; }
+td.number { white-space: nowrap; }
+.signatures { display: flex; gap: 12mm; margin-top: 22mm; break-inside: avoid; }
+.signatures p { flex: 1; border-top: 0.75pt solid; padding-top: 1mm; }`;
+
+function tableHtml({ title, columns, rows, totals }: Table, currency: string): Html {
+  const aligned = columns.map((column) => (isNumeric(column) ? 'number' : ''));
+  const cells = (row: readonly Cell[]) =>
+    row.map((cell, at) => html`<td class="${aligned[at]}">${cellText(cell, columns[at]?.kind, currency)}</td>`);
+  return html`${title && html`<h2>${title}</h2>`}<table><thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${rows.map((row) => html`<tr>${cells(row)}</tr>`)}${totals && html`<tr class="totals">${cells(totals)}</tr>`}</tbody></table>`;
+}
+
+export function documentAsHtml(
+  { title, subtitle, facts, figure, tables, signatures }: PrintedDocument,
+  { name, currency }: Pick<Organisation, 'name' | 'currency'>,
+): string {
+  const parts = [
+    html`<header><p>${name}</p><h1>${title}</h1><p>${subtitle}</p></header>`,
+    facts && html`<dl>${facts.map(([label, value]) => html`<dt>${label}</dt><dd>${value}</dd>`)}</dl>`,
+    figure,
+    tables.map((table) => tableHtml(table, currency)),
+    signatures && html`<div class="signatures">${signatures.map((signer) => html`<p>${signer}</p>`)}</div>`,
+  ];
+  return printablePage(title, CSS, html`${parts}`);
+}

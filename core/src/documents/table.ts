@@ -1,0 +1,30 @@
+import { shortDate } from '../values/dates';
+import { formatMoney } from '../values/money';
+
+/** `money` cells hold cents, `date` cells a calendar date and `percent` cells 0 to 100. */
+export type CellKind = 'text' | 'number' | 'money' | 'date' | 'percent';
+export type Cell = string | number | null;
+
+export interface Column {
+  title: string;
+  kind?: CellKind;
+}
+
+/** Figures that a screen, a CSV file and a printed page all show alike. */
+export interface Table {
+  title?: string;
+  columns: readonly Column[];
+  rows: readonly (readonly Cell[])[];
+  totals?: readonly Cell[];
+}
+
+export const isNumeric = ({ kind }: Column): boolean => kind === 'number' || kind === 'money' || kind === 'percent';
+
+const numbers = new Intl.NumberFormat(undefined, { maximumFractionDigits: 2 });
+
+export function cellText(cell: Cell, kind: CellKind | undefined, currency: string): string {
+  if (cell === null) return '';
+  if (typeof cell === 'string') return kind === 'date' && /^\d{4}-\d\d-\d\d$/.test(cell) ? shortDate(cell) : cell;
+  if (kind === 'money') return formatMoney(cell, currency);
+  return kind === 'percent' ? `${Math.round(cell)}%` : numbers.format(cell);
+}

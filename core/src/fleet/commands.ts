@@ -1,0 +1,4 @@
+import type { Reaction } from '../commands/command';
+export const fleetCommands = {};
+
+export const fleetReactions: Reaction[] = [];

@@ -1,0 +1,65 @@
+import type { EntityTable, Stamped } from '../records/types';
+import type { Instant } from '../values/dates';
+
+export const ROLES = ['admin', 'manager', 'technician', 'driver', 'viewer'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const ROLE_NAMES: Record<Role, string> = {
+  admin: 'Administrator',
+  manager: 'Manager',
+  technician: 'Technician',
+  driver: 'Driver',
+  viewer: 'Viewer',
+};
+
+export const ADMINS: readonly Role[] = ['admin'];
+export const MANAGERS: readonly Role[] = ['admin', 'manager'];
+/** Those who work on assets, equipment and orders. */
+export const MAINTAINERS: readonly Role[] = ['admin', 'manager', 'technician'];
+/** Those who see every unit, and with it contracts and reports. */
+export const OFFICE: readonly Role[] = ['admin', 'manager', 'viewer'];
+export const EVERYONE_BUT_VIEWERS: readonly Role[] = ['admin', 'manager', 'technician', 'driver'];
+/** For ops that only the server itself runs. */
+export const SERVER_ONLY: readonly Role[] = [];
+
+export const seesEveryUnit = (role: Role): boolean => OFFICE.includes(role);
+
+export interface Organisation extends Stamped {
+  name: string;
+  timeZone: string;
+  currency: string;
+}
+
+export interface Unit extends Stamped {
+  name: string;
+  address: string | null;
+  archivedAt: Instant | null;
+}
+
+/** A member, or an invitation for as long as `joinedAt` is null. */
+export interface User extends Stamped {
+  email: string | null;
+  displayName: string;
+  role: Role;
+  unitIds: string[];
+  active: boolean;
+  invitedAt: Instant | null;
+  joinedAt: Instant | null;
+  leftAt: Instant | null;
+}
+
+export interface OrganisationRecords {
+  organisation: Organisation;
+  unit: Unit;
+  user: User;
+}
+
+export const organisationEntities: EntityTable<OrganisationRecords> = {
+  organisation: { noun: 'organisation' },
+  unit: { noun: 'unit' },
+  user: {
+    noun: 'user',
+    personal: ['email', 'displayName'],
+    redact: (actor, user) => (actor.role === 'admin' || actor.id === user.id ? user : { ...user, email: null }),
+  },
+};

@@ -1,0 +1,94 @@
+import type { AssetRecords } from '../assets/model';
+import type { AttachmentRecords } from '../attachments/model';
+import type { ChecklistRecords } from '../checklists/model';
+import type { StocktakeRecords } from '../stocktakes/model';
+import type { ContractRecords } from '../contracts/model';
+import type { EquipmentRecords } from '../equipment/model';
+import type { FleetRecords } from '../fleet/model';
+import type { OrganisationRecords, Role } from '../organisation/model';
+import type { PreventiveRecords } from '../preventive/model';
+import type { Instant } from '../values/dates';
+import type { WorkOrderRecords } from '../work-orders/model';
+
+/** What the engine keeps on every record. Commands never set these. */
+export interface Stamped {
+  id: string;
+  orgId: string;
+  version: number;
+  createdAt: Instant;
+  createdBy: string;
+  updatedAt: Instant;
+  deletedAt: Instant | null;
+}
+
+export interface Records
+  extends
+    OrganisationRecords,
+    AssetRecords,
+    AttachmentRecords,
+    EquipmentRecords,
+    PreventiveRecords,
+    WorkOrderRecords,
+    ContractRecords,
+    ChecklistRecords,
+    StocktakeRecords,
+    FleetRecords {}
+
+export type Entity = keyof Records;
+export type Fields<E extends Entity> = Omit<Records[E], keyof Stamped>;
+export type FieldName<E extends Entity> = keyof Records[E] & string;
+export type Key = string | number | boolean;
+
+/** A record whose entity is only known at run time. */
+export type AnyRecord = Stamped & Record<string, unknown>;
+
+export interface Actor {
+  id: string;
+  orgId: string;
+  role: Role;
+  unitIds: readonly string[];
+}
+
+export interface ParentLink<R> {
+  /** The field that holds the parent's id. */
+  field: keyof R & string;
+  /** The entities that the parent may be. With several, `typeField` says which. */
+  entities: readonly Entity[];
+  typeField?: keyof R & string;
+}
+
+/**
+ * How sync treats an entity. People limited to their own units see a record that is in one of
+ * its `units` or whose parent they see. An entity with neither is seen in every unit.
+ */
+export interface EntityRules<R> {
+  /** What a person calls it, in lower case. */
+  noun: string;
+  /** Whether this person may see it at all, whatever its units. It must not change for a record. */
+  audience?: (actor: Actor, record: R) => boolean;
+  units?: (record: R) => (string | null)[];
+  parents?: readonly ParentLink<R>[];
+  /** Blanks what this person may not read. */
+  redact?: (actor: Actor, record: R) => R;
+  /** Fields whose values stay out of the audit log, which can never be erased. */
+  personal?: readonly (keyof R & string)[];
+  /** It only records a change to its parent, whose audit entry stands for both. */
+  historyOnly?: boolean;
+}
+
+export type EntityTable<Area> = { [E in keyof Area]: EntityRules<Area[E]> };
+
+/** Reads records that are not deleted. Commands, lists and reports all read through this. */
+export interface Reader {
+  get<E extends Entity>(entity: E, id: string | null | undefined): Records[E] | undefined;
+  /** Every record whose field has this value. On the server the field needs an index. */
+  find<E extends Entity>(entity: E, field: FieldName<E>, value: Key): readonly Records[E][];
+  all<E extends Entity>(entity: E): readonly Records[E][];
+}
+
+/** Where records are kept. Unlike a `Reader`, it also gives deleted ones. */
+export interface Source {
+  get(entity: Entity, id: string): AnyRecord | undefined;
+  find(entity: Entity, field: string, value: Key): readonly AnyRecord[];
+  all(entity: Entity): readonly AnyRecord[];
+}

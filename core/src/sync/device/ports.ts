@@ -1,0 +1,45 @@
+import type { Instant } from '../../values/dates';
+import type { Op, PushReply } from '../protocol';
+
+/** The device's copy, as a log of pages under rising keys. Tabs of one browser share it. */
+export interface PageLog {
+  readAfter(key: number): Promise<{ key: number; text: string }[]>;
+  /**
+   * Stores the texts in one transaction and gives the last new key, unless another tab has
+   * written since `after`: then it stores nothing and gives null. `replace` drops the older ones.
+   */
+  append(after: number, texts: string[], replace: boolean): Promise<number | null>;
+  clear(): Promise<void>;
+}
+
+/** Small texts by key. */
+export interface KeyedTexts {
+  readAll(): Promise<[key: string, text: string][]>;
+  put(entries: [key: string, text: string][]): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+}
+
+/** One person's data on one device. */
+export interface DeviceStorage {
+  pages: PageLog;
+  queue: KeyedTexts;
+  /** Ops that the server has applied, kept in case it is restored from an older backup. */
+  sent: KeyedTexts;
+  notes: KeyedTexts;
+}
+
+/** `offline` is not a try. `failed` is one: the server is there, but did not answer properly. */
+export class TransportError extends Error {
+  constructor(
+    readonly kind: 'offline' | 'failed' | 'unauthorised',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface Transport {
+  /** Gives the page as JSON text, which is stored as it came. */
+  pull(since: string | null): Promise<string>;
+  push(ops: Op[], sentAt: Instant): Promise<PushReply>;
+}

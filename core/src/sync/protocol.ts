@@ -1,0 +1,83 @@
+import type { Organisation, Role } from '../organisation/model';
+import type { AnyRecord, Entity } from '../records/types';
+import type { Instant } from '../values/dates';
+
+export const MAX_OPS_IN_BATCH = 1000;
+
+export interface Op {
+  opId: string;
+  entity: Entity;
+  entityId: string;
+  op: string;
+  payload: object;
+  baseVersion?: number;
+  createdAt: Instant;
+}
+
+export interface OpResult {
+  opId: string;
+  result: 'applied' | 'conflict' | 'rejected';
+  reason?: string;
+  notice?: string;
+  /** The record as it now stands. */
+  server?: AnyRecord;
+}
+
+/** A point in an organisation's history. A restore from backup starts a new epoch. */
+export interface Mark {
+  epoch: string;
+  position: number;
+  serverTime: Instant;
+}
+
+export interface PushReply extends Mark {
+  results: OpResult[];
+}
+
+export interface Page extends Mark {
+  changes: Partial<Record<Entity, AnyRecord[]>>;
+  removed: Partial<Record<Entity, string[]>>;
+  /** The cursor that this page continues from. */
+  follows: string | null;
+  cursor: string;
+  more: boolean;
+  reset: boolean;
+  /** More pages of a first sync are to come, so the copy is not whole yet. */
+  filling: boolean;
+}
+
+/** An event holds the page itself when that is small, and otherwise only the cursor to catch up to. */
+export type ChangeEvent = Page | { cursor: string; changes?: undefined };
+
+export interface SessionUser {
+  id: string;
+  orgId: string | null;
+  email: string | null;
+  displayName: string;
+  role: Role | null;
+  unitIds: string[];
+}
+
+export interface Invitation {
+  id: string;
+  orgId: string;
+  organisationName: string;
+  role: Role;
+}
+
+export interface Membership {
+  user: SessionUser;
+  organisation: Organisation | null;
+  invitations: Invitation[];
+}
+
+export interface SignInReply extends Membership {
+  token: string;
+}
+
+/** What the app may know of a server before anyone signs in. */
+export interface ServerInfo {
+  googleClientId: string | null;
+  /** The people to choose from on a demo server. */
+  demoUsers?: { email: string; displayName: string; role: Role }[];
+}

@@ -1,0 +1,8 @@
+export * from './collections';
+export * from './dates';
+export * as field from './fields';
+export * from './ids';
+export * from './money';
+export * from './text';
+export * from './typed-numbers';
+export * from './zones';

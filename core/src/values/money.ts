@@ -1,0 +1,29 @@
+import Big from 'big.js';
+
+/** Quantity × unit price in decimal arithmetic, rounded half away from zero. */
+export const lineTotalCents = (qty: number, unitPriceCents: number): number =>
+  new Big(qty).times(unitPriceCents).round(0, Big.roundHalfUp).toNumber();
+
+export const toCents = (amount: string | number): number =>
+  new Big(amount).times(100).round(0, Big.roundHalfUp).toNumber();
+
+/** "1234.56", for files that other programs read. */
+export const centsAsDecimal = (cents: number): string => new Big(cents).div(100).toFixed(2);
+
+export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number | null): number {
+  let sum = 0;
+  for (const item of items) sum += valueOf(item) ?? 0;
+  return sum;
+}
+
+const moneyFormats = new Map<string, Intl.NumberFormat>();
+
+export function formatMoney(cents: number, currency: string, locale?: string): string {
+  const key = `${currency} ${locale}`;
+  let format = moneyFormats.get(key);
+  if (!format) {
+    format = new Intl.NumberFormat(locale, { style: 'currency', currency, minimumFractionDigits: 2 });
+    moneyFormats.set(key, format);
+  }
+  return format.format(cents / 100);
+}

@@ -1,0 +1,78 @@
+import { addDays, DAY_MS, shortDate, toInstant, type CalendarDate, type Instant } from './dates';
+
+const QUARTER_HOUR_MS = 900_000;
+const zones = new Map<string, { format: Intl.DateTimeFormat; offsets: Map<number, number> }>();
+
+function zoneNamed(timeZone: string) {
+  let zone = zones.get(timeZone);
+  if (!zone) {
+    const numeric = 'numeric';
+    const format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: numeric,
+      month: numeric,
+      day: numeric,
+      hour: numeric,
+      minute: numeric,
+    });
+    zones.set(timeZone, (zone = { format, offsets: new Map() }));
+  }
+  return zone;
+}
+
+function offsetAtStep(timeZone: string, step: number): number {
+  const { format, offsets } = zoneNamed(timeZone);
+  let offset = offsets.get(step);
+  if (offset === undefined) {
+    const parts = format.formatToParts(step);
+    const part = (type: string) => Number(parts.find((each) => each.type === type)?.value);
+    offset = Date.UTC(part('year'), part('month') - 1, part('day'), part('hour') % 24, part('minute')) - step;
+    offsets.set(step, offset);
+  }
+  return offset;
+}
+
+// Intl is too slow to ask for every row of a report, so it is asked once for each day,
+// and once for each quarter of an hour on a day when the clocks change.
+function offsetAt(time: number, timeZone: string): number {
+  const day = Math.floor(time / DAY_MS) * DAY_MS;
+  const offset = offsetAtStep(timeZone, day);
+  return offset === offsetAtStep(timeZone, day + DAY_MS)
+    ? offset
+    : offsetAtStep(timeZone, Math.floor(time / QUARTER_HOUR_MS) * QUARTER_HOUR_MS);
+}
+
+function wallClock(instant: Instant, timeZone: string): string {
+  const time = Date.parse(instant);
+  return toInstant(time + offsetAt(time, timeZone));
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    zoneNamed(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const dateIn = (instant: Instant, timeZone: string): CalendarDate => wallClock(instant, timeZone).slice(0, 10);
+
+export function startOfDay(date: CalendarDate, timeZone: string): Instant {
+  const wall = Date.parse(`${date}T00:00:00.000Z`);
+  // Around a clock change either offset may hold at midnight, or midnight may be skipped.
+  const [early, late] = [wall - DAY_MS, wall + DAY_MS]
+    .map((near) => toInstant(wall - offsetAt(near, timeZone)))
+    .sort() as [Instant, Instant];
+  return dateIn(early, timeZone) === date ? early : late;
+}
+
+export const endOfDay = (date: CalendarDate, timeZone: string): Instant =>
+  toInstant(Date.parse(startOfDay(addDays(date, 1), timeZone)) - 1);
+
+/** "10 Mar 2027, 14:05". */
+export function dateAndTime(instant: Instant, timeZone: string): string {
+  const wall = wallClock(instant, timeZone);
+  return `${shortDate(wall.slice(0, 10))}, ${wall.slice(11, 16)}`;
+}

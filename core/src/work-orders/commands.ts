@@ -1,0 +1,5 @@
+import type { Reaction } from '../commands/command';
+
+export const workOrderCommands = {};
+
+export const workOrderReactions: Reaction[] = [];

@@ -1,0 +1,2 @@
+export * from './model';
+export { isUnfinished } from './order-writes';

@@ -1,0 +1,100 @@
+import type { EntityTable, Stamped } from '../records/types';
+import type { Instant } from '../values/dates';
+
+export const PRIORITIES = ['low', 'medium', 'high', 'urgent'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export const ORDER_STATUSES = ['open', 'assigned', 'in_progress', 'waiting', 'done', 'cancelled'] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const ORDER_STATUS_NAMES: Record<OrderStatus, string> = {
+  open: 'Open',
+  assigned: 'Assigned',
+  in_progress: 'In progress',
+  waiting: 'Waiting',
+  done: 'Done',
+  cancelled: 'Cancelled',
+};
+
+export const TARGETS = ['asset', 'equipment', 'vehicle'] as const;
+export type Target = (typeof TARGETS)[number];
+
+export type WorkKind = 'corrective' | 'preventive';
+
+export interface WorkOrder extends Stamped {
+  /** Null until the server has given it one. */
+  number: number | null;
+  unitId: string;
+  title: string;
+  description: string;
+  location: string | null;
+  priority: Priority;
+  status: OrderStatus;
+  type: WorkKind;
+  targetType: Target | 'none';
+  targetId: string | null;
+  assigneeId: string | null;
+  contractId: string | null;
+  dueAt: Instant | null;
+  closedAt: Instant | null;
+  /** When the work was done, which a person may date before `closedAt`. */
+  doneAt: Instant | null;
+  /** The meter at finishing, in the target's km or hours. */
+  reading: number | null;
+  planId: string | null;
+}
+
+export interface Comment extends Stamped {
+  workOrderId: string;
+  userId: string;
+  text: string;
+}
+
+/** A step in the timeline of an order or an asset. */
+export interface StatusChange extends Stamped {
+  parentType: 'workOrder' | 'asset';
+  parentId: string;
+  from: string;
+  to: string;
+  reason: string | null;
+  assigneeId: string | null;
+  userId: string;
+  at: Instant;
+}
+
+export interface MaintenanceRecord extends Stamped {
+  targetType: Target;
+  targetId: string;
+  /** Where the target was when the work was done. Reports count the cost there. */
+  unitId: string;
+  kind: WorkKind;
+  title: string;
+  workOrderId: string | null;
+  planId: string | null;
+  doneAt: Instant;
+  doneBy: string;
+  odometerKm: number | null;
+  hours: number | null;
+  costCents: number;
+  notes: string;
+}
+
+export interface WorkOrderRecords {
+  workOrder: WorkOrder;
+  comment: Comment;
+  statusChange: StatusChange;
+  maintenanceRecord: MaintenanceRecord;
+}
+
+const itsTarget = { field: 'targetId', typeField: 'targetType', entities: TARGETS } as const;
+
+export const workOrderEntities: EntityTable<WorkOrderRecords> = {
+  workOrder: { noun: 'work order', units: (order) => [order.unitId], parents: [itsTarget] },
+  comment: { noun: 'comment', parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
+  statusChange: {
+    noun: 'status change',
+    historyOnly: true,
+    parents: [{ field: 'parentId', typeField: 'parentType', entities: ['workOrder', 'asset'] }],
+  },
+  maintenanceRecord: { noun: 'maintenance record', parents: [itsTarget] },
+};

@@ -1,0 +1,57 @@
+import type { Context } from '../commands/context';
+import type { Fields } from '../records/types';
+import type { OrderStatus, StatusChange, WorkOrder } from './model';
+
+type NewOrder = Pick<WorkOrder, 'unitId' | 'title'> & Partial<Omit<Fields<'workOrder'>, 'number' | 'status'>>;
+
+export const isUnfinished = ({ status }: WorkOrder): boolean => status !== 'done' && status !== 'cancelled';
+
+/** Every order starts here, whether a person, a plan or a failed step opens it. */
+export function openOrder(ctx: Context, id: string, fields: NewOrder): WorkOrder {
+  return ctx.create('workOrder', id, {
+    description: '',
+    location: null,
+    priority: 'medium',
+    type: 'corrective',
+    targetType: 'none',
+    targetId: null,
+    assigneeId: null,
+    contractId: null,
+    dueAt: null,
+    closedAt: null,
+    doneAt: null,
+    reading: null,
+    planId: null,
+    ...fields,
+    number: ctx.nextNumber('workOrder'),
+    status: fields.assigneeId ? 'assigned' : 'open',
+  });
+}
+
+type Step = Pick<StatusChange, 'parentType' | 'parentId' | 'from' | 'to'> &
+  Partial<Pick<StatusChange, 'reason' | 'assigneeId'>>;
+
+/** Adds a step to the timeline of an order or an asset. */
+export function recordStatusChange(ctx: Context, { reason = null, assigneeId = null, ...step }: Step): void {
+  const id = ctx.newId('statusChange', step.parentId, step.to);
+  ctx.create('statusChange', id, { ...step, reason, assigneeId, userId: ctx.actor.id, at: ctx.now });
+}
+
+/** Writes a status with its timeline step. Whether the move is allowed is for the caller to check. */
+export function setOrderStatus(
+  ctx: Context,
+  order: WorkOrder,
+  to: OrderStatus,
+  { reason, ...changes }: Partial<Fields<'workOrder'>> & { reason?: string | null } = {},
+): WorkOrder {
+  recordStatusChange(ctx, {
+    parentType: 'workOrder',
+    parentId: order.id,
+    from: order.status,
+    to,
+    reason,
+    assigneeId: changes.assigneeId,
+  });
+  const closedAt = to === 'done' || to === 'cancelled' ? ctx.now : null;
+  return ctx.update('workOrder', order.id, { ...changes, status: to, closedAt }, { action: 'status' });
+}

@@ -1,0 +1,52 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const NO_CLOCK = 'core has no clock and no chance: take the time or the id as an argument.';
+
+export default defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'app/android', 'app/ios']),
+  { files: ['app/**'], extends: [expo] },
+  {
+    // TypeScript checks imports, and dependency-cruiser their directions.
+    files: ['app/**'],
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-unresolved',
+        'no-named-as-default',
+        'no-named-as-default-member',
+        'no-duplicates',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    extends: [typescript.configs.recommended],
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.js'],
+    ignores: ['app/**'],
+    languageOptions: { globals: globals.node },
+    rules: { 'no-undef': 'error' },
+  },
+  {
+    files: ['core/src/**'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: NO_CLOCK },
+        { selector: "MemberExpression[object.name='Date'][property.name='now']", message: NO_CLOCK },
+        { selector: "MemberExpression[object.name='Math'][property.name='random']", message: NO_CLOCK },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+const project = (name, include, options) => ({ test: { name, include: [include], ...options } });
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    projects: [
+      project('core', 'core/src/**/*.test.ts', { testTimeout: 60_000 }),
+      project('server', 'server/src/**/*.test.ts', { testTimeout: 120_000, hookTimeout: 60_000 }),
+      project('e2e', 'e2e/**/*.test.ts', {
+        testTimeout: 180_000,
+        hookTimeout: 120_000,
+        expect: { poll: { timeout: 30_000 } },
+      }),
+    ],
+  },
+});
