@@ -1,0 +1,35 @@
+import type { Role, User } from '@fmm/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { callerFor, type Caller } from '../accounts/sessions';
+import type { Services } from '../services';
+import { forbidden, HttpError, unauthorised } from './errors';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller;
+  }
+  interface FastifyContextConfig {
+    /** Every other route needs a session. */
+    public?: boolean;
+  }
+}
+
+export const PUBLIC = { config: { public: true } };
+
+export function requireSessions(app: FastifyInstance, services: Services): void {
+  app.decorateRequest('caller');
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    if (request.routeOptions.config.public) return;
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw unauthorised('Please sign in');
+    request.caller = await callerFor(services, token);
+  });
+}
+
+/** The caller as a member of their organisation, in one of these roles if any are given. */
+export function memberOf({ caller }: FastifyRequest, roles?: readonly Role[]): User {
+  if (!caller.user) throw new HttpError(403, 'no_organisation', 'Create or join an organisation first');
+  if (roles && !roles.includes(caller.user.role)) throw forbidden('Your role may not do this');
+  return caller.user;
+}

@@ -1,0 +1,40 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+
+/** A refusal whose message is fit to show to a person. */
+export class HttpError extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export const unauthorised = (message = 'Please sign in again'): HttpError =>
+  new HttpError(401, 'unauthorised', message);
+export const forbidden = (message: string): HttpError => new HttpError(403, 'forbidden', message);
+export const notFound = (message: string): HttpError => new HttpError(404, 'not_found', message);
+export const badRequest = (message: string): HttpError => new HttpError(400, 'bad_request', message);
+
+export function validated<Schema extends AnyObjectSchema>(schema: Schema, input: unknown): InferType<Schema> {
+  if (typeof input !== 'object' || input === null || Array.isArray(input))
+    throw badRequest('The request must be a JSON object');
+  try {
+    return schema.validateSync({ ...input }, { strict: true, disableStackTrace: true });
+  } catch (error) {
+    throw ValidationError.isError(error) ? badRequest(error.message.slice(0, 1000)) : error;
+  }
+}
+
+export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const status = error.statusCode ?? 500;
+  if (error instanceof HttpError || status < 500) {
+    return reply.code(status).send({ error: { code: error.code ?? 'bad_request', message: error.message } });
+  }
+  request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  return reply
+    .code(500)
+    .send({ error: { code: 'server_error', message: 'The server had a problem. Please try again.' } });
+}

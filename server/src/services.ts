@@ -1,0 +1,16 @@
+import type { Instant } from '@fmm/core';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Identify } from './accounts/google';
+import type { Settings } from './settings';
+import type { Database } from './storage/database';
+import type { ChangeFeed } from './sync/change-feed';
+
+/** What a running server is made of. Routes, jobs and the command line all work through it. */
+export interface Services extends Database {
+  settings: Settings;
+  dataKey: Buffer;
+  feed: ChangeFeed;
+  identify: Identify;
+  log: FastifyBaseLogger;
+  now(): Instant;
+}

@@ -1,0 +1,35 @@
+import type { FastifyInstance } from 'fastify';
+import type { AddressInfo } from 'node:net';
+import { buildApp, type AppOptions } from './http/build-app';
+import { startJobs } from './jobs/start-jobs';
+import type { Services } from './services';
+import type { Settings } from './settings';
+
+export interface RunningServer {
+  app: FastifyInstance;
+  services: Services;
+  url: string;
+  stop(): Promise<void>;
+}
+
+/** The address at which someone on this machine reaches the server. */
+export function localUrl({ host, port }: Pick<Settings, 'host' | 'port'>): string {
+  const isLocal = ['127.0.0.1', '0.0.0.0', '::'].includes(host);
+  return `http://${isLocal ? 'localhost' : host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+export async function startServer(services: Services, options?: AppOptions): Promise<RunningServer> {
+  const { host, port } = services.settings;
+  const app = await buildApp(services, options);
+  await app.listen({ host, port });
+  const stopJobs = startJobs(services);
+  return {
+    app,
+    services,
+    url: localUrl({ host, port: (app.server.address() as AddressInfo).port }),
+    async stop() {
+      await Promise.all([app.close(), stopJobs()]);
+      await services.db.destroy();
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import { RecordStore, type AnyRecord, type Entity, type Key, type Source } from '@fmm/core';
+import type { RecordTables } from './record-tables';
+import type { Db } from './schema';
+
+// Code that finds one missing record in each round would otherwise take a round for every record.
+const ROUNDS_BEFORE_LOADING_ALL = 12;
+
+class Wants {
+  readonly loaded = new Map<string, Set<Key>>();
+  readonly missing = new Map<string, Set<Key>>();
+  whole: 'no' | 'wanted' | 'loaded' = 'no';
+  rounds = 0;
+}
+
+function addKey(keys: Map<string, Set<Key>>, field: string, value: Key): void {
+  keys.set(field, (keys.get(field) ?? new Set<Key>()).add(value));
+}
+
+/**
+ * Lets plain, synchronous rules read the database. A read of something not yet loaded is noted
+ * and answered with nothing; `settle` then loads all that was noted and runs the code again.
+ */
+export class LoadingSource implements Source {
+  private readonly records = new RecordStore();
+  private readonly wants = new Map<Entity, Wants>();
+  /** Whether anything that was read in this round was not there yet. */
+  incomplete = false;
+
+  constructor(
+    private readonly tables: RecordTables,
+    private readonly db: Db,
+    private readonly orgId: string,
+  ) {}
+
+  get(entity: Entity, id: string): AnyRecord | undefined {
+    const record = this.records.get(entity, id);
+    if (!record) this.want(entity, 'id', id);
+    return record;
+  }
+
+  find(entity: Entity, field: string, value: Key): readonly AnyRecord[] {
+    return this.want(entity, field, value) ? this.records.find(entity, field, value) : [];
+  }
+
+  all(entity: Entity): readonly AnyRecord[] {
+    const wants = this.wantsOf(entity);
+    if (wants.whole === 'loaded') return this.records.all(entity);
+    wants.whole = 'wanted';
+    this.incomplete = true;
+    return [];
+  }
+
+  /** Adds records that the caller has already read. */
+  supply(entity: Entity, records: readonly AnyRecord[]): void {
+    for (const record of records) if (!this.records.get(entity, record.id)) this.records.put(entity, record);
+  }
+
+  /** `read` must change nothing outside itself, since only its last run counts. */
+  async settle<T>(read: () => T): Promise<T> {
+    for (;;) {
+      this.incomplete = false;
+      try {
+        const result = read();
+        if (!this.incomplete) return result;
+      } catch (error) {
+        if (!this.incomplete) throw error;
+      }
+      for (const [entity, wants] of this.wants) await this.load(entity, wants);
+    }
+  }
+
+  private async load(entity: Entity, wants: Wants): Promise<void> {
+    if (wants.missing.size > 0 && ++wants.rounds > ROUNDS_BEFORE_LOADING_ALL) wants.whole = 'wanted';
+    if (wants.whole === 'wanted') {
+      this.supply(entity, await this.tables.load(this.db, this.orgId, entity));
+      wants.whole = 'loaded';
+    } else {
+      for (const [field, values] of wants.missing) {
+        this.supply(entity, await this.tables.load(this.db, this.orgId, entity, { field, values: [...values] }));
+        for (const value of values) addKey(wants.loaded, field, value);
+      }
+    }
+    wants.missing.clear();
+  }
+
+  /** Gives true if the answer is known, and otherwise notes the question. */
+  private want(entity: Entity, field: string, value: Key): boolean {
+    const wants = this.wantsOf(entity);
+    if (wants.whole === 'loaded' || wants.loaded.get(field)?.has(value)) return true;
+    addKey(wants.missing, field, value);
+    this.incomplete = true;
+    return false;
+  }
+
+  private wantsOf(entity: Entity): Wants {
+    let wants = this.wants.get(entity);
+    if (!wants) this.wants.set(entity, (wants = new Wants()));
+    return wants;
+  }
+}

@@ -1,0 +1,38 @@
+import { createRecordTable, type Migration } from './record-table';
+
+export const fleet: Migration = async (db) => {
+  await createRecordTable(db, 'vehicle', {
+    columns: { plate: 'text', model: 'text', year: 'integer?', unitId: 'text', odometerKm: 'integer', status: 'text' },
+    references: { unitId: 'unit' },
+    indexes: ['unitId'],
+  });
+  await createRecordTable(db, 'odometerReading', {
+    columns: {
+      vehicleId: 'text',
+      km: 'integer',
+      readAt: 'text',
+      userId: 'text',
+      lat: 'decimal?',
+      lng: 'decimal?',
+      note: 'text?',
+    },
+    references: { vehicleId: 'vehicle' },
+    indexes: ['vehicleId'],
+  });
+  await createRecordTable(db, 'route', {
+    columns: { name: 'text', kind: 'text', unitId: 'text', vehicleId: 'text?', areas: 'json', scheduleDays: 'json' },
+    references: { unitId: 'unit', vehicleId: 'vehicle' },
+  });
+  await createRecordTable(db, 'routeRun', {
+    columns: {
+      routeId: 'text',
+      date: 'text',
+      driverId: 'text?',
+      status: 'text',
+      startKm: 'integer?',
+      endKm: 'integer?',
+    },
+    references: { routeId: 'route' },
+    unique: [['routeId', 'date']],
+  });
+};

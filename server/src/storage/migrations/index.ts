@@ -1,0 +1,31 @@
+import { syncAndAccounts } from './001-sync-and-accounts';
+import { organisation } from './002-organisation';
+import { assets } from './003-assets';
+import { equipment } from './004-equipment';
+import { fleet } from './005-fleet';
+import { contracts } from './006-contracts';
+import { preventive } from './007-preventive';
+import { workOrders } from './008-work-orders';
+import { attachments } from './009-attachments';
+import { checklists } from './010-checklists';
+import { stocktakes } from './011-stocktakes';
+import { calendarFeeds } from './012-calendar-feeds';
+import { operations } from './013-operations';
+import type { Migration } from './record-table';
+
+/** Run in the order of their names. One that has been released is never edited. */
+export const migrations: Record<string, Migration> = {
+  '001-sync-and-accounts': syncAndAccounts,
+  '002-organisation': organisation,
+  '003-assets': assets,
+  '004-equipment': equipment,
+  '005-fleet': fleet,
+  '006-contracts': contracts,
+  '007-preventive': preventive,
+  '008-work-orders': workOrders,
+  '009-attachments': attachments,
+  '010-checklists': checklists,
+  '011-stocktakes': stocktakes,
+  '012-calendar-feeds': calendarFeeds,
+  '013-operations': operations,
+};

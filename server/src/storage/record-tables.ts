@@ -1,0 +1,95 @@
+import { ENTITIES, inChunks, type AnyRecord, type Entity, type Key } from '@fmm/core';
+import type { TableMetadata } from 'kysely';
+import type { Engine } from './engine';
+import { anyTables, type Db, type Row } from './schema';
+
+export const ROWS_PER_STATEMENT = 100;
+
+interface Layout {
+  fields: string[];
+  booleans: string[];
+  json: string[];
+}
+
+export interface RecordAtPosition {
+  record: AnyRecord;
+  seq: number;
+}
+
+function layoutOf({ columns }: TableMetadata): Layout {
+  const typed = (prefix: string) =>
+    columns.filter(({ dataType }) => dataType.toLowerCase().startsWith(prefix)).map(({ name }) => name);
+  return { fields: typed('').filter((name) => name !== 'seq'), booleans: typed('bool'), json: typed('json') };
+}
+
+// Both databases take 1 and 0 for a boolean.
+const storable = (value: unknown): unknown => (typeof value === 'boolean' ? Number(value) : value);
+
+/** Reads and writes records. Their columns are read from the database, so a migration is all it takes. */
+export class RecordTables {
+  private readonly layouts: Record<Entity, Layout>;
+
+  constructor(
+    private readonly engine: Engine,
+    tables: TableMetadata[],
+  ) {
+    const entries = ENTITIES.map((entity) => {
+      const table = tables.find(({ name }) => name === entity);
+      if (!table) throw new Error(`No migration makes a table for ${entity}`);
+      return [entity, layoutOf(table)];
+    });
+    this.layouts = Object.fromEntries(entries) as Record<Entity, Layout>;
+  }
+
+  /** A query on every organisation's rows. Pass what it gives to `toRecords`. */
+  select(db: Db, entity: Entity) {
+    return anyTables(db).selectFrom(entity).select(this.layouts[entity].fields);
+  }
+
+  toRecords(entity: Entity, rows: Row[]): AnyRecord[] {
+    const { booleans, json } = this.layouts[entity];
+    for (const field of booleans) for (const row of rows) if (row[field] !== null) row[field] = Boolean(row[field]);
+    for (const field of json)
+      for (const row of rows) if (row[field] !== null) row[field] = JSON.parse(row[field] as string);
+    return rows as AnyRecord[];
+  }
+
+  /** All of an organisation's records, or those whose field has one of the values. */
+  async load(db: Db, orgId: string, entity: Entity, only?: { field: string; values: Key[] }): Promise<AnyRecord[]> {
+    let query = this.select(db, entity).where('orgId', '=', orgId);
+    if (only) query = query.where(this.engine.isAnyOf(only.field, only.values.map(storable)));
+    return this.toRecords(entity, await query.execute());
+  }
+
+  async changedBetween(db: Db, orgId: string, entity: Entity, after: number, upTo: number): Promise<AnyRecord[]> {
+    const query = this.select(db, entity).where('orgId', '=', orgId).where('seq', '>', after).where('seq', '<=', upTo);
+    return this.toRecords(entity, await query.execute());
+  }
+
+  /** Inserts records or, given the fields that changed, updates only those: other indexes stay untouched. */
+  async write(db: Db, entity: Entity, records: RecordAtPosition[], changedFields?: string[]): Promise<void> {
+    for (const chunk of inChunks(records, ROWS_PER_STATEMENT)) {
+      const insert = anyTables(db)
+        .insertInto(entity)
+        .values(chunk.map((each) => this.toRow(entity, each)));
+      const query = changedFields
+        ? insert.onConflict((clash) =>
+            clash
+              .columns(['orgId', 'id'])
+              .doUpdateSet(({ ref }) =>
+                Object.fromEntries(['seq', ...changedFields].map((field) => [field, ref(`excluded.${field}`)])),
+              ),
+          )
+        : insert;
+      await query.execute();
+    }
+  }
+
+  private toRow(entity: Entity, { record, seq }: RecordAtPosition): Row {
+    const { booleans, json } = this.layouts[entity];
+    const row: Row = { ...record, seq };
+    for (const field of booleans) row[field] = storable(row[field]);
+    for (const field of json) if (row[field] !== null) row[field] = JSON.stringify(row[field]);
+    return row;
+  }
+}

@@ -1,0 +1,74 @@
+import type { Kysely } from 'kysely';
+
+/** An organisation's row that every write locks. It orders changes and hands out numbers. */
+export interface CounterRow {
+  orgId: string;
+  epoch: string;
+  position: number;
+  /** JSON: the last number given to each numbered entity. */
+  numbers: string;
+}
+
+/** A record came into or left the sight of some units. */
+export interface ScopeChangeRow {
+  orgId: string;
+  seq: number;
+  entity: string;
+  entityId: string;
+  /** JSON: unit ids, or "every". */
+  units: string;
+}
+
+export interface AnsweredOpRow {
+  orgId: string;
+  userId: string;
+  opId: string;
+  /** JSON, or null for a plain "applied". */
+  answer: string | null;
+}
+
+export interface AuditRow {
+  id?: number;
+  orgId: string;
+  userId: string;
+  entity: string;
+  entityId: string;
+  action: string;
+  /** JSON. */
+  diff: string;
+  at: string;
+}
+
+/** A person who can sign in, whether or not they belong to an organisation. */
+export interface AccountRow {
+  id: string;
+  /** Google's `sub`, `OWNER_SUBJECT`, or null for someone who has only used sign-in links. */
+  subject: string | null;
+  email: string | null;
+  displayName: string;
+  orgId: string | null;
+  userId: string | null;
+}
+
+export interface SecretRow {
+  hash: string;
+  accountId: string;
+  expiresAt: string;
+}
+
+/** The server's own tables. Each entity has one more, reached through `RecordTables`. */
+export interface Schema {
+  counter: CounterRow;
+  scopeChange: ScopeChangeRow;
+  answeredOp: AnsweredOpRow;
+  auditEntry: AuditRow;
+  account: AccountRow;
+  session: SecretRow;
+  signInLink: SecretRow;
+}
+
+/** The database or a transaction on it. Inside a transaction, using the database itself would hang. */
+export type Db = Kysely<Schema>;
+
+export type Row = Record<string, unknown>;
+export const anyTables = (db: Db) => db as unknown as Kysely<Record<string, Row>>;

@@ -1,0 +1,90 @@
+import Sqlite from 'better-sqlite3-multiple-ciphers';
+import {
+  CompiledQuery,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { SetupError } from '../settings';
+import type { Engine } from './engine';
+
+export const IN_MEMORY = ':memory:';
+
+const codeOf = (error: unknown): string => (error instanceof Sqlite.SqliteError ? error.code : '');
+
+export function openSqlite(file: string, key: Buffer): Sqlite.Database {
+  const connection = new Sqlite(file, { timeout: 15_000 });
+  try {
+    if (file !== IN_MEMORY) {
+      connection.pragma("cipher='aegis'");
+      connection.pragma(`key='raw:${key.toString('hex')}'`);
+    }
+    connection.pragma('journal_mode=WAL');
+  } catch (error) {
+    connection.close();
+    if (codeOf(error) !== 'SQLITE_NOTADB') throw error;
+    throw new SetupError(
+      `The encryption key does not open ${file}. Point DATA_KEY_FILE at the key that it was made with.`,
+    );
+  }
+  // In WAL mode, only FULL puts every commit on disk before it is answered.
+  connection.pragma('synchronous=FULL');
+  // Sorts would otherwise spill to disk unencrypted.
+  connection.pragma('temp_store=MEMORY');
+  // REPLACE would otherwise get past the delete triggers.
+  connection.pragma('recursive_triggers=ON');
+  connection.pragma('foreign_keys=ON');
+  connection.pragma('wal_autocheckpoint=20000');
+  connection.pragma('cache_size=-32000');
+  return connection;
+}
+
+function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, SqliteStatement>({
+    maxSize: 500_000,
+    sizeCalculation: (_, text) => text.length,
+    memoMethod: (text) => connection.prepare(text) as SqliteStatement,
+  });
+  return { prepare: (text) => statements.memo(text), close: () => void connection.close() };
+}
+
+class WriterFirstDriver extends SqliteDriver {
+  // The command line shares the file. Taking the write lock at once makes one wait for the other.
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class TransactionalDdlAdapter extends SqliteAdapter {
+  // Without this, Kysely leaves a failed migration half applied.
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function sqliteEngine(file: string, key: Buffer): Engine {
+  const config = { database: withStatementCache(openSqlite(file, key)) };
+  const dialect: Dialect = Object.assign(new SqliteDialect(config), {
+    createDriver: () => new WriterFirstDriver(config),
+    createAdapter: () => new TransactionalDdlAdapter(),
+  });
+  return {
+    dialect,
+    locksRows: false,
+    isAnyOf: (column, values) => sql`${sql.id(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+    isRefusedData: (error) => codeOf(error).startsWith('SQLITE_CONSTRAINT'),
+    withRisingId: (table) => table.addColumn('id', 'integer', (column) => column.primaryKey()),
+    async makeAppendOnly(db, table) {
+      for (const act of ['update', 'delete']) {
+        await sql`create trigger ${sql.id(`${table}_no_${act}`)} before ${sql.raw(act)} on ${sql.id(table)}
+          begin select raise(abort, 'history cannot be changed'); end`.execute(db);
+      }
+    },
+  };
+}

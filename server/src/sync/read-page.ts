@@ -1,0 +1,45 @@
+import { seesEveryUnit, type Actor, type Page } from '@fmm/core';
+import type { Services } from '../services';
+import { LoadingSource } from '../storage/loading-source';
+import { readChanges, readCounter } from './changes';
+import { formatCursor, parseCursor, scopeOf } from './cursor';
+import { sourceAround, VisibleChanges } from './visible-changes';
+
+// A position holds at most one record, so a span of positions bounds a page without sorting anything.
+const SPAN = 5000;
+const MOST_SPANS = 10;
+
+/** The next page of what a person may see, after the cursor that their device holds. */
+export async function readPage(services: Services, actor: Actor, since: string | null, span = SPAN): Promise<Page> {
+  const { orgId } = actor;
+  const { epoch, position: head } = await readCounter(services.db, orgId);
+  const scope = scopeOf(actor);
+  const held = since ? parseCursor(since) : undefined;
+  const continues = held?.epoch === epoch && held.scope === scope && held.position <= head && held.floor <= head;
+  const floor = continues ? held.floor : head;
+  let position = continues ? held.position : 0;
+
+  const visible = new VisibleChanges(actor);
+  const everywhere = seesEveryUnit(actor.role);
+  for (let spans = 0; position < head && spans < MOST_SPANS && visible.size < span / 2; spans++) {
+    const upTo = Math.min(head, position + span);
+    const scopeAfter = everywhere ? upTo : Math.max(position, floor);
+    const changes = await readChanges(services, orgId, { after: position, upTo, scopeAfter });
+    const source = everywhere
+      ? new LoadingSource(services.tables, services.db, orgId)
+      : sourceAround(changes, services, orgId);
+    await visible.add(changes, source, { withDeleted: upTo > floor });
+    position = upTo;
+  }
+  return {
+    ...visible.asPage(),
+    follows: since,
+    cursor: formatCursor({ epoch, scope, position, floor }),
+    more: position < head,
+    reset: since !== null && !continues,
+    filling: position < floor,
+    epoch,
+    position,
+    serverTime: services.now(),
+  };
+}

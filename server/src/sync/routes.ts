@@ -1,0 +1,65 @@
+import { field, type OpResult, type PushReply } from '@fmm/core';
+import type { FastifyInstance } from 'fastify';
+import { object } from 'yup';
+import { memberOf } from '../http/authentication';
+import { validated } from '../http/errors';
+import type { Services } from '../services';
+import { applyOps } from './apply-ops';
+import { readCounter } from './changes';
+import { batchSchema, readOp } from './incoming-ops';
+import { readPage } from './read-page';
+
+const HEARTBEAT_MS = 20_000;
+// A device that stops reading is dropped before its events fill the server's memory.
+const MOST_UNREAD_BYTES = 2_000_000;
+
+const pageQuery = object({ since: field.text('since', 200) });
+
+export function syncRoutes(app: FastifyInstance, services: Services): void {
+  app.get('/sync', (request) =>
+    readPage(services, memberOf(request), validated(pageQuery, request.query).since || null),
+  );
+
+  app.post('/sync/ops', { bodyLimit: 16_000_000 }, async (request): Promise<PushReply> => {
+    const author = memberOf(request);
+    const { ops, sentAt } = validated(batchSchema, request.body);
+    const serverTime = services.now();
+    const incoming = ops.map((op) => readOp(op, sentAt, serverTime));
+    const answers = await applyOps(
+      services,
+      author,
+      incoming.filter((each) => 'op' in each),
+      { remembered: true },
+    );
+    const { epoch, position } = await readCounter(services.db, author.orgId);
+    let answered = 0;
+    const results = incoming.map((each) => ('op' in each ? (answers[answered++] as OpResult) : each));
+    return { results, epoch, position, serverTime };
+  });
+
+  app.get('/events', { exposeHeadRoute: false }, (request, reply) => {
+    const actor = memberOf(request);
+    const stream = reply.hijack().raw;
+    if (stream.destroyed) return;
+    stream.writeHead(200, {
+      'content-type': 'text/event-stream',
+      'cache-control': 'no-store',
+      'x-accel-buffering': 'no',
+    });
+    const write = (text: string) => {
+      if (stream.writableLength > MOST_UNREAD_BYTES) stream.destroy();
+      else if (!stream.writableEnded) stream.write(text);
+    };
+    const heartbeat = setInterval(() => write(': alive\n\n'), HEARTBEAT_MS);
+    const leave = services.feed.join({
+      actor,
+      sessionHash: request.caller.sessionHash,
+      send: (event, data) => write(`event: ${event}\ndata: ${data}\n\n`),
+      close: () => stream.end(),
+    });
+    stream.on('close', () => {
+      clearInterval(heartbeat);
+      leave();
+    });
+  });
+}

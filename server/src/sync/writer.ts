@@ -1,0 +1,143 @@
+import { ENTITIES, groupBy, inChunks, type Actor, type AnyRecord, type OpResult, type Source } from '@fmm/core';
+import type { Services } from '../services';
+import { LoadingSource } from '../storage/loading-source';
+import { ROWS_PER_STATEMENT } from '../storage/record-tables';
+import { anyTables, type CounterRow, type Db, type Schema } from '../storage/schema';
+import { LARGEST_LIVE_CHANGE, type Changes } from './changes';
+import { runBatch, type Answer, type Batch, type DatedOp } from './run-batch';
+
+const PLAIN_APPLIED = '{"result":"applied"}';
+
+/** One write transaction on an organisation, holding the lock on its counter. */
+export class Writer {
+  /** What this transaction wrote, while that is small enough to send to devices directly. */
+  changes: Changes | undefined;
+
+  constructor(
+    private readonly services: Services,
+    readonly trx: Db,
+    readonly counter: CounterRow,
+  ) {
+    this.changes = { after: counter.position, upTo: counter.position, records: [], scopeChanges: [] };
+  }
+
+  /** Runs synchronous code on the records as this transaction sees them. */
+  read<T>(read: (source: Source) => T): Promise<T> {
+    const source = this.newSource();
+    return source.settle(() => read(source));
+  }
+
+  /** Ops that may be sent again must be `remembered`, so that a repeat gets its first answer. */
+  async apply(author: Actor, ops: readonly DatedOp[], { remembered = false } = {}): Promise<OpResult[]> {
+    const source = this.newSource();
+    const earlierAnswers = remembered ? await this.earlierAnswers(author, ops) : new Map<string, Answer>();
+    const numbers = JSON.parse(this.counter.numbers) as Record<string, number>;
+    const { log } = this.services;
+    const batch = await source.settle(() => runBatch({ source, author, ops, earlierAnswers, numbers, log }));
+    await this.store(batch, source, author);
+    if (remembered) await this.remember(batch, author);
+    return batch.results;
+  }
+
+  private newSource(): LoadingSource {
+    return new LoadingSource(this.services.tables, this.trx, this.counter.orgId);
+  }
+
+  private async earlierAnswers(author: Actor, ops: readonly DatedOp[]): Promise<Map<string, Answer>> {
+    const rows = await this.trx
+      .selectFrom('answeredOp')
+      .select(['opId', 'answer'])
+      .where('orgId', '=', author.orgId)
+      .where('userId', '=', author.id)
+      .where(
+        this.services.engine.isAnyOf(
+          'opId',
+          ops.map(({ op }) => op.opId),
+        ),
+      )
+      .execute();
+    return new Map(rows.map(({ opId, answer }) => [opId, JSON.parse(answer ?? PLAIN_APPLIED) as Answer]));
+  }
+
+  private remember({ newAnswers }: Batch, { orgId, id: userId }: Actor): Promise<void> {
+    const rows = [...newAnswers].map(([opId, told]) => {
+      const answer = JSON.stringify(told);
+      return { orgId, userId, opId, answer: answer === PLAIN_APPLIED ? null : answer };
+    });
+    return this.insert('answeredOp', rows);
+  }
+
+  private async store(batch: Batch, stored: Source, author: Actor): Promise<void> {
+    const { counter, trx } = this;
+    const { orgId, position: start } = counter;
+    for (const entity of ENTITIES) {
+      const records = batch.world.written.all(entity);
+      if (records.length === 0) continue;
+      const positioned = records.map((record) => ({ record, seq: ++counter.position }));
+      const byChange = groupBy(positioned, ({ record }) => changedFields(stored.get(entity, record.id), record));
+      for (const [fields, group] of byChange) await this.services.tables.write(trx, entity, group, fields?.split(' '));
+      this.changes?.records.push({ entity, records });
+    }
+    if (counter.position === start) return;
+
+    await this.insert(
+      'scopeChange',
+      batch.scopeChanges.map((change) => ({
+        ...change,
+        orgId,
+        seq: ++counter.position,
+        units: JSON.stringify(change.units),
+      })),
+    );
+    await this.insert(
+      'auditEntry',
+      batch.audit.map((entry) => ({ ...entry, orgId, userId: author.id, diff: JSON.stringify(entry.diff) })),
+    );
+    counter.numbers = JSON.stringify(batch.numbers);
+    await trx
+      .updateTable('counter')
+      .set({ position: counter.position, numbers: counter.numbers })
+      .where('orgId', '=', orgId)
+      .execute();
+
+    const { changes } = this;
+    this.changes =
+      changes && counter.position - changes.after <= LARGEST_LIVE_CHANGE
+        ? { ...changes, upTo: counter.position, scopeChanges: [...changes.scopeChanges, ...batch.scopeChanges] }
+        : undefined;
+  }
+
+  private async insert<Table extends keyof Schema>(table: Table, rows: Schema[Table][]): Promise<void> {
+    for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
+      await anyTables(this.trx)
+        .insertInto(table as string)
+        .values(chunk as object[])
+        .execute();
+    }
+  }
+}
+
+function changedFields(before: AnyRecord | undefined, after: AnyRecord): string | undefined {
+  return (
+    before &&
+    Object.keys(after)
+      .filter((field) => after[field] !== before[field])
+      .join(' ')
+  );
+}
+
+/** Runs `work` in one transaction and then tells the connected devices. If it throws, nothing is kept. */
+export async function writeTo<T>(services: Services, orgId: string, work: (writer: Writer) => Promise<T>): Promise<T> {
+  const { result, writer, start } = await services.db.transaction().execute(async (trx) => {
+    const counter = await trx
+      .selectFrom('counter')
+      .selectAll()
+      .where('orgId', '=', orgId)
+      .$if(services.engine.locksRows, (query) => query.forUpdate())
+      .executeTakeFirstOrThrow();
+    const writer = new Writer(services, trx, counter);
+    return { start: counter.position, result: await work(writer), writer };
+  });
+  if (writer.counter.position > start) services.feed.publish(orgId, writer.changes);
+  return result;
+}

@@ -1,0 +1,3 @@
+export { startDemo } from '../demo/start-demo';
+export { startStandIn, type StandIn } from '../stand-in/stand-in';
+export * from './test-client';
