@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { Button } from '../ui/Button';
+import { Input, type InputProps } from '../ui/Input';
+import { Stack } from '../ui/Stack';
+
+interface OneLineFormProps extends Pick<InputProps, 'label' | 'hint' | 'placeholder' | 'defaultValue'> {
+  button: string;
+  busy?: boolean;
+  onSubmit: (text: string) => void;
+}
+
+/** An address or a link, and the button that uses it. */
+export function OneLineForm({ button, busy, onSubmit, defaultValue = '', ...input }: OneLineFormProps) {
+  const [text, setText] = useState(defaultValue);
+  const submit = () => onSubmit(text);
+  return (
+    <Stack gap="sm">
+      <Input
+        {...input}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Button label={button} busy={busy} disabled={text.trim() === ''} onPress={submit} />
+    </Stack>
+  );
+}

@@ -1,0 +1,16 @@
+import type { PrintedDocument } from '@fmm/core';
+import { useDocuments } from '../../hooks/useDocuments';
+import { ButtonRow } from '../ui/Button';
+
+/** `document` is called only when someone exports, so a long one costs nothing until then. */
+export function ExportButtons({ name, document }: { name: string; document: () => PrintedDocument }) {
+  const { exportPdf, exportCsv } = useDocuments();
+  return (
+    <ButtonRow
+      actions={[
+        { label: 'Export PDF', icon: 'document-text-outline', onPress: () => exportPdf(name, document()) },
+        { label: 'Export CSV', icon: 'grid-outline', onPress: () => exportCsv(name, document().tables) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { centred, radius, space, themedStyles, usePalette, widths } from '../../theme';
+import type { Action, BadgeLook, IconName, Optional } from '../../types/look';
+import { present } from '../../utils/lists';
+import { Badge, PendingBadge } from '../ui/Badge';
+import { ButtonRow } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Row, Stack } from '../ui/Stack';
+import { Heading, Text } from '../ui/Text';
+import { Screen } from './Screen';
+import { TopBar, type Tool } from './TopBar';
+
+interface DetailFrameProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  badges?: Optional<BadgeLook>;
+  pending?: boolean;
+  /** Icon buttons in the header, such as Edit and Delete. */
+  tools?: Optional<Tool>;
+  /** The next steps, as buttons under the header. */
+  actions?: Optional<Action>;
+  children: ReactNode;
+}
+
+const LONG_TITLE = 40;
+
+export function DetailFrame({
+  icon,
+  title,
+  subtitle,
+  badges,
+  pending,
+  tools,
+  actions = [],
+  children,
+}: DetailFrameProps) {
+  const styles = useStyles();
+  const [, top, bottom] = usePalette().gradient;
+  return (
+    <Screen top={top}>
+      <View style={{ backgroundColor: top }}>
+        <View style={styles.column}>
+          <TopBar tools={tools} onGradient />
+        </View>
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <LinearGradient colors={[top, bottom]} style={styles.header}>
+          <Row gap="lg" style={styles.column}>
+            <View style={styles.emblem}>
+              <Icon name={icon} size={28} tone="onSolid" />
+            </View>
+            <Stack grow gap="xs">
+              <Heading level={1} variant={title.length > LONG_TITLE ? 'heading' : 'figure'} tone="onSolid">
+                {title}
+              </Heading>
+              {!!subtitle && <Text tone="onSolid">{subtitle}</Text>}
+              <Row wrap gap="xs">
+                {present(badges).map((badge) => (
+                  <Badge key={badge.label} {...badge} />
+                ))}
+                {pending && <PendingBadge />}
+              </Row>
+            </Stack>
+          </Row>
+        </LinearGradient>
+        <Stack gap="lg" style={[styles.column, styles.body]}>
+          <ButtonRow actions={actions} />
+          {children}
+        </Stack>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ glass }) => ({
+  column: { ...centred(widths.detail), paddingHorizontal: space.gutter },
+  header: {
+    paddingTop: space.xs,
+    paddingBottom: space.gutter,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
+  emblem: {
+    width: 56,
+    height: 56,
+    borderRadius: radius.round,
+    backgroundColor: glass,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  body: { paddingTop: space.lg, paddingBottom: 48 },
+}));

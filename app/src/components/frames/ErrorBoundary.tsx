@@ -1,0 +1,20 @@
+import { Component, type ReactNode } from 'react';
+import { Button } from '../ui/Button';
+import { WelcomeFrame } from './WelcomeFrame';
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  override render() {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <WelcomeFrame title="Something went wrong" subtitle="Everything that you saved is still on this device.">
+        <Button kind="primary" label="Try again" onPress={() => this.setState({ crashed: false })} />
+      </WelcomeFrame>
+    );
+  }
+}

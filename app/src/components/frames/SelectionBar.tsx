@@ -1,0 +1,35 @@
+import type { Selection } from '../../hooks/useSelection';
+import { widths } from '../../theme';
+import type { Action, Optional } from '../../types/look';
+import { Button, ButtonRow, IconButton } from '../ui/Button';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { Footer } from './PageFrame';
+
+interface SelectionBarProps {
+  selection: Selection;
+  items: readonly { id: string }[];
+  actions: (ids: string[]) => Optional<Action>;
+}
+
+export function SelectionBar({ selection, items, actions }: SelectionBarProps) {
+  const ids = [...(selection.ids ?? [])];
+  return (
+    <Footer width={widths.page}>
+      <Stack gap="xs">
+        <Row gap="xs">
+          <Text variant="strong" aria-live="polite" style={{ flex: 1 }}>
+            {ids.length.toLocaleString()} selected
+          </Text>
+          <Button
+            kind="quiet"
+            label="Select all"
+            onPress={() => selection.set([...ids, ...items.map(({ id }) => id)])}
+          />
+          <IconButton label="Stop selecting" icon="close" onPress={() => selection.set(null)} />
+        </Row>
+        {ids.length > 0 && <ButtonRow actions={actions(ids)} />}
+      </Stack>
+    </Footer>
+  );
+}

@@ -1,0 +1,49 @@
+import { createContext, useContext } from 'react';
+import { View } from 'react-native';
+import { useNav } from '../../hooks/useNav';
+import { space, useWidthClass } from '../../theme';
+import type { Action, IconName, Optional } from '../../types/look';
+import { present } from '../../utils/lists';
+import { Button, IconButton } from '../ui/Button';
+import { Row } from '../ui/Stack';
+
+export type Tool = Action & { icon: IconName };
+
+/** Set while a detail is shown beside its list. Calling it closes the pane. */
+export const ClosePane = createContext<(() => void) | null>(null);
+
+/** Leaves a detail, whether it is a screen or a pane: after deleting its record, for instance. */
+export function useLeave(): () => void {
+  const nav = useNav();
+  return useContext(ClosePane) ?? (() => (nav.canGoBack() ? nav.goBack() : nav.replace('Home')));
+}
+
+export function TopBar({ tools, onGradient }: { tools?: Optional<Tool>; onGradient?: boolean }) {
+  const nav = useNav();
+  const leave = useLeave();
+  const inPane = useContext(ClosePane) !== null;
+  const labelled = useWidthClass().tablet && !onGradient;
+  return (
+    <Row gap={onGradient ? 'sm' : 'xs'} style={{ paddingVertical: space.sm, marginHorizontal: onGradient ? 0 : -10 }}>
+      <IconButton
+        label={inPane ? 'Close details' : 'Back'}
+        icon={inPane ? 'close' : 'arrow-back'}
+        onPress={leave}
+        onGradient={onGradient}
+      />
+      {!inPane && (
+        <IconButton label="Home" icon="home-outline" onPress={() => nav.popTo('Home')} onGradient={onGradient} />
+      )}
+      <View style={{ flex: 1 }} />
+      <Row wrap gap={onGradient ? 'sm' : 'xs'} style={{ flexShrink: 1, justifyContent: 'flex-end' }}>
+        {present(tools).map((tool) =>
+          labelled ? (
+            <Button key={tool.label} kind="quiet" {...tool} />
+          ) : (
+            <IconButton key={tool.label} {...tool} onGradient={onGradient} />
+          ),
+        )}
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { radius, space, themedStyles, usePalette } from '../../theme';
+import type { HomeLink } from '../../types/home';
+import { Icon, IconCircle } from '../ui/Icon';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+
+type LinkProps = HomeLink & { detail: string };
+
+export function ActionRow({ label, detail, icon, tone, onPress }: LinkProps) {
+  const styles = useStyles();
+  return (
+    <Tap onPress={onPress} style={[styles.row, { borderLeftColor: usePalette().tones[tone].accent }]}>
+      <Icon name={icon} tone={tone} size={24} />
+      <View style={styles.words}>
+        <Text variant="strong">{label}</Text>
+        <Text variant="small" tone="secondary">
+          {detail}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" />
+    </Tap>
+  );
+}
+
+export function Tile({ label, detail, icon, tone, onPress }: LinkProps) {
+  const styles = useStyles();
+  return (
+    <Tap onPress={onPress} style={[styles.tile, { backgroundColor: usePalette().tones[tone].tint }]}>
+      <IconCircle name={icon} tone={tone} size={56} />
+      <Text variant="strong" centred style={styles.name}>
+        {label}
+      </Text>
+      <Text variant="small" tone="secondary" centred>
+        {detail}
+      </Text>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(({ card, raisedShadow }) => ({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.control,
+    borderLeftWidth: 5,
+    backgroundColor: card,
+  },
+  words: { flex: 1, minWidth: 0 },
+  tile: {
+    flexGrow: 1,
+    minHeight: 140,
+    paddingVertical: space.lg,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.tile,
+    alignItems: 'center',
+    boxShadow: raisedShadow,
+  },
+  name: { marginTop: space.sm, fontWeight: '700' },
+}));

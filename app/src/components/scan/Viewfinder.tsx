@@ -1,0 +1,81 @@
+import { CameraView, type BarcodeType } from 'expo-camera';
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { radius, themedStyles } from '../../theme';
+import { ButtonRow } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Stack } from '../ui/Stack';
+
+const barcodeTypes: BarcodeType[] = [
+  'qr',
+  'code128',
+  'code39',
+  'code93',
+  'ean13',
+  'ean8',
+  'itf14',
+  'datamatrix',
+  'upc_a',
+  'codabar',
+];
+// The camera reports a label on every frame. It counts again only after being out of view this long.
+const SAME_LABEL_MS = 2000;
+
+export default function Viewfinder({ onCode, height }: { onCode: (code: string) => void; height: number }) {
+  const styles = useStyles();
+  const { state, ask, openSettings } = useCameraAccess();
+  const lastSeen = useRef(new Map<string, number>());
+  const seen = ({ data }: { data: string }) => {
+    const before = lastSeen.current.get(data) ?? 0;
+    lastSeen.current.set(data, Date.now());
+    if (Date.now() - before > SAME_LABEL_MS) onCode(data);
+  };
+  if (state === 'denied') {
+    return (
+      <Stack gap="sm">
+        <Callout tone="amber">
+          The camera is not allowed, or there is none. Enable it in Settings, or type the tag below.
+        </Callout>
+        <ButtonRow
+          actions={[
+            openSettings && { label: 'Open Settings', onPress: openSettings },
+            { label: 'Try the camera again', onPress: ask },
+          ]}
+        />
+      </Stack>
+    );
+  }
+  return (
+    <View role="img" aria-label="Camera view" style={[styles.frame, { height }]}>
+      {state === 'ready' && (
+        <CameraView
+          style={styles.camera}
+          facing="back"
+          barcodeScannerSettings={{ barcodeTypes }}
+          onBarcodeScanned={seen}
+        />
+      )}
+      <View style={styles.target} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ ink, paper }) => ({
+  frame: {
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: ink,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  camera: { position: 'absolute', inset: 0 },
+  target: {
+    height: '65%',
+    aspectRatio: 1,
+    borderWidth: 3,
+    borderColor: paper,
+    borderRadius: radius.card,
+    pointerEvents: 'none',
+  },
+}));

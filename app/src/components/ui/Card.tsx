@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import { radius, space, themedStyles, type Palette, type Tone } from '../../theme';
+import type { Action, IconName } from '../../types/look';
+import { Button } from './Button';
+import { IconCircle } from './Icon';
+import { Row, Stack } from './Stack';
+import { Heading } from './Text';
+
+export const cardLook = ({ card, border, shadow }: Palette) => ({
+  backgroundColor: card,
+  borderColor: border,
+  borderWidth: 1,
+  borderRadius: radius.card,
+  boxShadow: shadow,
+});
+
+export function Card({ style, ...props }: ViewProps) {
+  return <Stack {...props} style={[useStyles().card, style]} />;
+}
+
+interface SectionProps {
+  title: string;
+  icon: IconName;
+  tone?: Tone;
+  action?: Action | false;
+  children?: ReactNode;
+}
+
+/** A card with an icon heading: the building block of details and forms. */
+export function Section({ title, icon, tone, action, children }: SectionProps) {
+  return (
+    <Card>
+      <Row>
+        <IconCircle name={icon} tone={tone} size={32} />
+        <Heading style={{ flex: 1 }}>{title}</Heading>
+        {action && <Button kind="quiet" {...action} style={{ marginVertical: -space.sm, maxWidth: '55%' }} />}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({ card: { ...cardLook(palette), padding: space.lg } }));

@@ -1,0 +1,38 @@
+import { space, themedStyles } from '../../theme';
+import type { IconName } from '../../types/look';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { inputLook } from './Input';
+import { Row } from './Stack';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface ChoiceButtonProps {
+  label: string;
+  /** What is chosen, if anything. */
+  text: string | null | undefined;
+  icon?: IconName;
+  onPress: () => void;
+  onClear?: () => void;
+}
+
+/** Looks like an input, and opens a sheet or a picker. */
+export function ChoiceButton({ label, text, icon = 'chevron-down', onPress, onClear }: ChoiceButtonProps) {
+  const styles = useStyles();
+  return (
+    <Row gap="xs">
+      <Tap aria-label={text ? `${label}: ${text}` : label} onPress={onPress} style={styles.button}>
+        <Text tone={text ? undefined : 'secondary'} numberOfLines={2} style={styles.text}>
+          {text || 'Choose…'}
+        </Text>
+        <Icon name={icon} />
+      </Tap>
+      {!!text && onClear && <IconButton label={`Clear ${label}`} icon="close-circle" onPress={onClear} />}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: { ...inputLook(palette), flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  text: { flex: 1, fontSize: 16, paddingVertical: space.sm },
+}));

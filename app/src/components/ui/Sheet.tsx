@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { centred, radius, space, themedStyles, useWidthClass } from '../../theme';
+import { IconButton } from './Button';
+import { GestureRoot, SwipeDown } from './Gestures';
+import { Row } from './Stack';
+import { Heading } from './Text';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself, such as a long list. */
+  tall?: boolean;
+}
+
+/** Rises from the bottom on a phone, and sits in the middle on wider screens. Render it only while it is open. */
+export function Sheet({ title, onClose, children, footer, tall }: SheetProps) {
+  const styles = useStyles();
+  const { tablet } = useWidthClass();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <GestureRoot>
+        <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, tablet && styles.middle]}>
+          <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View
+            style={[
+              styles.sheet,
+              tablet && styles.floating,
+              tall && styles.tall,
+              { paddingBottom: space.lg + (tablet ? 0 : bottom) },
+            ]}
+          >
+            <SwipeDown onSwipe={onClose}>
+              <Row collapsable={false} style={styles.head}>
+                <Heading style={styles.title}>{title}</Heading>
+                <IconButton label="Close" icon="close" onPress={onClose} />
+              </Row>
+            </SwipeDown>
+            {tall ? (
+              <View style={[styles.content, styles.title]}>{children}</View>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={styles.content}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureRoot>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ card, scrim }) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  middle: { justifyContent: 'center' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: scrim },
+  sheet: {
+    maxHeight: '90%',
+    backgroundColor: card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  floating: { ...centred(520), borderRadius: radius.sheet },
+  tall: { height: '80%' },
+  head: { paddingLeft: space.gutter, paddingRight: space.sm, paddingTop: space.md },
+  title: { flex: 1 },
+  content: { paddingHorizontal: space.gutter, paddingVertical: space.sm, gap: space.md },
+}));

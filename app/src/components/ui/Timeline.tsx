@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { space, themedStyles, type Tone } from '../../theme';
+import type { Action, IconName } from '../../types/look';
+import { PendingBadge } from './Badge';
+import { Button } from './Button';
+import { IconCircle } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+export interface TimelineEntry {
+  key: string;
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  detail?: string | null;
+  /** Who and when. */
+  byline: string;
+  pending?: boolean;
+  action?: Action | false;
+}
+
+const SHOWN_AT_FIRST = 20;
+
+export function Timeline({ entries, empty }: { entries: readonly TimelineEntry[]; empty: string }) {
+  const styles = useStyles();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  if (entries.length === 0) return <Text tone="secondary">{empty}</Text>;
+  return (
+    <View>
+      <View role="list">
+        {entries.slice(0, shown).map(({ key, icon, tone, title, detail, byline, pending, action }, at) => (
+          <Row key={key} role="listitem" style={styles.entry}>
+            <View style={styles.rail}>
+              <IconCircle name={icon} tone={tone} size={28} />
+              {at < entries.length - 1 && <View style={styles.line} />}
+            </View>
+            <View style={[styles.words, at < entries.length - 1 && styles.spaced]}>
+              <Text variant="strong">{title}</Text>
+              {!!detail && <Text>{detail}</Text>}
+              <Text variant="small" tone="secondary">
+                {byline}
+              </Text>
+              {pending && <PendingBadge />}
+              {action && <Button kind="quiet" {...action} style={styles.action} />}
+            </View>
+          </Row>
+        ))}
+      </View>
+      {entries.length > shown && <Button kind="quiet" label="Show more" onPress={() => setShown(shown * 3)} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ inputBorder }) => ({
+  entry: { alignItems: 'stretch' },
+  rail: { alignItems: 'center' },
+  line: { flex: 1, marginVertical: space.xs, borderWidth: 1, borderStyle: 'dotted', borderColor: inputBorder },
+  words: { flex: 1, minWidth: 0, gap: 2, paddingTop: 2, alignItems: 'flex-start' },
+  spaced: { paddingBottom: space.lg },
+  action: { marginLeft: -space.sm },
+}));

@@ -1,0 +1,44 @@
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { readPreference, writePreference } from '../services/preferences';
+import { PaletteContext } from '../theme';
+import { dark, light } from '../theme/palettes';
+
+export type ThemeChoice = 'system' | 'light' | 'dark';
+
+const ChoiceContext = createContext<{ choice: ThemeChoice; choose: (choice: ThemeChoice) => void }>({
+  choice: 'system',
+  choose: () => undefined,
+});
+
+export const useThemeChoice = () => useContext(ChoiceContext);
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const system = useColorScheme();
+  const [choice, setChoice] = useState<ThemeChoice>();
+  useEffect(() => {
+    readPreference<ThemeChoice>('theme').then(
+      (saved) => setChoice(saved ?? 'system'),
+      () => setChoice('system'),
+    );
+  }, []);
+  const value = useMemo(
+    () =>
+      choice && {
+        choice,
+        choose(next: ThemeChoice) {
+          setChoice(next);
+          void writePreference('theme', next);
+        },
+      },
+    [choice],
+  );
+  if (!value) return null;
+  return (
+    <ChoiceContext value={value}>
+      <PaletteContext value={(choice === 'system' ? system : choice) === 'dark' ? dark : light}>
+        {children}
+      </PaletteContext>
+    </ChoiceContext>
+  );
+}

@@ -1,0 +1,35 @@
+import type { HomePart } from '../../types/home';
+import { present } from '../../utils/lists';
+import { useAssetsHome } from '../assets/useAssetsHome';
+import { useContractsHome } from '../contracts/useContractsHome';
+import { useEquipmentHome } from '../equipment/useEquipmentHome';
+import { useFleetHome } from '../fleet/useFleetHome';
+import { useOperationsHome } from '../operations/useOperationsHome';
+import { useOrganisationHome } from '../organisation/useOrganisationHome';
+import { usePlanningHome } from '../planning/usePlanningHome';
+import { usePreventiveHome } from '../preventive/usePreventiveHome';
+import { useReportsHome } from '../reports/useReportsHome';
+import { useStocktakesHome } from '../stocktakes/useStocktakesHome';
+import { useWorkOrdersHome } from '../work-orders/useWorkOrdersHome';
+
+/** What every area puts on Home, in this order. */
+export function useHome() {
+  const parts: HomePart[] = [
+    useWorkOrdersHome(),
+    useAssetsHome(),
+    useStocktakesHome(),
+    useEquipmentHome(),
+    usePlanningHome(),
+    usePreventiveHome(),
+    useFleetHome(),
+    useContractsHome(),
+    useReportsHome(),
+    useOrganisationHome(),
+    useOperationsHome(),
+  ];
+  return {
+    counts: parts.flatMap(({ counts }) => present(counts)),
+    rows: parts.flatMap(({ rows }) => present(rows)),
+    tiles: parts.flatMap(({ tiles }) => present(tiles)),
+  };
+}

@@ -1,0 +1,5 @@
+import type { HomePart } from '../../types/home';
+
+export function useReportsHome(): HomePart {
+  return {};
+}

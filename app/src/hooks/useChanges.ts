@@ -1,0 +1,38 @@
+import type { Intent, Saved } from '@fmm/core';
+import { useMemo } from 'react';
+import { useFeedback } from '../context/FeedbackContext';
+import { useWorkspace } from '../context/WorkspaceContext';
+
+const NOT_STORED = 'This device could not store the change. Free some space, or sync what is waiting, and try again.';
+
+export interface Changes {
+  /** Saves all of the changes or none, and gives the reason if none. For forms, which show it themselves. */
+  save(...intents: Intent[]): Promise<Saved>;
+  /** Saves, and tells the person how it went. For buttons. */
+  perform(done: string, ...intents: Intent[]): Promise<boolean>;
+  /** Why the rules would refuse this change right now, or null. */
+  objection(intent: Intent): string | null;
+  allows(intent: Intent): boolean;
+}
+
+export function useChanges(): Changes {
+  const workspace = useWorkspace();
+  const { toast } = useFeedback();
+  return useMemo(() => {
+    const save: Changes['save'] = async (...intents) => {
+      const result = await workspace.device.submit(intents).catch((): Saved => ({ saved: false, reason: NOT_STORED }));
+      if (result.saved) workspace.syncSoon();
+      return result;
+    };
+    return {
+      save,
+      async perform(done, ...intents) {
+        const result = await save(...intents);
+        toast(result.saved ? done : result.reason, { failure: !result.saved });
+        return result.saved;
+      },
+      objection: (intent) => workspace.device.objection(intent),
+      allows: (intent) => workspace.device.objection(intent) === null,
+    };
+  }, [workspace, toast]);
+}

@@ -1,0 +1,17 @@
+import { useSession } from '../context/SessionContext';
+import { WorkspaceContext } from '../context/WorkspaceContext';
+import { CreateOrganisationScreen } from '../screens/accounts/CreateOrganisationScreen';
+import { SignInScreen } from '../screens/accounts/SignInScreen';
+import { MemberNavigator } from './MemberNavigator';
+
+export function AppNavigator() {
+  const { starting, session, workspace } = useSession();
+  if (starting) return null;
+  if (!session) return <SignInScreen />;
+  if (!workspace) return <CreateOrganisationScreen />;
+  return (
+    <WorkspaceContext value={workspace}>
+      <MemberNavigator key={session.user.id} />
+    </WorkspaceContext>
+  );
+}

@@ -1,0 +1,50 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import type { ComponentType } from 'react';
+import { useDeviceState } from '../hooks/sync/useDeviceState';
+import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
+import { UnknownScreen } from '../screens/home/UnknownScreen';
+import { usePalette } from '../theme';
+import type { RouteEntry } from './route';
+import { routes } from './routes';
+
+type AnyRoutes = Record<string, object | undefined>;
+
+const Stack = createNativeStackNavigator<AnyRoutes>();
+const entries = Object.entries(routes) as [string, RouteEntry<unknown>][];
+
+const linking: LinkingOptions<AnyRoutes> = {
+  prefixes: [createURL('/')],
+  // A screen opened by its URL has Home under it, so that Back leads somewhere.
+  config: { initialRouteName: 'Home', screens: Object.fromEntries(entries.map(([name, { path }]) => [name, path])) },
+  filter: (url) => !url.includes('signed-in'),
+};
+
+/** One stack, rooted at Home, whose screens follow the person's role. */
+export function MemberNavigator() {
+  const { dark, page } = usePalette();
+  const role = useDeviceState(
+    ({ view }) => view.get('organisation', view.actor.orgId) && view.get('user', view.actor.id)?.role,
+  );
+  if (!role) return <FirstSyncScreen />;
+  const base = dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...base, colors: { ...base.colors, background: page } }}
+      documentTitle={{ formatter: (options) => `${options?.title ?? 'Home'} · Facility Maintenance` }}
+    >
+      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
+        {entries.map(([name, { title, screen, roles }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={(!roles || roles.includes(role) ? screen : UnknownScreen) as ComponentType}
+            options={{ title }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

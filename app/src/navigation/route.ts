@@ -1,0 +1,18 @@
+import type { Role } from '@fmm/core';
+import type { ReactNode } from 'react';
+
+export interface RouteEntry<Params> {
+  /** Its URL. Parameters that the path doesn't name go in the query, so all of them are text. */
+  path: string;
+  title: string;
+  screen: (props: { route: { params: Params } }) => ReactNode;
+  /** Who may open it. Without this, everyone. */
+  roles?: readonly Role[];
+}
+
+export type RouteTable<Area> = { [Name in keyof Area]: RouteEntry<Area[Name]> };
+
+/** What a list that can show a record beside itself keeps in its URL. */
+export interface PaneParams {
+  open?: string;
+}

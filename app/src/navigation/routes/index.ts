@@ -1,0 +1,46 @@
+import type { RouteTable } from '../route';
+import { assetRoutes, type AssetRoutes } from './assets';
+import { contractRoutes, type ContractRoutes } from './contracts';
+import { equipmentRoutes, type EquipmentRoutes } from './equipment';
+import { fleetRoutes, type FleetRoutes } from './fleet';
+import { generalRoutes, type GeneralRoutes } from './general';
+import { importRoutes, type ImportRoutes } from './imports';
+import { inventoryRoutes, type InventoryRoutes } from './inventory';
+import { organisationRoutes, type OrganisationRoutes } from './organisation';
+import { planningRoutes, type PlanningRoutes } from './planning';
+import { preventiveRoutes, type PreventiveRoutes } from './preventive';
+import { reportRoutes, type ReportRoutes } from './reports';
+import { workOrderRoutes, type WorkOrderRoutes } from './work-orders';
+
+/** Every screen's name and parameters. A path must not be one of the server's routes. */
+export type Routes = GeneralRoutes &
+  AssetRoutes &
+  InventoryRoutes &
+  ImportRoutes &
+  EquipmentRoutes &
+  PreventiveRoutes &
+  PlanningRoutes &
+  WorkOrderRoutes &
+  ContractRoutes &
+  FleetRoutes &
+  ReportRoutes &
+  OrganisationRoutes;
+
+export const routes: RouteTable<Routes> = {
+  ...generalRoutes,
+  ...assetRoutes,
+  ...inventoryRoutes,
+  ...importRoutes,
+  ...equipmentRoutes,
+  ...preventiveRoutes,
+  ...planningRoutes,
+  ...workOrderRoutes,
+  ...contractRoutes,
+  ...fleetRoutes,
+  ...reportRoutes,
+  ...organisationRoutes,
+};
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: { params: Routes[Name] };
+}

@@ -1,0 +1,76 @@
+import { ROLE_NAMES } from '@fmm/core';
+import { OneLineForm } from '../../components/accounts/OneLineForm';
+import { ROLE_LOOKS } from '../../components/accounts/role-look';
+import { WelcomeFrame } from '../../components/frames/WelcomeFrame';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Loading } from '../../components/ui/Loading';
+import { RecordRow } from '../../components/ui/RecordRow';
+import { Stack } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useSignIn } from '../../hooks/accounts/useSignIn';
+
+export function SignInScreen() {
+  const { server, chooseServer, info, busy, problem, withGoogle, withLink, asDemoUser } = useSignIn();
+  const { googleClientId, demoUsers } = info.data ?? {};
+  return (
+    <WelcomeFrame title="Facility Maintenance" subtitle="Where each asset is, what is due, and who did what.">
+      {!!problem && <Callout tone="red">{problem}</Callout>}
+      {chooseServer && (
+        <OneLineForm
+          key={server}
+          label="Server address"
+          placeholder="https://maintenance.example.org"
+          defaultValue={server}
+          button={server ? 'Change server' : 'Connect'}
+          onSubmit={chooseServer}
+        />
+      )}
+      {info.isLoading && <Loading message="Reaching the server…" />}
+      {info.error && (
+        <>
+          <Callout tone="amber">{info.error.message}</Callout>
+          <Button label="Try again" icon="refresh" onPress={() => info.refetch()} />
+        </>
+      )}
+      {demoUsers && (
+        <Stack gap="sm">
+          <Text variant="label" tone="secondary" centred>
+            This is a demo with sample data. Choose a role.
+          </Text>
+          {demoUsers.map(({ email, role }) => (
+            <RecordRow
+              key={email}
+              {...ROLE_LOOKS[role]}
+              title={ROLE_NAMES[role]}
+              subtitle={ROLE_LOOKS[role].does}
+              onPress={() => asDemoUser(email)}
+            />
+          ))}
+        </Stack>
+      )}
+      {!!googleClientId && (
+        <Button
+          kind="primary"
+          icon="logo-google"
+          label="Sign in with Google"
+          busy={busy}
+          onPress={() => withGoogle(googleClientId)}
+        />
+      )}
+      {info.data && !demoUsers && (
+        <OneLineForm
+          label={googleClientId ? 'Or paste a sign-in link' : 'Sign-in link'}
+          hint={
+            googleClientId
+              ? undefined
+              : 'Google sign-in is not set up here. Whoever runs the server can make you a link.'
+          }
+          button="Sign in with the link"
+          busy={busy}
+          onSubmit={withLink}
+        />
+      )}
+    </WelcomeFrame>
+  );
+}

@@ -1,0 +1,58 @@
+import { commands, type Payload } from '@fmm/core';
+import { useState } from 'react';
+import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
+import { FormFrame } from '../../components/frames/FormFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { Section } from '../../components/ui/Card';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+import type { ScreenProps } from '../../navigation/routes';
+import { changedFields, formValues } from '../../utils/form-values';
+import { newId } from '../../utils/new-id';
+
+const FIELDS = ['tag', 'name', 'category', 'unitId', 'location', 'serial', 'acquiredAt', 'valueCents'] as const;
+
+export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
+  const nav = useNav();
+  const { save } = useChanges();
+  const { currency } = useOrganisation();
+  const units = useUnitOptions('own');
+  const editing = route.params?.id !== undefined;
+  const [id] = useState(route.params?.id ?? newId);
+  const asset = useRecords().get('asset', id);
+  const [initial] = useState(() =>
+    formValues(FIELDS, asset ?? { unitId: units.length === 1 ? units[0]?.value : null }),
+  );
+  if (editing && !asset) return <NotFound what="Asset" />;
+
+  return (
+    <FormFrame
+      title={editing ? 'Edit asset' : 'New asset'}
+      initial={initial}
+      schema={commands['asset create'].payload}
+      onSave={(values) =>
+        editing
+          ? save(['asset update', id, changedFields(initial, values) as Payload<'asset update'>])
+          : save(['asset create', id, values as Payload<'asset create'>])
+      }
+      onSaved={editing ? undefined : () => nav.replace('Asset', { id })}
+    >
+      <Section title="What it is" icon="cube">
+        <TextField name="tag" label="Tag" autoCapitalize="characters" />
+        <TextField name="name" label="Name" />
+        <TextField name="category" label="Category" />
+        <TextField name="serial" label="Serial number" autoCapitalize="characters" />
+      </Section>
+      <Section title="Where it is" icon="location" tone="green">
+        {!editing && <ChoiceField name="unitId" label="Unit" options={units} />}
+        <TextField name="location" label="Room" />
+      </Section>
+      <Section title="Purchase" icon="cash" tone="amber">
+        <DateField name="acquiredAt" label="Date acquired" />
+        <NumberField name="valueCents" label={`Value (${currency})`} kind="money" />
+      </Section>
+    </FormFrame>
+  );
+}

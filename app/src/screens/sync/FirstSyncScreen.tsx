@@ -1,0 +1,24 @@
+import { WelcomeFrame } from '../../components/frames/WelcomeFrame';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Loading } from '../../components/ui/Loading';
+import { useSignOut } from '../../hooks/accounts/useSignOut';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
+
+export function FirstSyncScreen() {
+  const { offline, problem, syncNow } = useSyncStatus();
+  const signOut = useSignOut();
+  return (
+    <WelcomeFrame title="Getting ready" subtitle="Your records are copied to this device, so that it works offline.">
+      {offline || problem ? (
+        <>
+          <Callout tone="amber">{problem ?? 'This first copy needs a connection.'}</Callout>
+          <Button kind="primary" label="Try again" icon="refresh" onPress={syncNow} />
+          <Button kind="quiet" label="Sign out" onPress={signOut} />
+        </>
+      ) : (
+        <Loading message="Fetching your records…" />
+      )}
+    </WelcomeFrame>
+  );
+}

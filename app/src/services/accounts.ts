@@ -1,0 +1,33 @@
+import type { Membership, ServerInfo, SessionUser, SignInReply } from '@fmm/core';
+import { api, post } from './api';
+import { onSecretChange, readSecret, writeSecret } from './secrets';
+
+const SESSION = 'session';
+
+export interface Session {
+  server: string;
+  token: string;
+  user: Pick<SessionUser, 'id' | 'orgId' | 'role' | 'email'>;
+}
+
+export async function readSession(): Promise<Session | null> {
+  return JSON.parse((await readSecret(SESSION)) ?? 'null') as Session | null;
+}
+
+export const writeSession = (session: Session | null): Promise<void> =>
+  writeSecret(SESSION, session && JSON.stringify(session));
+export const onSessionChangeElsewhere = (listener: () => void): (() => void) => onSecretChange(SESSION, listener);
+
+export const fetchServerInfo = (server: string): Promise<ServerInfo> => api({ baseURL: server, url: '/auth/options' });
+export const fetchMembership = (): Promise<Membership> => api({ url: '/auth/me' });
+export const createOrganisation = (details: object): Promise<Membership> => post('/organisations', details);
+export const joinOrganisation = (orgId: string): Promise<Membership> => post('/auth/join', { orgId });
+export const revokeSession = (): Promise<unknown> => post('/auth/logout');
+
+export const signInWithToken = (
+  server: string,
+  data: { idToken: string; nonceSecret?: string },
+): Promise<SignInReply> => api({ method: 'post', baseURL: server, url: '/auth/google', data });
+
+export const signInWithCode = (server: string, code: string): Promise<SignInReply> =>
+  api({ method: 'post', baseURL: server, url: '/auth/link', data: { code } });

@@ -1,0 +1,2 @@
+/** A phone decodes barcodes by itself. */
+export const prepareDecoder = async (): Promise<void> => undefined;

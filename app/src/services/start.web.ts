@@ -1,0 +1,12 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+export function prepareStart(): void {
+  // In Google's pop-up window, this hands the answer to the window that opened it.
+  maybeCompleteAuthSession();
+}
+
+export function finishStart(): void {
+  // Both exist only on HTTPS and localhost. Elsewhere the app works, but can't start offline.
+  if (!__DEV__) void navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
+  void navigator.storage?.persist?.();
+}

@@ -1,0 +1,98 @@
+import { TransportError, type Device } from '@fmm/core';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { messageOf } from '../../utils/errors';
+import { listenForEvents } from './event-stream';
+
+const POLL_MS = 30_000;
+const backoffMs = (failures: number): number => Math.min(POLL_MS, 1000 * 2 ** failures);
+
+export interface SyncStatus {
+  offline: boolean;
+  /** Why the last sync failed, if it was not for want of a network. */
+  problem: string | null;
+}
+
+/** Decides when a device syncs: on a change, on an event, on regaining the network, and after a failure. */
+export class SyncLoop {
+  private running: Promise<void> | undefined;
+  private wanted = false;
+  private stopped = false;
+  private failures = 0;
+  private backingOff = false;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private stream: AbortController | undefined;
+  private readonly subscriptions: { remove(): void }[];
+
+  constructor(
+    private readonly device: Device,
+    private readonly report: (status: SyncStatus) => void,
+  ) {
+    this.subscriptions = [
+      addNetworkStateListener(({ isConnected }) => {
+        this.stream?.abort();
+        if (isConnected === false) report({ offline: true, problem: null });
+        else void this.syncNow();
+      }),
+      AppState.addEventListener('change', (state) => state === 'active' && this.syncSoon()),
+    ];
+    void this.syncNow();
+  }
+
+  /** Syncs unless the server has just failed: trying at each new change would use up an op's five tries. */
+  syncSoon(): void {
+    if (!this.backingOff) void this.syncNow();
+  }
+
+  syncNow(): Promise<void> {
+    this.wanted = true;
+    return (this.running ??= this.run().finally(() => (this.running = undefined)));
+  }
+
+  stop(): void {
+    this.stopped = true;
+    clearTimeout(this.timer);
+    this.stream?.abort();
+    for (const subscription of this.subscriptions) subscription.remove();
+  }
+
+  private async run(): Promise<void> {
+    while (this.wanted && !this.stopped) {
+      this.wanted = false;
+      clearTimeout(this.timer);
+      try {
+        await this.device.sync();
+        this.failures = 0;
+        this.backingOff = false;
+        this.report({ offline: false, problem: null });
+        void this.listen();
+      } catch (error) {
+        const offline = error instanceof TransportError && error.kind === 'offline';
+        this.backingOff = !offline;
+        this.wanted &&= offline;
+        this.report({ offline, problem: offline ? null : messageOf(error) });
+        this.syncIn(backoffMs(++this.failures));
+      }
+    }
+  }
+
+  private async listen(): Promise<void> {
+    if (this.stream || this.stopped) return;
+    const openedAt = Date.now();
+    let heard = false;
+    this.stream = new AbortController();
+    await listenForEvents(this.stream, (data) => {
+      heard = true;
+      const catchUp = () => this.syncSoon();
+      this.device.receive(data).then((caughtUp) => caughtUp || catchUp(), catchUp);
+    });
+    this.stream = undefined;
+    // A stream that worked is replaced at once. Where streams don't get through, this is the polling.
+    if (this.failures === 0) this.syncIn(heard && Date.now() - openedAt > 1000 ? 1000 : POLL_MS);
+  }
+
+  private syncIn(delayMs: number): void {
+    clearTimeout(this.timer);
+    if (!this.stopped) this.timer = setTimeout(() => void this.syncNow(), delayMs);
+  }
+}

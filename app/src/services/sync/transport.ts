@@ -1,0 +1,30 @@
+import { TransportError, type PushReply, type Transport } from '@fmm/core';
+import { api, ApiError, post } from '../api';
+
+/** Says whether a failure was a try: it was, if the server can be reached at all. */
+export async function asTransportError(error: unknown): Promise<unknown> {
+  if (!(error instanceof ApiError)) return error;
+  if (error.endsSession) return new TransportError('unauthorised', error.message);
+  // A proxy may answer for a server that is down, and a busy server only asks us to wait.
+  const reachable =
+    error.status !== 429 && (await api<{ status?: string }>({ url: '/health' }).catch(() => null))?.status === 'ok';
+  return new TransportError(
+    reachable ? 'failed' : 'offline',
+    error.status ? error.message : 'The server did not answer in time',
+  );
+}
+
+const rethrow = async (error: unknown): Promise<never> => Promise.reject(await asTransportError(error));
+
+export const transport: Transport = {
+  pull: (since) =>
+    api<string>({
+      url: '/sync',
+      params: { since },
+      // A page is stored as the text that came, so only an error is parsed here.
+      responseType: 'text',
+      transformResponse: (text: string, headers, status) =>
+        status !== 200 && String(headers['content-type']).includes('json') ? (JSON.parse(text) as unknown) : text,
+    }).catch(rethrow),
+  push: (ops, sentAt) => post<PushReply>('/sync/ops', { ops, sentAt }).catch(rethrow),
+};

@@ -1,0 +1,42 @@
+import { qrValueOf } from '@fmm/core';
+import { expect, test } from 'vitest';
+import { launchBrowser } from './support/browser';
+import { foundTestTown, setUpApp, visitAs } from './support/harness';
+import { qrVideo } from './support/qr-video';
+
+const app = setUpApp();
+
+test('acceptance check 7: a move to the same unit is rejected, and a move to another shows in the history', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const id = await admin.add('asset', { tag: '00123', name: 'Projector', unitId: unitA });
+  const person = await app.visit(admin, `/assets/${id}`);
+  await person.tap('Move');
+  await person.choose('Destination', 'Unit A');
+  await person.fill({ Reason: 'Needed there' });
+  await person.tap('Move asset');
+  await person.sees('The asset is already in Unit A');
+  await person.choose('Destination', 'Unit B');
+  await person.tap('Move asset');
+  await person.sees('Unit A → Unit B');
+  await expect.poll(async () => (await admin.records()).all('assetMovement')).toHaveLength(1);
+});
+
+test('acceptance check 8: scanning a QR code opens its asset, and a random one is not found', async () => {
+  const { admin, orgId, unitA } = await foundTestTown(app.server);
+  const id = await admin.add('asset', { tag: '00123', name: 'Projector', unitId: unitA });
+  for (const [code, shown] of [
+    [qrValueOf(orgId, id), 'Projector'],
+    ['https://example.org/menu', 'Asset not found'],
+  ]) {
+    const browser = await launchBrowser(qrVideo(code));
+    try {
+      const person = await visitAs(browser, admin);
+      await person.goOffline();
+      await person.tap('Scan a code');
+      await person.sees(shown);
+      expect(person.page.url().includes(id)).toBe(shown === 'Projector');
+    } finally {
+      await browser.close();
+    }
+  }
+});

@@ -1,0 +1,19 @@
+import { build } from 'esbuild';
+import { join } from 'node:path';
+import { root } from './steps.js';
+
+export const buildServer = () =>
+  build({
+    entryPoints: { cli: join(root, 'server/src/cli/main.ts') },
+    outdir: join(root, 'dist'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: ['better-sqlite3-multiple-ciphers', 'pg-native'],
+    // The CommonJS packages in the bundle still call require().
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+    logLevel: 'warning',
+  });

@@ -1,0 +1,48 @@
+import { cp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { EXPO_ENV, root, run } from './steps.js';
+
+const web = join(root, 'dist/web');
+
+/** Files that libraries would otherwise fetch from a CDN. */
+const VENDORED = {
+  'zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
+};
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+  await writeFile(
+    `${file}.br`,
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+}
+
+export async function buildWeb() {
+  console.log('Building the web app…');
+  run('npx expo export --platform web --output-dir dist', { cwd: join(root, 'app'), env: EXPO_ENV });
+  await rm(web, { recursive: true, force: true });
+  await rename(join(root, 'app/dist'), web);
+  for (const [name, source] of Object.entries(VENDORED))
+    await cp(join(root, 'node_modules', source), join(web, 'vendor', name));
+  await generateSW({
+    globDirectory: web,
+    globPatterns: ['**/*.{html,js,mjs,css,ttf,wasm,png,svg,json}'],
+    globIgnores: [],
+    swDest: join(web, 'service-worker.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(auth|health)\b/, /\.\w+$/],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  const files = await readdir(web, { recursive: true });
+  await Promise.all(
+    files.filter((name) => /\.(m?js|css|ttf|wasm)$/.test(name)).map((name) => precompress(join(web, name))),
+  );
+}

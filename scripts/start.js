@@ -1,0 +1,2 @@
+await import('./build.js');
+await import('../dist/cli.js');

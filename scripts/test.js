@@ -1,0 +1,13 @@
+import { join } from 'node:path';
+import { EXPO_ENV, root, run } from './steps.js';
+
+await import('./build.js');
+(await import('./ensure-browser.js')).ensureBrowser();
+
+for (const script of ['lint', 'types', 'test:screens']) run(`npm run ${script}`);
+// The phone bundles catch imports that only the web accepts.
+run('npx expo export --platform android --platform ios --no-bytecode --no-minify --output-dir .expo/phone-bundles', {
+  cwd: join(root, 'app'),
+  env: EXPO_ENV,
+});
+for (const script of ['test:unit', 'test:e2e']) run(`npm run ${script}`);
