@@ -13,9 +13,21 @@ export interface Settings {
   keyFile: string;
   googleClientIds: string[];
   googleJwksUrl: string;
+  /** Where the web map's tiles come from, with `{z}`, `{x}` and `{y}`. Without it the ground is plain. */
+  mapTileUrl?: string;
+  /** The credit that the tiles' provider asks for, as plain text. */
+  mapAttribution?: string;
 }
 
 export const userFolders = envPaths('facility-maintenance', { suffix: '' });
+
+function readTileUrl(address: string | undefined): string | undefined {
+  if (!address) return undefined;
+  // The host must be a fixed one, so that its origin can be named in the content security policy.
+  const hasFixedHost = /^https?:\/\/[\w.:-]+\//.test(address) && URL.canParse(address);
+  if (hasFixedHost && ['{z}', '{x}', '{y}'].every((part) => address.includes(part))) return address;
+  throw new SetupError('MAP_TILE_URL must look like https://tiles.example.org/{z}/{x}/{y}.png.');
+}
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const port = Number(env.PORT || 3000);
@@ -27,5 +39,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     keyFile: resolve(env.DATA_KEY_FILE || join(userFolders.config, 'data.key')),
     googleClientIds: (env.GOOGLE_CLIENT_IDS ?? '').split(/[\s,]+/).filter(Boolean),
     googleJwksUrl: env.GOOGLE_JWKS_URL || GOOGLE_JWKS_URL,
+    mapTileUrl: readTileUrl(env.MAP_TILE_URL),
+    mapAttribution: env.MAP_ATTRIBUTION || undefined,
   };
 }

@@ -78,6 +78,9 @@ export interface SignInReply extends Membership {
 /** What the app may know of a server before anyone signs in. */
 export interface ServerInfo {
   googleClientId: string | null;
+  /** The web map's tile address and its credit, where the operator has set them. */
+  mapTileUrl?: string;
+  mapAttribution?: string;
   /** The people to choose from on a demo server. */
   demoUsers?: { email: string; displayName: string; role: Role }[];
 }

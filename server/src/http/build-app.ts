@@ -36,6 +36,8 @@ export async function buildApp(
     api.get('/health', PUBLIC, async () => ({ status: 'ok' }));
     api.get('/auth/options', PUBLIC, async (): Promise<ServerInfo> => ({
       googleClientId: services.settings.googleClientIds[0] ?? null,
+      mapTileUrl: services.settings.mapTileUrl,
+      mapAttribution: services.settings.mapAttribution,
       demoUsers,
     }));
     for (const addRoutes of routes) addRoutes(api, services);
