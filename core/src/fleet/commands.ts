@@ -1,4 +1,10 @@
 import type { Reaction } from '../commands/command';
-export const fleetCommands = {};
+import { createVehicle, deleteVehicle, updateVehicle } from './vehicles';
+
+export const fleetCommands = {
+  'vehicle create': createVehicle,
+  'vehicle update': updateVehicle,
+  'vehicle delete': deleteVehicle,
+};
 
 export const fleetReactions: Reaction[] = [];

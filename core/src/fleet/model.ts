@@ -1,13 +1,41 @@
 import type { EntityTable, Stamped } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 
+export const VEHICLE_STATUSES = ['active', 'workshop', 'inactive'] as const;
+export type VehicleStatus = (typeof VEHICLE_STATUSES)[number];
+
+export const VEHICLE_STATUS_NAMES: Record<VehicleStatus, string> = {
+  active: 'Active',
+  workshop: 'In workshop',
+  inactive: 'Inactive',
+};
+
+export const ROUTE_KINDS = ['transport', 'mowing'] as const;
+export type RouteKind = (typeof ROUTE_KINDS)[number];
+
+export const ROUTE_KIND_NAMES: Record<RouteKind, string> = { transport: 'Transport', mowing: 'Mowing' };
+
+export const RUN_STATUSES = ['planned', 'running', 'done', 'skipped'] as const;
+export type RunStatus = (typeof RUN_STATUSES)[number];
+
+export const RUN_STATUS_NAMES: Record<RunStatus, string> = {
+  planned: 'Planned',
+  running: 'Running',
+  done: 'Done',
+  skipped: 'Skipped',
+};
+
 export interface Vehicle extends Stamped {
   plate: string;
+  /** The plate without case, spaces or dashes. No two vehicles share it. */
+  plateKey: string;
   model: string;
   year: number | null;
   unitId: string;
   odometerKm: number;
-  status: 'active' | 'workshop' | 'inactive';
+  status: VehicleStatus;
+  /** Where it was before, oldest first. Reports count kilometres under the unit that had it then. */
+  pastUnits: { unitId: string; until: Instant }[];
 }
 
 export interface OdometerReading extends Stamped {
@@ -22,7 +50,7 @@ export interface OdometerReading extends Stamped {
 
 export interface Route extends Stamped {
   name: string;
-  kind: 'transport' | 'mowing';
+  kind: RouteKind;
   unitId: string;
   vehicleId: string | null;
   areas: string[];
@@ -34,7 +62,7 @@ export interface RouteRun extends Stamped {
   routeId: string;
   date: CalendarDate;
   driverId: string | null;
-  status: 'planned' | 'running' | 'done' | 'skipped';
+  status: RunStatus;
   startKm: number | null;
   endKm: number | null;
 }

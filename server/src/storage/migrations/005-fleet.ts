@@ -2,9 +2,18 @@ import { createRecordTable, type Migration } from './record-table';
 
 export const fleet: Migration = async (db) => {
   await createRecordTable(db, 'vehicle', {
-    columns: { plate: 'text', model: 'text', year: 'integer?', unitId: 'text', odometerKm: 'integer', status: 'text' },
+    columns: {
+      plate: 'text',
+      plateKey: 'text',
+      pastUnits: 'json',
+      model: 'text',
+      year: 'integer?',
+      unitId: 'text',
+      odometerKm: 'integer',
+      status: 'text',
+    },
     references: { unitId: 'unit' },
-    indexes: ['unitId'],
+    indexes: ['unitId', 'plateKey'],
   });
   await createRecordTable(db, 'odometerReading', {
     columns: {
@@ -22,6 +31,7 @@ export const fleet: Migration = async (db) => {
   await createRecordTable(db, 'route', {
     columns: { name: 'text', kind: 'text', unitId: 'text', vehicleId: 'text?', areas: 'json', scheduleDays: 'json' },
     references: { unitId: 'unit', vehicleId: 'vehicle' },
+    indexes: ['unitId', 'vehicleId'],
   });
   await createRecordTable(db, 'routeRun', {
     columns: {

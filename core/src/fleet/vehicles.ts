@@ -1,0 +1,94 @@
+import { command } from '../commands/command';
+import type { Context } from '../commands/context';
+import { reject } from '../commands/refusal';
+import { MANAGERS } from '../organisation/model';
+import * as field from '../values/fields';
+import { foldText } from '../values/text';
+import { VEHICLE_STATUSES } from './model';
+
+export const MAX_KM = 9_999_999;
+
+const vehicleFields = {
+  plate: field.filledText('Plate', 24),
+  model: field.text('Model').nullable(),
+  year: field.whole('Year', 1900, 2199).nullable(),
+  unitId: field.id('Unit'),
+  status: field.choice('Status', VEHICLE_STATUSES),
+};
+
+export const plateKeyOf = (plate: string): string => foldText(plate).replace(/[\s.-]/g, '');
+
+function claimPlate(ctx: Context, vehicleId: string, plate: string): { plate: string; plateKey: string } {
+  const plateKey = plateKeyOf(plate);
+  const holder = ctx.find('vehicle', 'plateKey', plateKey).find((vehicle) => vehicle.id !== vehicleId);
+  return holder ? reject(`${holder.plate} is already in the fleet`) : { plate: plate.trim(), plateKey };
+}
+
+export const createVehicle = command({
+  act: 'register a vehicle',
+  roles: MANAGERS,
+  payload: field.shape({
+    ...vehicleFields,
+    plate: vehicleFields.plate.required(),
+    unitId: vehicleFields.unitId.required(),
+    odometerKm: field.whole('Odometer', 0, MAX_KM).nullable(),
+  }),
+  run(ctx, id, { plate, model, year = null, unitId, status = 'active', odometerKm = null }) {
+    ctx.create('vehicle', id, {
+      ...claimPlate(ctx, id, plate),
+      model: model?.trim() ?? '',
+      year,
+      unitId,
+      status,
+      odometerKm: odometerKm ?? 0,
+      pastUnits: [],
+    });
+    ctx.needOpenUnit(unitId);
+    if (odometerKm === null) return;
+    // As a reading, the starting figure bounds later ones, starts the first trip and can be voided.
+    ctx.create('odometerReading', ctx.newId('odometerReading'), {
+      vehicleId: id,
+      km: odometerKm,
+      readAt: ctx.now,
+      userId: ctx.actor.id,
+      lat: null,
+      lng: null,
+      note: 'Starting odometer',
+    });
+  },
+});
+
+export const updateVehicle = command({
+  act: 'edit a vehicle',
+  roles: MANAGERS,
+  payload: field.shape(vehicleFields),
+  run(ctx, id, { plate, model, unitId, ...changes }) {
+    const vehicle = ctx.need('vehicle', id);
+    const moved = unitId !== undefined && unitId !== vehicle.unitId;
+    if (moved) ctx.needOpenUnit(unitId);
+    ctx.update('vehicle', id, {
+      ...changes,
+      ...(plate && claimPlate(ctx, id, plate)),
+      ...(moved && { unitId, pastUnits: [...vehicle.pastUnits, { unitId: vehicle.unitId, until: ctx.now }] }),
+      model: model === null ? '' : model?.trim(),
+    });
+  },
+});
+
+export const deleteVehicle = command({
+  act: 'delete a vehicle',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    const { plate } = ctx.need('vehicle', id);
+    const readings = ctx.find('odometerReading', 'vehicleId', id);
+    const work = [...ctx.find('workOrder', 'targetId', id), ...ctx.find('maintenanceRecord', 'targetId', id)];
+    const plans = ctx.find('preventivePlan', 'targetId', id);
+    const [route] = ctx.find('route', 'vehicleId', id);
+    if (readings.length > 1 || work.length > 0) reject(`${plate} has a history. Mark it inactive instead.`);
+    if (plans.length > 0) reject(`Delete the plans of ${plate} first`);
+    if (route) reject(`The route ${route.name} uses ${plate}`);
+    for (const reading of readings) ctx.remove('odometerReading', reading.id);
+    ctx.remove('vehicle', id);
+  },
+});
