@@ -1,0 +1,45 @@
+import type { Reader } from '../records/types';
+import type { Instant } from '../values/dates';
+import { compareKeys } from '../values/text';
+
+/** An hour meter on equipment, or a vehicle's odometer. Both follow the same rules. */
+export interface Meter {
+  targetType: 'equipment' | 'vehicle';
+  targetId: string;
+}
+
+/** A `meterReading` or an `odometerReading`, in the meter's own unit. */
+export interface Reading {
+  id: string;
+  value: number;
+  readAt: Instant;
+  userId: string;
+}
+
+export const METER_UNITS = { equipment: 'hours', vehicle: 'km' } as const;
+
+const numbers = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });
+
+/** "50,000 km", "120.5 hours". */
+export const meterText = (targetType: Meter['targetType'], value: number): string =>
+  `${numbers.format(value)} ${value === 1 && targetType === 'equipment' ? 'hour' : METER_UNITS[targetType]}`;
+
+/** What the meter shows now, or null if it has never been read. */
+export const meterValue = (db: Reader, { targetType, targetId }: Meter): number | null =>
+  (targetType === 'vehicle' ? db.get('vehicle', targetId)?.odometerKm : db.get('equipment', targetId)?.hours) ?? null;
+
+/** Oldest first, without voided ones. */
+export function readingsOf(db: Reader, { targetType, targetId }: Meter): Reading[] {
+  const records =
+    targetType === 'vehicle'
+      ? db.find('odometerReading', 'vehicleId', targetId)
+      : db.find('meterReading', 'equipmentId', targetId);
+  return records
+    .map((each) => ({
+      id: each.id,
+      value: 'km' in each ? each.km : each.hours,
+      readAt: each.readAt,
+      userId: each.userId,
+    }))
+    .sort((a, b) => compareKeys(a.readAt, b.readAt) || a.value - b.value);
+}

@@ -1,0 +1,50 @@
+import type { Reader } from '../records/types';
+import type { Instant } from '../values/dates';
+import { meterText, meterValue, readingsOf, type Meter, type Reading } from './meter';
+
+const LONGEST_PLAIN_TRIP_KM = 2000;
+const HOUR_MS = 3_600_000;
+// Log sheets are often typed up weeks after they were written, so the clock alone would be too strict.
+const GRACE_HOURS = 31 * 24;
+
+export interface ReadingProblem {
+  /** A `jump` can be confirmed; the others can't be saved. */
+  kind: 'belowEarlier' | 'aboveLater' | 'jump';
+  message: string;
+  /** When the reading that it clashes with was taken. */
+  neighbourAt: Instant;
+}
+
+type Neighbour = Pick<Reading, 'value' | 'readAt'>;
+
+function neighbours(db: Reader, meter: Meter, at: Instant): { earlier?: Neighbour; later?: Neighbour } {
+  const readings = readingsOf(db, meter);
+  if (readings.length === 0) {
+    const value = meterValue(db, meter);
+    return value ? { earlier: { value, readAt: at } } : {};
+  }
+  const place = readings.filter((each) => each.readAt <= at).length;
+  return { earlier: readings[place - 1], later: readings[place] };
+}
+
+/** Checks a reading against those taken just before and just after it, however late it arrives. */
+export function readingProblem(db: Reader, meter: Meter, value: number, at: Instant): ReadingProblem | null {
+  const { earlier, later } = neighbours(db, meter, at);
+  const text = (amount: number): string => meterText(meter.targetType, amount);
+  if (earlier && value < earlier.value) {
+    const message = `The reading must be at least the last one, ${text(earlier.value)}`;
+    return { kind: 'belowEarlier', message, neighbourAt: earlier.readAt };
+  }
+  if (later && value > later.value) {
+    const message = `The reading can't be more than the one taken after it, ${text(later.value)}`;
+    return { kind: 'aboveLater', message, neighbourAt: later.readAt };
+  }
+  // A later reading that is as high already vouches for a jump.
+  if (!earlier || later) return null;
+  const gain = value - earlier.value;
+  const hoursPassed = (Date.parse(at) - Date.parse(earlier.readAt)) / HOUR_MS;
+  const plausible = meter.targetType === 'vehicle' ? LONGEST_PLAIN_TRIP_KM : hoursPassed + GRACE_HOURS;
+  if (gain <= plausible) return null;
+  const message = `That is a jump of ${text(gain)} since the last reading. Confirm it if it is right.`;
+  return { kind: 'jump', message, neighbourAt: earlier.readAt };
+}

@@ -1,0 +1,55 @@
+import type { Context } from '../commands/context';
+import { reject } from '../commands/refusal';
+import type { Entity, Fields } from '../records/types';
+import type { Instant } from '../values/dates';
+import { readingsOf, type Meter } from './meter';
+import { readingProblem } from './reading-rules';
+
+export interface NewReading extends Meter {
+  /** In the meter's km or hours. */
+  value: number;
+  /** Now, unless the reading was taken earlier. */
+  readAt?: Instant;
+  confirmJump?: boolean;
+  /** These three are kept for vehicles only. */
+  lat?: number | null;
+  lng?: number | null;
+  note?: string | null;
+}
+
+export const READING_ENTITIES = { equipment: 'meterReading', vehicle: 'odometerReading' } as const;
+
+function showLatest(ctx: Context, meter: Meter): void {
+  const latest = readingsOf(ctx, meter).at(-1)?.value ?? null;
+  if (meter.targetType === 'vehicle') ctx.update('vehicle', meter.targetId, { odometerKm: latest ?? 0 });
+  else ctx.update('equipment', meter.targetId, { hours: latest });
+}
+
+function createOrRevive<E extends Entity>(ctx: Context, entity: E, id: string, fields: Fields<E>): void {
+  if (ctx.source.get(entity, id)?.deletedAt) ctx.revive(entity, id, fields);
+  else ctx.create(entity, id, fields);
+}
+
+/**
+ * Checks a reading, stores it and brings the meter up to date. Whether the actor may see the
+ * target is for the caller to check. A new vehicle's first odometer value comes through here too.
+ */
+export function addReading(ctx: Context, id: string, reading: NewReading): void {
+  const { targetId, value, readAt = ctx.now, lat = null, lng = null, note = null } = reading;
+  const problem = readingProblem(ctx, reading, value, readAt);
+  if (problem && !(problem.kind === 'jump' && reading.confirmJump)) reject(problem.message);
+  const taken = { readAt, userId: ctx.actor.id };
+  if (reading.targetType === 'vehicle') {
+    if (!Number.isInteger(value)) reject('An odometer reading must be a whole number of km');
+    createOrRevive(ctx, 'odometerReading', id, { vehicleId: targetId, km: value, lat, lng, note, ...taken });
+  } else {
+    createOrRevive(ctx, 'meterReading', id, { equipmentId: targetId, hours: value, ...taken });
+  }
+  showLatest(ctx, reading);
+}
+
+/** The meter falls back to the latest reading that is left. */
+export function voidReading(ctx: Context, meter: Meter, id: string): void {
+  ctx.remove(READING_ENTITIES[meter.targetType], id);
+  showLatest(ctx, meter);
+}
