@@ -1,8 +1,16 @@
+import { MANAGERS } from '../organisation/model';
 import type { EntityTable, Stamped } from '../records/types';
 import type { Instant } from '../values/dates';
 
 export const PRIORITIES = ['low', 'medium', 'high', 'urgent'] as const;
 export type Priority = (typeof PRIORITIES)[number];
+
+export const PRIORITY_NAMES: Record<Priority, string> = {
+  low: 'Low',
+  medium: 'Medium',
+  high: 'High',
+  urgent: 'Urgent',
+};
 
 export const ORDER_STATUSES = ['open', 'assigned', 'in_progress', 'waiting', 'done', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
@@ -19,7 +27,17 @@ export const ORDER_STATUS_NAMES: Record<OrderStatus, string> = {
 export const TARGETS = ['asset', 'equipment', 'vehicle'] as const;
 export type Target = (typeof TARGETS)[number];
 
-export type WorkKind = 'corrective' | 'preventive';
+export const WORK_KINDS = ['corrective', 'preventive'] as const;
+export type WorkKind = (typeof WORK_KINDS)[number];
+
+export const WORK_KIND_NAMES: Record<WorkKind, string> = { corrective: 'Corrective', preventive: 'Preventive' };
+
+/** A moment when an order left a unit or an assignee, who may still hold notes for it offline. */
+export interface Departure {
+  unitId: string | null;
+  assigneeId: string | null;
+  at: Instant;
+}
 
 export interface WorkOrder extends Stamped {
   /** Null until the server has given it one. */
@@ -42,6 +60,24 @@ export interface WorkOrder extends Stamped {
   /** The meter at finishing, in the target's km or hours. */
   reading: number | null;
   planId: string | null;
+  departures: Departure[] | null;
+}
+
+export interface CostLine extends Stamped {
+  workOrderId: string;
+  description: string;
+  qty: number;
+  unitPriceCents: number;
+  totalCents: number;
+}
+
+/** Tells the managers that someone's notes reached an order that had been taken from them. */
+export interface Notice extends Stamped {
+  workOrderId: string;
+  /** The order's number and title, since it may no longer be there to look up. */
+  orderLabel: string;
+  userId: string;
+  cause: 'cancelled' | 'withdrawn' | 'moved';
 }
 
 export interface Comment extends Stamped {
@@ -82,6 +118,8 @@ export interface MaintenanceRecord extends Stamped {
 export interface WorkOrderRecords {
   workOrder: WorkOrder;
   comment: Comment;
+  costLine: CostLine;
+  notice: Notice;
   statusChange: StatusChange;
   maintenanceRecord: MaintenanceRecord;
 }
@@ -91,6 +129,8 @@ const itsTarget = { field: 'targetId', typeField: 'targetType', entities: TARGET
 export const workOrderEntities: EntityTable<WorkOrderRecords> = {
   workOrder: { noun: 'work order', units: (order) => [order.unitId], parents: [itsTarget] },
   comment: { noun: 'comment', parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
+  costLine: { noun: 'cost line', parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
+  notice: { noun: 'notice', audience: (actor) => MANAGERS.includes(actor.role) },
   statusChange: {
     noun: 'status change',
     historyOnly: true,

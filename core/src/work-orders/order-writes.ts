@@ -22,6 +22,7 @@ export function openOrder(ctx: Context, id: string, fields: NewOrder): WorkOrder
     doneAt: null,
     reading: null,
     planId: null,
+    departures: null,
     ...fields,
     number: ctx.nextNumber('workOrder'),
     status: fields.assigneeId ? 'assigned' : 'open',

@@ -20,15 +20,31 @@ export const workOrders: Migration = async (db) => {
       doneAt: 'text?',
       reading: 'decimal?',
       planId: 'text?',
+      departures: 'json?',
     },
     references: { unitId: 'unit', planId: 'preventivePlan', contractId: 'contract' },
-    indexes: ['targetId'],
+    indexes: ['targetId', 'assigneeId', 'unitId', 'planId', 'contractId'],
     unique: [['number']],
   });
   await createRecordTable(db, 'comment', {
     columns: { workOrderId: 'text', userId: 'text', text: 'text' },
     references: { workOrderId: 'workOrder' },
     indexes: ['workOrderId'],
+  });
+  await createRecordTable(db, 'costLine', {
+    columns: {
+      workOrderId: 'text',
+      description: 'text',
+      qty: 'decimal',
+      unitPriceCents: 'integer',
+      totalCents: 'integer',
+    },
+    references: { workOrderId: 'workOrder' },
+    indexes: ['workOrderId'],
+  });
+  await createRecordTable(db, 'notice', {
+    columns: { workOrderId: 'text', orderLabel: 'text', userId: 'text', cause: 'text' },
+    references: { workOrderId: 'workOrder' },
   });
   await createRecordTable(db, 'statusChange', {
     columns: {
@@ -60,6 +76,6 @@ export const workOrders: Migration = async (db) => {
       notes: 'text',
     },
     references: { unitId: 'unit', workOrderId: 'workOrder' },
-    indexes: ['targetId', 'workOrderId'],
+    indexes: ['targetId', 'workOrderId', 'planId'],
   });
 };

@@ -1,0 +1,35 @@
+import type { Context } from '../commands/context';
+import { reject } from '../commands/refusal';
+import { MAINTAINERS, MANAGERS, type User } from '../organisation/model';
+import { canSee } from '../records/scope';
+import type { Actor, Source } from '../records/types';
+import type { WorkOrder } from './model';
+
+export const isManager = (actor: Actor): boolean => MANAGERS.includes(actor.role);
+
+export const isVehicleDefect = (order: Pick<WorkOrder, 'type' | 'targetType'>): boolean =>
+  order.targetType === 'vehicle' && order.type === 'corrective';
+
+/** Whether this person, who sees the order, may add comments and files to it. */
+export const mayAddNotes = (actor: Actor, order: WorkOrder): boolean =>
+  MAINTAINERS.includes(actor.role) || (actor.role === 'driver' && isVehicleDefect(order));
+
+/** Whether this person may start, pause and finish the order. */
+export const mayCarryOut = (actor: Actor, order: WorkOrder): boolean =>
+  isManager(actor) || (actor.role === 'technician' && order.assigneeId === actor.id);
+
+export const canBeAssigned = (source: Source, user: User, order: WorkOrder): boolean =>
+  user.active && MAINTAINERS.includes(user.role) && canSee(source, user, 'workOrder', order);
+
+/** Assigning is the approval, which a plan has already given to its own orders. */
+export function checkAssignment(ctx: Context, order: WorkOrder, assigneeId: string): void {
+  if (!isManager(ctx.actor)) {
+    if (order.type !== 'preventive') reject('Only a manager can assign this order');
+    if (assigneeId !== ctx.actor.id) reject('You can only take an order for yourself');
+    if (order.assigneeId && order.assigneeId !== assigneeId) reject('Someone else has taken this order');
+  }
+  const user = ctx.need('user', assigneeId);
+  if (!canBeAssigned(ctx.source, user, order)) {
+    reject('An order can only go to an active technician of its unit, a manager or an administrator');
+  }
+}

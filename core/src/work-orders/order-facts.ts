@@ -1,0 +1,26 @@
+import type { Reader } from '../records/types';
+import type { Instant } from '../values/dates';
+import { compareKeys } from '../values/text';
+import type { StatusChange, WorkOrder } from './model';
+import { isUnfinished } from './order-writes';
+
+export const orderNumber = ({ number }: WorkOrder): string => (number === null ? 'Number pending' : `#${number}`);
+
+export const orderLabel = (order: WorkOrder): string =>
+  order.number === null ? order.title : `#${order.number} ${order.title}`;
+
+export const isOrderOverdue = (order: WorkOrder, now: Instant): boolean =>
+  order.dueAt !== null && order.dueAt < now && isUnfinished(order);
+
+/** An order's steps, oldest first. */
+export const orderSteps = (db: Reader, orderId: string): StatusChange[] =>
+  [...db.find('statusChange', 'parentId', orderId)].sort((a, b) => compareKeys(a.at, b.at));
+
+/** How long the order has been in progress up to `now`, without its pauses. */
+export function workedMs(steps: readonly StatusChange[], now: Instant): number {
+  let worked = 0;
+  steps.forEach((step, at) => {
+    if (step.to === 'in_progress') worked += Math.max(Date.parse(steps[at + 1]?.at ?? now) - Date.parse(step.at), 0);
+  });
+  return worked;
+}

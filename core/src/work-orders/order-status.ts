@@ -1,0 +1,115 @@
+import { command } from '../commands/command';
+import type { Context } from '../commands/context';
+import { conflict, reject } from '../commands/refusal';
+import { MAINTAINERS } from '../organisation/model';
+import type { Actor, Reader } from '../records/types';
+import * as field from '../values/fields';
+import { checkAssignment, isManager, mayCarryOut } from './access';
+import { ORDER_STATUS_NAMES, ORDER_STATUSES, type OrderStatus, type WorkOrder } from './model';
+import { isUnfinished, recordStatusChange, setOrderStatus } from './order-writes';
+
+export type OrderMove = 'assign' | 'start' | 'pause' | 'resume' | 'finish' | 'cancel' | 'reopen';
+
+const MOVES: Record<OrderStatus, Partial<Record<OrderStatus, OrderMove>>> = {
+  open: { assigned: 'assign', cancelled: 'cancel' },
+  assigned: { in_progress: 'start', cancelled: 'cancel' },
+  in_progress: { waiting: 'pause', done: 'finish', cancelled: 'cancel' },
+  waiting: { in_progress: 'resume', done: 'finish', cancelled: 'cancel' },
+  done: { in_progress: 'reopen' },
+  cancelled: {},
+};
+
+const mayTake = (actor: Actor, order: WorkOrder): boolean =>
+  actor.role === 'technician' && order.type === 'preventive' && !order.assigneeId;
+
+function whyNot(actor: Actor, order: WorkOrder, move: OrderMove): string | undefined {
+  if (isManager(actor)) return undefined;
+  if (move === 'assign') return mayTake(actor, order) ? undefined : 'Only a manager can assign this order';
+  if (move === 'cancel' || move === 'reopen') return `Only a manager can ${move} an order`;
+  return mayCarryOut(actor, order) ? undefined : `Only its assignee or a manager can ${move} this order`;
+}
+
+/** The status moves that this person may make now. */
+export const movesFor = (actor: Actor, order: WorkOrder): OrderMove[] =>
+  Object.values(MOVES[order.status]).filter((move) => !whyNot(actor, order, move));
+
+/** Whether this person may hand over, or take over, an order that is already approved. */
+export const mayReassign = (actor: Actor, order: WorkOrder): boolean =>
+  order.status !== 'open' && isUnfinished(order) && (isManager(actor) || mayTake(actor, order));
+
+export const CLOSING_NEEDS_EVIDENCE = 'Closing needs at least one comment or a photo';
+
+/** A photo that is still uploading counts. */
+export function hasEvidence(db: Reader, orderId: string): boolean {
+  const comments = db.find('comment', 'workOrderId', orderId);
+  const files = db.find('attachment', 'parentId', orderId);
+  return comments.length > 0 || files.some((file) => file.mime.startsWith('image/') && file.uploadState !== 'failed');
+}
+
+const statusWord = (status: OrderStatus): string => ORDER_STATUS_NAMES[status].toLowerCase();
+
+function needMove(ctx: Context, order: WorkOrder, from: OrderStatus, to: OrderStatus): OrderMove {
+  if (order.status !== from) {
+    conflict(
+      `This order was changed to "${ORDER_STATUS_NAMES[order.status]}" before your change to ` +
+        `"${ORDER_STATUS_NAMES[to]}" arrived, so it keeps that status`,
+    );
+  }
+  const move = MOVES[from][to] ?? reject(`An order can't go from ${statusWord(from)} to ${statusWord(to)}`);
+  const refusal = whyNot(ctx.actor, order, move);
+  return refusal ? reject(refusal) : move;
+}
+
+export const changeOrderStatus = command({
+  act: "change an order's status",
+  roles: MAINTAINERS,
+  payload: field.shape({
+    from: field.choice('Current status', ORDER_STATUSES).required(),
+    to: field.choice('New status', ORDER_STATUSES).required(),
+    assigneeId: field.id('Assignee').nullable(),
+    reason: field.text('Reason', 500).nullable(),
+    doneAt: field.dateOrInstant('Date done').nullable(),
+    reading: field.decimal('Reading', 0, 100_000_000).nullable(),
+  }),
+  run(ctx, id, payload) {
+    const order = ctx.need('workOrder', id);
+    const { to } = payload;
+    const move = needMove(ctx, order, payload.from, to);
+    const reason = payload.reason?.trim() || null;
+    if (!reason && move === 'pause') reject('Give a reason for pausing');
+    if (!reason && move === 'cancel' && order.type === 'preventive') reject('Give a reason for skipping this work');
+
+    if (move === 'assign') {
+      const assigneeId = payload.assigneeId ?? ctx.actor.id;
+      checkAssignment(ctx, order, assigneeId);
+      setOrderStatus(ctx, order, to, { reason, assigneeId });
+    } else if (move === 'finish') {
+      const { reading = null } = payload;
+      if (!hasEvidence(ctx, id)) reject(CLOSING_NEEDS_EVIDENCE);
+      if (order.targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
+        reject('An odometer reading must be a whole number');
+      }
+      setOrderStatus(ctx, order, to, { reason, reading, doneAt: ctx.pastInstant(payload.doneAt, 'The date done') });
+    } else {
+      setOrderStatus(ctx, order, to, move === 'reopen' ? { reason, doneAt: null, reading: null } : { reason });
+    }
+  },
+});
+
+export const reassignOrder = command({
+  act: 'hand over a work order',
+  roles: MAINTAINERS,
+  payload: field.shape({ assigneeId: field.id('Assignee').required() }),
+  run(ctx, id, { assigneeId }) {
+    const order = ctx.need('workOrder', id);
+    const { status } = order;
+    if (!isUnfinished(order)) conflict(`This order is already ${statusWord(status)}`);
+    checkAssignment(ctx, order, assigneeId);
+    if (status === 'open') {
+      setOrderStatus(ctx, order, 'assigned', { assigneeId });
+    } else if (assigneeId !== order.assigneeId) {
+      recordStatusChange(ctx, { parentType: 'workOrder', parentId: id, from: status, to: status, assigneeId });
+      ctx.update('workOrder', id, { assigneeId });
+    }
+  },
+});
