@@ -11,12 +11,20 @@ export const ASSET_STATUS_NAMES: Record<AssetStatus, string> = {
   disposed: 'Disposed',
 };
 
+export interface Loan {
+  lenderUnitId: string;
+  /** The room that it goes back to. */
+  lenderLocation: string | null;
+  returnBy: CalendarDate;
+}
+
 export interface Asset extends Stamped {
   tag: string;
   /** The tag without case or outer spaces, unique in the organisation. */
   tagKey: string;
   name: string;
   category: string | null;
+  /** Whose books it is on. In transit, that is still the sender. */
   unitId: string;
   /** The room. */
   location: string | null;
@@ -26,7 +34,12 @@ export interface Asset extends Stamped {
   acquiredAt: CalendarDate | null;
   valueCents: number | null;
   lastMovementId: string | null;
+  /** Disposal is final, and never dated before the last movement. */
   disposedAt: Instant | null;
+  /** The transfer that it is in transit on, and where that goes. */
+  transferId: string | null;
+  transitToUnitId: string | null;
+  loan: Loan | null;
 }
 
 export interface AssetMovement extends Stamped {
@@ -38,16 +51,93 @@ export interface AssetMovement extends Stamped {
   fromLocation: string | null;
   toLocation: string | null;
   reason: string;
+  /** Who moved it or, on a transfer with receipt, who accepted it. */
   userId: string;
+  /** Never earlier than the step before. `createdAt` is when the move was entered. */
   movedAt: Instant;
+  transferId: string | null;
+  /** Kept here because not everyone who sees the asset sees the transfer. */
+  transferNumber: number | null;
+  /** The count whose correction this is. */
+  stocktakeId: string | null;
+  /** The movement that this one undoes. */
+  reversesId: string | null;
+  returnBy: CalendarDate | null;
+  /** The loan as it stood before, which a reversal restores. */
+  priorLoan: Loan | null;
+}
+
+/** An asset as it was when it was sent, since either unit may lose sight of it. */
+export interface TransferLine {
+  assetId: string;
+  tag: string;
+  name: string;
+  serial: string | null;
+  valueCents: number | null;
+}
+
+export interface LeftOutLine {
+  assetId: string;
+  /** Tag and name, unless the sender couldn't see the asset. */
+  label: string | null;
+  reason: string;
+}
+
+export type TransitOutcome = 'received' | 'refused' | 'recalled';
+
+export interface TransferAnswer {
+  outcome: TransitOutcome;
+  assetIds: string[];
+  note: string | null;
+  userId: string;
+  at: Instant;
+}
+
+export interface Transfer extends Stamped {
+  number: number | null;
+  fromUnitId: string;
+  toUnitId: string;
+  reason: string;
+  /** The room at the destination. */
+  location: string | null;
+  returnBy: CalendarDate | null;
+  withReceipt: boolean;
+  status: 'in_transit' | 'closed';
+  lines: TransferLine[];
+  leftOut: LeftOutLine[];
+  answers: TransferAnswer[];
+}
+
+/** A tag that an asset once had. No other asset may take it. */
+export interface FormerTag extends Stamped {
+  assetId: string;
+  tagKey: string;
+}
+
+/** Tells someone that their move was overtaken by a later one, made without knowing of theirs. */
+export interface MoveNotice extends Stamped {
+  userId: string;
+  assetId: string;
+  label: string;
+  /** Where they had put it. */
+  fromUnitId: string;
+  toUnitId: string;
 }
 
 export interface AssetRecords {
   asset: Asset;
+  transfer: Transfer;
   assetMovement: AssetMovement;
+  formerTag: FormerTag;
+  moveNotice: MoveNotice;
 }
 
+const itsAsset = [{ field: 'assetId', entities: ['asset'] }] as const;
+
 export const assetEntities: EntityTable<AssetRecords> = {
-  asset: { noun: 'asset', units: (asset) => [asset.unitId] },
-  assetMovement: { noun: 'movement', parents: [{ field: 'assetId', entities: ['asset'] }], historyOnly: true },
+  asset: { noun: 'asset', units: (asset) => [asset.unitId, asset.transitToUnitId] },
+  transfer: { noun: 'transfer', units: (transfer) => [transfer.fromUnitId, transfer.toUnitId] },
+  assetMovement: { noun: 'movement', parents: itsAsset, historyOnly: true },
+  formerTag: { noun: 'former tag', parents: itsAsset, historyOnly: true },
+  moveNotice: { noun: 'notice', audience: (actor, notice) => actor.id === notice.userId, historyOnly: true },
 };

@@ -1,59 +1,108 @@
 import { command } from '../commands/command';
+import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
-import { MAINTAINERS } from '../organisation/model';
-import { unitName, userName } from '../organisation/names';
-import { longDate } from '../values/dates';
+import { MAINTAINERS, MANAGERS, ROLES } from '../organisation/model';
+import { unitName } from '../organisation/names';
 import * as field from '../values/fields';
-import { dateIn } from '../values/zones';
+import { assetLabel } from './codes';
+import type { Asset } from './model';
+import { moveObstacle, performMove } from './perform-move';
+import { needHeldAsset } from './register-asset';
+
+export const moveFields = {
+  fromUnitId: field.id('Current unit').required(),
+  toUnitId: field.id('Destination').required(),
+  reason: field.filledText('Reason', 300).required(),
+  location: field.text('Room', 200).nullable(),
+  returnBy: field.date('Return date').nullable(),
+};
+
+/** Whether the asset has left this unit of the actor's, so that they knew it although they can't see it now. */
+export const hasLeftOwnUnit = (ctx: Context, assetId: string, unitId: string): boolean =>
+  ctx.worksIn(unitId) && ctx.find('assetMovement', 'assetId', assetId).some(({ fromUnitId }) => fromUnitId === unitId);
+
+/** The asset moved while this move waited to be sent. The one that was made later wins. */
+function settleRace(ctx: Context, asset: Asset, toUnitId: string): void {
+  const last = ctx.get('assetMovement', asset.lastMovementId);
+  const news = `${asset.tag} ${last ? 'was moved to' : 'is in'} ${unitName(ctx, asset.unitId)}`;
+  if (asset.unitId === toUnitId) conflict(`${news} already`);
+  if (last && last.createdAt > ctx.now) conflict(`${news} after you made this move`);
+  if (!ctx.worksIn(asset.unitId)) conflict(`${news}, where you don't work`);
+  ctx.notice = `${news}, so your move starts from there`;
+  if (last && last.userId !== ctx.actor.id) {
+    ctx.create('moveNotice', ctx.newId('moveNotice'), {
+      userId: last.userId,
+      assetId: asset.id,
+      label: assetLabel(asset),
+      fromUnitId: asset.unitId,
+      toUnitId,
+    });
+  }
+}
 
 export const moveAsset = command({
   act: 'move an asset',
   roles: MAINTAINERS,
   payload: field.shape({
-    fromUnitId: field.id('Current unit').required(),
-    toUnitId: field.id('Destination').required(),
-    reason: field.filledText('Reason', 300).required(),
+    ...moveFields,
     afterMovementId: field.id('Last movement').nullable(),
-    location: field.text('Room', 200).nullable(),
     movedAt: field.dateOrInstant('Date of the move').nullable(),
   }),
-  run(ctx, id, { fromUnitId, toUnitId, reason, afterMovementId, location = null, movedAt: typedDate }) {
+  run(ctx, id, { fromUnitId, afterMovementId, ...move }) {
+    const known = ctx.get('asset', id);
+    if (known && !ctx.sees('asset', known) && hasLeftOwnUnit(ctx, id, fromUnitId)) {
+      conflict(`Someone else has moved ${known.tag} out of your units, so your move was not recorded`);
+    }
     const asset = ctx.need('asset', id);
-    const last = ctx.get('assetMovement', asset.lastMovementId);
-    const movementId = ctx.newId('assetMovement');
-    const movedAt = ctx.pastInstant(typedDate, 'The date of a move');
-    if (asset.status === 'disposed') reject("A disposed asset can't be moved");
-    if (fromUnitId === toUnitId) reject(`The asset is already in ${unitName(ctx, toUnitId)}`);
-    ctx.needOpenUnit(toUnitId);
-
+    const obstacle = moveObstacle(ctx, asset);
+    if (obstacle) reject(obstacle);
+    if (fromUnitId === move.toUnitId) reject(`The asset is already in ${unitName(ctx, fromUnitId)}`);
     const missedAMove = afterMovementId !== undefined && afterMovementId !== asset.lastMovementId;
-    if (asset.unitId !== fromUnitId || missedAMove) {
-      const here = unitName(ctx, asset.unitId);
-      const news = last ? `${userName(ctx, last.userId)} moved it to ${here}` : `It is in ${here}`;
-      if (last && last.createdAt > ctx.now) conflict(`${news} after you made this move`);
-      if (asset.unitId === toUnitId) conflict(`${news} already`);
-      ctx.notice = `${news} first, so your move of ${asset.tag} starts from there`;
-    }
-    if (!ctx.worksIn(asset.unitId)) reject('Only the unit that holds an asset can move it');
-    if (last && typedDate && movedAt < last.movedAt) {
-      const { timeZone } = ctx.organisation;
-      const lastDay = dateIn(last.movedAt, timeZone);
-      if (dateIn(movedAt, timeZone) < lastDay) {
-        reject(`A move can't be dated before the previous one, on ${longDate(lastDay)}`);
-      }
-    }
+    if (asset.unitId !== fromUnitId || missedAMove) settleRace(ctx, asset, move.toUnitId);
+    performMove(ctx, asset, move);
+  },
+});
 
-    ctx.create('assetMovement', movementId, {
-      assetId: id,
-      step: (last?.step ?? 0) + 1,
-      fromUnitId: asset.unitId,
-      toUnitId,
-      fromLocation: asset.location,
-      toLocation: location,
-      reason: reason.trim(),
-      userId: ctx.actor.id,
-      movedAt: last && last.movedAt > movedAt ? last.movedAt : movedAt,
+export const reverseMove = command({
+  act: 'undo a move',
+  roles: MANAGERS,
+  payload: field.shape({
+    movementId: field.id('Movement').required(),
+    reason: field.text('Reason', 300).nullable(),
+  }),
+  run(ctx, id, { movementId, reason }) {
+    const asset = ctx.need('asset', id);
+    const movement = ctx.need('assetMovement', movementId);
+    if (movement.assetId !== id) reject('That movement belongs to another asset');
+    if (asset.lastMovementId !== movementId)
+      conflict(`${asset.tag} has moved since. Only its last move can be undone.`);
+    performMove(ctx, asset, {
+      toUnitId: movement.fromUnitId,
+      location: movement.fromLocation,
+      reason: reason?.trim() || 'Move undone',
+      reverses: movement,
     });
-    ctx.update('asset', id, { unitId: toUnitId, location, lastMovementId: movementId }, { action: 'move' });
+  },
+});
+
+/** Gives a loan another return date or, with none, lets the borrower keep the asset. */
+export const changeLoan = command({
+  act: 'change a loan',
+  roles: MAINTAINERS,
+  payload: field.shape({ returnBy: moveFields.returnBy }),
+  run(ctx, id, { returnBy }) {
+    const { loan, tag } = needHeldAsset(ctx, id);
+    if (!loan) conflict(`${tag} is not on loan`);
+    if (returnBy && returnBy < ctx.today) reject("The return date can't be in the past");
+    ctx.update('asset', id, { loan: returnBy ? { ...loan, returnBy } : null });
+  },
+});
+
+export const dismissMoveNotice = command({
+  act: 'dismiss a notice',
+  roles: ROLES,
+  payload: field.nothing(),
+  run(ctx, id) {
+    ctx.remove('moveNotice', ctx.need('moveNotice', id).id);
   },
 });

@@ -1,9 +1,12 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
-import { reject } from '../commands/refusal';
-import { MAINTAINERS } from '../organisation/model';
+import { conflict, reject } from '../commands/refusal';
+import { MAINTAINERS, MANAGERS } from '../organisation/model';
+import type { Reader } from '../records/types';
 import * as field from '../values/fields';
+import { recordStatusChange } from '../work-orders/order-writes';
 import { qrValueOf, tagKeyOf } from './codes';
+import { ASSET_STATUS_NAMES, ASSET_STATUSES, type Asset, type AssetStatus } from './model';
 
 const assetFields = {
   tag: field.filledText('Tag', 64),
@@ -15,11 +18,43 @@ const assetFields = {
   valueCents: field.cents('Value').nullable(),
 };
 
-function claimTag(ctx: Context, assetId: string, tag: string): { tag: string; tagKey: string } {
+/** Deleted assets and former tags count too, because a tag is never reused. */
+export function isTagTaken(ctx: Pick<Context, 'source'>, tag: string, byOtherThan?: string): boolean {
   const tagKey = tagKeyOf(tag);
-  // Deleted assets count too, because a tag is never reused.
-  const taken = ctx.source.find('asset', 'tagKey', tagKey).some((asset) => asset.id !== assetId);
-  return taken ? reject(`Tag ${tag.trim()} is already taken`) : { tag: tag.trim(), tagKey };
+  const holders = ctx.source.find('asset', 'tagKey', tagKey);
+  const formerHolders = ctx.source.find('formerTag', 'tagKey', tagKey);
+  return holders.some(({ id }) => id !== byOtherThan) || formerHolders.some(({ assetId }) => assetId !== byOtherThan);
+}
+
+function claimTag(ctx: Context, assetId: string, tag: string): { tag: string; tagKey: string } {
+  if (isTagTaken(ctx, tag, assetId)) reject(`Tag ${tag.trim()} is already taken`);
+  return { tag: tag.trim(), tagKey: tagKeyOf(tag) };
+}
+
+export type NewAsset = Pick<Asset, 'tag' | 'name' | 'unitId'> &
+  Partial<Pick<Asset, 'category' | 'location' | 'serial' | 'status' | 'acquiredAt' | 'valueCents'>>;
+
+/** Every asset starts here, whichever command registers it. */
+export function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
+  const asset = ctx.create('asset', id, {
+    ...claimTag(ctx, id, fields.tag),
+    name: fields.name.trim(),
+    category: fields.category ?? null,
+    unitId: fields.unitId,
+    location: fields.location ?? null,
+    serial: fields.serial ?? null,
+    status: fields.status ?? 'in_use',
+    qrValue: qrValueOf(ctx.actor.orgId, id),
+    acquiredAt: fields.acquiredAt ?? null,
+    valueCents: fields.valueCents ?? null,
+    lastMovementId: null,
+    disposedAt: null,
+    transferId: null,
+    transitToUnitId: null,
+    loan: null,
+  });
+  ctx.needOwnUnit(fields.unitId);
+  return asset;
 }
 
 export const createAsset = command({
@@ -32,32 +67,76 @@ export const createAsset = command({
     unitId: field.id('Unit').required(),
     status: field.choice('Status', ['in_use', 'storage', 'repair'] as const),
   }),
-  run(ctx, id, payload) {
-    ctx.create('asset', id, {
-      ...claimTag(ctx, id, payload.tag),
-      name: payload.name.trim(),
-      category: payload.category ?? null,
-      unitId: payload.unitId,
-      location: payload.location ?? null,
-      serial: payload.serial ?? null,
-      status: payload.status ?? 'in_use',
-      qrValue: qrValueOf(ctx.actor.orgId, id),
-      acquiredAt: payload.acquiredAt ?? null,
-      valueCents: payload.valueCents ?? null,
-      lastMovementId: null,
-      disposedAt: null,
-    });
-    ctx.needOwnUnit(payload.unitId);
-  },
+  run: (ctx, id, payload) => void registerAsset(ctx, id, payload),
 });
+
+/** The destination of a transfer sees an asset before it may change it. */
+export function needHeldAsset(ctx: Context, id: string): Asset {
+  const asset = ctx.need('asset', id);
+  return ctx.worksIn(asset.unitId) ? asset : reject('Only the unit that holds an asset can change it');
+}
 
 export const updateAsset = command({
   act: 'edit an asset',
   roles: MAINTAINERS,
   payload: field.shape(assetFields),
   run(ctx, id, { tag, ...changes }) {
-    const asset = ctx.need('asset', id);
-    if (!ctx.worksIn(asset.unitId)) reject('Only the unit that holds an asset can edit it');
-    ctx.update('asset', id, tag ? { ...changes, ...claimTag(ctx, id, tag) } : changes);
+    const { tagKey } = needHeldAsset(ctx, id);
+    const claimed = tag ? claimTag(ctx, id, tag) : undefined;
+    if (claimed && claimed.tagKey !== tagKey && ctx.find('formerTag', 'tagKey', tagKey).length === 0) {
+      ctx.create('formerTag', ctx.newId('formerTag'), { assetId: id, tagKey });
+    }
+    ctx.update('asset', id, { ...changes, name: changes.name?.trim(), ...claimed });
+  },
+});
+
+function dispose(ctx: Context, asset: Asset, reason: string | null): Partial<Asset> {
+  if (!MANAGERS.includes(ctx.actor.role)) reject('Only a manager or an administrator can dispose of an asset');
+  if (!reason) reject('Give a reason for the disposal');
+  if (asset.transferId) reject("An asset in transit can't be disposed of. Receive or recall it first.");
+  const lastMovedAt = ctx.get('assetMovement', asset.lastMovementId)?.movedAt ?? '';
+  return { disposedAt: lastMovedAt > ctx.now ? lastMovedAt : ctx.now, loan: null };
+}
+
+const inWords = (status: AssetStatus): string => ASSET_STATUS_NAMES[status].toLowerCase();
+
+export const changeAssetStatus = command({
+  act: 'change the status of an asset',
+  roles: MAINTAINERS,
+  payload: field.shape({
+    from: field.choice('Current status', ASSET_STATUSES).required(),
+    to: field.choice('Status', ASSET_STATUSES).required(),
+    reason: field.text('Reason', 300).nullable(),
+  }),
+  run(ctx, id, { from, to, reason: typed }) {
+    const asset = needHeldAsset(ctx, id);
+    const reason = typed?.trim() || null;
+    if (asset.status !== from) conflict(`${asset.tag} is now ${inWords(asset.status)}, so its status was kept`);
+    if (from === 'disposed') reject("A disposal is final and can't be undone");
+    if (from === to) reject(`The asset is already ${inWords(to)}`);
+    const disposal = to === 'disposed' && dispose(ctx, asset, reason);
+    recordStatusChange(ctx, { parentType: 'asset', parentId: id, from, to, reason });
+    ctx.update('asset', id, { status: to, ...disposal }, { action: 'status', cite: reason ? { reason } : undefined });
+  },
+});
+
+function hasHistory(db: Reader, { id, lastMovementId, transferId }: Asset): boolean {
+  const traces = [
+    db.find('statusChange', 'parentId', id),
+    db.find('workOrder', 'targetId', id),
+    db.find('maintenanceRecord', 'targetId', id),
+  ];
+  return lastMovementId !== null || transferId !== null || traces.some((found) => found.length > 0);
+}
+
+export const deleteAsset = command({
+  act: 'delete an asset',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    if (hasHistory(ctx, ctx.need('asset', id))) reject('An asset with history can only be disposed of');
+    if (ctx.find('equipment', 'assetId', id).length > 0) reject('Delete or unlink its equipment first');
+    if (ctx.find('preventivePlan', 'targetId', id).length > 0) reject('Delete its preventive plans first');
+    ctx.remove('asset', id);
   },
 });

@@ -16,10 +16,31 @@ export const assets: Migration = async (db, engine) => {
       valueCents: 'integer?',
       lastMovementId: 'text?',
       disposedAt: 'text?',
+      transferId: 'text?',
+      transitToUnitId: 'text?',
+      loan: 'json?',
     },
     references: { unitId: 'unit' },
-    indexes: ['unitId'],
+    indexes: ['unitId', 'transitToUnitId'],
     unique: [['tagKey']],
+  });
+  await createRecordTable(db, 'transfer', {
+    columns: {
+      number: 'integer',
+      fromUnitId: 'text',
+      toUnitId: 'text',
+      reason: 'text',
+      location: 'text?',
+      returnBy: 'text?',
+      withReceipt: 'boolean',
+      status: 'text',
+      lines: 'json',
+      leftOut: 'json',
+      answers: 'json',
+    },
+    references: { fromUnitId: 'unit', toUnitId: 'unit' },
+    indexes: ['fromUnitId', 'toUnitId'],
+    unique: [['number']],
   });
   await createRecordTable(db, 'assetMovement', {
     columns: {
@@ -32,9 +53,24 @@ export const assets: Migration = async (db, engine) => {
       reason: 'text',
       userId: 'text',
       movedAt: 'text',
+      transferId: 'text?',
+      transferNumber: 'integer?',
+      stocktakeId: 'text?',
+      reversesId: 'text?',
+      returnBy: 'text?',
+      priorLoan: 'json?',
     },
     references: { assetId: 'asset', fromUnitId: 'unit', toUnitId: 'unit' },
     unique: [['assetId', 'step']],
   });
   await engine.makeAppendOnly(db, 'assetMovement');
+  await createRecordTable(db, 'formerTag', {
+    columns: { assetId: 'text', tagKey: 'text' },
+    references: { assetId: 'asset' },
+    indexes: ['assetId'],
+    unique: [['tagKey']],
+  });
+  await createRecordTable(db, 'moveNotice', {
+    columns: { userId: 'text', assetId: 'text', label: 'text', fromUnitId: 'text', toUnitId: 'text' },
+  });
 };

@@ -1,0 +1,105 @@
+import type { Context } from '../commands/context';
+import { reject } from '../commands/refusal';
+import { unitName } from '../organisation/names';
+import type { Reader } from '../records/types';
+import { longDate, type CalendarDate, type Instant } from '../values/dates';
+import { dateIn } from '../values/zones';
+import type { Asset, AssetMovement, Loan, Transfer } from './model';
+
+export interface Move {
+  toUnitId: string;
+  reason: string;
+  /** The new room. Without one the old room is cleared. */
+  location?: string | null;
+  /** A date or time, only if a person typed one. */
+  movedAt?: string | null;
+  returnBy?: CalendarDate | null;
+  stocktakeId?: string;
+  transfer?: Pick<Transfer, 'id' | 'number'>;
+  reverses?: AssetMovement;
+}
+
+/** Why an asset can't go to this unit, or anywhere if none is named. Null if it can. */
+export function moveObstacle(db: Reader, asset: Asset, toUnitId?: string | null): string | null {
+  if (asset.status === 'disposed') return "A disposed asset can't be moved";
+  if (asset.transferId) return `The asset is in transit to ${unitName(db, asset.transitToUnitId)}`;
+  return asset.unitId === toUnitId ? `The asset is already in ${unitName(db, toUnitId)}` : null;
+}
+
+/** One checked move, for any command that moves an asset. It refuses the op if the move isn't allowed. */
+export function performMove(ctx: Context, asset: Asset, move: Move): AssetMovement {
+  const obstacle = moveObstacle(ctx, asset, move.toUnitId);
+  if (obstacle) reject(obstacle);
+  if (!ctx.worksIn(asset.unitId)) reject('Only the unit that holds an asset can move it');
+  const movement = writeMove(ctx, asset, move);
+  // Checked last, so that the server loads the unit together with what the move reads.
+  ctx.needOpenUnit(move.toUnitId);
+  if (move.returnBy) checkReturnDate(ctx, move.returnBy, movement.movedAt);
+  return movement;
+}
+
+export function checkReturnDate(ctx: Context, returnBy: CalendarDate, lentAt: Instant): void {
+  if (returnBy < dateIn(lentAt, ctx.organisation.timeZone)) reject("The return date can't be before the move");
+}
+
+function timeOfMove(ctx: Context, typed: Move['movedAt'], last: AssetMovement | undefined): Instant {
+  const movedAt = ctx.pastInstant(typed, 'The date of a move');
+  if (!last || movedAt >= last.movedAt) return movedAt;
+  if (typed) {
+    const { timeZone } = ctx.organisation;
+    const lastDay = dateIn(last.movedAt, timeZone);
+    if (dateIn(movedAt, timeZone) < lastDay) {
+      reject(`A move can't be dated before the previous one, on ${longDate(lastDay)}`);
+    }
+  }
+  return last.movedAt;
+}
+
+/** A loan lasts until the asset is back with its lender, whichever units it passes through. */
+function loanAfter({ loan, unitId, location }: Asset, { toUnitId, returnBy, reverses }: Move): Loan | null {
+  if (reverses) return reverses.priorLoan;
+  if (loan && loan.lenderUnitId !== toUnitId) return returnBy ? { ...loan, returnBy } : loan;
+  return returnBy ? { lenderUnitId: unitId, lenderLocation: location, returnBy } : null;
+}
+
+/** Adds the next link to an asset's chain. Whether the move is allowed is for the caller to check. */
+export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement {
+  const { toUnitId, transfer, stocktakeId } = move;
+  const last = ctx.get('assetMovement', asset.lastMovementId);
+  const location = move.location?.trim() || null;
+  const reason = move.reason.trim();
+  const movement = ctx.create('assetMovement', ctx.newId('assetMovement', asset.id), {
+    assetId: asset.id,
+    step: (last?.step ?? 0) + 1,
+    fromUnitId: asset.unitId,
+    toUnitId,
+    fromLocation: asset.location,
+    toLocation: location,
+    reason,
+    userId: ctx.actor.id,
+    movedAt: timeOfMove(ctx, move.movedAt, last),
+    transferId: transfer?.id ?? null,
+    transferNumber: transfer?.number ?? null,
+    stocktakeId: stocktakeId ?? null,
+    reversesId: move.reverses?.id ?? null,
+    returnBy: move.returnBy ?? null,
+    priorLoan: asset.loan,
+  });
+  ctx.update(
+    'asset',
+    asset.id,
+    {
+      unitId: toUnitId,
+      location,
+      lastMovementId: movement.id,
+      transferId: null,
+      transitToUnitId: null,
+      loan: loanAfter(asset, move),
+    },
+    {
+      action: 'move',
+      cite: { reason, ...(transfer && { transferNumber: transfer.number }), ...(stocktakeId && { stocktakeId }) },
+    },
+  );
+  return movement;
+}
