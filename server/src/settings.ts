@@ -17,6 +17,12 @@ export interface Settings {
   mapTileUrl?: string;
   /** The credit that the tiles' provider asks for, as plain text. */
   mapAttribution?: string;
+  /** Without it no mail is sent. `link` is the app's address, which invitations name. */
+  mail?: { smtpUrl: string; from: string; link: string };
+  /** The operator's address for support messages, which always reach the organisation's admins too. */
+  supportEmail?: string;
+  /** Where the app sends crash reports. Without it none are sent. */
+  sentryDsn?: string;
 }
 
 export const userFolders = envPaths('facility-maintenance', { suffix: '' });
@@ -27,6 +33,21 @@ function readTileUrl(address: string | undefined): string | undefined {
   const hasFixedHost = /^https?:\/\/[\w.:-]+\//.test(address) && URL.canParse(address);
   if (hasFixedHost && ['{z}', '{x}', '{y}'].every((part) => address.includes(part))) return address;
   throw new SetupError('MAP_TILE_URL must look like https://tiles.example.org/{z}/{x}/{y}.png.');
+}
+
+function readMail({ SMTP_URL: smtpUrl, MAIL_FROM: from, PUBLIC_URL: link }: NodeJS.ProcessEnv): Settings['mail'] {
+  if (!smtpUrl) return undefined;
+  if (!/^smtps?:\/\//.test(smtpUrl) || !URL.canParse(smtpUrl)) {
+    throw new SetupError('SMTP_URL must look like smtps://user:password@mail.example.org.');
+  }
+  if (!from || !link) throw new SetupError('SMTP_URL needs MAIL_FROM and PUBLIC_URL as well.');
+  return { smtpUrl, from, link };
+}
+
+function readSentryDsn(dsn: string | undefined): string | undefined {
+  if (!dsn) return undefined;
+  if (/^https?:\/\/\w+@[\w.:-]+\/[\w./-]*\d$/.test(dsn) && URL.canParse(dsn)) return dsn;
+  throw new SetupError('SENTRY_DSN must look like https://key@sentry.example.org/1.');
 }
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
@@ -41,5 +62,8 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     googleJwksUrl: env.GOOGLE_JWKS_URL || GOOGLE_JWKS_URL,
     mapTileUrl: readTileUrl(env.MAP_TILE_URL),
     mapAttribution: env.MAP_ATTRIBUTION || undefined,
+    mail: readMail(env),
+    supportEmail: env.SUPPORT_EMAIL || undefined,
+    sentryDsn: readSentryDsn(env.SENTRY_DSN),
   };
 }

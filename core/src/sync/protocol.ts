@@ -81,6 +81,10 @@ export interface ServerInfo {
   /** The web map's tile address and its credit, where the operator has set them. */
   mapTileUrl?: string;
   mapAttribution?: string;
+  /** Whether the server can mail invitations and support messages. */
+  sendsMail?: boolean;
+  supportEmail?: string;
+  sentryDsn?: string;
   /** The people to choose from on a demo server. */
   demoUsers?: { email: string; displayName: string; role: Role }[];
 }

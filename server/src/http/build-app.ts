@@ -38,6 +38,9 @@ export async function buildApp(
       googleClientId: services.settings.googleClientIds[0] ?? null,
       mapTileUrl: services.settings.mapTileUrl,
       mapAttribution: services.settings.mapAttribution,
+      sendsMail: services.settings.mail !== undefined,
+      supportEmail: services.settings.supportEmail,
+      sentryDsn: services.settings.sentryDsn,
       demoUsers,
     }));
     for (const addRoutes of routes) addRoutes(api, services);
