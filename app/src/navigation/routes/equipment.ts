@@ -1,5 +1,17 @@
-import type { RouteTable } from '../route';
+import { MAINTAINERS } from '@fmm/core';
+import { EquipmentFormScreen } from '../../screens/equipment/EquipmentFormScreen';
+import { EquipmentListScreen } from '../../screens/equipment/EquipmentListScreen';
+import { EquipmentScreen } from '../../screens/equipment/EquipmentScreen';
+import type { PaneParams, RouteTable } from '../route';
 
-export type EquipmentRoutes = Record<never, never>;
+export type EquipmentRoutes = {
+  EquipmentList: (PaneParams & { warranty?: string; unit?: string }) | undefined;
+  Equipment: { id: string };
+  EquipmentForm: { id?: string } | undefined;
+};
 
-export const equipmentRoutes: RouteTable<EquipmentRoutes> = {};
+export const equipmentRoutes: RouteTable<EquipmentRoutes> = {
+  EquipmentList: { path: 'equipment', title: 'Equipment', screen: EquipmentListScreen },
+  Equipment: { path: 'equipment/:id', title: 'Equipment', screen: EquipmentScreen },
+  EquipmentForm: { path: 'equipment/form', title: 'Equipment form', screen: EquipmentFormScreen, roles: MAINTAINERS },
+};

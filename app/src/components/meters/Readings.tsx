@@ -1,0 +1,72 @@
+import { meterText, READING_ENTITIES, readingsOf, userName, type Meter, type Reading } from '@fmm/core';
+import { useState } from 'react';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useChanges } from '../../hooks/useChanges';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { dotted } from '../../utils/lists';
+import { Button, IconButton } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { PendingBadge } from '../ui/Badge';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { ReadingSheet } from './ReadingSheet';
+
+const SHOWN_AT_FIRST = 3;
+
+/** A meter's log, newest first. */
+export function Readings({ targetType, targetId }: Meter) {
+  const db = useRecords();
+  const may = useRoleMay();
+  const format = useFormat();
+  const { perform } = useChanges();
+  const { confirm } = useFeedback();
+  const [adding, setAdding] = useState(false);
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const entity = READING_ENTITIES[targetType];
+  const readings = readingsOf(db, { targetType, targetId }).reverse();
+
+  const strikeOut = async ({ id, value }: Reading) => {
+    const question = {
+      title: `Void the reading of ${meterText(targetType, value)}?`,
+      message:
+        'The meter goes back to the latest reading that is left. Orders that it opened are withdrawn, unless someone has worked on them.',
+      confirm: 'Void reading',
+      danger: true,
+    };
+    if (await confirm(question)) await perform('Reading voided', [`${entity} void`, id, {}]);
+  };
+
+  return (
+    <Section
+      title={targetType === 'vehicle' ? 'Odometer' : 'Hour meter'}
+      icon="speedometer"
+      tone="amber"
+      action={may(`${entity} create`) && { label: 'Add reading', icon: 'add', onPress: () => setAdding(true) }}
+    >
+      {readings.length === 0 && <Text tone="secondary">No readings yet. Plans that go by use need them.</Text>}
+      {readings.slice(0, shown).map((reading) => (
+        <Row key={reading.id}>
+          <Stack grow gap="xs">
+            <Row wrap gap="sm">
+              <Text variant="strong">{meterText(targetType, reading.value)}</Text>
+              {db.isPending(entity, reading.id) && <PendingBadge />}
+            </Row>
+            <Text variant="small" tone="secondary">
+              {dotted(format.time(reading.readAt), userName(db, reading.userId))}
+            </Text>
+          </Stack>
+          {may(`${entity} void`) && (
+            <IconButton
+              label={`Void ${meterText(targetType, reading.value)}`}
+              icon="close-circle-outline"
+              onPress={() => strikeOut(reading)}
+            />
+          )}
+        </Row>
+      ))}
+      {readings.length > shown && <Button kind="quiet" label="Earlier readings" onPress={() => setShown(shown + 30)} />}
+      {adding && <ReadingSheet targetType={targetType} targetId={targetId} onClose={() => setAdding(false)} />}
+    </Section>
+  );
+}

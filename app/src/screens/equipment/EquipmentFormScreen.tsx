@@ -1,0 +1,89 @@
+import { commands, linkableAssets, unitName, type Payload } from '@fmm/core';
+import { useMemo, useState } from 'react';
+import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
+import { FormFrame } from '../../components/frames/FormFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { Section } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+import type { ScreenProps } from '../../navigation/routes';
+import { changedFields, formValues } from '../../utils/form-values';
+import { newId } from '../../utils/new-id';
+
+const FIELDS = ['name', 'manufacturer', 'serial', 'unitId', 'assetId', 'warrantyEnd', 'hours'] as const;
+
+function AssetField({ unitId, equipmentId }: { unitId: string | null; equipmentId: string }) {
+  const db = useRecords();
+  const options = useMemo(
+    () =>
+      (unitId ? linkableAssets(db, unitId, equipmentId) : []).map(({ id, tag, name, location }) => ({
+        value: id,
+        label: `${tag} ${name}`,
+        detail: location ?? undefined,
+      })),
+    [db, unitId, equipmentId],
+  );
+  if (!unitId) return null;
+  if (options.length === 0) {
+    return (
+      <Text tone="secondary">{unitName(db, unitId)} has no asset to link it to. It can be given a tag later.</Text>
+    );
+  }
+  const hint = 'Linked equipment shares the QR code of its asset, and moves with it.';
+  return <ChoiceField name="assetId" label="Linked asset" hint={hint} options={options} clearable />;
+}
+
+export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
+  const nav = useNav();
+  const db = useRecords();
+  const { save } = useChanges();
+  const units = useUnitOptions('own');
+  const editing = route.params?.id !== undefined;
+  const [id] = useState(route.params?.id ?? newId);
+  const equipment = db.get('equipment', id);
+  const [initial] = useState(() =>
+    formValues(FIELDS, equipment ?? { unitId: units.length === 1 ? units[0]?.value : null }),
+  );
+  if (editing && !equipment) return <NotFound what="Equipment" />;
+
+  const create = (payload: Payload<'equipment create'>) => {
+    // An asset that was picked before the unit was changed no longer shows in its field.
+    const stillChosen = db.get('asset', payload.assetId)?.unitId === payload.unitId;
+    return save(['equipment create', id, stillChosen ? payload : { ...payload, assetId: null }]);
+  };
+
+  return (
+    <FormFrame
+      title={editing ? 'Edit equipment' : 'New equipment'}
+      initial={initial}
+      schema={commands['equipment create'].payload}
+      onSave={(values) =>
+        editing
+          ? save(['equipment update', id, changedFields(initial, values) as Payload<'equipment update'>])
+          : create(values as Payload<'equipment create'>)
+      }
+      onSaved={editing ? undefined : () => nav.replace('Equipment', { id })}
+    >
+      {(values) => (
+        <>
+          <Section title="What it is" icon="hardware-chip" tone="violet">
+            <TextField name="name" label="Name" />
+            <TextField name="manufacturer" label="Manufacturer" />
+            <TextField name="serial" label="Serial number" autoCapitalize="characters" />
+            {!editing && <NumberField name="hours" label="Hour meter" hint="What it shows now, if it has one." />}
+          </Section>
+          <Section title="Where it is" icon="location" tone="green">
+            {!editing && <ChoiceField name="unitId" label="Unit" options={units} />}
+            <AssetField unitId={values.unitId as string | null} equipmentId={id} />
+          </Section>
+          <Section title="Warranty" icon="shield-checkmark" tone="amber">
+            <DateField name="warrantyEnd" label="End of warranty" hint="Home warns 30 days ahead." />
+          </Section>
+        </>
+      )}
+    </FormFrame>
+  );
+}
