@@ -1,10 +1,17 @@
 import type { Reaction } from '../commands/command';
+import { createRoute, deleteRoute, routesLoseMovedVehicles, updateRoute } from './routes';
+import { changeRunStatus, createRun, runsLoseVoidedReadings } from './runs';
 import { createVehicle, deleteVehicle, updateVehicle } from './vehicles';
 
 export const fleetCommands = {
   'vehicle create': createVehicle,
   'vehicle update': updateVehicle,
   'vehicle delete': deleteVehicle,
+  'route create': createRoute,
+  'route update': updateRoute,
+  'route delete': deleteRoute,
+  'routeRun create': createRun,
+  'routeRun status': changeRunStatus,
 };
 
-export const fleetReactions: Reaction[] = [];
+export const fleetReactions: Reaction[] = [routesLoseMovedVehicles, runsLoseVoidedReadings];

@@ -56,15 +56,24 @@ export interface Route extends Stamped {
   areas: string[];
   /** Weekdays; 0 is Sunday. */
   scheduleDays: number[];
+  /** The day since which these weekdays hold. No run is planned for an earlier one. */
+  scheduledFrom: CalendarDate;
 }
 
 export interface RouteRun extends Stamped {
   routeId: string;
   date: CalendarDate;
+  /** The route's unit on the day. Reports count the run there. */
+  unitId: string;
+  /** The vehicle that was taken, known once the run starts. */
+  vehicleId: string | null;
   driverId: string | null;
   status: RunStatus;
   startKm: number | null;
   endKm: number | null;
+  startedAt: Instant | null;
+  /** Why it was skipped. */
+  reason: string | null;
 }
 
 export interface FleetRecords {

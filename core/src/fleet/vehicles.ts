@@ -1,12 +1,12 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { kmField } from '../meters/reading-fields';
+import { addReading } from '../meters/reading-writes';
 import { MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import { foldText } from '../values/text';
 import { VEHICLE_STATUSES } from './model';
-
-export const MAX_KM = 9_999_999;
 
 const vehicleFields = {
   plate: field.filledText('Plate', 24),
@@ -16,7 +16,7 @@ const vehicleFields = {
   status: field.choice('Status', VEHICLE_STATUSES),
 };
 
-export const plateKeyOf = (plate: string): string => foldText(plate).replace(/[\s.-]/g, '');
+const plateKeyOf = (plate: string): string => foldText(plate).replace(/[\s.-]/g, '');
 
 function claimPlate(ctx: Context, vehicleId: string, plate: string): { plate: string; plateKey: string } {
   const plateKey = plateKeyOf(plate);
@@ -31,7 +31,7 @@ export const createVehicle = command({
     ...vehicleFields,
     plate: vehicleFields.plate.required(),
     unitId: vehicleFields.unitId.required(),
-    odometerKm: field.whole('Odometer', 0, MAX_KM).nullable(),
+    odometerKm: kmField('Odometer').nullable(),
   }),
   run(ctx, id, { plate, model, year = null, unitId, status = 'active', odometerKm = null }) {
     ctx.create('vehicle', id, {
@@ -46,15 +46,8 @@ export const createVehicle = command({
     ctx.needOpenUnit(unitId);
     if (odometerKm === null) return;
     // As a reading, the starting figure bounds later ones, starts the first trip and can be voided.
-    ctx.create('odometerReading', ctx.newId('odometerReading'), {
-      vehicleId: id,
-      km: odometerKm,
-      readAt: ctx.now,
-      userId: ctx.actor.id,
-      lat: null,
-      lng: null,
-      note: 'Starting odometer',
-    });
+    const reading = { targetId: id, value: odometerKm, note: 'Starting odometer' };
+    addReading(ctx, ctx.newId('odometerReading'), { targetType: 'vehicle', ...reading });
   },
 });
 
@@ -85,7 +78,9 @@ export const deleteVehicle = command({
     const work = [...ctx.find('workOrder', 'targetId', id), ...ctx.find('maintenanceRecord', 'targetId', id)];
     const plans = ctx.find('preventivePlan', 'targetId', id);
     const [route] = ctx.find('route', 'vehicleId', id);
-    if (readings.length > 1 || work.length > 0) reject(`${plate} has a history. Mark it inactive instead.`);
+    const runs = ctx.find('routeRun', 'vehicleId', id);
+    if (readings.length > 1 || work.length + runs.length > 0)
+      reject(`${plate} has a history. Mark it inactive instead.`);
     if (plans.length > 0) reject(`Delete the plans of ${plate} first`);
     if (route) reject(`The route ${route.name} uses ${plate}`);
     for (const reading of readings) ctx.remove('odometerReading', reading.id);

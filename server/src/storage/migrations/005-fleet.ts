@@ -29,7 +29,15 @@ export const fleet: Migration = async (db) => {
     indexes: ['vehicleId'],
   });
   await createRecordTable(db, 'route', {
-    columns: { name: 'text', kind: 'text', unitId: 'text', vehicleId: 'text?', areas: 'json', scheduleDays: 'json' },
+    columns: {
+      name: 'text',
+      kind: 'text',
+      unitId: 'text',
+      vehicleId: 'text?',
+      areas: 'json',
+      scheduleDays: 'json',
+      scheduledFrom: 'text',
+    },
     references: { unitId: 'unit', vehicleId: 'vehicle' },
     indexes: ['unitId', 'vehicleId'],
   });
@@ -37,12 +45,17 @@ export const fleet: Migration = async (db) => {
     columns: {
       routeId: 'text',
       date: 'text',
+      unitId: 'text',
+      vehicleId: 'text?',
       driverId: 'text?',
       status: 'text',
       startKm: 'integer?',
       endKm: 'integer?',
+      startedAt: 'text?',
+      reason: 'text?',
     },
-    references: { routeId: 'route' },
+    references: { routeId: 'route', unitId: 'unit', vehicleId: 'vehicle' },
+    indexes: ['date', 'vehicleId'],
     unique: [['routeId', 'date']],
   });
 };

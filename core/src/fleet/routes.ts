@@ -1,0 +1,96 @@
+import { command, reaction } from '../commands/command';
+import type { Context } from '../commands/context';
+import { reject } from '../commands/refusal';
+import { MANAGERS } from '../organisation/model';
+import { unitName } from '../organisation/names';
+import * as field from '../values/fields';
+import { ROUTE_KINDS, type Route } from './model';
+import { planRun } from './runs';
+import { isScheduledOn, runIdOf } from './schedule';
+
+const routeFields = {
+  name: field.filledText('Name'),
+  kind: field.choice('Kind', ROUTE_KINDS),
+  unitId: field.id('Unit'),
+  vehicleId: field.id('Vehicle').nullable(),
+  areas: field.list('Areas', field.filledText('An area', 200).required(), 200),
+  scheduleDays: field.list('Weekdays', field.whole('A weekday', 0, 6).required(), 7),
+};
+
+const inWeekOrder = (days: readonly number[]): number[] => [...new Set(days)].sort((a, b) => a - b);
+
+// Drivers see only their own units, so they could not log kilometres on another unit's vehicle.
+function checkVehicle(ctx: Context, { vehicleId, unitId }: Route): void {
+  const vehicle = vehicleId ? ctx.need('vehicle', vehicleId) : undefined;
+  if (vehicle && vehicle.unitId !== unitId) reject(`${vehicle.plate} is not a vehicle of ${unitName(ctx, unitId)}`);
+}
+
+/** Brings today's run into line with an edited route, unless someone has dealt with it. */
+function replanToday(ctx: Context, route: Route, before?: Route): void {
+  const { today } = ctx;
+  const run = ctx.find('routeRun', 'date', today).find((each) => each.routeId === route.id);
+  const scheduled = isScheduledOn(ctx, route, today);
+  if (!run && scheduled) planRun(ctx, runIdOf(route.id, today), route, today);
+  if (run?.status !== 'planned') return;
+  if (!scheduled && before && isScheduledOn(ctx, before, today)) ctx.remove('routeRun', run.id);
+  else ctx.update('routeRun', run.id, { unitId: route.unitId });
+}
+
+export const createRoute = command({
+  act: 'add a route',
+  roles: MANAGERS,
+  payload: field.shape({ ...routeFields, name: routeFields.name.required() }),
+  run(ctx, id, { name, kind = 'transport', unitId, vehicleId = null, areas = [], scheduleDays = [] }) {
+    const home = unitId ?? (vehicleId ? ctx.need('vehicle', vehicleId).unitId : reject('Unit is required'));
+    const route = ctx.create('route', id, {
+      name: name.trim(),
+      kind,
+      unitId: ctx.needOpenUnit(home).id,
+      vehicleId,
+      areas: areas.map((area) => area.trim()),
+      scheduleDays: inWeekOrder(scheduleDays),
+      scheduledFrom: ctx.today,
+    });
+    checkVehicle(ctx, route);
+    replanToday(ctx, route);
+  },
+});
+
+export const updateRoute = command({
+  act: 'edit a route',
+  roles: MANAGERS,
+  payload: field.shape(routeFields),
+  run(ctx, id, { name, areas, scheduleDays, ...changes }) {
+    const before = ctx.need('route', id);
+    const days = inWeekOrder(scheduleDays ?? before.scheduleDays);
+    if (changes.unitId && changes.unitId !== before.unitId) ctx.needOpenUnit(changes.unitId);
+    const route = ctx.update('route', id, {
+      ...changes,
+      name: name?.trim(),
+      areas: areas?.map((area) => area.trim()),
+      ...(days.join() !== before.scheduleDays.join() && { scheduleDays: days, scheduledFrom: ctx.today }),
+    });
+    checkVehicle(ctx, route);
+    replanToday(ctx, route, before);
+  },
+});
+
+export const deleteRoute = command({
+  act: 'delete a route',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    const { name } = ctx.need('route', id);
+    const runs = ctx.find('routeRun', 'routeId', id);
+    if (runs.some((run) => run.status !== 'planned')) reject(`${name} has a history. Clear its weekdays instead.`);
+    for (const run of runs) ctx.remove('routeRun', run.id);
+    ctx.remove('route', id);
+  },
+});
+
+export const routesLoseMovedVehicles = reaction('vehicle', (ctx, vehicle, before) => {
+  if (!before || before.unitId === vehicle.unitId) return;
+  const routes = ctx.find('route', 'vehicleId', vehicle.id);
+  for (const route of routes) ctx.update('route', route.id, { vehicleId: null });
+  if (routes.length > 0) ctx.notice = `${vehicle.plate} was taken off ${routes.map(({ name }) => name).join(', ')}`;
+});

@@ -1,0 +1,98 @@
+import type { Cell } from '../documents/table';
+import { unitName, userName } from '../organisation/names';
+import { recordLabel } from '../records/describe';
+import { sumOf } from '../values/money';
+import { compareKeys } from '../values/text';
+import { dateIn, endOfDay } from '../values/zones';
+import { WORK_KIND_NAMES } from '../work-orders/model';
+import { orderLabel } from '../work-orders/order-facts';
+import { during } from './period';
+import {
+  byUnitName,
+  countFigure,
+  inUnit,
+  largestBars,
+  moneyFigure,
+  Tallies,
+  numberColumns,
+  textColumns,
+  withTotals,
+  type ComputeReport,
+} from './report';
+import { jobsDone, type Job } from './work-done';
+
+export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currency }) => {
+  const inPeriod = during(filter, timeZone);
+  const end = endOfDay(filter.to, timeZone);
+  const tallies = new Tallies(() => ({ opened: 0, cancelled: 0, open: 0, preventive: 0, corrective: 0, cents: 0 }));
+  for (const { unitId, status, createdAt, closedAt, doneAt } of db.all('workOrder')) {
+    if (!inUnit(filter, unitId)) continue;
+    const endedAt = doneAt ?? closedAt;
+    if (inPeriod(createdAt)) tallies.of(unitId).opened += 1;
+    if (status === 'cancelled' && inPeriod(closedAt)) tallies.of(unitId).cancelled += 1;
+    if (createdAt <= end && (endedAt === null || endedAt > end)) tallies.of(unitId).open += 1;
+  }
+  const jobs = jobsDone(db, filter, timeZone).sort((a, b) => compareKeys(a.doneAt, b.doneAt));
+  for (const { unitId, kind, costCents } of jobs) {
+    tallies.of(unitId)[kind] += 1;
+    tallies.of(unitId).cents += costCents;
+  }
+  const units = byUnitName(db, tallies);
+  const total = (name: 'opened' | 'open' | 'cents') => sumOf(units, ([, tally]) => tally[name]);
+
+  const row = ({ doneAt, workOrderId, title, kind, targetType, targetId, unitId, doneBy, costCents }: Job): Cell[] => {
+    const order = db.get('workOrder', workOrderId);
+    return [
+      dateIn(doneAt, timeZone),
+      order ? orderLabel(order) : title,
+      WORK_KIND_NAMES[kind],
+      (targetType !== 'none' && targetId && recordLabel(db, targetType, targetId)) || null,
+      unitName(db, unitId),
+      doneBy && userName(db, doneBy),
+      costCents,
+    ];
+  };
+  return {
+    totals: [
+      countFigure('Orders opened', total('opened')),
+      countFigure('Jobs done', jobs.length),
+      countFigure('Open at the end', total('open')),
+      moneyFigure('Cost of jobs done', total('cents'), currency),
+    ],
+    chart: {
+      title: 'Jobs done by unit',
+      bars: largestBars(
+        units.map(([name, { preventive, corrective }]) => [name, preventive + corrective]),
+        countFigure,
+      ),
+    },
+    tables: [
+      withTotals({
+        title: 'By unit',
+        columns: [
+          { title: 'Unit' },
+          ...numberColumns('Opened', 'Preventive done', 'Corrective done', 'Cancelled', 'Open at the end'),
+          { title: 'Cost', kind: 'money' },
+        ],
+        rows: units.map(([name, each]) => [
+          name,
+          each.opened,
+          each.preventive,
+          each.corrective,
+          each.cancelled,
+          each.open,
+          each.cents,
+        ]),
+      }),
+      withTotals({
+        title: 'Jobs done',
+        columns: [
+          { title: 'Date', kind: 'date' },
+          ...textColumns('Work', 'Kind', 'On', 'Unit', 'By'),
+          { title: 'Cost', kind: 'money' },
+        ],
+        rows: jobs.map(row),
+      }),
+    ],
+  };
+};

@@ -1,0 +1,68 @@
+import type { AssetMovement } from '../assets/model';
+import type { Cell } from '../documents/table';
+import { unitName, userName } from '../organisation/names';
+import { countBy, oncePerList } from '../values/collections';
+import { sumOf } from '../values/money';
+import { compareKeys } from '../values/text';
+import { dateIn } from '../values/zones';
+import { during } from './period';
+import {
+  byUnitName,
+  countFigure,
+  inUnit,
+  largestBars,
+  moneyFigure,
+  textColumns,
+  withTotals,
+  type ComputeReport,
+} from './report';
+
+const oldestFirst = oncePerList((movements: readonly AssetMovement[]) =>
+  [...movements].sort((a, b) => compareKeys(a.movedAt, b.movedAt) || a.step - b.step),
+);
+
+/** Every movement of the period that left or reached the unit. */
+export const movementReport: ComputeReport = (db, filter, { timeZone, currency }) => {
+  const inPeriod = during(filter, timeZone);
+  const movements = oldestFirst(db.all('assetMovement')).filter(
+    ({ movedAt, fromUnitId, toUnitId, userId }) =>
+      inPeriod(movedAt) &&
+      (inUnit(filter, fromUnitId) || inUnit(filter, toUnitId)) &&
+      (!filter.userId || filter.userId === userId),
+  );
+  const rows = movements.map((movement): Cell[] => {
+    const asset = db.get('asset', movement.assetId);
+    return [
+      dateIn(movement.movedAt, timeZone),
+      asset?.tag ?? null,
+      asset?.name ?? null,
+      unitName(db, movement.fromUnitId),
+      unitName(db, movement.toUnitId),
+      movement.reason,
+      userName(db, movement.userId),
+      movement.transferNumber === null ? null : `#${movement.transferNumber}`,
+      asset?.valueCents ?? null,
+    ];
+  });
+  const table = withTotals({
+    title: 'Movements',
+    columns: [
+      { title: 'Date', kind: 'date' },
+      ...textColumns('Tag', 'Asset', 'From', 'To', 'Reason', 'By', 'Transfer'),
+      { title: 'Value', kind: 'money' },
+    ],
+    rows,
+  });
+  const arrivals = countBy(movements, ({ toUnitId }) => toUnitId);
+  const undone = sumOf(movements, ({ reversesId }) => Number(reversesId !== null));
+  return {
+    totals: [
+      countFigure('Movements', movements.length),
+      countFigure('Assets moved', new Set(movements.map(({ assetId }) => assetId)).size),
+      moneyFigure('Value moved', table.totals?.at(-1) as number, currency),
+      countFigure('Reversals', undone),
+    ],
+    chart: { title: 'Movements by destination', bars: largestBars(byUnitName(db, arrivals), countFigure) },
+    tables: [table],
+  };
+};

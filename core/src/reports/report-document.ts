@@ -1,0 +1,44 @@
+import { html, type Html } from '../documents/html';
+import type { PrintedDocument } from '../documents/printed-document';
+import { unitName, userName } from '../organisation/names';
+import type { Reader } from '../records/types';
+import { longDate, type CalendarDate } from '../values/dates';
+import { REPORTS, type ReportKind } from './catalogue';
+import { periodText } from './period';
+import type { Figure, Report, ReportFilter } from './report';
+
+// The bars are drawn as SVG, because browsers leave background colours out when they print.
+function chartHtml({ title, bars }: Report['chart']): Html {
+  const longest = Math.max(1, ...bars.map(({ value }) => value));
+  const row = ({ label, value, text }: Figure) =>
+    html`<tr><td width="30%">${label}</td><td><svg width="100%" height="10"><rect width="${(100 * value) / longest}%" height="10" rx="2" fill="#0077b6" /></svg></td><td class="number" width="18%">${text}</td></tr>`;
+  return html`${bars.length > 0 && html`<h2>${title}</h2><table>${bars.map(row)}</table>`}`;
+}
+
+const coverage = (db: Reader, filter: ReportFilter): string =>
+  [
+    periodText(filter),
+    filter.unitId ? unitName(db, filter.unitId) : 'All units',
+    ...(filter.userId ? [userName(db, filter.userId)] : []),
+  ].join(' · ');
+
+export function reportDocument(
+  db: Reader,
+  kind: ReportKind,
+  filter: ReportFilter,
+  { totals, chart, tables }: Report,
+  today: CalendarDate,
+): PrintedDocument {
+  const { title, basis } = REPORTS[kind];
+  return {
+    title,
+    subtitle: coverage(db, filter),
+    facts: totals.map(({ label, text }) => [label, text]),
+    figure: html`<p>${basis} Made on ${longDate(today)}.</p>${chartHtml(chart)}`,
+    tables,
+  };
+}
+
+/** "ledger-2027-01-01-to-2027-01-31". A CSV file has nowhere else to say what it covers. */
+export const reportFileName = (kind: ReportKind, { from, to }: ReportFilter): string =>
+  from === to ? `${kind}-${to}` : `${kind}-${from}-to-${to}`;
