@@ -1,0 +1,40 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+const script = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+export interface BuiltServer {
+  url: string;
+  pid: number | undefined;
+  signInLink(): Promise<string>;
+  stop(): Promise<void>;
+}
+
+/** Runs what `npm start` runs, in a process of its own, with these settings alone. */
+export async function serveBuilt(settings: Record<string, string>): Promise<BuiltServer> {
+  const env = { PATH: process.env.PATH, HOME: process.env.HOME, PORT: '0', ...settings };
+  const child = spawn(process.execPath, [script('scripts/start.js'), 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const exited = once(child, 'exit');
+  const url = await new Promise<string>((found, failed) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const address = /running at (\S+)/.exec(line)?.[1];
+      if (address) found(address);
+    });
+    void exited.then(() => failed(new Error('The server stopped before it was ready')));
+  });
+  return {
+    url,
+    pid: child.pid,
+    async signInLink() {
+      const link = await promisify(execFile)(process.execPath, [script('dist/cli.js'), 'link'], { env: { ...env, PORT: new URL(url).port } });
+      return link.stdout.trim();
+    },
+    async stop() {
+      child.kill();
+      await exited;
+    },
+  };
+}
