@@ -16,7 +16,10 @@ export interface BuiltServer {
 /** Runs what `npm start` runs, in a process of its own, with these settings alone. */
 export async function serveBuilt(settings: Record<string, string>): Promise<BuiltServer> {
   const env = { PATH: process.env.PATH, HOME: process.env.HOME, PORT: '0', ...settings };
-  const child = spawn(process.execPath, [script('scripts/start.js'), 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, [script('scripts/start.js'), 'serve'], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exited = once(child, 'exit');
   const url = await new Promise<string>((found, failed) => {
     createInterface(child.stdout).on('line', (line) => {
@@ -29,7 +32,9 @@ export async function serveBuilt(settings: Record<string, string>): Promise<Buil
     url,
     pid: child.pid,
     async signInLink() {
-      const link = await promisify(execFile)(process.execPath, [script('dist/cli.js'), 'link'], { env: { ...env, PORT: new URL(url).port } });
+      const link = await promisify(execFile)(process.execPath, [script('dist/cli.js'), 'link'], {
+        env: { ...env, PORT: new URL(url).port },
+      });
       return link.stdout.trim();
     },
     async stop() {
