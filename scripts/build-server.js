@@ -4,7 +4,10 @@ import { root } from './steps.js';
 
 export const buildServer = () =>
   build({
-    entryPoints: { cli: join(root, 'server/src/cli/main.ts') },
+    entryPoints: {
+      cli: join(root, 'server/src/cli/main.ts'),
+      'reading-process': join(root, 'server/src/spreadsheets/reading-process.ts'),
+    },
     outdir: join(root, 'dist'),
     bundle: true,
     platform: 'node',

@@ -13,6 +13,7 @@ export * from './planning';
 export * from './preventive';
 export * from './records';
 export * from './reports';
+export * from './spreadsheets';
 export * from './stocktakes';
 export * from './sync';
 export * from './values';

@@ -1,1 +1,3 @@
+export * from './budget-lines';
 export * from './model';
+export * from './standing';

@@ -1,0 +1,24 @@
+import { centsAsDecimal, lineTotalCents, sumOf } from '../values/money';
+import type { BudgetLine } from './model';
+
+export const NO_VALUES_FOUND = 'No values found; enter manually';
+
+/** A line's total must be its quantity × unit price, to within a cent. */
+export function lineProblem({ qty, unitPriceCents, totalCents }: BudgetLine): string | undefined {
+  const product = lineTotalCents(qty, unitPriceCents);
+  return Math.abs(product - totalCents) > 1
+    ? `${qty} × ${centsAsDecimal(unitPriceCents)} is ${centsAsDecimal(product)}, not ${centsAsDecimal(totalCents)}`
+    : undefined;
+}
+
+export type Mend = 'keepTotal' | 'recompute';
+
+/** Keeps the supplier's total as a single item, or works the total out afresh. A sound line is left alone. */
+export function mendLine(line: BudgetLine, how: Mend): BudgetLine {
+  if (!lineProblem(line)) return line;
+  return how === 'keepTotal'
+    ? { ...line, qty: 1, unitPriceCents: line.totalCents }
+    : { ...line, totalCents: lineTotalCents(line.qty, line.unitPriceCents) };
+}
+
+export const linesTotal = (lines: readonly BudgetLine[]): number => sumOf(lines, (line) => line.totalCents);

@@ -1,0 +1,6 @@
+// All that the server's reading process needs, without the rest of core, so that it starts quickly.
+export { HEADER_DEPTH, likeness } from './find-table';
+export { VOCABULARIES, type SheetKind, type Vocabulary } from './headings';
+export * from './read-budget';
+export * from './read-list';
+export * from './sheet';

@@ -1,0 +1,62 @@
+import {
+  HEADER_DEPTH,
+  likeness,
+  readBudget,
+  readList,
+  UnreadableFile,
+  VOCABULARIES,
+  type Sheet,
+  type SheetKind,
+  type SheetOptions,
+} from '@fmm/core/reading';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { DAMAGED, filledRows } from './rows';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const WORKBOOK_STARTS = ['504b', 'd0cf11e0'];
+
+function parseCsv(text: string, delimiter: string, preview = 0) {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview });
+  return { sheet: { name: 'CSV', rows: filledRows(data) }, errors };
+}
+
+function openText(bytes: Buffer, kind: SheetKind, options: SheetOptions): Sheet {
+  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
+  if (/^%PDF|^\s*<[!?a-z]|\0/i.test(text)) throw new UnreadableFile('This is not a CSV, XLS or XLSX file.');
+  // Title rows and decimal commas mislead a count of separators, so take the one that reveals the header.
+  const [best] = SEPARATORS.map((separator) => {
+    const { sheet } = parseCsv(text, separator, HEADER_DEPTH * 2);
+    const split = sheet.rows.filter(({ cells }) => cells.length > 1).length;
+    return { separator, split, known: likeness(sheet, VOCABULARIES[kind], options) };
+  }).sort((a, b) => b.known - a.known || b.split - a.split);
+  const { sheet, errors } = parseCsv(text, best?.separator ?? ',');
+  // A stray quotation mark swallows the rows after it.
+  if (errors[0]) {
+    throw new UnreadableFile(`Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed properly.`);
+  }
+  return sheet;
+}
+
+async function openFile(bytes: Buffer, kind: SheetKind, options: SheetOptions): Promise<Sheet[]> {
+  const start = bytes.toString('hex', 0, 4);
+  try {
+    if (!WORKBOOK_STARTS.some((known) => start.startsWith(known))) return [openText(bytes, kind, options)];
+    return (await import('./open-workbook')).openWorkbook(bytes);
+  } catch (error) {
+    throw error instanceof UnreadableFile ? error : new UnreadableFile(DAMAGED, { cause: error });
+  }
+}
+
+export interface ReadingJob<Kind extends SheetKind = SheetKind> {
+  bytes: Buffer;
+  kind: Kind;
+  options: SheetOptions;
+}
+
+/** Reads a CSV, XLS or XLSX file, told apart by content. The server does this through `readApart`. */
+export async function readFile({ bytes, kind, options }: ReadingJob) {
+  const sheets = await openFile(bytes, kind, options);
+  return kind === 'budget' ? readBudget(sheets, options) : readList(sheets, kind, options);
+}

@@ -1,0 +1,48 @@
+import type { Extraction, ReadList, SheetKind } from '@fmm/core';
+import { fork } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
+import pLimit from 'p-limit';
+import { HttpError } from '../http/errors';
+import type { ReadingJob } from './open-file';
+import { TOO_BIG_INSIDE } from './rows';
+
+const CAPS = { megabytes: 2048, seconds: 120 };
+const twoAtOnce = pLimit(2);
+
+type Answer = { json: string } | { refusal: string } | { fault: string };
+type Reading<Kind> = Kind extends 'budget' ? Extraction : ReadList;
+
+// Built, the process is a bundle beside this one. From source, it needs the TypeScript loader.
+const FROM_SOURCE = import.meta.url.endsWith('.ts');
+const SCRIPT = new URL(`./reading-process.${FROM_SOURCE ? 'ts' : 'js'}`, import.meta.url);
+const LOADER = FROM_SOURCE ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href] : [];
+
+function ask(job: ReadingJob, { megabytes, seconds }: typeof CAPS): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const child = fork(SCRIPT, [String(megabytes * 1024 * 1024)], {
+      execArgv: [...LOADER, `--max-old-space-size=${megabytes}`],
+      // It reads strangers' files, so it gets none of the server's settings.
+      env: {},
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+      timeout: seconds * 1000,
+      killSignal: 'SIGKILL',
+    });
+    child.once('message', (answer) => resolve(answer as Answer));
+    child.on('error', reject);
+    child.once('close', (code) =>
+      resolve(code === 1 && process.platform !== 'win32' ? { fault: 'It did not start' } : { refusal: TOO_BIG_INSIDE }),
+    );
+    // A process that dies before it has the file is answered for when it closes.
+    child.send(job, () => undefined);
+  });
+}
+
+/** Reads a file in a process of its own, so that no file can stall the server or use up its memory. */
+export async function readApart<Kind extends SheetKind>(job: ReadingJob<Kind>, caps = CAPS): Promise<Reading<Kind>> {
+  const answer = await twoAtOnce(ask, job, caps);
+  if ('refusal' in answer) throw new HttpError(422, 'unreadable_file', answer.refusal);
+  if ('fault' in answer) throw new Error(`The reading process failed: ${answer.fault}`);
+  return JSON.parse(answer.json) as Reading<Kind>;
+}
