@@ -1,8 +1,10 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { MAINTAINERS, MANAGERS, type User } from '../organisation/model';
+import type { SourceReader } from '../records/reader';
 import { canSee } from '../records/scope';
 import type { Actor, Source } from '../records/types';
+import { compareText } from '../values/text';
 import type { WorkOrder } from './model';
 
 export const isManager = (actor: Actor): boolean => MANAGERS.includes(actor.role);
@@ -33,3 +35,10 @@ export function checkAssignment(ctx: Context, order: WorkOrder, assigneeId: stri
     reject('An order can only go to an active technician of its unit, a manager or an administrator');
   }
 }
+
+/** The people whom this order can go to, by name. */
+export const possibleAssignees = (db: SourceReader, order: WorkOrder): User[] =>
+  db
+    .all('user')
+    .filter((user) => user.joinedAt && canBeAssigned(db.source, user, order))
+    .sort((a, b) => compareText(a.displayName, b.displayName));

@@ -23,7 +23,10 @@ const orderFields = {
   location: field.text('Location', 200).nullable(),
   priority: field.choice('Priority', PRIORITIES),
   targetType: field.choice('Linked to', ['none', ...TARGETS] as const),
-  targetId: field.id('Linked record').nullable(),
+  targetId: field
+    .id('Linked record')
+    .nullable()
+    .when('targetType', ([type], id) => (TARGETS.includes(type) ? id.nonNullable(`Choose the ${type}`) : id)),
   contractId: field.id('Contract').nullable(),
   dueAt: field.dateOrInstant('Due date').nullable(),
 };

@@ -24,3 +24,10 @@ export function workedMs(steps: readonly StatusChange[], now: Instant): number {
   });
   return worked;
 }
+
+/** "1:05:09". */
+export function asStopwatch(ms: number): string {
+  const seconds = Math.floor(ms / 1000);
+  const twoDigits = (part: number) => String(Math.floor(part) % 60).padStart(2, '0');
+  return `${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
+}

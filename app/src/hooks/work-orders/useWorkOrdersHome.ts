@@ -1,5 +1,65 @@
+import { counted, countOrders, isManager, ORDER_STATUS_NAMES, orderLabel, ordersToDo, unitName } from '@fmm/core';
+import { useMemo } from 'react';
+import { orderIcon, STATUS_LOOKS } from '../../components/work-orders/order-look';
 import type { HomePart } from '../../types/home';
+import { dotted } from '../../utils/lists';
+import { useNav } from '../useNav';
+import { useRecords } from '../useRecords';
+import { useNow } from './useNow';
+
+const MY_ORDERS_SHOWN = 3;
 
 export function useWorkOrdersHome(): HomePart {
-  return {};
+  const nav = useNav();
+  const db = useRecords();
+  const now = useNow();
+  const { actor } = db;
+  const toDo = ordersToDo(db.all('workOrder'));
+  const counts = useMemo(() => countOrders(toDo, now), [toDo, now]);
+  const mine = useMemo(() => {
+    const assigned = toDo.filter((order) => order.assigneeId === actor.id);
+    return [...assigned.filter(({ status }) => status === 'in_progress'), ...assigned.filter(({ status }) => status !== 'in_progress')];
+  }, [toDo, actor.id]);
+  const notices = isManager(actor) ? db.all('notice').length : 0;
+  const list = (status: string) => () => nav.navigate('WorkOrders', { status });
+  return {
+    counts: [
+      { label: 'Open orders', count: counts.open, icon: 'document-text', tone: 'blue', onPress: list('open') },
+      { label: 'Overdue orders', count: counts.overdue, icon: 'alarm', tone: 'red', onPress: list('overdue') },
+      { label: 'Waiting orders', count: counts.waiting, icon: 'pause', tone: 'amber', onPress: list('waiting') },
+    ],
+    rows: [
+      ...mine.slice(0, MY_ORDERS_SHOWN).map((order) => ({
+        label: orderLabel(order),
+        detail: dotted('My work', ORDER_STATUS_NAMES[order.status], unitName(db, order.unitId)),
+        icon: orderIcon(order),
+        tone: STATUS_LOOKS[order.status].tone,
+        onPress: () => nav.navigate('WorkOrder', { id: order.id }),
+      })),
+      mine.length > MY_ORDERS_SHOWN && {
+        label: 'All my work',
+        detail: `${counted(mine.length, 'order')} to do`,
+        icon: 'person',
+        tone: 'violet',
+        onPress: () => nav.navigate('WorkOrders', { mine: 'yes' }),
+      },
+      notices > 0 && {
+        label: 'Late notes on orders',
+        detail: `${counted(notices, 'notice')} to read`,
+        icon: 'notifications',
+        tone: 'amber',
+        onPress: () => nav.navigate('Notices'),
+      },
+      actor.role === 'driver' && {
+        label: 'Report a defect',
+        detail: 'Something wrong with a vehicle',
+        icon: 'warning',
+        tone: 'amber',
+        onPress: () => nav.navigate('WorkOrderForm'),
+      },
+    ],
+    tiles: [
+      { label: 'Work orders', detail: `${counted(toDo.length, 'order')} to do`, icon: 'construct', tone: 'amber', onPress: () => nav.navigate('WorkOrders') },
+    ],
+  };
 }

@@ -1,5 +1,20 @@
-import type { RouteTable } from '../route';
+import { EVERYONE_BUT_VIEWERS, MANAGERS } from '@fmm/core';
+import { NoticesScreen } from '../../screens/work-orders/NoticesScreen';
+import { WorkOrderFormScreen } from '../../screens/work-orders/WorkOrderFormScreen';
+import { WorkOrderListScreen } from '../../screens/work-orders/WorkOrderListScreen';
+import { WorkOrderScreen } from '../../screens/work-orders/WorkOrderScreen';
+import type { PaneParams, RouteTable } from '../route';
 
-export type WorkOrderRoutes = Record<never, never>;
+export type WorkOrderRoutes = {
+  WorkOrders: (PaneParams & { status?: string; unit?: string; priority?: string; mine?: string }) | undefined;
+  WorkOrder: { id: string };
+  WorkOrderForm: { id?: string; targetType?: string; targetId?: string } | undefined;
+  Notices: undefined;
+};
 
-export const workOrderRoutes: RouteTable<WorkOrderRoutes> = {};
+export const workOrderRoutes: RouteTable<WorkOrderRoutes> = {
+  WorkOrders: { path: 'work-orders', title: 'Work orders', screen: WorkOrderListScreen },
+  WorkOrder: { path: 'work-orders/:id', title: 'Work order', screen: WorkOrderScreen },
+  WorkOrderForm: { path: 'work-orders/form', title: 'Work order form', screen: WorkOrderFormScreen, roles: EVERYONE_BUT_VIEWERS },
+  Notices: { path: 'notices', title: 'Late notes', screen: NoticesScreen, roles: MANAGERS },
+};

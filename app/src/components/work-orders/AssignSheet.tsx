@@ -1,0 +1,28 @@
+import { counted, isUnfinished, possibleAssignees, ROLE_NAMES, type WorkOrder } from '@fmm/core';
+import { useRecords } from '../../hooks/useRecords';
+import { dotted } from '../../utils/lists';
+import { OptionSheet } from '../ui/OptionSheet';
+
+interface AssignSheetProps {
+  order: WorkOrder;
+  onChoose: (userId: string) => void;
+  onClose: () => void;
+}
+
+export function AssignSheet({ order, onChoose, onClose }: AssignSheetProps) {
+  const db = useRecords();
+  const options = possibleAssignees(db, order).map(({ id, displayName, role }) => ({
+    value: id,
+    label: displayName,
+    detail: dotted(ROLE_NAMES[role], `${counted(db.find('workOrder', 'assigneeId', id).filter(isUnfinished).length, 'order')} to do`),
+  }));
+  return (
+    <OptionSheet
+      title="Assign to"
+      options={options}
+      chosen={order.assigneeId ? [order.assigneeId] : []}
+      onChange={([userId]) => userId && onChoose(userId)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { commands, compareKeys, mayCarryOut, orderCostCents, type CostLine, type Payload, type WorkOrder } from '@fmm/core';
+import { useState } from 'react';
+import { useChanges } from '../../hooks/useChanges';
+import { useDeleteTool } from '../../hooks/useDeleteTool';
+import { useFormat } from '../../hooks/useFormat';
+import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import { newId } from '../../utils/new-id';
+import { NumberField, TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { PendingBadge } from '../ui/Badge';
+import { IconButton } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+function CostRow({ line }: { line: CostLine }) {
+  const format = useFormat();
+  const pending = useRecords().isPending('costLine', line.id);
+  const remove = useDeleteTool('costLine', line.id);
+  const mayRemove = useChanges().allows(['costLine delete', line.id, {}]);
+  return (
+    <Row gap="sm">
+      <Stack grow gap="xs" style={{ alignItems: 'flex-start' }}>
+        <Text>{line.description}</Text>
+        <Text variant="small" tone="secondary">
+          {line.qty.toLocaleString()} × {format.money(line.unitPriceCents)}
+        </Text>
+        {pending && <PendingBadge />}
+      </Stack>
+      <Text variant="label">{format.money(line.totalCents)}</Text>
+      {remove && mayRemove && <IconButton {...remove} label={`Remove ${line.description}`} />}
+    </Row>
+  );
+}
+
+export function OrderCosts({ order }: { order: WorkOrder }) {
+  const db = useRecords();
+  const format = useFormat();
+  const { currency } = useOrganisation();
+  const { save } = useChanges();
+  const [adding, setAdding] = useState(false);
+  const lines = [...db.find('costLine', 'workOrderId', order.id)].sort((a, b) => compareKeys(a.createdAt, b.createdAt));
+  return (
+    <Section
+      title="Costs"
+      icon="cash"
+      tone="amber"
+      action={mayCarryOut(db.actor, order) && { label: 'Add cost', icon: 'add', onPress: () => setAdding(true) }}
+    >
+      {lines.map((line) => (
+        <CostRow key={line.id} line={line} />
+      ))}
+      {lines.length === 0 ? (
+        <Text tone="secondary">No parts or labour yet.</Text>
+      ) : (
+        <Text variant="strong">Total {format.money(orderCostCents(db, order.id))}</Text>
+      )}
+      {adding && (
+        <FormSheet<Record<string, unknown>>
+          title="Add cost"
+          initial={{ workOrderId: order.id, description: null, qty: 1, unitPriceCents: null }}
+          schema={commands['costLine create'].payload}
+          onSave={(values) => save(['costLine create', newId(), values as Payload<'costLine create'>])}
+          onClose={() => setAdding(false)}
+        >
+          <TextField name="description" label="Description" />
+          <NumberField name="qty" label="Quantity" />
+          <NumberField name="unitPriceCents" label={`Unit price (${currency})`} kind="money" />
+        </FormSheet>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,44 @@
+import { ordersToDo, type Target } from '@fmm/core';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import { useNow } from '../../hooks/work-orders/useNow';
+import { newId } from '../../utils/new-id';
+import { Section } from '../ui/Card';
+import { RecordRow } from '../ui/RecordRow';
+import { Text } from '../ui/Text';
+import { orderRow } from './order-row';
+
+export interface TargetProps {
+  targetType: Target;
+  targetId: string;
+}
+
+/** The orders that are still to do on an asset, a machine or a vehicle. */
+export function TargetOrders({ targetType, targetId }: TargetProps) {
+  const db = useRecords();
+  const nav = useNav();
+  const now = useNow();
+  const { allows } = useChanges();
+  const orders = ordersToDo(db.find('workOrder', 'targetId', targetId));
+  const mayOpen = allows(['workOrder create', newId(), { title: 'Any order', targetType, targetId }]);
+  return (
+    <Section
+      title="Work orders"
+      icon="construct"
+      tone="amber"
+      action={
+        mayOpen && {
+          label: db.actor.role === 'driver' ? 'Report defect' : 'New order',
+          icon: 'add',
+          onPress: () => nav.navigate('WorkOrderForm', { targetType, targetId }),
+        }
+      }
+    >
+      {orders.length === 0 && <Text tone="secondary">No work is waiting.</Text>}
+      {orders.map((order) => (
+        <RecordRow key={order.id} {...orderRow(db, order, now)} onPress={() => nav.navigate('WorkOrder', { id: order.id })} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,17 @@
+import { longDate, warrantyState } from '@fmm/core';
+import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { Callout } from '../ui/Callout';
+
+/** Says so when the equipment, or the equipment linked to the asset, is still under warranty. */
+export function WarrantyNote({ targetId }: { targetId: string | null }) {
+  const db = useRecords();
+  const today = useToday();
+  const equipment = targetId ? (db.get('equipment', targetId) ?? db.find('equipment', 'assetId', targetId)[0]) : undefined;
+  if (!equipment?.warrantyEnd || warrantyState(equipment, today) === 'expired') return null;
+  return (
+    <Callout tone="amber">
+      {equipment.name} is under warranty until {longDate(equipment.warrantyEnd)}. Ask the supplier before repairing it.
+    </Callout>
+  );
+}

@@ -1,0 +1,59 @@
+import { compareKeys, userName, type Notice } from '@fmm/core';
+import { PageFrame } from '../../components/frames/PageFrame';
+import { ButtonRow } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Stack } from '../../components/ui/Stack';
+import { Heading, Text } from '../../components/ui/Text';
+import { OrderComments } from '../../components/work-orders/OrderComments';
+import { useChanges } from '../../hooks/useChanges';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+
+const CAUSES: Record<Notice['cause'], string> = {
+  cancelled: 'had been cancelled',
+  withdrawn: 'had been withdrawn',
+  moved: 'had moved out of their sight',
+};
+
+function NoticeCard({ notice }: { notice: Notice }) {
+  const db = useRecords();
+  const nav = useNav();
+  const format = useFormat();
+  const { perform } = useChanges();
+  const { workOrderId: id } = notice;
+  const exists = db.get('workOrder', id) !== undefined;
+  return (
+    <Stack gap="sm">
+      <Card>
+        <Heading>{notice.orderLabel}</Heading>
+        <Text>
+          Comments, photos or answers from {userName(db, notice.userId)} arrived after this order {CAUSES[notice.cause]}. They have been kept.
+        </Text>
+        <Text variant="small" tone="secondary">
+          {format.time(notice.updatedAt)}
+        </Text>
+        <ButtonRow
+          actions={[
+            exists && { label: 'Open order', kind: 'primary', onPress: () => nav.navigate('WorkOrder', { id }) },
+            { label: 'Dismiss', onPress: () => perform('Dismissed', ['notice delete', notice.id, {}]) },
+          ]}
+        />
+      </Card>
+      {!exists && <OrderComments orderId={id} mayAdd={false} />}
+    </Stack>
+  );
+}
+
+export function NoticesScreen() {
+  const notices = [...useRecords().all('notice')].sort((a, b) => compareKeys(b.updatedAt, a.updatedAt));
+  return (
+    <PageFrame title="Late notes" subtitle="Work that was noted offline while its order changed">
+      {notices.length === 0 && <EmptyState icon="checkmark-done" title="Nothing to read" message="New notices appear on Home." />}
+      {notices.map((notice) => (
+        <NoticeCard key={notice.id} notice={notice} />
+      ))}
+    </PageFrame>
+  );
+}

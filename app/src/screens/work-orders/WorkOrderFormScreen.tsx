@@ -1,0 +1,112 @@
+import { commands, dateIn, isManager, isUnfinished, PRIORITY_NAMES, recordLabel, TARGETS, unitName, type Payload, type Target, type WorkOrder } from '@fmm/core';
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
+import { ChoiceField, DateField, SelectField, TextField } from '../../components/form/fields';
+import { FormFrame } from '../../components/frames/FormFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { Section } from '../../components/ui/Card';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { Select } from '../../components/ui/Select';
+import { TARGET_LOOKS } from '../../components/work-orders/order-look';
+import { WarrantyNote } from '../../components/work-orders/WarrantyNote';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { useTargetOptions } from '../../hooks/work-orders/useTargetOptions';
+import type { ScreenProps } from '../../navigation/routes';
+import { changedFields, formValues } from '../../utils/form-values';
+import { optionsFrom } from '../../utils/lists';
+import { newId } from '../../utils/new-id';
+
+const FIELDS = ['title', 'description', 'priority', 'dueAt', 'contractId', 'targetType', 'targetId', 'unitId', 'location'] as const;
+type Values = Record<(typeof FIELDS)[number], unknown>;
+type Link = Pick<WorkOrder, 'targetType' | 'targetId'>;
+
+const LINKS = optionsFrom({ none: 'Nothing', asset: 'An asset', equipment: 'Equipment', vehicle: 'A vehicle' });
+
+/** A linked order takes its unit from what it is linked to. */
+const toPayload = ({ unitId, ...values }: Values): object => (values.targetType === 'none' ? { ...values, unitId } : values);
+
+function TargetField({ type, id }: { type: Target; id: string | null }) {
+  const db = useRecords();
+  const target = db.get(type, id);
+  return (
+    <>
+      <ChoiceField name="targetId" label={TARGET_LOOKS[type].label} options={useTargetOptions(type)} />
+      <InfoRow icon="business-outline" label="Unit" value={target && unitName(db, target.unitId)} />
+    </>
+  );
+}
+
+function PlaceFields({ linkIsFixed }: { linkIsFixed: boolean }) {
+  const { values, setValues } = useFormikContext<Link>();
+  const units = useUnitOptions('own');
+  const { targetType, targetId } = values;
+  return (
+    <>
+      {!linkIsFixed && (
+        <Select label="Linked to" options={LINKS} value={targetType} onChange={(next) => void setValues({ ...values, targetType: next, targetId: null })} />
+      )}
+      {targetType === 'none' ? <ChoiceField name="unitId" label="Unit" options={units} /> : <TargetField type={targetType} id={targetId} />}
+      <WarrantyNote targetId={targetId} />
+    </>
+  );
+}
+
+export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
+  const { params = {} } = route;
+  const nav = useNav();
+  const db = useRecords();
+  const { save } = useChanges();
+  const { timeZone } = useOrganisation();
+  const units = useUnitOptions('own');
+  const editing = params.id !== undefined;
+  const [id] = useState(params.id ?? newId);
+  const order = editing ? db.get('workOrder', id) : undefined;
+  const driving = db.actor.role === 'driver';
+  const [initial] = useState(() =>
+    formValues(
+      FIELDS,
+      order
+        ? { ...order, description: order.description || null, dueAt: order.dueAt && dateIn(order.dueAt, timeZone) }
+        : {
+            priority: 'medium',
+            targetType: driving ? 'vehicle' : (TARGETS.find((type) => type === params.targetType) ?? 'none'),
+            targetId: params.targetId,
+            unitId: units.length === 1 ? units[0]?.value : null,
+          },
+    ),
+  );
+  if (editing && !order) return <NotFound what="Work order" />;
+
+  const contracts = (isManager(db.actor) ? db.all('contract') : [])
+    .filter((contract) => contract.status === 'active' || contract.id === initial.contractId)
+    .map((contract) => ({ value: contract.id, label: recordLabel(db, 'contract', contract.id) ?? '' }));
+  return (
+    <FormFrame
+      title={editing ? 'Edit work order' : driving ? 'Report a defect' : 'New work order'}
+      initial={initial}
+      schema={commands['workOrder create'].payload}
+      toPayload={toPayload}
+      onSave={(values) =>
+        editing
+          ? save(['workOrder update', id, changedFields(toPayload(initial), toPayload(values))])
+          : save(['workOrder create', id, toPayload(values) as Payload<'workOrder create'>])
+      }
+      onSaved={editing ? undefined : () => nav.replace('WorkOrder', { id })}
+    >
+      <Section title="What needs doing" icon="construct">
+        <TextField name="title" label="Title" />
+        <TextField name="description" label="Description" multiline />
+        <SelectField name="priority" label="Priority" options={optionsFrom(PRIORITY_NAMES)} />
+        {!order?.planId && <DateField name="dueAt" label="Due date" />}
+        {contracts.length > 0 && <ChoiceField name="contractId" label="Contract" options={contracts} clearable />}
+      </Section>
+      <Section title="Where" icon="location" tone="green">
+        {(!order || (isUnfinished(order) && !order.planId)) && <PlaceFields linkIsFixed={driving} />}
+        <TextField name="location" label="Location" placeholder="Floor, room or spot" />
+      </Section>
+    </FormFrame>
+  );
+}
