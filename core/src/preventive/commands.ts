@@ -1,5 +1,22 @@
-import type { Reaction } from '../commands/command';
+import { createPlan, deletePlan, updatePlan } from './define-plan';
+import { pausePlan, resumePlan } from './pause-plan';
+import { catchUpPlan, openPlan, postponePlan, skipPlan } from './steer-plan';
+import { applyTemplate, createTemplate, deleteTemplate, updateTemplate } from './templates';
 
-export const preventiveCommands = {};
+export { preventiveReactions } from './reactions';
 
-export const preventiveReactions: Reaction[] = [];
+export const preventiveCommands = {
+  'preventivePlan create': createPlan,
+  'preventivePlan update': updatePlan,
+  'preventivePlan delete': deletePlan,
+  'preventivePlan open': openPlan,
+  'preventivePlan catchUp': catchUpPlan,
+  'preventivePlan skip': skipPlan,
+  'preventivePlan postpone': postponePlan,
+  'preventivePlan pause': pausePlan,
+  'preventivePlan resume': resumePlan,
+  'planTemplate create': createTemplate,
+  'planTemplate update': updateTemplate,
+  'planTemplate delete': deleteTemplate,
+  'planTemplate apply': applyTemplate,
+};

@@ -1,1 +1,10 @@
 export * from './model';
+export * from './occurrences';
+export * from './plan-calendar';
+export * from './plan-draft';
+export * from './plan-due';
+export * from './plan-meter';
+export * from './plan-wording';
+export * from './planned-visits';
+export * from './routine';
+export { MOST_MACHINES_AT_ONCE, plansFromTemplate, spreadDate, templateObstacle } from './templates';

@@ -1,3 +1,33 @@
+import { dateIn, inChunks, type Intent } from '@fmm/core';
 import type { Job } from '../jobs/job';
+import type { Services } from '../services';
+import { anyTables } from '../storage/schema';
+import { applyOps, opsFor, systemActor } from '../sync/apply-ops';
 
-export const preventiveJobs: Job[] = [];
+// People's own changes wait while a batch holds the organisation's lock.
+const PLANS_PER_BATCH = 1000;
+
+/**
+ * Opens the orders whose day has come. Each plan is looked at again under the write lock, so passes may overlap.
+ * With nothing due, a pass is one look into an index for each organisation.
+ */
+export async function openDueOrders(services: Services): Promise<void> {
+  const tables = anyTables(services.db);
+  const now = services.now();
+  const organisations = await tables.selectFrom('organisation').select(['id', 'timeZone']).execute();
+  for (const { id, timeZone } of organisations as { id: string; timeZone: string }[]) {
+    const due = await tables
+      .selectFrom('preventivePlan')
+      .select('id')
+      .where('orgId', '=', id)
+      .where('opensOn', '<=', dateIn(now, timeZone))
+      .orderBy('opensOn')
+      .execute();
+    for (const plans of inChunks(due, PLANS_PER_BATCH)) {
+      const intents = plans.map((plan): Intent => ['preventivePlan catchUp', plan.id as string, {}]);
+      await applyOps(services, systemActor(id), opsFor(intents, now));
+    }
+  }
+}
+
+export const preventiveJobs: Job[] = [{ name: 'Open due orders', everyMs: 20_000, run: openDueOrders }];

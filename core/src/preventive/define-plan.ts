@@ -1,0 +1,128 @@
+import { command } from '../commands/command';
+import type { Context } from '../commands/context';
+import { reject } from '../commands/refusal';
+import { MANAGERS } from '../organisation/model';
+import { unitName, userName } from '../organisation/names';
+import type { Fields, Reader } from '../records/types';
+import * as field from '../values/fields';
+import { dateIn } from '../values/zones';
+import { setOrderStatus } from '../work-orders/order-writes';
+import { PLAN_TARGETS, type PreventivePlan } from './model';
+import { openOrderOf, plansOn } from './occurrences';
+import { blankPlan, planFields, planWith, type TypedPlan } from './plan-draft';
+import { dueMeterOf, meterOf, type Machine } from './plan-meter';
+import { canDoWorkOn, isUntouched, needMachine, reviewMachine, withdrawOrder } from './plan-orders';
+import { checkIntervals, coversInTurn } from './routine';
+
+export const isMachineDisposed = (db: Reader, machine: Machine): boolean =>
+  'assetId' in machine && db.get('asset', machine.assetId)?.status === 'disposed';
+
+export function fieldsOfPlan(plan: PreventivePlan): Fields<'preventivePlan'> {
+  const { id, orgId, version, createdAt, createdBy, updatedAt, deletedAt, ...fields } = plan;
+  return fields;
+}
+
+function checkCovers(ctx: Context, plan: PreventivePlan): void {
+  for (const small of ctx.needAll('preventivePlan', plan.coversPlanIds)) {
+    if (small.targetId !== plan.targetId) reject('A plan can only cover plans on the same equipment or vehicle');
+  }
+  if (coversInTurn(plan.coversPlanIds, plan.id, (id) => ctx.get('preventivePlan', id)?.coversPlanIds ?? [])) {
+    reject("Plans can't cover each other in a circle");
+  }
+}
+
+function checkedPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): PreventivePlan {
+  const machine = needMachine(ctx, before);
+  const { timeZone } = ctx.organisation;
+  const sameDay = before.lastDoneAt && typed.lastDoneAt === dateIn(before.lastDoneAt, timeZone);
+  const lastDoneAt = sameDay ? undefined : typed.lastDoneAt && ctx.pastInstant(typed.lastDoneAt, 'The last service');
+  const plan = planWith(before, { ...typed, lastDoneAt }, { today: ctx.today, timeZone, meter: meterOf(machine) });
+  checkIntervals(plan, plan.targetType);
+  if (typed.nextDueKm != null && !plan.intervalKm) reject('A reading in km needs an interval in km');
+  if (typed.nextDueHours != null && !plan.intervalHours) reject('A reading in hours needs an interval in hours');
+  if (plan.targetType === 'equipment' && plan.lastDoneKm !== null) reject('Equipment counts hours, not km');
+  if (plan.targetType === 'vehicle' && plan.lastDoneHours !== null) reject('A vehicle counts km, not hours');
+  if (plan.active && isMachineDisposed(ctx, machine))
+    reject("Equipment that was disposed of can't have a running plan");
+  if (typed.assigneeId && !canDoWorkOn(ctx, typed.assigneeId, plan)) {
+    reject(
+      `${userName(ctx, ctx.need('user', typed.assigneeId).id)} can't be given work in ${unitName(ctx, machine.unitId)}`,
+    );
+  }
+  if (typed.contractId) ctx.need('contract', typed.contractId);
+  if (typed.coversPlanIds) checkCovers(ctx, plan);
+  return plan;
+}
+
+/** Stores a new plan. The caller reviews its machine, once all that may cover it is in place. */
+export function addPlan(ctx: Context, blank: PreventivePlan, typed: TypedPlan): PreventivePlan {
+  return ctx.create('preventivePlan', blank.id, fieldsOfPlan(checkedPlan(ctx, blank, typed)));
+}
+
+/** An order that nobody has begun takes over what was edited. Its checklist stays as it was. */
+function passOnToOrder(ctx: Context, before: PreventivePlan, plan: PreventivePlan): void {
+  const order = openOrderOf(ctx, plan);
+  if (!order || !isUntouched(ctx, order)) return;
+  const edited = <Name extends keyof PreventivePlan>(name: Name) =>
+    plan[name] === before[name] ? undefined : plan[name];
+  ctx.update('workOrder', order.id, {
+    title: edited('title'),
+    priority: edited('priority'),
+    contractId: edited('contractId'),
+  });
+  ctx.update('planOccurrence', order.id, { title: plan.title });
+  const assigneeId = edited('assigneeId');
+  if (assigneeId !== undefined && assigneeId !== order.assigneeId) {
+    setOrderStatus(ctx, order, assigneeId ? 'assigned' : 'open', { assigneeId });
+  }
+}
+
+export function editPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): void {
+  const plan = ctx.update('preventivePlan', before.id, fieldsOfPlan(checkedPlan(ctx, before, typed)));
+  passOnToOrder(ctx, before, plan);
+  const putOff =
+    plan.nextDueAt !== before.nextDueAt || dueMeterOf(plan) !== dueMeterOf(before) || plan.leadDays < before.leadDays;
+  const change = !plan.active ? 'The plan was stopped' : putOff && 'The plan was changed';
+  reviewMachine(ctx, plan.targetId, change ? { planId: plan.id, change } : undefined);
+}
+
+export const createPlan = command({
+  act: 'create a plan',
+  roles: MANAGERS,
+  payload: field.shape({
+    targetType: field.choice('Kind of target', PLAN_TARGETS).required(),
+    targetId: field.id('Equipment or vehicle').required(),
+    ...planFields,
+    title: planFields.title.required(),
+  }),
+  run(ctx, id, { targetType, targetId, ...typed }) {
+    ctx.need(targetType, targetId);
+    addPlan(ctx, blankPlan(id, { targetType, targetId }), typed);
+    reviewMachine(ctx, targetId);
+  },
+});
+
+export const updatePlan = command({
+  act: 'edit a plan',
+  roles: MANAGERS,
+  payload: field.shape(planFields),
+  run: (ctx, id, typed) => editPlan(ctx, ctx.need('preventivePlan', id), typed),
+});
+
+export const deletePlan = command({
+  act: 'delete a plan',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    const plan = ctx.need('preventivePlan', id);
+    const order = openOrderOf(ctx, plan);
+    if (order && !isUntouched(ctx, order)) reject('Work on this plan has begun. Finish or cancel its order first');
+    if (order) withdrawOrder(ctx, order, 'The plan was deleted');
+    for (const big of plansOn(ctx, plan.targetId)) {
+      ctx.update('preventivePlan', big.id, { coversPlanIds: big.coversPlanIds.filter((each) => each !== id) });
+    }
+    ctx.update('preventivePlan', id, { opensOn: null });
+    ctx.remove('preventivePlan', id);
+    reviewMachine(ctx, plan.targetId);
+  },
+});

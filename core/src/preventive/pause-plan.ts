@@ -1,0 +1,56 @@
+import { command } from '../commands/command';
+import type { Context } from '../commands/context';
+import { reject } from '../commands/refusal';
+import { MANAGERS } from '../organisation/model';
+import * as field from '../values/fields';
+import type { PlanPause, PreventivePlan } from './model';
+import { firstWorkingDay } from './plan-calendar';
+import { reviewMachine } from './plan-orders';
+import { positionOf, withDate } from './plan-position';
+
+const MOST_PAUSES = 50;
+
+function setPauses(ctx: Context, plan: PreventivePlan, pauses: PlanPause[], change: string): void {
+  const paused = withDate({ ...plan, pauses }, plan.scheduledFor);
+  const postponedTo = plan.postponedTo && firstWorkingDay({ ...paused, seasonMonths: [] }, plan.postponedTo);
+  ctx.update('preventivePlan', plan.id, { ...positionOf(paused), postponedTo, pauses });
+  reviewMachine(ctx, plan.targetId, { planId: plan.id, change });
+}
+
+export const pausePlan = command({
+  act: 'pause a plan',
+  roles: MANAGERS,
+  payload: field.shape({
+    from: field.date('First day of the pause').nullable(),
+    resumesOn: field.date('The day that work resumes').required(),
+  }),
+  run(ctx, id, { from: typedStart, resumesOn }) {
+    const plan = ctx.need('preventivePlan', id);
+    const { today } = ctx;
+    const from = typedStart ?? today;
+    // A pause in the past would wipe overdue work from the record.
+    if (from < today) reject("A pause can't start in the past");
+    if (resumesOn <= from) reject('Work must resume after the pause starts');
+    const oldestNeeded = plan.scheduledFor && plan.scheduledFor < today ? plan.scheduledFor : today;
+    const kept = plan.pauses.filter(
+      (pause) => pause.resumesOn > oldestNeeded && (pause.from < from || pause.resumesOn > resumesOn),
+    );
+    if (kept.length >= MOST_PAUSES) reject(`A plan can have at most ${MOST_PAUSES} pauses ahead`);
+    setPauses(ctx, plan, [...kept, { from, resumesOn }], 'The plan was paused');
+  },
+});
+
+export const resumePlan = command({
+  act: 'resume a plan',
+  roles: MANAGERS,
+  payload: field.shape({ from: field.date('First day of the pause').nullable() }),
+  run(ctx, id, { from }) {
+    const plan = ctx.need('preventivePlan', id);
+    const { today } = ctx;
+    const pauses = plan.pauses.flatMap((pause) => {
+      const ends = pause.resumesOn > today && (from ? pause.from === from : pause.from <= today);
+      return !ends ? [pause] : pause.from < today ? [{ from: pause.from, resumesOn: today }] : [];
+    });
+    setPauses(ctx, plan, pauses, 'The plan was changed');
+  },
+});

@@ -1,0 +1,108 @@
+import type { InferType } from 'yup';
+import type { CalendarDate } from '../values/dates';
+import * as field from '../values/fields';
+import { dateIn } from '../values/zones';
+import type { PreventivePlan } from './model';
+import { hasDateInterval } from './plan-calendar';
+import { dueMeterOf, meterInterval, type OnMachine } from './plan-meter';
+import { withDueMeter, withStart } from './plan-position';
+import { BLANK_ROUTINE, routineFields, routineWith } from './routine';
+
+export const planFields = {
+  ...routineFields,
+  nextDueAt: field.date('Next due date').nullable(),
+  nextDueKm: field.whole('Next due reading', 0, 1e8).nullable(),
+  nextDueHours: field.decimal('Next due reading', 0, 1e8).nullable(),
+  lastDoneAt: field.dateOrInstant('Last done').nullable(),
+  lastDoneKm: field.whole('Reading when last done', 0, 1e8).nullable(),
+  lastDoneHours: field.decimal('Reading when last done', 0, 1e8).nullable(),
+  assigneeId: field.id('Assignee').nullable(),
+  contractId: field.id('Contract').nullable(),
+  coversPlanIds: field.ids('Covered plans', 50),
+  active: field.flag('Active'),
+};
+
+const planShape = field.shape(planFields);
+export type TypedPlan = InferType<typeof planShape>;
+
+export interface PlanSetting {
+  today: CalendarDate;
+  timeZone: string;
+  meter: number;
+}
+
+export const blankPlan = (id: string, { targetType, targetId }: OnMachine): PreventivePlan => ({
+  ...BLANK_ROUTINE,
+  id,
+  orgId: '',
+  version: 0,
+  createdAt: '',
+  createdBy: '',
+  updatedAt: '',
+  deletedAt: null,
+  targetType,
+  targetId,
+  templateId: null,
+  assigneeId: null,
+  contractId: null,
+  coversPlanIds: [],
+  pauses: [],
+  lastDoneAt: null,
+  lastDoneKm: null,
+  lastDoneHours: null,
+  anchorDate: null,
+  scheduledFor: null,
+  nextDueAt: null,
+  nextDueKm: null,
+  nextDueHours: null,
+  postponedTo: null,
+  occurrence: 1,
+  opensOn: null,
+  active: true,
+});
+
+const orKept = <T>(typed: T | undefined, kept: T): T => (typed === undefined ? kept : typed);
+
+/**
+ * The plan as it would stand after an edit; the form's preview and the commands both ask this. A typed due date or
+ * reading is taken as it is. Otherwise a new interval counts from the last service, where one is known.
+ */
+export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSetting): PreventivePlan {
+  let next: PreventivePlan = {
+    ...plan,
+    ...routineWith(plan, typed),
+    assigneeId: orKept(typed.assigneeId, plan.assigneeId),
+    contractId: orKept(typed.contractId, plan.contractId),
+    coversPlanIds: [...new Set(typed.coversPlanIds ?? plan.coversPlanIds)],
+    active: typed.active ?? plan.active,
+    lastDoneAt: orKept(typed.lastDoneAt, plan.lastDoneAt),
+    lastDoneKm: orKept(typed.lastDoneKm, plan.lastDoneKm),
+    lastDoneHours: orKept(typed.lastDoneHours, plan.lastDoneHours),
+  };
+  const differs = (...names: (keyof PreventivePlan)[]) => names.some((name) => next[name] !== plan[name]);
+
+  const newInterval = differs('intervalDays', 'intervalMonths');
+  if (typed.nextDueAt !== undefined && typed.nextDueAt !== plan.nextDueAt) {
+    next = { ...next, scheduledFor: typed.nextDueAt, anchorDate: typed.nextDueAt, postponedTo: null };
+  } else if (newInterval && !hasDateInterval(next)) {
+    next = { ...next, scheduledFor: null, anchorDate: null };
+  } else if (
+    !typed.nextDueAt &&
+    next.lastDoneAt &&
+    next.schedule === 'floating' &&
+    (newInterval || differs('lastDoneAt'))
+  ) {
+    next = { ...next, scheduledFor: null };
+  } else if (newInterval || differs('schedule')) {
+    next = { ...next, scheduledFor: plan.nextDueAt, anchorDate: plan.nextDueAt };
+  }
+
+  const typedMeter = next.intervalKm === null ? typed.nextDueHours : typed.nextDueKm;
+  const oldMeter = dueMeterOf(plan);
+  if (typedMeter !== undefined) next = withDueMeter(next, typedMeter);
+  else if (differs('lastDoneKm', 'lastDoneHours')) next = withDueMeter(next, null);
+  else if (oldMeter !== null) {
+    next = withDueMeter(next, oldMeter - (meterInterval(plan) ?? 0) + (meterInterval(next) ?? 0));
+  }
+  return withStart(next, next.lastDoneAt ? dateIn(next.lastDoneAt, setting.timeZone) : setting.today, setting.meter);
+}

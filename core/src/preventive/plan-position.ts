@@ -1,0 +1,88 @@
+import type { CalendarDate, Instant } from '../values/dates';
+import type { PlanPosition, PreventivePlan } from './model';
+import { addIntervals, allowedDate, dateAfterWork, hasDateInterval, laterDate, seriesDateAfter } from './plan-calendar';
+import { dueMeterOf, isMeterNear, meterInterval, roundMeter } from './plan-meter';
+import { planDue } from './plan-due';
+
+export interface WorkDone {
+  at: Instant;
+  on: CalendarDate;
+  reading: number;
+}
+
+export const positionOf = (plan: PlanPosition): PlanPosition => ({
+  lastDoneAt: plan.lastDoneAt,
+  lastDoneKm: plan.lastDoneKm,
+  lastDoneHours: plan.lastDoneHours,
+  anchorDate: plan.anchorDate,
+  scheduledFor: plan.scheduledFor,
+  nextDueAt: plan.nextDueAt,
+  nextDueKm: plan.nextDueKm,
+  nextDueHours: plan.nextDueHours,
+  postponedTo: plan.postponedTo,
+});
+
+export const withDate = (plan: PreventivePlan, scheduledFor: CalendarDate | null): PreventivePlan => ({
+  ...plan,
+  scheduledFor,
+  nextDueAt: scheduledFor && allowedDate(plan, scheduledFor),
+});
+
+export const withDueMeter = (plan: PreventivePlan, due: number | null): PreventivePlan => ({
+  ...plan,
+  nextDueKm: due === null || plan.intervalKm === null ? null : Math.round(due),
+  nextDueHours: due === null || plan.intervalHours === null ? null : roundMeter(due),
+});
+
+/** Gives each of the plan's intervals something to count from, if it has nothing yet. */
+export function withStart(plan: PreventivePlan, startOn: CalendarDate, meter: number): PreventivePlan {
+  const due = dueMeterOf(plan) ?? (plan.lastDoneKm ?? plan.lastDoneHours ?? meter) + (meterInterval(plan) ?? 0);
+  const metered = withDueMeter(plan, due);
+  return plan.scheduledFor || !hasDateInterval(plan)
+    ? withDate(metered, plan.scheduledFor)
+    : withDate({ ...metered, anchorDate: startOn }, addIntervals(plan, startOn));
+}
+
+/** The first reading beyond both the due one and the meter, in whole intervals from the due one. */
+function nextMultiple(plan: PreventivePlan, meter: number): number | null {
+  const due = dueMeterOf(plan);
+  const interval = meterInterval(plan);
+  if (due === null || interval === null) return null;
+  return due + interval * (Math.floor(roundMeter(Math.max(meter - due, 0) / interval)) + 1);
+}
+
+export const isOlderThanLast = (plan: PreventivePlan, at: Instant): boolean => at < (plan.lastDoneAt ?? '');
+
+export function afterWork(plan: PreventivePlan, { at, on, reading }: WorkDone): PreventivePlan {
+  const settled = { ...plan, postponedTo: null };
+  const interval = meterInterval(plan);
+  const byDate = hasDateInterval(plan);
+  const nextDate = byDate ? dateAfterWork(plan, plan.nextDueAt ?? on, on) : null;
+  if (isOlderThanLast(plan, at)) return plan.schedule === 'fixed' && byDate ? withDate(settled, nextDate) : settled;
+
+  const counted = Math.max(reading, plan.lastDoneKm ?? plan.lastDoneHours ?? 0);
+  const done = {
+    ...settled,
+    lastDoneAt: at,
+    lastDoneKm: plan.intervalKm === null ? null : Math.round(counted),
+    lastDoneHours: plan.intervalHours === null ? null : counted,
+  };
+  // Beside a date, round readings would let a machine that was serviced by date run for two intervals.
+  const keepsRoundReadings = plan.schedule === 'fixed' && !byDate;
+  const nextMeter = keepsRoundReadings ? nextMultiple(plan, counted) : interval && counted + interval;
+  return withDate(withDueMeter(done, nextMeter), nextDate);
+}
+
+/** Nothing was done, so a date or a reading that has not yet come near still stands. */
+export function afterSkip(plan: PreventivePlan, meter: number, today: CalendarDate): PreventivePlan {
+  let next: PreventivePlan = { ...plan, postponedTo: null };
+  const meterNear = isMeterNear(plan, meter);
+  const dateNear = (planDue(next, meter, today).daysLeft ?? Infinity) <= plan.leadDays;
+  if (meterNear || !dateNear) next = withDueMeter(next, nextMultiple(plan, meter));
+  if (plan.nextDueAt && (dateNear || !meterNear)) {
+    const start = (plan.schedule === 'fixed' && plan.anchorDate) || plan.nextDueAt;
+    const after = laterDate(plan.nextDueAt, today);
+    next = withDate(next, hasDateInterval(plan) ? seriesDateAfter(plan, start, after) : null);
+  }
+  return next;
+}

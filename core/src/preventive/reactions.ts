@@ -1,0 +1,101 @@
+import { reaction, type Reaction } from '../commands/command';
+import type { Context } from '../commands/context';
+import { reject } from '../commands/refusal';
+import type { WorkOrder } from '../work-orders/model';
+import { isUnfinished, setOrderStatus } from '../work-orders/order-writes';
+import type { PlanOccurrence, PreventivePlan } from './model';
+import { occurrenceOfOrder, openOrderOf, planOrderId, plansOn } from './occurrences';
+import { dueMeterOf, meterOf, type Machine } from './plan-meter';
+import { markWithdrawn, reviewMachine, reviewPlan } from './plan-orders';
+import { isOlderThanLast } from './plan-position';
+import { isLatest, settleAsSkipped, settleByOrder, settleByRecord, unsettle } from './settle';
+
+function reasonForCancelling(ctx: Context, order: WorkOrder): string {
+  const step = ctx.writes.find(
+    ({ entity, after }) => entity === 'statusChange' && after.parentId === order.id && after.to === 'cancelled',
+  );
+  const reason = step?.after.reason;
+  return typeof reason === 'string' && reason.trim() ? reason.trim() : reject('Say why this service is skipped');
+}
+
+function settleWith(ctx: Context, plan: PreventivePlan, order: WorkOrder): void {
+  if (order.status === 'cancelled') return settleAsSkipped(ctx, plan, reasonForCancelling(ctx, order));
+  const by = order.assigneeId ?? ctx.actor.id;
+  settleByOrder(ctx, plan, { at: order.doneAt ?? ctx.now, by, reading: order.reading });
+}
+
+function reopen(ctx: Context, line: PlanOccurrence): void {
+  if (!ctx.get('preventivePlan', line.planId)) reject("This order can't be reopened, as its plan has been deleted");
+  if (!line.orderId || !line.positionBefore) reject("This order can't be reopened, as its plan has moved on");
+  if (!isLatest(ctx, line)) reject("This order can't be reopened, as a later service of its plan is under way or done");
+  unsettle(ctx, line);
+}
+
+const planFollowsOrder = reaction('workOrder', (ctx, written, before) => {
+  const line = before && occurrenceOfOrder(ctx, written);
+  if (!line) return;
+  const order = ctx.get('workOrder', written.id);
+  if (!order) {
+    if (line.outcome === 'open') reject("A plan's order can't be deleted. Cancel it to skip this service");
+    return;
+  }
+  if (line.outcome === 'open') {
+    ctx.update('planOccurrence', line.id, { unitId: order.unitId, assigneeId: order.assigneeId });
+    const plan = ctx.get('preventivePlan', line.planId);
+    if (isUnfinished(order) || !plan) return;
+    settleWith(ctx, plan, order);
+  } else if (isUnfinished(order)) reopen(ctx, line);
+  else return;
+  reviewMachine(ctx, line.targetId);
+});
+
+const planFollowsRecord = reaction('maintenanceRecord', (ctx, record, before) => {
+  const plan = record.workOrderId ? undefined : ctx.get('preventivePlan', record.planId);
+  if (!plan) return;
+  if (!before) {
+    // Older work, and the same day's entered twice, only adds to the history.
+    if (isOlderThanLast(plan, record.doneAt) || record.doneAt === plan.lastDoneAt) return;
+    const reading = record.odometerKm ?? record.hours;
+    settleByRecord(ctx, plan, { at: record.doneAt, by: record.doneBy, reading, recordId: record.id });
+  } else if (record.deletedAt && !before.deletedAt) {
+    const line = ctx.get('planOccurrence', planOrderId(plan.id, plan.occurrence - 1));
+    if (line?.recordId === record.id && isLatest(ctx, line)) unsettle(ctx, line);
+  }
+  reviewMachine(ctx, plan.targetId);
+});
+
+function stopPlans(ctx: Context, targetId: string, reason: string): void {
+  for (const plan of plansOn(ctx, targetId)) {
+    const order = openOrderOf(ctx, plan);
+    // A cancelled order keeps its id, so a plan that is started again needs a new occurrence.
+    const occurrence = plan.occurrence + (order ? 1 : 0);
+    ctx.update('preventivePlan', plan.id, { active: false, opensOn: null, postponedTo: null, occurrence });
+    if (!order) continue;
+    markWithdrawn(ctx, order.id, reason);
+    if (isUnfinished(order)) setOrderStatus(ctx, order, 'cancelled', { reason });
+  }
+}
+
+function followMachine(ctx: Context, machine: Machine, before: Machine | undefined): void {
+  if (!before) return;
+  if (machine.deletedAt) return stopPlans(ctx, machine.id, 'Its equipment or vehicle was deleted');
+  if (meterOf(machine) === meterOf(before)) return;
+  const correction = meterOf(machine) < meterOf(before) ? 'The reading that opened it was voided' : undefined;
+  for (const plan of correction ? plansOn(ctx, machine.id) : []) {
+    if (dueMeterOf(plan) !== null) reviewPlan(ctx, plan, correction);
+  }
+  reviewMachine(ctx, machine.id);
+}
+
+const disposalStopsPlans = reaction('asset', (ctx, asset, before) => {
+  if (asset.status !== 'disposed' || !before || before.status === 'disposed') return;
+  for (const { id } of ctx.find('equipment', 'assetId', asset.id)) stopPlans(ctx, id, 'The equipment was disposed of');
+});
+
+export const preventiveReactions: Reaction[] = [
+  planFollowsOrder,
+  planFollowsRecord,
+  reaction('equipment', followMachine),
+  reaction('vehicle', followMachine),
+  disposalStopsPlans,
+];
