@@ -22,8 +22,7 @@ export const planFields = {
   active: field.flag('Active'),
 };
 
-const planShape = field.shape(planFields);
-export type TypedPlan = InferType<typeof planShape>;
+export type TypedPlan = InferType<ReturnType<typeof field.shape<typeof planFields>>>;
 
 export interface PlanSetting {
   today: CalendarDate;

@@ -20,8 +20,7 @@ export const routineFields = {
   checklist: checklistSchema,
 };
 
-const routineShape = field.shape(routineFields);
-export type TypedRoutine = InferType<typeof routineShape>;
+export type TypedRoutine = InferType<ReturnType<typeof field.shape<typeof routineFields>>>;
 
 export const BLANK_ROUTINE: Routine = {
   title: '',
