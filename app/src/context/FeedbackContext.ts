@@ -8,6 +8,8 @@ export interface Question {
   /** The button that goes ahead, named for what it does. */
   confirm: string;
   danger?: boolean;
+  /** Another way on, such as opening Settings. It closes the dialog as backing out does. */
+  alternative?: Action;
 }
 
 export interface TextQuestion extends Question {

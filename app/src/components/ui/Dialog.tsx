@@ -21,10 +21,16 @@ export function Dialog({ question, onAnswer }: DialogProps) {
   const asked = 'label' in question ? question : undefined;
   const goAhead = () =>
     asked && !asked.optional && !text.trim() ? setError(`${asked.label} is required`) : onAnswer(text.trim());
+  const { alternative } = question;
+  const goElsewhere = () => {
+    onAnswer(null);
+    return alternative?.onPress();
+  };
   const buttons = (
     <ButtonRow
       actions={[
         { label: 'Go back', onPress: () => onAnswer(null) },
+        alternative && { ...alternative, onPress: goElsewhere },
         { label: question.confirm, kind: question.danger ? 'danger' : 'primary', onPress: goAhead },
       ]}
     />
