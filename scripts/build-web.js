@@ -10,6 +10,8 @@ const web = join(root, 'dist/web');
 /** Files that libraries would otherwise fetch from a CDN. */
 const VENDORED = {
   'zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
+  'pdf.min.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
+  'pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
 };
 
 async function precompress(file) {

@@ -1,4 +1,93 @@
-import type { FastifyInstance } from 'fastify';
+import {
+  ATTACHMENT_PARENTS,
+  attachmentName,
+  EVERYONE_BUT_VIEWERS,
+  field,
+  LARGEST_FILE_BYTES,
+  type UploadReply,
+} from '@fmm/core';
+import type { MultipartFile } from '@fastify/multipart';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { v7 as newId } from 'uuid';
+import { object } from 'yup';
+import { memberOf } from '../http/authentication';
+import { badRequest, HttpError, notFound, validated } from '../http/errors';
 import type { Services } from '../services';
+import { FileVault } from './file-vault';
+import { storeAttachment, visibleAttachment, type ReceivedFile } from './store-attachment';
 
-export function attachmentRoutes(_app: FastifyInstance, _services: Services): void {}
+const uploadFields = object({
+  id: field.id('id'),
+  parentType: field.choice('parentType', ATTACHMENT_PARENTS),
+  parentId: field.id('parentId'),
+  caption: field.text('Caption', 300),
+});
+const downloadParams = object({ id: field.id('id').required() });
+
+const LIMITS = { fileSize: LARGEST_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 };
+
+// RFC 8187 reserves four characters that a URL doesn't.
+const asHeaderText = (text: string): string =>
+  encodeURIComponent(text).replace(/['()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
+
+async function receive(vault: FileVault, { file, filename, mimetype }: MultipartFile): Promise<ReceivedFile> {
+  const fileKey = await vault.receive(file);
+  return { fileKey, name: filename ?? '', declaredMime: mimetype, sizeBytes: file.bytesRead, tooBig: file.truncated };
+}
+
+interface Form {
+  fields: Map<string, unknown>;
+  file?: ReceivedFile;
+}
+
+/** Fills `form` as its parts come, in any order, so that the caller can clear up after a failure. */
+async function readForm(request: FastifyRequest, vault: FileVault, form: Form): Promise<void> {
+  if (!request.isMultipart()) throw badRequest('Send the file as multipart form data');
+  const options = { limits: LIMITS, throwFileSizeLimit: false };
+  try {
+    for await (const part of request.parts(options)) {
+      if (part.type === 'file') form.file = await receive(vault, part);
+      else if (part.value !== '') form.fields.set(part.fieldname, part.value);
+    }
+  } catch (error) {
+    // A failed system call is the server's own fault, such as a full disk. The rest are the form's.
+    if (error instanceof Error && 'syscall' in error) throw error;
+    throw new HttpError(400, 'cut_short', 'The upload was cut short, or did not hold exactly one file');
+  }
+}
+
+export function attachmentRoutes(app: FastifyInstance, services: Services): void {
+  const vault = new FileVault(services);
+  app.addHook('onReady', () => vault.sweep());
+
+  app.post('/attachments', async (request): Promise<UploadReply> => {
+    const actor = memberOf(request, EVERYONE_BUT_VIEWERS);
+    const form: Form = { fields: new Map() };
+    try {
+      await readForm(request, vault, form);
+      const { id, ...details } = validated(uploadFields, Object.fromEntries(form.fields));
+      if (!form.file) throw badRequest('A file is required');
+      if (!id && !details.parentId) throw badRequest('parentType and parentId are required');
+      return await storeAttachment(services, vault, actor, { ...details, id: id ?? newId() }, form.file);
+    } finally {
+      if (form.file) await vault.drop(form.file.fileKey);
+    }
+  });
+
+  app.get('/attachments/:id', { compress: false }, async (request, reply) => {
+    const { id } = validated(downloadParams, request.params);
+    const attachment = await visibleAttachment(services, memberOf(request), id);
+    if (!attachment.fileKey) throw notFound('The file has not been uploaded yet');
+    const bytes = await vault.read(attachment.fileKey);
+    // Whatever the file holds, a browser only saves it and never runs it.
+    return reply
+      .headers({
+        'content-type': attachment.mime,
+        'content-length': attachment.sizeBytes,
+        'content-disposition': `attachment; filename*=UTF-8''${asHeaderText(attachmentName(attachment))}`,
+        'content-security-policy': "sandbox; default-src 'none'",
+        'x-content-type-options': 'nosniff',
+      })
+      .send(bytes);
+  });
+}

@@ -20,7 +20,7 @@ const STATES: Record<QueuedOp['state'], BadgeLook> = {
 };
 
 /** Fields that the app fills in by itself, and that would tell the person nothing. */
-const UNTYPED = new Set(['afterMovementId', 'occurrence', 'parentType', 'targetType']);
+const UNTYPED = new Set(['afterMovementId', 'occurrence', 'parentType', 'mime', 'sizeBytes', 'targetType']);
 
 /** One change in the queue, with all that was typed, so that nothing is lost with it. */
 export function QueuedOpCard({

@@ -1,16 +1,19 @@
 import { needsAttention } from '@fmm/core';
 import { useSyncExternalStore } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
+import { useUnsentFiles } from '../attachments/useOutbox';
 import { useDeviceState } from './useDeviceState';
 
 export function useSyncStatus() {
   const workspace = useWorkspace();
   const { offline, problem } = useSyncExternalStore(workspace.subscribe, () => workspace.status);
+  const files = useUnsentFiles();
   return {
     offline,
     problem,
-    pending: useDeviceState(({ queue }) => queue.filter(({ state }) => state === 'pending').length),
-    attention: useDeviceState(({ queue }) => queue.filter(needsAttention).length),
+    pending:
+      useDeviceState(({ queue }) => queue.filter(({ state }) => state === 'pending').length) + files.waiting.length,
+    attention: useDeviceState(({ queue }) => queue.filter(needsAttention).length) + files.failed.length,
     /** False while a first sync is still bringing records. */
     complete: useDeviceState((state) => state.complete),
     lastSyncedAt: useDeviceState((state) => state.lastSyncedAt),

@@ -1,4 +1,5 @@
 import { counted, type QueuedOp } from '@fmm/core';
+import { UploadCard } from '../../components/attachments/UploadCard';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { QueuedOpCard } from '../../components/sync/QueuedOpCard';
 import { Button } from '../../components/ui/Button';
@@ -6,6 +7,7 @@ import { Callout } from '../../components/ui/Callout';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Heading, Text } from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useUnsentFiles } from '../../hooks/attachments/useOutbox';
 import { useAttention } from '../../hooks/sync/useAttention';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import type { Action } from '../../types/look';
@@ -14,7 +16,8 @@ const SHOWN = 30;
 
 export function NeedsAttentionScreen() {
   const { problems, waiting, held, retry, discard } = useAttention();
-  const { offline, problem, syncNow } = useSyncStatus();
+  const { offline, problem, pending, attention, syncNow } = useSyncStatus();
+  const files = useUnsentFiles();
   const { confirm } = useFeedback();
   const failed = problems.filter(({ state }) => state === 'failed');
 
@@ -47,7 +50,7 @@ export function NeedsAttentionScreen() {
         </Callout>
       )}
       {!!problem && <Callout tone="amber">{problem}</Callout>}
-      {problems.length + waiting.length === 0 && (
+      {attention + pending === 0 && (
         <EmptyState
           icon="checkmark-done"
           title="All clear"
@@ -68,7 +71,13 @@ export function NeedsAttentionScreen() {
       {problems.length > SHOWN && (
         <Text tone="secondary">{problems.length - SHOWN} more will show as you clear these.</Text>
       )}
-      {waiting.length > 0 && <Heading>{counted(waiting.length, 'change')} waiting to be sent</Heading>}
+      {files.failed.slice(0, SHOWN).map((file) => (
+        <UploadCard key={file.id} file={file} />
+      ))}
+      {pending > 0 && <Heading>{counted(pending, 'change')} waiting to be sent</Heading>}
+      {files.waiting.slice(0, SHOWN).map((file) => (
+        <UploadCard key={file.id} file={file} />
+      ))}
       {waiting.slice(0, SHOWN).map((entry) => (
         <QueuedOpCard
           key={entry.key}

@@ -3,7 +3,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { deviceKey, seal, unseal } from '../device-key';
 import { asyncStorageTexts, type Cipher } from './async-storage-texts';
 
-const cipher: Cipher = {
+export const cipher: Cipher = {
   lock: async (text) => (await seal(new TextEncoder().encode(text))).combined('base64'),
   unlock: async (text) => new TextDecoder().decode(await unseal(text)),
 };

@@ -5,7 +5,7 @@ import { messageOf } from '../../utils/errors';
 import { listenForEvents } from './event-stream';
 
 const POLL_MS = 30_000;
-const backoffMs = (failures: number): number => Math.min(POLL_MS, 1000 * 2 ** failures);
+export const backoffMs = (failures: number): number => Math.min(POLL_MS, 1000 * 2 ** failures);
 
 export interface SyncStatus {
   offline: boolean;

@@ -1,31 +1,38 @@
-import { Device, type Actor, type DeviceStorage, type QueueEdit } from '@fmm/core';
+import { Device, FileOutbox, type Actor, type DeviceStorage, type QueueEdit } from '@fmm/core';
 import { newId } from '../../utils/new-id';
+import { openFileStore } from '../files/file-store';
+import { upload } from '../files/transfer';
+import { Uploader } from '../files/uploader';
 import { openDeviceStorage } from './storage';
 import { SyncLoop, type SyncStatus } from './sync-loop';
 import { joinTabs, type Tabs } from './tabs';
 import { transport } from './transport';
 
-type TabMessage = { edit: QueueEdit } | { status: SyncStatus } | 'sync' | 'hello';
+type TabMessage = { edit: QueueEdit } | { status: SyncStatus } | 'sync' | 'files' | 'hello';
 
-/** A signed-in person's device with all that keeps it in step: the sync loop and the other tabs. */
+/** A signed-in person's device with all that keeps it in step: the sync loop, the uploader and the other tabs. */
 export class Workspace {
   status: SyncStatus = { offline: false, problem: null };
   private loop: SyncLoop | undefined;
+  private uploader: Uploader | undefined;
   private closed = false;
   private readonly listeners = new Set<() => void>();
 
   private constructor(
     readonly device: Device,
+    readonly outbox: FileOutbox,
     private readonly tabs: Tabs<TabMessage>,
   ) {}
 
   static async open(actor: Actor): Promise<Workspace> {
-    const storage = await openDeviceStorage(actor.id);
+    const [storage, store] = await Promise.all([openDeviceStorage(actor.id), openFileStore(actor.id)]);
     // What other tabs say while this one opens is heard afterwards, in order.
     const opening: Promise<Workspace> = Promise.resolve().then(async () => {
       const announce = (edit: QueueEdit) => tabs.tell({ edit });
-      const device = await Device.open({ actor, storage, transport, newId, deviceTime: () => Date.now(), announce });
-      return new Workspace(device, tabs);
+      const deviceTime = () => Date.now();
+      const device = await Device.open({ actor, storage, transport, newId, deviceTime, announce });
+      const outbox = await FileOutbox.open({ device, store, upload, deviceTime, announce: () => tabs.tell('files') });
+      return new Workspace(device, outbox, tabs);
     });
     const tabs = joinTabs<TabMessage>(`sync:${actor.id}`, (message) => void opening.then((open) => open.hear(message)));
     const workspace = await opening;
@@ -49,6 +56,7 @@ export class Workspace {
   }
 
   async syncNow(): Promise<void> {
+    this.uploader?.resume();
     if (this.loop) await this.loop.syncNow();
     else this.tabs.tell('sync');
   }
@@ -57,22 +65,28 @@ export class Workspace {
   async close(): Promise<void> {
     this.closed = true;
     this.loop?.stop();
+    this.uploader?.stop();
     this.tabs.close();
+    await this.outbox.close();
     await this.device.close();
   }
 
   private async lead(): Promise<void> {
     await this.device.reload();
     if (this.closed) return;
+    const uploader = (this.uploader = new Uploader(this.outbox, () => this.syncSoon()));
     this.loop = new SyncLoop(this.device, (status) => {
+      if (status.offline) uploader.resume();
+      else if (!status.problem) uploader.sendSoon();
       this.tabs.tell({ status });
       this.show(status);
     });
   }
 
   private async hear(message: TabMessage): Promise<void> {
-    if (message === 'sync') await this.loop?.syncNow();
+    if (message === 'sync') await (this.leads && this.syncNow());
     else if (message === 'hello') this.loop?.syncSoon();
+    else if (message === 'files') await this.outbox.reload();
     else if ('status' in message) this.show(message.status);
     else {
       await this.device.hear(message.edit);
@@ -87,11 +101,14 @@ export class Workspace {
 }
 
 /**
- * Drops a person's copy of the records. Their unsent changes stay. So do the sent ones, unless the
- * person chose to sign out: a server restored from a backup ends all sessions and needs those again.
+ * Drops a person's copy of the records. Their unsent changes and files stay. So do the sent ones, unless
+ * the person chose to sign out: a server restored from a backup ends all sessions and needs those again.
  */
 export async function forgetCopy(userId: string, { keepSent }: { keepSent: boolean }): Promise<void> {
   const { pages, sent }: DeviceStorage = await openDeviceStorage(userId);
   await pages.clear();
-  if (!keepSent) await sent.remove((await sent.readAll()).map(([key]) => key));
+  if (keepSent) return;
+  await sent.remove((await sent.readAll()).map(([key]) => key));
+  const files = await openFileStore(userId);
+  for (const { id, state } of await files.list()) if (state === 'sent') await files.remove(id);
 }

@@ -1,0 +1,37 @@
+import { isImage } from '@fmm/core';
+import { useFeedback } from '../../context/FeedbackContext';
+import type { Draft } from '../../hooks/attachments/useDraftFiles';
+import { Badge } from '../ui/Badge';
+import { Section } from '../ui/Card';
+import { AddFiles } from './AddFiles';
+import { FileGrid, FileTile } from './FileTile';
+
+/** The files of a record that isn't saved yet: a whole section of its form. */
+export function DraftFiles({ draft }: { draft: Draft }) {
+  const { confirm } = useFeedback();
+  const remove = async (id: string, name: string) => {
+    if (await confirm({ title: `Remove ${name}?`, confirm: 'Remove', danger: true })) draft.remove(id);
+  };
+  return (
+    <Section title="Photos and files" icon="images">
+      {draft.files.length > 0 && (
+        <FileGrid>
+          {draft.files.map(({ id, fileName, mime, bytes }) => (
+            <FileTile
+              key={id}
+              name={fileName}
+              mime={mime}
+              sizeBytes={bytes.length}
+              picture={isImage(mime) ? bytes : undefined}
+              verb="Remove"
+              onPress={() => void remove(id, fileName)}
+            >
+              <Badge label="Remove" tone="grey" icon="close" />
+            </FileTile>
+          ))}
+        </FileGrid>
+      )}
+      <AddFiles room={draft.room} onFiles={draft.add} />
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Attachment, HeldFile } from '@fmm/core';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import type { Action, BadgeLook, Optional } from '../../types/look';
+import { useChanges } from '../useChanges';
+import { useOutbox } from './useOutbox';
+
+const LOOKS: Record<Attachment['uploadState'], BadgeLook> = {
+  pending: { label: 'Pending', tone: 'amber' },
+  uploaded: { label: 'Uploaded', tone: 'green' },
+  failed: { label: 'Failed', tone: 'red' },
+};
+
+const HELD_STATES: Record<HeldFile['state'], Attachment['uploadState']> = {
+  saving: 'pending',
+  waiting: 'pending',
+  failed: 'failed',
+  sent: 'uploaded',
+};
+
+export interface UploadStatus {
+  badge: BadgeLook;
+  /** From 0 to 1 while this device is sending it. */
+  progress: number | undefined;
+  reason: string | undefined;
+  actions: Optional<Action>;
+}
+
+/** How a file's upload stands. This device's own note is newer than the record, which may be out of sight. */
+export function useUpload(id: string, recorded: Attachment['uploadState'] = 'pending'): UploadStatus {
+  const workspace = useWorkspace();
+  const { confirm } = useFeedback();
+  const { allows, save } = useChanges();
+  const held = useOutbox(({ files }) => files.find((file) => file.id === id));
+  const progress = useOutbox(({ uploading }) => (uploading?.id === id ? uploading.fraction : undefined));
+  const state = held && recorded !== 'uploaded' ? HELD_STATES[held.state] : recorded;
+  const mayWithdraw = state !== 'uploaded' && allows(['attachment withdraw', id, {}]);
+
+  const retry = async () => {
+    await workspace.outbox.retry(id);
+    void workspace.syncNow();
+  };
+  const discard = async () => {
+    const message = 'It has not reached the server, and is removed from this device.';
+    if (!(await confirm({ title: 'Discard this file?', message, confirm: 'Discard', danger: true }))) return;
+    if (mayWithdraw) await save(['attachment withdraw', id, {}]);
+    await workspace.outbox.forget(id);
+  };
+  const failedHere = held?.state === 'failed';
+  return {
+    badge: LOOKS[state],
+    progress,
+    reason: failedHere ? held.reason : state === 'failed' ? 'The server turned this file down' : undefined,
+    actions: [
+      failedHere && { label: 'Retry', icon: 'refresh', kind: 'primary', onPress: retry },
+      (failedHere || mayWithdraw) &&
+        progress === undefined && { label: 'Discard', icon: 'trash-outline', onPress: discard },
+    ],
+  };
+}
