@@ -18,3 +18,4 @@ export * from './stocktakes';
 export * from './sync';
 export * from './values';
 export * from './work-orders';
+export * from './operations';

@@ -10,7 +10,18 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  /** The stand-in has none, and makes no backups. */
+  backupDir?: string;
   keyFile: string;
+  /** PostgreSQL. Without it the database is embedded. */
+  databaseUrl?: string;
+  /** The address at which people reach the server, for the links that it makes. */
+  publicUrl?: string;
+  tls?: { certFile: string; keyFile: string };
+  /** The addresses of the proxies whose word on the caller's address is taken. */
+  trustedProxies: string[];
+  limits: { requestsPerSession: number; requestsPerAddress: number; streams: number };
+  shutdownSeconds: number;
   googleClientIds: string[];
   googleJwksUrl: string;
   /** Where the web map's tiles come from, with `{z}`, `{x}` and `{y}`. Without it the ground is plain. */
@@ -50,15 +61,50 @@ function readSentryDsn(dsn: string | undefined): string | undefined {
   throw new SetupError('SENTRY_DSN must look like https://key@sentry.example.org/1.');
 }
 
+function readWhole(env: NodeJS.ProcessEnv, name: string, usual: number, [least, most] = [1, 1e9]): number {
+  const value = Number(env[name] || usual);
+  if (Number.isInteger(value) && value >= least && value <= most) return value;
+  throw new SetupError(`${name} must be a whole number from ${least} to ${most}.`);
+}
+
+const readList = (text = ''): string[] => text.split(/[\s,]+/).filter(Boolean);
+
+export function readDatabaseUrl(address: string | undefined): string | undefined {
+  if (!address || /^postgres(ql)?:\/\//.test(address)) return address || undefined;
+  throw new SetupError('DATABASE_URL must look like postgres://user:password@host/database.');
+}
+
+function readPublicUrl(address: string | undefined): string | undefined {
+  if (!address) return undefined;
+  if (/^https?:\/\/[^/]+\/?$/.test(address) && URL.canParse(address)) return new URL(address).origin;
+  throw new SetupError('PUBLIC_URL must look like https://maintenance.example.org, with no path.');
+}
+
+function readTls({ TLS_CERT_FILE: certFile, TLS_KEY_FILE: keyFile }: NodeJS.ProcessEnv): Settings['tls'] {
+  if (certFile && keyFile) return { certFile: resolve(certFile), keyFile: resolve(keyFile) };
+  if (certFile || keyFile) throw new SetupError('HTTPS needs both TLS_CERT_FILE and TLS_KEY_FILE.');
+  return undefined;
+}
+
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
-  const port = Number(env.PORT || 3000);
-  if (!Number.isInteger(port) || port < 0 || port > 65535) throw new SetupError('PORT must be a number up to 65535.');
+  const dataDir = resolve(env.DATA_DIR || userFolders.data);
   return {
-    port,
+    port: readWhole(env, 'PORT', 3000, [0, 65535]),
     host: env.HOST || '127.0.0.1',
-    dataDir: resolve(env.DATA_DIR || userFolders.data),
+    dataDir,
+    backupDir: resolve(env.BACKUP_DIR || join(dataDir, 'backups')),
+    databaseUrl: readDatabaseUrl(env.DATABASE_URL),
+    publicUrl: readPublicUrl(env.PUBLIC_URL),
+    tls: readTls(env),
+    trustedProxies: readList(env.TRUSTED_PROXIES),
+    limits: {
+      requestsPerSession: readWhole(env, 'REQUESTS_PER_SESSION', 60_000),
+      requestsPerAddress: readWhole(env, 'REQUESTS_PER_ADDRESS', 6000),
+      streams: readWhole(env, 'MAX_STREAMS', 5000),
+    },
+    shutdownSeconds: readWhole(env, 'SHUTDOWN_SECONDS', 25, [0, 3600]),
     keyFile: resolve(env.DATA_KEY_FILE || join(userFolders.config, 'data.key')),
-    googleClientIds: (env.GOOGLE_CLIENT_IDS ?? '').split(/[\s,]+/).filter(Boolean),
+    googleClientIds: readList(env.GOOGLE_CLIENT_IDS),
     googleJwksUrl: env.GOOGLE_JWKS_URL || GOOGLE_JWKS_URL,
     mapTileUrl: readTileUrl(env.MAP_TILE_URL),
     mapAttribution: env.MAP_ATTRIBUTION || undefined,

@@ -13,22 +13,28 @@ export interface RunningServer {
 }
 
 /** The address at which someone on this machine reaches the server. */
-export function localUrl({ host, port }: Pick<Settings, 'host' | 'port'>): string {
+export function localUrl({ host, port, tls }: Pick<Settings, 'host' | 'port' | 'tls'>): string {
   const isLocal = ['127.0.0.1', '0.0.0.0', '::'].includes(host);
-  return `http://${isLocal ? 'localhost' : host.includes(':') ? `[${host}]` : host}:${port}`;
+  return `${tls ? 'https' : 'http'}://${isLocal ? 'localhost' : host.includes(':') ? `[${host}]` : host}:${port}`;
 }
 
 export async function startServer(services: Services, options?: AppOptions): Promise<RunningServer> {
   const { host, port } = services.settings;
   const app = await buildApp(services, options);
+  const { engine, feed } = services;
+  const stopListening = await engine.listen({
+    hear: (news) => ('orgId' in news ? feed.publish(news.orgId) : feed.disconnect(news.endedSession)),
+    // Devices then reconnect and ask for what they lack.
+    missedSome: () => feed.disconnect(),
+  });
   await app.listen({ host, port });
   const stopJobs = startJobs(services);
   return {
     app,
     services,
-    url: localUrl({ host, port: (app.server.address() as AddressInfo).port }),
+    url: localUrl({ ...services.settings, port: (app.server.address() as AddressInfo).port }),
     async stop() {
-      await Promise.all([app.close(), stopJobs()]);
+      await Promise.all([app.close(), stopJobs(), stopListening()]);
       await services.db.destroy();
     },
   };

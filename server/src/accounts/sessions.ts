@@ -57,12 +57,15 @@ export async function callerFor(services: Services, token: string): Promise<Call
       .updateTable('session')
       .set({ expiresAt: inDays(services, SESSION_DAYS) })
       .where('hash', '=', sessionHash)
-      .execute();
+      .execute()
+      // On a full disk, people must still be able to read.
+      .catch((error: unknown) => services.log.warn({ err: error }, 'A session could not be extended'));
   }
   return { ...person, sessionHash };
 }
 
-export async function endSession({ db, feed }: Services, sessionHash: string): Promise<void> {
+export async function endSession({ db, engine, feed }: Services, sessionHash: string): Promise<void> {
   await db.deleteFrom('session').where('hash', '=', sessionHash).execute();
   feed.disconnect(sessionHash);
+  await engine.announce(db, { endedSession: sessionHash });
 }

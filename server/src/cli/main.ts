@@ -1,57 +1,128 @@
+import { counted } from '@fmm/core';
 import { Command } from 'commander';
-import { fileURLToPath } from 'node:url';
+import { resolve } from 'node:path';
+import { version } from '../../../package.json';
 import { LINK_MINUTES, makeSignInCode, signInLink } from '../accounts/sign-in-links';
-import { startDemo } from '../demo/start-demo';
 import { openServices } from '../open-services';
-import { readSettings, SetupError } from '../settings';
-import { localUrl, startServer, type RunningServer } from '../start-server';
+import { hasOrganisations } from '../operations/installation';
+import { backUpAndNote } from '../operations/jobs';
+import { moveToPostgres } from '../operations/move-to-postgres';
+import { restore, verifyBackup, type BackupReport } from '../operations/restore';
+import type { Services } from '../services';
+import { readDatabaseUrl, readSettings, SetupError } from '../settings';
+import { localUrl } from '../start-server';
+import { isDiskFull } from '../storage/outages';
+import { serve, serveDemo } from './serve';
 
-// The build puts the web app beside this file.
-const webRoot = fileURLToPath(new URL('web', import.meta.url));
+const settings = () => readSettings(process.env);
 
-function runUntilStopped(server: RunningServer): void {
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+async function withServices(work: (services: Services) => Promise<void>): Promise<void> {
+  const services = await openServices(settings());
+  await work(services).finally(() => services.db.destroy());
 }
 
-const program = new Command('facility-maintenance').description('The server of Facility Maintenance Management');
+/** npm runs scripts from the project's folder, but a path is meant from where the command was typed. */
+const typedPath = (path: string | undefined) => path && resolve(process.env.INIT_CWD ?? '', path);
+
+const contents = ({ rows, files }: Pick<BackupReport, 'rows' | 'files'>) =>
+  `${counted(rows, 'row')} and ${counted(files, 'file')}`;
+
+function reportMissingFiles({ missingFiles }: BackupReport): void {
+  if (missingFiles.length === 0) return;
+  console.error(`These are missing from the "files" folder beside the backup:\n${missingFiles.join('\n')}`);
+  process.exitCode = 2;
+}
+
+const program = new Command('facility-maintenance')
+  .description('The server of Facility Maintenance Management')
+  .version(version)
+  .showHelpAfterError()
+  .addHelpText(
+    'after',
+    `
+Settings are environment variables. docs/operating.md has them all.
+  PORT, HOST         where to listen (3000, 127.0.0.1)
+  DATA_DIR           the database and files (your data folder)
+  BACKUP_DIR         backups, best on another disk ("backups" in DATA_DIR)
+  DATA_KEY_FILE      the encryption key (made in your config folder)
+  DATABASE_URL       PostgreSQL, in place of the embedded database
+  GOOGLE_CLIENT_IDS  turns on Google sign-in`,
+  );
 
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(async () => {
-    const services = await openServices(readSettings(process.env));
-    const server = await startServer(services, { webRoot });
-    runUntilStopped(server);
-    console.log(`Facility Maintenance is running at ${server.url}`);
-    if (services.settings.googleClientIds.length > 0) return;
-    // Output that is not a terminal ends up in logs, where a code must never stand.
-    if (process.stdout.isTTY) {
-      console.log(`Sign in within ${LINK_MINUTES} minutes: ${signInLink(server.url, await makeSignInCode(services))}`);
-    } else {
-      console.log('Google sign-in is not set up. The "link" command makes a sign-in link.');
-    }
-  });
+  .action(() => serve(settings()));
 
 program
   .command('demo')
   .description('serve a sample municipality that is forgotten on stopping')
-  .action(async () => {
-    const demo = await startDemo(process.env.PORT, webRoot);
-    runUntilStopped(demo);
-    console.log(`The demo is running at ${demo.url}`);
-  });
+  .action(() => serveDemo(process.env.PORT));
 
 program
   .command('link')
   .description(`print a sign-in link that works once, for ${LINK_MINUTES} minutes`)
   .argument('[email]', 'a member or an invited person; without it, the owner')
-  .action(async (email?: string) => {
-    const services = await openServices(readSettings(process.env));
-    console.log(signInLink(localUrl(services.settings), await makeSignInCode(services, email)));
-    await services.db.destroy();
+  .action((email?: string) =>
+    withServices(async (services) => {
+      const origin = services.settings.publicUrl ?? localUrl(services.settings);
+      console.log(signInLink(origin, await makeSignInCode(services, email)));
+    }),
+  );
+
+program
+  .command('backup')
+  .description('back up records and files now; the server may be running')
+  .action(() =>
+    withServices(async (services) => {
+      if (!(await hasOrganisations(services)))
+        throw new SetupError('There are no records to back up. Check DATA_DIR and DATABASE_URL.');
+      const summary = await backUpAndNote(services);
+      console.log(`Backed up and verified ${contents(summary)}: ${summary.path}`);
+    }),
+  );
+
+const BACKUP_ARGUMENT = ['[backup]', 'a .backup file; without it, the newest in BACKUP_DIR'] as const;
+
+program
+  .command('verify')
+  .description('check that a backup is whole and that the key opens it')
+  .argument(...BACKUP_ARGUMENT)
+  .action(async (path?: string) => {
+    const report = await verifyBackup(settings(), typedPath(path));
+    console.log(`The key opens ${report.path}. It was made at ${report.madeAt} and lists ${contents(report)}.`);
+    reportMissingFiles(report);
   });
 
+program
+  .command('restore')
+  .description('rebuild an empty installation from a backup')
+  .argument(...BACKUP_ARGUMENT)
+  .action(async (path?: string) => {
+    const report = await restore(settings(), typedPath(path));
+    console.log(`Restored the backup of ${report.madeAt}, with ${contents(report)}. Everyone must sign in again.`);
+    reportMissingFiles(report);
+  });
+
+program
+  .command('move-to-postgres')
+  .description('copy the embedded database into an empty PostgreSQL one; stop the server first')
+  .argument('[url]', 'the database; without it, DATABASE_URL')
+  .action(async (given?: string) => {
+    const url = readDatabaseUrl(given) ?? settings().databaseUrl;
+    if (!url) throw new SetupError('Set DATABASE_URL to the PostgreSQL database that the records should move to.');
+    const rows = await moveToPostgres(settings(), url);
+    console.log(`Moved ${counted(rows, 'row')}. Start the server with DATABASE_URL, the same DATA_DIR and the same key.`);
+  });
+
+function explained(error: unknown): unknown {
+  const { code, syscall, message } = error as NodeJS.ErrnoException;
+  if (code === 'EADDRINUSE') return 'Another program is using this port. Stop it, or set PORT to another.';
+  if (isDiskFull(error)) return 'The disk is full. Make room and try again.';
+  return error instanceof SetupError || syscall ? message : error;
+}
+
 await program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof SetupError ? error.message : error);
+  console.error(explained(error));
   process.exit(1);
 });

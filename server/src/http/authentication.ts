@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { callerFor, type Caller } from '../accounts/sessions';
 import type { Services } from '../services';
 import { forbidden, HttpError, unauthorised } from './errors';
+import type { CountRequest } from './limits';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -16,14 +17,18 @@ declare module 'fastify' {
 
 export const PUBLIC = { config: { public: true } };
 
-export function requireSessions(app: FastifyInstance, services: Services): void {
+export function requireSessions(app: FastifyInstance, services: Services, countRequest: CountRequest): void {
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    if (request.routeOptions.config.public) return;
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (!token) throw unauthorised('Please sign in');
-    request.caller = await callerFor(services, token);
+    try {
+      if (request.routeOptions.config.public) return;
+      const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      if (!token) throw unauthorised('Please sign in');
+      request.caller = await callerFor(services, token);
+    } finally {
+      await countRequest(request, reply);
+    }
   });
 }
 

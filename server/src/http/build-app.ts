@@ -4,8 +4,12 @@ import type { ServerInfo } from '@fmm/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Services } from '../services';
 import { PUBLIC, requireSessions } from './authentication';
+import { readCertificate } from './certificate';
 import { replyWithError } from './errors';
+import { FORM_LIMITS, limitNesting, limitRequestRate, limitStreams, LONGEST_REQUEST_MS, MOST_BODY_BYTES } from './limits';
 import { routes } from './routes';
+import { addSecurityHeaders } from './security-headers';
+import { finishRequestsOnClose } from './shutdown';
 import { serveWebApp } from './web-app';
 
 export interface AppOptions {
@@ -20,9 +24,22 @@ export async function buildApp(
   services: Services,
   { webRoot, demoUsers, prepare }: AppOptions = {},
 ): Promise<FastifyInstance> {
-  const app = Fastify({ loggerInstance: services.log, forceCloseConnections: true });
+  const { settings } = services;
+  const app = Fastify({
+    loggerInstance: services.log,
+    https: settings.tls ? readCertificate(settings.tls) : null,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: MOST_BODY_BYTES,
+    requestTimeout: LONGEST_REQUEST_MS,
+    frameworkErrors: replyWithError,
+    // Both are left to `finishRequestsOnClose`, which has waited by the time that connections are cut.
+    return503OnClosing: false,
+    forceCloseConnections: true,
+    pluginTimeout: 0,
+  }) as unknown as FastifyInstance;
   app.setErrorHandler(replyWithError);
-  app.addHook('preClose', async () => services.feed.disconnect());
+  await addSecurityHeaders(app, settings);
+  finishRequestsOnClose(app, services);
   prepare?.(app);
   await app.register(async (api) => {
     await api.register(compress, {
@@ -31,9 +48,14 @@ export async function buildApp(
       threshold: 4096,
       globalDecompression: false,
     });
-    await api.register(multipart);
-    requireSessions(api, services);
-    api.get('/health', PUBLIC, async () => ({ status: 'ok' }));
+    await api.register(multipart, { limits: FORM_LIMITS });
+    requireSessions(api, services, await limitRequestRate(api, settings));
+    limitStreams(api, settings);
+    limitNesting(api);
+    api.get('/health', PUBLIC, async () => {
+      await services.db.selectFrom('installation').selectAll().execute();
+      return { status: 'ok' };
+    });
     api.get('/auth/options', PUBLIC, async (): Promise<ServerInfo> => ({
       googleClientId: services.settings.googleClientIds[0] ?? null,
       mapTileUrl: services.settings.mapTileUrl,

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import { isDiskFull, isOutOfReach } from '../storage/outages';
 
 /** A refusal whose message is fit to show to a person. */
 export class HttpError extends Error {
@@ -28,13 +29,20 @@ export function validated<Schema extends AnyObjectSchema>(schema: Schema, input:
   }
 }
 
+function serverFault(error: unknown): HttpError {
+  if (isDiskFull(error))
+    return new HttpError(507, 'disk_full', "The server's disk is full, so this was not saved. Tell an administrator.");
+  if (isOutOfReach(error))
+    return new HttpError(503, 'unavailable', "The server can't reach its database just now. Please try again.");
+  return new HttpError(500, 'server_error', 'The server had a problem. Please try again.');
+}
+
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const status = error.statusCode ?? 500;
   if (error instanceof HttpError || status < 500) {
     return reply.code(status).send({ error: { code: error.code ?? 'bad_request', message: error.message } });
   }
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  return reply
-    .code(500)
-    .send({ error: { code: 'server_error', message: 'The server had a problem. Please try again.' } });
+  const { statusCode, code, message } = serverFault(error);
+  return reply.code(statusCode).send({ error: { code, message } });
 }

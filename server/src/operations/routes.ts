@@ -1,4 +1,28 @@
 import type { FastifyInstance } from 'fastify';
+import { memberOf } from '../http/authentication';
 import type { Services } from '../services';
+import { serverHealth } from './health';
 
-export function operationRoutes(_app: FastifyInstance, _services: Services): void {}
+export function operationRoutes(app: FastifyInstance, services: Services): void {
+  app.get('/server/health', (request) => serverHealth(services, memberOf(request, ['admin']).orgId));
+
+  app.post('/server/key-copy', async (request) => {
+    const { orgId, id: userId } = memberOf(request, ['admin']);
+    const at = services.now();
+    await services.db.transaction().execute(async (trx) => {
+      const isFirst = await trx
+        .insertInto('keyCopy')
+        .values({ orgId, confirmedAt: at })
+        .onConflict((clash) => clash.doNothing())
+        .returning('orgId')
+        .executeTakeFirst();
+      if (!isFirst) return;
+      const diff = JSON.stringify({ keyCopyConfirmedAt: [null, at] });
+      await trx
+        .insertInto('auditEntry')
+        .values({ orgId, userId, entity: 'organisation', entityId: orgId, action: 'update', diff, at })
+        .execute();
+    });
+    return serverHealth(services, orgId);
+  });
+}

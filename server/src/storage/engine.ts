@@ -1,7 +1,18 @@
-import type { CreateTableBuilder, Dialect, Kysely, RawBuilder } from 'kysely';
+import type { CreateTableBuilder, Dialect, Kysely, RawBuilder, TableMetadata } from 'kysely';
+import type { Db } from './schema';
+
+/** What one server process tells the others: an organisation has changed, or a session has ended. */
+export type News = { orgId: string } | { endedSession: string };
+
+export interface NewsListener {
+  hear(news: News): void;
+  /** The line to the database was down, so some news may never come. */
+  missedSome(): void;
+}
 
 /** All that differs between the databases. Everything else is written once. */
 export interface Engine {
+  name: 'embedded' | 'postgresql';
   dialect: Dialect;
   /** Whether a transaction has to lock rows, or has the whole database to itself. */
   locksRows: boolean;
@@ -10,6 +21,23 @@ export interface Engine {
   /** Whether the rows caused this error, and not the disk or the connection. */
   isRefusedData(error: unknown): boolean;
   withRisingId<T extends string>(table: CreateTableBuilder<T>): CreateTableBuilder<T, 'id'>;
+  /** Makes a rising id go on after rows that were inserted with ids of their own. */
+  continueRisingId(db: Db, table: string, column: string): Promise<void>;
   /** Makes the database itself refuse to change or delete a table's rows. */
   makeAppendOnly(db: Kysely<unknown>, table: string): Promise<void>;
+  /** The product's tables, oldest first, so that each comes after those that it points into. */
+  listTables(db: Db): Promise<TableMetadata[]>;
+  /** Reads the database as it stands now, however long that takes, while writes go on. */
+  snapshot<T>(db: Db, read: (frozen: Db) => Promise<T>): Promise<T>;
+  /** Makes processes that start at the same moment take turns. */
+  inTurn<T>(db: Db, work: () => Promise<T>): Promise<T>;
+  /** Inside a transaction, the news goes out with its commit or not at all. */
+  announce(db: Db, news: News): Promise<void>;
+  /** Passes on the other processes' news. Gives the function that stops it. */
+  listen(listener: NewsListener): Promise<() => Promise<void>>;
+}
+
+export async function tablesNamed(db: Db, names: { name: string }[], schema?: string): Promise<TableMetadata[]> {
+  const tables = (await db.introspection.getTables()).filter((table) => table.schema === schema);
+  return names.flatMap(({ name }) => tables.filter((table) => table.name === name));
 }

@@ -56,8 +56,18 @@ export interface SecretRow {
   expiresAt: string;
 }
 
+/** The one row about the installation as a whole. */
+export interface InstallationRow {
+  keyFingerprint: string;
+  backupTriedAt: string | null;
+  /** Why the last backup failed, in words for an administrator. */
+  backupProblem: string | null;
+}
+
 /** The server's own tables. Each entity has one more, reached through `RecordTables`. */
 export interface Schema {
+  installation: InstallationRow;
+  keyCopy: { orgId: string; confirmedAt: string };
   counter: CounterRow;
   scopeChange: ScopeChangeRow;
   answeredOp: AnsweredOpRow;

@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 import {
   CompiledQuery,
+  Kysely,
   sql,
   SqliteAdapter,
   SqliteDialect,
@@ -12,7 +13,8 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { SetupError } from '../settings';
-import type { Engine } from './engine';
+import { tablesNamed, type Engine } from './engine';
+import type { Schema } from './schema';
 
 export const IN_MEMORY = ':memory:';
 
@@ -55,6 +57,15 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
 }
 
 class WriterFirstDriver extends SqliteDriver {
+  constructor(private readonly sqlite: Sqlite.Database) {
+    super({ database: withStatementCache(sqlite) });
+  }
+
+  // On a full disk SQLite rolls back by itself, and the error of a second rollback would hide the cause.
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
+  }
+
   // The command line shares the file. Taking the write lock at once makes one wait for the other.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
@@ -69,17 +80,36 @@ class TransactionalDdlAdapter extends SqliteAdapter {
 }
 
 export function sqliteEngine(file: string, key: Buffer): Engine {
-  const config = { database: withStatementCache(openSqlite(file, key)) };
-  const dialect: Dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriterFirstDriver(config),
+  const database = openSqlite(file, key);
+  const dialect: Dialect = Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new WriterFirstDriver(database),
     createAdapter: () => new TransactionalDdlAdapter(),
   });
   return {
+    name: 'embedded',
     dialect,
     locksRows: false,
     isAnyOf: (column, values) => sql`${sql.id(column)} in (select value from json_each(${JSON.stringify(values)}))`,
     isRefusedData: (error) => codeOf(error).startsWith('SQLITE_CONSTRAINT'),
     withRisingId: (table) => table.addColumn('id', 'integer', (column) => column.primaryKey()),
+    continueRisingId: async () => undefined,
+    async listTables(db) {
+      const made = sql<{ name: string }>`select name from sqlite_master where type = 'table' order by rowid`;
+      return tablesNamed(db, (await made.execute(db)).rows);
+    },
+    async snapshot(db, read) {
+      if (file === IN_MEMORY) return db.transaction().execute(read);
+      const reader = openSqlite(file, key);
+      try {
+        return await new Kysely<Schema>({ dialect: new SqliteDialect({ database: reader }) }).transaction().execute(read);
+      } finally {
+        reader.close();
+      }
+    },
+    // An embedded database has one server process.
+    inTurn: (_db, work) => work(),
+    announce: async () => undefined,
+    listen: async () => async () => undefined,
     async makeAppendOnly(db, table) {
       for (const act of ['update', 'delete']) {
         await sql`create trigger ${sql.id(`${table}_no_${act}`)} before ${sql.raw(act)} on ${sql.id(table)}

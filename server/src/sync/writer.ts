@@ -136,7 +136,10 @@ export async function writeTo<T>(services: Services, orgId: string, work: (write
       .$if(services.engine.locksRows, (query) => query.forUpdate())
       .executeTakeFirstOrThrow();
     const writer = new Writer(services, trx, counter);
-    return { start: counter.position, result: await work(writer), writer };
+    const start = counter.position;
+    const result = await work(writer);
+    if (counter.position > start) await services.engine.announce(trx, { orgId });
+    return { start, result, writer };
   });
   if (writer.counter.position > start) services.feed.publish(orgId, writer.changes);
   return result;

@@ -1,0 +1,116 @@
+import type { Instant } from '@fmm/core';
+import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { open } from 'node:fs/promises';
+import { pipeline as pipe } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+import splitLines from 'split2';
+import { SetupError } from '../settings';
+import { fingerprintOf } from '../storage/data-key';
+import type { TableRows } from './table-copy';
+
+// A backup file is FORMAT, the key's fingerprint, a salt, gzipped lines of JSON under AES-256-GCM, and its tag.
+const FORMAT = Buffer.from('FMM-BACKUP-1\n');
+const SALT_AT = FORMAT.length + 16;
+const BODY_AT = SALT_AT + 32;
+const TAG_BYTES = 16;
+
+/** The first line. Each later one is a `TableRows`. */
+export interface Manifest {
+  madeAt: Instant;
+  migration: string;
+  files: StoredFile[];
+}
+
+export interface StoredFile {
+  path: string;
+  bytes: number;
+}
+
+function keyAndNonce(dataKey: Buffer, salt: Buffer): [Buffer, Buffer] {
+  const derived = Buffer.from(hkdfSync('sha256', dataKey, salt, 'backup', 44));
+  return [derived.subarray(0, 32), derived.subarray(32)];
+}
+
+/** Gives the number of rows written. */
+export async function writeBackupFile(
+  path: string,
+  dataKey: Buffer,
+  manifest: Manifest,
+  pieces: AsyncIterable<TableRows>,
+): Promise<number> {
+  const salt = randomBytes(BODY_AT - SALT_AT);
+  const cipher = createCipheriv('aes-256-gcm', ...keyAndNonce(dataKey, salt));
+  let rows = 0;
+  async function* lines() {
+    yield `${JSON.stringify(manifest)}\n`;
+    for await (const piece of pieces) {
+      rows += piece.rows.length;
+      yield `${JSON.stringify(piece)}\n`;
+    }
+  }
+  const file = await open(path, 'wx', 0o600);
+  const source = lines();
+  try {
+    await file.appendFile(Buffer.concat([FORMAT, Buffer.from(fingerprintOf(dataKey)), salt]));
+    await pipeline(source, createGzip({ level: 3 }), cipher, async (sealed) => {
+      for await (const chunk of sealed) await file.appendFile(chunk as Buffer);
+    });
+    await file.appendFile(cipher.getAuthTag());
+    await file.sync();
+    return rows;
+  } finally {
+    // After a failed write, the database's cursor must be closed before its transaction can end.
+    await source.return();
+    await file.close();
+  }
+}
+
+const damaged = (path: string): SetupError => new SetupError(`${path} is damaged, or is not a backup.`);
+
+async function readEnds(path: string, dataKey: Buffer) {
+  const file = await open(path);
+  try {
+    const tagAt = (await file.stat()).size - TAG_BYTES;
+    const { buffer: head } = await file.read(Buffer.alloc(BODY_AT), 0, BODY_AT, 0);
+    if (tagAt <= BODY_AT || !head.subarray(0, FORMAT.length).equals(FORMAT)) throw damaged(path);
+    if (head.toString('latin1', FORMAT.length, SALT_AT) !== fingerprintOf(dataKey))
+      throw new SetupError(`${path} was made with another encryption key. Point DATA_KEY_FILE at that key.`);
+    const { buffer: tag } = await file.read(Buffer.alloc(TAG_BYTES), 0, TAG_BYTES, tagAt);
+    return { salt: head.subarray(SALT_AT), tag, tagAt };
+  } finally {
+    await file.close();
+  }
+}
+
+/** The lines are only known to be genuine once the last has come without an error. */
+async function* readLines(path: string, dataKey: Buffer): AsyncGenerator<Manifest | TableRows> {
+  const { salt, tag, tagAt } = await readEnds(path, dataKey);
+  const decipher = createDecipheriv('aes-256-gcm', ...keyAndNonce(dataKey, salt)).setAuthTag(tag);
+  const sealed = createReadStream(path, { start: BODY_AT, end: tagAt - 1 });
+  const lines = splitLines(JSON.parse);
+  const failure = new Promise((ended) => pipe(sealed, decipher, createGunzip(), lines, ended));
+  try {
+    yield* lines;
+  } catch {
+    throw damaged(path);
+  }
+  if (await failure) throw damaged(path);
+}
+
+export async function* rowsInBackupFile(path: string, dataKey: Buffer): AsyncGenerator<TableRows> {
+  for await (const line of readLines(path, dataKey)) if ('table' in line) yield line;
+}
+
+/** Reads a backup to its end, and throws unless every byte is as it was written. */
+export async function verifyBackupFile(path: string, dataKey: Buffer): Promise<Manifest & { rows: number }> {
+  let manifest: Manifest | undefined;
+  let rows = 0;
+  for await (const line of readLines(path, dataKey)) {
+    if ('table' in line) rows += line.rows.length;
+    else manifest = line;
+  }
+  if (!manifest) throw damaged(path);
+  return { ...manifest, rows };
+}
