@@ -16,7 +16,7 @@ export const buildServer = () =>
     external: ['better-sqlite3-multiple-ciphers', 'pg-native'],
     // The CommonJS packages in the bundle still call require().
     banner: {
-      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+      js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
     logLevel: 'warning',
   });

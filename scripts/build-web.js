@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
-import { EXPO_ENV, root, run } from './steps.js';
+import { AS_PROGRESS, EXPO_ENV, root, run } from './steps.js';
 
 const web = join(root, 'dist/web');
 
@@ -24,8 +24,12 @@ async function precompress(file) {
 }
 
 export async function buildWeb() {
-  console.log('Building the web app…');
-  run('npx expo export --platform web --output-dir dist', { cwd: join(root, 'app'), env: EXPO_ENV });
+  console.error('Building the web app…');
+  run('npx expo export --platform web --output-dir dist', {
+    cwd: join(root, 'app'),
+    env: EXPO_ENV,
+    stdio: AS_PROGRESS,
+  });
   await rm(web, { recursive: true, force: true });
   await rename(join(root, 'app/dist'), web);
   for (const [name, source] of Object.entries(VENDORED))

@@ -1,13 +1,5 @@
-import { install, whenStale } from './steps.js';
+import { buildWhatIsStale } from './builds.js';
+import { install } from './steps.js';
 
 await install();
-
-const shared = ['package-lock.json', 'core/src'];
-await whenStale('dist/.server-built', [...shared, 'server/src', 'scripts/build-server.js'], async () =>
-  (await import('./build-server.js')).buildServer(),
-);
-await whenStale(
-  'dist/.web-built',
-  [...shared, 'app/src', 'app/public', 'app/App.tsx', 'app/index.ts', 'app/app.json', 'scripts/build-web.js'],
-  async () => (await import('./build-web.js')).buildWeb(),
-);
+await buildWhatIsStale();

@@ -20,7 +20,7 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
         styleSrc: [SELF, "'unsafe-inline'"],
         imgSrc: [SELF, 'blob:', 'data:', ...originOf(settings.mapTileUrl)],
         fontSrc: [SELF, 'data:'],
-        connectSrc: [SELF, 'blob:', 'data:'],
+        connectSrc: [SELF, 'blob:', 'data:', ...originOf(settings.sentryDsn)],
         workerSrc: [SELF, 'blob:'],
         objectSrc: [NONE],
         baseUri: [NONE],

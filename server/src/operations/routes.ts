@@ -17,7 +17,7 @@ export function operationRoutes(app: FastifyInstance, services: Services): void 
         .returning('orgId')
         .executeTakeFirst();
       if (!isFirst) return;
-      const diff = JSON.stringify({ keyCopyConfirmedAt: [null, at] });
+      const diff = JSON.stringify({ keyCopyConfirmedAt: { from: null, to: at } });
       await trx
         .insertInto('auditEntry')
         .values({ orgId, userId, entity: 'organisation', entityId: orgId, action: 'update', diff, at })

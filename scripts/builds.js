@@ -1,0 +1,15 @@
+import { whenStale } from './steps.js';
+
+export async function buildWhatIsStale() {
+  const shared = ['package-lock.json', 'core/src'];
+  await whenStale(
+    'dist/.server-built',
+    [...shared, 'server/src', 'package.json', 'scripts/build-server.js'],
+    async () => (await import('./build-server.js')).buildServer(),
+  );
+  await whenStale(
+    'dist/.web-built',
+    [...shared, 'app/src', 'app/public', 'app/App.tsx', 'app/index.ts', 'app/app.json', 'scripts/build-web.js'],
+    async () => (await import('./build-web.js')).buildWeb(),
+  );
+}
