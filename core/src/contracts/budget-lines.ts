@@ -1,5 +1,6 @@
 import { centsAsDecimal, lineTotalCents, sumOf } from '../values/money';
-import type { BudgetLine } from './model';
+import { counted } from '../values/text';
+import type { Budget, BudgetLine } from './model';
 
 export const NO_VALUES_FOUND = 'No values found; enter manually';
 
@@ -22,3 +23,8 @@ export function mendLine(line: BudgetLine, how: Mend): BudgetLine {
 }
 
 export const linesTotal = (lines: readonly BudgetLine[]): number => sumOf(lines, (line) => line.totalCents);
+
+export const budgetTitle = ({ lines }: Pick<Budget, 'lines'>): string =>
+  lines.length > 1
+    ? `${lines[0]?.description} and ${counted(lines.length - 1, 'more line')}`
+    : (lines[0]?.description ?? 'Budget without lines');

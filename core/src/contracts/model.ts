@@ -2,6 +2,17 @@ import { OFFICE } from '../organisation/model';
 import type { Actor, EntityTable, Stamped } from '../records/types';
 import type { CalendarDate } from '../values/dates';
 
+export const CONTRACT_STATUSES = ['active', 'suspended', 'closed'] as const;
+export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
+export const CONTRACT_STATUS_NAMES: Record<ContractStatus, string> = {
+  active: 'Active',
+  suspended: 'Suspended',
+  closed: 'Closed',
+};
+
+export const BUDGET_STATUSES = ['draft', 'approved', 'rejected'] as const;
+export type BudgetStatus = (typeof BUDGET_STATUSES)[number];
+
 export interface Contract extends Stamped {
   supplierName: string;
   supplierTaxId: string;
@@ -10,7 +21,7 @@ export interface Contract extends Stamped {
   endDate: CalendarDate | null;
   originalValueCents: number;
   currency: string;
-  status: 'active' | 'closed' | 'suspended';
+  status: ContractStatus;
 }
 
 export interface ContractAdjustment extends Stamped {
@@ -33,7 +44,7 @@ export interface Budget extends Stamped {
   workOrderId: string | null;
   sourceAttachmentId: string | null;
   totalCents: number;
-  status: 'draft' | 'approved' | 'rejected';
+  status: BudgetStatus;
   lines: BudgetLine[];
 }
 

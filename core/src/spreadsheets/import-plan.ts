@@ -7,6 +7,7 @@ import type { ListedRow, ReadList, RowProblem } from './read-list';
 import { oneLine, quoted, type SheetLayout, type SheetOptions, type SheetQuestion } from './sheet';
 
 export const IMPORT_REASON = 'Imported from a spreadsheet';
+export const NO_UNIT = 'It has no unit';
 const LONGEST_UNIT_NAME = 120;
 
 export interface RowPlan extends ListedRow {
@@ -60,7 +61,7 @@ export class UnitFinder {
     if (!name) {
       if (options.defaultUnitId) return { id: options.defaultUnitId };
       this.wantsDefault ||= !list.layout.columns.unit;
-      return 'It has no unit';
+      return NO_UNIT;
     }
     const key = unitNameKey(name);
     const id = this.ids.get(key);

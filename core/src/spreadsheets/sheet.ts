@@ -65,3 +65,9 @@ export function textIn(cell: SheetCell): string {
 export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
 export const quoted = (text: string): string => `“${text.length > 60 ? `${text.slice(0, 60)}…` : text}”`;
+
+export const SHEET_MIMES: readonly string[] = [
+  'text/csv',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];

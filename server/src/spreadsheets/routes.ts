@@ -1,4 +1,4 @@
-import { MANAGERS, planAssetImport, type ImportKind } from '@fmm/core';
+import { MANAGERS, planAssetImport, planEquipmentImport, type ImportKind } from '@fmm/core';
 import type { FastifyInstance } from 'fastify';
 import { memberOf } from '../http/authentication';
 import type { Services } from '../services';
@@ -6,7 +6,10 @@ import { readApart } from './read-apart';
 import { runImport, type ImportJob } from './run-import';
 import { uploadedSheet } from './upload';
 
-const IMPORTS: [ImportKind, ImportJob['planner']][] = [['assets', planAssetImport]];
+const IMPORTS: [ImportKind, ImportJob['planner']][] = [
+  ['assets', planAssetImport],
+  ['equipment', planEquipmentImport],
+];
 
 export function spreadsheetRoutes(app: FastifyInstance, services: Services): void {
   for (const [kind, planner] of IMPORTS) {

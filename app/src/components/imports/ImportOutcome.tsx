@@ -1,0 +1,76 @@
+import { counted, problemTable, type ImportReport } from '@fmm/core';
+import { useDocuments } from '../../hooks/useDocuments';
+import { useWidthClass } from '../../theme';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Section } from '../ui/Card';
+import { CountCard } from '../ui/CountCard';
+import { Grid } from '../ui/Grid';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { ShortList } from '../ui/ShortList';
+
+const OUTCOMES = [
+  { outcome: 'created', label: 'New', icon: 'add', tone: 'green' },
+  { outcome: 'updated', label: 'Updated', icon: 'create', tone: 'blue' },
+  { outcome: 'moved', label: 'Moved', icon: 'swap-horizontal', tone: 'violet' },
+  { outcome: 'unchanged', label: 'Unchanged', icon: 'checkmark', tone: 'grey' },
+] as const;
+
+const RowNote = ({ title, detail }: { title: string; detail: string }) => (
+  <Stack gap="xs">
+    <Text variant="label">{title}</Text>
+    <Text variant="small" tone="secondary">
+      {detail}
+    </Text>
+  </Stack>
+);
+
+/** What an import will do, or has done, and the rows that it leaves out. */
+export function ImportOutcome({ report }: { report: ImportReport }) {
+  const { tablet } = useWidthClass();
+  const { exportCsv } = useDocuments();
+  const { problems, examples, notes, committed } = report;
+  return (
+    <>
+      <Grid columns={tablet ? 4 : 2}>
+        {OUTCOMES.map(({ outcome, ...look }) => (
+          <CountCard key={outcome} count={report[outcome]} {...look} />
+        ))}
+      </Grid>
+      {notes.map((note) => (
+        <Callout key={note}>{note}</Callout>
+      ))}
+      {problems.length > 0 && (
+        <Section title={`${counted(problems.length, 'row')} left out`} icon="warning" tone="red">
+          <ShortList items={problems} first={5}>
+            {({ row, reason, cells }) => (
+              <RowNote key={row} title={`Row ${row}: ${reason}`} detail={Object.values(cells).join(' · ')} />
+            )}
+          </ShortList>
+          <Button
+            label="Download these rows"
+            icon="download-outline"
+            onPress={() => exportCsv('Rows left out', [problemTable(report)])}
+          />
+        </Section>
+      )}
+      {OUTCOMES.map(({ outcome, label, icon, tone }) => {
+        const listed = examples.filter((example) => example.outcome === outcome);
+        if (committed || listed.length === 0) return null;
+        return (
+          <Section
+            key={outcome}
+            title={listed.length < report[outcome] ? `${label}: the first ${listed.length}` : label}
+            icon={icon}
+            tone={tone}
+          >
+            <ShortList items={listed} first={3}>
+              {({ row, label: name, change }) => <RowNote key={row} title={name} detail={`Row ${row} · ${change}`} />}
+            </ShortList>
+          </Section>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { SheetOptions, SheetQuestion } from '@fmm/core';
+import { useState } from 'react';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+import type { Option } from '../../types/look';
+import { Callout } from '../ui/Callout';
+import { Section } from '../ui/Card';
+import { CheckRow } from '../ui/CheckRow';
+import { ChoiceButton } from '../ui/ChoiceButton';
+import { Labelled } from '../ui/Input';
+import { OptionSheet } from '../ui/OptionSheet';
+import { Stack } from '../ui/Stack';
+
+const ANSWERS: Record<'dateOrder' | 'decimalMark', Option[]> = {
+  dateOrder: [
+    { value: 'dmy', label: 'Day first', detail: '01/02/2024 is 1 February' },
+    { value: 'mdy', label: 'Month first', detail: '01/02/2024 is 2 January' },
+  ],
+  decimalMark: [
+    { value: '.', label: 'Decimal point', detail: 'As in 1,234.56' },
+    { value: ',', label: 'Decimal comma', detail: 'As in 1.234,56' },
+  ],
+};
+
+interface SheetQuestionsProps {
+  questions: readonly SheetQuestion[];
+  options: SheetOptions;
+  onChange: (options: SheetOptions) => void;
+  /** Offers a default unit even though nothing asks for one. */
+  offerUnit?: boolean;
+}
+
+function DefaultUnit({ options, onChange }: Pick<SheetQuestionsProps, 'options' | 'onChange'>) {
+  const units = useUnitOptions('all');
+  const [open, setOpen] = useState(false);
+  const { defaultUnitId } = options;
+  return (
+    <Labelled label="Default unit" hint="For new records whose row names no unit">
+      <ChoiceButton
+        label="Default unit"
+        text={units.find(({ value }) => value === defaultUnitId)?.label}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <OptionSheet
+          title="Default unit"
+          options={units}
+          chosen={defaultUnitId ? [defaultUnitId] : []}
+          onChange={([id]) => onChange({ ...options, defaultUnitId: id })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+/** What the file leaves open. An answer stays in view, so that it can be changed. */
+export function SheetQuestions({ questions, options, onChange, offerUnit }: SheetQuestionsProps) {
+  const shown = (['columns', 'defaultUnitId', 'dateOrder', 'decimalMark'] as const)
+    .map((option) => ({ option, asked: questions.find((question) => question.option === option) }))
+    .filter(
+      ({ option, asked }) =>
+        asked || (option !== 'columns' && options[option]) || (option === 'defaultUnitId' && offerUnit),
+    );
+  if (shown.length === 0) return null;
+  return (
+    <Section title="Questions" icon="help" tone="amber">
+      {shown.map(({ option, asked }) => (
+        <Stack key={option} gap="sm">
+          {asked && <Callout tone="amber">{asked.message}</Callout>}
+          {option === 'defaultUnitId' && <DefaultUnit options={options} onChange={onChange} />}
+          {(option === 'dateOrder' || option === 'decimalMark') &&
+            ANSWERS[option].map(({ value, ...words }) => (
+              <CheckRow
+                key={value}
+                radio
+                {...words}
+                checked={options[option] === value}
+                onChange={() => onChange({ ...options, [option]: value })}
+              />
+            ))}
+        </Stack>
+      ))}
+    </Section>
+  );
+}

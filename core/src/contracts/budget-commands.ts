@@ -1,0 +1,120 @@
+import { command } from '../commands/command';
+import type { Context } from '../commands/context';
+import { conflict, reject } from '../commands/refusal';
+import { MANAGERS } from '../organisation/model';
+import * as field from '../values/fields';
+import { lineProblem, linesTotal } from './budget-lines';
+import { BUDGET_STATUSES, type Budget, type BudgetLine } from './model';
+import { contractStanding } from './standing';
+
+export const INSUFFICIENT_BALANCE = 'Insufficient balance';
+const MOST_BUDGET_LINES = 10_000;
+
+// A discount is a line with a negative price.
+export const budgetLineSchema = field.shape({
+  description: field.filledText('Description', 1000).required(),
+  qty: field.decimal('Quantity', -1e11, 1e11).required(),
+  unitPriceCents: field.cents('Unit price', -field.MAX_CENTS).required(),
+  totalCents: field.cents('Total', -field.MAX_CENTS).required(),
+  // Extraction adds these two, so that its lines can be sent as they come. Neither is stored.
+  row: field.whole('Row', 1, 1e7),
+  problem: field.text('Problem', 300).nullable(),
+});
+
+const budgetFields = {
+  lines: field.list('Lines', budgetLineSchema.required(), MOST_BUDGET_LINES),
+  workOrderId: field.id('Work order').nullable(),
+  sourceAttachmentId: field.id('Source file').nullable(),
+};
+
+function checkedLines(sent: readonly BudgetLine[]): Pick<Budget, 'lines' | 'totalCents'> {
+  const lines = sent.map(({ description, qty, unitPriceCents, totalCents }, at) => {
+    const line = { description: description.trim(), qty, unitPriceCents, totalCents };
+    const problem = lineProblem(line);
+    return problem ? reject(`Line ${at + 1} needs mending: ${problem}`) : line;
+  });
+  const totalCents = linesTotal(lines);
+  if (totalCents < 0) reject("A budget's total can't be below zero");
+  if (totalCents > field.MAX_CENTS) reject("The budget's total is too large");
+  return { lines, totalCents };
+}
+
+function checkLinks(
+  ctx: Context,
+  budget: Budget,
+  sent: Partial<Pick<Budget, 'workOrderId' | 'sourceAttachmentId'>>,
+): void {
+  if (sent.workOrderId) ctx.need('workOrder', sent.workOrderId);
+  if (!sent.sourceAttachmentId) return;
+  const { parentId } = ctx.need('attachment', sent.sourceAttachmentId);
+  if (![budget.id, budget.contractId, budget.workOrderId].includes(parentId)) {
+    reject('The source file must be attached to the budget, its contract or its order');
+  }
+}
+
+export const createBudget = command({
+  act: 'add a budget',
+  roles: MANAGERS,
+  payload: field.shape({
+    ...budgetFields,
+    contractId: field.id('Contract').required(),
+    lines: budgetFields.lines.required(),
+  }),
+  run(ctx, id, { contractId, lines, workOrderId = null, sourceAttachmentId = null }) {
+    ctx.need('contract', contractId);
+    const links = { workOrderId, sourceAttachmentId };
+    checkLinks(ctx, ctx.create('budget', id, { contractId, ...links, ...checkedLines(lines), status: 'draft' }), links);
+  },
+});
+
+export const updateBudget = command({
+  act: 'edit a budget',
+  roles: MANAGERS,
+  payload: field.shape(budgetFields),
+  run(ctx, id, { lines, ...links }) {
+    const { status } = ctx.need('budget', id);
+    if (status !== 'draft') reject(`The budget is ${status}, and only a draft can be edited`);
+    checkLinks(ctx, ctx.update('budget', id, { ...links, ...(lines && checkedLines(lines)) }), links);
+  },
+});
+
+function checkApproval(ctx: Context, budget: Budget): void {
+  const contract = ctx.need('contract', budget.contractId);
+  if (budget.lines.length === 0) reject('A budget needs at least one line');
+  if (contract.status !== 'active') reject(`The contract is ${contract.status}`);
+  if (budget.totalCents > contractStanding(ctx, contract).balanceCents) reject(INSUFFICIENT_BALANCE);
+}
+
+export const changeBudgetStatus = command({
+  act: 'approve or reject a budget',
+  roles: MANAGERS,
+  payload: field.shape({
+    from: field.choice('Current status', BUDGET_STATUSES).required(),
+    to: field.choice('New status', BUDGET_STATUSES).required(),
+    /** The total that the person saw. */
+    totalCents: field.cents('Total'),
+  }),
+  run(ctx, id, { from, to, totalCents }) {
+    const budget = ctx.need('budget', id);
+    if (budget.status !== from) conflict(`The budget is now ${budget.status === 'draft' ? 'a draft' : budget.status}`);
+    if (from === 'approved') reject('An approval is final');
+    if (from === to) reject('The budget already has that status');
+    if (from === 'rejected' && to !== 'draft') reject('Reopen a rejected budget before approving it');
+    if (to === 'approved') {
+      if (totalCents !== undefined && totalCents !== budget.totalCents) conflict('Its total changed after you saw it');
+      checkApproval(ctx, budget);
+    }
+    ctx.update('budget', id, { status: to }, { action: 'status' });
+  },
+});
+
+export const deleteBudget = command({
+  act: 'delete a budget',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    const expenses = ctx.find('expense', 'contractId', ctx.need('budget', id).contractId);
+    if (expenses.some(({ budgetId }) => budgetId === id)) reject("A budget with expenses can't be deleted");
+    ctx.remove('budget', id);
+  },
+});

@@ -1,0 +1,127 @@
+import { command } from '../commands/command';
+import type { Context } from '../commands/context';
+import { conflict, reject } from '../commands/refusal';
+import { MANAGERS } from '../organisation/model';
+import * as field from '../values/fields';
+import { CONTRACT_STATUSES, type Contract } from './model';
+import { contractStanding } from './standing';
+
+const contractFields = {
+  supplierName: field.filledText('Supplier', 200),
+  supplierTaxId: field.text('Tax number', 40).nullable(),
+  number: field.text('Contract number', 60).nullable(),
+  startDate: field.date('Start date').nullable(),
+  endDate: field.date('End date').nullable(),
+  originalValueCents: field.cents('Original value'),
+};
+
+/** Runs after the write, which a refusal takes back. */
+function checkContract(ctx: Context, contract: Contract): void {
+  const { startDate, endDate } = contract;
+  if (startDate && endDate && endDate < startDate) reject("A contract can't end before it starts");
+  if (contractStanding(ctx, contract).valueCents < 0) reject("The contract's value can't go below zero");
+}
+
+export const createContract = command({
+  act: 'add a contract',
+  roles: MANAGERS,
+  payload: field.shape({
+    ...contractFields,
+    supplierName: contractFields.supplierName.required(),
+    originalValueCents: contractFields.originalValueCents.required(),
+    currency: field
+      .text('Currency', 3)
+      .matches(/^[A-Z]{3}$/, 'Currency must be a three-letter code such as EUR')
+      .nullable(),
+    status: field.choice('Status', CONTRACT_STATUSES),
+  }),
+  run(ctx, id, payload) {
+    const contract = ctx.create('contract', id, {
+      supplierName: payload.supplierName.trim(),
+      supplierTaxId: payload.supplierTaxId?.trim() ?? '',
+      number: payload.number?.trim() ?? '',
+      startDate: payload.startDate ?? null,
+      endDate: payload.endDate ?? null,
+      originalValueCents: payload.originalValueCents,
+      currency: payload.currency ?? ctx.organisation.currency,
+      status: payload.status ?? 'active',
+    });
+    checkContract(ctx, contract);
+  },
+});
+
+/** Text that is cleared is stored as empty, and text that is left out stays as it is. */
+export const editedText = (typed: string | null | undefined): string | undefined =>
+  typed === null ? '' : typed?.trim();
+
+export const updateContract = command({
+  act: 'edit a contract',
+  roles: MANAGERS,
+  payload: field.shape(contractFields),
+  run(ctx, id, { supplierName, supplierTaxId, number, ...changes }) {
+    ctx.need('contract', id);
+    const texts = {
+      supplierName: supplierName?.trim(),
+      supplierTaxId: editedText(supplierTaxId),
+      number: editedText(number),
+    };
+    checkContract(ctx, ctx.update('contract', id, { ...changes, ...texts }));
+  },
+});
+
+export const changeContractStatus = command({
+  act: "change a contract's status",
+  roles: MANAGERS,
+  payload: field.shape({
+    from: field.choice('Current status', CONTRACT_STATUSES).required(),
+    to: field.choice('New status', CONTRACT_STATUSES).required(),
+  }),
+  run(ctx, id, { from, to }) {
+    const { status } = ctx.need('contract', id);
+    if (status !== from) conflict(`The contract is now ${status}`);
+    if (status === to) reject(`The contract is already ${status}`);
+    ctx.update('contract', id, { status: to }, { action: 'status' });
+  },
+});
+
+export const deleteContract = command({
+  act: 'delete a contract',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    ctx.need('contract', id);
+    const users = ['contractAdjustment', 'budget', 'expense', 'workOrder', 'preventivePlan'] as const;
+    if (users.some((entity) => ctx.find(entity, 'contractId', id).length > 0)) {
+      reject("A contract with adjustments, budgets, expenses, orders or plans can't be deleted. Close it instead.");
+    }
+    ctx.remove('contract', id);
+  },
+});
+
+export const createAdjustment = command({
+  act: 'adjust a contract',
+  roles: MANAGERS,
+  payload: field.shape({
+    contractId: field.id('Contract').required(),
+    kind: field.choice('Kind', ['addendum', 'subtraction'] as const).required(),
+    valueCents: field.cents('Amount', 1).required(),
+    reason: field.text('Reason', 500).nullable(),
+    date: field.date('Date').nullable(),
+  }),
+  run(ctx, id, { reason, date, ...adjustment }) {
+    const contract = ctx.need('contract', adjustment.contractId);
+    ctx.create('contractAdjustment', id, { ...adjustment, reason: reason?.trim() ?? '', date: date ?? ctx.today });
+    checkContract(ctx, contract);
+  },
+});
+
+export const deleteAdjustment = command({
+  act: 'delete an adjustment',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    const { contractId } = ctx.need('contractAdjustment', id);
+    ctx.remove('contractAdjustment', id);
+    checkContract(ctx, ctx.need('contract', contractId));
+  },
+});

@@ -1,0 +1,64 @@
+import { command } from '../commands/command';
+import type { Context } from '../commands/context';
+import { reject } from '../commands/refusal';
+import { MANAGERS } from '../organisation/model';
+import * as field from '../values/fields';
+import { editedText } from './contract-commands';
+import type { Budget } from './model';
+
+const expenseFields = {
+  valueCents: field.cents('Amount', 1),
+  date: field.date('Date').nullable(),
+  description: field.text('Description', 500).nullable(),
+  budgetId: field.id('Budget').nullable(),
+  workOrderId: field.id('Work order').nullable(),
+};
+
+function needApprovedBudget(ctx: Context, budgetId: string, contractId: string): Budget {
+  const budget = ctx.need('budget', budgetId);
+  if (budget.contractId !== contractId) reject('The budget belongs to another contract');
+  return budget.status === 'approved' ? budget : reject('Only an approved budget can be expensed');
+}
+
+/** An expense is a fact, so neither the balance nor the contract's status stops it. */
+export const createExpense = command({
+  act: 'record an expense',
+  roles: MANAGERS,
+  payload: field.shape({
+    ...expenseFields,
+    contractId: field.id('Contract').required(),
+    valueCents: expenseFields.valueCents.required(),
+  }),
+  run(ctx, id, { contractId, valueCents, date, description, budgetId = null, workOrderId }) {
+    ctx.need('contract', contractId);
+    const budget = budgetId ? needApprovedBudget(ctx, budgetId, contractId) : undefined;
+    if (workOrderId) ctx.need('workOrder', workOrderId);
+    ctx.create('expense', id, {
+      contractId,
+      budgetId,
+      workOrderId: workOrderId ?? budget?.workOrderId ?? null,
+      valueCents,
+      date: date ?? ctx.today,
+      description: description?.trim() ?? '',
+    });
+  },
+});
+
+export const updateExpense = command({
+  act: 'edit an expense',
+  roles: MANAGERS,
+  payload: field.shape(expenseFields),
+  run(ctx, id, { date, description, ...changes }) {
+    const { contractId } = ctx.need('expense', id);
+    if (changes.budgetId) needApprovedBudget(ctx, changes.budgetId, contractId);
+    if (changes.workOrderId) ctx.need('workOrder', changes.workOrderId);
+    ctx.update('expense', id, { ...changes, date: date ?? undefined, description: editedText(description) });
+  },
+});
+
+export const deleteExpense = command({
+  act: 'delete an expense',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run: (ctx, id) => ctx.remove('expense', ctx.need('expense', id).id),
+});

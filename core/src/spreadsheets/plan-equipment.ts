@@ -1,0 +1,107 @@
+import type { Intent } from '../commands/make-op';
+import type { Equipment } from '../equipment/model';
+import { unitName } from '../organisation/names';
+import { unitNameKey } from '../organisation/units';
+import { fieldLabel } from '../records/describe';
+import { groupBy } from '../values/collections';
+import { counted } from '../values/text';
+import { dateIn } from '../values/zones';
+import { differences, IMPORT_REASON, UnitFinder, type ImportPlan, type Planning } from './import-plan';
+import { readInterval } from './intervals';
+import type { ListedRow } from './read-list';
+
+const PLAN_TITLE = 'Scheduled service';
+
+const serialKey = (serial: string | null | undefined): string => serial?.trim().toLowerCase() ?? '';
+const placeKey = (name: string, unitId: string): string => `${unitId} ${unitNameKey(name)}`;
+
+/** Makes the row's plan, or brings it up to date. An older date never moves a plan backwards. */
+function serviceIntents({ db, newId }: Planning, targetId: string, { cells }: ListedRow, isNew: boolean): Intent[] {
+  const interval = readInterval(cells.interval ?? '');
+  const plans = isNew ? [] : db.find('preventivePlan', 'targetId', targetId);
+  const every = (unit: string) => (interval?.unit === unit ? interval.count : null);
+  const intervals = { intervalDays: every('days'), intervalMonths: every('months'), intervalHours: every('hours') };
+  const field = (['intervalDays', 'intervalMonths', 'intervalHours'] as const).find((name) => intervals[name]);
+  const alike = field && plans.find((each) => each[field] === intervals[field]);
+  const plan = alike ?? plans.find(({ title }) => title === PLAN_TITLE);
+  if (!plan) {
+    const details = { targetType: 'equipment', targetId, title: PLAN_TITLE, lastDoneAt: cells.lastDone } as const;
+    return interval ? [['preventivePlan create', newId(), { ...details, ...intervals }]] : [];
+  }
+  const timeZone = db.get('organisation', plan.orgId)?.timeZone ?? 'UTC';
+  const newer = (cells.lastDone ?? '') > (plan.lastDoneAt ? dateIn(plan.lastDoneAt, timeZone) : '');
+  const changes = { ...(interval && !alike && intervals), ...(newer && { lastDoneAt: cells.lastDone }) };
+  return Object.keys(changes).length > 0 ? [['preventivePlan update', plan.id, changes]] : [];
+}
+
+/** Only assets move, so unlinked equipment first gets an asset record. */
+function moveIntents({ id, assetId: linked, unitId }: Equipment, toUnitId: string, newId: () => string): Intent[] {
+  const assetId = linked ?? newId();
+  const move: Intent = ['asset move', assetId, { fromUnitId: unitId, toUnitId, reason: IMPORT_REASON }];
+  return linked ? [move] : [['equipment tag', id, { assetId, tag: `EQ-${id.slice(-8).toUpperCase()}` }], move];
+}
+
+/** Works out what a service list would change. Equipment is matched on its serial, or else on name and unit. */
+export function planEquipmentImport(planning: Planning): ImportPlan {
+  const { db, list, newId } = planning;
+  const units = new UnitFinder(planning);
+  const bySerial = groupBy(db.all('equipment'), ({ serial }) => serialKey(serial));
+  const byPlace = groupBy(db.all('equipment'), ({ name, unitId }) => placeKey(name, unitId));
+  const serialsListed = new Set(list.rows.map(({ cells }) => serialKey(cells.serial)).filter(Boolean));
+  const firstRows = new Map<string, number>();
+  let datesWithoutPlan = 0;
+
+  function candidates(name: string | undefined, serial: string | undefined, unitId: string | undefined) {
+    const sameSerial = serial ? bySerial.get(serialKey(serial)) : undefined;
+    const samePlace = (name && unitId && byPlace.get(placeKey(name, unitId))) || [];
+    if (sameSerial) return sameSerial.length > 1 ? samePlace.filter((each) => sameSerial.includes(each)) : sameSerial;
+    // A namesake with another serial, or with a row of its own, is another machine.
+    return samePlace.filter((each) => (serial ? !each.serial : !serialsListed.has(serialKey(each.serial))));
+  }
+  const placesWithoutSerial = new Set(
+    list.rows.filter(({ cells }) => !cells.serial).map(({ cells }) => unitNameKey(`${cells.unit} ${cells.name}`)),
+  );
+
+  const plan = units.plan((row) => {
+    const { name, serial, manufacturer, warrantyEnd, unit: unitCalled, interval, lastDone } = row.cells;
+    const known = !!serial && bySerial.has(serialKey(serial));
+    if (!name && !known) return 'It has no name';
+    const unit = unitCalled || !known ? units.find(unitCalled) : undefined;
+    if (typeof unit === 'string') return unit;
+    const leftToAnotherRow = serial && !known && placesWithoutSerial.has(unitNameKey(`${unitCalled} ${name}`));
+    const matches = leftToAnotherRow ? [] : candidates(name, serial, unit?.id);
+    if (matches.length > 1 || (known && matches.length === 0)) return 'More than one piece of equipment matches it';
+    const key = serial ? serialKey(serial) : placeKey(name ?? '', unit?.id ?? '');
+    const first = firstRows.get(key);
+    if (first) return `The same ${serial ? 'serial number' : 'name and unit'} as row ${first}`;
+    firstRows.set(key, row.row);
+
+    const match = matches.find(({ id }) => !firstRows.has(id));
+    const id = match?.id ?? newId();
+    firstRows.set(id, row.row);
+    const service = serviceIntents(planning, id, row, !match);
+    if (lastDone && !interval && !match) datesWithoutPlan++;
+    const details = { name, serial, manufacturer, warrantyEnd };
+    if (!match) {
+      if (!name || !unit) return 'It has no name';
+      const change = `New in ${unitCalled ?? unitName(db, unit.id)}${interval ? `, serviced every ${interval}` : ''}`;
+      const intents: Intent[] = [['equipment create', id, { ...details, name, unitId: unit.id }], ...service];
+      return { outcome: 'created', label: name, change, intents };
+    }
+    const changes = differences(match, details);
+    const changed = Object.keys(changes).map(fieldLabel);
+    const move = unit && unit.id !== match.unitId ? moveIntents(match, unit.id, newId) : [];
+    const update: Intent[] = changed.length > 0 ? [['equipment update', id, changes]] : [];
+    const intents = [...update, ...move, ...service];
+    const route = move.length > 0 ? [`${unitName(db, match.unitId)} → ${unitCalled}`] : [];
+    const outcome = move.length > 0 ? 'moved' : intents.length > 0 ? 'updated' : 'unchanged';
+    return {
+      outcome,
+      label: match.name,
+      change: [...route, ...changed, ...service.map(() => 'Plan')].join(', '),
+      intents,
+    };
+  });
+  const unused = `The last service is not kept for ${counted(datesWithoutPlan, 'row')} without an interval.`;
+  return { ...plan, notes: datesWithoutPlan > 0 ? [unused] : [] };
+}
