@@ -1,0 +1,44 @@
+import { useServerHealth } from '../../hooks/operations/useServerHealth';
+import { useFormat } from '../../hooks/useFormat';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Section } from '../ui/Card';
+import { InfoRow } from '../ui/InfoRow';
+import { Text } from '../ui/Text';
+
+const DATABASES = { embedded: 'Embedded and encrypted', postgresql: 'PostgreSQL' };
+
+/** Backups and the encryption key, for administrators. */
+export function ServerHealth() {
+  const { isAdmin, report, concerns, unreachable, check, confirmKeyCopy } = useServerHealth();
+  const format = useFormat();
+  if (!isAdmin) return null;
+  return (
+    <Section title="Backups" icon="server" tone={concerns[0]?.tone ?? 'green'}>
+      {!report && (
+        <Text tone="secondary">
+          {unreachable ? "The server can't be reached. Check again once you are online." : 'Asking the server…'}
+        </Text>
+      )}
+      {!report && unreachable && <Button kind="secondary" label="Check again" icon="refresh" onPress={check} />}
+      {report && !report.backups && <Text tone="secondary">The demo keeps nothing, so it makes no backups.</Text>}
+      {report?.backups && (
+        <>
+          <InfoRow
+            icon="shield-checkmark-outline"
+            label="Last good backup"
+            value={format.time(report.backups.lastGoodAt) ?? 'None yet. One is made each day.'}
+          />
+          <InfoRow icon="server-outline" label="Database" value={DATABASES[report.database]} />
+          <InfoRow icon="key-outline" label="Key copy confirmed" value={format.date(report.keyCopyConfirmedAt)} />
+          {concerns.map(({ title, advice, tone }) => (
+            <Callout key={title} tone={tone}>{`${title}. ${advice}`}</Callout>
+          ))}
+          {!report.keyCopyConfirmedAt && (
+            <Button kind="secondary" label="We have a copy of the key" icon="key" onPress={confirmKeyCopy} />
+          )}
+        </>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ServerHealthReport } from '@fmm/core';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useFeedback } from '../../context/FeedbackContext';
+import { api, post } from '../../services/api';
+import { present } from '../../utils/lists';
+import { useMe } from '../useRecords';
+
+const RECHECK_MS = 10 * 60_000;
+
+export interface ServerConcern {
+  title: string;
+  advice: string;
+  tone: 'red' | 'amber';
+}
+
+/** The gravest comes first. */
+function concernsIn({ backups, keyCopyConfirmedAt, lowOnSpace }: ServerHealthReport): ServerConcern[] {
+  if (!backups) return [];
+  return present<ServerConcern>([
+    backups.problem !== null && { title: 'The last backup failed', advice: backups.problem, tone: 'red' },
+    backups.stale && {
+      title: 'No backup for over two days',
+      advice: 'Ask whoever runs the server to run its "backup" command and read its log.',
+      tone: 'red',
+    },
+    lowOnSpace && {
+      title: 'The server is running out of space',
+      advice: 'Less than 1 GB is free for records or backups.',
+      tone: 'red',
+    },
+    !keyCopyConfirmedAt && {
+      title: 'Keep a copy of the encryption key',
+      advice:
+        'No backup can be restored without it. The server names the key file when it starts. Store a copy apart from the server and its backups.',
+      tone: 'amber',
+    },
+    backups.onSameDisk && {
+      title: 'Backups are on the same disk as the records',
+      advice: 'If it fails, both are lost. Ask whoever runs the server to set BACKUP_DIR to another disk.',
+      tone: 'amber',
+    },
+  ]);
+}
+
+/** Asks the server how its backups stand. Only administrators are told. */
+export function useServerHealth() {
+  const me = useMe();
+  const feedback = useFeedback();
+  const client = useQueryClient();
+  const isAdmin = me.role === 'admin';
+  const queryKey = ['server-health', me.id];
+  const { data, isError, isPaused, refetch } = useQuery({
+    queryKey,
+    queryFn: () => api<ServerHealthReport>({ url: '/server/health' }),
+    enabled: isAdmin,
+    refetchInterval: RECHECK_MS,
+  });
+  const report = isAdmin ? data : undefined;
+  return {
+    isAdmin,
+    report,
+    concerns: report ? concernsIn(report) : [],
+    unreachable: isError || isPaused,
+    check: () => refetch(),
+    async confirmKeyCopy() {
+      const confirmed = await feedback.confirm({
+        title: 'Is a copy of the key stored safely?',
+        message: 'It should be somewhere that outlasts the server, such as a password manager or a safe.',
+        confirm: 'Yes, we have a copy',
+      });
+      if (confirmed) client.setQueryData(queryKey, await post<ServerHealthReport>('/server/key-copy'));
+    },
+  };
+}
