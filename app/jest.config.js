@@ -1,0 +1,22 @@
+const SHIPPED_UNCOMPILED = [
+  '.*react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify',
+  '@sentry',
+  'standard-navigation',
+  'uuid',
+  'country-to-currency',
+  'eventsource-parser',
+  'supercluster',
+  'kdbush',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/native-stand-ins.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_UNCOMPILED.join('|')}))`],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import App from '../App';
+import { connection } from './services/api';
+import { startDemoServer } from './testing/demo-server';
+
+// The phone's XMLHttpRequest is native, so requests go through axios's build for Node.
+jest.mock('axios', () => jest.requireActual('../../node_modules/axios/dist/node/axios.cjs'));
+configure({ asyncUtilTimeout: 30_000 });
+
+let server;
+beforeAll(async () => void (server = await startDemoServer()));
+afterAll(() => server.stop());
+
+const tap = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+
+test('a phone is pointed at a server, signs in, and keeps its work sealed while offline', async () => {
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText('Server address'), `${server.url}/`);
+  await tap('Connect');
+  await tap(/Administrator/);
+  await screen.findByText('Sample Admin');
+
+  connection.server = 'http://127.0.0.1:1';
+  await tap(/^Assets/);
+  await tap('Add asset');
+  fireEvent.changeText(await screen.findByLabelText('Tag'), 'PHONE-1');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Stepladder');
+  await tap('Unit');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Town Hall' }));
+  await tap('Save');
+  await screen.findByText(/Offline · 1 change pending/);
+  const queued = (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).filter(([key]) =>
+    key.startsWith('queue:'),
+  );
+  expect(queued).toHaveLength(1);
+  expect(queued[0][1] + atob(queued[0][1])).not.toContain('Stepladder');
+
+  screen.unmount();
+  render(<App />);
+  await screen.findByText('Sample Admin');
+  await waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('queue:'))).toEqual([]),
+  );
+  await tap(/^Assets/);
+  fireEvent.changeText(await screen.findByLabelText(/^Search/), 'phone-1');
+  expect(await screen.findByText('Stepladder')).toBeOnTheScreen();
+});
