@@ -45,7 +45,7 @@ export interface TestPostgres {
 }
 
 /** A PostgreSQL server of the tests' own, in a temporary folder and on a free port. */
-export async function startPostgres(): Promise<TestPostgres> {
+export async function startPostgres({ durable = false } = {}): Promise<TestPostgres> {
   const folder = mkdtempSync(join(tmpdir(), 'facility-maintenance-postgres-'));
   const user = ordinaryUser();
   if (user) chownSync(folder, user.uid, user.gid);
@@ -54,7 +54,7 @@ export async function startPostgres(): Promise<TestPostgres> {
     promisify(execFile)(join(programs, program), ['-D', join(folder, 'data'), ...args], { ...user, cwd: folder });
   const port = await freePort();
   // These tests end processes and not the machine, so what has reached the system's cache is safe.
-  const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c fsync=off -c max_connections=300`;
+  const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c fsync=${durable} -c max_connections=300`;
   const control = (act: string) =>
     run('pg_ctl', '-w', '-l', join(folder, 'log'), '-m', 'immediate', '-o', options, act);
   await run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
