@@ -1,5 +1,5 @@
 import type { Tone } from '../theme';
-import type { IconName, Optional } from './look';
+import type { Action, IconName, Optional } from './look';
 
 export interface HomeLink {
   label: string;
@@ -13,6 +13,6 @@ export interface HomePart {
   /** Figures that always show, each opening its list. */
   counts?: Optional<HomeLink & { count: number }>;
   /** Things that wait for this person. */
-  rows?: Optional<HomeLink & { detail: string }>;
+  rows?: Optional<HomeLink & { detail: string; action?: Action | false }>;
   tiles?: Optional<HomeLink & { detail: string }>;
 }

@@ -5,3 +5,7 @@ export * from './transfers';
 export { moveObstacle, performMove, type Move } from './perform-move';
 export { isTagTaken, registerAsset, type NewAsset } from './register-asset';
 export { MAX_TRANSFER_ASSETS, transferObstacle, type TransferEnds } from './send-transfer';
+export * from './handover';
+export * from './history';
+export * from './load';
+export * from './loans';

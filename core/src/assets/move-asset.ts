@@ -10,7 +10,7 @@ import { moveObstacle, performMove } from './perform-move';
 import { needHeldAsset } from './register-asset';
 
 export const moveFields = {
-  fromUnitId: field.id('Current unit').required(),
+  fromUnitId: field.id('Source unit').required(),
   toUnitId: field.id('Destination').required(),
   reason: field.filledText('Reason', 300).required(),
   location: field.text('Room', 200).nullable(),

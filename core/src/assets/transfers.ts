@@ -1,10 +1,75 @@
-import type { Transfer, TransferAnswer, TransferLine } from './model';
+import { unitName } from '../organisation/names';
+import type { Reader } from '../records/types';
+import { oncePerList } from '../values/collections';
+import { daysBetween, type CalendarDate } from '../values/dates';
+import { sumOf } from '../values/money';
+import { compareKeys, foldText } from '../values/text';
+import { dateIn } from '../values/zones';
+import type { Transfer, TransferAnswer, TransferLine, TransitOutcome } from './model';
 
-export const answersByAsset = ({ answers }: Transfer): Map<string, TransferAnswer> =>
-  new Map(answers.flatMap((answer) => answer.assetIds.map((assetId) => [assetId, answer] as const)));
+/** A transfer that is still in transit after this many days is late. */
+export const DAYS_TO_ARRIVE = 7;
 
-export function linesInTransit(transfer: Transfer): TransferLine[] {
-  if (transfer.status !== 'in_transit') return [];
-  const answered = answersByAsset(transfer);
-  return transfer.lines.filter(({ assetId }) => !answered.has(assetId));
+export type LineState = TransitOutcome | 'in_transit' | 'moved';
+
+export const LINE_STATE_NAMES: Record<LineState, string> = {
+  moved: 'Moved',
+  in_transit: 'In transit',
+  received: 'Received',
+  refused: 'Refused',
+  recalled: 'Recalled',
+};
+
+export const transferTitle = ({ number }: Pick<Transfer, 'number'>): string =>
+  number === null ? 'Transfer (number pending)' : `Transfer #${number}`;
+
+export const routeLabel = (db: Reader, { fromUnitId, toUnitId }: Pick<Transfer, 'fromUnitId' | 'toUnitId'>): string =>
+  `${unitName(db, fromUnitId)} → ${unitName(db, toUnitId)}`;
+
+export type TrackedLine = TransferLine & { state: LineState; answer: TransferAnswer | undefined };
+
+export function trackedLines({ lines, answers, withReceipt }: Transfer): TrackedLine[] {
+  const answered = new Map(answers.flatMap((answer) => answer.assetIds.map((assetId) => [assetId, answer] as const)));
+  return lines.map((line) => {
+    const answer = answered.get(line.assetId);
+    return { ...line, answer, state: answer?.outcome ?? (withReceipt ? 'in_transit' : 'moved') };
+  });
+}
+
+export const linesInTransit = (transfer: Transfer): TransferLine[] =>
+  trackedLines(transfer).filter(({ state }) => state === 'in_transit');
+
+export function countLines({ lines, answers, withReceipt }: Transfer): Record<LineState, number> {
+  const counts = { moved: 0, in_transit: 0, received: 0, refused: 0, recalled: 0 };
+  for (const { outcome, assetIds } of answers) counts[outcome] += assetIds.length;
+  counts[withReceipt ? 'in_transit' : 'moved'] = lines.length - counts.received - counts.refused - counts.recalled;
+  return counts;
+}
+
+export const totalValueCents = (lines: readonly { valueCents: number | null }[]): number =>
+  sumOf(lines, (line) => line.valueCents);
+
+export const isTransferLate = ({ status, createdAt }: Transfer, today: CalendarDate, timeZone: string): boolean =>
+  status === 'in_transit' && daysBetween(dateIn(createdAt, timeZone), today) > DAYS_TO_ARRIVE;
+
+/** Someone with units waits for what goes to them. An office user with none answers for every unit. */
+export const waitsFor = ({ unitIds }: { unitIds: readonly string[] }, { status, toUnitId }: Transfer): boolean =>
+  status === 'in_transit' && (unitIds.length === 0 || unitIds.includes(toUnitId));
+
+export const transfersNewestFirst = oncePerList((transfers: readonly Transfer[]) =>
+  [...transfers].sort((a, b) => compareKeys(b.createdAt, a.createdAt)),
+);
+
+const lineTexts = oncePerList((lines: readonly TransferLine[]) =>
+  foldText(lines.map(({ tag, name }) => `${tag} ${name}`).join('\n')),
+);
+
+/** By number, unit, reason, or the tag or name of an asset that it carries. */
+export function searchTransfers(db: Reader, transfers: readonly Transfer[], query: string): readonly Transfer[] {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return transfers;
+  return transfers.filter((transfer) => {
+    const heading = foldText(`${transferTitle(transfer)} ${routeLabel(db, transfer)} ${transfer.reason}`);
+    return words.every((word) => heading.includes(word) || lineTexts(transfer.lines).includes(word));
+  });
 }

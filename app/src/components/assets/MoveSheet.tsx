@@ -1,14 +1,22 @@
-import { commands, type Asset, type Payload } from '@fmm/core';
+import { commands, unitName, type Asset, type Payload } from '@fmm/core';
+import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
-import { ChoiceField, TextField } from '../form/fields';
+import { useRecords } from '../../hooks/useRecords';
+import { dotted } from '../../utils/lists';
+import { DateField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { DestinationField, ReasonField, USUAL_REASON } from './move-fields';
+
+const INITIAL = { toUnitId: null, reason: USUAL_REASON, location: null, movedAt: null, returnBy: null };
 
 export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
+  const db = useRecords();
   const { save } = useChanges();
   const { toast } = useFeedback();
-  const units = useUnitOptions('all');
+  const [dated, setDated] = useState(false);
   const toPayload = (values: object) =>
     ({ ...values, fromUnitId: asset.unitId, afterMovementId: asset.lastMovementId }) as Payload<'asset move'>;
   const move = async (values: object) => {
@@ -20,15 +28,33 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
     <FormSheet
       title={`Move ${asset.tag}`}
       saveLabel="Move asset"
-      initial={{ toUnitId: null, reason: null, location: null }}
+      initial={INITIAL}
       schema={commands['asset move'].payload}
       toPayload={toPayload}
       onSave={move}
       onClose={onClose}
     >
-      <ChoiceField name="toUnitId" label="Destination" options={units} />
-      <TextField name="reason" label="Reason" />
-      <TextField name="location" label="Room (optional)" />
+      {({ reason, returnBy }) => (
+        <>
+          <Text tone="secondary">Now in {dotted(unitName(db, asset.unitId), asset.location)}</Text>
+          <DestinationField fromUnitId={asset.unitId} />
+          <ReasonField />
+          <TextField name="location" label="Room (optional)" />
+          {(dated || reason === 'Loan' || returnBy) && (
+            <DateField name="returnBy" label="Return by (optional)" hint="A return date makes this a loan." />
+          )}
+          {dated ? (
+            <DateField name="movedAt" label="Date of the move (optional)" hint="Leave it empty if it moves today." />
+          ) : (
+            <Button
+              kind="quiet"
+              icon="calendar-outline"
+              label="Return date or earlier date"
+              onPress={() => setDated(true)}
+            />
+          )}
+        </>
+      )}
     </FormSheet>
   );
 }

@@ -1,10 +1,21 @@
-import { ASSET_STATUS_NAMES, type AssetStatus } from '@fmm/core';
+import { ASSET_STATE_NAMES, isLoanOverdue, type Asset, type AssetState, type CalendarDate } from '@fmm/core';
 import type { Tone } from '../../theme';
-import type { BadgeLook } from '../../types/look';
+import type { BadgeLook, Optional } from '../../types/look';
 
-const TONES: Record<AssetStatus, Tone> = { in_use: 'green', storage: 'blue', repair: 'amber', disposed: 'grey' };
+const TONES: Record<AssetState, Tone> = {
+  in_use: 'green',
+  storage: 'blue',
+  repair: 'amber',
+  disposed: 'grey',
+  in_transit: 'violet',
+  on_loan: 'violet',
+  overdue: 'red',
+};
 
-export const assetBadge = (status: AssetStatus): BadgeLook => ({
-  label: ASSET_STATUS_NAMES[status],
-  tone: TONES[status],
-});
+export const assetBadge = (state: AssetState): BadgeLook => ({ label: ASSET_STATE_NAMES[state], tone: TONES[state] });
+
+export const assetBadges = (asset: Asset, today: CalendarDate): Optional<BadgeLook> => [
+  assetBadge(asset.status),
+  asset.transferId && assetBadge('in_transit'),
+  asset.loan && assetBadge(isLoanOverdue(asset, today) ? 'overdue' : 'on_loan'),
+];

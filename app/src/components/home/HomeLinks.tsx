@@ -1,25 +1,30 @@
 import { View } from 'react-native';
 import { radius, space, themedStyles, usePalette } from '../../theme';
 import type { HomeLink } from '../../types/home';
+import type { Action } from '../../types/look';
+import { Button } from '../ui/Button';
 import { Icon, IconCircle } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
 type LinkProps = HomeLink & { detail: string };
 
-export function ActionRow({ label, detail, icon, tone, onPress }: LinkProps) {
+export function ActionRow({ label, detail, icon, tone, onPress, action }: LinkProps & { action?: Action | false }) {
   const styles = useStyles();
   return (
-    <Tap onPress={onPress} style={[styles.row, { borderLeftColor: usePalette().tones[tone].accent }]}>
-      <Icon name={icon} tone={tone} size={24} />
-      <View style={styles.words}>
-        <Text variant="strong">{label}</Text>
-        <Text variant="small" tone="secondary">
-          {detail}
-        </Text>
-      </View>
-      <Icon name="chevron-forward" />
-    </Tap>
+    <View style={[styles.row, { borderLeftColor: usePalette().tones[tone].accent }]}>
+      <Tap onPress={onPress} style={styles.link}>
+        <Icon name={icon} tone={tone} size={24} />
+        <View style={styles.words}>
+          <Text variant="strong">{label}</Text>
+          <Text variant="small" tone="secondary">
+            {detail}
+          </Text>
+        </View>
+        {!action && <Icon name="chevron-forward" />}
+      </Tap>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
   );
 }
 
@@ -43,12 +48,12 @@ const useStyles = themedStyles(({ card, raisedShadow }) => ({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
     borderRadius: radius.control,
     borderLeftWidth: 5,
     backgroundColor: card,
   },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  action: { marginRight: space.md },
   words: { flex: 1, minWidth: 0 },
   tile: {
     flexGrow: 1,

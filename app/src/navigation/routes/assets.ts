@@ -1,15 +1,25 @@
 import { MAINTAINERS } from '@fmm/core';
+import type { RegisterFilters } from '../../hooks/assets/useRegister';
 import { AssetFormScreen } from '../../screens/assets/AssetFormScreen';
 import { AssetListScreen } from '../../screens/assets/AssetListScreen';
 import { AssetScreen } from '../../screens/assets/AssetScreen';
 import { ScanScreen } from '../../screens/assets/ScanScreen';
+import { TransferRecallScreen, TransferReceiptScreen } from '../../screens/transfers/TransferAnswerScreen';
+import { TransferFormScreen } from '../../screens/transfers/TransferFormScreen';
+import { TransferListScreen } from '../../screens/transfers/TransferListScreen';
+import { TransferScreen } from '../../screens/transfers/TransferScreen';
 import type { PaneParams, RouteTable } from '../route';
 
 export type AssetRoutes = {
-  Assets: (PaneParams & { status?: string; unit?: string }) | undefined;
+  Assets: (PaneParams & RegisterFilters) | undefined;
   Asset: { id: string };
   AssetForm: { id?: string } | undefined;
   Scan: undefined;
+  Transfers: (PaneParams & { view?: string }) | undefined;
+  Transfer: { id: string };
+  TransferForm: { selection?: string; from?: string; start?: 'everything' } | undefined;
+  TransferReceipt: { id: string };
+  TransferRecall: { id: string };
 };
 
 export const assetRoutes: RouteTable<AssetRoutes> = {
@@ -17,4 +27,14 @@ export const assetRoutes: RouteTable<AssetRoutes> = {
   Asset: { path: 'assets/:id', title: 'Asset', screen: AssetScreen },
   AssetForm: { path: 'assets/form', title: 'Asset form', screen: AssetFormScreen, roles: MAINTAINERS },
   Scan: { path: 'scan', title: 'Scan', screen: ScanScreen },
+  Transfers: { path: 'transfers', title: 'Transfers', screen: TransferListScreen },
+  Transfer: { path: 'transfers/:id', title: 'Transfer', screen: TransferScreen },
+  TransferForm: { path: 'transfers/form', title: 'New transfer', screen: TransferFormScreen, roles: MAINTAINERS },
+  TransferReceipt: {
+    path: 'transfers/:id/receive',
+    title: 'Receive',
+    screen: TransferReceiptScreen,
+    roles: MAINTAINERS,
+  },
+  TransferRecall: { path: 'transfers/:id/recall', title: 'Recall', screen: TransferRecallScreen, roles: MAINTAINERS },
 };

@@ -1,6 +1,6 @@
-import { commands, type Payload } from '@fmm/core';
+import { categoriesIn, commands, foldText, type Payload } from '@fmm/core';
 import { useState } from 'react';
-import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
+import { ChoiceField, DateField, NumberField, TextField, useFormField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { Section } from '../../components/ui/Card';
@@ -13,6 +13,15 @@ import { changedFields, formValues } from '../../utils/form-values';
 import { newId } from '../../utils/new-id';
 
 const FIELDS = ['tag', 'name', 'category', 'unitId', 'location', 'serial', 'acquiredAt', 'valueCents'] as const;
+
+const SUGGESTED = 4;
+
+/** Offers the categories in use, so that one kind of thing isn't filed under three spellings. */
+function CategoryField() {
+  const typed = foldText(useFormField<string | null>('category').value ?? '');
+  const known = categoriesIn(useRecords().all('asset')).filter((category) => foldText(category).includes(typed));
+  return <TextField name="category" label="Category" suggestions={known.slice(0, SUGGESTED)} />;
+}
 
 export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
   const nav = useNav();
@@ -42,7 +51,7 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
       <Section title="What it is" icon="cube">
         <TextField name="tag" label="Tag" autoCapitalize="characters" />
         <TextField name="name" label="Name" />
-        <TextField name="category" label="Category" />
+        <CategoryField />
         <TextField name="serial" label="Serial number" autoCapitalize="characters" />
       </Section>
       <Section title="Where it is" icon="location" tone="green">

@@ -1,80 +1,83 @@
-import { ASSET_STATUS_NAMES, assetsByTag, countBy, searchAssets, unitName } from '@fmm/core';
-import { useMemo, useState } from 'react';
-import { assetBadge } from '../../components/assets/asset-look';
+import { unitName } from '@fmm/core';
+import { useState } from 'react';
+import { assetBadges } from '../../components/assets/asset-look';
+import { RegisterFilterBar } from '../../components/assets/RegisterFilterBar';
 import { ListFrame } from '../../components/frames/ListFrame';
-import { FilterPill } from '../../components/ui/OptionSheet';
-import { PillBar, Pills } from '../../components/ui/Pills';
+import { Button } from '../../components/ui/Button';
+import { useRegister } from '../../hooks/assets/useRegister';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { optionsFrom } from '../../utils/lists';
+import type { Action, Optional } from '../../types/look';
+import { handOff } from '../../utils/hand-off';
 import { AssetDetail } from './AssetScreen';
 
 export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
-  const { status, unit } = route.params ?? {};
+  const filters = route.params ?? {};
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
-  const units = useUnitOptions('own');
+  const today = useToday();
   const [query, setQuery] = useState('');
+  const register = useRegister(query, filters);
   const { openId, open } = useRecordPane((id) => nav.navigate('Asset', { id }));
 
-  const assets = assetsByTag(db.all('asset'));
-  const found = useMemo(
-    () => searchAssets(assets, query).filter((asset) => !unit || asset.unitId === unit),
-    [assets, query, unit],
-  );
-  const shown = useMemo(() => found.filter((asset) => !status || asset.status === status), [found, status]);
-  const counts = countBy(found, (asset) => asset.status);
-  const statuses = optionsFrom(ASSET_STATUS_NAMES).map((option) => ({
-    ...option,
-    count: counts.get(option.value) ?? 0,
-  }));
   const add = may('asset create') && { label: 'Add asset', onPress: () => nav.navigate('AssetForm') };
   const clear = () => {
     setQuery('');
-    nav.setParams({ status: undefined, unit: undefined });
+    nav.setParams({ status: undefined, unit: undefined, category: undefined });
   };
+  const selectionActions = (ids: string[], done: () => void): Optional<Action> => [
+    may('transfer create') && {
+      label: 'Transfer',
+      kind: 'primary',
+      onPress: () => {
+        done();
+        nav.navigate('TransferForm', { selection: handOff(ids) });
+      },
+    },
+  ];
 
   return (
     <ListFrame
       title="Assets"
       subtitle="What you hold, and where"
-      count={{ count: shown.length, label: 'Shown', icon: 'cube' }}
+      count={{ count: register.shown.length, label: 'Shown', icon: 'cube' }}
       search={{ placeholder: 'Search tag, name, serial or room', value: query, onChange: setQuery }}
       filters={
-        <PillBar>
-          <FilterPill
-            label="Unit"
-            all="All units"
-            options={units}
-            value={unit}
-            onChange={(next) => nav.setParams({ unit: next })}
-          />
-          <Pills
-            options={[{ value: '', label: 'All', count: found.length }, ...statuses]}
-            value={status ?? ''}
-            onChange={(next) => nav.setParams({ status: next || undefined })}
-          />
-        </PillBar>
+        !register.isEmpty && (
+          <>
+            <RegisterFilterBar register={register} filters={filters} onChange={(changes) => nav.setParams(changes)} />
+            {!!filters.unit && may('transfer create') && (
+              <Button
+                icon="paper-plane-outline"
+                label="Move everything"
+                style={{ alignSelf: 'flex-start' }}
+                onPress={() => nav.navigate('TransferForm', { from: filters.unit, start: 'everything' })}
+              />
+            )}
+          </>
+        )
       }
-      onClearFilters={assets.length > 0 && clear}
-      items={shown}
+      onClearFilters={!register.isEmpty && clear}
+      items={register.shown}
       row={(asset) => ({
         icon: 'cube',
+        tone: asset.disposedAt ? 'grey' : 'blue',
         title: asset.name,
         subtitle: asset.tag,
         facts: [unitName(db, asset.unitId), asset.location],
-        badges: [assetBadge(asset.status)],
+        badges: assetBadges(asset, today),
         pending: db.isPending('asset', asset.id),
         current: asset.id === openId,
         onPress: () => open(asset.id),
       })}
       empty={{ icon: 'cube-outline', title: 'No assets yet', message: 'Register what your units hold.', action: add }}
       tools={[{ label: 'Scan', icon: 'scan', onPress: () => nav.navigate('Scan') }]}
-      add={assets.length > 0 && add}
+      add={add}
+      selectionActions={selectionActions}
       pane={openId && <AssetDetail key={openId} id={openId} />}
     />
   );

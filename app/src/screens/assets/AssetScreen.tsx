@@ -1,18 +1,24 @@
-import { movementsOf, unitName, userName } from '@fmm/core';
+import { moveObstacle, unitName } from '@fmm/core';
 import { useState } from 'react';
-import { assetBadge } from '../../components/assets/asset-look';
+import { assetBadges } from '../../components/assets/asset-look';
 import { AssetCode } from '../../components/assets/AssetCode';
+import { AssetHistory } from '../../components/assets/AssetHistory';
+import { AssetWhereabouts } from '../../components/assets/AssetWhereabouts';
 import { MoveSheet } from '../../components/assets/MoveSheet';
+import { StatusSheet } from '../../components/assets/StatusSheet';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { useLeave } from '../../components/frames/TopBar';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
-import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
+import { useChanges } from '../../hooks/useChanges';
+import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
-import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { dotted } from '../../utils/lists';
+import { handOff } from '../../utils/hand-off';
 
 export const AssetScreen = ({ route }: ScreenProps<'Asset'>) => (
   <AssetDetail key={route.params.id} id={route.params.id} />
@@ -21,47 +27,38 @@ export const AssetScreen = ({ route }: ScreenProps<'Asset'>) => (
 export function AssetDetail({ id }: { id: string }) {
   const nav = useNav();
   const db = useRecords();
-  const may = useRoleMay();
   const format = useFormat();
-  const [moving, setMoving] = useState(false);
+  const today = useToday();
+  const { allows } = useChanges();
+  const deleteTool = useDeleteTool('asset', id, useLeave());
+  const [sheet, setSheet] = useState<'move' | 'status' | null>(null);
   const asset = db.get('asset', id);
   if (!asset) return <NotFound what="Asset" />;
 
-  const history = movementsOf(db, id)
-    .reverse()
-    .map((movement): TimelineEntry => ({
-      key: movement.id,
-      icon: 'swap-horizontal',
-      tone: 'blue',
-      title: `${unitName(db, movement.fromUnitId)} → ${unitName(db, movement.toUnitId)}`,
-      detail: movement.reason,
-      byline: dotted(userName(db, movement.userId), format.time(movement.movedAt)),
-      pending: db.isPending('assetMovement', movement.id),
-    }));
-
+  const held = allows(['asset update', id, {}]);
+  const movable = held && !moveObstacle(db, asset);
   return (
     <DetailFrame
       icon="cube"
       title={asset.name}
       subtitle={asset.tag}
-      badges={[assetBadge(asset.status)]}
+      badges={assetBadges(asset, today)}
       pending={db.isPending('asset', id)}
       tools={[
-        may('asset update') && {
-          label: 'Edit',
-          icon: 'create-outline',
-          onPress: () => nav.navigate('AssetForm', { id }),
-        },
+        held && { label: 'Edit', icon: 'create-outline', onPress: () => nav.navigate('AssetForm', { id }) },
+        deleteTool,
       ]}
       actions={[
-        may('asset move') && {
-          label: 'Move',
-          icon: 'swap-horizontal',
-          kind: 'primary',
-          onPress: () => setMoving(true),
+        movable && { label: 'Move', icon: 'swap-horizontal', kind: 'primary', onPress: () => setSheet('move') },
+        movable && {
+          label: 'Transfer',
+          icon: 'paper-plane-outline',
+          onPress: () => nav.push('TransferForm', { selection: handOff([id]) }),
         },
+        held && !asset.disposedAt && { label: 'Status', icon: 'flag-outline', onPress: () => setSheet('status') },
       ]}
     >
+      <AssetWhereabouts asset={asset} />
       <Section title="Details" icon="information">
         <InfoRow icon="business-outline" label="Unit" value={unitName(db, asset.unitId)} />
         <InfoRow icon="location-outline" label="Room" value={asset.location} />
@@ -69,12 +66,12 @@ export function AssetDetail({ id }: { id: string }) {
         <InfoRow icon="barcode-outline" label="Serial number" value={asset.serial} />
         <InfoRow icon="calendar-outline" label="Acquired" value={format.date(asset.acquiredAt)} />
         <InfoRow icon="cash-outline" label="Value" value={format.money(asset.valueCents)} />
+        <InfoRow icon="trash-bin-outline" label="Disposed of" value={format.date(asset.disposedAt)} />
       </Section>
-      <Section title="History" icon="time" tone="green">
-        <Timeline entries={history} empty="It has not moved since it was registered." />
-      </Section>
+      <AssetHistory asset={asset} />
       <AssetCode asset={asset} />
-      {moving && <MoveSheet asset={asset} onClose={() => setMoving(false)} />}
+      {sheet === 'move' && <MoveSheet asset={asset} onClose={() => setSheet(null)} />}
+      {sheet === 'status' && <StatusSheet asset={asset} onClose={() => setSheet(null)} />}
     </DetailFrame>
   );
 }

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Heading, Text } from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useUnsentFiles } from '../../hooks/attachments/useOutbox';
+import { useMoveAnyway } from '../../hooks/assets/useMoveAnyway';
 import { useAttention } from '../../hooks/sync/useAttention';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import type { Action } from '../../types/look';
@@ -19,6 +20,7 @@ export function NeedsAttentionScreen() {
   const { offline, problem, pending, attention, syncNow } = useSyncStatus();
   const files = useUnsentFiles();
   const { confirm } = useFeedback();
+  const moveAnyway = useMoveAnyway();
   const failed = problems.filter(({ state }) => state === 'failed');
 
   const giveUp = async (key: string) => {
@@ -30,13 +32,15 @@ export function NeedsAttentionScreen() {
     };
     if (await confirm(question)) await discard(key);
   };
-  const actionsFor = ({ key, state }: QueuedOp): Action[] =>
-    state === 'noticed'
+  const actionsFor = (entry: QueuedOp): Action[] => {
+    const { key, state } = entry;
+    return state === 'noticed'
       ? [{ label: 'Got it', onPress: () => discard(key) }]
       : [
-          { label: 'Retry', icon: 'refresh', kind: 'primary', onPress: () => retry(key) },
+          moveAnyway(entry) ?? { label: 'Retry', icon: 'refresh', kind: 'primary', onPress: () => retry(key) },
           { label: 'Discard', icon: 'trash-outline', onPress: () => giveUp(key) },
         ];
+  };
 
   return (
     <PageFrame

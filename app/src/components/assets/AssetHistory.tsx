@@ -1,0 +1,113 @@
+import { assetHistory, LINE_STATE_NAMES, routeLabel, transferTitle, userName } from '@fmm/core';
+import type { Asset, AssetEvent, AssetMovement, AssetStatus, Intent } from '@fmm/core';
+import { useMemo } from 'react';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useChanges } from '../../hooks/useChanges';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import type { Action } from '../../types/look';
+import { dotted, present } from '../../utils/lists';
+import { Section } from '../ui/Card';
+import { Timeline, type TimelineEntry } from '../ui/Timeline';
+import { assetBadge } from './asset-look';
+
+function useUndo(asset: Asset): Action | false {
+  const { allows, perform } = useChanges();
+  const { ask } = useFeedback();
+  const reversal = (reason?: string): Intent => [
+    'asset reverse',
+    asset.id,
+    { movementId: asset.lastMovementId ?? '', reason },
+  ];
+  const onPress = async () => {
+    const reason = await ask({
+      title: 'Undo the last move?',
+      message: 'The asset goes back to its old unit and room. The history shows the move and its reverse.',
+      label: 'Reason (optional)',
+      optional: true,
+      confirm: 'Undo the move',
+    });
+    if (reason !== null) await perform('Move undone', reversal(reason));
+  };
+  return allows(reversal()) && { label: 'Undo last move', onPress };
+}
+
+/** Moves, status changes and maintenance on one line of time. */
+export function AssetHistory({ asset }: { asset: Asset }) {
+  const nav = useNav();
+  const db = useRecords();
+  const format = useFormat();
+  const undo = useUndo(asset);
+  const events = useMemo(() => assetHistory(db, asset.id), [db, asset.id]);
+  const byline = (userId: string, at: string) => dotted(userName(db, userId), format.time(at));
+
+  const moveEntry = (movement: AssetMovement): TimelineEntry => {
+    const { id, fromLocation, toLocation, transferId, reversesId } = movement;
+    const transfer = db.get('transfer', transferId);
+    const facts = [
+      movement.reason,
+      (fromLocation ?? toLocation) && `${fromLocation ?? 'No room'} → ${toLocation ?? 'no room'}`,
+      movement.returnBy && `Due back on ${format.date(movement.returnBy)}`,
+      reversesId && 'Reverses the move before it',
+      movement.stocktakeId && 'Correction from a count',
+      transferId && !transfer && transferTitle({ number: movement.transferNumber }),
+      transfer?.withReceipt && `Sent by ${userName(db, transfer.createdBy)} on ${format.date(transfer.createdAt)}`,
+    ];
+    return {
+      key: id,
+      icon: reversesId ? 'arrow-undo' : 'swap-horizontal',
+      tone: 'blue',
+      title: routeLabel(db, movement),
+      detail: present(facts).join('\n'),
+      byline: `${transfer?.withReceipt ? 'Accepted by ' : ''}${byline(movement.userId, movement.movedAt)}`,
+      pending: db.isPending('assetMovement', id),
+      action: transfer && { label: transferTitle(transfer), onPress: () => nav.push('Transfer', { id: transfer.id }) },
+    };
+  };
+
+  const entryOf = (event: AssetEvent): TimelineEntry => {
+    if (event.kind === 'move') return moveEntry(event.movement);
+    if (event.kind === 'status') {
+      const { id, to, reason, userId } = event.change;
+      const { label, tone } = assetBadge(to as AssetStatus);
+      const pending = db.isPending('statusChange', id);
+      return { key: id, icon: 'flag', tone, title: label, detail: reason, byline: byline(userId, event.at), pending };
+    }
+    if (event.kind === 'turnedBack') {
+      const { transfer, answer } = event;
+      return {
+        key: transfer.id,
+        icon: 'hand-left',
+        tone: 'red',
+        title: `${LINE_STATE_NAMES[answer.outcome]} on ${transferTitle(transfer).toLowerCase()}`,
+        detail: answer.note,
+        byline: byline(answer.userId, event.at),
+      };
+    }
+    const { id, kind, notes, costCents, createdBy, workOrderId } = event.record;
+    const order = db.get('workOrder', workOrderId);
+    return {
+      key: id,
+      icon: 'construct',
+      tone: 'amber',
+      title: kind === 'preventive' ? 'Preventive maintenance' : 'Corrective maintenance',
+      detail: dotted(notes || order?.title, costCents > 0 && format.money(costCents)),
+      byline: byline(createdBy, event.at),
+      pending: db.isPending('maintenanceRecord', id),
+    };
+  };
+
+  const registered: TimelineEntry = {
+    key: asset.id,
+    icon: 'add',
+    tone: 'grey',
+    title: 'Registered',
+    byline: byline(asset.createdBy, asset.createdAt),
+  };
+  return (
+    <Section title="History" icon="time" tone="green" action={undo}>
+      <Timeline entries={[...events.map(entryOf), registered]} empty="" />
+    </Section>
+  );
+}

@@ -1,0 +1,65 @@
+import { ASSET_STATUS_NAMES, commands, MANAGERS, type Asset, type AssetStatus } from '@fmm/core';
+import { useChanges } from '../../hooks/useChanges';
+import { useMe } from '../../hooks/useRecords';
+import { optionsFrom } from '../../utils/lists';
+import { TextField, useFormField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { Callout } from '../ui/Callout';
+import { CheckRow } from '../ui/CheckRow';
+import { Stack } from '../ui/Stack';
+
+const DISPOSAL_REASONS = ['Beyond repair', 'Obsolete', 'Sold', 'Donated', 'Lost or stolen'];
+
+function StatusChoice({ current }: { current: AssetStatus }) {
+  const { value, onChange } = useFormField<AssetStatus>('to');
+  const mayDispose = MANAGERS.includes(useMe().role);
+  const options = optionsFrom(ASSET_STATUS_NAMES).filter((option) => mayDispose || option.value !== 'disposed');
+  return (
+    <Stack gap="xs" role="radiogroup" aria-label="Status">
+      {options.map((option) => (
+        <CheckRow
+          radio
+          key={option.value}
+          label={option.label}
+          detail={option.value === current ? 'Its status now' : undefined}
+          checked={option.value === value}
+          onChange={() => onChange(option.value)}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+export function StatusSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
+  const { save } = useChanges();
+  const initial = { to: asset.status, reason: null };
+  const toPayload = (values: typeof initial) => ({ ...values, from: asset.status });
+  return (
+    <FormSheet
+      title={`Status of ${asset.tag}`}
+      saveLabel="Save status"
+      initial={initial}
+      schema={commands['asset status'].payload}
+      toPayload={toPayload}
+      onSave={(values) => save(['asset status', asset.id, toPayload(values)])}
+      onClose={onClose}
+    >
+      {({ to }) => (
+        <>
+          <StatusChoice current={asset.status} />
+          {to === 'disposed' ? (
+            <>
+              <Callout tone="amber">
+                Disposal is final. The asset keeps its history, but can never be moved again. Its preventive plans stop
+                and their open orders are cancelled.
+              </Callout>
+              <TextField name="reason" label="Reason" suggestions={DISPOSAL_REASONS} />
+            </>
+          ) : (
+            <TextField name="reason" label="Reason (optional)" />
+          )}
+        </>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,90 @@
+import { assetLabel, counted, likelySource, scanToSend, totalValueCents, transferObstacle } from '@fmm/core';
+import type { Load, TransferEnds } from '@fmm/core';
+import { useFormikContext } from 'formik';
+import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../hooks/useRecords';
+import { ButtonRow, IconButton } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { Section } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { AssetPicker, type PickingWay } from './AssetPicker';
+import { LineRow } from './LineRow';
+import { LoadScanner } from './LoadScanner';
+import { LongList } from './LongList';
+
+interface LoadEditorProps {
+  load: Load;
+  setLoad: Dispatch<SetStateAction<Load>>;
+  start: PickingWay | null;
+}
+
+/** The assets of a transfer that is being filled. Those that can't go come first, and then the latest added. */
+export function LoadEditor({ load, setLoad, start }: LoadEditorProps) {
+  const db = useRecords();
+  const format = useFormat();
+  const { values, setFieldValue, validateForm } = useFormikContext<TransferEnds>();
+  const { fromUnitId, toUnitId } = values;
+  const { assetIds } = load;
+  const [way, setWay] = useState(start);
+  const [scanning, setScanning] = useState(assetIds.length === 0 && !start);
+
+  const source = fromUnitId ?? likelySource(db, assetIds);
+  useEffect(() => {
+    // The load is not one of the form's values, so the form must be told that it has changed.
+    void (source === fromUnitId ? validateForm() : setFieldValue('fromUnitId', source));
+  }, [assetIds, source, fromUnitId, setFieldValue, validateForm]);
+
+  const { going, staying } = useMemo(() => {
+    const lines = assetIds
+      .flatMap((id) => db.get('asset', id) ?? [])
+      .map((asset) => ({ asset, problem: transferObstacle(db, asset, { fromUnitId, toUnitId }) }))
+      .reverse();
+    return { going: lines.filter(({ problem }) => !problem), staying: lines.filter(({ problem }) => problem) };
+  }, [db, assetIds, fromUnitId, toUnitId]);
+  const choose = (chosen: readonly string[]) => setLoad((now) => ({ ...now, assetIds: chosen }));
+
+  return (
+    <Section title="What goes" icon="cube" tone="violet">
+      {scanning && (
+        <LoadScanner
+          load={load}
+          button="Add"
+          onCodes={(codes) => setLoad((now) => scanToSend(db, now, codes, { fromUnitId, toUnitId }))}
+        />
+      )}
+      <ButtonRow
+        actions={[
+          !scanning && { label: 'Scan or paste', icon: 'scan', onPress: () => setScanning(true) },
+          { label: 'Pick from list', onPress: () => setWay('list') },
+          { label: 'Move everything', onPress: () => setWay('everything') },
+        ]}
+      />
+      <Text variant="strong">
+        {counted(going.length, 'asset')} · {format.money(totalValueCents(going.map(({ asset }) => asset)))}
+      </Text>
+      {staying.length > 0 && (
+        <Callout tone="amber">{counted(staying.length, 'asset')} can’t go and will be listed as not sent.</Callout>
+      )}
+      <LongList
+        items={[...staying, ...going]}
+        row={({ asset, problem }) => (
+          <LineRow
+            key={asset.id}
+            label={assetLabel(asset)}
+            detail={asset.location}
+            problem={problem}
+            trailing={
+              <IconButton
+                label={`Take ${asset.tag} off`}
+                icon="close"
+                onPress={() => choose(assetIds.filter((id) => id !== asset.id))}
+              />
+            }
+          />
+        )}
+      />
+      {way && <AssetPicker way={way} chosen={assetIds} onChange={choose} onWay={setWay} />}
+    </Section>
+  );
+}

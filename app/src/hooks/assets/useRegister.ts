@@ -1,0 +1,43 @@
+import { categoriesIn, countStates, isInState, REGISTER_ORDERS, searchAssets, type RegisterOrder } from '@fmm/core';
+import { useDeferredValue, useMemo } from 'react';
+import { useRecords } from '../useRecords';
+import { useToday } from '../useToday';
+
+export interface RegisterFilters {
+  unit?: string;
+  category?: string;
+  /** An `AssetState`. */
+  status?: string;
+  sort?: string;
+}
+
+/** The register as the search, filters and order leave it. */
+export function useRegister(typed: string, { unit, category, status, sort = 'tag' }: RegisterFilters) {
+  const all = useRecords().all('asset');
+  const today = useToday();
+  const query = useDeferredValue(typed);
+  const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
+  const sorted = REGISTER_ORDERS[order].sort(all);
+  const narrowed = useMemo(
+    () =>
+      unit || category
+        ? sorted.filter((asset) => (!unit || asset.unitId === unit) && (!category || asset.category === category))
+        : sorted,
+    [sorted, unit, category],
+  );
+  const found = useMemo(() => searchAssets(narrowed, query), [narrowed, query]);
+  return {
+    isEmpty: all.length === 0,
+    order,
+    categories: categoriesIn(all),
+    /** Before the status filter, whose pills show these figures. */
+    total: found.length,
+    counts: useMemo(() => countStates(found, today), [found, today]),
+    shown: useMemo(
+      () => (status ? found.filter((asset) => isInState(asset, status, today)) : found),
+      [found, status, today],
+    ),
+  };
+}
+
+export type Register = ReturnType<typeof useRegister>;

@@ -1,0 +1,154 @@
+import { assetLabel, counted, linesInTransit, routeLabel, scanToAnswer, transferTitle } from '@fmm/core';
+import type { Load, Transfer } from '@fmm/core';
+import { usePreventRemove } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { NotFound } from '../../components/frames/NotFound';
+import { PageFrame } from '../../components/frames/PageFrame';
+import { LoadScanner } from '../../components/transfers/LoadScanner';
+import { LongList } from '../../components/transfers/LongList';
+import { ButtonRow } from '../../components/ui/Button';
+import { Card, Section } from '../../components/ui/Card';
+import { CheckRow } from '../../components/ui/CheckRow';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Text } from '../../components/ui/Text';
+import { useFeedback, type TextQuestion } from '../../context/FeedbackContext';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import type { Action } from '../../types/look';
+
+type Verb = 'receive' | 'refuse' | 'recall';
+
+const ANSWERS: Record<Verb, { label: string; done: string; kind: Action['kind']; note?: Omit<TextQuestion, 'title'> }> =
+  {
+    receive: { label: 'Receive', done: 'received', kind: 'primary' },
+    refuse: {
+      label: 'Refuse',
+      done: 'refused',
+      kind: 'danger',
+      note: {
+        label: 'Note',
+        suggestions: ['Damaged', 'Did not arrive', 'Not asked for'],
+        confirm: 'Refuse',
+        danger: true,
+      },
+    },
+    recall: {
+      label: 'Recall',
+      done: 'recalled',
+      kind: 'primary',
+      note: { label: 'Note (optional)', optional: true, confirm: 'Recall' },
+    },
+  };
+
+const NOTHING_TICKED: Load = { assetIds: [], scans: [] };
+
+export const TransferReceiptScreen = ({ route }: ScreenProps<'TransferReceipt'>) => (
+  <Answering id={route.params.id} title="Receive" verbs={['refuse', 'receive']} />
+);
+
+export const TransferRecallScreen = ({ route }: ScreenProps<'TransferRecall'>) => (
+  <Answering id={route.params.id} title="Recall" verbs={['recall']} />
+);
+
+interface AnsweringProps {
+  title: string;
+  verbs: Verb[];
+}
+
+function Answering({ id, ...props }: AnsweringProps & { id: string }) {
+  const transfer = useRecords().get('transfer', id);
+  return transfer ? <Ticking key={id} transfer={transfer} {...props} /> : <NotFound what="Transfer" />;
+}
+
+function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transfer }) {
+  const nav = useNav();
+  const db = useRecords();
+  const { perform } = useChanges();
+  const { ask, confirm } = useFeedback();
+  const [load, setLoad] = useState(NOTHING_TICKED);
+  const waiting = useMemo(() => linesInTransit(transfer), [transfer]);
+  const waitingIds = waiting.map(({ assetId }) => assetId);
+  const ticked = new Set(load.assetIds);
+  // A colleague may answer for some of them meanwhile.
+  const assetIds = waitingIds.filter((id) => ticked.has(id));
+  const tick = (ids: string[]) => setLoad((now) => ({ ...now, assetIds: ids }));
+  const subtitle = `${transferTitle(transfer)} · ${routeLabel(db, transfer)}`;
+
+  usePreventRemove(assetIds.length > 0, ({ data }) => {
+    const question = { title: 'Leave without confirming?', message: 'Your ticks will be lost.', confirm: 'Leave' };
+    void confirm(question).then((leave) => leave && nav.dispatch(data.action));
+  });
+
+  const actionFor = (verb: Verb): Action => {
+    const { label, done, kind, note: question } = ANSWERS[verb];
+    const assets = counted(assetIds.length, 'asset');
+    const onPress = async () => {
+      const note = question ? await ask({ title: `${label} ${assets}?`, ...question }) : undefined;
+      if (note === null) return;
+      if (await perform(`${assets} ${done}`, [`transfer ${verb}`, transfer.id, { assetIds, note }])) {
+        setLoad(NOTHING_TICKED);
+      }
+    };
+    return { label: `${label} ${assetIds.length.toLocaleString()}`, kind, onPress };
+  };
+
+  if (waiting.length === 0) {
+    return (
+      <PageFrame title={title} subtitle={subtitle}>
+        <EmptyState
+          icon="checkmark-done"
+          title="Nothing left in transit"
+          message="Every asset on this transfer is accounted for."
+          action={{ label: 'View transfer', onPress: () => nav.popTo('Transfer', { id: transfer.id }) }}
+        />
+      </PageFrame>
+    );
+  }
+  const allTicked = assetIds.length === waiting.length;
+  return (
+    <PageFrame
+      title={title}
+      subtitle={subtitle}
+      footer={
+        assetIds.length > 0 ? (
+          <ButtonRow actions={verbs.map(actionFor)} />
+        ) : (
+          <Text tone="secondary" centred>
+            Scan or tick the assets to {[...verbs].reverse().join(' or ')}.
+          </Text>
+        )
+      }
+    >
+      <Card>
+        <LoadScanner
+          load={load}
+          button="Tick"
+          onCodes={(codes) => setLoad((now) => scanToAnswer(db, now, codes, transfer))}
+        />
+      </Card>
+      <Section
+        title={`${assetIds.length.toLocaleString()} of ${waiting.length.toLocaleString()} ticked`}
+        icon="cube"
+        tone="violet"
+        action={{ label: allTicked ? 'Untick all' : 'Tick all', onPress: () => tick(allTicked ? [] : waitingIds) }}
+      >
+        <ProgressBar label="Assets ticked" fraction={assetIds.length / waiting.length} tone="green" />
+        <LongList
+          items={waiting}
+          row={(line) => (
+            <CheckRow
+              key={line.assetId}
+              label={assetLabel(line)}
+              detail={line.serial ?? undefined}
+              checked={ticked.has(line.assetId)}
+              onChange={(on) => tick(on ? [...assetIds, line.assetId] : assetIds.filter((id) => id !== line.assetId))}
+            />
+          )}
+        />
+      </Section>
+    </PageFrame>
+  );
+}

@@ -1,0 +1,83 @@
+import { counted, routeLabel, searchTransfers, transfersNewestFirst, transferTitle } from '@fmm/core';
+import { useState } from 'react';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { transferBadges } from '../../components/transfers/transfer-look';
+import { PillBar, Pills } from '../../components/ui/Pills';
+import { useTransferViews, type TransferView } from '../../hooks/transfers/useTransferViews';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecordPane } from '../../hooks/useRecordPane';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { optionsFrom } from '../../utils/lists';
+import { TransferDetail } from './TransferScreen';
+
+const VIEWS = optionsFrom<TransferView>({
+  waiting: 'To receive',
+  transit: 'In transit',
+  late: 'Late',
+  closed: 'Closed',
+});
+
+export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
+  const nav = useNav();
+  const db = useRecords();
+  const format = useFormat();
+  const sends = useRoleMay()('transfer create');
+  const isIn = useTransferViews();
+  const [query, setQuery] = useState('');
+  const { openId, open } = useRecordPane((id) => nav.navigate('Transfer', { id }));
+
+  const transfers = transfersNewestFirst(db.all('transfer'));
+  const found = searchTransfers(db, transfers, query);
+  const view = VIEWS.find(({ value }) => value === route.params?.view)?.value;
+  const shown = view ? found.filter(isIn[view]) : found;
+  const views = VIEWS.filter(({ value }) => sends || value !== 'waiting').map((option) => ({
+    ...option,
+    count: found.filter(isIn[option.value]).length,
+  }));
+  const add = sends && { label: 'New transfer', onPress: () => nav.navigate('TransferForm') };
+  const clear = () => {
+    setQuery('');
+    nav.setParams({ view: undefined });
+  };
+
+  return (
+    <ListFrame
+      title="Transfers"
+      subtitle="Loads sent between units"
+      count={{ count: shown.length, label: 'Shown', icon: 'paper-plane' }}
+      search={{ placeholder: 'Search number, unit or tag', value: query, onChange: setQuery }}
+      filters={
+        <PillBar>
+          <Pills
+            options={[{ value: '', label: 'All', count: found.length }, ...views]}
+            value={view ?? ''}
+            onChange={(next) => nav.setParams({ view: next || undefined })}
+          />
+        </PillBar>
+      }
+      onClearFilters={transfers.length > 0 && clear}
+      items={shown}
+      row={(transfer) => ({
+        icon: 'paper-plane',
+        tone: isIn.transit(transfer) ? 'violet' : 'blue',
+        title: routeLabel(db, transfer),
+        subtitle: transferTitle(transfer),
+        facts: [counted(transfer.lines.length, 'asset'), format.date(transfer.createdAt)],
+        badges: transferBadges(transfer, isIn.late(transfer)),
+        pending: db.isPending('transfer', transfer.id),
+        current: transfer.id === openId,
+        onPress: () => open(transfer.id),
+      })}
+      empty={{
+        icon: 'paper-plane-outline',
+        title: 'No transfers yet',
+        message: 'A transfer moves many assets at once, with a number and a handover document.',
+        action: add,
+      }}
+      add={transfers.length > 0 && add}
+      pane={openId && <TransferDetail id={openId} />}
+    />
+  );
+}

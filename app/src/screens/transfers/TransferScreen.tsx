@@ -1,0 +1,141 @@
+import { assetLabel, counted, handoverDocument, isTransferLate, LINE_STATE_NAMES, routeLabel } from '@fmm/core';
+import { totalValueCents, trackedLines, transferTitle, unitName, userName, type Transfer } from '@fmm/core';
+import { useMemo } from 'react';
+import { DetailFrame } from '../../components/frames/DetailFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { LineRow } from '../../components/transfers/LineRow';
+import { LongList } from '../../components/transfers/LongList';
+import { lineBadge, transferBadges } from '../../components/transfers/transfer-look';
+import { Badge } from '../../components/ui/Badge';
+import { Callout } from '../../components/ui/Callout';
+import { Section } from '../../components/ui/Card';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
+import { useChanges } from '../../hooks/useChanges';
+import { useDocuments } from '../../hooks/useDocuments';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted } from '../../utils/lists';
+
+export const TransferScreen = ({ route }: ScreenProps<'Transfer'>) => <TransferDetail id={route.params.id} />;
+
+export function TransferDetail({ id }: { id: string }) {
+  const transfer = useRecords().get('transfer', id);
+  return transfer ? <Found key={id} transfer={transfer} /> : <NotFound what="Transfer" />;
+}
+
+function Steps({ transfer }: { transfer: Transfer }) {
+  const db = useRecords();
+  const format = useFormat();
+  const sent: TimelineEntry = {
+    key: 'sent',
+    icon: 'paper-plane',
+    tone: 'blue',
+    title: `Sent ${counted(transfer.lines.length, 'asset')}${transfer.withReceipt ? ' with receipt' : ''}`,
+    byline: dotted(userName(db, transfer.createdBy), format.time(transfer.createdAt)),
+  };
+  const answers = transfer.answers.map(({ outcome, assetIds, note, userId, at }, step): TimelineEntry => ({
+    key: String(step),
+    icon: outcome === 'received' ? 'checkmark' : 'hand-left',
+    tone: lineBadge(outcome).tone,
+    title: `${LINE_STATE_NAMES[outcome]} ${counted(assetIds.length, 'asset')}`,
+    detail: note,
+    byline: dotted(userName(db, userId), format.time(at)),
+  }));
+  return (
+    <Section title="History" icon="time" tone="green">
+      <Timeline entries={[sent, ...answers].reverse()} empty="" />
+    </Section>
+  );
+}
+
+function Found({ transfer }: { transfer: Transfer }) {
+  const { id, leftOut } = transfer;
+  const nav = useNav();
+  const db = useRecords();
+  const format = useFormat();
+  const { timeZone } = useOrganisation();
+  const { allows } = useChanges();
+  const { print, exportPdf } = useDocuments();
+  const late = isTransferLate(transfer, useToday(), timeZone);
+  const { lines, waiting } = useMemo(() => {
+    const all = trackedLines(transfer);
+    const inTransit = all.filter(({ state }) => state === 'in_transit');
+    const turnedBack = all.filter(({ state }) => state === 'refused' || state === 'recalled');
+    return { lines: [...new Set([...inTransit, ...turnedBack, ...all])], waiting: inTransit };
+  }, [transfer]);
+  const sample = { assetIds: waiting.slice(0, 1).map(({ assetId }) => assetId) };
+  const handover = () => handoverDocument(db, transfer, timeZone);
+
+  return (
+    <DetailFrame
+      icon="paper-plane"
+      title={transferTitle(transfer)}
+      subtitle={routeLabel(db, transfer)}
+      badges={transferBadges(transfer, late)}
+      pending={db.isPending('transfer', id)}
+      tools={[
+        {
+          label: 'Export PDF',
+          icon: 'share-outline',
+          onPress: () => exportPdf(`transfer-${transfer.number ?? 'pending'}`, handover()),
+        },
+      ]}
+      actions={[
+        allows(['transfer refuse', id, sample]) && {
+          label: 'Receive or refuse',
+          icon: 'checkmark-done',
+          kind: 'primary',
+          onPress: () => nav.navigate('TransferReceipt', { id }),
+        },
+        { label: 'Print handover', icon: 'print-outline', onPress: () => print(handover()) },
+        allows(['transfer recall', id, sample]) && {
+          label: 'Recall',
+          icon: 'arrow-undo-outline',
+          onPress: () => nav.navigate('TransferRecall', { id }),
+        },
+      ]}
+    >
+      {waiting.length > 0 && (
+        <Callout tone={late || transfer.answers.length > 0 ? 'amber' : 'blue'}>
+          {waiting.length.toLocaleString()} of {counted(lines.length, 'asset')} not yet received, and still on the books
+          of {unitName(db, transfer.fromUnitId)}.
+        </Callout>
+      )}
+      <Section title="Details" icon="information">
+        <InfoRow icon="chatbox-outline" label="Reason" value={transfer.reason} />
+        <InfoRow icon="location-outline" label="Room at the destination" value={transfer.location} />
+        <InfoRow icon="hourglass-outline" label="Return by" value={format.date(transfer.returnBy)} />
+        <InfoRow icon="cash-outline" label="Total value" value={format.money(totalValueCents(lines))} />
+      </Section>
+      {leftOut.length > 0 && (
+        <Section title="Not sent" icon="alert" tone="red">
+          <LongList
+            items={leftOut}
+            row={({ assetId, label, reason }) => (
+              <LineRow key={assetId} label={label ?? 'Unknown asset'} problem={reason} />
+            )}
+          />
+        </Section>
+      )}
+      <Section title={counted(lines.length, 'asset')} icon="cube" tone="violet">
+        <LongList
+          items={lines}
+          row={(line) => (
+            <LineRow
+              key={line.assetId}
+              label={assetLabel(line)}
+              detail={dotted(format.money(line.valueCents), line.answer?.note)}
+              trailing={<Badge {...lineBadge(line.state)} />}
+              onPress={db.get('asset', line.assetId) && (() => nav.push('Asset', { id: line.assetId }))}
+            />
+          )}
+        />
+      </Section>
+      <Steps transfer={transfer} />
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Intent } from '../commands/make-op';
+import type { Reader } from '../records/types';
+import { oncePerList } from '../values/collections';
+import type { CalendarDate } from '../values/dates';
+import { compareKeys } from '../values/text';
+import type { Asset, Loan } from './model';
+
+export type LentAsset = Asset & { loan: Loan };
+
+export const isLent = (asset: Asset): asset is LentAsset => asset.loan !== null;
+
+/** One that is already on its way back is no longer chased. */
+export const isLoanOverdue = ({ loan, transitToUnitId }: Asset, today: CalendarDate): boolean =>
+  loan !== null && loan.returnBy < today && transitToUnitId !== loan.lenderUnitId;
+
+const lentAmong = oncePerList((assets: readonly Asset[]) =>
+  assets.filter(isLent).sort((a, b) => compareKeys(a.loan.returnBy, b.loan.returnBy)),
+);
+
+/** The longest overdue first. */
+export const overdueLoans = (db: Reader, today: CalendarDate): LentAsset[] =>
+  lentAmong(db.all('asset')).filter((asset) => isLoanOverdue(asset, today));
+
+/** The move that takes a lent asset back to the room that it came from. */
+export const loanReturn = ({ id, unitId, lastMovementId, loan }: LentAsset): Intent => [
+  'asset move',
+  id,
+  {
+    fromUnitId: unitId,
+    afterMovementId: lastMovementId,
+    toUnitId: loan.lenderUnitId,
+    location: loan.lenderLocation,
+    reason: 'Returned from loan',
+  },
+];
