@@ -1,10 +1,12 @@
-import { unitName } from '@fmm/core';
+import { registerTable, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { RegisterFilterBar } from '../../components/assets/RegisterFilterBar';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { Button } from '../../components/ui/Button';
 import { useRegister } from '../../hooks/assets/useRegister';
+import { useMakeEquipment } from '../../hooks/equipment/useMakeEquipment';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
@@ -20,6 +22,8 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
   const db = useRecords();
   const may = useRoleMay();
   const today = useToday();
+  const makeEquipment = useMakeEquipment();
+  const { exportCsv } = useDocuments();
   const [query, setQuery] = useState('');
   const register = useRegister(query, filters);
   const { openId, open } = useRecordPane((id) => nav.navigate('Asset', { id }));
@@ -38,6 +42,7 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
         nav.navigate('TransferForm', { selection: handOff(ids) });
       },
     },
+    makeEquipment(ids, done),
   ];
 
   return (
@@ -75,7 +80,14 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
         onPress: () => open(asset.id),
       })}
       empty={{ icon: 'cube-outline', title: 'No assets yet', message: 'Register what your units hold.', action: add }}
-      tools={[{ label: 'Scan', icon: 'scan', onPress: () => nav.navigate('Scan') }]}
+      tools={[
+        { label: 'Scan', icon: 'scan', onPress: () => nav.navigate('Scan') },
+        register.shown.length > 0 && {
+          label: 'Export',
+          icon: 'download-outline',
+          onPress: () => exportCsv(`assets-${today}`, [registerTable(db, register.shown)]),
+        },
+      ]}
       add={add}
       selectionActions={selectionActions}
       pane={openId && <AssetDetail key={openId} id={openId} />}

@@ -6,11 +6,13 @@ import { AssetHistory } from '../../components/assets/AssetHistory';
 import { AssetWhereabouts } from '../../components/assets/AssetWhereabouts';
 import { MoveSheet } from '../../components/assets/MoveSheet';
 import { StatusSheet } from '../../components/assets/StatusSheet';
+import { LinkedEquipment } from '../../components/equipment/LinkedEquipment';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
+import { TargetOrders } from '../../components/work-orders/TargetOrders';
 import { useChanges } from '../../hooks/useChanges';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
@@ -59,6 +61,7 @@ export function AssetDetail({ id }: { id: string }) {
       ]}
     >
       <AssetWhereabouts asset={asset} />
+      <LinkedEquipment asset={asset} />
       <Section title="Details" icon="information">
         <InfoRow icon="business-outline" label="Unit" value={unitName(db, asset.unitId)} />
         <InfoRow icon="location-outline" label="Room" value={asset.location} />
@@ -68,6 +71,7 @@ export function AssetDetail({ id }: { id: string }) {
         <InfoRow icon="cash-outline" label="Value" value={format.money(asset.valueCents)} />
         <InfoRow icon="trash-bin-outline" label="Disposed of" value={format.date(asset.disposedAt)} />
       </Section>
+      <TargetOrders targetType="asset" targetId={id} />
       <AssetHistory asset={asset} />
       <AssetCode asset={asset} />
       {sheet === 'move' && <MoveSheet asset={asset} onClose={() => setSheet(null)} />}

@@ -1,0 +1,128 @@
+import { addDays, type Intent } from '@fmm/core';
+import { expect, test } from 'vitest';
+import { foundTestTown, newId, setUpApp } from './support/harness';
+
+const app = setUpApp();
+
+async function townWithChairs(count: number) {
+  const town = await foundTestTown(app.server);
+  const ids = Array.from({ length: count }, () => newId());
+  const tags = ids.map((_, at) => `CH-${String(at + 1).padStart(2, '0')}`);
+  const chair = (at: number) => ({ tag: tags[at], name: 'Chair', unitId: town.unitA, location: `Room ${at % 2}` });
+  await town.admin.must(...ids.map((id, at): Intent => ['asset create', id, chair(at)]));
+  const tagsIn = async (unitId: string) =>
+    (await town.admin.records())
+      .find('asset', 'unitId', unitId)
+      .map(({ tag }) => tag)
+      .sort();
+  return { ...town, ids, tags, tagsIn };
+}
+
+test('ten chairs are sent with receipt while offline; the destination receives nine and refuses one', async () => {
+  const { admin, unitA, unitB, tags, tagsIn } = await townWithChairs(10);
+  const sender = await app.visit(await admin.invite('technician', [unitA]), '/transfers');
+  const receiver = await app.visit(await admin.invite('technician', [unitB]));
+
+  await sender.goOffline();
+  await sender.tap('New transfer');
+  await sender.tap('Unit B');
+  await sender.tap('Send with receipt');
+  await sender.field('Tag or code').pressSequentially(`${tags[0]}\n${tags[0]}\n`);
+  await sender.sees('CH-01 Chair: Already on the list');
+  await sender.fill({ 'Tag or code': tags.slice(1).join('\n') });
+  await sender.sees(/^10 assets/);
+  await sender.tap('Send transfer');
+  await sender.sees('Transfer (number pending)');
+  await sender.goOnline();
+  await sender.sees('Transfer #1');
+
+  await receiver.tap('1 transfer to receive');
+  await receiver.tap('Receive or refuse');
+  await receiver.fill({ 'Tag or code': tags.slice(0, 8).join('\n') });
+  await receiver.tap('CH-09 Chair');
+  await receiver.tap('Receive 9');
+  await sender.sees('1 of 10 assets not yet received');
+  await receiver.tap('CH-10 Chair');
+  await receiver.tap('Refuse 1');
+  await receiver.fill({ Note: 'Broken leg' });
+  await receiver.tap('Refuse');
+  await receiver.tap('View transfer');
+  for (const person of [sender, receiver]) {
+    for (const text of ['9 received', '1 refused', 'Broken leg']) await person.sees(text);
+  }
+  expect([await tagsIn(unitA), await tagsIn(unitB)]).toEqual([['CH-10'], tags.slice(0, 9)]);
+});
+
+test('"Move everything" empties one room, and a selection is sent and recalled', async () => {
+  const { admin, unitA, unitB, tagsIn } = await townWithChairs(4);
+  const person = await app.visit(admin, `/assets?unit=${unitA}`);
+  await person.tap('Move everything');
+  await person.tap(/^Room 1/);
+  await person.tap('Unit B');
+  await person.tap('Send transfer');
+  await person.sees('Transfer #1');
+  expect(await tagsIn(unitB)).toEqual(['CH-02', 'CH-04']);
+
+  await person.tap('Back');
+  await person.tap('Select');
+  await person.tap('Select all');
+  await person.tap('Transfer');
+  await person.tap('Unit B');
+  await person.tap('Send with receipt');
+  await person.tap('Send transfer');
+  await person.tap('Recall');
+  await person.tap('Tick all');
+  await person.tap('Recall 2');
+  await person.sees('Recall 2 assets?');
+  await person.tap('Recall');
+  await person.sees('Nothing left in transit');
+  await expect.poll(async () => (await admin.records()).find('transfer', 'status', 'closed')).toHaveLength(2);
+  expect(await tagsIn(unitA)).toEqual(['CH-01', 'CH-03']);
+});
+
+test('a scanned asset is moved in three taps, undone and then disposed of', async () => {
+  const { admin, ids } = await townWithChairs(1);
+  const person = await app.visit(admin, '/scan');
+  await person.fill({ 'Tag or code': 'ch-01\n' });
+  for (const name of ['Move', 'Unit B', 'Move asset']) await person.tap(name);
+  await person.sees('Unit A → Unit B');
+  await person.tap('Undo last move');
+  await person.tap('Undo the move');
+  await person.sees('Unit B → Unit A');
+  for (const name of ['Status', 'Disposed', 'Save status']) await person.tap(name);
+  await person.sees('Give a reason for the disposal');
+  for (const name of ['Sold', 'Save status']) await person.tap(name);
+  await expect
+    .poll(async () => (await admin.records()).get('asset', ids[0]))
+    .toMatchObject({ status: 'disposed', location: 'Room 0' });
+});
+
+test('an overdue loan shows on Home, and one tap brings it back', async () => {
+  const { admin, unitA, unitB, ids, tagsIn } = await townWithChairs(1);
+  const today = new Date().toISOString().slice(0, 10);
+  const dates = { movedAt: addDays(today, -9), returnBy: addDays(today, -2) };
+  await admin.must(['asset move', ids[0], { fromUnitId: unitA, toUnitId: unitB, reason: 'Loan', ...dates }]);
+  const person = await app.visit(admin);
+  await person.sees('Overdue loan: CH-01 Chair');
+  await person.tap('Return');
+  await person.stopsSeeing('Overdue loan');
+  await expect.poll(() => tagsIn(unitA)).toEqual(['CH-01']);
+});
+
+test('someone whose offline move lost is told, and moves the asset anyway', async () => {
+  const { admin, unitA, unitB, ids, tagsIn } = await townWithChairs(1);
+  const depot = await admin.add('unit', { name: 'Depot' });
+  const person = await app.visit(await admin.invite('manager'), `/assets/${ids[0]}`);
+  await person.goOffline();
+  for (const name of ['Move', 'Depot', 'Move asset']) await person.tap(name);
+  await person.sees('Unit A → Depot');
+  // Waiting out the toast keeps the two moves further apart than a slow request can shift them.
+  await person.stopsSeeing('Asset moved');
+  await admin.must(['asset move', ids[0], { fromUnitId: unitA, toUnitId: unitB, reason: 'Needed' }]);
+  await person.goOnline();
+  await person.tap(/attention/);
+  await person.sees('CH-01 was moved to Unit B after you made this move');
+  await person.tap('Move anyway');
+  await person.sees('All clear');
+  expect(await tagsIn(depot)).toEqual(['CH-01']);
+});
