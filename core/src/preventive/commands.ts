@@ -1,5 +1,6 @@
 import { createPlan, deletePlan, updatePlan } from './define-plan';
 import { pausePlan, resumePlan } from './pause-plan';
+import { recordPlanWork, unrecordPlanWork } from './paper-work';
 import { catchUpPlan, openPlan, postponePlan, skipPlan } from './steer-plan';
 import { applyTemplate, createTemplate, deleteTemplate, updateTemplate } from './templates';
 
@@ -15,6 +16,8 @@ export const preventiveCommands = {
   'preventivePlan postpone': postponePlan,
   'preventivePlan pause': pausePlan,
   'preventivePlan resume': resumePlan,
+  'preventivePlan record': recordPlanWork,
+  'preventivePlan unrecord': unrecordPlanWork,
   'planTemplate create': createTemplate,
   'planTemplate update': updateTemplate,
   'planTemplate delete': deleteTemplate,

@@ -7,6 +7,8 @@ export type PlanCalendar = Pick<
   'intervalDays' | 'intervalMonths' | 'schedule' | 'seasonMonths' | 'pauses' | 'anchorDate'
 >;
 
+export type DateInterval = Pick<PlanCalendar, 'intervalDays' | 'intervalMonths'>;
+
 // A yearly date outside the season would be looked for without end.
 const MOST_JUMPS = 24;
 
@@ -15,10 +17,10 @@ const monthsSinceYearZero = (date: CalendarDate): number => Number(date.slice(0,
 
 export const laterDate = (a: CalendarDate, b: CalendarDate): CalendarDate => (a > b ? a : b);
 
-export const hasDateInterval = (plan: Pick<PlanCalendar, 'intervalDays' | 'intervalMonths'>): boolean =>
+export const hasDateInterval = (plan: DateInterval): boolean =>
   plan.intervalDays !== null || plan.intervalMonths !== null;
 
-export const addIntervals = (plan: PlanCalendar, date: CalendarDate, times = 1): CalendarDate =>
+export const addIntervals = (plan: DateInterval, date: CalendarDate, times = 1): CalendarDate =>
   plan.intervalMonths ? addMonths(date, plan.intervalMonths * times) : addDays(date, (plan.intervalDays ?? 0) * times);
 
 /** The first date after `date` in the series that starts at `start`. */

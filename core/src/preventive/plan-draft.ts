@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import type { CalendarDate } from '../values/dates';
+import { isCalendarDate, type CalendarDate } from '../values/dates';
 import * as field from '../values/fields';
 import { dateIn } from '../values/zones';
 import type { PreventivePlan } from './model';
@@ -103,5 +103,6 @@ export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSe
   else if (oldMeter !== null) {
     next = withDueMeter(next, oldMeter - (meterInterval(plan) ?? 0) + (meterInterval(next) ?? 0));
   }
-  return withStart(next, next.lastDoneAt ? dateIn(next.lastDoneAt, setting.timeZone) : setting.today, setting.meter);
+  const start = next.lastDoneAt ?? setting.today;
+  return withStart(next, isCalendarDate(start) ? start : dateIn(start, setting.timeZone), setting.meter);
 }

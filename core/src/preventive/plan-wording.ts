@@ -1,7 +1,8 @@
+import { meterText } from '../meters/meter';
 import { monthName, shortDate, type CalendarDate } from '../values/dates';
 import { counted } from '../values/text';
-import type { OccurrenceOutcome, PlanTarget, PreventivePlan, Routine } from './model';
-import { firstWorkingDay, hasDateInterval } from './plan-calendar';
+import type { OccurrenceOutcome, PreventivePlan, Routine } from './model';
+import { firstWorkingDay, hasDateInterval, type DateInterval } from './plan-calendar';
 import type { DueState, PlanDue } from './plan-due';
 import { dueMeterOf } from './plan-meter';
 
@@ -31,8 +32,6 @@ export interface PlanPeriod {
   unit: PeriodUnit;
 }
 
-type DateInterval = Pick<Routine, 'intervalDays' | 'intervalMonths'>;
-
 /** The interval in its largest whole unit: 14 days are 2 weeks. */
 export function periodOfPlan({ intervalDays: days, intervalMonths: months }: DateInterval): PlanPeriod | null {
   if (months) return months % 12 === 0 ? { every: months / 12, unit: 'year' } : { every: months, unit: 'month' };
@@ -45,17 +44,13 @@ export const intervalOfPeriod = (every: number | null, unit: PeriodUnit): DateIn
   intervalMonths: every !== null && (unit === 'month' || unit === 'year') ? every * (unit === 'year' ? 12 : 1) : null,
 });
 
-/** "5,468 km", "1 hour". */
-export const planMeterText = (value: number, targetType: PlanTarget): string =>
-  targetType === 'vehicle' ? counted(value, 'km', 'km') : counted(value, 'hour');
-
 /** "Every 3 months or 250 hours". */
 export function intervalText(routine: Routine): string {
   const period = periodOfPlan(routine);
   const parts = [
     period && (period.every === 1 ? period.unit : counted(period.every, period.unit)),
-    routine.intervalKm && planMeterText(routine.intervalKm, 'vehicle'),
-    routine.intervalHours && planMeterText(routine.intervalHours, 'equipment'),
+    routine.intervalKm && meterText('vehicle', routine.intervalKm),
+    routine.intervalHours && meterText('equipment', routine.intervalHours),
   ];
   return `Every ${parts.filter(Boolean).join(' or ')}`;
 }
@@ -95,13 +90,19 @@ export function scheduleSentence(routine: Routine): string {
 export function dueText(plan: PreventivePlan, due: PlanDue, today: CalendarDate): string {
   const { state, by, dueOn, daysLeft, meterLeft } = due;
   const gap =
-    by === 'date' ? counted(Math.abs(daysLeft ?? 0), 'day') : planMeterText(Math.abs(meterLeft ?? 0), plan.targetType);
+    by === 'date' ? counted(Math.abs(daysLeft ?? 0), 'day') : meterText(plan.targetType, Math.abs(meterLeft ?? 0));
   if (state === 'stopped') return 'Opens no more orders';
   if (state === 'paused') return `Resumes ${shortDate(firstWorkingDay(plan, today))}`;
   if (state === 'overdue') return `${gap} overdue`;
   if (state === 'due') return by === 'date' ? 'Due today' : 'Due now';
   if (state === 'soon') return `Due in ${gap}`;
   const dueMeter = dueMeterOf(plan);
-  const marks = [dueOn && shortDate(dueOn), dueMeter !== null && `at ${planMeterText(dueMeter, plan.targetType)}`];
+  const marks = [dueOn && shortDate(dueOn), dueMeter !== null && `at ${meterText(plan.targetType, dueMeter)}`];
   return `Due ${marks.filter(Boolean).join(' or ')}`;
 }
+
+/** "45 min", "2 h 30 min". */
+export const estimateText = (minutes: number): string =>
+  [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+    .filter(Boolean)
+    .join(' ');

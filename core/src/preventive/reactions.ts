@@ -4,18 +4,17 @@ import { reject } from '../commands/refusal';
 import type { WorkOrder } from '../work-orders/model';
 import { isUnfinished, setOrderStatus } from '../work-orders/order-writes';
 import type { PlanOccurrence, PreventivePlan } from './model';
-import { occurrenceOfOrder, openOrderOf, planOrderId, plansOn } from './occurrences';
+import { occurrenceOfOrder, openOrderOf, plansOn } from './occurrences';
 import { dueMeterOf, meterOf, type Machine } from './plan-meter';
 import { markWithdrawn, reviewMachine, reviewPlan } from './plan-orders';
-import { isOlderThanLast } from './plan-position';
-import { isLatest, settleAsSkipped, settleByOrder, settleByRecord, unsettle } from './settle';
+import { isLatest, settleAsSkipped, settleByOrder, unsettle } from './settle';
 
 function reasonForCancelling(ctx: Context, order: WorkOrder): string {
   const step = ctx.writes.find(
     ({ entity, after }) => entity === 'statusChange' && after.parentId === order.id && after.to === 'cancelled',
   );
   const reason = step?.after.reason;
-  return typeof reason === 'string' && reason.trim() ? reason.trim() : reject('Say why this service is skipped');
+  return typeof reason === 'string' ? reason : reject('Give a reason for skipping this work');
 }
 
 function settleWith(ctx: Context, plan: PreventivePlan, order: WorkOrder): void {
@@ -33,12 +32,8 @@ function reopen(ctx: Context, line: PlanOccurrence): void {
 
 const planFollowsOrder = reaction('workOrder', (ctx, written, before) => {
   const line = before && occurrenceOfOrder(ctx, written);
-  if (!line) return;
-  const order = ctx.get('workOrder', written.id);
-  if (!order) {
-    if (line.outcome === 'open') reject("A plan's order can't be deleted. Cancel it to skip this service");
-    return;
-  }
+  const order = line && ctx.get('workOrder', written.id);
+  if (!order) return;
   if (line.outcome === 'open') {
     ctx.update('planOccurrence', line.id, { unitId: order.unitId, assigneeId: order.assigneeId });
     const plan = ctx.get('preventivePlan', line.planId);
@@ -47,21 +42,6 @@ const planFollowsOrder = reaction('workOrder', (ctx, written, before) => {
   } else if (isUnfinished(order)) reopen(ctx, line);
   else return;
   reviewMachine(ctx, line.targetId);
-});
-
-const planFollowsRecord = reaction('maintenanceRecord', (ctx, record, before) => {
-  const plan = record.workOrderId ? undefined : ctx.get('preventivePlan', record.planId);
-  if (!plan) return;
-  if (!before) {
-    // Older work, and the same day's entered twice, only adds to the history.
-    if (isOlderThanLast(plan, record.doneAt) || record.doneAt === plan.lastDoneAt) return;
-    const reading = record.odometerKm ?? record.hours;
-    settleByRecord(ctx, plan, { at: record.doneAt, by: record.doneBy, reading, recordId: record.id });
-  } else if (record.deletedAt && !before.deletedAt) {
-    const line = ctx.get('planOccurrence', planOrderId(plan.id, plan.occurrence - 1));
-    if (line?.recordId === record.id && isLatest(ctx, line)) unsettle(ctx, line);
-  }
-  reviewMachine(ctx, plan.targetId);
 });
 
 function stopPlans(ctx: Context, targetId: string, reason: string): void {
@@ -94,7 +74,6 @@ const disposalStopsPlans = reaction('asset', (ctx, asset, before) => {
 
 export const preventiveReactions: Reaction[] = [
   planFollowsOrder,
-  planFollowsRecord,
   reaction('equipment', followMachine),
   reaction('vehicle', followMachine),
   disposalStopsPlans,

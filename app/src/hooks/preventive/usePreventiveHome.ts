@@ -1,5 +1,22 @@
+import { counted, OFFICE } from '@fmm/core';
+import { PLAN_ICON } from '../../components/preventive/plan-look';
 import type { HomePart } from '../../types/home';
+import { useNav } from '../useNav';
+import { useRecords } from '../useRecords';
 
 export function usePreventiveHome(): HomePart {
-  return {};
+  const nav = useNav();
+  const db = useRecords();
+  const { role } = db.actor;
+  return {
+    tiles: [
+      (OFFICE.includes(role) || role === 'technician') && {
+        label: 'Plans',
+        detail: counted(db.all('preventivePlan').length, 'plan'),
+        icon: PLAN_ICON,
+        tone: 'green',
+        onPress: () => nav.navigate('Plans'),
+      },
+    ],
+  };
 }

@@ -1,0 +1,100 @@
+import { STEP_KINDS, withStepDefaults, type ChecklistStep } from '@fmm/core';
+import { radius, space, themedStyles } from '../../theme';
+import { newId } from '../../utils/new-id';
+import { CheckField, NumberField, TextField, useFormField } from '../form/fields';
+import { Button, IconButton } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { Select } from '../ui/Select';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { STEP_LOOKS } from './plan-look';
+
+const KINDS = STEP_KINDS.map((value) => ({ value, label: STEP_LOOKS[value].label }));
+const NO_LIMITS = { min: null, max: null, unit: null };
+
+interface StepEditorProps {
+  at: number;
+  onMoveUp: () => void;
+  onRemove: () => void;
+}
+
+function StepEditor({ at, onMoveUp, onRemove }: StepEditorProps) {
+  const styles = useStyles();
+  const name = `checklist[${at}]`;
+  const { value: step, onChange, error } = useFormField<ChecklistStep>(name);
+  const label = `Step ${at + 1}`;
+  return (
+    <Stack gap="sm" style={styles.step}>
+      <TextField name={`${name}.text`} label={label} />
+      <Select
+        label={`Answer to step ${at + 1}`}
+        options={KINDS}
+        value={step.kind}
+        onChange={(kind) => onChange({ ...step, ...NO_LIMITS, kind })}
+      />
+      {step.kind === 'number' && (
+        <>
+          <Row gap="sm" style={styles.limits}>
+            <Stack grow>
+              <NumberField name={`${name}.min`} label="Lowest" inputMode="text" />
+            </Stack>
+            <Stack grow>
+              <NumberField name={`${name}.max`} label="Highest" inputMode="text" />
+            </Stack>
+            <Stack grow>
+              <TextField name={`${name}.unit`} label="Measured in" autoCapitalize="none" />
+            </Stack>
+          </Row>
+          <Text variant="small" tone={error ? 'red' : 'secondary'}>
+            {error ?? 'A value outside these limits fails the step.'}
+          </Text>
+        </>
+      )}
+      <Row gap="xs">
+        <Stack grow>
+          <CheckField name={`${name}.required`} label="Required" />
+        </Stack>
+        {at > 0 && <IconButton label={`Move step ${at + 1} up`} icon="arrow-up" onPress={onMoveUp} />}
+        <IconButton label={`Remove step ${at + 1}`} icon="trash-outline" onPress={onRemove} />
+      </Row>
+    </Stack>
+  );
+}
+
+/** Edits the form's `checklist`. */
+export function ChecklistEditor() {
+  const { value: steps, onChange } = useFormField<ChecklistStep[]>('checklist');
+  const moveUp = (at: number) =>
+    onChange([...steps.slice(0, at - 1), ...steps.slice(at - 1, at + 1).reverse(), ...steps.slice(at + 1)]);
+  return (
+    <Section title="Checklist" icon="list">
+      {steps.length === 0 && (
+        <Text tone="secondary">Steps for the technician to answer. One that fails opens a corrective order.</Text>
+      )}
+      {steps.map((step, at) => (
+        <StepEditor
+          key={step.id}
+          at={at}
+          onMoveUp={() => moveUp(at)}
+          onRemove={() => onChange(steps.filter((each) => each !== step))}
+        />
+      ))}
+      <Button
+        label="Add a step"
+        icon="add"
+        onPress={() => onChange([...steps, ...withStepDefaults([{ id: newId(), text: '' }])])}
+      />
+    </Section>
+  );
+}
+
+const useStyles = themedStyles(({ border }) => ({
+  step: {
+    borderWidth: 1,
+    borderColor: border,
+    borderRadius: radius.control,
+    padding: space.md,
+    paddingBottom: space.xs,
+  },
+  limits: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,65 @@
+import {
+  estimateText,
+  intervalText,
+  meterText,
+  occurrenceOfOrder,
+  type PreventivePlan,
+  type WorkOrder,
+} from '@fmm/core';
+import { useState } from 'react';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { dotted } from '../../utils/lists';
+import { Section } from '../ui/Card';
+import { InfoRow } from '../ui/InfoRow';
+import { PLAN_ICON } from './plan-look';
+import { PostponeSheet } from './PlanSheets';
+
+/** On a plan's order: where it comes from, how to do it, and a way to postpone it. */
+export function OrderPlan({ order }: { order: WorkOrder }) {
+  const nav = useNav();
+  const db = useRecords();
+  const may = useRoleMay();
+  const format = useFormat();
+  const [postponing, setPostponing] = useState<PreventivePlan>();
+  const plan = db.get('preventivePlan', order.planId);
+  const line = occurrenceOfOrder(db, order);
+  if (!plan || !line) return null;
+  const open = line.outcome === 'open';
+  const covered = plan.coversPlanIds.flatMap((id) => db.get('preventivePlan', id)?.title ?? []);
+  const mayPostpone = open && !line.postponeReason && may('preventivePlan postpone');
+  return (
+    <Section
+      title="Plan"
+      icon={PLAN_ICON}
+      tone="green"
+      action={mayPostpone && { label: 'Postpone', icon: 'calendar-outline', onPress: () => setPostponing(plan) }}
+    >
+      <InfoRow
+        icon="repeat-outline"
+        label={intervalText(plan)}
+        value={plan.title}
+        onPress={() => nav.navigate('Plan', { id: plan.id })}
+      />
+      <InfoRow icon="reader-outline" label="Instructions" value={plan.instructions} />
+      <InfoRow
+        icon="speedometer-outline"
+        label="Due at"
+        value={line.dueMeter === null ? null : meterText(plan.targetType, line.dueMeter)}
+      />
+      <InfoRow
+        icon="calendar-outline"
+        label="Postponed"
+        value={line.postponeReason && dotted(line.dueOn && `From ${format.date(line.dueOn)}`, line.postponeReason)}
+      />
+      <InfoRow
+        icon="hourglass-outline"
+        label="Estimated time"
+        value={plan.estimatedMinutes && estimateText(plan.estimatedMinutes)}
+      />
+      {open && <InfoRow icon="layers-outline" label="Also settles, if due" value={covered.join(', ')} />}
+      {postponing && <PostponeSheet plan={postponing} onClose={() => setPostponing(undefined)} />}
+    </Section>
+  );
+}

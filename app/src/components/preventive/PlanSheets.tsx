@@ -1,0 +1,102 @@
+import {
+  commands,
+  counted,
+  dueMeterOf,
+  machineOf,
+  meterOf,
+  meterText,
+  type Intent,
+  type Payload,
+  type PreventivePlan,
+} from '@fmm/core';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useChanges } from '../../hooks/useChanges';
+import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { formValues } from '../../utils/form-values';
+import { DateField, NumberField, TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { Text } from '../ui/Text';
+
+interface PlanSheetProps {
+  plan: PreventivePlan;
+  onClose: () => void;
+}
+
+export function PostponeSheet({ plan, onClose }: PlanSheetProps) {
+  const { save } = useChanges();
+  return (
+    <FormSheet
+      title="Postpone this service"
+      saveLabel="Postpone service"
+      initial={formValues(['occurrence', 'to', 'reason'], { occurrence: plan.occurrence })}
+      schema={commands['preventivePlan postpone'].payload}
+      onSave={(values) => save(['preventivePlan postpone', plan.id, values as Payload<'preventivePlan postpone'>])}
+      onClose={onClose}
+    >
+      <Text tone="secondary">A service can be postponed once. Compliance still counts from its original date.</Text>
+      <DateField name="to" label="New date" />
+      <TextField name="reason" label="Reason" suggestions={['Waiting for parts', 'No access', 'Short of staff']} />
+    </FormSheet>
+  );
+}
+
+export function RecordWorkSheet({ plan, onClose }: PlanSheetProps) {
+  const { save } = useChanges();
+  const meter = meterText(plan.targetType, meterOf(machineOf(useRecords(), plan)));
+  return (
+    <FormSheet
+      title="Record work already done"
+      saveLabel="Save record"
+      initial={formValues(['doneAt', 'reading', 'costCents', 'notes'], { doneAt: useToday() })}
+      schema={commands['preventivePlan record'].payload}
+      onSave={(values) => save(['preventivePlan record', plan.id, values as Payload<'preventivePlan record'>])}
+      onClose={onClose}
+    >
+      <Text tone="secondary">For work done without an order, such as from a paper sheet. It moves the plan on.</Text>
+      <DateField name="doneAt" label="Date done" />
+      {dueMeterOf(plan) !== null && (
+        <NumberField name="reading" label="Reading on that day" hint={`Left empty, it is taken as ${meter}.`} />
+      )}
+      <NumberField name="costCents" label="Cost" kind="money" />
+      <TextField name="notes" label="Notes" multiline />
+    </FormSheet>
+  );
+}
+
+interface PauseSheetProps {
+  planIds: readonly string[];
+  onClose: () => void;
+  onPaused?: () => void;
+}
+
+export function PauseSheet({ planIds, onClose, onPaused }: PauseSheetProps) {
+  const { save } = useChanges();
+  const { toast } = useFeedback();
+  const plans = counted(planIds.length, 'plan');
+  const pause = async (pause: Payload<'preventivePlan pause'>) => {
+    const result = await save(...planIds.map((id): Intent => ['preventivePlan pause', id, pause]));
+    if (result.saved) {
+      toast(`Paused ${plans}`);
+      onPaused?.();
+    }
+    return result;
+  };
+  return (
+    <FormSheet
+      title={`Pause ${plans}`}
+      saveLabel="Save pause"
+      initial={formValues(['from', 'resumesOn'], { from: useToday() })}
+      schema={commands['preventivePlan pause'].payload}
+      onSave={(values) => pause(values as Payload<'preventivePlan pause'>)}
+      onClose={onClose}
+    >
+      <Text tone="secondary">
+        Work that would fall due in the pause moves to after it, and doesn’t count against compliance. Work that is
+        overdue already stays overdue.
+      </Text>
+      <DateField name="from" label="First day of the pause" />
+      <DateField name="resumesOn" label="Work resumes on" />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,15 @@
+import { useContractOptions, useWorkerOptions } from '../../hooks/preventive/usePlanOptions';
+import { ChoiceField, useFormField } from '../form/fields';
+
+/** The form's `assigneeId` and `contractId`. */
+export function ResponsibleFields({ unitId }: { unitId?: string }) {
+  const workers = useWorkerOptions(unitId);
+  const contracts = useContractOptions(useFormField<string | null>('contractId').value);
+  const hint = "With nobody named, any technician of the machine's unit can take the work.";
+  return (
+    <>
+      <ChoiceField name="assigneeId" label="Assignee" hint={hint} options={workers} clearable />
+      {contracts.length > 0 && <ChoiceField name="contractId" label="Contract" options={contracts} clearable />}
+    </>
+  );
+}

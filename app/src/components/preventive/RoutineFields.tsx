@@ -1,0 +1,158 @@
+import {
+  intervalOfPeriod,
+  monthName,
+  PERIOD_UNITS,
+  periodOfPlan,
+  PRIORITY_NAMES,
+  type PeriodUnit,
+  type PlanTarget,
+  type Routine,
+} from '@fmm/core';
+import { useFormikContext } from 'formik';
+import { useState, type ReactNode } from 'react';
+import { NumberField, SelectField, TextField, useFormField } from '../form/fields';
+import { Section } from '../ui/Card';
+import { CheckRow } from '../ui/CheckRow';
+import { Labelled } from '../ui/Input';
+import { NumberInput } from '../ui/NumberInput';
+import { Pill } from '../ui/Pills';
+import { Select } from '../ui/Select';
+import { Row, Stack } from '../ui/Stack';
+import { optionsFrom } from '../../utils/lists';
+
+const UNITS = PERIOD_UNITS.map((value) => ({ value, label: `${value}s` }));
+const PRIORITY_OPTIONS = optionsFrom(PRIORITY_NAMES);
+const MONTHS = Array.from({ length: 12 }, (_, at) => at + 1);
+
+/** Weeks and years are typed as such, and held as days and months. */
+function PeriodField() {
+  const { values, setValues } = useFormikContext<Routine>();
+  const errors = [useFormField('intervalDays').error, useFormField('intervalMonths').error];
+  const [period, setPeriod] = useState<{ every: number | null; unit: PeriodUnit }>(
+    periodOfPlan(values) ?? { every: null, unit: 'month' },
+  );
+  const change = (every: number | null, unit: PeriodUnit) => {
+    setPeriod({ every, unit });
+    void setValues({ ...values, ...intervalOfPeriod(every, unit) });
+  };
+  return (
+    <Row style={{ alignItems: 'flex-start' }}>
+      <Stack grow>
+        <NumberInput
+          label="Every"
+          kind="whole"
+          value={period.every}
+          onChange={(every) => change(every, period.unit)}
+          error={errors.find(Boolean)}
+        />
+      </Stack>
+      <Stack grow>
+        <Select label="Period" options={UNITS} value={period.unit} onChange={(unit) => change(period.every, unit)} />
+      </Stack>
+    </Row>
+  );
+}
+
+function ScheduleField() {
+  const { value, onChange } = useFormField<Routine['schedule']>('schedule');
+  return (
+    <Labelled label="The next one counts from">
+      <Stack gap="xs" role="radiogroup">
+        <CheckRow
+          radio
+          label="When it was last done"
+          detail="Floating: late work moves the following dates."
+          checked={value === 'floating'}
+          onChange={() => onChange('floating')}
+        />
+        <CheckRow
+          radio
+          label="The calendar"
+          detail="Fixed: dates stay put, and any that go by count as missed."
+          checked={value === 'fixed'}
+          onChange={() => onChange('fixed')}
+        />
+      </Stack>
+    </Labelled>
+  );
+}
+
+function SeasonField() {
+  const { value: months, onChange } = useFormField<number[]>('seasonMonths');
+  const [limited, setLimited] = useState(months.length > 0);
+  const limit = (checked: boolean) => {
+    setLimited(checked);
+    if (!checked) onChange([]);
+  };
+  return (
+    <>
+      <CheckRow
+        label="Only in some months"
+        detail="For a heating or mowing season."
+        checked={limited}
+        onChange={limit}
+      />
+      {limited && (
+        <Row wrap gap="sm">
+          {MONTHS.map((month) => (
+            <Pill
+              key={month}
+              label={monthName(month).slice(0, 3)}
+              selected={months.includes(month)}
+              onPress={() =>
+                onChange(months.includes(month) ? months.filter((each) => each !== month) : [...months, month])
+              }
+            />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+/** A template has no `targetType`, and may count either meter. `children` go at the end. */
+export function IntervalSection({ targetType, children }: { targetType?: PlanTarget; children?: ReactNode }) {
+  const hint = 'Leave either empty, or fill in both for whichever comes first.';
+  return (
+    <Section title="How often" icon="repeat" tone="green">
+      <PeriodField />
+      {targetType !== 'vehicle' && (
+        <NumberField name="intervalHours" label="Or every so many running hours" hint={hint} />
+      )}
+      {targetType !== 'equipment' && (
+        <NumberField
+          name="intervalKm"
+          label="Or every so many km"
+          kind="whole"
+          hint={targetType ? hint : 'For vehicles.'}
+        />
+      )}
+      <ScheduleField />
+      <NumberField
+        name="leadDays"
+        label="Days of notice"
+        kind="whole"
+        hint="Its order opens this long before it is due."
+      />
+      <SeasonField />
+      {children}
+    </Section>
+  );
+}
+
+/** `children` are further fields about the work, such as who does it. */
+export function WorkSection({ children }: { children?: ReactNode }) {
+  return (
+    <Section title="The work" icon="construct" tone="amber">
+      <TextField name="instructions" label="Instructions" multiline />
+      <SelectField name="priority" label="Priority" options={PRIORITY_OPTIONS} />
+      <NumberField
+        name="estimatedMinutes"
+        label="Estimated minutes"
+        kind="whole"
+        hint="The workload chart adds these up."
+      />
+      {children}
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  compareText,
+  isRetired,
+  machineName,
+  MAINTAINERS,
+  ROLE_NAMES,
+  seesEveryUnit,
+  unitName,
+  type Machine,
+  type PlanTarget,
+} from '@fmm/core';
+import { useMemo } from 'react';
+import type { Option } from '../../types/look';
+import { dotted } from '../../utils/lists';
+import { useRecords } from '../useRecords';
+
+const byLabel = (a: Option, b: Option): number => compareText(a.label, b.label);
+
+/** The machines that can be given a plan: those of one kind, or of both. */
+export function useMachineOptions(kind?: PlanTarget): Option[] {
+  const db = useRecords();
+  return useMemo(() => {
+    const equipment = kind === 'vehicle' ? [] : db.all('equipment').filter((each) => !isRetired(db, each));
+    const machines: Machine[] = [...equipment, ...(kind === 'equipment' ? [] : db.all('vehicle'))];
+    return machines
+      .map((machine) => ({
+        value: machine.id,
+        label: machineName(machine),
+        detail: dotted(unitName(db, machine.unitId), 'assetId' in machine && db.get('asset', machine.assetId)?.tag),
+      }))
+      .sort(byLabel);
+  }, [db, kind]);
+}
+
+/** Who can be given work: in one unit, or anywhere. */
+export function useWorkerOptions(unitId?: string): Option[] {
+  return useRecords()
+    .all('user')
+    .filter(({ active, role }) => active && MAINTAINERS.includes(role))
+    .filter(({ role, unitIds }) => !unitId || seesEveryUnit(role) || unitIds.includes(unitId))
+    .map(({ id, displayName, role }) => ({ value: id, label: displayName, detail: ROLE_NAMES[role] }))
+    .sort(byLabel);
+}
+
+export function useContractOptions(chosenId: string | null): Option[] {
+  return useRecords()
+    .all('contract')
+    .filter(({ id, status }) => status === 'active' || id === chosenId)
+    .map(({ id, supplierName, number }) => ({ value: id, label: dotted(supplierName, number) }))
+    .sort(byLabel);
+}

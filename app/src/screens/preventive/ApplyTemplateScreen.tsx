@@ -1,0 +1,168 @@
+import {
+  addIntervals,
+  commands,
+  compareText,
+  counted,
+  daysBetween,
+  hasDateInterval,
+  intervalText,
+  isCalendarDate,
+  scheduleSentence,
+  shortDate,
+  spreadDate,
+  STARTER_TEMPLATES,
+  starterNamed,
+  templateObstacle,
+  type CalendarDate,
+  type Intent,
+  type PlanTarget,
+  type Routine,
+} from '@fmm/core';
+import { useState } from 'react';
+import { CheckField, ChoiceField, DateField } from '../../components/form/fields';
+import { FormFrame } from '../../components/frames/FormFrame';
+import { TEMPLATE_ICON } from '../../components/preventive/plan-look';
+import { ResponsibleFields } from '../../components/preventive/ResponsibleFields';
+import { Callout } from '../../components/ui/Callout';
+import { Section } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { useMachineOptions } from '../../hooks/preventive/usePlanOptions';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { handedOff } from '../../utils/hand-off';
+import { newId } from '../../utils/new-id';
+
+interface Values {
+  /** A template's id, or a starter's name. */
+  template: string | null;
+  targetIds: string[];
+  firstDueAt: CalendarDate | null;
+  spread: boolean;
+  assigneeId: string | null;
+  contractId: string | null;
+}
+
+const kindFor = (routine: Routine | undefined): PlanTarget | undefined =>
+  routine?.intervalKm ? 'vehicle' : routine?.intervalHours ? 'equipment' : undefined;
+
+function MachinesField({ kind }: { kind: PlanTarget | undefined }) {
+  const options = useMachineOptions(kind);
+  if (options.length === 0)
+    return <Callout tone="amber">{`Add ${kind === 'vehicle' ? 'a vehicle' : 'equipment'} first.`}</Callout>;
+  const hint = 'Search by name or unit, and select all that match.';
+  return <ChoiceField name="targetIds" label="Machines" hint={hint} options={options} many clearable />;
+}
+
+export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
+  const nav = useNav();
+  const db = useRecords();
+  const today = useToday();
+  const { save } = useChanges();
+  const [starterId] = useState(newId);
+  const [appliedId, setAppliedId] = useState<string>();
+  const [initial] = useState<Values>({
+    template: route.params?.template ?? null,
+    targetIds: [...handedOff(route.params?.selection)],
+    firstDueAt: today,
+    spread: false,
+    assigneeId: null,
+    contractId: null,
+  });
+  const own = [...db.all('planTemplate')].sort((a, b) => compareText(a.title, b.title));
+  const templates = [
+    ...own.map((each) => ({ value: each.id, label: each.title, detail: intervalText(each) })),
+    ...Object.entries(STARTER_TEMPLATES)
+      .filter(([, { title }]) => !own.some((each) => each.title === title))
+      .map(([value, each]) => ({ value, label: each.title, detail: `Starter · ${intervalText(each)}` })),
+  ];
+
+  /** What the form's values come to: the routine, the machines that will get it, and how their dates are spread. */
+  const outcomeOf = ({ template, targetIds, firstDueAt, spread, assigneeId, contractId }: Values) => {
+    const starter = starterNamed(template);
+    const routine = starter ?? db.get('planTemplate', template);
+    const templateId = starter ? starterId : (template ?? '');
+    const kind = kindFor(routine);
+    const chosen = targetIds.filter((id) => {
+      const machine = kind ? db.get(kind, id) : (db.get('equipment', id) ?? db.get('vehicle', id));
+      return machine && !templateObstacle(db, templateId, machine);
+    });
+    const first = routine && hasDateInterval(routine) && firstDueAt && isCalendarDate(firstDueAt) ? firstDueAt : null;
+    const spreadDays = routine && first && spread ? daysBetween(first, addIntervals(routine, first)) : null;
+    return {
+      starter,
+      routine,
+      templateId,
+      payload: { targetIds: chosen, firstDueAt: first, spreadDays, assigneeId, contractId },
+    };
+  };
+
+  const apply = async (values: Values) => {
+    const { starter, routine, templateId, payload } = outcomeOf(values);
+    if (!routine) return { saved: false, reason: 'Choose a template' } as const;
+    const intents = (['equipment', 'vehicle'] as const).flatMap((targetType): Intent[] => {
+      const targetIds = payload.targetIds.filter((id) => db.get(targetType, id));
+      return targetIds.length > 0 ? [['planTemplate apply', templateId, { ...payload, targetType, targetIds }]] : [];
+    });
+    if (starter) intents.unshift(['planTemplate create', templateId, starter]);
+    setAppliedId(templateId);
+    return save(...intents);
+  };
+
+  return (
+    <FormFrame
+      title="Apply a template"
+      subtitle="Each machine gets a plan of its own"
+      saveLabel="Create plans"
+      initial={initial}
+      schema={commands['planTemplate apply'].payload}
+      toPayload={(values) => outcomeOf(values).payload}
+      onSave={apply}
+      onSaved={initial.targetIds.length === 1 ? undefined : () => nav.replace('Plans', { template: appliedId })}
+    >
+      {(values) => {
+        const { routine, payload } = outcomeOf(values);
+        const { firstDueAt, spreadDays } = payload;
+        const count = payload.targetIds.length;
+        const leftOut = values.targetIds.length - count;
+        const last = firstDueAt && count > 0 && spreadDate(firstDueAt, spreadDays ?? 0, count - 1, count);
+        return (
+          <>
+            <Section title="What, and for which machines" icon={TEMPLATE_ICON} tone="green">
+              <ChoiceField name="template" label="Template" options={templates} />
+              {routine && <Text tone="secondary">{scheduleSentence(routine)}</Text>}
+              <MachinesField kind={kindFor(routine)} />
+              {leftOut > 0 && (
+                <Callout tone="amber">
+                  {`Left out: ${counted(leftOut, 'machine')} with this plan already, disposed of, or with another kind of meter.`}
+                </Callout>
+              )}
+            </Section>
+            {(!routine || hasDateInterval(routine)) && (
+              <Section title="First dates" icon="calendar" tone="violet">
+                <DateField name="firstDueAt" label="First due date" hint="Left empty, it is one interval from today." />
+                {!!values.firstDueAt && (
+                  <CheckField
+                    name="spread"
+                    label="Spread the first dates"
+                    hint="Evenly over one interval, to level the load."
+                  />
+                )}
+                {!!last && (
+                  <Callout>
+                    {`${counted(count, 'plan')}, first due ${last === firstDueAt ? 'on' : `from ${shortDate(firstDueAt)} to`} ${shortDate(last)}.`}
+                  </Callout>
+                )}
+              </Section>
+            )}
+            <Section title="Who does it" icon="person" tone="amber">
+              <ResponsibleFields />
+            </Section>
+          </>
+        );
+      }}
+    </FormFrame>
+  );
+}

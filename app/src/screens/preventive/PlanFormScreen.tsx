@@ -1,0 +1,189 @@
+import {
+  BLANK_ROUTINE,
+  blankPlan,
+  commands,
+  dateIn,
+  intervalProblem,
+  intervalText,
+  machineName,
+  machineOf,
+  meterOf,
+  meterText,
+  plansOn,
+  planWith,
+  ROUTINE_FIELDS,
+  type OnMachine,
+  type Payload,
+  type PreventivePlan,
+  type TypedPlan,
+} from '@fmm/core';
+import { useState } from 'react';
+import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
+import { FormFrame } from '../../components/frames/FormFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { ChecklistEditor } from '../../components/preventive/ChecklistEditor';
+import { NextDates } from '../../components/preventive/NextDates';
+import { ResponsibleFields } from '../../components/preventive/ResponsibleFields';
+import { IntervalSection, WorkSection } from '../../components/preventive/RoutineFields';
+import { Callout } from '../../components/ui/Callout';
+import { Section } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { useMachineOptions } from '../../hooks/preventive/usePlanOptions';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { changedFields, formValues } from '../../utils/form-values';
+import { newId } from '../../utils/new-id';
+
+const FIELDS = [
+  ...ROUTINE_FIELDS,
+  'targetId',
+  'assigneeId',
+  'contractId',
+  'coversPlanIds',
+  'lastDoneAt',
+  'lastDoneKm',
+  'lastDoneHours',
+  'nextDueAt',
+  'nextDueKm',
+  'nextDueHours',
+] as const;
+
+type Values = TypedPlan & { targetId: string };
+
+const NO_HOURS = { intervalHours: null, lastDoneHours: null, nextDueHours: null };
+const NO_KM = { intervalKm: null, lastDoneKm: null, nextDueKm: null };
+
+function MachineField() {
+  const options = useMachineOptions();
+  if (options.length === 0)
+    return <Callout tone="amber">Add equipment or a vehicle first: each plan belongs to one.</Callout>;
+  return <ChoiceField name="targetId" label="Equipment or vehicle" options={options} />;
+}
+
+function StartSection({ plan, typed, editing }: { plan: PreventivePlan; typed: TypedPlan; editing: boolean }) {
+  const { timeZone } = useOrganisation();
+  const today = useToday();
+  const meter = meterOf(machineOf(useRecords(), plan));
+  // The preview needs no title, but can't reckon with a number that is half typed.
+  const sound = commands['preventivePlan update'].payload.isValidSync(
+    { ...typed, title: undefined, checklist: undefined },
+    { strict: true },
+  );
+  const draft = sound ? planWith(plan, { ...typed, title: '', checklist: [] }, { today, timeZone, meter }) : undefined;
+  const problem = draft ? intervalProblem(draft, plan.targetType) : 'Check the numbers and dates';
+  const { intervalKm = plan.intervalKm, intervalHours = plan.intervalHours } = typed;
+  const meterName = intervalKm ? 'Km' : intervalHours && 'Hours';
+  const now = `The meter shows ${meterText(plan.targetType, meter)} now.`;
+  return (
+    <Section title="When it is due" icon="calendar" tone="violet">
+      {!editing && <DateField name="lastDoneAt" label="Last done" hint="If you know." />}
+      <DateField
+        name="nextDueAt"
+        label="Next due date"
+        hint="Left empty, it is one interval after it was last done, or after today."
+      />
+      {!!meterName && !editing && (
+        <NumberField
+          name={`lastDone${meterName}`}
+          label="Reading when last done"
+          hint={`${now} Left empty, it counts from there.`}
+        />
+      )}
+      {!!meterName && (
+        <NumberField name={`nextDue${meterName}`} label="Next due reading" hint={editing ? now : undefined} />
+      )}
+      {draft && !problem ? <NextDates plan={draft} /> : <Text tone="secondary">{problem} to see the next dates.</Text>}
+    </Section>
+  );
+}
+
+export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
+  const { id: editedId, targetId: givenTargetId } = route.params ?? {};
+  const nav = useNav();
+  const db = useRecords();
+  const { timeZone } = useOrganisation();
+  const { save } = useChanges();
+  const [id] = useState(editedId ?? newId);
+  const plan = db.get('preventivePlan', editedId);
+  const [initial] = useState(() => {
+    const stored = plan && { ...plan, lastDoneAt: plan.lastDoneAt && dateIn(plan.lastDoneAt, timeZone) };
+    return formValues(FIELDS, stored ?? { ...BLANK_ROUTINE, targetId: givenTargetId, coversPlanIds: [] }) as Values;
+  });
+  if (editedId && !plan) return <NotFound what="Plan" />;
+
+  const targetOf = ({ targetId }: Values): OnMachine => ({
+    targetType: db.get('vehicle', targetId) ? 'vehicle' : 'equipment',
+    targetId,
+  });
+  const othersOn = (targetId: string) => (targetId ? plansOn(db, targetId).filter((other) => other.id !== id) : []);
+
+  // Fields that have gone from the form, as the machine or an interval was changed, keep no value.
+  const toPayload = (values: Values) => {
+    const target = targetOf(values);
+    const others = othersOn(values.targetId);
+    return {
+      ...values,
+      ...target,
+      ...((target.targetType === 'vehicle' || values.intervalHours === null) && NO_HOURS),
+      ...((target.targetType === 'equipment' || values.intervalKm === null) && NO_KM),
+      coversPlanIds: values.coversPlanIds?.filter((small) => others.some((other) => other.id === small)),
+    };
+  };
+  const typedIn = (values: Values): TypedPlan => {
+    const { targetType, targetId, ...typed } = toPayload(values);
+    return plan ? changedFields<TypedPlan>(initial, typed) : typed;
+  };
+  const fixedMachine = initial.targetId ? machineOf(db, targetOf(initial)) : undefined;
+
+  return (
+    <FormFrame
+      title={plan ? 'Edit plan' : 'New plan'}
+      subtitle={fixedMachine && machineName(fixedMachine)}
+      initial={initial}
+      schema={commands['preventivePlan create'].payload}
+      toPayload={toPayload}
+      onSave={(values) =>
+        plan
+          ? save(['preventivePlan update', id, typedIn(values)])
+          : save(['preventivePlan create', id, toPayload(values) as Payload<'preventivePlan create'>])
+      }
+      onSaved={plan ? undefined : () => nav.replace('Plan', { id })}
+    >
+      {(values) => {
+        const target = targetOf(values);
+        const others = othersOn(values.targetId);
+        return (
+          <>
+            <Section title="What it is" icon="create">
+              {!fixedMachine && <MachineField />}
+              <TextField name="title" label="Title" hint="Each of its orders is called this." />
+            </Section>
+            <IntervalSection targetType={target.targetType} />
+            <StartSection plan={plan ?? blankPlan(id, target)} typed={typedIn(values)} editing={!!plan} />
+            <WorkSection>
+              <ResponsibleFields unitId={machineOf(db, target)?.unitId} />
+              {others.length > 0 && (
+                <ChoiceField
+                  name="coversPlanIds"
+                  label="Covers these smaller plans"
+                  hint="When they fall due together, only this plan's order opens, and finishing it settles them too."
+                  options={others.map((other) => ({
+                    value: other.id,
+                    label: other.title,
+                    detail: intervalText(other),
+                  }))}
+                  many
+                  clearable
+                />
+              )}
+            </WorkSection>
+            <ChecklistEditor />
+          </>
+        );
+      }}
+    </FormFrame>
+  );
+}

@@ -1,0 +1,157 @@
+import {
+  compareText,
+  countBy,
+  counted,
+  DUE_STATE_NAMES,
+  dueText,
+  intervalText,
+  machineName,
+  pauseOn,
+  planStandings,
+  searchPlans,
+  unitName,
+  type Intent,
+} from '@fmm/core';
+import { useMemo, useState } from 'react';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { DUE_TONES, dueBadge, PLAN_ICON } from '../../components/preventive/plan-look';
+import { PauseSheet } from '../../components/preventive/PlanSheets';
+import { ButtonRow } from '../../components/ui/Button';
+import { FilterPill } from '../../components/ui/OptionSheet';
+import { PillBar, Pills } from '../../components/ui/Pills';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useRecordPane } from '../../hooks/useRecordPane';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+import type { ScreenProps } from '../../navigation/routes';
+import type { Action, Optional } from '../../types/look';
+import { optionsFrom } from '../../utils/lists';
+import { PlanDetail } from './PlanScreen';
+
+const STATES = optionsFrom(DUE_STATE_NAMES);
+
+export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
+  const { state, unit, template } = route.params ?? {};
+  const nav = useNav();
+  const db = useRecords();
+  const may = useRoleMay();
+  const today = useToday();
+  const { perform } = useChanges();
+  const units = useUnitOptions('own');
+  const [query, setQuery] = useState('');
+  const [pausing, setPausing] = useState<{ ids: string[]; done: () => void }>();
+  const { openId, open } = useRecordPane((id) => nav.navigate('Plan', { id }));
+
+  const all = useMemo(() => planStandings(db, db.all('preventivePlan'), today), [db, today]);
+  const { found, shown, counts } = useMemo(() => {
+    const found = searchPlans(all, query).filter(
+      ({ plan, machine }) => (!unit || machine.unitId === unit) && (!template || plan.templateId === template),
+    );
+    const shown = state ? found.filter(({ due }) => due.state === state) : found;
+    return { found, shown, counts: countBy(found, ({ due }) => due.state) };
+  }, [all, query, state, unit, template]);
+  const states = STATES.map((each) => ({ ...each, count: counts.get(each.value) ?? 0 }));
+  const templates = db
+    .all('planTemplate')
+    .map(({ id, title }) => ({ value: id, label: title }))
+    .sort((a, b) => compareText(a.label, b.label));
+
+  const add = may('preventivePlan create') && { label: 'Add plan', onPress: () => nav.navigate('PlanForm') };
+  const clear = () => {
+    setQuery('');
+    nav.setParams({ state: undefined, unit: undefined, template: undefined });
+  };
+  const selectionActions = (ids: string[], done: () => void): Optional<Action> => {
+    const resumptions = ids
+      .filter((id) => pauseOn(db.get('preventivePlan', id) ?? { pauses: [] }, today))
+      .map((id): Intent => ['preventivePlan resume', id, {}]);
+    const resume = async () =>
+      (await perform(`Resumed ${counted(resumptions.length, 'plan')}`, ...resumptions)) && done();
+    return [
+      { label: 'Pause', icon: 'pause', kind: 'primary', onPress: () => setPausing({ ids, done }) },
+      resumptions.length > 0 && { label: 'Resume', icon: 'play', onPress: resume },
+    ];
+  };
+
+  return (
+    <>
+      <ListFrame
+        title="Plans"
+        subtitle="Work that comes round again"
+        count={{ count: shown.length, label: 'Shown', icon: PLAN_ICON, tone: 'green' }}
+        search={{ placeholder: 'Search plan or machine', value: query, onChange: setQuery }}
+        filters={
+          <>
+            <ButtonRow
+              actions={[
+                { label: 'Templates', icon: 'copy-outline', onPress: () => nav.navigate('Templates') },
+                may('planTemplate apply') && {
+                  label: 'Apply a template',
+                  icon: 'duplicate-outline',
+                  onPress: () => nav.navigate('ApplyTemplate'),
+                },
+              ]}
+            />
+            <PillBar>
+              <FilterPill
+                label="Unit"
+                all="All units"
+                options={units}
+                value={unit}
+                onChange={(next) => nav.setParams({ unit: next })}
+              />
+              {templates.length > 0 && (
+                <FilterPill
+                  label="Template"
+                  all="Any or none"
+                  options={templates}
+                  value={template}
+                  onChange={(next) => nav.setParams({ template: next })}
+                />
+              )}
+              <Pills
+                options={[
+                  { value: '', label: 'All', count: found.length },
+                  ...states.filter(({ value, count }) => count > 0 || value === state),
+                ]}
+                value={state ?? ''}
+                onChange={(next) => nav.setParams({ state: next || undefined })}
+              />
+            </PillBar>
+          </>
+        }
+        onClearFilters={all.length > 0 && !!(query || state || unit || template) && clear}
+        items={shown}
+        row={({ id, plan, machine, due }) => ({
+          icon: PLAN_ICON,
+          tone: DUE_TONES[due.state],
+          title: plan.title,
+          subtitle: machineName(machine),
+          facts: [unitName(db, machine.unitId), intervalText(plan)],
+          badges: [
+            due.state === 'stopped' || due.state === 'paused'
+              ? dueBadge(due.state)
+              : { label: dueText(plan, due, today), tone: DUE_TONES[due.state] },
+          ],
+          pending: db.isPending('preventivePlan', id),
+          current: id === openId,
+          onPress: () => open(id),
+        })}
+        empty={{
+          icon: 'repeat-outline',
+          title: 'No plans yet',
+          message: add
+            ? 'Add a plan to one machine, or apply a template to many at once.'
+            : 'Plans show here once a manager has set them up.',
+          action: add,
+        }}
+        add={all.length > 0 && add}
+        selectionActions={may('preventivePlan pause') && selectionActions}
+        pane={openId && <PlanDetail key={openId} id={openId} />}
+      />
+      {pausing && <PauseSheet planIds={pausing.ids} onPaused={pausing.done} onClose={() => setPausing(undefined)} />}
+    </>
+  );
+}

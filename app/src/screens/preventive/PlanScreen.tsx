@@ -1,0 +1,218 @@
+import {
+  coveringPlan,
+  dueMeterOf,
+  dueText,
+  isPressing,
+  machineName,
+  machineOf,
+  meterOf,
+  meterText,
+  openOccurrenceOf,
+  openOrderOf,
+  ORDER_STATUS_NAMES,
+  orderNumber,
+  planDue,
+  plansOn,
+  recordLabel,
+  unitName,
+  userName,
+  type PreventivePlan,
+} from '@fmm/core';
+import { useState } from 'react';
+import { DetailFrame } from '../../components/frames/DetailFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { NextDates } from '../../components/preventive/NextDates';
+import { DUE_TONES, dueBadge, PLAN_ICON } from '../../components/preventive/plan-look';
+import { PlanHistory } from '../../components/preventive/PlanHistory';
+import { PauseSheet, PostponeSheet, RecordWorkSheet } from '../../components/preventive/PlanSheets';
+import { RoutineDetails } from '../../components/preventive/RoutineDetails';
+import { Button, ButtonRow } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Section } from '../../components/ui/Card';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useSkipWork } from '../../hooks/preventive/useSkipWork';
+import { useStartWork } from '../../hooks/preventive/useStartWork';
+import { useChanges } from '../../hooks/useChanges';
+import { useDeleteTool } from '../../hooks/useDeleteTool';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted } from '../../utils/lists';
+
+export const PlanScreen = ({ route }: ScreenProps<'Plan'>) => <PlanDetail key={route.params.id} id={route.params.id} />;
+
+function ScheduleSection({ plan }: { plan: PreventivePlan }) {
+  const nav = useNav();
+  const db = useRecords();
+  const today = useToday();
+  const format = useFormat();
+  const { perform } = useChanges();
+  const { confirm } = useFeedback();
+  const mayEdit = useRoleMay()('preventivePlan update');
+  const [pausing, setPausing] = useState(false);
+  const { id, active } = plan;
+  const related = plansOn(db, plan.targetId).filter(
+    (other) => plan.coversPlanIds.includes(other.id) || other.coversPlanIds.includes(id),
+  );
+  const message = 'It opens no more orders and keeps its history. You can start it again later.';
+  const stop = async () =>
+    (await confirm({ title: 'Stop this plan?', message, confirm: 'Stop', danger: true })) &&
+    perform('Stopped', ['preventivePlan update', id, { active: false }]);
+  return (
+    <Section title="Schedule" icon="calendar" tone="green">
+      <NextDates plan={plan} />
+      {plan.pauses
+        .filter(({ resumesOn }) => resumesOn > today)
+        .map(({ from, resumesOn }) => (
+          <InfoRow
+            key={from + resumesOn}
+            icon="pause-circle-outline"
+            label={`Paused from ${format.date(from)}`}
+            value={`Resumes ${format.date(resumesOn)}`}
+            trailing={
+              mayEdit && (
+                <Button
+                  kind="quiet"
+                  label={from > today ? 'Remove' : 'Resume now'}
+                  onPress={() => perform('Pause ended', ['preventivePlan resume', id, { from }])}
+                />
+              )
+            }
+          />
+        ))}
+      {related.map((other) => (
+        <InfoRow
+          key={other.id}
+          icon="layers-outline"
+          label={other.coversPlanIds.includes(id) ? 'Covered by' : 'Covers'}
+          value={other.title}
+          onPress={() => nav.push('Plan', { id: other.id })}
+        />
+      ))}
+      <ButtonRow
+        actions={[
+          mayEdit && active && { label: 'Pause', icon: 'pause', onPress: () => setPausing(true) },
+          mayEdit && active && { label: 'Stop plan', icon: 'stop', onPress: stop },
+        ]}
+      />
+      {pausing && <PauseSheet planIds={[id]} onClose={() => setPausing(false)} />}
+    </Section>
+  );
+}
+
+export function PlanDetail({ id }: { id: string }) {
+  const nav = useNav();
+  const db = useRecords();
+  const may = useRoleMay();
+  const today = useToday();
+  const format = useFormat();
+  const { perform } = useChanges();
+  const workOn = useStartWork();
+  const skip = useSkipWork();
+  const [sheet, setSheet] = useState<'postpone' | 'record'>();
+  const deleteTool = useDeleteTool('preventivePlan', id, () => nav.popTo('Plans'));
+  const plan = db.get('preventivePlan', id);
+  const machine = plan && machineOf(db, plan);
+  if (!plan || !machine) return <NotFound what="Plan" />;
+
+  const { targetType, templateId } = plan;
+  const due = planDue(plan, meterOf(machine), today);
+  const order = openOrderOf(db, plan);
+  const postponeReason = openOccurrenceOf(db, plan)?.postponeReason;
+  const waitsFor = isPressing(due) && !order ? coveringPlan(db, plan, today) : undefined;
+  const work = workOn(plan);
+  const early = !order && (!isPressing(due) || !!waitsFor);
+  const lastReading = plan.lastDoneKm ?? plan.lastDoneHours;
+  const maySteer = may('preventivePlan skip') && (plan.active || !!order);
+  const begun = order?.status === 'in_progress' || order?.status === 'waiting';
+  const close = () => setSheet(undefined);
+
+  return (
+    <DetailFrame
+      icon={PLAN_ICON}
+      title={plan.title}
+      subtitle={dotted(machineName(machine), unitName(db, machine.unitId))}
+      badges={[dueBadge(due.state), !!plan.postponedTo && { label: 'Postponed', tone: 'violet' }]}
+      pending={db.isPending('preventivePlan', id)}
+      tools={[
+        may('preventivePlan update') && {
+          label: 'Edit',
+          icon: 'create-outline',
+          onPress: () => nav.navigate('PlanForm', { id }),
+        },
+        deleteTool,
+      ]}
+      actions={[
+        work && (early ? { ...work, label: 'Start now', kind: 'secondary' } : work),
+        plan.active &&
+          !begun &&
+          may('preventivePlan record') && {
+            label: 'Record work',
+            icon: 'document-text-outline',
+            onPress: () => setSheet('record'),
+          },
+        maySteer &&
+          !postponeReason && { label: 'Postpone', icon: 'calendar-outline', onPress: () => setSheet('postpone') },
+        maySteer && { label: 'Skip', icon: 'play-skip-forward-outline', onPress: () => skip(plan) },
+        !plan.active &&
+          may('preventivePlan update') && {
+            label: 'Start the plan again',
+            icon: 'refresh',
+            onPress: () => perform('Running again', ['preventivePlan update', id, { active: true }]),
+          },
+      ]}
+    >
+      {waitsFor && <Callout>{`This waits for ${waitsFor.title}, whose order will settle it too.`}</Callout>}
+      <Section title={dueText(plan, due, today)} icon="alarm" tone={DUE_TONES[due.state]}>
+        <InfoRow
+          icon={targetType === 'vehicle' ? 'car-outline' : 'hardware-chip-outline'}
+          label={targetType === 'vehicle' ? 'Vehicle' : 'Equipment'}
+          value={dotted(machineName(machine), dueMeterOf(plan) !== null && meterText(targetType, meterOf(machine)))}
+          onPress={targetType === 'vehicle' ? undefined : () => nav.navigate('Equipment', { id: machine.id })}
+        />
+        {order && (
+          <InfoRow
+            icon="clipboard-outline"
+            label="Its order"
+            value={dotted(
+              orderNumber(order),
+              ORDER_STATUS_NAMES[order.status],
+              order.assigneeId && userName(db, order.assigneeId),
+            )}
+            onPress={() => nav.navigate('WorkOrder', { id: order.id })}
+          />
+        )}
+        <InfoRow icon="clipboard-outline" label="Its order opens" value={format.date(plan.opensOn)} />
+        <InfoRow icon="calendar-outline" label="Why it was postponed" value={postponeReason} />
+        <InfoRow
+          icon="checkmark-done-outline"
+          label="Last done"
+          value={dotted(format.date(plan.lastDoneAt), lastReading !== null && meterText(targetType, lastReading))}
+        />
+      </Section>
+      <ScheduleSection plan={plan} />
+      <RoutineDetails routine={plan}>
+        <InfoRow icon="person-outline" label="Assignee" value={plan.assigneeId && userName(db, plan.assigneeId)} />
+        <InfoRow
+          icon="briefcase-outline"
+          label="Contract"
+          value={plan.contractId && recordLabel(db, 'contract', plan.contractId)}
+        />
+        {!!templateId && (
+          <InfoRow
+            icon="copy-outline"
+            label="Template"
+            value={db.get('planTemplate', templateId)?.title}
+            onPress={() => nav.navigate('Template', { id: templateId })}
+          />
+        )}
+      </RoutineDetails>
+      <PlanHistory plan={plan} />
+      {sheet === 'postpone' && <PostponeSheet plan={plan} onClose={close} />}
+      {sheet === 'record' && <RecordWorkSheet plan={plan} onClose={close} />}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  BLANK_ROUTINE,
+  commands,
+  counted,
+  intervalProblem,
+  intervalText,
+  plansFromTemplate,
+  ROUTINE_FIELDS,
+  scheduleSentence,
+  starterNamed,
+  type Routine,
+} from '@fmm/core';
+import { useState } from 'react';
+import { CheckField, ChoiceField, TextField } from '../../components/form/fields';
+import { FormFrame } from '../../components/frames/FormFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { ChecklistEditor } from '../../components/preventive/ChecklistEditor';
+import { IntervalSection, WorkSection } from '../../components/preventive/RoutineFields';
+import { Callout } from '../../components/ui/Callout';
+import { Section } from '../../components/ui/Card';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { changedFields, formValues } from '../../utils/form-values';
+import { newId } from '../../utils/new-id';
+
+const FIELDS = [...ROUTINE_FIELDS, 'coversTemplateIds', 'updatePlans'] as const;
+
+type Values = Routine & { coversTemplateIds: string[]; updatePlans: boolean };
+
+const toPayload = ({ updatePlans, ...template }: Values) => template;
+
+export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>) {
+  const { id: editedId, starter: starterName } = route.params ?? {};
+  const nav = useNav();
+  const db = useRecords();
+  const { save } = useChanges();
+  const [id] = useState(editedId ?? newId);
+  const template = db.get('planTemplate', editedId);
+  const starter = starterNamed(starterName);
+  const [initial] = useState(
+    () =>
+      formValues(FIELDS, {
+        coversTemplateIds: [],
+        updatePlans: true,
+        ...(template ?? starter ?? BLANK_ROUTINE),
+      }) as Values,
+  );
+  if (editedId && !template) return <NotFound what="Template" />;
+  const plans = plansFromTemplate(db, id).length;
+  const others = db.all('planTemplate').filter((other) => other.id !== id);
+
+  return (
+    <FormFrame
+      title={template ? 'Edit template' : 'New template'}
+      subtitle={starter && "A starting point: check it against the maker's manual and local law."}
+      initial={initial}
+      schema={commands['planTemplate create'].payload}
+      toPayload={toPayload}
+      onSave={(values) =>
+        template
+          ? save(['planTemplate update', id, { ...changedFields(initial, values), updatePlans: values.updatePlans }])
+          : save(['planTemplate create', id, toPayload(values)])
+      }
+      onSaved={template ? undefined : () => nav.replace('Template', { id })}
+    >
+      {(values) => (
+        <>
+          <Section title="What it is" icon="create">
+            <TextField name="title" label="Title" />
+            {plans > 0 && (
+              <CheckField
+                name="updatePlans"
+                label={`Also update its ${counted(plans, 'plan')}`}
+                hint="They take only what you change here. Orders that are open keep their checklist."
+              />
+            )}
+          </Section>
+          <IntervalSection>
+            {!intervalProblem(values) && Number.isInteger(values.leadDays) && (
+              <Callout>{scheduleSentence(values)}</Callout>
+            )}
+          </IntervalSection>
+          <WorkSection>
+            {others.length > 0 && (
+              <ChoiceField
+                name="coversTemplateIds"
+                label="Covers these smaller templates"
+                hint="On a machine that has both, this service also settles the smaller one."
+                options={others.map((other) => ({ value: other.id, label: other.title, detail: intervalText(other) }))}
+                many
+                clearable
+              />
+            )}
+          </WorkSection>
+          <ChecklistEditor />
+        </>
+      )}
+    </FormFrame>
+  );
+}

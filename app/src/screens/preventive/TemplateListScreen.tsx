@@ -1,0 +1,60 @@
+import {
+  compareText,
+  counted,
+  intervalText,
+  plansFromTemplate,
+  STARTER_TEMPLATES,
+  textSearch,
+  type Routine,
+} from '@fmm/core';
+import { useState } from 'react';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { TEMPLATE_ICON } from '../../components/preventive/plan-look';
+import { useNav } from '../../hooks/useNav';
+import { useRecordPane } from '../../hooks/useRecordPane';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { TemplateDetail } from './TemplateScreen';
+
+type Listed = Routine & { id: string; starter?: true };
+
+const STARTERS = Object.entries(STARTER_TEMPLATES).map(([id, routine]): Listed => ({ ...routine, id, starter: true }));
+const search = textSearch<Listed>((each) => [each.title, each.instructions]);
+
+export function TemplateListScreen() {
+  const nav = useNav();
+  const db = useRecords();
+  const mayAdd = useRoleMay()('planTemplate create');
+  const [query, setQuery] = useState('');
+  const { openId, open } = useRecordPane((id) => nav.navigate('Template', { id }));
+  const own = [...db.all('planTemplate')].sort((a, b) => compareText(a.title, b.title));
+  const starters = STARTERS.filter(({ title }) => mayAdd && !own.some((each) => each.title === title));
+
+  return (
+    <ListFrame<Listed>
+      title="Templates"
+      subtitle="One routine for many machines"
+      count={{ count: own.length, label: 'Yours', icon: TEMPLATE_ICON, tone: 'green' }}
+      search={{ placeholder: 'Search templates', value: query, onChange: setQuery }}
+      onClearFilters={!!query && (() => setQuery(''))}
+      items={search([...own, ...starters], query)}
+      groupOf={({ starter }) => (starter ? 'Starters to adapt' : 'Your templates')}
+      row={({ id, starter, ...routine }) => ({
+        icon: starter ? 'bulb' : TEMPLATE_ICON,
+        tone: starter ? 'amber' : 'green',
+        title: routine.title,
+        facts: [intervalText(routine), counted(routine.checklist.length, 'step')],
+        badges: [!starter && { label: counted(plansFromTemplate(db, id).length, 'plan'), tone: 'blue' }],
+        pending: db.isPending('planTemplate', id),
+        current: id === openId,
+        onPress: () => (starter ? nav.navigate('TemplateForm', { starter: id }) : open(id)),
+      })}
+      empty={{
+        icon: 'copy-outline',
+        title: 'No templates yet',
+        message: 'They show here once a manager has made one.',
+      }}
+      add={mayAdd && { label: 'Add template', onPress: () => nav.navigate('TemplateForm') }}
+      pane={openId && <TemplateDetail key={openId} id={openId} />}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { command } from '../commands/command';
+import { reject } from '../commands/refusal';
+import { MAINTAINERS, MANAGERS } from '../organisation/model';
+import * as field from '../values/fields';
+import { dateIn } from '../values/zones';
+import { createMaintenanceRecord } from '../work-orders/maintenance-records';
+import { meterOf } from './plan-meter';
+import { needMachine, reviewMachine } from './plan-orders';
+import { isOlderThanLast } from './plan-position';
+import { isLatest, settleByRecord, unsettle } from './settle';
+
+/** For work that was done without an order, such as from a paper sheet. */
+export const recordPlanWork = command({
+  act: 'record work on a plan',
+  roles: MAINTAINERS,
+  payload: field.shape({
+    doneAt: field.dateOrInstant('Date done').nullable(),
+    reading: field.decimal('Reading', 0, 1e8).nullable(),
+    costCents: field.cents('Cost').nullable(),
+    notes: field.text('Notes', field.LONG_TEXT).nullable(),
+  }),
+  run(ctx, id, { doneAt, reading = null, costCents, notes }) {
+    const plan = ctx.need('preventivePlan', id);
+    const { targetType, targetId, title, lastDoneAt } = plan;
+    if (targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
+      reject('An odometer reading must be a whole number');
+    }
+    const recordId = ctx.newId('maintenanceRecord');
+    const meter = targetType === 'vehicle' ? { odometerKm: reading } : { hours: reading };
+    const work = { targetType, targetId, kind: 'preventive', title, doneAt, costCents, notes, ...meter } as const;
+    createMaintenanceRecord.run(ctx, recordId, work);
+    const at = ctx.update('maintenanceRecord', recordId, { planId: id }).doneAt;
+
+    const { timeZone } = ctx.organisation;
+    const meterMoved =
+      (reading ?? meterOf(needMachine(ctx, plan))) > (plan.lastDoneKm ?? plan.lastDoneHours ?? Infinity);
+    const sameDay = lastDoneAt !== null && dateIn(lastDoneAt, timeZone) === dateIn(at, timeZone);
+    if (isOlderThanLast(plan, at) || (sameDay && !meterMoved)) {
+      ctx.notice = `This is no newer than the last service of ${title}, so it only adds to the history`;
+      return;
+    }
+    settleByRecord(ctx, plan, { at, by: ctx.actor.id, reading, recordId });
+    reviewMachine(ctx, targetId);
+  },
+});
+
+export const unrecordPlanWork = command({
+  act: 'void work recorded on a plan',
+  roles: MANAGERS,
+  payload: field.shape({ recordId: field.id('Maintenance record').required() }),
+  run(ctx, id, { recordId }) {
+    const { targetId } = ctx.need('preventivePlan', id);
+    const record = ctx.need('maintenanceRecord', recordId);
+    if (record.planId !== id) reject('This record belongs to another plan');
+    if (record.workOrderId) reject('This record comes from a work order. Reopen the order to void it.');
+    const line = ctx.find('planOccurrence', 'targetId', targetId).find((each) => each.recordId === recordId);
+    if (line && !isLatest(ctx, line)) reject("This record can't be voided, as a later service is under way or done");
+    if (line) unsettle(ctx, line);
+    ctx.remove('maintenanceRecord', recordId);
+    reviewMachine(ctx, targetId);
+  },
+});
