@@ -1,5 +1,5 @@
 export * from './lists';
 export * from './model';
-export { nextRunStatuses } from './runs';
+export { nextRunStatuses, readingsOfRoute } from './runs';
 export * from './schedule';
 export * from './trips';

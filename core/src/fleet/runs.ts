@@ -6,11 +6,11 @@ import { kmField } from '../meters/reading-fields';
 import { addReading, type NewReading } from '../meters/reading-writes';
 import { MANAGERS, type Role } from '../organisation/model';
 import { userName } from '../organisation/names';
-import type { Actor, Fields } from '../records/types';
+import type { Actor, Fields, Reader } from '../records/types';
 import { longDate, type CalendarDate } from '../values/dates';
 import * as field from '../values/fields';
 import { derivedId } from '../values/ids';
-import { RUN_STATUS_NAMES, RUN_STATUSES, type Route, type RouteRun, type RunStatus } from './model';
+import { RUN_STATUS_NAMES, RUN_STATUSES, type OdometerReading, type Route, type RouteRun, type RunStatus } from './model';
 import { plannedRun, type Run } from './schedule';
 
 const RUNNERS: readonly Role[] = [...MANAGERS, 'driver'];
@@ -59,7 +59,8 @@ function refuseStep(ctx: Context, run: RouteRun, to: RunStatus): never {
   return reject(`Only ${userName(ctx, run.driverId)} or a manager can change this run`);
 }
 
-type End = 'startKm' | 'endKm';
+const ENDS = ['startKm', 'endKm'] as const;
+type End = (typeof ENDS)[number];
 type Odometer = Pick<NewReading, 'confirmJump' | 'lat' | 'lng'> & { km: number | null };
 
 const readingIdOf = (runId: string, end: End): string => derivedId('run reading', runId, end);
@@ -111,11 +112,17 @@ export const changeRunStatus = command({
   },
 });
 
+/** The odometer readings that a route's runs gave. */
+export const readingsOfRoute = (db: Reader, routeId: string): OdometerReading[] =>
+  db
+    .find('routeRun', 'routeId', routeId)
+    .flatMap((run) => (run.vehicleId ? ENDS.flatMap((end) => db.get('odometerReading', readingIdOf(run.id, end)) ?? []) : []));
+
 /** A voided reading was wrong, so the run that gave it loses that figure too. */
 export const runsLoseVoidedReadings = reaction('odometerReading', (ctx, { id, vehicleId, km, deletedAt }) => {
   if (!deletedAt) return;
   for (const run of ctx.find('routeRun', 'vehicleId', vehicleId)) {
-    for (const end of ['startKm', 'endKm'] as const) {
+    for (const end of ENDS) {
       if (run[end] === km && readingIdOf(run.id, end) === id) ctx.update('routeRun', run.id, { [end]: null });
     }
   }

@@ -1,5 +1,20 @@
+import { OFFICE } from '@fmm/core';
 import type { HomePart } from '../../types/home';
+import { useNav } from '../useNav';
+import { useMe } from '../useRecords';
 
 export function useReportsHome(): HomePart {
-  return {};
+  const nav = useNav();
+  const { role } = useMe();
+  return {
+    tiles: [
+      OFFICE.includes(role) && {
+        label: 'Reports',
+        detail: 'PDF and CSV',
+        icon: 'bar-chart',
+        tone: 'blue',
+        onPress: () => nav.navigate('Reports'),
+      },
+    ],
+  };
 }

@@ -1,5 +1,32 @@
-import type { RouteTable } from '../route';
+import { MANAGERS } from '@fmm/core';
+import { FleetMapScreen } from '../../screens/fleet/FleetMapScreen';
+import { FleetScreen } from '../../screens/fleet/FleetScreen';
+import { RouteFormScreen } from '../../screens/fleet/RouteFormScreen';
+import { RouteListScreen } from '../../screens/fleet/RouteListScreen';
+import { RouteScreen } from '../../screens/fleet/RouteScreen';
+import { RunsScreen } from '../../screens/fleet/RunsScreen';
+import { VehicleFormScreen } from '../../screens/fleet/VehicleFormScreen';
+import { VehicleScreen } from '../../screens/fleet/VehicleScreen';
+import type { PaneParams, RouteTable } from '../route';
 
-export type FleetRoutes = Record<never, never>;
+export type FleetRoutes = {
+  Fleet: PaneParams | undefined;
+  Vehicle: { id: string };
+  VehicleForm: { id?: string } | undefined;
+  FleetMap: { vehicle?: string; route?: string } | undefined;
+  RouteList: PaneParams | undefined;
+  Route: { id: string };
+  RouteForm: { id?: string } | undefined;
+  Runs: undefined;
+};
 
-export const fleetRoutes: RouteTable<FleetRoutes> = {};
+export const fleetRoutes: RouteTable<FleetRoutes> = {
+  Fleet: { path: 'fleet', title: 'Fleet', screen: FleetScreen },
+  Vehicle: { path: 'fleet/:id', title: 'Vehicle', screen: VehicleScreen },
+  VehicleForm: { path: 'fleet/form', title: 'Vehicle form', screen: VehicleFormScreen, roles: MANAGERS },
+  FleetMap: { path: 'fleet/map', title: 'Map', screen: FleetMapScreen },
+  RouteList: { path: 'routes', title: 'Routes', screen: RouteListScreen },
+  Route: { path: 'routes/:id', title: 'Route', screen: RouteScreen },
+  RouteForm: { path: 'routes/form', title: 'Route form', screen: RouteFormScreen, roles: MANAGERS },
+  Runs: { path: 'runs', title: "Today's runs", screen: RunsScreen },
+};

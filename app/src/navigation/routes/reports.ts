@@ -1,5 +1,14 @@
+import { OFFICE } from '@fmm/core';
+import { ReportScreen } from '../../screens/reports/ReportScreen';
+import { ReportsScreen } from '../../screens/reports/ReportsScreen';
 import type { RouteTable } from '../route';
 
-export type ReportRoutes = Record<never, never>;
+export type ReportRoutes = {
+  Reports: undefined;
+  Report: { kind: string; from?: string; to?: string; unit?: string; person?: string };
+};
 
-export const reportRoutes: RouteTable<ReportRoutes> = {};
+export const reportRoutes: RouteTable<ReportRoutes> = {
+  Reports: { path: 'reports', title: 'Reports', screen: ReportsScreen, roles: OFFICE },
+  Report: { path: 'reports/:kind', title: 'Report', screen: ReportScreen, roles: OFFICE },
+};

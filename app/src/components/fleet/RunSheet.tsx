@@ -1,0 +1,73 @@
+import { commands, type RouteAndRun, type RunStatus } from '@fmm/core';
+import { useRunSteps, type RunStep } from '../../hooks/fleet/useRunSteps';
+import { useVehicleOptions } from '../../hooks/fleet/useVehicleOptions';
+import { useRecords } from '../../hooks/useRecords';
+import { CheckField, ChoiceField, NumberField, TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { Callout } from '../ui/Callout';
+import { Text } from '../ui/Text';
+import { kmText, vehicleBadge } from './fleet-look';
+
+export type AskedStep = Exclude<RunStatus, 'planned'>;
+
+const VERBS: Record<AskedStep, string> = { running: 'Start', done: 'Finish', skipped: 'Skip' };
+const COMMON_REASONS = ['Bad weather', 'Vehicle out of service', 'Not needed'];
+
+export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedStep; onClose: () => void }) {
+  const db = useRecords();
+  const takeStep = useRunSteps(run);
+  const starting = to === 'running';
+  const vehicles = useVehicleOptions(route.unitId, route.vehicleId);
+  const initial = {
+    vehicleId: starting ? route.vehicleId : run.vehicleId,
+    km: null as number | null,
+    reason: null as string | null,
+    withPosition: false,
+  };
+  const toStep = ({ vehicleId, km, reason }: typeof initial): RunStep => ({
+    to,
+    km: vehicleId ? km : null,
+    ...(starting && { vehicleId }),
+    ...(to === 'skipped' && { reason }),
+  });
+  return (
+    <FormSheet
+      title={`${VERBS[to]} ${route.name}`}
+      saveLabel={`${VERBS[to]} run`}
+      initial={initial}
+      schema={commands['routeRun status'].payload}
+      toPayload={(values) => ({ ...toStep(values), from: run.status })}
+      onSave={(values) => takeStep(toStep(values), values.withPosition)}
+      onClose={onClose}
+    >
+      {({ vehicleId }) => {
+        const vehicle = db.get('vehicle', vehicleId);
+        return (
+          <>
+            {to === 'skipped' && <TextField name="reason" label="Reason (optional)" suggestions={COMMON_REASONS} />}
+            {starting && vehicles.length > 0 && (
+              <ChoiceField name="vehicleId" label="Vehicle" options={vehicles} clearable />
+            )}
+            {starting && vehicle && vehicle.status !== 'active' && (
+              <Callout tone="amber">{`${vehicle.plate} is marked "${vehicleBadge(vehicle.status).label}".`}</Callout>
+            )}
+            {vehicleId ? (
+              <>
+                <NumberField
+                  name="km"
+                  label="Odometer (km)"
+                  kind="whole"
+                  hint={vehicle && `The last was ${kmText(vehicle.odometerKm)}.`}
+                  autoFocus={to !== 'skipped'}
+                />
+                <CheckField name="withPosition" label="Record where I am" />
+              </>
+            ) : (
+              to !== 'skipped' && <Text tone="secondary">Without a vehicle there are no kilometres to enter.</Text>
+            )}
+          </>
+        );
+      }}
+    </FormSheet>
+  );
+}

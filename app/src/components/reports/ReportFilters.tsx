@@ -1,0 +1,45 @@
+import { byName, compareText, type PeriodPreset, type ReportFilter, type ReportType } from '@fmm/core';
+import { useRecords } from '../../hooks/useRecords';
+import { useWidthClass } from '../../theme';
+import { DateInput } from '../ui/DateInput';
+import { Grid } from '../ui/Grid';
+import { FilterPill } from '../ui/OptionSheet';
+import { Pill, PillBar } from '../ui/Pills';
+
+interface ReportFiltersProps {
+  type: ReportType;
+  presets: readonly PeriodPreset[];
+  filter: ReportFilter;
+  onChange: (filter: ReportFilter) => void;
+}
+
+export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onChange }: ReportFiltersProps) {
+  const db = useRecords();
+  const { tablet } = useWidthClass();
+  const change = (part: Partial<ReportFilter>) => onChange({ ...filter, ...part });
+  // Archived units and former members are offered too, since reports look back.
+  const units = [...db.all('unit')].sort(byName).map(({ id, name }) => ({ value: id, label: name }));
+  const people = db
+    .all('user')
+    .filter((user) => user.joinedAt !== null)
+    .map(({ id, displayName }) => ({ value: id, label: displayName }))
+    .sort((a, b) => compareText(a.label, b.label));
+  const chosen = presets.find(({ from, to }) => from === filter.from && to === filter.to);
+  return (
+    <>
+      <PillBar>
+        <FilterPill label="Unit" all="All units" options={units} value={filter.unitId} onChange={(unitId) => change({ unitId })} />
+        {byPerson && (
+          <FilterPill label="Person" all="Everyone" options={people} value={filter.userId} onChange={(userId) => change({ userId })} />
+        )}
+        {presets.map(({ label, from, to }) => (
+          <Pill key={label} label={label} selected={label === chosen?.label} onPress={() => change({ from, to })} />
+        ))}
+      </PillBar>
+      <Grid columns={tablet ? 4 : 2}>
+        {!oneDay && <DateInput label="From" value={filter.from} onChange={(from) => from && change({ from })} />}
+        <DateInput label={oneDay ? 'At the end of' : 'To'} value={filter.to} onChange={(to) => to && change({ to })} />
+      </Grid>
+    </>
+  );
+}

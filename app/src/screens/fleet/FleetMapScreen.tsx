@@ -1,0 +1,67 @@
+import { counted, locatedReadings, readingsOfRoute, userName } from '@fmm/core';
+import { lazy, Suspense, useMemo } from 'react';
+import { kmText } from '../../components/fleet/fleet-look';
+import type { MapPoint } from '../../components/fleet/map-points';
+import { PageFrame } from '../../components/frames/PageFrame';
+import { Section } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Loading } from '../../components/ui/Loading';
+import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted } from '../../utils/lists';
+
+const ClusteredMap = lazy(() => import('../../components/fleet/ClusteredMap'));
+
+const asEntry = ({ id, lat, lng, title, detail }: MapPoint): TimelineEntry => ({
+  key: id,
+  icon: 'location',
+  tone: 'blue',
+  title,
+  detail: `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+  byline: detail,
+});
+
+export function FleetMapScreen({ route: { params } }: ScreenProps<'FleetMap'>) {
+  const { vehicle: vehicleId, route: routeId } = params ?? {};
+  const db = useRecords();
+  const format = useFormat();
+  const points = useMemo(() => {
+    const readings = routeId
+      ? readingsOfRoute(db, routeId)
+      : vehicleId
+        ? db.find('odometerReading', 'vehicleId', vehicleId)
+        : db.all('odometerReading');
+    return locatedReadings(readings).map(({ id, lat, lng, ...reading }): MapPoint => ({
+      id,
+      lat,
+      lng,
+      title: dotted(db.get('vehicle', reading.vehicleId)?.plate, kmText(reading.km), reading.note),
+      detail: dotted(userName(db, reading.userId), format.time(reading.readAt)),
+    }));
+  }, [db, routeId, vehicleId, format]);
+  const entries = useMemo(() => points.map(asEntry), [points]);
+  const subject = db.get('route', routeId)?.name ?? db.get('vehicle', vehicleId)?.plate ?? 'All vehicles';
+
+  return (
+    <PageFrame title="Map" subtitle={dotted(subject, counted(points.length, 'location'))} width="page">
+      {points.length === 0 ? (
+        <EmptyState
+          icon="map-outline"
+          title="No locations yet"
+          message='Tick "Record where I am" when you enter an odometer reading, or start or finish a run.'
+        />
+      ) : (
+        <>
+          <Suspense fallback={<Loading message="Opening the map…" />}>
+            <ClusteredMap key={routeId ?? vehicleId} points={points} />
+          </Suspense>
+          <Section title="Locations" icon="location">
+            <Timeline entries={entries} empty="" />
+          </Section>
+        </>
+      )}
+    </PageFrame>
+  );
+}

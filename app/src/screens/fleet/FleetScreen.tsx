@@ -1,0 +1,76 @@
+import { byPlate, countBy, searchVehicles, unitName, VEHICLE_STATUS_NAMES } from '@fmm/core';
+import { useMemo, useState } from 'react';
+import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { FilterPill } from '../../components/ui/OptionSheet';
+import { PillBar, Pills } from '../../components/ui/Pills';
+import { useNav } from '../../hooks/useNav';
+import { useRecordPane } from '../../hooks/useRecordPane';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { optionsFrom } from '../../utils/lists';
+import { VehicleDetail } from './VehicleScreen';
+
+const NO_FILTER = { query: '', status: '', unit: undefined as string | undefined };
+
+export function FleetScreen() {
+  const nav = useNav();
+  const db = useRecords();
+  const units = useUnitOptions('own');
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { query, status, unit } = filter;
+  const narrow = (change: Partial<typeof filter>) => setFilter({ ...filter, ...change });
+  const { openId, open } = useRecordPane((id) => nav.navigate('Vehicle', { id }));
+  const stored = db.all('vehicle');
+  const vehicles = useMemo(() => [...stored].sort(byPlate), [stored]);
+  const found = searchVehicles(vehicles, query).filter((vehicle) => !unit || vehicle.unitId === unit);
+  const shown = found.filter((vehicle) => !status || vehicle.status === status);
+  const counts = countBy(found, (vehicle) => vehicle.status);
+  const add = useRoleMay()('vehicle create') && { label: 'Add vehicle', onPress: () => nav.navigate('VehicleForm') };
+
+  return (
+    <ListFrame
+      title="Fleet"
+      subtitle="Vehicles, mileage and repairs"
+      count={{ count: shown.length, label: 'Shown', icon: 'car', tone: 'violet' }}
+      search={{ placeholder: 'Search plate or model', value: query, onChange: (text) => narrow({ query: text }) }}
+      filters={
+        <PillBar>
+          {units.length > 1 && (
+            <FilterPill label="Unit" all="All units" options={units} value={unit} onChange={(id) => narrow({ unit: id })} />
+          )}
+          <Pills
+            options={[
+              { value: '', label: 'All', count: found.length },
+              ...optionsFrom(VEHICLE_STATUS_NAMES).map((each) => ({ ...each, count: counts.get(each.value) ?? 0 })),
+            ]}
+            value={status}
+            onChange={(next) => narrow({ status: next })}
+          />
+        </PillBar>
+      }
+      onClearFilters={vehicles.length > 0 && (() => setFilter(NO_FILTER))}
+      items={shown}
+      row={(vehicle) => ({
+        icon: 'car',
+        tone: 'violet',
+        title: vehicle.plate,
+        subtitle: vehicle.model,
+        facts: [unitName(db, vehicle.unitId), kmText(vehicle.odometerKm)],
+        badges: [vehicleBadge(vehicle.status)],
+        pending: db.isPending('vehicle', vehicle.id),
+        current: vehicle.id === openId,
+        onPress: () => open(vehicle.id),
+      })}
+      empty={{
+        icon: 'car-outline',
+        title: 'No vehicles yet',
+        message: add ? 'Add a vehicle to log its mileage and repairs.' : 'Vehicles show here once a manager adds them.',
+        action: add,
+      }}
+      tools={[vehicles.length > 0 && { label: 'Map', icon: 'map-outline', onPress: () => nav.navigate('FleetMap') }]}
+      add={vehicles.length > 0 && add}
+      pane={openId && <VehicleDetail key={openId} id={openId} />}
+    />
+  );
+}

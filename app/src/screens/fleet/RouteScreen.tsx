@@ -1,0 +1,93 @@
+import { compareKeys, ROUTE_KIND_NAMES, runIdOf, runsOfTheDay, scheduleText, unitName, userName } from '@fmm/core';
+import { useState } from 'react';
+import { ROUTE_LOOKS, RUN_ICONS, runBadge, runKmText } from '../../components/fleet/fleet-look';
+import { RunCard } from '../../components/fleet/RunCard';
+import { RunSheet } from '../../components/fleet/RunSheet';
+import { DetailFrame } from '../../components/frames/DetailFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { Section } from '../../components/ui/Card';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
+import { useChanges } from '../../hooks/useChanges';
+import { useDeleteTool } from '../../hooks/useDeleteTool';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted } from '../../utils/lists';
+
+export const RouteScreen = ({ route }: ScreenProps<'Route'>) => <RouteDetail key={route.params.id} id={route.params.id} />;
+
+export function RouteDetail({ id }: { id: string }) {
+  const nav = useNav();
+  const db = useRecords();
+  const may = useRoleMay();
+  const today = useToday();
+  const format = useFormat();
+  const { perform } = useChanges();
+  const [excusedId, excuse] = useState<string | null>(null);
+  const deleteTool = useDeleteTool('route', id, () => nav.popTo('RouteList'));
+  const route = db.get('route', id);
+  if (!route) return <NotFound what="Route" />;
+
+  const vehicle = db.get('vehicle', route.vehicleId);
+  const excused = db.get('routeRun', excusedId);
+  const current = runsOfTheDay(db, today).flatMap(({ run }) => (run.routeId === id ? [run] : []));
+  const past = db
+    .find('routeRun', 'routeId', id)
+    .filter((run) => run.date < today && run.status !== 'running')
+    .sort((a, b) => compareKeys(b.date, a.date))
+    .map((run): TimelineEntry => {
+      const { label, tone } = runBadge(run, today);
+      return {
+        key: run.id,
+        icon: RUN_ICONS[run.status],
+        tone,
+        title: dotted(label, runKmText(run)),
+        detail: run.reason,
+        byline: dotted(format.date(run.date), run.driverId && userName(db, run.driverId), db.get('vehicle', run.vehicleId)?.plate),
+        pending: db.isPending('routeRun', run.id),
+        action: run.status === 'planned' && may('routeRun status') && { label: 'Mark as skipped', onPress: () => excuse(run.id) },
+      };
+    });
+  const addRun = () => perform('Run added', ['routeRun create', runIdOf(id, today), { routeId: id, date: today }]);
+  const edit = () => nav.navigate('RouteForm', { id });
+
+  return (
+    <DetailFrame
+      icon={ROUTE_LOOKS[route.kind].icon}
+      title={route.name}
+      subtitle={dotted(ROUTE_KIND_NAMES[route.kind], unitName(db, route.unitId))}
+      pending={db.isPending('route', id)}
+      tools={[may('route update') && { label: 'Edit', icon: 'create-outline', onPress: edit }, deleteTool]}
+      actions={[
+        may('routeRun create') &&
+          !current.some((run) => run.date === today) && { label: 'Add a run today', icon: 'add', onPress: addRun },
+      ]}
+    >
+      {current.map((run) => (
+        <RunCard key={run.id} route={route} run={run} title={run.date === today ? "Today's run" : 'Still running'} />
+      ))}
+      <Section title="Details" icon="information">
+        <InfoRow icon="calendar-outline" label="Weekdays" value={scheduleText(route)} />
+        <InfoRow
+          icon="car-outline"
+          label="Vehicle"
+          value={vehicle ? dotted(vehicle.plate, vehicle.model) : 'None'}
+          onPress={vehicle && (() => nav.navigate('Vehicle', { id: vehicle.id }))}
+        />
+        <InfoRow icon="location-outline" label="Areas" value={route.areas.join('\n')} />
+      </Section>
+      <Section
+        title="Past runs"
+        icon="time"
+        tone="green"
+        action={{ label: 'Map', icon: 'map-outline', onPress: () => nav.navigate('FleetMap', { route: id }) }}
+      >
+        <Timeline entries={past} empty="None yet. Each run is listed here once its day is over." />
+      </Section>
+      {excused && <RunSheet route={route} run={excused} to="skipped" onClose={() => excuse(null)} />}
+    </DetailFrame>
+  );
+}

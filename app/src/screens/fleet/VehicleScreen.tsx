@@ -1,0 +1,68 @@
+import { unitName } from '@fmm/core';
+import { useState } from 'react';
+import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
+import { Trips } from '../../components/fleet/Trips';
+import { DetailFrame } from '../../components/frames/DetailFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { Readings } from '../../components/meters/Readings';
+import { ReadingSheet } from '../../components/meters/ReadingSheet';
+import { Section } from '../../components/ui/Card';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { useDeleteTool } from '../../hooks/useDeleteTool';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted } from '../../utils/lists';
+
+export const VehicleScreen = ({ route }: ScreenProps<'Vehicle'>) => (
+  <VehicleDetail key={route.params.id} id={route.params.id} />
+);
+
+export function VehicleDetail({ id }: { id: string }) {
+  const nav = useNav();
+  const db = useRecords();
+  const may = useRoleMay();
+  const [logging, setLogging] = useState(false);
+  const deleteTool = useDeleteTool('vehicle', id, () => nav.popTo('Fleet'));
+  const vehicle = db.get('vehicle', id);
+  if (!vehicle) return <NotFound what="Vehicle" />;
+  const target = { targetType: 'vehicle', targetId: id } as const;
+  const edit = () => nav.navigate('VehicleForm', { id });
+
+  return (
+    <DetailFrame
+      icon="car"
+      title={vehicle.plate}
+      subtitle={dotted(vehicle.model, vehicle.year?.toString())}
+      badges={[vehicleBadge(vehicle.status)]}
+      pending={db.isPending('vehicle', id)}
+      tools={[may('vehicle update') && { label: 'Edit', icon: 'create-outline', onPress: edit }, deleteTool]}
+      actions={[
+        may('odometerReading create') && {
+          label: 'Log a trip',
+          icon: 'speedometer',
+          kind: 'primary',
+          onPress: () => setLogging(true),
+        },
+        //DEFECT
+      ]}
+    >
+      <Section title="Details" icon="information">
+        <InfoRow icon="speedometer-outline" label="Odometer" value={kmText(vehicle.odometerKm)} />
+        <InfoRow icon="business-outline" label="Unit" value={unitName(db, vehicle.unitId)} />
+        {db.find('route', 'vehicleId', id).map((route) => (
+          <InfoRow
+            key={route.id}
+            icon="navigate-outline"
+            label="Route"
+            value={route.name}
+            onPress={() => nav.navigate('Route', { id: route.id })}
+          />
+        ))}
+      </Section>
+      <Readings {...target} />
+      <Trips vehicleId={id} />
+      {logging && <ReadingSheet {...target} onClose={() => setLogging(false)} />}
+    </DetailFrame>
+  );
+}
