@@ -47,7 +47,7 @@ export function documentAsHtml(
     html`<header><p>${name}</p><h1>${title}</h1><p>${subtitle}</p></header>`,
     facts && html`<dl>${facts.map(([label, value]) => html`<dt>${label}</dt><dd>${value}</dd>`)}</dl>`,
     figure,
-    tables.map((table) => tableHtml(table, currency)),
+    tables.map((table) => tableHtml(table, table.currency ?? currency)),
     signatures && html`<div class="signatures">${signatures.map((signer) => html`<p>${signer}</p>`)}</div>`,
   ];
   return printablePage(title, CSS, html`${parts}`);

@@ -16,6 +16,8 @@ export interface Table {
   columns: readonly Column[];
   rows: readonly (readonly Cell[])[];
   totals?: readonly Cell[];
+  /** Where its money is not in the organisation's currency. */
+  currency?: string;
 }
 
 export const isNumeric = ({ kind }: Column): boolean => kind === 'number' || kind === 'money' || kind === 'percent';

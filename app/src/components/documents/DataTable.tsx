@@ -10,7 +10,7 @@ const ROWS_AT_FIRST = 30;
 
 /** A table on screen. It shows its first rows, and scrolls sideways on a phone. Exports hold every row. */
 export function DataTable({
-  table: { columns, rows, totals },
+  table: { columns, rows, totals, currency: ownCurrency },
   empty = 'Nothing to show.',
 }: {
   table: Table;
@@ -30,7 +30,7 @@ export function DataTable({
           style={[styles.cell, { width: widths[at], flexGrow: widths[at] }]}
         >
           <Text variant={strong ? 'label' : 'small'} style={isNumeric(column) && styles.number}>
-            {cellText(cells[at] ?? null, column.kind, currency)}
+            {cellText(cells[at] ?? null, column.kind, ownCurrency ?? currency)}
           </Text>
         </View>
       ))}
