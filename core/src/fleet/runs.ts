@@ -10,7 +10,14 @@ import type { Actor, Fields, Reader } from '../records/types';
 import { longDate, type CalendarDate } from '../values/dates';
 import * as field from '../values/fields';
 import { derivedId } from '../values/ids';
-import { RUN_STATUS_NAMES, RUN_STATUSES, type OdometerReading, type Route, type RouteRun, type RunStatus } from './model';
+import {
+  RUN_STATUS_NAMES,
+  RUN_STATUSES,
+  type OdometerReading,
+  type Route,
+  type RouteRun,
+  type RunStatus,
+} from './model';
 import { plannedRun, type Run } from './schedule';
 
 const RUNNERS: readonly Role[] = [...MANAGERS, 'driver'];
@@ -116,7 +123,9 @@ export const changeRunStatus = command({
 export const readingsOfRoute = (db: Reader, routeId: string): OdometerReading[] =>
   db
     .find('routeRun', 'routeId', routeId)
-    .flatMap((run) => (run.vehicleId ? ENDS.flatMap((end) => db.get('odometerReading', readingIdOf(run.id, end)) ?? []) : []));
+    .flatMap((run) =>
+      run.vehicleId ? ENDS.flatMap((end) => db.get('odometerReading', readingIdOf(run.id, end)) ?? []) : [],
+    );
 
 /** A voided reading was wrong, so the run that gave it loses that figure too. */
 export const runsLoseVoidedReadings = reaction('odometerReading', (ctx, { id, vehicleId, km, deletedAt }) => {

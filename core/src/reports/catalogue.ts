@@ -7,7 +7,15 @@ import { maintenanceReport } from './maintenance-report';
 import { movementReport } from './movement-report';
 import type { ComputeReport } from './report';
 
-export const REPORT_KINDS = ['maintenance', 'inventory', 'financial', 'fleet', 'holdings', 'ledger', 'movements'] as const;
+export const REPORT_KINDS = [
+  'maintenance',
+  'inventory',
+  'financial',
+  'fleet',
+  'holdings',
+  'ledger',
+  'movements',
+] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
 export const isReportKind = (kind: string): kind is ReportKind => REPORT_KINDS.some((each) => each === kind);

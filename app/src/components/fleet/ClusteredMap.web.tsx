@@ -59,10 +59,16 @@ function showClusters(map: L.Map, points: readonly MapPoint[], palette: Palette)
       const open = () => {
         const zoom = 'cluster' in found ? index.getClusterExpansionZoom(found.cluster_id) : Infinity;
         if (zoom <= MAX_ZOOM) return map.setView([lat, lng], zoom);
-        const here = 'cluster' in found ? index.getLeaves(found.cluster_id, MOST_IN_POPUP).map((leaf) => leaf.properties) : [found];
+        const here =
+          'cluster' in found
+            ? index.getLeaves(found.cluster_id, MOST_IN_POPUP).map((leaf) => leaf.properties)
+            : [found];
         return map.openPopup(popup(here, count), [lat, lng]);
       };
-      L.marker([lat, lng], { icon: pin(count, palette), title: 'cluster' in found ? `${count} locations` : found.title })
+      L.marker([lat, lng], {
+        icon: pin(count, palette),
+        title: 'cluster' in found ? `${count} locations` : found.title,
+      })
         .on('click', open)
         .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && open())
         .addTo(layer);

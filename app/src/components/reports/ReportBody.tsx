@@ -37,7 +37,10 @@ export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportF
           </Card>
         ))}
       </Grid>
-      <ExportButtons name={reportFileName(kind, filter)} document={() => reportDocument(db, kind, filter, report, today)} />
+      <ExportButtons
+        name={reportFileName(kind, filter)}
+        document={() => reportDocument(db, kind, filter, report, today)}
+      />
       {chart.bars.some(({ value }) => value > 0) && (
         <Section title={chart.title} icon="bar-chart" tone={tone}>
           <BarChart bars={chart.bars.map((bar) => ({ ...bar, tone }))} />

@@ -28,9 +28,21 @@ export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onC
   return (
     <>
       <PillBar>
-        <FilterPill label="Unit" all="All units" options={units} value={filter.unitId} onChange={(unitId) => change({ unitId })} />
+        <FilterPill
+          label="Unit"
+          all="All units"
+          options={units}
+          value={filter.unitId}
+          onChange={(unitId) => change({ unitId })}
+        />
         {byPerson && (
-          <FilterPill label="Person" all="Everyone" options={people} value={filter.userId} onChange={(userId) => change({ userId })} />
+          <FilterPill
+            label="Person"
+            all="Everyone"
+            options={people}
+            value={filter.userId}
+            onChange={(userId) => change({ userId })}
+          />
         )}
         {presets.map(({ label, from, to }) => (
           <Pill key={label} label={label} selected={label === chosen?.label} onPress={() => change({ from, to })} />

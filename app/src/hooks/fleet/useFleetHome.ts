@@ -12,7 +12,11 @@ export function useFleetHome(): HomePart {
   const runs = role === 'driver' ? runsOfTheDay(db, today) : [];
   const toFinish = runs.filter(({ run }) => nextRunStatuses(db.actor, run, today).includes('done'));
   const toStart = runs.filter(({ run }) => run.status === 'planned');
-  const names = (some: typeof runs) => some.slice(0, 3).map(({ route }) => route.name).join(', ') + (some.length > 3 ? '…' : '');
+  const names = (some: typeof runs) =>
+    some
+      .slice(0, 3)
+      .map(({ route }) => route.name)
+      .join(', ') + (some.length > 3 ? '…' : '');
   const openRuns = () => nav.navigate('Runs');
   return {
     rows: [

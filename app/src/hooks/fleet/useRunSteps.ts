@@ -25,7 +25,8 @@ export function useRunSteps(run: Run): (step: RunStep, withPosition?: boolean) =
     const targetId = step.vehicleId ?? run.vehicleId;
     const read = targetId !== null && typeof step.km === 'number' && { targetId, km: step.km };
     const problem = read && readingProblem(db, { targetType: 'vehicle', ...read }, read.km, clock.now());
-    const question = problem && problem.kind === 'jump' && { title: 'Is the odometer right?', message: problem.message };
+    const question = problem &&
+      problem.kind === 'jump' && { title: 'Is the odometer right?', message: problem.message };
     const confirmJump = !!question && (await confirm({ ...question, confirm: 'Confirm reading' }));
     const position = read && withPosition ? await currentPosition() : undefined;
 

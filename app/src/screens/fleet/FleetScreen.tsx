@@ -37,7 +37,13 @@ export function FleetScreen() {
       filters={
         <PillBar>
           {units.length > 1 && (
-            <FilterPill label="Unit" all="All units" options={units} value={unit} onChange={(id) => narrow({ unit: id })} />
+            <FilterPill
+              label="Unit"
+              all="All units"
+              options={units}
+              value={unit}
+              onChange={(id) => narrow({ unit: id })}
+            />
           )}
           <Pills
             options={[

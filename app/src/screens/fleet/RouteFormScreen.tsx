@@ -19,7 +19,10 @@ const FIELDS = ['name', 'kind', 'unitId', 'vehicleId', 'scheduleDays'] as const;
 type Values = Record<(typeof FIELDS)[number], unknown> & { areas: string | null };
 
 const toPayload = (values: Values) =>
-  ({ ...values, areas: (values.areas ?? '').split('\n').filter((line) => line.trim() !== '') }) as Payload<'route create'>;
+  ({
+    ...values,
+    areas: (values.areas ?? '').split('\n').filter((line) => line.trim() !== ''),
+  }) as Payload<'route create'>;
 
 export function RouteFormScreen({ route: { params } }: ScreenProps<'RouteForm'>) {
   const nav = useNav();

@@ -62,7 +62,9 @@ export function RouteListScreen() {
       empty={{
         icon: 'navigate-outline',
         title: 'No routes yet',
-        message: add ? 'Add a route, and its runs appear on the days you choose.' : 'Routes show here once a manager adds them.',
+        message: add
+          ? 'Add a route, and its runs appear on the days you choose.'
+          : 'Routes show here once a manager adds them.',
         action: add,
       }}
       add={routes.length > 0 && add}

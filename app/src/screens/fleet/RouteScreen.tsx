@@ -17,7 +17,9 @@ import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { dotted } from '../../utils/lists';
 
-export const RouteScreen = ({ route }: ScreenProps<'Route'>) => <RouteDetail key={route.params.id} id={route.params.id} />;
+export const RouteScreen = ({ route }: ScreenProps<'Route'>) => (
+  <RouteDetail key={route.params.id} id={route.params.id} />
+);
 
 export function RouteDetail({ id }: { id: string }) {
   const nav = useNav();
@@ -46,9 +48,14 @@ export function RouteDetail({ id }: { id: string }) {
         tone,
         title: dotted(label, runKmText(run)),
         detail: run.reason,
-        byline: dotted(format.date(run.date), run.driverId && userName(db, run.driverId), db.get('vehicle', run.vehicleId)?.plate),
+        byline: dotted(
+          format.date(run.date),
+          run.driverId && userName(db, run.driverId),
+          db.get('vehicle', run.vehicleId)?.plate,
+        ),
         pending: db.isPending('routeRun', run.id),
-        action: run.status === 'planned' && may('routeRun status') && { label: 'Mark as skipped', onPress: () => excuse(run.id) },
+        action: run.status === 'planned' &&
+          may('routeRun status') && { label: 'Mark as skipped', onPress: () => excuse(run.id) },
       };
     });
   const addRun = () => perform('Run added', ['routeRun create', runIdOf(id, today), { routeId: id, date: today }]);

@@ -1,5 +1,6 @@
 import { unitName } from '@fmm/core';
 import { useState } from 'react';
+import { Attachments } from '../../components/attachments/Attachments';
 import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
 import { Trips } from '../../components/fleet/Trips';
 import { DetailFrame } from '../../components/frames/DetailFrame';
@@ -8,6 +9,8 @@ import { Readings } from '../../components/meters/Readings';
 import { ReadingSheet } from '../../components/meters/ReadingSheet';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
+import { MaintenanceHistory } from '../../components/work-orders/MaintenanceHistory';
+import { TargetOrders } from '../../components/work-orders/TargetOrders';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
@@ -44,7 +47,11 @@ export function VehicleDetail({ id }: { id: string }) {
           kind: 'primary',
           onPress: () => setLogging(true),
         },
-        //DEFECT
+        may('workOrder create') && {
+          label: 'Report a defect',
+          icon: 'warning-outline',
+          onPress: () => nav.navigate('WorkOrderForm', target),
+        },
       ]}
     >
       <Section title="Details" icon="information">
@@ -60,8 +67,11 @@ export function VehicleDetail({ id }: { id: string }) {
           />
         ))}
       </Section>
+      <TargetOrders {...target} />
       <Readings {...target} />
+      <MaintenanceHistory {...target} />
       <Trips vehicleId={id} />
+      <Attachments parentType="vehicle" parentId={id} />
       {logging && <ReadingSheet {...target} onClose={() => setLogging(false)} />}
     </DetailFrame>
   );

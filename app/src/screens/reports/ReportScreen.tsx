@@ -1,4 +1,12 @@
-import { dayPresets, isReportKind, periodPresets, periodProblem, REPORTS, type ReportFilter, type ReportKind } from '@fmm/core';
+import {
+  dayPresets,
+  isReportKind,
+  periodPresets,
+  periodProblem,
+  REPORTS,
+  type ReportFilter,
+  type ReportKind,
+} from '@fmm/core';
 import { useMemo } from 'react';
 import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';

@@ -1,0 +1,2 @@
+// Metro bundles a stylesheet that the web build imports.
+declare module '*.css';

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { TestWorld } from '../testing';
+import { tripsOf } from './trips';
+
+function withVan() {
+  const world = new TestWorld();
+  return { world, van: world.add('vehicle', { plate: 'AB-12 CD', unitId: world.unitA, odometerKm: 50_000 }) };
+}
+
+test('a later reading is checked against the starting odometer', () => {
+  const { world, van } = withVan();
+  expect(world.attempt(['odometerReading create', world.newId(), { vehicleId: van.id, km: 49_900 }])).toMatchObject({
+    result: 'rejected',
+    reason: expect.stringContaining('50,000 km'),
+  });
+});
+
+test('a plate is taken however it is spelt, until its vehicle is deleted', () => {
+  const { world, van } = withVan();
+  const twin = { plate: 'ab12cd', unitId: world.unitB };
+  expect(world.attempt(['vehicle create', world.newId(), twin])).toMatchObject({ reason: 'AB-12 CD is already in the fleet' });
+  world.must(['vehicle delete', van.id, {}]);
+  expect(world.add('vehicle', twin)).toMatchObject({ model: '', year: null, odometerKm: 0, status: 'active' });
+});
+
+test('an edit cannot turn the odometer back, and a driver cannot edit at all', () => {
+  const { world, van } = withVan();
+  expect(world.attempt(['vehicle update', van.id, { odometerKm: 1 }]).result).toBe('rejected');
+  expect(world.attempt(['vehicle update', van.id, { model: 'Van' }], world.member('driver', [world.unitA])).result).toBe('rejected');
+  expect(world.get('vehicle', van.id)).toEqual(van);
+});
+
+test('a vehicle that has been driven is made inactive, not deleted', () => {
+  const { world, van } = withVan();
+  world.add('odometerReading', { vehicleId: van.id, km: 50_010 });
+  expect(world.attempt(['vehicle delete', van.id, {}])).toMatchObject({ reason: expect.stringContaining('Mark it inactive') });
+});
+
+test('trips lie between readings, and close up when one is voided', () => {
+  const { world, van } = withVan();
+  const driver = world.member('driver', [world.unitA]);
+  const [, , wrong] = [50_040, 50_040, 50_090, 50_100].map((km) => world.add('odometerReading', { vehicleId: van.id, km }, driver));
+  const trips = () => tripsOf(world, van.id).map(({ km, end }) => [km, end.userId]);
+  expect(trips()).toEqual([40, 50, 10].map((km) => [km, driver.id]));
+  world.must(['odometerReading void', wrong.id, {}]);
+  expect(trips()).toEqual([40, 60].map((km) => [km, driver.id]));
+});
