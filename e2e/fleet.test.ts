@@ -17,7 +17,11 @@ test('acceptance check 9: a vehicle at 50,000 km rejects a reading of 49,900', a
   await person.fill({ 'Reading (km)': '50120' });
   await person.tap('Save reading');
   await person.sees('50,000 km → 50,120 km');
-  const readings = async () => (await admin.records()).all('odometerReading').map(({ km }) => km).sort();
+  const readings = async () =>
+    (await admin.records())
+      .all('odometerReading')
+      .map(({ km }) => km)
+      .sort();
   await expect.poll(readings).toEqual([50_000, 50_120]);
 });
 
@@ -59,16 +63,25 @@ test("a driver's day offline: one run driven, one skipped, a defect reported, an
 
   await driver.open('/fleet/map');
   await driver.page.getByTitle('2 locations').click();
-  await expect.poll(() => driver.page.locator('.leaflet-popup').innerText()).toContain('<b>VAN · 52,500 km · Deliveries');
+  await expect
+    .poll(() => driver.page.locator('.leaflet-popup').innerText())
+    .toContain('<b>VAN · 52,500 km · Deliveries');
 
   await driver.goOnline();
   const records = await admin.records();
-  expect(records.all('routeRun').map(({ status, endKm, reason }) => [status, endKm, reason]).sort()).toEqual([
+  expect(
+    records
+      .all('routeRun')
+      .map(({ status, endKm, reason }) => [status, endKm, reason])
+      .sort(),
+  ).toEqual([
     ['done', 52_500, null],
     ['skipped', null, 'Bad weather'],
   ]);
   expect(records.get('vehicle', vehicleId).odometerKm).toBe(52_500);
-  expect(records.all('workOrder')).toMatchObject([{ title: 'Brake light out', type: 'corrective', targetId: vehicleId }]);
+  expect(records.all('workOrder')).toMatchObject([
+    { title: 'Brake light out', type: 'corrective', targetId: vehicleId },
+  ]);
 });
 
 test('a manager sets up a mowing route and adds a run, and a viewer can only read it', async () => {

@@ -12,7 +12,10 @@ async function exportCsv(person) {
 
 test('a viewer exports the financial report offline, and odd supplier names stay text', async () => {
   const { admin } = await foundTestTown(app.server);
-  for (const [supplierName, valueCents] of [['=1+1', 100_000], ['<b>Bold</b>', 25_050]]) {
+  for (const [supplierName, valueCents] of [
+    ['=1+1', 100_000],
+    ['<b>Bold</b>', 25_050],
+  ]) {
     const contractId = await admin.add('contract', { supplierName, originalValueCents: 1_000_000 });
     await admin.add('expense', { contractId, valueCents, description: 'Invoice' });
   }
@@ -35,7 +38,13 @@ test('a viewer exports the financial report offline, and odd supplier names stay
 test('an auditor finds what a unit held on a past day, and its ledger', async () => {
   const { admin, unitA, unitB } = await foundTestTown(app.server);
   const day = (offset) => addDays(new Date().toISOString().slice(0, 10), offset);
-  const id = await admin.add('asset', { tag: '00123', name: 'Projector', unitId: unitA, valueCents: 50_000, acquiredAt: '2020-01-01' });
+  const id = await admin.add('asset', {
+    tag: '00123',
+    name: 'Projector',
+    unitId: unitA,
+    valueCents: 50_000,
+    acquiredAt: '2020-01-01',
+  });
   await admin.must(['asset move', id, { fromUnitId: unitA, toUnitId: unitB, reason: 'Needed', movedAt: day(-5) }]);
   const person = await app.visit(admin, '/reports/holdings', { viewport: DESKTOP });
   const row = (name) => person.page.getByRole('row', { name }).first().waitFor();

@@ -11,7 +11,8 @@ function withRoute(options = {}) {
   const van = world.add('vehicle', { plate: 'VAN-1', unitId: world.unitA, odometerKm: 50_000 });
   const route = world.add('route', { name: 'North parks', kind: 'mowing', vehicleId: van.id, scheduleDays: [1, 3] });
   const id = runIdOf(route.id, MONDAY);
-  const step = (from, to, more = {}, actor = driver) => world.attempt(['routeRun status', id, { from, to, ...more }], actor);
+  const step = (from, to, more = {}, actor = driver) =>
+    world.attempt(['routeRun status', id, { from, to, ...more }], actor);
   return { world, driver, van, route, id, step };
 }
 
@@ -21,12 +22,22 @@ test("a run's kilometres become the vehicle's readings", () => {
   expect(step('planned', 'running', { km: 49_900 }).result).toBe('rejected');
   step('planned', 'running', { km: 50_005, lat: 52, lng: -1 });
   expect(step('running', 'done')).toMatchObject({ reason: 'Enter the odometer at the end' });
-  expect(step('running', 'done', { km: 50_001 })).toMatchObject({ reason: expect.stringContaining('started at 50,005 km') });
+  expect(step('running', 'done', { km: 50_001 })).toMatchObject({
+    reason: expect.stringContaining('started at 50,005 km'),
+  });
   expect(step('running', 'done', { km: 53_000 })).toMatchObject({ reason: expect.stringContaining('jump') });
   step('running', 'done', { km: 50_042 });
-  expect(world.get('routeRun', id)).toMatchObject({ status: 'done', driverId: driver.id, startKm: 50_005, endKm: 50_042 });
+  expect(world.get('routeRun', id)).toMatchObject({
+    status: 'done',
+    driverId: driver.id,
+    startKm: 50_005,
+    endKm: 50_042,
+  });
   expect(world.get('vehicle', van.id).odometerKm).toBe(50_042);
-  expect(readingsOfRoute(world, route.id).map(({ km, lat }) => [km, lat])).toEqual([[50_005, 52], [50_042, null]]);
+  expect(readingsOfRoute(world, route.id).map(({ km, lat }) => [km, lat])).toEqual([
+    [50_005, 52],
+    [50_042, null],
+  ]);
 });
 
 test('a second driver can neither start nor finish a run that is under way', () => {
@@ -34,13 +45,19 @@ test('a second driver can neither start nor finish a run that is under way', () 
   const other = world.member('driver', [world.unitA]);
   step('planned', 'running', { km: 50_000 });
   expect(step('planned', 'running', { km: 50_000 }, other).result).toBe('conflict');
-  expect(step('running', 'done', { km: 50_010 }, other)).toMatchObject({ reason: expect.stringContaining('or a manager') });
+  expect(step('running', 'done', { km: 50_010 }, other)).toMatchObject({
+    reason: expect.stringContaining('or a manager'),
+  });
   expect(step('running', 'done', { km: 50_010 }, world.admin).result).toBe('applied');
 });
 
 test("technicians, viewers and other units' drivers cannot start a run", () => {
   const { world, step } = withRoute();
-  for (const actor of [world.member('technician', [world.unitA]), world.member('viewer'), world.member('driver', [world.unitB])]) {
+  for (const actor of [
+    world.member('technician', [world.unitA]),
+    world.member('viewer'),
+    world.member('driver', [world.unitB]),
+  ]) {
     expect(step('planned', 'running', { km: 50_000 }, actor).result).toBe('rejected');
   }
 });
@@ -82,7 +99,10 @@ test("the weekday is the organisation's", () => {
 
 test('a day has one run, which cannot start early', () => {
   const { world, route, id } = withRoute();
-  expect(world.attempt(['routeRun create', id, { routeId: route.id }])).toMatchObject({ result: 'applied', writes: [] });
+  expect(world.attempt(['routeRun create', id, { routeId: route.id }])).toMatchObject({
+    result: 'applied',
+    writes: [],
+  });
   expect(world.attempt(['routeRun create', world.newId(), { routeId: route.id }]).result).toBe('conflict');
   const ahead = world.add('routeRun', { routeId: route.id, date: '2027-03-03' });
   expect(world.attempt(['routeRun status', ahead.id, { from: 'planned', to: 'running', km: 50_000 }])).toMatchObject({
@@ -99,8 +119,12 @@ test("a run left running stays on the next day's list", () => {
 test('a vehicle that changes unit comes off its routes, and a run under way can still finish', () => {
   const { world, van, route, step } = withRoute();
   step('planned', 'running', { km: 50_000 });
-  expect(world.attempt(['vehicle update', van.id, { unitId: world.unitB }])).toMatchObject({ notice: 'VAN-1 was taken off North parks' });
-  expect(world.attempt(['route update', route.id, { vehicleId: van.id }])).toMatchObject({ reason: 'VAN-1 is not a vehicle of Unit A' });
+  expect(world.attempt(['vehicle update', van.id, { unitId: world.unitB }])).toMatchObject({
+    notice: 'VAN-1 was taken off North parks',
+  });
+  expect(world.attempt(['route update', route.id, { vehicleId: van.id }])).toMatchObject({
+    reason: 'VAN-1 is not a vehicle of Unit A',
+  });
   step('running', 'done', { km: 50_020 });
   expect(world.get('vehicle', van.id).odometerKm).toBe(50_020);
 });

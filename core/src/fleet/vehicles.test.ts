@@ -18,7 +18,9 @@ test('a later reading is checked against the starting odometer', () => {
 test('a plate is taken however it is spelt, until its vehicle is deleted', () => {
   const { world, van } = withVan();
   const twin = { plate: 'ab12cd', unitId: world.unitB };
-  expect(world.attempt(['vehicle create', world.newId(), twin])).toMatchObject({ reason: 'AB-12 CD is already in the fleet' });
+  expect(world.attempt(['vehicle create', world.newId(), twin])).toMatchObject({
+    reason: 'AB-12 CD is already in the fleet',
+  });
   world.must(['vehicle delete', van.id, {}]);
   expect(world.add('vehicle', twin)).toMatchObject({ model: '', year: null, odometerKm: 0, status: 'active' });
 });
@@ -26,20 +28,26 @@ test('a plate is taken however it is spelt, until its vehicle is deleted', () =>
 test('an edit cannot turn the odometer back, and a driver cannot edit at all', () => {
   const { world, van } = withVan();
   expect(world.attempt(['vehicle update', van.id, { odometerKm: 1 }]).result).toBe('rejected');
-  expect(world.attempt(['vehicle update', van.id, { model: 'Van' }], world.member('driver', [world.unitA])).result).toBe('rejected');
+  expect(
+    world.attempt(['vehicle update', van.id, { model: 'Van' }], world.member('driver', [world.unitA])).result,
+  ).toBe('rejected');
   expect(world.get('vehicle', van.id)).toEqual(van);
 });
 
 test('a vehicle that has been driven is made inactive, not deleted', () => {
   const { world, van } = withVan();
   world.add('odometerReading', { vehicleId: van.id, km: 50_010 });
-  expect(world.attempt(['vehicle delete', van.id, {}])).toMatchObject({ reason: expect.stringContaining('Mark it inactive') });
+  expect(world.attempt(['vehicle delete', van.id, {}])).toMatchObject({
+    reason: expect.stringContaining('Mark it inactive'),
+  });
 });
 
 test('trips lie between readings, and close up when one is voided', () => {
   const { world, van } = withVan();
   const driver = world.member('driver', [world.unitA]);
-  const [, , wrong] = [50_040, 50_040, 50_090, 50_100].map((km) => world.add('odometerReading', { vehicleId: van.id, km }, driver));
+  const [, , wrong] = [50_040, 50_040, 50_090, 50_100].map((km) =>
+    world.add('odometerReading', { vehicleId: van.id, km }, driver),
+  );
   const trips = () => tripsOf(world, van.id).map(({ km, end }) => [km, end.userId]);
   expect(trips()).toEqual([40, 50, 10].map((km) => [km, driver.id]));
   world.must(['odometerReading void', wrong.id, {}]);

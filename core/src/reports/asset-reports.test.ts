@@ -9,10 +9,15 @@ const report = (world, kind, from, to, more = {}) => {
   return REPORTS[kind].compute(world, { from, to, ...more }, { timeZone, currency: 'EUR', today: to });
 };
 const totalsOf = ({ totals }) => totals.map(({ value }) => value);
-const holders = (world, date) => report(world, 'holdings', date, date).tables[1].rows.map(([tag, , unit]) => [tag, unit]);
+const holders = (world, date) =>
+  report(world, 'holdings', date, date).tables[1].rows.map(([tag, , unit]) => [tag, unit]);
 const move = (world, { id }, toUnitId, more = {}, actor = world.admin) =>
-  world.must(['asset move', id, { fromUnitId: world.get('asset', id).unitId, toUnitId, reason: 'Needed', ...more }], actor);
-const dispose = (world, { id }) => world.must(['asset status', id, { from: 'in_use', to: 'disposed', reason: 'Broken' }]);
+  world.must(
+    ['asset move', id, { fromUnitId: world.get('asset', id).unitId, toUnitId, reason: 'Needed', ...more }],
+    actor,
+  );
+const dispose = (world, { id }) =>
+  world.must(['asset status', id, { from: 'in_use', to: 'disposed', reason: 'Broken' }]);
 
 test('an asset worth 500.00 that moves on 5 January is under A on 31 December, and out of A and into B in January', () => {
   const world = new TestWorld({ now: '2026-12-01T09:00:00.000Z' });
@@ -49,7 +54,10 @@ test('an asset is on the books from its purchase, its registration or its first 
   move(world, register('moved'), world.unitB, { movedAt: '2027-02-10' });
   expect(holders(world, '2020-05-31')).toEqual([]);
   expect(holders(world, '2027-02-09')).toEqual([['bought', 'Unit A']]);
-  expect(holders(world, '2027-02-28')).toEqual([['bought', 'Unit A'], ['moved', 'Unit B']]);
+  expect(holders(world, '2027-02-28')).toEqual([
+    ['bought', 'Unit A'],
+    ['moved', 'Unit B'],
+  ]);
   expect(holders(world, '2027-03-01')).toHaveLength(3);
 });
 
@@ -58,8 +66,13 @@ test('the inventory and the movement log add up, for all units, one unit and one
   const { unitA, unitB } = world;
   const unitC = world.add('unit', { name: 'Unit C' }).id;
   const porter = world.member('technician', [unitA]);
-  const register = (tag, category, valueCents) => world.add('asset', { tag, name: category, category, valueCents, unitId: unitA });
-  const [desk, chair, laptop] = [register('1', 'Furniture', 20_000), register('2', 'Furniture', 5_050), register('3', 'IT', 90_000)];
+  const register = (tag, category, valueCents) =>
+    world.add('asset', { tag, name: category, category, valueCents, unitId: unitA });
+  const [desk, chair, laptop] = [
+    register('1', 'Furniture', 20_000),
+    register('2', 'Furniture', 5_050),
+    register('3', 'IT', 90_000),
+  ];
   world.now = '2027-02-10T09:00:00.000Z';
   register('4', 'IT', null);
   move(world, desk, unitB, {}, porter);
@@ -69,13 +82,26 @@ test('the inventory and the movement log add up, for all units, one unit and one
   const february = (kind, more) => report(world, kind, '2027-02-01', '2027-02-28', more);
 
   expect(totalsOf(february('inventory'))).toEqual([3, 110_000, 1, 1]);
-  expect(february('inventory').tables[1].rows).toEqual([['Furniture', 1, 20_000], ['IT', 2, 90_000]]);
+  expect(february('inventory').tables[1].rows).toEqual([
+    ['Furniture', 1, 20_000],
+    ['IT', 2, 90_000],
+  ]);
   expect(totalsOf(february('inventory', { unitId: unitB }))).toEqual([1, 90_000, 0, 0]);
   expect(totalsOf(report(world, 'holdings', '2027-01-31', '2027-01-31'))).toEqual([3, 115_050, 1, 0]);
   expect(totalsOf(february('movements'))).toEqual([3, 2, 130_000, 0]);
   expect(totalsOf(february('movements', { unitId: unitC }))).toEqual([1, 1, 20_000, 0]);
   expect(february('movements', { userId: porter.id }).tables[0].rows).toEqual([
-    ['2027-02-10', '1', 'Furniture', 'Unit A', 'Unit B', 'Needed', world.get('user', porter.id).displayName, null, 20_000],
+    [
+      '2027-02-10',
+      '1',
+      'Furniture',
+      'Unit A',
+      'Unit B',
+      'Needed',
+      world.get('user', porter.id).displayName,
+      null,
+      20_000,
+    ],
   ]);
   expect(february('movements').tables[0].rows[2][7]).toBe('#1');
   expect(totalsOf(report(world, 'movements', '2027-01-01', '2027-01-31'))).toEqual([0, 0, 0, 0]);
@@ -83,10 +109,13 @@ test('the inventory and the movement log add up, for all units, one unit and one
 
 const ACTS = ['register', 'register', 'move', 'move', 'transfer', 'send', 'receive', 'refuse', 'reverse', 'dispose'];
 const FIRST_DAY = '2027-03-01';
-const steps = fc.array(fc.record({ act: fc.constantFrom(...ACTS), which: fc.nat(50), unit: fc.nat(2), back: fc.nat(5) }), {
-  minLength: 20,
-  maxLength: 45,
-});
+const steps = fc.array(
+  fc.record({ act: fc.constantFrom(...ACTS), which: fc.nat(50), unit: fc.nat(2), back: fc.nat(5) }),
+  {
+    minLength: 20,
+    maxLength: 45,
+  },
+);
 
 function perform(world, units, { act, which, unit, back }, day, backDating) {
   const pick = (entity) => world.all(entity)[which % world.all(entity).length];
@@ -94,11 +123,20 @@ function perform(world, units, { act, which, unit, back }, day, backDating) {
   const earlier = backDating && back > 0 ? addDays(day, -back) : undefined;
   if (act === 'register' || !asset) {
     const valueCents = which % 5 === 0 ? null : 1000 + which * 37;
-    return world.add('asset', { tag: world.newId(), name: 'Thing', unitId: units[unit], valueCents, acquiredAt: earlier });
+    return world.add('asset', {
+      tag: world.newId(),
+      name: 'Thing',
+      unitId: units[unit],
+      valueCents,
+      acquiredAt: earlier,
+    });
   }
   const way = { fromUnitId: asset.unitId, toUnitId: units[unit], reason: 'Needed' };
   const neighbours = world.find('asset', 'unitId', asset.unitId).map(({ id }) => id);
-  const answer = [transfer?.id ?? asset.id, { assetIds: transfer?.lines.map(({ assetId }) => assetId) ?? [], note: 'Seen' }];
+  const answer = [
+    transfer?.id ?? asset.id,
+    { assetIds: transfer?.lines.map(({ assetId }) => assetId) ?? [], note: 'Seen' },
+  ];
   const intents = {
     move: ['asset move', asset.id, { ...way, movedAt: earlier }],
     transfer: ['transfer create', world.newId(), { ...way, assetIds: neighbours }],

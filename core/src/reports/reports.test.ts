@@ -46,13 +46,20 @@ test('the maintenance report counts each job once, under the unit where it was d
   finish(world, late, 1, 11_100);
 
   const all = march(world, 'maintenance');
-  expect(totalsOf(all)).toEqual({ 'Orders opened': 4, 'Jobs done': 3, 'Open at the end': 2, 'Cost of jobs done': 2513 + 8000 + 700 });
+  expect(totalsOf(all)).toEqual({
+    'Orders opened': 4,
+    'Jobs done': 3,
+    'Open at the end': 2,
+    'Cost of jobs done': 2513 + 8000 + 700,
+  });
   expect(tableOf(all, 'By unit').rows).toEqual([
     ['Unit A', 1, 1, 1, 0, 1, 3213],
     ['Unit B', 3, 0, 1, 1, 1, 8000],
   ]);
   expect(tableOf(all, 'Jobs done').totals.at(-1)).toBe(11_213);
-  expect(tableOf(march(world, 'maintenance', { unitId: unitA }), 'Jobs done').rows.map((row) => row.slice(1, 5))).toEqual([
+  expect(
+    tableOf(march(world, 'maintenance', { unitId: unitA }), 'Jobs done').rows.map((row) => row.slice(1, 5)),
+  ).toEqual([
     ['#2 Leaking pump', 'Corrective', 'P1 Pump', 'Unit A'],
     ['Preventive maintenance', 'Preventive', 'P1 Pump', 'Unit A'],
   ]);
@@ -60,10 +67,12 @@ test('the maintenance report counts each job once, under the unit where it was d
 
 function withContracts(suppliers = ['Roofers', 'Lifts']) {
   const world = new TestWorld({ now: '2027-04-10T09:00:00.000Z' });
-  const contract = (supplierName, currency, originalValueCents) => world.add('contract', { supplierName, currency, originalValueCents }).id;
+  const contract = (supplierName, currency, originalValueCents) =>
+    world.add('contract', { supplierName, currency, originalValueCents }).id;
   const [euros, dollars] = [contract(suppliers[0], 'EUR', 1_000_000), contract(suppliers[1], 'USD', 500_000)];
   const workOrderId = world.add('workOrder', { title: 'Leaking roof', unitId: world.unitB }).id;
-  const spend = (contractId, date, valueCents, more = {}) => world.add('expense', { contractId, date, valueCents, description: 'Invoice', ...more });
+  const spend = (contractId, date, valueCents, more = {}) =>
+    world.add('expense', { contractId, date, valueCents, description: 'Invoice', ...more });
   world.add('contractAdjustment', { contractId: euros, kind: 'addendum', valueCents: 200_000 });
   spend(euros, '2027-02-28', 7_000);
   spend(euros, '2027-03-01', 100_000, { workOrderId });
@@ -83,9 +92,18 @@ test('the financial report keeps currencies apart, and shows what no unit bears 
     'Balance today (EUR)': 1_200_000 - 135_050,
     'Cost of jobs done': 0,
   });
-  expect(tableOf(all, 'By unit (EUR)').rows).toEqual([['Unit B', 100_000, 0], ['Unallocated', 25_050, 0]]);
-  expect(tableOf(all, 'Contracts (USD)')).toMatchObject({ currency: 'USD', totals: ['Total', null, 40_000, 500_000, 40_000, 0, 460_000, null] });
-  expect(totalsOf(march(world, 'financial', { unitId: world.unitB }))).toMatchObject({ 'Spent (EUR)': 100_000, Expenses: 1 });
+  expect(tableOf(all, 'By unit (EUR)').rows).toEqual([
+    ['Unit B', 100_000, 0],
+    ['Unallocated', 25_050, 0],
+  ]);
+  expect(tableOf(all, 'Contracts (USD)')).toMatchObject({
+    currency: 'USD',
+    totals: ['Total', null, 40_000, 500_000, 40_000, 0, 460_000, null],
+  });
+  expect(totalsOf(march(world, 'financial', { unitId: world.unitB }))).toMatchObject({
+    'Spent (EUR)': 100_000,
+    Expenses: 1,
+  });
   expect(totalsOf(march(world, 'financial', { unitId: world.unitA }))).toMatchObject({ 'Spent (EUR)': 0, Expenses: 0 });
 });
 
@@ -134,7 +152,12 @@ test('the fleet report leaves kilometres and costs with the unit that had the ve
     ['VAN-1', 'Van', 'Unit B', 1, 250, 1, 3_000],
   ]);
   expect(tableOf(all, 'Routes').rows).toEqual([['Parks', 'Unit A', 1, 1, 1, 0, 30]]);
-  expect(totalsOf(march(world, 'fleet', { unitId: world.unitB }))).toEqual({ Kilometres: 250, Trips: 1, 'Runs done': 0, 'Maintenance cost': 3_000 });
+  expect(totalsOf(march(world, 'fleet', { unitId: world.unitB }))).toEqual({
+    Kilometres: 250,
+    Trips: 1,
+    'Runs done': 0,
+    'Maintenance cost': 3_000,
+  });
 });
 
 test.each(REPORT_KINDS)('the %s report of an empty organisation is all zeros', (kind) => {
@@ -144,7 +167,10 @@ test.each(REPORT_KINDS)('the %s report of an empty organisation is all zeros', (
 });
 
 test('a long chart gathers its small bars and keeps the sum', () => {
-  const bars = largestBars(Array.from({ length: 12 }, (_, at) => [`Unit ${at}`, at]), countFigure);
+  const bars = largestBars(
+    Array.from({ length: 12 }, (_, at) => [`Unit ${at}`, at]),
+    countFigure,
+  );
   expect(bars.map(({ value }) => value)).toEqual([11, 10, 9, 8, 7, 6, 5, 10]);
   expect(bars.at(-1).label).toBe('4 others');
 });

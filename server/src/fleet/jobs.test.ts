@@ -10,7 +10,11 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-const runDates = async (client) => (await client.records()).all('routeRun').map((run) => run.date).sort();
+const runDates = async (client) =>
+  (await client.records())
+    .all('routeRun')
+    .map((run) => run.date)
+    .sort();
 
 test('after days off, each scheduled day has one run, however often the job runs', async () => {
   const { admin, unitA } = await foundTestTown(server, { timeZone: 'Pacific/Auckland' });
