@@ -6,6 +6,7 @@ import { GestureRoot } from './src/components/ui/Gestures';
 import { SessionProvider } from './src/context/SessionContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { reportCrash } from './src/services/crash-reports';
 
 // Requests go out whatever the system says of the network, so that a failure can be explained.
 const queryClient = new QueryClient({
@@ -20,7 +21,7 @@ export default function App() {
     <GestureRoot>
       <SafeAreaProvider>
         <ThemeProvider>
-          <ErrorBoundary>
+          <ErrorBoundary onCrash={reportCrash}>
             <FeedbackHost>
               <QueryClientProvider client={queryClient}>
                 <SessionProvider>

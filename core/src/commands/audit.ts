@@ -20,6 +20,12 @@ export interface AuditEntry {
   at: Instant;
 }
 
+export interface AuditPage {
+  entries: AuditEntry[];
+  /** Asks for the next page. Null on the last. */
+  cursor: string | null;
+}
+
 export type AuditedChange = Pick<AuditEntry, 'entity' | 'entityId' | 'action' | 'diff'>;
 
 const BOOKKEEPING = new Set(['id', 'orgId', 'version', 'createdAt', 'createdBy', 'updatedAt']);

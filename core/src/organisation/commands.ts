@@ -1,16 +1,36 @@
 import type { Reaction } from '../commands/command';
-import { createOrganisation } from './create-organisation';
-import { createUnit, updateUnit } from './units';
-import { inviteUser, joinOrganisation, leaveOrganisation, updateUser } from './users';
+import { createOrganisation, updateOrganisation } from './create-organisation';
+import { eraseUser, keepAccount, renameSelf, requestDeletion } from './own-account';
+import { askForSupport, closeSupportMessage } from './support';
+import { archiveUnit, createUnit, restoreUnit, updateUnit } from './units';
+import {
+  inviteUser,
+  joinOrganisation,
+  leaveOrganisation,
+  renewInvitation,
+  updateUser,
+  withdrawInvitation,
+} from './users';
 
 export const organisationCommands = {
   'organisation create': createOrganisation,
+  'organisation update': updateOrganisation,
   'unit create': createUnit,
   'unit update': updateUnit,
+  'unit archive': archiveUnit,
+  'unit restore': restoreUnit,
   'user create': inviteUser,
   'user update': updateUser,
+  'user renew': renewInvitation,
+  'user delete': withdrawInvitation,
   'user join': joinOrganisation,
   'user leave': leaveOrganisation,
+  'user rename': renameSelf,
+  'user requestDeletion': requestDeletion,
+  'user keep': keepAccount,
+  'user erase': eraseUser,
+  'supportMessage create': askForSupport,
+  'supportMessage close': closeSupportMessage,
 };
 
 export const organisationReactions: Reaction[] = [];

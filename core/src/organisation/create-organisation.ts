@@ -1,7 +1,7 @@
 import { command } from '../commands/command';
 import * as field from '../values/fields';
 import { isTimeZone } from '../values/zones';
-import { SERVER_ONLY } from './model';
+import { ADMINS, SERVER_ONLY } from './model';
 
 export const organisationFields = {
   name: field.filledText('Name'),
@@ -39,6 +39,18 @@ export const createOrganisation = command({
       invitedAt: null,
       joinedAt: ctx.now,
       leftAt: null,
+      deletionRequestedAt: null,
+      erasedAt: null,
     });
+  },
+});
+
+export const updateOrganisation = command({
+  act: "change the organisation's details",
+  roles: ADMINS,
+  payload: field.shape(organisationFields),
+  run(ctx, id, changes) {
+    ctx.need('organisation', id);
+    ctx.update('organisation', id, { ...changes, name: changes.name?.trim() });
   },
 });

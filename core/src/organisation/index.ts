@@ -1,5 +1,6 @@
 export { newOrganisationSchema } from './create-organisation';
 export * from './model';
 export * from './names';
-export { unitNameKey } from './units';
-export { emailKey, INVITATION_DAYS, isOpenInvitation } from './users';
+export { isErasable } from './own-account';
+export { unitHoldings, unitNameKey } from './units';
+export { emailKey, INVITATION_DAYS, invitationText, isOpenInvitation, standingOf, type Standing } from './users';

@@ -46,12 +46,24 @@ export interface User extends Stamped {
   invitedAt: Instant | null;
   joinedAt: Instant | null;
   leftAt: Instant | null;
+  deletionRequestedAt: Instant | null;
+  /** When the name, the address and the sign-in were removed. The id stays, for the history. */
+  erasedAt: Instant | null;
 }
+
+/** A call for help, from its author to the administrators. */
+export interface SupportMessage extends Stamped {
+  text: string;
+  handledAt: Instant | null;
+}
+
+export const DELETED_USER = 'Deleted user';
 
 export interface OrganisationRecords {
   organisation: Organisation;
   unit: Unit;
   user: User;
+  supportMessage: SupportMessage;
 }
 
 export const organisationEntities: EntityTable<OrganisationRecords> = {
@@ -60,6 +72,12 @@ export const organisationEntities: EntityTable<OrganisationRecords> = {
   user: {
     noun: 'user',
     personal: ['email', 'displayName'],
-    redact: (actor, user) => (actor.role === 'admin' || actor.id === user.id ? user : { ...user, email: null }),
+    redact: (actor, user) =>
+      actor.role === 'admin' || actor.id === user.id ? user : { ...user, email: null, deletionRequestedAt: null },
+  },
+  supportMessage: {
+    noun: 'support message',
+    personal: ['text'],
+    audience: (actor, message) => actor.role === 'admin' || actor.id === message.createdBy,
   },
 };

@@ -3,7 +3,7 @@ import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { DAY_MS, type Instant } from '../values/dates';
 import * as field from '../values/fields';
-import { ADMINS, ROLES, SERVER_ONLY, type User } from './model';
+import { ADMINS, DELETED_USER, ROLES, SERVER_ONLY, type User } from './model';
 
 export const INVITATION_DAYS = 30;
 
@@ -15,9 +15,24 @@ export const isOpenInvitation = (user: User, now: Instant): boolean =>
   !user.joinedAt &&
   Date.parse(now) - Date.parse(user.invitedAt ?? '') < INVITATION_DAYS * DAY_MS;
 
+export type Standing = 'active' | 'invited' | 'expired' | 'deactivated' | 'left' | 'erased';
+
+export function standingOf(user: User, now: Instant): Standing {
+  if (user.erasedAt) return 'erased';
+  if (user.leftAt) return 'left';
+  if (!user.active) return 'deactivated';
+  if (user.joinedAt) return 'active';
+  return isOpenInvitation(user, now) ? 'invited' : 'expired';
+}
+
+/** What an invitation says, whether it is shared or mailed. Its link grants nothing by itself. */
+export const invitationText = (organisationName: string, email: string | null, link: string): string =>
+  `You are invited to join ${organisationName} in Facility Maintenance. ` +
+  `Within ${INVITATION_DAYS} days, sign in with the Google account of ${email} at ${link}`;
+
 const accessFields = { role: field.choice('Role', ROLES), unitIds: field.ids('Units', 2000) };
 
-function keepAnAdmin(ctx: Context): void {
+export function keepAnAdmin(ctx: Context): void {
   const hasAdmin = ctx.find('user', 'role', 'admin').some((user) => user.active && user.joinedAt);
   if (!hasAdmin) reject('An organisation must keep one active administrator');
 }
@@ -41,13 +56,15 @@ export const inviteUser = command({
     ctx.needAll('unit', unitIds);
     ctx.create('user', id, {
       email: address,
-      displayName: displayName?.trim() ?? address.slice(0, address.indexOf('@')),
+      displayName: displayName?.trim() ?? address.slice(0, Math.min(60, address.indexOf('@'))),
       role,
       unitIds: [...new Set(unitIds)],
       active: true,
       invitedAt: ctx.now,
       joinedAt: null,
       leftAt: null,
+      deletionRequestedAt: null,
+      erasedAt: null,
     });
   },
 });
@@ -59,8 +76,34 @@ export const updateUser = command({
   run(ctx, id, changes) {
     if (ctx.need('user', id).leftAt) reject('This person has left. Invite them again to bring them back.');
     ctx.needAll('unit', changes.unitIds ?? []);
-    ctx.update('user', id, changes);
+    const { displayName, unitIds } = changes;
+    ctx.update('user', id, { ...changes, displayName: displayName?.trim(), unitIds: unitIds && [...new Set(unitIds)] });
     keepAnAdmin(ctx);
+  },
+});
+
+function checkInvitation(ctx: Context, id: string): void {
+  if (ctx.need('user', id).joinedAt) reject('This person has joined. Deactivate them to end their access.');
+}
+
+export const renewInvitation = command({
+  act: 'renew an invitation',
+  roles: ADMINS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    checkInvitation(ctx, id);
+    ctx.update('user', id, { invitedAt: ctx.now, active: true });
+  },
+});
+
+export const withdrawInvitation = command({
+  act: 'withdraw an invitation',
+  roles: ADMINS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    checkInvitation(ctx, id);
+    ctx.update('user', id, { email: null, displayName: DELETED_USER, active: false }, { action: 'delete' });
+    ctx.remove('user', id);
   },
 });
 

@@ -1,5 +1,7 @@
 import { reaction, type Reaction } from '../commands/command';
 import type { Context } from '../commands/context';
+import type { User } from '../organisation/model';
+import { dateIn, endOfDay } from '../values/zones';
 import { canBeAssigned } from './access';
 import { TARGETS, type Departure, type WorkOrder } from './model';
 import { isUnfinished, recordStatusChange, setOrderStatus } from './order-writes';
@@ -13,7 +15,8 @@ function noteDeparture(ctx: Context, order: WorkOrder, left: Omit<Departure, 'at
 
 function dropAssigneeWhoLostSight(ctx: Context, order: WorkOrder): void {
   const { id, status, assigneeId } = order;
-  const assignee = ctx.get('user', assigneeId);
+  // A withdrawn invitation is a deleted user, who must be taken off too.
+  const assignee = assigneeId && (ctx.source.get('user', assigneeId) as User | undefined);
   if (!assignee || !isUnfinished(order) || canBeAssigned(ctx.source, assignee, order)) return;
   const reason = 'The assignee can no longer work on this order';
   noteDeparture(ctx, order, { unitId: null, assigneeId });
@@ -53,4 +56,19 @@ const assigneeChanges = reaction('user', (ctx, user, before) => {
   for (const order of ctx.find('workOrder', 'assigneeId', user.id)) dropAssigneeWhoLostSight(ctx, order);
 });
 
-export const followingReactions: Reaction[] = [...ordersFollowTargets, orderChangesPlace, assigneeChanges];
+/** An order is due at the end of a day, and keeps that day when the organisation changes its zone. */
+const dueDatesFollowZone = reaction('organisation', (ctx, { timeZone }, before) => {
+  if (!before || before.timeZone === timeZone) return;
+  for (const { id, dueAt } of ctx.all('workOrder')) {
+    const day = dueAt && dateIn(dueAt, before.timeZone);
+    if (day && dueAt === endOfDay(day, before.timeZone))
+      ctx.update('workOrder', id, { dueAt: endOfDay(day, timeZone) });
+  }
+});
+
+export const followingReactions: Reaction[] = [
+  ...ordersFollowTargets,
+  orderChangesPlace,
+  assigneeChanges,
+  dueDatesFollowZone,
+];

@@ -1,3 +1,4 @@
 import type { Job } from '../jobs/job';
+import { sendWaitingMail } from './mail';
 
-export const organisationJobs: Job[] = [];
+export const organisationJobs: Job[] = [{ name: 'mail', everyMs: 60_000, run: sendWaitingMail }];

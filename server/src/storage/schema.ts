@@ -75,6 +75,8 @@ export interface Schema {
   account: AccountRow;
   session: SecretRow;
   signInLink: SecretRow;
+  /** Mail that has gone, or that a process is sending now. */
+  sentMail: { orgId: string; key: string; at: string };
 }
 
 /** The database or a transaction on it. Inside a transaction, using the database itself would hang. */

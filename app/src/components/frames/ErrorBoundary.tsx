@@ -2,11 +2,18 @@ import { Component, type ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import { WelcomeFrame } from './WelcomeFrame';
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class ErrorBoundary extends Component<
+  { children: ReactNode; onCrash?: (error: unknown) => void },
+  { crashed: boolean }
+> {
   override state = { crashed: false };
 
   static getDerivedStateFromError() {
     return { crashed: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    this.props.onCrash?.(error);
   }
 
   override render() {

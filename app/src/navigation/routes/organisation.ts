@@ -1,10 +1,29 @@
+import { ADMINS } from '@fmm/core';
+import { AuditScreen } from '../../screens/organisation/AuditScreen';
+import { SupportInboxScreen } from '../../screens/organisation/SupportInboxScreen';
+import { UnitListScreen } from '../../screens/organisation/UnitListScreen';
+import { UserFormScreen } from '../../screens/organisation/UserFormScreen';
+import { UserListScreen } from '../../screens/organisation/UserListScreen';
+import { UserScreen } from '../../screens/organisation/UserScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
-import type { RouteTable } from '../route';
+import type { PaneParams, RouteTable } from '../route';
 
 export type OrganisationRoutes = {
   Settings: undefined;
+  Users: PaneParams | undefined;
+  User: { id: string };
+  UserForm: { id?: string } | undefined;
+  Units: undefined;
+  Audit: { userId?: string; entity?: string; entityId?: string; from?: string; to?: string } | undefined;
+  SupportInbox: undefined;
 };
 
 export const organisationRoutes: RouteTable<OrganisationRoutes> = {
   Settings: { path: 'settings', title: 'Settings', screen: SettingsScreen },
+  Users: { path: 'users', title: 'Users and roles', screen: UserListScreen, roles: ADMINS },
+  User: { path: 'users/:id', title: 'User', screen: UserScreen, roles: ADMINS },
+  UserForm: { path: 'users/form', title: 'User form', screen: UserFormScreen, roles: ADMINS },
+  Units: { path: 'units', title: 'Units', screen: UnitListScreen, roles: ADMINS },
+  Audit: { path: 'audit-log', title: 'Audit log', screen: AuditScreen, roles: ADMINS },
+  SupportInbox: { path: 'support-messages', title: 'Support messages', screen: SupportInboxScreen, roles: ADMINS },
 };

@@ -1,11 +1,14 @@
 import { PageFrame } from '../../components/frames/PageFrame';
+import { AccountSection } from '../../components/settings/AccountSection';
+import { OrganisationSection } from '../../components/settings/OrganisationSection';
+import { ProfileSection } from '../../components/settings/ProfileSection';
+import { SupportSection } from '../../components/settings/SupportSection';
 import { Button } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { Pills } from '../../components/ui/Pills';
 import { Row } from '../../components/ui/Stack';
 import { useThemeChoice } from '../../context/ThemeContext';
-import { useSignOut } from '../../hooks/accounts/useSignOut';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useFormat } from '../../hooks/useFormat';
 import { optionsFrom } from '../../utils/lists';
@@ -16,7 +19,6 @@ export function SettingsScreen() {
   const theme = useThemeChoice();
   const { lastSyncedAt, syncNow } = useSyncStatus();
   const format = useFormat();
-  const signOut = useSignOut();
   return (
     <PageFrame title="Settings">
       <Section title="Theme" icon="contrast" tone="violet">
@@ -28,7 +30,10 @@ export function SettingsScreen() {
         <InfoRow icon="time-outline" label="Last sync" value={format.time(lastSyncedAt) ?? 'Not yet'} />
         <Button label="Sync now" icon="sync" onPress={syncNow} />
       </Section>
-      <Button kind="danger" label="Sign out" icon="log-out-outline" onPress={signOut} />
+      <ProfileSection />
+      <OrganisationSection />
+      <SupportSection />
+      <AccountSection />
     </PageFrame>
   );
 }

@@ -1,0 +1,84 @@
+import {
+  entityTitle,
+  fieldLabel,
+  isEntity,
+  isInstant,
+  recordLabel,
+  userName,
+  valueLabel,
+  type AuditAction,
+  type AuditEntry,
+  type FieldChange,
+  type Reader,
+} from '@fmm/core';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../hooks/useRecords';
+import type { Tone } from '../../theme';
+import type { IconName } from '../../types/look';
+import { dotted } from '../../utils/lists';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+export const ACTION_LOOKS: Record<AuditAction, { label: string; icon: IconName; tone: Tone }> = {
+  create: { label: 'Created', icon: 'add', tone: 'green' },
+  update: { label: 'Edited', icon: 'create', tone: 'blue' },
+  delete: { label: 'Deleted', icon: 'trash', tone: 'red' },
+  status: { label: 'Status', icon: 'flag', tone: 'violet' },
+  move: { label: 'Moved', icon: 'swap-horizontal', tone: 'amber' },
+  login: { label: 'Signed in', icon: 'log-in', tone: 'grey' },
+};
+
+export const auditedKind = ({ entity }: AuditEntry): string => (isEntity(entity) ? entityTitle(entity) : entity);
+
+export const auditedName = (db: Reader, entry: AuditEntry): string =>
+  (isEntity(entry.entity) && recordLabel(db, entry.entity, entry.entityId)) || `${auditedKind(entry)}, since deleted`;
+
+/** Fields that the app keeps for itself, and that would tell a reader nothing. */
+const INTERNAL = /^(departures|lastMovementId|\w+Key|qrValue)$/;
+
+/** Gives an entry's changes in words, each as a field's name and its values before and after. */
+export function useAuditChanges(): (entry: AuditEntry) => { field: string; text: string }[] {
+  const db = useRecords();
+  const format = useFormat();
+  const shown = (field: string, value: unknown) =>
+    typeof value === 'string' && isInstant(value) ? format.time(value) : valueLabel(db, field, value);
+  const inWords = (field: string, change: FieldChange): string => {
+    if (change.hidden) return 'changed (personal details are not logged)';
+    return `${'from' in change ? `${shown(field, change.from)} → ` : ''}${shown(field, change.to)}`;
+  };
+  return ({ diff }) =>
+    Object.entries(diff)
+      .filter(([field]) => !INTERNAL.test(field))
+      .map(([field, change]) => ({ field: fieldLabel(field), text: inWords(field, change) }));
+}
+
+interface AuditEntrySheetProps {
+  entry: AuditEntry;
+  onShowRecord: () => void;
+  onClose: () => void;
+}
+
+export function AuditEntrySheet({ entry, onShowRecord, onClose }: AuditEntrySheetProps) {
+  const db = useRecords();
+  const format = useFormat();
+  const changes = useAuditChanges()(entry);
+  return (
+    <Sheet
+      title={auditedName(db, entry)}
+      onClose={onClose}
+      footer={<Button label="Show this record's history" onPress={onShowRecord} />}
+    >
+      <Text tone="secondary">
+        {dotted(ACTION_LOOKS[entry.action].label, userName(db, entry.userId), format.time(entry.at))}
+      </Text>
+      {changes.map(({ field, text }) => (
+        <Stack key={field} gap="xs">
+          <Text variant="label">{field}</Text>
+          <Text selectable>{text}</Text>
+        </Stack>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { commands, counted, openUnits } from '@fmm/core';
+import { useState } from 'react';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useOrganisation, useRecords, useRoleMay } from '../../hooks/useRecords';
+import { changedFields } from '../../utils/form-values';
+import { dotted } from '../../utils/lists';
+import { TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { Section } from '../ui/Card';
+import { InfoRow } from '../ui/InfoRow';
+
+function OrganisationSheet({ onClose }: { onClose: () => void }) {
+  const { id, name, timeZone, currency } = useOrganisation();
+  const { save } = useChanges();
+  const [initial] = useState({ name, timeZone, currency });
+  return (
+    <FormSheet
+      title="Organisation"
+      initial={initial}
+      schema={commands['organisation update'].payload}
+      onSave={(values) => save(['organisation update', id, changedFields(initial, values)])}
+      onClose={onClose}
+    >
+      <TextField name="name" label="Name" />
+      <TextField
+        name="timeZone"
+        label="Time zone"
+        hint="Such as Europe/Lisbon. Days end by this clock."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField
+        name="currency"
+        label="Currency"
+        hint="Such as EUR. Amounts already entered are not converted."
+        autoCapitalize="characters"
+      />
+    </FormSheet>
+  );
+}
+
+export function OrganisationSection() {
+  const db = useRecords();
+  const nav = useNav();
+  const { name, timeZone, currency } = useOrganisation();
+  const mayEdit = useRoleMay()('organisation update');
+  const [editing, setEditing] = useState(false);
+  return (
+    <Section
+      title="Organisation"
+      icon="business"
+      tone="green"
+      action={mayEdit && { label: 'Edit', onPress: () => setEditing(true) }}
+    >
+      <InfoRow icon="business-outline" label="Name" value={name} />
+      <InfoRow icon="globe-outline" label="Time zone and currency" value={dotted(timeZone, currency)} />
+      {mayEdit && (
+        <InfoRow
+          icon="map-outline"
+          label="Units"
+          value={counted(openUnits(db).length, 'unit')}
+          onPress={() => nav.navigate('Units')}
+        />
+      )}
+      {editing && <OrganisationSheet onClose={() => setEditing(false)} />}
+    </Section>
+  );
+}

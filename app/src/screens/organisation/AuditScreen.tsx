@@ -1,0 +1,132 @@
+import { compareText, ENTITIES, entityTitle, rulesOf, SYSTEM_USER_ID, userName, type AuditEntry } from '@fmm/core';
+import { useState } from 'react';
+import { ListFrame } from '../../components/frames/ListFrame';
+import {
+  ACTION_LOOKS,
+  auditedKind,
+  auditedName,
+  AuditEntrySheet,
+  useAuditChanges,
+} from '../../components/organisation/AuditEntrySheet';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { DateInput } from '../../components/ui/DateInput';
+import type { EmptyStateProps } from '../../components/ui/EmptyState';
+import { FilterPill } from '../../components/ui/OptionSheet';
+import { Pill, PillBar } from '../../components/ui/Pills';
+import { Row, Stack } from '../../components/ui/Stack';
+import { useAuditLog } from '../../hooks/organisation/useAuditLog';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import type { Option } from '../../types/look';
+
+const byLabel = (a: Option, b: Option): number => compareText(a.label, b.label);
+
+const KINDS: Option[] = ENTITIES.filter((entity) => !rulesOf(entity).historyOnly)
+  .map((entity) => ({ value: entity, label: entityTitle(entity) }))
+  .sort(byLabel);
+
+const NO_FILTER = { userId: undefined, entity: undefined, entityId: undefined, from: undefined, to: undefined };
+const FETCHING: EmptyStateProps = {
+  icon: 'hourglass-outline',
+  title: 'Fetching the log…',
+  message: 'It is kept on the server.',
+};
+
+export function AuditScreen({ route }: ScreenProps<'Audit'>) {
+  const { params: filter = {} } = route;
+  const nav = useNav();
+  const db = useRecords();
+  const format = useFormat();
+  const changesOf = useAuditChanges();
+  const { items, problem, loadMore, reload } = useAuditLog(filter);
+  const [opened, setOpened] = useState<AuditEntry>();
+  const people = [SYSTEM_USER_ID, ...db.all('user').map(({ id }) => id)]
+    .map((id) => ({ value: id, label: userName(db, id) }))
+    .sort(byLabel);
+
+  const row = ({ entry }: { entry: AuditEntry }) => {
+    const { label, icon, tone } = ACTION_LOOKS[entry.action];
+    const changes = entry.action === 'create' ? [] : changesOf(entry).slice(0, 2);
+    return {
+      icon,
+      tone,
+      title: auditedName(db, entry),
+      subtitle: changes.map(({ field, text }) => `${field}: ${text}`).join('; ') || auditedKind(entry),
+      facts: [userName(db, entry.userId), format.time(entry.at)],
+      badges: [{ label, tone }],
+      onPress: () => setOpened(entry),
+    };
+  };
+  const retry = { label: 'Try again', onPress: reload };
+  return (
+    <>
+      <ListFrame
+        title="Audit log"
+        subtitle="Who changed what, newest first"
+        tools={[{ label: 'Refresh', icon: 'refresh', onPress: reload }]}
+        filters={
+          <>
+            <PillBar>
+              {!!filter.entityId && (
+                <Pill label="One record" icon="close" selected onPress={() => nav.setParams({ entityId: undefined })} />
+              )}
+              <FilterPill
+                label="User"
+                all="Everyone"
+                options={people}
+                value={filter.userId}
+                onChange={(userId) => nav.setParams({ userId })}
+              />
+              <FilterPill
+                label="Kind of record"
+                all="All records"
+                options={KINDS}
+                value={filter.entity}
+                onChange={(entity) => nav.setParams({ entity })}
+              />
+            </PillBar>
+            <Row style={{ maxWidth: 480 }}>
+              {(['from', 'to'] as const).map((end) => (
+                <Stack key={end} grow>
+                  <DateInput
+                    label={end === 'from' ? 'From' : 'To'}
+                    value={filter[end] ?? null}
+                    onChange={(date) => nav.setParams({ [end]: date ?? undefined })}
+                  />
+                </Stack>
+              ))}
+            </Row>
+          </>
+        }
+        onClearFilters={!!items && (() => nav.setParams(NO_FILTER))}
+        items={items ?? []}
+        row={row}
+        empty={
+          problem
+            ? { icon: 'cloud-offline-outline', title: "The log can't be shown", message: problem, action: retry }
+            : FETCHING
+        }
+        onEndReached={problem ? undefined : loadMore}
+        footer={
+          <Stack gap="sm">
+            {items && problem && <Callout tone="red">{problem}</Callout>}
+            {loadMore && <Button label="Show older entries" onPress={loadMore} />}
+          </Stack>
+        }
+      />
+      {opened && (
+        <AuditEntrySheet
+          entry={opened}
+          onClose={() => setOpened(undefined)}
+          onShowRecord={() => {
+            setOpened(undefined);
+            nav.setParams({ ...NO_FILTER, entityId: opened.entityId });
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { compareKeys, userName, type SupportMessage } from '@fmm/core';
+import { Linking } from 'react-native';
+import { PageFrame } from '../../components/frames/PageFrame';
+import { Badge } from '../../components/ui/Badge';
+import { ButtonRow } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Row, Stack } from '../../components/ui/Stack';
+import { Heading, Text } from '../../components/ui/Text';
+import { useChanges } from '../../hooks/useChanges';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../hooks/useRecords';
+import { mailLink } from '../../utils/mail-link';
+
+function MessageCard({ message: { id, createdBy, createdAt, text, handledAt } }: { message: SupportMessage }) {
+  const db = useRecords();
+  const format = useFormat();
+  const { perform } = useChanges();
+  const email = db.get('user', createdBy)?.email;
+  return (
+    <Card>
+      <Row>
+        <Stack grow gap="xs">
+          <Heading>{userName(db, createdBy)}</Heading>
+          <Text variant="small" tone="secondary">
+            {format.time(createdAt)}
+          </Text>
+        </Stack>
+        <Badge label={handledAt ? 'Handled' : 'New'} tone={handledAt ? 'green' : 'amber'} />
+      </Row>
+      <Text selectable>{text}</Text>
+      <ButtonRow
+        actions={[
+          email && { label: 'Reply by e-mail', icon: 'mail-outline', onPress: () => Linking.openURL(mailLink(email)) },
+          !handledAt && {
+            label: 'Mark as handled',
+            kind: 'primary',
+            onPress: () => perform('Marked as handled', ['supportMessage close', id, {}]),
+          },
+        ]}
+      />
+    </Card>
+  );
+}
+
+export function SupportInboxScreen() {
+  const messages = [...useRecords().all('supportMessage')].sort(
+    (a, b) => Number(!!a.handledAt) - Number(!!b.handledAt) || compareKeys(b.createdAt, a.createdAt),
+  );
+  return (
+    <PageFrame title="Support messages" subtitle="What your colleagues have asked">
+      {messages.length === 0 && (
+        <EmptyState icon="help-buoy-outline" title="No messages" message="People write to you from Settings." />
+      )}
+      {messages.map((message) => (
+        <MessageCard key={message.id} message={message} />
+      ))}
+    </PageFrame>
+  );
+}

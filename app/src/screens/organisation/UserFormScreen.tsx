@@ -1,0 +1,84 @@
+import { commands, ROLE_NAMES, seesEveryUnit, type Payload, type Role } from '@fmm/core';
+import { useState } from 'react';
+import { ROLE_LOOKS } from '../../components/accounts/role-look';
+import { ChoiceField, SelectField, TextField } from '../../components/form/fields';
+import { FormFrame } from '../../components/frames/FormFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { Section } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+import type { ScreenProps } from '../../navigation/routes';
+import { changedFields, formValues } from '../../utils/form-values';
+import { optionsFrom } from '../../utils/lists';
+import { newId } from '../../utils/new-id';
+
+const ACCESS = ['displayName', 'role', 'unitIds'] as const;
+
+export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
+  const nav = useNav();
+  const { save } = useChanges();
+  const units = useUnitOptions('all');
+  const editing = route.params?.id !== undefined;
+  const [id] = useState(route.params?.id ?? newId);
+  const user = useRecords().get('user', id);
+  const [initial] = useState<Record<string, unknown>>(() =>
+    user
+      ? formValues(ACCESS, user)
+      : formValues([...ACCESS, 'email'], {
+          role: 'technician',
+          unitIds: units.length === 1 ? units.map(({ value }) => value) : [],
+        }),
+  );
+  if (editing && !user) return <NotFound what="User" />;
+
+  return (
+    <FormFrame
+      title={editing ? 'Edit user' : 'Invite someone'}
+      saveLabel={editing ? 'Save' : 'Invite'}
+      initial={initial}
+      schema={commands[editing ? 'user update' : 'user create'].payload}
+      onSave={(values) =>
+        save(
+          editing
+            ? ['user update', id, changedFields(initial, values)]
+            : ['user create', id, values as Payload<'user create'>],
+        )
+      }
+      onSaved={editing ? undefined : () => nav.replace('User', { id })}
+    >
+      {({ role }) => (
+        <>
+          <Section title="Who" icon="person">
+            {!editing && (
+              <TextField
+                name="email"
+                label="E-mail"
+                hint="The address of their Google account."
+                inputMode="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+              />
+            )}
+            <TextField name="displayName" label={editing ? 'Name' : 'Name (optional)'} />
+          </Section>
+          <Section title="Access" icon="key" tone="violet">
+            <SelectField
+              name="role"
+              label="Role"
+              options={optionsFrom(ROLE_NAMES)}
+              hint={`${ROLE_LOOKS[role as Role].does}.`}
+            />
+            {seesEveryUnit(role as Role) ? (
+              <Text tone="secondary">This role sees every unit.</Text>
+            ) : (
+              <ChoiceField name="unitIds" label="Units" options={units} many hint="They see only these." />
+            )}
+          </Section>
+        </>
+      )}
+    </FormFrame>
+  );
+}

@@ -1,0 +1,73 @@
+import { compareText, countBy, ROLE_NAMES, standingOf, textSearch, unitsOfUser, type User } from '@fmm/core';
+import { useMemo, useState } from 'react';
+import { ROLE_LOOKS } from '../../components/accounts/role-look';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { STANDING_BADGES } from '../../components/organisation/standing-look';
+import { PillBar, Pills } from '../../components/ui/Pills';
+import { useNav } from '../../hooks/useNav';
+import { useRecordPane } from '../../hooks/useRecordPane';
+import { useRecords } from '../../hooks/useRecords';
+import { useNow } from '../../hooks/work-orders/useNow';
+import { UserDetail } from './UserScreen';
+
+const searchUsers = textSearch<User>((user) => [user.displayName, user.email, ROLE_NAMES[user.role]]);
+
+export function UserListScreen() {
+  const nav = useNav();
+  const db = useRecords();
+  const now = useNow();
+  const [query, setQuery] = useState('');
+  const [standing, setStanding] = useState('');
+  const { openId, open } = useRecordPane((id) => nav.navigate('User', { id }));
+
+  const everyone = db.all('user');
+  const users = useMemo(
+    () => everyone.filter((user) => !user.erasedAt).sort((a, b) => compareText(a.displayName, b.displayName)),
+    [everyone],
+  );
+  const found = searchUsers(users, query);
+  const counts = countBy(found, (user): string => standingOf(user, now));
+  const pills = Object.entries(STANDING_BADGES)
+    .map(([value, { label }]) => ({ value, label, count: counts.get(value) ?? 0 }))
+    .filter(({ value, count }) => count > 0 || value === standing);
+  const invite = { label: 'Invite someone', icon: 'person-add', onPress: () => nav.navigate('UserForm') } as const;
+
+  return (
+    <ListFrame
+      title="Users and roles"
+      subtitle="Who may do what, and where"
+      search={{ placeholder: 'Search name, e-mail or role', value: query, onChange: setQuery }}
+      filters={
+        <PillBar>
+          <Pills
+            options={[{ value: '', label: 'All', count: found.length }, ...pills]}
+            value={standing}
+            onChange={setStanding}
+          />
+        </PillBar>
+      }
+      onClearFilters={() => {
+        setQuery('');
+        setStanding('');
+      }}
+      items={found.filter((user) => !standing || standingOf(user, now) === standing)}
+      row={(user) => ({
+        icon: ROLE_LOOKS[user.role].icon,
+        tone: ROLE_LOOKS[user.role].tone,
+        title: user.displayName,
+        subtitle: user.email,
+        facts: [ROLE_NAMES[user.role], unitsOfUser(db, user)],
+        badges: [
+          STANDING_BADGES[standingOf(user, now)],
+          user.deletionRequestedAt && { label: 'Asks for deletion', tone: 'red' },
+        ],
+        pending: db.isPending('user', user.id),
+        current: user.id === openId,
+        onPress: () => open(user.id),
+      })}
+      empty={{ icon: 'people-outline', title: 'Nobody yet', message: 'Invite your colleagues.', action: invite }}
+      add={invite}
+      pane={openId && <UserDetail key={openId} id={openId} />}
+    />
+  );
+}

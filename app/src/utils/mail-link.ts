@@ -1,0 +1,1 @@
+export const mailLink = (address: string): string => `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;

@@ -1,0 +1,21 @@
+import { command } from '../commands/command';
+import * as field from '../values/fields';
+import { ADMINS, ROLES } from './model';
+
+export const askForSupport = command({
+  act: 'ask for support',
+  roles: ROLES,
+  payload: field.shape({ text: field.filledText('Message', field.LONG_TEXT).required() }),
+  run(ctx, id, { text }) {
+    ctx.create('supportMessage', id, { text: text.trim(), handledAt: null });
+  },
+});
+
+export const closeSupportMessage = command({
+  act: 'mark a support message as handled',
+  roles: ADMINS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    ctx.update('supportMessage', id, { handledAt: ctx.need('supportMessage', id).handledAt ?? ctx.now });
+  },
+});

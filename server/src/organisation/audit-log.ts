@@ -1,0 +1,60 @@
+import {
+  endOfDay,
+  field,
+  isCalendarDate,
+  startOfDay,
+  toInstant,
+  type AuditEntry,
+  type AuditPage,
+  type Organisation,
+} from '@fmm/core';
+import { sql } from 'kysely';
+import { object, type InferType } from 'yup';
+import type { Db } from '../storage/schema';
+
+const PAGE_SIZE = 100;
+
+export const auditQuery = object({
+  userId: field.id('userId'),
+  entity: field.text('entity', 60),
+  entityId: field.id('entityId'),
+  from: field.dateOrInstant('from'),
+  to: field.dateOrInstant('to'),
+  cursor: field.text('cursor').matches(/^[\dTZ:.-]{24}_\d{1,15}$/, 'cursor must come from an earlier page'),
+});
+
+/** Newest first, by when each change was made. Dates are days in the organisation's zone, and both ends count. */
+export async function readAudit(
+  db: Db,
+  { id: orgId, timeZone }: Organisation,
+  { userId, entity, entityId, from, to, cursor }: InferType<typeof auditQuery>,
+): Promise<AuditPage> {
+  const instant = (typed: string, edgeOfDay: typeof startOfDay) =>
+    isCalendarDate(typed) ? edgeOfDay(typed, timeZone) : toInstant(typed);
+  let query = db.selectFrom('auditEntry').selectAll().where('orgId', '=', orgId);
+  if (entityId) query = query.where('entityId', '=', entityId);
+  for (const [column, value] of Object.entries({ userId, entity })) {
+    // One record has few entries. As expressions, the wider filters can't draw the planner from its index.
+    if (value) query = query.where(entityId ? sql`${sql.ref(column)} || ''` : sql`${sql.ref(column)}`, '=', value);
+  }
+  if (from) query = query.where('at', '>=', instant(from, startOfDay));
+  const [cursorAt, cursorId] = cursor?.split('_') ?? [];
+  const latest = to && instant(to, endOfDay);
+  // With two upper bounds the planner may start from the looser one.
+  if (cursorAt && !(latest && latest < cursorAt)) {
+    query = query.where((eb) => eb(eb.refTuple('at', 'id'), '<', eb.tuple(cursorAt, Number(cursorId))));
+  } else if (latest) {
+    query = query.where('at', '<=', latest);
+  }
+
+  const rows = await query
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const entries = rows
+    .slice(0, PAGE_SIZE)
+    .map((row) => ({ ...row, diff: JSON.parse(row.diff) as unknown }) as AuditEntry);
+  const last = rows.length > PAGE_SIZE ? entries.at(-1) : undefined;
+  return { entries, cursor: last ? `${last.at}_${last.id}` : null };
+}
