@@ -5,6 +5,7 @@ import { useChanges } from '../../hooks/useChanges';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { newId } from '../../utils/new-id';
+import { Attachments } from '../attachments/Attachments';
 import { DateField, NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
@@ -14,13 +15,22 @@ interface Finishing {
   reading: number | null;
 }
 
-const SCHEMA = commands['workOrder status'].payload.pick(['doneAt', 'reading']).shape({ note: field.text('Note', field.LONG_TEXT).nullable() });
+const SCHEMA = commands['workOrder status'].payload
+  .pick(['doneAt', 'reading'])
+  .shape({ note: field.text('Note', field.LONG_TEXT).nullable() });
 const METER_SCHEMA = SCHEMA.shape({ reading: field.decimal('Reading', 0, Infinity).required() });
 
 function meterOf(db: Reader, { planId, targetId }: WorkOrder) {
   const plan = db.get('preventivePlan', planId);
-  if (plan?.intervalKm) return { label: 'Odometer (km)', kind: 'whole', unit: 'km', last: db.get('vehicle', targetId)?.odometerKm } as const;
-  if (plan?.intervalHours) return { label: 'Hour meter', kind: 'decimal', unit: 'h', last: db.get('equipment', targetId)?.hours } as const;
+  if (plan?.intervalKm)
+    return {
+      label: 'Odometer (km)',
+      kind: 'whole',
+      unit: 'km',
+      last: db.get('vehicle', targetId)?.odometerKm,
+    } as const;
+  if (plan?.intervalHours)
+    return { label: 'Hour meter', kind: 'decimal', unit: 'h', last: db.get('equipment', targetId)?.hours } as const;
   return undefined;
 }
 
@@ -35,7 +45,11 @@ export function FinishSheet({ order, onClose }: { order: WorkOrder; onClose: () 
   const finish = async ({ note, doneAt, reading }: Finishing) => {
     const comment: Intent[] = note?.trim() ? [['comment create', newId(), { workOrderId: order.id, text: note }]] : [];
     const typedDate = doneAt === today ? null : doneAt;
-    const result = await save(...comment, ['workOrder status', order.id, { from: order.status, to: 'done', doneAt: typedDate, reading }]);
+    const result = await save(...comment, [
+      'workOrder status',
+      order.id,
+      { from: order.status, to: 'done', doneAt: typedDate, reading },
+    ]);
     if (result.saved) toast('Order finished');
     return result;
   };
@@ -60,9 +74,12 @@ export function FinishSheet({ order, onClose }: { order: WorkOrder; onClose: () 
           name="reading"
           label={meter.label}
           kind={meter.kind}
-          hint={typeof meter.last === 'number' ? `Last reading: ${counted(meter.last, meter.unit, meter.unit)}` : undefined}
+          hint={
+            typeof meter.last === 'number' ? `Last reading: ${counted(meter.last, meter.unit, meter.unit)}` : undefined
+          }
         />
       )}
+      <Attachments parentType="workOrder" parentId={order.id} />
     </FormSheet>
   );
 }

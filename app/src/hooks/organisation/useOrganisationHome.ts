@@ -15,6 +15,13 @@ function useFirstSteps(): HomePart['rows'] {
   const age = Date.parse(useNow()) - Date.parse(useOrganisation().createdAt);
   if (!complete || age > FIRST_STEPS_MS) return [];
   return [
+    db.all('asset').length === 0 && {
+      label: 'Import your assets',
+      detail: 'From the spreadsheet that you have',
+      icon: 'cloud-upload',
+      tone: 'blue',
+      onPress: () => nav.navigate('Import', { kind: 'assets' }),
+    },
     db.all('user').length === 1 && {
       label: 'Invite your team',
       detail: 'Give each a role and units',

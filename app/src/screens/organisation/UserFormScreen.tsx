@@ -1,5 +1,6 @@
 import { commands, ROLE_NAMES, seesEveryUnit, type Payload, type Role } from '@fmm/core';
 import { useState } from 'react';
+import type { AnyObjectSchema } from 'yup';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { ChoiceField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -15,6 +16,8 @@ import { changedFields, formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
 import { newId } from '../../utils/new-id';
 
+const INVITE_SCHEMA: AnyObjectSchema = commands['user create'].payload;
+const EDIT_SCHEMA: AnyObjectSchema = commands['user update'].payload;
 const ACCESS = ['displayName', 'role', 'unitIds'] as const;
 
 export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
@@ -39,7 +42,7 @@ export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
       title={editing ? 'Edit user' : 'Invite someone'}
       saveLabel={editing ? 'Save' : 'Invite'}
       initial={initial}
-      schema={commands[editing ? 'user update' : 'user create'].payload}
+      schema={editing ? EDIT_SCHEMA : INVITE_SCHEMA}
       onSave={(values) =>
         save(
           editing

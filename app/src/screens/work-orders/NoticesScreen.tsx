@@ -1,4 +1,5 @@
 import { compareKeys, userName, type Notice } from '@fmm/core';
+import { Attachments } from '../../components/attachments/Attachments';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { ButtonRow } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -29,7 +30,8 @@ function NoticeCard({ notice }: { notice: Notice }) {
       <Card>
         <Heading>{notice.orderLabel}</Heading>
         <Text>
-          Comments, photos or answers from {userName(db, notice.userId)} arrived after this order {CAUSES[notice.cause]}. They have been kept.
+          Comments, photos or answers from {userName(db, notice.userId)} arrived after this order {CAUSES[notice.cause]}
+          . They have been kept.
         </Text>
         <Text variant="small" tone="secondary">
           {format.time(notice.updatedAt)}
@@ -42,6 +44,7 @@ function NoticeCard({ notice }: { notice: Notice }) {
         />
       </Card>
       {!exists && <OrderComments orderId={id} mayAdd={false} />}
+      {!exists && <Attachments parentType="workOrder" parentId={id} />}
     </Stack>
   );
 }
@@ -50,7 +53,9 @@ export function NoticesScreen() {
   const notices = [...useRecords().all('notice')].sort((a, b) => compareKeys(b.updatedAt, a.updatedAt));
   return (
     <PageFrame title="Late notes" subtitle="Work that was noted offline while its order changed">
-      {notices.length === 0 && <EmptyState icon="checkmark-done" title="Nothing to read" message="New notices appear on Home." />}
+      {notices.length === 0 && (
+        <EmptyState icon="checkmark-done" title="Nothing to read" message="New notices appear on Home." />
+      )}
       {notices.map((notice) => (
         <NoticeCard key={notice.id} notice={notice} />
       ))}

@@ -1,6 +1,19 @@
-import { commands, dateIn, isManager, isUnfinished, PRIORITY_NAMES, recordLabel, TARGETS, unitName, type Payload, type Target, type WorkOrder } from '@fmm/core';
+import {
+  commands,
+  dateIn,
+  isManager,
+  isUnfinished,
+  PRIORITY_NAMES,
+  recordLabel,
+  TARGETS,
+  unitName,
+  type Payload,
+  type Target,
+  type WorkOrder,
+} from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
+import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -9,6 +22,7 @@ import { InfoRow } from '../../components/ui/InfoRow';
 import { Select } from '../../components/ui/Select';
 import { TARGET_LOOKS } from '../../components/work-orders/order-look';
 import { WarrantyNote } from '../../components/work-orders/WarrantyNote';
+import { useDraftFiles } from '../../hooks/attachments/useDraftFiles';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
@@ -19,14 +33,25 @@ import { changedFields, formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
 import { newId } from '../../utils/new-id';
 
-const FIELDS = ['title', 'description', 'priority', 'dueAt', 'contractId', 'targetType', 'targetId', 'unitId', 'location'] as const;
+const FIELDS = [
+  'title',
+  'description',
+  'priority',
+  'dueAt',
+  'contractId',
+  'targetType',
+  'targetId',
+  'unitId',
+  'location',
+] as const;
 type Values = Record<(typeof FIELDS)[number], unknown>;
 type Link = Pick<WorkOrder, 'targetType' | 'targetId'>;
 
 const LINKS = optionsFrom({ none: 'Nothing', asset: 'An asset', equipment: 'Equipment', vehicle: 'A vehicle' });
 
 /** A linked order takes its unit from what it is linked to. */
-const toPayload = ({ unitId, ...values }: Values): object => (values.targetType === 'none' ? { ...values, unitId } : values);
+const toPayload = ({ unitId, ...values }: Values): object =>
+  values.targetType === 'none' ? { ...values, unitId } : values;
 
 function TargetField({ type, id }: { type: Target; id: string | null }) {
   const db = useRecords();
@@ -46,9 +71,18 @@ function PlaceFields({ linkIsFixed }: { linkIsFixed: boolean }) {
   return (
     <>
       {!linkIsFixed && (
-        <Select label="Linked to" options={LINKS} value={targetType} onChange={(next) => void setValues({ ...values, targetType: next, targetId: null })} />
+        <Select
+          label="Linked to"
+          options={LINKS}
+          value={targetType}
+          onChange={(next) => void setValues({ ...values, targetType: next, targetId: null })}
+        />
       )}
-      {targetType === 'none' ? <ChoiceField name="unitId" label="Unit" options={units} /> : <TargetField type={targetType} id={targetId} />}
+      {targetType === 'none' ? (
+        <ChoiceField name="unitId" label="Unit" options={units} />
+      ) : (
+        <TargetField type={targetType} id={targetId} />
+      )}
       <WarrantyNote targetId={targetId} />
     </>
   );
@@ -59,6 +93,7 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
   const nav = useNav();
   const db = useRecords();
   const { save } = useChanges();
+  const draft = useDraftFiles();
   const { timeZone } = useOrganisation();
   const units = useUnitOptions('own');
   const editing = params.id !== undefined;
@@ -92,8 +127,9 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
       onSave={(values) =>
         editing
           ? save(['workOrder update', id, changedFields(toPayload(initial), toPayload(values))])
-          : save(['workOrder create', id, toPayload(values) as Payload<'workOrder create'>])
+          : draft.saveWith('workOrder', id, ['workOrder create', id, toPayload(values) as Payload<'workOrder create'>])
       }
+      holdsWork={draft.files.length > 0}
       onSaved={editing ? undefined : () => nav.replace('WorkOrder', { id })}
     >
       <Section title="What needs doing" icon="construct">
@@ -107,6 +143,7 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
         {(!order || (isUnfinished(order) && !order.planId)) && <PlaceFields linkIsFixed={driving} />}
         <TextField name="location" label="Location" placeholder="Floor, room or spot" />
       </Section>
+      {!editing && <DraftFiles draft={draft} />}
     </FormFrame>
   );
 }

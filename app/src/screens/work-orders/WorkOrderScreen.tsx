@@ -1,4 +1,16 @@
-import { isUnfinished, mayAddNotes, mayEditOrder, orderNumber, PRIORITY_NAMES, recordLabel, unitName, userName, WORK_KIND_NAMES, type WorkOrder } from '@fmm/core';
+import {
+  isUnfinished,
+  mayAddNotes,
+  mayEditOrder,
+  orderNumber,
+  PRIORITY_NAMES,
+  recordLabel,
+  unitName,
+  userName,
+  WORK_KIND_NAMES,
+  type WorkOrder,
+} from '@fmm/core';
+import { Attachments } from '../../components/attachments/Attachments';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
@@ -23,7 +35,9 @@ import { useOrderActions } from '../../hooks/work-orders/useOrderActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { dotted } from '../../utils/lists';
 
-export const WorkOrderScreen = ({ route }: ScreenProps<'WorkOrder'>) => <WorkOrderDetail key={route.params.id} id={route.params.id} />;
+export const WorkOrderScreen = ({ route }: ScreenProps<'WorkOrder'>) => (
+  <WorkOrderDetail key={route.params.id} id={route.params.id} />
+);
 
 export function WorkOrderDetail({ id }: { id: string }) {
   const order = useRecords().get('workOrder', id);
@@ -45,8 +59,14 @@ function OrderFacts({ order }: { order: WorkOrder }) {
       <InfoRow icon="person-outline" label="Assignee" value={assigneeId ? userName(db, assigneeId) : 'Nobody'} />
       <InfoRow icon="flag-outline" label="Priority" value={PRIORITY_NAMES[order.priority]} />
       <InfoRow icon="calendar-outline" label="Due" value={format.date(order.dueAt)} />
-      <InfoRow icon="speedometer-outline" label={targetType === 'vehicle' ? 'Odometer (km)' : 'Hour meter'} value={order.reading?.toLocaleString()} />
-      {contractId && <InfoRow icon="document-text-outline" label="Contract" value={recordLabel(db, 'contract', contractId)} />}
+      <InfoRow
+        icon="speedometer-outline"
+        label={targetType === 'vehicle' ? 'Odometer (km)' : 'Hour meter'}
+        value={order.reading?.toLocaleString()}
+      />
+      {contractId && (
+        <InfoRow icon="document-text-outline" label="Contract" value={recordLabel(db, 'contract', contractId)} />
+      )}
     </Section>
   );
 }
@@ -66,7 +86,11 @@ function FoundOrder({ order }: { order: WorkOrder }) {
       badges={orderBadges(order, now)}
       pending={db.isPending('workOrder', id)}
       tools={[
-        mayEditOrder(db.actor, order) && { label: 'Edit', icon: 'create-outline', onPress: () => nav.navigate('WorkOrderForm', { id }) },
+        mayEditOrder(db.actor, order) && {
+          label: 'Edit',
+          icon: 'create-outline',
+          onPress: () => nav.navigate('WorkOrderForm', { id }),
+        },
         !order.planId && deleteTool,
       ]}
       actions={actions}
@@ -75,10 +99,13 @@ function FoundOrder({ order }: { order: WorkOrder }) {
       <OrderProgress order={order} />
       {order.type === 'corrective' && isUnfinished(order) && <WarrantyNote targetId={order.targetId} />}
       <OrderFacts order={order} />
+      <Attachments parentType="workOrder" parentId={id} />
       <OrderComments orderId={id} mayAdd={mayAddNotes(db.actor, order)} />
       <OrderCosts order={order} />
       <OrderTimeline order={order} />
-      {sheet === 'assign' && <AssignSheet order={order} onChoose={(userId) => void assign(userId)} onClose={closeSheet} />}
+      {sheet === 'assign' && (
+        <AssignSheet order={order} onChoose={(userId) => void assign(userId)} onClose={closeSheet} />
+      )}
       {sheet === 'finish' && <FinishSheet order={order} onClose={closeSheet} />}
     </DetailFrame>
   );
