@@ -11,6 +11,8 @@ export interface ContractStanding {
   /** What approved budgets hold that has not yet been expensed against them. */
   reservedCents: number;
   balanceCents: number;
+  /** The balance as a share of the value, from 0 to 1. */
+  availableShare: number;
   /** Expenses as a share of the value, from 0 to 100. */
   executionPercent: number;
   /** By how much expenses exceed the value, or 0. */
@@ -41,13 +43,15 @@ export function contractStanding(db: Reader, contract: Contract): ContractStandi
   const valueCents = contract.originalValueCents + addendumsCents - subtractionsCents;
   const spentCents = sumOf(expenses, valueOf);
   const reservedCents = sumOf(db.find('budget', 'contractId', contract.id), (budget) => unspent(budget, spent));
+  const balanceCents = valueCents - spentCents - reservedCents;
   return {
     addendumsCents,
     subtractionsCents,
     valueCents,
     spentCents,
     reservedCents,
-    balanceCents: valueCents - spentCents - reservedCents,
+    balanceCents,
+    availableShare: balanceCents > 0 ? balanceCents / valueCents : 0,
     executionPercent: spentCents === 0 ? 0 : spentCents >= valueCents ? 100 : (spentCents * 100) / valueCents,
     overrunCents: Math.max(0, spentCents - valueCents),
   };

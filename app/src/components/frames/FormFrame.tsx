@@ -5,13 +5,14 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useNav } from '../../hooks/useNav';
 import { DISCARD_CHANGES } from '../form/discard-question';
 import { Form, SaveButton, type FormProps, type FormStatus } from '../form/Form';
-import { PageFrame } from './PageFrame';
+import { PageFrame, type PageFrameProps } from './PageFrame';
 import { useLeave } from './TopBar';
 
 interface FormFrameProps<Values extends FormikValues> extends FormProps<Values> {
   title: string;
   subtitle?: string;
   saveLabel?: string;
+  width?: PageFrameProps['width'];
   /** Where to go once it has saved. By default, back. */
   onSaved?: () => void;
   /** Whether there is unsaved work outside the form's values, such as chosen files. */
@@ -39,6 +40,7 @@ export function FormFrame<Values extends FormikValues>({
   title,
   subtitle,
   saveLabel,
+  width,
   onSaved,
   holdsWork,
   children,
@@ -47,7 +49,7 @@ export function FormFrame<Values extends FormikValues>({
   return (
     <Form {...form}>
       {(values) => (
-        <PageFrame title={title} subtitle={subtitle} footer={<SaveButton label={saveLabel} />}>
+        <PageFrame title={title} width={width} subtitle={subtitle} footer={<SaveButton label={saveLabel} />}>
           <LeaveGuard onSaved={onSaved} holdsWork={holdsWork} />
           {typeof children === 'function' ? children(values) : children}
         </PageFrame>

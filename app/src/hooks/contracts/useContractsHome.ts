@@ -1,5 +1,21 @@
+import { OFFICE } from '@fmm/core';
 import type { HomePart } from '../../types/home';
+import { useNav } from '../useNav';
+import { useRecords } from '../useRecords';
 
 export function useContractsHome(): HomePart {
-  return {};
+  const nav = useNav();
+  const db = useRecords();
+  const active = db.all('contract').filter(({ status }) => status === 'active');
+  return {
+    tiles: [
+      OFFICE.includes(db.actor.role) && {
+        label: 'Contracts',
+        detail: `${active.length} active`,
+        icon: 'document-text',
+        tone: 'violet',
+        onPress: () => nav.navigate('Contracts'),
+      },
+    ],
+  };
 }

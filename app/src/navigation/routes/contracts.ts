@@ -1,5 +1,23 @@
-import type { RouteTable } from '../route';
+import { MANAGERS, OFFICE } from '@fmm/core';
+import { BudgetFormScreen } from '../../screens/contracts/BudgetFormScreen';
+import { BudgetScreen } from '../../screens/contracts/BudgetScreen';
+import { ContractFormScreen } from '../../screens/contracts/ContractFormScreen';
+import { ContractListScreen } from '../../screens/contracts/ContractListScreen';
+import { ContractScreen } from '../../screens/contracts/ContractScreen';
+import type { PaneParams, RouteTable } from '../route';
 
-export type ContractRoutes = Record<never, never>;
+export type ContractRoutes = {
+  Contracts: PaneParams | undefined;
+  Contract: { id: string };
+  ContractForm: { id?: string } | undefined;
+  Budget: { id: string };
+  BudgetForm: { id?: string; contractId?: string } | undefined;
+};
 
-export const contractRoutes: RouteTable<ContractRoutes> = {};
+export const contractRoutes: RouteTable<ContractRoutes> = {
+  Contracts: { path: 'contracts', title: 'Contracts', screen: ContractListScreen, roles: OFFICE },
+  Contract: { path: 'contracts/:id', title: 'Contract', screen: ContractScreen, roles: OFFICE },
+  ContractForm: { path: 'contracts/form', title: 'Contract form', screen: ContractFormScreen, roles: MANAGERS },
+  Budget: { path: 'budgets/:id', title: 'Budget', screen: BudgetScreen, roles: OFFICE },
+  BudgetForm: { path: 'budgets/form', title: 'Budget form', screen: BudgetFormScreen, roles: MANAGERS },
+};

@@ -1,0 +1,119 @@
+import {
+  budgetTitle,
+  entriesOfContract,
+  recordLabel,
+  type Contract,
+  type ContractAdjustment,
+  type Expense,
+} from '@fmm/core';
+import { useDeleteTool } from '../../hooks/useDeleteTool';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { dotted } from '../../utils/lists';
+import { IconButton } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { RecordRow } from '../ui/RecordRow';
+import { ShortList } from '../ui/ShortList';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+import { AmountRow } from './AmountRow';
+import { BUDGET_BADGES } from './contract-look';
+
+export function ContractBudgets({ contract }: { contract: Contract }) {
+  const db = useRecords();
+  const nav = useNav();
+  const format = useFormat();
+  const budgets = entriesOfContract(db, 'budget', contract.id);
+  return (
+    <Section title="Budgets" icon="calculator" tone="violet">
+      {budgets.length === 0 && <Text tone="secondary">No budgets yet.</Text>}
+      <ShortList items={budgets}>
+        {(budget) => (
+          <RecordRow
+            key={budget.id}
+            icon="calculator"
+            tone="violet"
+            title={budgetTitle(budget)}
+            subtitle={dotted(format.money(budget.totalCents, contract.currency), format.date(budget.createdAt))}
+            badges={[BUDGET_BADGES[budget.status]]}
+            pending={db.isPending('budget', budget.id)}
+            onPress={() => nav.navigate('Budget', { id: budget.id })}
+          />
+        )}
+      </ShortList>
+    </Section>
+  );
+}
+
+export function SpendingHistory({ contract, onEdit }: { contract: Contract; onEdit: (expense: Expense) => void }) {
+  const db = useRecords();
+  const may = useRoleMay();
+  const format = useFormat();
+  const expenses = entriesOfContract(db, 'expense', contract.id);
+  return (
+    <Section title="Spending history" icon="receipt" tone="amber">
+      {expenses.length === 0 && <Text tone="secondary">Nothing has been spent yet.</Text>}
+      <ShortList items={expenses}>
+        {(expense) => {
+          const { id, description, date, budgetId, workOrderId, valueCents } = expense;
+          const order = workOrderId && recordLabel(db, 'workOrder', workOrderId);
+          return (
+            <Row key={id} gap="xs">
+              <Stack grow>
+                <AmountRow
+                  label={description || 'Expense'}
+                  detail={dotted(
+                    format.date(date),
+                    order,
+                    budgetId && 'Against a budget',
+                    db.isPending('expense', id) && 'Pending',
+                  )}
+                  amount={format.money(valueCents, contract.currency)}
+                />
+              </Stack>
+              {may('expense update') && (
+                <IconButton
+                  label={`Edit ${description || 'expense'}`}
+                  icon="create-outline"
+                  onPress={() => onEdit(expense)}
+                />
+              )}
+            </Row>
+          );
+        }}
+      </ShortList>
+    </Section>
+  );
+}
+
+function AdjustmentRow({ adjustment, currency }: { adjustment: ContractAdjustment; currency: string }) {
+  const { id, kind, valueCents, reason, date } = adjustment;
+  const format = useFormat();
+  const pending = useRecords().isPending('contractAdjustment', id);
+  const deleteTool = useDeleteTool('contractAdjustment', id);
+  return (
+    <Row gap="xs">
+      <Stack grow>
+        <AmountRow
+          label={kind === 'addendum' ? 'Addendum' : 'Subtraction'}
+          detail={dotted(format.date(date), reason, pending && 'Pending')}
+          amount={`${kind === 'addendum' ? '+' : '−'} ${format.money(valueCents, currency)}`}
+        />
+      </Stack>
+      {deleteTool && <IconButton {...deleteTool} label={`Delete this ${kind}`} />}
+    </Row>
+  );
+}
+
+export function ContractAdjustments({ contract }: { contract: Contract }) {
+  const adjustments = entriesOfContract(useRecords(), 'contractAdjustment', contract.id);
+  return (
+    <Section title="Addendums and subtractions" icon="swap-vertical">
+      {adjustments.length === 0 && <Text tone="secondary">The value has not been adjusted.</Text>}
+      <ShortList items={adjustments}>
+        {(each) => <AdjustmentRow key={each.id} adjustment={each} currency={contract.currency} />}
+      </ShortList>
+    </Section>
+  );
+}

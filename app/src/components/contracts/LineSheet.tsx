@@ -1,0 +1,62 @@
+import { budgetLineSchema, formatMoney, lineProblem, lineTotalCents, type BudgetLine } from '@fmm/core';
+import { useState } from 'react';
+import { formValues } from '../../utils/form-values';
+import { NumberField, TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { Button } from '../ui/Button';
+import { AmountRow } from './AmountRow';
+
+const FIELDS = ['description', 'qty', 'unitPriceCents'] as const;
+
+interface LineSheetProps {
+  line: BudgetLine | undefined;
+  currency: string;
+  onSave: (line: BudgetLine) => void;
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineSheetProps) {
+  const [initial] = useState(() => formValues(FIELDS, line ?? { qty: 1 }));
+  const asLine = (values: typeof initial): BudgetLine => {
+    const typed = values as Omit<BudgetLine, 'totalCents'>;
+    const { qty, unitPriceCents } = typed;
+    // A supplier's total that is a cent off stands until its figures are changed.
+    if (line && !lineProblem(line) && qty === line.qty && unitPriceCents === line.unitPriceCents)
+      return { ...line, ...typed };
+    const complete = Number.isFinite(qty) && Number.isFinite(unitPriceCents);
+    return { ...line, ...typed, totalCents: complete ? lineTotalCents(qty, unitPriceCents) : 0 };
+  };
+  const save = async (values: typeof initial) => {
+    onSave(asLine(values));
+    return { saved: true } as const;
+  };
+  return (
+    <FormSheet
+      title={line ? 'Edit line' : 'Add line'}
+      saveLabel="Save line"
+      onClose={onClose}
+      initial={initial}
+      schema={budgetLineSchema}
+      toPayload={asLine}
+      onSave={save}
+    >
+      {(values) => (
+        <>
+          <TextField name="description" label="Description" />
+          <NumberField name="qty" label="Quantity" />
+          <NumberField
+            name="unitPriceCents"
+            label={`Unit price (${currency})`}
+            hint="A discount has a minus sign"
+            kind="money"
+            inputMode={undefined}
+            keyboardType="numbers-and-punctuation"
+          />
+          <AmountRow strong label="Total" amount={formatMoney(asLine(values).totalCents, currency)} />
+          {line && <Button kind="danger" label="Remove line" icon="trash-outline" onPress={onRemove} />}
+        </>
+      )}
+    </FormSheet>
+  );
+}

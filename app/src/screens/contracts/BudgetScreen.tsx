@@ -1,0 +1,152 @@
+import {
+  budgetTitle,
+  contractStanding,
+  counted,
+  isPdf,
+  recordLabel,
+  reservedBy,
+  userName,
+  type BudgetStatus,
+  type Intent,
+} from '@fmm/core';
+import { useState } from 'react';
+import { Attachments } from '../../components/attachments/Attachments';
+import { FileView } from '../../components/attachments/FileView';
+import { AmountRow } from '../../components/contracts/AmountRow';
+import { BUDGET_BADGES } from '../../components/contracts/contract-look';
+import { ExpenseSheet } from '../../components/contracts/ExpenseSheet';
+import { LineRow } from '../../components/contracts/LineRow';
+import { DetailFrame } from '../../components/frames/DetailFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { useLeave } from '../../components/frames/TopBar';
+import { Callout } from '../../components/ui/Callout';
+import { Section } from '../../components/ui/Card';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { ShortList } from '../../components/ui/ShortList';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useChanges } from '../../hooks/useChanges';
+import { useDeleteTool } from '../../hooks/useDeleteTool';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted } from '../../utils/lists';
+
+export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
+  const { id } = route.params;
+  const nav = useNav();
+  const db = useRecords();
+  const format = useFormat();
+  const manages = useRoleMay()('budget status');
+  const { objection, perform } = useChanges();
+  const { confirm, toast } = useFeedback();
+  const deleteTool = useDeleteTool('budget', id, useLeave());
+  const [expensing, setExpensing] = useState(false);
+  const budget = db.get('budget', id);
+  const contract = db.get('contract', budget?.contractId);
+  if (!budget || !contract) return <NotFound what="Budget" />;
+
+  const { status, lines, totalCents, workOrderId } = budget;
+  const money = (cents: number) => format.money(cents, contract.currency);
+  const source = db.get('attachment', budget.sourceAttachmentId);
+  const reserved = reservedBy(db, budget);
+  const pending = db.isPending('budget', id);
+  const editable = manages && status === 'draft';
+  const moveTo = (to: BudgetStatus): Intent => ['budget status', id, { from: status, to, totalCents }];
+  const edit = () => nav.navigate('BudgetForm', { id });
+  const approve = async () => {
+    const reason = objection(moveTo('approved'));
+    if (reason) return toast(reason, { failure: true });
+    const message = `This reserves ${money(totalCents)} of the contract’s balance, and its lines can no longer be edited.`;
+    if (await confirm({ title: 'Approve this budget?', message, confirm: 'Approve' }))
+      await perform('Budget approved', moveTo('approved'));
+  };
+
+  return (
+    <DetailFrame
+      icon="calculator"
+      title={`Budget of ${money(totalCents)}`}
+      subtitle={contract.supplierName}
+      badges={[BUDGET_BADGES[status]]}
+      pending={pending}
+      tools={[editable && { label: 'Edit', icon: 'create-outline', onPress: edit }, deleteTool]}
+      actions={[
+        editable &&
+          (lines.length > 0
+            ? { label: 'Approve', icon: 'checkmark', kind: 'primary', onPress: approve }
+            : { label: 'Fill in its lines', icon: 'list', kind: 'primary', onPress: edit }),
+        editable && {
+          label: 'Reject',
+          icon: 'close',
+          kind: 'danger',
+          onPress: () => perform('Budget rejected', moveTo('rejected')),
+        },
+        manages &&
+          status === 'rejected' && {
+            label: 'Reopen',
+            icon: 'refresh',
+            onPress: () => perform('Budget reopened', moveTo('draft')),
+          },
+        manages &&
+          reserved > 0 && {
+            label: 'Record expense',
+            icon: 'receipt-outline',
+            kind: 'primary',
+            onPress: () => setExpensing(true),
+          },
+      ]}
+    >
+      {pending && status === 'approved' && (
+        <Callout tone="amber">The approval stands once the server has checked the balance.</Callout>
+      )}
+      {lines.length > 0 && (
+        <Section title={counted(lines.length, 'line')} icon="list">
+          <ShortList items={lines} first={30}>
+            {(line, at) => <LineRow key={at} line={line} currency={contract.currency} />}
+          </ShortList>
+          <AmountRow strong label="Total" amount={money(totalCents)} />
+        </Section>
+      )}
+      {source && isPdf(source.mime) && <FileView attachment={source} />}
+      <Section title="Details" icon="information" tone="green">
+        <InfoRow
+          icon="document-text-outline"
+          label="Contract"
+          value={recordLabel(db, 'contract', contract.id)}
+          onPress={() => nav.navigate('Contract', { id: contract.id })}
+        />
+        <InfoRow
+          icon="wallet-outline"
+          label="Contract balance"
+          value={money(contractStanding(db, contract).balanceCents)}
+        />
+        <InfoRow
+          icon="lock-closed-outline"
+          label="Still reserved"
+          value={status === 'approved' ? money(reserved) : null}
+        />
+        {workOrderId && (
+          <InfoRow
+            icon="construct-outline"
+            label="Work order"
+            value={recordLabel(db, 'workOrder', workOrderId)}
+            onPress={() => nav.navigate('WorkOrder', { id: workOrderId })}
+          />
+        )}
+        <InfoRow
+          icon="person-outline"
+          label="Added"
+          value={dotted(userName(db, budget.createdBy), format.date(budget.createdAt))}
+        />
+      </Section>
+      <Attachments parentType="budget" parentId={id} />
+      {expensing && (
+        <ExpenseSheet
+          contract={contract}
+          expense={{ budgetId: id, workOrderId, valueCents: reserved, description: budgetTitle(budget).slice(0, 200) }}
+          onClose={() => setExpensing(false)}
+        />
+      )}
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,54 @@
+import { commands, type Payload } from '@fmm/core';
+import { useState } from 'react';
+import { DateField, NumberField, TextField } from '../../components/form/fields';
+import { FormFrame } from '../../components/frames/FormFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { Section } from '../../components/ui/Card';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { changedFields, formValues } from '../../utils/form-values';
+import { newId } from '../../utils/new-id';
+
+const FIELDS = ['supplierName', 'supplierTaxId', 'number', 'originalValueCents', 'startDate', 'endDate'] as const;
+
+export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>) {
+  const nav = useNav();
+  const { save } = useChanges();
+  const organisation = useOrganisation();
+  const editing = route.params?.id !== undefined;
+  const [id] = useState(route.params?.id ?? newId);
+  const contract = useRecords().get('contract', id);
+  const [initial] = useState(() => formValues(FIELDS, contract ?? {}));
+  if (editing && !contract) return <NotFound what="Contract" />;
+
+  return (
+    <FormFrame
+      title={editing ? 'Edit contract' : 'New contract'}
+      initial={initial}
+      schema={commands['contract create'].payload}
+      onSave={(values) =>
+        editing
+          ? save(['contract update', id, changedFields(initial, values) as Payload<'contract update'>])
+          : save(['contract create', id, values as Payload<'contract create'>])
+      }
+      onSaved={editing ? undefined : () => nav.replace('Contract', { id })}
+    >
+      <Section title="Supplier" icon="briefcase">
+        <TextField name="supplierName" label="Supplier" />
+        <TextField name="supplierTaxId" label="Tax number" autoCapitalize="characters" />
+      </Section>
+      <Section title="Terms" icon="document-text" tone="green">
+        <TextField name="number" label="Contract number" autoCapitalize="characters" />
+        <NumberField
+          name="originalValueCents"
+          label={`Original value (${(contract ?? organisation).currency})`}
+          kind="money"
+        />
+        <DateField name="startDate" label="Start date" />
+        <DateField name="endDate" label="End date" />
+      </Section>
+    </FormFrame>
+  );
+}

@@ -1,0 +1,97 @@
+import {
+  CONTRACT_STATUS_NAMES,
+  contractsBySupplier,
+  contractStanding,
+  countBy,
+  searchContracts,
+  type Contract,
+} from '@fmm/core';
+import { useState } from 'react';
+import { contractBadge, OVERRUN_BADGE } from '../../components/contracts/contract-look';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { PillBar, Pills } from '../../components/ui/Pills';
+import type { RecordRowProps } from '../../components/ui/RecordRow';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecordPane } from '../../hooks/useRecordPane';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { optionsFrom } from '../../utils/lists';
+import { ContractDetail } from './ContractScreen';
+
+export function ContractListScreen() {
+  const nav = useNav();
+  const db = useRecords();
+  const may = useRoleMay();
+  const format = useFormat();
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState('');
+  const { openId, open } = useRecordPane((id) => nav.navigate('Contract', { id }));
+
+  const contracts = contractsBySupplier(db.all('contract'));
+  const found = searchContracts(contracts, query);
+  const shown = found.filter((contract) => !status || contract.status === status);
+  const counts = countBy(found, (contract) => contract.status);
+  const statuses = optionsFrom(CONTRACT_STATUS_NAMES).map((option) => ({
+    ...option,
+    count: counts.get(option.value) ?? 0,
+  }));
+  const add = may('contract create') && { label: 'Add contract', onPress: () => nav.navigate('ContractForm') };
+  const row = (contract: Contract): RecordRowProps => {
+    const { balanceCents, valueCents, executionPercent, overrunCents } = contractStanding(db, contract);
+    const { id, currency } = contract;
+    const waiting = db.find('budget', 'contractId', id).filter((budget) => budget.status === 'draft').length;
+    return {
+      icon: 'document-text',
+      tone: 'violet',
+      title: contract.supplierName,
+      subtitle: contract.number,
+      facts: [
+        `${format.money(balanceCents, currency)} left of ${format.money(valueCents, currency)}`,
+        `${Math.floor(executionPercent)}% spent`,
+      ],
+      badges: [
+        contractBadge(contract.status),
+        overrunCents > 0 && OVERRUN_BADGE,
+        waiting > 0 && { label: `${waiting} to approve`, tone: 'amber' },
+      ],
+      pending: db.isPending('contract', id),
+      current: id === openId,
+      onPress: () => open(id),
+    };
+  };
+
+  return (
+    <ListFrame
+      title="Contracts"
+      subtitle="Suppliers, budgets and spending"
+      count={{ count: shown.length, label: 'Shown', icon: 'document-text', tone: 'violet' }}
+      search={{ placeholder: 'Search supplier or number', value: query, onChange: setQuery }}
+      filters={
+        <PillBar>
+          <Pills
+            options={[{ value: '', label: 'All', count: found.length }, ...statuses]}
+            value={status}
+            onChange={setStatus}
+          />
+        </PillBar>
+      }
+      onClearFilters={
+        contracts.length > 0 &&
+        (() => {
+          setQuery('');
+          setStatus('');
+        })
+      }
+      items={shown}
+      row={row}
+      empty={{
+        icon: 'document-text-outline',
+        title: 'No contracts yet',
+        message: 'Keep each supplier’s budgets, spending and balance here.',
+        action: add,
+      }}
+      add={contracts.length > 0 && add}
+      pane={openId && <ContractDetail key={openId} id={openId} />}
+    />
+  );
+}

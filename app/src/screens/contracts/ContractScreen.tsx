@@ -1,0 +1,94 @@
+import { CONTRACT_STATUS_NAMES, contractStanding, type ContractStatus, type Expense } from '@fmm/core';
+import { useState } from 'react';
+import { Attachments } from '../../components/attachments/Attachments';
+import { AdjustmentSheet } from '../../components/contracts/AdjustmentSheet';
+import { contractBadge, OVERRUN_BADGE } from '../../components/contracts/contract-look';
+import { ContractBalance } from '../../components/contracts/ContractBalance';
+import { ContractAdjustments, ContractBudgets, SpendingHistory } from '../../components/contracts/ContractEntries';
+import { ExpenseSheet } from '../../components/contracts/ExpenseSheet';
+import { DetailFrame } from '../../components/frames/DetailFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { useLeave } from '../../components/frames/TopBar';
+import { ButtonRow } from '../../components/ui/Button';
+import { Section } from '../../components/ui/Card';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { useBudgetUpload } from '../../hooks/contracts/useBudgetUpload';
+import { useChanges } from '../../hooks/useChanges';
+import { useDeleteTool } from '../../hooks/useDeleteTool';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+
+const STATUS_ACTIONS: [to: ContractStatus, label: string][] = [
+  ['active', 'Make active'],
+  ['suspended', 'Suspend'],
+  ['closed', 'Close contract'],
+];
+
+export const ContractScreen = ({ route }: ScreenProps<'Contract'>) => (
+  <ContractDetail key={route.params.id} id={route.params.id} />
+);
+
+export function ContractDetail({ id }: { id: string }) {
+  const nav = useNav();
+  const db = useRecords();
+  const format = useFormat();
+  const manages = useRoleMay()('contract update');
+  const { perform } = useChanges();
+  const upload = useBudgetUpload(id);
+  const deleteTool = useDeleteTool('contract', id, useLeave());
+  const [expense, setExpense] = useState<Partial<Expense>>();
+  const [adjusting, setAdjusting] = useState(false);
+  const contract = db.get('contract', id);
+  if (!contract) return <NotFound what="Contract" />;
+
+  const { status } = contract;
+  const uploadBudget = async () => {
+    const budgetId = await upload();
+    if (budgetId) nav.navigate('BudgetForm', { id: budgetId });
+  };
+  const statusActions = STATUS_ACTIONS.filter(([to]) => to !== status).map(([to, label]) => ({
+    label,
+    onPress: () => perform(`The contract is ${to}`, ['contract status', id, { from: status, to }]),
+  }));
+
+  return (
+    <DetailFrame
+      icon="document-text"
+      title={contract.supplierName}
+      subtitle={contract.number}
+      badges={[contractBadge(status), contractStanding(db, contract).overrunCents > 0 && OVERRUN_BADGE]}
+      pending={db.isPending('contract', id)}
+      tools={[
+        manages && { label: 'Edit', icon: 'create-outline', onPress: () => nav.navigate('ContractForm', { id }) },
+        deleteTool,
+      ]}
+      actions={
+        manages
+          ? [
+              { label: 'Upload budget', icon: 'cloud-upload-outline', kind: 'primary', onPress: uploadBudget },
+              { label: 'Type a budget', icon: 'list', onPress: () => nav.navigate('BudgetForm', { contractId: id }) },
+              { label: 'Add expense', icon: 'receipt-outline', onPress: () => setExpense({}) },
+              { label: 'Adjust value', icon: 'swap-vertical', onPress: () => setAdjusting(true) },
+            ]
+          : []
+      }
+    >
+      <ContractBalance contract={contract} />
+      <ContractBudgets contract={contract} />
+      <SpendingHistory contract={contract} onEdit={setExpense} />
+      <ContractAdjustments contract={contract} />
+      <Section title="Details" icon="information">
+        <InfoRow icon="flag-outline" label="Status" value={CONTRACT_STATUS_NAMES[status]} />
+        <InfoRow icon="card-outline" label="Tax number" value={contract.supplierTaxId} />
+        <InfoRow icon="calendar-outline" label="Starts" value={format.date(contract.startDate)} />
+        <InfoRow icon="calendar-outline" label="Ends" value={format.date(contract.endDate)} />
+        {manages && <ButtonRow actions={statusActions} />}
+      </Section>
+      <Attachments parentType="contract" parentId={id} />
+      {expense && <ExpenseSheet contract={contract} expense={expense} onClose={() => setExpense(undefined)} />}
+      {adjusting && <AdjustmentSheet contract={contract} onClose={() => setAdjusting(false)} />}
+    </DetailFrame>
+  );
+}
