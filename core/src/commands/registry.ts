@@ -9,7 +9,7 @@ import { meterCommands, meterReactions } from '../meters/commands';
 import { organisationCommands, organisationReactions } from '../organisation/commands';
 import type { Role } from '../organisation/model';
 import { preventiveCommands, preventiveReactions } from '../preventive/commands';
-import { stocktakeCommands, stocktakeReactions } from '../stocktakes/commands';
+import { stocktakeCommands } from '../stocktakes/commands';
 import { groupBy } from '../values/collections';
 import { workOrderCommands, workOrderReactions } from '../work-orders/commands';
 import type { Command, Reaction } from './command';
@@ -43,7 +43,6 @@ export const reactions = groupBy<Reaction, string>(
   [
     ...organisationReactions,
     ...assetReactions,
-    ...stocktakeReactions,
     ...attachmentReactions,
     ...equipmentReactions,
     ...meterReactions,

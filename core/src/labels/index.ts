@@ -1,1 +1,3 @@
-export {};
+export * from './label-html';
+export * from './layout';
+export * from './stocks';

@@ -1,4 +1,113 @@
-import type { Reaction } from '../commands/command';
-export const stocktakeCommands = {};
+import { performMove } from '../assets/perform-move';
+import { command } from '../commands/command';
+import { conflict, reject } from '../commands/refusal';
+import { MAINTAINERS, MANAGERS } from '../organisation/model';
+import { unitName } from '../organisation/names';
+import * as field from '../values/fields';
+import { derivedId } from '../values/ids';
+import { counted } from '../values/text';
+import { countTitle } from './count-document';
+import { correctionObstacle, findingsOf } from './findings';
+import type { StocktakeLine } from './model';
+import { scanCodes, takeBackScan, writeLine } from './scan';
 
-export const stocktakeReactions: Reaction[] = [];
+const MOST_CORRECTIONS = 10_000;
+
+const startCount = command({
+  act: 'start a count',
+  roles: MAINTAINERS,
+  payload: field.shape({ unitId: field.id('Unit').required() }),
+  run(ctx, id, { unitId }) {
+    const unit = ctx.needOwnUnit(unitId);
+    const same = ctx.source.get('stocktake', id);
+    if (same && same.unitId !== unitId) reject('Count already exists');
+    const joined = ctx.get('stocktake', id);
+    if (joined?.closedAt && joined.closedAt < ctx.now) conflict('This count has been closed');
+    // Someone else started it first, and this person has joined in.
+    if (joined) return;
+    if (ctx.find('stocktake', 'unitId', unitId).some(({ status }) => status === 'open')) {
+      conflict(`${unit.name} is being counted already`);
+    }
+    const start = {
+      status: 'open',
+      startedAt: ctx.now,
+      startedBy: ctx.actor.id,
+      closedAt: null,
+      closedBy: null,
+    } as const;
+    if (same) ctx.revive('stocktake', id, start);
+    else ctx.create('stocktake', id, { ...start, unitId, number: ctx.nextNumber('stocktake') });
+  },
+});
+
+const closeCount = command({
+  act: 'close a count',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    const count = ctx.need('stocktake', id);
+    if (count.status === 'closed') conflict('This count is closed already');
+    const superseded = new Set(ctx.find('stocktakeLine', 'stocktakeId', id).map((line) => line.id));
+    for (const { id: findingId, ...finding } of findingsOf(ctx, count)) {
+      const lineId = superseded.delete(findingId) ? findingId : derivedId(id, 'asset', findingId);
+      writeLine(ctx, lineId, { ...finding, stocktakeId: id });
+    }
+    for (const lineId of superseded) ctx.remove('stocktakeLine', lineId);
+    ctx.update('stocktake', id, { status: 'closed', closedAt: ctx.now, closedBy: ctx.actor.id }, { action: 'status' });
+  },
+});
+
+const acceptCorrections = command({
+  act: "accept a count's corrections",
+  roles: MANAGERS,
+  payload: field.shape({ assetIds: field.ids('Assets', MOST_CORRECTIONS).min(1, 'Choose an asset').required() }),
+  run(ctx, id, { assetIds }) {
+    const count = ctx.need('stocktake', id);
+    if (count.status === 'open') reject('Close the count first');
+    const lines = new Map(ctx.find('stocktakeLine', 'stocktakeId', id).map((line) => [line.assetId, line]));
+    const chosen = [...new Set(assetIds)].map(
+      (assetId): StocktakeLine => lines.get(assetId) ?? reject('The count has no correction for this asset'),
+    );
+    const reason = `Found in ${countTitle(count).toLowerCase()} of ${unitName(ctx, count.unitId)}`;
+    const leftOut: string[] = [];
+    for (const line of chosen) {
+      const asset = ctx.get('asset', line.assetId);
+      const obstacle = correctionObstacle(ctx, count, line);
+      if (obstacle || !asset) {
+        leftOut.push(`${line.tag}: ${obstacle}`);
+        continue;
+      }
+      const movement = performMove(ctx, asset, {
+        toUnitId: count.unitId,
+        location: line.location,
+        reason,
+        stocktakeId: id,
+      });
+      ctx.update('stocktakeLine', line.id, { movementId: movement.id });
+    }
+    const why = leftOut.slice(0, 5).join('. ');
+    if (leftOut.length === chosen.length) conflict(why);
+    if (leftOut.length > 0) ctx.notice = `${counted(leftOut.length, 'asset was', 'assets were')} not moved. ${why}`;
+  },
+});
+
+const deleteCount = command({
+  act: 'delete a count',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    const lines = ctx.find('stocktakeLine', 'stocktakeId', ctx.need('stocktake', id).id);
+    if (lines.some(({ movementId }) => movementId)) reject("Moves cite this count, so it can't be deleted");
+    for (const line of lines) ctx.remove('stocktakeLine', line.id);
+    ctx.remove('stocktake', id);
+  },
+});
+
+export const stocktakeCommands = {
+  'stocktake create': startCount,
+  'stocktake scan': scanCodes,
+  'stocktake unscan': takeBackScan,
+  'stocktake close': closeCount,
+  'stocktake accept': acceptCorrections,
+  'stocktake delete': deleteCount,
+};

@@ -1,5 +1,64 @@
-import type { EntityTable } from '../records/types';
+import type { Actor, EntityTable, Stamped } from '../records/types';
+import type { Instant } from '../values/dates';
 
-export type StocktakeRecords = Record<never, never>;
+export interface Stocktake extends Stamped {
+  /** Null until the server has given it one. */
+  number: number | null;
+  unitId: string;
+  status: 'open' | 'closed';
+  startedAt: Instant;
+  startedBy: string;
+  closedAt: Instant | null;
+  closedBy: string | null;
+}
 
-export const stocktakeEntities: EntityTable<StocktakeRecords> = {};
+/** `moved` came or went while the count was open. `unchecked` is a code that only the server can place. */
+export const COUNT_OUTCOME_NAMES = {
+  found: 'Found',
+  missing: 'Missing',
+  misplaced: 'Misplaced',
+  unknown: 'Unknown',
+  moved: 'Moved meanwhile',
+  unchecked: 'To be checked',
+} as const;
+export type CountOutcome = keyof typeof COUNT_OUTCOME_NAMES;
+export const COUNT_OUTCOMES = Object.keys(COUNT_OUTCOME_NAMES) as CountOutcome[];
+
+/** What the register said about an asset. It is copied, since the unit may never see the asset itself. */
+export interface Listing {
+  assetId: string | null;
+  tag: string | null;
+  name: string | null;
+  listedUnitId: string | null;
+  listedLocation: string | null;
+  valueCents: number | null;
+}
+
+export interface Finding extends Listing {
+  id: string;
+  outcome: CountOutcome;
+  /** These four are null for an asset that nobody scanned. */
+  code: string | null;
+  seenAt: Instant | null;
+  seenBy: string | null;
+  location: string | null;
+  /** The correction that a manager accepted. */
+  movementId: string | null;
+}
+
+/** One record for each scanned code, so that people counting together never write the same one. Closing adds the rest. */
+export interface StocktakeLine extends Stamped, Finding {
+  stocktakeId: string;
+}
+
+export interface StocktakeRecords {
+  stocktake: Stocktake;
+  stocktakeLine: StocktakeLine;
+}
+
+const notDrivers = ({ role }: Actor): boolean => role !== 'driver';
+
+export const stocktakeEntities: EntityTable<StocktakeRecords> = {
+  stocktake: { noun: 'count', audience: notDrivers, units: (count) => [count.unitId] },
+  stocktakeLine: { noun: 'count line', parents: [{ field: 'stocktakeId', entities: ['stocktake'] }] },
+};

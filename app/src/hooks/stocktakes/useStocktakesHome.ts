@@ -1,5 +1,30 @@
+import { counted, unitName } from '@fmm/core';
 import type { HomePart } from '../../types/home';
+import { useNav } from '../useNav';
+import { useRecords, useRoleMay } from '../useRecords';
 
 export function useStocktakesHome(): HomePart {
-  return {};
+  const nav = useNav();
+  const db = useRecords();
+  const mayCount = useRoleMay()('stocktake scan');
+  if (db.actor.role === 'driver') return {};
+  const open = db.all('stocktake').filter(({ status }) => status === 'open');
+  const only = open.length === 1 ? open[0] : undefined;
+  const look = { icon: 'barcode', tone: 'green' } as const;
+  const showAll = () => nav.navigate('Stocktakes');
+  return {
+    rows: [
+      mayCount &&
+        open.length > 0 && {
+          ...look,
+          label: `${counted(open.length, 'count')} under way`,
+          detail: open
+            .map(({ unitId }) => unitName(db, unitId))
+            .slice(0, 3)
+            .join(', '),
+          onPress: only ? () => nav.navigate('Stocktake', { id: only.id }) : showAll,
+        },
+    ],
+    tiles: [{ ...look, label: 'Counts', detail: 'Check what a unit holds', onPress: showAll }],
+  };
 }

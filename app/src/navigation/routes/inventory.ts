@@ -1,5 +1,23 @@
+import { MAINTAINERS, ROLES } from '@fmm/core';
+import { LabelsScreen } from '../../screens/labels/LabelsScreen';
+import { StocktakeListScreen } from '../../screens/stocktakes/StocktakeListScreen';
+import { StocktakeScanScreen } from '../../screens/stocktakes/StocktakeScanScreen';
+import { StocktakeScreen } from '../../screens/stocktakes/StocktakeScreen';
 import type { RouteTable } from '../route';
 
-export type InventoryRoutes = Record<never, never>;
+export type InventoryRoutes = {
+  /** `selection` is a key from `handOff`. */
+  Labels: { selection?: string; unit?: string } | undefined;
+  Stocktakes: undefined;
+  Stocktake: { id: string; show?: string };
+  StocktakeScan: { id: string };
+};
 
-export const inventoryRoutes: RouteTable<InventoryRoutes> = {};
+const roles = ROLES.filter((role) => role !== 'driver');
+
+export const inventoryRoutes: RouteTable<InventoryRoutes> = {
+  Labels: { path: 'labels', title: 'Labels', screen: LabelsScreen },
+  Stocktakes: { path: 'counts', title: 'Counts', screen: StocktakeListScreen, roles },
+  Stocktake: { path: 'counts/:id', title: 'Count', screen: StocktakeScreen, roles },
+  StocktakeScan: { path: 'counts/:id/scan', title: 'Counting', screen: StocktakeScanScreen, roles: MAINTAINERS },
+};

@@ -1,0 +1,76 @@
+import {
+  correctionsOf,
+  counted,
+  countDocument,
+  countTitle,
+  unitName,
+  type CountTotals,
+  type Finding,
+  type Stocktake,
+} from '@fmm/core';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useOrganisation, useRecords, useRoleMay } from '../../hooks/useRecords';
+import { ExportButtons } from '../documents/ExportButtons';
+import { ButtonRow } from '../ui/Button';
+
+interface CountActionsProps {
+  count: Stocktake;
+  findings: readonly Finding[];
+  totals: CountTotals;
+}
+
+export function CountExport({ count }: { count: Stocktake }) {
+  const db = useRecords();
+  const organisation = useOrganisation();
+  const name = `${countTitle(count).replace('#', '')} ${unitName(db, count.unitId)}`;
+  return <ExportButtons name={name} document={() => countDocument(db, count, organisation)} />;
+}
+
+/** The next step of a count: scan and close while it is open, and then accept its corrections. */
+export function CountActions({ count, findings, totals }: CountActionsProps) {
+  const db = useRecords();
+  const nav = useNav();
+  const may = useRoleMay();
+  const { confirm } = useFeedback();
+  const { perform } = useChanges();
+  const { id } = count;
+  const open = count.status === 'open';
+  const assetIds = !open && may('stocktake accept') ? correctionsOf(db, count, findings) : [];
+
+  const close = async () => {
+    const missing = totals.missing > 0 ? `${counted(totals.missing, 'asset')} will be listed as missing. ` : '';
+    const message = `${missing}Nobody can scan any more. Scans that were made offline before now are still added.`;
+    if (await confirm({ title: 'Close this count?', message, confirm: 'Close count' })) {
+      await perform('Count closed', ['stocktake close', id, {}]);
+    }
+  };
+  const accept = async () => {
+    const moving = counted(assetIds.length, 'asset');
+    const message = 'Each move cites this count. To accept only some, open them one by one under Misplaced.';
+    if (await confirm({ title: `Move ${moving} to ${unitName(db, count.unitId)}?`, message, confirm: 'Accept' })) {
+      await perform(`${moving} moved`, ['stocktake accept', id, { assetIds }]);
+    }
+  };
+  return (
+    <ButtonRow
+      actions={[
+        open &&
+          may('stocktake scan') && {
+            label: 'Scan',
+            icon: 'scan',
+            kind: 'primary',
+            onPress: () => nav.navigate('StocktakeScan', { id }),
+          },
+        open && may('stocktake close') && { label: 'Close count', icon: 'lock-closed-outline', onPress: close },
+        assetIds.length > 0 && {
+          label: `Accept ${counted(assetIds.length, 'correction')}`,
+          icon: 'swap-horizontal',
+          kind: 'primary',
+          onPress: accept,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import type { CountTotals } from '@fmm/core';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+export const progressText = ({ found, expected }: CountTotals): string =>
+  `${found.toLocaleString()} of ${expected.toLocaleString()} found`;
+
+export function CountProgress({ totals }: { totals: CountTotals }) {
+  return (
+    <Stack gap="xs">
+      <Text variant="strong" aria-live="polite">
+        {progressText(totals)}
+      </Text>
+      <ProgressBar label="Found so far" tone="green" fraction={totals.found / totals.expected} />
+    </Stack>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  correctionObstacle,
+  findingLabel,
+  findingNote,
+  unitName,
+  userName,
+  type Finding,
+  type Intent,
+  type Stocktake,
+} from '@fmm/core';
+import { useChanges } from '../../hooks/useChanges';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import type { Action } from '../../types/look';
+import { dotted } from '../../utils/lists';
+import { ButtonRow } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { InfoRow } from '../ui/InfoRow';
+import { Sheet } from '../ui/Sheet';
+import { outcomeName } from './finding-row';
+
+interface FindingSheetProps {
+  count: Stocktake;
+  finding: Finding;
+  onClose: () => void;
+}
+
+export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
+  const db = useRecords();
+  const nav = useNav();
+  const format = useFormat();
+  const { allows, perform } = useChanges();
+  const { id, status, unitId } = count;
+  const { outcome, code, seenAt, seenBy, listedUnitId, movementId } = finding;
+  const asset = db.get('asset', finding.assetId);
+  const awaitsCorrection = outcome === 'misplaced' && !movementId;
+  const obstacle = awaitsCorrection && asset && correctionObstacle(db, count, finding);
+
+  const change = (action: Omit<Action, 'onPress'>, done: string, intent: Intent): Action | false =>
+    allows(intent) && { ...action, onPress: async () => (await perform(done, intent)) && onClose() };
+  const openAsset = (assetId: string) => {
+    onClose();
+    nav.navigate('Asset', { id: assetId });
+  };
+  const actions = [
+    asset &&
+      !seenAt &&
+      status === 'open' &&
+      change({ label: 'It is here', icon: 'checkmark', kind: 'primary' }, 'Counted as found', [
+        'stocktake scan',
+        id,
+        { codes: [asset.qrValue] },
+      ]),
+    asset &&
+      awaitsCorrection &&
+      change({ label: 'Accept correction', kind: 'primary' }, `Moved to ${unitName(db, unitId)}`, [
+        'stocktake accept',
+        id,
+        { assetIds: [asset.id] },
+      ]),
+    code &&
+      change({ label: 'Take back scan', icon: 'arrow-undo' }, 'Scan taken back', ['stocktake unscan', id, { code }]),
+    asset && { label: 'Open asset', onPress: () => openAsset(asset.id) },
+  ];
+  return (
+    <Sheet title={findingLabel(finding)} onClose={onClose} footer={<ButtonRow actions={actions} />}>
+      <InfoRow
+        icon="flag-outline"
+        label="Result"
+        value={dotted(outcomeName(outcome, count), findingNote(db, count, finding))}
+      />
+      <InfoRow
+        icon="business-outline"
+        label="In the register"
+        value={listedUnitId && dotted(unitName(db, listedUnitId), finding.listedLocation)}
+      />
+      <InfoRow
+        icon="scan-outline"
+        label="Scanned"
+        value={seenAt && dotted(userName(db, seenBy), format.time(seenAt), finding.location)}
+      />
+      {obstacle && <Callout tone="amber">{obstacle}</Callout>}
+      {awaitsCorrection && !obstacle && status === 'open' && (
+        <Callout>Once the count is closed, a manager can accept the correction that moves it here.</Callout>
+      )}
+      {outcome === 'unknown' && status === 'open' && (
+        <Callout>If it belongs here, register it with this code as its tag. It then counts as found.</Callout>
+      )}
+    </Sheet>
+  );
+}

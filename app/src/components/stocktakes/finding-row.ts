@@ -1,0 +1,43 @@
+import {
+  COUNT_OUTCOME_NAMES,
+  findingLabel,
+  findingNote,
+  userName,
+  type CountOutcome,
+  type DeviceView,
+  type Finding,
+  type Stocktake,
+} from '@fmm/core';
+import type { Tone } from '../../theme';
+import type { IconName } from '../../types/look';
+import type { RecordRowProps } from '../ui/RecordRow';
+
+const LOOKS: Record<CountOutcome, { icon: IconName; tone: Tone }> = {
+  found: { icon: 'checkmark', tone: 'green' },
+  missing: { icon: 'search', tone: 'red' },
+  misplaced: { icon: 'swap-horizontal', tone: 'amber' },
+  unknown: { icon: 'help', tone: 'violet' },
+  moved: { icon: 'arrow-redo', tone: 'grey' },
+  unchecked: { icon: 'hourglass', tone: 'blue' },
+};
+
+/** While a count is open, what nobody has scanned is not missing yet. */
+export const outcomeName = (outcome: CountOutcome, { status }: Stocktake): string =>
+  outcome === 'missing' && status === 'open' ? 'To find' : COUNT_OUTCOME_NAMES[outcome];
+
+export function findingRow(db: DeviceView, count: Stocktake, finding: Finding): RecordRowProps {
+  const { outcome, listedLocation, location, seenBy, movementId } = finding;
+  const { icon, tone } = LOOKS[outcome];
+  const look = { icon, tone: outcome === 'missing' && count.status === 'open' ? 'grey' : tone } as const;
+  return {
+    ...look,
+    title: findingLabel(finding),
+    subtitle: findingNote(db, count, finding),
+    facts: [listedLocation ?? (outcome !== 'found' && location), seenBy && userName(db, seenBy)],
+    badges: [
+      { label: outcomeName(outcome, count), tone: look.tone },
+      movementId && { label: 'Corrected', tone: 'green' },
+    ],
+    pending: db.isPending('stocktakeLine', finding.id),
+  };
+}

@@ -1,0 +1,117 @@
+import {
+  commands,
+  countIdFor,
+  countsNewestFirst,
+  countTitle,
+  findingsOf,
+  totalsOf,
+  unitName,
+  type DeviceView,
+  type Stocktake,
+} from '@fmm/core';
+import { useMemo, useState } from 'react';
+import { ChoiceField } from '../../components/form/fields';
+import { FormSheet } from '../../components/form/FormSheet';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { progressText } from '../../components/stocktakes/CountProgress';
+import { FilterPill } from '../../components/ui/OptionSheet';
+import { PillBar } from '../../components/ui/Pills';
+import type { RecordRowProps } from '../../components/ui/RecordRow';
+import { Text } from '../../components/ui/Text';
+import { useChanges } from '../../hooks/useChanges';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+
+function StartSheet({ onClose }: { onClose: () => void }) {
+  const db = useRecords();
+  const nav = useNav();
+  const { save } = useChanges();
+  const units = useUnitOptions('own');
+  const start = async ({ unitId }: { unitId: string | null }) => {
+    const id = countIdFor(db, unitId ?? '');
+    const result = await save(['stocktake create', id, { unitId: unitId ?? '' }]);
+    if (result.saved) nav.navigate('Stocktake', { id });
+    return result;
+  };
+  return (
+    <FormSheet
+      title="Start a count"
+      saveLabel="Start counting"
+      initial={{ unitId: units.length === 1 ? (units[0]?.value ?? null) : null }}
+      schema={commands['stocktake create'].payload}
+      onSave={start}
+      onClose={onClose}
+    >
+      <ChoiceField name="unitId" label="Unit" options={units} />
+      <Text tone="secondary">Others can scan along with you. If the unit is being counted, you join that count.</Text>
+    </FormSheet>
+  );
+}
+
+function resultParts(db: DeviceView, count: Stocktake): Pick<RecordRowProps, 'tone' | 'facts' | 'badges'> {
+  const totals = totalsOf(findingsOf(db, count));
+  const { missing, misplaced, unknown } = totals;
+  const facts = [progressText(totals)];
+  if (count.status === 'open') return { tone: 'blue', facts, badges: [{ label: 'Under way', tone: 'blue' }] };
+  return {
+    tone: 'green',
+    facts,
+    badges: [
+      missing > 0 && { label: `${missing} missing`, tone: 'red' },
+      misplaced > 0 && { label: `${misplaced} misplaced`, tone: 'amber' },
+      unknown > 0 && { label: `${unknown} unknown`, tone: 'violet' },
+      missing + misplaced + unknown === 0 && { label: 'All found', tone: 'green' },
+    ],
+  };
+}
+
+export function StocktakeListScreen() {
+  const db = useRecords();
+  const nav = useNav();
+  const format = useFormat();
+  const units = useUnitOptions('own');
+  const [unit, setUnit] = useState<string>();
+  const [starting, setStarting] = useState(false);
+  const all = db.all('stocktake');
+  const shown = useMemo(() => {
+    const counts = countsNewestFirst(all.filter(({ unitId }) => !unit || unitId === unit));
+    return [...counts.filter(({ closedAt }) => !closedAt), ...counts.filter(({ closedAt }) => closedAt)];
+  }, [all, unit]);
+  const add = useRoleMay()('stocktake create') && { label: 'Start a count', onPress: () => setStarting(true) };
+  return (
+    <>
+      <ListFrame
+        title="Counts"
+        subtitle="What each unit really holds"
+        count={{ count: shown.length, label: 'Shown', icon: 'barcode', tone: 'green' }}
+        filters={
+          <PillBar>
+            <FilterPill label="Unit" all="All units" options={units} value={unit} onChange={setUnit} />
+          </PillBar>
+        }
+        onClearFilters={!!unit && (() => setUnit(undefined))}
+        items={shown}
+        groupOf={({ status }) => (status === 'open' ? 'Open' : 'Closed')}
+        row={(count) => ({
+          icon: 'barcode',
+          title: unitName(db, count.unitId),
+          subtitle: `${countTitle(count)}, ${format.date(count.closedAt ?? count.startedAt)}`,
+          ...resultParts(db, count),
+          pending: db.isPending('stocktake', count.id),
+          onPress: () => nav.navigate('Stocktake', { id: count.id }),
+        })}
+        empty={{
+          icon: 'barcode-outline',
+          title: 'No counts yet',
+          message: 'Scan everything in a unit to learn what is missing, misplaced or unknown.',
+          action: add,
+        }}
+        tools={[{ label: 'Print labels', icon: 'print-outline', onPress: () => nav.navigate('Labels', { unit }) }]}
+        add={all.length > 0 && add}
+      />
+      {starting && <StartSheet onClose={() => setStarting(false)} />}
+    </>
+  );
+}

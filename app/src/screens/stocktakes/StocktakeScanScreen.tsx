@@ -1,0 +1,59 @@
+import { unitName } from '@fmm/core';
+import { useState } from 'react';
+import { NotFound } from '../../components/frames/NotFound';
+import { PageFrame } from '../../components/frames/PageFrame';
+import { CodeScanner } from '../../components/scan/CodeScanner';
+import { CountProgress } from '../../components/stocktakes/CountProgress';
+import { findingRow } from '../../components/stocktakes/finding-row';
+import { FindingSheet } from '../../components/stocktakes/FindingSheet';
+import { Button } from '../../components/ui/Button';
+import { Callout } from '../../components/ui/Callout';
+import { Input } from '../../components/ui/Input';
+import { RecordRow } from '../../components/ui/RecordRow';
+import { Row, Stack } from '../../components/ui/Stack';
+import { useCount } from '../../hooks/stocktakes/useCount';
+import { useCountScanner } from '../../hooks/stocktakes/useCountScanner';
+import { useNav } from '../../hooks/useNav';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function StocktakeScanScreen({ route }: ScreenProps<'StocktakeScan'>) {
+  const { id } = route.params;
+  const nav = useNav();
+  const { db, count, findings, totals } = useCount(id);
+  const { scan, problem, recent } = useCountScanner(id, findings);
+  const [room, setRoom] = useState('');
+  const [openId, setOpenId] = useState<string>();
+  if (!count) return <NotFound what="Count" />;
+
+  const opened = recent.find(({ finding }) => finding.id === openId)?.finding;
+  const rows = recent.map(({ finding, repeat }) => {
+    const row = findingRow(db, count, finding);
+    const badges = [...(row.badges ?? []), repeat && ({ label: 'Scanned before', tone: 'grey' } as const)];
+    return <RecordRow key={finding.id} {...row} badges={badges} onPress={() => setOpenId(finding.id)} />;
+  });
+  const footer = (
+    <Row gap="lg">
+      <Stack grow>
+        <CountProgress totals={totals} />
+      </Stack>
+      <Button kind="primary" label="See result" onPress={() => nav.popTo('Stocktake', { id })} />
+    </Row>
+  );
+  return (
+    <PageFrame title="Counting" subtitle={unitName(db, count.unitId)} footer={footer}>
+      {count.status === 'closed' ? (
+        <Callout tone="amber">A manager has closed this count.</Callout>
+      ) : (
+        <>
+          <Input label="Room you are in" placeholder="Optional" value={room} onChangeText={setRoom} maxLength={200} />
+          <CodeScanner button="Count" height={180} onCodes={(codes) => void scan(codes, room)} />
+        </>
+      )}
+      {!!problem && <Callout tone="red">{problem}</Callout>}
+      <Stack gap="sm" aria-live="polite">
+        {rows}
+      </Stack>
+      {opened && <FindingSheet count={count} finding={opened} onClose={() => setOpenId(undefined)} />}
+    </PageFrame>
+  );
+}

@@ -1,0 +1,86 @@
+import { COUNT_OUTCOMES, countTitle, findingsInOrder, searchFindings, unitName, type CountOutcome } from '@fmm/core';
+import { useMemo, useState } from 'react';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { CountActions, CountExport } from '../../components/stocktakes/CountActions';
+import { CountProgress } from '../../components/stocktakes/CountProgress';
+import { findingRow, outcomeName } from '../../components/stocktakes/finding-row';
+import { FindingSheet } from '../../components/stocktakes/FindingSheet';
+import { SearchField } from '../../components/ui/Input';
+import { Pills } from '../../components/ui/Pills';
+import { Sheet } from '../../components/ui/Sheet';
+import { Row } from '../../components/ui/Stack';
+import { useCount } from '../../hooks/stocktakes/useCount';
+import { useDeleteTool } from '../../hooks/useDeleteTool';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted } from '../../utils/lists';
+
+const NONE_OF: Record<CountOutcome, string> = {
+  found: 'Nothing of this unit has been scanned.',
+  missing: 'Everything on the books of this unit has been found.',
+  misplaced: 'No asset of another unit has been scanned here.',
+  unknown: 'Every scanned code belongs to an asset.',
+  moved: 'Nothing came or went during the count.',
+  unchecked: 'The server has checked every code.',
+};
+
+export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
+  const { id } = route.params;
+  const show = COUNT_OUTCOMES.find((outcome) => outcome === route.params.show) ?? 'missing';
+  const nav = useNav();
+  const format = useFormat();
+  const { db, count, findings, totals } = useCount(id);
+  const [query, setQuery] = useState('');
+  const [openId, setOpenId] = useState<string>();
+  const [exporting, setExporting] = useState(false);
+  const deleteTool = useDeleteTool('stocktake', id, () => nav.popTo('Stocktakes'));
+  // A search looks through every result, since it asks what became of one asset.
+  const shown = useMemo(
+    () => findingsInOrder(query ? searchFindings(findings, query) : findings.filter(({ outcome }) => outcome === show)),
+    [findings, query, show],
+  );
+  if (!count) return <NotFound what="Count" />;
+
+  const opened = openId && findings.find((finding) => finding.id === openId);
+  const options = COUNT_OUTCOMES.filter(
+    (outcome) => totals[outcome] > 0 || outcome === show || (outcome !== 'moved' && outcome !== 'unchecked'),
+  ).map((outcome) => ({ value: outcome, label: outcomeName(outcome, count), count: totals[outcome] }));
+  const choose = (outcome: CountOutcome) => {
+    setQuery('');
+    nav.setParams({ show: outcome });
+  };
+  return (
+    <>
+      <ListFrame
+        title={unitName(db, count.unitId)}
+        subtitle={dotted(
+          countTitle(count),
+          count.closedAt ? `Closed ${format.date(count.closedAt)}` : `Started ${format.date(count.startedAt)}`,
+        )}
+        tools={[{ label: 'Export', icon: 'share-outline', onPress: () => setExporting(true) }, deleteTool]}
+        filters={
+          <>
+            <CountProgress totals={totals} />
+            <CountActions count={count} findings={findings} totals={totals} />
+            <SearchField placeholder="Search tag, name or room" value={query} onChange={setQuery} />
+            <Row wrap gap="sm">
+              <Pills options={options} value={query ? undefined : show} onChange={choose} />
+            </Row>
+          </>
+        }
+        onClearFilters={!!query && (() => setQuery(''))}
+        items={shown}
+        row={(finding) => ({ ...findingRow(db, count, finding), onPress: () => setOpenId(finding.id) })}
+        empty={{ icon: 'checkmark-done', title: 'None', message: NONE_OF[show] }}
+      />
+      {!!opened && <FindingSheet count={count} finding={opened} onClose={() => setOpenId(undefined)} />}
+      {exporting && (
+        <Sheet title="Export the result" onClose={() => setExporting(false)}>
+          <CountExport count={count} />
+        </Sheet>
+      )}
+    </>
+  );
+}

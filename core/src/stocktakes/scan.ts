@@ -1,0 +1,84 @@
+import { assetByCode } from '../assets/codes';
+import { command } from '../commands/command';
+import type { Context } from '../commands/context';
+import { conflict, reject } from '../commands/refusal';
+import { MAINTAINERS, MANAGERS, seesEveryUnit } from '../organisation/model';
+import type { Fields } from '../records/types';
+import * as field from '../values/fields';
+import { listingOf, NOT_LISTED, outcomeOfSighting, scannedLineId } from './findings';
+import type { Stocktake, StocktakeLine } from './model';
+
+export const LONGEST_CODE = 300;
+export const MOST_CODES_AT_ONCE = 2000;
+
+/** A line's id follows from what it is about, so one that was removed comes back under it. */
+export function writeLine(ctx: Context, id: string, fields: Fields<'stocktakeLine'>): StocktakeLine {
+  return ctx.revive('stocktakeLine', id, fields) ?? ctx.create('stocktakeLine', id, fields);
+}
+
+function classified(ctx: Context, count: Stocktake, code: string, earlier: StocktakeLine | undefined) {
+  const asset = assetByCode(ctx, code);
+  if (asset) return { ...listingOf(asset, count), outcome: outcomeOfSighting(ctx, count, asset, ctx.now) };
+  const knowsEveryAsset = ctx.onServer || seesEveryUnit(ctx.actor.role);
+  if (knowsEveryAsset) return { ...NOT_LISTED, outcome: 'unknown' as const };
+  if (!earlier || earlier.outcome === 'found') return { ...NOT_LISTED, outcome: 'unchecked' as const };
+  const { assetId, tag, name, listedUnitId, outcome } = earlier;
+  return { ...NOT_LISTED, assetId, tag, name, listedUnitId, outcome };
+}
+
+export const scanCodes = command({
+  act: 'scan in a count',
+  roles: MAINTAINERS,
+  payload: field.shape({
+    codes: field
+      .list('Codes', field.filledText('A code', LONGEST_CODE).required(), MOST_CODES_AT_ONCE)
+      .min(1, 'Scan at least one code')
+      .required(),
+    location: field.text('Room', 200).nullable(),
+  }),
+  run(ctx, id, { codes, location }) {
+    const count = ctx.need('stocktake', id);
+    // What was scanned offline before the closing still counts when it arrives after it.
+    if (count.closedAt && count.closedAt < ctx.now) conflict('This count was closed before you scanned');
+    const finalLines = count.closedAt ? ctx.find('stocktakeLine', 'stocktakeId', id) : [];
+    const finalByAsset = new Map(finalLines.map((line) => [line.assetId, line]));
+
+    for (const code of codes) {
+      const lineId = scannedLineId(id, code);
+      const earlier = ctx.get('stocktakeLine', lineId);
+      const result = classified(ctx, count, code, earlier);
+      const final = result.assetId ? finalByAsset.get(result.assetId) : undefined;
+      if (final?.seenAt || (earlier?.seenAt && earlier.seenAt >= ctx.now)) continue;
+      if (final) ctx.remove('stocktakeLine', final.id);
+      const line = writeLine(ctx, lineId, {
+        ...result,
+        // The closing listed it as this unit's, wherever it has gone since.
+        ...(final && { outcome: 'found' }),
+        stocktakeId: id,
+        code: code.trim(),
+        seenAt: ctx.now,
+        seenBy: ctx.actor.id,
+        location: location?.trim() || (earlier?.location ?? null),
+        movementId: null,
+      });
+      if (count.closedAt) finalByAsset.set(line.assetId, line);
+    }
+  },
+});
+
+export const takeBackScan = command({
+  act: 'take back a scan',
+  roles: MAINTAINERS,
+  payload: field.shape({ code: field.filledText('Code', LONGEST_CODE).required() }),
+  run(ctx, id, { code }) {
+    if (ctx.need('stocktake', id).status === 'closed') conflict('This count is closed');
+    const line = ctx.get('stocktakeLine', scannedLineId(id, code)) ?? conflict('That code is not in this count');
+    const lines = line.assetId ? ctx.find('stocktakeLine', 'assetId', line.assetId) : [line];
+    for (const { id: lineId, seenBy } of lines.filter(({ stocktakeId }) => stocktakeId === id)) {
+      if (seenBy !== ctx.actor.id && !MANAGERS.includes(ctx.actor.role)) {
+        reject("Only a manager can take back someone else's scan");
+      }
+      ctx.remove('stocktakeLine', lineId);
+    }
+  },
+});
