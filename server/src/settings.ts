@@ -1,4 +1,5 @@
 import envPaths from 'env-paths';
+import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 
 const GOOGLE_JWKS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
@@ -80,6 +81,12 @@ function readPublicUrl(address: string | undefined): string | undefined {
   throw new SetupError('PUBLIC_URL must look like https://maintenance.example.org, with no path.');
 }
 
+function readProxies(list: string | undefined): string[] {
+  const proxies = readList(list);
+  if (proxies.every((proxy) => isIP(proxy.replace(/\/\d+$/, '')))) return proxies;
+  throw new SetupError('TRUSTED_PROXIES must list addresses or ranges, such as 127.0.0.1 or 10.0.0.0/24.');
+}
+
 function readTls({ TLS_CERT_FILE: certFile, TLS_KEY_FILE: keyFile }: NodeJS.ProcessEnv): Settings['tls'] {
   if (certFile && keyFile) return { certFile: resolve(certFile), keyFile: resolve(keyFile) };
   if (certFile || keyFile) throw new SetupError('HTTPS needs both TLS_CERT_FILE and TLS_KEY_FILE.');
@@ -96,7 +103,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     databaseUrl: readDatabaseUrl(env.DATABASE_URL),
     publicUrl: readPublicUrl(env.PUBLIC_URL),
     tls: readTls(env),
-    trustedProxies: readList(env.TRUSTED_PROXIES),
+    trustedProxies: readProxies(env.TRUSTED_PROXIES),
     limits: {
       requestsPerSession: readWhole(env, 'REQUESTS_PER_SESSION', 60_000),
       requestsPerAddress: readWhole(env, 'REQUESTS_PER_ADDRESS', 6000),

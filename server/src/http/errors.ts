@@ -38,6 +38,8 @@ function serverFault(error: unknown): HttpError {
 }
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  // An upload that is given up halfway would otherwise block the next request on its connection.
+  request.raw.unpipe().resume();
   const status = error.statusCode ?? 500;
   if (error instanceof HttpError || status < 500) {
     return reply.code(status).send({ error: { code: error.code ?? 'bad_request', message: error.message } });
