@@ -28,15 +28,19 @@ th, td { text-align: left; vertical-align: top; padding: 1.2mm 2mm; border-botto
 th, .totals td { font-weight: 700; background: #f1f5f9; }
 tr { break-inside: avoid; }
 .number { text-align: right; }
-td.number { white-space: nowrap; }
+td.number, td.date { white-space: nowrap; }
+.wide { font-size: 8pt; }
+.wide th, .wide td { padding: 1mm; }
 .signatures { display: flex; gap: 12mm; margin-top: 22mm; break-inside: avoid; }
 .signatures p { flex: 1; border-top: 0.75pt solid; padding-top: 1mm; }`;
 
+const MOST_COLUMNS_IN_FULL_TYPE = 6;
+
 function tableHtml({ title, columns, rows, totals }: Table, currency: string): Html {
-  const aligned = columns.map((column) => (isNumeric(column) ? 'number' : ''));
+  const aligned = columns.map((column) => (isNumeric(column) ? 'number' : (column.kind ?? '')));
   const cells = (row: readonly Cell[]) =>
     row.map((cell, at) => html`<td class="${aligned[at]}">${cellText(cell, columns[at]?.kind, currency)}</td>`);
-  return html`${title && html`<h2>${title}</h2>`}<table><thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${rows.map((row) => html`<tr>${cells(row)}</tr>`)}${totals && html`<tr class="totals">${cells(totals)}</tr>`}</tbody></table>`;
+  return html`${title && html`<h2>${title}</h2>`}<table class="${columns.length > MOST_COLUMNS_IN_FULL_TYPE && 'wide'}"><thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${rows.map((row) => html`<tr>${cells(row)}</tr>`)}${totals && html`<tr class="totals">${cells(totals)}</tr>`}</tbody></table>`;
 }
 
 export function documentAsHtml(
