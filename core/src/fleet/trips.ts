@@ -30,4 +30,4 @@ export type LocatedReading = OdometerReading & { lat: number; lng: number };
 export const locatedReadings = (readings: readonly OdometerReading[]): LocatedReading[] =>
   readings
     .filter((reading): reading is LocatedReading => reading.lat !== null && reading.lng !== null)
-    .sort((a, b) => compareKeys(b.readAt, a.readAt));
+    .sort((a, b) => compareKeys(b.readAt, a.readAt) || b.km - a.km);

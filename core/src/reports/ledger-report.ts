@@ -1,12 +1,22 @@
+import type { Asset } from '../assets/model';
+import { unitName, userName } from '../organisation/names';
+import type { Reader } from '../records/types';
+import type { Instant } from '../values/dates';
 import { sumOf } from '../values/money';
+import { compareKeys } from '../values/text';
+import { dateIn } from '../values/zones';
 import { LEDGER_COLUMNS, unitLedgers, type LedgerColumn, type UnitLedger } from './asset-books';
+import { during } from './period';
 import {
   byUnitName,
   countFigure,
+  inUnit,
   largestBars,
   moneyFigure,
+  textColumns,
   withTotals,
   type ComputeReport,
+  type ReportFilter,
   type ReportTable,
 } from './report';
 
@@ -18,6 +28,31 @@ const TITLES: Record<LedgerColumn, string> = {
   disposed: 'Disposed',
   closing: 'Closing',
 };
+
+/** The assets behind the Disposed column. */
+function disposalTable(db: Reader, filter: ReportFilter, timeZone: string): ReportTable {
+  const inPeriod = during(filter, timeZone);
+  const rows = db
+    .all('asset')
+    .filter(
+      (asset): asset is Asset & { disposedAt: Instant } => inPeriod(asset.disposedAt) && inUnit(filter, asset.unitId),
+    )
+    .sort((a, b) => compareKeys(a.disposedAt, b.disposedAt))
+    .map(({ id, disposedAt, tag, name, unitId, valueCents }) => {
+      const step = db.find('statusChange', 'parentId', id).find(({ to }) => to === 'disposed');
+      const [reason, by] = step ? [step.reason, userName(db, step.userId)] : [null, null];
+      return [dateIn(disposedAt, timeZone), tag, name, unitName(db, unitId), reason, by, valueCents];
+    });
+  return withTotals({
+    title: 'Disposals',
+    columns: [
+      { title: 'Date', kind: 'date' },
+      ...textColumns('Tag', 'Asset', 'Unit', 'Reason', 'By'),
+      { title: 'Value', kind: 'money' },
+    ],
+    rows,
+  });
+}
 
 /** Opening + added + moved in − moved out − disposed = closing, for each unit. */
 export const ledgerReport: ComputeReport = (db, filter, { timeZone, currency }) => {
@@ -49,6 +84,10 @@ export const ledgerReport: ComputeReport = (db, filter, { timeZone, currency }) 
             (name, cents) => moneyFigure(name, cents, currency),
           ),
         },
-    tables: [table('By count', 'count', 'number'), table(`By value (${currency})`, 'cents', 'money')],
+    tables: [
+      table('By count', 'count', 'number'),
+      table(`By value (${currency})`, 'cents', 'money'),
+      disposalTable(db, filter, timeZone),
+    ],
   };
 };

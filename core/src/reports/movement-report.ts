@@ -32,8 +32,10 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
   );
   const rows = movements.map((movement): Cell[] => {
     const asset = db.get('asset', movement.assetId);
+    const date = dateIn(movement.movedAt, timeZone);
+    const entered = movement.createdAt === movement.movedAt ? date : dateIn(movement.createdAt, timeZone);
     return [
-      dateIn(movement.movedAt, timeZone),
+      date,
       asset?.tag ?? null,
       asset?.name ?? null,
       unitName(db, movement.fromUnitId),
@@ -41,6 +43,7 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
       movement.reason,
       userName(db, movement.userId),
       movement.transferNumber === null ? null : `#${movement.transferNumber}`,
+      entered > date ? entered : null,
       asset?.valueCents ?? null,
     ];
   });
@@ -49,6 +52,7 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
     columns: [
       { title: 'Date', kind: 'date' },
       ...textColumns('Tag', 'Asset', 'From', 'To', 'Reason', 'By', 'Transfer'),
+      { title: 'Entered later', kind: 'date' },
       { title: 'Value', kind: 'money' },
     ],
     rows,
