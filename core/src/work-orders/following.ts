@@ -47,6 +47,7 @@ const orderChangesPlace = reaction('workOrder', (ctx, after, before) => {
     const target = order.targetType === 'none' ? undefined : ctx.get(order.targetType, order.targetId);
     if (target && target.unitId !== order.unitId) ctx.update('workOrder', order.id, { unitId: target.unitId });
     else dropAssigneeWhoLostSight(ctx, order);
+    ctx.needOpenUnit(target?.unitId ?? order.unitId);
   }
 });
 
