@@ -29,6 +29,13 @@ function useFirstSteps(): HomePart['rows'] {
       tone: 'violet',
       onPress: () => nav.navigate('UserForm'),
     },
+    db.all('preventivePlan').length === 0 && {
+      label: 'Make your first plan',
+      detail: 'So that services open by themselves',
+      icon: 'calendar',
+      tone: 'green',
+      onPress: () => nav.navigate('Plans'),
+    },
   ];
 }
 

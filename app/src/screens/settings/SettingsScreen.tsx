@@ -1,4 +1,5 @@
 import { PageFrame } from '../../components/frames/PageFrame';
+import { ServerHealth } from '../../components/operations/ServerHealth';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { OrganisationSection } from '../../components/settings/OrganisationSection';
 import { ProfileSection } from '../../components/settings/ProfileSection';
@@ -32,6 +33,7 @@ export function SettingsScreen() {
       </Section>
       <ProfileSection />
       <OrganisationSection />
+      <ServerHealth />
       <SupportSection />
       <AccountSection />
     </PageFrame>

@@ -14,6 +14,7 @@ import { Attachments } from '../../components/attachments/Attachments';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
+import { OrderPlan } from '../../components/preventive/OrderPlan';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { Text } from '../../components/ui/Text';
@@ -35,6 +36,8 @@ import { useOrderActions } from '../../hooks/work-orders/useOrderActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { dotted } from '../../utils/lists';
 
+const TARGET_SCREENS = { asset: 'Asset', equipment: 'Equipment', vehicle: 'Vehicle' } as const;
+
 export const WorkOrderScreen = ({ route }: ScreenProps<'WorkOrder'>) => (
   <WorkOrderDetail key={route.params.id} id={route.params.id} />
 );
@@ -46,13 +49,18 @@ export function WorkOrderDetail({ id }: { id: string }) {
 
 function OrderFacts({ order }: { order: WorkOrder }) {
   const db = useRecords();
+  const nav = useNav();
   const format = useFormat();
   const { targetType, targetId, assigneeId, contractId } = order;
   return (
     <Section title="Details" icon="information">
       {!!order.description && <Text selectable>{order.description}</Text>}
       {targetType !== 'none' && targetId && (
-        <InfoRow {...TARGET_LOOKS[targetType]} value={recordLabel(db, targetType, targetId)} />
+        <InfoRow
+          {...TARGET_LOOKS[targetType]}
+          value={recordLabel(db, targetType, targetId)}
+          onPress={() => nav.navigate(TARGET_SCREENS[targetType], { id: targetId })}
+        />
       )}
       <InfoRow icon="business-outline" label="Unit" value={unitName(db, order.unitId)} />
       <InfoRow icon="location-outline" label="Location" value={order.location} />
@@ -65,7 +73,12 @@ function OrderFacts({ order }: { order: WorkOrder }) {
         value={order.reading?.toLocaleString()}
       />
       {contractId && (
-        <InfoRow icon="document-text-outline" label="Contract" value={recordLabel(db, 'contract', contractId)} />
+        <InfoRow
+          icon="document-text-outline"
+          label="Contract"
+          value={recordLabel(db, 'contract', contractId)}
+          onPress={() => nav.navigate('Contract', { id: contractId })}
+        />
       )}
     </Section>
   );
@@ -98,6 +111,7 @@ function FoundOrder({ order }: { order: WorkOrder }) {
       <LostChanges orderId={id} />
       <OrderProgress order={order} />
       {order.type === 'corrective' && isUnfinished(order) && <WarrantyNote targetId={order.targetId} />}
+      <OrderPlan order={order} />
       <OrderFacts order={order} />
       <Attachments parentType="workOrder" parentId={id} />
       <OrderComments orderId={id} mayAdd={mayAddNotes(db.actor, order)} />
