@@ -1,4 +1,97 @@
-import type { Reaction } from '../commands/command';
-export const checklistCommands = {};
+import { mixed } from 'yup';
+import { command, reaction, type Reaction } from '../commands/command';
+import type { Context } from '../commands/context';
+import { conflict, reject } from '../commands/refusal';
+import { MAINTAINERS } from '../organisation/model';
+import * as field from '../values/fields';
+import type { WorkOrder } from '../work-orders/model';
+import { needOrderForNote } from '../work-orders/notes';
+import { answerId, judge, numberAnswer, textAnswer, type AnswerValue } from './answers';
+import { openCorrective, withdrawCorrective } from './corrective-order';
+import { checklistObstacle, stepsOfOrder } from './order-checklist';
+import { stepSchema, withStepDefaults, type ChecklistStep, type TypedStep } from './steps';
 
-export const checklistReactions: Reaction[] = [];
+const answerValue = mixed<AnswerValue>()
+  .label('Answer')
+  .test(
+    'answer',
+    'An answer is a tick, a number, or a text of up to 2,000 characters',
+    (value) =>
+      value == null ||
+      value === true ||
+      [textAnswer, numberAnswer].some((kind) => kind.isValidSync(value, { strict: true })),
+  );
+
+/** A device that opened the order offline may have had another edition of the plan. Its answer keeps the step that it saw. */
+function stepAnswered(ctx: Context, order: WorkOrder, stepId: string, seen: TypedStep | undefined): ChecklistStep {
+  const listed = stepsOfOrder(ctx, order).find(({ id }) => id === stepId);
+  const [shown] = seen && order.planId ? withStepDefaults([{ ...seen, id: stepId }]) : [];
+  const same = !shown || (shown.text === listed?.text && shown.kind === listed.kind);
+  return (same ? listed : shown) ?? reject("This step is not on the order's checklist");
+}
+
+const answerStep = command({
+  act: 'answer a checklist step',
+  roles: MAINTAINERS,
+  payload: field.shape({
+    stepId: field.filledText('Step', 64).required(),
+    /** Null takes the answer back. */
+    value: answerValue.nullable().defined('Answer is required'),
+    note: field.text('Note', 1000).nullable(),
+    step: stepSchema.optional().default(undefined),
+  }),
+  run(ctx, orderId, { stepId, value, note: typedNote, step: seen }) {
+    const id = answerId(orderId, stepId);
+    const earlier = ctx.get('checklistAnswer', id);
+    const order = needOrderForNote(ctx, orderId);
+    const step = stepAnswered(ctx, order, stepId, seen);
+    if (earlier && order.status === 'done')
+      conflict('This order is finished. A manager must reopen it to change an answer.');
+    if (value === null) {
+      withdrawCorrective(ctx, order, stepId);
+      if (earlier) ctx.remove('checklistAnswer', id);
+      return;
+    }
+
+    const verdict = judge(step, value);
+    if (step.kind === 'photo') {
+      const photo = ctx.get('attachment', verdict.value);
+      if (photo?.parentId !== orderId || !photo.mime.startsWith('image/'))
+        reject(`"${step.text}" needs a photo on this order`);
+    }
+    const note = typedNote?.trim() || null;
+    const answer = {
+      ...verdict,
+      workOrderId: orderId,
+      stepId,
+      stepText: step.text,
+      kind: step.kind,
+      unit: step.unit,
+      note,
+      correctiveOrderId: verdict.failed
+        ? openCorrective(ctx, order, step, verdict, note)
+        : withdrawCorrective(ctx, order, stepId),
+      userId: ctx.actor.id,
+      answeredAt: ctx.now,
+    };
+    if (!ctx.revive('checklistAnswer', id, answer)) ctx.create('checklistAnswer', id, answer);
+  },
+});
+
+export const checklistCommands = { 'workOrder answer': answerStep };
+
+const requiredStepsBlockFinishing = reaction('workOrder', (ctx, order, before) => {
+  const obstacle =
+    order.planId && order.status === 'done' && before?.status !== 'done' && checklistObstacle(ctx, order);
+  if (obstacle) reject(obstacle);
+});
+
+const answerGoesWithItsPhoto = reaction('attachment', (ctx, photo, before) => {
+  if (photo.parentType !== 'workOrder' || !photo.deletedAt || before?.deletedAt) return;
+  const answers = ctx.find('checklistAnswer', 'workOrderId', photo.parentId);
+  if (ctx.get('workOrder', photo.parentId)?.status === 'done') return;
+  for (const { id, kind, value } of answers)
+    if (kind === 'photo' && value === photo.id) ctx.remove('checklistAnswer', id);
+});
+
+export const checklistReactions: Reaction[] = [requiredStepsBlockFinishing, answerGoesWithItsPhoto];

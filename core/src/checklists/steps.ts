@@ -17,7 +17,7 @@ export interface ChecklistStep {
 
 const limit = (label: string) => field.decimal(label, -1e9, 1e9).nullable();
 
-const stepSchema = field
+export const stepSchema = field
   .shape({
     id: field.filledText('Step id', 64),
     text: field.filledText('Step', 300).required(),
@@ -41,7 +41,7 @@ export const checklistSchema = field
     return new Set(ids).size === ids.length;
   });
 
-type TypedStep = Pick<ChecklistStep, 'text'> & Partial<ChecklistStep>;
+export type TypedStep = Pick<ChecklistStep, 'text'> & Partial<ChecklistStep>;
 
 export const withStepDefaults = (steps: readonly TypedStep[]): ChecklistStep[] =>
   steps.map(({ id, text, kind = 'tick', required = false, min = null, max = null, unit = null }, at) => ({

@@ -8,8 +8,8 @@ import { periodText } from './period';
 import type { Figure, Report, ReportFilter } from './report';
 
 // The bars are drawn as SVG, because browsers leave background colours out when they print.
-function chartHtml({ title, bars }: Report['chart']): Html {
-  const longest = Math.max(1, ...bars.map(({ value }) => value));
+export function chartHtml({ title, bars }: Report['chart'], fullBar = 1): Html {
+  const longest = Math.max(fullBar, ...bars.map(({ value }) => value));
   const row = ({ label, value, text }: Figure) =>
     html`<tr><td width="30%">${label}</td><td><svg width="100%" height="10"><rect width="${(100 * value) / longest}%" height="10" rx="2" fill="#0077b6" /></svg></td><td class="number" width="18%">${text}</td></tr>`;
   return html`${bars.length > 0 && html`<h2>${title}</h2><table>${bars.map(row)}</table>`}`;

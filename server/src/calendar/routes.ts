@@ -1,4 +1,62 @@
-import type { FastifyInstance } from 'fastify';
+import { FEED_SCOPES, field, SourceReader, type FeedStatus } from '@fmm/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { hashOf, newSecret } from '../accounts/secrets';
+import { memberOf, PUBLIC } from '../http/authentication';
+import { notFound, unauthorised, validated } from '../http/errors';
 import type { Services } from '../services';
+import { LoadingSource } from '../storage/loading-source';
+import { calendarOf, calendarText } from './feed';
 
-export function calendarRoutes(_app: FastifyInstance, _services: Services): void {}
+const feedRequest = field.shape({ scope: field.choice('Scope', FEED_SCOPES) });
+
+export function calendarRoutes(app: FastifyInstance, services: Services): void {
+  const { db, tables } = services;
+  const ownerOf = (request: FastifyRequest) => {
+    const { orgId, id: userId } = memberOf(request);
+    return { orgId, userId };
+  };
+
+  app.get('/calendar/feed', async (request): Promise<FeedStatus> => {
+    const feed = await db
+      .selectFrom('calendarFeed')
+      .select(['scope', 'createdAt'])
+      .where((where) => where.and(ownerOf(request)))
+      .executeTakeFirst();
+    return { feed: feed ?? null };
+  });
+
+  app.post('/calendar/feed', async (request) => {
+    const owner = ownerOf(request);
+    const { scope = 'all' } = validated(feedRequest, request.body ?? {});
+    const token = newSecret();
+    const feed = { hash: hashOf(token), scope, createdAt: services.now() };
+    await db
+      .insertInto('calendarFeed')
+      .values({ ...owner, ...feed })
+      .onConflict((conflict) => conflict.columns(['orgId', 'userId']).doUpdateSet(feed))
+      .execute();
+    return { path: `/calendar/${token}/agenda.ics` };
+  });
+
+  app.post('/calendar/feed/revoke', async (request): Promise<FeedStatus> => {
+    await db
+      .deleteFrom('calendarFeed')
+      .where((where) => where.and(ownerOf(request)))
+      .execute();
+    return { feed: null };
+  });
+
+  app.get<{ Params: { token: string } }>('/calendar/:token/agenda.ics', PUBLIC, async ({ params }, reply) => {
+    const feed = await db
+      .selectFrom('calendarFeed')
+      .selectAll()
+      .where('hash', '=', hashOf(params.token))
+      .executeTakeFirst();
+    if (!feed) throw notFound('This calendar address is not in use');
+    const source = new LoadingSource(tables, db, feed.orgId);
+    const user = await source.settle(() => new SourceReader(source).get('user', feed.userId));
+    if (!user?.active || user.leftAt) throw unauthorised('The owner of this calendar no longer has access');
+    const calendar = await source.settle(() => calendarOf(source, user, feed.scope, services.now()));
+    return reply.type('text/calendar; charset=utf-8').send(calendarText(calendar));
+  });
+}

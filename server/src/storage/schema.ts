@@ -1,3 +1,4 @@
+import type { FeedScope } from '@fmm/core';
 import type { Kysely } from 'kysely';
 
 /** An organisation's row that every write locks. It orders changes and hands out numbers. */
@@ -64,6 +65,15 @@ export interface InstallationRow {
   backupProblem: string | null;
 }
 
+/** A person's private calendar address. Only the hash of its token is kept. */
+export interface CalendarFeedRow {
+  hash: string;
+  orgId: string;
+  userId: string;
+  scope: FeedScope;
+  createdAt: string;
+}
+
 /** The server's own tables. Each entity has one more, reached through `RecordTables`. */
 export interface Schema {
   installation: InstallationRow;
@@ -77,6 +87,7 @@ export interface Schema {
   signInLink: SecretRow;
   /** Mail that has gone, or that a process is sending now. */
   sentMail: { orgId: string; key: string; at: string };
+  calendarFeed: CalendarFeedRow;
 }
 
 /** The database or a transaction on it. Inside a transaction, using the database itself would hang. */

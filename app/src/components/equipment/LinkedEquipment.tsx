@@ -2,6 +2,7 @@ import { equipmentOfAsset, meterText, type Asset } from '@fmm/core';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { DueWork } from '../preventive/DueWork';
 import { RecordRow } from '../ui/RecordRow';
 import { EQUIPMENT_ICON, equipmentBadges } from './equipment-look';
 
@@ -15,6 +16,7 @@ export function LinkedEquipment({ asset }: { asset: Asset }) {
   const { id, name, hours } = equipment;
   return (
     <>
+      <DueWork targetType="equipment" targetId={id} />
       <RecordRow
         icon={EQUIPMENT_ICON}
         tone="violet"

@@ -1,5 +1,5 @@
-import { commands, type Equipment } from '@fmm/core';
-import { useState } from 'react';
+import { commands, type Equipment, type Payload } from '@fmm/core';
+import { useRef, useState } from 'react';
 import { useChanges } from '../../hooks/useChanges';
 import { newId } from '../../utils/new-id';
 import { TextField } from '../form/fields';
@@ -8,22 +8,29 @@ import { Text } from '../ui/Text';
 
 interface TagSheetProps {
   equipment: Equipment;
-  saveLabel: string;
+  /** Saving then leaves `onClose` uncalled, so that the move can follow. */
+  thenMove: boolean;
   onClose: () => void;
 }
 
 /** Gives unlinked equipment the asset record that it needs for a move or a QR code. */
-export function TagSheet({ equipment, saveLabel, onClose }: TagSheetProps) {
+export function TagSheet({ equipment, thenMove, onClose }: TagSheetProps) {
   const { save } = useChanges();
   const [assetId] = useState(newId);
+  const tagged = useRef(false);
+  const tag = async (payload: Payload<'equipment tag'>) => {
+    const result = await save(['equipment tag', equipment.id, payload]);
+    tagged.current = result.saved;
+    return result;
+  };
   return (
     <FormSheet
       title="Give it an asset tag"
-      saveLabel={saveLabel}
+      saveLabel={thenMove ? 'Save and go on' : 'Save tag'}
       initial={{ assetId, tag: '' }}
       schema={commands['equipment tag'].payload}
-      onSave={(payload) => save(['equipment tag', equipment.id, payload])}
-      onClose={onClose}
+      onSave={tag}
+      onClose={() => (thenMove && tagged.current) || onClose()}
     >
       <Text tone="secondary">
         Moves and QR codes belong to assets, so {equipment.name} joins the asset register first.

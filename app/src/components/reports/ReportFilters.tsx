@@ -7,7 +7,7 @@ import { FilterPill } from '../ui/OptionSheet';
 import { Pill, PillBar } from '../ui/Pills';
 
 interface ReportFiltersProps {
-  type: ReportType;
+  type: Pick<ReportType, 'oneDay' | 'byPerson'>;
   presets: readonly PeriodPreset[];
   filter: ReportFilter;
   onChange: (filter: ReportFilter) => void;

@@ -1,5 +1,15 @@
+import { OFFICE } from '@fmm/core';
+import type { AgendaParams } from '../../hooks/planning/useAgenda';
+import { AgendaScreen } from '../../screens/planning/AgendaScreen';
+import { ComplianceScreen } from '../../screens/planning/ComplianceScreen';
 import type { RouteTable } from '../route';
 
-export type PlanningRoutes = Record<never, never>;
+export type PlanningRoutes = {
+  Agenda: AgendaParams | undefined;
+  Compliance: { from?: string; to?: string; unit?: string; person?: string } | undefined;
+};
 
-export const planningRoutes: RouteTable<PlanningRoutes> = {};
+export const planningRoutes: RouteTable<PlanningRoutes> = {
+  Agenda: { path: 'agenda', title: 'Agenda', screen: AgendaScreen },
+  Compliance: { path: 'compliance', title: 'Compliance', screen: ComplianceScreen, roles: OFFICE },
+};

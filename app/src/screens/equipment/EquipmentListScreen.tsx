@@ -1,4 +1,13 @@
-import { countBy, equipmentByName, isRetired, meterText, searchEquipment, unitName, warrantyState } from '@fmm/core';
+import {
+  countBy,
+  equipmentByName,
+  isRetired,
+  MANAGERS,
+  meterText,
+  searchEquipment,
+  unitName,
+  warrantyState,
+} from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { EQUIPMENT_ICON, equipmentBadges } from '../../components/equipment/equipment-look';
 import { ListFrame } from '../../components/frames/ListFrame';
@@ -11,6 +20,8 @@ import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Action } from '../../types/look';
+import { handOff } from '../../utils/hand-off';
 import { dotted, optionsFrom } from '../../utils/lists';
 import { EquipmentDetail } from './EquipmentScreen';
 
@@ -48,6 +59,15 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
   }, [db, all, query, unit, warranty, today]);
   const groups = GROUPS.map((group) => ({ ...group, count: counts.get(group.value) ?? 0 }));
   const add = may('equipment create') && { label: 'Add equipment', onPress: () => nav.navigate('EquipmentForm') };
+  const applyTemplateTo = (ids: string[], done: () => void): Action => ({
+    label: 'Apply a template',
+    icon: 'repeat',
+    kind: 'primary',
+    onPress: () => {
+      nav.navigate('ApplyTemplate', { selection: handOff(ids) });
+      done();
+    },
+  });
   const clear = () => {
     setQuery('');
     nav.setParams({ warranty: undefined, unit: undefined });
@@ -99,7 +119,15 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
         message: 'Add a machine, import a service list, or select assets and make them equipment.',
         action: add,
       }}
-      tools={[{ label: 'Scan', icon: 'scan', onPress: () => nav.navigate('Scan') }]}
+      tools={[
+        { label: 'Scan', icon: 'scan', onPress: () => nav.navigate('Scan') },
+        MANAGERS.includes(db.actor.role) && {
+          label: 'Import',
+          icon: 'cloud-upload-outline',
+          onPress: () => nav.navigate('Import', { kind: 'equipment' }),
+        },
+      ]}
+      selectionActions={may('planTemplate apply') && ((ids, done) => [applyTemplateTo(ids, done)])}
       add={all.length > 0 && add}
       pane={openId && <EquipmentDetail key={openId} id={openId} />}
     />

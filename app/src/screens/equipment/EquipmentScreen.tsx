@@ -1,17 +1,24 @@
-import { unitName, warrantyText } from '@fmm/core';
+import { isRetired, serviceHistory, unitName, warrantyText, type Equipment } from '@fmm/core';
 import { useState } from 'react';
 import { AssetCode } from '../../components/assets/AssetCode';
+import { MoveSheet } from '../../components/assets/MoveSheet';
+import { Attachments } from '../../components/attachments/Attachments';
 import { EQUIPMENT_ICON, equipmentBadges } from '../../components/equipment/equipment-look';
 import { TagSheet } from '../../components/equipment/TagSheet';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { useLeave } from '../../components/frames/TopBar';
 import { Readings } from '../../components/meters/Readings';
+import { TargetPlans } from '../../components/preventive/TargetPlans';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
+import { MaintenanceHistory } from '../../components/work-orders/MaintenanceHistory';
+import { TargetOrders } from '../../components/work-orders/TargetOrders';
+import { useViewpoint } from '../../hooks/planning/useOutlooks';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
-import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { dotted } from '../../utils/lists';
 
@@ -20,22 +27,33 @@ export const EquipmentScreen = ({ route }: ScreenProps<'Equipment'>) => (
 );
 
 export function EquipmentDetail({ id }: { id: string }) {
+  const equipment = useRecords().get('equipment', id);
+  return equipment ? <FoundEquipment equipment={equipment} /> : <NotFound what="Equipment" />;
+}
+
+function FoundEquipment({ equipment }: { equipment: Equipment }) {
+  const { id } = equipment;
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
-  const today = useToday();
-  const [tagging, setTagging] = useState(false);
-  const deleteTool = useDeleteTool('equipment', id, () => nav.popTo('EquipmentList'));
-  const equipment = db.get('equipment', id);
-  if (!equipment) return <NotFound what="Equipment" />;
+  const viewpoint = useViewpoint();
+  const { print } = useDocuments();
+  const [task, setTask] = useState<'move' | 'tag'>();
+  const deleteTool = useDeleteTool('equipment', id, useLeave());
   const asset = db.get('asset', equipment.assetId);
+  const target = { targetType: 'equipment', targetId: id } as const;
+  const unit = unitName(db, equipment.unitId);
+  const close = () => setTask(undefined);
 
   return (
     <DetailFrame
       icon={EQUIPMENT_ICON}
       title={equipment.name}
-      subtitle={dotted(asset?.tag, unitName(db, equipment.unitId))}
-      badges={equipmentBadges(db, equipment, today)}
+      subtitle={dotted(asset?.tag, unit)}
+      badges={[
+        ...equipmentBadges(db, equipment, viewpoint.today),
+        !!asset?.transferId && { label: 'In transit', tone: 'violet' },
+      ]}
       pending={db.isPending('equipment', id)}
       tools={[
         may('equipment update') && {
@@ -46,13 +64,28 @@ export function EquipmentDetail({ id }: { id: string }) {
         deleteTool,
       ]}
       actions={[
-        !asset &&
-          may('equipment tag') && { label: 'Give it a tag', icon: 'qr-code-outline', onPress: () => setTagging(true) },
+        may('asset move') &&
+          !isRetired(db, equipment) &&
+          !asset?.transferId && { label: 'Move', icon: 'swap-horizontal', onPress: () => setTask('move') },
+        {
+          label: 'Print history',
+          icon: 'print-outline',
+          onPress: () => print(serviceHistory(db, equipment, viewpoint)),
+        },
       ]}
     >
-      <Section title="Details" icon="information">
-        <InfoRow icon="business-outline" label="Unit" value={dotted(unitName(db, equipment.unitId), asset?.location)} />
-        <InfoRow icon="shield-checkmark-outline" label="Warranty" value={warrantyText(equipment, today)} />
+      <TargetPlans {...target} />
+      <TargetOrders {...target} />
+      <Section
+        title="Details"
+        icon="information"
+        action={
+          !asset &&
+          may('equipment tag') && { label: 'Give it a tag', icon: 'qr-code-outline', onPress: () => setTask('tag') }
+        }
+      >
+        <InfoRow icon="business-outline" label="Unit" value={dotted(unit, asset?.location)} />
+        <InfoRow icon="shield-checkmark-outline" label="Warranty" value={warrantyText(equipment, viewpoint.today)} />
         <InfoRow icon="construct-outline" label="Manufacturer" value={equipment.manufacturer} />
         <InfoRow icon="barcode-outline" label="Serial number" value={equipment.serial} />
         {asset && (
@@ -64,9 +97,12 @@ export function EquipmentDetail({ id }: { id: string }) {
           />
         )}
       </Section>
-      <Readings targetType="equipment" targetId={id} />
+      <Readings {...target} />
+      <MaintenanceHistory {...target} />
+      <Attachments parentType="equipment" parentId={id} />
       {asset && <AssetCode asset={asset} />}
-      {tagging && <TagSheet equipment={equipment} saveLabel="Save tag" onClose={() => setTagging(false)} />}
+      {task === 'move' && asset && <MoveSheet asset={asset} onClose={close} />}
+      {task && !asset && <TagSheet equipment={equipment} thenMove={task === 'move'} onClose={close} />}
     </DetailFrame>
   );
 }

@@ -1,0 +1,108 @@
+import { loadText, shortDate, type Workload, type NamedLoad, type WeekLoad, type YearLoad } from '@fmm/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { space, themedStyles, useWidthClass } from '../../theme';
+import { optionsFrom } from '../../utils/lists';
+import { BarChart } from '../documents/BarChart';
+import { Card } from '../ui/Card';
+import { Pills } from '../ui/Pills';
+import { Row } from '../ui/Stack';
+import { Tap } from '../ui/Tap';
+import { Heading, Text } from '../ui/Text';
+import { Stepper } from './Stepper';
+
+type Measure = keyof Workload;
+type Breakdown = 'weeks' | 'units' | 'people';
+
+const MEASURES = optionsFrom<Measure>({ jobs: 'Jobs', minutes: 'Hours' });
+const BREAKDOWNS = optionsFrom<Breakdown>({ weeks: 'By week', units: 'By unit', people: 'By person' });
+
+interface YearChartProps {
+  load: YearLoad;
+  chosen: WeekLoad;
+  onChoose: (week: WeekLoad) => void;
+}
+
+function WeekBars({ load: { weeks }, chosen, onChoose, measure }: YearChartProps & { measure: Measure }) {
+  const styles = useStyles();
+  const labelEvery = useWidthClass().tablet ? 4 : 13;
+  const busiest = weeks.reduce((most, week) => (week[measure] > most[measure] ? week : most));
+  return (
+    <View>
+      <Text variant="small" tone="secondary">
+        {busiest[measure] > 0
+          ? `Busiest: ${loadText(busiest)} from ${shortDate(busiest.from)}`
+          : busiest.jobs > 0 && 'Give plans an estimated time to see their hours.'}
+      </Text>
+      <View style={styles.bars}>
+        {weeks.map((week) => (
+          <Tap
+            key={week.from}
+            aria-label={`Week of ${shortDate(week.from)}: ${loadText(week)}`}
+            aria-pressed={week === chosen}
+            // The arrows under the chart do the same with a full-sized target.
+            tabIndex={-1}
+            onPress={() => onChoose(week)}
+            style={[styles.column, week === chosen && styles.chosenColumn]}
+          >
+            <View
+              style={[
+                styles.bar,
+                week === chosen && styles.chosenBar,
+                { height: `${(week[measure] / (busiest[measure] || 1)) * 100}%` },
+              ]}
+            />
+          </Tap>
+        ))}
+      </View>
+      <View style={styles.axis} aria-hidden>
+        {weeks
+          .filter((_, at) => at % labelEvery === 0)
+          .map(({ from }) => (
+            <Text key={from} variant="caption" tone="secondary" style={styles.tick}>
+              {shortDate(from).slice(0, -5)}
+            </Text>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+export function YearChart(props: YearChartProps) {
+  const { load, chosen, onChoose } = props;
+  const [measure, setMeasure] = useState<Measure>('jobs');
+  const [breakdown, setBreakdown] = useState<Breakdown>('weeks');
+  const bars = (loads: readonly NamedLoad[]) =>
+    loads
+      .map((each) => ({ label: each.name, value: each[measure], text: loadText(each) }))
+      .sort((a, b) => b.value - a.value);
+  return (
+    <Card>
+      <Row wrap gap="sm">
+        <Heading style={{ flexGrow: 1 }}>{loadText(load.total)}</Heading>
+        <Row gap="sm">
+          <Pills options={MEASURES} value={measure} onChange={setMeasure} />
+        </Row>
+      </Row>
+      <Row wrap gap="xs">
+        <Pills options={BREAKDOWNS} value={breakdown} onChange={setBreakdown} />
+      </Row>
+      {breakdown === 'weeks' ? <WeekBars {...props} measure={measure} /> : <BarChart bars={bars(load[breakdown])} />}
+      <Stepper
+        title={`Week of ${shortDate(chosen.from)}`}
+        step="week"
+        onStep={(by) => onChoose(load.weeks[load.weeks.indexOf(chosen) + by] ?? chosen)}
+      />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ tones, inputBorder }) => ({
+  bars: { flexDirection: 'row', height: 130, marginTop: space.sm, borderBottomWidth: 1, borderColor: inputBorder },
+  column: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  chosenColumn: { backgroundColor: tones.amber.tint },
+  bar: { width: '76%', borderTopLeftRadius: 3, borderTopRightRadius: 3, backgroundColor: tones.blue.accent },
+  chosenBar: { backgroundColor: tones.amber.accent },
+  axis: { flexDirection: 'row', paddingTop: space.xs },
+  tick: { flex: 1 },
+}));

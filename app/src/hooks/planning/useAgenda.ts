@@ -1,0 +1,67 @@
+import {
+  agendaOf,
+  byDueDate,
+  countBy,
+  forecastEnd,
+  forecastOf,
+  isCalendarDate,
+  isDueWithinWeek,
+  lastOfMonth,
+  mondayOf,
+  passesWorkFilter,
+  searchJobs,
+  yearLoadOf,
+  type Job,
+  type WeekLoad,
+  type WorkFilter,
+} from '@fmm/core';
+import { useMemo } from 'react';
+import { useRecords } from '../useRecords';
+import { useToday } from '../useToday';
+import { useOutlooks } from './useOutlooks';
+
+export interface AgendaParams extends WorkFilter {
+  /** "month" or "year". Without it, the list. */
+  view?: string;
+  /** One of `DUE_FILTERS`. */
+  due?: string;
+  day?: string;
+}
+
+export const DUE_FILTERS: Record<string, (job: Job) => boolean> = {
+  overdue: ({ outlook }) => outlook.group === 'overdue',
+  week: ({ outlook }) => isDueWithinWeek(outlook),
+};
+
+/** What the agenda shows for the view, the filters and the day in its URL. */
+export function useAgenda({ view, due, unit, person, day: typedDay }: AgendaParams, query: string) {
+  const db = useRecords();
+  const today = useToday();
+  const outlooks = useOutlooks();
+  const day = typedDay && isCalendarDate(typedDay) ? typedDay : today;
+  const until = view === 'month' ? lastOfMonth(day) : view === 'year' ? forecastEnd(today) : null;
+  const all = useMemo(
+    () => (until ? forecastOf(outlooks, today, until) : agendaOf(outlooks)),
+    [outlooks, today, until],
+  );
+  const jobs = useMemo(
+    () => searchJobs(all, query).filter((job) => passesWorkFilter(job, { unit, person })),
+    [all, query, unit, person],
+  );
+
+  return useMemo(() => {
+    const shared = { day, jobs, hasPlans: outlooks.length > 0 };
+    if (view === 'month') {
+      const shown = jobs.filter(({ dueOn }) => dueOn === day).sort(byDueDate);
+      return { ...shared, view, shown, jobsPerDay: countBy(jobs, ({ dueOn }) => dueOn ?? '') } as const;
+    }
+    if (view === 'year') {
+      const load = yearLoadOf(db, jobs, today);
+      const monday = mondayOf(day);
+      const week = (load.weeks.find(({ from }) => from === monday) ?? load.weeks[0]) as WeekLoad;
+      return { ...shared, view, shown: week.work.sort(byDueDate), load, week } as const;
+    }
+    const wanted = Object.entries(DUE_FILTERS).find(([name]) => name === due)?.[1];
+    return { ...shared, view: 'list', shown: wanted ? jobs.filter(wanted) : jobs } as const;
+  }, [db, outlooks, jobs, view, due, day, today]);
+}

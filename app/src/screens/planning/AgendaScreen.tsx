@@ -1,0 +1,136 @@
+import { AGENDA_GROUP_NAMES, compareText, longDate, MAINTAINERS, NOBODY, type Job } from '@fmm/core';
+import { useState } from 'react';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { jobRow } from '../../components/planning/job-row';
+import { MonthCalendar } from '../../components/planning/MonthCalendar';
+import { YearChart } from '../../components/planning/YearChart';
+import type { EmptyStateProps } from '../../components/ui/EmptyState';
+import { FilterPill } from '../../components/ui/OptionSheet';
+import { PillBar, Pills } from '../../components/ui/Pills';
+import { DUE_FILTERS, useAgenda, type AgendaParams } from '../../hooks/planning/useAgenda';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+import type { ScreenProps } from '../../navigation/routes';
+import { optionsFrom } from '../../utils/lists';
+
+const VIEWS = optionsFrom({ list: 'List', month: 'Month', year: '52 weeks' });
+const DUE_OPTIONS = optionsFrom({ '': 'All', overdue: 'Overdue', week: 'Due in 7 days' });
+
+const NOTHING_DUE = {
+  list: 'Nothing is waiting here. Choose All to see what comes later.',
+  month: 'No work falls on this day. Days with work show a number.',
+  year: 'No work falls in this week. Choose another on the chart.',
+};
+
+function WorkFilters({ unit, person }: AgendaParams) {
+  const nav = useNav();
+  const units = useUnitOptions('own');
+  const people = useRecords()
+    .all('user')
+    .filter(({ role, active }) => active && MAINTAINERS.includes(role))
+    .map(({ id, displayName }) => ({ value: id, label: displayName }))
+    .sort((a, b) => compareText(a.label, b.label));
+  return (
+    <>
+      <FilterPill
+        label="Unit"
+        all="All units"
+        options={units}
+        value={unit}
+        onChange={(next) => nav.setParams({ unit: next })}
+      />
+      <FilterPill
+        label="Person"
+        all="Everyone"
+        options={[{ value: NOBODY, label: 'Unassigned' }, ...people]}
+        value={person}
+        onChange={(next) => nav.setParams({ person: next })}
+      />
+    </>
+  );
+}
+
+export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
+  const params = route.params ?? {};
+  const nav = useNav();
+  const db = useRecords();
+  const may = useRoleMay();
+  const today = useToday();
+  const [query, setQuery] = useState('');
+  const agenda = useAgenda(params, query);
+  const { view, shown, jobs, day } = agenda;
+
+  const open = ({ ahead, outlook: { orderId, plan } }: Job) =>
+    ahead === 0 && orderId ? nav.navigate('WorkOrder', { id: orderId }) : nav.navigate('Plan', { id: plan.id });
+  const clear = () => {
+    setQuery('');
+    nav.setParams({ unit: undefined, person: undefined });
+  };
+  const dueOptions = DUE_OPTIONS.map((option) => ({
+    ...option,
+    count: jobs.filter(DUE_FILTERS[option.value] ?? Boolean).length,
+  }));
+  const empty: EmptyStateProps = agenda.hasPlans
+    ? { icon: 'checkmark-done', title: 'Nothing due', message: NOTHING_DUE[view] }
+    : {
+        icon: 'calendar-outline',
+        title: 'No preventive work yet',
+        message: 'Work shows here once equipment or vehicles have plans.',
+        action: may('preventivePlan create') && { label: 'Add a plan', onPress: () => nav.navigate('PlanForm') },
+      };
+
+  return (
+    <ListFrame
+      title="Agenda"
+      subtitle="Preventive work, as it comes due"
+      search={
+        view === 'list' || query
+          ? { placeholder: 'Search plan or machine', value: query, onChange: setQuery }
+          : undefined
+      }
+      filters={
+        <>
+          <PillBar>
+            <Pills options={VIEWS} value={view} onChange={(next) => nav.setParams({ view: next, day: undefined })} />
+            {view !== 'list' && <WorkFilters {...params} />}
+          </PillBar>
+          {agenda.view === 'list' && (
+            <PillBar>
+              <Pills
+                options={dueOptions}
+                value={params.due ?? ''}
+                onChange={(next) => nav.setParams({ due: next || undefined })}
+              />
+              <WorkFilters {...params} />
+            </PillBar>
+          )}
+          {agenda.view === 'month' && (
+            <MonthCalendar
+              day={day}
+              today={today}
+              jobsPerDay={agenda.jobsPerDay}
+              onChoose={(next) => nav.setParams({ day: next })}
+            />
+          )}
+          {agenda.view === 'year' && (
+            <YearChart load={agenda.load} chosen={agenda.week} onChoose={({ from }) => nav.setParams({ day: from })} />
+          )}
+        </>
+      }
+      onClearFilters={jobs.length === 0 && !!(query || params.unit || params.person) && clear}
+      items={shown}
+      groupOf={
+        view === 'list'
+          ? ({ outlook }) => AGENDA_GROUP_NAMES[outlook.group]
+          : view === 'month'
+            ? () => longDate(day)
+            : undefined
+      }
+      row={(job) => ({ ...jobRow(db, job, today), onPress: () => open(job) })}
+      empty={empty}
+      tools={[{ label: 'Plans', icon: 'repeat', onPress: () => nav.navigate('Plans') }]}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { unitName } from '../organisation/names';
+import type { PlanOccurrence } from '../preventive/model';
+import { datesPassedOver } from '../preventive/plan-calendar';
+import type { Reader } from '../records/types';
+import { includesDate, type Period } from '../reports/period';
+import { groupBy } from '../values/collections';
+import { addDays, type CalendarDate } from '../values/dates';
+import { byName, compareKeys } from '../values/text';
+import { assigneeName, outlooksOf, passesWorkFilter, type Viewpoint, type WorkFilter } from './agenda';
+import { monthTitle } from './month-grid';
+
+export const COMPLIANCE_RESULT_NAMES = {
+  onTime: 'On time',
+  late: 'Late',
+  skipped: 'Skipped',
+  missed: 'Missed',
+  overdue: 'Still open',
+} as const;
+export type ComplianceResult = keyof typeof COMPLIANCE_RESULT_NAMES;
+
+/** A time that a plan came due. */
+export interface Duty extends Pick<
+  PlanOccurrence,
+  'planId' | 'title' | 'targetType' | 'targetId' | 'unitId' | 'assigneeId' | 'settledAt' | 'reason'
+> {
+  dueOn: CalendarDate;
+  result: ComplianceResult;
+}
+
+export interface Score extends Record<ComplianceResult, number> {
+  name: string;
+  due: number;
+}
+
+export type ComplianceQuery = Period & WorkFilter;
+
+export interface Compliance {
+  total: Score;
+  months: Score[];
+  units: Score[];
+  people: Score[];
+  /** All that was not done on time, oldest first. */
+  shortfalls: Duty[];
+}
+
+function dutyOf(line: PlanOccurrence, today: CalendarDate): Duty | null {
+  const { outcome, dueOn, planId, title, targetType, targetId, unitId, settledAt } = line;
+  if (outcome === 'withdrawn' || dueOn === null || (outcome === 'open' && dueOn >= today)) return null;
+  const done = outcome === 'done' || outcome === 'covered';
+  const result = done ? (line.onTime ? 'onTime' : 'late') : outcome === 'open' ? 'overdue' : outcome;
+  const assigneeId = done ? line.settledBy : line.assigneeId;
+  const reason = line.reason ?? (line.postponeReason && `Postponed: ${line.postponeReason}`);
+  return {
+    planId,
+    title,
+    targetType,
+    targetId,
+    unitId,
+    assigneeId,
+    dueOn,
+    result,
+    settledAt: done ? settledAt : null,
+    reason,
+  };
+}
+
+/** What the ledger will hold but doesn't yet: orders not opened so far, and fixed dates going by behind a late one. */
+function unwrittenDuties(db: Reader, viewpoint: Viewpoint): Duty[] {
+  const yesterday = addDays(viewpoint.today, -1);
+  return outlooksOf(db, viewpoint).flatMap(({ plan, unitId, assigneeId, orderId, covered }) => {
+    const { id: planId, title, targetType, targetId, nextDueAt } = plan;
+    if (covered || nextDueAt === null || nextDueAt > yesterday) return [];
+    const shared = { planId, title, targetType, targetId, unitId, assigneeId, settledAt: null, reason: null };
+    const missed = datesPassedOver(plan, nextDueAt, yesterday).map((dueOn): Duty => ({
+      ...shared,
+      dueOn,
+      result: 'missed',
+    }));
+    return orderId ? missed : [{ ...shared, dueOn: nextDueAt, result: 'overdue' } as const, ...missed];
+  });
+}
+
+function scoreOf(name: string, duties: readonly Duty[]): Score {
+  const counts = { onTime: 0, late: 0, skipped: 0, missed: 0, overdue: 0 };
+  for (const { result } of duties) counts[result]++;
+  return { name, due: duties.length, ...counts };
+}
+
+/** Occurrences done on time ÷ all that were due in the period. Open work counts once its day has passed. */
+export function complianceOf(db: Reader, query: ComplianceQuery, viewpoint: Viewpoint): Compliance {
+  const duties = [
+    ...db.all('planOccurrence').map((line) => dutyOf(line, viewpoint.today)),
+    ...unwrittenDuties(db, viewpoint),
+  ]
+    .filter((duty) => duty !== null)
+    .filter((duty) => includesDate(query, duty.dueOn) && passesWorkFilter(duty, query))
+    .sort((a, b) => compareKeys(a.dueOn, b.dueOn));
+  const scoresBy = <Key>(keyOf: (duty: Duty) => Key, nameOf: (key: Key) => string): Score[] =>
+    [...groupBy(duties, keyOf)].map(([key, group]) => scoreOf(nameOf(key), group));
+  return {
+    total: scoreOf('Total', duties),
+    months: scoresBy(({ dueOn }) => dueOn.slice(0, 7), monthTitle),
+    units: scoresBy(
+      ({ unitId }) => unitId,
+      (id) => unitName(db, id),
+    ).sort(byName),
+    people: scoresBy(
+      ({ assigneeId }) => assigneeId,
+      (id) => assigneeName(db, id),
+    ).sort(byName),
+    shortfalls: duties.filter(({ result }) => result !== 'onTime'),
+  };
+}

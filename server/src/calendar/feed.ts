@@ -1,0 +1,73 @@
+import {
+  addDays,
+  byDueDate,
+  canSee,
+  dateIn,
+  fallsTo,
+  forecastOf,
+  isJobOverdue,
+  jobTitle,
+  longDate,
+  outlooksOf,
+  SourceReader,
+  unitName,
+  assigneeName,
+  intervalText,
+  type FeedScope,
+  type Instant,
+  type Job,
+  type Reader,
+  type Source,
+  type User,
+} from '@fmm/core';
+import ical, { ICalEventTransparency, type ICalEventData } from 'ical-generator';
+
+const DAYS_AHEAD = 182;
+// Calendar programs refuse or cut feeds that are too large.
+const MOST_EVENTS = 2000;
+const REFRESH_SECONDS = 3600;
+
+function eventOf(db: Reader, job: Job, today: string, now: Instant): ICalEventData {
+  const overdue = isJobOverdue(job);
+  const dueOn = job.dueOn ?? today;
+  const day = overdue ? today : dueOn;
+  const notes = [
+    overdue && `Due since ${longDate(dueOn)}`,
+    job.estimated && 'The date is estimated from recent use',
+    intervalText(job.outlook.plan),
+    assigneeName(db, job.assigneeId),
+  ];
+  return {
+    id: job.id,
+    stamp: now,
+    allDay: true,
+    start: `${day}T00:00:00Z`,
+    end: `${addDays(day, 1)}T00:00:00Z`,
+    transparency: ICalEventTransparency.TRANSPARENT,
+    summary: `${overdue ? 'Overdue: ' : ''}${jobTitle(job)}`,
+    location: unitName(db, job.unitId),
+    description: notes.filter(Boolean).join('\n'),
+  };
+}
+
+/** The coming half year of the preventive work that this person may see. Overdue work stands on today. */
+export function calendarOf(
+  source: Source,
+  user: User,
+  scope: FeedScope,
+  now: Instant,
+): { name: string; events: ICalEventData[] } {
+  const db = new SourceReader(source);
+  const { name = '', timeZone = 'UTC' } = db.get('organisation', user.orgId) ?? {};
+  const today = dateIn(now, timeZone);
+  const seen = outlooksOf(db, { today, timeZone }).filter(({ plan }) => canSee(source, user, 'preventivePlan', plan));
+  const events = forecastOf(seen, today, addDays(today, DAYS_AHEAD))
+    .filter((job) => scope === 'all' || fallsTo(job, user.id))
+    .sort(byDueDate)
+    .slice(0, MOST_EVENTS)
+    .map((job) => eventOf(db, job, today, now));
+  return { name: `Maintenance, ${name}`, events };
+}
+
+export const calendarText = (calendar: ReturnType<typeof calendarOf>): string =>
+  ical({ ...calendar, prodId: '//Facility Maintenance//Agenda//EN', ttl: REFRESH_SECONDS }).toString();
