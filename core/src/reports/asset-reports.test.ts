@@ -59,6 +59,8 @@ test('an asset is on the books from its purchase, its registration or its first 
     ['moved', 'Unit B'],
   ]);
   expect(holders(world, '2027-03-01')).toHaveLength(3);
+  const [logged] = report(world, 'movements', '2027-02-01', '2027-02-28').tables[0].rows;
+  expect([logged[0], logged[8]]).toEqual(['2027-02-10', '2027-03-01']);
 });
 
 test('the inventory and the movement log add up, for all units, one unit and one person', () => {
@@ -88,6 +90,9 @@ test('the inventory and the movement log add up, for all units, one unit and one
   ]);
   expect(totalsOf(february('inventory', { unitId: unitB }))).toEqual([1, 90_000, 0, 0]);
   expect(totalsOf(report(world, 'holdings', '2027-01-31', '2027-01-31'))).toEqual([3, 115_050, 1, 0]);
+  expect(february('ledger').tables[2].rows).toEqual([
+    ['2027-02-10', '2', 'Furniture', 'Unit A', 'Broken', 'Admin', 5_050],
+  ]);
   expect(totalsOf(february('movements'))).toEqual([3, 2, 130_000, 0]);
   expect(totalsOf(february('movements', { unitId: unitC }))).toEqual([1, 1, 20_000, 0]);
   expect(february('movements', { userId: porter.id }).tables[0].rows).toEqual([
@@ -99,6 +104,7 @@ test('the inventory and the movement log add up, for all units, one unit and one
       'Unit B',
       'Needed',
       world.get('user', porter.id).displayName,
+      null,
       null,
       20_000,
     ],

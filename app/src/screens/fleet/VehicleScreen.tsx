@@ -7,6 +7,7 @@ import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { Readings } from '../../components/meters/Readings';
 import { ReadingSheet } from '../../components/meters/ReadingSheet';
+import { TargetPlans } from '../../components/preventive/TargetPlans';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { MaintenanceHistory } from '../../components/work-orders/MaintenanceHistory';
@@ -68,6 +69,7 @@ export function VehicleDetail({ id }: { id: string }) {
         ))}
       </Section>
       <TargetOrders {...target} />
+      <TargetPlans {...target} />
       <Readings {...target} />
       <MaintenanceHistory {...target} />
       <Trips vehicleId={id} />
