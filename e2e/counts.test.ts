@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { DESKTOP, foundTestTown, setUpApp } from './support/harness';
+
+const app = setUpApp();
+
+test('two technicians count one unit offline, and a manager closes it and accepts the misplaced asset', async () => {
+  const { admin, unitA, unitB } = await foundTestTown(app.server);
+  for (const tag of ['A1', 'A2', 'A3', 'A4', 'A5']) await admin.add('asset', { tag, name: 'Desk', unitId: unitA });
+  const stray = await admin.add('asset', { tag: 'B1', name: 'Projector', unitId: unitB });
+  const countOffline = async (...codes) => {
+    const person = await app.visit(await admin.invite('technician', [unitA]));
+    await person.goOffline();
+    await person.tap('Counts');
+    await person.tap('Start a count');
+    await person.tap('Start counting');
+    await person.sees('0 of 5 found');
+    await person.tap('Scan');
+    for (const code of codes) {
+      await person.field('Tag or code').pressSequentially(`${code}\n`);
+      await person.sees(new RegExp(`^${code}`));
+    }
+    return person;
+  };
+  const first = await countOffline('A1', 'A2', 'A1');
+  await first.sees('Scanned before');
+  const second = await countOffline('A2', 'A3', 'B1', 'Mystery-7');
+  await second.sees('To be checked');
+  await first.goOnline();
+  await second.goOnline();
+  await second.sees('Listed under Unit B');
+  await second.sees('No asset has this code');
+  await first.sees('3 of 5 found');
+  expect((await admin.records()).all('stocktake')).toHaveLength(1);
+
+  const manager = await app.visit(await admin.invite('manager'), '/', { viewport: DESKTOP });
+  await manager.tap('1 count under way');
+  await manager.tap('Close count');
+  await manager.sees('2 assets will be listed as missing');
+  await manager.tap('Close count');
+  for (const name of ['Found 3', 'Missing 2', 'Misplaced 1', 'Unknown 1']) {
+    await manager.page.getByRole('button', { name, exact: true }).waitFor();
+  }
+  await first.sees('A manager has closed this count');
+  expect((await admin.records()).get('asset', stray).unitId).toBe(unitB);
+
+  await manager.tap('Accept 1 correction');
+  await manager.sees('Move 1 asset to Unit A?');
+  await manager.tap('Accept');
+  await expect.poll(async () => (await admin.records()).get('asset', stray).unitId).toBe(unitA);
+  await manager.tap('Export');
+  const [download] = await Promise.all([manager.page.waitForEvent('download'), manager.tap('Export CSV')]);
+  expect(readFileSync(await download.path(), 'utf8')).toMatch(/Missing,A4.*Misplaced,B1.*Unknown,Mystery-7.*Found,A1/s);
+  await manager.open(`/assets/${stray}`);
+  await manager.sees('Found in count #1 of Unit A');
+});
