@@ -97,6 +97,17 @@ test('a scanned asset is moved in three taps, undone and then disposed of', asyn
     .toMatchObject({ status: 'disposed', location: 'Room 0' });
 });
 
+test('a technician who moves an asset away is told that it has left, and a viewer gets no controls', async () => {
+  const { admin, unitA, ids } = await townWithChairs(1);
+  const viewer = await app.visit(await admin.invite('viewer'), `/assets/${ids[0]}`);
+  const technician = await app.visit(await admin.invite('technician', [unitA]), `/assets/${ids[0]}`);
+  for (const name of ['Move', 'Unit B', 'Move asset']) await technician.tap(name);
+  await technician.sees('It has left your units');
+  await viewer.sees('Unit A → Unit B');
+  const controls = viewer.page.getByRole('button', { name: /^(Move|Transfer|Status|Edit|Delete|Undo last move)$/ });
+  expect(await controls.count()).toBe(0);
+});
+
 test('an overdue loan shows on Home, and one tap brings it back', async () => {
   const { admin, unitA, unitB, ids, tagsIn } = await townWithChairs(1);
   const today = new Date().toISOString().slice(0, 10);

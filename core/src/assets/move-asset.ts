@@ -29,7 +29,7 @@ function settleRace(ctx: Context, asset: Asset, toUnitId: string): void {
   if (last && last.createdAt > ctx.now) conflict(`${news} after you made this move`);
   if (!ctx.worksIn(asset.unitId)) conflict(`${news}, where you don't work`);
   ctx.notice = `${news}, so your move starts from there`;
-  if (last && last.userId !== ctx.actor.id) {
+  if (ctx.onServer && last && last.userId !== ctx.actor.id) {
     ctx.create('moveNotice', ctx.newId('moveNotice'), {
       userId: last.userId,
       assetId: asset.id,

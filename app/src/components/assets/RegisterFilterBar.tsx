@@ -1,9 +1,11 @@
-import { ASSET_STATE_NAMES, ASSET_STATUS_NAMES, REGISTER_ORDERS } from '@fmm/core';
+import { ASSET_STATE_NAMES, REGISTER_ORDERS } from '@fmm/core';
 import type { Register, RegisterFilters } from '../../hooks/assets/useRegister';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
 import { FilterPill } from '../ui/OptionSheet';
 import { PillBar, Pills } from '../ui/Pills';
+import { Row } from '../ui/Stack';
 
 const ORDERS = Object.entries(REGISTER_ORDERS).map(([value, { label }]) => ({ value, label }));
 
@@ -17,7 +19,15 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
   const units = useUnitOptions('own');
   const states = optionsFrom(ASSET_STATE_NAMES)
     .map((option) => ({ ...option, count: register.counts[option.value] }))
-    .filter(({ value, count }) => value in ASSET_STATUS_NAMES || count > 0 || value === filters.status);
+    .filter(({ value, count }) => count > 0 || value === filters.status);
+  const { tablet } = useWidthClass();
+  const statePills = (
+    <Pills
+      options={[{ value: '', label: 'All', count: register.total }, ...states]}
+      value={filters.status ?? ''}
+      onChange={(status) => onChange({ status: status || undefined })}
+    />
+  );
   return (
     <>
       <PillBar>
@@ -37,13 +47,14 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
         />
         <FilterPill label="Sort" options={ORDERS} value={register.order} onChange={(sort) => onChange({ sort })} />
       </PillBar>
-      <PillBar>
-        <Pills
-          options={[{ value: '', label: 'All', count: register.total }, ...states]}
-          value={filters.status ?? ''}
-          onChange={(status) => onChange({ status: status || undefined })}
-        />
-      </PillBar>
+      {/* A mouse can't drag a bar sideways. */}
+      {tablet ? (
+        <Row wrap gap="sm">
+          {statePills}
+        </Row>
+      ) : (
+        <PillBar>{statePills}</PillBar>
+      )}
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { categoriesIn, commands, foldText, type Payload } from '@fmm/core';
 import { useState } from 'react';
+import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, NumberField, TextField, useFormField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { Section } from '../../components/ui/Card';
+import { useDraftFiles } from '../../hooks/attachments/useDraftFiles';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
@@ -26,6 +28,7 @@ function CategoryField() {
 export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
   const nav = useNav();
   const { save } = useChanges();
+  const draft = useDraftFiles();
   const { currency } = useOrganisation();
   const units = useUnitOptions('own');
   const editing = route.params?.id !== undefined;
@@ -44,8 +47,9 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
       onSave={(values) =>
         editing
           ? save(['asset update', id, changedFields(initial, values) as Payload<'asset update'>])
-          : save(['asset create', id, values as Payload<'asset create'>])
+          : draft.saveWith('asset', id, ['asset create', id, values as Payload<'asset create'>])
       }
+      holdsWork={draft.files.length > 0}
       onSaved={editing ? undefined : () => nav.replace('Asset', { id })}
     >
       <Section title="What it is" icon="cube">
@@ -62,6 +66,7 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
         <DateField name="acquiredAt" label="Date acquired" />
         <NumberField name="valueCents" label={`Value (${currency})`} kind="money" />
       </Section>
+      {!editing && <DraftFiles draft={draft} />}
     </FormFrame>
   );
 }

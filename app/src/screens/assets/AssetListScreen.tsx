@@ -1,9 +1,10 @@
-import { registerTable, unitName } from '@fmm/core';
+import { MANAGERS, registerTable, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { RegisterFilterBar } from '../../components/assets/RegisterFilterBar';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Stack';
 import { useRegister } from '../../hooks/assets/useRegister';
 import { useMakeEquipment } from '../../hooks/equipment/useMakeEquipment';
 import { useDocuments } from '../../hooks/useDocuments';
@@ -29,6 +30,13 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
   const { openId, open } = useRecordPane((id) => nav.navigate('Asset', { id }));
 
   const add = may('asset create') && { label: 'Add asset', onPress: () => nav.navigate('AssetForm') };
+  const importTool =
+    MANAGERS.includes(db.actor.role) &&
+    ({
+      label: 'Import',
+      icon: 'cloud-upload-outline',
+      onPress: () => nav.navigate('Import', { kind: 'assets' }),
+    } as const);
   const clear = () => {
     setQuery('');
     nav.setParams({ status: undefined, unit: undefined, category: undefined });
@@ -42,6 +50,7 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
         nav.navigate('TransferForm', { selection: handOff(ids) });
       },
     },
+    { label: 'Labels', onPress: () => nav.navigate('Labels', { selection: handOff(ids) }) },
     makeEquipment(ids, done),
   ];
 
@@ -55,13 +64,21 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
         !register.isEmpty && (
           <>
             <RegisterFilterBar register={register} filters={filters} onChange={(changes) => nav.setParams(changes)} />
-            {!!filters.unit && may('transfer create') && (
-              <Button
-                icon="paper-plane-outline"
-                label="Move everything"
-                style={{ alignSelf: 'flex-start' }}
-                onPress={() => nav.navigate('TransferForm', { from: filters.unit, start: 'everything' })}
-              />
+            {!!filters.unit && (
+              <Row wrap gap="sm">
+                {may('transfer create') && (
+                  <Button
+                    icon="paper-plane-outline"
+                    label="Move everything"
+                    onPress={() => nav.navigate('TransferForm', { from: filters.unit, start: 'everything' })}
+                  />
+                )}
+                <Button
+                  icon="qr-code-outline"
+                  label="Unit labels"
+                  onPress={() => nav.navigate('Labels', { unit: filters.unit })}
+                />
+              </Row>
             )}
           </>
         )
@@ -79,9 +96,17 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
         current: asset.id === openId,
         onPress: () => open(asset.id),
       })}
-      empty={{ icon: 'cube-outline', title: 'No assets yet', message: 'Register what your units hold.', action: add }}
+      empty={{
+        icon: 'cube-outline',
+        title: 'No assets yet',
+        message: importTool
+          ? 'Import the register that you keep in a spreadsheet, or add assets one by one.'
+          : 'Assets show here once they are registered in your units.',
+        action: importTool ? { ...importTool, label: 'Import a spreadsheet' } : add,
+      }}
       tools={[
         { label: 'Scan', icon: 'scan', onPress: () => nav.navigate('Scan') },
+        importTool,
         register.shown.length > 0 && {
           label: 'Export',
           icon: 'download-outline',

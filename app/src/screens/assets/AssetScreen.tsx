@@ -1,4 +1,4 @@
-import { moveObstacle, unitName } from '@fmm/core';
+import { moveObstacle, seesEveryUnit, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { AssetCode } from '../../components/assets/AssetCode';
@@ -6,11 +6,14 @@ import { AssetHistory } from '../../components/assets/AssetHistory';
 import { AssetWhereabouts } from '../../components/assets/AssetWhereabouts';
 import { MoveSheet } from '../../components/assets/MoveSheet';
 import { StatusSheet } from '../../components/assets/StatusSheet';
+import { Attachments } from '../../components/attachments/Attachments';
 import { LinkedEquipment } from '../../components/equipment/LinkedEquipment';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { PageFrame } from '../../components/frames/PageFrame';
 import { useLeave } from '../../components/frames/TopBar';
 import { Section } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { TargetOrders } from '../../components/work-orders/TargetOrders';
 import { useChanges } from '../../hooks/useChanges';
@@ -26,6 +29,21 @@ export const AssetScreen = ({ route }: ScreenProps<'Asset'>) => (
   <AssetDetail key={route.params.id} id={route.params.id} />
 );
 
+/** What a technician sees once the asset that they have just sent away has left their device. */
+function OutOfSight() {
+  const nav = useNav();
+  return (
+    <PageFrame title="Asset">
+      <EmptyState
+        icon="paper-plane-outline"
+        title="It has left your units"
+        message="This device keeps only the assets of the units where you work."
+        action={{ label: 'Scan another', onPress: () => nav.popTo('Scan') }}
+      />
+    </PageFrame>
+  );
+}
+
 export function AssetDetail({ id }: { id: string }) {
   const nav = useNav();
   const db = useRecords();
@@ -35,7 +53,8 @@ export function AssetDetail({ id }: { id: string }) {
   const deleteTool = useDeleteTool('asset', id, useLeave());
   const [sheet, setSheet] = useState<'move' | 'status' | null>(null);
   const asset = db.get('asset', id);
-  if (!asset) return <NotFound what="Asset" />;
+  const [wasHere] = useState(asset !== undefined);
+  if (!asset) return wasHere && !seesEveryUnit(db.actor.role) ? <OutOfSight /> : <NotFound what="Asset" />;
 
   const held = allows(['asset update', id, {}]);
   const movable = held && !moveObstacle(db, asset);
@@ -73,6 +92,7 @@ export function AssetDetail({ id }: { id: string }) {
       </Section>
       <TargetOrders targetType="asset" targetId={id} />
       <AssetHistory asset={asset} />
+      <Attachments parentType="asset" parentId={id} />
       <AssetCode asset={asset} />
       {sheet === 'move' && <MoveSheet asset={asset} onClose={() => setSheet(null)} />}
       {sheet === 'status' && <StatusSheet asset={asset} onClose={() => setSheet(null)} />}
