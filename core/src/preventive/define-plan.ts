@@ -11,8 +11,8 @@ import { PLAN_TARGETS, type PreventivePlan } from './model';
 import { openOrderOf, plansOn } from './occurrences';
 import { blankPlan, planFields, planWith, type TypedPlan } from './plan-draft';
 import { dueMeterOf, meterOf, type Machine } from './plan-meter';
-import { canDoWorkOn, isUntouched, needMachine, reviewMachine, withdrawOrder } from './plan-orders';
-import { checkIntervals, coversInTurn } from './routine';
+import { canDoWorkOn, foldCoveredOrders, isUntouched, needMachine, reviewMachine, withdrawOrder } from './plan-orders';
+import { checkIntervals, coveredInTurn } from './routine';
 
 export const isMachineDisposed = (db: Reader, machine: Machine): boolean =>
   'assetId' in machine && db.get('asset', machine.assetId)?.status === 'disposed';
@@ -26,7 +26,7 @@ function checkCovers(ctx: Context, plan: PreventivePlan): void {
   for (const small of ctx.needAll('preventivePlan', plan.coversPlanIds)) {
     if (small.targetId !== plan.targetId) reject('A plan can only cover plans on the same equipment or vehicle');
   }
-  if (coversInTurn(plan.coversPlanIds, plan.id, (id) => ctx.get('preventivePlan', id)?.coversPlanIds ?? [])) {
+  if (coveredInTurn(plan.coversPlanIds, (id) => ctx.get('preventivePlan', id)?.coversPlanIds ?? []).has(plan.id)) {
     reject("Plans can't cover each other in a circle");
   }
 }
@@ -84,6 +84,7 @@ export function editPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan)
     plan.nextDueAt !== before.nextDueAt || dueMeterOf(plan) !== dueMeterOf(before) || plan.leadDays < before.leadDays;
   const change = !plan.active ? 'The plan was stopped' : putOff && 'The plan was changed';
   reviewMachine(ctx, plan.targetId, change ? { planId: plan.id, change } : undefined);
+  foldCoveredOrders(ctx, plan.targetId);
 }
 
 export const createPlan = command({
@@ -99,6 +100,7 @@ export const createPlan = command({
     ctx.need(targetType, targetId);
     addPlan(ctx, blankPlan(id, { targetType, targetId }), typed);
     reviewMachine(ctx, targetId);
+    foldCoveredOrders(ctx, targetId);
   },
 });
 

@@ -8,7 +8,7 @@ import { dateIn, endOfDay } from '../values/zones';
 import type { WorkOrder } from '../work-orders/model';
 import { isUnfinished, openOrder } from '../work-orders/order-writes';
 import type { PlanOccurrence, PreventivePlan } from './model';
-import { coveringPlan, currentOrderId, openOccurrenceOf, plansOn } from './occurrences';
+import { coveringPlan, currentOrderId, openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
 import { firstWorkingDay, lastDayOnTime, laterDate } from './plan-calendar';
 import { isPressing, openingDay, planDue } from './plan-due';
 import { dueMeterOf, machineOf, meterMark, meterOf, type Machine, type OnMachine } from './plan-meter';
@@ -163,4 +163,19 @@ export function reviewMachine(ctx: Context, targetId: string, changed?: { planId
   const plan = ctx.get('preventivePlan', changed?.planId);
   if (plan) reviewPlan(ctx, plan, changed?.change);
   for (const other of plansOn(ctx, targetId)) if (other.id !== plan?.id) reviewPlan(ctx, other);
+}
+
+/** After a plan is made or edited: an untouched order gives way to an open one that covers it and is due no later. */
+export function foldCoveredOrders(ctx: Context, targetId: string): void {
+  for (const big of plansOn(ctx, targetId)) {
+    const visitDue = big.active && big.coversPlanIds.length > 0 && openOrderOf(ctx, big)?.dueAt;
+    if (!visitDue) continue;
+    for (const id of big.coversPlanIds) {
+      const small = ctx.get('preventivePlan', id);
+      const order = small && !small.postponedTo && openOrderOf(ctx, small);
+      if (!order || !order.dueAt || order.dueAt < visitDue || !isUntouched(ctx, order)) continue;
+      withdrawOrder(ctx, order, `${big.title} covers it`);
+      reviewPlan(ctx, small);
+    }
+  }
 }

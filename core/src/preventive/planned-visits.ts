@@ -2,6 +2,7 @@ import { addDays, type CalendarDate } from '../values/dates';
 import type { PreventivePlan } from './model';
 import { allowedDate, dateAfterWork, hasDateInterval, laterDate } from './plan-calendar';
 import { dueDateOf } from './plan-due';
+import { coveredInTurn } from './routine';
 
 export interface PlannedVisit {
   plan: PreventivePlan;
@@ -36,6 +37,12 @@ function advance(cursor: Cursor, doneOn: CalendarDate): void {
 const openingOf = ({ plan, dueOn, opensOn }: Cursor): CalendarDate =>
   laterDate(addDays(dueOn, -plan.leadDays), opensOn);
 
+function biggestFirst(plans: readonly PreventivePlan[]): PreventivePlan[] {
+  const coveredBy = (id: string) => plans.find((plan) => plan.id === id)?.coversPlanIds ?? [];
+  const sizes = new Map(plans.map((plan) => [plan, coveredInTurn(plan.coversPlanIds, coveredBy).size]));
+  return [...plans].sort((a, b) => (sizes.get(b) ?? 0) - (sizes.get(a) ?? 0));
+}
+
 function waitsFor(small: Cursor, big: Cursor): boolean {
   if (big.ended || small.opened || !big.plan.coversPlanIds.includes(small.plan.id)) return false;
   const day = openingOf(small);
@@ -53,7 +60,8 @@ export function plannedVisits(
   hasOpenOrder: (plan: PreventivePlan) => boolean = () => false,
 ): PlannedVisit[] {
   const nested = plans.some((plan) => plan.coversPlanIds.length > 0);
-  const cursors = plans.flatMap((plan): Cursor[] => {
+  // Of two that are due on one day, the bigger is done first and settles the other.
+  const cursors = (nested ? biggestFirst(plans) : plans).flatMap((plan): Cursor[] => {
     const dueOn = plan.active && dueDateOf(plan);
     if (!dueOn) return [];
     const opened = nested && hasOpenOrder(plan);

@@ -73,13 +73,9 @@ export function checkIntervals(routine: Routine, targetType?: PlanTarget): void 
   if (problem) reject(problem);
 }
 
-/** Whether `id` is among these, or among those that they cover in turn. */
-export function coversInTurn(
-  ids: readonly string[],
-  id: string,
-  coveredBy: (id: string) => readonly string[],
-): boolean {
+/** These ids, and all that they cover in turn. */
+export function coveredInTurn(ids: readonly string[], coveredBy: (id: string) => readonly string[]): Set<string> {
   const reached = new Set(ids);
   for (const each of reached) for (const next of coveredBy(each)) reached.add(next);
-  return reached.has(id);
+  return reached;
 }

@@ -12,8 +12,8 @@ import { plansOn } from './occurrences';
 import { hasDateInterval } from './plan-calendar';
 import { blankPlan } from './plan-draft';
 import type { Machine } from './plan-meter';
-import { canDoWorkOn, reviewMachine } from './plan-orders';
-import { BLANK_ROUTINE, checkIntervals, coversInTurn, ROUTINE_FIELDS, routineFields, routineWith } from './routine';
+import { canDoWorkOn, foldCoveredOrders, reviewMachine } from './plan-orders';
+import { BLANK_ROUTINE, checkIntervals, coveredInTurn, ROUTINE_FIELDS, routineFields, routineWith } from './routine';
 import type { TypedRoutine } from './routine';
 
 export const MOST_MACHINES_AT_ONCE = 2000;
@@ -22,7 +22,7 @@ const templateFields = { ...routineFields, coversTemplateIds: field.ids('Covered
 
 function checkedCovers(ctx: Context, id: string, coveredIds: readonly string[]): string[] {
   ctx.needAll('planTemplate', coveredIds);
-  if (coversInTurn(coveredIds, id, (each) => ctx.get('planTemplate', each)?.coversTemplateIds ?? [])) {
+  if (coveredInTurn(coveredIds, (each) => ctx.get('planTemplate', each)?.coversTemplateIds ?? []).has(id)) {
     reject("Templates can't cover each other in a circle");
   }
   return [...new Set(coveredIds)];
@@ -47,7 +47,7 @@ function nestLikeTemplates(ctx: Context, plan: PreventivePlan): void {
     const big = ctx.need('preventivePlan', bigId);
     const wanted = ctx.get('planTemplate', big.templateId)?.coversTemplateIds.includes(small.templateId ?? '');
     const coveredBy = (id: string) => ctx.get('preventivePlan', id)?.coversPlanIds ?? [];
-    if (!wanted || big.coversPlanIds.includes(small.id) || coversInTurn([small.id], big.id, coveredBy)) return;
+    if (!wanted || big.coversPlanIds.includes(small.id) || coveredInTurn([small.id], coveredBy).has(big.id)) return;
     ctx.update('preventivePlan', big.id, { coversPlanIds: [...big.coversPlanIds, small.id] });
   };
   for (const other of plansOn(ctx, plan.targetId)) {
@@ -142,6 +142,7 @@ export const applyTemplate = command({
       const typed = { ...routine, nextDueAt, contractId, assigneeId: assignable ? assigneeId : null };
       nestLikeTemplates(ctx, addPlan(ctx, blank, typed));
       reviewMachine(ctx, targetId);
+      foldCoveredOrders(ctx, targetId);
     });
     const leftOut = named.length - machines.length;
     const notes = [

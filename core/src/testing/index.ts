@@ -1,2 +1,4 @@
 export * from './memory-storage';
 export * from './test-world';
+export * from './plan-world';
+export * from './pump-world';

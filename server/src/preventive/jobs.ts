@@ -9,9 +9,10 @@ const PLANS_PER_BATCH = 1000;
 
 /**
  * Opens the orders whose day has come. Each plan is looked at again under the write lock, so passes may overlap.
- * With nothing due, a pass is one look into an index for each organisation.
+ * With nothing due, a pass is one look into an index for each organisation. Gives the number of plans reviewed.
  */
-export async function openDueOrders(services: Services): Promise<void> {
+export async function openDueOrders(services: Services): Promise<number> {
+  let lookedAt = 0;
   const tables = anyTables(services.db);
   const now = services.now();
   const organisations = await tables.selectFrom('organisation').select(['id', 'timeZone']).execute();
@@ -23,11 +24,13 @@ export async function openDueOrders(services: Services): Promise<void> {
       .where('opensOn', '<=', dateIn(now, timeZone))
       .orderBy('opensOn')
       .execute();
+    lookedAt += due.length;
     for (const plans of inChunks(due, PLANS_PER_BATCH)) {
       const intents = plans.map((plan): Intent => ['preventivePlan catchUp', plan.id as string, {}]);
       await applyOps(services, systemActor(id), opsFor(intents, now));
     }
   }
+  return lookedAt;
 }
 
 export const preventiveJobs: Job[] = [{ name: 'Open due orders', everyMs: 20_000, run: openDueOrders }];

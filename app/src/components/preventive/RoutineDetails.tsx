@@ -1,19 +1,9 @@
-import { estimateText, PRIORITY_NAMES, type ChecklistStep, type Routine } from '@fmm/core';
+import { estimateText, PRIORITY_NAMES, limitsText, type Routine } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { dotted } from '../../utils/lists';
 import { Section } from '../ui/Card';
 import { InfoRow } from '../ui/InfoRow';
 import { STEP_LOOKS } from './plan-look';
-
-function limitsText({ min, max, unit }: ChecklistStep): string {
-  const range =
-    min !== null && max !== null
-      ? `${min} to ${max}`
-      : min !== null
-        ? `At least ${min}`
-        : max !== null && `At most ${max}`;
-  return [range, unit].filter(Boolean).join(' ');
-}
 
 /** The work of a plan or a template, with its checklist. `children` are further rows about the work. */
 export function RoutineDetails({ routine, children }: { routine: Routine; children?: ReactNode }) {
@@ -36,7 +26,7 @@ export function RoutineDetails({ routine, children }: { routine: Routine; childr
             <InfoRow
               key={step.id}
               icon={STEP_LOOKS[step.kind].icon}
-              label={dotted(STEP_LOOKS[step.kind].label, limitsText(step), step.required && 'Required')}
+              label={dotted(STEP_LOOKS[step.kind].label, limitsText(step) ?? step.unit, step.required && 'Required')}
               value={step.text}
             />
           ))}

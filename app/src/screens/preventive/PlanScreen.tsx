@@ -171,7 +171,7 @@ export function PlanDetail({ id }: { id: string }) {
           icon={targetType === 'vehicle' ? 'car-outline' : 'hardware-chip-outline'}
           label={targetType === 'vehicle' ? 'Vehicle' : 'Equipment'}
           value={dotted(machineName(machine), dueMeterOf(plan) !== null && meterText(targetType, meterOf(machine)))}
-          onPress={targetType === 'vehicle' ? undefined : () => nav.navigate('Equipment', { id: machine.id })}
+          onPress={() => nav.navigate(targetType === 'vehicle' ? 'Vehicle' : 'Equipment', { id: machine.id })}
         />
         {order && (
           <InfoRow

@@ -1,0 +1,58 @@
+import type { Intent } from '../commands/make-op';
+import type { PreventivePlan } from '../preventive/model';
+import { currentOrderId, openOrderOf } from '../preventive/occurrences';
+import { planHistory } from '../preventive/plan-lists';
+import { opsToStart } from '../preventive/start-work';
+import type { Actor } from '../records/types';
+import type { CalendarDate } from '../values/dates';
+import type { WorkOrder } from '../work-orders/model';
+import { PlanWorld } from './plan-world';
+
+/** A test organisation with one machine, and short ways to plan and do its work. */
+export class PumpWorld extends PlanWorld {
+  readonly pump = this.add('equipment', { name: 'Pump', unitId: this.unitA }).id;
+
+  constructor(start: CalendarDate = '2027-03-01', timeZone?: string) {
+    super(start, timeZone);
+  }
+
+  /** Gives a function that reads the plan as it then stands. */
+  addPlan(fields: object): (() => PreventivePlan) & { id: string } {
+    const { id } = this.add('preventivePlan', {
+      targetType: 'equipment',
+      targetId: this.pump,
+      title: 'Service',
+      ...fields,
+    });
+    return Object.assign(() => this.get('preventivePlan', id) as PreventivePlan, { id });
+  }
+
+  orderOf(plan: () => PreventivePlan): WorkOrder | undefined {
+    return openOrderOf(this, plan());
+  }
+
+  start(plan: () => PreventivePlan, actor: Actor = this.admin): string {
+    for (const intent of opsToStart(this, actor, plan()) ?? []) this.must(intent, actor);
+    return currentOrderId(plan());
+  }
+
+  /** Gives the id of the finished order. */
+  finish(plan: () => PreventivePlan, details: { doneAt?: string; reading?: number } = {}): string {
+    const workOrderId = this.start(plan);
+    this.add('comment', { workOrderId, text: 'Done' });
+    this.must(['workOrder status', workOrderId, { from: 'in_progress', to: 'done', ...details }]);
+    return workOrderId;
+  }
+
+  /** "2027-03-10 done late", oldest first. */
+  ledger(plan: () => PreventivePlan): string[] {
+    return planHistory(this, plan())
+      .reverse()
+      .map(({ dueOn, outcome, onTime }) => `${dueOn} ${outcome}${onTime === false ? ' late' : ''}`);
+  }
+
+  refusal(intent: Intent, actor?: Actor): string | undefined {
+    const outcome = this.attempt(intent, actor);
+    return outcome.result === 'applied' ? undefined : outcome.reason;
+  }
+}
