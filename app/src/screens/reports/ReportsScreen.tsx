@@ -22,7 +22,16 @@ export function ReportsScreen() {
   );
   return (
     <PageFrame title="Reports" subtitle="By date and unit, as PDF or CSV">
-      <Stack gap="sm">{GENERAL.map(row)}</Stack>
+      <Stack gap="sm">
+        {GENERAL.map(row)}
+        <RecordRow
+          icon="shield-checkmark"
+          tone="green"
+          title="Preventive compliance"
+          subtitle="How much planned work was done on time"
+          onPress={() => nav.navigate('Compliance')}
+        />
+      </Stack>
       <Heading>For the auditor</Heading>
       <Stack gap="sm">{FOR_THE_AUDITOR.map(row)}</Stack>
     </PageFrame>
