@@ -8,7 +8,9 @@ import { foundTestTown, Person, setUpApp, TestClient } from './support/harness';
 const app = setUpApp();
 
 async function isDark(person) {
-  const colour = await person.page.getByRole('heading', { name: 'Settings' }).evaluate((title) => getComputedStyle(title).color);
+  const colour = await person.page
+    .getByRole('heading', { name: 'Settings' })
+    .evaluate((title) => getComputedStyle(title).color);
   return Number(/\d+/.exec(colour)[0]) > 200;
 }
 
@@ -35,7 +37,9 @@ test('a new administrator is led to invite someone, gives them a unit and later 
   await person.tap('Invite');
   await person.tap('Share invitation');
   await person.sees('Invitation copied');
-  expect(await person.page.evaluate(() => navigator.clipboard.readText())).toContain(`fitter@example.org at ${person.url}`);
+  expect(await person.page.evaluate(() => navigator.clipboard.readText())).toContain(
+    `fitter@example.org at ${person.url}`,
+  );
   await person.stopsSeeing('Pending');
 
   const fitter = await TestClient.signIn(app.server, 'fitter@example.org');
@@ -59,7 +63,9 @@ test('a unit is added, renamed and archived, but not while it holds something', 
   await person.tap('Archive unit');
   await person.tap('Unit A');
   await person.sees("Unit A can't be archived while it holds 1 asset");
-  await expect.poll(async () => (await admin.records()).all('unit').filter((unit) => unit.archivedAt)).toMatchObject([{ name: 'Old annex' }]);
+  await expect
+    .poll(async () => (await admin.records()).all('unit').filter((unit) => unit.archivedAt))
+    .toMatchObject([{ name: 'Old annex' }]);
 });
 
 test('a support message and a deletion request reach the administrator, who carries it out', async () => {
@@ -82,7 +88,10 @@ test('a support message and a deletion request reach the administrator, who carr
   await office.tap('Delete for good');
   await office.sees('Account deleted');
   await reader.sees('Your session has ended');
-  expect((await admin.records()).get('user', viewer.user.id)).toMatchObject({ displayName: 'Deleted user', email: null });
+  expect((await admin.records()).get('user', viewer.user.id)).toMatchObject({
+    displayName: 'Deleted user',
+    email: null,
+  });
 });
 
 test("a crash reaches Sentry with the user's id and none of the record's text", async () => {
@@ -92,27 +101,40 @@ test("a crash reaches Sentry with the user's id and none of the record's text", 
     response.writeHead(200, { 'access-control-allow-origin': '*', connection: 'close' }).end('{}');
   });
   await new Promise((listening) => sentry.listen(0, '127.0.0.1', listening));
-  const server = await startStandIn({ webRoot: WEB_ROOT, env: { SENTRY_DSN: `http://key@127.0.0.1:${sentry.address().port}/1` } });
+  const server = await startStandIn({
+    webRoot: WEB_ROOT,
+    env: { SENTRY_DSN: `http://key@127.0.0.1:${sentry.address().port}/1` },
+  });
   onTestFinished(async () => {
     sentry.close();
     await server.stop();
   });
   const { admin, unitA } = await foundTestTown(server);
-  const id = await admin.add('workOrder', { title: 'Zebrawood safe is jammed', description: 'Zebrawood', unitId: unitA });
-  await admin.add('costLine', { workOrderId: id, description: 'Zebrawood key', unitPriceCents: 100 });
+  const id = await admin.add('workOrder', {
+    title: 'Zebrawood safe is jammed',
+    description: 'Zebrawood',
+    unitId: unitA,
+  });
+  await admin.add('costLine', { workOrderId: id, description: 'Zebrawood key', qty: 7.5, unitPriceCents: 100 });
   const person = await app.visit(admin, '/work-orders');
-  await person.page.waitForFunction(() => Object.values(globalThis.__SENTRY__ ?? {}).some((each) => each.defaultCurrentScope?.getClient()));
-  // The order's cost lines format their quantity with this, so the screen crashes as it is drawn.
+  await person.page.waitForFunction(() =>
+    Object.values(globalThis.__SENTRY__ ?? {}).some((each) => each.defaultCurrentScope?.getClient()),
+  );
+  // Only the order's screen formats this quantity, so it crashes as it is drawn.
   await person.page.evaluate(() => {
     console.error('Zebrawood');
-    Number.prototype.toLocaleString = () => {
-      throw new TypeError('Cannot show\n    at Zebrawood (safe:1:2)');
+    Number.prototype.toLocaleString = function () {
+      if (Number(this) === 7.5) throw new TypeError('Cannot show\n    at Zebrawood (safe:1:2)');
+      return String(this);
     };
   });
   await person.tap('Zebrawood safe');
   await person.sees('Something went wrong');
   await expect.poll(() => reports.length, { timeout: 30_000 }).toBeGreaterThan(0);
-  expect(JSON.parse(reports[0].split('\n').at(-1))).toMatchObject({ user: { id: admin.user.id }, exception: { values: [{ type: 'TypeError' }] } });
+  expect(JSON.parse(reports[0].split('\n').at(-1))).toMatchObject({
+    user: { id: admin.user.id },
+    exception: { values: [{ type: 'TypeError' }] },
+  });
   expect(reports[0]).toContain('"lineno"');
   for (const secret of ['Zebrawood', id, admin.user.email, admin.token]) expect(reports.join()).not.toContain(secret);
 });

@@ -1,5 +1,6 @@
 import { PageFrame } from '../../components/frames/PageFrame';
 import { ServerHealth } from '../../components/operations/ServerHealth';
+import { ReminderSettings } from '../../components/planning/ReminderSettings';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { OrganisationSection } from '../../components/settings/OrganisationSection';
 import { ProfileSection } from '../../components/settings/ProfileSection';
@@ -31,6 +32,7 @@ export function SettingsScreen() {
         <InfoRow icon="time-outline" label="Last sync" value={format.time(lastSyncedAt) ?? 'Not yet'} />
         <Button label="Sync now" icon="sync" onPress={syncNow} />
       </Section>
+      <ReminderSettings />
       <ProfileSection />
       <OrganisationSection />
       <ServerHealth />

@@ -11,6 +11,7 @@ import {
   type WorkOrder,
 } from '@fmm/core';
 import { Attachments } from '../../components/attachments/Attachments';
+import { OrderChecklist } from '../../components/checklists/OrderChecklist';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
@@ -112,6 +113,7 @@ function FoundOrder({ order }: { order: WorkOrder }) {
       <OrderProgress order={order} />
       {order.type === 'corrective' && isUnfinished(order) && <WarrantyNote targetId={order.targetId} />}
       <OrderPlan order={order} />
+      <OrderChecklist order={order} />
       <OrderFacts order={order} />
       <Attachments parentType="workOrder" parentId={id} />
       <OrderComments orderId={id} mayAdd={mayAddNotes(db.actor, order)} />
