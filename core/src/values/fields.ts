@@ -13,14 +13,19 @@ export const LONG_TEXT = 5000;
 // PostgreSQL refuses NUL, and half a surrogate pair can't be stored as UTF-8.
 const UNSTORABLE = /\0|\p{Surrogate}/u;
 
+/** What a test of our own checks, in the words of the OpenAPI description. */
+const described = (jsonSchema: object) => ({ jsonSchema });
+
 const anyText = (label: string) => string().label(label).typeError('${path} must be text');
 
 export const text = (label: string, max = 120) =>
-  anyText(label).test('text', (value, { createError }) => {
-    if (value == null) return true;
-    if (value.length > max) return createError({ message: `${label} can have at most ${max} characters` });
-    return !UNSTORABLE.test(value) || createError({ message: `${label} has a character that can't be stored` });
-  });
+  anyText(label)
+    .meta(described(Number.isFinite(max) ? { maxLength: max } : {}))
+    .test('text', (value, { createError }) => {
+      if (value == null) return true;
+      if (value.length > max) return createError({ message: `${label} can have at most ${max} characters` });
+      return !UNSTORABLE.test(value) || createError({ message: `${label} has a character that can't be stored` });
+    });
 
 /** Text that may be left out, but is never blank when it is given. */
 export const filledText = (label: string, max = 120) =>
@@ -29,15 +34,19 @@ export const filledText = (label: string, max = 120) =>
 export const id = (label: string) => anyText(label).matches(ID_PATTERN, '${path} must be a lower-case UUID');
 
 export const date = (label: string) =>
-  anyText(label).test('date', '${path} must be a real date', (value) => value == null || isCalendarDate(value));
+  anyText(label)
+    .meta(described({ format: 'date' }))
+    .test('date', '${path} must be a real date', (value) => value == null || isCalendarDate(value));
 
 /** An instant, or a calendar date where the person gave no time. */
 export const dateOrInstant = (label: string) =>
-  anyText(label).test(
-    'time',
-    '${path} must be a real date or time',
-    (value) => value == null || isCalendarDate(value) || isInstant(value),
-  );
+  anyText(label)
+    .meta(described({ anyOf: [{ format: 'date' }, { format: 'date-time' }] }))
+    .test(
+      'time',
+      '${path} must be a real date or time',
+      (value) => value == null || isCalendarDate(value) || isInstant(value),
+    );
 
 export const decimal = (label: string, min: number, max: number) =>
   number()
@@ -74,11 +83,15 @@ export const ids = (label: string, max: number) =>
     .label(label)
     .typeError('${path} must be a list')
     .max(max, `${label} can have at most ${max.toLocaleString('en')} entries`)
+    .meta(described({ items: { type: 'string', pattern: ID_PATTERN.source } }))
     .test('ids', '${path} must be lower-case UUIDs', (values) =>
       (values ?? []).every((value: unknown) => typeof value === 'string' && ID_PATTERN.test(value)),
     );
 
 export const shape = <S extends ObjectShape>(fields: S) =>
-  object(fields).typeError('The details must be an object').noUnknown("These can't be set here: ${unknown}");
+  object(fields)
+    .meta(described({ additionalProperties: false }))
+    .typeError('The details must be an object')
+    .noUnknown("These can't be set here: ${unknown}");
 
 export const nothing = () => shape({});

@@ -10,12 +10,12 @@ import { endSession } from './sessions';
 import { accountFor, auditSignIn, signIn } from './sign-in';
 import { redeemSignInCode } from './sign-in-links';
 
-const googleBody = object({
+export const googleBody = object({
   idToken: field.text('idToken', 8000).required(),
   nonceSecret: field.text('nonceSecret', 200),
 });
-const linkBody = object({ code: field.text('code', 200).required() });
-const invitationBody = object({ orgId: field.id('orgId').required() });
+export const linkBody = object({ code: field.text('code', 200).required() });
+export const invitationBody = object({ orgId: field.id('orgId').required() });
 
 export function accountRoutes(app: FastifyInstance, services: Services): void {
   app.post('/auth/google', PUBLIC, async (request) => {

@@ -16,13 +16,13 @@ import type { Services } from '../services';
 import { FileVault } from './file-vault';
 import { storeAttachment, visibleAttachment, type ReceivedFile } from './store-attachment';
 
-const uploadFields = object({
+export const uploadFields = object({
   id: field.id('id'),
   parentType: field.choice('parentType', ATTACHMENT_PARENTS),
   parentId: field.id('parentId'),
   caption: field.text('Caption', 300),
 });
-const downloadParams = object({ id: field.id('id').required() });
+export const downloadParams = object({ id: field.id('id').required() });
 
 const LIMITS = { fileSize: LARGEST_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 };
 

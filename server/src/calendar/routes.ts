@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { LoadingSource } from '../storage/loading-source';
 import { calendarOf, calendarText } from './feed';
 
-const feedRequest = field.shape({ scope: field.choice('Scope', FEED_SCOPES) });
+export const feedRequest = field.shape({ scope: field.choice('Scope', FEED_SCOPES) });
 
 export function calendarRoutes(app: FastifyInstance, services: Services): void {
   const { db, tables } = services;

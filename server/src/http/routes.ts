@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { accountRoutes } from '../accounts/routes';
 import { attachmentRoutes } from '../attachments/routes';
 import { calendarRoutes } from '../calendar/routes';
+import { openApiRoutes } from '../openapi/routes';
 import { operationRoutes } from '../operations/routes';
 import { organisationRoutes } from '../organisation/routes';
 import { spreadsheetRoutes } from '../spreadsheets/routes';
@@ -17,4 +18,5 @@ export const routes: ((app: FastifyInstance, services: Services) => void)[] = [
   calendarRoutes,
   organisationRoutes,
   operationRoutes,
+  openApiRoutes,
 ];

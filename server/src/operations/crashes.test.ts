@@ -2,7 +2,6 @@ import { makeOp } from '@fmm/core';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { execFileSync } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -133,10 +132,10 @@ test('a full disk gives clear errors and no damage, and service resumes when the
   Object.assign(installation.env, { DATA_DIR: join(disk, 'data'), BACKUP_DIR: join(disk, 'backups') });
   const { server, admin, unitA, writeUntilRefused, expectToResume } = await townToFill(installation);
   const parentId = await admin.add('workOrder', { title: 'Leaking tap', unitId: unitA });
-  const pdf = Buffer.concat([Buffer.from('%PDF-1.4\n'), randomBytes(300_000)]);
+  const pdf = `%PDF-1.4\n1 0 obj\n(${'x'.repeat(300_000)})\nendobj\n%%EOF\n`;
   const upload = () => admin.request('/attachments', uploadForm({ parentType: 'workOrder', parentId }, 'a.pdf', pdf));
   await backUpAndNote(server.services);
-  expect(() => writeFileSync(join(disk, 'filler'), Buffer.alloc(25e6))).toThrow('ENOSPC');
+  expect(() => writeFileSync(join(disk, 'filler'), Buffer.alloc(26e6))).toThrow('ENOSPC');
 
   const response = await upload();
   expect({ status: response.status, ...(await response.json()) }).toEqual({ status: 507, ...DISK_FULL });
@@ -150,6 +149,6 @@ test('a full disk gives clear errors and no damage, and service resumes when the
 
   rmSync(join(disk, 'filler'));
   await expectToResume(refused.ops);
-  expect((await upload()).status).toBe(200);
+  expect(await (await upload()).json()).toHaveProperty('fileKey');
   expect(await backUpAndNote(server.services)).toMatchObject({ files: 1 });
 });

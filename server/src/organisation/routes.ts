@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import { auditQuery, readAudit } from './audit-log';
 import { eraseAccount } from './erase-account';
 
-const userParams = object({ id: field.id('id').required() });
+export const userParams = object({ id: field.id('id').required() });
 
 export function organisationRoutes(app: FastifyInstance, services: Services): void {
   app.get('/audit', async (request) => {

@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import { badRequest, HttpError, validated } from '../http/errors';
 
-const optionsSchema = field.shape({
+export const optionsSchema = field.shape({
   commit: field.flag('commit'),
   sheet: field.text('sheet', 200),
   headerRow: field.whole('headerRow', 1, 1_048_576),

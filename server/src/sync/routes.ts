@@ -13,7 +13,7 @@ const HEARTBEAT_MS = 20_000;
 // A device that stops reading is dropped before its events fill the server's memory.
 const MOST_UNREAD_BYTES = 2_000_000;
 
-const pageQuery = object({ since: field.text('since', 200) });
+export const pageQuery = object({ since: field.text('since', 200) });
 
 export function syncRoutes(app: FastifyInstance, services: Services): void {
   app.get('/sync', (request) =>

@@ -1,0 +1,65 @@
+import { makeOp } from '@fmm/core';
+import { Validator } from '@seriousme/openapi-schema-validator';
+import Ajv from 'ajv/dist/2020';
+import { expect, onTestFinished, test } from 'vitest';
+import { foundTestTown, newId, sampleFiles, startStandIn, uploadForm } from '../testing';
+import { describeRoutes } from './route-table';
+
+async function described() {
+  const served = {};
+  const server = await startStandIn({
+    prepare: (app) =>
+      app.addHook('onRoute', ({ method, url, config }) => {
+        if (method !== 'HEAD') served[`${method} ${url.replace(/:(\w+)/g, '{$1}')}`] = config?.public;
+      }),
+  });
+  onTestFinished(server.stop);
+  const document = await (await fetch(`${server.url}/openapi.json`)).json();
+  const ajv = new Ajv({ strict: false, validateFormats: false }).addSchema(document, 'api');
+  const faultsIn = (name, value) => (ajv.validate(`api#/components/schemas/${name}`, value) ? null : ajv.errorsText());
+  return { server, served, document, faultsIn };
+}
+
+test('the description is valid OpenAPI, and has every route and which of them need a session', async () => {
+  const { served, document } = await described();
+  expect(await new Validator().validate(document)).toEqual({ valid: true });
+  const routes = Object.entries(describeRoutes()).map(([route, { open }]) => [route, open]);
+  expect(Object.fromEntries(routes)).toStrictEqual(served);
+});
+
+test('it accepts and refuses the ops that the server does', async () => {
+  const { server, faultsIn } = await described();
+  const { admin, unitA } = await foundTestTown(server);
+  const good = { tag: 'T1', name: 'Desk', unitId: unitA, category: null };
+  const bad = [{ tag: undefined }, { name: 'x'.repeat(500) }, { valueCents: 1.5 }, { colour: 'red' }, { unitId: '7' }];
+  for (const payload of [...bad.map((change) => ({ ...good, ...change })), good]) {
+    const op = JSON.parse(JSON.stringify(makeOp(['asset create', newId(), payload], newId(), server.services.now())));
+    const { results } = await admin.json('/sync/ops', { ops: [op] });
+    expect([faultsIn('Op', op) === null, results[0].result === 'applied']).toEqual([
+      payload === good,
+      payload === good,
+    ]);
+  }
+});
+
+test('the replies are as it says', async () => {
+  const { server, faultsIn } = await described();
+  const { admin, unitA } = await foundTestTown(server);
+  const parentId = await admin.add('asset', { tag: 'T1', name: 'Desk', unitId: unitA });
+  const register = uploadForm({}, 'list.csv', 'Tag,Name,Unit\nT2,Chair,Unit C\n,Lamp,Unit A\n');
+  const bodies = {
+    'POST /auth/google': { idToken: 'newcomer@example.org' },
+    'POST /sync/ops': { ops: [{}, makeOp(['unit create', newId(), { name: 'C' }], newId(), server.services.now())] },
+    'POST /attachments': uploadForm({ parentType: 'asset', parentId }, 'a.png', sampleFiles().png),
+    'POST /budgets/extract': uploadForm({}, 'budget.csv', 'Description,Qty,Unit price,Total\nPaint,2,5,10\n'),
+    'POST /imports/assets': register,
+    'POST /imports/equipment': register,
+    'POST /calendar/feed': {},
+    'POST /server/key-copy': {},
+  };
+  for (const [route, { gives }] of Object.entries(describeRoutes())) {
+    if (gives.includes('/') || !(route.startsWith('GET') || route in bodies)) continue;
+    expect(faultsIn(gives, await admin.json(route.split(' ')[1], bodies[route])), route).toBeNull();
+  }
+  expect(faultsIn('Error', await (await admin.request('/auth/link', {})).json())).toBeNull();
+});

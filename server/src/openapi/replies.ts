@@ -1,0 +1,102 @@
+import { ENTITIES, ROLES } from '@fmm/core';
+import { ref, type JsonSchema } from './json-schema';
+
+const text = { type: 'string' };
+const whole = { type: 'integer' };
+const flag = { type: 'boolean' };
+const anyObject = { type: 'object' };
+const instant = { type: 'string', format: 'date-time' };
+
+const orNull = (schema: JsonSchema): JsonSchema => ({ anyOf: [schema, { type: 'null' }] });
+const listOf = (items: JsonSchema): JsonSchema => ({ type: 'array', items });
+
+const having = (always: Record<string, JsonSchema>, sometimes: Record<string, JsonSchema> = {}): JsonSchema => ({
+  type: 'object',
+  required: Object.keys(always),
+  properties: { ...always, ...sometimes },
+});
+
+const byEntity = (item: JsonSchema): JsonSchema => ({
+  type: 'object',
+  propertyNames: { enum: ENTITIES },
+  additionalProperties: listOf(item),
+});
+
+const mark = { epoch: text, position: whole, serverTime: instant };
+const rowProblems = listOf(having({ row: whole, reason: text }));
+const sheetAsRead = { sheet: orNull(text), headerRow: orNull(whole), columns: anyObject };
+const membership = {
+  user: having({ id: text, orgId: orNull(text), displayName: text, role: { enum: [...ROLES, null] } }),
+  organisation: orNull(ref('Record')),
+  invitations: listOf(having({ id: text, orgId: text, organisationName: text, role: { enum: [...ROLES] } })),
+};
+
+/** What the routes answer. Later releases may add fields. */
+export const REPLIES = {
+  Error: having({ error: having({ code: text, message: text }) }),
+  Nothing: anyObject,
+  Health: having({ status: { const: 'ok' } }),
+  ServerInfo: having({ googleClientId: orNull(text) }),
+  Record: {
+    ...having({ id: text, orgId: text, version: whole, createdAt: instant, createdBy: text, updatedAt: instant }),
+    description: "With the entity's own fields besides.",
+  },
+  Membership: having(membership, { unit: ref('Record') }),
+  Session: having({ token: text, ...membership }),
+  Page: having({
+    changes: byEntity(ref('Record')),
+    removed: byEntity(text),
+    cursor: text,
+    follows: orNull(text),
+    more: flag,
+    reset: flag,
+    ...mark,
+  }),
+  Results: having({
+    results: listOf(
+      having(
+        { opId: text, result: { enum: ['applied', 'conflict', 'rejected'] } },
+        { reason: text, notice: text, server: ref('Record') },
+      ),
+    ),
+    ...mark,
+  }),
+  Upload: having({ id: text, fileKey: text, url: text }),
+  Extraction: having(
+    {
+      lines: listOf(
+        having(
+          { description: text, qty: { type: 'number' }, unitPriceCents: whole, totalCents: whole },
+          { problem: text },
+        ),
+      ),
+      skipped: rowProblems,
+      ...sheetAsRead,
+    },
+    { printedTotalCents: whole },
+  ),
+  Import: having({
+    ...sheetAsRead,
+    newUnits: listOf(text),
+    created: whole,
+    updated: whole,
+    moved: whole,
+    unchanged: whole,
+    problems: rowProblems,
+    questions: listOf(having({ option: text, message: text })),
+  }),
+  AuditPage: having({
+    entries: listOf(
+      having({ id: whole, userId: text, entity: text, entityId: text, action: text, diff: anyObject, at: instant }),
+    ),
+    cursor: orNull(text),
+  }),
+  FeedStatus: having({ feed: orNull(having({ scope: text, createdAt: instant })) }),
+  FeedAddress: having({ path: text }),
+  ServerHealth: having({
+    database: { enum: ['embedded', 'postgresql'] },
+    keyCopyConfirmedAt: orNull(instant),
+    lowOnSpace: flag,
+    backups: orNull(having({ lastGoodAt: orNull(instant), stale: flag, problem: orNull(text), onSameDisk: flag })),
+  }),
+} satisfies Record<string, JsonSchema>;
