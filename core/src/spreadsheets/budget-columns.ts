@@ -16,11 +16,12 @@ type Trio = [qty: SheetColumn | undefined, price: SheetColumn | undefined, total
 
 const MOST_RIVALS = 4;
 
-function timesOut([qtys, prices, totals]: Values[]): number {
-  const agrees = (total: string | undefined, at: number) =>
-    Number(total) !== 0 && Math.abs(Number(qtys?.[at]) * Number(prices?.[at]) - Number(total)) < 0.0151;
-  return totals?.filter(agrees).length ?? 0;
-}
+/** A rough test for telling columns and rows apart. `lineProblem` is the rule. */
+export const multipliesOut = ({ qty, price, total }: Figures): boolean =>
+  Number(total) !== 0 && Math.abs(Number(qty) * Number(price) - Number(total)) < 0.0151;
+
+const timesOut = ([qtys, prices, totals = []]: Values[]): number =>
+  totals.filter((total, at) => multipliesOut({ qty: qtys?.[at], price: prices?.[at], total })).length;
 
 /** Every way to take a quantity, a price and a total from different columns, the best named first. */
 function triosIn(rivals: FoundTable['rivals']): Trio[] {

@@ -4,7 +4,7 @@ import type { BudgetLine } from '../contracts/model';
 import { MAX_CENTS } from '../values/fields';
 import { sumOf, toCents } from '../values/money';
 import { foldText } from '../values/text';
-import { chooseFigures, type Figures } from './budget-columns';
+import { chooseFigures, multipliesOut, type Figures } from './budget-columns';
 import { findTable, frameReason, layoutOf, type FoundTable, type SheetColumn } from './find-table';
 import { BUDGET_COLUMNS } from './headings';
 import {
@@ -43,7 +43,7 @@ interface Entry extends Figures {
   row: number;
   text: string;
   totalCents: number | undefined;
-  /** Whether its quantity and price make it a line, whatever it is called. */
+  /** Whether its quantity and price make it a line, whatever the rows around it add up to. */
   priced: boolean;
   saysTotal: boolean;
   skip: string | undefined;
@@ -52,6 +52,7 @@ interface Entry extends Figures {
 const LONGEST_DESCRIPTION = 1000;
 const SAYS_TOTAL =
   /^(sub[ -]?|grand |gran |valor |importe |custo |preco )?(totals?|totais|soma|suma)\b(?! station)|\b(sub[ -]?)?total\W*$|\b(carried|brought) forward/;
+const ONLY_TOTAL = /^((sub|grand|gran)[ -]?)?(totals?|totais|soma|suma)( geral| general)?\W*$|^$/;
 const SAYS_PART = /\bsub[ -]?total|\b(section|page|secao|seccion|capitulo|parcial)\b|forward/;
 const A_SUM = 'It is a total of other rows';
 
@@ -73,7 +74,11 @@ function entriesOf(table: FoundTable, taken: Record<string, SheetColumn>, figure
     const tooLarge = [qty, price, total].some((figure) => Math.abs(Number(figure ?? 0)) * 100 > MAX_CENTS);
     const unusable = tooLarge ? 'Its figures are too large' : total === undefined ? noTotal : undefined;
     const skip = frameReason(sheetRow, table, columns) ?? unusable;
-    const priced = qty !== undefined && price !== undefined;
+    // A total row may add up the quantities and prices too, and then they don't multiply out.
+    const priced =
+      qty !== undefined &&
+      price !== undefined &&
+      (multipliesOut({ qty, price, total }) || !ONLY_TOTAL.test(foldText(text)));
     const saysTotal = !priced && SAYS_TOTAL.test(foldText(text));
     return {
       row: sheetRow.row,
@@ -102,20 +107,22 @@ function skipSums(entries: Entry[], isLine: (entry: Entry) => boolean, plainList
     linesBefore.push((linesBefore[at] ?? 0) + Number(counts));
   });
   const placeOfSum = new Map(sumsBefore.map((sum, at) => [sum, at]));
-  // In a plain list every row looks like a line, so a sum must span two to be more than a repeated price.
-  const spans = (from: number | undefined, to: number | undefined) =>
-    from !== undefined && to !== undefined && (linesBefore[to] ?? 0) - (linesBefore[from] ?? 0) >= (plainList ? 2 : 1);
   const edges = new Set([0, entries.length]);
   entries.forEach((entry, at) => (!isLine(entry) || entry.saysTotal) && edges.add(at).add(at + 1));
-  const edge = (at: number | undefined) => (at !== undefined && edges.has(at) ? at : undefined);
+  // One line with the same amount may be chance, unless that line is a whole section.
+  const spans = (from: number | undefined, to: number | undefined) => {
+    if (from === undefined || to === undefined) return false;
+    const count = (linesBefore[to] ?? 0) - (linesBefore[from] ?? 0);
+    return count > 1 || (count === 1 && !plainList && edges.has(from) && edges.has(to));
+  };
 
   let running = 0;
   const wholes: Entry[] = [];
   entries.forEach((entry, at) => {
     const { totalCents: cents, priced, saysTotal, text } = entry;
     if (cents === undefined) return;
-    const above = spans(edge(placeOfSum.get((sumsBefore[at] ?? 0) - cents)), at);
-    const below = spans(at + 1, edge(placeOfSum.get((sumsBefore[at + 1] ?? 0) + cents)));
+    const above = spans(placeOfSum.get((sumsBefore[at] ?? 0) - cents), at);
+    const below = spans(at + 1, placeOfSum.get((sumsBefore[at + 1] ?? 0) + cents));
     const allSoFar = cents === running && spans(0, at);
     const addsUp = plainList
       ? (!text && (above || allSoFar)) || (allSoFar && at === entries.length - 1)

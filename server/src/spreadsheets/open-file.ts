@@ -19,16 +19,17 @@ const WORKBOOK_STARTS = ['504b', 'd0cf11e0'];
 
 function parseCsv(text: string, delimiter: string, preview = 0) {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview });
-  return { sheet: { name: 'CSV', rows: filledRows(data) }, errors };
+  return { sheet: { name: 'CSV', rows: filledRows(data) }, data, errors };
 }
 
 function openText(bytes: Buffer, kind: SheetKind, options: SheetOptions): Sheet {
   const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
-  if (/^%PDF|^\s*<[!?a-z]|\0/i.test(text)) throw new UnreadableFile('This is not a CSV, XLS or XLSX file.');
+  if (/^%PDF|^\s*<[!?a-z]|\0/i.test(text))
+    throw new UnreadableFile('This is not a CSV, XLS or XLSX file, or it holds characters that are not text.');
   // Title rows and decimal commas mislead a count of separators, so take the one that reveals the header.
   const [best] = SEPARATORS.map((separator) => {
-    const { sheet } = parseCsv(text, separator, HEADER_DEPTH * 2);
-    const split = sheet.rows.filter(({ cells }) => cells.length > 1).length;
+    const { sheet, data } = parseCsv(text, separator, HEADER_DEPTH * 2);
+    const split = data.filter((cells) => cells.length > 1).length;
     return { separator, split, known: likeness(sheet, VOCABULARIES[kind], options) };
   }).sort((a, b) => b.known - a.known || b.split - a.split);
   const { sheet, errors } = parseCsv(text, best?.separator ?? ',');

@@ -1,0 +1,58 @@
+import { workbookOf } from '@fmm/server/testing';
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { foundTestTown, setUpApp } from './support/harness';
+import { upload } from './support/upload';
+
+const app = setUpApp();
+
+test('an administrator previews a register, answers its questions, imports it and downloads the rows left out', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  await admin.add('asset', { tag: '001', name: 'Desk', unitId: unitA });
+  const person = await app.visit(admin, '/import/assets');
+  await upload(person, 'Choose a file', 'empty.csv', '');
+  await person.sees('The file is empty');
+
+  const rows = [
+    ['Register of 2026'],
+    ['Tag', 'Name', 'Site', 'Purchase date', 'Kept in'],
+    ['001', 'Desk', 'Unit B', '', 'Room 4'],
+    ['002', 'Projector', 'Annexe', '01/02/2024', 'Room 9'],
+    ['', 'Lamp', 'Unit A'],
+  ];
+  await upload(person, 'Choose another file', 'register.xlsx', workbookOf({ Notes: [['Read me']], Register: rows }));
+  await person.sees('Does the day or the month come first?');
+  await person.tap('Day first');
+  await person.tap('Create 1 unit');
+  await person.sees('Unit A → Unit B');
+  await person.sees('Row 5: It has no tag');
+  await person.sees('Ignored: Kept in');
+  await person.tap('Change');
+  await person.field('Room column').selectOption('Kept in');
+  await person.stopsSeeing('Ignored: Kept in');
+  expect((await admin.records()).all('asset')).toHaveLength(1);
+
+  await person.tap('Import 2 rows');
+  await person.sees('Imported 2 rows');
+  const download = person.page.waitForEvent('download');
+  await person.tap('Download these rows');
+  expect(readFileSync(await (await download).path(), 'utf8')).toContain('5,It has no tag,,Lamp,Unit A');
+  await person.tap('Show assets');
+  await person.sees('Projector');
+  expect((await admin.records()).find('asset', 'tag', '002')).toMatchObject([
+    { acquiredAt: '2024-02-01', location: 'Room 9' },
+  ]);
+});
+
+test('a manager imports a service list without units into a default one', async () => {
+  const { admin, unitB } = await foundTestTown(app.server);
+  const person = await app.visit(await admin.invite('manager'), '/import/equipment');
+  await upload(person, 'Choose a file', 'services.csv', 'Equipment,Frequency\nBoiler,Yearly');
+  await person.choose('Default unit', 'Unit B');
+  await person.sees('serviced every 12 months');
+  await person.tap('Import 1 row');
+  await person.sees('Imported 1 row');
+  const db = await admin.records();
+  expect(db.all('equipment')).toMatchObject([{ name: 'Boiler', unitId: unitB }]);
+  expect(db.all('preventivePlan')).toMatchObject([{ intervalMonths: 12 }]);
+});
