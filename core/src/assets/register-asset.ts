@@ -37,7 +37,6 @@ export type NewAsset = Pick<Asset, 'tag' | 'name' | 'unitId'> &
 /** Every asset starts here, whichever command registers it. */
 export function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
   const asset = ctx.create('asset', id, {
-    ...claimTag(ctx, id, fields.tag),
     name: fields.name.trim(),
     category: fields.category ?? null,
     unitId: fields.unitId,
@@ -52,6 +51,7 @@ export function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset
     transferId: null,
     transitToUnitId: null,
     loan: null,
+    ...claimTag(ctx, id, fields.tag),
   });
   ctx.needOwnUnit(fields.unitId);
   return asset;

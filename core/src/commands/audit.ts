@@ -37,8 +37,12 @@ export function netWrites(writes: readonly Write[]): readonly Write[] {
   for (const write of writes) {
     const key = write.entity + write.after.id;
     const first = net.get(key);
-    const cite = { ...first?.cite, ...write.cite };
-    net.set(key, first ? { ...first, after: write.after, action: first.action ?? write.action, cite } : write);
+    net.set(
+      key,
+      first
+        ? { ...first, after: write.after, action: first.action ?? write.action, cite: { ...first.cite, ...write.cite } }
+        : write,
+    );
   }
   return [...net.values()];
 }

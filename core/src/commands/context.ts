@@ -128,8 +128,18 @@ export class Context extends SourceReader<Overlay> {
   create<E extends Entity>(entity: E, id: string, fields: Fields<E>, note?: AuditNote): Records[E] {
     if (this.source.get(entity, id)) reject(`${entityTitle(entity)} already exists`);
     const { actor, now } = this;
-    const stamp = { id, orgId: actor.orgId, version: 1, createdAt: now, createdBy: actor.id };
-    return this.write(entity, undefined, { ...stamp, updatedAt: now, deletedAt: null, ...fields }, note);
+    // The spread comes last: V8 is ten times slower at adding fields to a spread object.
+    const record = {
+      id,
+      orgId: actor.orgId,
+      version: 1,
+      createdAt: now,
+      createdBy: actor.id,
+      updatedAt: now,
+      deletedAt: null,
+      ...fields,
+    };
+    return this.write(entity, undefined, record, note);
   }
 
   /** Undefined fields are left alone. An update that changes nothing writes nothing. */
@@ -160,7 +170,7 @@ export class Context extends SourceReader<Overlay> {
 
   private write<E extends Entity>(entity: E, before: AnyRecord | undefined, after: AnyRecord, note?: AuditNote) {
     this.source.written.put(entity, after);
-    this.writes.push({ entity, before, after, ...note });
+    this.writes.push({ entity, before, after, action: note?.action, cite: note?.cite });
     return after as unknown as Records[E];
   }
 }

@@ -35,7 +35,7 @@ type Step = Pick<StatusChange, 'parentType' | 'parentId' | 'from' | 'to'> &
 /** Adds a step to the timeline of an order or an asset. */
 export function recordStatusChange(ctx: Context, { reason = null, assigneeId = null, ...step }: Step): void {
   const id = ctx.newId('statusChange', step.parentId, step.to);
-  ctx.create('statusChange', id, { ...step, reason, assigneeId, userId: ctx.actor.id, at: ctx.now });
+  ctx.create('statusChange', id, { reason, assigneeId, userId: ctx.actor.id, at: ctx.now, ...step });
 }
 
 /** Writes a status with its timeline step. Whether the move is allowed is for the caller to check. */

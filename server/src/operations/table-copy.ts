@@ -1,6 +1,6 @@
 import { SetupError } from '../settings';
 import { lastMigration, migrate, type Connection } from '../storage/database';
-import { ROWS_PER_STATEMENT } from '../storage/record-tables';
+import { ROWS_PER_STATEMENT } from '../storage/write-rows';
 import { anyTables, type Db, type Row } from '../storage/schema';
 
 /** Backups, restores and the move to PostgreSQL all copy tables in these pieces, whatever the tables are. */
@@ -52,7 +52,8 @@ export async function writeTables(
       written += rows.length;
     }
     for (const { name, columns } of await engine.listTables(trx)) {
-      for (const column of columns) if (column.isAutoIncrementing) await engine.continueRisingId(trx, name, column.name);
+      for (const column of columns)
+        if (column.isAutoIncrementing) await engine.continueRisingId(trx, name, column.name);
     }
     await beforeCommit?.(trx);
     return written;

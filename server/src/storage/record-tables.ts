@@ -1,9 +1,8 @@
-import { ENTITIES, inChunks, type AnyRecord, type Entity, type Key } from '@fmm/core';
+import { ENTITIES, type AnyRecord, type Entity, type Key } from '@fmm/core';
 import type { TableMetadata } from 'kysely';
 import type { Engine } from './engine';
 import { anyTables, type Db, type Row } from './schema';
-
-export const ROWS_PER_STATEMENT = 100;
+import { RowWriter } from './write-rows';
 
 interface Layout {
   fields: string[];
@@ -27,6 +26,7 @@ const storable = (value: unknown): unknown => (typeof value === 'boolean' ? Numb
 
 /** Reads and writes records. Their columns are read from the database, so a migration is all it takes. */
 export class RecordTables {
+  readonly rows = new RowWriter();
   private readonly layouts: Record<Entity, Layout>;
 
   constructor(
@@ -66,30 +66,21 @@ export class RecordTables {
     return this.toRecords(entity, await query.execute());
   }
 
-  /** Inserts records or, given the fields that changed, updates only those: other indexes stay untouched. */
-  async write(db: Db, entity: Entity, records: RecordAtPosition[], changedFields?: string[]): Promise<void> {
-    for (const chunk of inChunks(records, ROWS_PER_STATEMENT)) {
-      const insert = anyTables(db)
-        .insertInto(entity)
-        .values(chunk.map((each) => this.toRow(entity, each)));
-      const query = changedFields
-        ? insert.onConflict((clash) =>
-            clash
-              .columns(['orgId', 'id'])
-              .doUpdateSet(({ ref }) =>
-                Object.fromEntries(['seq', ...changedFields].map((field) => [field, ref(`excluded.${field}`)])),
-              ),
-          )
-        : insert;
-      await query.execute();
-    }
-  }
-
-  private toRow(entity: Entity, { record, seq }: RecordAtPosition): Row {
-    const { booleans, json } = this.layouts[entity];
-    const row: Row = { ...record, seq };
-    for (const field of booleans) row[field] = storable(row[field]);
-    for (const field of json) if (row[field] !== null) row[field] = JSON.stringify(row[field]);
-    return row;
+  /** Inserts records or, given the fields that changed, updates those. */
+  write(db: Db, entity: Entity, records: RecordAtPosition[], changedFields?: string[]): Promise<void> {
+    const { fields, json } = this.layouts[entity];
+    const unstored = Object.keys(records[0]?.record ?? {}).find((field) => !fields.includes(field));
+    if (unstored) throw new Error(`No migration makes a column for ${entity}.${unstored}`);
+    const isJson = fields.map((field) => json.includes(field));
+    const rows = records.map(({ record, seq }) => {
+      const row = fields.map((field, at) => {
+        const value = record[field];
+        return isJson[at] && value !== null ? JSON.stringify(value) : storable(value);
+      });
+      row.push(seq);
+      return row;
+    });
+    const updating = changedFields && [...changedFields, 'seq'];
+    return this.rows.write(db, { table: entity, columns: [...fields, 'seq'], updating }, rows);
   }
 }

@@ -47,11 +47,35 @@ export function openSqlite(file: string, key: Buffer): Sqlite.Database {
   return connection;
 }
 
+// The driver's own row objects take twice as long to make as copies of one blank row.
+function prepare(connection: Sqlite.Database, text: string): SqliteStatement {
+  const statement = connection.prepare<unknown[], unknown[]>(text);
+  if (!statement.reader) return statement as SqliteStatement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  const asRow = (values: unknown[]) => {
+    const row = { ...blank };
+    for (let at = 0; at < names.length; at++) row[names[at] as string] = values[at];
+    return row;
+  };
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(asRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield asRow(values);
+    },
+  };
+}
+
 function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   const statements = new LRUCache<string, SqliteStatement>({
     maxSize: 500_000,
     sizeCalculation: (_, text) => text.length,
-    memoMethod: (text) => connection.prepare(text) as SqliteStatement,
+    memoMethod: (text) => prepare(connection, text),
   });
   return { prepare: (text) => statements.memo(text), close: () => void connection.close() };
 }
@@ -101,7 +125,9 @@ export function sqliteEngine(file: string, key: Buffer): Engine {
       if (file === IN_MEMORY) return db.transaction().execute(read);
       const reader = openSqlite(file, key);
       try {
-        return await new Kysely<Schema>({ dialect: new SqliteDialect({ database: reader }) }).transaction().execute(read);
+        return await new Kysely<Schema>({ dialect: new SqliteDialect({ database: reader }) })
+          .transaction()
+          .execute(read);
       } finally {
         reader.close();
       }

@@ -40,7 +40,7 @@ export interface Batch {
   world: Overlay;
   results: OpResult[];
   newAnswers: Map<string, Answer>;
-  audit: (AuditedChange & { at: Instant })[];
+  audit: { change: AuditedChange; at: Instant }[];
   scopeChanges: ScopeChange[];
   numbers: Record<string, number>;
 }
@@ -66,12 +66,11 @@ function currentActor(world: Overlay, author: Actor): Actor | undefined {
 
 function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: BatchInput): Answer {
   const actor = currentActor(batch.world, author);
+  if (!actor) return { result: 'rejected', reason: NO_LONGER_A_MEMBER };
   const version = op.baseVersion === undefined ? undefined : batch.world.get(op.entity, op.entityId)?.version;
   let outcome: Outcome;
   try {
-    // In the first round the author isn't loaded yet, and the op must still run to show what it reads.
-    if (!actor && !source.incomplete) return { result: 'rejected', reason: NO_LONGER_A_MEMBER };
-    outcome = runOp(batch.world, op, { actor: actor ?? author, now: at, numbers: batch.numbers });
+    outcome = runOp(batch.world, op, { actor, now: at, numbers: batch.numbers });
   } catch (error) {
     if (!source.incomplete) log.error({ err: error, op: `${op.entity} ${op.op}` }, 'A command failed');
     return { result: 'rejected', reason: COULD_NOT_APPLY };
@@ -82,7 +81,7 @@ function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: Ba
   }
   for (const write of source.incomplete ? [] : netWrites(outcome.writes)) {
     const change = auditedChange(write);
-    if (change) batch.audit.push({ ...change, at });
+    if (change) batch.audit.push({ change, at });
     const units = write.before && unitsAffected(write.entity, write.before, write.after);
     if (units) batch.scopeChanges.push({ entity: write.entity, entityId: write.after.id, units });
   }
@@ -104,11 +103,11 @@ export function runBatch(input: BatchInput): Batch {
     const { opId, entity, entityId } = dated.op;
     let answer = input.earlierAnswers.get(opId) ?? batch.newAnswers.get(opId);
     if (!answer) batch.newAnswers.set(opId, (answer = answerTo(dated, batch, input)));
-    const { showsRecord, ...told } = answer;
+    const { result, reason, notice, showsRecord } = answer;
     const record = showsRecord && world.get(entity, entityId);
     const actor = record && !record.deletedAt && currentActor(world, input.author);
     const server = actor && canSee(world, actor, entity, record) ? asSeenBy(actor, entity, record) : undefined;
-    batch.results.push({ opId, ...told, server });
+    batch.results.push({ opId, result, reason, notice, server });
   }
   return batch;
 }

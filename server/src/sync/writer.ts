@@ -1,8 +1,7 @@
-import { ENTITIES, groupBy, inChunks, type Actor, type AnyRecord, type OpResult, type Source } from '@fmm/core';
+import { ENTITIES, groupBy, type Actor, type AnyRecord, type OpResult, type Source } from '@fmm/core';
 import type { Services } from '../services';
 import { LoadingSource } from '../storage/loading-source';
-import { ROWS_PER_STATEMENT } from '../storage/record-tables';
-import { anyTables, type CounterRow, type Db, type Schema } from '../storage/schema';
+import type { CounterRow, Db, Schema } from '../storage/schema';
 import { LARGEST_LIVE_CHANGE, type Changes } from './changes';
 import { runBatch, type Answer, type Batch, type DatedOp } from './run-batch';
 
@@ -33,6 +32,12 @@ export class Writer {
     const earlierAnswers = remembered ? await this.earlierAnswers(author, ops) : new Map<string, Answer>();
     const numbers = JSON.parse(this.counter.numbers) as Record<string, number>;
     const { log } = this.services;
+    // Nearly every op reads these, and loading them first saves running the whole batch once more.
+    await source.settle(() => {
+      source.get('organisation', author.orgId);
+      source.get('user', author.id);
+      for (const { op } of ops) source.get(op.entity, op.entityId);
+    });
     const batch = await source.settle(() => runBatch({ source, author, ops, earlierAnswers, numbers, log }));
     await this.store(batch, source, author);
     if (remembered) await this.remember(batch, author);
@@ -82,16 +87,26 @@ export class Writer {
 
     await this.insert(
       'scopeChange',
-      batch.scopeChanges.map((change) => ({
-        ...change,
+      batch.scopeChanges.map(({ entity, entityId, units }) => ({
         orgId,
         seq: ++counter.position,
-        units: JSON.stringify(change.units),
+        entity,
+        entityId,
+        units: JSON.stringify(units),
       })),
     );
+    const userId = author.id;
     await this.insert(
       'auditEntry',
-      batch.audit.map((entry) => ({ ...entry, orgId, userId: author.id, diff: JSON.stringify(entry.diff) })),
+      batch.audit.map(({ change: { entity, entityId, action, diff }, at }) => ({
+        orgId,
+        userId,
+        entity,
+        entityId,
+        action,
+        diff: JSON.stringify(diff),
+        at,
+      })),
     );
     counter.numbers = JSON.stringify(batch.numbers);
     await trx
@@ -107,13 +122,9 @@ export class Writer {
         : undefined;
   }
 
-  private async insert<Table extends keyof Schema>(table: Table, rows: Schema[Table][]): Promise<void> {
-    for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
-      await anyTables(this.trx)
-        .insertInto(table as string)
-        .values(chunk as object[])
-        .execute();
-    }
+  private insert<Table extends keyof Schema>(table: Table, rows: Schema[Table][]): Promise<void> {
+    const columns = Object.keys(rows[0] ?? {});
+    return this.services.tables.rows.write(this.trx, { table, columns }, rows.map(Object.values));
   }
 }
 
