@@ -22,7 +22,7 @@ test.each<[RegisterOrder, string]>([
   ['value', 'a2 A10 99 00123'],
   ['changed', '99 00123 a2 A10'],
 ])('the order "%s" reads numbers and accents as a person would', (order, expected) => {
-  expect(tags(REGISTER_ORDERS[order].sort(world.all('asset')))).toBe(expected);
+  expect(tags(REGISTER_ORDERS[order].arrange(world.all('asset')))).toBe(expected);
 });
 
 test('search finds a tag, name, serial or room, whatever the case and accents', () => {

@@ -21,11 +21,11 @@ const thenByTag = (keyOf: (asset: Asset) => string) =>
 export const assetsByTag = keptSorted<Asset>((asset) => naturalKey(asset.tagKey));
 
 export const REGISTER_ORDERS = {
-  tag: { label: 'By tag', sort: assetsByTag },
-  name: { label: 'By name', sort: thenByTag((asset) => naturalKey(asset.name)) },
-  room: { label: 'By room', sort: thenByTag((asset) => (asset.location ? naturalKey(asset.location) : '\uffff')) },
-  value: { label: 'Highest value', sort: thenByTag((asset) => highestFirst(asset.valueCents ?? -1)) },
-  changed: { label: 'Last changed', sort: thenByTag((asset) => highestFirst(Date.parse(asset.updatedAt))) },
+  tag: { label: 'By tag', arrange: assetsByTag },
+  name: { label: 'By name', arrange: thenByTag((asset) => naturalKey(asset.name)) },
+  room: { label: 'By room', arrange: thenByTag((asset) => (asset.location ? naturalKey(asset.location) : '\uffff')) },
+  value: { label: 'Highest value', arrange: thenByTag((asset) => highestFirst(asset.valueCents ?? -1)) },
+  changed: { label: 'Last changed', arrange: thenByTag((asset) => highestFirst(Date.parse(asset.updatedAt))) },
 };
 
 export type RegisterOrder = keyof typeof REGISTER_ORDERS;

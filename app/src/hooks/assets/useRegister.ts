@@ -17,7 +17,7 @@ export function useRegister(typed: string, { unit, category, status, sort = 'tag
   const today = useToday();
   const query = useDeferredValue(typed);
   const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
-  const sorted = REGISTER_ORDERS[order].sort(all);
+  const sorted = REGISTER_ORDERS[order].arrange(all);
   const narrowed = useMemo(
     () =>
       unit || category
