@@ -17,7 +17,7 @@ export function useRegister(typed: string, { unit, category, status, sort = 'tag
   const today = useToday();
   const query = useDeferredValue(typed);
   const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
-  const sorted = REGISTER_ORDERS[order].arrange(all);
+  const sorted = useMemo(() => REGISTER_ORDERS[order].arrange(all), [order, all]);
   const narrowed = useMemo(
     () =>
       unit || category
