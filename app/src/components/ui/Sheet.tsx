@@ -15,10 +15,12 @@ interface SheetProps {
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a long list. */
   tall?: boolean;
+  /** Takes more of a wide screen, for a picture or a document. */
+  wide?: boolean;
 }
 
 /** Rises from the bottom on a phone, and sits in the middle on wider screens. Render it only while it is open. */
-export function Sheet({ title, onClose, children, footer, tall }: SheetProps) {
+export function Sheet({ title, onClose, children, footer, tall, wide }: SheetProps) {
   const styles = useStyles();
   const { tablet } = useWidthClass();
   const { bottom } = useSafeAreaInsets();
@@ -38,6 +40,7 @@ export function Sheet({ title, onClose, children, footer, tall }: SheetProps) {
             style={[
               styles.sheet,
               tablet && styles.floating,
+              tablet && wide && styles.wide,
               tall && styles.tall,
               { paddingBottom: space.lg + (tablet ? 0 : bottom) },
             ]}
@@ -74,6 +77,7 @@ const useStyles = themedStyles(({ card, scrim }) => ({
     borderTopRightRadius: radius.sheet,
   },
   floating: { ...centred(520), borderRadius: radius.sheet },
+  wide: { width: '92%', maxWidth: 960 },
   tall: { height: '80%' },
   head: { paddingLeft: space.gutter, paddingRight: space.sm, paddingTop: space.md },
   title: { flex: 1 },
