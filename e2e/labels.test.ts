@@ -81,7 +81,7 @@ test('20 labels from position 7 leave six blanks and run on to a second sheet, a
   expect(Math.abs(after.y - before.y + 1.5)).toBeLessThan(0.3);
 });
 
-test("an asset's own code is shared as a picture and printed as a label", async () => {
+test("an asset's own code is shared as a picture, which scans without a camera, and is printed as a label", async () => {
   const { admin, ids, codes } = await townWithAssets(2);
   const person = await app.visit(admin, `/assets/${ids[1]}`);
   const [download] = await Promise.all([person.page.waitForEvent('download'), person.tap('Share code')]);
@@ -89,4 +89,9 @@ test("an asset's own code is shared as a picture and printed as a label", async 
   await person.tap('Print label');
   await person.sees('1 label on 1 sheet');
   expect(await printed(person)).toMatchObject([[{ text: codes[1] }]]);
+
+  await person.open('/scan');
+  const [chooser] = await Promise.all([person.page.waitForEvent('filechooser'), person.tap('Choose a picture')]);
+  await chooser.setFiles({ name: 'code.png', mimeType: 'image/png', buffer: readFileSync(await download.path()) });
+  await person.page.waitForURL(`**/assets/${ids[1]}`);
 });

@@ -40,7 +40,7 @@ export function AttachmentSheet({ attachment, onClose }: { attachment: Attachmen
     />
   );
   return (
-    <Sheet title={attachmentName(attachment)} onClose={onClose} footer={actions}>
+    <Sheet title={attachmentName(attachment)} onClose={onClose} footer={actions} wide>
       {!!upload.reason && <Callout tone="red">{upload.reason}</Callout>}
       <FileView attachment={attachment} height={height * 0.55} />
       {!!caption && <Text selectable>{caption}</Text>}

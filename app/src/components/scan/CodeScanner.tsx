@@ -30,7 +30,7 @@ export function CodeScanner({ onCodes, button, height = 280 }: CodeScannerProps)
   return (
     <Stack>
       <Suspense fallback={<View style={{ height }} />}>
-        {focused && <Viewfinder height={height} onCode={(code) => onCodes([code])} />}
+        {focused && <Viewfinder height={height} onCodes={onCodes} />}
       </Suspense>
       <Row gap="sm" style={{ alignItems: 'flex-end' }}>
         <Stack grow>

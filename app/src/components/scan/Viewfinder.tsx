@@ -2,6 +2,7 @@ import { CameraView, type BarcodeType } from 'expo-camera';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { usePictureScan } from '../../hooks/usePictureScan';
 import { radius, themedStyles } from '../../theme';
 import { ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -22,25 +23,32 @@ const barcodeTypes: BarcodeType[] = [
 // The camera reports a label on every frame. It counts again only after being out of view this long.
 const SAME_LABEL_MS = 2000;
 
-export default function Viewfinder({ onCode, height }: { onCode: (code: string) => void; height: number }) {
+export default function Viewfinder({ onCodes, height }: { onCodes: (codes: string[]) => void; height: number }) {
   const styles = useStyles();
   const { state, ask, openSettings } = useCameraAccess();
   const lastSeen = useRef(new Map<string, number>());
   const seen = ({ data }: { data: string }) => {
     const before = lastSeen.current.get(data) ?? 0;
     lastSeen.current.set(data, Date.now());
-    if (Date.now() - before > SAME_LABEL_MS) onCode(data);
+    if (Date.now() - before > SAME_LABEL_MS) onCodes([data]);
+  };
+  const scanPicture = usePictureScan(barcodeTypes);
+  const fromPicture = async () => {
+    const codes = await scanPicture();
+    if (codes.length > 0) onCodes(codes);
   };
   if (state === 'denied') {
     return (
       <Stack gap="sm">
         <Callout tone="amber">
-          The camera is not allowed, or there is none. Enable it in Settings, or type the tag below.
+          The camera is not allowed, or there is none. Enable it in Settings, choose a picture of the label, or type the
+          tag.
         </Callout>
         <ButtonRow
           actions={[
             openSettings && { label: 'Open Settings', onPress: openSettings },
-            { label: 'Try the camera again', onPress: ask },
+            { label: 'Try again', onPress: ask },
+            { label: 'Choose a picture', onPress: fromPicture },
           ]}
         />
       </Stack>

@@ -3,9 +3,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { seal, unseal } from '../device-key';
 import { asyncStorageTexts } from '../sync/async-storage-texts';
 import { cipher } from '../sync/storage';
+import { releaseAll } from './local-file';
 
 /** One person's files on a phone, sealed with the device key, in a folder that the system never clears. */
 export async function openFileStore(userId: string): Promise<FileStore> {
+  releaseAll();
   const notes = asyncStorageTexts(`file:${userId}:`, cipher);
   const fileFor = (id: string) => new File(new Directory(Paths.document, 'attachments', userId), id);
   return {

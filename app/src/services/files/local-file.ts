@@ -24,3 +24,8 @@ export function release({ uri }: Pick<LocalFile, 'uri'>): void {
   const file = new File(uri);
   if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
 }
+
+/** Clears the plain copies that a crash has left behind. */
+export function releaseAll(): void {
+  if (scratch().exists) scratch().delete();
+}
