@@ -13,7 +13,7 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 // Every image is 4000 × 3000, and is saved as a note of how it was asked for.
 jest.mock('expo-image-manipulator', () => {
-  const files = require('expo-file-system');
+  const files = jest.requireActual('expo-file-system');
   const editor = (size) => ({
     resize: editor,
     release() {},
