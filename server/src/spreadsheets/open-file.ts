@@ -44,7 +44,8 @@ async function openFile(bytes: Buffer, kind: SheetKind, options: SheetOptions): 
   const start = bytes.toString('hex', 0, 4);
   try {
     if (!WORKBOOK_STARTS.some((known) => start.startsWith(known))) return [openText(bytes, kind, options)];
-    return (await import('./open-workbook')).openWorkbook(bytes);
+    const { openWorkbook } = await import('./open-workbook');
+    return await openWorkbook(bytes);
   } catch (error) {
     throw error instanceof UnreadableFile ? error : new UnreadableFile(DAMAGED, { cause: error });
   }

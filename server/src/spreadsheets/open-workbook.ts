@@ -1,21 +1,26 @@
 import { read, SSF, type CellObject } from '@e965/xlsx';
 import { UnreadableFile, type Sheet, type SheetCell } from '@fmm/core/reading';
-import { unzipSync } from 'fflate';
+import { crc32 } from 'node:zlib';
+import { fromBufferPromise } from 'yauzl';
 import { filledRows, MOST_COLUMNS, TOO_BIG_INSIDE } from './rows';
 
 const LARGEST_UNPACKED = 400 * 1024 * 1024;
 const PADS_WITH_ZEROS = /^00[0\\\-" ]*$/;
 
-/** Reads only the archive's list of contents. One that lies about its sizes meets the memory cap instead. */
-function refuseBomb(bytes: Buffer): void {
+/**
+ * Unpacks an XLSX once without keeping it. The spreadsheet library checks neither sizes nor
+ * checksums, so it would spend minutes on a bomb and misread a damaged file.
+ */
+async function checkArchive(bytes: Buffer): Promise<void> {
+  const archive = await fromBufferPromise(bytes, { validateEntrySizes: true });
   let unpacked = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      unpacked += originalSize;
-      if (unpacked > LARGEST_UNPACKED) throw new UnreadableFile(TOO_BIG_INSIDE);
-      return false;
-    },
-  });
+  for await (const entry of archive.eachEntry()) {
+    unpacked += entry.uncompressedSize;
+    if (unpacked > LARGEST_UNPACKED) throw new UnreadableFile(TOO_BIG_INSIDE);
+    let checksum = 0;
+    for await (const chunk of await archive.openReadStreamPromise(entry)) checksum = crc32(chunk as Buffer, checksum);
+    if (checksum !== entry.crc32) throw new Error(`${entry.fileName} fails its checksum`);
+  }
 }
 
 function valueOf(cell: CellObject | undefined, date1904: boolean | undefined): SheetCell {
@@ -29,8 +34,8 @@ function valueOf(cell: CellObject | undefined, date1904: boolean | undefined): S
   return PADS_WITH_ZEROS.test(format) && Number.isInteger(cell.v) ? (SSF.format(format, cell.v) as string) : cell.v;
 }
 
-export function openWorkbook(bytes: Buffer): Sheet[] {
-  if (bytes.toString('latin1', 0, 2) === 'PK') refuseBomb(bytes);
+export async function openWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  if (bytes.toString('latin1', 0, 2) === 'PK') await checkArchive(bytes);
   const book = read(bytes, { dense: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false });
   const date1904 = book.Workbook?.WBProps?.date1904;
   return book.SheetNames.map((name) => {

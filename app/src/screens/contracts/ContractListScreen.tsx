@@ -46,7 +46,7 @@ export function ContractListScreen() {
       title: contract.supplierName,
       subtitle: contract.number,
       facts: [
-        `${format.money(balanceCents, currency)} left of ${format.money(valueCents, currency)}`,
+        `${format.money(Math.abs(balanceCents), currency)} ${balanceCents < 0 ? 'over' : 'left of'} ${format.money(valueCents, currency)}`,
         `${Math.floor(executionPercent)}% spent`,
       ],
       badges: [
