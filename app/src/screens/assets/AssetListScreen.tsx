@@ -68,16 +68,11 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
               <Row wrap gap="sm">
                 {may('transfer create') && (
                   <Button
-                    icon="paper-plane-outline"
                     label="Move everything"
                     onPress={() => nav.navigate('TransferForm', { from: filters.unit, start: 'everything' })}
                   />
                 )}
-                <Button
-                  icon="qr-code-outline"
-                  label="Unit labels"
-                  onPress={() => nav.navigate('Labels', { unit: filters.unit })}
-                />
+                <Button label="Unit labels" onPress={() => nav.navigate('Labels', { unit: filters.unit })} />
               </Row>
             )}
           </>
@@ -113,7 +108,7 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
           onPress: () => exportCsv(`assets-${today}`, [registerTable(db, register.shown)]),
         },
       ]}
-      add={add}
+      add={(!register.isEmpty || !!importTool) && add}
       selectionActions={selectionActions}
       pane={openId && <AssetDetail key={openId} id={openId} />}
     />
