@@ -94,6 +94,18 @@ test('a support message and a deletion request reach the administrator, who carr
   });
 });
 
+test('a member leaves the organisation from Settings, but its only administrator cannot', async () => {
+  const { admin } = await foundTestTown(app.server);
+  const driver = await admin.invite('driver');
+  const [member, office] = [await app.visit(driver, '/settings'), await app.visit(admin, '/settings')];
+  await office.tap('Leave organisation');
+  await office.sees('An organisation must keep one active administrator');
+  await member.tap('Leave organisation');
+  await member.tap(/^Leave$/);
+  await member.sees('Your session has ended');
+  expect((await driver.json('/auth/me')).organisation).toBeNull();
+});
+
 test("a crash reaches Sentry with the user's id and none of the record's text", async () => {
   const reports = [];
   const sentry = createServer(async (request, response) => {

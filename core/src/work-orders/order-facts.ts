@@ -1,3 +1,4 @@
+import { recordLabel } from '../records/describe';
 import type { Reader } from '../records/types';
 import type { Instant } from '../values/dates';
 import { compareKeys } from '../values/text';
@@ -8,6 +9,9 @@ export const orderNumber = ({ number }: WorkOrder): string => (number === null ?
 
 export const orderLabel = (order: WorkOrder): string =>
   order.number === null ? order.title : `#${order.number} ${order.title}`;
+
+export const orderTargetLabel = (db: Reader, { targetType, targetId }: WorkOrder): string | undefined =>
+  targetType !== 'none' && targetId ? recordLabel(db, targetType, targetId) : undefined;
 
 export const isOrderOverdue = (order: WorkOrder, now: Instant): boolean =>
   order.dueAt !== null && order.dueAt < now && isUnfinished(order);

@@ -1,18 +1,30 @@
-import { dateIn, isUnfinished, orderNumber, recordLabel, shortDate, toInstant, unitName, userName, type DeviceView, type Instant, type WorkOrder } from '@fmm/core';
+import {
+  dateIn,
+  isUnfinished,
+  orderNumber,
+  orderTargetLabel,
+  shortDate,
+  toInstant,
+  unitName,
+  userName,
+  type DeviceView,
+  type Instant,
+  type WorkOrder,
+} from '@fmm/core';
 import { dotted } from '../../utils/lists';
 import type { RecordRowProps } from '../ui/RecordRow';
 import { orderBadges, orderIcon, STATUS_LOOKS } from './order-look';
 
 /** An order as a row of any list. The list adds `onPress`. */
 export function orderRow(db: DeviceView, order: WorkOrder, now: Instant = toInstant(Date.now())): RecordRowProps {
-  const { targetType, targetId, assigneeId } = order;
+  const { assigneeId } = order;
   const timeZone = db.get('organisation', order.orgId)?.timeZone ?? 'UTC';
   const [word, when] = isUnfinished(order) ? ['Due', order.dueAt] : ['Closed', order.closedAt];
   return {
     icon: orderIcon(order),
     tone: STATUS_LOOKS[order.status].tone,
     title: order.title,
-    subtitle: dotted(orderNumber(order), targetType !== 'none' && targetId && recordLabel(db, targetType, targetId)),
+    subtitle: dotted(orderNumber(order), orderTargetLabel(db, order)),
     facts: [
       unitName(db, order.unitId),
       assigneeId && userName(db, assigneeId),

@@ -1,4 +1,13 @@
-import { counted, countOrders, isManager, ORDER_STATUS_NAMES, orderLabel, ordersToDo, unitName } from '@fmm/core';
+import {
+  counted,
+  countOrders,
+  isManager,
+  ORDER_STATUS_NAMES,
+  orderLabel,
+  ordersToDo,
+  orderTargetLabel,
+  unitName,
+} from '@fmm/core';
 import { useMemo } from 'react';
 import { orderIcon, STATUS_LOOKS } from '../../components/work-orders/order-look';
 import type { HomePart } from '../../types/home';
@@ -18,7 +27,10 @@ export function useWorkOrdersHome(): HomePart {
   const counts = useMemo(() => countOrders(toDo, now), [toDo, now]);
   const mine = useMemo(() => {
     const assigned = toDo.filter((order) => order.assigneeId === actor.id);
-    return [...assigned.filter(({ status }) => status === 'in_progress'), ...assigned.filter(({ status }) => status !== 'in_progress')];
+    return [
+      ...assigned.filter(({ status }) => status === 'in_progress'),
+      ...assigned.filter(({ status }) => status !== 'in_progress'),
+    ];
   }, [toDo, actor.id]);
   const notices = isManager(actor) ? db.all('notice').length : 0;
   const list = (status: string) => () => nav.navigate('WorkOrders', { status });
@@ -31,7 +43,11 @@ export function useWorkOrdersHome(): HomePart {
     rows: [
       ...mine.slice(0, MY_ORDERS_SHOWN).map((order) => ({
         label: orderLabel(order),
-        detail: dotted('My work', ORDER_STATUS_NAMES[order.status], unitName(db, order.unitId)),
+        detail: dotted(
+          'My work',
+          ORDER_STATUS_NAMES[order.status],
+          orderTargetLabel(db, order) ?? unitName(db, order.unitId),
+        ),
         icon: orderIcon(order),
         tone: STATUS_LOOKS[order.status].tone,
         onPress: () => nav.navigate('WorkOrder', { id: order.id }),
@@ -59,7 +75,13 @@ export function useWorkOrdersHome(): HomePart {
       },
     ],
     tiles: [
-      { label: 'Work orders', detail: `${counted(toDo.length, 'order')} to do`, icon: 'construct', tone: 'amber', onPress: () => nav.navigate('WorkOrders') },
+      {
+        label: 'Work orders',
+        detail: `${counted(toDo.length, 'order')} to do`,
+        icon: 'construct',
+        tone: 'amber',
+        onPress: () => nav.navigate('WorkOrders'),
+      },
     ],
   };
 }

@@ -49,12 +49,12 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
 
   const row = ({ entry }: { entry: AuditEntry }) => {
     const { label, icon, tone } = ACTION_LOOKS[entry.action];
-    const changes = entry.action === 'create' ? [] : changesOf(entry).slice(0, 2);
+    const [change] = entry.action === 'create' || entry.action === 'delete' ? [] : changesOf(entry);
     return {
       icon,
       tone,
       title: auditedName(db, entry),
-      subtitle: changes.map(({ field, text }) => `${field}: ${text}`).join('; ') || auditedKind(entry),
+      subtitle: change ? `${change.field}: ${change.text}` : auditedKind(entry),
       facts: [userName(db, entry.userId), format.time(entry.at)],
       badges: [{ label, tone }],
       onPress: () => setOpened(entry),

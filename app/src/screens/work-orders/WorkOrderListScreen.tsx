@@ -1,4 +1,13 @@
-import { countOrders, isUnfinished, MAINTAINERS, matchesOrderFilter, ORDER_STATUS_NAMES, ordersAsListed, PRIORITY_NAMES, searchOrders } from '@fmm/core';
+import {
+  countOrders,
+  isUnfinished,
+  MAINTAINERS,
+  matchesOrderFilter,
+  ORDER_STATUS_NAMES,
+  ordersAsListed,
+  PRIORITY_NAMES,
+  searchOrders,
+} from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { FilterPill } from '../../components/ui/OptionSheet';
@@ -40,7 +49,10 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
     [orders, query, unit, priority, assigneeId],
   );
   const counts = useMemo(() => countOrders(found, now), [found, now]);
-  const shown = useMemo(() => (status ? found.filter((order) => matchesOrderFilter(order, status, now)) : found), [found, status, now]);
+  const shown = useMemo(
+    () => (status ? found.filter((order) => matchesOrderFilter(order, status, now)) : found),
+    [found, status, now],
+  );
   const create = may('workOrder create') && { label: 'Create', onPress: () => nav.navigate('WorkOrderForm') };
   const clear = () => {
     setQuery('');
@@ -50,7 +62,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   return (
     <ListFrame
       title="Work orders"
-      subtitle="What needs doing, most pressing first"
+      subtitle="Most pressing first"
       count={{ count: shown.length, label: 'Shown', icon: 'construct' }}
       search={{ placeholder: 'Search number, title or location', value: query, onChange: setQuery }}
       filters={
@@ -58,16 +70,29 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
           <>
             <PillBar>
               <Pills
-                options={[{ value: '', label: 'All', count: found.length }, ...FILTERS.map((filter) => ({ ...filter, count: counts[filter.value] }))]}
+                options={[
+                  { value: '', label: 'All', count: found.length },
+                  ...FILTERS.map((filter) => ({ ...filter, count: counts[filter.value] })),
+                ]}
                 value={status ?? ''}
                 onChange={(next) => nav.setParams({ status: next || undefined })}
               />
             </PillBar>
             <PillBar>
               {MAINTAINERS.includes(db.actor.role) && (
-                <Pill label="Mine" selected={!!mine} onPress={() => nav.setParams({ mine: mine ? undefined : 'yes' })} />
+                <Pill
+                  label="Mine"
+                  selected={!!mine}
+                  onPress={() => nav.setParams({ mine: mine ? undefined : 'yes' })}
+                />
               )}
-              <FilterPill label="Unit" all="All units" options={units} value={unit} onChange={(next) => nav.setParams({ unit: next })} />
+              <FilterPill
+                label="Unit"
+                all="All units"
+                options={units}
+                value={unit}
+                onChange={(next) => nav.setParams({ unit: next })}
+              />
               <FilterPill<string>
                 label="Priority"
                 all="Any priority"

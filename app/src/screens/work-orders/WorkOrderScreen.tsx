@@ -3,6 +3,7 @@ import {
   mayAddNotes,
   mayEditOrder,
   orderNumber,
+  orderTargetLabel,
   PRIORITY_NAMES,
   recordLabel,
   unitName,
@@ -59,7 +60,7 @@ function OrderFacts({ order }: { order: WorkOrder }) {
       {targetType !== 'none' && targetId && (
         <InfoRow
           {...TARGET_LOOKS[targetType]}
-          value={recordLabel(db, targetType, targetId)}
+          value={orderTargetLabel(db, order)}
           onPress={() => nav.navigate(TARGET_SCREENS[targetType], { id: targetId })}
         />
       )}
@@ -96,7 +97,7 @@ function FoundOrder({ order }: { order: WorkOrder }) {
     <DetailFrame
       icon={orderIcon(order)}
       title={order.title}
-      subtitle={dotted(orderNumber(order), WORK_KIND_NAMES[order.type])}
+      subtitle={dotted(orderNumber(order), WORK_KIND_NAMES[order.type], order.planId && orderTargetLabel(db, order))}
       badges={orderBadges(order, now)}
       pending={db.isPending('workOrder', id)}
       tools={[
