@@ -62,8 +62,14 @@ const emptyLine = (): LedgerLine => ({ opening: 0, added: 0, movedIn: 0, movedOu
 /**
  * Each unit's ledger for a period. The closing figures are counted from where the assets were,
  * and not worked out from the other columns, so that the ledger's balancing means something.
+ * `onHeld` is told of each asset that is held at the close.
  */
-export function unitLedgers(db: Reader, period: Period, timeZone: string): Map<string, UnitLedger> {
+export function unitLedgers(
+  db: Reader,
+  period: Period,
+  timeZone: string,
+  onHeld?: (asset: Asset, unitId: string) => void,
+): Map<string, UnitLedger> {
   const before = closeOf(addDays(period.from, -1), timeZone);
   const end = closeOf(period.to, timeZone);
   const chainOf = chainsIn(db);
@@ -78,7 +84,9 @@ export function unitLedgers(db: Reader, period: Period, timeZone: string): Map<s
   for (const asset of db.all('asset')) {
     const chain = chainOf(asset);
     book(asset, 'opening', holderAt(asset, chain, before));
-    book(asset, 'closing', holderAt(asset, chain, end));
+    const holder = holderAt(asset, chain, end);
+    book(asset, 'closing', holder);
+    if (holder !== null) onHeld?.(asset, holder);
     if (!isEntered(asset, chain, before) && isEntered(asset, chain, end)) {
       book(asset, 'added', chain[0]?.fromUnitId ?? asset.unitId);
     }

@@ -202,7 +202,12 @@ test("after any mix of moves, transfers, reversals and disposals, every unit's l
         expect(totals[3]).toBe(totals[4]);
       });
       expect([ledger[2].rows.length, ledger[2].totals.at(-1)]).toEqual([ledger[0].totals[5], ledger[1].totals[5]]);
-      expect(ledger[0].totals[3]).toBe(report(world, 'movements', from, to).tables[0].rows.length);
+      const logged = report(world, 'movements', from, to).tables[0].rows.map(([date]) => date);
+      const dates = world
+        .all('assetMovement')
+        .map(({ movedAt }) => toInstant(Date.parse(movedAt) - DAY_MS / 8).slice(0, 10));
+      expect(logged).toEqual(dates.filter((date) => date >= from && date <= to).sort());
+      expect(ledger[0].totals[3]).toBe(logged.length);
     }),
     { seed: 2027, numRuns: 120 },
   );

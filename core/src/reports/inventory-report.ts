@@ -1,6 +1,6 @@
 import { sumOf } from '../values/money';
 import { compareText } from '../values/text';
-import { heldOn, unitLedgers, type UnitLedger } from './asset-books';
+import { unitLedgers, type UnitLedger } from './asset-books';
 import {
   byUnitName,
   numberColumns,
@@ -15,18 +15,15 @@ import {
 
 /** What is held at the end of the period, by unit and category, and what came and went during it. */
 export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency }) => {
-  const ledgers = byUnitName(db, unitLedgers(db, filter, timeZone), filter);
-  const total = (of: (ledger: UnitLedger) => number) => sumOf(ledgers, ([, ledger]) => of(ledger));
-
   const tallies = new Tallies(() => ({ count: 0, cents: 0 }));
-  for (const [unitId, assets] of heldOn(db, db.all('asset'), filter.to, timeZone)) {
-    if (!inUnit(filter, unitId)) continue;
-    for (const { category, valueCents } of assets) {
-      const tally = tallies.of(category?.trim() || 'No category');
-      tally.count += 1;
-      tally.cents += valueCents ?? 0;
-    }
-  }
+  const byUnit = unitLedgers(db, filter, timeZone, ({ category, valueCents }, unitId) => {
+    if (!inUnit(filter, unitId)) return;
+    const tally = tallies.of(category?.trim() || 'No category');
+    tally.count += 1;
+    tally.cents += valueCents ?? 0;
+  });
+  const ledgers = byUnitName(db, byUnit, filter);
+  const total = (of: (ledger: UnitLedger) => number) => sumOf(ledgers, ([, ledger]) => of(ledger));
   const categories = [...tallies].sort((a, b) => compareText(a[0], b[0]));
 
   return {

@@ -3,10 +3,10 @@ import { unitName, userName } from '../organisation/names';
 import { recordLabel } from '../records/describe';
 import { sumOf } from '../values/money';
 import { compareKeys } from '../values/text';
-import { dateIn, endOfDay } from '../values/zones';
+import { endOfDay } from '../values/zones';
 import { WORK_KIND_NAMES } from '../work-orders/model';
 import { orderLabel } from '../work-orders/order-facts';
-import { during } from './period';
+import { dayFinder, during } from './period';
 import {
   byUnitName,
   countFigure,
@@ -23,6 +23,7 @@ import { jobsDone, type Job } from './work-done';
 
 export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currency }) => {
   const inPeriod = during(filter, timeZone);
+  const dayOf = dayFinder(timeZone);
   const end = endOfDay(filter.to, timeZone);
   const tallies = new Tallies(() => ({ opened: 0, cancelled: 0, open: 0, preventive: 0, corrective: 0, cents: 0 }));
   for (const { unitId, status, createdAt, closedAt, doneAt } of db.all('workOrder')) {
@@ -43,7 +44,7 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
   const row = ({ doneAt, workOrderId, title, kind, targetType, targetId, unitId, doneBy, costCents }: Job): Cell[] => {
     const order = db.get('workOrder', workOrderId);
     return [
-      dateIn(doneAt, timeZone),
+      dayOf(doneAt),
       order ? orderLabel(order) : title,
       WORK_KIND_NAMES[kind],
       (targetType !== 'none' && targetId && recordLabel(db, targetType, targetId)) || null,

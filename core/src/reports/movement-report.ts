@@ -5,7 +5,7 @@ import { countBy, oncePerList } from '../values/collections';
 import { sumOf } from '../values/money';
 import { compareKeys } from '../values/text';
 import { dateIn } from '../values/zones';
-import { during } from './period';
+import { dayFinder, during } from './period';
 import {
   byUnitName,
   countFigure,
@@ -24,6 +24,7 @@ const oldestFirst = oncePerList((movements: readonly AssetMovement[]) =>
 /** Every movement of the period that left or reached the unit. */
 export const movementReport: ComputeReport = (db, filter, { timeZone, currency }) => {
   const inPeriod = during(filter, timeZone);
+  const dayOf = dayFinder(timeZone);
   const movements = oldestFirst(db.all('assetMovement')).filter(
     ({ movedAt, fromUnitId, toUnitId, userId }) =>
       inPeriod(movedAt) &&
@@ -32,7 +33,7 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
   );
   const rows = movements.map((movement): Cell[] => {
     const asset = db.get('asset', movement.assetId);
-    const date = dateIn(movement.movedAt, timeZone);
+    const date = dayOf(movement.movedAt);
     const entered = movement.createdAt === movement.movedAt ? date : dateIn(movement.createdAt, timeZone);
     return [
       date,
