@@ -68,6 +68,8 @@ export class SyncLoop {
         void this.listen();
       } catch (error) {
         const offline = error instanceof TransportError && error.kind === 'offline';
+        // Time spent offline must not lengthen the wait after the first try that reaches the server.
+        if (!offline && !this.backingOff) this.failures = 0;
         this.backingOff = !offline;
         this.wanted &&= offline;
         this.report({ offline, problem: offline ? null : messageOf(error) });
