@@ -81,7 +81,8 @@ export function putOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrenc
     type: 'preventive',
     targetType: plan.targetType,
     targetId: plan.targetId,
-    contractId: plan.contractId,
+    // The contract may have been deleted, which a technician's device can't tell.
+    contractId: ctx.onServer && !ctx.get('contract', plan.contractId) ? null : plan.contractId,
     dueAt: orderDueAt(ctx, plan, line.dueOn),
     planId: plan.id,
   } as const;

@@ -91,11 +91,12 @@ export function dueText(plan: PreventivePlan, due: PlanDue, today: CalendarDate)
   const { state, by, dueOn, daysLeft, meterLeft } = due;
   const gap =
     by === 'date' ? counted(Math.abs(daysLeft ?? 0), 'day') : meterText(plan.targetType, Math.abs(meterLeft ?? 0));
+  const ofUse = by === 'meter' && plan.targetType === 'equipment' ? ' of use' : '';
   if (state === 'stopped') return 'Opens no more orders';
   if (state === 'paused') return `Resumes ${shortDate(firstWorkingDay(plan, today))}`;
   if (state === 'overdue') return `${gap} overdue`;
   if (state === 'due') return by === 'date' ? 'Due today' : 'Due now';
-  if (state === 'soon') return `Due in ${gap}`;
+  if (state === 'soon') return `Due in ${gap}${ofUse}`;
   const dueMeter = dueMeterOf(plan);
   const marks = [dueOn && shortDate(dueOn), dueMeter !== null && `at ${meterText(plan.targetType, dueMeter)}`];
   return `Due ${marks.filter(Boolean).join(' or ')}`;

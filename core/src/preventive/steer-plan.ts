@@ -41,7 +41,11 @@ export const catchUpPlan = command({
   act: 'run the scheduler',
   roles: SERVER_ONLY,
   payload: field.nothing(),
-  run: (ctx, id) => reviewPlan(ctx, ctx.need('preventivePlan', id)),
+  run(ctx, id) {
+    // Asked for beside the plan, it spares the server a round of loading.
+    ctx.get('organisation', ctx.actor.orgId);
+    reviewPlan(ctx, ctx.need('preventivePlan', id));
+  },
 });
 
 export const skipPlan = command({

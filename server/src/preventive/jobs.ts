@@ -1,4 +1,4 @@
-import { dateIn, inChunks, type Intent } from '@fmm/core';
+import { compareKeys, dateIn, inChunks, type Intent } from '@fmm/core';
 import type { Job } from '../jobs/job';
 import type { Services } from '../services';
 import { anyTables } from '../storage/schema';
@@ -19,12 +19,13 @@ export async function openDueOrders(services: Services): Promise<number> {
   for (const { id, timeZone } of organisations as { id: string; timeZone: string }[]) {
     const due = await tables
       .selectFrom('preventivePlan')
-      .select('id')
+      .select(['id', 'targetId'])
       .where('orgId', '=', id)
       .where('opensOn', '<=', dateIn(now, timeZone))
-      .orderBy('opensOn')
       .execute();
     lookedAt += due.length;
+    // A plan is loaded with the others on its machine, so those go in one batch.
+    due.sort((a, b) => compareKeys(a.targetId as string, b.targetId as string));
     for (const plans of inChunks(due, PLANS_PER_BATCH)) {
       const intents = plans.map((plan): Intent => ['preventivePlan catchUp', plan.id as string, {}]);
       await applyOps(services, systemActor(id), opsFor(intents, now));

@@ -26,7 +26,7 @@ import { openDueOrders } from './jobs';
 const ZONE = 'America/New_York';
 const FIRST_DAY = '2027-01-01';
 const DAYS = 1096;
-const SEED = Number(process.env.SIMULATION_SEED ?? 2027);
+const SEED = 2027;
 
 const fixed = { schedule: 'fixed' };
 const SUMMER = [4, 5, 6, 7, 8, 9];

@@ -25,7 +25,7 @@ function StepEditor({ at, onMoveUp, onRemove }: StepEditorProps) {
   const label = `Step ${at + 1}`;
   return (
     <Stack gap="sm" style={styles.step}>
-      <TextField name={`${name}.text`} label={label} />
+      <TextField name={`${name}.text`} label={label} multiline numberOfLines={2} />
       <Select
         label={`Answer to step ${at + 1}`}
         options={KINDS}

@@ -73,7 +73,7 @@ interface PauseSheetProps {
 export function PauseSheet({ planIds, onClose, onPaused }: PauseSheetProps) {
   const { save } = useChanges();
   const { toast } = useFeedback();
-  const plans = counted(planIds.length, 'plan');
+  const plans = planIds.length === 1 ? 'this plan' : counted(planIds.length, 'plan');
   const pause = async (pause: Payload<'preventivePlan pause'>) => {
     const result = await save(...planIds.map((id): Intent => ['preventivePlan pause', id, pause]));
     if (result.saved) {

@@ -130,7 +130,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
         const last = firstDueAt && count > 0 && spreadDate(firstDueAt, spreadDays ?? 0, count - 1, count);
         return (
           <>
-            <Section title="What, and for which machines" icon={TEMPLATE_ICON} tone="green">
+            <Section title="What and where" icon={TEMPLATE_ICON} tone="green">
               <ChoiceField name="template" label="Template" options={templates} />
               {routine && <Text tone="secondary">{scheduleSentence(routine)}</Text>}
               <MachinesField kind={kindFor(routine)} />
