@@ -1,15 +1,19 @@
 import type { Reminder } from '@fmm/core';
+import {
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 
 const CHANNEL = 'due-work';
-
-// Loaded on demand: importing it starts native listeners that most people never need.
-const notifications = () => import('expo-notifications');
 
 export const remindersAvailable = true;
 
 /** Asks the system for permission. Android shows the question only once a channel exists. */
 export async function allowReminders(): Promise<boolean> {
-  const { AndroidImportance, requestPermissionsAsync, setNotificationChannelAsync } = await notifications();
   await setNotificationChannelAsync(CHANNEL, {
     name: 'Maintenance that is due',
     importance: AndroidImportance.DEFAULT,
@@ -18,8 +22,6 @@ export async function allowReminders(): Promise<boolean> {
 }
 
 async function replaceAll(reminders: readonly Reminder[]): Promise<void> {
-  const { cancelAllScheduledNotificationsAsync, SchedulableTriggerInputTypes, scheduleNotificationAsync } =
-    await notifications();
   await cancelAllScheduledNotificationsAsync();
   for (const { title, body, at } of reminders) {
     const trigger = { type: SchedulableTriggerInputTypes.DATE, date: Date.parse(at), channelId: CHANNEL } as const;

@@ -54,3 +54,6 @@ jest.mock('expo-sqlite', () => {
     },
   };
 });
+
+// Jest's preset passes for Expo Go, where the library refuses to load on Android.
+jest.mock('expo-notifications/build/warnOfExpoGoPushUsage', () => ({ warnOfExpoGoPushUsage: () => undefined }));

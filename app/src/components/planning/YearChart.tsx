@@ -5,6 +5,7 @@ import { space, themedStyles, useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
 import { BarChart } from '../documents/BarChart';
 import { Card } from '../ui/Card';
+import { FilterPill } from '../ui/OptionSheet';
 import { Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
@@ -31,7 +32,7 @@ function WeekBars({ load: { weeks }, chosen, onChoose, measure }: YearChartProps
     <View>
       <Text variant="small" tone="secondary">
         {busiest[measure] > 0
-          ? `Busiest: ${loadText(busiest)} from ${shortDate(busiest.from)}`
+          ? `Busiest week: ${shortDate(busiest.from)}, with ${loadText(busiest)}`
           : busiest.jobs > 0 && 'Give plans an estimated time to see their hours.'}
       </Text>
       <View style={styles.bars}>
@@ -78,13 +79,16 @@ export function YearChart(props: YearChartProps) {
       .sort((a, b) => b.value - a.value);
   return (
     <Card>
-      <Row wrap gap="sm">
-        <Heading style={{ flexGrow: 1 }}>{loadText(load.total)}</Heading>
-        <Row gap="sm">
-          <Pills options={MEASURES} value={measure} onChange={setMeasure} />
-        </Row>
+      <Row gap="sm">
+        <Heading style={{ flex: 1 }}>{loadText(load.total)}</Heading>
+        <FilterPill
+          label="Chart shows"
+          options={MEASURES}
+          value={measure}
+          onChange={(next) => setMeasure(next ?? measure)}
+        />
       </Row>
-      <Row wrap gap="xs">
+      <Row wrap gap="sm">
         <Pills options={BREAKDOWNS} value={breakdown} onChange={setBreakdown} />
       </Row>
       {breakdown === 'weeks' ? <WeekBars {...props} measure={measure} /> : <BarChart bars={bars(load[breakdown])} />}

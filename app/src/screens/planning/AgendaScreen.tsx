@@ -85,11 +85,7 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
     <ListFrame
       title="Agenda"
       subtitle="Preventive work, as it comes due"
-      search={
-        view === 'list' || query
-          ? { placeholder: 'Search plan or machine', value: query, onChange: setQuery }
-          : undefined
-      }
+      search={{ placeholder: 'Search plan or machine', value: query, onChange: setQuery }}
       filters={
         <>
           <PillBar>

@@ -1,0 +1,125 @@
+import { addDays, currentOrderId } from '@fmm/core';
+import { expect, test } from 'vitest';
+import { foundTestTown, setUpApp } from './support/harness';
+
+const app = setUpApp();
+const day = (offset) => addDays(app.server.services.now().slice(0, 10), offset);
+
+test('acceptance check 10: equipment whose warranty ends in 10 days is listed on Home as expiring', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  await admin.add('equipment', { name: 'New boiler', unitId: unitA, warrantyEnd: day(31) });
+  await admin.add('equipment', { name: 'Old lift', unitId: unitA, warrantyEnd: day(-1) });
+  const person = await app.visit(admin, '/equipment');
+  await person.tap('Add equipment');
+  await person.fill({ Name: 'Vaccine refrigerator', 'End of warranty': day(10) });
+  await person.choose('Unit', 'Unit A');
+  await person.tap('Save');
+  await person.sees(/Ends in 10 days/);
+  await person.tap('Home');
+  await person.sees('Warranty expiring: Vaccine refrigerator');
+  await person.tap('Warranties expiring: 1');
+  await person.sees(/Warranty to/);
+  await person.sees(/^Vaccine refrigerator$/);
+  expect(await person.text(/New boiler|Old lift/).count()).toBe(0);
+});
+
+test('a manager logs hours, confirms a jump, voids it, and moves unlinked equipment', async () => {
+  const { admin, unitA, unitB } = await foundTestTown(app.server);
+  const id = await admin.add('equipment', { name: 'Compressor', unitId: unitA, hours: 120 });
+  const person = await app.visit(admin, `/equipment/${id}`);
+  await person.tap('Add reading');
+  await person.fill({ 'Reading (hours)': '119' });
+  await person.tap('Save reading');
+  await person.sees('The reading must be at least the last one, 120 hours');
+  await person.fill({ 'Reading (hours)': '12100' });
+  await person.tap('Save reading');
+  await person.tap('Confirm reading');
+  await person.tap('Void 12,100 hours');
+  await person.tap('Void reading');
+  await person.stopsSeeing('12,100 hours');
+
+  await person.tap('Move');
+  await person.fill({ Tag: 'EQ-7' });
+  await person.tap('Save and go on');
+  await person.sees('Move EQ-7');
+  await person.tap('Unit B');
+  await person.tap('Move asset');
+  await person.sees('EQ-7 · Unit B');
+  await expect
+    .poll(async () => (await admin.records()).get('equipment', id))
+    .toMatchObject({ unitId: unitB, hours: 120 });
+});
+
+test('an odometer reading has coordinates with permission, and is saved without them otherwise', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const id = await admin.add('vehicle', { plate: 'AB-12', unitId: unitA });
+  const allowed = { permissions: ['geolocation'], geolocation: { latitude: 38.7, longitude: -9.1 } };
+  for (const [km, options, told] of [
+    ['10', allowed, /^Reading saved$/],
+    ['20', { permissions: [] }, 'Reading saved without a location'],
+  ]) {
+    const person = await app.visit(admin, `/fleet/${id}`, options);
+    await person.tap('Add reading');
+    await person.fill({ 'Reading (km)': km });
+    await person.tap('Record where I am');
+    await person.tap('Save reading');
+    await person.sees(told);
+  }
+  const positions = async () =>
+    Object.fromEntries((await admin.records()).all('odometerReading').map(({ km, lat }) => [km, lat]));
+  await expect.poll(positions).toEqual({ 10: 38.7, 20: null });
+});
+
+test('offline, a technician works through every kind of step; a failure leaves one corrective order', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const technician = await admin.invite('technician', [unitA]);
+  const assetId = await admin.add('asset', { tag: 'P-1', name: 'Pump', unitId: unitA });
+  const targetId = await admin.add('equipment', { name: 'Pump', unitId: unitA, assetId });
+  const checklist = [
+    { text: 'Isolate the power', required: true },
+    { text: 'Seal is dry', kind: 'passFail' },
+    { text: 'Pressure', kind: 'number', min: 2, max: 4, unit: 'bar' },
+    { text: 'Remarks', kind: 'text' },
+    { text: 'Gauge', kind: 'photo' },
+  ];
+  const routine = { title: 'Monthly service', intervalDays: 30, nextDueAt: day(0), checklist };
+  const planId = await admin.add('preventivePlan', { targetType: 'equipment', targetId, ...routine });
+  const orderId = currentOrderId((await admin.records()).get('preventivePlan', planId));
+
+  const person = await app.visit(technician, `/assets/${assetId}`);
+  await person.sees('Due today');
+  await person.goOffline();
+  await person.tap('Start');
+  await person.sees('0 of 5 answered');
+  await person.tap('Pass');
+  await person.tap('Enter value');
+  await person.fill({ 'Value (bar)': '4.5' });
+  await person.sees(/outside the limits/);
+  await person.tap('Save answer');
+  await person.sees('Corrective order opened');
+  await person.tap('Enter answer');
+  await person.fill({ Answer: 'Runs loud' });
+  await person.tap('Save answer');
+  const chooser = person.page.waitForEvent('filechooser');
+  await person.page.getByRole('group', { name: 'Gauge' }).getByRole('button', { name: 'Take photo' }).click();
+  await (await chooser).setFiles({ name: 'gauge.png', mimeType: 'image/png', buffer: await person.page.screenshot() });
+  await person.sees('4 of 5 answered · 1 failed');
+
+  await person.tap('Finish');
+  await person.tap('Finish order');
+  await person.sees(/Answer the required step "Isolate the power" first/);
+  await person.tap('Close');
+  await person.tap('Isolate the power');
+  await person.sees('5 of 5 answered');
+  await person.tap('Finish');
+  await person.tap('Finish order');
+  await person.sees('Order finished');
+  await person.goOnline();
+  await person.tap('Corrective order #2');
+  await person.sees(/Measured 4.5 bar/);
+  await person.sees('Found during a service');
+
+  await expect.poll(async () => (await admin.records()).get('workOrder', orderId).status).toBe('done');
+  const records = await admin.records();
+  expect([records.all('checklistAnswer').length, records.all('workOrder').length]).toEqual([5, 2]);
+});
