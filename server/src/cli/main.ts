@@ -112,7 +112,9 @@ program
     const url = readDatabaseUrl(given) ?? settings().databaseUrl;
     if (!url) throw new SetupError('Set DATABASE_URL to the PostgreSQL database that the records should move to.');
     const rows = await moveToPostgres(settings(), url);
-    console.log(`Moved ${counted(rows, 'row')}. Start the server with DATABASE_URL, the same DATA_DIR and the same key.`);
+    console.log(
+      `Moved ${counted(rows, 'row')}. Start the server with DATABASE_URL, the same DATA_DIR and the same key.`,
+    );
   });
 
 function explained(error: unknown): unknown {

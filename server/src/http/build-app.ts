@@ -6,7 +6,14 @@ import type { Services } from '../services';
 import { PUBLIC, requireSessions } from './authentication';
 import { readCertificate } from './certificate';
 import { replyWithError } from './errors';
-import { FORM_LIMITS, limitNesting, limitRequestRate, limitStreams, LONGEST_REQUEST_MS, MOST_BODY_BYTES } from './limits';
+import {
+  FORM_LIMITS,
+  limitNesting,
+  limitRequestRate,
+  limitStreams,
+  LONGEST_REQUEST_MS,
+  MOST_BODY_BYTES,
+} from './limits';
 import { routes } from './routes';
 import { addSecurityHeaders } from './security-headers';
 import { finishRequestsOnClose } from './shutdown';

@@ -24,7 +24,9 @@ export function backupsIn(folder: string): Backup[] {
     .reverse()
     .flatMap((name) => {
       const [, hour, minute, second, upgrade] = NAME.exec(name) ?? [];
-      return hour ? [{ path: join(folder, name), madeAt: `${hour}:${minute}:${second}`, beforeUpgrade: !!upgrade }] : [];
+      return hour
+        ? [{ path: join(folder, name), madeAt: `${hour}:${minute}:${second}`, beforeUpgrade: !!upgrade }]
+        : [];
     });
 }
 

@@ -10,7 +10,8 @@ const HOUR_MS = 3_600_000;
 
 /** Keeps the outcome for administrators, who see no log. */
 export async function backUpAndNote(services: Services): Promise<BackupSummary> {
-  const note = (backupProblem: string | null) => services.db.updateTable('installation').set({ backupProblem }).execute();
+  const note = (backupProblem: string | null) =>
+    services.db.updateTable('installation').set({ backupProblem }).execute();
   const summary = await backUp(services).catch(async (error: unknown) => {
     await note(isDiskFull(error) ? 'The disk for backups is full.' : "The server's log says why.");
     throw error;

@@ -47,7 +47,9 @@ async function startAfresh(trx: Db): Promise<void> {
 export async function restore(settings: Settings, chosen?: string): Promise<BackupReport> {
   const { dataKey, migration, files, fileFolder, report } = await openBackup(settings, chosen);
   needKnownMigration(migration);
-  const target = settings.databaseUrl ? await connectPostgres(settings.databaseUrl) : connectEmbedded(settings, dataKey);
+  const target = settings.databaseUrl
+    ? await connectPostgres(settings.databaseUrl)
+    : connectEmbedded(settings, dataKey);
   try {
     return await target.engine.inTurn(target.db, async () => {
       await needEmptyDatabase(target, migration);

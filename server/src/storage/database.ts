@@ -15,7 +15,10 @@ export interface Database extends Connection {
   tables: RecordTables;
 }
 
-export const connect = (engine: Engine): Connection => ({ db: new Kysely<Schema>({ dialect: engine.dialect }), engine });
+export const connect = (engine: Engine): Connection => ({
+  db: new Kysely<Schema>({ dialect: engine.dialect }),
+  engine,
+});
 
 export const latestMigration = (): string => Object.keys(migrations).sort().at(-1) as string;
 
@@ -26,12 +29,17 @@ export async function lastMigration({ db, engine }: Connection): Promise<string 
   if (!known.some(({ name }) => name === 'kysely_migration'))
     throw new SetupError("The database holds another program's tables. Give Facility Maintenance one of its own.");
   const rows = await anyTables(db).selectFrom('kysely_migration').select('name').execute();
-  return rows.map(({ name }) => name as string).sort().at(-1);
+  return rows
+    .map(({ name }) => name as string)
+    .sort()
+    .at(-1);
 }
 
 export function needKnownMigration(name: string): void {
   if (!Object.hasOwn(migrations, name))
-    throw new SetupError('These records were written by a newer release of Facility Maintenance. Install that release.');
+    throw new SetupError(
+      'These records were written by a newer release of Facility Maintenance. Install that release.',
+    );
 }
 
 export async function migrate({ db, engine }: Connection, upTo = latestMigration()): Promise<void> {

@@ -1,7 +1,8 @@
 /** The ways in which storage fails for a while, as the operating system, SQLite and PostgreSQL name them. */
 
 const NO_ROOM = /^(ENOSPC|EDQUOT|SQLITE_FULL|SQLITE_IOERR_SHMSIZE|53100)$/;
-const OUT_OF_REACH = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|08...|57P0.|53300)$/;
+const OUT_OF_REACH =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY|08...|57P0.|53300)$/;
 // The PostgreSQL driver gives these no code.
 const CONNECTION_LOST = /^(Connection terminated|Client has encountered a connection error|timeout exceeded when)/;
 

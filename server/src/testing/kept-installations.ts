@@ -1,0 +1,14 @@
+import type { AnyRecord, Entity, Instant } from '@fmm/core';
+import { fileURLToPath } from 'node:url';
+
+/** One folder for each release, holding a small installation as that release wrote it. */
+export const KEPT_INSTALLATIONS = fileURLToPath(new URL('../../kept-installations', import.meta.url));
+
+/** They hold only sample data, so their key is no secret. */
+export const SAMPLE_KEY = '01'.repeat(32);
+
+/** `contents.json`: what the administrator saw when it was written. */
+export interface KeptContents {
+  writtenAt: Instant;
+  records: Record<Entity, { count: number; example: AnyRecord }>;
+}
