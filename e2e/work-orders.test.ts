@@ -8,7 +8,11 @@ const today = () => new Date().toISOString().slice(0, 10);
 async function assignedOrder() {
   const town = await foundTestTown(app.server);
   const technician = await town.admin.invite('technician', [town.unitA]);
-  const id = await town.admin.add('workOrder', { title: 'Leaking tap', unitId: town.unitA, assigneeId: technician.user.id });
+  const id = await town.admin.add('workOrder', {
+    title: 'Leaking tap',
+    unitId: town.unitA,
+    assigneeId: technician.user.id,
+  });
   return { ...town, technician, id };
 }
 
@@ -27,7 +31,9 @@ test('acceptance check 1: a two-character title is refused, and a proper one is 
   await person.sees(/^Open$/);
   await person.tap('Back');
   await person.sees('#1 · Unit A');
-  expect((await admin.records()).all('workOrder')).toMatchObject([{ number: 1, status: 'open', title: 'Leaking tap, floor 2' }]);
+  expect((await admin.records()).all('workOrder')).toMatchObject([
+    { number: 1, status: 'open', title: 'Leaking tap, floor 2' },
+  ]);
 });
 
 test('acceptance check 2: assigning and starting show in the timeline, and as two status entries in the audit log', async () => {
@@ -55,14 +61,21 @@ test('acceptance check 11: a viewer sees an order with no edit or status buttons
   await admin.add('costLine', { workOrderId: id, description: 'Washer', unitPriceCents: 50 });
   const person = await app.visit(await admin.invite('viewer'), `/work-orders/${id}`);
   await person.sees('Washer');
-  const buttons = await person.page.getByRole('button').evaluateAll((all) => all.map((each) => each.ariaLabel ?? each.textContent));
+  const buttons = await person.page
+    .getByRole('button')
+    .evaluateAll((all) => all.map((each) => each.ariaLabel ?? each.textContent));
   expect(buttons).toEqual(['Back', 'Home']);
 });
 
 test('a technician starts, pauses and finishes a job offline, and its machine gets the record', async () => {
   const { admin, technician, unitA } = await assignedOrder();
   const pump = await admin.add('equipment', { name: 'Pump', unitId: unitA });
-  await admin.add('workOrder', { title: 'Noisy bearing', targetType: 'equipment', targetId: pump, assigneeId: technician.user.id });
+  await admin.add('workOrder', {
+    title: 'Noisy bearing',
+    targetType: 'equipment',
+    targetId: pump,
+    assigneeId: technician.user.id,
+  });
   const person = await app.visit(technician);
   await person.goOffline();
   await person.tap('#2 Noisy bearing');
@@ -84,7 +97,9 @@ test('a technician starts, pauses and finishes a job offline, and its machine ge
   await person.tap('Finish order');
   await person.sees('Work done');
   await person.goOnline();
-  expect((await admin.records()).all('maintenanceRecord')).toMatchObject([{ targetId: pump, costCents: 2513, notes: 'Bearing replaced' }]);
+  expect((await admin.records()).all('maintenanceRecord')).toMatchObject([
+    { targetId: pump, costCents: 2513, notes: 'Bearing replaced' },
+  ]);
 });
 
 test('a status change appears live in a second browser', async () => {
@@ -139,4 +154,25 @@ test("the form says when equipment is under warranty, and Home's overdue count o
   await person.sees('No hot water');
   await person.sees(/^Urgent$/);
   expect(await person.text('Leaking tap').count()).toBe(0);
+});
+
+test('from a machine, a technician records past work and opens an order with a file', async () => {
+  const { admin, technician, unitA } = await assignedOrder();
+  const pump = await admin.add('equipment', { name: 'Pump', unitId: unitA });
+  const person = await app.visit(technician, `/equipment/${pump}`);
+  await person.tap('Record work');
+  await person.fill({ 'What was done': 'Greased', 'Cost (USD)': '12.50' });
+  await person.tap('Save');
+  await person.sees(/1 job · .*12\.50 in all/);
+  await person.tap('New order');
+  await person.fill({ Title: 'Cracked housing' });
+  const [chooser] = await Promise.all([person.page.waitForEvent('filechooser'), person.tap('Add files')]);
+  await chooser.setFiles({ name: 'quote.csv', mimeType: 'text/csv', buffer: Buffer.from('part,price\nhousing,90\n') });
+  await person.sees('quote.csv');
+  await person.tap('Save');
+  await person.sees('#2 · Corrective');
+  const [order] = (await admin.records()).find('workOrder', 'targetId', pump);
+  await expect
+    .poll(async () => (await admin.records()).all('attachment'), { timeout: 30_000 })
+    .toMatchObject([{ parentId: order.id, uploadState: 'uploaded' }]);
 });

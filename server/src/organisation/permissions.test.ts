@@ -66,6 +66,7 @@ const OPS = [
 
 const ROUTES = Object.entries({
   'GET /health': ANYONE,
+  'GET /openapi.json': ANYONE,
   'GET /auth/options': ANYONE,
   'GET /auth/return': ANYONE,
   'POST /auth/google': ANYONE,
