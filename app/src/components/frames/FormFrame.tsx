@@ -3,6 +3,7 @@ import { useFormikContext, type FormikValues } from 'formik';
 import { useEffect, useEffectEvent } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useNav } from '../../hooks/useNav';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { DISCARD_CHANGES } from '../form/discard-question';
 import { Form, SaveButton, type FormProps, type FormStatus } from '../form/Form';
 import { PageFrame, type PageFrameProps } from './PageFrame';
@@ -26,7 +27,9 @@ function LeaveGuard({ onSaved, holdsWork }: Pick<FormFrameProps<FormikValues>, '
   const { confirm } = useFeedback();
   const { dirty, status } = useFormikContext();
   const saved = (status as FormStatus)?.saved === true;
-  usePreventRemove((dirty || !!holdsWork) && !saved, ({ data }) => {
+  const unsaved = (dirty || !!holdsWork) && !saved;
+  useUnloadWarning(unsaved);
+  usePreventRemove(unsaved, ({ data }) => {
     void confirm(DISCARD_CHANGES).then((discard) => discard && nav.dispatch(data.action));
   });
   const moveOn = useEffectEvent(onSaved ?? leave);

@@ -1,4 +1,11 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -6,10 +13,18 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
 
 /** Anything that can be pressed, and shows it. */
 export function Tap({ style, disabled, ...props }: TapProps) {
+  // On the web, Pressable answers Space only for buttons, but people tick boxes with it too.
+  const onKeyDown = (event: GestureResponderEvent & { key: string }) => {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    props.onPress?.(event);
+  };
+  const ticked = (props.role === 'checkbox' || props.role === 'radio') && Platform.OS === 'web';
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      {...(ticked && { onKeyDown })}
       {...props}
       style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.55 }]}
     />
