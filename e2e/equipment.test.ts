@@ -23,6 +23,25 @@ test('acceptance check 10: equipment whose warranty ends in 10 days is listed on
   expect(await person.text(/New boiler|Old lift/).count()).toBe(0);
 });
 
+test('selected assets become equipment, and selected equipment leads to a template', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const addAsset = (tag) => admin.add('asset', { tag, name: `Pump ${tag}`, unitId: unitA });
+  const assetIds = [await addAsset('P1'), await addAsset('P2'), await addAsset('P3')];
+  await admin.add('equipment', { name: 'Pump P1', unitId: unitA, assetId: assetIds[0] });
+  const person = await app.visit(admin, '/assets');
+  await person.sees('Pump P3');
+  for (const button of ['Select', 'Select all', 'Make equipment']) await person.tap(button);
+  await person.sees(/2 assets are now equipment. Left out: 1/);
+  for (const button of ['Home', /^Equipment/, 'Select', 'Select all', 'Apply a template']) await person.tap(button);
+  await expect.poll(() => person.page.url()).toContain('/templates/apply?selection=');
+  const linked = async () =>
+    (await admin.records())
+      .all('equipment')
+      .map(({ assetId }) => assetId)
+      .sort();
+  await expect.poll(linked).toEqual([...assetIds].sort());
+});
+
 test('a manager logs hours, confirms a jump, voids it, and moves unlinked equipment', async () => {
   const { admin, unitA, unitB } = await foundTestTown(app.server);
   const id = await admin.add('equipment', { name: 'Compressor', unitId: unitA, hours: 120 });

@@ -55,5 +55,16 @@ jest.mock('expo-sqlite', () => {
   };
 });
 
-// Jest's preset passes for Expo Go, where the library refuses to load on Android.
-jest.mock('expo-notifications/build/warnOfExpoGoPushUsage', () => ({ warnOfExpoGoPushUsage: () => undefined }));
+// The system's scheduler, with the library's own names for its options.
+jest.mock('expo-notifications', () => {
+  const scheduled = [];
+  return {
+    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+    setNotificationChannelAsync: async () => null,
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    cancelAllScheduledNotificationsAsync: async () => void scheduled.splice(0),
+    scheduleNotificationAsync: async (request) => void scheduled.push(request),
+    getAllScheduledNotificationsAsync: async () => scheduled,
+  };
+});

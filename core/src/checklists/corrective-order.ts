@@ -1,5 +1,6 @@
 import type { Context } from '../commands/context';
 import { isRetired } from '../equipment/register';
+import { isUntouched } from '../preventive/plan-orders';
 import { derivedId } from '../values/ids';
 import type { WorkOrder } from '../work-orders/model';
 import { orderLabel } from '../work-orders/order-facts';
@@ -10,6 +11,8 @@ import type { ChecklistStep } from './steps';
 const LONGEST_TITLE = 120;
 
 const correctiveId = (order: WorkOrder, stepId: string): string => derivedId('failed step', order.id, stepId);
+
+const nobodyTookUp = (ctx: Context, order: WorkOrder): boolean => order.status === 'open' && isUntouched(ctx, order);
 
 function titleFor({ text }: ChecklistStep): string {
   const title = `Failed check: ${text}`;
@@ -36,27 +39,18 @@ export function openCorrective(
   const description = [`Found during ${orderLabel(order)}: ${step.text}`, measurement, note].filter(Boolean).join('\n');
   const fields = { unitId: target.unitId, title: titleFor(step), description };
   if (existing) {
-    if (isUntouched(ctx, existing)) ctx.update('workOrder', id, { description });
+    if (nobodyTookUp(ctx, existing)) ctx.update('workOrder', id, { description });
   } else if (!ctx.revive('workOrder', id, fields)) {
     openOrder(ctx, id, { ...fields, targetType, targetId, location, priority });
   }
   return id;
 }
 
-function isUntouched(ctx: Context, { id, status }: WorkOrder): boolean {
-  const notes = [
-    ctx.find('comment', 'workOrderId', id),
-    ctx.find('costLine', 'workOrderId', id),
-    ctx.find('attachment', 'parentId', id),
-  ];
-  return status === 'open' && notes.every((each) => each.length === 0);
-}
-
 /** A step failed by a slip of the thumb takes its order back, unless someone has taken it up. Gives what is left. */
 export function withdrawCorrective(ctx: Context, order: WorkOrder, stepId: string): string | null {
   const corrective = ctx.get('workOrder', correctiveId(order, stepId));
   if (!corrective) return null;
-  if (!isUntouched(ctx, corrective)) return corrective.id;
+  if (!nobodyTookUp(ctx, corrective)) return corrective.id;
   ctx.remove('workOrder', corrective.id);
   return null;
 }
