@@ -13,9 +13,6 @@ import { startServer, type RunningServer } from '../start-server';
 import type { Connection } from '../storage/database';
 import { newDatabase, suitePostgres } from './test-postgres';
 
-/** What `npm run build` makes. */
-const CLI = fileURLToPath(new URL('../../../dist/cli.js', import.meta.url));
-
 export interface ServerProcess {
   url: string;
   /** Gives the exit code. */
@@ -25,6 +22,8 @@ export interface ServerProcess {
 /** A real installation in a temporary folder, on the database of this run. All of it goes when the test ends. */
 export class TestInstallation {
   readonly folder = mkdtempSync(join(tmpdir(), 'facility-maintenance-'));
+  /** What `npm run build` makes. */
+  cli = fileURLToPath(new URL('../../../dist/cli.js', import.meta.url));
   readonly env: NodeJS.ProcessEnv = {
     PORT: '0',
     DATA_DIR: join(this.folder, 'data'),
@@ -62,7 +61,7 @@ export class TestInstallation {
 
   /** Serves from the built command line, in a process of its own. */
   async spawn(): Promise<ServerProcess> {
-    const child = spawn(process.execPath, [CLI, 'serve'], { env: this.env, stdio: ['ignore', 'pipe', 'inherit'] });
+    const child = spawn(process.execPath, [this.cli, 'serve'], { env: this.env, stdio: ['ignore', 'pipe', 'inherit'] });
     const exited = once(child, 'exit').then(([code]) => code as number | null);
     const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited);
     onTestFinished(async () => void (await stop('SIGKILL')));
@@ -78,7 +77,7 @@ export class TestInstallation {
 
   run(...args: string[]): Promise<{ code: unknown; output: string }> {
     return new Promise((ended) => {
-      execFile(process.execPath, [CLI, ...args], { env: this.env, timeout: 100_000 }, (error, out, errors) =>
+      execFile(process.execPath, [this.cli, ...args], { env: this.env, timeout: 100_000 }, (error, out, errors) =>
         ended({ code: error ? error.code : 0, output: out + errors }),
       );
     });

@@ -1,11 +1,9 @@
 import { ENTITIES } from '@fmm/core';
-import { sql } from 'kysely';
 import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { version } from '../../../package.json';
-import { sampleData } from '../demo/sample-data';
-import { foundSampleTown, type SampleTown } from '../demo/sample-town';
+import { foundSampleTown } from '../demo/sample-town';
 import { buildApp } from '../http/build-app';
 import { jobs } from '../jobs';
 import { openServices } from '../open-services';
@@ -13,28 +11,9 @@ import { backUp } from '../operations/back-up';
 import { readSettings } from '../settings';
 import { standInIdentify } from '../stand-in/stand-in';
 import { KEPT_INSTALLATIONS, SAMPLE_KEY } from './kept-installations';
+import { addOneOfEach } from './one-of-each';
 import { sampleFiles, uploadForm } from './sample-files';
 import { TestClient } from './test-client';
-
-/** What only an edit or a clash leaves behind, and the sample data therefore lacks. */
-async function addRareRecords({ act, newId, units, people }: SampleTown): Promise<void> {
-  const [assetId, orderId] = [newId(), newId()];
-  const move = { fromUnitId: units.depot, reason: 'Needed there' };
-  await act(
-    'admin',
-    [
-      ['asset create', assetId, { tag: 'OLD-1', name: 'Ladder', unitId: units.depot }],
-      ['asset update', assetId, { tag: 'NEW-1' }],
-      ['asset move', assetId, { ...move, toUnitId: units.school }],
-      ['workOrder create', orderId, { title: 'Loose rung', unitId: units.depot, assigneeId: people.technician.id }],
-      ['workOrder status', orderId, { from: 'assigned', to: 'cancelled', reason: 'Entered twice' }],
-      ['supportMessage create', newId(), { text: 'A sample question' }],
-    ],
-    1,
-  );
-  await act('manager', [['asset move', assetId, { ...move, toUnitId: units.clinic }]]);
-  await act('technician', [['comment create', newId(), { workOrderId: orderId, text: 'Already tightened' }]]);
-}
 
 const folder = mkdtempSync(join(tmpdir(), 'facility-maintenance-'));
 const written = join(folder, 'installation');
@@ -42,7 +21,7 @@ const settings = readSettings({ DATA_DIR: join(written, 'data'), DATA_KEY_FILE: 
 writeFileSync(settings.keyFile, SAMPLE_KEY);
 const services = await openServices(settings, { identify: standInIdentify });
 const town = await foundSampleTown(services);
-for (const add of [...sampleData, addRareRecords]) await add(town);
+await addOneOfEach(town);
 
 const app = await buildApp(services);
 const admin = await TestClient.signIn({ url: await app.listen({ host: '127.0.0.1', port: 0 }) }, 'admin@example.org');
@@ -53,13 +32,12 @@ for (const job of jobs) await job.run({ ...services, settings: { ...settings, ba
 
 const seen = await admin.records();
 const lacking = ENTITIES.filter((entity) => seen.all(entity).length === 0);
-if (lacking.length > 0) throw new Error(`Add one of each of these to the sample data: ${lacking.join(', ')}`);
+if (lacking.length > 0) throw new Error(`Add one of each of these to one-of-each.ts: ${lacking.join(', ')}`);
 const records = ENTITIES.map((entity) => [entity, { count: seen.all(entity).length, example: seen.all(entity)[0] }]);
 const contents = { writtenAt: services.now(), records: Object.fromEntries(records) as object };
 writeFileSync(join(written, 'contents.json'), `${JSON.stringify(contents, null, 2)}\n`);
 await backUp(services);
 await app.close();
-await sql`vacuum`.execute(services.db);
 await services.db.destroy();
 
 const kept = join(KEPT_INSTALLATIONS, version);

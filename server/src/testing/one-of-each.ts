@@ -1,0 +1,72 @@
+import { countIdFor, runIdOf, SourceReader, type Source } from '@fmm/core';
+import type { SampleTown } from '../demo/sample-town';
+
+async function addAssets({ act, newId, units, read }: SampleTown): Promise<void> {
+  const id = newId();
+  const reason = 'Needed there';
+  await act(
+    'manager',
+    [
+      ['asset create', id, { tag: 'OLD-1', name: 'Ladder', unitId: units.townHall, valueCents: 12_350 }],
+      ['asset update', id, { tag: '00123' }],
+      ['transfer create', newId(), { fromUnitId: units.townHall, toUnitId: units.depot, reason, assetIds: [id] }],
+    ],
+    2,
+  );
+  // The later of two rival moves leaves a notice for the author of the earlier.
+  await act('admin', [['asset move', id, { fromUnitId: units.depot, toUnitId: units.school, reason }]], 1);
+  await act('manager', [['asset move', id, { fromUnitId: units.depot, toUnitId: units.clinic, reason }]]);
+  const countId = await read((source) => countIdFor(new SourceReader(source), units.clinic));
+  await act('technician', [
+    ['stocktake create', countId, { unitId: units.clinic }],
+    ['stocktake scan', countId, { codes: ['00123', 'UNKNOWN'] }],
+  ]);
+}
+
+async function addPreventiveWork({ act, newId, units, people, read, day }: SampleTown): Promise<void> {
+  const [targetId, planId] = [newId(), newId()];
+  const service = { title: 'Service', intervalMonths: 6, checklist: [{ id: 'oil', text: 'Check the oil' }] };
+  await act('manager', [
+    ['equipment create', targetId, { name: 'Generator', unitId: units.depot, warrantyEnd: day(200) }],
+    ['meterReading create', newId(), { equipmentId: targetId, hours: 12.5 }],
+    ['planTemplate create', newId(), service],
+    ['preventivePlan create', planId, { ...service, targetType: 'equipment', targetId, nextDueAt: day(0) }],
+  ]);
+  const orderOfPlan = (source: Source) => source.find('workOrder', 'planId', planId)[0]?.id ?? '';
+  const workOrderId = await read(orderOfPlan);
+  await act('technician', [
+    ['workOrder status', workOrderId, { from: 'open', to: 'assigned', assigneeId: people.technician.id }],
+    ['workOrder status', workOrderId, { from: 'assigned', to: 'in_progress' }],
+    ['workOrder answer', workOrderId, { stepId: 'oil', value: true }],
+    ['costLine create', newId(), { workOrderId, description: 'Oil', qty: 2.5, unitPriceCents: 1005 }],
+    ['comment create', newId(), { workOrderId, text: 'Topped up' }],
+    ['workOrder status', workOrderId, { from: 'in_progress', to: 'done' }],
+  ]);
+}
+
+async function addTheRest({ act, newId, units, day }: SampleTown): Promise<void> {
+  const [vehicleId, routeId, contractId, workOrderId] = [newId(), newId(), newId(), newId()];
+  const lines = [{ description: 'Tiles', qty: 2, unitPriceCents: 500, totalCents: 1000 }];
+  await act('manager', [
+    ['vehicle create', vehicleId, { plate: 'SAMPLE 1', unitId: units.depot }],
+    ['odometerReading create', newId(), { vehicleId, km: 120, lat: 51.5, lng: -0.125 }],
+    ['route create', routeId, { name: 'Verges', kind: 'mowing', vehicleId, unitId: units.depot, areas: ['North'] }],
+    ['routeRun create', runIdOf(routeId, day(0)), { routeId, date: day(0) }],
+    ['contract create', contractId, { supplierName: 'Sample Roofs', originalValueCents: 1_000_000 }],
+    ['contractAdjustment create', newId(), { contractId, kind: 'addendum', valueCents: 200_000 }],
+    ['budget create', newId(), { contractId, lines }],
+    ['expense create', newId(), { contractId, valueCents: 100_000 }],
+    ['workOrder create', workOrderId, { title: 'Loose rung', unitId: units.depot }],
+    ['workOrder status', workOrderId, { from: 'open', to: 'cancelled', reason: 'Entered twice' }],
+  ]);
+  await act('technician', [
+    // A comment on a cancelled order leaves a notice for the managers.
+    ['comment create', newId(), { workOrderId, text: 'Already tightened' }],
+    ['supportMessage create', newId(), { text: 'A sample question' }],
+  ]);
+}
+
+/** A record of every kind that an op can make. */
+export async function addOneOfEach(town: SampleTown): Promise<void> {
+  for (const add of [addAssets, addPreventiveWork, addTheRest]) await add(town);
+}
