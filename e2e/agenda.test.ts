@@ -25,11 +25,11 @@ test('offline, the counts on Home open their lists, and the calendar and the 52 
   const person = await app.visit(admin);
   await person.goOffline();
 
-  await person.tap('Preventive overdue: 1');
+  await person.tap('1 Preventive overdue');
   await person.sees('3 days overdue');
   expect(await person.text(/Belt check|Oil change|Annual test/).count()).toBe(0);
   await person.tap('Home');
-  await person.tap('Due in 7 days: 2');
+  await person.tap('2 Due in 7 days');
   for (const text of ['Belt check', 'Next 7 days', 'Oil change']) await person.sees(text);
   expect(await person.text(/Late filter|Annual test/).count()).toBe(0);
 

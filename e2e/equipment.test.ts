@@ -17,7 +17,7 @@ test('acceptance check 10: equipment whose warranty ends in 10 days is listed on
   await person.sees(/Ends in 10 days/);
   await person.tap('Home');
   await person.sees('Warranty expiring: Vaccine refrigerator');
-  await person.tap('Warranties expiring: 1');
+  await person.tap('1 Warranties expiring');
   await person.sees(/Warranty to/);
   await person.sees(/^Vaccine refrigerator$/);
   expect(await person.text(/New boiler|Old lift/).count()).toBe(0);

@@ -34,7 +34,7 @@ test('an asset is found and moved by keyboard alone, at 200% zoom', async () => 
   await person.page.keyboard.type('proj');
   await reach(person, /^Projector/, 'Enter');
   await reach(person, 'Move', 'Space');
-  await reach(person, 'Destination', 'Enter');
+  await reach(person, /^Destination/, 'Enter');
   await person.page.getByRole('radio').first().waitFor();
   await reach(person, /^Unit B/, 'Space');
   await reach(person, 'Move asset', 'Enter');

@@ -97,10 +97,10 @@ test('the main job: import a register, move an asset offline, and finish a due s
     .poll(async () => (await api.records()).all('workOrder'))
     .toMatchObject([{ number: 1, type: 'preventive' }]);
   await phone.tap('Home');
-  await phone.page.getByRole('button', { name: 'Due in 7 days: 1' }).waitFor();
+  await phone.page.getByRole('button', { name: '1 Due in 7 days' }).waitFor();
 
   await phone.goOffline();
-  await phone.tap('Open orders: 1');
+  await phone.tap('1 Open orders');
   await phone.tap('Check the pressure');
   await phone.tap('Assign');
   await phone.tap('Owner');

@@ -9,7 +9,16 @@ export async function buildWhatIsStale() {
   );
   await whenStale(
     'dist/.web-built',
-    [...shared, 'app/src', 'app/public', 'app/App.tsx', 'app/index.ts', 'app/app.json', 'scripts/build-web.js'],
+    [
+      ...shared,
+      'app/src',
+      'app/public',
+      'app/App.tsx',
+      'app/index.ts',
+      'app/app.json',
+      'app/app.config.js',
+      'scripts/build-web.js',
+    ],
     async () => (await import('./build-web.js')).buildWeb(),
   );
 }

@@ -26,7 +26,7 @@ test('a phone is pointed at a server, signs in, and keeps its work sealed while 
   await tap('Add asset');
   fireEvent.changeText(await screen.findByLabelText('Tag'), 'PHONE-1');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Stepladder');
-  await tap('Unit');
+  await tap(/^Unit:/);
   fireEvent.press(await screen.findByRole('radio', { name: 'Town Hall' }));
   await tap('Save');
   await screen.findByText(/Offline · 1 change pending/);
@@ -45,4 +45,27 @@ test('a phone is pointed at a server, signs in, and keeps its work sealed while 
   await tap(/^Assets/);
   fireEvent.changeText(await screen.findByLabelText(/^Search/), 'phone-1');
   expect(await screen.findByText('Stepladder')).toBeOnTheScreen();
+});
+
+test.each([
+  [/^Work orders/, /Blocked drain/, 'Timeline'],
+  [/^Assets/, /Office chair/, 'QR code'],
+  [/^Transfers/, /Town Hall → Hill School/, 'Print handover'],
+  [/^Counts/, /Hill School/, 'Close count'],
+  [/^Equipment/, /Air compressor/, 'Print history'],
+  [/^Agenda/, /^Month$/, 'Agenda'],
+  [/^Plans/, /Lift inspection/, 'Schedule'],
+  [/^Fleet/, /BUS-404/, 'Log a trip'],
+  [/^Routes/, /Green waste/, 'Past runs'],
+  [/^Contracts/, /Sample Roofing/, 'Balance'],
+  [/^Reports/, /Maintenance report/, 'Export PDF'],
+  [/^Users/, /Sample Driver/, 'Deactivate'],
+  [/^Audit log/, /Signed in/, 'Audit log'],
+  [/^Settings/, /^Dark$/, 'Sync now'],
+])('the tile %s leads on through %s to "%s"', async (tile, next, shown) => {
+  render(<App />);
+  await screen.findByText('Sample Admin');
+  await tap(tile);
+  await tap(next);
+  expect((await screen.findAllByText(shown)).at(-1)).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
 jest.mock('expo-linking', () => ({ createURL: () => 'facilitymaintenance://' }));
 jest.mock('expo/fetch', () => ({ fetch: () => Promise.reject(new Error('No stream in this test')) }));

@@ -8,11 +8,16 @@ export interface HomeLink {
   onPress: () => void;
 }
 
+export interface HomeRow extends HomeLink {
+  detail: string;
+  action?: Action | false;
+}
+
 /** What one area puts on Home. */
 export interface HomePart {
   /** Figures that always show, each opening its list. */
   counts?: Optional<HomeLink & { count: number }>;
   /** Things that wait for this person. */
-  rows?: Optional<HomeLink & { detail: string; action?: Action | false }>;
+  rows?: Optional<HomeRow>;
   tiles?: Optional<HomeLink & { detail: string }>;
 }

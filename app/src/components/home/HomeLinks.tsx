@@ -1,15 +1,12 @@
 import { View } from 'react-native';
 import { radius, space, themedStyles, usePalette } from '../../theme';
-import type { HomeLink } from '../../types/home';
-import type { Action } from '../../types/look';
+import type { HomeRow } from '../../types/home';
 import { Button } from '../ui/Button';
 import { Icon, IconCircle } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
-type LinkProps = HomeLink & { detail: string };
-
-export function ActionRow({ label, detail, icon, tone, onPress, action }: LinkProps & { action?: Action | false }) {
+export function ActionRow({ label, detail, icon, tone, onPress, action }: HomeRow) {
   const styles = useStyles();
   return (
     <View style={[styles.row, { borderLeftColor: usePalette().tones[tone].accent }]}>
@@ -28,7 +25,7 @@ export function ActionRow({ label, detail, icon, tone, onPress, action }: LinkPr
   );
 }
 
-export function Tile({ label, detail, icon, tone, onPress }: LinkProps) {
+export function Tile({ label, detail, icon, tone, onPress }: Omit<HomeRow, 'action'>) {
   const styles = useStyles();
   return (
     <Tap onPress={onPress} style={[styles.tile, { backgroundColor: usePalette().tones[tone].tint }]}>

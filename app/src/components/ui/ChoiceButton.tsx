@@ -21,7 +21,7 @@ export function ChoiceButton({ label, text, icon = 'chevron-down', onPress, onCl
   const styles = useStyles();
   return (
     <Row gap="xs">
-      <Tap aria-label={text ? `${label}: ${text}` : label} onPress={onPress} style={styles.button}>
+      <Tap aria-label={`${label}: ${text || 'Choose…'}`} onPress={onPress} style={styles.button}>
         <Text tone={text ? undefined : 'secondary'} numberOfLines={2} style={styles.text}>
           {text || 'Choose…'}
         </Text>

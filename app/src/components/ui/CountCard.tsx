@@ -3,6 +3,7 @@ import { space, themedStyles, type Tone } from '../../theme';
 import type { IconName } from '../../types/look';
 import { cardLook } from './Card';
 import { IconCircle } from './Icon';
+import { Row } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -12,12 +13,25 @@ export interface CountCardProps {
   icon: IconName;
   tone?: Tone;
   onPress?: () => void;
+  /** Narrow enough for three across a phone. */
+  compact?: boolean;
 }
 
-export function CountCard({ count, label, icon, tone, onPress }: CountCardProps) {
+export function CountCard({ count, label, icon, tone, onPress, compact }: CountCardProps) {
   const styles = useStyles();
   const figure = count.toLocaleString();
-  const content = (
+  const style = [styles.card, compact && styles.compact];
+  const content = compact ? (
+    <>
+      <Row wrap gap="xs" style={styles.figure}>
+        <IconCircle name={icon} tone={tone} size={26} />
+        <Text variant={figure.length > 2 ? 'heading' : 'figure'}>{figure}</Text>
+      </Row>
+      <Text variant="small" tone="secondary" centred>
+        {label}
+      </Text>
+    </>
+  ) : (
     <>
       <IconCircle name={icon} tone={tone} size={36} />
       <View style={styles.words}>
@@ -29,15 +43,17 @@ export function CountCard({ count, label, icon, tone, onPress }: CountCardProps)
     </>
   );
   return onPress ? (
-    <Tap aria-label={`${label}: ${figure}`} onPress={onPress} style={styles.card}>
+    <Tap aria-label={`${figure} ${label}`} onPress={onPress} style={style}>
       {content}
     </Tap>
   ) : (
-    <View style={styles.card}>{content}</View>
+    <View style={style}>{content}</View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   card: { ...cardLook(palette), flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.md },
+  compact: { flexDirection: 'column', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  figure: { minHeight: 30, justifyContent: 'center' },
   words: { flexShrink: 1 },
 }));

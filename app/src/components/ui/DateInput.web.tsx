@@ -30,7 +30,7 @@ export function DateInput({ value, onChange, ...labelled }: DateInputProps) {
           borderStyle: 'solid',
           boxSizing: 'border-box',
           width: '100%',
-          fontFamily: 'system-ui, sans-serif',
+          fontFamily: '-apple-system, "Segoe UI", Roboto, sans-serif',
           colorScheme: palette.dark ? 'dark' : 'light',
         }}
       />

@@ -12,7 +12,7 @@ import { useReportsHome } from '../reports/useReportsHome';
 import { useStocktakesHome } from '../stocktakes/useStocktakesHome';
 import { useWorkOrdersHome } from '../work-orders/useWorkOrdersHome';
 
-/** What every area puts on Home, in this order. */
+/** What every area puts on Home, in this order, but for the red rows, which come first. */
 export function useHome() {
   const parts: HomePart[] = [
     useWorkOrdersHome(),
@@ -29,7 +29,9 @@ export function useHome() {
   ];
   return {
     counts: parts.flatMap(({ counts }) => present(counts)),
-    rows: parts.flatMap(({ rows }) => present(rows)),
+    rows: parts
+      .flatMap(({ rows }) => present(rows))
+      .sort((a, b) => Number(b.tone === 'red') - Number(a.tone === 'red')),
     tiles: parts.flatMap(({ tiles }) => present(tiles)),
   };
 }

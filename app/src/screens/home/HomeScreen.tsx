@@ -3,7 +3,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, View } from 'react-native';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { Screen } from '../../components/frames/Screen';
-import { ActionRow, Tile } from '../../components/home/HomeLinks';
+import { Tile } from '../../components/home/HomeLinks';
+import { WaitingRows } from '../../components/home/WaitingRows';
 import { IconButton } from '../../components/ui/Button';
 import { CountCard } from '../../components/ui/CountCard';
 import { Grid } from '../../components/ui/Grid';
@@ -60,19 +61,13 @@ export function HomeScreen() {
               </Text>
             </View>
             {counts.length > 0 && (
-              <Grid columns={Math.min(columns, counts.length)}>
+              <Grid columns={Math.min(desktop ? 6 : 3, counts.length)}>
                 {counts.map((count) => (
-                  <CountCard key={count.label} {...count} />
+                  <CountCard key={count.label} {...count} compact={!tablet} />
                 ))}
               </Grid>
             )}
-            {rows.length > 0 && (
-              <Grid columns={Math.min(rows.length, desktop ? 3 : tablet ? 2 : 1)}>
-                {rows.map((row) => (
-                  <ActionRow key={row.label} {...row} />
-                ))}
-              </Grid>
-            )}
+            <WaitingRows rows={rows} />
             <View style={styles.panel}>
               <Grid columns={columns}>
                 {tiles.map((tile) => (

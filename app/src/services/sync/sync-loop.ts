@@ -46,7 +46,7 @@ export class SyncLoop {
 
   syncNow(): Promise<void> {
     this.wanted = true;
-    return (this.running ??= this.run().finally(() => (this.running = undefined)));
+    return this.stopped ? Promise.resolve() : (this.running ??= this.run());
   }
 
   stop(): void {
@@ -76,6 +76,8 @@ export class SyncLoop {
         this.syncIn(backoffMs(++this.failures));
       }
     }
+    // Cleared in the same step as the last look at `wanted`, so that no request slips in between.
+    this.running = undefined;
   }
 
   private async listen(): Promise<void> {

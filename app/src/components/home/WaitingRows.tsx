@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { radius, TARGET, themedStyles, useWidthClass } from '../../theme';
+import type { HomeRow } from '../../types/home';
+import { Grid } from '../ui/Grid';
+import { Icon } from '../ui/Icon';
+import { Stack } from '../ui/Stack';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import { ActionRow } from './HomeLinks';
+
+/** What waits for this person. A long list is folded, so that the tiles stay within reach. */
+export function WaitingRows({ rows }: { rows: readonly HomeRow[] }) {
+  const styles = useStyles();
+  const { tablet, desktop } = useWidthClass();
+  const [unfolded, setUnfolded] = useState(false);
+  if (rows.length === 0) return null;
+  const [columns, room] = desktop ? [3, 6] : tablet ? [2, 6] : [1, 3];
+  const folded = !unfolded && rows.length > room + 1;
+  return (
+    <Stack gap="sm">
+      <Grid columns={Math.min(rows.length, columns)}>
+        {(folded ? rows.slice(0, room) : rows).map((row, at) => (
+          <ActionRow key={`${at} ${row.label}`} {...row} />
+        ))}
+      </Grid>
+      {folded && (
+        <Tap onPress={() => setUnfolded(true)} style={styles.more}>
+          <Text variant="label" tone="onSolid">
+            {rows.length - room} more waiting for you
+          </Text>
+          <Icon name="chevron-down" size={16} tone="onSolid" />
+        </Tap>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ smoke }) => ({
+  more: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: radius.control,
+    backgroundColor: smoke,
+  },
+}));
