@@ -22,7 +22,7 @@ export function launchBrowser(camera?: string): Promise<Browser> {
 
 /** One person at one browser. It finds things as they would: by what is written on them. */
 export class Person {
-  /** Uncaught errors of the page. The harness fails a test that leaves any. */
+  /** Uncaught errors of the page, and what its security policy blocked. The harness fails a test that leaves any. */
   readonly errors: string[] = [];
 
   constructor(
@@ -30,6 +30,9 @@ export class Person {
     readonly url: string,
   ) {
     page.setDefaultTimeout(PATIENCE_MS);
+    page.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) this.errors.push(message.text());
+    });
     page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
   }
 

@@ -115,7 +115,9 @@ test('over three years no plan has two open orders, each occurrence counts once,
   try {
     const { admin, units, machines, office, phones } = await setUp(server);
     const [punctual, ...unruly] = machines;
-    const unrulyPlans = ({ state }) => unruly.flatMap(({ targetId }) => plansOn(state.view, targetId));
+    // Sorted, since the databases give rows in different orders and the seed must pick the same plan on both.
+    const unrulyPlans = ({ state }) =>
+      unruly.flatMap(({ targetId }) => plansOn(state.view, targetId).toSorted((a, b) => compareKeys(a.title, b.title)));
     const act = async (what, ...intents) => (await office.submit(intents)).saved && happened.add(what);
     await Promise.all([office, ...phones].map((device) => device.sync()));
     const lastDay = addDays(FIRST_DAY, DAYS - 1);
