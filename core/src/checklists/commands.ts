@@ -47,6 +47,8 @@ const answerStep = command({
     const step = stepAnswered(ctx, order, stepId, seen);
     if (earlier && order.status === 'done')
       conflict('This order is finished. A manager must reopen it to change an answer.');
+    if (earlier && earlier.userId !== ctx.actor.id && earlier.answeredAt > ctx.now)
+      conflict(`Someone else has answered "${earlier.stepText}" since, so their answer stands`);
     if (value === null) {
       withdrawCorrective(ctx, order, stepId);
       if (earlier) ctx.remove('checklistAnswer', id);

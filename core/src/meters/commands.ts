@@ -1,9 +1,9 @@
 import { command, type Reaction } from '../commands/command';
 import { EVERYONE_BUT_VIEWERS, MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
-import { logFinishingReading } from './finishing-reading';
 import { hoursField, kmField } from './reading-fields';
 import { addReading, voidReading } from './reading-writes';
+import { logServiceReading } from './service-reading';
 
 const confirmJump = field.flag('Confirmation');
 
@@ -56,4 +56,4 @@ export const meterCommands = {
   }),
 };
 
-export const meterReactions: Reaction[] = [logFinishingReading];
+export const meterReactions: Reaction[] = [logServiceReading];

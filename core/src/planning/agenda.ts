@@ -1,3 +1,4 @@
+import { MAINTAINERS, seesEveryUnit } from '../organisation/model';
 import { userName } from '../organisation/names';
 import type { PreventivePlan } from '../preventive/model';
 import { coveringPlan, openOccurrenceOf } from '../preventive/occurrences';
@@ -23,6 +24,8 @@ export interface Outlook {
   machine: string;
   unitId: string;
   assigneeId: string | null;
+  /** Who gets the orders that are yet to open. */
+  plannedAssigneeId: string | null;
   orderId: string | null;
   due: PlanDue;
   /** Null for a meter plan whose machine has too few readings for an estimate. */
@@ -32,6 +35,13 @@ export interface Outlook {
   group: AgendaGroup;
   /** A bigger service is about to settle it, so it is no job of its own. */
   covered: boolean;
+}
+
+/** A plan keeps its assignee through a deactivation or a move, but its orders then open unassigned. */
+function ableAssignee(db: Reader, { assigneeId }: PreventivePlan, unitId: string): string | null {
+  const user = db.get('user', assigneeId);
+  if (!user?.active || !MAINTAINERS.includes(user.role)) return null;
+  return seesEveryUnit(user.role) || user.unitIds.includes(unitId) ? user.id : null;
 }
 
 function outlookOf(
@@ -51,6 +61,7 @@ function outlookOf(
   const estimated = expected !== null && (due.dueOn === null || expected < due.dueOn);
   const dueOn = reached ? (line?.meterReachedOn ?? today) : estimated ? expected : due.dueOn;
   const nearWithoutDate = due.by === 'meter' && due.state === 'soon' && expected === null;
+  const plannedAssigneeId = ableAssignee(db, plan, machine.unitId);
 
   let group: AgendaGroup = 'later';
   if (due.state === 'overdue') group = 'overdue';
@@ -60,7 +71,8 @@ function outlookOf(
     plan,
     machine: machineName(machine),
     unitId: machine.unitId,
-    assigneeId: line ? line.assigneeId : plan.assigneeId,
+    assigneeId: line ? line.assigneeId : plannedAssigneeId,
+    plannedAssigneeId,
     orderId: line?.orderId ?? null,
     due,
     dueOn,
@@ -100,7 +112,7 @@ export const jobOf = (outlook: Outlook, ahead: number, dueOn: CalendarDate | nul
   ahead,
   unitId: outlook.unitId,
   // Whoever took the open order has not taken those that follow.
-  assigneeId: ahead === 0 ? outlook.assigneeId : outlook.plan.assigneeId,
+  assigneeId: ahead === 0 ? outlook.assigneeId : outlook.plannedAssigneeId,
   dueOn,
   estimated,
 });

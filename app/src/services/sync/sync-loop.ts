@@ -31,8 +31,10 @@ export class SyncLoop {
     this.subscriptions = [
       addNetworkStateListener(({ isConnected }) => {
         this.stream?.abort();
-        if (isConnected === false) report({ offline: true, problem: null });
-        else void this.syncNow();
+        if (isConnected === false) return report({ offline: true, problem: null });
+        // The first request on a new network often fails, and must not wait out a back-off built up offline.
+        this.failures = 0;
+        void this.syncNow();
       }),
       AppState.addEventListener('change', (state) => state === 'active' && this.syncSoon()),
     ];

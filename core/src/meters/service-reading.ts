@@ -1,0 +1,34 @@
+import { reaction } from '../commands/command';
+import type { Context } from '../commands/context';
+import { derivedId } from '../values/ids';
+import { dateIn } from '../values/zones';
+import type { Instant } from '../values/dates';
+import { meterValue, type Meter } from './meter';
+import { readingProblem } from './reading-rules';
+import { addReading, READING_ENTITIES, voidReading } from './reading-writes';
+
+function logReading(ctx: Context, id: string, meter: Meter, value: number, readAt: Instant): void {
+  const problem = readingProblem(ctx, meter, value, readAt);
+  if (problem && problem.kind !== 'jump' && readAt < ctx.now) {
+    const { timeZone } = ctx.organisation;
+    // Work dated by its day alone may have come before that day's other readings.
+    if (problem.kind === 'belowEarlier' && dateIn(problem.neighbourAt, timeZone) === dateIn(readAt, timeZone)) return;
+    // A reading is dated when it was typed, which may be after the work. The meter has passed this one, so it stands.
+    if (problem.kind === 'aboveLater' && value <= (meterValue(ctx, meter) ?? 0)) return;
+  }
+  if (problem?.kind === 'jump')
+    ctx.notice = 'The reading is far above the last one. If it is wrong, a manager can void it.';
+  addReading(ctx, id, { ...meter, value, readAt, confirmJump: true });
+}
+
+/** The reading given with a service, on an order or without one, joins the meter's log for as long as its record stands. */
+export const logServiceReading = reaction('maintenanceRecord', (ctx, record, before) => {
+  const { targetType, targetId, deletedAt, doneAt } = record;
+  if (targetType === 'asset' || !ctx.get(targetType, targetId)) return;
+  const meter = { targetType, targetId };
+  const id = derivedId('service reading', record.id);
+  const value = targetType === 'vehicle' ? record.odometerKm : record.hours;
+  if (value === null) return;
+  if (!before) logReading(ctx, id, meter, value, doneAt);
+  else if (deletedAt && ctx.get(READING_ENTITIES[targetType], id)) voidReading(ctx, meter, id);
+});
