@@ -21,6 +21,12 @@ export const moveFields = {
 export const hasLeftOwnUnit = (ctx: Context, assetId: string, unitId: string): boolean =>
   ctx.worksIn(unitId) && ctx.find('assetMovement', 'assetId', assetId).some(({ fromUnitId }) => fromUnitId === unitId);
 
+/** Whether someone else moved the asset after this op was made. */
+export function isOvertaken(ctx: Context, { lastMovementId }: Asset): boolean {
+  const last = ctx.get('assetMovement', lastMovementId);
+  return !!last && last.userId !== ctx.actor.id && last.createdAt > ctx.now;
+}
+
 /** The asset moved while this move waited to be sent. The one that was made later wins. */
 function settleRace(ctx: Context, asset: Asset, toUnitId: string): void {
   const last = ctx.get('assetMovement', asset.lastMovementId);
@@ -57,7 +63,8 @@ export const moveAsset = command({
     const obstacle = moveObstacle(ctx, asset);
     if (obstacle) reject(obstacle);
     if (fromUnitId === move.toUnitId) reject(`The asset is already in ${unitName(ctx, fromUnitId)}`);
-    const missedAMove = afterMovementId !== undefined && afterMovementId !== asset.lastMovementId;
+    const missedAMove =
+      afterMovementId === undefined ? isOvertaken(ctx, asset) : afterMovementId !== asset.lastMovementId;
     if (asset.unitId !== fromUnitId || missedAMove) settleRace(ctx, asset, move.toUnitId);
     performMove(ctx, asset, move);
   },

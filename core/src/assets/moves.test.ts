@@ -99,6 +99,15 @@ describe('two people move the same asset offline', () => {
     expect(chain()).toHaveLength(2);
   });
 
+  test('the earlier move loses also when it does not name the last movement that it saw', () => {
+    const { world, a, b, c, move } = town();
+    const [manager, madeAt] = [world.member('manager'), world.now];
+    world.must(move(b));
+    world.must(move(a));
+    world.now = madeAt;
+    expect(world.attempt(move(c, { afterMovementId: undefined }), manager)).toEqual(refused('after you', 'conflict'));
+  });
+
   test('a technician who has lost sight of it gets a conflict that does not say where it went', () => {
     const { world, a, b, c, move } = town();
     const mine = move(c);

@@ -120,13 +120,14 @@ export const changeAssetStatus = command({
   },
 });
 
-function hasHistory(db: Reader, { id, lastMovementId, transferId }: Asset): boolean {
+function hasHistory(db: Reader, { id, unitId, lastMovementId }: Asset): boolean {
   const traces = [
     db.find('statusChange', 'parentId', id),
     db.find('workOrder', 'targetId', id),
     db.find('maintenanceRecord', 'targetId', id),
+    db.find('transfer', 'fromUnitId', unitId).filter(({ lines }) => lines.some(({ assetId }) => assetId === id)),
   ];
-  return lastMovementId !== null || transferId !== null || traces.some((found) => found.length > 0);
+  return lastMovementId !== null || traces.some((found) => found.length > 0);
 }
 
 export const deleteAsset = command({

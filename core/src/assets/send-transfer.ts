@@ -8,7 +8,7 @@ import * as field from '../values/fields';
 import { counted } from '../values/text';
 import { assetLabel } from './codes';
 import type { Asset, LeftOutLine } from './model';
-import { hasLeftOwnUnit, moveFields } from './move-asset';
+import { hasLeftOwnUnit, isOvertaken, moveFields } from './move-asset';
 import { checkReturnDate, moveObstacle, writeMove } from './perform-move';
 
 export const MAX_TRANSFER_ASSETS = 10_000;
@@ -30,13 +30,15 @@ export function transferObstacle(db: Reader, asset: Asset, { fromUnitId, toUnitI
   );
 }
 
+const OVERTAKEN = 'The asset was moved after this transfer was made';
+
 function sortLoad(ctx: Context, assetIds: string[], ends: { fromUnitId: string; toUnitId: string }) {
   const load: Asset[] = [];
   const leftOut: LeftOutLine[] = [];
   for (const assetId of new Set(assetIds)) {
     const asset = ctx.get('asset', assetId);
     if (asset && ctx.sees('asset', asset)) {
-      const reason = transferObstacle(ctx, asset, ends);
+      const reason = transferObstacle(ctx, asset, ends) ?? (isOvertaken(ctx, asset) ? OVERTAKEN : null);
       if (reason) leftOut.push({ assetId, label: assetLabel(asset), reason });
       else load.push(asset);
     } else if (asset && hasLeftOwnUnit(ctx, assetId, ends.fromUnitId)) {

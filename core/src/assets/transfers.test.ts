@@ -138,3 +138,21 @@ test('a transfer is found by a tag that it carried', () => {
   const [, second] = ids.map((id) => send({ assetIds: [id] }));
   expect(searchTransfers(world, world.all('transfer'), 't2').map(({ id }) => id)).toEqual([second]);
 });
+
+test('an asset that is in transit, or was sent and refused, has history and cannot be deleted', () => {
+  const { world, ids, send, receiver } = town(2);
+  world.must(['transfer refuse', send({ withReceipt: true }), { assetIds: [ids[0]] }], receiver);
+  for (const id of ids) {
+    expect(world.attempt(['asset delete', id, {}])).toMatchObject({ reason: expect.stringContaining('history') });
+  }
+});
+
+test('a transfer that waited offline leaves out an asset that someone has since moved away and back', () => {
+  const { world, a, b, ids, send, transfer } = town(2);
+  const madeAt = world.now;
+  world.must(['asset move', ids[0], { fromUnitId: a, toUnitId: b, reason: 'Needed' }]);
+  world.must(['asset move', ids[0], { fromUnitId: b, toUnitId: a, reason: 'Wanted here' }]);
+  world.now = madeAt;
+  expect(transfer(send()).leftOut).toMatchObject([{ assetId: ids[0], reason: expect.stringContaining('moved after') }]);
+  expect(ids.map((id) => world.get('asset', id)?.unitId)).toEqual([a, b]);
+});

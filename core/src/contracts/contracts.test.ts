@@ -40,6 +40,18 @@ test('an expense uses up what its budget reserves, takes its order, and may over
   expect(world.attempt(['budget delete', budgetId, {}]).result).toBe('rejected');
 });
 
+test("an expense that is put against a budget later takes the budget's order, unless it names one", () => {
+  const { world, contractId, budget, move } = contractOf(1000);
+  const [roof, gutter] = ['Roof', 'Gutter'].map((title) => world.add('workOrder', { title, unitId: world.unitA }).id);
+  const budgetId = budget(600, { workOrderId: roof });
+  move(budgetId, 'approved');
+  for (const workOrderId of [null, gutter]) {
+    const { id } = world.add('expense', { contractId, valueCents: 100, workOrderId });
+    world.must(['expense update', id, { budgetId }]);
+    expect(world.get('expense', id).workOrderId).toBe(workOrderId ?? roof);
+  }
+});
+
 test('nothing takes the value below zero', () => {
   const { world, contractId, create } = contractOf(1000);
   const addendum = world.add('contractAdjustment', { contractId, kind: 'addendum', valueCents: 500 });

@@ -49,10 +49,17 @@ export const updateExpense = command({
   roles: MANAGERS,
   payload: field.shape(expenseFields),
   run(ctx, id, { date, description, ...changes }) {
-    const { contractId } = ctx.need('expense', id);
-    if (changes.budgetId) needApprovedBudget(ctx, changes.budgetId, contractId);
+    const expense = ctx.need('expense', id);
+    const budget = changes.budgetId ? needApprovedBudget(ctx, changes.budgetId, expense.contractId) : undefined;
     if (changes.workOrderId) ctx.need('workOrder', changes.workOrderId);
-    ctx.update('expense', id, { ...changes, date: date ?? undefined, description: editedText(description) });
+    const named = changes.workOrderId === undefined ? expense.workOrderId : changes.workOrderId;
+    const workOrderId = named ?? budget?.workOrderId ?? null;
+    ctx.update('expense', id, {
+      ...changes,
+      workOrderId,
+      date: date ?? undefined,
+      description: editedText(description),
+    });
   },
 });
 

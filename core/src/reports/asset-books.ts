@@ -31,13 +31,17 @@ function chainsIn(db: Reader): (asset: Asset) => Chain {
 
 const isDisposed = ({ disposedAt }: Asset, { at }: Close): boolean => disposedAt !== null && disposedAt <= at;
 
+/** With no date of purchase and a move dated before its registration, it was there from before the books began. */
+const isBroughtForward = ({ acquiredAt, createdAt }: Asset, first: AssetMovement): boolean =>
+  acquiredAt === null && first.movedAt < createdAt && first.movedAt < first.createdAt;
+
 // The earliest sign of an asset counts, because its purchase or first move may be dated before it was registered.
 function isEntered(asset: Asset, [first]: Chain, close: Close): boolean {
   const { date, at } = close;
   return (
     asset.createdAt <= at ||
     (asset.acquiredAt !== null && asset.acquiredAt <= date) ||
-    (first !== undefined && first.movedAt <= at) ||
+    (first !== undefined && (first.movedAt <= at || isBroughtForward(asset, first))) ||
     isDisposed(asset, close)
   );
 }

@@ -35,6 +35,15 @@ test('an asset worth 500.00 that moves on 5 January is under A on 31 December, a
   expect(byValue.totals).toEqual(['Total', 50_000, 0, 50_000, 50_000, 0, 50_000]);
 });
 
+test('an asset without a date of purchase, whose move is dated before its registration, is in the opening balance', () => {
+  const world = new TestWorld({ now: '2027-01-06T09:00:00.000Z' });
+  const asset = world.add('asset', { tag: 'T1', name: 'Desk', unitId: world.unitA, valueCents: 50_000 });
+  move(world, asset, world.unitB, { movedAt: '2027-01-05' });
+  expect(holders(world, '2026-12-31')).toEqual([['T1', 'Unit A']]);
+  const [, byValue] = report(world, 'ledger', '2027-01-01', '2027-01-31').tables;
+  expect(byValue.totals).toEqual(['Total', 50_000, 0, 50_000, 50_000, 0, 50_000]);
+});
+
 test.each([
   ['America/Sao_Paulo', 'Unit B'],
   ['UTC', 'Unit A'],
@@ -51,7 +60,7 @@ test('an asset is on the books from its purchase, its registration or its first 
   const register = (tag, more = {}) => world.add('asset', { tag, name: 'Desk', unitId: world.unitA, ...more });
   register('bought', { acquiredAt: '2020-06-01' });
   register('undated');
-  move(world, register('moved'), world.unitB, { movedAt: '2027-02-10' });
+  move(world, register('moved', { acquiredAt: '2027-02-20' }), world.unitB, { movedAt: '2027-02-10' });
   expect(holders(world, '2020-05-31')).toEqual([]);
   expect(holders(world, '2027-02-09')).toEqual([['bought', 'Unit A']]);
   expect(holders(world, '2027-02-28')).toEqual([
