@@ -16,12 +16,18 @@ interface FormFrameProps<Values extends FormikValues> extends FormProps<Values> 
   width?: PageFrameProps['width'];
   /** Where to go once it has saved. By default, back. */
   onSaved?: () => void;
+  /** Called when the person chooses to leave without saving. */
+  onDiscard?: () => void;
   /** Whether there is unsaved work outside the form's values, such as chosen files. */
   holdsWork?: boolean;
 }
 
 /** Asks before typed text is lost, and moves on after a save, when that question no longer stands in the way. */
-function LeaveGuard({ onSaved, holdsWork }: Pick<FormFrameProps<FormikValues>, 'onSaved' | 'holdsWork'>) {
+function LeaveGuard({
+  onSaved,
+  onDiscard,
+  holdsWork,
+}: Pick<FormFrameProps<FormikValues>, 'onSaved' | 'onDiscard' | 'holdsWork'>) {
   const nav = useNav();
   const leave = useLeave();
   const { confirm } = useFeedback();
@@ -30,7 +36,11 @@ function LeaveGuard({ onSaved, holdsWork }: Pick<FormFrameProps<FormikValues>, '
   const unsaved = (dirty || !!holdsWork) && !saved;
   useUnloadWarning(unsaved);
   usePreventRemove(unsaved, ({ data }) => {
-    void confirm(DISCARD_CHANGES).then((discard) => discard && nav.dispatch(data.action));
+    void confirm(DISCARD_CHANGES).then((discard) => {
+      if (!discard) return;
+      onDiscard?.();
+      nav.dispatch(data.action);
+    });
   });
   const moveOn = useEffectEvent(onSaved ?? leave);
   useEffect(() => {
@@ -45,6 +55,7 @@ export function FormFrame<Values extends FormikValues>({
   saveLabel,
   width,
   onSaved,
+  onDiscard,
   holdsWork,
   children,
   ...form
@@ -53,7 +64,7 @@ export function FormFrame<Values extends FormikValues>({
     <Form {...form}>
       {(values) => (
         <PageFrame title={title} width={width} subtitle={subtitle} footer={<SaveButton label={saveLabel} />}>
-          <LeaveGuard onSaved={onSaved} holdsWork={holdsWork} />
+          <LeaveGuard onSaved={onSaved} onDiscard={onDiscard} holdsWork={holdsWork} />
           {typeof children === 'function' ? children(values) : children}
         </PageFrame>
       )}

@@ -5,6 +5,9 @@ import { Row } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
+/** A load may hold thousands, so its lines come a page at a time. */
+export const LINES_AT_FIRST = 30;
+
 interface LineRowProps {
   label: string;
   detail?: string | null;

@@ -2,16 +2,17 @@ import { assetLabel, counted, likelySource, scanToSend, totalValueCents, transfe
 import type { Load, TransferEnds } from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { ButtonRow, IconButton } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Section } from '../ui/Card';
+import { ShortList } from '../ui/ShortList';
 import { Text } from '../ui/Text';
 import { AssetPicker, type PickingWay } from './AssetPicker';
-import { LineRow } from './LineRow';
+import { LineRow, LINES_AT_FIRST } from './LineRow';
 import { LoadScanner } from './LoadScanner';
-import { LongList } from './LongList';
 
 interface LoadEditorProps {
   load: Load;
@@ -66,24 +67,25 @@ export function LoadEditor({ load, setLoad, start }: LoadEditorProps) {
       {staying.length > 0 && (
         <Callout tone="amber">{counted(staying.length, 'asset')} can’t go and will be listed as not sent.</Callout>
       )}
-      <LongList
-        items={[...staying, ...going]}
-        row={({ asset, problem }) => (
-          <LineRow
-            key={asset.id}
-            label={assetLabel(asset)}
-            detail={asset.location}
-            problem={problem}
-            trailing={
-              <IconButton
-                label={`Take ${asset.tag} off`}
-                icon="close"
-                onPress={() => choose(assetIds.filter((id) => id !== asset.id))}
-              />
-            }
-          />
-        )}
-      />
+      <View>
+        <ShortList items={[...staying, ...going]} first={LINES_AT_FIRST}>
+          {({ asset, problem }) => (
+            <LineRow
+              key={asset.id}
+              label={assetLabel(asset)}
+              detail={asset.location}
+              problem={problem}
+              trailing={
+                <IconButton
+                  label={`Take ${asset.tag} off`}
+                  icon="close"
+                  onPress={() => choose(assetIds.filter((id) => id !== asset.id))}
+                />
+              }
+            />
+          )}
+        </ShortList>
+      </View>
       {way && <AssetPicker way={way} chosen={assetIds} onChange={choose} onWay={setWay} />}
     </Section>
   );

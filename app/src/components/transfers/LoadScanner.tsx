@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { CodeScanner } from '../scan/CodeScanner';
 import { Callout } from '../ui/Callout';
+import { ShortList } from '../ui/ShortList';
 import { Text } from '../ui/Text';
-import { LineRow } from './LineRow';
-import { LongList } from './LongList';
+import { LineRow, LINES_AT_FIRST } from './LineRow';
 
 const TONES = { added: 'green', repeat: 'amber', refused: 'red' } as const;
 
@@ -39,12 +39,13 @@ export function LoadScanner({
       {missed.length > 0 && (
         <>
           <Text variant="label">Earlier scans that added nothing</Text>
-          <LongList
-            items={missed}
-            row={({ label, verdict, reason }, at) => (
-              <LineRow key={at} label={label} detail={reason} problem={verdict === 'refused' ? reason : null} />
-            )}
-          />
+          <View>
+            <ShortList items={missed} first={LINES_AT_FIRST}>
+              {({ label, verdict, reason }, at) => (
+                <LineRow key={at} label={label} detail={reason} problem={verdict === 'refused' ? reason : null} />
+              )}
+            </ShortList>
+          </View>
         </>
       )}
     </>

@@ -2,15 +2,17 @@ import { assetLabel, counted, linesInTransit, routeLabel, scanToAnswer, transfer
 import type { Load, Transfer } from '@fmm/core';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';
+import { LINES_AT_FIRST } from '../../components/transfers/LineRow';
 import { LoadScanner } from '../../components/transfers/LoadScanner';
-import { LongList } from '../../components/transfers/LongList';
 import { ButtonRow } from '../../components/ui/Button';
 import { Card, Section } from '../../components/ui/Card';
 import { CheckRow } from '../../components/ui/CheckRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ProgressBar } from '../../components/ui/ProgressBar';
+import { ShortList } from '../../components/ui/ShortList';
 import { Text } from '../../components/ui/Text';
 import { useFeedback, type TextQuestion } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
@@ -136,18 +138,19 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
         action={{ label: allTicked ? 'Untick all' : 'Tick all', onPress: () => tick(allTicked ? [] : waitingIds) }}
       >
         <ProgressBar label="Assets ticked" fraction={assetIds.length / waiting.length} tone="green" />
-        <LongList
-          items={waiting}
-          row={(line) => (
-            <CheckRow
-              key={line.assetId}
-              label={assetLabel(line)}
-              detail={line.serial ?? undefined}
-              checked={ticked.has(line.assetId)}
-              onChange={(on) => tick(on ? [...assetIds, line.assetId] : assetIds.filter((id) => id !== line.assetId))}
-            />
-          )}
-        />
+        <View>
+          <ShortList items={waiting} first={LINES_AT_FIRST}>
+            {(line) => (
+              <CheckRow
+                key={line.assetId}
+                label={assetLabel(line)}
+                detail={line.serial ?? undefined}
+                checked={ticked.has(line.assetId)}
+                onChange={(on) => tick(on ? [...assetIds, line.assetId] : assetIds.filter((id) => id !== line.assetId))}
+              />
+            )}
+          </ShortList>
+        </View>
       </Section>
     </PageFrame>
   );

@@ -1,15 +1,16 @@
 import { assetLabel, counted, handoverDocument, isTransferLate, LINE_STATE_NAMES, routeLabel } from '@fmm/core';
 import { totalValueCents, trackedLines, transferTitle, unitName, userName, type Transfer } from '@fmm/core';
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
-import { LineRow } from '../../components/transfers/LineRow';
-import { LongList } from '../../components/transfers/LongList';
+import { LineRow, LINES_AT_FIRST } from '../../components/transfers/LineRow';
 import { lineBadge, transferBadges } from '../../components/transfers/transfer-look';
 import { Badge } from '../../components/ui/Badge';
 import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
+import { ShortList } from '../../components/ui/ShortList';
 import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
 import { useChanges } from '../../hooks/useChanges';
 import { useDocuments } from '../../hooks/useDocuments';
@@ -113,27 +114,29 @@ function Found({ transfer }: { transfer: Transfer }) {
       </Section>
       {leftOut.length > 0 && (
         <Section title="Not sent" icon="alert" tone="red">
-          <LongList
-            items={leftOut}
-            row={({ assetId, label, reason }) => (
-              <LineRow key={assetId} label={label ?? 'Unknown asset'} problem={reason} />
-            )}
-          />
+          <View>
+            <ShortList items={leftOut} first={LINES_AT_FIRST}>
+              {({ assetId, label, reason }) => (
+                <LineRow key={assetId} label={label ?? 'Unknown asset'} problem={reason} />
+              )}
+            </ShortList>
+          </View>
         </Section>
       )}
       <Section title={counted(lines.length, 'asset')} icon="cube" tone="violet">
-        <LongList
-          items={lines}
-          row={(line) => (
-            <LineRow
-              key={line.assetId}
-              label={assetLabel(line)}
-              detail={dotted(format.money(line.valueCents), line.answer?.note)}
-              trailing={<Badge {...lineBadge(line.state)} />}
-              onPress={db.get('asset', line.assetId) && (() => nav.push('Asset', { id: line.assetId }))}
-            />
-          )}
-        />
+        <View>
+          <ShortList items={lines} first={LINES_AT_FIRST}>
+            {(line) => (
+              <LineRow
+                key={line.assetId}
+                label={assetLabel(line)}
+                detail={dotted(format.money(line.valueCents), line.answer?.note)}
+                trailing={<Badge {...lineBadge(line.state)} />}
+                onPress={db.get('asset', line.assetId) && (() => nav.push('Asset', { id: line.assetId }))}
+              />
+            )}
+          </ShortList>
+        </View>
       </Section>
       <Steps transfer={transfer} />
     </DetailFrame>

@@ -1,4 +1,4 @@
-import { Device, FileOutbox, type Actor, type DeviceStorage, type QueueEdit } from '@fmm/core';
+import { Device, FileOutbox, type Actor, type DeviceStorage, type KeyedTexts, type QueueEdit } from '@fmm/core';
 import { newId } from '../../utils/new-id';
 import { openFileStore } from '../files/file-store';
 import { upload } from '../files/transfer';
@@ -21,6 +21,7 @@ export class Workspace {
   private constructor(
     readonly device: Device,
     readonly outbox: FileOutbox,
+    readonly notes: KeyedTexts,
     private readonly tabs: Tabs<TabMessage>,
   ) {}
 
@@ -32,7 +33,7 @@ export class Workspace {
       const deviceTime = () => Date.now();
       const device = await Device.open({ actor, storage, transport, newId, deviceTime, announce });
       const outbox = await FileOutbox.open({ device, store, upload, deviceTime, announce: () => tabs.tell('files') });
-      return new Workspace(device, outbox, tabs);
+      return new Workspace(device, outbox, storage.notes, tabs);
     });
     const tabs = joinTabs<TabMessage>(`sync:${actor.id}`, (message) => void opening.then((open) => open.hear(message)));
     const workspace = await opening;
