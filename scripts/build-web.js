@@ -19,7 +19,7 @@ async function precompress(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
   await writeFile(
     `${file}.br`,
-    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 11 } }),
   );
 }
 

@@ -2,9 +2,41 @@ import type { AnyRecord, Entity, Key, Source } from './types';
 
 const NONE: readonly AnyRecord[] = [];
 
+/** Records by the value of one field. A bucket starts as a list, which is cheap to make, and is keyed once it changes. */
+class Index {
+  private readonly buckets = new Map<unknown, AnyRecord[] | Map<string, AnyRecord>>();
+
+  constructor(private readonly field: string) {}
+
+  find(value: Key): readonly AnyRecord[] {
+    const bucket = this.buckets.get(value);
+    return bucket ? [...bucket.values()] : NONE;
+  }
+
+  add(record: AnyRecord): void {
+    const value = record[this.field];
+    if (value === null) return;
+    const bucket = this.buckets.get(value);
+    if (!bucket) this.buckets.set(value, [record]);
+    else if (Array.isArray(bucket)) bucket.push(record);
+    else bucket.set(record.id, record);
+  }
+
+  replace(old: AnyRecord, record: AnyRecord | undefined): void {
+    const value = old[this.field];
+    const bucket = this.buckets.get(value);
+    if (bucket) {
+      const keyed = Array.isArray(bucket) ? new Map(bucket.map((each) => [each.id, each])) : bucket;
+      this.buckets.set(value, keyed);
+      if (record?.[this.field] !== value) keyed.delete(old.id);
+    }
+    if (record) this.add(record);
+  }
+}
+
 class Table {
   readonly byId = new Map<string, AnyRecord>();
-  private readonly indexes = new Map<string, Map<unknown, Map<string, AnyRecord>>>();
+  private indexes: Map<string, Index> | undefined;
   private list: AnyRecord[] | undefined;
 
   all(): readonly AnyRecord[] {
@@ -12,35 +44,26 @@ class Table {
   }
 
   find(field: string, value: Key): readonly AnyRecord[] {
-    let index = this.indexes.get(field);
+    let index = this.indexes?.get(field);
     if (!index) {
-      this.indexes.set(field, (index = new Map()));
-      for (const record of this.byId.values()) addTo(index, record[field], record);
+      (this.indexes ??= new Map()).set(field, (index = new Index(field)));
+      for (const record of this.byId.values()) index.add(record);
     }
-    const matches = index.get(value);
-    return matches ? [...matches.values()] : NONE;
+    return index.find(value);
   }
 
   set(id: string, record: AnyRecord | undefined): void {
     this.list = undefined;
-    if (this.indexes.size > 0) this.reindex(this.byId.get(id), record);
+    if (this.indexes) {
+      const old = this.byId.get(id);
+      for (const index of this.indexes.values()) {
+        if (old) index.replace(old, record);
+        else if (record) index.add(record);
+      }
+    }
     if (record) this.byId.set(id, record);
     else this.byId.delete(id);
   }
-
-  private reindex(old: AnyRecord | undefined, record: AnyRecord | undefined): void {
-    for (const [field, index] of this.indexes) {
-      if (old && old[field] !== record?.[field]) index.get(old[field])?.delete(old.id);
-      if (record) addTo(index, record[field], record);
-    }
-  }
-}
-
-function addTo(index: Map<unknown, Map<string, AnyRecord>>, value: unknown, record: AnyRecord): void {
-  if (value === null) return;
-  const matches = index.get(value);
-  if (matches) matches.set(record.id, record);
-  else index.set(value, new Map<string, AnyRecord>().set(record.id, record));
 }
 
 /** Records in memory. A field is indexed from the first time that it is searched. */
