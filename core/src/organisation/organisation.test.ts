@@ -7,7 +7,9 @@ test('a unit is archived only when it is empty, and then takes nothing new', () 
   const { unitA, unitB } = world;
   const asset = world.add('asset', { tag: '1', name: 'Desk', unitId: unitB });
   const order = world.add('workOrder', { title: 'Tap', unitId: unitB });
-  expect(world.attempt(['unit archive', unitB, {}])).toMatchObject({ reason: "Unit B can't be archived while it holds 1 asset, 1 unfinished order" });
+  expect(world.attempt(['unit archive', unitB, {}])).toMatchObject({
+    reason: "Unit B can't be archived while it holds 1 asset, 1 unfinished order",
+  });
   world.must(['asset move', asset.id, { fromUnitId: unitB, toUnitId: unitA, reason: 'Closing' }]);
   world.must(['workOrder status', order.id, { from: 'open', to: 'cancelled' }]);
   world.must(['unit archive', unitB, {}]);
@@ -17,6 +19,18 @@ test('a unit is archived only when it is empty, and then takes nothing new', () 
   expect(openThere().result).toBe('applied');
 });
 
+test('a unit that has lent an asset is archived only once the loan has ended', () => {
+  const world = new TestWorld();
+  const { unitA, unitB } = world;
+  const { id } = world.add('asset', { tag: '1', name: 'Projector', unitId: unitB });
+  world.must(['asset move', id, { fromUnitId: unitB, toUnitId: unitA, reason: 'Lent', returnBy: '2027-04-30' }]);
+  expect(world.attempt(['unit archive', unitB, {}])).toMatchObject({
+    reason: "Unit B can't be archived while it has 1 asset out on loan",
+  });
+  world.must(['asset loan', id, { returnBy: null }]);
+  expect(world.attempt(['unit archive', unitB, {}]).result).toBe('applied');
+});
+
 test("a finished order can't be reopened into an archived unit", () => {
   const world = new TestWorld();
   const { id } = world.add('workOrder', { title: 'Tap', unitId: world.unitB, assigneeId: world.admin.id });
@@ -24,7 +38,9 @@ test("a finished order can't be reopened into an archived unit", () => {
   world.must(['workOrder status', id, { from: 'assigned', to: 'in_progress' }]);
   world.must(['workOrder status', id, { from: 'in_progress', to: 'done' }]);
   world.must(['unit archive', world.unitB, {}]);
-  expect(world.attempt(['workOrder status', id, { from: 'done', to: 'in_progress' }])).toMatchObject({ reason: 'Unit B is archived' });
+  expect(world.attempt(['workOrder status', id, { from: 'done', to: 'in_progress' }])).toMatchObject({
+    reason: 'Unit B is archived',
+  });
 });
 
 test('an invitation expires after 30 days, can be renewed, and leaves no address once withdrawn', () => {
@@ -53,7 +69,8 @@ test('the last administrator can neither step down, leave nor be erased', () => 
     world.attempt(['user leave', id, {}]),
     world.attempt(['user erase', id, {}], world.system),
   ];
-  for (const outcome of outcomes) expect(outcome).toMatchObject({ reason: 'An organisation must keep one active administrator' });
+  for (const outcome of outcomes)
+    expect(outcome).toMatchObject({ reason: 'An organisation must keep one active administrator' });
 });
 
 test('people rename and ask to delete only their own account', () => {

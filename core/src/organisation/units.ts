@@ -37,9 +37,10 @@ export const updateUnit = command({
   },
 });
 
+const isKept = (asset: { status: string } | undefined) => asset?.status !== 'disposed';
+
 /** What a unit still holds, in words: "3 assets", "1 unfinished order". */
 export function unitHoldings(db: Reader, id: string): string[] {
-  const isKept = (asset: { status: string } | undefined) => asset?.status !== 'disposed';
   const holdings: [count: number, one: string, many?: string][] = [
     [db.find('asset', 'unitId', id).filter(isKept).length, 'asset'],
     [db.find('asset', 'transitToUnitId', id).length, 'asset on its way', 'assets on their way'],
@@ -59,6 +60,9 @@ export const archiveUnit = command({
     const { name, archivedAt } = ctx.need('unit', id);
     const holdings = unitHoldings(ctx, id);
     if (holdings.length > 0) reject(`${name} can't be archived while it holds ${holdings.join(', ')}`);
+    // Lenders have no index, so the register is read only for a unit that is otherwise empty.
+    const lent = ctx.all('asset').filter((asset) => isKept(asset) && asset.loan?.lenderUnitId === id).length;
+    if (lent > 0) reject(`${name} can't be archived while it has ${counted(lent, 'asset')} out on loan`);
     ctx.update('unit', id, { archivedAt: archivedAt ?? ctx.now });
     if (ctx.all('unit').every((unit) => unit.archivedAt)) reject('An organisation must keep one unit');
   },
