@@ -1,4 +1,3 @@
-import type { Reaction } from '../commands/command';
 import { recallTransfer, receiveTransfer, refuseTransfer } from './answer-transfer';
 import { changeLoan, dismissMoveNotice, moveAsset, reverseMove } from './move-asset';
 import { changeAssetStatus, createAsset, deleteAsset, updateAsset } from './register-asset';
@@ -18,5 +17,3 @@ export const assetCommands = {
   'transfer refuse': refuseTransfer,
   'transfer recall': recallTransfer,
 };
-
-export const assetReactions: Reaction[] = [];

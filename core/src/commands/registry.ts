@@ -1,12 +1,12 @@
 import type { InferType } from 'yup';
-import { assetCommands, assetReactions } from '../assets/commands';
+import { assetCommands } from '../assets/commands';
 import { attachmentCommands, attachmentReactions } from '../attachments/commands';
 import { checklistCommands, checklistReactions } from '../checklists/commands';
-import { contractCommands, contractReactions } from '../contracts/commands';
+import { contractCommands } from '../contracts/commands';
 import { equipmentCommands, equipmentReactions } from '../equipment/commands';
 import { fleetCommands, fleetReactions } from '../fleet/commands';
 import { meterCommands, meterReactions } from '../meters/commands';
-import { organisationCommands, organisationReactions } from '../organisation/commands';
+import { organisationCommands } from '../organisation/commands';
 import type { Role } from '../organisation/model';
 import { preventiveCommands, preventiveReactions } from '../preventive/commands';
 import { stocktakeCommands } from '../stocktakes/commands';
@@ -41,15 +41,12 @@ export const roleMay = (role: Role, name: OpName): boolean => commands[name].rol
 
 export const reactions = groupBy<Reaction, string>(
   [
-    ...organisationReactions,
-    ...assetReactions,
     ...attachmentReactions,
     ...equipmentReactions,
     ...meterReactions,
     ...workOrderReactions,
     ...checklistReactions,
     ...preventiveReactions,
-    ...contractReactions,
     ...fleetReactions,
   ],
   (each) => each.entity,

@@ -1,4 +1,3 @@
-import type { Reaction } from '../commands/command';
 import { changeBudgetStatus, createBudget, deleteBudget, updateBudget } from './budget-commands';
 import {
   changeContractStatus,
@@ -25,5 +24,3 @@ export const contractCommands = {
   'expense update': updateExpense,
   'expense delete': deleteExpense,
 };
-
-export const contractReactions: Reaction[] = [];

@@ -1,4 +1,3 @@
-import type { Reaction } from '../commands/command';
 import { createOrganisation, updateOrganisation } from './create-organisation';
 import { eraseUser, keepAccount, renameSelf, requestDeletion } from './own-account';
 import { askForSupport, closeSupportMessage } from './support';
@@ -32,5 +31,3 @@ export const organisationCommands = {
   'supportMessage create': askForSupport,
   'supportMessage close': closeSupportMessage,
 };
-
-export const organisationReactions: Reaction[] = [];
