@@ -16,3 +16,6 @@ export function useUnitOptions(which: 'all' | 'own'): Option[] {
     [units, which, role, unitIds],
   );
 }
+
+/** With one unit to choose from, a form starts with it chosen. */
+export const onlyUnit = (units: readonly Option[]): string | null => (units.length === 1 && units[0]?.value) || null;

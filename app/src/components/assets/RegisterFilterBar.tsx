@@ -1,8 +1,8 @@
 import { ASSET_STATE_NAMES, REGISTER_ORDERS } from '@fmm/core';
 import type { Register, RegisterFilters } from '../../hooks/assets/useRegister';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
 import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
+import { UnitFilter } from '../organisation/UnitFilter';
 import { FilterPill } from '../ui/OptionSheet';
 import { PillBar, Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
@@ -16,7 +16,6 @@ interface RegisterFilterBarProps {
 }
 
 export function RegisterFilterBar({ register, filters, onChange }: RegisterFilterBarProps) {
-  const units = useUnitOptions('own');
   const states = optionsFrom(ASSET_STATE_NAMES)
     .map((option) => ({ ...option, count: register.counts[option.value] }))
     .filter(({ value, count }) => count > 0 || value === filters.status);
@@ -31,13 +30,7 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
   return (
     <>
       <PillBar>
-        <FilterPill
-          label="Unit"
-          all="All units"
-          options={units}
-          value={filters.unit}
-          onChange={(unit) => onChange({ unit })}
-        />
+        <UnitFilter value={filters.unit} onChange={(unit) => onChange({ unit })} />
         <FilterPill
           label="Category"
           all="All categories"

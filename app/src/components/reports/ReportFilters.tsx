@@ -1,6 +1,7 @@
 import { byName, compareText, type PeriodPreset, type ReportFilter, type ReportType } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { useWidthClass } from '../../theme';
+import { UnitFilter } from '../organisation/UnitFilter';
 import { DateInput } from '../ui/DateInput';
 import { Grid } from '../ui/Grid';
 import { FilterPill } from '../ui/OptionSheet';
@@ -28,13 +29,7 @@ export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onC
   return (
     <>
       <PillBar>
-        <FilterPill
-          label="Unit"
-          all="All units"
-          options={units}
-          value={filter.unitId}
-          onChange={(unitId) => change({ unitId })}
-        />
+        <UnitFilter options={units} value={filter.unitId} onChange={(unitId) => change({ unitId })} />
         {byPerson && (
           <FilterPill
             label="Person"

@@ -1,5 +1,4 @@
 import { categoriesIn, commands, foldText, type Payload } from '@fmm/core';
-import { useState } from 'react';
 import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, NumberField, TextField, useFormField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -8,11 +7,11 @@ import { Section } from '../../components/ui/Card';
 import { useDraftFiles } from '../../hooks/attachments/useDraftFiles';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
-import { newId } from '../../utils/new-id';
 
 const FIELDS = ['tag', 'name', 'category', 'unitId', 'location', 'serial', 'acquiredAt', 'valueCents'] as const;
 
@@ -31,13 +30,10 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
   const draft = useDraftFiles();
   const { currency } = useOrganisation();
   const units = useUnitOptions('own');
-  const editing = route.params?.id !== undefined;
-  const [id] = useState(route.params?.id ?? newId);
-  const asset = useRecords().get('asset', id);
-  const [initial] = useState(() =>
-    formValues(FIELDS, asset ?? { unitId: units.length === 1 ? units[0]?.value : null }),
+  const { id, editing, initial, missing } = useRecordForm('asset', route.params?.id, (stored) =>
+    formValues(FIELDS, stored ?? { unitId: onlyUnit(units) }),
   );
-  if (editing && !asset) return <NotFound what="Asset" />;
+  if (missing) return <NotFound what="Asset" />;
 
   return (
     <FormFrame

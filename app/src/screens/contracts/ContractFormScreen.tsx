@@ -1,15 +1,14 @@
 import { commands, type Payload } from '@fmm/core';
-import { useState } from 'react';
 import { DateField, NumberField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { Section } from '../../components/ui/Card';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
-import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { useOrganisation } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
-import { newId } from '../../utils/new-id';
 
 const FIELDS = ['supplierName', 'supplierTaxId', 'number', 'originalValueCents', 'startDate', 'endDate'] as const;
 
@@ -17,11 +16,14 @@ export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>) {
   const nav = useNav();
   const { save } = useChanges();
   const organisation = useOrganisation();
-  const editing = route.params?.id !== undefined;
-  const [id] = useState(route.params?.id ?? newId);
-  const contract = useRecords().get('contract', id);
-  const [initial] = useState(() => formValues(FIELDS, contract ?? {}));
-  if (editing && !contract) return <NotFound what="Contract" />;
+  const {
+    id,
+    editing,
+    record: contract,
+    initial,
+    missing,
+  } = useRecordForm('contract', route.params?.id, (stored) => formValues(FIELDS, stored ?? {}));
+  if (missing) return <NotFound what="Contract" />;
 
   return (
     <FormFrame

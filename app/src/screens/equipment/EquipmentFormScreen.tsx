@@ -1,5 +1,5 @@
 import { commands, linkableAssets, unitName, type Payload } from '@fmm/core';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -7,11 +7,11 @@ import { Section } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
-import { newId } from '../../utils/new-id';
 
 const FIELDS = ['name', 'manufacturer', 'serial', 'unitId', 'assetId', 'warrantyEnd', 'hours'] as const;
 
@@ -41,13 +41,16 @@ export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
   const db = useRecords();
   const { save } = useChanges();
   const units = useUnitOptions('own');
-  const editing = route.params?.id !== undefined;
-  const [id] = useState(route.params?.id ?? newId);
-  const equipment = db.get('equipment', id);
-  const [initial] = useState(() =>
-    formValues(FIELDS, equipment ?? { unitId: units.length === 1 ? units[0]?.value : null }),
+  const {
+    id,
+    editing,
+    record: equipment,
+    initial,
+    missing,
+  } = useRecordForm('equipment', route.params?.id, (stored) =>
+    formValues(FIELDS, stored ?? { unitId: onlyUnit(units) }),
   );
-  if (editing && !equipment) return <NotFound what="Equipment" />;
+  if (missing) return <NotFound what="Equipment" />;
 
   const create = (payload: Payload<'equipment create'>) => {
     // An asset that was picked before the unit was changed no longer shows in its field.

@@ -11,14 +11,13 @@ import {
 import { useMemo, useState } from 'react';
 import { EQUIPMENT_ICON, equipmentBadges } from '../../components/equipment/equipment-look';
 import { ListFrame } from '../../components/frames/ListFrame';
-import { FilterPill } from '../../components/ui/OptionSheet';
+import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { PillBar, Pills } from '../../components/ui/Pills';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Action } from '../../types/look';
 import { handOff } from '../../utils/hand-off';
@@ -39,7 +38,6 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
   const may = useRoleMay();
   const today = useToday();
   const format = useFormat();
-  const units = useUnitOptions('own');
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Equipment', { id }));
 
@@ -81,13 +79,7 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
       search={{ placeholder: 'Search name, serial or maker', value: query, onChange: setQuery }}
       filters={
         <PillBar>
-          <FilterPill
-            label="Unit"
-            all="All units"
-            options={units}
-            value={unit}
-            onChange={(next) => nav.setParams({ unit: next })}
-          />
+          <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
           <Pills
             options={[{ value: '', label: 'In service', count: inService }, ...groups]}
             value={warranty ?? ''}

@@ -2,7 +2,7 @@ import { byPlate, countBy, searchVehicles, unitName, VEHICLE_STATUS_NAMES } from
 import { useMemo, useState } from 'react';
 import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
 import { ListFrame } from '../../components/frames/ListFrame';
-import { FilterPill } from '../../components/ui/OptionSheet';
+import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { PillBar, Pills } from '../../components/ui/Pills';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
@@ -36,15 +36,7 @@ export function FleetScreen() {
       search={{ placeholder: 'Search plate or model', value: query, onChange: (text) => narrow({ query: text }) }}
       filters={
         <PillBar>
-          {units.length > 1 && (
-            <FilterPill
-              label="Unit"
-              all="All units"
-              options={units}
-              value={unit}
-              onChange={(id) => narrow({ unit: id })}
-            />
-          )}
+          {units.length > 1 && <UnitFilter value={unit} onChange={(id) => narrow({ unit: id })} />}
           <Pills
             options={[
               { value: '', label: 'All', count: found.length },

@@ -1,5 +1,4 @@
 import { commands, ROUTE_KIND_NAMES, type Payload } from '@fmm/core';
-import { useState } from 'react';
 import { RouteVehicleField, WeekdaysField } from '../../components/fleet/route-fields';
 import { ChoiceField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -7,12 +6,11 @@ import { NotFound } from '../../components/frames/NotFound';
 import { Section } from '../../components/ui/Card';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
-import { useRecords } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
-import { newId } from '../../utils/new-id';
 
 const FIELDS = ['name', 'kind', 'unitId', 'vehicleId', 'scheduleDays'] as const;
 
@@ -24,28 +22,29 @@ const toPayload = (values: Values) =>
     areas: (values.areas ?? '').split('\n').filter((line) => line.trim() !== ''),
   }) as Payload<'route create'>;
 
-export function RouteFormScreen({ route: { params } }: ScreenProps<'RouteForm'>) {
+export function RouteFormScreen({ route }: ScreenProps<'RouteForm'>) {
   const nav = useNav();
   const { save } = useChanges();
   const units = useUnitOptions('own');
-  const [id] = useState(params?.id ?? newId);
-  const route = useRecords().get('route', id);
-  const blank = { kind: 'transport', scheduleDays: [], unitId: units.length === 1 ? units[0]?.value : null };
-  const [initial] = useState<Values>({ ...formValues(FIELDS, route ?? blank), areas: route?.areas.join('\n') || null });
-  if (params?.id && !route) return <NotFound what="Route" />;
+  const blank = { kind: 'transport', scheduleDays: [], unitId: onlyUnit(units) };
+  const { id, editing, initial, missing } = useRecordForm('route', route.params?.id, (stored): Values => ({
+    ...formValues(FIELDS, stored ?? blank),
+    areas: stored?.areas.join('\n') || null,
+  }));
+  if (missing) return <NotFound what="Route" />;
 
   return (
     <FormFrame
-      title={params?.id ? 'Edit route' : 'New route'}
+      title={editing ? 'Edit route' : 'New route'}
       initial={initial}
       schema={commands['route create'].payload}
       toPayload={toPayload}
       onSave={(values) =>
-        params?.id
+        editing
           ? save(['route update', id, changedFields(toPayload(initial), toPayload(values))])
           : save(['route create', id, toPayload(values)])
       }
-      onSaved={params?.id ? undefined : () => nav.replace('Route', { id })}
+      onSaved={editing ? undefined : () => nav.replace('Route', { id })}
     >
       <Section title="Route" icon="navigate">
         <TextField name="name" label="Name" />

@@ -1,17 +1,15 @@
 import { commands, VEHICLE_STATUS_NAMES, type Payload } from '@fmm/core';
-import { useState } from 'react';
 import { ChoiceField, NumberField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { Section } from '../../components/ui/Card';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
-import { useRecords } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
-import { newId } from '../../utils/new-id';
 
 const FIELDS = ['plate', 'model', 'year', 'unitId', 'status', 'odometerKm'] as const;
 
@@ -19,31 +17,28 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
   const nav = useNav();
   const { save } = useChanges();
   const units = useUnitOptions('own');
-  const isNew = !route.params?.id;
-  const [id] = useState(route.params?.id ?? newId);
-  const vehicle = useRecords().get('vehicle', id);
-  const [initial] = useState(() =>
-    formValues(FIELDS, vehicle ?? { status: 'active', unitId: units.length === 1 ? units[0]?.value : null }),
+  const { id, editing, initial, missing } = useRecordForm('vehicle', route.params?.id, (stored) =>
+    formValues(FIELDS, stored ?? { status: 'active', unitId: onlyUnit(units) }),
   );
-  if (!isNew && !vehicle) return <NotFound what="Vehicle" />;
+  if (missing) return <NotFound what="Vehicle" />;
 
   return (
     <FormFrame
-      title={isNew ? 'New vehicle' : 'Edit vehicle'}
+      title={editing ? 'Edit vehicle' : 'New vehicle'}
       initial={initial}
       schema={commands['vehicle create'].payload}
       onSave={(values) =>
-        isNew
-          ? save(['vehicle create', id, values as Payload<'vehicle create'>])
-          : save(['vehicle update', id, changedFields(initial, values) as Payload<'vehicle update'>])
+        editing
+          ? save(['vehicle update', id, changedFields(initial, values) as Payload<'vehicle update'>])
+          : save(['vehicle create', id, values as Payload<'vehicle create'>])
       }
-      onSaved={isNew ? () => nav.replace('Vehicle', { id }) : undefined}
+      onSaved={editing ? undefined : () => nav.replace('Vehicle', { id })}
     >
       <Section title="Vehicle" icon="car" tone="violet">
         <TextField name="plate" label="Plate" autoCapitalize="characters" autoCorrect={false} />
         <TextField name="model" label="Model" />
         <NumberField name="year" label="Year" kind="whole" />
-        {isNew && (
+        {!editing && (
           <NumberField name="odometerKm" label="Odometer (km)" kind="whole" hint="No later reading can be lower." />
         )}
       </Section>
@@ -52,7 +47,7 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
           name="unitId"
           label="Unit"
           options={units}
-          hint={isNew ? undefined : 'In another unit, it comes off its present routes.'}
+          hint={editing ? 'In another unit, it comes off its present routes.' : undefined}
         />
         <SelectField name="status" label="Status" options={optionsFrom(VEHICLE_STATUS_NAMES)} />
       </Section>

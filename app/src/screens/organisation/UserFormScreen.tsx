@@ -1,5 +1,4 @@
 import { commands, ROLE_NAMES, seesEveryUnit, type Payload, type Role } from '@fmm/core';
-import { useState } from 'react';
 import type { AnyObjectSchema } from 'yup';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { ChoiceField, SelectField, TextField } from '../../components/form/fields';
@@ -9,12 +8,11 @@ import { Section } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
-import { newId } from '../../utils/new-id';
 
 const INVITE_SCHEMA: AnyObjectSchema = commands['user create'].payload;
 const EDIT_SCHEMA: AnyObjectSchema = commands['user update'].payload;
@@ -24,18 +22,21 @@ export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
   const nav = useNav();
   const { save } = useChanges();
   const units = useUnitOptions('all');
-  const editing = route.params?.id !== undefined;
-  const [id] = useState(route.params?.id ?? newId);
-  const user = useRecords().get('user', id);
-  const [initial] = useState<Record<string, unknown>>(() =>
-    user
-      ? formValues(ACCESS, user)
+  const {
+    id,
+    editing,
+    record: user,
+    initial,
+    missing,
+  } = useRecordForm('user', route.params?.id, (stored): Record<string, unknown> =>
+    stored
+      ? formValues(ACCESS, stored)
       : formValues([...ACCESS, 'email'], {
           role: 'technician',
           unitIds: units.length === 1 ? units.map(({ value }) => value) : [],
         }),
   );
-  if (editing && !user) return <NotFound what="User" />;
+  if (missing) return <NotFound what="User" />;
 
   return (
     <FormFrame

@@ -1,6 +1,7 @@
 import { AGENDA_GROUP_NAMES, compareText, longDate, MAINTAINERS, NOBODY, type Job } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
+import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { jobRow } from '../../components/planning/job-row';
 import { MonthCalendar } from '../../components/planning/MonthCalendar';
 import { YearChart } from '../../components/planning/YearChart';
@@ -11,7 +12,6 @@ import { DUE_FILTERS, useAgenda, type AgendaParams } from '../../hooks/planning/
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { optionsFrom } from '../../utils/lists';
 
@@ -26,7 +26,6 @@ const NOTHING_DUE = {
 
 function WorkFilters({ unit, person }: AgendaParams) {
   const nav = useNav();
-  const units = useUnitOptions('own');
   const people = useRecords()
     .all('user')
     .filter(({ role, active }) => active && MAINTAINERS.includes(role))
@@ -34,13 +33,7 @@ function WorkFilters({ unit, person }: AgendaParams) {
     .sort((a, b) => compareText(a.label, b.label));
   return (
     <>
-      <FilterPill
-        label="Unit"
-        all="All units"
-        options={units}
-        value={unit}
-        onChange={(next) => nav.setParams({ unit: next })}
-      />
+      <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
       <FilterPill
         label="Person"
         all="Everyone"

@@ -17,7 +17,6 @@ import {
   type PreventivePlan,
   type TypedPlan,
 } from '@fmm/core';
-import { useState } from 'react';
 import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -31,11 +30,11 @@ import { Text } from '../../components/ui/Text';
 import { useMachineOptions } from '../../hooks/preventive/usePlanOptions';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
-import { newId } from '../../utils/new-id';
 
 const FIELDS = [
   ...ROUTINE_FIELDS,
@@ -106,13 +105,16 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
   const db = useRecords();
   const { timeZone } = useOrganisation();
   const { save } = useChanges();
-  const [id] = useState(editedId ?? newId);
-  const plan = db.get('preventivePlan', editedId);
-  const [initial] = useState(() => {
-    const stored = plan && { ...plan, lastDoneAt: plan.lastDoneAt && dateIn(plan.lastDoneAt, timeZone) };
-    return formValues(FIELDS, stored ?? { ...BLANK_ROUTINE, targetId: givenTargetId, coversPlanIds: [] }) as Values;
+  const {
+    id,
+    record: plan,
+    initial,
+    missing,
+  } = useRecordForm('preventivePlan', editedId, (stored) => {
+    const dated = stored && { ...stored, lastDoneAt: stored.lastDoneAt && dateIn(stored.lastDoneAt, timeZone) };
+    return formValues(FIELDS, dated ?? { ...BLANK_ROUTINE, targetId: givenTargetId, coversPlanIds: [] }) as Values;
   });
-  if (editedId && !plan) return <NotFound what="Plan" />;
+  if (missing) return <NotFound what="Plan" />;
 
   const targetOf = ({ targetId }: Values): OnMachine => ({
     targetType: db.get('vehicle', targetId) ? 'vehicle' : 'equipment',

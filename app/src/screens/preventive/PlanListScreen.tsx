@@ -14,6 +14,7 @@ import {
 } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
+import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { DUE_TONES, dueBadge, PLAN_ICON } from '../../components/preventive/plan-look';
 import { PauseSheet } from '../../components/preventive/PlanSheets';
 import { ButtonRow } from '../../components/ui/Button';
@@ -24,7 +25,6 @@ import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Action, Optional } from '../../types/look';
 import { optionsFrom } from '../../utils/lists';
@@ -39,7 +39,6 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
   const may = useRoleMay();
   const today = useToday();
   const { perform } = useChanges();
-  const units = useUnitOptions('own');
   const [query, setQuery] = useState('');
   const [pausing, setPausing] = useState<{ ids: string[]; done: () => void }>();
   const { openId, open } = useRecordPane((id) => nav.navigate('Plan', { id }));
@@ -95,13 +94,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
               ]}
             />
             <PillBar>
-              <FilterPill
-                label="Unit"
-                all="All units"
-                options={units}
-                value={unit}
-                onChange={(next) => nav.setParams({ unit: next })}
-              />
+              <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
               {templates.length > 0 && (
                 <FilterPill
                   label="Template"

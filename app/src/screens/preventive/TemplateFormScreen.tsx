@@ -10,7 +10,6 @@ import {
   starterNamed,
   type Routine,
 } from '@fmm/core';
-import { useState } from 'react';
 import { CheckField, ChoiceField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -20,10 +19,10 @@ import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
-import { newId } from '../../utils/new-id';
 
 const FIELDS = [...ROUTINE_FIELDS, 'coversTemplateIds', 'updatePlans'] as const;
 
@@ -36,18 +35,23 @@ export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>) {
   const nav = useNav();
   const db = useRecords();
   const { save } = useChanges();
-  const [id] = useState(editedId ?? newId);
-  const template = db.get('planTemplate', editedId);
   const starter = starterNamed(starterName);
-  const [initial] = useState(
-    () =>
+  const {
+    id,
+    record: template,
+    initial,
+    missing,
+  } = useRecordForm(
+    'planTemplate',
+    editedId,
+    (stored) =>
       formValues(FIELDS, {
         coversTemplateIds: [],
         updatePlans: true,
-        ...(template ?? starter ?? BLANK_ROUTINE),
+        ...(stored ?? starter ?? BLANK_ROUTINE),
       }) as Values,
   );
-  if (editedId && !template) return <NotFound what="Template" />;
+  if (missing) return <NotFound what="Template" />;
   const plans = plansFromTemplate(db, id).length;
   const others = db.all('planTemplate').filter((other) => other.id !== id);
 

@@ -13,8 +13,8 @@ import { useMemo, useState } from 'react';
 import { ChoiceField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { ListFrame } from '../../components/frames/ListFrame';
+import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { progressText } from '../../components/stocktakes/CountProgress';
-import { FilterPill } from '../../components/ui/OptionSheet';
 import { PillBar } from '../../components/ui/Pills';
 import type { RecordRowProps } from '../../components/ui/RecordRow';
 import { Text } from '../../components/ui/Text';
@@ -22,7 +22,7 @@ import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 
 function StartSheet({ onClose }: { onClose: () => void }) {
   const db = useRecords();
@@ -39,7 +39,7 @@ function StartSheet({ onClose }: { onClose: () => void }) {
     <FormSheet
       title="Start a count"
       saveLabel="Start counting"
-      initial={{ unitId: units.length === 1 ? (units[0]?.value ?? null) : null }}
+      initial={{ unitId: onlyUnit(units) }}
       schema={commands['stocktake create'].payload}
       onSave={start}
       onClose={onClose}
@@ -71,7 +71,6 @@ export function StocktakeListScreen() {
   const db = useRecords();
   const nav = useNav();
   const format = useFormat();
-  const units = useUnitOptions('own');
   const [unit, setUnit] = useState<string>();
   const [starting, setStarting] = useState(false);
   const all = db.all('stocktake');
@@ -88,7 +87,7 @@ export function StocktakeListScreen() {
         count={{ count: shown.length, label: 'Shown', icon: 'barcode', tone: 'green' }}
         filters={
           <PillBar>
-            <FilterPill label="Unit" all="All units" options={units} value={unit} onChange={setUnit} />
+            <UnitFilter value={unit} onChange={setUnit} />
           </PillBar>
         }
         onClearFilters={!!unit && (() => setUnit(undefined))}

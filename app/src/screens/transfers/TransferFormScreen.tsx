@@ -11,7 +11,7 @@ import { useDraftKeeper, useTransferDrafts, type TransferDraft } from '../../hoo
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { handedOff } from '../../utils/hand-off';
 import { newId } from '../../utils/new-id';
@@ -51,7 +51,7 @@ function TransferForm({ draft, selected, from, everything }: TransferFormProps) 
   const [initial] = useState(
     () =>
       draft?.values ?? {
-        fromUnitId: from ?? likelySource(db, load.assetIds) ?? (units.length === 1 ? units[0]?.value : null) ?? null,
+        fromUnitId: from ?? likelySource(db, load.assetIds) ?? onlyUnit(units),
         toUnitId: null,
         reason: USUAL_REASON,
         location: null,

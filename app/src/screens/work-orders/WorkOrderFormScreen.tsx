@@ -12,7 +12,6 @@ import {
   type WorkOrder,
 } from '@fmm/core';
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
 import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -25,13 +24,13 @@ import { WarrantyNote } from '../../components/work-orders/WarrantyNote';
 import { useDraftFiles } from '../../hooks/attachments/useDraftFiles';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import { useTargetOptions } from '../../hooks/work-orders/useTargetOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
-import { newId } from '../../utils/new-id';
 
 const FIELDS = [
   'title',
@@ -96,24 +95,27 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
   const draft = useDraftFiles();
   const { timeZone } = useOrganisation();
   const units = useUnitOptions('own');
-  const editing = params.id !== undefined;
-  const [id] = useState(params.id ?? newId);
-  const order = editing ? db.get('workOrder', id) : undefined;
   const driving = db.actor.role === 'driver';
-  const [initial] = useState(() =>
+  const {
+    id,
+    editing,
+    record: order,
+    initial,
+    missing,
+  } = useRecordForm('workOrder', params.id, (stored) =>
     formValues(
       FIELDS,
-      order
-        ? { ...order, description: order.description || null, dueAt: order.dueAt && dateIn(order.dueAt, timeZone) }
+      stored
+        ? { ...stored, description: stored.description || null, dueAt: stored.dueAt && dateIn(stored.dueAt, timeZone) }
         : {
             priority: 'medium',
             targetType: driving ? 'vehicle' : (TARGETS.find((type) => type === params.targetType) ?? 'none'),
             targetId: params.targetId,
-            unitId: units.length === 1 ? units[0]?.value : null,
+            unitId: onlyUnit(units),
           },
     ),
   );
-  if (editing && !order) return <NotFound what="Work order" />;
+  if (missing) return <NotFound what="Work order" />;
 
   const contracts = (isManager(db.actor) ? db.all('contract') : [])
     .filter((contract) => contract.status === 'active' || contract.id === initial.contractId)

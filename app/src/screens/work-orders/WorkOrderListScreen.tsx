@@ -10,13 +10,13 @@ import {
 } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
+import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { Pill, PillBar, Pills } from '../../components/ui/Pills';
 import { orderRow } from '../../components/work-orders/order-row';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
 import { useNow } from '../../hooks/work-orders/useNow';
 import type { ScreenProps } from '../../navigation/routes';
 import { optionsFrom } from '../../utils/lists';
@@ -32,7 +32,6 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   const db = useRecords();
   const may = useRoleMay();
   const now = useNow();
-  const units = useUnitOptions('own');
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('WorkOrder', { id }));
 
@@ -86,13 +85,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
                   onPress={() => nav.setParams({ mine: mine ? undefined : 'yes' })}
                 />
               )}
-              <FilterPill
-                label="Unit"
-                all="All units"
-                options={units}
-                value={unit}
-                onChange={(next) => nav.setParams({ unit: next })}
-              />
+              <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
               <FilterPill<string>
                 label="Priority"
                 all="Any priority"
