@@ -36,7 +36,10 @@ export type NewAsset = Pick<Asset, 'tag' | 'name' | 'unitId'> &
 
 /** Every asset starts here, whichever command registers it. */
 export function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
+  const { tag, tagKey } = claimTag(ctx, id, fields.tag);
   const asset = ctx.create('asset', id, {
+    tag,
+    tagKey,
     name: fields.name.trim(),
     category: fields.category ?? null,
     unitId: fields.unitId,
@@ -51,7 +54,6 @@ export function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset
     transferId: null,
     transitToUnitId: null,
     loan: null,
-    ...claimTag(ctx, id, fields.tag),
   });
   ctx.needOwnUnit(fields.unitId);
   return asset;

@@ -80,7 +80,7 @@ export class UnitFinder {
     for (const row of list.rows) {
       const planned = planRow(row);
       if (typeof planned === 'string') problems.push({ ...row, reason: planned });
-      else rows.push({ ...row, ...planned });
+      else rows.push({ row: row.row, cells: row.cells, ...planned });
     }
     const units = [...this.unknown.values()];
     const whichUnit = { option: 'defaultUnitId', message: 'The file names no unit. Which unit are these in?' } as const;

@@ -59,7 +59,7 @@ export function planAssetImport(planning: Planning): ImportPlan {
     const status = statusCalled(cells.status);
     const disposed = status === 'disposed';
     const intents: Intent[] = [
-      ['asset create', id, { ...detailsIn(cells), tag, name, unitId: unit.id, status: disposed ? undefined : status }],
+      ['asset create', id, { tag, unitId: unit.id, status: disposed ? undefined : status, ...detailsIn(cells), name }],
       ...(disposed ? statusChange(id, 'in_use', status) : []),
     ];
     const change = `${disposed ? 'New and disposed of' : 'New'} in ${cells.unit ?? unitName(db, unit.id)}`;

@@ -11,8 +11,8 @@ const calendarDate = (day: Date): CalendarDate => day.toISOString().slice(0, 10)
 
 export function isCalendarDate(text: string): boolean {
   if (!/^(1[89]|2[01])\d\d-\d\d-\d\d$/.test(text)) return false;
-  const day = midnight(text);
-  return !Number.isNaN(day.getTime()) && calendarDate(day) === text;
+  // An impossible day either fails to parse or rolls over into the next month.
+  return midnight(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function isInstant(text: string): boolean {

@@ -18,7 +18,7 @@ import { badRequest, forbidden, HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { LoadingSource } from '../storage/loading-source';
 import { opsFor } from '../sync/apply-ops';
-import { COULD_NOT_APPLY, type DatedOp } from '../sync/run-batch';
+import type { DatedOp } from '../sync/run-batch';
 import { writeTo, type Writer } from '../sync/writer';
 
 const ROWS_AT_A_TIME = 2000;
@@ -49,10 +49,15 @@ function rehearse(source: Source, actor: Actor, groups: readonly DatedOp[][]): (
   });
 }
 
-async function store(writer: Writer, actor: Actor, ops: DatedOp[]): Promise<void> {
+/** Gives the reason for each op that is refused. */
+async function apply(writer: Writer, actor: Actor, ops: DatedOp[]): Promise<(string | undefined)[]> {
   ops.forEach(({ op }, place) => (op.opId = String(place)));
-  const refused = (await writer.apply(actor, ops)).find(({ result }) => result !== 'applied');
-  if (refused) throw new HttpError(422, 'refused', `Nothing was imported: ${refused.reason ?? COULD_NOT_APPLY}`);
+  return (await writer.apply(actor, ops)).map(({ reason }) => reason);
+}
+
+async function store(writer: Writer, actor: Actor, ops: DatedOp[]): Promise<void> {
+  const reason = (await apply(writer, actor, ops)).find(Boolean);
+  if (reason) throw new HttpError(422, 'refused', `Nothing was imported: ${reason}`);
 }
 
 async function carryOut(services: Services, job: ImportJob, writer?: Writer): Promise<ImportReport> {
@@ -81,13 +86,17 @@ async function carryOut(services: Services, job: ImportJob, writer?: Writer): Pr
   if (storing) await store(storing, actor, unitOps);
   for (const chunk of inChunks(rows, ROWS_AT_A_TIME)) {
     const groups = chunk.map(({ intents }) => opsFor(intents, now));
-    const [, ...refusals] = await read((source) => rehearse(source, actor, [storing ? [] : unitOps, ...groups]));
+    // A row of one op is all or nothing by itself, so only rows of several need a rehearsal before they are stored.
+    const direct = storing && groups.every((ops) => ops.length === 1);
+    const refusals = direct
+      ? await apply(storing, actor, groups.flat())
+      : (await read((source) => rehearse(source, actor, [storing ? [] : unitOps, ...groups]))).slice(1);
     chunk.forEach(({ row, cells, outcome, label, change }, at) => {
       const reason = refusals[at];
       if (reason) report.problems.push({ row, reason, cells });
       else if (++report[outcome] <= EXAMPLES_OF_EACH && change) report.examples.push({ row, outcome, label, change });
     });
-    if (storing) await store(storing, actor, groups.filter((_, at) => !refusals[at]).flat());
+    if (storing && !direct) await store(storing, actor, groups.filter((_, at) => !refusals[at]).flat());
     await letOthersIn();
   }
   report.problems.sort((a, b) => a.row - b.row);
