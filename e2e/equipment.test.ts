@@ -125,7 +125,6 @@ test('offline, a technician works through every kind of step; a failure leaves o
   await person.sees('4 of 5 answered · 1 failed');
 
   await person.tap('Finish');
-  await person.tap('Finish order');
   await person.sees(/Answer the required step "Isolate the power" first/);
   await person.tap('Close');
   await person.tap('Isolate the power');

@@ -53,3 +53,9 @@ export function voidReading(ctx: Context, meter: Meter, id: string): void {
   ctx.remove(READING_ENTITIES[meter.targetType], id);
   showLatest(ctx, meter);
 }
+
+export function voidedValues(ctx: Context, { targetType, targetId }: Meter): number[] {
+  const [parent, value] = targetType === 'vehicle' ? ['vehicleId', 'km'] : ['equipmentId', 'hours'];
+  const readings = ctx.source.find(READING_ENTITIES[targetType], parent, targetId);
+  return readings.filter(({ deletedAt }) => deletedAt).map((reading) => Number(reading[value]));
+}

@@ -6,7 +6,7 @@ import type { AnyRecord, Fields } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 import { dateIn, endOfDay } from '../values/zones';
 import type { WorkOrder } from '../work-orders/model';
-import { isUnfinished, openOrder } from '../work-orders/order-writes';
+import { isUnfinished, openOrder, setOrderStatus } from '../work-orders/order-writes';
 import type { PlanOccurrence, PreventivePlan } from './model';
 import { coveringPlan, currentOrderId, openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
 import { firstWorkingDay, lastDayOnTime, laterDate } from './plan-calendar';
@@ -121,6 +121,17 @@ export function markWithdrawn(ctx: Context, occurrenceId: string, reason: string
 export function withdrawOrder(ctx: Context, order: WorkOrder, reason: string): void {
   markWithdrawn(ctx, order.id, reason);
   ctx.remove('workOrder', order.id);
+}
+
+/** Stops the plan and cancels its order, which doesn't count against compliance. */
+export function stopPlan(ctx: Context, plan: PreventivePlan, reason: string): void {
+  const order = openOrderOf(ctx, plan);
+  // A cancelled order keeps its id, so a plan that is started again needs a new occurrence.
+  const occurrence = plan.occurrence + (order ? 1 : 0);
+  ctx.update('preventivePlan', plan.id, { active: false, opensOn: null, postponedTo: null, occurrence });
+  if (!order) return;
+  markWithdrawn(ctx, order.id, reason);
+  if (isUnfinished(order)) setOrderStatus(ctx, order, 'cancelled', { reason });
 }
 
 /** Gives true if the order stays open, with its dates brought into line with the plan's. */

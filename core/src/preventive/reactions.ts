@@ -2,12 +2,13 @@ import { reaction, type Reaction } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import type { WorkOrder } from '../work-orders/model';
-import { isUnfinished, setOrderStatus } from '../work-orders/order-writes';
+import { isUnfinished } from '../work-orders/order-writes';
 import type { PlanOccurrence, PreventivePlan } from './model';
-import { occurrenceOfOrder, openOrderOf, plansOn } from './occurrences';
+import { occurrenceOfOrder, plansOn } from './occurrences';
 import { dueMeterOf, meterOf, type Machine } from './plan-meter';
-import { markWithdrawn, reviewMachine, reviewPlan } from './plan-orders';
+import { reviewMachine, reviewPlan, stopPlan } from './plan-orders';
 import { isLatest, settleAsSkipped, settleByOrder, unsettle } from './settle';
+import { dropVoidedReading } from './voided-readings';
 
 function reasonForCancelling(ctx: Context, order: WorkOrder): string {
   const step = ctx.writes.find(
@@ -45,15 +46,7 @@ const planFollowsOrder = reaction('workOrder', (ctx, written, before) => {
 });
 
 function stopPlans(ctx: Context, targetId: string, reason: string): void {
-  for (const plan of plansOn(ctx, targetId)) {
-    const order = openOrderOf(ctx, plan);
-    // A cancelled order keeps its id, so a plan that is started again needs a new occurrence.
-    const occurrence = plan.occurrence + (order ? 1 : 0);
-    ctx.update('preventivePlan', plan.id, { active: false, opensOn: null, postponedTo: null, occurrence });
-    if (!order) continue;
-    markWithdrawn(ctx, order.id, reason);
-    if (isUnfinished(order)) setOrderStatus(ctx, order, 'cancelled', { reason });
-  }
+  for (const plan of plansOn(ctx, targetId)) stopPlan(ctx, plan, reason);
 }
 
 function followMachine(ctx: Context, machine: Machine, before: Machine | undefined): void {
@@ -62,7 +55,7 @@ function followMachine(ctx: Context, machine: Machine, before: Machine | undefin
   if (meterOf(machine) === meterOf(before)) return;
   const correction = meterOf(machine) < meterOf(before) ? 'The reading that opened it was voided' : undefined;
   for (const plan of correction ? plansOn(ctx, machine.id) : []) {
-    if (dueMeterOf(plan) !== null) reviewPlan(ctx, plan, correction);
+    if (dueMeterOf(plan) !== null) reviewPlan(ctx, dropVoidedReading(ctx, plan, meterOf(machine)), correction);
   }
   reviewMachine(ctx, machine.id);
 }

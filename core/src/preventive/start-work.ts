@@ -3,8 +3,9 @@ import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import { canSee } from '../records/scope';
 import type { SourceReader } from '../records/reader';
 import type { Actor } from '../records/types';
+import type { WorkOrder } from '../work-orders/model';
 import type { PreventivePlan } from './model';
-import { currentOrderId, openOrderOf } from './occurrences';
+import { currentOrderId, occurrenceOfOrder, openOrderOf } from './occurrences';
 
 /** Who has the plan's current work, or will have it when its order opens. */
 export function assigneeOfWork(db: SourceReader, plan: PreventivePlan): string | null {
@@ -13,6 +14,12 @@ export function assigneeOfWork(db: SourceReader, plan: PreventivePlan): string |
   const user = db.get('user', plan.assigneeId);
   const able = user?.active && MAINTAINERS.includes(user.role) && canSee(db.source, user, 'preventivePlan', plan);
   return able ? user.id : null;
+}
+
+/** Goes before taking or starting an order. It brings back a plan's order that was withdrawn while the device was offline. */
+export function opsToRevive(db: SourceReader, order: WorkOrder): Intent[] {
+  const line = occurrenceOfOrder(db, order);
+  return line ? [['preventivePlan open', line.planId, { occurrence: line.occurrence }]] : [];
 }
 
 /**

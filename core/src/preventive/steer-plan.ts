@@ -5,6 +5,7 @@ import { MAINTAINERS, MANAGERS, SERVER_ONLY } from '../organisation/model';
 import { longDate } from '../values/dates';
 import * as field from '../values/fields';
 import { setOrderStatus } from '../work-orders/order-writes';
+import { openForEarlierWork } from './late-opening';
 import type { PreventivePlan } from './model';
 import { openOccurrenceOf, openOrderOf, planOrderId } from './occurrences';
 import { openPlanOrder, putOrder, reviewMachine, reviewPlan } from './plan-orders';
@@ -26,6 +27,8 @@ export const openPlan = command({
   roles: MAINTAINERS,
   payload: field.shape({ occurrence: occurrenceField.required() }),
   run(ctx, id, { occurrence }) {
+    const stored = ctx.get('preventivePlan', id);
+    if (stored?.occurrence === occurrence && openForEarlierWork(ctx, stored)) return;
     const plan = ctx.need('preventivePlan', id);
     const line = ctx.get('planOccurrence', planOrderId(id, occurrence));
     if (occurrence >= plan.occurrence || !line) openPlanOrder(ctx, needPlanAt(ctx, id, occurrence));

@@ -1,4 +1,13 @@
-import { commands, counted, field, hasEvidence, type Intent, type Reader, type WorkOrder } from '@fmm/core';
+import {
+  checklistObstacle,
+  commands,
+  counted,
+  field,
+  hasEvidence,
+  type Intent,
+  type Reader,
+  type WorkOrder,
+} from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
@@ -8,6 +17,7 @@ import { newId } from '../../utils/new-id';
 import { Attachments } from '../attachments/Attachments';
 import { DateField, NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { Callout } from '../ui/Callout';
 
 interface Finishing {
   note: string | null;
@@ -41,6 +51,7 @@ export function FinishSheet({ order, onClose }: { order: WorkOrder; onClose: () 
   const today = useToday();
   const [initial] = useState<Finishing>({ note: null, doneAt: today, reading: null });
   const meter = meterOf(db, order);
+  const obstacle = checklistObstacle(db, order);
 
   const finish = async ({ note, doneAt, reading }: Finishing) => {
     const comment: Intent[] = note?.trim() ? [['comment create', newId(), { workOrderId: order.id, text: note }]] : [];
@@ -62,6 +73,7 @@ export function FinishSheet({ order, onClose }: { order: WorkOrder; onClose: () 
       onSave={finish}
       onClose={onClose}
     >
+      {obstacle && <Callout tone="amber">{obstacle}</Callout>}
       <TextField
         name="note"
         label="Note"

@@ -1,4 +1,12 @@
-import { isManager, mayReassign, movesFor, type OrderMove, type OrderStatus, type WorkOrder } from '@fmm/core';
+import {
+  isManager,
+  mayReassign,
+  movesFor,
+  opsToRevive,
+  type OrderMove,
+  type OrderStatus,
+  type WorkOrder,
+} from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback, type TextQuestion } from '../../context/FeedbackContext';
 import type { Action } from '../../types/look';
@@ -29,13 +37,17 @@ function cancelQuestion({ type }: WorkOrder): TextQuestion {
 
 /** The buttons that this person's role and the order's status allow, and the sheet that one has opened. */
 export function useOrderActions(order: WorkOrder) {
-  const { actor } = useRecords();
+  const db = useRecords();
+  const { actor } = db;
   const { perform } = useChanges();
   const { ask } = useFeedback();
   const [sheet, setSheet] = useState<'assign' | 'finish'>();
   const { id, status: from } = order;
 
-  const move = (to: OrderStatus, done: string, reason?: string) => perform(done, ['workOrder status', id, { from, to, reason }]);
+  const move = (to: OrderStatus, done: string, reason?: string) =>
+    perform(done, ['workOrder status', id, { from, to, reason }]);
+  const start = () =>
+    perform('Job started', ...opsToRevive(db, order), ['workOrder status', id, { from, to: 'in_progress' }]);
   const askThenMove = async (question: TextQuestion, to: OrderStatus, done: string) => {
     const reason = await ask(question);
     if (reason !== null) await move(to, done, reason);
@@ -43,7 +55,10 @@ export function useOrderActions(order: WorkOrder) {
   const assign = (assigneeId: string) =>
     perform(
       'Order assigned',
-      from === 'open' ? ['workOrder status', id, { from, to: 'assigned', assigneeId }] : ['workOrder reassign', id, { assigneeId }],
+      ...(assigneeId === actor.id ? opsToRevive(db, order) : []),
+      from === 'open'
+        ? ['workOrder status', id, { from, to: 'assigned', assigneeId }]
+        : ['workOrder reassign', id, { assigneeId }],
     );
   const handOver: Action = isManager(actor)
     ? { label: order.assigneeId ? 'Reassign' : 'Assign', icon: 'person-add', onPress: () => setSheet('assign') }
@@ -51,11 +66,20 @@ export function useOrderActions(order: WorkOrder) {
 
   const buttons: Record<OrderMove, Action> = {
     assign: { ...handOver, kind: 'primary' },
-    start: { label: 'Start', icon: 'play', kind: 'primary', onPress: () => move('in_progress', 'Job started') },
+    start: { label: 'Start', icon: 'play', kind: 'primary', onPress: start },
     pause: { label: 'Pause', icon: 'pause', onPress: () => askThenMove(PAUSE, 'waiting', 'Job paused') },
     resume: { label: 'Resume', icon: 'play', kind: 'primary', onPress: () => move('in_progress', 'Job resumed') },
-    finish: { label: 'Finish', icon: 'checkmark', kind: from === 'waiting' ? 'secondary' : 'primary', onPress: () => setSheet('finish') },
-    cancel: { label: 'Cancel order', kind: 'danger', onPress: () => askThenMove(cancelQuestion(order), 'cancelled', 'Cancelled') },
+    finish: {
+      label: 'Finish',
+      icon: 'checkmark',
+      kind: from === 'waiting' ? 'secondary' : 'primary',
+      onPress: () => setSheet('finish'),
+    },
+    cancel: {
+      label: 'Cancel order',
+      kind: 'danger',
+      onPress: () => askThenMove(cancelQuestion(order), 'cancelled', 'Cancelled'),
+    },
     reopen: { label: 'Reopen', icon: 'refresh', onPress: () => askThenMove(REOPEN, 'in_progress', 'Order reopened') },
   };
   const moves = movesFor(actor, order);
