@@ -2,10 +2,11 @@ import type { Intent } from '../commands/make-op';
 import type { Device, Saved } from '../sync/device/device';
 import { TransportError } from '../sync/device/ports';
 import { isStuck, MAX_TRIES, type QueuedOp } from '../sync/device/queued-op';
+import { DAY_MS } from '../values/dates';
 import type { FileParent, FileStore, HeldFile, NewFile, Upload } from './held-files';
 
 // Files that were sent stay a while: they show offline, and a restored server needs them again.
-const KEPT_MS = 30 * 24 * 60 * 60 * 1000;
+const KEPT_MS = 30 * DAY_MS;
 const KEPT_BYTES = 100 * 1024 * 1024;
 // A save that has taken this long was cut short, and the server knows whether its op was stored.
 const LONGEST_SAVE_MS = 60_000;

@@ -13,6 +13,8 @@ export const compareText = (a: string, b: string): number => collator.compare(a,
 export const compareKeys = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 export const byName = (a: { name: string }, b: { name: string }): number => compareText(a.name, b.name);
+export const byLabel = (a: { label: string }, b: { label: string }): number => compareText(a.label, b.label);
+export const byTitle = (a: { title: string }, b: { title: string }): number => compareText(a.title, b.title);
 
 const wholeNumbers = new Intl.NumberFormat('en');
 

@@ -1,4 +1,4 @@
-import { ASSET_STATUS_NAMES, commands, MANAGERS, type Asset, type AssetStatus } from '@fmm/core';
+import { ASSET_STATUS_NAMES, commands, isManager, type Asset, type AssetStatus } from '@fmm/core';
 import { useChanges } from '../../hooks/useChanges';
 import { useMe } from '../../hooks/useRecords';
 import { optionsFrom } from '../../utils/lists';
@@ -12,7 +12,7 @@ const DISPOSAL_REASONS = ['Beyond repair', 'Obsolete', 'Sold', 'Donated', 'Lost 
 
 function StatusChoice({ current }: { current: AssetStatus }) {
   const { value, onChange } = useFormField<AssetStatus>('to');
-  const mayDispose = MANAGERS.includes(useMe().role);
+  const mayDispose = isManager(useMe());
   const options = optionsFrom(ASSET_STATUS_NAMES).filter((option) => mayDispose || option.value !== 'disposed');
   return (
     <Stack gap="xs" role="radiogroup" aria-label="Status">

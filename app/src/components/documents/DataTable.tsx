@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useOrganisation } from '../../hooks/useRecords';
 import { space, themedStyles } from '../../theme';
-import { Button } from '../ui/Button';
+import { ShowMore } from '../ui/ShortList';
 import { Text } from '../ui/Text';
 
 const ROWS_AT_FIRST = 30;
@@ -49,13 +49,7 @@ export function DataTable({
           {totals && line(totals, 'totals', true)}
         </View>
       </ScrollView>
-      {rows.length > shown && (
-        <Button
-          kind="quiet"
-          label={`Show more (${(rows.length - shown).toLocaleString()} left)`}
-          onPress={() => setShown(shown + 200)}
-        />
-      )}
+      <ShowMore left={rows.length - shown} onPress={() => setShown(shown + 200)} />
     </View>
   );
 }

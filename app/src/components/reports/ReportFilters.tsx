@@ -1,4 +1,4 @@
-import { byName, compareText, type PeriodPreset, type ReportFilter, type ReportType } from '@fmm/core';
+import { byLabel, byName, type PeriodPreset, type ReportFilter, type ReportType } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { useWidthClass } from '../../theme';
 import { UnitFilter } from '../organisation/UnitFilter';
@@ -24,7 +24,7 @@ export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onC
     .all('user')
     .filter((user) => user.joinedAt !== null)
     .map(({ id, displayName }) => ({ value: id, label: displayName }))
-    .sort((a, b) => compareText(a.label, b.label));
+    .sort(byLabel);
   const chosen = presets.find(({ from, to }) => from === filter.from && to === filter.to);
   return (
     <>

@@ -3,6 +3,11 @@ import { Button } from './Button';
 
 const MORE_AT_A_TIME = 100;
 
+export function ShowMore({ left, onPress }: { left: number; onPress: () => void }) {
+  if (left <= 0) return null;
+  return <Button kind="quiet" label={`Show more (${left.toLocaleString()} left)`} onPress={onPress} />;
+}
+
 interface ShortListProps<Item> {
   items: readonly Item[];
   /** How many show before the person asks for more. */
@@ -13,17 +18,10 @@ interface ShortListProps<Item> {
 /** The top of a list that may be long, inside a page that already scrolls. */
 export function ShortList<Item>({ items, first = 10, children }: ShortListProps<Item>) {
   const [shown, setShown] = useState(first);
-  const left = items.length - shown;
   return (
     <>
       {items.slice(0, shown).map(children)}
-      {left > 0 && (
-        <Button
-          kind="quiet"
-          label={`Show more (${left.toLocaleString()} left)`}
-          onPress={() => setShown(shown + MORE_AT_A_TIME)}
-        />
-      )}
+      <ShowMore left={items.length - shown} onPress={() => setShown(shown + MORE_AT_A_TIME)} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import {
-  compareText,
+  byLabel,
   isRetired,
   machineName,
   MAINTAINERS,
@@ -13,8 +13,6 @@ import { useMemo } from 'react';
 import type { Option } from '../../types/look';
 import { dotted } from '../../utils/lists';
 import { useRecords } from '../useRecords';
-
-const byLabel = (a: Option, b: Option): number => compareText(a.label, b.label);
 
 /** The machines that can be given a plan: those of one kind, or of both. */
 export function useMachineOptions(kind?: PlanTarget): Option[] {

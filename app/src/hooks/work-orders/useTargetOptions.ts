@@ -1,4 +1,4 @@
-import { compareText, recordLabel, unitName, type Records, type Target } from '@fmm/core';
+import { byLabel, recordLabel, unitName, type Records, type Target } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import type { Option } from '../../types/look';
 import { useRecords } from '../useRecords';
@@ -13,8 +13,12 @@ export function useTargetOptions(type: Target): Option[] {
       db
         .all(type)
         .filter((target) => !isDisposed(target))
-        .map((target) => ({ value: target.id, label: recordLabel(db, type, target.id) ?? '', detail: unitName(db, target.unitId) }))
-        .sort((a, b) => compareText(a.label, b.label)),
+        .map((target) => ({
+          value: target.id,
+          label: recordLabel(db, type, target.id) ?? '',
+          detail: unitName(db, target.unitId),
+        }))
+        .sort(byLabel),
     [db, type],
   );
 }

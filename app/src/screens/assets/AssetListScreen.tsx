@@ -1,4 +1,4 @@
-import { MANAGERS, registerTable, unitName } from '@fmm/core';
+import { isManager, registerTable, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { RegisterFilterBar } from '../../components/assets/RegisterFilterBar';
@@ -31,7 +31,7 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
 
   const add = may('asset create') && { label: 'Add asset', onPress: () => nav.navigate('AssetForm') };
   const importTool =
-    MANAGERS.includes(db.actor.role) &&
+    isManager(db.actor) &&
     ({
       label: 'Import',
       icon: 'cloud-upload-outline',

@@ -41,13 +41,7 @@ export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
   const db = useRecords();
   const { save } = useChanges();
   const units = useUnitOptions('own');
-  const {
-    id,
-    editing,
-    record: equipment,
-    initial,
-    missing,
-  } = useRecordForm('equipment', route.params?.id, (stored) =>
+  const { id, editing, initial, missing } = useRecordForm('equipment', route.params?.id, (stored) =>
     formValues(FIELDS, stored ?? { unitId: onlyUnit(units) }),
   );
   if (missing) return <NotFound what="Equipment" />;

@@ -1,8 +1,8 @@
 import {
   countBy,
   equipmentByName,
+  isManager,
   isRetired,
-  MANAGERS,
   meterText,
   searchEquipment,
   unitName,
@@ -113,7 +113,7 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
       }}
       tools={[
         { label: 'Scan', icon: 'scan', onPress: () => nav.navigate('Scan') },
-        MANAGERS.includes(db.actor.role) && {
+        isManager(db.actor) && {
           label: 'Import',
           icon: 'cloud-upload-outline',
           onPress: () => nav.navigate('Import', { kind: 'equipment' }),

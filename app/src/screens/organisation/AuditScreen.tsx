@@ -1,4 +1,4 @@
-import { compareText, ENTITIES, entityTitle, rulesOf, SYSTEM_USER_ID, userName, type AuditEntry } from '@fmm/core';
+import { byLabel, ENTITIES, entityTitle, rulesOf, SYSTEM_USER_ID, userName, type AuditEntry } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import {
@@ -21,8 +21,6 @@ import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Option } from '../../types/look';
-
-const byLabel = (a: Option, b: Option): number => compareText(a.label, b.label);
 
 const KINDS: Option[] = ENTITIES.filter((entity) => !rulesOf(entity).historyOnly)
   .map((entity) => ({ value: entity, label: entityTitle(entity) }))

@@ -22,19 +22,16 @@ export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
   const nav = useNav();
   const { save } = useChanges();
   const units = useUnitOptions('all');
-  const {
-    id,
-    editing,
-    record: user,
-    initial,
-    missing,
-  } = useRecordForm('user', route.params?.id, (stored): Record<string, unknown> =>
-    stored
-      ? formValues(ACCESS, stored)
-      : formValues([...ACCESS, 'email'], {
-          role: 'technician',
-          unitIds: units.length === 1 ? units.map(({ value }) => value) : [],
-        }),
+  const { id, editing, initial, missing } = useRecordForm(
+    'user',
+    route.params?.id,
+    (stored): Record<string, unknown> =>
+      stored
+        ? formValues(ACCESS, stored)
+        : formValues([...ACCESS, 'email'], {
+            role: 'technician',
+            unitIds: units.length === 1 ? units.map(({ value }) => value) : [],
+          }),
   );
   if (missing) return <NotFound what="User" />;
 

@@ -1,4 +1,4 @@
-import { AGENDA_GROUP_NAMES, compareText, longDate, MAINTAINERS, NOBODY, type Job } from '@fmm/core';
+import { AGENDA_GROUP_NAMES, byLabel, longDate, MAINTAINERS, NOBODY, type Job } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
@@ -30,7 +30,7 @@ function WorkFilters({ unit, person }: AgendaParams) {
     .all('user')
     .filter(({ role, active }) => active && MAINTAINERS.includes(role))
     .map(({ id, displayName }) => ({ value: id, label: displayName }))
-    .sort((a, b) => compareText(a.label, b.label));
+    .sort(byLabel);
   return (
     <>
       <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />

@@ -1,7 +1,7 @@
 import {
   addIntervals,
+  byTitle,
   commands,
-  compareText,
   counted,
   daysBetween,
   hasDateInterval,
@@ -71,7 +71,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
     assigneeId: null,
     contractId: null,
   });
-  const own = [...db.all('planTemplate')].sort((a, b) => compareText(a.title, b.title));
+  const own = [...db.all('planTemplate')].sort(byTitle);
   const templates = [
     ...own.map((each) => ({ value: each.id, label: each.title, detail: intervalText(each) })),
     ...Object.entries(STARTER_TEMPLATES)

@@ -1,5 +1,5 @@
 import {
-  compareText,
+  byLabel,
   countBy,
   counted,
   DUE_STATE_NAMES,
@@ -55,7 +55,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
   const templates = db
     .all('planTemplate')
     .map(({ id, title }) => ({ value: id, label: title }))
-    .sort((a, b) => compareText(a.label, b.label));
+    .sort(byLabel);
 
   const add = may('preventivePlan create') && { label: 'Add plan', onPress: () => nav.navigate('PlanForm') };
   const clear = () => {

@@ -1,5 +1,5 @@
 import {
-  compareText,
+  byTitle,
   counted,
   intervalText,
   plansFromTemplate,
@@ -26,7 +26,7 @@ export function TemplateListScreen() {
   const mayAdd = useRoleMay()('planTemplate create');
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Template', { id }));
-  const own = [...db.all('planTemplate')].sort((a, b) => compareText(a.title, b.title));
+  const own = [...db.all('planTemplate')].sort(byTitle);
   const starters = STARTERS.filter(({ title }) => mayAdd && !own.some((each) => each.title === title));
 
   return (
