@@ -1,8 +1,8 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { addressWhenReady } from '../../server/src/testing/server-address';
 
 const script = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
@@ -21,13 +21,7 @@ export async function serveBuilt(settings: Record<string, string>): Promise<Buil
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
-  const url = await new Promise<string>((found, failed) => {
-    createInterface(child.stdout).on('line', (line) => {
-      const address = /running at (\S+)/.exec(line)?.[1];
-      if (address) found(address);
-    });
-    void exited.then(() => failed(new Error('The server stopped before it was ready')));
-  });
+  const url = await addressWhenReady(child);
   return {
     url,
     pid: child.pid,

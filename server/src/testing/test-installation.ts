@@ -11,6 +11,7 @@ import { readSettings, type Settings } from '../settings';
 import { standInIdentify } from '../stand-in/stand-in';
 import { startServer, type RunningServer } from '../start-server';
 import type { Connection } from '../storage/database';
+import { addressWhenReady } from './server-address';
 import { newDatabase, suitePostgres } from './test-postgres';
 
 export interface ServerProcess {
@@ -65,13 +66,7 @@ export class TestInstallation {
     const exited = once(child, 'exit').then(([code]) => code as number | null);
     const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited);
     onTestFinished(async () => void (await stop('SIGKILL')));
-    const url = await new Promise<string>((ready, failed) => {
-      child.stdout.on('data', (text: Buffer) => {
-        const address = /running at (\S+)/.exec(String(text))?.[1];
-        if (address) ready(address);
-      });
-      void exited.then(() => failed(new Error('The server stopped before it was ready')));
-    });
+    const url = await addressWhenReady(child);
     return { url, stop };
   }
 
