@@ -8,7 +8,7 @@ const SCREENSHOTS = fileURLToPath(new URL('../screenshots', import.meta.url));
 
 const PATIENCE_MS = 30_000;
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1440, height: 900 };
 
 /** `camera` is a Y4M video that the browser shows in place of a camera. */

@@ -4,7 +4,7 @@ import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { launchBrowser, Person, WEB_ROOT } from './browser';
 
 export { foundTestTown, newId, TestClient } from '@fmm/server/testing';
-export { DESKTOP, PHONE, Person } from './browser';
+export { DESKTOP, Person } from './browser';
 
 /** Opens the app for someone who is already signed in, as a browser that remembers its session would. */
 export async function visitAs(

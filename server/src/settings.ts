@@ -37,7 +37,7 @@ export interface Settings {
   sentryDsn?: string;
 }
 
-export const userFolders = envPaths('facility-maintenance', { suffix: '' });
+const userFolders = envPaths('facility-maintenance', { suffix: '' });
 
 function readTileUrl(address: string | undefined): string | undefined {
   if (!address) return undefined;

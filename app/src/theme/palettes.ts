@@ -1,6 +1,6 @@
 export type Tone = 'blue' | 'green' | 'amber' | 'violet' | 'red' | 'grey';
 
-export interface ToneColours {
+interface ToneColours {
   /** For icons and bars. */
   accent: string;
   tint: string;

@@ -1,7 +1,7 @@
 import type { Tone } from '../theme';
 import type { Action, IconName, Optional } from './look';
 
-export interface HomeLink {
+interface HomeLink {
   label: string;
   icon: IconName;
   tone: Tone;

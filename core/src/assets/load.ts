@@ -5,7 +5,7 @@ import type { Asset, Transfer } from './model';
 import { transferObstacle, type TransferEnds } from './send-transfer';
 import { LINE_STATE_NAMES, trackedLines } from './transfers';
 
-export interface ScanResult {
+interface ScanResult {
   /** The asset's tag and name, or the code itself if no asset has it. */
   label: string;
   verdict: 'added' | 'repeat' | 'refused';

@@ -109,13 +109,13 @@ export interface Transfer extends Stamped {
 }
 
 /** A tag that an asset once had. No other asset may take it. */
-export interface FormerTag extends Stamped {
+interface FormerTag extends Stamped {
   assetId: string;
   tagKey: string;
 }
 
 /** Tells someone that their move was overtaken by a later one, made without knowing of theirs. */
-export interface MoveNotice extends Stamped {
+interface MoveNotice extends Stamped {
   userId: string;
   assetId: string;
   label: string;

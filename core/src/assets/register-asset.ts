@@ -19,7 +19,7 @@ const assetFields = {
 };
 
 /** Deleted assets and former tags count too, because a tag is never reused. */
-export function isTagTaken(ctx: Pick<Context, 'source'>, tag: string, byOtherThan?: string): boolean {
+function isTagTaken(ctx: Pick<Context, 'source'>, tag: string, byOtherThan?: string): boolean {
   const tagKey = tagKeyOf(tag);
   const holders = ctx.source.find('asset', 'tagKey', tagKey);
   const formerHolders = ctx.source.find('formerTag', 'tagKey', tagKey);
@@ -31,11 +31,11 @@ function claimTag(ctx: Context, assetId: string, tag: string): { tag: string; ta
   return { tag: tag.trim(), tagKey: tagKeyOf(tag) };
 }
 
-export type NewAsset = Pick<Asset, 'tag' | 'name' | 'unitId'> &
+type NewAsset = Pick<Asset, 'tag' | 'name' | 'unitId'> &
   Partial<Pick<Asset, 'category' | 'location' | 'serial' | 'status' | 'acquiredAt' | 'valueCents'>>;
 
 /** Every asset starts here, whichever command registers it. */
-export function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
+function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
   const { tag, tagKey } = claimTag(ctx, id, fields.tag);
   const asset = ctx.create('asset', id, {
     tag,

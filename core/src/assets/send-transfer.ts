@@ -11,7 +11,7 @@ import type { Asset, LeftOutLine } from './model';
 import { hasLeftOwnUnit, isOvertaken, moveFields } from './move-asset';
 import { checkReturnDate, moveObstacle, writeMove } from './perform-move';
 
-export const MAX_TRANSFER_ASSETS = 10_000;
+const MAX_TRANSFER_ASSETS = 10_000;
 
 export const transferAssetIds = field.ids('Assets', MAX_TRANSFER_ASSETS).min(1, 'Choose at least one asset').required();
 

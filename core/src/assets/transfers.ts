@@ -8,7 +8,7 @@ import { dateIn } from '../values/zones';
 import type { Transfer, TransferAnswer, TransferLine, TransitOutcome } from './model';
 
 /** A transfer that is still in transit after this many days is late. */
-export const DAYS_TO_ARRIVE = 7;
+const DAYS_TO_ARRIVE = 7;
 
 export type LineState = TransitOutcome | 'in_transit' | 'moved';
 

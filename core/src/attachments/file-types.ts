@@ -1,6 +1,6 @@
 export const MOST_ATTACHMENTS = 20;
 export const LARGEST_FILE_BYTES = 25 * 1024 * 1024;
-export const LONGEST_IMAGE_SIDE = 1600;
+const LONGEST_IMAGE_SIDE = 1600;
 export const JPEG_QUALITY = 0.7;
 
 /** SVG is left out on purpose: it can carry scripts. */
@@ -33,7 +33,7 @@ export const TOO_MANY_FILES = `A record can have at most ${MOST_ATTACHMENTS} att
 export const isFileMime = (mime: string | undefined): mime is FileMime => FILE_MIMES.includes(mime as FileMime);
 export const isImage = (mime: string): boolean => mime.startsWith('image/');
 export const isPdf = (mime: string): boolean => mime === 'application/pdf';
-export const endingOf = (mime: FileMime): string => ENDINGS[mime][0];
+const endingOf = (mime: FileMime): string => ENDINGS[mime][0];
 
 const ENDING = /\.([a-z][a-z0-9]{1,4})$/i;
 

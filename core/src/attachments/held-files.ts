@@ -42,7 +42,7 @@ export interface UploadReply {
 /** The code of the server's answer to bytes for an attachment that was deleted, or never made. */
 export const ATTACHMENT_GONE = 'attachment_gone';
 
-export type UploadAnswer = { result: 'stored' } | { result: 'gone' } | { result: 'refused'; reason: string };
+type UploadAnswer = { result: 'stored' } | { result: 'gone' } | { result: 'refused'; reason: string };
 
 /** Throws a `TransportError` if the server gave no proper answer. */
 export type Upload = (

@@ -12,7 +12,7 @@ export interface Equipment extends Stamped {
   hours: number | null;
 }
 
-export interface MeterReading extends Stamped {
+interface MeterReading extends Stamped {
   equipmentId: string;
   hours: number;
   readAt: Instant;

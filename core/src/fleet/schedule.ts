@@ -51,7 +51,7 @@ export interface RouteAndRun {
   run: Run;
 }
 
-export const unstoredRun = (route: Route, date: CalendarDate): Run => ({
+const unstoredRun = (route: Route, date: CalendarDate): Run => ({
   id: runIdOf(route.id, date),
   ...plannedRun(route, date),
 });

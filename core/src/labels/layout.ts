@@ -18,7 +18,7 @@ export interface LabelSetup {
 
 /** Past this, a phone's print preview runs short of memory. */
 export const MOST_LABELS_AT_ONCE = 1000;
-export const LARGEST_OFFSET_MM = 10;
+const LARGEST_OFFSET_MM = 10;
 
 const offset = (label: string) => field.decimal(label, -LARGEST_OFFSET_MM, LARGEST_OFFSET_MM).nullable();
 

@@ -3,7 +3,7 @@ import * as field from '../values/fields';
 import { isTimeZone } from '../values/zones';
 import { ADMINS, SERVER_ONLY } from './model';
 
-export const organisationFields = {
+const organisationFields = {
   name: field.filledText('Name'),
   timeZone: field
     .text('Time zone', 64)

@@ -5,7 +5,7 @@ import { DAY_MS, type Instant } from '../values/dates';
 import * as field from '../values/fields';
 import { ADMINS, DELETED_USER, ROLES, SERVER_ONLY, type User } from './model';
 
-export const INVITATION_DAYS = 30;
+const INVITATION_DAYS = 30;
 
 export const emailKey = (email: string): string => email.trim().toLowerCase();
 

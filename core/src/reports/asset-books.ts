@@ -54,7 +54,7 @@ function holderAt(asset: Asset, chain: Chain, close: Close): string | null {
 
 export const LEDGER_COLUMNS = ['opening', 'added', 'movedIn', 'movedOut', 'disposed', 'closing'] as const;
 export type LedgerColumn = (typeof LEDGER_COLUMNS)[number];
-export type LedgerLine = Record<LedgerColumn, number>;
+type LedgerLine = Record<LedgerColumn, number>;
 
 export interface UnitLedger {
   count: LedgerLine;

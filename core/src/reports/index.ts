@@ -1,4 +1,4 @@
 export * from './catalogue';
 export { dayPresets, periodPresets, periodProblem, type PeriodPreset } from './period';
-export type { Report, ReportFilter, ReportSetting } from './report';
+export type { ReportFilter } from './report';
 export * from './report-document';

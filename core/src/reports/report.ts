@@ -13,7 +13,7 @@ export interface ReportFilter extends Period {
   userId?: string;
 }
 
-export interface ReportSetting extends Pick<Organisation, 'timeZone' | 'currency'> {
+interface ReportSetting extends Pick<Organisation, 'timeZone' | 'currency'> {
   today: CalendarDate;
 }
 

@@ -23,7 +23,7 @@ export interface FieldRule {
 export type Vocabulary = Record<string, FieldRule>;
 
 /** `names` are whole headings, best first. `like` takes longer headings, below all of those. */
-export function called(label: string, names: string, like?: RegExp): FieldRule {
+function called(label: string, names: string, like?: RegExp): FieldRule {
   const keys = names.split(',').map(headingKey);
   return {
     label,
@@ -86,7 +86,7 @@ export const ASSET_COLUMNS = {
   serial,
 } satisfies Vocabulary;
 
-export const EQUIPMENT_COLUMNS = {
+const EQUIPMENT_COLUMNS = {
   name: needed(
     called(
       'Name',

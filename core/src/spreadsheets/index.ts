@@ -1,4 +1,4 @@
-export { NO_UNIT, problemTable, type ImportPlan, type ImportReport, type Planning, type RowPlan } from './import-plan';
+export { NO_UNIT, problemTable, type ImportPlan, type ImportReport, type Planning } from './import-plan';
 export * from './plan-assets';
 export * from './plan-equipment';
 export * from './reading';

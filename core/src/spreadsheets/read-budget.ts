@@ -18,13 +18,13 @@ import {
   type SheetRow,
 } from './sheet';
 
-export interface ExtractedLine extends BudgetLine {
+interface ExtractedLine extends BudgetLine {
   row: number;
   /** Why it must be mended before the budget can be accepted. */
   problem?: string;
 }
 
-export interface SkippedRow {
+interface SkippedRow {
   row: number;
   reason: string;
   text: string;

@@ -8,7 +8,7 @@ import * as field from '../values/fields';
 import { listingOf, NOT_LISTED, outcomeOfSighting, scannedLineId } from './findings';
 import type { Stocktake, StocktakeLine } from './model';
 
-export const LONGEST_CODE = 300;
+const LONGEST_CODE = 300;
 export const MOST_CODES_AT_ONCE = 2000;
 
 /** A line's id follows from what it is about, so one that was removed comes back under it. */

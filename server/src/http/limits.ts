@@ -4,7 +4,7 @@ import type { Settings } from '../settings';
 import { badRequest, HttpError } from './errors';
 
 export const MOST_BODY_BYTES = 1_048_576;
-export const DEEPEST_NESTING = 32;
+const DEEPEST_NESTING = 32;
 export const LONGEST_REQUEST_MS = 30 * 60_000;
 /** Each route that takes a file sets the file's size itself. */
 export const FORM_LIMITS = { fields: 20, parts: 30, fieldSize: 100_000 };

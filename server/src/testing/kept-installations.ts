@@ -1,4 +1,3 @@
-import type { AnyRecord, Entity, Instant } from '@fmm/core';
 import { fileURLToPath } from 'node:url';
 
 /** One folder for each release, holding a small installation as that release wrote it. */
@@ -6,9 +5,3 @@ export const KEPT_INSTALLATIONS = fileURLToPath(new URL('../../kept-installation
 
 /** They hold only sample data, so their key is no secret. */
 export const SAMPLE_KEY = '01'.repeat(32);
-
-/** `contents.json`: what the administrator saw when it was written. */
-export interface KeptContents {
-  writtenAt: Instant;
-  records: Record<Entity, { count: number; example: AnyRecord }>;
-}

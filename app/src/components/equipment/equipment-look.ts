@@ -10,7 +10,7 @@ import type { BadgeLook, IconName, Optional } from '../../types/look';
 
 export const EQUIPMENT_ICON: IconName = 'hardware-chip';
 
-export const WARRANTY_BADGES: Record<Exclude<WarrantyState, 'none'>, BadgeLook> = {
+const WARRANTY_BADGES: Record<Exclude<WarrantyState, 'none'>, BadgeLook> = {
   expiring: { label: 'Warranty expiring', tone: 'amber' },
   valid: { label: 'Under warranty', tone: 'green' },
   expired: { label: 'Warranty expired', tone: 'grey' },
