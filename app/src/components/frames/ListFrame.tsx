@@ -103,7 +103,10 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
       <View style={styles.split}>
         <View style={pane ? styles.besidePane : styles.fill}>
           <View style={styles.column}>
-            <TopBar tools={[!!selectionActions && items.length > 0 && !selection.ids && select, ...tools]} />
+            <TopBar
+              narrow={!!pane}
+              tools={[!!selectionActions && items.length > 0 && !selection.ids && select, ...tools]}
+            />
           </View>
           <TableRows value={desktop && !pane}>
             <FlashList

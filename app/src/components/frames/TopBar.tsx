@@ -18,11 +18,18 @@ export function useLeave(): () => void {
   return useContext(ClosePane) ?? (() => (nav.canGoBack() ? nav.goBack() : nav.replace('Home')));
 }
 
-export function TopBar({ tools, onGradient }: { tools?: Optional<Tool>; onGradient?: boolean }) {
+interface TopBarProps {
+  tools?: Optional<Tool>;
+  onGradient?: boolean;
+  /** Too narrow for labelled tools, whatever the window's width. */
+  narrow?: boolean;
+}
+
+export function TopBar({ tools, onGradient, narrow }: TopBarProps) {
   const nav = useNav();
   const leave = useLeave();
   const inPane = useContext(ClosePane) !== null;
-  const labelled = useWidthClass().tablet && !onGradient;
+  const labelled = useWidthClass().tablet && !onGradient && !narrow;
   return (
     <Row gap={onGradient ? 'sm' : 'xs'} style={{ paddingVertical: space.sm, marginHorizontal: onGradient ? 0 : -10 }}>
       <IconButton
