@@ -77,6 +77,19 @@ describe('Google sign-in', () => {
 });
 
 describe('invitations', () => {
+  test('the audit log names the founder and the person who joined, not the server', async () => {
+    const { admin, orgId } = await newTown();
+    const email = newEmail();
+    const id = await admin.add('user', { email, role: 'viewer' });
+    await signIn(email);
+    const entries = await server.services.db
+      .selectFrom('auditEntry')
+      .select('userId')
+      .where('orgId', '=', orgId)
+      .execute();
+    expect(new Set(entries.map(({ userId }) => userId))).toEqual(new Set([admin.user.id, id]));
+  });
+
   test('one invitation, in any letter case, leads straight in with its role and units', async () => {
     const { admin, unitB } = await newTown();
     const email = newEmail();

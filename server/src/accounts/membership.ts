@@ -52,6 +52,7 @@ async function bindAccount({ trx, counter }: Writer, account: AccountRow, userId
 
 export async function acceptInvitation(services: Services, account: AccountRow, invitation: User): Promise<Person> {
   const bound = await writeTo(services, invitation.orgId, async (writer) => {
+    writer.onBehalfOf = invitation.id;
     const join = ['user join', invitation.id, { displayName: account.displayName }] as const;
     await applyAll(writer, systemActor(invitation.orgId), [join], services.now());
     return bindAccount(writer, account, invitation.id);
@@ -70,6 +71,7 @@ export async function foundOrganisation(
     const counter = { orgId, epoch: newEpoch(), position: 0, numbers: '{}' };
     await trx.insertInto('counter').values(counter).execute();
     const writer = new Writer(services, trx, counter);
+    writer.onBehalfOf = founderId;
     await applyAll(writer, systemActor(orgId), [['organisation create', orgId, founding]], services.now());
     return bindAccount(writer, account, founderId);
   });

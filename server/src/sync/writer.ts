@@ -11,6 +11,8 @@ const PLAIN_APPLIED = '{"result":"applied"}';
 export class Writer {
   /** What this transaction wrote, while that is small enough to send to devices directly. */
   changes: Changes | undefined;
+  /** Whom the audit log names for ops that the server runs at a person's request. By default, their author. */
+  onBehalfOf: string | undefined;
 
   constructor(
     private readonly services: Services,
@@ -95,7 +97,7 @@ export class Writer {
         units: JSON.stringify(units),
       })),
     );
-    const userId = author.id;
+    const userId = this.onBehalfOf ?? author.id;
     await this.insert(
       'auditEntry',
       batch.audit.map(({ change: { entity, entityId, action, diff }, at }) => ({
