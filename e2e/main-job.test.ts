@@ -41,6 +41,8 @@ afterAll(async () => {
 
 async function arriveByLink(options: object) {
   const person = await Person.arrive(browser, server.url, { timezoneId, ...options });
+  await person.open('/');
+  await person.sees('Google sign-in is not set up');
   await person.page.goto(await server.signInLink());
   return person;
 }

@@ -3,6 +3,8 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 export function prepareStart(): void {
   // In Google's pop-up window, this hands the answer to the window that opened it.
   maybeCompleteAuthSession();
+  // A sign-in link pasted over the open app changes only the fragment, which loads nothing by itself.
+  addEventListener('hashchange', () => location.hash.startsWith('#code=') && location.reload());
 }
 
 export function finishStart(): void {

@@ -22,10 +22,19 @@ export class Replay {
 
   add(entries: readonly QueuedOp[]): void {
     for (const entry of entries.filter(isReplayed)) {
-      const outcome = this.run(entry.op, this.world);
+      const outcome = this.replayed(entry.op);
       if (!isUnsent(entry)) continue;
       this.unsentIds.add(entry.op.entityId);
-      if (outcome.result === 'applied') for (const { after } of outcome.writes) this.unsentIds.add(after.id);
+      if (outcome?.result === 'applied') for (const { after } of outcome.writes) this.unsentIds.add(after.id);
+    }
+  }
+
+  // The queue is replayed at every start, so one op that trips a command must not lock the person out of the rest.
+  private replayed(op: Op): Outcome | undefined {
+    try {
+      return this.run(op, this.world);
+    } catch {
+      return undefined;
     }
   }
 
