@@ -46,7 +46,7 @@ export function DetailFrame({
           <TopBar tools={tools} onGradient />
         </View>
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
         <LinearGradient colors={[top, bottom]} style={styles.header}>
           <Row gap="lg" style={styles.column}>
             <View style={styles.emblem}>

@@ -45,7 +45,7 @@ export function PageFrame({ title, subtitle, tools, width = 'form', footer, chil
       <View style={column}>
         <TopBar tools={tools} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content]}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content]}>
         <View>
           <PageTitle title={title} subtitle={subtitle} />
         </View>
