@@ -45,8 +45,6 @@ export const catchUpPlan = command({
   roles: SERVER_ONLY,
   payload: field.nothing(),
   run(ctx, id) {
-    // Asked for beside the plan, it spares the server a round of loading.
-    ctx.get('organisation', ctx.actor.orgId);
     reviewPlan(ctx, ctx.need('preventivePlan', id));
   },
 });

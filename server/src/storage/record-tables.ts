@@ -1,11 +1,13 @@
 import { ENTITIES, type AnyRecord, type Entity, type Key } from '@fmm/core';
-import type { TableMetadata } from 'kysely';
+import { sql, type TableMetadata } from 'kysely';
 import type { Engine } from './engine';
 import { anyTables, type Db, type Row } from './schema';
 import { RowWriter } from './write-rows';
 
 interface Layout {
   fields: string[];
+  /** The fields as one piece of SQL, since Kysely would otherwise parse each of them for every query. */
+  selection: unknown;
   booleans: string[];
   json: string[];
 }
@@ -18,7 +20,9 @@ export interface RecordAtPosition {
 function layoutOf({ columns }: TableMetadata): Layout {
   const typed = (prefix: string) =>
     columns.filter(({ dataType }) => dataType.toLowerCase().startsWith(prefix)).map(({ name }) => name);
-  return { fields: typed('').filter((name) => name !== 'seq'), booleans: typed('bool'), json: typed('json') };
+  const fields = typed('').filter((name) => name !== 'seq');
+  const selection = sql.raw(fields.map((field) => `"${field}"`).join());
+  return { fields, selection, booleans: typed('bool'), json: typed('json') };
 }
 
 // Both databases take 1 and 0 for a boolean.
@@ -43,7 +47,10 @@ export class RecordTables {
 
   /** A query on every organisation's rows. Pass what it gives to `toRecords`. */
   select(db: Db, entity: Entity) {
-    return anyTables(db).selectFrom(entity).select(this.layouts[entity].fields);
+    return anyTables(db)
+      .selectFrom(entity)
+      .select(this.layouts[entity].selection as 'id')
+      .$castTo<Row>();
   }
 
   toRecords(entity: Entity, rows: Row[]): AnyRecord[] {
