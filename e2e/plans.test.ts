@@ -103,16 +103,14 @@ test('the form says the schedule in a sentence, previews six dates and saves a c
   await person.tap('Move step 2 up');
   await person.tap('Save');
   await person.sees('Its order opens');
-  await expect
-    .poll(plans, { timeout: 30_000 })
-    .toMatchObject([
-      {
-        intervalMonths: 1,
-        schedule: 'fixed',
-        nextDueHours: 350,
-        checklist: [{ text: 'Pressure', min: 4, max: 6 }, { kind: 'tick' }],
-      },
-    ]);
+  await expect.poll(plans, { timeout: 30_000 }).toMatchObject([
+    {
+      intervalMonths: 1,
+      schedule: 'fixed',
+      nextDueHours: 350,
+      checklist: [{ text: 'Pressure', min: 4, max: 6 }, { kind: 'tick' }],
+    },
+  ]);
 });
 
 test('a due date of 1 November stays 1 November when it is viewed and saved at UTC−10, UTC−3 and UTC+13', async () => {

@@ -24,15 +24,13 @@ function withoutContents({
     value: 'The message is withheld',
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
     stacktrace: {
-      frames: stacktrace?.frames
-        ?.filter(isCode)
-        .map(({ filename, function: name, lineno, colno, in_app }) => ({
-          filename,
-          function: name,
-          lineno,
-          colno,
-          in_app,
-        })),
+      frames: stacktrace?.frames?.filter(isCode).map(({ filename, function: name, lineno, colno, in_app }) => ({
+        filename,
+        function: name,
+        lineno,
+        colno,
+        in_app,
+      })),
     },
   }));
   const build = { platform, release, dist, sdk, debug_meta };

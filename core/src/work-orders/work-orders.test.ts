@@ -12,10 +12,13 @@ function workshop(options = {}) {
   const pump = world.add('equipment', { name: 'Pump', unitId: world.unitA, assetId: asset.id });
   const { id } = world.add('workOrder', { title: 'Leaking seal', targetType: 'equipment', targetId: pump.id });
   const order = () => world.get('workOrder', id);
-  const move = (to, more = {}, actor = world.admin) => world.attempt(['workOrder status', id, { from: order().status, to, ...more }], actor);
-  const comment = (actor = technician) => world.attempt(['comment create', world.newId(), { workOrderId: id, text: 'Sealed' }], actor);
+  const move = (to, more = {}, actor = world.admin) =>
+    world.attempt(['workOrder status', id, { from: order().status, to, ...more }], actor);
+  const comment = (actor = technician) =>
+    world.attempt(['comment create', world.newId(), { workOrderId: id, text: 'Sealed' }], actor);
   const start = () => [move('assigned', { assigneeId: technician.id }), move('in_progress', {}, technician)];
-  const sendAway = () => world.must(['asset move', asset.id, { fromUnitId: world.unitA, toUnitId: world.unitB, reason: 'Needed' }]);
+  const sendAway = () =>
+    world.must(['asset move', asset.id, { fromUnitId: world.unitA, toUnitId: world.unitB, reason: 'Needed' }]);
   return { world, technician, pump, id, order, move, comment, start, sendAway };
 }
 
@@ -25,14 +28,21 @@ describe('opening an order', () => {
   test('a title has 3 to 120 characters, and a refused order uses up no number', () => {
     const world = new TestWorld();
     for (const title of ['ab', '  ab  ', 'x'.repeat(121)]) {
-      expect(world.attempt(['workOrder create', world.newId(), { title, unitId: world.unitA }])).toEqual(refused('3 to 120 characters'));
+      expect(world.attempt(['workOrder create', world.newId(), { title, unitId: world.unitA }])).toEqual(
+        refused('3 to 120 characters'),
+      );
     }
-    expect(world.add('workOrder', { title: 'Tap', unitId: world.unitA })).toMatchObject({ number: 1, status: 'open', priority: 'medium' });
+    expect(world.add('workOrder', { title: 'Tap', unitId: world.unitA })).toMatchObject({
+      number: 1,
+      status: 'open',
+      priority: 'medium',
+    });
   });
 
   test('a technician opens orders in their own units only, and cannot approve their own', () => {
     const { world, technician } = workshop();
-    const open = (more) => world.attempt(['workOrder create', world.newId(), { title: 'Tap', unitId: world.unitA, ...more }], technician);
+    const open = (more) =>
+      world.attempt(['workOrder create', world.newId(), { title: 'Tap', unitId: world.unitA, ...more }], technician);
     expect(open({}).result).toBe('applied');
     expect(open({ unitId: world.unitB })).toEqual(refused("You don't work in Unit B"));
     expect(open({ assigneeId: technician.id })).toEqual(refused('Only a manager can assign'));
@@ -45,8 +55,12 @@ describe('opening an order', () => {
     const van = world.add('vehicle', { plate: 'AB-1', model: 'Van', unitId: world.unitA });
     const defect = world.add('workOrder', { title: 'Flat tyre', targetType: 'vehicle', targetId: van.id }, driver);
     expect(world.add('comment', { workOrderId: defect.id, text: 'Front left' }, driver).userId).toBe(driver.id);
-    expect(world.attempt(['workOrder create', world.newId(), { title: 'Tap', unitId: world.unitA }], driver)).toEqual(refused('defect on a vehicle'));
-    expect(world.attempt(['workOrder update', defect.id, { targetType: 'none' }], driver)).toEqual(refused('defect on a vehicle'));
+    expect(world.attempt(['workOrder create', world.newId(), { title: 'Tap', unitId: world.unitA }], driver)).toEqual(
+      refused('defect on a vehicle'),
+    );
+    expect(world.attempt(['workOrder update', defect.id, { targetType: 'none' }], driver)).toEqual(
+      refused('defect on a vehicle'),
+    );
     expect(comment(driver)).toEqual(refused('defects on vehicles'));
   });
 
@@ -62,7 +76,11 @@ describe('opening an order', () => {
   test('the list puts pressing work first and closed work last, and finds an order by number', () => {
     const { world, move } = workshop();
     move('cancelled');
-    for (const [title, priority, dueAt] of [['Later', 'medium', '2027-05-01'], ['Sooner', 'medium', '2027-04-01'], ['Urgent', 'urgent', null]]) {
+    for (const [title, priority, dueAt] of [
+      ['Later', 'medium', '2027-05-01'],
+      ['Sooner', 'medium', '2027-04-01'],
+      ['Urgent', 'urgent', null],
+    ]) {
       world.add('workOrder', { title, priority, dueAt, unitId: world.unitA });
     }
     const listed = ordersAsListed(world.all('workOrder'));
@@ -114,11 +132,14 @@ describe('status moves', () => {
   test('a technician takes a preventive order, for themselves only, and skipping one needs a reason', () => {
     const { world, technician } = workshop();
     const { id } = world.add('workOrder', { title: 'Inspect', unitId: world.unitA, type: 'preventive' });
-    const take = (assigneeId) => world.attempt(['workOrder status', id, { from: 'open', to: 'assigned', assigneeId }], technician);
+    const take = (assigneeId) =>
+      world.attempt(['workOrder status', id, { from: 'open', to: 'assigned', assigneeId }], technician);
     expect(take(world.admin.id)).toEqual(refused('for yourself'));
     expect(take(technician.id).result).toBe('applied');
     const colleague = world.member('technician', [world.unitA]);
-    expect(world.attempt(['workOrder reassign', id, { assigneeId: colleague.id }], colleague)).toEqual(refused('Someone else'));
+    expect(world.attempt(['workOrder reassign', id, { assigneeId: colleague.id }], colleague)).toEqual(
+      refused('Someone else'),
+    );
     expect(world.attempt(['workOrder status', id, { from: 'assigned', to: 'cancelled' }])).toEqual(refused('reason'));
   });
 
@@ -162,7 +183,9 @@ describe('maintenance records', () => {
     world.add('costLine', { workOrderId: id, description: 'Labour', qty: 2.5, unitPriceCents: 1005 }, technician);
     expect(move('done', { doneAt: '2027-03-02' })).toEqual(refused('future'));
     move('done', { doneAt: '2027-02-20', reading: 120.5 });
-    expect(records()).toMatchObject([{ costCents: 2513, hours: 120.5, doneAt: '2027-02-20T23:59:59.999Z', doneBy: technician.id, notes: 'Sealed' }]);
+    expect(records()).toMatchObject([
+      { costCents: 2513, hours: 120.5, doneAt: '2027-02-20T23:59:59.999Z', doneBy: technician.id, notes: 'Sealed' },
+    ]);
     expect(world.attempt(['workOrder delete', id, {}])).toEqual(refused('maintenance history'));
     move('in_progress');
     expect(records()).toEqual([]);
@@ -203,12 +226,15 @@ describe('an order that is taken from its technician', () => {
     expect(order()).toMatchObject({ unitId: world.unitB, assigneeId: null });
   });
 
-  test.each([{ active: false }, { role: 'viewer' }, { unitIds: [] }])('the assignee is taken off after %o', (change) => {
-    const { world, technician, order, start } = workshop();
-    start();
-    world.must(['user update', technician.id, change]);
-    expect(order()).toMatchObject({ status: 'in_progress', assigneeId: null });
-  });
+  test.each([{ active: false }, { role: 'viewer' }, { unitIds: [] }])(
+    'the assignee is taken off after %o',
+    (change) => {
+      const { world, technician, order, start } = workshop();
+      start();
+      world.must(['user update', technician.id, change]);
+      expect(order()).toMatchObject({ status: 'in_progress', assigneeId: null });
+    },
+  );
 
   test.each([
     ['cancelled', ({ move }) => move('cancelled')],

@@ -11,12 +11,16 @@ afterAll(() => server.stop());
 describe('the audit log', () => {
   test('pages give every entry once, newest first, even when many share an instant', async () => {
     const { admin, unitA } = await foundTestTown(server);
-    await admin.must(...Array.from({ length: 230 }, (_, at) => ['workOrder create', newId(), { title: `Job ${at}`, unitId: unitA }]));
+    await admin.must(
+      ...Array.from({ length: 230 }, (_, at) => ['workOrder create', newId(), { title: `Job ${at}`, unitId: unitA }]),
+    );
     const pages = [await admin.json('/audit?entity=workOrder')];
     await admin.add('workOrder', { title: 'Made while paging', unitId: unitA });
     while (pages.at(-1).cursor) pages.push(await admin.json(`/audit?entity=workOrder&cursor=${pages.at(-1).cursor}`));
     expect(pages.map(({ entries }) => entries.length)).toEqual([100, 100, 30]);
-    expect(pages.flatMap(({ entries }) => entries.map(({ diff }) => diff.number.to))).toEqual(Array.from({ length: 230 }, (_, at) => 230 - at));
+    expect(pages.flatMap(({ entries }) => entries.map(({ diff }) => diff.number.to))).toEqual(
+      Array.from({ length: 230 }, (_, at) => 230 - at),
+    );
   });
 
   test("it filters by person, record and the organisation's days, and shows no other organisation", async () => {
@@ -28,19 +32,25 @@ describe('the audit log', () => {
     const id = await admin.add('workOrder', { title: 'Tap', unitId: unitA });
     now = '2027-03-10T04:00:00.000Z';
     await manager.must(['workOrder update', id, { priority: 'urgent' }]);
-    const actions = async (filter, reader = admin) => (await reader.json(`/audit?entity=workOrder&${filter}`)).entries.map(({ action }) => action);
+    const actions = async (filter, reader = admin) =>
+      (await reader.json(`/audit?entity=workOrder&${filter}`)).entries.map(({ action }) => action);
     expect(await actions(`entityId=${id}`)).toEqual(['update', 'create']);
     expect(await actions('to=2027-03-09')).toEqual(['create']);
     expect(await actions('from=2027-03-10&to=2027-03-10')).toEqual(['update']);
-    expect((await admin.json(`/audit?userId=${manager.user.id}&entityId=${id}`)).entries).toMatchObject([{ diff: { priority: { from: 'medium', to: 'urgent' } } }]);
+    expect((await admin.json(`/audit?userId=${manager.user.id}&entityId=${id}`)).entries).toMatchObject([
+      { diff: { priority: { from: 'medium', to: 'urgent' } } },
+    ]);
     expect(await actions(`entityId=${id}`, (await foundTestTown(own)).admin)).toEqual([]);
   });
 
-  test.each(['from=2027-02-31', 'cursor=next', 'userId=7', 'entity=a&entity=b'])('%s is refused with a reason', async (query) => {
-    const { admin } = await foundTestTown(server);
-    const response = await admin.request(`/audit?${query}`);
-    expect([response.status, (await response.json()).error.code]).toEqual([400, 'bad_request']);
-  });
+  test.each(['from=2027-02-31', 'cursor=next', 'userId=7', 'entity=a&entity=b'])(
+    '%s is refused with a reason',
+    async (query) => {
+      const { admin } = await foundTestTown(server);
+      const response = await admin.request(`/audit?${query}`);
+      expect([response.status, (await response.json()).error.code]).toEqual([400, 'bad_request']);
+    },
+  );
 });
 
 describe('deleting an account', () => {
@@ -125,7 +135,12 @@ describe('mail', () => {
 
   test('invitations and support messages are mailed once, after an outage too', async () => {
     const { box, url } = await mailServer();
-    const env = { SMTP_URL: url, MAIL_FROM: 'app@example.org', PUBLIC_URL: 'https://app.example.org', SUPPORT_EMAIL: 'help@example.org' };
+    const env = {
+      SMTP_URL: url,
+      MAIL_FROM: 'app@example.org',
+      PUBLIC_URL: 'https://app.example.org',
+      SUPPORT_EMAIL: 'help@example.org',
+    };
     const own = await startStandIn({ env });
     onTestFinished(() => own.stop());
     const { admin } = await foundTestTown(own);
@@ -139,7 +154,9 @@ describe('mail', () => {
     await Promise.all([sendWaitingMail(own.services), sendWaitingMail(own.services)]);
     await sendWaitingMail(own.services);
     expect(box.letters).toHaveLength(2);
-    expect(box.letters.find((letter) => letter.includes('To: new@example.org'))).toMatch(/Test Town[^]*https:\/\/app.example.org/);
+    expect(box.letters.find((letter) => letter.includes('To: new@example.org'))).toMatch(
+      /Test Town[^]*https:\/\/app.example.org/,
+    );
     expect(box.letters.find((letter) => letter.includes('To: help@example.org'))).toContain('Labels print too small');
   });
 });

@@ -14,7 +14,10 @@ export function AssignSheet({ order, onChoose, onClose }: AssignSheetProps) {
   const options = possibleAssignees(db, order).map(({ id, displayName, role }) => ({
     value: id,
     label: displayName,
-    detail: dotted(ROLE_NAMES[role], `${counted(db.find('workOrder', 'assigneeId', id).filter(isUnfinished).length, 'order')} to do`),
+    detail: dotted(
+      ROLE_NAMES[role],
+      `${counted(db.find('workOrder', 'assigneeId', id).filter(isUnfinished).length, 'order')} to do`,
+    ),
   }));
   return (
     <OptionSheet

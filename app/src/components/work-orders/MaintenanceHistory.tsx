@@ -1,4 +1,13 @@
-import { commands, counted, maintenanceOf, sumOf, userName, WORK_KIND_NAMES, type MaintenanceRecord, type Payload } from '@fmm/core';
+import {
+  commands,
+  counted,
+  maintenanceOf,
+  sumOf,
+  userName,
+  WORK_KIND_NAMES,
+  type MaintenanceRecord,
+  type Payload,
+} from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
@@ -15,7 +24,15 @@ import { Text } from '../ui/Text';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
 import type { TargetProps } from './TargetOrders';
 
-const BLANK = { title: null, kind: 'corrective', doneAt: null, odometerKm: null, hours: null, costCents: null, notes: null };
+const BLANK = {
+  title: null,
+  kind: 'corrective',
+  doneAt: null,
+  odometerKm: null,
+  hours: null,
+  costCents: null,
+  notes: null,
+};
 
 function RecordMaintenanceSheet({ onClose, ...target }: TargetProps & { onClose: () => void }) {
   const { save } = useChanges();
@@ -55,27 +72,30 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
     if (workOrderId) return { label: 'Open order', onPress: () => nav.navigate('WorkOrder', { id: workOrderId }) };
     const remove = ['maintenanceRecord delete', id, {}] as const;
     const question = { title: 'Delete this record?', message: title, confirm: 'Delete', danger: true };
-    return allows(remove) && { label: 'Delete record', onPress: async () => (await confirm(question)) && perform('Deleted', remove) };
+    return (
+      allows(remove) && {
+        label: 'Delete record',
+        onPress: async () => (await confirm(question)) && perform('Deleted', remove),
+      }
+    );
   };
-  const entries = records.map(
-    (record): TimelineEntry => ({
-      key: record.id,
-      icon: record.kind === 'preventive' ? 'calendar' : 'construct',
-      tone: record.kind === 'preventive' ? 'green' : 'amber',
-      title: record.title,
-      detail: record.notes,
-      byline: dotted(
-        format.date(record.doneAt),
-        WORK_KIND_NAMES[record.kind],
-        userName(db, record.doneBy),
-        record.odometerKm !== null && counted(record.odometerKm, 'km', 'km'),
-        record.hours !== null && counted(record.hours, 'hour'),
-        record.costCents > 0 && format.money(record.costCents),
-      ),
-      pending: db.isPending('maintenanceRecord', record.id),
-      action: actionFor(record),
-    }),
-  );
+  const entries = records.map((record): TimelineEntry => ({
+    key: record.id,
+    icon: record.kind === 'preventive' ? 'calendar' : 'construct',
+    tone: record.kind === 'preventive' ? 'green' : 'amber',
+    title: record.title,
+    detail: record.notes,
+    byline: dotted(
+      format.date(record.doneAt),
+      WORK_KIND_NAMES[record.kind],
+      userName(db, record.doneBy),
+      record.odometerKm !== null && counted(record.odometerKm, 'km', 'km'),
+      record.hours !== null && counted(record.hours, 'hour'),
+      record.costCents > 0 && format.money(record.costCents),
+    ),
+    pending: db.isPending('maintenanceRecord', record.id),
+    action: actionFor(record),
+  }));
 
   const mayRecord = allows(['maintenanceRecord create', newId(), { targetType, targetId }]);
   return (
@@ -91,7 +111,9 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
         </Text>
       )}
       <Timeline entries={entries} empty="No work has been recorded. Finished orders appear here." />
-      {recording && <RecordMaintenanceSheet targetType={targetType} targetId={targetId} onClose={() => setRecording(false)} />}
+      {recording && (
+        <RecordMaintenanceSheet targetType={targetType} targetId={targetId} onClose={() => setRecording(false)} />
+      )}
     </Section>
   );
 }

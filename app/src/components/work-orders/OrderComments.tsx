@@ -17,17 +17,15 @@ export function OrderComments({ orderId, mayAdd }: { orderId: string; mayAdd: bo
   const [writing, setWriting] = useState(false);
   const entries = [...db.find('comment', 'workOrderId', orderId)]
     .sort((a, b) => compareKeys(b.createdAt, a.createdAt))
-    .map(
-      (comment): TimelineEntry => ({
-        key: comment.id,
-        icon: 'chatbubble',
-        tone: 'blue',
-        title: userName(db, comment.userId),
-        detail: comment.text,
-        byline: dotted(format.time(comment.createdAt)),
-        pending: db.isPending('comment', comment.id),
-      }),
-    );
+    .map((comment): TimelineEntry => ({
+      key: comment.id,
+      icon: 'chatbubble',
+      tone: 'blue',
+      title: userName(db, comment.userId),
+      detail: comment.text,
+      byline: dotted(format.time(comment.createdAt)),
+      pending: db.isPending('comment', comment.id),
+    }));
   return (
     <Section
       title="Comments"

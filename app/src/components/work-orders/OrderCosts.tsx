@@ -1,4 +1,12 @@
-import { commands, compareKeys, mayCarryOut, orderCostCents, type CostLine, type Payload, type WorkOrder } from '@fmm/core';
+import {
+  commands,
+  compareKeys,
+  mayCarryOut,
+  orderCostCents,
+  type CostLine,
+  type Payload,
+  type WorkOrder,
+} from '@fmm/core';
 import { useState } from 'react';
 import { useChanges } from '../../hooks/useChanges';
 import { useDeleteTool } from '../../hooks/useDeleteTool';

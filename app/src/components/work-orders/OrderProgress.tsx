@@ -32,7 +32,11 @@ export function OrderProgress({ order }: { order: WorkOrder }) {
   const { icon, tone } = STATUS_LOOKS[status];
   return (
     <Row gap="lg" style={{ backgroundColor: tones[tone].solid, borderRadius: radius.card, padding: space.lg }}>
-      <Icon name={status === 'in_progress' ? 'stopwatch' : status === 'done' ? 'checkmark-circle' : icon} size={32} tone="onSolid" />
+      <Icon
+        name={status === 'in_progress' ? 'stopwatch' : status === 'done' ? 'checkmark-circle' : icon}
+        size={32}
+        tone="onSolid"
+      />
       <Stack grow gap="xs">
         <Text variant="figure" tone="onSolid" style={{ fontVariant: ['tabular-nums'] }}>
           {figure}

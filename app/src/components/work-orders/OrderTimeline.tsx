@@ -1,4 +1,12 @@
-import { ORDER_STATUS_NAMES, orderSteps, userName, type OrderStatus, type Reader, type StatusChange, type WorkOrder } from '@fmm/core';
+import {
+  ORDER_STATUS_NAMES,
+  orderSteps,
+  userName,
+  type OrderStatus,
+  type Reader,
+  type StatusChange,
+  type WorkOrder,
+} from '@fmm/core';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
@@ -21,16 +29,14 @@ export function OrderTimeline({ order }: { order: WorkOrder }) {
     title: 'Opened',
     byline: dotted(userName(db, order.createdBy), format.time(order.createdAt)),
   };
-  const steps = orderSteps(db, order.id).map(
-    (step): TimelineEntry => ({
-      key: step.id,
-      ...STATUS_LOOKS[step.from === step.to ? 'assigned' : (step.to as OrderStatus)],
-      title: stepTitle(db, step),
-      detail: step.reason,
-      byline: dotted(userName(db, step.userId), format.time(step.at)),
-      pending: db.isPending('statusChange', step.id),
-    }),
-  );
+  const steps = orderSteps(db, order.id).map((step): TimelineEntry => ({
+    key: step.id,
+    ...STATUS_LOOKS[step.from === step.to ? 'assigned' : (step.to as OrderStatus)],
+    title: stepTitle(db, step),
+    detail: step.reason,
+    byline: dotted(userName(db, step.userId), format.time(step.at)),
+    pending: db.isPending('statusChange', step.id),
+  }));
   return (
     <Section title="Timeline" icon="time" tone="violet">
       <Timeline entries={[opened, ...steps].reverse()} empty="" />

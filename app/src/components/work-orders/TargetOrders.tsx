@@ -37,7 +37,11 @@ export function TargetOrders({ targetType, targetId }: TargetProps) {
     >
       {orders.length === 0 && <Text tone="secondary">No work is waiting.</Text>}
       {orders.map((order) => (
-        <RecordRow key={order.id} {...orderRow(db, order, now)} onPress={() => nav.navigate('WorkOrder', { id: order.id })} />
+        <RecordRow
+          key={order.id}
+          {...orderRow(db, order, now)}
+          onPress={() => nav.navigate('WorkOrder', { id: order.id })}
+        />
       ))}
     </Section>
   );

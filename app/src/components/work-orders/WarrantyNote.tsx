@@ -7,7 +7,9 @@ import { Callout } from '../ui/Callout';
 export function WarrantyNote({ targetId }: { targetId: string | null }) {
   const db = useRecords();
   const today = useToday();
-  const equipment = targetId ? (db.get('equipment', targetId) ?? db.find('equipment', 'assetId', targetId)[0]) : undefined;
+  const equipment = targetId
+    ? (db.get('equipment', targetId) ?? db.find('equipment', 'assetId', targetId)[0])
+    : undefined;
   if (!equipment?.warrantyEnd || warrantyState(equipment, today) === 'expired') return null;
   return (
     <Callout tone="amber">

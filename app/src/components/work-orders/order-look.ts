@@ -1,4 +1,14 @@
-import { isOrderOverdue, isUnfinished, ORDER_STATUS_NAMES, PRIORITY_NAMES, type Instant, type OrderStatus, type Priority, type Target, type WorkOrder } from '@fmm/core';
+import {
+  isOrderOverdue,
+  isUnfinished,
+  ORDER_STATUS_NAMES,
+  PRIORITY_NAMES,
+  type Instant,
+  type OrderStatus,
+  type Priority,
+  type Target,
+  type WorkOrder,
+} from '@fmm/core';
 import type { Tone } from '../../theme';
 import type { BadgeLook, IconName, Optional } from '../../types/look';
 

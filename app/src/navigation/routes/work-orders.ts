@@ -15,6 +15,11 @@ export type WorkOrderRoutes = {
 export const workOrderRoutes: RouteTable<WorkOrderRoutes> = {
   WorkOrders: { path: 'work-orders', title: 'Work orders', screen: WorkOrderListScreen },
   WorkOrder: { path: 'work-orders/:id', title: 'Work order', screen: WorkOrderScreen },
-  WorkOrderForm: { path: 'work-orders/form', title: 'Work order form', screen: WorkOrderFormScreen, roles: EVERYONE_BUT_VIEWERS },
+  WorkOrderForm: {
+    path: 'work-orders/form',
+    title: 'Work order form',
+    screen: WorkOrderFormScreen,
+    roles: EVERYONE_BUT_VIEWERS,
+  },
   Notices: { path: 'notices', title: 'Late notes', screen: NoticesScreen, roles: MANAGERS },
 };
