@@ -10,7 +10,7 @@ const ZOOMED = { viewport: { width: 640, height: 450 }, deviceScaleFactor: 2 };
 async function reach({ page }: Person, name: string | RegExp, key?: string) {
   const focusedName = () =>
     page.evaluate(() =>
-      document.activeElement?.matches('body')
+      !document.activeElement?.matches('button, input, textarea, [role=checkbox], [role=radio]')
         ? ''
         : (document.activeElement?.ariaLabel ?? document.activeElement?.textContent ?? '').replace(
             /[\ue000-\uf8ff]/g,

@@ -43,6 +43,8 @@ async function arriveByLink(options: object) {
   const person = await Person.arrive(browser, server.url, { timezoneId, ...options });
   await person.open('/');
   await person.sees('Google sign-in is not set up');
+  // A page that is loading just as the service worker takes over stays outside it until its next load.
+  await person.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await person.page.goto(await server.signInLink());
   return person;
 }
