@@ -1,5 +1,6 @@
-import type { Entity, Records } from '@fmm/core';
+import type { Entity, Intent, Records } from '@fmm/core';
 import { useState } from 'react';
+import { changedFields } from '../utils/form-values';
 import { newId } from '../utils/new-id';
 import { useRecords } from './useRecords';
 
@@ -11,10 +12,12 @@ interface RecordForm<Stored, Values> {
   initial: Values;
   /** The record to edit isn't on this device, or has gone since the form opened. */
   missing: boolean;
+  /** The change that saves checked values: a `create` with all of them, or an `update` with those that changed. */
+  intentFor(values: Values, toPayload?: (values: Values) => object): Intent;
 }
 
 /** Opens a form on the record with this id, or on a new one if there is no id. */
-export function useRecordForm<Name extends Entity, Values>(
+export function useRecordForm<Name extends Entity, Values extends object>(
   entity: Name,
   editedId: string | undefined,
   initialFor: (record: Records[Name] | undefined) => Values,
@@ -23,5 +26,15 @@ export function useRecordForm<Name extends Entity, Values>(
   const [id] = useState(editedId ?? newId);
   const record = useRecords().get(entity, editedId);
   const [initial] = useState(() => initialFor(record));
-  return { id, editing, record, initial, missing: editing && !record };
+  return {
+    id,
+    editing,
+    record,
+    initial,
+    missing: editing && !record,
+    intentFor: (values, toPayload = (same) => same) =>
+      (editing
+        ? [`${entity} update`, id, changedFields(toPayload(initial), toPayload(values))]
+        : [`${entity} create`, id, toPayload(values)]) as readonly unknown[] as Intent,
+  };
 }

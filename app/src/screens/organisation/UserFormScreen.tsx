@@ -1,4 +1,4 @@
-import { commands, ROLE_NAMES, seesEveryUnit, type Payload, type Role } from '@fmm/core';
+import { commands, ROLE_NAMES, seesEveryUnit, type Role } from '@fmm/core';
 import type { AnyObjectSchema } from 'yup';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { ChoiceField, SelectField, TextField } from '../../components/form/fields';
@@ -11,7 +11,7 @@ import { useNav } from '../../hooks/useNav';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
-import { changedFields, formValues } from '../../utils/form-values';
+import { formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
 
 const INVITE_SCHEMA: AnyObjectSchema = commands['user create'].payload;
@@ -22,7 +22,7 @@ export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
   const nav = useNav();
   const { save } = useChanges();
   const units = useUnitOptions('all');
-  const { id, editing, initial, missing } = useRecordForm(
+  const { id, editing, initial, missing, intentFor } = useRecordForm(
     'user',
     route.params?.id,
     (stored): Record<string, unknown> =>
@@ -41,13 +41,7 @@ export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
       saveLabel={editing ? 'Save' : 'Invite'}
       initial={initial}
       schema={editing ? EDIT_SCHEMA : INVITE_SCHEMA}
-      onSave={(values) =>
-        save(
-          editing
-            ? ['user update', id, changedFields(initial, values)]
-            : ['user create', id, values as Payload<'user create'>],
-        )
-      }
+      onSave={(values) => save(intentFor(values))}
       onSaved={editing ? undefined : () => nav.replace('User', { id })}
     >
       {({ role }) => (
