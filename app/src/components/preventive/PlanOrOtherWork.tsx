@@ -1,0 +1,51 @@
+import { dueText, intervalText, plansOn, planStandings } from '@fmm/core';
+import { useState, type ReactNode } from 'react';
+import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { RecordRow } from '../ui/RecordRow';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { DUE_TONES, PLAN_ICON } from './plan-look';
+import { RecordWorkSheet } from './PlanSheets';
+
+const OTHER_WORK = 'other';
+
+interface PlanOrOtherWorkProps {
+  targetId: string;
+  onClose: () => void;
+  /** The form for work that belongs to no plan. */
+  children: ReactNode;
+}
+
+/** Work moves a plan on only if it is recorded on that plan, so a machine that has plans asks which it was. */
+export function PlanOrOtherWork({ targetId, onClose, children }: PlanOrOtherWorkProps) {
+  const db = useRecords();
+  const today = useToday();
+  const standings = planStandings(db, plansOn(db, targetId), today).filter(({ plan }) => plan.active);
+  const [chosen, setChosen] = useState(standings.length > 0 ? undefined : OTHER_WORK);
+  if (chosen === OTHER_WORK) return children;
+  const plan = db.get('preventivePlan', chosen);
+  if (plan) return <RecordWorkSheet plan={plan} onClose={onClose} />;
+  return (
+    <Sheet title="Which work was done?" onClose={onClose}>
+      <Text tone="secondary">Choose a plan if this was its service, and it moves on to its next date.</Text>
+      {standings.map(({ id, plan, due }) => (
+        <RecordRow
+          key={id}
+          icon={PLAN_ICON}
+          tone={DUE_TONES[due.state]}
+          title={plan.title}
+          facts={[intervalText(plan), dueText(plan, due, today)]}
+          onPress={() => setChosen(id)}
+        />
+      ))}
+      <RecordRow
+        icon="construct"
+        tone="grey"
+        title="Something else"
+        subtitle="A repair, or other work that moves no plan"
+        onPress={() => setChosen(OTHER_WORK)}
+      />
+    </Sheet>
+  );
+}
