@@ -1,40 +1,62 @@
 import {
+  IMPORT_PROGRESS_TYPE,
   LARGEST_SHEET_BYTES,
   SHEET_TOO_LARGE,
   type Extraction,
   type ImportKind,
+  type ImportProgress,
   type ImportReport,
   type SheetOptions,
 } from '@fmm/core';
-import { api } from './api';
+import type { AxiosRequestConfig } from 'axios';
+import { api, ApiError } from './api';
 import { appendFile } from './files/local-file';
 import type { LocalFile } from './files/pick';
 
-// Once it has the file, the server is silent for as long as it reads and writes.
+// The server is silent while it reads a file or waits its turn, and a proxy may hold its progress back.
 const PATIENCE_MS = 600_000;
+const CUT_OFF = 'The connection was lost. Send the file again: nothing is added twice.';
 
-async function send<T>(
-  url: string,
-  file: LocalFile,
-  options: SheetOptions,
-  onProgress?: (sent: number) => void,
-): Promise<T> {
+interface ImportLine {
+  progress?: ImportProgress;
+  report?: ImportReport;
+  error?: { code: string; message: string };
+}
+
+function lastWholeLine(text: string): ImportLine {
+  const end = text.lastIndexOf('\n');
+  return end > 0 ? (JSON.parse(text.slice(text.lastIndexOf('\n', end - 1) + 1, end)) as ImportLine) : {};
+}
+
+async function send<T>(url: string, file: LocalFile, options: SheetOptions, config?: AxiosRequestConfig): Promise<T> {
   if ((file.size ?? 0) > LARGEST_SHEET_BYTES) throw new Error(SHEET_TOO_LARGE);
   const data = new FormData();
   data.append('options', JSON.stringify(options));
   appendFile(data, file);
-  return api<T>(
-    { method: 'post', url, data, onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0) },
-    { patienceMs: PATIENCE_MS },
-  );
+  return api<T>({ method: 'post', url, data, ...config }, { patienceMs: PATIENCE_MS });
 }
 
-export const importSheet = (
+/** `onSent` hears how much of the file has left, from 0 to 1, and `onProgress` what the server then does with it. */
+export async function importSheet(
   kind: ImportKind,
   file: LocalFile,
   options: SheetOptions,
-  onProgress: (sent: number) => void,
-) => send<ImportReport>(`/imports/${kind}`, file, options, onProgress);
+  onSent: (sent: number) => void,
+  onProgress?: (progress: ImportProgress) => void,
+): Promise<ImportReport> {
+  const reply = await send<string | ImportLine>(`/imports/${kind}`, file, options, {
+    headers: { accept: IMPORT_PROGRESS_TYPE },
+    onUploadProgress: ({ progress }) => onSent(progress ?? 0),
+    onDownloadProgress({ event }) {
+      const { progress } = lastWholeLine((event as { target: XMLHttpRequest }).target.responseText);
+      if (progress) onProgress?.(progress);
+    },
+  });
+  // Axios parses a reply of one line itself.
+  const { report, error } = typeof reply === 'string' ? lastWholeLine(reply) : reply;
+  if (!report) throw new ApiError(error?.message ?? CUT_OFF, undefined, error?.code);
+  return report;
+}
 
-export const extractBudget = (file: LocalFile, options: SheetOptions) =>
-  send<Extraction>('/budgets/extract', file, options);
+export const extractBudget = (file: LocalFile, options: SheetOptions): Promise<Extraction> =>
+  send('/budgets/extract', file, options);

@@ -1,14 +1,13 @@
 import type { Intent } from '../commands/make-op';
 import type { Table } from '../documents/table';
-import { unitNameKey } from '../organisation/units';
 import type { Reader } from '../records/types';
-import { compareText } from '../values/text';
+import { inChunks } from '../values/collections';
 import type { ListedRow, ReadList, RowProblem } from './read-list';
-import { oneLine, quoted, type SheetLayout, type SheetOptions, type SheetQuestion } from './sheet';
+import { oneLine, type SheetLayout, type SheetOptions, type SheetQuestion } from './sheet';
 
 export const IMPORT_REASON = 'Imported from a spreadsheet';
-export const NO_UNIT = 'It has no unit';
-const LONGEST_UNIT_NAME = 120;
+/** An import is planned and stored in pieces of this many rows, and other requests are served in between. */
+export const IMPORT_ROWS_AT_A_TIME = 1000;
 
 export interface RowPlan extends ListedRow {
   /** A row that both moves and changes something counts as moved. */
@@ -39,59 +38,38 @@ export interface ImportReport extends SheetLayout, Record<RowPlan['outcome'], nu
 }
 
 export interface Planning {
-  db: Reader;
   list: ReadList;
   options: SheetOptions;
   newId(): string;
+  /** `work` may be run several times, so it must only read. */
+  read<T>(work: (db: Reader) => T): Promise<T>;
+  /** Told how many rows are planned so far. Other work may run before it returns. */
+  planned(rows: number): Promise<void>;
 }
 
-/** Finds the units that a file names, and keeps those that would have to be made. */
-export class UnitFinder {
-  private readonly ids: Map<string, string>;
-  private readonly unknown = new Map<string, { id: string; name: string }>();
-  private wantsDefault = false;
+/** What a row would do, or the reason why it is left out. */
+type RowPlanner = (row: ListedRow) => Omit<RowPlan, keyof ListedRow> | string;
 
-  constructor(private readonly planning: Planning) {
-    this.ids = new Map(planning.db.all('unit').map(({ id, name }) => [unitNameKey(name), id]));
-  }
-
-  /** The unit of this name, or without a name the default one. Otherwise, why there is none. */
-  find(name: string | undefined): { id: string } | string {
-    const { options, list, newId } = this.planning;
-    if (!name) {
-      if (options.defaultUnitId) return { id: options.defaultUnitId };
-      this.wantsDefault ||= !list.layout.columns.unit;
-      return NO_UNIT;
+/** Plans a list piece by piece. `plannerFor` looks up what a piece's rows need. */
+export async function planRows(
+  { list, planned }: Planning,
+  plannerFor: (rows: readonly ListedRow[]) => RowPlanner | Promise<RowPlanner>,
+): Promise<Pick<ImportPlan, 'rows' | 'problems'>> {
+  const rows: RowPlan[] = [];
+  const problems = [...list.problems];
+  let done = 0;
+  for (const piece of inChunks(list.rows, IMPORT_ROWS_AT_A_TIME)) {
+    const planRow = await plannerFor(piece);
+    for (const listed of piece) {
+      const { row, cells } = listed;
+      const plan = planRow(listed);
+      if (typeof plan === 'string') problems.push({ row, cells, reason: plan });
+      else
+        rows.push({ row, cells, outcome: plan.outcome, label: plan.label, change: plan.change, intents: plan.intents });
     }
-    const key = unitNameKey(name);
-    const id = this.ids.get(key);
-    if (id) return { id };
-    if (name.length > LONGEST_UNIT_NAME) return `A unit's name can have at most ${LONGEST_UNIT_NAME} characters`;
-    const unit = this.unknown.get(key) ?? { id: newId(), name };
-    this.unknown.set(key, unit);
-    return options.createUnits ? unit : `There is no unit called ${quoted(name)}`;
+    await planned((done += piece.length));
   }
-
-  /** Plans each row. `planRow` gives a reason where it can't. */
-  plan(planRow: (row: ListedRow) => Omit<RowPlan, keyof ListedRow> | string): Omit<ImportPlan, 'notes'> {
-    const { list, options } = this.planning;
-    const rows: RowPlan[] = [];
-    const problems = [...list.problems];
-    for (const row of list.rows) {
-      const planned = planRow(row);
-      if (typeof planned === 'string') problems.push({ ...row, reason: planned });
-      else rows.push({ row: row.row, cells: row.cells, ...planned });
-    }
-    const units = [...this.unknown.values()];
-    const whichUnit = { option: 'defaultUnitId', message: 'The file names no unit. Which unit are these in?' } as const;
-    return {
-      rows,
-      problems,
-      newUnits: units.map(({ name }) => name).sort(compareText),
-      unitIntents: options.createUnits ? units.map(({ id, name }) => ['unit create', id, { name }]) : [],
-      questions: this.wantsDefault ? [...list.questions, whichUnit] : list.questions,
-    };
-  }
+  return { rows, problems };
 }
 
 type Plain = string | number | null | undefined;

@@ -1,5 +1,14 @@
-export { NO_UNIT, problemTable, type ImportPlan, type ImportReport, type Planning } from './import-plan';
+export {
+  IMPORT_ROWS_AT_A_TIME,
+  problemTable,
+  type ImportPlan,
+  type ImportReport,
+  type Planning,
+  type RowPlan,
+} from './import-plan';
 export * from './plan-assets';
 export * from './plan-equipment';
+export * from './progress';
 export * from './reading';
 export * from './register-table';
+export { NO_UNIT } from './unit-finder';

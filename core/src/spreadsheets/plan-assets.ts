@@ -1,13 +1,13 @@
 import { tagKeyOf } from '../assets/codes';
 import { ASSET_STATUS_NAMES, type Asset, type AssetStatus } from '../assets/model';
 import type { Intent } from '../commands/make-op';
-import { unitName } from '../organisation/names';
 import { fieldLabel } from '../records/describe';
 import { toCents } from '../values/money';
 import { foldText } from '../values/text';
-import { differences, IMPORT_REASON, UnitFinder, type ImportPlan, type Planning } from './import-plan';
+import { differences, IMPORT_REASON, planRows, type ImportPlan, type Planning } from './import-plan';
 import type { ListedRow } from './read-list';
 import { quoted } from './sheet';
+import { UnitFinder } from './unit-finder';
 
 const STATUS_WORDS: [RegExp, AssetStatus][] = [
   [/^(in[ _-]?use|e[mn] uso)$/, 'in_use'],
@@ -16,7 +16,8 @@ const STATUS_WORDS: [RegExp, AssetStatus][] = [
   [/^(disposed( of)?|written off|baixado|descartado|(dado )?de baja)$/, 'disposed'],
 ];
 
-const statusCalled = (word = ''): AssetStatus | undefined => {
+const statusCalled = (word: string | undefined): AssetStatus | undefined => {
+  if (!word) return undefined;
   const folded = foldText(word);
   return STATUS_WORDS.find(([words]) => words.test(folded))?.[1];
 };
@@ -45,9 +46,9 @@ const statusChange = (id: string, from: AssetStatus, to: AssetStatus | undefined
   to && to !== from ? [['asset status', id, { from, to, reason: IMPORT_REASON }]] : [];
 
 /** Works out what a register would change. Assets are matched on their tag. */
-export function planAssetImport(planning: Planning): ImportPlan {
-  const { db, list, newId } = planning;
-  const units = new UnitFinder(planning);
+export async function planAssetImport(planning: Planning): Promise<ImportPlan> {
+  const { list, newId, read } = planning;
+  const units = await UnitFinder.open(planning);
   const firstRows = new Map<string, number>();
 
   function register(tag: string, { cells }: ListedRow) {
@@ -62,7 +63,7 @@ export function planAssetImport(planning: Planning): ImportPlan {
       ['asset create', id, { tag, unitId: unit.id, status: disposed ? undefined : status, ...detailsIn(cells), name }],
       ...(disposed ? statusChange(id, 'in_use', status) : []),
     ];
-    const change = `${disposed ? 'New and disposed of' : 'New'} in ${cells.unit ?? unitName(db, unit.id)}`;
+    const change = `${disposed ? 'New and disposed of' : 'New'} in ${cells.unit ?? units.nameOf(unit.id)}`;
     return { outcome: 'created', label: `${tag} ${name}`, change, intents } as const;
   }
 
@@ -79,7 +80,7 @@ export function planAssetImport(planning: Planning): ImportPlan {
     if (moves) intents.push(['asset move', asset.id, move]);
     intents.push(...newStatus);
     const change = [
-      ...(moves ? [`${unitName(db, asset.unitId)} → ${cells.unit}`] : []),
+      ...(moves ? [`${units.nameOf(asset.unitId)} → ${cells.unit}`] : []),
       ...changed,
       ...newStatus.map(() => `Status: ${cells.status}`),
     ].join(', ');
@@ -87,15 +88,19 @@ export function planAssetImport(planning: Planning): ImportPlan {
     return { outcome, label: `${asset.tag} ${asset.name}`, change, intents } as const;
   }
 
-  const plan = units.plan((row) => {
-    const { tag } = row.cells;
-    if (!tag) return 'It has no tag';
-    const key = tagKeyOf(tag);
-    const first = firstRows.get(key);
-    if (first) return `Tag ${tag} is already in row ${first}`;
-    firstRows.set(key, row.row);
-    const [asset] = db.find('asset', 'tagKey', key);
-    return asset ? revise(asset, row) : register(tag, row);
+  const plan = await planRows(planning, async (rows) => {
+    const keys = rows.flatMap(({ cells }) => (cells.tag ? tagKeyOf(cells.tag) : []));
+    const assets = await read((db) => new Map(keys.map((key) => [key, db.find('asset', 'tagKey', key)[0]])));
+    return (row) => {
+      const { tag } = row.cells;
+      if (!tag) return 'It has no tag';
+      const key = tagKeyOf(tag);
+      const first = firstRows.get(key);
+      if (first) return `Tag ${tag} is already in row ${first}`;
+      firstRows.set(key, row.row);
+      const asset = assets.get(key);
+      return asset ? revise(asset, row) : register(tag, row);
+    };
   });
-  return { ...plan, notes: statusNotes(list.rows) };
+  return { ...plan, ...units.outcome(), notes: statusNotes(list.rows) };
 }

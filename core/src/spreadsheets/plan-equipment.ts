@@ -1,24 +1,31 @@
 import type { Intent } from '../commands/make-op';
 import type { Equipment } from '../equipment/model';
-import { unitName } from '../organisation/names';
 import { unitNameKey } from '../organisation/units';
+import type { PreventivePlan } from '../preventive/model';
 import { fieldLabel } from '../records/describe';
 import { groupBy } from '../values/collections';
 import { counted } from '../values/text';
 import { dateIn } from '../values/zones';
-import { differences, IMPORT_REASON, UnitFinder, type ImportPlan, type Planning } from './import-plan';
+import { differences, IMPORT_REASON, planRows, type ImportPlan, type Planning } from './import-plan';
 import { readInterval } from './intervals';
 import type { ListedRow } from './read-list';
+import { UnitFinder } from './unit-finder';
 
 const PLAN_TITLE = 'Scheduled service';
 
 const serialKey = (serial: string | null | undefined): string => serial?.trim().toLowerCase() ?? '';
 const placeKey = (name: string, unitId: string): string => `${unitId} ${unitNameKey(name)}`;
 
+interface Servicing {
+  plansOf: Map<string, PreventivePlan[]>;
+  timeZone: string;
+  newId(): string;
+}
+
 /** Makes the row's plan, or brings it up to date. An older date never moves a plan backwards. */
-function serviceIntents({ db, newId }: Planning, targetId: string, { cells }: ListedRow, isNew: boolean): Intent[] {
+function serviceIntents({ plansOf, timeZone, newId }: Servicing, targetId: string, { cells }: ListedRow): Intent[] {
   const interval = readInterval(cells.interval ?? '');
-  const plans = isNew ? [] : db.find('preventivePlan', 'targetId', targetId);
+  const plans = plansOf.get(targetId) ?? [];
   const every = (unit: string) => (interval?.unit === unit ? interval.count : null);
   const intervals = { intervalDays: every('days'), intervalMonths: every('months'), intervalHours: every('hours') };
   const field = (['intervalDays', 'intervalMonths', 'intervalHours'] as const).find((name) => intervals[name]);
@@ -28,7 +35,6 @@ function serviceIntents({ db, newId }: Planning, targetId: string, { cells }: Li
     const details = { targetType: 'equipment', targetId, title: PLAN_TITLE, lastDoneAt: cells.lastDone } as const;
     return interval ? [['preventivePlan create', newId(), { ...details, ...intervals }]] : [];
   }
-  const timeZone = db.get('organisation', plan.orgId)?.timeZone ?? 'UTC';
   const newer = (cells.lastDone ?? '') > (plan.lastDoneAt ? dateIn(plan.lastDoneAt, timeZone) : '');
   const changes = { ...(interval && !alike && intervals), ...(newer && { lastDoneAt: cells.lastDone }) };
   return Object.keys(changes).length > 0 ? [['preventivePlan update', plan.id, changes]] : [];
@@ -42,11 +48,17 @@ function moveIntents({ id, assetId: linked, unitId }: Equipment, toUnitId: strin
 }
 
 /** Works out what a service list would change. Equipment is matched on its serial, or else on name and unit. */
-export function planEquipmentImport(planning: Planning): ImportPlan {
-  const { db, list, newId } = planning;
-  const units = new UnitFinder(planning);
-  const bySerial = groupBy(db.all('equipment'), ({ serial }) => serialKey(serial));
-  const byPlace = groupBy(db.all('equipment'), ({ name, unitId }) => placeKey(name, unitId));
+export async function planEquipmentImport(planning: Planning): Promise<ImportPlan> {
+  const { list, newId, read } = planning;
+  const units = await UnitFinder.open(planning);
+  const equipment = await read((db) => db.all('equipment'));
+  const servicing = await read((db) => ({
+    plansOf: groupBy(db.all('preventivePlan'), ({ targetId }) => targetId),
+    timeZone: db.all('organisation')[0]?.timeZone ?? 'UTC',
+    newId,
+  }));
+  const bySerial = groupBy(equipment, ({ serial }) => serialKey(serial));
+  const byPlace = groupBy(equipment, ({ name, unitId }) => placeKey(name, unitId));
   const serialsListed = new Set(list.rows.map(({ cells }) => serialKey(cells.serial)).filter(Boolean));
   const firstRows = new Map<string, number>();
   let datesWithoutPlan = 0;
@@ -62,7 +74,7 @@ export function planEquipmentImport(planning: Planning): ImportPlan {
     list.rows.filter(({ cells }) => !cells.serial).map(({ cells }) => unitNameKey(`${cells.unit} ${cells.name}`)),
   );
 
-  const plan = units.plan((row) => {
+  const plan = await planRows(planning, () => (row) => {
     const { name, serial, manufacturer, warrantyEnd, unit: unitCalled, interval, lastDone } = row.cells;
     const known = !!serial && bySerial.has(serialKey(serial));
     if (!name && !known) return 'It has no name';
@@ -79,12 +91,12 @@ export function planEquipmentImport(planning: Planning): ImportPlan {
     const match = matches.find(({ id }) => !firstRows.has(id));
     const id = match?.id ?? newId();
     firstRows.set(id, row.row);
-    const service = serviceIntents(planning, id, row, !match);
+    const service = serviceIntents(servicing, id, row);
     if (lastDone && !interval && !match) datesWithoutPlan++;
     const details = { name, serial, manufacturer, warrantyEnd };
     if (!match) {
       if (!name || !unit) return 'It has no name';
-      const change = `New in ${unitCalled ?? unitName(db, unit.id)}${interval ? `, serviced every ${interval}` : ''}`;
+      const change = `New in ${unitCalled ?? units.nameOf(unit.id)}${interval ? `, serviced every ${interval}` : ''}`;
       const intents: Intent[] = [['equipment create', id, { ...details, name, unitId: unit.id }], ...service];
       return { outcome: 'created', label: name, change, intents };
     }
@@ -93,7 +105,7 @@ export function planEquipmentImport(planning: Planning): ImportPlan {
     const move = unit && unit.id !== match.unitId ? moveIntents(match, unit.id, newId) : [];
     const update: Intent[] = changed.length > 0 ? [['equipment update', id, changes]] : [];
     const intents = [...update, ...move, ...service];
-    const route = move.length > 0 ? [`${unitName(db, match.unitId)} → ${unitCalled}`] : [];
+    const route = move.length > 0 ? [`${units.nameOf(match.unitId)} → ${unitCalled}`] : [];
     const outcome = move.length > 0 ? 'moved' : intents.length > 0 ? 'updated' : 'unchanged';
     return {
       outcome,
@@ -103,5 +115,5 @@ export function planEquipmentImport(planning: Planning): ImportPlan {
     };
   });
   const unused = `The last service is not kept for ${counted(datesWithoutPlan, 'row')} without an interval.`;
-  return { ...plan, notes: datesWithoutPlan > 0 ? [unused] : [] };
+  return { ...plan, ...units.outcome(), notes: datesWithoutPlan > 0 ? [unused] : [] };
 }

@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { isDiskFull, isOutOfReach } from '../storage/outages';
 
@@ -37,14 +37,20 @@ function serverFault(error: unknown): HttpError {
   return new HttpError(500, 'server_error', 'The server had a problem. Please try again.');
 }
 
+/** What the caller is told of an error. One that is the server's own fault is logged. */
+export function refusalFor(error: unknown, log: FastifyBaseLogger, route: string | undefined): HttpError {
+  if (error instanceof HttpError) return error;
+  log.error({ err: error, route }, 'A request failed');
+  return serverFault(error);
+}
+
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   // An upload that is given up halfway would otherwise block the next request on its connection.
   request.raw.unpipe().resume();
   const status = error.statusCode ?? 500;
-  if (error instanceof HttpError || status < 500) {
+  if (status < 500) {
     return reply.code(status).send({ error: { code: error.code ?? 'bad_request', message: error.message } });
   }
-  request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  const { statusCode, code, message } = serverFault(error);
+  const { statusCode, code, message } = refusalFor(error, request.log, request.routeOptions.url);
   return reply.code(statusCode).send({ error: { code, message } });
 }

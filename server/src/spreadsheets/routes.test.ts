@@ -1,10 +1,21 @@
-import { dateIn, problemTable, registerTable, tablesAsCsv } from '@fmm/core';
+import {
+  dateIn,
+  describeImportProgress,
+  IMPORT_PROGRESS_TYPE,
+  planEquipmentImport,
+  problemTable,
+  registerTable,
+  tablesAsCsv,
+} from '@fmm/core';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { constants, deflateRawSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { foundTestTown, sheetUpload, startStandIn } from '../testing';
+import { applyOps, opsFor } from '../sync/apply-ops';
+import { foundTestTown, newId, sheetUpload, startStandIn } from '../testing';
+import { readFile } from './open-file';
 import { readApart } from './read-apart';
+import { runImport } from './run-import';
 
 let server;
 beforeAll(async () => void (server = await startStandIn()));
@@ -14,6 +25,7 @@ const importing = (kind) => (client, file, options) =>
   client.json(`/imports/${kind}`, sheetUpload(file, { commit: true, ...options }));
 const [importAssets, importEquipment] = ['assets', 'equipment'].map(importing);
 const assetsOf = async (client) => (await client.records()).all('asset');
+const longRegister = ['Tag,Name,Unit', ...Array.from({ length: 2100 }, (_, at) => `T${at},Desk,Annexe`)].join('\n');
 const refusal = async (pending) => {
   const response = await pending;
   return `${response.status} ${(await response.json()).error.message}`;
@@ -119,19 +131,76 @@ describe('importing a register', () => {
     expect(tableOf(await other.records())).toEqual(table);
   });
 
-  test('keeps nothing if the database fails part of the way through', async () => {
+  test('says what it has stored if the database fails part of the way, and is finished by importing again', async () => {
     const { admin } = await foundTestTown(server);
     const { tables } = server.services;
     const { write } = tables;
     let writes = 0;
     tables.write = (...all) => (++writes > 2 ? Promise.reject(new Error('Disk full')) : write.apply(tables, all));
-    const file = ['Tag,Name,Unit', ...Array.from({ length: 2100 }, (_, at) => `T${at},Desk,Annexe`)].join('\n');
-    const response = await admin.request('/imports/assets', sheetUpload(file, { commit: true, createUnits: true }));
+    const upload = sheetUpload(longRegister, { commit: true, createUnits: true });
+    const answer = await refusal(admin.request('/imports/assets', upload));
     tables.write = write;
-    expect(response.status).toBe(500);
+    expect(answer).toMatch(/^500 .* 1,000 rows had been stored by then. Import the same file again/);
+    expect(await assetsOf(admin)).toHaveLength(1000);
+    expect(await admin.json('/imports/assets', upload)).toMatchObject({ created: 1100, unchanged: 1000, problems: [] });
     const db = await admin.records();
-    expect([db.all('asset').length, db.all('unit').length]).toEqual([0, 2]);
+    expect([db.all('asset').length, db.all('unit').length]).toEqual([2100, 3]);
   });
+
+  test("lets a colleague's change in before its last rows are stored", async () => {
+    const { admin, unitA } = await foundTestTown(server);
+    const { tables } = server.services;
+    const { write } = tables;
+    let colleague;
+    tables.write = (...all) => {
+      colleague ??= applyOps(server.services, admin.user, opsFor([ownDesk], server.services.now()));
+      return write.apply(tables, all);
+    };
+    const ownDesk = ['asset create', newId(), { tag: 'T2099', name: 'My desk', unitId: unitA }];
+    const report = await importAssets(admin, longRegister, { createUnits: true });
+    tables.write = write;
+    expect(await colleague).toMatchObject([{ result: 'applied' }]);
+    expect(report).toMatchObject({ created: 2099, problems: [{ row: 2101, reason: expect.stringMatching(/tag/i) }] });
+  });
+
+  test('tells a caller who asks how far it has come, and ends with the report or the refusal', async () => {
+    const { admin } = await foundTestTown(server);
+    async function linesFor(file, options) {
+      const response = await fetch(`${server.url}/imports/assets`, {
+        method: 'POST',
+        headers: { authorization: `Bearer ${admin.token}`, accept: IMPORT_PROGRESS_TYPE },
+        body: sheetUpload(file, { createUnits: true, ...options }),
+      });
+      expect(response.headers.get('content-encoding')).toBeNull();
+      const lines = (await response.text())
+        .trim()
+        .split('\n')
+        .map((line) => JSON.parse(line));
+      return lines.map((line) => (line.progress ? describeImportProgress(line.progress) : line));
+    }
+    expect(await linesFor(longRegister)).toContain('Checking: 2,000 of 2,100 rows');
+    expect(await linesFor(longRegister, { commit: true })).toMatchObject([
+      'Reading the file…',
+      ...['1,000', '2,000', '2,100'].map((done) => `Comparing with your records: ${done} of 2,100 rows`),
+      ...['0', '1,000', '2,000'].map((done) => `Storing: ${done} of 2,100 rows`),
+      { report: { created: 2100, committed: true } },
+    ]);
+    expect((await linesFor('')).at(-1)).toEqual({ error: { code: 'unreadable_file', message: 'The file is empty.' } });
+  });
+});
+
+test('a service list that is sent twice at once makes its equipment once', async () => {
+  const { admin } = await foundTestTown(server);
+  const bytes = Buffer.from(
+    `Equipment,Site\n${Array.from({ length: 1100 }, (_, at) => `Pump ${at},Unit A`).join('\n')}`,
+  );
+  const options = { commit: true };
+  const list = await readFile({ bytes, kind: 'equipment', options });
+  const job = { actor: admin.user, list, options, planner: planEquipmentImport, tell() {} };
+  expect(await Promise.all([runImport(server.services, job), runImport(server.services, job)])).toMatchObject([
+    { created: 1100 },
+    { created: 0, unchanged: 1100 },
+  ]);
 });
 
 test('a service list makes equipment and plans once, and later moves and updates them', async () => {

@@ -2,6 +2,7 @@ import { MANAGERS, planAssetImport, planEquipmentImport, type ImportKind } from 
 import type { FastifyInstance } from 'fastify';
 import { memberOf } from '../http/authentication';
 import type { Services } from '../services';
+import { answerWithProgress } from './progress-lines';
 import { readApart } from './read-apart';
 import { runImport, type ImportJob } from './run-import';
 import { uploadedSheet } from './upload';
@@ -13,10 +14,13 @@ const IMPORTS: [ImportKind, ImportJob['planner']][] = [
 
 export function spreadsheetRoutes(app: FastifyInstance, services: Services): void {
   for (const [kind, planner] of IMPORTS) {
-    app.post(`/imports/${kind}`, async (request) => {
+    app.post(`/imports/${kind}`, async (request, reply) => {
       const actor = memberOf(request, MANAGERS);
       const { bytes, options } = await uploadedSheet(request);
-      return runImport(services, { actor, options, planner, list: await readApart({ bytes, kind, options }) });
+      return answerWithProgress(request, reply, async (tell) => {
+        tell({ stage: 'reading', done: 0, total: 0 });
+        return runImport(services, { actor, options, planner, tell, list: await readApart({ bytes, kind, options }) });
+      });
     });
   }
 
