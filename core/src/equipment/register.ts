@@ -17,11 +17,15 @@ export const equipmentOfAsset = (db: Reader, assetId: string): Equipment | undef
 export const isRetired = (db: Reader, { assetId }: Equipment): boolean =>
   db.get('asset', assetId)?.status === 'disposed';
 
+// Disposal stops a machine's plans, so a running one spares Home from reading the asset register.
+const isInService = (db: Reader, equipment: Equipment): boolean =>
+  db.find('preventivePlan', 'targetId', equipment.id).some(({ active }) => active) || !isRetired(db, equipment);
+
 /** The first to end comes first. */
 export const expiringWarranties = (db: Reader, today: CalendarDate): Equipment[] =>
   db
     .all('equipment')
-    .filter((each) => warrantyState(each, today) === 'expiring' && !isRetired(db, each))
+    .filter((each) => warrantyState(each, today) === 'expiring' && isInService(db, each))
     .sort((a, b) => compareKeys(a.warrantyEnd ?? '', b.warrantyEnd ?? ''));
 
 /** The assets of a unit that this equipment is linked to or could be. */

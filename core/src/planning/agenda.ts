@@ -1,9 +1,9 @@
-import { MAINTAINERS, seesEveryUnit } from '../organisation/model';
 import { userName } from '../organisation/names';
+import { ableAssignee } from '../preventive/assignees';
 import type { PreventivePlan } from '../preventive/model';
-import { coveringPlan, openOccurrenceOf } from '../preventive/occurrences';
-import { isPressing, planDue, type PlanDue } from '../preventive/plan-due';
-import { machineName, machineOf, meterOf } from '../preventive/plan-meter';
+import { awaitedPlan, openOccurrenceOf } from '../preventive/occurrences';
+import { dueDateOf, planDue, type PlanDue } from '../preventive/plan-due';
+import { dueMeterOf, machineName, machineOf, meterOf, type Machine } from '../preventive/plan-meter';
 import type { Reader } from '../records/types';
 import { addDays, type CalendarDate } from '../values/dates';
 import { compareKeys, textSearch } from '../values/text';
@@ -37,36 +37,42 @@ export interface Outlook {
   covered: boolean;
 }
 
-/** A plan keeps its assignee through a deactivation or a move, but its orders then open unassigned. */
-function ableAssignee(db: Reader, { assigneeId }: PreventivePlan, unitId: string): string | null {
-  const user = db.get('user', assigneeId);
-  if (!user?.active || !MAINTAINERS.includes(user.role)) return null;
-  return seesEveryUnit(user.role) || user.unitIds.includes(unitId) ? user.id : null;
-}
+type Timing = Pick<Outlook, 'due' | 'dueOn' | 'estimated' | 'use' | 'group' | 'covered'>;
 
-function outlookOf(
+const endOfWeekAhead = (today: CalendarDate): CalendarDate => addDays(today, 7);
+
+const hasReachedReading = ({ by, state }: PlanDue): boolean =>
+  by === 'meter' && (state === 'overdue' || state === 'due');
+
+function timingOf(
   db: Reader,
   plan: PreventivePlan,
+  machine: Machine,
   { today, timeZone }: Viewpoint,
   weekEnd: CalendarDate,
-): Outlook | null {
-  const machine = plan.active && machineOf(db, plan);
-  if (!machine) return null;
+): Timing {
   const due = planDue(plan, meterOf(machine), today);
-  // A plan that awaits its opening day has no order, which spares looking for one.
-  const line = plan.opensOn ? undefined : openOccurrenceOf(db, plan);
   const use = due.meterLeft === null ? null : recentUse(db, plan, today, timeZone);
-  const reached = due.by === 'meter' && (due.state === 'overdue' || due.state === 'due');
+  const reached = hasReachedReading(due);
   const expected = use && !reached && !plan.postponedTo ? estimatedDay(plan, due.meterLeft ?? 0, use, today) : null;
   const estimated = expected !== null && (due.dueOn === null || expected < due.dueOn);
-  const dueOn = reached ? (line?.meterReachedOn ?? today) : estimated ? expected : due.dueOn;
+  const dueOn = reached ? today : estimated ? expected : due.dueOn;
   const nearWithoutDate = due.by === 'meter' && due.state === 'soon' && expected === null;
-  const plannedAssigneeId = ableAssignee(db, plan, machine.unitId);
 
   let group: AgendaGroup = 'later';
   if (due.state === 'overdue') group = 'overdue';
   else if (dueOn !== null && dueOn <= today) group = 'today';
   else if (nearWithoutDate || (dueOn !== null && dueOn <= weekEnd)) group = 'week';
+  return { due, dueOn, estimated, use, group, covered: awaitedPlan(db, plan, due, today) !== undefined };
+}
+
+function outlookOf(db: Reader, plan: PreventivePlan, viewpoint: Viewpoint, weekEnd: CalendarDate): Outlook | null {
+  const machine = plan.active && machineOf(db, plan);
+  if (!machine) return null;
+  const { due, dueOn, estimated, use, group, covered } = timingOf(db, plan, machine, viewpoint, weekEnd);
+  // A plan that awaits its opening day has no order, which spares looking for one.
+  const line = plan.opensOn ? undefined : openOccurrenceOf(db, plan);
+  const plannedAssigneeId = ableAssignee(db, plan.assigneeId, machine.unitId);
   return {
     plan,
     machine: machineName(machine),
@@ -75,17 +81,17 @@ function outlookOf(
     plannedAssigneeId,
     orderId: line?.orderId ?? null,
     due,
-    dueOn,
+    dueOn: (hasReachedReading(due) && line?.meterReachedOn) || dueOn,
     estimated,
     use,
     group,
-    covered: !line && isPressing(due) && coveringPlan(db, plan, today) !== undefined,
+    covered,
   };
 }
 
 /** It needs no open order, so a device that has been offline for a week shows what has come due. */
 export function outlooksOf(db: Reader, viewpoint: Viewpoint): Outlook[] {
-  const weekEnd = addDays(viewpoint.today, 7);
+  const weekEnd = endOfWeekAhead(viewpoint.today);
   return db
     .all('preventivePlan')
     .map((plan) => outlookOf(db, plan, viewpoint, weekEnd))
@@ -131,7 +137,22 @@ export const agendaOf = (outlooks: readonly Outlook[]): Job[] =>
     .map((outlook) => jobOf(outlook, 0, outlook.dueOn, outlook.estimated))
     .sort((a, b) => GROUP_ORDER[a.outlook.group] - GROUP_ORDER[b.outlook.group] || byDueDate(a, b));
 
-export const isDueWithinWeek = ({ group }: Outlook): boolean => group === 'today' || group === 'week';
+export const isDueWithinWeek = ({ group }: Timing): boolean => group === 'today' || group === 'week';
+
+/** How many of the agenda's jobs are overdue, and how many more fall within a week. It reads as little as it can. */
+export function pressingCounts(db: Reader, viewpoint: Viewpoint): { overdue: number; withinWeek: number } {
+  const weekEnd = endOfWeekAhead(viewpoint.today);
+  const counts = { overdue: 0, withinWeek: 0 };
+  for (const plan of db.all('preventivePlan')) {
+    const mayPress = plan.active && (dueMeterOf(plan) !== null || (dueDateOf(plan) ?? weekEnd) <= weekEnd);
+    const machine = mayPress && machineOf(db, plan);
+    const timing = machine && timingOf(db, plan, machine, viewpoint, weekEnd);
+    if (!timing || timing.covered) continue;
+    if (timing.group === 'overdue') counts.overdue++;
+    else if (isDueWithinWeek(timing)) counts.withinWeek++;
+  }
+  return counts;
+}
 
 /** Work that is this person's, or that anyone may take. */
 export const fallsTo = ({ assigneeId }: Job, userId: string): boolean => assigneeId === null || assigneeId === userId;

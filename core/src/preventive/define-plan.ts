@@ -7,17 +7,18 @@ import type { Fields, Reader } from '../records/types';
 import * as field from '../values/fields';
 import { dateIn } from '../values/zones';
 import { setOrderStatus } from '../work-orders/order-writes';
+import { ableAssignee } from './assignees';
 import { PLAN_TARGETS, type PreventivePlan } from './model';
 import { openOrderOf, plansOn } from './occurrences';
 import { blankPlan, planFields, planWith, type TypedPlan } from './plan-draft';
 import { dueMeterOf, meterOf, type Machine } from './plan-meter';
-import { canDoWorkOn, foldCoveredOrders, isUntouched, needMachine, reviewMachine, withdrawOrder } from './plan-orders';
+import { foldCoveredOrders, isUntouched, needMachine, reviewMachine, withdrawOrder } from './plan-orders';
 import { checkIntervals, coveredInTurn } from './routine';
 
 export const isMachineDisposed = (db: Reader, machine: Machine): boolean =>
   'assetId' in machine && db.get('asset', machine.assetId)?.status === 'disposed';
 
-export function fieldsOfPlan(plan: PreventivePlan): Fields<'preventivePlan'> {
+function fieldsOfPlan(plan: PreventivePlan): Fields<'preventivePlan'> {
   const { id, orgId, version, createdAt, createdBy, updatedAt, deletedAt, ...fields } = plan;
   return fields;
 }
@@ -44,7 +45,7 @@ function checkedPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): Pr
   if (plan.targetType === 'vehicle' && plan.lastDoneHours !== null) reject('A vehicle counts km, not hours');
   if (plan.active && isMachineDisposed(ctx, machine))
     reject("Equipment that was disposed of can't have a running plan");
-  if (typed.assigneeId && !canDoWorkOn(ctx, typed.assigneeId, plan)) {
+  if (typed.assigneeId && !ableAssignee(ctx, typed.assigneeId, machine.unitId)) {
     reject(
       `${userName(ctx, ctx.need('user', typed.assigneeId).id)} can't be given work in ${unitName(ctx, machine.unitId)}`,
     );

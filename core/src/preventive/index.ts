@@ -1,3 +1,4 @@
+export * from './assignees';
 export * from './model';
 export * from './occurrences';
 export * from './plan-calendar';

@@ -93,13 +93,13 @@ describe('a technician who has been offline', () => {
     const checklist = [{ text: 'Seal is dry', kind: 'passFail' }];
     const plan = world.addPlan({ intervalDays: 30, nextDueAt: '2027-03-05', leadDays: 0, checklist });
     const orderId = planOrderId(plan.id, 1);
-    const syncWorkOf = (day) => {
+    const syncWorkOf = (day, { starting = undefined, by = technician } = {}) => {
       world.goTo(day, { scheduler: false });
       return [
-        ['preventivePlan open', plan.id, { occurrence: 1 }],
+        ['preventivePlan open', plan.id, { occurrence: 1, starting }],
         ['workOrder answer', orderId, { stepId: '1', value: 'pass' }],
         ['comment create', world.newId(), { workOrderId: orderId, text: 'Greased' }],
-      ].map((intent) => world.attempt(intent, technician).result);
+      ].map((intent) => world.attempt(intent, by).result);
     };
     return { world, plan, assetId, orderId, syncWorkOf };
   }
@@ -124,22 +124,54 @@ describe('a technician who has been offline', () => {
     expect(world.orderOf(plan)).toMatchObject({ number: 1, status: 'assigned' });
   });
 
-  test.each(['moved', 'disposed of', 'stopped'])('keeps the notes on work begun before it was %s', (change) => {
-    const { world, plan, assetId, orderId, syncWorkOf } = offlineWeek();
+  const CHANGES = ['moved', 'disposed of', 'stopped', 'deleted', 'deleted with its machine'];
+
+  function changedMeanwhile(change) {
+    const week = offlineWeek();
+    const { world, plan, assetId } = week;
+    const deletePlan = ['preventivePlan delete', plan.id, {}];
+    const intents = {
+      moved: [['asset move', assetId, { fromUnitId: world.unitA, toUnitId: world.unitB, reason: 'Needed' }]],
+      'disposed of': [['asset status', assetId, { from: 'in_use', to: 'disposed', reason: 'Worn out' }]],
+      stopped: [['preventivePlan update', plan.id, { active: false }]],
+      deleted: [deletePlan],
+      'deleted with its machine': [deletePlan, ['equipment delete', world.pump, {}]],
+    };
     world.goTo('2027-03-04');
-    world.must(
-      {
-        moved: ['asset move', assetId, { fromUnitId: world.unitA, toUnitId: world.unitB, reason: 'Needed' }],
-        'disposed of': ['asset status', assetId, { from: 'in_use', to: 'disposed', reason: 'Worn out' }],
-        stopped: ['preventivePlan update', plan.id, { active: false }],
-      }[change],
-    );
+    for (const intent of intents[change]) world.must(intent);
+    return week;
+  }
+
+  test.each(CHANGES)('keeps the notes on work begun before it was %s', (change) => {
+    const { world, orderId, syncWorkOf } = changedMeanwhile(change);
     expect(syncWorkOf('2027-03-06')).not.toContain('applied');
     expect(syncWorkOf('2027-03-03')).toEqual(['applied', 'applied', 'applied']);
     expect(world.all('notice')).toHaveLength(1);
     expect(world.get('workOrder', orderId)).toMatchObject(
       change === 'moved' ? { unitId: world.unitB, status: 'open' } : { status: 'cancelled' },
     );
-    expect(world.ledger(plan).join()).not.toMatch('skipped');
+    expect(world.all('planOccurrence').map(({ outcome }) => outcome)).toEqual([
+      change === 'moved' ? 'open' : 'withdrawn',
+    ]);
+  });
+
+  test.each(CHANGES)('keeps those on work started within 30 days of it being %s, and so does a colleague', (change) => {
+    const { world, orderId, syncWorkOf } = changedMeanwhile(change);
+    const [colleague, stranger] = [[world.unitA], []].map((unitIds) => world.member('technician', unitIds));
+    expect(syncWorkOf('2027-04-05', { starting: true })).not.toContain('applied');
+    expect(syncWorkOf('2027-03-06', { starting: true, by: stranger })).not.toContain('applied');
+    expect(syncWorkOf('2027-03-06', { starting: true })).toEqual(['applied', 'applied', 'applied']);
+    expect(syncWorkOf('2027-03-07', { starting: true, by: colleague })).toEqual(['applied', 'applied', 'applied']);
+    expect(world.all('workOrder').map(({ id }) => id)).toEqual([orderId]);
+    expect(world.all('comment')).toHaveLength(2);
+  });
+
+  test('gets back, as cancelled, the order that went when its plan was deleted', () => {
+    const { world, plan, orderId, syncWorkOf } = offlineWeek();
+    world.goTo('2027-03-05');
+    world.must(['preventivePlan delete', plan.id, {}]);
+    expect(syncWorkOf('2027-03-06', { starting: true })).toEqual(['applied', 'applied', 'applied']);
+    expect(world.get('workOrder', orderId)).toMatchObject({ number: 1, status: 'cancelled' });
+    expect(plan()).toBeUndefined();
   });
 });

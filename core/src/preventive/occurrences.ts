@@ -3,7 +3,7 @@ import { addDays, type CalendarDate } from '../values/dates';
 import { derivedId } from '../values/ids';
 import type { WorkOrder } from '../work-orders/model';
 import type { PlanOccurrence, PreventivePlan } from './model';
-import { isPressing, planDue } from './plan-due';
+import { isPressing, planDue, type PlanDue } from './plan-due';
 import { machineOf, meterOf } from './plan-meter';
 
 // Lists ask for the current order of thousands of plans at each change, and a derived id takes a hash.
@@ -40,4 +40,15 @@ export function coveringPlan(db: Reader, plan: PreventivePlan, today: CalendarDa
     const dueWithinLead = due.dueOn !== null && due.dueOn <= addDays(today, plan.leadDays);
     return !!openOccurrenceOf(db, big) || isPressing(due) || dueWithinLead;
   });
+}
+
+/** The bigger plan that this one is waiting for: its time has come, but it opens no order of its own. */
+export function awaitedPlan(
+  db: Reader,
+  plan: PreventivePlan,
+  due: PlanDue,
+  today: CalendarDate,
+): PreventivePlan | undefined {
+  const big = isPressing(due) ? coveringPlan(db, plan, today) : undefined;
+  return big && !openOccurrenceOf(db, plan) ? big : undefined;
 }

@@ -4,7 +4,7 @@ import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import { dateIn } from '../values/zones';
 import { createMaintenanceRecord } from '../work-orders/maintenance-records';
-import { meterOf } from './plan-meter';
+import { lastMeterOf, meterOf } from './plan-meter';
 import { needMachine, reviewMachine } from './plan-orders';
 import { isOlderThanLast } from './plan-position';
 import { isLatest, settleByRecord, unsettle } from './settle';
@@ -32,8 +32,7 @@ export const recordPlanWork = command({
     const at = ctx.update('maintenanceRecord', recordId, { planId: id }).doneAt;
 
     const { timeZone } = ctx.organisation;
-    const meterMoved =
-      (reading ?? meterOf(needMachine(ctx, plan))) > (plan.lastDoneKm ?? plan.lastDoneHours ?? Infinity);
+    const meterMoved = (reading ?? meterOf(needMachine(ctx, plan))) > (lastMeterOf(plan) ?? Infinity);
     const sameDay = lastDoneAt !== null && dateIn(lastDoneAt, timeZone) === dateIn(at, timeZone);
     if (isOlderThanLast(plan, at) || (sameDay && !meterMoved)) {
       ctx.notice = `This is no newer than the last service of ${title}, so it only adds to the history`;

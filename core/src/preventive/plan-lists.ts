@@ -1,4 +1,5 @@
 import type { Reader } from '../records/types';
+import { groupBy } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { compareKeys, textSearch } from '../values/text';
 import type { PlanOccurrence, PreventivePlan } from './model';
@@ -15,6 +16,9 @@ export interface PlanStanding {
 
 const FAR_OFF = 1e6;
 
+const rankOf = ({ state, daysLeft }: PlanDue): number =>
+  DUE_STATES.indexOf(state) * 2 * FAR_OFF + (daysLeft ?? FAR_OFF);
+
 /** Where each plan stands today, the most pressing first. */
 export function planStandings(db: Reader, plans: readonly PreventivePlan[], today: CalendarDate): PlanStanding[] {
   const standings: PlanStanding[] = [];
@@ -22,12 +26,10 @@ export function planStandings(db: Reader, plans: readonly PreventivePlan[], toda
     const machine = machineOf(db, plan);
     if (machine) standings.push({ id: plan.id, plan, machine, due: planDue(plan, meterOf(machine), today) });
   }
-  return standings.sort(
-    (a, b) =>
-      DUE_STATES.indexOf(a.due.state) - DUE_STATES.indexOf(b.due.state) ||
-      (a.due.daysLeft ?? FAR_OFF) - (b.due.daysLeft ?? FAR_OFF) ||
-      compareKeys(a.id, b.id),
-  );
+  // Thousands of plans share a few hundred ranks, so sorting the ranks is far less work than sorting the plans.
+  return [...groupBy(standings, ({ due }) => rankOf(due))]
+    .sort(([a], [b]) => a - b)
+    .flatMap(([, alike]) => alike.sort((a, b) => compareKeys(a.id, b.id)));
 }
 
 export const searchPlans = textSearch<PlanStanding>(({ plan, machine }) => [plan.title, machineName(machine)]);

@@ -25,6 +25,9 @@ export const meterInterval = (plan: Pick<Routine, 'intervalKm' | 'intervalHours'
 export const dueMeterOf = (plan: Pick<PreventivePlan, 'nextDueKm' | 'nextDueHours'>): number | null =>
   plan.nextDueKm ?? plan.nextDueHours;
 
+export const lastMeterOf = (plan: Pick<PreventivePlan, 'lastDoneKm' | 'lastDoneHours'>): number | null =>
+  plan.lastDoneKm ?? plan.lastDoneHours;
+
 /** The due reading moved by some tenths of the interval: the order opens at -1, and work is on time up to +1. */
 export function meterMark(plan: PreventivePlan, tenths: number): number | null {
   const due = dueMeterOf(plan);

@@ -1,25 +1,25 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
-import { MAINTAINERS } from '../organisation/model';
 import { withDescendants } from '../records/scope';
 import type { AnyRecord, Fields } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 import { dateIn, endOfDay } from '../values/zones';
 import type { WorkOrder } from '../work-orders/model';
 import { isUnfinished, openOrder, setOrderStatus } from '../work-orders/order-writes';
+import { ableAssignee } from './assignees';
 import type { PlanOccurrence, PreventivePlan } from './model';
 import { coveringPlan, currentOrderId, openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
 import { firstWorkingDay, lastDayOnTime, laterDate } from './plan-calendar';
 import { isPressing, openingDay, planDue } from './plan-due';
 import { dueMeterOf, machineOf, meterMark, meterOf, type Machine, type OnMachine } from './plan-meter';
 
-export const needMachine = (ctx: Context, plan: OnMachine): Machine =>
-  machineOf(ctx, plan) ?? reject("The plan's equipment or vehicle has been deleted");
+const MACHINE_DELETED = "The plan's equipment or vehicle has been deleted";
 
-export function canDoWorkOn(ctx: Context, userId: string | null, plan: OnMachine): boolean {
-  const user = ctx.get('user', userId);
-  return !!user?.active && MAINTAINERS.includes(user.role) && ctx.sees(plan.targetType, needMachine(ctx, plan), user);
-}
+export const needMachine = (ctx: Context, plan: OnMachine): Machine => machineOf(ctx, plan) ?? reject(MACHINE_DELETED);
+
+/** Work that was done offline may arrive after its machine was deleted. */
+export const lastKnownMachine = (ctx: Context, { targetType, targetId }: OnMachine): Machine =>
+  (ctx.source.get(targetType, targetId) as Machine | undefined) ?? reject(MACHINE_DELETED);
 
 /** When the current occurrence is due. `reachedBefore` is the day that the meter was first seen to reach its mark. */
 function deadlines(ctx: Context, plan: PreventivePlan, reachedBefore: CalendarDate | null) {
@@ -42,35 +42,42 @@ function orderDueAt(ctx: Context, plan: PreventivePlan, dueOn: CalendarDate | nu
 }
 
 /** The ledger's line for the plan's current occurrence, before anything has become of it. */
-export const freshOccurrence = (ctx: Context, plan: PreventivePlan): Fields<'planOccurrence'> => ({
-  planId: plan.id,
-  targetType: plan.targetType,
-  targetId: plan.targetId,
-  occurrence: plan.occurrence,
-  title: plan.title,
-  orderId: null,
-  unitId: needMachine(ctx, plan).unitId,
-  assigneeId: canDoWorkOn(ctx, plan.assigneeId, plan) ? plan.assigneeId : null,
-  checklist: [],
-  ...deadlines(ctx, plan, null),
-  postponeReason: null,
-  outcome: 'open',
-  onTime: null,
-  settledAt: null,
-  settledBy: null,
-  reading: null,
-  reason: null,
-  recordId: null,
-  settledWithId: null,
-  positionBefore: null,
-});
+export function freshOccurrence(
+  ctx: Context,
+  plan: PreventivePlan,
+  orderId: string | null = null,
+): Fields<'planOccurrence'> {
+  const { unitId } = lastKnownMachine(ctx, plan);
+  return {
+    planId: plan.id,
+    targetType: plan.targetType,
+    targetId: plan.targetId,
+    occurrence: plan.occurrence,
+    title: plan.title,
+    orderId,
+    unitId,
+    assigneeId: ableAssignee(ctx, plan.assigneeId, unitId),
+    checklist: orderId ? plan.checklist : [],
+    postponeReason: null,
+    outcome: 'open',
+    onTime: null,
+    settledAt: null,
+    settledBy: null,
+    reading: null,
+    reason: null,
+    recordId: null,
+    settledWithId: null,
+    positionBefore: null,
+    ...deadlines(ctx, plan, null),
+  };
+}
 
 export const putOccurrence = (ctx: Context, id: string, fields: Fields<'planOccurrence'>): PlanOccurrence =>
   ctx.revive('planOccurrence', id, fields) ?? ctx.create('planOccurrence', id, fields);
 
 /** Makes the order for a line of the ledger, or brings it back under its old number if it was withdrawn. */
 export function putOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrence): WorkOrder {
-  const machine = needMachine(ctx, plan);
+  const machine = lastKnownMachine(ctx, plan);
   const { unitId, assigneeId } = line;
   const fields = {
     unitId,
@@ -86,8 +93,11 @@ export function putOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrenc
     dueAt: orderDueAt(ctx, plan, line.dueOn),
     planId: plan.id,
   } as const;
-  const status = assigneeId ? 'assigned' : 'open';
-  return ctx.revive('workOrder', line.id, { ...fields, status, closedAt: null }) ?? openOrder(ctx, line.id, fields);
+  const withdrawn = ctx.source.get('workOrder', line.id);
+  const revived =
+    withdrawn &&
+    ctx.revive('workOrder', line.id, { status: assigneeId ? 'assigned' : 'open', closedAt: null, ...fields });
+  return revived ?? openOrder(ctx, line.id, fields);
 }
 
 /** Gives the plan's open order, and opens it first if there is none. */
@@ -95,7 +105,7 @@ export function openPlanOrder(ctx: Context, plan: PreventivePlan): WorkOrder {
   const id = currentOrderId(plan);
   const existing = ctx.get('workOrder', id);
   if (openOccurrenceOf(ctx, plan) && existing) return existing;
-  const line = putOccurrence(ctx, id, { ...freshOccurrence(ctx, plan), orderId: id, checklist: plan.checklist });
+  const line = putOccurrence(ctx, id, freshOccurrence(ctx, plan, id));
   ctx.update('preventivePlan', plan.id, { opensOn: null });
   return putOrder(ctx, plan, line);
 }

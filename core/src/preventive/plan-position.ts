@@ -1,7 +1,7 @@
 import type { CalendarDate, Instant } from '../values/dates';
 import type { PlanPosition, PreventivePlan } from './model';
 import { addIntervals, allowedDate, dateAfterWork, hasDateInterval, laterDate, seriesDateAfter } from './plan-calendar';
-import { dueMeterOf, isMeterNear, meterInterval, roundMeter } from './plan-meter';
+import { dueMeterOf, isMeterNear, lastMeterOf, meterInterval, roundMeter } from './plan-meter';
 import { planDue } from './plan-due';
 
 export interface WorkDone {
@@ -36,7 +36,7 @@ export const withDueMeter = (plan: PreventivePlan, due: number | null): Preventi
 
 /** Gives each of the plan's intervals something to count from, if it has nothing yet. */
 export function withStart(plan: PreventivePlan, startOn: CalendarDate, meter: number): PreventivePlan {
-  const due = dueMeterOf(plan) ?? (plan.lastDoneKm ?? plan.lastDoneHours ?? meter) + (meterInterval(plan) ?? 0);
+  const due = dueMeterOf(plan) ?? (lastMeterOf(plan) ?? meter) + (meterInterval(plan) ?? 0);
   const metered = withDueMeter(plan, due);
   return plan.scheduledFor || !hasDateInterval(plan)
     ? withDate(metered, plan.scheduledFor)
@@ -60,7 +60,7 @@ export function afterWork(plan: PreventivePlan, { at, on, reading }: WorkDone): 
   const nextDate = byDate ? dateAfterWork(plan, plan.nextDueAt ?? on, on) : null;
   if (isOlderThanLast(plan, at)) return plan.schedule === 'fixed' && byDate ? withDate(settled, nextDate) : settled;
 
-  const counted = Math.max(reading, plan.lastDoneKm ?? plan.lastDoneHours ?? 0);
+  const counted = Math.max(reading, lastMeterOf(plan) ?? 0);
   const done = {
     ...settled,
     lastDoneAt: at,

@@ -5,13 +5,12 @@ import { MAINTAINERS, MANAGERS, SERVER_ONLY } from '../organisation/model';
 import { longDate } from '../values/dates';
 import * as field from '../values/fields';
 import { setOrderStatus } from '../work-orders/order-writes';
-import { openForEarlierWork } from './late-opening';
+import { ALREADY_SETTLED, openForOfflineWork, orderOfPastWork } from './late-opening';
 import type { PreventivePlan } from './model';
-import { openOccurrenceOf, openOrderOf, planOrderId } from './occurrences';
-import { openPlanOrder, putOrder, reviewMachine, reviewPlan } from './plan-orders';
+import { openOccurrenceOf, openOrderOf } from './occurrences';
+import { openPlanOrder, reviewMachine, reviewPlan } from './plan-orders';
 
 const occurrenceField = field.whole('Occurrence', 0, 1e9);
-const ALREADY_SETTLED = 'This service has already been done or skipped';
 
 /** The plan, if it still stands at the occurrence that the author saw. */
 function needPlanAt(ctx: Context, id: string, occurrence: number | undefined): PreventivePlan {
@@ -25,17 +24,12 @@ function needPlanAt(ctx: Context, id: string, occurrence: number | undefined): P
 export const openPlan = command({
   act: "open a plan's order",
   roles: MAINTAINERS,
-  payload: field.shape({ occurrence: occurrenceField.required() }),
-  run(ctx, id, { occurrence }) {
-    const stored = ctx.get('preventivePlan', id);
-    if (stored?.occurrence === occurrence && openForEarlierWork(ctx, stored)) return;
-    const plan = ctx.need('preventivePlan', id);
-    const line = ctx.get('planOccurrence', planOrderId(id, occurrence));
-    if (occurrence >= plan.occurrence || !line) openPlanOrder(ctx, needPlanAt(ctx, id, occurrence));
-    else if (!ctx.get('workOrder', line.id)) {
-      // It was settled without an order while the author was offline. Their notes and photos still need one.
-      setOrderStatus(ctx, putOrder(ctx, plan, line), 'cancelled', { reason: ALREADY_SETTLED });
-      ctx.notice = `${plan.title} had already been settled, so its order was cancelled`;
+  payload: field.shape({ occurrence: occurrenceField.required(), starting: field.flag('Starting') }),
+  run(ctx, id, opening) {
+    if (openForOfflineWork(ctx, id, opening)) return;
+    const { occurrence } = opening;
+    if (!orderOfPastWork(ctx, ctx.need('preventivePlan', id), occurrence)) {
+      openPlanOrder(ctx, needPlanAt(ctx, id, occurrence));
     }
   },
 });

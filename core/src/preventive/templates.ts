@@ -6,13 +6,14 @@ import type { Reader } from '../records/types';
 import { addDays, type CalendarDate } from '../values/dates';
 import * as field from '../values/fields';
 import { counted } from '../values/text';
+import { ableAssignee } from './assignees';
 import { addPlan, editPlan, isMachineDisposed } from './define-plan';
 import { PLAN_TARGETS, type PlanTemplate, type PreventivePlan } from './model';
 import { plansOn } from './occurrences';
 import { hasDateInterval } from './plan-calendar';
 import { blankPlan } from './plan-draft';
 import type { Machine } from './plan-meter';
-import { canDoWorkOn, foldCoveredOrders, reviewMachine } from './plan-orders';
+import { foldCoveredOrders, reviewMachine } from './plan-orders';
 import { BLANK_ROUTINE, checkIntervals, coveredInTurn, ROUTINE_FIELDS, routineFields, routineWith } from './routine';
 import type { TypedRoutine } from './routine';
 
@@ -133,13 +134,13 @@ export const applyTemplate = command({
     if (spreadDays && !firstDueAt) reject('Give the first due date to spread the others from');
     const machines = named.filter((machine) => !templateObstacle(ctx, id, machine));
     let unassigned = 0;
-    machines.forEach(({ id: targetId }, place) => {
+    machines.forEach(({ id: targetId, unitId }, place) => {
       const blank = { ...blankPlan(ctx.newId('preventivePlan', targetId), { targetType, targetId }), templateId: id };
-      const assignable = canDoWorkOn(ctx, assigneeId, blank);
-      if (assigneeId && !assignable) unassigned++;
+      const able = ableAssignee(ctx, assigneeId, unitId);
+      if (assigneeId && !able) unassigned++;
       const dated = firstDueAt && hasDateInterval(routine);
       const nextDueAt = dated ? spreadDate(firstDueAt, spreadDays ?? 0, place, machines.length) : undefined;
-      const typed = { ...routine, nextDueAt, contractId, assigneeId: assignable ? assigneeId : null };
+      const typed = { ...routine, nextDueAt, contractId, assigneeId: able };
       nestLikeTemplates(ctx, addPlan(ctx, blank, typed));
       reviewMachine(ctx, targetId);
       foldCoveredOrders(ctx, targetId);

@@ -3,7 +3,7 @@ import { meterText } from '../meters/meter';
 import { voidedValues } from '../meters/reading-writes';
 import type { PreventivePlan } from './model';
 import { planOrderId } from './occurrences';
-import { dueMeterOf, meterInterval, roundMeter } from './plan-meter';
+import { dueMeterOf, lastMeterOf, meterInterval, roundMeter } from './plan-meter';
 import { positionOf, withDueMeter } from './plan-position';
 
 function corrected(ctx: Context, plan: PreventivePlan, meter: number): PreventivePlan | undefined {
@@ -13,7 +13,7 @@ function corrected(ctx: Context, plan: PreventivePlan, meter: number): Preventiv
   if (previous?.outcome === 'skipped' && previous.meterReachedOn && meter < (previous.dueMeter ?? 0)) {
     return withDueMeter(plan, previous.dueMeter);
   }
-  const countedFrom = plan.lastDoneKm ?? plan.lastDoneHours ?? roundMeter(due - interval);
+  const countedFrom = lastMeterOf(plan) ?? roundMeter(due - interval);
   if (countedFrom <= meter || !voidedValues(ctx, plan).includes(countedFrom)) return undefined;
   const lastDone = { lastDoneKm: plan.lastDoneKm && meter, lastDoneHours: plan.lastDoneHours && meter };
   return withDueMeter({ ...plan, ...lastDone }, meter + interval);

@@ -93,3 +93,33 @@ test.each([
   expect(db.all('maintenanceRecord')).toHaveLength(1);
   expect(db.get('preventivePlan', planId).nextDueAt).toBe('2027-04-07');
 });
+
+test("a phone's notes on work whose plan was deleted meanwhile reach the server, on a cancelled order", async () => {
+  const checklist = [{ text: 'Seal is dry', kind: 'passFail' }];
+  const { admin, unitA, planId } = await townWithPlan({ nextDueAt: '2027-03-08', leadDays: 2, checklist });
+  const phone = await (await admin.invite('technician', [unitA])).device();
+  await phone.sync();
+  now = '2027-03-02T12:00:00.000Z';
+  await admin.must(['preventivePlan delete', planId, {}]);
+
+  now = '2027-03-08T12:00:00.000Z';
+  const { view } = phone.state;
+  const workOrderId = planOrderId(planId, 1);
+  await phone.submit([
+    ...opsToStart(view, view.actor, view.get('preventivePlan', planId)),
+    ['workOrder answer', workOrderId, { stepId: '1', value: 'pass' }],
+    ['comment create', newId(), { workOrderId, text: 'Greased' }],
+  ]);
+  await phone.sync();
+
+  const db = await admin.records();
+  expect(db.all('workOrder')).toMatchObject([{ id: workOrderId, number: 1, status: 'cancelled' }]);
+  expect(db.all('comment')).toMatchObject([{ workOrderId, text: 'Greased' }]);
+  expect(db.all('checklistAnswer')).toMatchObject([{ workOrderId, value: 'pass' }]);
+  expect([db.all('notice').length, db.all('preventivePlan')]).toEqual([1, []]);
+  expect(phone.state.queue.map(({ op, state }) => `${op.op} ${state}`)).toEqual([
+    'open noticed',
+    'reassign conflict',
+    'status conflict',
+  ]);
+});

@@ -1,6 +1,6 @@
 import {
   assigneeOfWork,
-  coveringPlan,
+  awaitedPlan,
   dueText,
   intervalText,
   isPressing,
@@ -28,7 +28,7 @@ export function PlanLine({ standing: { plan, due } }: { standing: PlanStanding }
   const today = useToday();
   const workOn = useStartWork();
   const order = openOrderOf(db, plan);
-  const waitsFor = isPressing(due) && !order ? coveringPlan(db, plan, today) : undefined;
+  const waitsFor = awaitedPlan(db, plan, due, today);
   const action = (order || (isPressing(due) && !waitsFor)) && workOn(plan);
   const assigneeId = assigneeOfWork(db, plan);
   return (

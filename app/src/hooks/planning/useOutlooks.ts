@@ -1,4 +1,4 @@
-import { outlooksOf, type DeviceView, type Outlook, type Viewpoint } from '@fmm/core';
+import { outlooksOf, remembered, type Outlook, type Viewpoint } from '@fmm/core';
 import { useMemo } from 'react';
 import { useOrganisation, useRecords } from '../useRecords';
 import { useToday } from '../useToday';
@@ -9,23 +9,7 @@ export function useViewpoint(): Viewpoint {
   return useMemo(() => ({ today, timeZone }), [today, timeZone]);
 }
 
-const SOURCES = [
-  'preventivePlan',
-  'planOccurrence',
-  'equipment',
-  'vehicle',
-  'meterReading',
-  'odometerReading',
-] as const;
-
-let last: { from: unknown[]; outlooks: Outlook[] } | undefined;
-
-// Home stays mounted under every screen, so a change to anything else must not cost a pass over all plans.
-function remembered(db: DeviceView, viewpoint: Viewpoint): Outlook[] {
-  const from = [viewpoint.today, viewpoint.timeZone, ...SOURCES.map((entity) => db.all(entity))];
-  if (!last?.from.every((each, at) => each === from[at])) last = { from, outlooks: outlooksOf(db, viewpoint) };
-  return last.outlooks;
-}
+const latestOutlooks = remembered(outlooksOf);
 
 /** Every running plan with its next work. The list stays the same until something that it depends on changes. */
-export const useOutlooks = (): Outlook[] => remembered(useRecords(), useViewpoint());
+export const useOutlooks = (): Outlook[] => latestOutlooks(useRecords(), useViewpoint());

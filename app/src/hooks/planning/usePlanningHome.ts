@@ -1,28 +1,31 @@
-import { isDueWithinWeek, OFFICE } from '@fmm/core';
+import { OFFICE, pressingCounts, remembered } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
-import { useMe } from '../useRecords';
-import { useOutlooks } from './useOutlooks';
+import { useRecords } from '../useRecords';
+import { useViewpoint } from './useOutlooks';
 import { useKeepReminders } from './useReminders';
+
+// Home stays mounted under every screen, so a change to anything else must not cost a pass over all plans.
+const latestCounts = remembered(pressingCounts);
 
 export function usePlanningHome(): HomePart {
   const nav = useNav();
-  const { role } = useMe();
-  const work = useOutlooks().filter(({ covered }) => !covered);
+  const db = useRecords();
+  const { overdue, withinWeek } = latestCounts(db, useViewpoint());
   // Home lies under every other screen, so this runs for as long as someone is signed in.
   useKeepReminders();
   return {
     counts: [
       {
         label: 'Preventive overdue',
-        count: work.filter(({ group }) => group === 'overdue').length,
+        count: overdue,
         icon: 'alarm',
         tone: 'red',
         onPress: () => nav.navigate('Agenda', { due: 'overdue' }),
       },
       {
         label: 'Due in 7 days',
-        count: work.filter(isDueWithinWeek).length,
+        count: withinWeek,
         icon: 'calendar',
         tone: 'green',
         onPress: () => nav.navigate('Agenda', { due: 'week' }),
@@ -36,7 +39,7 @@ export function usePlanningHome(): HomePart {
         tone: 'green',
         onPress: () => nav.navigate('Agenda'),
       },
-      OFFICE.includes(role) && {
+      OFFICE.includes(db.actor.role) && {
         label: 'Compliance',
         detail: 'Done on time',
         icon: 'ribbon',

@@ -1,10 +1,9 @@
 import {
   byLabel,
+  canDoPlanWork,
   isRetired,
   machineName,
-  MAINTAINERS,
   ROLE_NAMES,
-  seesEveryUnit,
   unitName,
   type Machine,
   type PlanTarget,
@@ -34,8 +33,7 @@ export function useMachineOptions(kind?: PlanTarget): Option[] {
 export function useWorkerOptions(unitId?: string): Option[] {
   return useRecords()
     .all('user')
-    .filter(({ active, role }) => active && MAINTAINERS.includes(role))
-    .filter(({ role, unitIds }) => !unitId || seesEveryUnit(role) || unitIds.includes(unitId))
+    .filter((user) => canDoPlanWork(user, unitId))
     .map(({ id, displayName, role }) => ({ value: id, label: displayName, detail: ROLE_NAMES[role] }))
     .sort(byLabel);
 }

@@ -1,4 +1,4 @@
-import { AGENDA_GROUP_NAMES, byLabel, longDate, MAINTAINERS, NOBODY, type Job } from '@fmm/core';
+import { AGENDA_GROUP_NAMES, longDate, NOBODY, type Job } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
@@ -9,6 +9,7 @@ import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { PillBar, Pills } from '../../components/ui/Pills';
 import { DUE_FILTERS, useAgenda, type AgendaParams } from '../../hooks/planning/useAgenda';
+import { useWorkerOptions } from '../../hooks/preventive/usePlanOptions';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -26,11 +27,7 @@ const NOTHING_DUE = {
 
 function WorkFilters({ unit, person }: AgendaParams) {
   const nav = useNav();
-  const people = useRecords()
-    .all('user')
-    .filter(({ role, active }) => active && MAINTAINERS.includes(role))
-    .map(({ id, displayName }) => ({ value: id, label: displayName }))
-    .sort(byLabel);
+  const people = useWorkerOptions();
   return (
     <>
       <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />

@@ -1,8 +1,9 @@
 import {
-  coveringPlan,
+  awaitedPlan,
   dueMeterOf,
   dueText,
   isPressing,
+  lastMeterOf,
   machineName,
   machineOf,
   meterOf,
@@ -122,10 +123,10 @@ export function PlanDetail({ id }: { id: string }) {
   const due = planDue(plan, meterOf(machine), today);
   const order = openOrderOf(db, plan);
   const postponeReason = openOccurrenceOf(db, plan)?.postponeReason;
-  const waitsFor = isPressing(due) && !order ? coveringPlan(db, plan, today) : undefined;
+  const waitsFor = awaitedPlan(db, plan, due, today);
   const work = workOn(plan);
   const early = !order && (!isPressing(due) || !!waitsFor);
-  const lastReading = plan.lastDoneKm ?? plan.lastDoneHours;
+  const lastReading = lastMeterOf(plan);
   const maySteer = may('preventivePlan skip') && (plan.active || !!order);
   const begun = order?.status === 'in_progress' || order?.status === 'waiting';
   const close = () => setSheet(undefined);
