@@ -42,8 +42,18 @@ const whenNotInstalled = (work) => whenStale('node_modules/.installed', ['packag
 
 export const noteInstalled = () => whenNotInstalled(() => undefined);
 
-export const install = () =>
-  whenNotInstalled(() => {
+const DRIVER = 'better-sqlite3-multiple-ciphers';
+
+// Installing leaves a driver alone that was compiled for another release of Node.js.
+function fitDriver() {
+  const probe = spawnSync(process.execPath, ['-e', `require('${DRIVER}')(':memory:')`], { cwd: root });
+  if (probe.status === 0) return;
+  console.error('Rebuilding the database driver for this Node.js. This can take about two minutes.');
+  run(`npm rebuild ${DRIVER}`, { stdio: AS_PROGRESS, env: { npm_config_global: 'false' } });
+}
+
+export async function install() {
+  await whenNotInstalled(() => {
     console.error('Installing packages. Where the database driver has to be compiled, this takes about two minutes.');
     run(
       existsSync(join(root, 'node_modules/.installed'))
@@ -52,5 +62,7 @@ export const install = () =>
       { stdio: AS_PROGRESS, env: { npm_config_global: 'false' } },
     );
   });
+  await whenStale('node_modules/.driver-fitted', ['package-lock.json'], fitDriver);
+}
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
