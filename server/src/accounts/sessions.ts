@@ -1,5 +1,5 @@
 import { DAY_MS, toInstant, type User } from '@fmm/core';
-import { unauthorised } from '../http/errors';
+import { HttpError, unauthorised } from '../http/errors';
 import type { Services } from '../services';
 import type { AccountRow } from '../storage/schema';
 import { hashOf, newSecret } from './secrets';
@@ -26,7 +26,8 @@ export async function personFor({ db, tables }: Services, account: AccountRow): 
     values: [account.userId],
   })) as unknown as User[];
   if (!user || user.leftAt) return { account, user: undefined };
-  if (!user.active || user.deletedAt) throw unauthorised('Your access has been turned off. Ask an administrator.');
+  if (!user.active || user.deletedAt)
+    throw new HttpError(401, 'deactivated', 'Your access has been turned off. Ask an administrator.');
   return { account, user };
 }
 
