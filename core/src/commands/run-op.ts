@@ -1,8 +1,8 @@
-import { ValidationError } from 'yup';
 import { ROLE_NAMES } from '../organisation/model';
 import type { Overlay } from '../records/overlay';
 import type { Entity, Records } from '../records/types';
 import type { Op } from '../sync/protocol';
+import { problemWith } from '../values/check';
 import { SYSTEM_USER_ID } from '../values/ids';
 import type { Command } from './command';
 import { Context, type Circumstances, type Write } from './context';
@@ -17,16 +17,7 @@ const verdicts = new WeakMap<Op, string | null>();
 
 function payloadProblem(command: Command, op: Op): string | null {
   let verdict = verdicts.get(op);
-  if (verdict === undefined) {
-    try {
-      command.payload.validateSync(op.payload, { strict: true, disableStackTrace: true });
-      verdict = null;
-    } catch (error) {
-      if (!ValidationError.isError(error)) throw error;
-      verdict = error.message;
-    }
-    verdicts.set(op, verdict);
-  }
+  if (verdict === undefined) verdicts.set(op, (verdict = problemWith(command.payload, op.payload)));
   return verdict;
 }
 

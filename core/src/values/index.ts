@@ -1,3 +1,4 @@
+export * from './check';
 export * from './collections';
 export * from './dates';
 export * as field from './fields';

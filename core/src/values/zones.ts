@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, shortDate, toInstant, type CalendarDate, type Instant } from './dates';
+import { addDays, dateOfDay, DAY_MS, shortDate, toInstant, type CalendarDate, type Instant } from './dates';
 
 const QUARTER_HOUR_MS = 900_000;
 const zones = new Map<string, { format: Intl.DateTimeFormat; offsets: Map<number, number> }>();
@@ -43,9 +43,9 @@ function offsetAt(time: number, timeZone: string): number {
     : offsetAtStep(timeZone, Math.floor(time / QUARTER_HOUR_MS) * QUARTER_HOUR_MS);
 }
 
-function wallClock(instant: Instant, timeZone: string): string {
+function wallTime(instant: Instant, timeZone: string): number {
   const time = Date.parse(instant);
-  return toInstant(time + offsetAt(time, timeZone));
+  return time + offsetAt(time, timeZone);
 }
 
 export function isTimeZone(name: string): boolean {
@@ -57,22 +57,24 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-export const dateIn = (instant: Instant, timeZone: string): CalendarDate => wallClock(instant, timeZone).slice(0, 10);
+export const dateIn = (instant: Instant, timeZone: string): CalendarDate =>
+  dateOfDay(Math.floor(wallTime(instant, timeZone) / DAY_MS));
 
-export function startOfDay(date: CalendarDate, timeZone: string): Instant {
-  const wall = Date.parse(`${date}T00:00:00.000Z`);
+function firstMomentOf(date: CalendarDate, timeZone: string): number {
+  const wall = Date.parse(date);
   // Around a clock change either offset may hold at midnight, or midnight may be skipped.
-  const [early, late] = [wall - DAY_MS, wall + DAY_MS]
-    .map((near) => toInstant(wall - offsetAt(near, timeZone)))
-    .sort() as [Instant, Instant];
-  return dateIn(early, timeZone) === date ? early : late;
+  const moments = [wall - DAY_MS, wall + DAY_MS].map((near) => wall - offsetAt(near, timeZone));
+  const early = Math.min(...moments);
+  return early + offsetAt(early, timeZone) >= wall ? early : Math.max(...moments);
 }
 
+export const startOfDay = (date: CalendarDate, timeZone: string): Instant => toInstant(firstMomentOf(date, timeZone));
+
 export const endOfDay = (date: CalendarDate, timeZone: string): Instant =>
-  toInstant(Date.parse(startOfDay(addDays(date, 1), timeZone)) - 1);
+  toInstant(firstMomentOf(addDays(date, 1), timeZone) - 1);
 
 /** "10 Mar 2027, 14:05". */
 export function dateAndTime(instant: Instant, timeZone: string): string {
-  const wall = wallClock(instant, timeZone);
+  const wall = toInstant(wallTime(instant, timeZone));
   return `${shortDate(wall.slice(0, 10))}, ${wall.slice(11, 16)}`;
 }

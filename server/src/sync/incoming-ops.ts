@@ -3,12 +3,13 @@ import {
   field,
   isInstant,
   MAX_OPS_IN_BATCH,
+  problemWith,
   toInstant,
   type Instant,
   type Op,
   type OpResult,
 } from '@fmm/core';
-import { mixed, object, ValidationError } from 'yup';
+import { mixed, object, type InferType } from 'yup';
 import type { DatedOp } from './run-batch';
 
 const instant = (label: string) =>
@@ -36,24 +37,16 @@ export const batchSchema = object({
 
 /** Checks an op's envelope and moves its time from the device's clock to the server's. */
 export function readOp(sent: unknown, sentAt: Instant | null | undefined, now: Instant): DatedOp | OpResult {
-  try {
-    const envelope = opSchema.validateSync(sent, { strict: true, disableStackTrace: true });
-    const { opId, entity, entityId, createdAt } = envelope;
-    const op: Op = {
-      opId,
-      entity,
-      entityId,
-      op: envelope.op,
-      payload: envelope.payload ?? {},
-      baseVersion: envelope.baseVersion ?? undefined,
-      createdAt,
-    };
-    const serverTime = Date.parse(now);
-    const shifted = Date.parse(createdAt) + (sentAt ? serverTime - Date.parse(sentAt) : 0);
-    return { op, at: toInstant(Math.max(0, Math.min(shifted, serverTime))) };
-  } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
+  const problem = problemWith(opSchema, sent);
+  if (problem) {
     const opId = (sent as Partial<Op> | null)?.opId;
-    return { opId: typeof opId === 'string' ? opId : '', result: 'rejected', reason: error.message };
+    return { opId: typeof opId === 'string' ? opId : '', result: 'rejected', reason: problem };
   }
+  const { opId, entity, entityId, op, payload, baseVersion, createdAt } = sent as InferType<typeof opSchema>;
+  const serverTime = Date.parse(now);
+  const shifted = Date.parse(createdAt) + (sentAt ? serverTime - Date.parse(sentAt) : 0);
+  return {
+    op: { opId, entity, entityId, op, payload: payload ?? {}, baseVersion: baseVersion ?? undefined, createdAt },
+    at: toInstant(Math.max(0, Math.min(shifted, serverTime))),
+  };
 }
