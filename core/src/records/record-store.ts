@@ -95,10 +95,4 @@ export class RecordStore implements Source {
   has(entity: Entity): boolean {
     return this.tables.has(entity);
   }
-
-  get size(): number {
-    let size = 0;
-    for (const table of this.tables.values()) size += table.byId.size;
-    return size;
-  }
 }

@@ -25,6 +25,12 @@ export function canSee(source: Source, actor: Actor, entity: Entity, stamped: St
   });
 }
 
+/** Whether this person sees every record of the entity just as it is stored, so that none need be looked at. */
+export function seesAllOf(actor: Actor, entity: Entity): boolean {
+  const { audience, redact } = rulesOf(entity);
+  return seesEveryUnit(actor.role) && !audience && !redact;
+}
+
 export function asSeenBy(actor: Actor, entity: Entity, record: AnyRecord): AnyRecord {
   return rulesOf(entity).redact?.(actor, record) ?? record;
 }

@@ -4,6 +4,7 @@ import type { Engine } from './engine';
 import { migrations } from './migrations';
 import { RecordTables } from './record-tables';
 import { anyTables, type Db, type Schema } from './schema';
+import { Statements } from './statements';
 
 /** A database whose tables may still be those of an earlier release, or not there at all. */
 export interface Connection {
@@ -13,6 +14,7 @@ export interface Connection {
 
 export interface Database extends Connection {
   tables: RecordTables;
+  statements: Statements;
 }
 
 export const connect = (engine: Engine): Connection => ({
@@ -52,5 +54,6 @@ export async function migrate({ db, engine }: Connection, upTo = latestMigration
 export async function openDatabase(connection: Connection): Promise<Database> {
   const { db, engine } = connection;
   await migrate(connection);
-  return { db, engine, tables: new RecordTables(engine, await engine.listTables(db)) };
+  const statements = new Statements();
+  return { db, engine, statements, tables: new RecordTables(engine, statements, await engine.listTables(db)) };
 }

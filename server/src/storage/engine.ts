@@ -10,6 +10,9 @@ export interface NewsListener {
   missedSome(): void;
 }
 
+/** How a column's values are read: the databases give booleans as 1 and 0, and JSON as text. */
+export type ColumnKind = 'boolean' | 'json' | 'plain';
+
 /** All that differs between the databases. Everything else is written once. */
 export interface Engine {
   name: 'embedded' | 'postgresql';
@@ -18,6 +21,10 @@ export interface Engine {
   locksRows: boolean;
   /** `column IN (…)` as one statement for any number of values. */
   isAnyOf(column: string, values: readonly unknown[]): RawBuilder<boolean>;
+  /** The one parameter that `isAnyOf` makes of its values. */
+  asList(values: readonly unknown[]): unknown;
+  /** A column's values in all rows, as the text of a JSON list on one line. */
+  jsonList(column: string, kind: ColumnKind): RawBuilder<string>;
   /** Whether the rows caused this error, and not the disk or the connection. */
   isRefusedData(error: unknown): boolean;
   withRisingId<T extends string>(table: CreateTableBuilder<T>): CreateTableBuilder<T, 'id'>;

@@ -46,6 +46,8 @@ export function postgresEngine(url: string): Engine {
     dialect: new PostgresDialect({ pool: openPool(config), cursor: Cursor }),
     locksRows: true,
     isAnyOf: (column, values) => sql`${sql.id(column)} = any(${values})`,
+    asList: (values) => values,
+    jsonList: (column) => sql`array_to_json(array_agg(${sql.id(column)}))`,
     isRefusedData: (error) => error instanceof pg.DatabaseError && REFUSED_DATA.test(error.code ?? ''),
     withRisingId: (table) =>
       table.addColumn('id', 'bigint', (column) => column.generatedByDefaultAsIdentity().primaryKey()),

@@ -1,15 +1,20 @@
-import { ENTITIES, type AnyRecord, type Entity, type Key } from '@fmm/core';
-import { sql, type TableMetadata } from 'kysely';
-import type { Engine } from './engine';
+import { ENTITIES, type AnyRecord, type Block, type Entity, type Key } from '@fmm/core';
+import type { TableMetadata } from 'kysely';
+import type { ColumnKind, Engine } from './engine';
 import { anyTables, type Db, type Row } from './schema';
+import type { Statements } from './statements';
 import { RowWriter } from './write-rows';
 
 interface Layout {
   fields: string[];
-  /** The fields as one piece of SQL, since Kysely would otherwise parse each of them for every query. */
-  selection: unknown;
   booleans: string[];
   json: string[];
+}
+
+/** The positions after one, up to and including another. */
+export interface Span {
+  after: number;
+  upTo: number;
 }
 
 export interface RecordAtPosition {
@@ -21,12 +26,14 @@ function layoutOf({ columns }: TableMetadata): Layout {
   const typed = (prefix: string) =>
     columns.filter(({ dataType }) => dataType.toLowerCase().startsWith(prefix)).map(({ name }) => name);
   const fields = typed('').filter((name) => name !== 'seq');
-  const selection = sql.raw(fields.map((field) => `"${field}"`).join());
-  return { fields, selection, booleans: typed('bool'), json: typed('json') };
+  return { fields, booleans: typed('bool'), json: typed('json') };
 }
 
 // Both databases take 1 and 0 for a boolean.
 const storable = (value: unknown): unknown => (typeof value === 'boolean' ? Number(value) : value);
+
+const rowsIn = (db: Db, orgId: string, entity: Entity, { after, upTo }: Span) =>
+  anyTables(db).selectFrom(entity).where('orgId', '=', orgId).where('seq', '>', after).where('seq', '<=', upTo);
 
 /** Reads and writes records. Their columns are read from the database, so a migration is all it takes. */
 export class RecordTables {
@@ -35,6 +42,7 @@ export class RecordTables {
 
   constructor(
     private readonly engine: Engine,
+    private readonly statements: Statements,
     tables: TableMetadata[],
   ) {
     const entries = ENTITIES.map((entity) => {
@@ -47,10 +55,7 @@ export class RecordTables {
 
   /** A query on every organisation's rows. Pass what it gives to `toRecords`. */
   select(db: Db, entity: Entity) {
-    return anyTables(db)
-      .selectFrom(entity)
-      .select(this.layouts[entity].selection as 'id')
-      .$castTo<Row>();
+    return anyTables(db).selectFrom(entity).select(this.layouts[entity].fields).$castTo<Row>();
   }
 
   toRecords(entity: Entity, rows: Row[]): AnyRecord[] {
@@ -63,14 +68,34 @@ export class RecordTables {
 
   /** All of an organisation's records, or those whose field has one of the values. */
   async load(db: Db, orgId: string, entity: Entity, only?: { field: string; values: Key[] }): Promise<AnyRecord[]> {
-    let query = this.select(db, entity).where('orgId', '=', orgId);
-    if (only) query = query.where(this.engine.isAnyOf(only.field, only.values.map(storable)));
-    return this.toRecords(entity, await query.execute());
+    const values = only?.values.map(storable) ?? [];
+    const parameters = only ? [orgId, this.engine.asList(values)] : [orgId];
+    const rows = await this.statements.run(db, `${entity} by ${only?.field}`, parameters, () => {
+      const all = this.select(db, entity).where('orgId', '=', orgId);
+      return only ? all.where(this.engine.isAnyOf(only.field, values)) : all;
+    });
+    return this.toRecords(entity, rows);
   }
 
-  async changedBetween(db: Db, orgId: string, entity: Entity, after: number, upTo: number): Promise<AnyRecord[]> {
-    const query = this.select(db, entity).where('orgId', '=', orgId).where('seq', '>', after).where('seq', '<=', upTo);
-    return this.toRecords(entity, await query.execute());
+  async changedIn(db: Db, orgId: string, entity: Entity, span: Span): Promise<AnyRecord[]> {
+    const rows = await this.statements.run(db, `${entity} in span`, [orgId, span.after, span.upTo], () =>
+      rowsIn(db, orgId, entity, span).select(this.layouts[entity].fields),
+    );
+    return this.toRecords(entity, rows);
+  }
+
+  /** The span's records that are not deleted, written out by the database itself. */
+  async blockIn(db: Db, orgId: string, entity: Entity, span: Span): Promise<Block | undefined> {
+    const { fields, booleans, json } = this.layouts[entity];
+    const kindOf = (field: string): ColumnKind =>
+      booleans.includes(field) ? 'boolean' : json.includes(field) ? 'json' : 'plain';
+    const [lists] = await this.statements.run(db, `${entity} block`, [orgId, span.after, span.upTo], () =>
+      rowsIn(db, orgId, entity, span)
+        .where('deletedAt', 'is', null)
+        .select(fields.map((field) => this.engine.jsonList(field, kindOf(field)).as(field))),
+    );
+    if (!lists?.id || lists.id === '[]') return undefined;
+    return { entity, columns: `{${fields.map((field) => `"${field}":${lists[field]}`).join()}}` };
   }
 
   /** Inserts records or, given the fields that changed, updates those. */

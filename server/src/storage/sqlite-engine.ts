@@ -8,12 +8,13 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type RawBuilder,
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { SetupError } from '../settings';
-import { tablesNamed, type Engine } from './engine';
+import { tablesNamed, type ColumnKind, type Engine } from './engine';
 import type { Schema } from './schema';
 
 export const IN_MEMORY = ':memory:';
@@ -103,6 +104,12 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
+const AS_JSON: Record<ColumnKind, (column: RawBuilder<unknown>) => RawBuilder<unknown>> = {
+  plain: (column) => column,
+  json: (column) => sql`json(${column})`,
+  boolean: (column) => sql`json(case ${column} when 1 then 'true' when 0 then 'false' end)`,
+};
+
 export function sqliteEngine(file: string, key: Buffer): Engine {
   const database = openSqlite(file, key);
   const dialect: Dialect = Object.assign(new SqliteDialect({ database }), {
@@ -114,6 +121,8 @@ export function sqliteEngine(file: string, key: Buffer): Engine {
     dialect,
     locksRows: false,
     isAnyOf: (column, values) => sql`${sql.id(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+    asList: (values) => JSON.stringify(values),
+    jsonList: (column, kind) => sql`json_group_array(${AS_JSON[kind](sql.id(column))})`,
     isRefusedData: (error) => codeOf(error).startsWith('SQLITE_CONSTRAINT'),
     withRisingId: (table) => table.addColumn('id', 'integer', (column) => column.primaryKey()),
     continueRisingId: async () => undefined,

@@ -1,7 +1,7 @@
 import { inChunks } from '@fmm/core';
-import { CompiledQuery } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import type { Compilable } from 'kysely';
 import { anyTables, type Db } from './schema';
+import { Statements } from './statements';
 
 export const ROWS_PER_STATEMENT = 100;
 
@@ -12,33 +12,28 @@ export interface RowShape {
   updating?: readonly string[];
 }
 
-function statementFor(db: Db, { table, columns, updating }: RowShape, rowCount: number): string {
+function statementFor(db: Db, { table, columns, updating }: RowShape, rowCount: number): Compilable {
   const blank = Object.fromEntries(columns.map((column) => [column, null]));
   const insert = anyTables(db).insertInto(table).values(Array<typeof blank>(rowCount).fill(blank));
-  if (!updating) return insert.compile().sql;
-  return insert
-    .onConflict((clash) =>
-      clash
-        .columns(['orgId', 'id'])
-        .doUpdateSet(({ ref }) => Object.fromEntries(updating.map((column) => [column, ref(`excluded.${column}`)]))),
-    )
-    .compile().sql;
+  if (!updating) return insert;
+  return insert.onConflict((clash) =>
+    clash
+      .columns(['orgId', 'id'])
+      .doUpdateSet(({ ref }) => Object.fromEntries(updating.map((column) => [column, ref(`excluded.${column}`)]))),
+  );
 }
 
-/** Writes rows with multi-row statements. It keeps their text: building it takes as long as running it. */
+/** Writes rows with multi-row statements. */
 export class RowWriter {
-  private readonly statements = new LRUCache<string, string>({
-    maxSize: 2_000_000,
-    sizeCalculation: (text) => text.length,
-  });
+  private readonly statements = new Statements();
 
   /** Each row holds its values in the order of `shape.columns`, which must be the same for a table every time. */
   async write(db: Db, shape: RowShape, rows: readonly unknown[][]): Promise<void> {
     for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
       const key = `${shape.table} ${chunk.length} ${shape.updating}`;
-      const text = this.statements.get(key) ?? statementFor(db, shape, chunk.length);
-      this.statements.set(key, text);
-      await db.executeQuery(CompiledQuery.raw(text, ([] as unknown[]).concat(...chunk)));
+      await this.statements.run(db, key, ([] as unknown[]).concat(...chunk), () =>
+        statementFor(db, shape, chunk.length),
+      );
     }
   }
 }

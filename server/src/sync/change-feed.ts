@@ -1,7 +1,8 @@
 import { groupBy, type Actor, type ChangeEvent, type Instant, type User } from '@fmm/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../storage/database';
-import { LARGEST_LIVE_CHANGE, readChanges, readCounter, type Changes } from './changes';
+import { LARGEST_LIVE_CHANGE, readChanges, type Changes } from './changes';
+import { readCounter } from './counter';
 import { formatCursor, scopeOf } from './cursor';
 import { sourceAround, VisibleChanges } from './visible-changes';
 
@@ -44,7 +45,7 @@ export class ChangeFeed {
     const room: Room = this.rooms.get(orgId) ?? { seats: new Map(), turn: Promise.resolve() };
     this.rooms.set(orgId, room);
     this.inTurn(room, async () => {
-      const { epoch, position } = await readCounter(this.database.db, orgId);
+      const { epoch, position } = await readCounter(this.database, orgId);
       if (room.seats.size === 0) room.head = { epoch, position };
       const { actor } = listener;
       const scope = scopeOf(actor);
@@ -77,7 +78,7 @@ export class ChangeFeed {
     if (!room.head || room.seats.size === 0) return;
     const { epoch, position: after } = room.head;
     let changes = known?.after === after ? known : undefined;
-    const position = changes?.upTo ?? (await readCounter(this.database.db, orgId)).position;
+    const position = changes?.upTo ?? (await readCounter(this.database, orgId)).position;
     if (position <= after) return;
     if (!changes && position - after <= LARGEST_LIVE_CHANGE) {
       changes = await readChanges(this.database, orgId, { after, upTo: position });

@@ -3,6 +3,7 @@ import {
   ENTITIES,
   isStuck,
   movementsOf,
+  packPage,
   TransportError,
   type Intent,
   type OpResult,
@@ -52,7 +53,7 @@ async function phoneOf(client: TestClient, answers: Map<string, OpResult>) {
       if (phone.network === 'down') throw cut();
       if (phone.network === 'cutAfterOnePage') phone.network = 'down';
       const { user } = await client.json<{ user: typeof client.user }>('/auth/me');
-      return JSON.stringify(await readPage(server.services, user, since, 16));
+      return packPage(await readPage(server.services, user, since, { inBlocks: true, span: 16 }));
     },
     async push(ops, sentAt) {
       if (phone.network === 'down') throw cut();

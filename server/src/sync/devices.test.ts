@@ -1,4 +1,4 @@
-import { assetByCode, movementsOf, type Device, type Intent } from '@fmm/core';
+import { assetByCode, movementsOf, recordsIn, unpackPage, type Device, type Intent } from '@fmm/core';
 import { memoryStorage } from '@fmm/core/testing';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { foundTestTown, newId, startStandIn } from '../testing';
@@ -132,7 +132,9 @@ test('20,000 assets and 2,000 queued changes are all there after a restart, and 
     await restarted.submit(ids.slice(0, 2000).map((id) => ['asset update', id, { serial: `S${round}` }]));
     await restarted.sync();
   }
-  const stored = (await storage.pages.readAfter(0)).flatMap(({ text }) => JSON.parse(text).changes.asset ?? []);
+  const stored = (await storage.pages.readAfter(0))
+    .map(({ text }) => unpackPage(text))
+    .flatMap(({ page, blocks }) => [...(page.changes.asset ?? []), ...blocks.flatMap(recordsIn)]);
   expect(stored.length).toBeLessThan(25_000);
   const { view } = (await admin.device(storage)).state;
   expect([view.all('asset').length, view.find('asset', 'serial', 'S7').length]).toEqual([20_001, 2000]);

@@ -1,11 +1,11 @@
-import { field, type OpResult, type PushReply } from '@fmm/core';
+import { field, packPage, type OpResult, type PushReply } from '@fmm/core';
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 import { memberOf } from '../http/authentication';
 import { validated } from '../http/errors';
 import type { Services } from '../services';
 import { applyOps } from './apply-ops';
-import { readCounter } from './changes';
+import { readCounter } from './counter';
 import { batchSchema, readOp } from './incoming-ops';
 import { readPage } from './read-page';
 
@@ -13,12 +13,14 @@ const HEARTBEAT_MS = 20_000;
 // A device that stops reading is dropped before its events fill the server's memory.
 const MOST_UNREAD_BYTES = 2_000_000;
 
-export const pageQuery = object({ since: field.text('since', 200) });
+export const pageQuery = object({ since: field.text('since', 200), form: field.choice('form', ['packed']) });
 
 export function syncRoutes(app: FastifyInstance, services: Services): void {
-  app.get('/sync', (request) =>
-    readPage(services, memberOf(request), validated(pageQuery, request.query).since || null),
-  );
+  app.get('/sync', async (request) => {
+    const { since, form } = validated(pageQuery, request.query);
+    const packed = await readPage(services, memberOf(request), since || null, { inBlocks: form === 'packed' });
+    return form === 'packed' ? packPage(packed) : packed.page;
+  });
 
   app.post('/sync/ops', { bodyLimit: 16_000_000 }, async (request): Promise<PushReply> => {
     const author = memberOf(request);
@@ -31,7 +33,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
       incoming.filter((each) => 'op' in each),
       { remembered: true },
     );
-    const { epoch, position } = await readCounter(services.db, author.orgId);
+    const { epoch, position } = await readCounter(services, author.orgId);
     let answered = 0;
     const results = incoming.map((each) => ('op' in each ? (answers[answered++] as OpResult) : each));
     return { results, epoch, position, serverTime };

@@ -169,10 +169,11 @@ describe('who gets what', () => {
     const ids = Array.from({ length: 30 }, () => newId());
     await admin.must(...ids.map((id) => ['asset create', id, { tag: id, name: 'Old', unitId: unitA }] as const));
     const names = new Map();
-    let page = await readPage(server.services, admin.user, null, 8);
+    const pageAfter = async (since) => (await readPage(server.services, admin.user, since, { span: 8 })).page;
+    let page = await pageAfter(null);
     expect(page).toMatchObject({ more: true, filling: true });
     await admin.must(['asset update', ids[0]!, { name: 'New' }], ['asset update', ids[29]!, { name: 'New' }]);
-    for (; ; page = await readPage(server.services, admin.user, page.cursor, 8)) {
+    for (; ; page = await pageAfter(page.cursor)) {
       for (const asset of page.changes.asset ?? []) names.set(asset.id, asset.name);
       if (!page.more) break;
     }

@@ -3,6 +3,7 @@ import type { Services } from '../services';
 import { LoadingSource } from '../storage/loading-source';
 import type { CounterRow, Db, Schema } from '../storage/schema';
 import { LARGEST_LIVE_CHANGE, type Changes } from './changes';
+import { lockCounter, saveCounter } from './counter';
 import { runBatch, type Answer, type Batch, type DatedOp } from './run-batch';
 
 const PLAIN_APPLIED = '{"result":"applied"}';
@@ -51,18 +52,16 @@ export class Writer {
   }
 
   private async earlierAnswers(author: Actor, ops: readonly DatedOp[]): Promise<Map<string, Answer>> {
-    const rows = await this.trx
-      .selectFrom('answeredOp')
-      .select(['opId', 'answer'])
-      .where('orgId', '=', author.orgId)
-      .where('userId', '=', author.id)
-      .where(
-        this.services.engine.isAnyOf(
-          'opId',
-          ops.map(({ op }) => op.opId),
-        ),
-      )
-      .execute();
+    const { engine, statements } = this.services;
+    const opIds = ops.map(({ op }) => op.opId);
+    const rows = await statements.run(this.trx, 'answers', [author.orgId, author.id, engine.asList(opIds)], () =>
+      this.trx
+        .selectFrom('answeredOp')
+        .select(['opId', 'answer'])
+        .where('orgId', '=', author.orgId)
+        .where('userId', '=', author.id)
+        .where(engine.isAnyOf('opId', opIds)),
+    );
     return new Map(rows.map(({ opId, answer }) => [opId, JSON.parse(answer ?? PLAIN_APPLIED) as Answer]));
   }
 
@@ -111,11 +110,7 @@ export class Writer {
       })),
     );
     counter.numbers = JSON.stringify(batch.numbers);
-    await trx
-      .updateTable('counter')
-      .set({ position: counter.position, numbers: counter.numbers })
-      .where('orgId', '=', orgId)
-      .execute();
+    await saveCounter(this.services, trx, counter);
 
     const { changes } = this;
     this.changes =
@@ -142,12 +137,7 @@ function changedFields(before: AnyRecord | undefined, after: AnyRecord): string 
 /** Runs `work` in one transaction and then tells the connected devices. If it throws, nothing is kept. */
 export async function writeTo<T>(services: Services, orgId: string, work: (writer: Writer) => Promise<T>): Promise<T> {
   const { result, writer, start } = await services.db.transaction().execute(async (trx) => {
-    const counter = await trx
-      .selectFrom('counter')
-      .selectAll()
-      .where('orgId', '=', orgId)
-      .$if(services.engine.locksRows, (query) => query.forUpdate())
-      .executeTakeFirstOrThrow();
+    const counter = await lockCounter(services, trx, orgId);
     const writer = new Writer(services, trx, counter);
     const start = counter.position;
     const result = await work(writer);

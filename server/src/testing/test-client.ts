@@ -103,7 +103,7 @@ export class TestClient {
       throw new TransportError(response?.status === 401 ? 'unauthorised' : 'failed', 'The server did not answer');
     };
     return {
-      pull: (since) => call(`/sync?since=${since ?? ''}`),
+      pull: (since) => call(`/sync?form=packed&since=${since ?? ''}`),
       push: async (ops, sentAt) => JSON.parse(await call('/sync/ops', { ops, sentAt })) as PushReply,
     };
   }

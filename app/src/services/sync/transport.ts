@@ -20,7 +20,7 @@ export const transport: Transport = {
   pull: (since) =>
     api<string>({
       url: '/sync',
-      params: { since },
+      params: { since, form: 'packed' },
       // A page is stored as the text that came, so only an error is parsed here.
       responseType: 'text',
       transformResponse: (text: string, headers, status) =>

@@ -1,8 +1,17 @@
-import { Device, FileOutbox, type Actor, type DeviceStorage, type KeyedTexts, type QueueEdit } from '@fmm/core';
+import {
+  Device,
+  FileOutbox,
+  Listeners,
+  type Actor,
+  type DeviceStorage,
+  type KeyedTexts,
+  type QueueEdit,
+} from '@fmm/core';
 import { newId } from '../../utils/new-id';
 import { openFileStore } from '../files/file-store';
 import { upload } from '../files/transfer';
 import { Uploader } from '../files/uploader';
+import { readAheadWhenIdle } from './read-ahead';
 import { openDeviceStorage } from './storage';
 import { SyncLoop, type SyncStatus } from './sync-loop';
 import { joinTabs, type Tabs } from './tabs';
@@ -16,14 +25,18 @@ export class Workspace {
   private loop: SyncLoop | undefined;
   private uploader: Uploader | undefined;
   private closed = false;
-  private readonly listeners = new Set<() => void>();
+  private readonly stopReadingAhead: () => void;
+  private readonly listeners = new Listeners();
+  readonly subscribe = this.listeners.subscribe;
 
   private constructor(
     readonly device: Device,
     readonly outbox: FileOutbox,
     readonly notes: KeyedTexts,
     private readonly tabs: Tabs<TabMessage>,
-  ) {}
+  ) {
+    this.stopReadingAhead = readAheadWhenIdle(device);
+  }
 
   static async open(actor: Actor): Promise<Workspace> {
     const [storage, store] = await Promise.all([openDeviceStorage(actor.id), openFileStore(actor.id)]);
@@ -47,11 +60,6 @@ export class Workspace {
     return this.loop !== undefined;
   }
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
   syncSoon(): void {
     this.loop?.syncSoon();
   }
@@ -65,6 +73,7 @@ export class Workspace {
   /** Once this resolves, nothing more is written to the storage. */
   async close(): Promise<void> {
     this.closed = true;
+    this.stopReadingAhead();
     this.loop?.stop();
     this.uploader?.stop();
     this.tabs.close();
@@ -97,7 +106,7 @@ export class Workspace {
 
   private show(status: SyncStatus): void {
     this.status = status;
-    for (const listener of this.listeners) listener();
+    this.listeners.notify();
   }
 }
 

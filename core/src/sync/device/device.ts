@@ -3,6 +3,8 @@ import { Overlay } from '../../records/overlay';
 import { SourceReader } from '../../records/reader';
 import type { Actor } from '../../records/types';
 import type { Instant } from '../../values/dates';
+import { Listeners } from '../../values/listeners';
+import { unpackPage, type PackedPage } from '../packed-page';
 import type { ChangeEvent, Page } from '../protocol';
 import { DeviceClock } from './device-clock';
 import { DeviceView, Replay } from './device-view';
@@ -43,7 +45,8 @@ export class Device {
   private readonly copy: LocalCopy;
   private readonly queue: OpQueue;
   private readonly sent: SentLog;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
+  readonly subscribe = this.listeners.subscribe;
   private replay!: Replay;
   private turn: Promise<unknown> = Promise.resolve();
   private tidied = false;
@@ -61,11 +64,6 @@ export class Device {
     await device.reload();
     return device;
   }
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Reads everything that an earlier run or another tab has stored. */
   reload(): Promise<void> {
@@ -141,6 +139,11 @@ export class Device {
     });
   }
 
+  /** Parses a little of the copy that nothing has read yet, and says whether more is left. For idle moments. */
+  readAhead(): boolean {
+    return this.copy.records.readAhead();
+  }
+
   get hasOpsToSend(): boolean {
     return this.queue.nextBatch().length > 0;
   }
@@ -159,7 +162,7 @@ export class Device {
   async receive(text: string): Promise<boolean> {
     const event = JSON.parse(text) as ChangeEvent;
     if (event.cursor === this.copy.cursor) return true;
-    return event.changes !== undefined && this.take(event, text);
+    return event.changes !== undefined && this.take({ page: event, blocks: [] }, text);
   }
 
   private async push(): Promise<void> {
@@ -189,20 +192,21 @@ export class Device {
     let coming: Promise<string> | null = transport.pull(this.copy.cursor);
     while (coming) {
       const text: string = await coming;
-      const page = JSON.parse(text) as Page;
+      const packed = unpackPage(text);
       // The next page travels while this one is stored. Its failure is met when it is awaited.
-      coming = page.more ? transport.pull(page.cursor) : null;
+      coming = packed.page.more ? transport.pull(packed.page.cursor) : null;
       coming?.catch(() => undefined);
-      if (!(await this.take(page, text))) coming = transport.pull(this.copy.cursor);
+      if (!(await this.take(packed, text))) coming = transport.pull(this.copy.cursor);
     }
     await this.inTurn(() => this.tidy());
   }
 
-  private take(page: Page, text: string): Promise<boolean> {
+  private take(packed: PackedPage, text: string): Promise<boolean> {
+    const { page } = packed;
     return this.inTurn(async () => {
       if (page.epoch !== this.copy.head?.epoch) await this.resendLostWork(page.epoch);
       const before = this.copy.cursor;
-      const stored = await this.copy.store(page, text);
+      const stored = await this.copy.store(packed, text);
       const settled = stored && !page.more ? await this.settle(page) : 0;
       if (this.copy.cursor !== before || settled > 0) this.rebuild();
       else this.publish(this.state.view);
@@ -262,7 +266,7 @@ export class Device {
   private publish(view = new DeviceView(this.replay)): void {
     const complete = this.copy.head !== undefined && !this.copy.head.filling;
     this.state = { view, queue: this.queue.entries, complete, lastSyncedAt: this.clock.lastServerTime };
-    for (const listener of this.listeners) listener();
+    this.listeners.notify();
   }
 
   // Storage is asynchronous, so changes take turns. The network is never awaited within a turn.

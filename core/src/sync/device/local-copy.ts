@@ -1,22 +1,24 @@
 import { ENTITIES } from '../../records/entities';
-import { RecordStore } from '../../records/record-store';
-import type { AnyRecord, Entity } from '../../records/types';
 import { inChunks } from '../../values/collections';
+import { blockOf, packPage, unpackPage, type PackedPage } from '../packed-page';
 import type { Page } from '../protocol';
+import { LazyRecords } from './lazy-records';
 import type { PageLog } from './ports';
 
-const RECORDS_PER_CHUNK = 5000;
-// Reading one more page at start costs about as much as reading this many more records.
-const PAGE_WEIGHT = 10;
+const RECORDS_PER_BLOCK = 5000;
+// Weights are in characters. Reading one more page at start costs about as much as reading this many.
+const PAGE_WEIGHT = 4000;
+const LEAST_WEIGHT_TO_SHED = 1_000_000;
 
 export type Head = Omit<Page, 'changes' | 'removed'>;
 
 /** The records that the server has sent: in memory for reading, and in a log of pages for restarts. */
 export class LocalCopy {
-  records = new RecordStore();
+  records = new LazyRecords();
   head: Head | undefined = undefined;
   private lastKey = 0;
-  private logWeight = 0;
+  /** Blocks come from a first sync or a rewrite and are cheap to open. The rest has piled up since. */
+  private weight = { blocks: 0, rest: 0 };
 
   constructor(private readonly log: PageLog) {}
 
@@ -27,16 +29,17 @@ export class LocalCopy {
   /** Takes in what was stored since the last read, by an earlier run or another tab. */
   async readLog(): Promise<void> {
     for (const { key, text } of await this.log.readAfter(this.lastKey)) {
-      this.apply(JSON.parse(text) as Page);
+      this.apply(unpackPage(text), text);
       this.lastKey = key;
     }
   }
 
   /** Stores a page with its cursor. Gives false if it doesn't follow what is stored. */
-  async store(page: Page, text: string): Promise<boolean> {
-    if (page.follows !== this.cursor) return false;
-    if (page.cursor === this.cursor) return true;
-    const key = await this.log.append(this.lastKey, [text], page.reset);
+  async store(packed: PackedPage, text: string): Promise<boolean> {
+    const { follows, cursor, reset } = packed.page;
+    if (follows !== this.cursor) return false;
+    if (cursor === this.cursor) return true;
+    const key = await this.log.append(this.lastKey, [text], reset);
     if (key === null) {
       const stale = this.lastKey;
       await this.readLog();
@@ -45,36 +48,33 @@ export class LocalCopy {
       return false;
     }
     this.lastKey = key;
-    this.apply(page);
+    this.apply(packed, text);
     return true;
   }
 
-  /** Rewrites the log once it is mostly superseded, so that starting the app stays quick. */
+  /** Rewrites the log as blocks once much has piled up, so that starting the app stays quick. */
   async compactIfWorthIt(): Promise<void> {
-    const { head, records } = this;
-    if (!head || this.logWeight < records.size * 1.5 + RECORDS_PER_CHUNK) return;
+    const { head, records, weight } = this;
+    if (!head || weight.rest < weight.blocks / 2 + LEAST_WEIGHT_TO_SHED) return;
     const texts = ENTITIES.flatMap((entity) =>
-      inChunks(records.all(entity), RECORDS_PER_CHUNK).map((chunk) => ({ [entity]: chunk })),
-    ).map((changes, at) => JSON.stringify({ ...head, reset: at === 0, changes, removed: {} }));
+      inChunks(records.all(entity), RECORDS_PER_BLOCK).map((chunk) => blockOf(entity, chunk)),
+    ).map((block, at) => packPage({ page: { ...head, reset: at === 0, changes: {}, removed: {} }, blocks: [block] }));
     const key = await this.log.append(this.lastKey, texts, true);
     if (key === null) return;
     this.lastKey = key;
-    this.logWeight = records.size;
+    this.weight = { blocks: texts.reduce((sum, text) => sum + text.length, 0), rest: 0 };
   }
 
-  private apply({ changes, removed, ...head }: Page): void {
+  private apply(packed: PackedPage, text: string): void {
+    const { changes: _changes, removed: _removed, ...head } = packed.page;
     if (head.reset) {
-      this.records = new RecordStore();
-      this.logWeight = 0;
+      this.records = new LazyRecords();
+      this.weight = { blocks: 0, rest: 0 };
     }
-    for (const [entity, records] of Object.entries(changes) as [Entity, AnyRecord[]][]) {
-      for (const record of records) this.records.put(entity, record);
-      this.logWeight += records.length;
-    }
-    for (const [entity, ids] of Object.entries(removed) as [Entity, string[]][]) {
-      for (const id of ids) this.records.remove(entity, id);
-    }
-    this.logWeight += PAGE_WEIGHT;
+    this.records.add(packed);
     this.head = head;
+    const inBlocks = packed.blocks.reduce((sum, { columns }) => sum + columns.length, 0);
+    this.weight.blocks += inBlocks;
+    this.weight.rest += text.length - inBlocks + PAGE_WEIGHT;
   }
 }

@@ -39,7 +39,7 @@ export class TransportError extends Error {
 }
 
 export interface Transport {
-  /** Gives the page as JSON text, which is stored as it came. */
+  /** Gives the page as packed text, which is stored as it came. */
   pull(since: string | null): Promise<string>;
   push(ops: Op[], sentAt: Instant): Promise<PushReply>;
 }

@@ -1,0 +1,75 @@
+import { commands, ENTITIES, problemWith, ROLES, unpackPage } from '@fmm/core';
+import { memoryStorage } from '@fmm/core/testing';
+import fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { foundSampleTown } from '../demo/sample-town';
+import { jsonSchemaOf } from '../openapi/json-schema';
+import { newId, startStandIn, TestClient } from '../testing';
+import { OddInput } from '../testing/odd-input';
+import { addOneOfEach } from '../testing/one-of-each';
+import { opSchema } from './incoming-ops';
+
+let server, admin;
+
+beforeAll(async () => {
+  server = await startStandIn({ fill: async (services) => addOneOfEach(await foundSampleTown(services)) });
+  admin = await TestClient.signIn(server, 'admin@example.org');
+  const records = await admin.records();
+  const [{ id: unitId }] = records.all('unit');
+  const [{ id: vehicleId }] = records.all('vehicle');
+  const sample = (arbitrary) => fc.sample(arbitrary, { seed: 8, numRuns: 60 });
+  const texts = [
+    'two\nlines\r\n',
+    '"\\\u2028\u0001😀',
+    '[1]',
+    'null',
+    '007',
+    ...sample(fc.string({ unit: 'grapheme' })),
+  ];
+  const gone = newId();
+  await admin.must(
+    ...texts.map((text, at) => ['asset create', newId(), { tag: `T${at}`, name: 'Desk', location: text, unitId }]),
+    ...sample(fc.double({ min: -90, max: 90, noNaN: true })).map((lat, at) => [
+      'odometerReading create',
+      newId(),
+      { vehicleId, km: 200 + at, lat, lng: 0.1 + 0.2 },
+    ]),
+    ['asset create', gone, { tag: 'GONE', name: 'Desk', unitId }],
+    ['asset delete', gone, {}],
+  );
+}, 60_000);
+afterAll(() => server.stop());
+
+test.each(ROLES)('a packed first sync gives a device the very records of a plain one: %s', async (role) => {
+  const client = await TestClient.signIn(server, `${role}@example.org`);
+  const storage = memoryStorage();
+  await (await client.device(storage)).sync();
+  const [{ view }, plain] = [(await client.device(storage)).state, await client.records()];
+  const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+  for (const entity of ENTITIES) expect(byId(view.all(entity)), entity).toStrictEqual(byId(plain.all(entity)));
+
+  const [{ text }] = await storage.pages.readAfter(0);
+  expect(unpackPage(text).blocks.length > 0).toBe(['admin', 'manager', 'viewer'].includes(role));
+});
+
+test("the quick check of an op agrees with Yup's own, whatever is sent", async () => {
+  const input = new OddInput(8, await admin.records());
+  const yupSays = (schema, value) => {
+    try {
+      schema.validateSync(value, { strict: true, disableStackTrace: true });
+      return null;
+    } catch (error) {
+      return error.message;
+    }
+  };
+  const verdicts = [];
+  for (const schema of [opSchema, ...Object.values(commands).map(({ payload }) => payload)]) {
+    const described = jsonSchemaOf(schema);
+    for (let tries = 0; tries < 100; tries++) {
+      const value = tries % 4 ? input.spoilt(input.allowed(described)) : input.allowed(described);
+      verdicts.push(problemWith(schema, value));
+      expect(verdicts.at(-1), JSON.stringify(value).slice(0, 500)).toBe(yupSays(schema, value));
+    }
+  }
+  expect(verdicts.filter((verdict) => verdict === null).length).toBeGreaterThan(verdicts.length / 10);
+});
