@@ -17,7 +17,7 @@ export function tablesAsCsv(tables: readonly Table[], mark: DecimalMark = '.'): 
   const lines = tables.flatMap(({ title, columns, rows, totals }, at) => [
     ...(at > 0 ? [[]] : []),
     ...(title && tables.length > 1 ? [[csvCell(title, undefined, mark)]] : []),
-    ...[columns.map((column) => column.title), ...rows, ...(totals ? [totals] : [])].map((row) =>
+    ...[columns.map((column) => column.title), ...rows.slice(), ...(totals ? [totals] : [])].map((row) =>
       row.map((cell, place) => csvCell(cell, columns[place], mark)),
     ),
   ]);

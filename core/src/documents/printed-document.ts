@@ -40,7 +40,7 @@ function tableHtml({ title, columns, rows, totals }: Table, currency: string): H
   const aligned = columns.map((column) => (isNumeric(column) ? 'number' : (column.kind ?? '')));
   const cells = (row: readonly Cell[]) =>
     row.map((cell, at) => html`<td class="${aligned[at]}">${cellText(cell, columns[at]?.kind, currency)}</td>`);
-  return html`${title && html`<h2>${title}</h2>`}<table class="${columns.length > MOST_COLUMNS_IN_FULL_TYPE && 'wide'}"><thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${rows.map((row) => html`<tr>${cells(row)}</tr>`)}${totals && html`<tr class="totals">${cells(totals)}</tr>`}</tbody></table>`;
+  return html`${title && html`<h2>${title}</h2>`}<table class="${columns.length > MOST_COLUMNS_IN_FULL_TYPE && 'wide'}"><thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${rows.slice().map((row) => html`<tr>${cells(row)}</tr>`)}${totals && html`<tr class="totals">${cells(totals)}</tr>`}</tbody></table>`;
 }
 
 export function documentAsHtml(

@@ -10,11 +10,17 @@ export interface Column {
   kind?: CellKind;
 }
 
+/** An array will do. A long table makes each row only when it is shown or exported. */
+export interface Rows {
+  readonly length: number;
+  slice(start?: number, end?: number): (readonly Cell[])[];
+}
+
 /** Figures that a screen, a CSV file and a printed page all show alike. */
 export interface Table {
   title?: string;
   columns: readonly Column[];
-  rows: readonly (readonly Cell[])[];
+  rows: Rows;
   totals?: readonly Cell[];
   /** Where its money is not in the organisation's currency. */
   currency?: string;

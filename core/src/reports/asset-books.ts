@@ -17,9 +17,13 @@ const closeOf = (date: CalendarDate, timeZone: string): Close => ({ date, at: en
 type Chain = readonly AssetMovement[];
 const NEVER_MOVED: Chain = [];
 
+// Nearly every chain is in order already, and looking is cheaper than sorting.
+const isInOrder = (chain: Chain): boolean =>
+  chain.every(({ step }, at) => at === 0 || step > (chain[at - 1]?.step ?? 0));
+
 const chainsByAsset = oncePerList((movements: readonly AssetMovement[]) => {
   const chains = groupBy(movements, (movement) => movement.assetId);
-  for (const chain of chains.values()) chain.sort((a, b) => a.step - b.step);
+  for (const chain of chains.values()) if (!isInOrder(chain)) chain.sort((a, b) => a.step - b.step);
   return chains;
 });
 
@@ -36,7 +40,8 @@ const isBroughtForward = ({ acquiredAt, createdAt }: Asset, first: AssetMovement
   acquiredAt === null && first.movedAt < createdAt && first.movedAt < first.createdAt;
 
 // The earliest sign of an asset counts, because its purchase or first move may be dated before it was registered.
-function isEntered(asset: Asset, [first]: Chain, close: Close): boolean {
+function isEntered(asset: Asset, chain: Chain, close: Close): boolean {
+  const first = chain[0];
   const { date, at } = close;
   return (
     asset.createdAt <= at ||
@@ -46,22 +51,38 @@ function isEntered(asset: Asset, [first]: Chain, close: Close): boolean {
   );
 }
 
-/** The unit that had an asset on its books at a close, or null if none did. */
-function holderAt(asset: Asset, chain: Chain, close: Close): string | null {
-  if (!isEntered(asset, chain, close) || isDisposed(asset, close)) return null;
-  return chain.find(({ movedAt }) => movedAt > close.at)?.fromUnitId ?? asset.unitId;
+/** Where an asset was at a close. */
+function placeAt(asset: Asset, chain: Chain, close: Close): string {
+  for (const { movedAt, fromUnitId } of chain) if (movedAt > close.at) return fromUnitId;
+  return asset.unitId;
 }
 
 export const LEDGER_COLUMNS = ['opening', 'added', 'movedIn', 'movedOut', 'disposed', 'closing'] as const;
 export type LedgerColumn = (typeof LEDGER_COLUMNS)[number];
-type LedgerLine = Record<LedgerColumn, number>;
 
-export interface UnitLedger {
-  count: LedgerLine;
-  cents: LedgerLine;
+/** Some assets, by count and by value. */
+export interface Amount {
+  count: number;
+  cents: number;
 }
 
-const emptyLine = (): LedgerLine => ({ opening: 0, added: 0, movedIn: 0, movedOut: 0, disposed: 0, closing: 0 });
+export type UnitLedger = Record<LedgerColumn, Amount>;
+
+export const noAmount = (): Amount => ({ count: 0, cents: 0 });
+
+export function addTo(amount: Amount, { valueCents }: Asset): void {
+  amount.count += 1;
+  amount.cents += valueCents ?? 0;
+}
+
+const emptyLedger = (): UnitLedger => ({
+  opening: noAmount(),
+  added: noAmount(),
+  movedIn: noAmount(),
+  movedOut: noAmount(),
+  disposed: noAmount(),
+  closing: noAmount(),
+});
 
 /**
  * Each unit's ledger for a period. The closing figures are counted from where the assets were,
@@ -77,28 +98,29 @@ export function unitLedgers(
   const before = closeOf(addDays(period.from, -1), timeZone);
   const end = closeOf(period.to, timeZone);
   const chainOf = chainsIn(db);
-  const ledgers = new Tallies<UnitLedger>(() => ({ count: emptyLine(), cents: emptyLine() }));
-  const book = (asset: Asset, column: LedgerColumn, unitId: string | null) => {
-    if (unitId === null) return;
-    const { count, cents } = ledgers.of(unitId);
-    count[column] += 1;
-    cents[column] += asset.valueCents ?? 0;
-  };
-
+  const ledgers = new Tallies(emptyLedger);
   for (const asset of db.all('asset')) {
     const chain = chainOf(asset);
-    book(asset, 'opening', holderAt(asset, chain, before));
-    const holder = holderAt(asset, chain, end);
-    book(asset, 'closing', holder);
-    if (holder !== null) onHeld?.(asset, holder);
-    if (!isEntered(asset, chain, before) && isEntered(asset, chain, end)) {
-      book(asset, 'added', chain[0]?.fromUnitId ?? asset.unitId);
-    }
-    if (!isDisposed(asset, before) && isDisposed(asset, end)) book(asset, 'disposed', asset.unitId);
+    const enteredBefore = isEntered(asset, chain, before);
+    if (!enteredBefore && !isEntered(asset, chain, end)) continue;
+    if (isDisposed(asset, before)) continue;
+    addTo(
+      enteredBefore
+        ? ledgers.of(placeAt(asset, chain, before)).opening
+        : ledgers.of(chain[0]?.fromUnitId ?? asset.unitId).added,
+      asset,
+    );
     for (const { movedAt, fromUnitId, toUnitId } of chain) {
       if (movedAt <= before.at || movedAt > end.at) continue;
-      book(asset, 'movedOut', fromUnitId);
-      book(asset, 'movedIn', toUnitId);
+      addTo(ledgers.of(fromUnitId).movedOut, asset);
+      addTo(ledgers.of(toUnitId).movedIn, asset);
+    }
+    if (isDisposed(asset, end)) {
+      addTo(ledgers.of(asset.unitId).disposed, asset);
+    } else {
+      const holder = placeAt(asset, chain, end);
+      addTo(ledgers.of(holder).closing, asset);
+      onHeld?.(asset, holder);
     }
   }
   return ledgers;
@@ -115,8 +137,8 @@ export function heldOn(
   const chainOf = chainsIn(db);
   const held = new Tallies<Asset[]>(() => []);
   for (const asset of assets) {
-    const unitId = holderAt(asset, chainOf(asset), close);
-    if (unitId !== null) held.of(unitId).push(asset);
+    const chain = chainOf(asset);
+    if (isEntered(asset, chain, close) && !isDisposed(asset, close)) held.of(placeAt(asset, chain, close)).push(asset);
   }
   return held;
 }

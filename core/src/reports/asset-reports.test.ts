@@ -6,7 +6,8 @@ import { REPORTS } from './catalogue';
 
 const report = (world, kind, from, to, more = {}) => {
   const { timeZone } = world.all('organisation')[0];
-  return REPORTS[kind].compute(world, { from, to, ...more }, { timeZone, currency: 'EUR', today: to });
+  const made = REPORTS[kind].compute(world, { from, to, ...more }, { timeZone, currency: 'EUR', today: to });
+  return { ...made, tables: made.tables.map((table) => ({ ...table, rows: table.rows.slice() })) };
 };
 const totalsOf = ({ totals }) => totals.map(({ value }) => value);
 const holders = (world, date) =>

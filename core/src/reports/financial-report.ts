@@ -1,6 +1,5 @@
 import type { Contract, Expense } from '../contracts/model';
 import { contractStanding } from '../contracts/standing';
-import type { Cell } from '../documents/table';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import { groupBy } from '../values/collections';
@@ -9,8 +8,9 @@ import { compareKeys, compareText } from '../values/text';
 import { includesDate } from './period';
 import {
   countFigure,
-  inUnit,
   largestBars,
+  listing,
+  moneyColumns,
   moneyFigure,
   Tallies,
   textColumns,
@@ -32,7 +32,7 @@ const unitOf = (db: Reader, { workOrderId }: Expense): string | null =>
 
 const unitLabel = (db: Reader, unitId: string | null): string => (unitId ? unitName(db, unitId) : 'Unallocated');
 
-const moneyColumns = (...titles: string[]) => titles.map((title) => ({ title, kind: 'money' as const }));
+const spent = (spending: readonly Spending[]): number => sumOf(spending, ({ cents }) => cents);
 
 /** The contracts with spending that the filter asks for and, for all units, the others that ran in the period. */
 function spendingByContract(db: Reader, filter: ReportFilter): Spending[] {
@@ -43,7 +43,9 @@ function spendingByContract(db: Reader, filter: ReportFilter): Spending[] {
     .map((contract) => {
       const expenses = db
         .find('expense', 'contractId', contract.id)
-        .filter((expense) => includesDate(filter, expense.date) && inUnit(filter, unitOf(db, expense)));
+        .filter(
+          (expense) => includesDate(filter, expense.date) && (!filter.unitId || unitOf(db, expense) === filter.unitId),
+        );
       return { contract, expenses, cents: sumOf(expenses, ({ valueCents }) => valueCents) };
     })
     .filter(({ contract, expenses }) => expenses.length > 0 || (!filter.unitId && ran(contract)))
@@ -51,7 +53,7 @@ function spendingByContract(db: Reader, filter: ReportFilter): Spending[] {
 }
 
 function contractTable(db: Reader, spending: readonly Spending[]): ReportTable {
-  return {
+  return withTotals({
     title: 'Contracts',
     columns: [
       ...textColumns('Supplier', 'Contract'),
@@ -63,45 +65,46 @@ function contractTable(db: Reader, spending: readonly Spending[]): ReportTable {
       const figures = [cents, valueCents, spentCents, reservedCents, balanceCents, Math.floor(executionPercent)];
       return [contract.supplierName, contract.number, ...figures];
     }),
-  };
+  });
 }
 
 /** `jobCosts` are given only with the organisation's own currency, which they are kept in. */
 function unitTable(db: Reader, spending: readonly Spending[], jobCosts?: readonly Job[]): ReportTable {
-  const tallies = new Tallies<{ spent: number; jobs: number }, string | null>(() => ({ spent: 0, jobs: 0 }));
+  const tallies = new Tallies<{ expenses: number; jobs: number }, string | null>(() => ({ expenses: 0, jobs: 0 }));
   for (const expense of spending.flatMap(({ expenses }) => expenses)) {
-    tallies.of(unitOf(db, expense)).spent += expense.valueCents;
+    tallies.of(unitOf(db, expense)).expenses += expense.valueCents;
   }
   for (const { unitId, costCents } of jobCosts ?? []) if (costCents > 0) tallies.of(unitId).jobs += costCents;
-  return {
+  return withTotals({
     title: 'By unit',
     columns: [{ title: 'Unit' }, ...moneyColumns('Contract expenses', ...(jobCosts ? ['Cost of jobs done'] : []))],
     rows: [...tallies]
       .sort(([a], [b]) => Number(!a) - Number(!b) || compareText(unitLabel(db, a), unitLabel(db, b)))
-      .map(([unitId, { spent, jobs }]) => [unitLabel(db, unitId), spent, ...(jobCosts ? [jobs] : [])]),
-  };
+      .map(([unitId, { expenses, jobs }]) => [unitLabel(db, unitId), expenses, ...(jobCosts ? [jobs] : [])]),
+  });
 }
 
 function expenseTable(db: Reader, spending: readonly Spending[]): ReportTable {
-  const row = ({ supplierName, number }: Contract, expense: Expense): Cell[] => [
-    expense.date,
-    supplierName,
-    number,
-    expense.description,
-    unitLabel(db, unitOf(db, expense)),
-    expense.valueCents,
-  ];
-  return {
+  return listing({
     title: 'Spending history',
     columns: [
       { title: 'Date', kind: 'date' },
       ...textColumns('Supplier', 'Contract', 'Description', 'Unit'),
       ...moneyColumns('Amount'),
     ],
-    rows: spending
-      .flatMap(({ contract, expenses }) => expenses.map((expense) => row(contract, expense)))
-      .sort(([a], [b]) => compareKeys(String(a), String(b))),
-  };
+    items: spending
+      .flatMap(({ contract, expenses }) => expenses.map((expense) => ({ contract, expense })))
+      .sort((a, b) => compareKeys(a.expense.date, b.expense.date)),
+    row: ({ contract, expense }) => [
+      expense.date,
+      contract.supplierName,
+      contract.number,
+      expense.description,
+      unitLabel(db, unitOf(db, expense)),
+      expense.valueCents,
+    ],
+    totalCents: spent(spending),
+  });
 }
 
 export const financialReport: ComputeReport = (db, filter, { timeZone, currency: home }) => {
@@ -110,7 +113,6 @@ export const financialReport: ComputeReport = (db, filter, { timeZone, currency:
   const byCurrency = groupBy(spending, ({ contract }) => contract.currency);
   const currencies = [home, ...[...byCurrency.keys()].filter((each) => each !== home).sort()];
   const inCurrency = (currency: string) => byCurrency.get(currency) ?? [];
-  const spent = (some: readonly Spending[]) => sumOf(some, ({ cents }) => cents);
   const balance = sumOf(inCurrency(home), ({ contract }) => contractStanding(db, contract).balanceCents);
 
   // Bars can only be compared within one currency: the first in which anything was spent.
@@ -145,7 +147,7 @@ export const financialReport: ComputeReport = (db, filter, { timeZone, currency:
         unitTable(db, some, currency === home ? jobs : undefined),
         expenseTable(db, some),
       ];
-      return tables.map((table) => withTotals({ ...table, title: `${table.title} (${currency})`, currency }));
+      return tables.map((table) => ({ ...table, title: `${table.title} (${currency})`, currency }));
     }),
   };
 };

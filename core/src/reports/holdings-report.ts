@@ -1,9 +1,7 @@
-import type { Asset } from '../assets/model';
 import { assetsByTag } from '../assets/register';
-import type { Cell } from '../documents/table';
 import { sumOf } from '../values/money';
 import { heldOn } from './asset-books';
-import { byUnitName, countFigure, largestBars, moneyFigure, withTotals, type ComputeReport } from './report';
+import { byUnitName, countFigure, largestBars, listing, moneyFigure, withTotals, type ComputeReport } from './report';
 
 /** Every asset that each unit had on its books at the end of `filter.to`. */
 export const holdingsReport: ComputeReport = (db, filter, { timeZone, currency }) => {
@@ -14,20 +12,12 @@ export const holdingsReport: ComputeReport = (db, filter, { timeZone, currency }
     cents: sumOf(assets, (asset) => asset.valueCents),
     unvalued: sumOf(assets, (asset) => Number(asset.valueCents === null)),
   }));
-  const row = (unit: string, asset: Asset): Cell[] => [
-    asset.tag,
-    asset.name,
-    unit,
-    asset.category,
-    asset.acquiredAt,
-    asset.valueCents,
-  ];
-  const rows = units.flatMap(({ name, assets }) => assets.map((asset) => row(name, asset)));
+  const holdings = units.flatMap(({ name, assets }) => assets.map((asset) => ({ unit: name, asset })));
   const cents = sumOf(units, (unit) => unit.cents);
   const unvalued = sumOf(units, (unit) => unit.unvalued);
   return {
     totals: [
-      countFigure('Assets held', rows.length),
+      countFigure('Assets held', holdings.length),
       moneyFigure('Value held', cents, currency),
       countFigure('Units', units.length),
       countFigure('Without a value', unvalued),
@@ -45,7 +35,7 @@ export const holdingsReport: ComputeReport = (db, filter, { timeZone, currency }
         columns: [{ title: 'Unit' }, { title: 'Assets', kind: 'number' }, { title: 'Value', kind: 'money' }],
         rows: units.map((unit) => [unit.name, unit.assets.length, unit.cents]),
       }),
-      withTotals({
+      listing({
         title: 'Assets',
         columns: [
           { title: 'Tag' },
@@ -55,7 +45,9 @@ export const holdingsReport: ComputeReport = (db, filter, { timeZone, currency }
           { title: 'Acquired', kind: 'date' },
           { title: 'Value', kind: 'money' },
         ],
-        rows,
+        items: holdings,
+        row: ({ unit, asset }) => [asset.tag, asset.name, unit, asset.category, asset.acquiredAt, asset.valueCents],
+        totalCents: cents,
       }),
     ],
   };

@@ -1,6 +1,6 @@
 import { sumOf } from '../values/money';
 import { compareText } from '../values/text';
-import { unitLedgers, type UnitLedger } from './asset-books';
+import { addTo, noAmount, unitLedgers, type Amount, type LedgerColumn } from './asset-books';
 import {
   byUnitName,
   numberColumns,
@@ -15,36 +15,21 @@ import {
 
 /** What is held at the end of the period, by unit and category, and what came and went during it. */
 export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency }) => {
-  const tallies = new Tallies(() => ({ count: 0, cents: 0 }));
-  const byUnit = unitLedgers(db, filter, timeZone, ({ category, valueCents }, unitId) => {
-    if (!inUnit(filter, unitId)) return;
-    const tally = tallies.of(category?.trim() || 'No category');
-    tally.count += 1;
-    tally.cents += valueCents ?? 0;
+  const tallies = new Tallies(noAmount);
+  const byUnit = unitLedgers(db, filter, timeZone, (asset, unitId) => {
+    if (inUnit(filter, unitId)) addTo(tallies.of(asset.category?.trim() || 'No category'), asset);
   });
   const ledgers = byUnitName(db, byUnit, filter);
-  const total = (of: (ledger: UnitLedger) => number) => sumOf(ledgers, ([, ledger]) => of(ledger));
+  const total = (column: LedgerColumn, measure: keyof Amount) =>
+    sumOf(ledgers, ([, ledger]) => ledger[column][measure]);
   const categories = [...tallies].sort((a, b) => compareText(a[0], b[0]));
 
   return {
     totals: [
-      countFigure(
-        'Assets held',
-        total(({ count }) => count.closing),
-      ),
-      moneyFigure(
-        'Value held',
-        total(({ cents }) => cents.closing),
-        currency,
-      ),
-      countFigure(
-        'Added',
-        total(({ count }) => count.added),
-      ),
-      countFigure(
-        'Disposed',
-        total(({ count }) => count.disposed),
-      ),
+      countFigure('Assets held', total('closing', 'count')),
+      moneyFigure('Value held', total('closing', 'cents'), currency),
+      countFigure('Added', total('added', 'count')),
+      countFigure('Disposed', total('disposed', 'count')),
     ],
     chart: {
       title: 'Assets by category',
@@ -62,14 +47,11 @@ export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency 
           { title: 'Value held', kind: 'money' },
           ...numberColumns('Added', 'Moved in', 'Moved out', 'Disposed'),
         ],
-        rows: ledgers.map(([name, { count, cents }]) => [
+        rows: ledgers.map(([name, { closing, added, movedIn, movedOut, disposed }]) => [
           name,
-          count.closing,
-          cents.closing,
-          count.added,
-          count.movedIn,
-          count.movedOut,
-          count.disposed,
+          closing.count,
+          closing.cents,
+          ...[added, movedIn, movedOut, disposed].map(({ count }) => count),
         ]),
       }),
       withTotals({

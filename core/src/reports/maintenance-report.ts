@@ -3,15 +3,16 @@ import { unitName, userName } from '../organisation/names';
 import { recordLabel } from '../records/describe';
 import { sumOf } from '../values/money';
 import { compareKeys } from '../values/text';
-import { endOfDay } from '../values/zones';
+import { dateIn, endOfDay } from '../values/zones';
 import { WORK_KIND_NAMES } from '../work-orders/model';
 import { orderLabel } from '../work-orders/order-facts';
-import { dayFinder, during } from './period';
+import { during } from './period';
 import {
   byUnitName,
   countFigure,
   inUnit,
   largestBars,
+  listing,
   moneyFigure,
   Tallies,
   numberColumns,
@@ -23,7 +24,6 @@ import { jobsDone, type Job } from './work-done';
 
 export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currency }) => {
   const inPeriod = during(filter, timeZone);
-  const dayOf = dayFinder(timeZone);
   const end = endOfDay(filter.to, timeZone);
   const tallies = new Tallies(() => ({ opened: 0, cancelled: 0, open: 0, preventive: 0, corrective: 0, cents: 0 }));
   for (const { unitId, status, createdAt, closedAt, doneAt } of db.all('workOrder')) {
@@ -35,8 +35,9 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
   }
   const jobs = jobsDone(db, filter, timeZone).sort((a, b) => compareKeys(a.doneAt, b.doneAt));
   for (const { unitId, kind, costCents } of jobs) {
-    tallies.of(unitId)[kind] += 1;
-    tallies.of(unitId).cents += costCents;
+    const tally = tallies.of(unitId);
+    tally[kind] += 1;
+    tally.cents += costCents;
   }
   const units = byUnitName(db, tallies);
   const total = (name: 'opened' | 'open' | 'cents') => sumOf(units, ([, tally]) => tally[name]);
@@ -44,7 +45,7 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
   const row = ({ doneAt, workOrderId, title, kind, targetType, targetId, unitId, doneBy, costCents }: Job): Cell[] => {
     const order = db.get('workOrder', workOrderId);
     return [
-      dayOf(doneAt),
+      dateIn(doneAt, timeZone),
       order ? orderLabel(order) : title,
       WORK_KIND_NAMES[kind],
       (targetType !== 'none' && targetId && recordLabel(db, targetType, targetId)) || null,
@@ -85,14 +86,16 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
           each.cents,
         ]),
       }),
-      withTotals({
+      listing({
         title: 'Jobs done',
         columns: [
           { title: 'Date', kind: 'date' },
           ...textColumns('Work', 'Kind', 'On', 'Unit', 'By'),
           { title: 'Cost', kind: 'money' },
         ],
-        rows: jobs.map(row),
+        items: jobs,
+        row,
+        totalCents: total('cents'),
       }),
     ],
   };

@@ -5,15 +5,15 @@ import { countBy, oncePerList } from '../values/collections';
 import { sumOf } from '../values/money';
 import { compareKeys } from '../values/text';
 import { dateIn } from '../values/zones';
-import { dayFinder, during } from './period';
+import { during } from './period';
 import {
   byUnitName,
   countFigure,
   inUnit,
   largestBars,
+  listing,
   moneyFigure,
   textColumns,
-  withTotals,
   type ComputeReport,
 } from './report';
 
@@ -24,17 +24,16 @@ const oldestFirst = oncePerList((movements: readonly AssetMovement[]) =>
 /** Every movement of the period that left or reached the unit. */
 export const movementReport: ComputeReport = (db, filter, { timeZone, currency }) => {
   const inPeriod = during(filter, timeZone);
-  const dayOf = dayFinder(timeZone);
   const movements = oldestFirst(db.all('assetMovement')).filter(
     ({ movedAt, fromUnitId, toUnitId, userId }) =>
       inPeriod(movedAt) &&
       (inUnit(filter, fromUnitId) || inUnit(filter, toUnitId)) &&
       (!filter.userId || filter.userId === userId),
   );
-  const rows = movements.map((movement): Cell[] => {
+  const row = (movement: AssetMovement): Cell[] => {
     const asset = db.get('asset', movement.assetId);
-    const date = dayOf(movement.movedAt);
-    const entered = movement.createdAt === movement.movedAt ? date : dateIn(movement.createdAt, timeZone);
+    const date = dateIn(movement.movedAt, timeZone);
+    const entered = dateIn(movement.createdAt, timeZone);
     return [
       date,
       asset?.tag ?? null,
@@ -47,8 +46,9 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
       entered > date ? entered : null,
       asset?.valueCents ?? null,
     ];
-  });
-  const table = withTotals({
+  };
+  const totalCents = sumOf(movements, ({ assetId }) => db.get('asset', assetId)?.valueCents ?? null);
+  const table = listing({
     title: 'Movements',
     columns: [
       { title: 'Date', kind: 'date' },
@@ -56,7 +56,9 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
       { title: 'Entered later', kind: 'date' },
       { title: 'Value', kind: 'money' },
     ],
-    rows,
+    items: movements,
+    row,
+    totalCents,
   });
   const arrivals = countBy(movements, ({ toUnitId }) => toUnitId);
   const undone = sumOf(movements, ({ reversesId }) => Number(reversesId !== null));
@@ -64,7 +66,7 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
     totals: [
       countFigure('Movements', movements.length),
       countFigure('Assets moved', new Set(movements.map(({ assetId }) => assetId)).size),
-      moneyFigure('Value moved', table.totals?.at(-1) as number, currency),
+      moneyFigure('Value moved', totalCents, currency),
       countFigure('Reversals', undone),
     ],
     chart: { title: 'Movements by destination', bars: largestBars(byUnitName(db, arrivals), countFigure) },

@@ -1,5 +1,5 @@
 import { addDays, addMonths, isCalendarDate, longDate, type CalendarDate, type Instant } from '../values/dates';
-import { dateIn, endOfDay, startOfDay } from '../values/zones';
+import { endOfDay, startOfDay } from '../values/zones';
 
 /** Both days are included. */
 export interface Period {
@@ -21,18 +21,6 @@ export const includesDate = ({ from, to }: Period, date: CalendarDate): boolean 
 export function during({ from, to }: Period, timeZone: string): (instant: Instant | null) => boolean {
   const [first, last] = [startOfDay(from, timeZone), endOfDay(to, timeZone)];
   return (instant) => instant !== null && instant >= first && instant <= last;
-}
-
-/** Like `dateIn`, but quick over a sorted list: it converts once for each run of instants on one day. */
-export function dayFinder(timeZone: string): (instant: Instant) => CalendarDate {
-  let day = { date: '', first: '', last: '' };
-  return (instant) => {
-    if (instant < day.first || instant > day.last) {
-      const date = dateIn(instant, timeZone);
-      day = { date, first: instant, last: endOfDay(date, timeZone) };
-    }
-    return day.date;
-  };
 }
 
 export interface PeriodPreset extends Period {

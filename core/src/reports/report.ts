@@ -64,13 +64,27 @@ export function largestBars(
 }
 
 /** Adds a row of totals under every column of numbers or money. */
-export function withTotals(table: ReportTable): ReportTable {
+export function withTotals(table: ReportTable & { rows: readonly Cell[][] }): ReportTable {
   const totals = table.columns.map(({ kind }, at): Cell => {
     if (kind === 'number' || kind === 'money') return sumOf(table.rows, (row) => row[at] as number | null);
     return at === 0 ? 'Total' : null;
   });
   return { ...table, totals };
 }
+
+interface Listing<Item> extends Pick<ReportTable, 'title' | 'columns'> {
+  items: readonly Item[];
+  row: (item: Item) => Cell[];
+  /** The sum of the last column. */
+  totalCents: number;
+}
+
+/** A table with a row for each of very many records, of which a screen shows only the first. */
+export const listing = <Item>({ items, row, totalCents, ...table }: Listing<Item>): ReportTable => ({
+  ...table,
+  rows: { length: items.length, slice: (start, end) => items.slice(start, end).map(row) },
+  totals: ['Total', ...table.columns.slice(2).map(() => null), totalCents],
+});
 
 /** Keeps one running tally for each key. */
 export class Tallies<Tally, Key = string> extends Map<Key, Tally> {
@@ -97,5 +111,7 @@ export const byUnitName = <T>(
     .sort((a, b) => compareText(a[0], b[0]));
 
 export const textColumns = (...titles: string[]): Column[] => titles.map((title) => ({ title }));
+
+export const moneyColumns = (...titles: string[]): Column[] => titles.map((title) => ({ title, kind: 'money' }));
 
 export const numberColumns = (...titles: string[]): Column[] => titles.map((title) => ({ title, kind: 'number' }));

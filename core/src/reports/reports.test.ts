@@ -58,7 +58,9 @@ test('the maintenance report counts each job once, under the unit where it was d
   ]);
   expect(tableOf(all, 'Jobs done').totals.at(-1)).toBe(11_213);
   expect(
-    tableOf(march(world, 'maintenance', { unitId: unitA }), 'Jobs done').rows.map((row) => row.slice(1, 5)),
+    tableOf(march(world, 'maintenance', { unitId: unitA }), 'Jobs done')
+      .rows.slice()
+      .map((row) => row.slice(1, 5)),
   ).toEqual([
     ['#2 Leaking pump', 'Corrective', 'P1 Pump', 'Unit A'],
     ['Preventive maintenance', 'Preventive', 'P1 Pump', 'Unit A'],
@@ -163,7 +165,7 @@ test('the fleet report leaves kilometres and costs with the unit that had the ve
 test.each(REPORT_KINDS)('the %s report of an empty organisation is all zeros', (kind) => {
   const { totals, tables } = march(new TestWorld(), kind);
   expect(totals.map(({ value }) => value)).toEqual([0, 0, 0, 0]);
-  expect(tables.flatMap(({ rows }) => rows)).toEqual([]);
+  expect(tables.flatMap(({ rows }) => rows.slice())).toEqual([]);
 });
 
 test('a long chart gathers its small bars and keeps the sum', () => {

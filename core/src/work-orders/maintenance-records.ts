@@ -76,7 +76,8 @@ export const deleteMaintenanceRecord = command({
   run(ctx, id) {
     const record = ctx.need('maintenanceRecord', id);
     if (record.workOrderId) reject('This record comes from a work order. Reopen the order to void it.');
-    if (record.planId) reject("A plan's dates depend on this record, so it can't be deleted");
+    if (record.planId)
+      reject("A plan's dates depend on this record, so it can't be deleted. Void it under the plan's History.");
     ctx.remove('maintenanceRecord', id);
   },
 });

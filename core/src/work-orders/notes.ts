@@ -10,7 +10,7 @@ import type { Departure, Notice, WorkOrder } from './model';
 import { orderLabel } from './order-facts';
 
 /** How long an assignee's device may go on working without hearing that the order is gone. */
-const UNAWARE_MS = 30 * DAY_MS;
+export const UNAWARE_MS = 30 * DAY_MS;
 
 function couldStillWork(ctx: Context, order: WorkOrder, { unitId, assigneeId, at }: Departure): boolean {
   const inUnit = unitId !== null && ctx.worksIn(unitId);

@@ -1,12 +1,11 @@
-import { budgetTitle, commands, entriesOfContract, type Contract, type Expense, type Payload } from '@fmm/core';
-import { useState } from 'react';
+import { budgetTitle, commands, entriesOfContract, type Contract, type Expense } from '@fmm/core';
 import { useChanges } from '../../hooks/useChanges';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { changedFields, formValues } from '../../utils/form-values';
-import { newId } from '../../utils/new-id';
+import { formValues } from '../../utils/form-values';
 import { ChoiceField, DateField, NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { Button } from '../ui/Button';
@@ -26,8 +25,9 @@ export function ExpenseSheet({ contract, expense, onClose }: ExpenseSheetProps) 
   const format = useFormat();
   const date = useToday();
   const { save } = useChanges();
-  const [id] = useState(expense.id ?? newId);
-  const [initial] = useState(() => formValues(FIELDS, { contractId: contract.id, date, ...expense }));
+  const { id, editing, initial, intentFor } = useRecordForm('expense', expense.id, () =>
+    formValues(FIELDS, { contractId: contract.id, date, ...expense }),
+  );
   const deleteTool = useDeleteTool('expense', id, onClose);
   const budgets = entriesOfContract(db, 'budget', contract.id)
     .filter(({ status }) => status === 'approved')
@@ -38,15 +38,11 @@ export function ExpenseSheet({ contract, expense, onClose }: ExpenseSheetProps) 
     }));
   return (
     <FormSheet
-      title={expense.id ? 'Edit expense' : 'Record an expense'}
+      title={editing ? 'Edit expense' : 'Record an expense'}
       onClose={onClose}
       initial={initial}
       schema={commands['expense create'].payload}
-      onSave={(values) =>
-        expense.id
-          ? save(['expense update', id, changedFields(initial, values) as Payload<'expense update'>])
-          : save(['expense create', id, values as Payload<'expense create'>])
-      }
+      onSave={(values) => save(intentFor(values))}
     >
       <NumberField name="valueCents" label={`Amount (${contract.currency})`} kind="money" />
       <TextField name="description" label="Description" />
@@ -61,7 +57,7 @@ export function ExpenseSheet({ contract, expense, onClose }: ExpenseSheetProps) 
         />
       )}
       <OrderField />
-      {!!expense.id && deleteTool && <Button {...deleteTool} kind="danger" />}
+      {editing && deleteTool && <Button {...deleteTool} kind="danger" />}
     </FormSheet>
   );
 }

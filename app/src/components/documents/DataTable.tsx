@@ -1,63 +1,74 @@
 import { cellText, isNumeric, type Cell, type Table } from '@fmm/core';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useOrganisation } from '../../hooks/useRecords';
-import { space, themedStyles } from '../../theme';
+import { space, themedStyles, useWidthClass } from '../../theme';
 import { ShowMore } from '../ui/ShortList';
 import { Text } from '../ui/Text';
+import { columnWidths } from './column-widths';
 
-const ROWS_AT_FIRST = 30;
+const ROWS_AT_FIRST = 10;
+const MORE_AT_A_TIME = 100;
 
-/** A table on screen. It shows its first rows, and scrolls sideways on a phone. Exports hold every row. */
-export function DataTable({
-  table: { columns, rows, totals, currency: ownCurrency },
-  empty = 'Nothing to show.',
-}: {
+interface DataTableProps {
   table: Table;
   empty?: string;
-}) {
+}
+
+/** A table on screen. It shows its first rows, and scrolls sideways where it must. Exports hold every row. */
+export function DataTable({ table: { columns, rows, totals, currency }, empty = 'Nothing to show.' }: DataTableProps) {
   const styles = useStyles();
-  const { currency } = useOrganisation();
+  const organisation = useOrganisation();
+  const { tablet } = useWidthClass();
+  const { fontScale } = useWindowDimensions();
   const [shown, setShown] = useState(ROWS_AT_FIRST);
+  const [cramped, setCramped] = useState(false);
   if (rows.length === 0) return <Text tone="secondary">{empty}</Text>;
-  const widths = columns.map(({ kind }) => (!kind || kind === 'text' ? 150 : kind === 'money' ? 125 : 100));
-  const line = (cells: readonly Cell[], key: string | number, strong = false) => (
-    <View key={key} role="row" style={[styles.row, strong && styles.strong]}>
+
+  const asText = (cells: readonly Cell[]) =>
+    columns.map(({ kind }, at) => cellText(cells[at] ?? null, kind, currency ?? organisation.currency));
+  const titles = columns.map(({ title }) => title);
+  const lines = [...rows.slice(0, shown), ...(totals ? [totals] : [])].map(asText);
+  const widths = columnWidths(columns, lines, tablet ? 10 : 13, fontScale);
+  const leastWidth = widths.reduce((sum, { width }) => sum + width, 0);
+  const line = (texts: readonly string[], key: number, strong: boolean) => (
+    <View key={key} role="row" style={[styles.row, strong && styles.tinted]}>
       {columns.map((column, at) => (
-        <View
+        <Text
           key={at}
-          role={key === 'head' ? 'columnheader' : 'cell'}
-          style={[styles.cell, { width: widths[at], flexGrow: widths[at] }]}
+          role={texts === titles ? 'columnheader' : 'cell'}
+          variant="small"
+          style={[styles.cell, widths[at], strong && styles.strong, isNumeric(column) && styles.number]}
         >
-          <Text variant={strong ? 'label' : 'small'} style={isNumeric(column) && styles.number}>
-            {cellText(cells[at] ?? null, column.kind, ownCurrency ?? currency)}
-          </Text>
-        </View>
+          {texts[at]}
+        </Text>
       ))}
     </View>
   );
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.width < leastWidth)}>
+      {cramped && (
+        <Text variant="small" tone="secondary" style={styles.hint}>
+          Scroll sideways for more columns
+        </Text>
+      )}
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.wide}>
         <View role="table" style={styles.wide}>
-          {line(
-            columns.map(({ title }) => title),
-            'head',
-            true,
-          )}
-          {rows.slice(0, shown).map((cells, at) => line(cells, at))}
-          {totals && line(totals, 'totals', true)}
+          {line(titles, -1, true)}
+          {lines.map((texts, at) => line(texts, at, !!totals && at === lines.length - 1))}
         </View>
       </ScrollView>
-      <ShowMore left={rows.length - shown} onPress={() => setShown(shown + 200)} />
+      <ShowMore left={rows.length - shown} onPress={() => setShown(shown + MORE_AT_A_TIME)} />
     </View>
   );
 }
 
 const useStyles = themedStyles(({ border, tones }) => ({
   wide: { flexGrow: 1 },
+  hint: { marginBottom: space.sm },
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: border },
-  strong: { backgroundColor: tones.grey.tint },
+  tinted: { backgroundColor: tones.grey.tint },
+  strong: { fontWeight: '600' },
   cell: { padding: space.sm },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

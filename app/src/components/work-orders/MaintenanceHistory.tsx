@@ -19,6 +19,7 @@ import { dotted, optionsFrom } from '../../utils/lists';
 import { newId } from '../../utils/new-id';
 import { DateField, NumberField, SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { PlanOrOtherWork } from '../preventive/PlanOrOtherWork';
 import { Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
@@ -66,6 +67,7 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
   const { confirm } = useFeedback();
   const { allows, perform } = useChanges();
   const [recording, setRecording] = useState(false);
+  const stopRecording = () => setRecording(false);
   const records = maintenanceOf(db, targetId);
 
   const actionFor = ({ id, workOrderId, title }: MaintenanceRecord): Action | false => {
@@ -112,7 +114,9 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
       )}
       <Timeline entries={entries} empty="No work has been recorded. Finished orders appear here." />
       {recording && (
-        <RecordMaintenanceSheet targetType={targetType} targetId={targetId} onClose={() => setRecording(false)} />
+        <PlanOrOtherWork targetId={targetId} onClose={stopRecording}>
+          <RecordMaintenanceSheet targetType={targetType} targetId={targetId} onClose={stopRecording} />
+        </PlanOrOtherWork>
       )}
     </Section>
   );

@@ -1,5 +1,4 @@
-import { attachmentName, commands, SHEET_MIMES, type BudgetLine } from '@fmm/core';
-import { useState } from 'react';
+import { attachmentName, commands, SHEET_MIMES } from '@fmm/core';
 import { FileView } from '../../components/attachments/FileView';
 import { ExtractionReview } from '../../components/contracts/ExtractionReview';
 import { LineEditor } from '../../components/contracts/LineEditor';
@@ -10,27 +9,31 @@ import { Grid } from '../../components/ui/Grid';
 import { Stack } from '../../components/ui/Stack';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
-import { changedFields } from '../../utils/form-values';
 import { dotted } from '../../utils/lists';
-import { newId } from '../../utils/new-id';
 
 export function BudgetFormScreen({ route }: ScreenProps<'BudgetForm'>) {
   const nav = useNav();
   const db = useRecords();
   const { save } = useChanges();
   const { desktop } = useWidthClass();
-  const editing = route.params?.id !== undefined;
-  const [id] = useState(route.params?.id ?? newId);
-  const budget = db.get('budget', id);
-  const contract = db.get('contract', budget?.contractId ?? route.params?.contractId);
-  const [initial] = useState({
-    lines: budget?.lines ?? ([] as BudgetLine[]),
-    workOrderId: budget?.workOrderId ?? null,
-  });
-  if (!contract || (editing && !budget)) return <NotFound what={editing ? 'Budget' : 'Contract'} />;
+  const {
+    id,
+    editing,
+    record: budget,
+    initial,
+    missing,
+    intentFor,
+  } = useRecordForm('budget', route.params?.id, (stored) => ({
+    contractId: stored?.contractId ?? route.params?.contractId,
+    lines: stored?.lines ?? [],
+    workOrderId: stored?.workOrderId ?? null,
+  }));
+  const contract = db.get('contract', initial.contractId);
+  if (missing || !contract) return <NotFound what={editing ? 'Budget' : 'Contract'} />;
 
   const { currency } = contract;
   const source = db.get('attachment', budget?.sourceAttachmentId);
@@ -43,13 +46,10 @@ export function BudgetFormScreen({ route }: ScreenProps<'BudgetForm'>) {
       saveLabel="Accept lines"
       width={beside ? 'page' : 'form'}
       initial={initial}
-      schema={commands['budget update'].payload}
-      onSave={async (values) => {
-        if (values.lines.length === 0) return { saved: false, reason: 'Add at least one line' };
-        return editing
-          ? save(['budget update', id, changedFields(initial, values)])
-          : save(['budget create', id, { ...values, contractId: contract.id }]);
-      }}
+      schema={commands['budget create'].payload}
+      onSave={async (values) =>
+        values.lines.length > 0 ? save(intentFor(values)) : { saved: false, reason: 'Add at least one line' }
+      }
       onSaved={() => nav.popTo('Budget', { id })}
     >
       {source && isSheet ? (

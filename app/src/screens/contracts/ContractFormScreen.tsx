@@ -1,4 +1,4 @@
-import { commands, type Payload } from '@fmm/core';
+import { commands } from '@fmm/core';
 import { DateField, NumberField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -8,7 +8,7 @@ import { useNav } from '../../hooks/useNav';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useOrganisation } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import { changedFields, formValues } from '../../utils/form-values';
+import { formValues } from '../../utils/form-values';
 
 const FIELDS = ['supplierName', 'supplierTaxId', 'number', 'originalValueCents', 'startDate', 'endDate'] as const;
 
@@ -22,6 +22,7 @@ export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>) {
     record: contract,
     initial,
     missing,
+    intentFor,
   } = useRecordForm('contract', route.params?.id, (stored) => formValues(FIELDS, stored ?? {}));
   if (missing) return <NotFound what="Contract" />;
 
@@ -30,11 +31,7 @@ export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>) {
       title={editing ? 'Edit contract' : 'New contract'}
       initial={initial}
       schema={commands['contract create'].payload}
-      onSave={(values) =>
-        editing
-          ? save(['contract update', id, changedFields(initial, values) as Payload<'contract update'>])
-          : save(['contract create', id, values as Payload<'contract create'>])
-      }
+      onSave={(values) => save(intentFor(values))}
       onSaved={editing ? undefined : () => nav.replace('Contract', { id })}
     >
       <Section title="Supplier" icon="briefcase">

@@ -1,4 +1,4 @@
-import { commands, ROUTE_KIND_NAMES, type Payload } from '@fmm/core';
+import { commands, ROUTE_KIND_NAMES } from '@fmm/core';
 import { RouteVehicleField, WeekdaysField } from '../../components/fleet/route-fields';
 import { ChoiceField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -9,25 +9,24 @@ import { useNav } from '../../hooks/useNav';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
-import { changedFields, formValues } from '../../utils/form-values';
+import { formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
 
 const FIELDS = ['name', 'kind', 'unitId', 'vehicleId', 'scheduleDays'] as const;
 
 type Values = Record<(typeof FIELDS)[number], unknown> & { areas: string | null };
 
-const toPayload = (values: Values) =>
-  ({
-    ...values,
-    areas: (values.areas ?? '').split('\n').filter((line) => line.trim() !== ''),
-  }) as Payload<'route create'>;
+const toPayload = (values: Values): object => ({
+  ...values,
+  areas: (values.areas ?? '').split('\n').filter((line) => line.trim() !== ''),
+});
 
 export function RouteFormScreen({ route }: ScreenProps<'RouteForm'>) {
   const nav = useNav();
   const { save } = useChanges();
   const units = useUnitOptions('own');
   const blank = { kind: 'transport', scheduleDays: [], unitId: onlyUnit(units) };
-  const { id, editing, initial, missing } = useRecordForm('route', route.params?.id, (stored): Values => ({
+  const { id, editing, initial, missing, intentFor } = useRecordForm('route', route.params?.id, (stored): Values => ({
     ...formValues(FIELDS, stored ?? blank),
     areas: stored?.areas.join('\n') || null,
   }));
@@ -39,11 +38,7 @@ export function RouteFormScreen({ route }: ScreenProps<'RouteForm'>) {
       initial={initial}
       schema={commands['route create'].payload}
       toPayload={toPayload}
-      onSave={(values) =>
-        editing
-          ? save(['route update', id, changedFields(toPayload(initial), toPayload(values))])
-          : save(['route create', id, toPayload(values)])
-      }
+      onSave={(values) => save(intentFor(values, toPayload))}
       onSaved={editing ? undefined : () => nav.replace('Route', { id })}
     >
       <Section title="Route" icon="navigate">

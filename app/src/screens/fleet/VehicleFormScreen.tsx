@@ -1,4 +1,4 @@
-import { commands, VEHICLE_STATUS_NAMES, type Payload } from '@fmm/core';
+import { commands, VEHICLE_STATUS_NAMES } from '@fmm/core';
 import { ChoiceField, NumberField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -8,7 +8,7 @@ import { useNav } from '../../hooks/useNav';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
-import { changedFields, formValues } from '../../utils/form-values';
+import { formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
 
 const FIELDS = ['plate', 'model', 'year', 'unitId', 'status', 'odometerKm'] as const;
@@ -17,7 +17,7 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
   const nav = useNav();
   const { save } = useChanges();
   const units = useUnitOptions('own');
-  const { id, editing, initial, missing } = useRecordForm('vehicle', route.params?.id, (stored) =>
+  const { id, editing, initial, missing, intentFor } = useRecordForm('vehicle', route.params?.id, (stored) =>
     formValues(FIELDS, stored ?? { status: 'active', unitId: onlyUnit(units) }),
   );
   if (missing) return <NotFound what="Vehicle" />;
@@ -27,11 +27,7 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
       title={editing ? 'Edit vehicle' : 'New vehicle'}
       initial={initial}
       schema={commands['vehicle create'].payload}
-      onSave={(values) =>
-        editing
-          ? save(['vehicle update', id, changedFields(initial, values) as Payload<'vehicle update'>])
-          : save(['vehicle create', id, values as Payload<'vehicle create'>])
-      }
+      onSave={(values) => save(intentFor(values))}
       onSaved={editing ? undefined : () => nav.replace('Vehicle', { id })}
     >
       <Section title="Vehicle" icon="car" tone="violet">

@@ -7,7 +7,6 @@ import {
   recordLabel,
   TARGETS,
   unitName,
-  type Payload,
   type Target,
   type WorkOrder,
 } from '@fmm/core';
@@ -29,7 +28,7 @@ import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import { useTargetOptions } from '../../hooks/work-orders/useTargetOptions';
 import type { ScreenProps } from '../../navigation/routes';
-import { changedFields, formValues } from '../../utils/form-values';
+import { formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
 
 const FIELDS = [
@@ -102,6 +101,7 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
     record: order,
     initial,
     missing,
+    intentFor,
   } = useRecordForm('workOrder', params.id, (stored) =>
     formValues(
       FIELDS,
@@ -126,11 +126,10 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
       initial={initial}
       schema={commands['workOrder create'].payload}
       toPayload={toPayload}
-      onSave={(values) =>
-        editing
-          ? save(['workOrder update', id, changedFields(toPayload(initial), toPayload(values))])
-          : draft.saveWith('workOrder', id, ['workOrder create', id, toPayload(values) as Payload<'workOrder create'>])
-      }
+      onSave={(values) => {
+        const intent = intentFor(values, toPayload);
+        return editing ? save(intent) : draft.saveWith('workOrder', id, intent);
+      }}
       holdsWork={draft.files.length > 0}
       onSaved={editing ? undefined : () => nav.replace('WorkOrder', { id })}
     >

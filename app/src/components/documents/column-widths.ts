@@ -1,0 +1,34 @@
+import { isNumeric, type Column } from '@fmm/core';
+import { space } from '../../theme';
+
+/** A little more than a digit of the table's type takes. */
+const LETTER_WIDTH = 7.75;
+const LONGEST_WORD = 20;
+const LONGEST_LINE = 40;
+
+const longest = (texts: readonly string[]): number => texts.reduce((most, text) => Math.max(most, text.length), 0);
+const wordsOf = (texts: readonly string[]): string[] => texts.flatMap((text) => text.split(' '));
+
+/**
+ * The least width of each column, and its share of any room that is left. Figures and dates stay on one line.
+ * Words wrap beyond `wrapAt` letters, so that a table with many columns still fits a wide screen.
+ */
+export function columnWidths(
+  columns: readonly Column[],
+  lines: readonly (readonly string[])[],
+  wrapAt: number,
+  fontScale: number,
+): { width: number; flexGrow: number }[] {
+  return columns.map((column, at) => {
+    const texts = lines.map((line) => line[at] ?? '');
+    const whole = longest(texts);
+    const unbroken = isNumeric(column) || column.kind === 'date';
+    const word = Math.min(longest(wordsOf([column.title, ...texts])), LONGEST_WORD);
+    const least = Math.max(word, unbroken ? whole : Math.min(whole, wrapAt));
+    const wanted = Math.min(Math.max(whole, column.title.length), LONGEST_LINE);
+    return {
+      width: Math.ceil(least * LETTER_WIDTH * fontScale) + 2 * space.sm,
+      flexGrow: Math.max(wanted - least, 0) + 1,
+    };
+  });
+}
