@@ -7,6 +7,7 @@ import { foldText } from '../values/text';
 import { chooseFigures, multipliesOut, type Figures } from './budget-columns';
 import { findTable, frameReason, layoutOf, type FoundTable, type SheetColumn } from './find-table';
 import { BUDGET_COLUMNS } from './headings';
+import { sectionSums } from './section-sums';
 import {
   oneLine,
   quoted,
@@ -120,12 +121,13 @@ function skipSums(entries: Entry[], isLine: (entry: Entry) => boolean, plainList
   const wholes: Entry[] = [];
   entries.forEach((entry, at) => {
     const { totalCents: cents, priced, saysTotal, text } = entry;
-    if (cents === undefined) return;
+    if (cents === undefined || entry.skip) return;
     const above = spans(placeOfSum.get((sumsBefore[at] ?? 0) - cents), at);
     const below = spans(at + 1, placeOfSum.get((sumsBefore[at + 1] ?? 0) + cents));
     const allSoFar = cents === running && spans(0, at);
+    const repeatsLine = !!entries[at - 1]?.text && entries[at - 1]?.totalCents === cents;
     const addsUp = plainList
-      ? (!text && (above || allSoFar)) || (allSoFar && at === entries.length - 1)
+      ? (!text && (above || allSoFar || repeatsLine)) || (allSoFar && at === entries.length - 1)
       : above || below || allSoFar;
     if (priced || !(saysTotal || (cents !== 0 && addsUp))) {
       running += cents;
@@ -135,6 +137,14 @@ function skipSums(entries: Entry[], isLine: (entry: Entry) => boolean, plainList
     if (!SAYS_PART.test(foldText(text)) && (saysTotal || allSoFar)) wholes.push(entry);
   });
   return wholes;
+}
+
+function skipSections(entries: Entry[]): void {
+  const amountsOf = (some: Entry[]) => some.map(({ totalCents = 0 }) => totalCents);
+  const usable = entries.filter(({ skip }) => !skip);
+  const lines = usable.filter(({ saysTotal }) => !saysTotal);
+  const totals = usable.filter(({ saysTotal }) => saysTotal);
+  for (const place of sectionSums(amountsOf(lines), amountsOf(totals))) (lines[place] as Entry).skip = A_SUM;
 }
 
 function lineOf({ row, text, qty: written, price, totalCents = 0 }: Entry): BudgetLine {
@@ -152,7 +162,9 @@ export function readBudget(sheets: readonly Sheet[], options: SheetOptions): Ext
   const entries = entriesOf(table, taken, figures);
   const isLine = ({ skip, qty, price }: Entry) =>
     !skip && (qty !== undefined || !taken.qty) && (price !== undefined || !taken.unitPrice);
-  const wholes = skipSums(entries, isLine, !taken.qty && !taken.unitPrice);
+  const plainList = !taken.qty && !taken.unitPrice;
+  if (plainList) skipSections(entries);
+  const wholes = skipSums(entries, isLine, plainList);
 
   const lines: ExtractedLine[] = [];
   const skipped: SkippedRow[] = [];

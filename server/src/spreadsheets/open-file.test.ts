@@ -159,6 +159,34 @@ describe('a budget', () => {
     expect(found.printedTotalCents).toBe(155050);
   });
 
+  // A row in capitals only adds up others.
+  test.each([
+    ['headings', 'WALLS 70, plaster 20, paint 50, FLOORS 42, tiles 12, grout 30'],
+    ['sums below', 'plaster 20, paint 50, WALLS 70, tiles 12, grout 30, FLOORS 42, PAYABLE 112'],
+    ['a section of one line', 'WALLS 70, plaster 20, paint 50, ROOF 9, felt 9, FLOORS 42, tiles 12, grout 30, skip 5'],
+    ['chapters', 'INSIDE 112, WALLS 70, plaster 20, paint 50, FLOORS 42, tiles 12, grout 30, OUTSIDE 9, a 4, b 5'],
+    ['one section that the total bears out', 'survey 5, report 8, WALLS 70, plaster 20, paint 50, TOTAL 83'],
+    ['one section with cents', 'WALLS 1234.56, plaster 1000.06, paint 234.50'],
+    ['lines that add up within a section', 'WALLS 60, plaster 30, paint 10, trim 20, FLOORS 42, tiles 12, grout 30'],
+    ['round amounts that add up by chance', 'survey 300, report 100, visit 200, repairs 450'],
+    ['two sections of one size', 'plaster 20, paint 50, WALLS 70, tiles 40, grout 30, FLOORS 70'],
+    ['equal amounts', 'north 100, south 100, east 100, west 100'],
+    ['a total that counts every row', 'a 70, b 20, c 50, d 42, e 12, f 30, TOTAL 224'],
+    ['an unnamed total that counts every row', 'a 70, b 20, c 50, d 42, e 12, f 30, PAYABLE 224'],
+  ])('of amounts alone tells lines from sums, with %s', async (_, list) => {
+    const rows = list.split(', ').map((row) => row.split(' '));
+    const { lines } = await budget(['Service,Amount', ...rows].join('\n'));
+    expect(lines.map(({ description }) => description)).toEqual(
+      rows.map(([name]) => name).filter((name) => name >= 'a'),
+    );
+  });
+
+  test('of amounts alone leaves out a bare sum under a single line', async () => {
+    expect(totals(await budget('Service,Amount\nSurvey,15\nReport,25\n,40\nRoof,\nFelt,9\n,9'))).toEqual([
+      1500, 2500, 900,
+    ]);
+  });
+
   test('under a two-row header takes the columns that multiply out', async () => {
     const rows = [
       ['Work', 'Quantity', 'Invoiced', 'Offer', null],
