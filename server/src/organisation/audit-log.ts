@@ -1,5 +1,6 @@
 import {
   endOfDay,
+  ENTITIES,
   field,
   isCalendarDate,
   startOfDay,
@@ -23,15 +24,14 @@ export const auditQuery = object({
   cursor: field.text('cursor').matches(/^[\dTZ:.-]{24}_\d{1,15}$/, 'cursor must come from an earlier page'),
 });
 
-/** Newest first, by when each change was made. Dates are days in the organisation's zone, and both ends count. */
-export async function readAudit(
-  db: Db,
-  { id: orgId, timeZone }: Organisation,
-  { userId, entity, entityId, from, to, cursor }: InferType<typeof auditQuery>,
-): Promise<AuditPage> {
+type AuditFilters = InferType<typeof auditQuery>;
+
+/** The ids and times of the newest entries that match, read from one index. */
+function newestMatching(db: Db, { id: orgId, timeZone }: Organisation, filters: AuditFilters) {
+  const { userId, entity, entityId, from, to, cursor } = filters;
   const instant = (typed: string, edgeOfDay: typeof startOfDay) =>
     isCalendarDate(typed) ? edgeOfDay(typed, timeZone) : toInstant(typed);
-  let query = db.selectFrom('auditEntry').selectAll().where('orgId', '=', orgId);
+  let query = db.selectFrom('auditEntry').select(['at', 'id']).where('orgId', '=', orgId);
   if (entityId) query = query.where('entityId', '=', entityId);
   for (const [column, value] of Object.entries({ userId, entity })) {
     // One record has few entries. As expressions, the wider filters can't draw the planner from its index.
@@ -46,11 +46,34 @@ export async function readAudit(
   } else if (latest) {
     query = query.where('at', '<=', latest);
   }
+  return db
+    .selectFrom(
+      query
+        .orderBy('at', 'desc')
+        .orderBy('id', 'desc')
+        .limit(PAGE_SIZE + 1)
+        .as('newest'),
+    )
+    .selectAll();
+}
 
-  const rows = await query
+/** Newest first, by when each change was made. Dates are days in the organisation's zone, and both ends count. */
+export async function readAudit(db: Db, organisation: Organisation, filters: AuditFilters): Promise<AuditPage> {
+  // A person's entries are indexed by kind of record, so their page is merged from the newest of each kind.
+  const entities = filters.userId && !filters.entity && !filters.entityId ? ENTITIES : [filters.entity];
+  const candidates = entities
+    .map((entity) => newestMatching(db, organisation, { ...filters, entity }))
+    .reduce((all, next) => all.unionAll(next));
+  const page = candidates
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1)
+    .limit(PAGE_SIZE + 1);
+  const rows = await db
+    .selectFrom(page.as('page'))
+    .innerJoin('auditEntry', 'auditEntry.id', 'page.id')
+    .selectAll('auditEntry')
+    .orderBy('page.at', 'desc')
+    .orderBy('page.id', 'desc')
     .execute();
   const entries = rows
     .slice(0, PAGE_SIZE)

@@ -9,6 +9,25 @@ beforeAll(async () => void (server = await startStandIn()));
 afterAll(() => server.stop());
 
 describe('the audit log', () => {
+  test("pages through one person's changes to records of every kind, in the log's order", async () => {
+    const { admin, unitA } = await foundTestTown(server);
+    const manager = await admin.invite('manager');
+    const pairs = Array.from({ length: 110 }, (_, at) => [
+      ['asset create', newId(), { tag: `T${at}`, name: 'Desk', unitId: unitA }],
+      ['equipment create', newId(), { name: `Pump ${at}`, unitId: unitA }],
+    ]);
+    await manager.must(...pairs.flat());
+    async function everyPage(filter) {
+      const pages = [await admin.json(`/audit?${filter}`)];
+      while (pages.at(-1).cursor) pages.push(await admin.json(`/audit?${filter}&cursor=${pages.at(-1).cursor}`));
+      return pages.flatMap(({ entries }) => entries);
+    }
+    const theirs = (await everyPage('')).filter(({ userId }) => userId === manager.user.id);
+    expect(theirs.length).toBeGreaterThan(220);
+    expect(await everyPage(`userId=${manager.user.id}`)).toEqual(theirs);
+    expect(await everyPage(`userId=${manager.user.id}&entity=vehicle`)).toEqual([]);
+  });
+
   test('pages give every entry once, newest first, even when many share an instant', async () => {
     const { admin, unitA } = await foundTestTown(server);
     await admin.must(

@@ -11,6 +11,7 @@ import { checklists } from './010-checklists';
 import { stocktakes } from './011-stocktakes';
 import { calendarFeeds } from './012-calendar-feeds';
 import { operations } from './013-operations';
+import { auditFilters } from './015-audit-filters';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   '011-stocktakes': stocktakes,
   '012-calendar-feeds': calendarFeeds,
   '013-operations': operations,
+  '015-audit-filters': auditFilters,
 };
