@@ -1,5 +1,5 @@
 import { createCipheriv, createDecipheriv, hkdfSync, randomBytes, randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline as pipe, type Readable } from 'node:stream';
@@ -68,6 +68,14 @@ export class FileVault {
   /** Removes a file that was received but not kept. */
   drop(fileKey: string): Promise<void> {
     return rm(join(this.incoming, fileKey), { force: true });
+  }
+
+  /** Removes a kept file for good. Gives false if it was gone already. */
+  async purge(fileKey: string): Promise<boolean> {
+    const path = this.pathOf(fileKey);
+    const wasThere = existsSync(path);
+    await rm(path, { force: true });
+    return wasThere;
   }
 
   /** Checks the whole file first, since a damaged one would otherwise only fail after its last byte. */

@@ -1,8 +1,9 @@
 import { counted } from '@fmm/core';
-import { Command } from 'commander';
+import { Command, InvalidArgumentError } from 'commander';
 import { resolve } from 'node:path';
 import { version } from '../../../package.json';
 import { LINK_MINUTES, makeSignInCode, signInLink } from '../accounts/sign-in-links';
+import { purgeFiles } from '../attachments/purge-files';
 import { openServices } from '../open-services';
 import { hasOrganisations } from '../operations/installation';
 import { backUpAndNote } from '../operations/jobs';
@@ -103,6 +104,22 @@ program
     console.log(`Restored the backup of ${report.madeAt}, with ${contents(report)}. Everyone must sign in again.`);
     reportMissingFiles(report);
   });
+
+function wholeDays(typed: string): number {
+  if (!/^\d{1,5}$/.test(typed)) throw new InvalidArgumentError('It must be a whole number of days.');
+  return Number(typed);
+}
+
+program
+  .command('purge-files')
+  .description('remove the files of deleted attachments for good; the server may be running')
+  .argument('[days]', 'only those deleted at least this many days ago', wholeDays, 30)
+  .action((days: number) =>
+    withServices(async (services) => {
+      const purged = await purgeFiles(services, days);
+      console.log(`Removed ${counted(purged, 'file')}. Earlier backups keep theirs until they are thinned out.`);
+    }),
+  );
 
 program
   .command('move-to-postgres')

@@ -4,7 +4,7 @@ import type { Services } from '../services';
 import { SetupError } from '../settings';
 import { lastMigration } from '../storage/database';
 import { verifyBackupFile, writeBackupFile } from './backup-file';
-import { backupName, thinBackups } from './backup-folder';
+import { backupName, thinBackups, thinFiles } from './backup-folder';
 import { copyFiles, filesIn, listFiles, UNFINISHED } from './file-copy';
 import { readTables } from './table-copy';
 
@@ -37,6 +37,7 @@ export async function backUp(
     await copyFiles(filesIn(dataDir), filesIn(backupDir), files);
     await rename(draft, path);
     await thinBackups(backupDir);
+    await thinFiles(backupDir, dataDir, dataKey);
     return { path, rows, files: files.length };
   } finally {
     await rm(draft, { force: true });

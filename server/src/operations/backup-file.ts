@@ -103,6 +103,12 @@ export async function* rowsInBackupFile(path: string, dataKey: Buffer): AsyncGen
   for await (const line of readLines(path, dataKey)) if ('table' in line) yield line;
 }
 
+/** Reads no further than the first line. */
+export async function filesInBackupFile(path: string, dataKey: Buffer): Promise<StoredFile[]> {
+  for await (const line of readLines(path, dataKey)) if ('files' in line) return line.files;
+  throw damaged(path);
+}
+
 /** Reads a backup to its end, and throws unless every byte is as it was written. */
 export async function verifyBackupFile(path: string, dataKey: Buffer): Promise<Manifest & { rows: number }> {
   let manifest: Manifest | undefined;

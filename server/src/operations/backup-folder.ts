@@ -2,7 +2,9 @@ import { DAY_MS, type Instant } from '@fmm/core';
 import { existsSync, readdirSync } from 'node:fs';
 import { rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { UNFINISHED } from './file-copy';
+import { SetupError } from '../settings';
+import { filesInBackupFile } from './backup-file';
+import { filesIn, listFiles, UNFINISHED } from './file-copy';
 
 export interface Backup {
   path: string;
@@ -62,4 +64,23 @@ export async function thinBackups(folder: string): Promise<void> {
     const draft = await stat(join(folder, name)).catch(() => undefined);
     if (draft && Date.now() - draft.mtimeMs > DAY_MS) await rm(join(folder, name), { force: true });
   }
+}
+
+/** Removes the copies of purged files once no backup in the folder lists them. */
+export async function thinFiles(folder: string, dataDir: string, dataKey: Buffer): Promise<void> {
+  const unwanted = new Set((await listFiles(filesIn(folder))).map(({ path }) => path));
+  // This also spares what another process has just copied for a backup that has no name yet.
+  for (const { path } of await listFiles(filesIn(dataDir))) unwanted.delete(path);
+  if (unwanted.size === 0) return;
+  // A backup that the operator has renamed, to keep it, counts too.
+  for (const name of namesIn(folder).filter((each) => each.endsWith('.backup'))) {
+    try {
+      for (const { path } of await filesInBackupFile(join(folder, name), dataKey)) unwanted.delete(path);
+    } catch (error) {
+      // One that this key can't read may list any of them.
+      if (error instanceof SetupError) return;
+      throw error;
+    }
+  }
+  for (const path of unwanted) await rm(join(filesIn(folder), path), { force: true });
 }

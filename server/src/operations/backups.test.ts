@@ -1,15 +1,16 @@
 import { DAY_MS, toInstant } from '@fmm/core';
 import { memoryStorage } from '@fmm/core/testing';
 import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { purgeFiles } from '../attachments/purge-files';
 import { migrations } from '../storage/migrations';
 import { foundTestTown, newId, sampleFiles, TestClient, uploadForm } from '../testing';
 import { allRows, bytesUnder, TestInstallation } from '../testing/test-installation';
 import { backUp } from './back-up';
 import { backupsIn, worthKeeping } from './backup-folder';
 import { backUpIfDue } from './jobs';
-import { restore } from './restore';
+import { restore, verifyBackup } from './restore';
 
 const RENEWED_BY_RESTORE = ['session', 'counter', 'installation'];
 
@@ -50,6 +51,41 @@ test('after a dead disk, restore brings back identical records and files, and si
     code: 1,
     output: expect.stringContaining('already holds'),
   });
+});
+
+test("a deleted attachment's file stays until it is purged, and in the backups until none lists it", async () => {
+  const { installation, server, admin, assetId, file } = await townWithAFile();
+  const { dataDir, backupDir } = installation.settings;
+  const form = uploadForm({ parentType: 'asset', parentId: assetId }, 'photo.png', sampleFiles().png);
+  const kept = await admin.json('/attachments', form);
+  const keysIn = (folder) =>
+    Object.keys(bytesUnder(join(folder, 'files')))
+      .map((path) => basename(path))
+      .sort();
+  const both = [file.fileKey, kept.fileKey].sort();
+  const before = await backUp(server.services);
+  await admin.must(['attachment delete', file.id, {}]);
+
+  expect(await purgeFiles(server.services, 30)).toBe(0);
+  expect(keysIn(dataDir)).toEqual(both);
+  expect(await installation.run('purge-files', 'soon')).toMatchObject({ code: 1 });
+  expect(await installation.run('purge-files', '0')).toMatchObject({
+    output: expect.stringContaining('Removed 1 file.'),
+  });
+  expect(keysIn(dataDir)).toEqual([kept.fileKey]);
+  expect((await admin.request(kept.url)).status).toBe(200);
+
+  await backUp(server.services);
+  expect(await verifyBackup(installation.settings, before.path)).toMatchObject({ files: 2, missingFiles: [] });
+  const stranger = join(backupDir, 'unknown.backup');
+  rmSync(before.path);
+  writeFileSync(stranger, 'It might list anything');
+  await backUp(server.services);
+  expect(keysIn(backupDir)).toEqual(both);
+  rmSync(stranger);
+  await backUp(server.services);
+  expect(keysIn(backupDir)).toEqual([kept.fileKey]);
+  expect(await verifyBackup(installation.settings)).toMatchObject({ files: 1, missingFiles: [] });
 });
 
 test('a backup made under load is one moment of the records, with nothing half written', async () => {
