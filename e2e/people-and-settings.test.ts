@@ -87,7 +87,7 @@ test('a support message and a deletion request reach the administrator, who carr
   await office.tap('Delete account');
   await office.tap('Delete for good');
   await office.sees('Account deleted');
-  await reader.sees('Your session has ended');
+  await reader.sees('your account has been deleted as you asked');
   expect((await admin.records()).get('user', viewer.user.id)).toMatchObject({
     displayName: 'Deleted user',
     email: null,
@@ -102,7 +102,7 @@ test('a member leaves the organisation from Settings, but its only administrator
   await office.sees('An organisation must keep one active administrator');
   await member.tap('Leave organisation');
   await member.tap(/^Leave$/);
-  await member.sees('Your session has ended');
+  await member.sees('You have left Test Town');
   expect((await driver.json('/auth/me')).organisation).toBeNull();
 });
 

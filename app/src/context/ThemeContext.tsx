@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { readPreference, writePreference } from '../services/preferences';
@@ -17,6 +18,8 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const system = useColorScheme();
   const [choice, setChoice] = useState<ThemeChoice>();
   useEffect(() => {
+    // Fetched while the records are opened, so that the first screen isn't drawn twice. Each icon tries again if this fails.
+    Ionicons.loadFont().catch(() => undefined);
     readPreference<ThemeChoice>('theme').then(
       (saved) => setChoice(saved ?? 'system'),
       () => setChoice('system'),

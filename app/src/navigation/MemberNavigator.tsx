@@ -40,7 +40,7 @@ export function MemberNavigator() {
           <Stack.Screen
             key={name}
             name={name}
-            component={(!roles || roles.includes(role) ? screen : UnknownScreen) as ComponentType}
+            getComponent={() => (!roles || roles.includes(role) ? screen() : UnknownScreen) as ComponentType}
             options={{ title }}
           />
         ))}

@@ -5,7 +5,8 @@ export interface RouteEntry<Params> {
   /** Its URL. Parameters that the path doesn't name go in the query, so all of them are text. */
   path: string;
   title: string;
-  screen: (props: { route: { params: Params } }) => ReactNode;
+  /** A function, so that the screen's code is evaluated only when it is first opened. */
+  screen: () => (props: { route: { params: Params } }) => ReactNode;
   /** Who may open it. Without this, everyone. */
   roles?: readonly Role[];
 }

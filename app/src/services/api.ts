@@ -17,7 +17,9 @@ export class ApiError extends Error {
   }
 }
 
-export const connection: { server: string; token?: string; onSessionEnded?: () => void } = { server: '' };
+export const connection: { server: string; token?: string; onSessionEnded?: (refusal: ApiError) => void } = {
+  server: '',
+};
 
 export const authorisation = (): Record<string, string> =>
   connection.token ? { authorization: `Bearer ${connection.token}` } : {};
@@ -60,7 +62,7 @@ export async function api<T>(config: AxiosRequestConfig, { patienceMs = TIME_OUT
   } catch (error) {
     const failure = explained(error);
     if (failure.endsSession && token && token === connection.token && !config.url?.startsWith('/auth/link')) {
-      connection.onSessionEnded?.();
+      connection.onSessionEnded?.(failure);
     }
     throw failure;
   } finally {

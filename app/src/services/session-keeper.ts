@@ -1,4 +1,4 @@
-import type { Membership } from '@fmm/core';
+import { Listeners, type Membership } from '@fmm/core';
 import { messageOf } from '../utils/errors';
 import {
   onSessionChangeElsewhere,
@@ -8,7 +8,7 @@ import {
   writeSession,
   type Session,
 } from './accounts';
-import { connection } from './api';
+import { connection, type ApiError } from './api';
 import { writePreference } from './preferences';
 import { serverAddress, takeOpeningLink } from './server-address';
 import { forgetCopy, Workspace } from './sync/workspace';
@@ -22,24 +22,32 @@ export interface SessionState {
   notice: string | null;
 }
 
-const SESSION_ENDED = 'Your session has ended. Sign in again, and any unsent changes will be sent.';
+/** Tells someone whom the server no longer admits what has happened, and what they can do. */
+function whySignedOut({ code }: ApiError, workspace: Workspace | null): string {
+  const view = workspace?.device.state.view;
+  const organisation = view?.get('organisation', view.actor.orgId)?.name ?? 'the organisation';
+  if (code === 'no_organisation') return `You have left ${organisation}. Sign in to join or create another.`;
+  if (code === 'deactivated')
+    return `An administrator has turned off your access to ${organisation}. Ask them if you need it back.`;
+  // Deleting an account deletes its sessions, so the server can't tell it from any other that has ended.
+  if (view?.get('user', view.actor.id)?.deletionRequestedAt)
+    return 'Your session has ended, most likely because your account has been deleted as you asked.';
+  return 'Your session has ended. Sign in again, and any unsent changes will be sent.';
+}
 
 export const codeInLink = (link: string): string => link.trim().replace(/^.*#code=/, '');
 
 /** Holds who is signed in, and opens and closes their workspace to match. */
 export class SessionKeeper {
   state: SessionState = { starting: true, session: null, workspace: null, notice: null };
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
+  readonly subscribe = this.listeners.subscribe;
   private turn = Promise.resolve();
   private unwatch: (() => void) | undefined;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
   async start(): Promise<void> {
-    connection.onSessionEnded = () => void this.change(null, { notice: SESSION_ENDED });
+    connection.onSessionEnded = (refusal) =>
+      void this.change(null, { notice: whySignedOut(refusal, this.state.workspace) });
     this.unwatch = onSessionChangeElsewhere(
       () => void readSession().then((session) => this.change(session, { stored: true })),
     );
@@ -107,6 +115,6 @@ export class SessionKeeper {
 
   private show(state: SessionState): void {
     this.state = state;
-    for (const listener of this.listeners) listener();
+    this.listeners.notify();
   }
 }

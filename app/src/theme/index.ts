@@ -1,10 +1,12 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { widths } from './metrics';
-import { light, type Palette } from './palettes';
+import { forEachTone, light, type Palette, type Tone } from './palettes';
+import { useTextScale } from './text-scale';
 
 export * from './metrics';
-export type { Palette, Tone } from './palettes';
+export * from './type-scale';
+export { forEachTone, type Palette, type Tone } from './palettes';
 
 export const PaletteContext = createContext<Palette>(light);
 export const usePalette = (): Palette => useContext(PaletteContext);
@@ -21,9 +23,20 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(define: (palet
   };
 }
 
-export function useWidthClass(): { tablet: boolean; desktop: boolean } {
-  const { width } = useWindowDimensions();
-  return { tablet: width >= widths.tablet, desktop: width >= widths.desktop };
+/** A colour for text and icons. */
+export type Ink = Tone | 'plain' | 'secondary' | 'onSolid';
+
+export const useInks = themedStyles((palette) => ({
+  ...forEachTone(palette, ({ text }) => ({ color: text })),
+  plain: { color: palette.text },
+  secondary: { color: palette.secondary },
+  onSolid: { color: palette.onSolid },
+}));
+
+/** How much the window holds. Large text leaves room for less, and on a phone makes it `cramped`: one thing to a line. */
+export function useWidthClass(): { cramped: boolean; tablet: boolean; desktop: boolean } {
+  const room = useWindowDimensions().width / Math.max(1, useTextScale());
+  return { cramped: room < widths.phone, tablet: room >= widths.tablet, desktop: room >= widths.desktop };
 }
 
 /** Fills the width up to a limit, and then stays in the middle. */

@@ -35,6 +35,9 @@ export interface Palette {
   tones: Record<Tone, ToneColours>;
 }
 
+export const forEachTone = <T>({ tones }: Palette, make: (colours: ToneColours) => T): Record<Tone, T> =>
+  Object.fromEntries(Object.entries(tones).map(([tone, colours]) => [tone, make(colours)])) as Record<Tone, T>;
+
 export const light: Palette = {
   dark: false,
   gradient: ['#00B4D8', '#0077B6', '#023E8A'],

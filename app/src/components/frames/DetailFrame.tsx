@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { centred, radius, space, themedStyles, usePalette, widths } from '../../theme';
+import { centred, radius, space, themedStyles, usePalette, useWidthClass, widths } from '../../theme';
 import type { Action, BadgeLook, IconName, Optional } from '../../types/look';
 import { present } from '../../utils/lists';
 import { Badge, PendingBadge } from '../ui/Badge';
@@ -9,6 +9,7 @@ import { ButtonRow } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/Stack';
 import { Heading, Text } from '../ui/Text';
+import { Footer } from './PageFrame';
 import { Screen } from './Screen';
 import { TopBar, type Tool } from './TopBar';
 
@@ -22,6 +23,8 @@ interface DetailFrameProps {
   tools?: Optional<Tool>;
   /** The next steps, as buttons under the header. */
   actions?: Optional<Action>;
+  /** Stays in view at the bottom. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -35,9 +38,11 @@ export function DetailFrame({
   pending,
   tools,
   actions = [],
+  footer,
   children,
 }: DetailFrameProps) {
   const styles = useStyles();
+  const { cramped } = useWidthClass();
   const [, top, bottom] = usePalette().gradient;
   return (
     <Screen top={top}>
@@ -49,9 +54,11 @@ export function DetailFrame({
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
         <LinearGradient colors={[top, bottom]} style={styles.header}>
           <Row gap="lg" style={styles.column}>
-            <View style={styles.emblem}>
-              <Icon name={icon} size={28} tone="onSolid" />
-            </View>
+            {!cramped && (
+              <View style={styles.emblem}>
+                <Icon name={icon} size={28} tone="onSolid" />
+              </View>
+            )}
             <Stack grow gap="xs">
               <Heading level={1} variant={title.length > LONG_TITLE ? 'heading' : 'figure'} tone="onSolid">
                 {title}
@@ -71,6 +78,7 @@ export function DetailFrame({
           {children}
         </Stack>
       </ScrollView>
+      {!!footer && <Footer width={widths.detail}>{footer}</Footer>}
     </Screen>
   );
 }

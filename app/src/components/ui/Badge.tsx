@@ -1,24 +1,15 @@
-import { radius, space, usePalette } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { forEachTone, radius, space, themedStyles } from '../../theme';
 import type { BadgeLook, IconName } from '../../types/look';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
 export function Badge({ label, tone, icon }: BadgeLook & { icon?: IconName }) {
-  const backgroundColor = usePalette().tones[tone].tint;
   return (
-    <Row
-      gap="xs"
-      style={{
-        backgroundColor,
-        borderRadius: radius.round,
-        paddingHorizontal: 10,
-        paddingVertical: space.xs,
-        maxWidth: '100%',
-      }}
-    >
+    <Row gap="xs" style={[styles.badge, useTints()[tone]]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="caption" tone={tone} style={{ flexShrink: 1 }}>
+      <Text variant="caption" tone={tone} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -27,3 +18,10 @@ export function Badge({ label, tone, icon }: BadgeLook & { icon?: IconName }) {
 
 /** Marks a record with a change that the server hasn't taken yet. */
 export const PendingBadge = () => <Badge label="Pending" tone="amber" icon="cloud-upload-outline" />;
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: radius.card, paddingHorizontal: 10, paddingVertical: space.xs, maxWidth: '100%' },
+  label: { flexShrink: 1 },
+});
+
+const useTints = themedStyles((palette) => forEachTone(palette, ({ tint }) => ({ backgroundColor: tint })));

@@ -53,7 +53,7 @@ export function Button({ label, icon, onPress, kind = 'secondary', busy, disable
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <Text variant="label" tone={tone} centred style={styles.label}>
+      <Text variant="button" tone={tone} centred style={styles.label}>
         {label}
       </Text>
     </Tap>
@@ -103,7 +103,7 @@ const useStyles = themedStyles(({ tones, card, inputBorder, smoke }) => ({
     justifyContent: 'center',
     gap: space.sm,
   },
-  label: { fontSize: 15, flexShrink: 1 },
+  label: { flexShrink: 1 },
   primary: { backgroundColor: tones.blue.solid },
   secondary: { backgroundColor: card, borderColor: inputBorder },
   danger: { backgroundColor: tones.red.tint, borderColor: tones.red.accent },

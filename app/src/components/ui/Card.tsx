@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
-import { radius, space, themedStyles, type Palette, type Tone } from '../../theme';
+import { radius, space, themedStyles, useWidthClass, type Palette, type Tone } from '../../theme';
 import type { Action, IconName } from '../../types/look';
 import { Button } from './Button';
 import { IconCircle } from './Icon';
@@ -29,16 +29,25 @@ interface SectionProps {
 
 /** A card with an icon heading: the building block of details and forms. */
 export function Section({ title, icon, tone, action, children }: SectionProps) {
+  const styles = useStyles();
+  const { cramped } = useWidthClass();
+  const button = action && <Button kind="quiet" {...action} style={cramped ? styles.actionBelow : styles.action} />;
   return (
     <Card>
       <Row>
-        <IconCircle name={icon} tone={tone} size={32} />
-        <Heading style={{ flex: 1 }}>{title}</Heading>
-        {action && <Button kind="quiet" {...action} style={{ marginVertical: -space.sm, maxWidth: '55%' }} />}
+        {!cramped && <IconCircle name={icon} tone={tone} size={32} />}
+        <Heading style={styles.title}>{title}</Heading>
+        {!cramped && button}
       </Row>
+      {cramped && button}
       {children}
     </Card>
   );
 }
 
-const useStyles = themedStyles((palette) => ({ card: { ...cardLook(palette), padding: space.lg } }));
+const useStyles = themedStyles((palette) => ({
+  card: { ...cardLook(palette), padding: space.lg },
+  title: { flex: 1 },
+  action: { marginVertical: -space.sm, maxWidth: '55%' },
+  actionBelow: { alignSelf: 'flex-start', maxWidth: '100%', marginLeft: -space.sm },
+}));

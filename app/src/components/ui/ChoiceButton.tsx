@@ -22,7 +22,7 @@ export function ChoiceButton({ label, text, icon = 'chevron-down', onPress, onCl
   return (
     <Row gap="xs">
       <Tap aria-label={`${label}: ${text || 'Choose…'}`} onPress={onPress} style={styles.button}>
-        <Text tone={text ? undefined : 'secondary'} numberOfLines={2} style={styles.text}>
+        <Text variant="input" tone={text ? undefined : 'secondary'} style={styles.text}>
           {text || 'Choose…'}
         </Text>
         <Icon name={icon} />
@@ -34,5 +34,5 @@ export function ChoiceButton({ label, text, icon = 'chevron-down', onPress, onCl
 
 const useStyles = themedStyles((palette) => ({
   button: { ...inputLook(palette), flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  text: { flex: 1, fontSize: 16, paddingVertical: space.sm },
+  text: { flex: 1, paddingVertical: space.sm },
 }));

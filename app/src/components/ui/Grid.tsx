@@ -1,17 +1,15 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { space } from '../../theme';
+import { space, useWidthClass } from '../../theme';
 
 const HALF_GAP = space.md / 2;
 
-/** Equal columns, whose cells in a row are equally tall. */
+/** Equal columns, whose cells in a row are equally tall. With large text on a phone there is one column. */
 export function Grid({ columns, children }: { columns: number; children: ReactNode }) {
+  const width = `${useWidthClass().cramped ? 100 : 100 / columns}%` as const;
   return (
     <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP }}>
-      {Children.map(
-        children,
-        (child) => child && <View style={{ width: `${100 / columns}%`, padding: HALF_GAP }}>{child}</View>,
-      )}
+      {Children.map(children, (child) => child && <View style={{ width, padding: HALF_GAP }}>{child}</View>)}
     </View>
   );
 }

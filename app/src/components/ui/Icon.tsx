@@ -1,34 +1,28 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
-import { usePalette, type Tone } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { forEachTone, radius, themedStyles, useInks, type Ink, type Tone } from '../../theme';
 import type { IconName } from '../../types/look';
 
 interface IconProps {
   name: IconName;
   size?: number;
-  tone?: Tone | 'secondary' | 'onSolid';
+  tone?: Ink;
 }
 
 export function Icon({ name, size = 20, tone = 'secondary' }: IconProps) {
-  const palette = usePalette();
-  const color = tone === 'secondary' || tone === 'onSolid' ? palette[tone] : palette.tones[tone].text;
-  return <Ionicons name={name} size={size} color={color} aria-hidden selectable={false} />;
+  return <Ionicons name={name} size={size} style={useInks()[tone]} aria-hidden selectable={false} />;
 }
 
 export function IconCircle({ name, size = 44, tone = 'blue' }: IconProps & { tone?: Tone }) {
-  const backgroundColor = usePalette().tones[tone].accent;
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        backgroundColor,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View style={[styles.circle, useGrounds()[tone], { width: size, height: size }]}>
       <Icon name={name} size={size / 2} tone="onSolid" />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
+});
+
+const useGrounds = themedStyles((palette) => forEachTone(palette, ({ accent }) => ({ backgroundColor: accent })));

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { radius, space, themedStyles, usePalette, type Palette } from '../../theme';
+import { radius, space, themedStyles, typeScale, usePalette, type Palette } from '../../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
@@ -14,7 +14,7 @@ export const inputLook = ({ input, inputBorder, text }: Palette) => ({
   borderColor: inputBorder,
   backgroundColor: input,
   color: text,
-  fontSize: 16,
+  fontSize: typeScale.input.fontSize,
 });
 
 export interface LabelledProps {

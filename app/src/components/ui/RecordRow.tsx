@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
-import { radius, space, themedStyles, type Tone } from '../../theme';
+import { radius, space, themedStyles, useWidthClass, type Tone } from '../../theme';
 import type { BadgeLook, IconName, Optional } from '../../types/look';
 import { dotted, present } from '../../utils/lists';
 import { Badge, PendingBadge } from './Badge';
@@ -46,6 +46,8 @@ export function RecordRow({
 }: RecordRowProps) {
   const styles = useStyles();
   const asTable = useContext(TableRows);
+  const { cramped } = useWidthClass();
+  const lines = asTable ? 1 : cramped ? undefined : 2;
   const marks = (
     <Row wrap gap="xs" style={asTable && styles.badgeColumn}>
       {pending && <PendingBadge />}
@@ -59,13 +61,13 @@ export function RecordRow({
   const content = (
     <>
       {checked !== undefined && <CheckMark checked={checked} />}
-      <IconCircle name={icon} tone={tone} size={asTable ? 36 : 44} />
+      {!cramped && <IconCircle name={icon} tone={tone} size={asTable ? 36 : 44} />}
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={asTable ? 1 : 2}>
+        <Text variant="strong" numberOfLines={lines}>
           {title}
         </Text>
         {!!details && (
-          <Text variant="small" tone="secondary" numberOfLines={asTable ? 1 : 2}>
+          <Text variant="small" tone="secondary" numberOfLines={lines}>
             {details}
           </Text>
         )}
@@ -73,7 +75,7 @@ export function RecordRow({
       </View>
       {asTable &&
         facts.map((fact, column) => (
-          <Text key={column} tone="secondary" numberOfLines={2} style={styles.fact}>
+          <Text key={column} variant="cell" tone="secondary" numberOfLines={2} style={styles.fact}>
             {fact || ''}
           </Text>
         ))}
@@ -99,7 +101,7 @@ const useStyles = themedStyles((palette) => ({
   tableRow: { borderRadius: radius.control, paddingVertical: space.sm, minHeight: 58 },
   chosen: { backgroundColor: palette.tones.blue.tint, borderColor: palette.tones.blue.accent },
   words: { flex: 2, minWidth: 0 },
-  fact: { flex: 1, fontSize: 14, lineHeight: 18 },
+  fact: { flex: 1 },
   badgeLine: { marginTop: 6 },
   badgeColumn: { width: 200, justifyContent: 'flex-end' },
 }));

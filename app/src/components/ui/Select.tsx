@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { themedStyles, usePalette } from '../../theme';
+import { themedStyles, typeScale, usePalette } from '../../theme';
 import type { Option } from '../../types/look';
 import { inputLook, Labelled, type LabelledProps } from './Input';
 
@@ -33,5 +33,5 @@ export function Select<Value extends string>({ options, value, onChange, ...labe
 
 const useStyles = themedStyles((palette) => ({
   picker: { ...inputLook(palette), width: '100%' },
-  wheel: { height: 120, fontSize: 16, color: palette.text },
+  wheel: { height: 120, fontSize: typeScale.input.fontSize, color: palette.text },
 }));

@@ -1,25 +1,24 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { themedStyles, typeScale, usePalette, type Tone } from '../../theme';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { mostGrowth, typeScale, useInks, type Ink, type TextVariant } from '../../theme';
 
-export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typeScale;
-  tone?: Tone | 'secondary' | 'onSolid';
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Ink;
   centred?: boolean;
 }
 
-export function Text({ variant = 'body', tone, centred, style, ...props }: TextProps) {
-  const palette = usePalette();
-  const styles = useStyles();
-  const color = !tone
-    ? palette.text
-    : tone === 'secondary' || tone === 'onSolid'
-      ? palette[tone]
-      : palette.tones[tone].text;
-  return <NativeText {...props} style={[styles[variant], { color }, centred && styles.centred, style]} />;
+export function Text({ variant = 'body', tone = 'plain', centred, style, ...props }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={mostGrowth(variant)}
+      {...props}
+      style={[styles[variant], useInks()[tone], centred && styles.centred, style]}
+    />
+  );
 }
 
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
   return <Text variant="heading" role="heading" aria-level={level} {...props} />;
 }
 
-const useStyles = themedStyles(() => ({ ...typeScale, centred: { textAlign: 'center' } }));
+const styles = StyleSheet.create({ ...typeScale, centred: { textAlign: 'center' } });

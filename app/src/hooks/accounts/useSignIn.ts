@@ -33,7 +33,8 @@ export function useSignIn() {
     chooseServer: serverAddress.choosable ? (typed: string) => choose(asOrigin(typed)) : undefined,
     info,
     busy: attempt.isPending,
-    problem: attempt.error?.message ?? notice,
+    problem: attempt.error?.message,
+    notice: attempt.isIdle ? notice : null,
     withGoogle: (clientId: string) =>
       attempt.mutate(async () => {
         const proof = await askGoogle(server, clientId);

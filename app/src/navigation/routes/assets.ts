@@ -23,18 +23,23 @@ export type AssetRoutes = {
 };
 
 export const assetRoutes: RouteTable<AssetRoutes> = {
-  Assets: { path: 'assets', title: 'Assets', screen: AssetListScreen },
-  Asset: { path: 'assets/:id', title: 'Asset', screen: AssetScreen },
-  AssetForm: { path: 'assets/form', title: 'Asset form', screen: AssetFormScreen, roles: MAINTAINERS },
-  Scan: { path: 'scan', title: 'Scan', screen: ScanScreen },
-  Transfers: { path: 'transfers', title: 'Transfers', screen: TransferListScreen },
-  Transfer: { path: 'transfers/:id', title: 'Transfer', screen: TransferScreen },
-  TransferForm: { path: 'transfers/form', title: 'New transfer', screen: TransferFormScreen, roles: MAINTAINERS },
+  Assets: { path: 'assets', title: 'Assets', screen: () => AssetListScreen },
+  Asset: { path: 'assets/:id', title: 'Asset', screen: () => AssetScreen },
+  AssetForm: { path: 'assets/form', title: 'Asset form', screen: () => AssetFormScreen, roles: MAINTAINERS },
+  Scan: { path: 'scan', title: 'Scan', screen: () => ScanScreen },
+  Transfers: { path: 'transfers', title: 'Transfers', screen: () => TransferListScreen },
+  Transfer: { path: 'transfers/:id', title: 'Transfer', screen: () => TransferScreen },
+  TransferForm: { path: 'transfers/form', title: 'New transfer', screen: () => TransferFormScreen, roles: MAINTAINERS },
   TransferReceipt: {
     path: 'transfers/:id/receive',
     title: 'Receive',
-    screen: TransferReceiptScreen,
+    screen: () => TransferReceiptScreen,
     roles: MAINTAINERS,
   },
-  TransferRecall: { path: 'transfers/:id/recall', title: 'Recall', screen: TransferRecallScreen, roles: MAINTAINERS },
+  TransferRecall: {
+    path: 'transfers/:id/recall',
+    title: 'Recall',
+    screen: () => TransferRecallScreen,
+    roles: MAINTAINERS,
+  },
 };

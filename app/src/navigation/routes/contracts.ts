@@ -15,9 +15,9 @@ export type ContractRoutes = {
 };
 
 export const contractRoutes: RouteTable<ContractRoutes> = {
-  Contracts: { path: 'contracts', title: 'Contracts', screen: ContractListScreen, roles: OFFICE },
-  Contract: { path: 'contracts/:id', title: 'Contract', screen: ContractScreen, roles: OFFICE },
-  ContractForm: { path: 'contracts/form', title: 'Contract form', screen: ContractFormScreen, roles: MANAGERS },
-  Budget: { path: 'budgets/:id', title: 'Budget', screen: BudgetScreen, roles: OFFICE },
-  BudgetForm: { path: 'budgets/form', title: 'Budget form', screen: BudgetFormScreen, roles: MANAGERS },
+  Contracts: { path: 'contracts', title: 'Contracts', screen: () => ContractListScreen, roles: OFFICE },
+  Contract: { path: 'contracts/:id', title: 'Contract', screen: () => ContractScreen, roles: OFFICE },
+  ContractForm: { path: 'contracts/form', title: 'Contract form', screen: () => ContractFormScreen, roles: MANAGERS },
+  Budget: { path: 'budgets/:id', title: 'Budget', screen: () => BudgetScreen, roles: OFFICE },
+  BudgetForm: { path: 'budgets/form', title: 'Budget form', screen: () => BudgetFormScreen, roles: MANAGERS },
 };

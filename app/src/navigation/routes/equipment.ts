@@ -11,7 +11,12 @@ export type EquipmentRoutes = {
 };
 
 export const equipmentRoutes: RouteTable<EquipmentRoutes> = {
-  EquipmentList: { path: 'equipment', title: 'Equipment', screen: EquipmentListScreen },
-  Equipment: { path: 'equipment/:id', title: 'Equipment', screen: EquipmentScreen },
-  EquipmentForm: { path: 'equipment/form', title: 'Equipment form', screen: EquipmentFormScreen, roles: MAINTAINERS },
+  EquipmentList: { path: 'equipment', title: 'Equipment', screen: () => EquipmentListScreen },
+  Equipment: { path: 'equipment/:id', title: 'Equipment', screen: () => EquipmentScreen },
+  EquipmentForm: {
+    path: 'equipment/form',
+    title: 'Equipment form',
+    screen: () => EquipmentFormScreen,
+    roles: MAINTAINERS,
+  },
 };

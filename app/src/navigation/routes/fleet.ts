@@ -21,12 +21,12 @@ export type FleetRoutes = {
 };
 
 export const fleetRoutes: RouteTable<FleetRoutes> = {
-  Fleet: { path: 'fleet', title: 'Fleet', screen: FleetScreen },
-  Vehicle: { path: 'fleet/:id', title: 'Vehicle', screen: VehicleScreen },
-  VehicleForm: { path: 'fleet/form', title: 'Vehicle form', screen: VehicleFormScreen, roles: MANAGERS },
-  FleetMap: { path: 'fleet/map', title: 'Map', screen: FleetMapScreen },
-  RouteList: { path: 'routes', title: 'Routes', screen: RouteListScreen },
-  Route: { path: 'routes/:id', title: 'Route', screen: RouteScreen },
-  RouteForm: { path: 'routes/form', title: 'Route form', screen: RouteFormScreen, roles: MANAGERS },
-  Runs: { path: 'runs', title: "Today's runs", screen: RunsScreen },
+  Fleet: { path: 'fleet', title: 'Fleet', screen: () => FleetScreen },
+  Vehicle: { path: 'fleet/:id', title: 'Vehicle', screen: () => VehicleScreen },
+  VehicleForm: { path: 'fleet/form', title: 'Vehicle form', screen: () => VehicleFormScreen, roles: MANAGERS },
+  FleetMap: { path: 'fleet/map', title: 'Map', screen: () => FleetMapScreen },
+  RouteList: { path: 'routes', title: 'Routes', screen: () => RouteListScreen },
+  Route: { path: 'routes/:id', title: 'Route', screen: () => RouteScreen },
+  RouteForm: { path: 'routes/form', title: 'Route form', screen: () => RouteFormScreen, roles: MANAGERS },
+  Runs: { path: 'runs', title: "Today's runs", screen: () => RunsScreen },
 };

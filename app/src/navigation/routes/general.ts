@@ -10,7 +10,7 @@ export type GeneralRoutes = {
 };
 
 export const generalRoutes: RouteTable<GeneralRoutes> = {
-  Home: { path: '', title: 'Home', screen: HomeScreen },
-  NeedsAttention: { path: 'needs-attention', title: 'Needs attention', screen: NeedsAttentionScreen },
-  Unknown: { path: '*', title: 'Page not found', screen: UnknownScreen },
+  Home: { path: '', title: 'Home', screen: () => HomeScreen },
+  NeedsAttention: { path: 'needs-attention', title: 'Needs attention', screen: () => NeedsAttentionScreen },
+  Unknown: { path: '*', title: 'Page not found', screen: () => UnknownScreen },
 };

@@ -5,5 +5,5 @@ import type { RouteTable } from '../route';
 export type ImportRoutes = { Import: { kind: ImportKind } };
 
 export const importRoutes: RouteTable<ImportRoutes> = {
-  Import: { path: 'import/:kind', title: 'Import', screen: ImportScreen, roles: MANAGERS },
+  Import: { path: 'import/:kind', title: 'Import', screen: () => ImportScreen, roles: MANAGERS },
 };

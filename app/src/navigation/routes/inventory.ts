@@ -16,8 +16,8 @@ export type InventoryRoutes = {
 const roles = ROLES.filter((role) => role !== 'driver');
 
 export const inventoryRoutes: RouteTable<InventoryRoutes> = {
-  Labels: { path: 'labels', title: 'Labels', screen: LabelsScreen },
-  Stocktakes: { path: 'counts', title: 'Counts', screen: StocktakeListScreen, roles },
-  Stocktake: { path: 'counts/:id', title: 'Count', screen: StocktakeScreen, roles },
-  StocktakeScan: { path: 'counts/:id/scan', title: 'Counting', screen: StocktakeScanScreen, roles: MAINTAINERS },
+  Labels: { path: 'labels', title: 'Labels', screen: () => LabelsScreen },
+  Stocktakes: { path: 'counts', title: 'Counts', screen: () => StocktakeListScreen, roles },
+  Stocktake: { path: 'counts/:id', title: 'Count', screen: () => StocktakeScreen, roles },
+  StocktakeScan: { path: 'counts/:id/scan', title: 'Counting', screen: () => StocktakeScanScreen, roles: MAINTAINERS },
 };

@@ -19,11 +19,16 @@ export type OrganisationRoutes = {
 };
 
 export const organisationRoutes: RouteTable<OrganisationRoutes> = {
-  Settings: { path: 'settings', title: 'Settings', screen: SettingsScreen },
-  Users: { path: 'users', title: 'Users and roles', screen: UserListScreen, roles: ADMINS },
-  User: { path: 'users/:id', title: 'User', screen: UserScreen, roles: ADMINS },
-  UserForm: { path: 'users/form', title: 'User form', screen: UserFormScreen, roles: ADMINS },
-  Units: { path: 'units', title: 'Units', screen: UnitListScreen, roles: ADMINS },
-  Audit: { path: 'audit-log', title: 'Audit log', screen: AuditScreen, roles: ADMINS },
-  SupportInbox: { path: 'support-messages', title: 'Support messages', screen: SupportInboxScreen, roles: ADMINS },
+  Settings: { path: 'settings', title: 'Settings', screen: () => SettingsScreen },
+  Users: { path: 'users', title: 'Users and roles', screen: () => UserListScreen, roles: ADMINS },
+  User: { path: 'users/:id', title: 'User', screen: () => UserScreen, roles: ADMINS },
+  UserForm: { path: 'users/form', title: 'User form', screen: () => UserFormScreen, roles: ADMINS },
+  Units: { path: 'units', title: 'Units', screen: () => UnitListScreen, roles: ADMINS },
+  Audit: { path: 'audit-log', title: 'Audit log', screen: () => AuditScreen, roles: ADMINS },
+  SupportInbox: {
+    path: 'support-messages',
+    title: 'Support messages',
+    screen: () => SupportInboxScreen,
+    roles: ADMINS,
+  },
 };

@@ -10,6 +10,6 @@ export type PlanningRoutes = {
 };
 
 export const planningRoutes: RouteTable<PlanningRoutes> = {
-  Agenda: { path: 'agenda', title: 'Agenda', screen: AgendaScreen },
-  Compliance: { path: 'compliance', title: 'Compliance', screen: ComplianceScreen, roles: OFFICE },
+  Agenda: { path: 'agenda', title: 'Agenda', screen: () => AgendaScreen },
+  Compliance: { path: 'compliance', title: 'Compliance', screen: () => ComplianceScreen, roles: OFFICE },
 };

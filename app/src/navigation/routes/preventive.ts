@@ -19,11 +19,16 @@ export type PreventiveRoutes = {
 };
 
 export const preventiveRoutes: RouteTable<PreventiveRoutes> = {
-  Plans: { path: 'plans', title: 'Plans', screen: PlanListScreen },
-  Plan: { path: 'plans/:id', title: 'Plan', screen: PlanScreen },
-  PlanForm: { path: 'plans/form', title: 'Plan form', screen: PlanFormScreen, roles: MANAGERS },
-  Templates: { path: 'templates', title: 'Templates', screen: TemplateListScreen },
-  Template: { path: 'templates/:id', title: 'Template', screen: TemplateScreen },
-  TemplateForm: { path: 'templates/form', title: 'Template form', screen: TemplateFormScreen, roles: MANAGERS },
-  ApplyTemplate: { path: 'templates/apply', title: 'Apply a template', screen: ApplyTemplateScreen, roles: MANAGERS },
+  Plans: { path: 'plans', title: 'Plans', screen: () => PlanListScreen },
+  Plan: { path: 'plans/:id', title: 'Plan', screen: () => PlanScreen },
+  PlanForm: { path: 'plans/form', title: 'Plan form', screen: () => PlanFormScreen, roles: MANAGERS },
+  Templates: { path: 'templates', title: 'Templates', screen: () => TemplateListScreen },
+  Template: { path: 'templates/:id', title: 'Template', screen: () => TemplateScreen },
+  TemplateForm: { path: 'templates/form', title: 'Template form', screen: () => TemplateFormScreen, roles: MANAGERS },
+  ApplyTemplate: {
+    path: 'templates/apply',
+    title: 'Apply a template',
+    screen: () => ApplyTemplateScreen,
+    roles: MANAGERS,
+  },
 };

@@ -9,6 +9,6 @@ export type ReportRoutes = {
 };
 
 export const reportRoutes: RouteTable<ReportRoutes> = {
-  Reports: { path: 'reports', title: 'Reports', screen: ReportsScreen, roles: OFFICE },
-  Report: { path: 'reports/:kind', title: 'Report', screen: ReportScreen, roles: OFFICE },
+  Reports: { path: 'reports', title: 'Reports', screen: () => ReportsScreen, roles: OFFICE },
+  Report: { path: 'reports/:kind', title: 'Report', screen: () => ReportScreen, roles: OFFICE },
 };

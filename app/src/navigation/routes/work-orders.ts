@@ -13,13 +13,13 @@ export type WorkOrderRoutes = {
 };
 
 export const workOrderRoutes: RouteTable<WorkOrderRoutes> = {
-  WorkOrders: { path: 'work-orders', title: 'Work orders', screen: WorkOrderListScreen },
-  WorkOrder: { path: 'work-orders/:id', title: 'Work order', screen: WorkOrderScreen },
+  WorkOrders: { path: 'work-orders', title: 'Work orders', screen: () => WorkOrderListScreen },
+  WorkOrder: { path: 'work-orders/:id', title: 'Work order', screen: () => WorkOrderScreen },
   WorkOrderForm: {
     path: 'work-orders/form',
     title: 'Work order form',
-    screen: WorkOrderFormScreen,
+    screen: () => WorkOrderFormScreen,
     roles: EVERYONE_BUT_VIEWERS,
   },
-  Notices: { path: 'notices', title: 'Late notes', screen: NoticesScreen, roles: MANAGERS },
+  Notices: { path: 'notices', title: 'Late notes', screen: () => NoticesScreen, roles: MANAGERS },
 };

@@ -11,11 +11,12 @@ import { Text } from '../../components/ui/Text';
 import { useSignIn } from '../../hooks/accounts/useSignIn';
 
 export function SignInScreen() {
-  const { server, chooseServer, info, busy, problem, withGoogle, withLink, asDemoUser } = useSignIn();
+  const { server, chooseServer, info, busy, problem, notice, withGoogle, withLink, asDemoUser } = useSignIn();
   const { googleClientId, demoUsers } = info.data ?? {};
   return (
     <WelcomeFrame title="Facility Maintenance" subtitle="Where each asset is, what is due, and who did what.">
       {!!problem && <Callout tone="red">{problem}</Callout>}
+      {!!notice && <Callout tone="amber">{notice}</Callout>}
       {chooseServer && (
         <OneLineForm
           key={server}

@@ -26,7 +26,7 @@ export function HomeScreen() {
   const { displayName, role } = useMe();
   const organisation = useOrganisation();
   const { counts, rows, tiles } = useHome();
-  const { tablet, desktop } = useWidthClass();
+  const { cramped, tablet, desktop } = useWidthClass();
   const [top, middle, bottom] = usePalette().gradient;
   const columns = desktop ? 6 : tablet ? 3 : 2;
   return (
@@ -63,7 +63,7 @@ export function HomeScreen() {
             {counts.length > 0 && (
               <Grid columns={Math.min(desktop ? 6 : 3, counts.length)}>
                 {counts.map((count) => (
-                  <CountCard key={count.label} {...count} compact={!tablet} />
+                  <CountCard key={count.label} {...count} compact={!tablet && !cramped} />
                 ))}
               </Grid>
             )}
