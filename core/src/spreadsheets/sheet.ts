@@ -62,7 +62,7 @@ export function textIn(cell: SheetCell): string {
   return text.startsWith("'") && STARTS_LIKE_FORMULA.test(text) ? text.slice(1).trim() : text;
 }
 
-export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+export const oneLine = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
 export const quoted = (text: string): string => `“${text.length > 60 ? `${text.slice(0, 60)}…` : text}”`;
 

@@ -99,7 +99,14 @@ export function spellColumn<Way extends string>(
   place: number,
   heading: string,
 ): SpeltColumn<Way> {
-  const meanings = rows.map(({ cells }) => read(cells[place]));
+  // Dates and prices repeat down a column, so each is read once.
+  const known = new Map<SheetCell, ReturnType<typeof read>>();
+  const meanings = rows.map(({ cells }) => {
+    const cell = cells[place];
+    let meaning = known.get(cell);
+    if (!meaning) known.set(cell, (meaning = read(cell)));
+    return meaning;
+  });
   const proves = (at: 0 | 1) => meanings.some((both) => both[at] !== undefined && both[1 - at] === undefined);
   const [first, second] = [proves(0), proves(1)];
   const proven = first === second ? undefined : ways[first ? 0 : 1];

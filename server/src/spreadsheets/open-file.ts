@@ -18,7 +18,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const WORKBOOK_STARTS = ['504b', 'd0cf11e0'];
 
 function parseCsv(text: string, delimiter: string, preview = 0) {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview });
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview, newline: '\n' });
   return { sheet: { name: 'CSV', rows: filledRows(data) }, data, errors };
 }
 

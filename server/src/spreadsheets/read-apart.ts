@@ -1,5 +1,7 @@
 import type { Extraction, ReadList, SheetKind } from '@fmm/core';
+import { LRUCache } from 'lru-cache';
 import { fork } from 'node:child_process';
+import { createHash } from 'node:crypto';
 import { createRequire } from 'node:module';
 import { pathToFileURL } from 'node:url';
 import pLimit from 'p-limit';
@@ -9,6 +11,14 @@ import { TOO_BIG_INSIDE } from './rows';
 
 const CAPS = { megabytes: 2048, seconds: 120 };
 const twoAtOnce = pLimit(2);
+
+// A person sends the same list for each preview and then for the import, and reading it is half of the work.
+const recentReadings = new LRUCache<string, string>({
+  maxSize: 50_000_000,
+  sizeCalculation: (json) => json.length,
+  ttl: 10 * 60_000,
+  ttlAutopurge: true,
+});
 
 type Answer = { json: string } | { refusal: string } | { fault: string };
 type Reading<Kind> = Kind extends 'budget' ? Extraction : ReadList;
@@ -39,10 +49,19 @@ function ask(job: ReadingJob, { megabytes, seconds }: typeof CAPS): Promise<Answ
   });
 }
 
+function keyOf({ bytes, kind, options }: ReadingJob): string {
+  const { commit: _commit, createUnits: _createUnits, defaultUnitId: _defaultUnitId, ...howToRead } = options;
+  return `${createHash('sha256').update(bytes).digest('hex')} ${kind} ${JSON.stringify(howToRead)}`;
+}
+
 /** Reads a file in a process of its own, so that no file can stall the server or use up its memory. */
 export async function readApart<Kind extends SheetKind>(job: ReadingJob<Kind>, caps = CAPS): Promise<Reading<Kind>> {
+  const key = keyOf(job);
+  const known = recentReadings.get(key);
+  if (known) return JSON.parse(known) as Reading<Kind>;
   const answer = await twoAtOnce(ask, job, caps);
   if ('refusal' in answer) throw new HttpError(422, 'unreadable_file', answer.refusal);
   if ('fault' in answer) throw new Error(`The reading process failed: ${answer.fault}`);
+  if (job.kind !== 'budget') recentReadings.set(key, answer.json);
   return JSON.parse(answer.json) as Reading<Kind>;
 }

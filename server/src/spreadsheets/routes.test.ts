@@ -109,6 +109,14 @@ describe('importing a register', () => {
     expect(await assetsOf(admin)).toMatchObject([{ unitId: unitB, acquiredAt: '2024-02-01' }]);
   });
 
+  test('reads the same file afresh when the answer to a question changes', async () => {
+    const { admin } = await foundTestTown(server);
+    const file = 'Tag,Name,Unit,Acquired\nA1,Desk,Unit A,03/04/2024';
+    await importAssets(admin, file, { dateOrder: 'dmy', commit: false });
+    await importAssets(admin, file, { dateOrder: 'mdy' });
+    expect(await assetsOf(admin)).toMatchObject([{ acquiredAt: '2024-03-04' }]);
+  });
+
   test('takes back its own export unchanged, and rebuilds the register elsewhere', async () => {
     const { admin, unitA } = await foundTestTown(server);
     const details = { category: '@risk', location: '-1', serial: '007', acquiredAt: '2020-03-04', valueCents: 123400 };
