@@ -33,6 +33,16 @@ export interface Circumstances {
   numbers?: Record<string, number>;
 }
 
+// An op is run many times, and hashing is the slow part of a big transfer.
+const idsOfOps = new WeakMap<Op, Map<string, string>>();
+
+function idWithin(op: Op, name: string): string {
+  const ids = idsOfOps.get(op) ?? new Map<string, string>();
+  const id = ids.get(name) ?? timedId(Date.parse(op.createdAt), name);
+  idsOfOps.set(op, ids.set(name, id));
+  return id;
+}
+
 const same = (a: unknown, b: unknown): boolean =>
   a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 
@@ -111,9 +121,9 @@ export class Context extends SourceReader<Overlay> {
 
   /** An id for a record that this op brings about, the same on the device and on the server. */
   newId(entity: Entity, ...parts: (string | number)[]): string {
-    const { createdAt, entityId, op } = this.op;
+    const { entityId, op } = this.op;
     for (let attempt = 0; ; attempt++) {
-      const id = timedId(Date.parse(createdAt), this.actor.id, entityId, op, entity, attempt, ...parts);
+      const id = idWithin(this.op, [this.actor.id, entityId, op, entity, attempt, ...parts].join('\n'));
       // A script may date two ops alike. On a device, a taken id means that the op's result has arrived.
       if (!this.onServer || !this.source.get(entity, id)) return id;
     }

@@ -44,6 +44,8 @@ export interface Page extends Mark {
   reset: boolean;
   /** More pages of a first sync are to come, so the copy is not whole yet. */
   filling: boolean;
+  /** While filling: the position at which the copy will be whole. */
+  fillsAt?: number;
 }
 
 /** An event holds the page itself when that is small, and otherwise only the cursor to catch up to. */

@@ -36,7 +36,7 @@ export interface Engine {
   listTables(db: Db): Promise<TableMetadata[]>;
   /** Reads the database as it stands now, however long that takes, while writes go on. */
   snapshot<T>(db: Db, read: (frozen: Db) => Promise<T>): Promise<T>;
-  /** Makes processes that start at the same moment take turns. */
+  /** Makes processes take turns: at starting, and at storing an import. */
   inTurn<T>(db: Db, work: () => Promise<T>): Promise<T>;
   /** Inside a transaction, the news goes out with its commit or not at all. */
   announce(db: Db, news: News): Promise<void>;

@@ -57,6 +57,7 @@ export async function readPage(
     more: position < head,
     reset: since !== null && !continues,
     filling: position < floor,
+    fillsAt: position < floor ? floor : undefined,
     epoch,
     position,
     serverTime: services.now(),

@@ -30,6 +30,8 @@ export interface DeviceState {
   queue: readonly QueuedOp[];
   /** False until a first sync, or one after a reset, has reached its last page. */
   complete: boolean;
+  /** How far that first sync has come, from 0 to 1. */
+  progress: number;
   lastSyncedAt: Instant | null;
 }
 
@@ -264,8 +266,10 @@ export class Device {
   }
 
   private publish(view = new DeviceView(this.replay)): void {
-    const complete = this.copy.head !== undefined && !this.copy.head.filling;
-    this.state = { view, queue: this.queue.entries, complete, lastSyncedAt: this.clock.lastServerTime };
+    const { head } = this.copy;
+    const complete = head !== undefined && !head.filling;
+    const progress = head?.fillsAt ? head.position / head.fillsAt : Number(complete);
+    this.state = { view, queue: this.queue.entries, complete, progress, lastSyncedAt: this.clock.lastServerTime };
     this.listeners.notify();
   }
 
