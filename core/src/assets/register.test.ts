@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { TestWorld } from '../testing';
+import { textSearch } from '../values/text';
 import { REGISTER_ORDERS, searchAssets, type Asset, type RegisterOrder } from '.';
 import { keptSorted } from './kept-sorted';
 
@@ -28,6 +29,21 @@ test.each<[RegisterOrder, string]>([
 test('search finds a tag, name, serial or room, whatever the case and accents', () => {
   const found = ['0012', 'ECRAN', 'xz-7', 'salao cad'].map((query) => tags(searchAssets(world.all('asset'), query)));
   expect(found).toEqual(['00123', 'a2', 'a2', 'A10']);
+});
+
+test('a search stays right while its list gains, loses and changes items', () => {
+  const edit = fc.tuple(fc.nat(8), fc.nat(2), fc.array(fc.constantFrom('oak', 'elm'), { maxLength: 3 }));
+  fc.assert(
+    fc.property(fc.array(edit), (edits) => {
+      const search = textSearch<{ name: string }>(({ name }) => [name]);
+      let list: { name: string }[] = [];
+      for (const [at, removed, names] of edits) {
+        list = [...list.slice(0, at), ...names.map((name) => ({ name })), ...list.slice(at + removed)];
+        expect(search(list, 'oak')).toEqual(list.filter(({ name }) => name === 'oak'));
+      }
+    }),
+    { seed: 7 },
+  );
 });
 
 test('a list that is kept sorted through any edits matches one sorted afresh', () => {

@@ -2,16 +2,13 @@ import type { Reader } from '../records/types';
 import { countBy, oncePerList } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { MAX_CENTS } from '../values/fields';
-import { compareText, foldText, textSearch } from '../values/text';
+import { compareText, textSearch } from '../values/text';
 import { keptSorted } from './kept-sorted';
 import { isLoanOverdue } from './loans';
 import { ASSET_STATUS_NAMES, type Asset } from './model';
+import { naturalKey } from './natural-key';
 
 export const searchAssets = textSearch<Asset>((asset) => [asset.tag, asset.name, asset.serial, asset.location]);
-
-// Each number is led by its length, so that "Room 2" comes before "Room 10" without a collator, which is far slower.
-const naturalKey = (text: string): string =>
-  foldText(text).replace(/0*(\d+)/g, (_, digits: string) => `0${String.fromCharCode(48 + digits.length)}${digits}`);
 
 const highestFirst = (amount: number): string => String(9 * MAX_CENTS - amount);
 

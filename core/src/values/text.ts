@@ -1,3 +1,5 @@
+import { oncePerList } from './collections';
+
 const PLAIN_ASCII = /^[ -~]*$/;
 
 /** Text without case or accents, for searching and matching. */
@@ -24,18 +26,29 @@ export const counted = (count: number, one: string, many = `${one}s`): string =>
 
 /** Makes a search in which every typed word must occur somewhere in an item's texts. */
 export function textSearch<T extends object>(textsOf: (item: T) => (string | null | undefined)[]) {
-  const foldedLists = new WeakMap<readonly T[], string[]>();
   const foldedItems = new WeakMap<T, string>();
   const folded = (item: T): string => {
     let text = foldedItems.get(item);
     if (text === undefined) foldedItems.set(item, (text = foldText(textsOf(item).join('\n'))));
     return text;
   };
+  // A list that has changed is much like the one before, and finding an item's text by its place is quickest.
+  let last = { items: [] as readonly T[], texts: [] as string[] };
+  const foldedList = oncePerList((items: readonly T[]) => {
+    const before = last;
+    let shift = 0;
+    const texts = items.map((item, at) => {
+      if (before.items[at + shift + 1] === item) shift++;
+      else if (at + shift > 0 && before.items[at + shift - 1] === item) shift--;
+      return before.items[at + shift] === item ? (before.texts[at + shift] as string) : folded(item);
+    });
+    last = { items, texts };
+    return texts;
+  });
   return (items: readonly T[], query: string): readonly T[] => {
     const words = foldText(query).split(/\s+/).filter(Boolean);
     if (words.length === 0) return items;
-    const texts = foldedLists.get(items) ?? items.map(folded);
-    foldedLists.set(items, texts);
+    const texts = foldedList(items);
     return items.filter((_, at) => words.every((word) => texts[at]?.includes(word)));
   };
 }
