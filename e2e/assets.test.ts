@@ -1,7 +1,7 @@
 import { qrValueOf } from '@fmm/core';
 import { expect, test } from 'vitest';
 import { launchBrowser } from './support/browser';
-import { foundTestTown, setUpApp, visitAs } from './support/harness';
+import { foundTestTown, newId, setUpApp, visitAs } from './support/harness';
 import { qrVideo } from './support/qr-video';
 
 const app = setUpApp();
@@ -39,4 +39,20 @@ test('acceptance check 8: scanning a QR code opens its asset, and a random one i
       await browser.close();
     }
   }
+});
+
+test("a barcode that no asset has can become a new asset's tag, but another organisation's label can't", async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const person = await app.visit(await admin.invite('technician', [unitA]), '/scan');
+  await person.fill({ 'Tag or code': '7891234\n' });
+  await person.sees('Register it with this tag');
+  await person.fill({ 'Tag or code': `${qrValueOf(newId(), newId())}\n` });
+  await person.stopsSeeing('Register it with this tag');
+  await person.fill({ 'Tag or code': '7891234\n' });
+  await person.tap('Register it with this tag');
+  await person.fill({ Name: 'Drill' });
+  await person.tap('Save');
+  await expect
+    .poll(async () => (await admin.records()).all('asset'))
+    .toMatchObject([{ tag: '7891234', name: 'Drill' }]);
 });

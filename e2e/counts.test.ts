@@ -54,3 +54,21 @@ test('two technicians count one unit offline, and a manager closes it and accept
   await manager.open(`/assets/${stray}`);
   await manager.sees('Found in count #1 of Unit A');
 });
+
+test('the room and the latest scans outlive a reload, and an unknown code is registered on the spot', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  await admin.add('asset', { tag: 'A1', name: 'Desk', unitId: unitA });
+  const person = await app.visit(admin, `/counts/${await admin.add('stocktake', { unitId: unitA })}/scan`);
+  await person.fill({ 'Room you are in': 'Attic', 'Tag or code': 'A1\nOLD-7\n' });
+  await person.sees('1 of 1 found');
+  await person.page.reload();
+  await person.sees('A1 Desk');
+  expect(await person.field('Room you are in').inputValue()).toBe('Attic');
+  for (const name of ['OLD-7', 'Register it']) await person.tap(name);
+  await person.fill({ Name: 'Lamp' });
+  await person.tap('Save');
+  await person.sees('2 of 2 found');
+  await expect
+    .poll(async () => (await admin.records()).find('asset', 'tag', 'OLD-7'))
+    .toMatchObject([{ unitId: unitA, location: 'Attic' }]);
+});

@@ -56,3 +56,25 @@ test('a manager imports a service list without units into a default one', async 
   expect(db.all('equipment')).toMatchObject([{ name: 'Boiler', unitId: unitB }]);
   expect(db.all('preventivePlan')).toMatchObject([{ intervalMonths: 12 }]);
 });
+
+test('the blank sheet, once filled, imports with every column, and the screen says how far it has got', async () => {
+  const { admin } = await foundTestTown(app.server);
+  const person = await app.visit(admin, '/import/assets');
+  const [download] = await Promise.all([person.page.waitForEvent('download'), person.tap('Download a blank sheet')]);
+  const rows = Array.from(
+    { length: 3000 },
+    (_, at) => `T${at},Desk,Unit A,Attic,Furniture,In use,2024-02-01,9.5,S${at}`,
+  );
+  await person.page.evaluate(`window.shown = new Set(); new MutationObserver(() => {
+    for (const bar of document.querySelectorAll('[role=progressbar]')) shown.add(bar.ariaLabel);
+  }).observe(document, { subtree: true, childList: true, attributes: true })`);
+  await upload(person, 'Choose a file', 'filled.csv', readFileSync(await download.path(), 'utf8') + rows.join('\r\n'));
+  await person.tap('Import 3,000 rows');
+  await person.sees('Imported 3,000 rows');
+  expect(await person.page.evaluate('[...shown].join()')).toMatch(
+    /Sending the file.*(Reading the file| of 3,000 rows)/,
+  );
+  expect((await admin.records()).find('asset', 'tag', 'T7')).toMatchObject([
+    { location: 'Attic', category: 'Furniture', acquiredAt: '2024-02-01', valueCents: 950, serial: 'S7' },
+  ]);
+});

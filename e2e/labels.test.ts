@@ -88,6 +88,8 @@ test("an asset's own code is shared as a picture, which scans without a camera, 
   expect(await codesIn(readFileSync(await download.path()))).toMatchObject([{ text: codes[1] }]);
   await person.tap('Print label');
   await person.sees('1 label on 1 sheet');
+  await person.page.reload();
+  await person.sees('1 label on 1 sheet');
   expect(await printed(person)).toMatchObject([[{ text: codes[1] }]]);
 
   await person.open('/scan');

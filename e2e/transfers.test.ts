@@ -40,6 +40,9 @@ test('ten chairs are sent with receipt while offline; the destination receives n
   await receiver.tap('Receive or refuse');
   await receiver.fill({ 'Tag or code': tags.slice(0, 8).join('\n') });
   await receiver.tap('CH-09 Chair');
+  await receiver.sees('9 of 10 ticked');
+  await receiver.page.reload();
+  await receiver.sees('9 of 10 ticked');
   await receiver.tap('Receive 9');
   await sender.sees('1 of 10 assets not yet received');
   await receiver.tap('CH-10 Chair');
@@ -51,6 +54,38 @@ test('ten chairs are sent with receipt while offline; the destination receives n
     for (const text of ['9 received', '1 refused', 'Broken leg']) await person.sees(text);
   }
   expect([await tagsIn(unitA), await tagsIn(unitB)]).toEqual([['CH-10'], tags.slice(0, 9)]);
+});
+
+test('ticks wait for whoever leaves, are not offered for a recall, and go once they are confirmed', async () => {
+  const { admin, unitA, unitB, ids } = await townWithChairs(3);
+  const load = { fromUnitId: unitA, toUnitId: unitB, reason: 'Needed', assetIds: ids, withReceipt: true };
+  const person = await app.visit(admin, `/transfers/${await admin.add('transfer', load)}`);
+  await person.tap('Receive or refuse');
+  await person.field('Tag or code').pressSequentially('CH-01');
+  await person.page.keyboard.press('Tab');
+  await person.page.keyboard.type('stray\n');
+  await person.sees('stray: Asset not found');
+  for (const name of ['Back', 'Leave', 'Recall']) await person.tap(name);
+  await person.sees('0 of 3 ticked');
+  for (const name of ['Back', 'Receive or refuse']) await person.tap(name);
+  await person.sees('stray: Asset not found');
+  await person.tap('Receive 1');
+  await person.sees('0 of 2 ticked');
+  await expect.poll(() => person.page.evaluate(() => Object.keys(localStorage).join())).not.toContain('ticks');
+});
+
+test('Home leads back to a transfer that was being filled when the app closed', async () => {
+  const { admin } = await townWithChairs(2);
+  const person = await app.visit(admin, '/transfers/form');
+  await person.fill({ 'Tag or code': 'CH-01\nCH-02\n' });
+  await person.sees(/^2 assets/);
+  await person.open('/');
+  await person.tap('A transfer that you have not sent');
+  for (const name of ['Unit B', 'Send transfer']) await person.tap(name);
+  await person.sees('Transfer #1');
+  await person.tap('Home');
+  await person.sees('Transfers');
+  await person.stopsSeeing('A transfer that you have not sent');
 });
 
 test('"Move everything" empties one room, and a selection is sent and recalled', async () => {

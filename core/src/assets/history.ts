@@ -42,13 +42,13 @@ export function assetHistory(db: Reader, assetId: string): AssetEvent[] {
 }
 
 /** The units to which someone has sent assets, the latest first. */
-export function recentDestinations(db: Reader, userId: string): string[] {
+export function recentDestinations(sent: readonly (AssetMovement | Transfer)[], userId: string): string[] {
   const latest = new Map<string, Instant>();
-  const note = ({ createdBy, createdAt, toUnitId }: AssetMovement | Transfer) => {
-    if (createdBy === userId && createdAt > (latest.get(toUnitId) ?? '')) latest.set(toUnitId, createdAt);
-  };
-  for (const movement of db.all('assetMovement')) if (!movement.transferId) note(movement);
-  db.all('transfer').forEach(note);
+  for (const each of sent) {
+    // A transfer speaks for its own movements, whose author may be the person who received it.
+    if (each.createdBy !== userId || ('transferId' in each && each.transferId)) continue;
+    if (each.createdAt > (latest.get(each.toUnitId) ?? '')) latest.set(each.toUnitId, each.createdAt);
+  }
   return [...latest].sort((a, b) => compareKeys(b[1], a[1])).map(([unitId]) => unitId);
 }
 

@@ -18,6 +18,8 @@ export interface Load {
   scans: readonly ScanResult[];
 }
 
+export const EMPTY_LOAD: Load = { assetIds: [], scans: [] };
+
 function scanInto(db: Reader, load: Load, codes: readonly string[], objection: (asset: Asset) => string | null): Load {
   const assetIds = new Set(load.assetIds);
   const scans = codes.map((code): ScanResult => {

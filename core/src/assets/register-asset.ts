@@ -4,12 +4,13 @@ import { conflict, reject } from '../commands/refusal';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import type { Reader } from '../records/types';
 import * as field from '../values/fields';
+import { isManager } from '../work-orders/access';
 import { recordStatusChange } from '../work-orders/order-writes';
-import { qrValueOf, tagKeyOf } from './codes';
+import { LONGEST_TAG, qrValueOf, tagKeyOf } from './codes';
 import { ASSET_STATUS_NAMES, ASSET_STATUSES, type Asset, type AssetStatus } from './model';
 
 const assetFields = {
-  tag: field.filledText('Tag', 64),
+  tag: field.filledText('Tag', LONGEST_TAG),
   name: field.filledText('Name', 500),
   category: field.text('Category').nullable(),
   location: field.text('Room', 200).nullable(),
@@ -93,7 +94,7 @@ export const updateAsset = command({
 });
 
 function dispose(ctx: Context, asset: Asset, reason: string | null): Partial<Asset> {
-  if (!MANAGERS.includes(ctx.actor.role)) reject('Only a manager or an administrator can dispose of an asset');
+  if (!isManager(ctx.actor)) reject('Only a manager or an administrator can dispose of an asset');
   if (!reason) reject('Give a reason for the disposal');
   if (asset.transferId) reject("An asset in transit can't be disposed of. Receive or recall it first.");
   const lastMovedAt = ctx.get('assetMovement', asset.lastMovementId)?.movedAt ?? '';

@@ -3,6 +3,7 @@ import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { EVERYONE_BUT_VIEWERS, MANAGERS, SERVER_ONLY } from '../organisation/model';
 import * as field from '../values/fields';
+import { isManager } from '../work-orders/access';
 import { needOrderForNote } from '../work-orders/notes';
 import { mayAttachTo } from './attachments-of';
 import {
@@ -65,7 +66,7 @@ const captionAttachment = command({
   payload: field.shape({ caption: caption.nullable() }),
   run(ctx, id, payload) {
     const { createdBy } = ctx.need('attachment', id);
-    if (createdBy !== ctx.actor.id && !MANAGERS.includes(ctx.actor.role)) {
+    if (createdBy !== ctx.actor.id && !isManager(ctx.actor)) {
       reject('Only a manager or whoever added a file can change its caption');
     }
     if (payload.caption !== undefined) ctx.update('attachment', id, { caption: payload.caption?.trim() ?? '' });

@@ -3,6 +3,7 @@ import type { Device, Saved } from '../sync/device/device';
 import { TransportError } from '../sync/device/ports';
 import { isStuck, MAX_TRIES, type QueuedOp } from '../sync/device/queued-op';
 import { DAY_MS } from '../values/dates';
+import { Listeners } from '../values/listeners';
 import type { FileParent, FileStore, HeldFile, NewFile, Upload } from './held-files';
 
 // Files that were sent stay a while: they show offline, and a restored server needs them again.
@@ -40,7 +41,8 @@ export function filesOnTheirOwn(files: readonly HeldFile[], queue: readonly Queu
 /** The bytes of one person's attachments, from being picked until the server has them. */
 export class FileOutbox {
   state: OutboxState = { files: [], uploading: null };
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
+  readonly subscribe = this.listeners.subscribe;
   private readonly unsubscribe: () => void;
   private stuckIds: string[] = [];
   private turn: Promise<unknown> = Promise.resolve();
@@ -57,11 +59,6 @@ export class FileOutbox {
     await outbox.reload();
     return outbox;
   }
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   reload(): Promise<void> {
     return this.inTurn(() => this.load());
@@ -203,7 +200,7 @@ export class FileOutbox {
 
   private publish(changes: Partial<OutboxState>): void {
     this.state = { ...this.state, ...changes };
-    for (const listener of this.listeners) listener();
+    this.listeners.notify();
   }
 
   private inTurn(work: () => Promise<void>): Promise<void> {

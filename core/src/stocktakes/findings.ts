@@ -71,6 +71,25 @@ export function findingsOf(db: Reader, count: Stocktake): readonly Finding[] {
   return [...findings.values()];
 }
 
+/** The sighting that a code has in a count already, whichever of its asset's codes was scanned. */
+export function findingOfCode(
+  db: Reader,
+  countId: string,
+  findings: readonly Finding[],
+  code: string,
+): Finding | undefined {
+  const lineId = scannedLineId(countId, code);
+  const assetId = assetByCode(db, code)?.id ?? db.get('stocktakeLine', lineId)?.assetId;
+  return findings.find((each) => each.seenAt && (assetId ? each.assetId === assetId : each.id === lineId));
+}
+
+/** What one person has scanned, the latest first. */
+export const latestSightings = (findings: readonly Finding[], userId: string): Finding[] =>
+  findings
+    .filter(({ seenBy }) => seenBy === userId)
+    .sort((a, b) => compareKeys(a.seenAt ?? '', b.seenAt ?? ''))
+    .reverse();
+
 export type CountTotals = Record<CountOutcome | 'expected', number>;
 
 export function totalsOf(findings: readonly Finding[]): CountTotals {

@@ -56,9 +56,9 @@ export interface StocktakeRecords {
   stocktakeLine: StocktakeLine;
 }
 
-const notDrivers = ({ role }: Actor): boolean => role !== 'driver';
+export const seesCounts = ({ role }: Pick<Actor, 'role'>): boolean => role !== 'driver';
 
 export const stocktakeEntities: EntityTable<StocktakeRecords> = {
-  stocktake: { noun: 'count', audience: notDrivers, units: (count) => [count.unitId] },
+  stocktake: { noun: 'count', audience: seesCounts, units: (count) => [count.unitId] },
   stocktakeLine: { noun: 'count line', parents: [{ field: 'stocktakeId', entities: ['stocktake'] }] },
 };

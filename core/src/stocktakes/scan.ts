@@ -2,9 +2,10 @@ import { assetByCode } from '../assets/codes';
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
-import { MAINTAINERS, MANAGERS, seesEveryUnit } from '../organisation/model';
+import { MAINTAINERS, seesEveryUnit } from '../organisation/model';
 import type { Fields } from '../records/types';
 import * as field from '../values/fields';
+import { isManager } from '../work-orders/access';
 import { listingOf, NOT_LISTED, outcomeOfSighting, scannedLineId } from './findings';
 import type { Stocktake, StocktakeLine } from './model';
 
@@ -75,7 +76,7 @@ export const takeBackScan = command({
     const line = ctx.get('stocktakeLine', scannedLineId(id, code)) ?? conflict('That code is not in this count');
     const lines = line.assetId ? ctx.find('stocktakeLine', 'assetId', line.assetId) : [line];
     for (const { id: lineId, seenBy } of lines.filter(({ stocktakeId }) => stocktakeId === id)) {
-      if (seenBy !== ctx.actor.id && !MANAGERS.includes(ctx.actor.role)) {
+      if (seenBy !== ctx.actor.id && !isManager(ctx.actor)) {
         reject("Only a manager can take back someone else's scan");
       }
       ctx.remove('stocktakeLine', lineId);

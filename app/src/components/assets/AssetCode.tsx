@@ -6,7 +6,6 @@ import type Svg from 'react-native-svg';
 import { useLabelPrinting } from '../../hooks/labels/useLabelPrinting';
 import { useNav } from '../../hooks/useNav';
 import { usePalette } from '../../theme';
-import { handOff } from '../../utils/hand-off';
 import { ButtonRow } from '../ui/Button';
 import { Section } from '../ui/Card';
 
@@ -16,7 +15,7 @@ export function AssetCode({ asset }: { asset: Asset }) {
   const { shareCode } = useLabelPrinting();
   const drawing = useRef<Svg>(null);
   const share = async () => shareCode(asset, await new Promise<string>((drawn) => drawing.current?.toDataURL(drawn)));
-  const print = () => nav.navigate('Labels', { selection: handOff([asset.id]) });
+  const print = () => nav.navigate('Labels', { asset: asset.id });
   return (
     <Section title="QR code" icon="qr-code" tone="violet">
       <View role="img" aria-label={`QR code of ${asset.tag}`} style={{ alignSelf: 'center' }}>

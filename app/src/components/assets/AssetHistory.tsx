@@ -12,6 +12,11 @@ import { Section } from '../ui/Card';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
 import { assetBadge } from './asset-look';
 
+function roomsText({ fromLocation, toLocation }: AssetMovement): string | null {
+  if (fromLocation && toLocation) return `${fromLocation} → ${toLocation}`;
+  return fromLocation ? `Out of ${fromLocation}` : toLocation && `Into ${toLocation}`;
+}
+
 function useUndo(asset: Asset): Action | false {
   const { allows, perform } = useChanges();
   const { ask } = useFeedback();
@@ -43,11 +48,11 @@ export function AssetHistory({ asset }: { asset: Asset }) {
   const byline = (userId: string, at: string) => dotted(userName(db, userId), format.time(at));
 
   const moveEntry = (movement: AssetMovement): TimelineEntry => {
-    const { id, fromLocation, toLocation, transferId, reversesId } = movement;
+    const { id, transferId, reversesId } = movement;
     const transfer = db.get('transfer', transferId);
     const facts = [
       movement.reason,
-      (fromLocation ?? toLocation) && `${fromLocation ?? 'No room'} → ${toLocation ?? 'no room'}`,
+      roomsText(movement),
       movement.returnBy && `Due back on ${format.date(movement.returnBy)}`,
       reversesId && 'Reverses the move before it',
       movement.stocktakeId && 'Correction from a count',

@@ -8,7 +8,7 @@ import { DateField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { DestinationField, ReasonField, USUAL_REASON } from './move-fields';
+import { DestinationField, ReasonField, ReturnField, USUAL_REASON } from './move-fields';
 
 const INITIAL = { toUnitId: null, reason: USUAL_REASON, location: null, movedAt: null, returnBy: null };
 
@@ -17,6 +17,7 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
   const { save } = useChanges();
   const { toast } = useFeedback();
   const [dated, setDated] = useState(false);
+  const [sent] = useState(() => [...db.all('assetMovement'), ...db.all('transfer')]);
   const toPayload = (values: object) =>
     ({ ...values, fromUnitId: asset.unitId, afterMovementId: asset.lastMovementId }) as Payload<'asset move'>;
   const move = async (values: object) => {
@@ -37,12 +38,10 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
       {({ reason, returnBy }) => (
         <>
           <Text tone="secondary">Now in {dotted(unitName(db, asset.unitId), asset.location)}</Text>
-          <DestinationField fromUnitId={asset.unitId} />
+          <DestinationField fromUnitId={asset.unitId} sent={sent} />
           <ReasonField />
           <TextField name="location" label="Room (optional)" />
-          {(dated || reason === 'Loan' || returnBy) && (
-            <DateField name="returnBy" label="Return by (optional)" hint="A return date makes this a loan." />
-          )}
+          {(dated || reason === 'Loan' || returnBy) && <ReturnField />}
           {dated ? (
             <DateField name="movedAt" label="Date of the move (optional)" hint="Leave it empty if it moves today." />
           ) : (

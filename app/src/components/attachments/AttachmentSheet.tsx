@@ -1,6 +1,6 @@
-import { attachmentName, fileSizeText, userName, type Attachment } from '@fmm/core';
+import { attachmentName, commands, fileSizeText, userName, type Attachment } from '@fmm/core';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useFeedback } from '../../context/FeedbackContext';
 import { useShareAttachment } from '../../hooks/attachments/useFileContent';
 import { useUpload } from '../../hooks/attachments/useUpload';
 import { useChanges } from '../../hooks/useChanges';
@@ -8,6 +8,8 @@ import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
+import { TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
 import { ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Sheet } from '../ui/Sheet';
@@ -19,22 +21,22 @@ export function AttachmentSheet({ attachment, onClose }: { attachment: Attachmen
   const db = useRecords();
   const format = useFormat();
   const { height } = useWindowDimensions();
-  const { ask } = useFeedback();
-  const { allows, perform } = useChanges();
+  const [captioning, setCaptioning] = useState(false);
+  const { allows, save } = useChanges();
   const share = useShareAttachment();
   const upload = useUpload(id, uploadState);
   const deleteTool = useDeleteTool('attachment', id);
 
-  const writeCaption = async () => {
-    const typed = await ask({ title: 'Caption', label: 'What does it show?', confirm: 'Save', optional: true });
-    if (typed !== null) await perform('Caption saved', ['attachment update', id, { caption: typed }]);
-  };
   const actions = (
     <ButtonRow
       actions={[
         ...upload.actions,
         { label: 'Share', icon: 'share-outline', onPress: () => share(attachment) },
-        allows(['attachment update', id, {}]) && { label: 'Caption', icon: 'create-outline', onPress: writeCaption },
+        allows(['attachment update', id, {}]) && {
+          label: 'Caption',
+          icon: 'create-outline',
+          onPress: () => setCaptioning(true),
+        },
         !upload.actions.some(Boolean) && deleteTool,
       ]}
     />
@@ -47,6 +49,17 @@ export function AttachmentSheet({ attachment, onClose }: { attachment: Attachmen
       <Text variant="small" tone="secondary">
         {dotted(upload.badge.label, fileSizeText(sizeBytes), userName(db, createdBy), format.time(createdAt))}
       </Text>
+      {captioning && (
+        <FormSheet
+          title="Caption"
+          initial={{ caption }}
+          schema={commands['attachment update'].payload}
+          onSave={(values) => save(['attachment update', id, values])}
+          onClose={() => setCaptioning(false)}
+        >
+          <TextField name="caption" label="What does it show?" autoFocus />
+        </FormSheet>
+      )}
     </Sheet>
   );
 }

@@ -1,32 +1,46 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, useState } from 'react';
-import { View } from 'react-native';
+import { lazy, Suspense, useRef, useState } from 'react';
+import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { useWidthClass } from '../../theme';
 import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
 import { Row, Stack } from '../ui/Stack';
 
 const Viewfinder = lazy(() => import('./Viewfinder'));
 
-interface CodeScannerProps {
+const BETWEEN_CODES = /[\r\n\t]+/;
+
+export interface CodeScannerProps {
   /** Gets each label that the camera sees, each line from a hand scanner, and each pasted tag. */
   onCodes: (codes: string[]) => void;
   button: string;
   height?: number;
+  /** Where scanning is the screen's job, a desk's hand scanner works without a click. A phone's keyboard stays down. */
+  mainJob?: boolean;
 }
 
-export function CodeScanner({ onCodes, button, height = 280 }: CodeScannerProps) {
+export function CodeScanner({ onCodes, button, height = 180, mainJob }: CodeScannerProps) {
   const [typed, setTyped] = useState('');
+  const field = useRef<TextInput>(null);
   const focused = useIsFocused();
+  const holdsCursor = useWidthClass().desktop && mainJob;
   const submit = (text: string) => {
     const codes = text
-      .split(/[\r\n\t]+/)
+      .split(BETWEEN_CODES)
       .map((code) => code.trim())
       .filter(Boolean);
     setTyped('');
     if (codes.length > 0) onCodes(codes);
   };
   // The field takes several lines so that a pasted column keeps its breaks. A hand scanner ends each code with one.
-  const change = (text: string) => (/[\r\n\t]/.test(text) ? submit(text) : setTyped(text));
+  const change = (text: string) => (BETWEEN_CODES.test(text) ? submit(text) : setTyped(text));
+  // Some hand scanners end a code with Tab, which in a browser would leave the field. It still leaves an empty one.
+  const keyPress = (event: TextInputKeyPressEvent) => {
+    if (event.nativeEvent.key !== 'Tab' || !typed) return;
+    event.preventDefault();
+    submit(typed);
+  };
+  const press = () => (typed.trim() ? submit(typed) : field.current?.focus());
   return (
     <Stack>
       <Suspense fallback={<View style={{ height }} />}>
@@ -35,17 +49,22 @@ export function CodeScanner({ onCodes, button, height = 280 }: CodeScannerProps)
       <Row gap="sm" style={{ alignItems: 'flex-end' }}>
         <Stack grow>
           <Input
+            // Mounted afresh when the screen comes back into view, so that it takes the cursor again.
+            key={String(focused)}
+            ref={field}
             label="Tag or code"
             placeholder="Type, paste or scan"
             multiline
             numberOfLines={1}
             value={typed}
             onChangeText={change}
+            onKeyPress={keyPress}
+            autoFocus={holdsCursor && focused}
             autoCapitalize="none"
             autoCorrect={false}
           />
         </Stack>
-        <Button label={button} onPress={() => submit(typed)} />
+        <Button label={button} onPress={press} />
       </Row>
     </Stack>
   );

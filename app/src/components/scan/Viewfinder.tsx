@@ -1,12 +1,13 @@
 import { CameraView, type BarcodeType } from 'expo-camera';
-import { useRef } from 'react';
-import { View } from 'react-native';
-import { useCameraAccess } from '../../hooks/useCameraAccess';
-import { usePictureScan } from '../../hooks/usePictureScan';
+import { useRef, useState } from 'react';
+import { Vibration, View } from 'react-native';
+import { useCameraAccess } from '../../hooks/scan/useCameraAccess';
+import { usePictureScan } from '../../hooks/scan/usePictureScan';
 import { radius, themedStyles } from '../../theme';
 import { ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
 const barcodeTypes: BarcodeType[] = [
   'qr',
@@ -22,32 +23,41 @@ const barcodeTypes: BarcodeType[] = [
 ];
 // The camera reports a label on every frame. It counts again only after being out of view this long.
 const SAME_LABEL_MS = 2000;
+const BUZZ_MS = 40;
 
 export default function Viewfinder({ onCodes, height }: { onCodes: (codes: string[]) => void; height: number }) {
   const styles = useStyles();
   const { state, ask, openSettings } = useCameraAccess();
+  const [failed, setFailed] = useState(false);
   const lastSeen = useRef(new Map<string, number>());
   const seen = ({ data }: { data: string }) => {
     const before = lastSeen.current.get(data) ?? 0;
     lastSeen.current.set(data, Date.now());
-    if (Date.now() - before > SAME_LABEL_MS) onCodes([data]);
+    if (Date.now() - before <= SAME_LABEL_MS) return;
+    Vibration.vibrate(BUZZ_MS);
+    onCodes([data]);
   };
   const scanPicture = usePictureScan(barcodeTypes);
   const fromPicture = async () => {
     const codes = await scanPicture();
     if (codes.length > 0) onCodes(codes);
   };
-  if (state === 'denied') {
+  const tryAgain = () => {
+    setFailed(false);
+    return ask();
+  };
+  if (state === 'denied' || failed) {
     return (
       <Stack gap="sm">
         <Callout tone="amber">
-          The camera is not allowed, or there is none. Enable it in Settings, choose a picture of the label, or type the
-          tag.
+          {failed
+            ? 'The camera could not start. Another app may be using it.'
+            : `The camera is not allowed, or there is none. Enable it in ${openSettings ? 'Settings' : 'your browser’s settings'}, or type the tag.`}
         </Callout>
         <ButtonRow
           actions={[
-            openSettings && { label: 'Open Settings', onPress: openSettings },
-            { label: 'Try again', onPress: ask },
+            !failed && openSettings && { label: 'Open Settings', onPress: openSettings },
+            { label: 'Try again', onPress: tryAgain },
             { label: 'Choose a picture', onPress: fromPicture },
           ]}
         />
@@ -62,9 +72,10 @@ export default function Viewfinder({ onCodes, height }: { onCodes: (codes: strin
           facing="back"
           barcodeScannerSettings={{ barcodeTypes }}
           onBarcodeScanned={seen}
+          onMountError={() => setFailed(true)}
         />
       )}
-      <View style={styles.target} />
+      {state === 'ready' ? <View style={styles.target} /> : <Text tone="onSolid">Starting the camera…</Text>}
     </View>
   );
 }

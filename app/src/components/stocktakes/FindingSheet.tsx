@@ -1,5 +1,6 @@
 import {
   correctionObstacle,
+  couldBeTag,
   findingLabel,
   findingNote,
   unitName,
@@ -11,7 +12,7 @@ import {
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import type { Action } from '../../types/look';
 import { dotted } from '../../utils/lists';
 import { ButtonRow } from '../ui/Button';
@@ -31,6 +32,7 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
   const nav = useNav();
   const format = useFormat();
   const { allows, perform } = useChanges();
+  const may = useRoleMay();
   const { id, status, unitId } = count;
   const { outcome, code, seenAt, seenBy, listedUnitId, movementId } = finding;
   const asset = db.get('asset', finding.assetId);
@@ -43,7 +45,13 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
     onClose();
     nav.navigate('Asset', { id: assetId });
   };
+  const newTag = outcome === 'unknown' && status === 'open' && may('asset create') && code && couldBeTag(code) && code;
+  const register = (tag: string) => {
+    onClose();
+    nav.navigate('AssetForm', { tag, unit: unitId, room: finding.location ?? undefined, then: 'back' });
+  };
   const actions = [
+    newTag && ({ label: 'Register it', icon: 'add', kind: 'primary', onPress: () => register(newTag) } as const),
     asset &&
       !seenAt &&
       status === 'open' &&
@@ -84,7 +92,7 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
       {awaitsCorrection && !obstacle && status === 'open' && (
         <Callout>Once the count is closed, a manager can accept the correction that moves it here.</Callout>
       )}
-      {outcome === 'unknown' && status === 'open' && (
+      {!!newTag && (
         <Callout>If it belongs here, register it with this code as its tag. It then counts as found.</Callout>
       )}
     </Sheet>

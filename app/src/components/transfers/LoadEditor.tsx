@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
+import { dotted } from '../../utils/lists';
 import { ButtonRow, IconButton } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Section } from '../ui/Card';
@@ -61,31 +62,40 @@ export function LoadEditor({ load, setLoad, start }: LoadEditorProps) {
           { label: 'Move everything', onPress: () => setWay('everything') },
         ]}
       />
-      <Text variant="strong">
-        {counted(going.length, 'asset')} · {format.money(totalValueCents(going.map(({ asset }) => asset)))}
-      </Text>
+      {assetIds.length === 0 ? (
+        <Text tone="secondary">Nothing is on this transfer yet.</Text>
+      ) : (
+        <Text variant="strong">
+          {dotted(
+            counted(going.length, 'asset'),
+            format.money(totalValueCents(going.map(({ asset }) => asset)) || null),
+          )}
+        </Text>
+      )}
       {staying.length > 0 && (
         <Callout tone="amber">{counted(staying.length, 'asset')} can’t go and will be listed as not sent.</Callout>
       )}
-      <View>
-        <ShortList items={[...staying, ...going]} first={LINES_AT_FIRST}>
-          {({ asset, problem }) => (
-            <LineRow
-              key={asset.id}
-              label={assetLabel(asset)}
-              detail={asset.location}
-              problem={problem}
-              trailing={
-                <IconButton
-                  label={`Take ${asset.tag} off`}
-                  icon="close"
-                  onPress={() => choose(assetIds.filter((id) => id !== asset.id))}
-                />
-              }
-            />
-          )}
-        </ShortList>
-      </View>
+      {assetIds.length > 0 && (
+        <View>
+          <ShortList items={[...staying, ...going]} first={LINES_AT_FIRST}>
+            {({ asset, problem }) => (
+              <LineRow
+                key={asset.id}
+                label={assetLabel(asset)}
+                detail={asset.location}
+                problem={problem}
+                trailing={
+                  <IconButton
+                    label={`Take ${asset.tag} off`}
+                    icon="close"
+                    onPress={() => choose(assetIds.filter((id) => id !== asset.id))}
+                  />
+                }
+              />
+            )}
+          </ShortList>
+        </View>
+      )}
       {way && <AssetPicker way={way} chosen={assetIds} onChange={choose} onWay={setWay} />}
     </Section>
   );

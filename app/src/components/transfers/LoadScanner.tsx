@@ -1,24 +1,20 @@
 import type { Load } from '@fmm/core';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { CodeScanner } from '../scan/CodeScanner';
+import { space } from '../../theme';
+import { CodeScanner, type CodeScannerProps } from '../scan/CodeScanner';
 import { Callout } from '../ui/Callout';
 import { ShortList } from '../ui/ShortList';
 import { Text } from '../ui/Text';
-import { LineRow, LINES_AT_FIRST } from './LineRow';
+import { LineRow } from './LineRow';
+
+// Few, so that the load itself stays in view.
+const MISSED_AT_FIRST = 3;
 
 const TONES = { added: 'green', repeat: 'amber', refused: 'red' } as const;
 
 /** Scans code after code, says what became of the last, and keeps a list of those that were turned away. */
-export function LoadScanner({
-  load,
-  onCodes,
-  button,
-}: {
-  load: Load;
-  onCodes: (codes: string[]) => void;
-  button: string;
-}) {
+export function LoadScanner({ load, ...scanner }: CodeScannerProps & { load: Load }) {
   const last = load.scans.at(-1);
   const missed = useMemo(
     () =>
@@ -30,17 +26,19 @@ export function LoadScanner({
   );
   return (
     <>
-      <CodeScanner onCodes={onCodes} button={button} height={180} />
-      <View aria-live="polite">
-        {last && (
-          <Callout tone={TONES[last.verdict]}>{last.reason ? `${last.label}: ${last.reason}` : last.label}</Callout>
-        )}
+      <View>
+        <CodeScanner {...scanner} />
+        <View aria-live="polite" style={last && { marginTop: space.md }}>
+          {last && (
+            <Callout tone={TONES[last.verdict]}>{last.reason ? `${last.label}: ${last.reason}` : last.label}</Callout>
+          )}
+        </View>
       </View>
       {missed.length > 0 && (
         <>
           <Text variant="label">Earlier scans that added nothing</Text>
           <View>
-            <ShortList items={missed} first={LINES_AT_FIRST}>
+            <ShortList items={missed} first={MISSED_AT_FIRST}>
               {({ label, verdict, reason }, at) => (
                 <LineRow key={at} label={label} detail={reason} problem={verdict === 'refused' ? reason : null} />
               )}

@@ -1,6 +1,8 @@
 import { assetLabel, counted, loanReturn, overdueLoans, routeLabel, unitName, type Transfer } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useTransferViews, type TransferView } from '../transfers/useTransferViews';
+import { useUnsentTransfer } from '../transfers/useUnsentTransfer';
+import { useAfterPaint } from '../useAfterPaint';
 import { useChanges } from '../useChanges';
 import { useFormat } from '../useFormat';
 import { useNav } from '../useNav';
@@ -34,12 +36,13 @@ function useTransferRows(inTransit: readonly Transfer[]): Rows {
   ];
 }
 
-function useLoanRows(): Rows {
+function useLoanRows(wanted: boolean): Rows {
   const nav = useNav();
   const db = useRecords();
   const format = useFormat();
   const { allows, perform } = useChanges();
-  const overdue = overdueLoans(db, useToday());
+  const today = useToday();
+  const overdue = wanted ? overdueLoans(db, today) : [];
   const look = { icon: 'hourglass-outline', tone: 'red' } as const;
   return [
     ...overdue.slice(0, NAMED_ON_HOME).map((asset) => {
@@ -83,14 +86,21 @@ export function useAssetsHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
   const inTransit = db.find('transfer', 'status', 'in_transit');
-  const rows = [...useTransferRows(inTransit), ...useLoanRows(), ...useOvertakenRows()];
   const isDriver = db.actor.role === 'driver';
+  // Home doesn't wait for the register, which is the largest thing that it reads.
+  const painted = useAfterPaint();
+  const rows = [
+    useUnsentTransfer(),
+    ...useTransferRows(inTransit),
+    ...useLoanRows(painted && !isDriver),
+    ...useOvertakenRows(),
+  ];
   return {
     rows: isDriver ? [] : rows,
     tiles: [
       {
         label: 'Assets',
-        detail: counted(db.all('asset').length, 'asset'),
+        detail: painted ? counted(db.all('asset').length, 'asset') : 'The register',
         icon: 'cube',
         tone: 'blue',
         onPress: () => nav.navigate('Assets'),

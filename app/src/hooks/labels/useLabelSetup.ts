@@ -49,3 +49,5 @@ export function useLabelSetup() {
     }),
   };
 }
+
+export type LabelChoices = ReturnType<typeof useLabelSetup>;

@@ -1,47 +1,39 @@
-import { assetByCode, inChunks, MOST_CODES_AT_ONCE, scannedLineId, type Finding, type Intent } from '@fmm/core';
-import { useState } from 'react';
-import { Vibration } from 'react-native';
+import { findingOfCode, inChunks, latestSightings, MOST_CODES_AT_ONCE, type Finding, type Intent } from '@fmm/core';
+import { useMemo, useState } from 'react';
 import { useChanges } from '../useChanges';
 import { useRecords } from '../useRecords';
 
 const SCANS_SHOWN = 8;
 
-interface Scan {
-  code: string;
-  repeat: boolean;
-}
-
-/** Saves each scan of a count, and remembers the last few with what became of them. */
+/** Saves each scan of a count. The last few, and the room, are read back from the count, so they outlive a reload. */
 export function useCountScanner(countId: string, findings: readonly Finding[]) {
   const db = useRecords();
   const { save } = useChanges();
-  const [scans, setScans] = useState<Scan[]>([]);
+  const recent = useMemo(() => latestSightings(findings, db.actor.id).slice(0, SCANS_SHOWN), [findings, db.actor.id]);
+  const [room, setRoom] = useState(recent[0]?.location ?? '');
+  const [repeated, setRepeated] = useState<ReadonlySet<string>>(new Set());
   const [problem, setProblem] = useState<string | null>(null);
 
-  const findingFor = (code: string) => {
-    const lineId = scannedLineId(countId, code);
-    const assetId = assetByCode(db, code)?.id ?? db.get('stocktakeLine', lineId)?.assetId;
-    return findings.find((each) => each.seenAt && (assetId ? each.assetId === assetId : each.id === lineId));
-  };
-  const scan = async (codes: string[], location: string) => {
-    const latest = codes.slice(-SCANS_SHOWN).map((code) => ({ code, repeat: !!findingFor(code) }));
+  const scan = async (codes: string[]) => {
+    const seenBefore = codes.slice(-SCANS_SHOWN).flatMap((code) => findingOfCode(db, countId, findings, code) ?? []);
     const result = await save(
       ...inChunks(codes, MOST_CODES_AT_ONCE).map((chunk): Intent => [
         'stocktake scan',
         countId,
-        { codes: chunk, location: location || null },
+        { codes: chunk, location: room || null },
       ]),
     );
     setProblem(result.saved ? null : `Not counted: ${result.reason}`);
-    if (!result.saved) return;
-    Vibration.vibrate(40);
-    setScans((earlier) => [...latest.reverse(), ...earlier].slice(0, SCANS_SHOWN));
+    if (result.saved) setRepeated((earlier) => new Set([...earlier, ...seenBefore.map(thingOf)]));
   };
-
-  const recent = new Map<string, { finding: Finding; repeat: boolean }>();
-  for (const { code, repeat } of scans) {
-    const finding = findingFor(code);
-    if (finding && !recent.has(finding.id)) recent.set(finding.id, { finding, repeat });
-  }
-  return { scan, problem, recent: [...recent.values()] };
+  return {
+    scan,
+    problem,
+    room,
+    setRoom,
+    recent: recent.map((finding) => ({ finding, repeat: repeated.has(thingOf(finding)) })),
+  };
 }
+
+/** An asset may be scanned by its label and by its tag, which are two lines. */
+const thingOf = ({ assetId, id }: Finding): string => assetId ?? id;

@@ -1,4 +1,4 @@
-import { counted, unitName } from '@fmm/core';
+import { counted, seesCounts, unitName } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords, useRoleMay } from '../useRecords';
@@ -7,7 +7,7 @@ export function useStocktakesHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
   const mayCount = useRoleMay()('stocktake scan');
-  if (db.actor.role === 'driver') return {};
+  if (!seesCounts(db.actor)) return {};
   const open = db.all('stocktake').filter(({ status }) => status === 'open');
   const only = open.length === 1 ? open[0] : undefined;
   const look = { icon: 'barcode', tone: 'green' } as const;

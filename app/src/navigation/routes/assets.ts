@@ -13,7 +13,8 @@ import type { PaneParams, RouteTable } from '../route';
 export type AssetRoutes = {
   Assets: (PaneParams & RegisterFilters) | undefined;
   Asset: { id: string };
-  AssetForm: { id?: string } | undefined;
+  /** `tag`, `unit` and `room` start a new asset off. Once saved it opens, unless the person is to go `back`. */
+  AssetForm: { id?: string; tag?: string; unit?: string; room?: string; then?: 'back' } | undefined;
   Scan: undefined;
   Transfers: (PaneParams & { view?: string }) | undefined;
   Transfer: { id: string };

@@ -1,4 +1,4 @@
-import { MAINTAINERS, ROLES } from '@fmm/core';
+import { MAINTAINERS, ROLES, seesCounts } from '@fmm/core';
 import { LabelsScreen } from '../../screens/labels/LabelsScreen';
 import { StocktakeListScreen } from '../../screens/stocktakes/StocktakeListScreen';
 import { StocktakeScanScreen } from '../../screens/stocktakes/StocktakeScanScreen';
@@ -7,13 +7,13 @@ import type { RouteTable } from '../route';
 
 export type InventoryRoutes = {
   /** `selection` is a key from `handOff`. */
-  Labels: { selection?: string; unit?: string } | undefined;
+  Labels: { selection?: string; asset?: string; unit?: string } | undefined;
   Stocktakes: undefined;
   Stocktake: { id: string; show?: string };
   StocktakeScan: { id: string };
 };
 
-const roles = ROLES.filter((role) => role !== 'driver');
+const roles = ROLES.filter((role) => seesCounts({ role }));
 
 export const inventoryRoutes: RouteTable<InventoryRoutes> = {
   Labels: { path: 'labels', title: 'Labels', screen: () => LabelsScreen },

@@ -1,4 +1,4 @@
-import { categoriesIn, commands, foldText, type Payload } from '@fmm/core';
+import { categoriesIn, commands, foldText } from '@fmm/core';
 import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, NumberField, TextField, useFormField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -11,7 +11,7 @@ import { useRecordForm } from '../../hooks/useRecordForm';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
-import { changedFields, formValues } from '../../utils/form-values';
+import { formValues } from '../../utils/form-values';
 
 const FIELDS = ['tag', 'name', 'category', 'unitId', 'location', 'serial', 'acquiredAt', 'valueCents'] as const;
 
@@ -25,38 +25,44 @@ function CategoryField() {
 }
 
 export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
+  const { tag, unit, room, then } = route.params ?? {};
   const nav = useNav();
   const { save } = useChanges();
   const draft = useDraftFiles();
   const { currency } = useOrganisation();
   const units = useUnitOptions('own');
-  const { id, editing, initial, missing } = useRecordForm('asset', route.params?.id, (stored) =>
-    formValues(FIELDS, stored ?? { unitId: onlyUnit(units) }),
+  const { id, editing, initial, missing, intentFor } = useRecordForm('asset', route.params?.id, (stored) =>
+    formValues(
+      FIELDS,
+      stored ?? { tag, location: room, unitId: units.find(({ value }) => value === unit)?.value ?? onlyUnit(units) },
+    ),
   );
   if (missing) return <NotFound what="Asset" />;
 
   return (
     <FormFrame
       title={editing ? 'Edit asset' : 'New asset'}
+      subtitle={editing ? undefined : 'Only the tag, the name and the unit are needed'}
       initial={initial}
       schema={commands['asset create'].payload}
-      onSave={(values) =>
-        editing
-          ? save(['asset update', id, changedFields(initial, values) as Payload<'asset update'>])
-          : draft.saveWith('asset', id, ['asset create', id, values as Payload<'asset create'>])
-      }
+      onSave={(values) => (editing ? save(intentFor(values)) : draft.saveWith('asset', id, intentFor(values)))}
       holdsWork={draft.files.length > 0}
-      onSaved={editing ? undefined : () => nav.replace('Asset', { id })}
+      onSaved={editing || then === 'back' ? undefined : () => nav.replace('Asset', { id })}
     >
       <Section title="What it is" icon="cube">
-        <TextField name="tag" label="Tag" autoCapitalize="characters" />
+        <TextField
+          name="tag"
+          label="Tag"
+          hint="The number or code on its label. No two assets share one."
+          autoCapitalize="characters"
+        />
         <TextField name="name" label="Name" />
         <CategoryField />
         <TextField name="serial" label="Serial number" autoCapitalize="characters" />
       </Section>
       <Section title="Where it is" icon="location" tone="green">
         {!editing && <ChoiceField name="unitId" label="Unit" options={units} />}
-        <TextField name="location" label="Room" />
+        <TextField name="location" label="Room" hint={editing ? 'To take it to another unit, use Move.' : undefined} />
       </Section>
       <Section title="Purchase" icon="cash" tone="amber">
         <DateField name="acquiredAt" label="Date acquired" />

@@ -8,11 +8,13 @@ import { Row } from '../../components/ui/Stack';
 import { useRegister } from '../../hooks/assets/useRegister';
 import { useMakeEquipment } from '../../hooks/equipment/useMakeEquipment';
 import { useDocuments } from '../../hooks/useDocuments';
+import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWidthClass } from '../../theme';
 import type { Action, Optional } from '../../types/look';
 import { handOff } from '../../utils/hand-off';
 import { AssetDetail } from './AssetScreen';
@@ -22,6 +24,7 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
+  const format = useFormat();
   const today = useToday();
   const makeEquipment = useMakeEquipment();
   const { exportCsv } = useDocuments();
@@ -29,7 +32,12 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
   const register = useRegister(query, filters);
   const { openId, open } = useRecordPane((id) => nav.navigate('Asset', { id }));
 
-  const add = may('asset create') && { label: 'Add asset', onPress: () => nav.navigate('AssetForm') };
+  const asTable = useWidthClass().desktop && !openId;
+
+  const add = may('asset create') && {
+    label: 'Add asset',
+    onPress: () => nav.navigate('AssetForm', { unit: filters.unit }),
+  };
   const importTool =
     isManager(db.actor) &&
     ({
@@ -59,7 +67,9 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
       title="Assets"
       subtitle="What you hold, and where"
       count={{ count: register.shown.length, label: 'Shown', icon: 'cube' }}
-      search={{ placeholder: 'Search tag, name, serial or room', value: query, onChange: setQuery }}
+      search={
+        register.isEmpty ? undefined : { placeholder: 'Search tag, name or room', value: query, onChange: setQuery }
+      }
       filters={
         !register.isEmpty && (
           <>
@@ -85,7 +95,11 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
         tone: asset.disposedAt ? 'grey' : 'blue',
         title: asset.name,
         subtitle: asset.tag,
-        facts: [unitName(db, asset.unitId), asset.location],
+        facts: [
+          unitName(db, asset.unitId),
+          asset.location,
+          ...(asTable ? [asset.category, format.money(asset.valueCents)] : []),
+        ],
         badges: assetBadges(asset, today),
         pending: db.isPending('asset', asset.id),
         current: asset.id === openId,
@@ -96,7 +110,9 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
         title: 'No assets yet',
         message: importTool
           ? 'Import the register that you keep in a spreadsheet, or add assets one by one.'
-          : 'Assets show here once they are registered in your units.',
+          : add
+            ? 'Add the first asset of your units, or ask a manager to import the register.'
+            : 'Assets show here once a manager or a technician has registered them.',
         action: importTool ? { ...importTool, label: 'Import a spreadsheet' } : add,
       }}
       tools={[

@@ -13,9 +13,11 @@ import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { useLeave } from '../../components/frames/TopBar';
 import { Section } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { TargetOrders } from '../../components/work-orders/TargetOrders';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useChanges } from '../../hooks/useChanges';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
@@ -51,6 +53,8 @@ export function AssetDetail({ id }: { id: string }) {
   const today = useToday();
   const { allows } = useChanges();
   const deleteTool = useDeleteTool('asset', id, useLeave());
+  // The first time, history and orders have to be looked for among all that the device holds.
+  const painted = useAfterPaint();
   const [sheet, setSheet] = useState<'move' | 'status' | null>(null);
   const asset = db.get('asset', id);
   const [wasHere] = useState(asset !== undefined);
@@ -81,19 +85,31 @@ export function AssetDetail({ id }: { id: string }) {
     >
       <AssetWhereabouts asset={asset} />
       <LinkedEquipment asset={asset} />
-      <Section title="Details" icon="information">
-        <InfoRow icon="business-outline" label="Unit" value={unitName(db, asset.unitId)} />
-        <InfoRow icon="location-outline" label="Room" value={asset.location} />
-        <InfoRow icon="pricetag-outline" label="Category" value={asset.category} />
-        <InfoRow icon="barcode-outline" label="Serial number" value={asset.serial} />
-        <InfoRow icon="calendar-outline" label="Acquired" value={format.date(asset.acquiredAt)} />
-        <InfoRow icon="cash-outline" label="Value" value={format.money(asset.valueCents)} />
-        <InfoRow icon="trash-bin-outline" label="Disposed of" value={format.date(asset.disposedAt)} />
-      </Section>
-      <TargetOrders targetType="asset" targetId={id} />
-      <AssetHistory asset={asset} />
-      <Attachments parentType="asset" parentId={id} />
-      <AssetCode asset={asset} />
+      <Columns
+        first={
+          <>
+            <Section title="Details" icon="information">
+              <InfoRow icon="business-outline" label="Unit" value={unitName(db, asset.unitId)} />
+              <InfoRow icon="location-outline" label="Room" value={asset.location} />
+              <InfoRow icon="pricetag-outline" label="Category" value={asset.category} />
+              <InfoRow icon="barcode-outline" label="Serial number" value={asset.serial} />
+              <InfoRow icon="calendar-outline" label="Acquired" value={format.date(asset.acquiredAt)} />
+              <InfoRow icon="cash-outline" label="Value" value={format.money(asset.valueCents)} />
+              <InfoRow icon="trash-bin-outline" label="Disposed of" value={format.date(asset.disposedAt)} />
+            </Section>
+            {painted && <AssetHistory asset={asset} />}
+          </>
+        }
+        second={
+          painted && (
+            <>
+              <TargetOrders targetType="asset" targetId={id} />
+              <Attachments parentType="asset" parentId={id} />
+              <AssetCode asset={asset} />
+            </>
+          )
+        }
+      />
       {sheet === 'move' && <MoveSheet asset={asset} onClose={() => setSheet(null)} />}
       {sheet === 'status' && <StatusSheet asset={asset} onClose={() => setSheet(null)} />}
     </DetailFrame>

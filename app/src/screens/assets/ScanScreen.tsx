@@ -1,24 +1,43 @@
-import { assetByCode } from '@fmm/core';
+import { assetByCode, couldBeTag, seesEveryUnit } from '@fmm/core';
 import { useState } from 'react';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { CodeScanner } from '../../components/scan/CodeScanner';
+import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
+import { Text } from '../../components/ui/Text';
 import { useNav } from '../../hooks/useNav';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+
+function UnknownCode({ code }: { code: string }) {
+  const nav = useNav();
+  const { actor } = useRecords();
+  const registers = useRoleMay()('asset create') && couldBeTag(code);
+  return (
+    <>
+      <Callout tone="red">Asset not found</Callout>
+      <Text tone="secondary" numberOfLines={3}>
+        No asset {seesEveryUnit(actor.role) ? 'in the register' : 'of your units'} has the code “{code}”.
+      </Text>
+      {registers && (
+        <Button label="Register it with this tag" icon="add" onPress={() => nav.navigate('AssetForm', { tag: code })} />
+      )}
+    </>
+  );
+}
 
 export function ScanScreen() {
   const nav = useNav();
   const db = useRecords();
-  const [unknown, setUnknown] = useState(false);
+  const [last, setLast] = useState<string>();
   const open = ([code = '']: string[]) => {
     const asset = assetByCode(db, code);
-    setUnknown(!asset);
+    setLast(asset ? undefined : code);
     if (asset) nav.navigate('Asset', { id: asset.id });
   };
   return (
-    <PageFrame title="Scan" subtitle="Point the camera at a QR code or barcode">
-      <CodeScanner onCodes={open} button="Find" />
-      {unknown && <Callout tone="red">Asset not found</Callout>}
+    <PageFrame title="Scan" subtitle="Open an asset by its QR code, barcode or tag">
+      <CodeScanner mainJob height={280} onCodes={open} button="Find" />
+      {last !== undefined && !assetByCode(db, last) && <UnknownCode code={last} />}
     </PageFrame>
   );
 }

@@ -1,14 +1,14 @@
 import { counted, NO_UNIT, type ImportKind } from '@fmm/core';
 import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';
+import { ImportInvitation } from '../../components/imports/ImportInvitation';
 import { ImportOutcome } from '../../components/imports/ImportOutcome';
+import { ImportProgressLine } from '../../components/imports/ImportProgressLine';
 import { NewUnits } from '../../components/imports/NewUnits';
 import { SheetChoices } from '../../components/imports/SheetChoices';
 import { SheetQuestions } from '../../components/imports/SheetQuestions';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
-import { EmptyState } from '../../components/ui/EmptyState';
-import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Stack } from '../../components/ui/Stack';
 import { useImport } from '../../hooks/imports/useImport';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
@@ -16,51 +16,25 @@ import { useNav } from '../../hooks/useNav';
 import { useRoleMay } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 
-const WORDS = {
-  assets: {
-    title: 'Import assets',
-    invitation: 'Bring in your register',
-    needs:
-      'It needs a tag and a name for each asset, and may have unit, room, category, status, serial, date and value.',
-    list: 'Assets',
-  },
-  equipment: {
-    title: 'Import equipment',
-    invitation: 'Bring in your service list',
-    needs:
-      'It needs a name for each machine, and may have unit, serial, manufacturer, warranty, service interval and last service.',
-    list: 'EquipmentList',
-  },
-} as const;
+const LISTS = { assets: 'Assets', equipment: 'EquipmentList' } as const;
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { kind } = route.params;
   return kind === 'assets' || kind === 'equipment' ? <Import key={kind} kind={kind} /> : <NotFound what="Page" />;
 }
 
-function Progress({ sent, committing }: { sent: number; committing: boolean }) {
-  const step = sent < 1 ? 'Sending the file…' : committing ? 'Importing…' : 'Reading the file…';
-  return (
-    <Stack gap="sm">
-      {sent > 0 && sent < 1 && <ProgressBar label="Sent" fraction={sent} />}
-      <Button kind="primary" label={step} busy onPress={() => undefined} />
-    </Stack>
-  );
-}
-
 function Import({ kind }: { kind: ImportKind }) {
   const nav = useNav();
   const may = useRoleMay();
   const { offline } = useSyncStatus();
-  const { fileName, options, report, problem, progress, choose, preview, commit } = useImport(kind);
-  const words = WORDS[kind];
+  const { fileName, options, report, problem, step, committing, choose, preview, commit } = useImport(kind);
   const changes = report ? report.created + report.updated + report.moved : 0;
   const unitsOpen = !!report?.newUnits.length && may('unit create') && options.createUnits === undefined;
   const waiting = unitsOpen || !!report?.questions.length;
   const another = { label: 'Choose another file', onPress: choose };
 
   function nextStep() {
-    if (progress) return <Progress {...progress} />;
+    if (step) return <ImportProgressLine step={step} />;
     if (problem) {
       return (
         <Stack gap="sm">
@@ -70,7 +44,8 @@ function Import({ kind }: { kind: ImportKind }) {
       );
     }
     if (!report) return undefined;
-    if (report.committed) return <Button kind="primary" label={`Show ${kind}`} onPress={() => nav.popTo(words.list)} />;
+    if (report.committed)
+      return <Button kind="primary" label={`Show ${kind}`} onPress={() => nav.popTo(LISTS[kind])} />;
     const label = waiting
       ? 'Answer above to go on'
       : changes > 0
@@ -81,26 +56,21 @@ function Import({ kind }: { kind: ImportKind }) {
 
   return (
     <PageFrame
-      title={words.title}
+      title={`Import ${kind}`}
       subtitle={fileName}
-      tools={[!!report && !progress && { ...another, icon: 'folder-open-outline' }]}
+      tools={[!!report && !step && { ...another, icon: 'folder-open-outline' }]}
       footer={nextStep()}
     >
       {offline && <Callout tone="amber">Importing needs the server. Connect, and try again.</Callout>}
       {!report ? (
-        <EmptyState
-          icon="cloud-upload-outline"
-          title={words.invitation}
-          message={`CSV, XLS or XLSX, up to 25 MB. ${words.needs} You see a preview before anything is saved.`}
-          action={!fileName && { label: 'Choose a file', onPress: choose }}
-        />
+        <ImportInvitation kind={kind} onChoose={!fileName && choose} />
       ) : report.committed ? (
         <>
           <Callout tone="green">Imported {counted(changes, 'row')}.</Callout>
           <ImportOutcome report={report} />
         </>
       ) : (
-        <Stack gap="lg" pointerEvents={progress?.committing ? 'none' : 'auto'}>
+        <Stack gap="lg" pointerEvents={committing ? 'none' : 'auto'}>
           <SheetQuestions
             questions={report.questions}
             options={options}

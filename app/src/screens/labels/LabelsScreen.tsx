@@ -10,37 +10,39 @@ import {
 } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { PageFrame } from '../../components/frames/PageFrame';
+import { PrintOffset } from '../../components/labels/PrintOffset';
 import { SheetPreview } from '../../components/labels/SheetPreview';
 import { ButtonRow } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { NumberInput } from '../../components/ui/NumberInput';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { Select } from '../../components/ui/Select';
-import { Row, Stack } from '../../components/ui/Stack';
+import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useLabelPrinting } from '../../hooks/labels/useLabelPrinting';
 import { useLabelSetup } from '../../hooks/labels/useLabelSetup';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
-import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWidthClass } from '../../theme';
 import { handedOff } from '../../utils/hand-off';
 
 const STOCKS = Object.entries(LABEL_STOCKS).map(([value, { name }]) => ({ value: value as StockName, label: name }));
 
-// The number pads of some phones have no minus key.
-const SIGNED = { inputMode: undefined, keyboardType: 'numbers-and-punctuation' } as const;
-
 export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
-  const { selection, unit } = route.params ?? {};
+  const { selection, asset } = route.params ?? {};
   const db = useRecords();
   const nav = useNav();
   const units = useUnitOptions('own');
+  const unit = route.params?.unit ?? onlyUnit(units) ?? undefined;
+  const { desktop } = useWidthClass();
   const { setup, valid, stockName, chooseStock, input } = useLabelSetup();
   const { print, exportPdf } = useLabelPrinting();
   const [part, setPart] = useState('0');
-  const ids = handedOff(selection);
+  const ids = useMemo(() => (asset ? [asset] : handedOff(selection)), [asset, selection]);
   const parts = useMemo(() => {
     const chosen = ids.length > 0 ? ids.flatMap((id) => db.get('asset', id) ?? []) : assetsToLabel(db, unit ?? '');
     return inChunks(chosen, MOST_LABELS_AT_ONCE);
@@ -65,8 +67,12 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
         {unitChoice}
         <EmptyState
           icon="qr-code-outline"
-          title={unit ? 'This unit has no assets' : 'Which assets?'}
-          message="Choose a unit above, or select some in the register."
+          title={ids.length > 0 ? 'Asset not found' : unit ? 'This unit has no assets' : 'Which assets?'}
+          message={
+            ids.length > 0
+              ? 'Select the assets to label in the register.'
+              : 'Choose a unit above, or select some in the register.'
+          }
           action={{ label: 'Go to assets', onPress: () => nav.navigate('Assets') }}
         />
       </PageFrame>
@@ -85,45 +91,43 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
   );
   const total = `${counted(assets.length, 'label')}${onSheets ? ` on ${counted(sheets.length, 'sheet')}` : ''}`;
   return (
-    <PageFrame title="Labels" subtitle={total} footer={footer}>
+    <PageFrame title="Labels" subtitle={total} width={desktop ? 'page' : 'form'} footer={footer}>
       {unitChoice}
-      <Section title="Paper" icon="copy">
-        {parts.length > 1 && (
-          <Select
-            label="Part"
-            hint={`Up to ${counted(MOST_LABELS_AT_ONCE, 'label')} are printed at a time.`}
-            options={parts.map((_, at) => ({ value: String(at), label: `Part ${at + 1} of ${parts.length}` }))}
-            value={part}
-            onChange={setPart}
-          />
-        )}
-        <Select label="Label stock" options={STOCKS} value={stockName} onChange={chooseStock} />
-        {onSheets && (
-          <NumberInput
-            label="Start position"
-            hint="For a part-used sheet. Count along the rows, or tap the preview."
-            kind="whole"
-            {...input('start')}
-          />
-        )}
-      </Section>
-      <Section title={onSheets ? 'First sheet' : 'First label'} icon="eye" tone="violet">
-        <SheetPreview sheet={sheets[0] ?? []} setup={setup} onStart={input('start').onChange} />
-      </Section>
-      <Section title="Print offset" icon="move" tone="amber">
-        <Text tone="secondary">
-          Print at 100%, not “fit to page”. If the print still misses the labels, shift it. A negative number shifts it
-          left or up.
-        </Text>
-        <Row style={{ alignItems: 'flex-start' }}>
-          <Stack grow>
-            <NumberInput label="Shift right, mm" {...SIGNED} {...input('right')} />
-          </Stack>
-          <Stack grow>
-            <NumberInput label="Shift down, mm" {...SIGNED} {...input('down')} />
-          </Stack>
-        </Row>
-      </Section>
+      <Columns
+        first={
+          <>
+            <Section title="Paper" icon="copy">
+              {parts.length > 1 && (
+                <Select
+                  label="Part"
+                  hint={`Up to ${counted(MOST_LABELS_AT_ONCE, 'label')} are printed at a time.`}
+                  options={parts.map((_, at) => ({ value: String(at), label: `Part ${at + 1} of ${parts.length}` }))}
+                  value={part}
+                  onChange={setPart}
+                />
+              )}
+              <Select label="Label stock" options={STOCKS} value={stockName} onChange={chooseStock} />
+              {onSheets && (
+                <NumberInput
+                  label="Start position"
+                  hint="For a part-used sheet. Count along the rows, or tap the preview."
+                  kind="whole"
+                  {...input('start')}
+                />
+              )}
+            </Section>
+            {desktop && <PrintOffset input={input} />}
+          </>
+        }
+        second={
+          <>
+            <Section title={onSheets ? 'First sheet' : 'First label'} icon="eye" tone="violet">
+              <SheetPreview sheet={sheets[0] ?? []} setup={setup} onStart={input('start').onChange} />
+            </Section>
+            {!desktop && <PrintOffset input={input} />}
+          </>
+        }
+      />
     </PageFrame>
   );
 }

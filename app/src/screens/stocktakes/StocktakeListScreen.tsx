@@ -86,9 +86,11 @@ export function StocktakeListScreen() {
         subtitle="What each unit really holds"
         count={{ count: shown.length, label: 'Shown', icon: 'barcode', tone: 'green' }}
         filters={
-          <PillBar>
-            <UnitFilter value={unit} onChange={setUnit} />
-          </PillBar>
+          all.length > 0 && (
+            <PillBar>
+              <UnitFilter value={unit} onChange={setUnit} />
+            </PillBar>
+          )
         }
         onClearFilters={!!unit && (() => setUnit(undefined))}
         items={shown}
@@ -104,7 +106,9 @@ export function StocktakeListScreen() {
         empty={{
           icon: 'barcode-outline',
           title: 'No counts yet',
-          message: 'Scan everything in a unit to learn what is missing, misplaced or unknown.',
+          message: add
+            ? 'Scan everything in a unit to learn what is missing, misplaced or unknown.'
+            : 'They show here once a manager or a technician counts a unit.',
           action: add,
         }}
         tools={[{ label: 'Print labels', icon: 'print-outline', onPress: () => nav.navigate('Labels', { unit }) }]}

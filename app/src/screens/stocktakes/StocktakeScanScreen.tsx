@@ -11,6 +11,7 @@ import { Callout } from '../../components/ui/Callout';
 import { Input } from '../../components/ui/Input';
 import { RecordRow } from '../../components/ui/RecordRow';
 import { Row, Stack } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
 import { useCount } from '../../hooks/stocktakes/useCount';
 import { useCountScanner } from '../../hooks/stocktakes/useCountScanner';
 import { useNav } from '../../hooks/useNav';
@@ -20,8 +21,7 @@ export function StocktakeScanScreen({ route }: ScreenProps<'StocktakeScan'>) {
   const { id } = route.params;
   const nav = useNav();
   const { db, count, findings, totals } = useCount(id);
-  const { scan, problem, recent } = useCountScanner(id, findings);
-  const [room, setRoom] = useState('');
+  const { scan, problem, recent, room, setRoom } = useCountScanner(id, findings);
   const [openId, setOpenId] = useState<string>();
   if (!count) return <NotFound what="Count" />;
 
@@ -45,12 +45,19 @@ export function StocktakeScanScreen({ route }: ScreenProps<'StocktakeScan'>) {
         <Callout tone="amber">A manager has closed this count.</Callout>
       ) : (
         <>
-          <Input label="Room you are in" placeholder="Optional" value={room} onChangeText={setRoom} maxLength={200} />
-          <CodeScanner button="Count" height={180} onCodes={(codes) => void scan(codes, room)} />
+          <Input
+            label="Room you are in"
+            placeholder="Optional: noted with each scan"
+            value={room}
+            onChangeText={setRoom}
+            maxLength={200}
+          />
+          <CodeScanner mainJob button="Count" onCodes={(codes) => void scan(codes)} />
         </>
       )}
       {!!problem && <Callout tone="red">{problem}</Callout>}
       <Stack gap="sm" aria-live="polite">
+        {rows.length > 0 && <Text variant="label">Your latest scans</Text>}
         {rows}
       </Stack>
       {opened && <FindingSheet count={count} finding={opened} onClose={() => setOpenId(undefined)} />}

@@ -9,22 +9,25 @@ import { FindingSheet } from '../../components/stocktakes/FindingSheet';
 import { SearchField } from '../../components/ui/Input';
 import { Pills } from '../../components/ui/Pills';
 import { Sheet } from '../../components/ui/Sheet';
-import { Row } from '../../components/ui/Stack';
+import { Row, Stack } from '../../components/ui/Stack';
 import { useCount } from '../../hooks/stocktakes/useCount';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import type { ScreenProps } from '../../navigation/routes';
+import { space, useWidthClass } from '../../theme';
 import { dotted } from '../../utils/lists';
 
-const NONE_OF: Record<CountOutcome, string> = {
-  found: 'Nothing of this unit has been scanned.',
-  missing: 'Everything on the books of this unit has been found.',
-  misplaced: 'No asset of another unit has been scanned here.',
-  unknown: 'Every scanned code belongs to an asset.',
-  moved: 'Nothing came or went during the count.',
-  unchecked: 'The server has checked every code.',
+const NONE_OF: Record<CountOutcome, { title: string; message: string }> = {
+  found: { title: 'Nothing found', message: 'No asset of this unit has been scanned.' },
+  missing: { title: 'Nothing missing', message: 'Everything on the books of this unit is accounted for.' },
+  misplaced: { title: 'Nothing misplaced', message: 'No asset of another unit has been scanned here.' },
+  unknown: { title: 'No unknown codes', message: 'Every scanned code belongs to an asset.' },
+  moved: { title: 'No moves', message: 'Nothing came or went during the count.' },
+  unchecked: { title: 'Nothing to check', message: 'The server has checked every code.' },
 };
+
+const SIDE_BY_SIDE = { flexDirection: 'row', alignItems: 'center', gap: space.xl } as const;
 
 export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
   const { id } = route.params;
@@ -32,6 +35,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
   const nav = useNav();
   const format = useFormat();
   const { db, count, findings, totals } = useCount(id);
+  const { tablet } = useWidthClass();
   const [query, setQuery] = useState('');
   const [openId, setOpenId] = useState<string>();
   const [exporting, setExporting] = useState(false);
@@ -62,8 +66,12 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
         tools={[{ label: 'Export', icon: 'share-outline', onPress: () => setExporting(true) }, deleteTool]}
         filters={
           <>
-            <CountProgress totals={totals} />
-            <CountActions count={count} findings={findings} totals={totals} />
+            <Stack style={tablet && SIDE_BY_SIDE}>
+              <Stack grow={tablet}>
+                <CountProgress totals={totals} />
+              </Stack>
+              <CountActions count={count} findings={findings} totals={totals} />
+            </Stack>
             <SearchField placeholder="Search tag, name or room" value={query} onChange={setQuery} />
             <Row wrap gap="sm">
               <Pills options={options} value={query ? undefined : show} onChange={choose} />
@@ -73,7 +81,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
         onClearFilters={!!query && (() => setQuery(''))}
         items={shown}
         row={(finding) => ({ ...findingRow(db, count, finding), onPress: () => setOpenId(finding.id) })}
-        empty={{ icon: 'checkmark-done', title: 'None', message: NONE_OF[show] }}
+        empty={{ icon: show === 'found' ? 'scan' : 'checkmark-done', ...NONE_OF[show] }}
       />
       {!!opened && <FindingSheet count={count} finding={opened} onClose={() => setOpenId(undefined)} />}
       {exporting && (

@@ -1,7 +1,7 @@
-import { assetLabel, counted, linesInTransit, routeLabel, scanToAnswer, transferTitle } from '@fmm/core';
-import type { Load, Transfer } from '@fmm/core';
+import { assetLabel, counted, EMPTY_LOAD, linesInTransit, routeLabel, scanToAnswer, transferTitle } from '@fmm/core';
+import type { Transfer } from '@fmm/core';
 import { usePreventRemove } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';
@@ -10,15 +10,18 @@ import { LoadScanner } from '../../components/transfers/LoadScanner';
 import { ButtonRow } from '../../components/ui/Button';
 import { Card, Section } from '../../components/ui/Card';
 import { CheckRow } from '../../components/ui/CheckRow';
+import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { ShortList } from '../../components/ui/ShortList';
 import { Text } from '../../components/ui/Text';
 import { useFeedback, type TextQuestion } from '../../context/FeedbackContext';
+import { useTicks } from '../../hooks/transfers/useTicks';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWidthClass } from '../../theme';
 import type { Action } from '../../types/look';
 
 type Verb = 'receive' | 'refuse' | 'recall';
@@ -45,7 +48,11 @@ const ANSWERS: Record<Verb, { label: string; done: string; kind: Action['kind'];
     },
   };
 
-const NOTHING_TICKED: Load = { assetIds: [], scans: [] };
+const UNCONFIRMED = {
+  title: 'Leave without confirming?',
+  message: 'Nothing changes until you confirm. This device keeps your ticks for when you come back.',
+  confirm: 'Leave',
+};
 
 export const TransferReceiptScreen = ({ route }: ScreenProps<'TransferReceipt'>) => (
   <Answering id={route.params.id} title="Receive" verbs={['refuse', 'receive']} />
@@ -68,20 +75,20 @@ function Answering({ id, ...props }: AnsweringProps & { id: string }) {
 function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transfer }) {
   const nav = useNav();
   const db = useRecords();
+  const { desktop } = useWidthClass();
   const { perform } = useChanges();
   const { ask, confirm } = useFeedback();
-  const [load, setLoad] = useState(NOTHING_TICKED);
+  const [load, setLoad] = useTicks(transfer.id, verbs.join('-'));
   const waiting = useMemo(() => linesInTransit(transfer), [transfer]);
   const waitingIds = waiting.map(({ assetId }) => assetId);
-  const ticked = new Set(load.assetIds);
+  const ticked = new Set(load?.assetIds);
   // A colleague may answer for some of them meanwhile.
   const assetIds = waitingIds.filter((id) => ticked.has(id));
   const tick = (ids: string[]) => setLoad((now) => ({ ...now, assetIds: ids }));
   const subtitle = `${transferTitle(transfer)} · ${routeLabel(db, transfer)}`;
 
   usePreventRemove(assetIds.length > 0, ({ data }) => {
-    const question = { title: 'Leave without confirming?', message: 'Your ticks will be lost.', confirm: 'Leave' };
-    void confirm(question).then((leave) => leave && nav.dispatch(data.action));
+    void confirm(UNCONFIRMED).then((leave) => leave && nav.dispatch(data.action));
   });
 
   const actionFor = (verb: Verb): Action => {
@@ -91,7 +98,7 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
       const note = question ? await ask({ title: `${label} ${assets}?`, ...question }) : undefined;
       if (note === null) return;
       if (await perform(`${assets} ${done}`, [`transfer ${verb}`, transfer.id, { assetIds, note }])) {
-        setLoad(NOTHING_TICKED);
+        setLoad(EMPTY_LOAD);
       }
     };
     return { label: `${label} ${assetIds.length.toLocaleString()}`, kind, onPress };
@@ -109,11 +116,13 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
       </PageFrame>
     );
   }
+  if (!load) return null;
   const allTicked = assetIds.length === waiting.length;
   return (
     <PageFrame
       title={title}
       subtitle={subtitle}
+      width={desktop ? 'page' : 'form'}
       footer={
         assetIds.length > 0 ? (
           <ButtonRow actions={verbs.map(actionFor)} />
@@ -124,34 +133,43 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
         )
       }
     >
-      <Card>
-        <LoadScanner
-          load={load}
-          button="Tick"
-          onCodes={(codes) => setLoad((now) => scanToAnswer(db, now, codes, transfer))}
-        />
-      </Card>
-      <Section
-        title={`${assetIds.length.toLocaleString()} of ${waiting.length.toLocaleString()} ticked`}
-        icon="cube"
-        tone="violet"
-        action={{ label: allTicked ? 'Untick all' : 'Tick all', onPress: () => tick(allTicked ? [] : waitingIds) }}
-      >
-        <ProgressBar label="Assets ticked" fraction={assetIds.length / waiting.length} tone="green" />
-        <View>
-          <ShortList items={waiting} first={LINES_AT_FIRST}>
-            {(line) => (
-              <CheckRow
-                key={line.assetId}
-                label={assetLabel(line)}
-                detail={line.serial ?? undefined}
-                checked={ticked.has(line.assetId)}
-                onChange={(on) => tick(on ? [...assetIds, line.assetId] : assetIds.filter((id) => id !== line.assetId))}
-              />
-            )}
-          </ShortList>
-        </View>
-      </Section>
+      <Columns
+        first={
+          <Card>
+            <LoadScanner
+              mainJob
+              load={load}
+              button="Tick"
+              onCodes={(codes) => setLoad((now) => scanToAnswer(db, now, codes, transfer))}
+            />
+          </Card>
+        }
+        second={
+          <Section
+            title={`${assetIds.length.toLocaleString()} of ${waiting.length.toLocaleString()} ticked`}
+            icon="cube"
+            tone="violet"
+            action={{ label: allTicked ? 'Untick all' : 'Tick all', onPress: () => tick(allTicked ? [] : waitingIds) }}
+          >
+            <ProgressBar label="Assets ticked" fraction={assetIds.length / waiting.length} tone="green" />
+            <View>
+              <ShortList items={waiting} first={LINES_AT_FIRST}>
+                {(line) => (
+                  <CheckRow
+                    key={line.assetId}
+                    label={assetLabel(line)}
+                    detail={line.serial ?? undefined}
+                    checked={ticked.has(line.assetId)}
+                    onChange={(on) =>
+                      tick(on ? [...assetIds, line.assetId] : assetIds.filter((id) => id !== line.assetId))
+                    }
+                  />
+                )}
+              </ShortList>
+            </View>
+          </Section>
+        }
+      />
     </PageFrame>
   );
 }

@@ -1,18 +1,20 @@
 import { commands, likelySource, type Load, type Payload } from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useEffect, useState } from 'react';
-import { DestinationField, ReasonField, USUAL_REASON } from '../../components/assets/move-fields';
-import { CheckField, ChoiceField, DateField, TextField } from '../../components/form/fields';
+import { DestinationField, ReasonField, ReturnField, USUAL_REASON } from '../../components/assets/move-fields';
+import { CheckField, ChoiceField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { LoadEditor } from '../../components/transfers/LoadEditor';
 import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
 import { useDraftKeeper, useTransferDrafts, type TransferDraft } from '../../hooks/transfers/useTransferDrafts';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWidthClass } from '../../theme';
 import { handedOff } from '../../utils/hand-off';
 import { newId } from '../../utils/new-id';
 
@@ -25,12 +27,24 @@ export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
   return <TransferForm draft={draft} selected={selected} from={from} everything={start === 'everything'} />;
 }
 
-function KeepDraft({ id, assetIds }: Omit<TransferDraft, 'values'>) {
+/** Keeps the transfer on the device for as long as it has assets on it. */
+function KeepDraft({ id, load }: { id: string; load: Load }) {
   const { values } = useFormikContext<TransferDraft['values']>();
-  const { keep } = useDraftKeeper(id);
-  useEffect(() => keep(values, assetIds), [keep, values, assetIds]);
+  const { keep, drop } = useDraftKeeper();
+  useEffect(
+    () => (load.assetIds.length > 0 ? keep({ id, values, ...load }) : drop(id)),
+    [keep, drop, id, values, load],
+  );
   return null;
 }
+
+const Why = () => (
+  <Section title="Why" icon="document-text" tone="green">
+    <ReasonField />
+    <TextField name="location" label="Room at the destination (optional)" />
+    <ReturnField />
+  </Section>
+);
 
 interface TransferFormProps {
   draft: TransferDraft | undefined;
@@ -43,11 +57,12 @@ function TransferForm({ draft, selected, from, everything }: TransferFormProps) 
   const nav = useNav();
   const db = useRecords();
   const { save } = useChanges();
+  const { desktop } = useWidthClass();
   const units = useUnitOptions('own');
   const [id] = useState(draft?.id ?? newId);
-  const { drop } = useDraftKeeper(id);
+  const { drop } = useDraftKeeper();
   // Kept outside the form, whose values would lose one of two codes that the camera reads in the same frame.
-  const [load, setLoad] = useState<Load>({ assetIds: draft?.assetIds ?? selected, scans: [] });
+  const [load, setLoad] = useState<Load>({ assetIds: draft?.assetIds ?? selected, scans: draft?.scans ?? [] });
   const [initial] = useState(
     () =>
       draft?.values ?? {
@@ -65,6 +80,7 @@ function TransferForm({ draft, selected, from, everything }: TransferFormProps) 
     <FormFrame
       title="New transfer"
       subtitle="Several assets, from one unit to another"
+      width={desktop ? 'page' : 'form'}
       saveLabel="Send transfer"
       initial={initial}
       schema={commands['transfer create'].payload}
@@ -72,32 +88,39 @@ function TransferForm({ draft, selected, from, everything }: TransferFormProps) 
       holdsWork={load.assetIds.length > 0}
       onSave={(values) => save(['transfer create', id, toPayload(values)])}
       onSaved={() => {
-        drop();
+        drop(id);
         nav.replace('Transfer', { id });
       }}
-      onDiscard={drop}
+      onDiscard={() => drop(id)}
     >
       {({ fromUnitId }) => (
         <>
-          <KeepDraft id={id} assetIds={load.assetIds} />
+          <KeepDraft id={id} load={load} />
           {draft && (
             <Callout>This is the transfer that you had not sent. To start afresh, go back and discard it.</Callout>
           )}
-          <Section title="Where" icon="navigate">
-            <ChoiceField name="fromUnitId" label="From" options={units} />
-            <DestinationField fromUnitId={fromUnitId} />
-            <CheckField
-              name="withReceipt"
-              label="Send with receipt"
-              hint="The assets stay on your books, in transit, until the destination confirms them."
-            />
-          </Section>
-          <LoadEditor load={load} setLoad={setLoad} start={everything && !draft ? 'everything' : null} />
-          <Section title="Why" icon="document-text" tone="green">
-            <ReasonField />
-            <TextField name="location" label="Room at the destination (optional)" />
-            <DateField name="returnBy" label="Return by (optional)" hint="A return date makes this a loan." />
-          </Section>
+          <Columns
+            first={
+              <>
+                <Section title="Where" icon="navigate">
+                  <ChoiceField name="fromUnitId" label="From" options={units} />
+                  <DestinationField fromUnitId={fromUnitId} sent={db.all('transfer')} />
+                  <CheckField
+                    name="withReceipt"
+                    label="Send with receipt"
+                    hint="The assets stay on your books, in transit, until the destination confirms them."
+                  />
+                </Section>
+                {desktop && <Why />}
+              </>
+            }
+            second={
+              <>
+                <LoadEditor load={load} setLoad={setLoad} start={everything && !draft ? 'everything' : null} />
+                {!desktop && <Why />}
+              </>
+            }
+          />
         </>
       )}
     </FormFrame>

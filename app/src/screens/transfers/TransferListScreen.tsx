@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { transferBadges } from '../../components/transfers/transfer-look';
 import { PillBar, Pills } from '../../components/ui/Pills';
+import { RecordRow } from '../../components/ui/RecordRow';
 import { useTransferViews, type TransferView } from '../../hooks/transfers/useTransferViews';
+import { useUnsentTransfer } from '../../hooks/transfers/useUnsentTransfer';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
@@ -25,6 +27,7 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
   const format = useFormat();
   const sends = useRoleMay()('transfer create');
   const isIn = useTransferViews();
+  const unsent = useUnsentTransfer();
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Transfer', { id }));
 
@@ -47,15 +50,32 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
       title="Transfers"
       subtitle="Loads sent between units"
       count={{ count: shown.length, label: 'Shown', icon: 'paper-plane' }}
-      search={{ placeholder: 'Search number, unit or tag', value: query, onChange: setQuery }}
+      search={
+        transfers.length > 0
+          ? { placeholder: 'Search number, unit or tag', value: query, onChange: setQuery }
+          : undefined
+      }
       filters={
-        <PillBar>
-          <Pills
-            options={[{ value: '', label: 'All', count: found.length }, ...views]}
-            value={view ?? ''}
-            onChange={(next) => nav.setParams({ view: next || undefined })}
-          />
-        </PillBar>
+        <>
+          {transfers.length > 0 && (
+            <PillBar>
+              <Pills
+                options={[{ value: '', label: 'All', count: found.length }, ...views]}
+                value={view ?? ''}
+                onChange={(next) => nav.setParams({ view: next || undefined })}
+              />
+            </PillBar>
+          )}
+          {unsent && (
+            <RecordRow
+              icon={unsent.icon}
+              tone={unsent.tone}
+              title={unsent.label}
+              subtitle={unsent.detail}
+              onPress={unsent.onPress}
+            />
+          )}
+        </>
       }
       onClearFilters={transfers.length > 0 && clear}
       items={shown}
@@ -73,7 +93,9 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
       empty={{
         icon: 'paper-plane-outline',
         title: 'No transfers yet',
-        message: 'A transfer moves many assets at once, with a number and a handover document.',
+        message: sends
+          ? 'A transfer moves many assets at once, with a number and a handover document.'
+          : 'They show here once a unit sends assets to another.',
         action: add,
       }}
       add={transfers.length > 0 && add}

@@ -110,7 +110,7 @@ function Found({ transfer }: { transfer: Transfer }) {
         <InfoRow icon="chatbox-outline" label="Reason" value={transfer.reason} />
         <InfoRow icon="location-outline" label="Room at the destination" value={transfer.location} />
         <InfoRow icon="hourglass-outline" label="Return by" value={format.date(transfer.returnBy)} />
-        <InfoRow icon="cash-outline" label="Total value" value={format.money(totalValueCents(lines))} />
+        <InfoRow icon="cash-outline" label="Total value" value={format.money(totalValueCents(lines) || null)} />
       </Section>
       {leftOut.length > 0 && (
         <Section title="Not sent" icon="alert" tone="red">

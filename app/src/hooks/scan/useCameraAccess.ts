@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCameraPermissions } from 'expo-camera';
 import { Linking } from 'react-native';
-import { prepareDecoder } from '../services/barcode-decoder';
+import { prepareDecoder } from '../../services/barcode-decoder';
 
 /** Asks for the camera, and readies the decoder. */
 export function useCameraAccess() {

@@ -1,8 +1,8 @@
 import { FILE_MIMES, isImage } from '@fmm/core';
 import { scanFromURLAsync, type BarcodeType } from 'expo-camera';
-import { prepareDecoder } from '../services/barcode-decoder';
-import { release } from '../services/files/local-file';
-import { pickFile } from '../services/files/pick';
+import { prepareDecoder } from '../../services/barcode-decoder';
+import { release } from '../../services/files/local-file';
+import { pickFile } from '../../services/files/pick';
 
 /** Gives the codes in a picture that the person picks, for when there is no camera. Throws if it holds none. */
 export function usePictureScan(types: BarcodeType[]): () => Promise<string[]> {

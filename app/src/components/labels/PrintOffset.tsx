@@ -1,0 +1,27 @@
+import type { LabelChoices } from '../../hooks/labels/useLabelSetup';
+import { Section } from '../ui/Card';
+import { NumberInput } from '../ui/NumberInput';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+// The number pads of some phones have no minus key.
+const SIGNED = { inputMode: undefined, keyboardType: 'numbers-and-punctuation' } as const;
+
+export function PrintOffset({ input }: Pick<LabelChoices, 'input'>) {
+  return (
+    <Section title="Print offset" icon="move" tone="amber">
+      <Text tone="secondary">
+        Print at 100%, not “fit to page”. If the print still misses the labels, shift it. A negative number shifts it
+        left or up.
+      </Text>
+      <Row style={{ alignItems: 'flex-start' }}>
+        <Stack grow>
+          <NumberInput label="Shift right, mm" {...SIGNED} {...input('right')} />
+        </Stack>
+        <Stack grow>
+          <NumberInput label="Shift down, mm" {...SIGNED} {...input('down')} />
+        </Stack>
+      </Row>
+    </Section>
+  );
+}
