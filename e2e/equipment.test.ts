@@ -1,4 +1,4 @@
-import { addDays, currentOrderId } from '@fmm/core';
+import { addDays, currentOrderId, shortDate } from '@fmm/core';
 import { expect, test } from 'vitest';
 import { foundTestTown, setUpApp } from './support/harness';
 
@@ -67,6 +67,26 @@ test('a manager logs hours, confirms a jump, voids it, and moves unlinked equipm
   await expect
     .poll(async () => (await admin.records()).get('equipment', id))
     .toMatchObject({ unitId: unitB, hours: 120 });
+});
+
+test("work recorded in a machine's history moves the plan that it was for, and other work moves none", async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const targetId = await admin.add('equipment', { name: 'Compressor', unitId: unitA });
+  const routine = { title: 'Oil change', intervalDays: 30, nextDueAt: day(-3) };
+  await admin.add('preventivePlan', { targetType: 'equipment', targetId, ...routine });
+  const person = await app.visit(admin, '/equipment');
+  await person.tap('Service overdue');
+  await person.tap('Record work');
+  await person.tap('Something else');
+  await person.fill({ 'What was done': 'Replaced the hose' });
+  await person.tap('Save');
+  for (const text of ['Replaced the hose', '3 days overdue']) await person.sees(text);
+
+  await person.tap('Record work');
+  await person.tap('Oil change');
+  await person.tap('Save record');
+  await person.sees(`Due ${shortDate(day(30))}`);
+  await expect.poll(async () => (await admin.records()).all('workOrder'), { timeout: 30_000 }).toEqual([]);
 });
 
 test('an odometer reading has coordinates with permission, and is saved without them otherwise', async () => {

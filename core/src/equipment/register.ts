@@ -1,14 +1,10 @@
 import type { Asset } from '../assets/model';
+import { plansOn } from '../preventive/occurrences';
 import type { Reader } from '../records/types';
-import { oncePerList } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
-import { byName, compareKeys, compareText, textSearch } from '../values/text';
+import { compareKeys, compareText } from '../values/text';
 import type { Equipment } from './model';
 import { warrantyState } from './warranty';
-
-export const searchEquipment = textSearch<Equipment>((each) => [each.name, each.serial, each.manufacturer]);
-
-export const equipmentByName = oncePerList((equipment: readonly Equipment[]) => [...equipment].sort(byName));
 
 export const equipmentOfAsset = (db: Reader, assetId: string): Equipment | undefined =>
   db.find('equipment', 'assetId', assetId)[0];
@@ -17,9 +13,11 @@ export const equipmentOfAsset = (db: Reader, assetId: string): Equipment | undef
 export const isRetired = (db: Reader, { assetId }: Equipment): boolean =>
   db.get('asset', assetId)?.status === 'disposed';
 
+export const hasRunningPlan = (db: Reader, { id }: Equipment): boolean => plansOn(db, id).some(({ active }) => active);
+
 // Disposal stops a machine's plans, so a running one spares Home from reading the asset register.
 const isInService = (db: Reader, equipment: Equipment): boolean =>
-  db.find('preventivePlan', 'targetId', equipment.id).some(({ active }) => active) || !isRetired(db, equipment);
+  hasRunningPlan(db, equipment) || !isRetired(db, equipment);
 
 /** The first to end comes first. */
 export const expiringWarranties = (db: Reader, today: CalendarDate): Equipment[] =>

@@ -90,12 +90,9 @@ function outlookOf(db: Reader, plan: PreventivePlan, viewpoint: Viewpoint, weekE
 }
 
 /** It needs no open order, so a device that has been offline for a week shows what has come due. */
-export function outlooksOf(db: Reader, viewpoint: Viewpoint): Outlook[] {
+export function outlooksOf(db: Reader, viewpoint: Viewpoint, plans = db.all('preventivePlan')): Outlook[] {
   const weekEnd = endOfWeekAhead(viewpoint.today);
-  return db
-    .all('preventivePlan')
-    .map((plan) => outlookOf(db, plan, viewpoint, weekEnd))
-    .filter((outlook) => outlook !== null);
+  return plans.map((plan) => outlookOf(db, plan, viewpoint, weekEnd)).filter((outlook) => outlook !== null);
 }
 
 /** One visit to a machine: a plan's next, or one that follows it. */

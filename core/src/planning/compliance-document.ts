@@ -15,6 +15,7 @@ import {
   type Compliance,
   type ComplianceQuery,
   type ComplianceResult,
+  type Duty,
   type Score,
 } from './compliance';
 
@@ -49,7 +50,12 @@ export function scoreTable(by: 'Month' | 'Unit' | 'Person', scores: readonly Sco
   };
 }
 
-export function shortfallTable(db: Reader, { shortfalls }: Compliance, { timeZone }: Viewpoint): Table {
+export function machineOfDuty(db: Reader, duty: Duty): string {
+  const machine = machineOf(db, duty);
+  return machine ? machineName(machine) : 'Deleted';
+}
+
+function shortfallTable(db: Reader, { shortfalls }: Compliance, { timeZone }: Viewpoint): Table {
   return {
     title: 'Late, skipped and missed work',
     columns: [
@@ -58,19 +64,16 @@ export function shortfallTable(db: Reader, { shortfalls }: Compliance, { timeZon
       { title: 'Done', kind: 'date' },
       { title: 'Reason' },
     ],
-    rows: shortfalls.map((duty) => {
-      const machine = machineOf(db, duty);
-      return [
-        duty.dueOn,
-        COMPLIANCE_RESULT_NAMES[duty.result],
-        duty.title,
-        machine ? machineName(machine) : 'Deleted',
-        unitName(db, duty.unitId),
-        assigneeName(db, duty.assigneeId),
-        duty.settledAt && dateIn(duty.settledAt, timeZone),
-        duty.reason,
-      ];
-    }),
+    rows: shortfalls.map((duty) => [
+      duty.dueOn,
+      COMPLIANCE_RESULT_NAMES[duty.result],
+      duty.title,
+      machineOfDuty(db, duty),
+      unitName(db, duty.unitId),
+      assigneeName(db, duty.assigneeId),
+      duty.settledAt && dateIn(duty.settledAt, timeZone),
+      duty.reason,
+    ]),
   };
 }
 

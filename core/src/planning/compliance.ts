@@ -21,7 +21,7 @@ export type ComplianceResult = keyof typeof COMPLIANCE_RESULT_NAMES;
 /** A time that a plan came due. */
 export interface Duty extends Pick<
   PlanOccurrence,
-  'planId' | 'title' | 'targetType' | 'targetId' | 'unitId' | 'assigneeId' | 'settledAt' | 'reason'
+  'planId' | 'orderId' | 'title' | 'targetType' | 'targetId' | 'unitId' | 'assigneeId' | 'settledAt' | 'reason'
 > {
   dueOn: CalendarDate;
   result: ComplianceResult;
@@ -52,6 +52,7 @@ function dutyOf(line: PlanOccurrence, today: CalendarDate): Duty | null {
   const reason = line.reason ?? (line.postponeReason && `Postponed: ${line.postponeReason}`);
   return {
     planId,
+    orderId: line.orderId,
     title,
     targetType,
     targetId,
@@ -67,10 +68,21 @@ function dutyOf(line: PlanOccurrence, today: CalendarDate): Duty | null {
 /** What the ledger will hold but doesn't yet: orders not opened so far, and fixed dates going by behind a late one. */
 function unwrittenDuties(db: Reader, viewpoint: Viewpoint): Duty[] {
   const yesterday = addDays(viewpoint.today, -1);
-  return outlooksOf(db, viewpoint).flatMap(({ plan, unitId, assigneeId, orderId, covered }) => {
+  const late = db.all('preventivePlan').filter(({ nextDueAt }) => nextDueAt !== null && nextDueAt <= yesterday);
+  return outlooksOf(db, viewpoint, late).flatMap(({ plan, unitId, assigneeId, orderId, covered }) => {
     const { id: planId, title, targetType, targetId, nextDueAt } = plan;
-    if (covered || nextDueAt === null || nextDueAt > yesterday) return [];
-    const shared = { planId, title, targetType, targetId, unitId, assigneeId, settledAt: null, reason: null };
+    if (covered || nextDueAt === null) return [];
+    const shared = {
+      planId,
+      title,
+      targetType,
+      targetId,
+      unitId,
+      assigneeId,
+      orderId: null,
+      settledAt: null,
+      reason: null,
+    };
     const missed = datesPassedOver(plan, nextDueAt, yesterday).map((dueOn): Duty => ({
       ...shared,
       dueOn,

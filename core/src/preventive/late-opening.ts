@@ -1,13 +1,12 @@
 import type { Context } from '../commands/context';
-import { DAY_MS, type Instant } from '../values/dates';
+import type { Instant } from '../values/dates';
 import type { Departure, WorkOrder } from '../work-orders/model';
+import { UNAWARE_MS } from '../work-orders/notes';
 import { setOrderStatus } from '../work-orders/order-writes';
 import type { PreventivePlan } from './model';
 import { openOrderOf, planOrderId } from './occurrences';
 import type { Machine } from './plan-meter';
 import { lastKnownMachine, openPlanOrder, putOrder, stopPlan } from './plan-orders';
-
-const UNAWARE_MS = 30 * DAY_MS;
 
 export const ALREADY_SETTLED = 'This service has already been done or skipped';
 

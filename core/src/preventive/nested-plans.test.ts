@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { dueDateOf, plannedVisits } from '.';
+import { dueDateOf, expectedCover, plannedVisits } from '.';
 import { PumpWorld } from '../testing';
 import { addDays } from '../values/dates';
 
@@ -120,3 +120,13 @@ test('for any three nested plans, the forecast is what happens when work is done
   });
   fc.assert(property, { seed: 4, numRuns: 25 });
 }, 60_000);
+
+test('a smaller plan names the bigger one that will settle it, and only for that service', () => {
+  const world = new PumpWorld();
+  const monthly = world.addPlan({ intervalMonths: 1, nextDueAt: '2027-03-20' });
+  world.addPlan({ title: 'Yearly', intervalMonths: 12, nextDueAt: '2027-04-20', coversPlanIds: [monthly.id] });
+  expect(expectedCover(world, monthly(), '2027-03-01')).toBeUndefined();
+  world.goTo('2027-03-20');
+  world.finish(monthly);
+  expect(expectedCover(world, monthly(), '2027-03-20').title).toBe('Yearly');
+});

@@ -64,6 +64,15 @@ export function dateAfterWork(plan: PlanCalendar, dueOn: CalendarDate, doneOn: C
     : addIntervals(plan, doneOn);
 }
 
+/** Where a stopped plan takes up again, so that the dates which went by meanwhile don't count as missed. */
+export const restartDate = (plan: PlanCalendar, today: CalendarDate): CalendarDate =>
+  allowedDate(
+    plan,
+    plan.schedule === 'fixed' && plan.anchorDate && hasDateInterval(plan)
+      ? seriesDateAfter(plan, plan.anchorDate, addDays(today, -1))
+      : today,
+  );
+
 const MOST_PASSED_OVER = 1000;
 
 /** The dates of a fixed schedule that went by between a due date and the day that it was settled. */

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { occurrenceOfOrder, opsToStart, planOrderId } from '.';
+import { occurrenceOfOrder, opsToStart, planOrderId, restartDate } from '.';
 import { PumpWorld } from '../testing';
 
 function duePlan(fields = {}) {
@@ -236,4 +236,17 @@ describe('with its asset', () => {
     expect(world.all('workOrder')).toMatchObject([{ status: 'cancelled' }]);
     expect(world.refusal(['preventivePlan update', plan.id, { active: true }])).toMatch('disposed of');
   });
+});
+
+test.each([
+  ['floating', '2027-09-20'],
+  ['fixed', '2027-10-10'],
+])('a %s plan that stood still for half a year starts again on %s, with nothing missed', (schedule, date) => {
+  const world = new PumpWorld();
+  const plan = world.addPlan({ intervalMonths: 1, nextDueAt: '2027-03-10', schedule });
+  world.must(['preventivePlan update', plan.id, { active: false }]);
+  world.goTo('2027-09-20');
+  world.must(['preventivePlan update', plan.id, { active: true, nextDueAt: restartDate(plan(), '2027-09-20') }]);
+  world.finish(plan);
+  expect(world.ledger(plan)).toEqual([`${date} done`]);
 });

@@ -1,5 +1,7 @@
+import type { Reader } from '../records/types';
 import { addDays, type CalendarDate } from '../values/dates';
 import type { PreventivePlan } from './model';
+import { openOccurrenceOf, plansOn } from './occurrences';
 import { allowedDate, dateAfterWork, hasDateInterval, laterDate } from './plan-calendar';
 import { dueDateOf } from './plan-due';
 import { coveredInTurn } from './routine';
@@ -88,6 +90,16 @@ export function plannedVisits(
     if (!next || next.dueOn > until) return visits;
     visit(next, laterDate(next.dueOn, today), null, new Set());
   }
+}
+
+/** The bigger plan that will settle this one's next service, if all work is done on time. */
+export function expectedCover(db: Reader, plan: PreventivePlan, today: CalendarDate): PreventivePlan | undefined {
+  const dueOn = dueDateOf(plan);
+  const plans = plansOn(db, plan.targetId);
+  if (!dueOn || !plans.some(({ coversPlanIds }) => coversPlanIds.includes(plan.id))) return undefined;
+  const longestWait = Math.max(...plans.map(({ leadDays }) => leadDays));
+  const visits = plannedVisits(plans, today, addDays(dueOn, longestWait), (each) => !!openOccurrenceOf(db, each));
+  return visits.find((visit) => visit.plan.id === plan.id)?.coveredBy ?? undefined;
 }
 
 /** A plan's next due dates on its own, if work is done on time. */

@@ -1,4 +1,4 @@
-import type { InferType } from 'yup';
+import type { AnyObjectSchema, InferType } from 'yup';
 import { checklistSchema, withStepDefaults } from '../checklists/steps';
 import { reject } from '../commands/refusal';
 import * as field from '../values/fields';
@@ -13,7 +13,7 @@ export const routineFields = {
   intervalKm: field.whole('The interval in km', 1, 1e6).nullable(),
   intervalHours: field.decimal('The interval in hours', 0.1, 1e6).nullable(),
   schedule: field.choice('Schedule', SCHEDULES),
-  leadDays: field.whole('Lead time', 0, 365),
+  leadDays: field.whole('Days of notice', 0, 365),
   seasonMonths: field.list('Season', field.whole('Month', 1, 12).required(), 12),
   priority: field.choice('Priority', PRIORITIES),
   estimatedMinutes: field.whole('Estimated time', 1, 100_000).nullable(),
@@ -72,6 +72,13 @@ export function checkIntervals(routine: Routine, targetType?: PlanTarget): void 
   const problem = intervalProblem(routine, targetType);
   if (problem) reject(problem);
 }
+
+/** A form's schema that names a missing or mixed interval beside its field, and not only when the op is run. */
+export const withIntervalCheck = (schema: AnyObjectSchema): AnyObjectSchema =>
+  schema.test('interval', (routine: Routine, { createError }) => {
+    const message = intervalProblem(routine);
+    return !message || createError({ path: routine.intervalKm ? 'intervalKm' : 'intervalDays', message });
+  });
 
 /** These ids, and all that they cover in turn. */
 export function coveredInTurn(ids: readonly string[], coveredBy: (id: string) => readonly string[]): Set<string> {

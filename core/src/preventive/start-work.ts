@@ -15,6 +15,12 @@ export function assigneeOfWork(db: Reader, plan: PreventivePlan): string | null 
   return machine ? ableAssignee(db, plan.assigneeId, machine.unitId) : null;
 }
 
+/** Its order has been started and not yet finished. */
+export function isUnderWay(db: Reader, plan: PreventivePlan): boolean {
+  const status = openOrderOf(db, plan)?.status;
+  return status === 'in_progress' || status === 'waiting';
+}
+
 /** Goes before taking or starting an order. It brings back a plan's order that was withdrawn while the device was offline. */
 export function opsToRevive(db: Reader, order: WorkOrder): Intent[] {
   const line = occurrenceOfOrder(db, order);
@@ -26,11 +32,10 @@ export function opsToRevive(db: Reader, order: WorkOrder): Intent[] {
  * always opened, since the server may have withdrawn one that this device still shows.
  */
 export function opsToStart(db: Reader, actor: Actor, plan: PreventivePlan): Intent[] | undefined {
-  const order = openOrderOf(db, plan);
   const assigneeId = assigneeOfWork(db, plan) ?? actor.id;
   const mayWork = isManager(actor) || (actor.role === 'technician' && assigneeId === actor.id);
-  const notBegun = order ? order.status === 'open' || order.status === 'assigned' : plan.active;
-  if (!mayWork || !notBegun) return undefined;
+  const hasWork = plan.active || !!openOrderOf(db, plan);
+  if (!mayWork || !hasWork || isUnderWay(db, plan)) return undefined;
   const orderId = currentOrderId(plan);
   return [
     ['preventivePlan open', plan.id, { occurrence: plan.occurrence, starting: true }],

@@ -102,3 +102,9 @@ export type StarterName = keyof typeof STARTER_TEMPLATES;
 
 export const starterNamed = (name: string | null | undefined): Routine | undefined =>
   Object.entries(STARTER_TEMPLATES).find(([key]) => key === name)?.[1];
+
+const STARTERS = Object.entries(STARTER_TEMPLATES).map(([id, routine]) => ({ id, starter: true, ...routine }));
+
+/** The starters that an organisation has not made its own yet. Each has its name as its id. */
+export const startersBeside = (templates: readonly Routine[]): (Routine & { id: string; starter: boolean })[] =>
+  STARTERS.filter(({ title }) => !templates.some((each) => each.title === title));

@@ -1,23 +1,19 @@
 import {
+  EQUIPMENT_GROUP_NAMES,
   isRetired,
   warrantyState,
   type CalendarDate,
   type Equipment,
   type Reader,
-  type WarrantyState,
 } from '@fmm/core';
 import type { BadgeLook, IconName, Optional } from '../../types/look';
 
 export const EQUIPMENT_ICON: IconName = 'hardware-chip';
 
-const WARRANTY_BADGES: Record<Exclude<WarrantyState, 'none'>, BadgeLook> = {
-  expiring: { label: 'Warranty expiring', tone: 'amber' },
-  valid: { label: 'Under warranty', tone: 'green' },
-  expired: { label: 'Warranty expired', tone: 'grey' },
-};
+const WARRANTY_TONES = { expiring: 'amber', valid: 'green', expired: 'grey' } as const;
 
 export function equipmentBadges(db: Reader, equipment: Equipment, today: CalendarDate): Optional<BadgeLook> {
-  if (isRetired(db, equipment)) return [{ label: 'Disposed', tone: 'grey' }];
+  if (isRetired(db, equipment)) return [{ label: EQUIPMENT_GROUP_NAMES.disposed, tone: 'grey' }];
   const state = warrantyState(equipment, today);
-  return [state !== 'none' && WARRANTY_BADGES[state]];
+  return [state !== 'none' && { label: EQUIPMENT_GROUP_NAMES[state], tone: WARRANTY_TONES[state] }];
 }

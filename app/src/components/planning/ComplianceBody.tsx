@@ -1,18 +1,19 @@
 import {
   COMPLIANCE_BASIS,
+  COMPLIANCE_RESULT_NAMES,
   complianceDocument,
   complianceOf,
+  counted,
   scoreTable,
   scoreText,
-  shortfallTable,
   wholePercent,
   type ComplianceQuery,
-  type Score,
 } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { useViewpoint } from '../../hooks/planning/useOutlooks';
-import { useRecords } from '../../hooks/useRecords';
-import { useWidthClass, type Tone } from '../../theme';
+import { useNav } from '../../hooks/useNav';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
 import { BarChart } from '../documents/BarChart';
 import { DataTable } from '../documents/DataTable';
@@ -24,28 +25,34 @@ import { Grid } from '../ui/Grid';
 import { Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { RESULT_LOOKS, scoreTone } from './compliance-look';
+import { Shortfalls } from './Shortfalls';
 
 const BREAKDOWNS = { months: 'Month', units: 'Unit', people: 'Person' } as const;
 
-function toneOf(score: Score): Tone {
-  const percent = wholePercent(score) ?? 0;
-  return percent >= 90 ? 'green' : percent >= 70 ? 'amber' : 'red';
-}
-
 export function ComplianceBody({ query }: { query: ComplianceQuery }) {
+  const nav = useNav();
   const db = useRecords();
+  const may = useRoleMay();
   const viewpoint = useViewpoint();
   const { tablet, desktop } = useWidthClass();
   const [by, setBy] = useState<keyof typeof BREAKDOWNS>('months');
   const compliance = useMemo(() => complianceOf(db, query, viewpoint), [db, query, viewpoint]);
-  const shortfalls = useMemo(() => shortfallTable(db, compliance, viewpoint), [db, compliance, viewpoint]);
   const { total } = compliance;
   if (total.due === 0) {
+    const planned = db.all('preventivePlan').length > 0;
     return (
       <EmptyState
         icon="ribbon-outline"
         title="Nothing came due"
-        message="No preventive work fell in this period. Try other dates, or take a filter off."
+        message={
+          planned
+            ? 'No preventive work fell in this period. Try other dates, or take a filter off.'
+            : 'Once machines have plans, this shows how much of their work was done on time.'
+        }
+        action={
+          !planned && may('preventivePlan create') && { label: 'Add a plan', onPress: () => nav.navigate('PlanForm') }
+        }
       />
     );
   }
@@ -53,23 +60,19 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
     label: score.name,
     value: wholePercent(score) ?? 0,
     text: scoreText(score),
-    tone: toneOf(score),
+    tone: scoreTone(score),
   }));
   return (
     <>
       <Grid columns={desktop ? 6 : tablet ? 3 : 2}>
-        <CountCard label="Compliance" count={`${wholePercent(total)}%`} icon="ribbon" tone={toneOf(total)} />
-        <CountCard
-          label={`On time, of ${total.due.toLocaleString()}`}
-          count={total.onTime}
-          icon="checkmark"
-          tone="green"
-        />
-        <CountCard label="Late" count={total.late} icon="time" tone="amber" />
-        <CountCard label="Skipped" count={total.skipped} icon="play-skip-forward" tone="violet" />
-        <CountCard label="Missed" count={total.missed} icon="close" tone="red" />
-        <CountCard label="Still open" count={total.overdue} icon="alarm" tone="blue" />
+        <CountCard label="Compliance" count={`${wholePercent(total)}%`} icon="ribbon" tone={scoreTone(total)} />
+        {optionsFrom(COMPLIANCE_RESULT_NAMES).map(({ value, label }) => (
+          <CountCard key={value} label={label} count={total[value]} {...RESULT_LOOKS[value]} />
+        ))}
       </Grid>
+      <Text variant="small" tone="secondary">
+        {counted(total.due, 'job')} came due. {COMPLIANCE_BASIS}
+      </Text>
       <ExportButtons
         name={`compliance-${query.from}-to-${query.to}`}
         document={() => complianceDocument(db, query, compliance, viewpoint)}
@@ -83,14 +86,9 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
           />
         </Row>
         <BarChart bars={bars} max={100} />
-        <DataTable table={scoreTable(BREAKDOWNS[by], compliance[by], total)} />
+        {tablet && <DataTable table={scoreTable(BREAKDOWNS[by], compliance[by], total)} />}
       </Section>
-      <Section title="Late, skipped and missed" icon="alert" tone="red">
-        <DataTable table={shortfalls} empty="Everything was done on time." />
-      </Section>
-      <Text variant="small" tone="secondary">
-        {COMPLIANCE_BASIS}
-      </Text>
+      <Shortfalls duties={compliance.shortfalls} />
     </>
   );
 }

@@ -1,4 +1,13 @@
-import { counted, longDate, monthGrid, monthTitle, stepMonth, type CalendarDate } from '@fmm/core';
+import {
+  counted,
+  isJobOverdue,
+  longDate,
+  monthGrid,
+  monthTitle,
+  stepMonth,
+  type CalendarDate,
+  type Job,
+} from '@fmm/core';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../../theme';
 import { Card } from '../ui/Card';
@@ -7,40 +16,62 @@ import { Text } from '../ui/Text';
 import { Stepper } from './Stepper';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const JOBS_NAMED = 2;
 
 interface MonthCalendarProps {
   /** The chosen day, whose month is shown. */
   day: CalendarDate;
   today: CalendarDate;
-  jobsPerDay: ReadonlyMap<CalendarDate, number>;
+  jobsByDay: ReadonlyMap<CalendarDate | null, readonly Job[]>;
+  /** There is room to name a day's jobs, and not only to count them. */
+  roomy: boolean;
   onChoose: (day: CalendarDate) => void;
 }
 
-export function MonthCalendar({ day, today, jobsPerDay, onChoose }: MonthCalendarProps) {
+function Chip({ text, late }: { text: string | number; late: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.chip, late && styles.lateChip]}>
+      <Text variant="caption" tone={late ? 'red' : 'blue'} numberOfLines={1} centred>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function DayJobs({ jobs, roomy }: { jobs: readonly Job[]; roomy: boolean }) {
+  if (roomy && jobs.length <= JOBS_NAMED) {
+    return jobs.map((job) => <Chip key={job.id} text={job.outlook.plan.title} late={isJobOverdue(job)} />);
+  }
+  const text = roomy ? counted(jobs.length, 'job') : jobs.length;
+  return jobs.length > 0 && <Chip text={text} late={jobs.some(isJobOverdue)} />;
+}
+
+export function MonthCalendar({ day, today, jobsByDay, roomy, onChoose }: MonthCalendarProps) {
   const styles = useStyles();
   const cell = (date: CalendarDate | null, place: number) => {
     if (!date) return <View key={place} style={styles.place} />;
-    const jobs = jobsPerDay.get(date) ?? 0;
+    const jobs = jobsByDay.get(date) ?? [];
     const chosen = date === day;
     const past = date < today;
     return (
       <Tap
         key={place}
-        aria-label={`${longDate(date)}: ${counted(jobs, past ? 'overdue job' : 'job')}`}
+        aria-label={`${longDate(date)}: ${counted(jobs.length, past ? 'overdue job' : 'job')}`}
         aria-pressed={chosen}
         onPress={() => onChoose(date)}
-        style={[styles.place, styles.day, date === today && styles.today, chosen && styles.chosen]}
+        style={[
+          styles.place,
+          styles.day,
+          roomy && styles.roomyDay,
+          date === today && styles.today,
+          chosen && styles.chosen,
+        ]}
       >
         <Text variant="label" tone={chosen ? 'onSolid' : past ? 'secondary' : undefined}>
           {Number(date.slice(8))}
         </Text>
-        {jobs > 0 && (
-          <View style={[styles.count, past && styles.lateCount]}>
-            <Text variant="caption" tone={past ? 'red' : 'blue'} centred>
-              {jobs}
-            </Text>
-          </View>
-        )}
+        <DayJobs jobs={jobs} roomy={roomy} />
       </Tap>
     );
   };
@@ -56,7 +87,7 @@ export function MonthCalendar({ day, today, jobsPerDay, onChoose }: MonthCalenda
           ))}
         </View>
         {monthGrid(day).map((week, row) => (
-          <View key={row} style={styles.week}>
+          <View key={row} style={[styles.week, styles.ruled]}>
             {week.map(cell)}
           </View>
         ))}
@@ -65,9 +96,10 @@ export function MonthCalendar({ day, today, jobsPerDay, onChoose }: MonthCalenda
   );
 }
 
-const useStyles = themedStyles(({ tones }) => ({
+const useStyles = themedStyles(({ tones, border }) => ({
   card: { padding: space.sm, gap: space.xs },
   week: { flexDirection: 'row', paddingBottom: 2 },
+  ruled: { borderTopWidth: 1, borderColor: border, paddingTop: 2 },
   place: { width: `${100 / 7}%` },
   day: {
     minHeight: 48,
@@ -78,8 +110,15 @@ const useStyles = themedStyles(({ tones }) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  roomyDay: { minHeight: 66, padding: 3 },
   today: { borderColor: tones.blue.accent },
   chosen: { backgroundColor: tones.blue.solid },
-  count: { minWidth: 22, paddingHorizontal: space.xs, borderRadius: radius.round, backgroundColor: tones.blue.tint },
-  lateCount: { backgroundColor: tones.red.tint },
+  chip: {
+    minWidth: 22,
+    maxWidth: '100%',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: tones.blue.tint,
+  },
+  lateChip: { backgroundColor: tones.red.tint },
 }));

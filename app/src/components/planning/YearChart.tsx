@@ -1,7 +1,7 @@
 import { loadText, shortDate, type Workload, type NamedLoad, type WeekLoad, type YearLoad } from '@fmm/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { space, themedStyles, useWidthClass } from '../../theme';
+import { space, themedStyles } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
 import { BarChart } from '../documents/BarChart';
 import { Card } from '../ui/Card';
@@ -22,11 +22,13 @@ interface YearChartProps {
   load: YearLoad;
   chosen: WeekLoad;
   onChoose: (week: WeekLoad) => void;
+  /** There is room for a date under every fourth bar. */
+  roomy: boolean;
 }
 
-function WeekBars({ load: { weeks }, chosen, onChoose, measure }: YearChartProps & { measure: Measure }) {
+function WeekBars({ load: { weeks }, chosen, onChoose, roomy, measure }: YearChartProps & { measure: Measure }) {
   const styles = useStyles();
-  const labelEvery = useWidthClass().tablet ? 4 : 13;
+  const labelEvery = roomy ? 4 : 13;
   const busiest = weeks.reduce((most, week) => (week[measure] > most[measure] ? week : most));
   return (
     <View>

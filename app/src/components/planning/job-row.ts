@@ -15,7 +15,7 @@ const GROUP_TONES = { overdue: 'red', today: 'amber', week: 'blue', later: 'grey
 
 function whenText(job: Job, today: CalendarDate): string {
   const { outlook, ahead, dueOn, estimated } = job;
-  if (estimated && dueOn && !isJobOverdue(job)) return `About ${shortDate(dueOn)}`;
+  if (estimated && dueOn && !isJobOverdue(job)) return dueOn === today ? 'Any day now' : `About ${shortDate(dueOn)}`;
   return ahead > 0 && dueOn ? `Due ${shortDate(dueOn)}` : dueText(outlook.plan, outlook.due, today);
 }
 

@@ -1,5 +1,14 @@
-import { dueText, intervalText, plansOn, planStandings } from '@fmm/core';
+import {
+  currentOrderId,
+  dueText,
+  intervalText,
+  isUnderWay,
+  plansOn,
+  planStandings,
+  type PreventivePlan,
+} from '@fmm/core';
 import { useState, type ReactNode } from 'react';
+import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { RecordRow } from '../ui/RecordRow';
@@ -19,13 +28,19 @@ interface PlanOrOtherWorkProps {
 
 /** Work moves a plan on only if it is recorded on that plan, so a machine that has plans asks which it was. */
 export function PlanOrOtherWork({ targetId, onClose, children }: PlanOrOtherWorkProps) {
+  const nav = useNav();
   const db = useRecords();
   const today = useToday();
   const standings = planStandings(db, plansOn(db, targetId), today).filter(({ plan }) => plan.active);
   const [chosen, setChosen] = useState(standings.length > 0 ? undefined : OTHER_WORK);
   if (chosen === OTHER_WORK) return children;
-  const plan = db.get('preventivePlan', chosen);
-  if (plan) return <RecordWorkSheet plan={plan} onClose={onClose} />;
+  const chosenPlan = db.get('preventivePlan', chosen);
+  if (chosenPlan) return <RecordWorkSheet plan={chosenPlan} onClose={onClose} />;
+  const choose = (plan: PreventivePlan) => {
+    if (!isUnderWay(db, plan)) return setChosen(plan.id);
+    onClose();
+    nav.navigate('WorkOrder', { id: currentOrderId(plan) });
+  };
   return (
     <Sheet title="Which work was done?" onClose={onClose}>
       <Text tone="secondary">Choose a plan if this was its service, and it moves on to its next date.</Text>
@@ -36,7 +51,8 @@ export function PlanOrOtherWork({ targetId, onClose, children }: PlanOrOtherWork
           tone={DUE_TONES[due.state]}
           title={plan.title}
           facts={[intervalText(plan), dueText(plan, due, today)]}
-          onPress={() => setChosen(id)}
+          badges={[isUnderWay(db, plan) && { label: 'Under way: finish its order', tone: 'violet' }]}
+          onPress={() => choose(plan)}
         />
       ))}
       <RecordRow

@@ -2,16 +2,19 @@ import {
   commands,
   counted,
   dueMeterOf,
+  longDate,
   machineOf,
+  METER_UNITS,
   meterOf,
   meterText,
+  restartDate,
   type Intent,
   type Payload,
   type PreventivePlan,
 } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
-import { useRecords } from '../../hooks/useRecords';
+import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { formValues } from '../../utils/form-values';
 import { DateField, NumberField, TextField } from '../form/fields';
@@ -35,7 +38,11 @@ export function PostponeSheet({ plan, onClose }: PlanSheetProps) {
       onClose={onClose}
     >
       <Text tone="secondary">A service can be postponed once. Compliance still counts from its original date.</Text>
-      <DateField name="to" label="New date" />
+      <DateField
+        name="to"
+        label="New date"
+        hint={plan.nextDueAt ? `It is due on ${longDate(plan.nextDueAt)}.` : undefined}
+      />
       <TextField name="reason" label="Reason" suggestions={['Waiting for parts', 'No access', 'Short of staff']} />
     </FormSheet>
   );
@@ -43,23 +50,56 @@ export function PostponeSheet({ plan, onClose }: PlanSheetProps) {
 
 export function RecordWorkSheet({ plan, onClose }: PlanSheetProps) {
   const { save } = useChanges();
+  const { toast } = useFeedback();
+  const { currency } = useOrganisation();
   const meter = meterText(plan.targetType, meterOf(machineOf(useRecords(), plan)));
+  const record = async (work: Payload<'preventivePlan record'>) => {
+    const result = await save(['preventivePlan record', plan.id, work]);
+    if (result.saved) toast('Work recorded');
+    return result;
+  };
   return (
     <FormSheet
       title="Record work already done"
       saveLabel="Save record"
       initial={formValues(['doneAt', 'reading', 'costCents', 'notes'], { doneAt: useToday() })}
       schema={commands['preventivePlan record'].payload}
-      onSave={(values) => save(['preventivePlan record', plan.id, values as Payload<'preventivePlan record'>])}
+      onSave={(values) => record(values as Payload<'preventivePlan record'>)}
       onClose={onClose}
     >
-      <Text tone="secondary">For work done without an order, such as from a paper sheet. It moves the plan on.</Text>
+      <Text tone="secondary">
+        For {plan.title} done without an order, such as from a paper sheet. It moves the plan on, unless it is no newer
+        than the last service.
+      </Text>
       <DateField name="doneAt" label="Date done" />
       {dueMeterOf(plan) !== null && (
-        <NumberField name="reading" label="Reading on that day" hint={`Left empty, it is taken as ${meter}.`} />
+        <NumberField
+          name="reading"
+          label={`Reading on that day (${METER_UNITS[plan.targetType]})`}
+          hint={`Left empty, it is taken as ${meter}.`}
+        />
       )}
-      <NumberField name="costCents" label="Cost" kind="money" />
+      <NumberField name="costCents" label={`Cost (${currency})`} kind="money" />
       <TextField name="notes" label="Notes" multiline />
+    </FormSheet>
+  );
+}
+
+export function RestartSheet({ plan, onClose }: PlanSheetProps) {
+  const { save } = useChanges();
+  return (
+    <FormSheet
+      title="Start the plan again"
+      saveLabel="Start plan"
+      initial={{ active: true, nextDueAt: restartDate(plan, useToday()) }}
+      schema={commands['preventivePlan update'].payload}
+      onSave={(values) => save(['preventivePlan update', plan.id, values])}
+      onClose={onClose}
+    >
+      <Text tone="secondary">
+        Its old due date has gone by. Dates before the new one won’t count against compliance.
+      </Text>
+      <DateField name="nextDueAt" label="Next due date" />
     </FormSheet>
   );
 }

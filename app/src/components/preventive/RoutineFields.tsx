@@ -88,7 +88,11 @@ function SeasonField() {
     <>
       <CheckRow
         label="Only in some months"
-        detail="For a heating or mowing season."
+        detail={
+          limited && months.length === 0
+            ? 'Choose the months. With none, it runs all year.'
+            : 'For a heating or mowing season.'
+        }
         checked={limited}
         onChange={limit}
       />

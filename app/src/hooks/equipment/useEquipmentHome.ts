@@ -1,5 +1,6 @@
 import { counted, expiringWarranties, warrantyText } from '@fmm/core';
 import { useMemo } from 'react';
+import { EQUIPMENT_ICON } from '../../components/equipment/equipment-look';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -19,7 +20,7 @@ export function useEquipmentHome(): HomePart {
         ...look,
         label: 'Warranties expiring',
         count: expiring.length,
-        onPress: () => nav.navigate('EquipmentList', { warranty: 'expiring' }),
+        onPress: () => nav.navigate('EquipmentList', { show: 'expiring' }),
       },
     ],
     rows: [
@@ -35,7 +36,7 @@ export function useEquipmentHome(): HomePart {
       {
         label: 'Equipment',
         detail: counted(db.all('equipment').length, 'machine'),
-        icon: 'hardware-chip',
+        icon: EQUIPMENT_ICON,
         tone: 'violet',
         onPress: () => nav.navigate('EquipmentList'),
       },

@@ -1,9 +1,9 @@
 import {
   agendaOf,
   byDueDate,
-  countBy,
   forecastEnd,
   forecastOf,
+  groupBy,
   isCalendarDate,
   isDueWithinWeek,
   lastOfMonth,
@@ -52,8 +52,8 @@ export function useAgenda({ view, due, unit, person, day: typedDay }: AgendaPara
   return useMemo(() => {
     const shared = { day, jobs, hasPlans: outlooks.length > 0 };
     if (view === 'month') {
-      const shown = jobs.filter(({ dueOn }) => dueOn === day).sort(byDueDate);
-      return { ...shared, view, shown, jobsPerDay: countBy(jobs, ({ dueOn }) => dueOn ?? '') } as const;
+      const jobsByDay = groupBy(jobs, ({ dueOn }) => dueOn);
+      return { ...shared, view, shown: jobsByDay.get(day)?.sort(byDueDate) ?? [], jobsByDay } as const;
     }
     if (view === 'year') {
       const load = yearLoadOf(db, jobs, today);

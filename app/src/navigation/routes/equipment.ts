@@ -5,7 +5,7 @@ import { EquipmentScreen } from '../../screens/equipment/EquipmentScreen';
 import type { PaneParams, RouteTable } from '../route';
 
 export type EquipmentRoutes = {
-  EquipmentList: (PaneParams & { warranty?: string; unit?: string }) | undefined;
+  EquipmentList: (PaneParams & { show?: string; unit?: string }) | undefined;
   Equipment: { id: string };
   EquipmentForm: { id?: string } | undefined;
 };

@@ -2,10 +2,10 @@ import { OFFICE } from '@fmm/core';
 import type { AgendaParams } from '../../hooks/planning/useAgenda';
 import { AgendaScreen } from '../../screens/planning/AgendaScreen';
 import { ComplianceScreen } from '../../screens/planning/ComplianceScreen';
-import type { RouteTable } from '../route';
+import type { PaneParams, RouteTable } from '../route';
 
 export type PlanningRoutes = {
-  Agenda: AgendaParams | undefined;
+  Agenda: (PaneParams & AgendaParams) | undefined;
   Compliance: { from?: string; to?: string; unit?: string; person?: string } | undefined;
 };
 

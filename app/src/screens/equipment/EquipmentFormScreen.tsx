@@ -1,4 +1,4 @@
-import { commands, linkableAssets, unitName, type Payload } from '@fmm/core';
+import { commands, linkableAssets, unitName } from '@fmm/core';
 import { useMemo } from 'react';
 import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -11,7 +11,7 @@ import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
-import { changedFields, formValues } from '../../utils/form-values';
+import { formValues } from '../../utils/form-values';
 
 const FIELDS = ['name', 'manufacturer', 'serial', 'unitId', 'assetId', 'warrantyEnd', 'hours'] as const;
 
@@ -41,27 +41,22 @@ export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
   const db = useRecords();
   const { save } = useChanges();
   const units = useUnitOptions('own');
-  const { id, editing, initial, missing } = useRecordForm('equipment', route.params?.id, (stored) =>
+  const { id, editing, initial, missing, intentFor } = useRecordForm('equipment', route.params?.id, (stored) =>
     formValues(FIELDS, stored ?? { unitId: onlyUnit(units) }),
   );
   if (missing) return <NotFound what="Equipment" />;
 
-  const create = (payload: Payload<'equipment create'>) => {
-    // An asset that was picked before the unit was changed no longer shows in its field.
-    const stillChosen = db.get('asset', payload.assetId)?.unitId === payload.unitId;
-    return save(['equipment create', id, stillChosen ? payload : { ...payload, assetId: null }]);
-  };
-
+  // An asset that was picked before the unit was changed no longer shows in its field.
+  const toPayload = (values: typeof initial) =>
+    editing || db.get('asset', values.assetId as string | null)?.unitId === values.unitId
+      ? values
+      : { ...values, assetId: null };
   return (
     <FormFrame
       title={editing ? 'Edit equipment' : 'New equipment'}
       initial={initial}
       schema={commands['equipment create'].payload}
-      onSave={(values) =>
-        editing
-          ? save(['equipment update', id, changedFields(initial, values) as Payload<'equipment update'>])
-          : create(values as Payload<'equipment create'>)
-      }
+      onSave={(values) => save(intentFor(values, toPayload))}
       onSaved={editing ? undefined : () => nav.replace('Equipment', { id })}
     >
       {(values) => (

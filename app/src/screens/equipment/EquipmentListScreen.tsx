@@ -1,61 +1,81 @@
 import {
   countBy,
-  equipmentByName,
+  dueText,
+  EQUIPMENT_GROUP_NAMES,
   isManager,
-  isRetired,
-  meterText,
+  listEquipment,
+  plansOn,
+  planStandings,
+  remembered,
   searchEquipment,
   unitName,
-  warrantyState,
+  type ListedEquipment,
 } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { EQUIPMENT_ICON, equipmentBadges } from '../../components/equipment/equipment-look';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { PillBar, Pills } from '../../components/ui/Pills';
+import type { RecordRowProps } from '../../components/ui/RecordRow';
+import { useViewpoint } from '../../hooks/planning/useOutlooks';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
-import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Action } from '../../types/look';
 import { handOff } from '../../utils/hand-off';
 import { dotted, optionsFrom } from '../../utils/lists';
 import { EquipmentDetail } from './EquipmentScreen';
 
-const GROUPS = optionsFrom({
-  expiring: 'Warranty expiring',
-  valid: 'Under warranty',
-  expired: 'Warranty expired',
-  disposed: 'Disposed',
-});
+const GROUPS = optionsFrom<string>(EQUIPMENT_GROUP_NAMES);
+const WARRANTY_GROUPS = ['expiring', 'valid', 'expired'];
+const latestList = remembered(listEquipment);
 
 export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
-  const { warranty, unit } = route.params ?? {};
+  const { show, unit } = route.params ?? {};
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
-  const today = useToday();
+  const viewpoint = useViewpoint();
+  const { today } = viewpoint;
   const format = useFormat();
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Equipment', { id }));
 
-  const all = equipmentByName(db.all('equipment'));
-  const { shown, counts, inService } = useMemo(() => {
-    const found = searchEquipment(all, query)
-      .filter(({ unitId }) => !unit || unitId === unit)
-      .map((each) => ({ each, group: isRetired(db, each) ? 'disposed' : warrantyState(each, today) }));
-    const counts = countBy(found, ({ group }) => group);
+  const group = show ?? 'inService';
+  const all = latestList(db, viewpoint);
+  const { shown, counts } = useMemo(() => {
+    const found = searchEquipment(all, query).filter(({ equipment }) => !unit || equipment.unitId === unit);
     return {
-      shown: found
-        .filter(({ group }) => (warranty ? group === warranty : group !== 'disposed'))
-        .map(({ each }) => each),
-      counts,
-      inService: found.length - (counts.get('disposed') ?? 0),
+      shown: found.filter(({ groups }) => groups.includes(group)),
+      counts: countBy(
+        found.flatMap(({ groups }) => groups),
+        String,
+      ),
     };
-  }, [db, all, query, unit, warranty, today]);
-  const groups = GROUPS.map((group) => ({ ...group, count: counts.get(group.value) ?? 0 }));
+  }, [all, query, unit, group]);
+
+  const groups = GROUPS.map((each) => ({ ...each, count: counts.get(each.value) ?? 0 }));
+  const row = ({ id, equipment, tag }: ListedEquipment): RecordRowProps => {
+    const next = planStandings(db, plansOn(db, id), today).find(({ plan }) => plan.active);
+    const overdue = next?.due.state === 'overdue';
+    const service = next ? !overdue && dueText(next.plan, next.due, today) : group !== 'disposed' && 'No plan';
+    return {
+      icon: EQUIPMENT_ICON,
+      tone: 'violet',
+      title: equipment.name,
+      subtitle: dotted(tag, equipment.serial),
+      facts: [
+        unitName(db, equipment.unitId),
+        WARRANTY_GROUPS.includes(group) ? `Warranty to ${format.date(equipment.warrantyEnd)}` : service,
+      ],
+      badges: [overdue && { label: 'Service overdue', tone: 'red' }, ...equipmentBadges(db, equipment, today)],
+      pending: db.isPending('equipment', id),
+      current: id === openId,
+      onPress: () => open(id),
+    };
+  };
   const add = may('equipment create') && { label: 'Add equipment', onPress: () => nav.navigate('EquipmentForm') };
   const applyTemplateTo = (ids: string[], done: () => void): Action => ({
     label: 'Apply a template',
@@ -68,7 +88,7 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
   });
   const clear = () => {
     setQuery('');
-    nav.setParams({ warranty: undefined, unit: undefined });
+    nav.setParams({ show: undefined, unit: undefined });
   };
 
   return (
@@ -76,39 +96,28 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
       title="Equipment"
       subtitle="Machines, their plans and warranties"
       count={{ count: shown.length, label: 'Shown', icon: EQUIPMENT_ICON, tone: 'violet' }}
-      search={{ placeholder: 'Search name, serial or maker', value: query, onChange: setQuery }}
+      search={{ placeholder: 'Search name, tag or serial', value: query, onChange: setQuery }}
       filters={
         <PillBar>
           <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
           <Pills
-            options={[{ value: '', label: 'In service', count: inService }, ...groups]}
-            value={warranty ?? ''}
-            onChange={(next) => nav.setParams({ warranty: next || undefined })}
+            options={groups}
+            value={group}
+            onChange={(next) => nav.setParams({ show: next === 'inService' ? undefined : next })}
           />
         </PillBar>
       }
-      onClearFilters={all.length > 0 && !!(query || unit || warranty) && clear}
+      onClearFilters={all.length > 0 && !!(query || unit || show) && clear}
       items={shown}
-      row={(equipment) => ({
-        icon: EQUIPMENT_ICON,
-        tone: 'violet',
-        title: equipment.name,
-        subtitle: dotted(db.get('asset', equipment.assetId)?.tag, equipment.serial),
-        facts: [
-          unitName(db, equipment.unitId),
-          warranty
-            ? equipment.warrantyEnd && `Warranty to ${format.date(equipment.warrantyEnd)}`
-            : equipment.hours !== null && meterText('equipment', equipment.hours),
-        ],
-        badges: equipmentBadges(db, equipment, today),
-        pending: db.isPending('equipment', equipment.id),
-        current: equipment.id === openId,
-        onPress: () => open(equipment.id),
-      })}
+      row={row}
       empty={{
         icon: 'hardware-chip-outline',
-        title: 'No equipment yet',
-        message: 'Add a machine, import a service list, or select assets and make them equipment.',
+        title: all.length > 0 ? 'No equipment in service' : 'No equipment yet',
+        message: isManager(db.actor)
+          ? 'Add a machine, import a service list, or select assets and make them equipment.'
+          : add
+            ? 'Add a machine, or select assets and make them equipment.'
+            : 'Machines show here once they have been registered.',
         action: add,
       }}
       tools={[

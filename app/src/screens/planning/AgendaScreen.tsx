@@ -11,10 +11,14 @@ import { PillBar, Pills } from '../../components/ui/Pills';
 import { DUE_FILTERS, useAgenda, type AgendaParams } from '../../hooks/planning/useAgenda';
 import { useWorkerOptions } from '../../hooks/preventive/usePlanOptions';
 import { useNav } from '../../hooks/useNav';
+import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
+import { PlanDetail } from '../preventive/PlanScreen';
+import { WorkOrderDetail } from '../work-orders/WorkOrderScreen';
 
 const VIEWS = optionsFrom({ list: 'List', month: 'Month', year: '52 weeks' });
 const DUE_OPTIONS = optionsFrom({ '': 'All', overdue: 'Overdue', week: 'Due in 7 days' });
@@ -48,12 +52,19 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
   const db = useRecords();
   const may = useRoleMay();
   const today = useToday();
+  const { tablet } = useWidthClass();
   const [query, setQuery] = useState('');
   const agenda = useAgenda(params, query);
   const { view, shown, jobs, day } = agenda;
 
-  const open = ({ ahead, outlook: { orderId, plan } }: Job) =>
-    ahead === 0 && orderId ? nav.navigate('WorkOrder', { id: orderId }) : nav.navigate('Plan', { id: plan.id });
+  const showRecord = (id: string) => nav.navigate(db.get('workOrder', id) ? 'WorkOrder' : 'Plan', { id });
+  const { openId, open } = useRecordPane(showRecord);
+  const row = (job: Job) => {
+    const { orderId, plan } = job.outlook;
+    const id = (job.ahead === 0 && orderId) || plan.id;
+    return { ...jobRow(db, job, today), current: id === openId, onPress: () => open(id) };
+  };
+  const Detail = db.get('workOrder', openId) ? WorkOrderDetail : PlanDetail;
   const clear = () => {
     setQuery('');
     nav.setParams({ unit: undefined, person: undefined });
@@ -96,12 +107,18 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
             <MonthCalendar
               day={day}
               today={today}
-              jobsPerDay={agenda.jobsPerDay}
+              jobsByDay={agenda.jobsByDay}
+              roomy={tablet && !openId}
               onChoose={(next) => nav.setParams({ day: next })}
             />
           )}
           {agenda.view === 'year' && (
-            <YearChart load={agenda.load} chosen={agenda.week} onChoose={({ from }) => nav.setParams({ day: from })} />
+            <YearChart
+              roomy={tablet && !openId}
+              load={agenda.load}
+              chosen={agenda.week}
+              onChoose={({ from }) => nav.setParams({ day: from })}
+            />
           )}
         </>
       }
@@ -114,8 +131,9 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
             ? () => longDate(day)
             : undefined
       }
-      row={(job) => ({ ...jobRow(db, job, today), onPress: () => open(job) })}
+      row={row}
       empty={empty}
+      pane={openId && <Detail key={openId} id={openId} />}
       tools={[{ label: 'Plans', icon: 'repeat', onPress: () => nav.navigate('Plans') }]}
     />
   );

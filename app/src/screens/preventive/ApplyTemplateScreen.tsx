@@ -4,14 +4,15 @@ import {
   commands,
   counted,
   daysBetween,
+  field,
   hasDateInterval,
   intervalText,
   isCalendarDate,
   scheduleSentence,
   shortDate,
   spreadDate,
-  STARTER_TEMPLATES,
   starterNamed,
+  startersBeside,
   templateObstacle,
   type CalendarDate,
   type Intent,
@@ -21,6 +22,7 @@ import {
 import { useState } from 'react';
 import { CheckField, ChoiceField, DateField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
+import { NoMachines } from '../../components/preventive/NoMachines';
 import { TEMPLATE_ICON } from '../../components/preventive/plan-look';
 import { ResponsibleFields } from '../../components/preventive/ResponsibleFields';
 import { Callout } from '../../components/ui/Callout';
@@ -45,13 +47,16 @@ interface Values {
   contractId: string | null;
 }
 
+const SCHEMA = field
+  .shape({ template: field.text('Template').required('Choose a template') })
+  .concat(commands['planTemplate apply'].payload);
+
 const kindFor = (routine: Routine | undefined): PlanTarget | undefined =>
   routine?.intervalKm ? 'vehicle' : routine?.intervalHours ? 'equipment' : undefined;
 
 function MachinesField({ kind }: { kind: PlanTarget | undefined }) {
   const options = useMachineOptions(kind);
-  if (options.length === 0)
-    return <Callout tone="amber">{`Add ${kind === 'vehicle' ? 'a vehicle' : 'equipment'} first.`}</Callout>;
+  if (options.length === 0) return <NoMachines kind={kind} />;
   const hint = 'Search by name or unit, and select all that match.';
   return <ChoiceField name="targetIds" label="Machines" hint={hint} options={options} many clearable />;
 }
@@ -74,9 +79,11 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
   const own = [...db.all('planTemplate')].sort(byTitle);
   const templates = [
     ...own.map((each) => ({ value: each.id, label: each.title, detail: intervalText(each) })),
-    ...Object.entries(STARTER_TEMPLATES)
-      .filter(([, { title }]) => !own.some((each) => each.title === title))
-      .map(([value, each]) => ({ value, label: each.title, detail: `Starter · ${intervalText(each)}` })),
+    ...startersBeside(own).map((each) => ({
+      value: each.id,
+      label: each.title,
+      detail: `Starter · ${intervalText(each)}`,
+    })),
   ];
 
   /** What the form's values come to: the routine, the machines that will get it, and how their dates are spread. */
@@ -100,8 +107,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
   };
 
   const apply = async (values: Values) => {
-    const { starter, routine, templateId, payload } = outcomeOf(values);
-    if (!routine) return { saved: false, reason: 'Choose a template' } as const;
+    const { starter, templateId, payload } = outcomeOf(values);
     const intents = (['equipment', 'vehicle'] as const).flatMap((targetType): Intent[] => {
       const targetIds = payload.targetIds.filter((id) => db.get(targetType, id));
       return targetIds.length > 0 ? [['planTemplate apply', templateId, { ...payload, targetType, targetIds }]] : [];
@@ -117,8 +123,8 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
       subtitle="Each machine gets a plan of its own"
       saveLabel="Create plans"
       initial={initial}
-      schema={commands['planTemplate apply'].payload}
-      toPayload={(values) => outcomeOf(values).payload}
+      schema={SCHEMA}
+      toPayload={(values) => ({ template: outcomeOf(values).routine && values.template, ...outcomeOf(values).payload })}
       onSave={apply}
       onSaved={initial.targetIds.length === 1 ? undefined : () => nav.replace('Plans', { template: appliedId })}
     >
@@ -127,6 +133,9 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
         const { firstDueAt, spreadDays } = payload;
         const count = payload.targetIds.length;
         const leftOut = values.targetIds.length - count;
+        const unread = routine?.intervalHours
+          ? payload.targetIds.filter((id) => db.get('equipment', id)?.hours === null).length
+          : 0;
         const last = firstDueAt && count > 0 && spreadDate(firstDueAt, spreadDays ?? 0, count - 1, count);
         return (
           <>
@@ -137,6 +146,11 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
               {leftOut > 0 && (
                 <Callout tone="amber">
                   {`Left out: ${counted(leftOut, 'machine')} with this plan already, disposed of, or with another kind of meter.`}
+                </Callout>
+              )}
+              {unread > 0 && (
+                <Callout tone="amber">
+                  {`No hour reading yet on ${counted(unread, 'machine')}, so the hours count from zero. If that is wrong, add a reading first.`}
                 </Callout>
               )}
             </Section>

@@ -3,36 +3,30 @@ import {
   blankPlan,
   commands,
   dateIn,
-  intervalProblem,
   intervalText,
   machineName,
   machineOf,
-  meterOf,
-  meterText,
   plansOn,
-  planWith,
   ROUTINE_FIELDS,
+  withIntervalCheck,
   type OnMachine,
   type Payload,
-  type PreventivePlan,
   type TypedPlan,
 } from '@fmm/core';
-import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
+import { ChoiceField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { ChecklistEditor } from '../../components/preventive/ChecklistEditor';
-import { NextDates } from '../../components/preventive/NextDates';
+import { NoMachines } from '../../components/preventive/NoMachines';
 import { ResponsibleFields } from '../../components/preventive/ResponsibleFields';
 import { IntervalSection, WorkSection } from '../../components/preventive/RoutineFields';
-import { Callout } from '../../components/ui/Callout';
+import { StartSection } from '../../components/preventive/StartSection';
 import { Section } from '../../components/ui/Card';
-import { Text } from '../../components/ui/Text';
 import { useMachineOptions } from '../../hooks/preventive/usePlanOptions';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
-import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { changedFields, formValues } from '../../utils/form-values';
 
@@ -52,51 +46,14 @@ const FIELDS = [
 
 type Values = TypedPlan & { targetId: string };
 
+const SCHEMA = withIntervalCheck(commands['preventivePlan create'].payload);
 const NO_HOURS = { intervalHours: null, lastDoneHours: null, nextDueHours: null };
 const NO_KM = { intervalKm: null, lastDoneKm: null, nextDueKm: null };
 
 function MachineField() {
   const options = useMachineOptions();
-  if (options.length === 0)
-    return <Callout tone="amber">Add equipment or a vehicle first: each plan belongs to one.</Callout>;
+  if (options.length === 0) return <NoMachines />;
   return <ChoiceField name="targetId" label="Equipment or vehicle" options={options} />;
-}
-
-function StartSection({ plan, typed, editing }: { plan: PreventivePlan; typed: TypedPlan; editing: boolean }) {
-  const { timeZone } = useOrganisation();
-  const today = useToday();
-  const meter = meterOf(machineOf(useRecords(), plan));
-  // The preview needs no title, but can't reckon with a number that is half typed.
-  const sound = commands['preventivePlan update'].payload.isValidSync(
-    { ...typed, title: undefined, checklist: undefined },
-    { strict: true },
-  );
-  const draft = sound ? planWith(plan, { ...typed, title: '', checklist: [] }, { today, timeZone, meter }) : undefined;
-  const problem = draft ? intervalProblem(draft, plan.targetType) : 'Check the numbers and dates';
-  const { intervalKm = plan.intervalKm, intervalHours = plan.intervalHours } = typed;
-  const meterName = intervalKm ? 'Km' : intervalHours && 'Hours';
-  const now = `The meter shows ${meterText(plan.targetType, meter)} now.`;
-  return (
-    <Section title="When it is due" icon="calendar" tone="violet">
-      {!editing && <DateField name="lastDoneAt" label="Last done" hint="If you know." />}
-      <DateField
-        name="nextDueAt"
-        label="Next due date"
-        hint="Left empty, it is one interval after it was last done, or after today."
-      />
-      {!!meterName && !editing && (
-        <NumberField
-          name={`lastDone${meterName}`}
-          label="Reading when last done"
-          hint={`${now} Left empty, it counts from there.`}
-        />
-      )}
-      {!!meterName && (
-        <NumberField name={`nextDue${meterName}`} label="Next due reading" hint={editing ? now : undefined} />
-      )}
-      {draft && !problem ? <NextDates plan={draft} /> : <Text tone="secondary">{problem} to see the next dates.</Text>}
-    </Section>
-  );
 }
 
 export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
@@ -145,7 +102,7 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
       title={plan ? 'Edit plan' : 'New plan'}
       subtitle={fixedMachine && machineName(fixedMachine)}
       initial={initial}
-      schema={commands['preventivePlan create'].payload}
+      schema={SCHEMA}
       toPayload={toPayload}
       onSave={(values) =>
         plan

@@ -8,42 +8,48 @@ import {
   machineName,
   pauseOn,
   planStandings,
+  remembered,
   searchPlans,
   unitName,
   type Intent,
 } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
+import type { Tool } from '../../components/frames/TopBar';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { DUE_TONES, dueBadge, PLAN_ICON } from '../../components/preventive/plan-look';
 import { PauseSheet } from '../../components/preventive/PlanSheets';
 import { ButtonRow } from '../../components/ui/Button';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { PillBar, Pills } from '../../components/ui/Pills';
+import { useViewpoint } from '../../hooks/planning/useOutlooks';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
-import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWidthClass } from '../../theme';
 import type { Action, Optional } from '../../types/look';
 import { optionsFrom } from '../../utils/lists';
 import { PlanDetail } from './PlanScreen';
 
 const STATES = optionsFrom(DUE_STATE_NAMES);
+const latestStandings = remembered((db, { today }) => planStandings(db, db.all('preventivePlan'), today));
 
 export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
   const { state, unit, template } = route.params ?? {};
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
-  const today = useToday();
+  const viewpoint = useViewpoint();
+  const { today } = viewpoint;
+  const { tablet } = useWidthClass();
   const { perform } = useChanges();
   const [query, setQuery] = useState('');
   const [pausing, setPausing] = useState<{ ids: string[]; done: () => void }>();
   const { openId, open } = useRecordPane((id) => nav.navigate('Plan', { id }));
 
-  const all = useMemo(() => planStandings(db, db.all('preventivePlan'), today), [db, today]);
+  const all = latestStandings(db, viewpoint);
   const { found, shown, counts } = useMemo(() => {
     const found = searchPlans(all, query).filter(
       ({ plan, machine }) => (!unit || machine.unitId === unit) && (!template || plan.templateId === template),
@@ -58,6 +64,16 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
     .sort(byLabel);
 
   const add = may('preventivePlan create') && { label: 'Add plan', onPress: () => nav.navigate('PlanForm') };
+  const templateTools: Optional<Tool> = [
+    { label: 'Templates', icon: 'copy-outline', onPress: () => nav.navigate('Templates') },
+    may('planTemplate apply') && {
+      label: 'Apply a template',
+      icon: 'duplicate-outline',
+      onPress: () => nav.navigate('ApplyTemplate'),
+    },
+  ];
+  // A narrow top bar shows only icons, and nobody would guess these two.
+  const inTopBar = tablet && !openId;
   const clear = () => {
     setQuery('');
     nav.setParams({ state: undefined, unit: undefined, template: undefined });
@@ -83,16 +99,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
         search={{ placeholder: 'Search plan or machine', value: query, onChange: setQuery }}
         filters={
           <>
-            <ButtonRow
-              actions={[
-                { label: 'Templates', icon: 'copy-outline', onPress: () => nav.navigate('Templates') },
-                may('planTemplate apply') && {
-                  label: 'Apply a template',
-                  icon: 'duplicate-outline',
-                  onPress: () => nav.navigate('ApplyTemplate'),
-                },
-              ]}
-            />
+            {!inTopBar && <ButtonRow actions={templateTools} />}
             <PillBar>
               <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
               {templates.length > 0 && (
@@ -140,6 +147,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
             : 'Plans show here once a manager has set them up.',
           action: add,
         }}
+        tools={inTopBar ? templateTools : []}
         add={all.length > 0 && add}
         selectionActions={may('preventivePlan pause') && selectionActions}
         pane={openId && <PlanDetail key={openId} id={openId} />}

@@ -2,7 +2,9 @@ import {
   awaitedPlan,
   dueMeterOf,
   dueText,
+  expectedCover,
   isPressing,
+  isUnderWay,
   lastMeterOf,
   machineName,
   machineOf,
@@ -13,25 +15,22 @@ import {
   ORDER_STATUS_NAMES,
   orderNumber,
   planDue,
-  plansOn,
   recordLabel,
   unitName,
   userName,
-  type PreventivePlan,
 } from '@fmm/core';
 import { useState } from 'react';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
-import { NextDates } from '../../components/preventive/NextDates';
+import { useLeave } from '../../components/frames/TopBar';
 import { DUE_TONES, dueBadge, PLAN_ICON } from '../../components/preventive/plan-look';
 import { PlanHistory } from '../../components/preventive/PlanHistory';
-import { PauseSheet, PostponeSheet, RecordWorkSheet } from '../../components/preventive/PlanSheets';
+import { PlanSchedule } from '../../components/preventive/PlanSchedule';
+import { PostponeSheet, RecordWorkSheet, RestartSheet } from '../../components/preventive/PlanSheets';
 import { RoutineDetails } from '../../components/preventive/RoutineDetails';
-import { Button, ButtonRow } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
-import { useFeedback } from '../../context/FeedbackContext';
 import { useSkipWork } from '../../hooks/preventive/useSkipWork';
 import { useStartWork } from '../../hooks/preventive/useStartWork';
 import { useChanges } from '../../hooks/useChanges';
@@ -45,65 +44,6 @@ import { dotted } from '../../utils/lists';
 
 export const PlanScreen = ({ route }: ScreenProps<'Plan'>) => <PlanDetail key={route.params.id} id={route.params.id} />;
 
-function ScheduleSection({ plan }: { plan: PreventivePlan }) {
-  const nav = useNav();
-  const db = useRecords();
-  const today = useToday();
-  const format = useFormat();
-  const { perform } = useChanges();
-  const { confirm } = useFeedback();
-  const mayEdit = useRoleMay()('preventivePlan update');
-  const [pausing, setPausing] = useState(false);
-  const { id, active } = plan;
-  const related = plansOn(db, plan.targetId).filter(
-    (other) => plan.coversPlanIds.includes(other.id) || other.coversPlanIds.includes(id),
-  );
-  const message = 'It opens no more orders and keeps its history. You can start it again later.';
-  const stop = async () =>
-    (await confirm({ title: 'Stop this plan?', message, confirm: 'Stop', danger: true })) &&
-    perform('Stopped', ['preventivePlan update', id, { active: false }]);
-  return (
-    <Section title="Schedule" icon="calendar" tone="green">
-      <NextDates plan={plan} />
-      {plan.pauses
-        .filter(({ resumesOn }) => resumesOn > today)
-        .map(({ from, resumesOn }) => (
-          <InfoRow
-            key={from + resumesOn}
-            icon="pause-circle-outline"
-            label={`Paused from ${format.date(from)}`}
-            value={`Resumes ${format.date(resumesOn)}`}
-            trailing={
-              mayEdit && (
-                <Button
-                  kind="quiet"
-                  label={from > today ? 'Remove' : 'Resume now'}
-                  onPress={() => perform('Pause ended', ['preventivePlan resume', id, { from }])}
-                />
-              )
-            }
-          />
-        ))}
-      {related.map((other) => (
-        <InfoRow
-          key={other.id}
-          icon="layers-outline"
-          label={other.coversPlanIds.includes(id) ? 'Covered by' : 'Covers'}
-          value={other.title}
-          onPress={() => nav.push('Plan', { id: other.id })}
-        />
-      ))}
-      <ButtonRow
-        actions={[
-          mayEdit && active && { label: 'Pause', icon: 'pause', onPress: () => setPausing(true) },
-          mayEdit && active && { label: 'Stop plan', icon: 'stop', onPress: stop },
-        ]}
-      />
-      {pausing && <PauseSheet planIds={[id]} onClose={() => setPausing(false)} />}
-    </Section>
-  );
-}
-
 export function PlanDetail({ id }: { id: string }) {
   const nav = useNav();
   const db = useRecords();
@@ -113,8 +53,8 @@ export function PlanDetail({ id }: { id: string }) {
   const { perform } = useChanges();
   const workOn = useStartWork();
   const skip = useSkipWork();
-  const [sheet, setSheet] = useState<'postpone' | 'record'>();
-  const deleteTool = useDeleteTool('preventivePlan', id, () => nav.popTo('Plans'));
+  const [sheet, setSheet] = useState<'postpone' | 'record' | 'restart'>();
+  const deleteTool = useDeleteTool('preventivePlan', id, useLeave());
   const plan = db.get('preventivePlan', id);
   const machine = plan && machineOf(db, plan);
   if (!plan || !machine) return <NotFound what="Plan" />;
@@ -128,7 +68,11 @@ export function PlanDetail({ id }: { id: string }) {
   const early = !order && (!isPressing(due) || !!waitsFor);
   const lastReading = lastMeterOf(plan);
   const maySteer = may('preventivePlan skip') && (plan.active || !!order);
-  const begun = order?.status === 'in_progress' || order?.status === 'waiting';
+  const willWaitFor = plan.opensOn ? expectedCover(db, plan, today) : undefined;
+  const restart = () =>
+    (plan.nextDueAt ?? today) < today
+      ? setSheet('restart')
+      : perform('Running again', ['preventivePlan update', id, { active: true }]);
   const close = () => setSheet(undefined);
 
   return (
@@ -149,7 +93,7 @@ export function PlanDetail({ id }: { id: string }) {
       actions={[
         work && (early ? { ...work, label: 'Start now', kind: 'secondary' } : work),
         plan.active &&
-          !begun &&
+          !isUnderWay(db, plan) &&
           may('preventivePlan record') && {
             label: 'Record work',
             icon: 'document-text-outline',
@@ -162,7 +106,7 @@ export function PlanDetail({ id }: { id: string }) {
           may('preventivePlan update') && {
             label: 'Start the plan again',
             icon: 'refresh',
-            onPress: () => perform('Running again', ['preventivePlan update', id, { active: true }]),
+            onPress: restart,
           },
       ]}
     >
@@ -186,7 +130,11 @@ export function PlanDetail({ id }: { id: string }) {
             onPress={() => nav.navigate('WorkOrder', { id: order.id })}
           />
         )}
-        <InfoRow icon="clipboard-outline" label="Its order opens" value={format.date(plan.opensOn)} />
+        {willWaitFor ? (
+          <InfoRow icon="layers-outline" label="No order of its own: it will be done with" value={willWaitFor.title} />
+        ) : (
+          <InfoRow icon="clipboard-outline" label="Its order opens" value={format.date(plan.opensOn)} />
+        )}
         <InfoRow icon="calendar-outline" label="Why it was postponed" value={postponeReason} />
         <InfoRow
           icon="checkmark-done-outline"
@@ -194,7 +142,7 @@ export function PlanDetail({ id }: { id: string }) {
           value={dotted(format.date(plan.lastDoneAt), lastReading !== null && meterText(targetType, lastReading))}
         />
       </Section>
-      <ScheduleSection plan={plan} />
+      <PlanSchedule plan={plan} />
       <RoutineDetails routine={plan}>
         <InfoRow icon="person-outline" label="Assignee" value={plan.assigneeId && userName(db, plan.assigneeId)} />
         <InfoRow
@@ -214,6 +162,7 @@ export function PlanDetail({ id }: { id: string }) {
       <PlanHistory plan={plan} />
       {sheet === 'postpone' && <PostponeSheet plan={plan} onClose={close} />}
       {sheet === 'record' && <RecordWorkSheet plan={plan} onClose={close} />}
+      {sheet === 'restart' && <RestartSheet plan={plan} onClose={close} />}
     </DetailFrame>
   );
 }

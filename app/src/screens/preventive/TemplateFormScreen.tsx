@@ -8,6 +8,7 @@ import {
   ROUTINE_FIELDS,
   scheduleSentence,
   starterNamed,
+  withIntervalCheck,
   type Routine,
 } from '@fmm/core';
 import { CheckField, ChoiceField, TextField } from '../../components/form/fields';
@@ -28,6 +29,7 @@ const FIELDS = [...ROUTINE_FIELDS, 'coversTemplateIds', 'updatePlans'] as const;
 
 type Values = Routine & { coversTemplateIds: string[]; updatePlans: boolean };
 
+const SCHEMA = withIntervalCheck(commands['planTemplate create'].payload);
 const toPayload = ({ updatePlans, ...template }: Values) => template;
 
 export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>) {
@@ -60,7 +62,7 @@ export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>) {
       title={template ? 'Edit template' : 'New template'}
       subtitle={starter && "A starting point: check it against the maker's manual and local law."}
       initial={initial}
-      schema={commands['planTemplate create'].payload}
+      schema={SCHEMA}
       toPayload={toPayload}
       onSave={(values) =>
         template

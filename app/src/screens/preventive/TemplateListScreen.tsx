@@ -1,12 +1,4 @@
-import {
-  byTitle,
-  counted,
-  intervalText,
-  plansFromTemplate,
-  STARTER_TEMPLATES,
-  textSearch,
-  type Routine,
-} from '@fmm/core';
+import { byTitle, counted, intervalText, plansFromTemplate, startersBeside, textSearch, type Routine } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { TEMPLATE_ICON } from '../../components/preventive/plan-look';
@@ -15,9 +7,8 @@ import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { TemplateDetail } from './TemplateScreen';
 
-type Listed = Routine & { id: string; starter?: true };
+type Listed = Routine & { id: string; starter?: boolean };
 
-const STARTERS = Object.entries(STARTER_TEMPLATES).map(([id, routine]): Listed => ({ ...routine, id, starter: true }));
 const search = textSearch<Listed>((each) => [each.title, each.instructions]);
 
 export function TemplateListScreen() {
@@ -27,8 +18,7 @@ export function TemplateListScreen() {
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Template', { id }));
   const own = [...db.all('planTemplate')].sort(byTitle);
-  const starters = STARTERS.filter(({ title }) => mayAdd && !own.some((each) => each.title === title));
-
+  const starters = mayAdd ? startersBeside(own) : [];
   return (
     <ListFrame<Listed>
       title="Templates"

@@ -1,6 +1,7 @@
 import { counted, intervalText, plansFromTemplate, scheduleSentence } from '@fmm/core';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { useLeave } from '../../components/frames/TopBar';
 import { TEMPLATE_ICON } from '../../components/preventive/plan-look';
 import { RoutineDetails } from '../../components/preventive/RoutineDetails';
 import { Section } from '../../components/ui/Card';
@@ -17,7 +18,7 @@ export function TemplateDetail({ id }: { id: string }) {
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
-  const deleteTool = useDeleteTool('planTemplate', id, () => nav.popTo('Templates'));
+  const deleteTool = useDeleteTool('planTemplate', id, useLeave());
   const template = db.get('planTemplate', id);
   if (!template) return <NotFound what="Template" />;
   const plans = plansFromTemplate(db, id).length;

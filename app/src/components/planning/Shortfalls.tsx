@@ -1,0 +1,49 @@
+import { assigneeName, COMPLIANCE_RESULT_NAMES, machineOfDuty, unitName, type Duty } from '@fmm/core';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
+import { useWidthClass } from '../../theme';
+import { dotted } from '../../utils/lists';
+import { RecordRow, TableRows } from '../ui/RecordRow';
+import { ShortList } from '../ui/ShortList';
+import { Stack } from '../ui/Stack';
+import { Heading, Text } from '../ui/Text';
+import { RESULT_LOOKS } from './compliance-look';
+
+/** The work that was not done on time, the latest first. Each leads to its order, or else to its plan. */
+export function Shortfalls({ duties }: { duties: readonly Duty[] }) {
+  const nav = useNav();
+  const db = useRecords();
+  const format = useFormat();
+  const { desktop } = useWidthClass();
+  const row = (duty: Duty, at: number) => {
+    const { result, settledAt } = duty;
+    const order = db.get('workOrder', duty.orderId);
+    const plan = db.get('preventivePlan', duty.planId);
+    const outcome = dotted(COMPLIANCE_RESULT_NAMES[result], settledAt && `done ${format.date(settledAt)}`);
+    return (
+      <RecordRow
+        key={at}
+        {...RESULT_LOOKS[result]}
+        title={duty.title}
+        subtitle={dotted(machineOfDuty(db, duty), duty.reason)}
+        facts={[`Due ${format.date(duty.dueOn)}`, unitName(db, duty.unitId), assigneeName(db, duty.assigneeId)]}
+        badges={[{ label: outcome, tone: RESULT_LOOKS[result].tone }]}
+        onPress={
+          order
+            ? () => nav.navigate('WorkOrder', { id: order.id })
+            : plan && (() => nav.navigate('Plan', { id: plan.id }))
+        }
+      />
+    );
+  };
+  return (
+    <Stack gap="sm">
+      <Heading>Not done on time</Heading>
+      {duties.length === 0 && <Text tone="secondary">Everything was done on time.</Text>}
+      <TableRows value={desktop}>
+        <ShortList items={[...duties].reverse()}>{row}</ShortList>
+      </TableRows>
+    </Stack>
+  );
+}

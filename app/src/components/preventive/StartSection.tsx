@@ -1,0 +1,63 @@
+import {
+  commands,
+  intervalProblem,
+  METER_UNITS,
+  meterText,
+  meterValue,
+  planWith,
+  type PreventivePlan,
+  type TypedPlan,
+} from '@fmm/core';
+import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { DateField, NumberField } from '../form/fields';
+import { Section } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { NextDates } from './NextDates';
+
+/** The plan form's first date and reading, with the dates that `typed` would bring. */
+export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; typed: TypedPlan; editing: boolean }) {
+  const { timeZone } = useOrganisation();
+  const today = useToday();
+  const reading = meterValue(useRecords(), plan);
+  const meter = reading ?? 0;
+  // The preview needs no title, but can't reckon with a number that is half typed.
+  const sound = commands['preventivePlan update'].payload.isValidSync(
+    { ...typed, title: undefined, checklist: undefined },
+    { strict: true },
+  );
+  const draft = sound ? planWith(plan, { ...typed, title: '', checklist: [] }, { today, timeZone, meter }) : undefined;
+  const problem = draft ? intervalProblem(draft, plan.targetType) : 'Check the numbers and dates';
+  const { intervalKm = plan.intervalKm, intervalHours = plan.intervalHours } = typed;
+  const meterName = intervalKm ? 'Km' : intervalHours && 'Hours';
+  const now =
+    reading === null
+      ? 'The meter has never been read, so it stands at zero.'
+      : `The meter shows ${meterText(plan.targetType, meter)} now.`;
+  const unit = METER_UNITS[plan.targetType];
+  return (
+    <Section title="When it is due" icon="calendar" tone="violet">
+      {!editing && <DateField name="lastDoneAt" label="Last done" hint="If you know." />}
+      <DateField
+        name="nextDueAt"
+        label="Next due date"
+        hint="Left empty, it is one interval after it was last done, or after today."
+      />
+      {!!meterName && !editing && (
+        <NumberField
+          name={`lastDone${meterName}`}
+          label={`Reading when last done (${unit})`}
+          hint={`${now} Left empty, it counts from there.`}
+        />
+      )}
+      {!!meterName && (
+        <NumberField
+          name={`nextDue${meterName}`}
+          label={`Next due reading (${unit})`}
+          hint={editing ? now : 'Left empty, it is one interval further on.'}
+        />
+      )}
+      {draft && !problem ? <NextDates plan={draft} /> : <Text tone="secondary">{problem} to see the next dates.</Text>}
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Reader } from '../records/types';
+import { oncePerList } from '../values/collections';
+import type { CalendarDate } from '../values/dates';
+import { byName, textSearch } from '../values/text';
+import type { Equipment } from './model';
+import { hasRunningPlan, isRetired } from './register';
+import { warrantyState } from './warranty';
+
+export const EQUIPMENT_GROUP_NAMES = {
+  inService: 'In service',
+  unplanned: 'No plan',
+  expiring: 'Warranty expiring',
+  valid: 'Under warranty',
+  expired: 'Warranty expired',
+  disposed: 'Disposed',
+} as const;
+
+export interface ListedEquipment {
+  id: string;
+  equipment: Equipment;
+  /** Its asset's. */
+  tag: string | undefined;
+  /** Those of `EQUIPMENT_GROUP_NAMES` that it is in. */
+  groups: string[];
+}
+
+const sortedByName = oncePerList((equipment: readonly Equipment[]) => [...equipment].sort(byName));
+
+function groupsOf(db: Reader, equipment: Equipment, today: CalendarDate): string[] {
+  if (isRetired(db, equipment)) return ['disposed'];
+  const groups = ['inService', warrantyState(equipment, today)];
+  return hasRunningPlan(db, equipment) ? groups : [...groups, 'unplanned'];
+}
+
+export const listEquipment = (db: Reader, { today }: { today: CalendarDate }): ListedEquipment[] =>
+  sortedByName(db.all('equipment')).map((equipment) => ({
+    id: equipment.id,
+    equipment,
+    tag: db.get('asset', equipment.assetId)?.tag,
+    groups: groupsOf(db, equipment, today),
+  }));
+
+export const searchEquipment = textSearch<ListedEquipment>(({ equipment, tag }) => [
+  equipment.name,
+  tag,
+  equipment.serial,
+  equipment.manufacturer,
+]);
