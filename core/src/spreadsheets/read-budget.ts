@@ -3,7 +3,6 @@ import { lineProblem } from '../contracts/budget-lines';
 import type { BudgetLine } from '../contracts/model';
 import { MAX_CENTS } from '../values/fields';
 import { sumOf, toCents } from '../values/money';
-import { foldText } from '../values/text';
 import { chooseFigures, multipliesOut, type Figures } from './budget-columns';
 import { findTable, frameReason, layoutOf, type FoundTable, type SheetColumn } from './find-table';
 import { BUDGET_COLUMNS } from './headings';
@@ -18,6 +17,7 @@ import {
   type SheetQuestion,
   type SheetRow,
 } from './sheet';
+import { A_SUM, isTotalLabel, namesPart, namesTotal } from './total-words';
 
 interface ExtractedLine extends BudgetLine {
   row: number;
@@ -51,11 +51,6 @@ interface Entry extends Figures {
 }
 
 const LONGEST_DESCRIPTION = 1000;
-const SAYS_TOTAL =
-  /^(sub[ -]?|grand |gran |valor |importe |custo |preco )?(totals?|totais|soma|suma)\b(?! station)|\b(sub[ -]?)?total\W*$|\b(carried|brought) forward/;
-const ONLY_TOTAL = /^((sub|grand|gran)[ -]?)?(totals?|totais|soma|suma)( geral| general)?\W*$|^$/;
-const SAYS_PART = /\bsub[ -]?total|\b(section|page|secao|seccion|capitulo|parcial)\b|forward/;
-const A_SUM = 'It is a total of other rows';
 
 /** The description or, where that is blank, the first words in the row. */
 function textOf({ cells }: SheetRow, description: SheetColumn | undefined): string {
@@ -79,8 +74,8 @@ function entriesOf(table: FoundTable, taken: Record<string, SheetColumn>, figure
     const priced =
       qty !== undefined &&
       price !== undefined &&
-      (multipliesOut({ qty, price, total }) || !ONLY_TOTAL.test(foldText(text)));
-    const saysTotal = !priced && SAYS_TOTAL.test(foldText(text));
+      (multipliesOut({ qty, price, total }) || (text !== '' && !isTotalLabel(text)));
+    const saysTotal = !priced && namesTotal(text);
     return {
       row: sheetRow.row,
       text,
@@ -134,7 +129,7 @@ function skipSums(entries: Entry[], isLine: (entry: Entry) => boolean, plainList
       return;
     }
     entry.skip = A_SUM;
-    if (!SAYS_PART.test(foldText(text)) && (saysTotal || allSoFar)) wholes.push(entry);
+    if (!namesPart(text) && (saysTotal || allSoFar)) wholes.push(entry);
   });
   return wholes;
 }

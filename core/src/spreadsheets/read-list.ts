@@ -13,6 +13,7 @@ import {
   type SheetRow,
 } from './sheet';
 import { DATES, NUMBERS, spellColumn, type Spelling } from './spellings';
+import { A_SUM, isTotalLabel } from './total-words';
 
 export type ImportKind = 'assets' | 'equipment';
 
@@ -114,6 +115,7 @@ export function readList(sheets: readonly Sheet[], kind: ImportKind, options: Sh
       cells[field] = read ?? text;
       if (read === undefined) reason ??= `${quoted(text)} under ${quoted(heading)} ${complaint}`;
     }
+    if (isTotalLabel(cells.tag ?? cells.name ?? '')) reason = A_SUM;
     if (reason) list.problems.push({ row: sheetRow.row, reason, cells });
     else list.rows.push({ row: sheetRow.row, cells });
   });

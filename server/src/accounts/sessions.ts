@@ -1,10 +1,12 @@
-import { DAY_MS, toInstant, type User } from '@fmm/core';
+import { DAY_MS, type User } from '@fmm/core';
+import { fromNow } from '../clock';
 import { HttpError, unauthorised } from '../http/errors';
+import { readUser } from '../read-records';
 import type { Services } from '../services';
 import type { AccountRow } from '../storage/schema';
 import { hashOf, newSecret } from './secrets';
 
-const SESSION_DAYS = 90;
+const SESSION_MS = 90 * DAY_MS;
 
 export interface Person {
   account: AccountRow;
@@ -16,15 +18,10 @@ export interface Caller extends Person {
   sessionHash: string;
 }
 
-const inDays = (services: Services, days: number): string => toInstant(Date.parse(services.now()) + days * DAY_MS);
-
 /** Throws for a deactivated person. One who has left simply has no organisation. */
-export async function personFor({ db, tables }: Services, account: AccountRow): Promise<Person> {
+export async function personFor(services: Services, account: AccountRow): Promise<Person> {
   if (!account.orgId || !account.userId) return { account, user: undefined };
-  const [user] = (await tables.load(db, account.orgId, 'user', {
-    field: 'id',
-    values: [account.userId],
-  })) as unknown as User[];
+  const user = await readUser(services, account.orgId, account.userId);
   if (!user || user.leftAt) return { account, user: undefined };
   if (!user.active || user.deletedAt)
     throw new HttpError(401, 'deactivated', 'Your access has been turned off. Ask an administrator.');
@@ -35,34 +32,36 @@ export async function startSession(services: Services, accountId: string): Promi
   const token = newSecret();
   await services.db
     .insertInto('session')
-    .values({ hash: hashOf(token), accountId, expiresAt: inDays(services, SESSION_DAYS) })
+    .values({ hash: hashOf(token), accountId, expiresAt: fromNow(services, SESSION_MS) })
     .execute();
   return token;
 }
 
 export async function callerFor(services: Services, token: string): Promise<Caller> {
   const sessionHash = hashOf(token);
-  const row = await services.db
-    .selectFrom('session')
-    .innerJoin('account', 'account.id', 'session.accountId')
-    .selectAll('account')
-    .select('session.expiresAt')
-    .where('session.hash', '=', sessionHash)
-    .executeTakeFirst();
+  const { db, statements } = services;
+  const [row] = await statements.run(db, 'session', [sessionHash], () =>
+    db
+      .selectFrom('session')
+      .innerJoin('account', 'account.id', 'session.accountId')
+      .selectAll('account')
+      .select('session.expiresAt')
+      .where('session.hash', '=', sessionHash),
+  );
   if (!row || row.expiresAt <= services.now()) throw unauthorised();
   const { expiresAt, ...account } = row;
-  const person = await personFor(services, account);
+  const { user } = await personFor(services, account);
   // A session in use is extended, at most once a day.
-  if (expiresAt < inDays(services, SESSION_DAYS - 1)) {
-    await services.db
+  if (expiresAt < fromNow(services, SESSION_MS - DAY_MS)) {
+    await db
       .updateTable('session')
-      .set({ expiresAt: inDays(services, SESSION_DAYS) })
+      .set({ expiresAt: fromNow(services, SESSION_MS) })
       .where('hash', '=', sessionHash)
       .execute()
       // On a full disk, people must still be able to read.
       .catch((error: unknown) => services.log.warn({ err: error }, 'A session could not be extended'));
   }
-  return { ...person, sessionHash };
+  return { account, user, sessionHash };
 }
 
 export async function endSession({ db, engine, feed }: Services, sessionHash: string): Promise<void> {

@@ -1,5 +1,6 @@
-import { emailKey, isOpenInvitation, toInstant } from '@fmm/core';
+import { emailKey, isOpenInvitation } from '@fmm/core';
 import { v7 as newId } from 'uuid';
+import { fromNow } from '../clock';
 import { unauthorised } from '../http/errors';
 import type { Services } from '../services';
 import { SetupError } from '../settings';
@@ -41,7 +42,7 @@ async function memberAccountId(services: Services, email: string): Promise<strin
 export async function makeSignInCode(services: Services, email?: string): Promise<string> {
   const accountId = await (email ? memberAccountId(services, emailKey(email)) : ownerAccountId(services));
   const code = newSecret();
-  const expiresAt = toInstant(Date.parse(services.now()) + LINK_MINUTES * 60_000);
+  const expiresAt = fromNow(services, LINK_MINUTES * 60_000);
   await services.db
     .insertInto('signInLink')
     .values({ hash: hashOf(code), accountId, expiresAt })

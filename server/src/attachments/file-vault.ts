@@ -4,6 +4,7 @@ import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline as pipe, type Readable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
+import { filesIn } from '../operations/file-copy';
 import type { Services } from '../services';
 
 // A file on disk is its nonce, its AES-256-GCM ciphertext and its tag.
@@ -26,7 +27,7 @@ export class FileVault {
 
   constructor({ dataKey, settings }: Pick<Services, 'dataKey' | 'settings'>) {
     this.key = Buffer.from(hkdfSync('sha256', dataKey, '', 'attachment files', 32));
-    this.files = join(settings.dataDir, 'files');
+    this.files = filesIn(settings.dataDir);
     this.incoming = join(settings.dataDir, 'incoming');
   }
 

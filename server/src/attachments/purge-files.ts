@@ -1,13 +1,14 @@
-import { DAY_MS, toInstant, type Attachment } from '@fmm/core';
+import { DAY_MS, type Attachment } from '@fmm/core';
+import { ago } from '../clock';
 import type { Services } from '../services';
 import { FileVault } from './file-vault';
 
 /** Removes the files of attachments that were deleted at least `days` ago, and counts them. Their records stay. */
 export async function purgeFiles(services: Services, days: number): Promise<number> {
-  const { db, tables, now } = services;
+  const { db, tables } = services;
   const rows = await tables
     .select(db, 'attachment')
-    .where('deletedAt', '<=', toInstant(Date.parse(now()) - days * DAY_MS))
+    .where('deletedAt', '<=', ago(services, days * DAY_MS))
     .execute();
   const vault = new FileVault(services);
   let purged = 0;

@@ -14,8 +14,8 @@ import {
   type UploadReply,
 } from '@fmm/core';
 import { badRequest, forbidden, HttpError, notFound } from '../http/errors';
+import { readRecords } from '../read-records';
 import type { Services } from '../services';
-import { LoadingSource } from '../storage/loading-source';
 import { applyAll, applyOps, opsFor, systemActor } from '../sync/apply-ops';
 import { writeTo } from '../sync/writer';
 import { checkContent } from './check-content';
@@ -38,13 +38,8 @@ export interface UploadDetails {
 
 const attachmentIn = (source: Source, id: string) => source.get('attachment', id) as Attachment | undefined;
 
-function readRecords<T>({ tables, db }: Services, { orgId }: Actor, read: (source: Source) => T): Promise<T> {
-  const source = new LoadingSource(tables, db, orgId);
-  return source.settle(() => read(source));
-}
-
 export const visibleAttachment = (services: Services, actor: Actor, id: string): Promise<Attachment> =>
-  readRecords(services, actor, (source) => {
+  readRecords(services, actor.orgId, (source) => {
     const attachment = attachmentIn(source, id);
     if (attachment && !attachment.deletedAt && canSee(source, actor, 'attachment', attachment)) return attachment;
     throw notFound('Attachment not found');
@@ -82,7 +77,7 @@ export async function storeAttachment(
   const { id, parentType, parentId, caption } = details;
   const { fileKey, sizeBytes } = file;
   const system = systemActor(actor.orgId);
-  const announced = await readRecords(services, actor, (source) => awaitedAttachment(source, actor, details));
+  const announced = await readRecords(services, actor.orgId, (source) => awaitedAttachment(source, actor, details));
   if (announced?.fileKey) return replyFor(id, announced.fileKey);
 
   const mime = await acceptedMime(vault, file, announced).catch(async (error: unknown) => {

@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import type { ServerInfo } from '@fmm/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Services } from '../services';
+import type { Settings } from '../settings';
 import { PUBLIC, requireSessions } from './authentication';
 import { readCertificate } from './certificate';
 import { replyWithError } from './errors';
@@ -26,6 +27,16 @@ export interface AppOptions {
   /** Adds hooks ahead of every route. The stand-in's faults come in this way. */
   prepare?: (app: FastifyInstance) => void;
 }
+
+const serverInfo = (settings: Settings, demoUsers: ServerInfo['demoUsers']): ServerInfo => ({
+  googleClientId: settings.googleClientIds[0] ?? null,
+  mapTileUrl: settings.mapTileUrl,
+  mapAttribution: settings.mapAttribution,
+  sendsMail: settings.mail !== undefined,
+  supportEmail: settings.supportEmail,
+  sentryDsn: settings.sentryDsn,
+  demoUsers,
+});
 
 export async function buildApp(
   services: Services,
@@ -59,19 +70,7 @@ export async function buildApp(
     requireSessions(api, services, await limitRequestRate(api, settings));
     limitStreams(api, settings);
     limitNesting(api);
-    api.get('/health', PUBLIC, async () => {
-      await services.db.selectFrom('installation').selectAll().execute();
-      return { status: 'ok' };
-    });
-    api.get('/auth/options', PUBLIC, async (): Promise<ServerInfo> => ({
-      googleClientId: services.settings.googleClientIds[0] ?? null,
-      mapTileUrl: services.settings.mapTileUrl,
-      mapAttribution: services.settings.mapAttribution,
-      sendsMail: services.settings.mail !== undefined,
-      supportEmail: services.settings.supportEmail,
-      sentryDsn: services.settings.sentryDsn,
-      demoUsers,
-    }));
+    api.get('/auth/options', PUBLIC, async () => serverInfo(settings, demoUsers));
     for (const addRoutes of routes) addRoutes(api, services);
   });
   await serveWebApp(app, webRoot);

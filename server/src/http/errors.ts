@@ -1,5 +1,6 @@
+import { problemWith } from '@fmm/core';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import type { AnyObjectSchema, InferType } from 'yup';
 import { isDiskFull, isOutOfReach } from '../storage/outages';
 
 /** A refusal whose message is fit to show to a person. */
@@ -22,11 +23,10 @@ export const badRequest = (message: string): HttpError => new HttpError(400, 'ba
 export function validated<Schema extends AnyObjectSchema>(schema: Schema, input: unknown): InferType<Schema> {
   if (typeof input !== 'object' || input === null || Array.isArray(input))
     throw badRequest('The request must be a JSON object');
-  try {
-    return schema.validateSync({ ...input }, { strict: true, disableStackTrace: true });
-  } catch (error) {
-    throw ValidationError.isError(error) ? badRequest(error.message.slice(0, 1000)) : error;
-  }
+  const fields = { ...input };
+  const problem = problemWith(schema, fields);
+  if (problem) throw badRequest(problem.slice(0, 1000));
+  return fields;
 }
 
 function serverFault(error: unknown): HttpError {

@@ -1,4 +1,5 @@
-import { DAY_MS, toInstant } from '@fmm/core';
+import { DAY_MS } from '@fmm/core';
+import { ago, fromNow } from '../clock';
 import type { Job } from '../jobs/job';
 import type { Services } from '../services';
 import { isDiskFull } from '../storage/outages';
@@ -24,9 +25,8 @@ export async function backUpIfDue(services: Services): Promise<void> {
   const { backupDir } = services.settings;
   if (!backupDir || !(await hasOrganisations(services))) return;
   const now = services.now();
-  const ago = (ms: number) => toInstant(Date.parse(now) - ms);
   // What is dated in the future, by a clock that was wrong, must not hold backups up.
-  if (backupsIn(backupDir).some(({ madeAt }) => madeAt > ago(DAY_MS) && madeAt <= now)) return;
+  if (backupsIn(backupDir).some(({ madeAt }) => madeAt > ago(services, DAY_MS) && madeAt <= now)) return;
   // Of several processes, only the one that changes this row goes on. It also spaces out failed tries.
   const turn = await services.db
     .updateTable('installation')
@@ -34,8 +34,8 @@ export async function backUpIfDue(services: Services): Promise<void> {
     .where(({ eb, or }) =>
       or([
         eb('backupTriedAt', 'is', null),
-        eb('backupTriedAt', '<', ago(HOUR_MS)),
-        eb('backupTriedAt', '>', ago(-HOUR_MS)),
+        eb('backupTriedAt', '<', ago(services, HOUR_MS)),
+        eb('backupTriedAt', '>', fromNow(services, HOUR_MS)),
       ]),
     )
     .executeTakeFirstOrThrow();

@@ -1,13 +1,19 @@
+import { ADMINS } from '@fmm/core';
 import type { FastifyInstance } from 'fastify';
-import { memberOf } from '../http/authentication';
+import { memberOf, PUBLIC } from '../http/authentication';
 import type { Services } from '../services';
 import { serverHealth } from './health';
 
 export function operationRoutes(app: FastifyInstance, services: Services): void {
-  app.get('/server/health', (request) => serverHealth(services, memberOf(request, ['admin']).orgId));
+  app.get('/health', PUBLIC, async () => {
+    await services.db.selectFrom('installation').selectAll().execute();
+    return { status: 'ok' };
+  });
+
+  app.get('/server/health', (request) => serverHealth(services, memberOf(request, ADMINS).orgId));
 
   app.post('/server/key-copy', async (request) => {
-    const { orgId, id: userId } = memberOf(request, ['admin']);
+    const { orgId, id: userId } = memberOf(request, ADMINS);
     const at = services.now();
     await services.db.transaction().execute(async (trx) => {
       const isFirst = await trx

@@ -1,6 +1,8 @@
-import { DAY_MS, invitationText, isOpenInvitation, toInstant, type SupportMessage, type User } from '@fmm/core';
+import { DAY_MS, invitationText, isOpenInvitation, type SupportMessage, type User } from '@fmm/core';
 import type { SendMailOptions } from 'nodemailer';
 import { organisationOf } from '../accounts/membership';
+import { ago } from '../clock';
+import { readUser } from '../read-records';
 import type { Services } from '../services';
 
 /** Long enough for a message that was written offline, or for an invitation to expire. */
@@ -15,8 +17,6 @@ interface Letter {
   key: string;
   write(): Promise<SendMailOptions>;
 }
-
-const ago = (services: Services, ms: number): string => toInstant(Date.parse(services.now()) - ms);
 
 async function invitations(services: Services, link: string): Promise<Letter[]> {
   const { db, tables } = services;
@@ -47,10 +47,7 @@ async function supportMessages(services: Services, to: string): Promise<Letter[]
       key: `support ${id}`,
       async write() {
         const { name } = await organisationOf(services, orgId);
-        const [author] = (await tables.load(db, orgId, 'user', {
-          field: 'id',
-          values: [createdBy],
-        })) as unknown as User[];
+        const author = await readUser(services, orgId, createdBy);
         const replyTo = author?.email ? { name: author.displayName, address: author.email } : undefined;
         return { to, replyTo, subject: `Support request from ${name}`, text };
       },

@@ -1,18 +1,13 @@
 import { Overlay, runOp, type Actor, type Intent, type RowPlan, type Source } from '@fmm/core';
 import { HttpError } from '../http/errors';
+import { readRecords } from '../read-records';
 import type { Services } from '../services';
-import { LoadingSource } from '../storage/loading-source';
 import { applyAll, opsFor } from '../sync/apply-ops';
 import type { DatedOp } from '../sync/run-batch';
 import { writeTo, type Writer } from '../sync/writer';
 
 /** For each row, the reason if the rules refuse it. */
 export type Refusals = (string | undefined)[];
-
-export function readRecords<T>({ tables, db }: Services, { orgId }: Actor, work: (source: Source) => T): Promise<T> {
-  const source = new LoadingSource(tables, db, orgId);
-  return source.settle(() => work(source));
-}
 
 /** Runs each group of ops in memory, all of a group or none. */
 function rehearse(source: Source, actor: Actor, groups: readonly DatedOp[][]): Refusals {
@@ -44,7 +39,7 @@ export async function checkRows(
   rows: readonly RowPlan[],
 ): Promise<Refusals> {
   const groups = [opsFor(newUnits, services.now()), ...opsOfEach(services, rows)];
-  return (await readRecords(services, actor, (source) => rehearse(source, actor, groups))).slice(1);
+  return (await readRecords(services, actor.orgId, (source) => rehearse(source, actor, groups))).slice(1);
 }
 
 async function apply(writer: Writer, actor: Actor, groups: readonly DatedOp[][]): Promise<Refusals> {

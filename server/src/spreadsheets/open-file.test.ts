@@ -115,6 +115,18 @@ describe('a register', () => {
   });
 });
 
+test('a total under a register or a service list is no record', async () => {
+  const total = [{ row: 3, reason: 'It is a total of other rows' }];
+  expect(await register('Tag,Name\nT1,Total station\nTOTAL:,1 item')).toMatchObject({
+    rows: [{ row: 2 }],
+    problems: total,
+  });
+  expect(await services('Make,Equipment\nTotal,Drill\n,Total geral')).toMatchObject({
+    rows: [{ row: 2 }],
+    problems: total,
+  });
+});
+
 test('a service list gives its intervals in days, months or hours', async () => {
   const written = ['2 weeks', 'Quarterly', 'a cada 1 ano', '"1,000 h"', '45', 'now and then'];
   const list = await services(['Equipment,Interval (days)', ...written.map((each) => `Pump,${each}`)].join('\n'));

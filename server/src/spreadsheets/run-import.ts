@@ -17,8 +17,9 @@ import { setImmediate as letOthersIn } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
 import { badRequest, forbidden, HttpError, refusalFor } from '../http/errors';
+import { readRecords } from '../read-records';
 import type { Services } from '../services';
-import { checkRows, readRecords, storeRows, type Refusals } from './apply-rows';
+import { checkRows, storeRows, type Refusals } from './apply-rows';
 
 const EXAMPLES_OF_EACH = 100;
 const MOST_NEW_UNITS = 1000;
@@ -34,7 +35,8 @@ export interface ImportJob {
 }
 
 async function planImport(services: Services, { actor, list, options, planner, tell }: ImportJob): Promise<ImportPlan> {
-  const read: Planning['read'] = (work) => readRecords(services, actor, (source) => work(new SourceReader(source)));
+  const read: Planning['read'] = (work) =>
+    readRecords(services, actor.orgId, (source) => work(new SourceReader(source)));
   const { defaultUnitId } = options;
   if (defaultUnitId && !(await read((db) => db.get('unit', defaultUnitId)))) throw badRequest('Unit not found');
   const planned = (done: number) => {
