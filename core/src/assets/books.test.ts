@@ -19,8 +19,9 @@ test('an asset moved on 5 January is under its old unit at the year end, and Jan
   world.must(['asset move', id, { fromUnitId: unitA, toUnitId: unitB, reason: 'Needed', movedAt: '2027-01-05' }]);
   expect([...heldOn(world, world.all('asset'), '2026-12-31', 'UTC').keys()]).toEqual([unitA]);
   const january = unitLedgers(world, { from: '2027-01-01', to: '2027-01-31' }, 'UTC');
-  expect(january.get(unitA)?.cents).toMatchObject({ opening: 50_000, movedOut: 50_000, closing: 0 });
-  expect(january.get(unitB)?.cents).toMatchObject({ opening: 0, movedIn: 50_000, closing: 50_000 });
+  const [desk, nothing] = [{ cents: 50_000 }, { cents: 0 }];
+  expect(january.get(unitA)).toMatchObject({ opening: desk, movedOut: desk, closing: nothing });
+  expect(january.get(unitB)).toMatchObject({ opening: nothing, movedIn: desk, closing: desk });
 });
 
 const START = '2027-03-01';
@@ -109,8 +110,10 @@ test('after any mix of moves, transfers, reversals and disposals, chains are unb
       }
       const from = addDays(START, offset - 3);
       const ledgers = unitLedgers(world, { from, to: addDays(from, length) }, 'America/Sao_Paulo');
-      for (const line of [...ledgers.values()].flatMap(({ count, cents }) => [count, cents])) {
-        expect(line.opening + line.added + line.movedIn - line.movedOut - line.disposed).toBe(line.closing);
+      for (const { opening, added, movedIn, movedOut, disposed, closing } of ledgers.values()) {
+        for (const by of ['count', 'cents'] as const) {
+          expect(opening[by] + added[by] + movedIn[by] - movedOut[by] - disposed[by]).toBe(closing[by]);
+        }
       }
     }),
     { seed: 2027, numRuns: 80 },
