@@ -57,6 +57,12 @@ test('an auditor finds what a unit held on a past day, and its ledger', async ()
     text: expect.stringContaining('00123,Projector,Unit A,,2020-01-01,500.00'),
   });
 
+  await person.open('/reports/movements');
+  await row(/00123 Projector Unit A Unit B Needed/);
+  const lastColumn = await person.page.getByRole('columnheader', { name: 'Value' }).boundingBox();
+  const scroller = await person.page.getByRole('table').locator('../..').boundingBox();
+  expect(lastColumn.x + lastColumn.width).toBeLessThanOrEqual(scroller.x + scroller.width + 1);
+
   await person.open('/reports/ledger');
   await person.choose('Unit', 'Unit A');
   await row('Total 1 0 0 1 0 0');

@@ -84,7 +84,7 @@ test('a technician starts, pauses and finishes a job offline, and its machine ge
   await person.tap('Pause');
   await person.tap('Waiting for parts');
   await person.tap('Pause job');
-  await person.sees(/^Paused at/);
+  await person.sees(/^Waiting for parts · 0:0\d:\d\d worked$/);
   await person.tap('Resume');
   await person.tap('Add cost');
   await person.fill({ Description: 'Bearing', Quantity: '2.5', 'Unit price (USD)': '10.05' });
@@ -100,6 +100,29 @@ test('a technician starts, pauses and finishes a job offline, and its machine ge
   expect((await admin.records()).all('maintenanceRecord')).toMatchObject([
     { targetId: pump, costCents: 2513, notes: 'Bearing replaced' },
   ]);
+});
+
+test('a service starts with one tap, questions a mistyped odometer, and says when the next is due', async () => {
+  const { admin, technician, unitA } = await assignedOrder();
+  const targetId = await admin.add('vehicle', { plate: 'VAN-1', unitId: unitA, odometerKm: 50_000 });
+  const plan = { targetType: 'vehicle', targetId, title: 'Oil change', intervalKm: 10_000, nextDueKm: 50_000 };
+  const planId = await admin.add('preventivePlan', plan);
+  const { occurrence } = (await admin.records()).get('preventivePlan', planId);
+  await admin.must(['preventivePlan open', planId, { occurrence }]);
+  const [{ id }] = (await admin.records()).find('workOrder', 'planId', planId);
+  const person = await app.visit(technician, `/work-orders/${id}`);
+  await person.tap('Start');
+  await person.tap('Finish');
+  await person.fill({ 'Odometer (km)': '500100', Note: 'Oil and filter' });
+  await person.tap('Finish order');
+  await person.sees('Is this reading right?');
+  await person.tap('Go back');
+  await person.fill({ 'Odometer (km)': '50100' });
+  await person.tap('Finish order');
+  await person.sees(/^Next service · .*km/);
+  await expect
+    .poll(async () => (await admin.records()).all('maintenanceRecord'))
+    .toMatchObject([{ odometerKm: 50_100, doneBy: technician.user.id, notes: 'Oil and filter' }]);
 });
 
 test('a status change appears live in a second browser', async () => {

@@ -2,6 +2,7 @@ import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
 import { MANAGERS } from '../organisation/model';
+import { editedText } from '../values/edited-text';
 import * as field from '../values/fields';
 import { CONTRACT_STATUSES, type Contract } from './model';
 import { contractStanding } from './standing';
@@ -49,10 +50,6 @@ export const createContract = command({
     checkContract(ctx, contract);
   },
 });
-
-/** Text that is cleared is stored as empty, and text that is left out stays as it is. */
-export const editedText = (typed: string | null | undefined): string | undefined =>
-  typed === null ? '' : typed?.trim();
 
 export const updateContract = command({
   act: 'edit a contract',

@@ -2,8 +2,8 @@ import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { MANAGERS } from '../organisation/model';
+import { editedText } from '../values/edited-text';
 import * as field from '../values/fields';
-import { editedText } from './contract-commands';
 import type { Budget } from './model';
 
 const expenseFields = {

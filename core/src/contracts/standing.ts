@@ -2,7 +2,7 @@ import type { Reader } from '../records/types';
 import { sumOf } from '../values/money';
 import type { Budget, Contract, ContractAdjustment, Expense } from './model';
 
-export interface ContractStanding {
+interface ContractStanding {
   addendumsCents: number;
   subtractionsCents: number;
   /** The original value with its addendums and subtractions. */

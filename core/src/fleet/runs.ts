@@ -10,6 +10,7 @@ import type { Actor, Fields, Reader } from '../records/types';
 import { longDate, type CalendarDate } from '../values/dates';
 import * as field from '../values/fields';
 import { derivedId } from '../values/ids';
+import { isManager } from '../work-orders/access';
 import {
   RUN_STATUS_NAMES,
   RUN_STATUSES,
@@ -50,7 +51,7 @@ const NEXT: Record<RunStatus, readonly RunStatus[]> = {
 
 /** The statuses that this person can give a run next. */
 export function nextRunStatuses(actor: Actor, run: Run, today: CalendarDate): RunStatus[] {
-  const theirs = MANAGERS.includes(actor.role) || run.status === 'planned' || run.driverId === actor.id;
+  const theirs = isManager(actor) || run.status === 'planned' || run.driverId === actor.id;
   if (!RUNNERS.includes(actor.role) || !theirs) return [];
   return NEXT[run.status].filter((to) =>
     to === 'running' ? run.date <= today : to !== 'planned' || run.startedAt === null,

@@ -4,7 +4,7 @@ import { compareKeys } from '../values/text';
 import type { OdometerReading, Vehicle } from './model';
 
 /** The stretch between two consecutive readings. Its driver, time and note are those of its `end`. */
-export interface Trip {
+interface Trip {
   km: number;
   start: OdometerReading;
   end: OdometerReading;
@@ -24,7 +24,7 @@ export function tripsOf(db: Reader, vehicleId: string): Trip[] {
 export const vehicleUnitAt = ({ pastUnits, unitId }: Vehicle, at: Instant): string =>
   pastUnits.find(({ until }) => at < until)?.unitId ?? unitId;
 
-export type LocatedReading = OdometerReading & { lat: number; lng: number };
+type LocatedReading = OdometerReading & { lat: number; lng: number };
 
 /** The readings that carry a location, newest first. */
 export const locatedReadings = (readings: readonly OdometerReading[]): LocatedReading[] =>

@@ -4,6 +4,7 @@ import { reject } from '../commands/refusal';
 import { kmField } from '../meters/reading-fields';
 import { addReading } from '../meters/reading-writes';
 import { MANAGERS } from '../organisation/model';
+import { editedText } from '../values/edited-text';
 import * as field from '../values/fields';
 import { foldText } from '../values/text';
 import { VEHICLE_STATUSES } from './model';
@@ -63,7 +64,7 @@ export const updateVehicle = command({
       ...changes,
       ...(plate && claimPlate(ctx, id, plate)),
       ...(moved && { unitId, pastUnits: [...vehicle.pastUnits, { unitId: vehicle.unitId, until: ctx.now }] }),
-      model: model === null ? '' : model?.trim(),
+      model: editedText(model),
     });
   },
 });

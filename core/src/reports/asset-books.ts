@@ -66,7 +66,7 @@ export interface Amount {
   cents: number;
 }
 
-export type UnitLedger = Record<LedgerColumn, Amount>;
+type UnitLedger = Record<LedgerColumn, Amount>;
 
 export const noAmount = (): Amount => ({ count: 0, cents: 0 });
 

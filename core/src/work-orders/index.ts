@@ -3,6 +3,6 @@ export { orderCostCents } from './costs';
 export { mayEditOrder } from './edit-order';
 export * from './model';
 export * from './order-facts';
-export { CLOSING_NEEDS_EVIDENCE, hasEvidence, mayReassign, movesFor, type OrderMove } from './order-status';
+export { hasEvidence, mayReassign, movesFor, type OrderMove } from './order-status';
 export { isUnfinished } from './order-writes';
 export * from './order-lists';

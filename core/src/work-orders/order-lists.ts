@@ -26,6 +26,12 @@ export const ordersAsListed = oncePerList((orders: readonly WorkOrder[]) =>
   ordersToDo(orders).concat(orders.filter((order) => !isUnfinished(order)).sort(newestFirst)),
 );
 
+/** What one person has to do: what they are working on, and then the most pressing. */
+export const ordersOf = (orders: readonly WorkOrder[], assigneeId: string): WorkOrder[] =>
+  orders
+    .filter((order) => order.assigneeId === assigneeId && isUnfinished(order))
+    .sort((a, b) => Number(b.status === 'in_progress') - Number(a.status === 'in_progress') || mostPressingFirst(a, b));
+
 export const searchOrders = textSearch<WorkOrder>(({ number, title, description, location }) => [
   number === null ? null : `#${number}`,
   title,
@@ -34,7 +40,7 @@ export const searchOrders = textSearch<WorkOrder>(({ number, title, description,
 ]);
 
 /** A status, or the orders of any status that are late. */
-export type OrderFilter = OrderStatus | 'overdue';
+type OrderFilter = OrderStatus | 'overdue';
 
 export const matchesOrderFilter = (order: WorkOrder, filter: string, now: Instant): boolean =>
   filter === 'overdue' ? isOrderOverdue(order, now) : order.status === filter;

@@ -37,8 +37,6 @@ export const movesFor = (actor: Actor, order: WorkOrder): OrderMove[] =>
 export const mayReassign = (actor: Actor, order: WorkOrder): boolean =>
   order.status !== 'open' && isUnfinished(order) && (isManager(actor) || mayTake(actor, order));
 
-export const CLOSING_NEEDS_EVIDENCE = 'Closing needs at least one comment or a photo';
-
 /** A photo that is still uploading counts. */
 export function hasEvidence(db: Reader, orderId: string): boolean {
   const comments = db.find('comment', 'workOrderId', orderId);
@@ -85,7 +83,7 @@ export const changeOrderStatus = command({
       setOrderStatus(ctx, order, to, { reason, assigneeId });
     } else if (move === 'finish') {
       const { reading = null } = payload;
-      if (!hasEvidence(ctx, id)) reject(CLOSING_NEEDS_EVIDENCE);
+      if (!hasEvidence(ctx, id)) reject('Closing needs at least one comment or a photo');
       if (order.targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
         reject('An odometer reading must be a whole number');
       }

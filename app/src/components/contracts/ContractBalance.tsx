@@ -18,7 +18,7 @@ export function ContractBalance({ contract }: { contract: Contract }) {
   return (
     <Section title="Balance" icon="wallet" tone={balanceCents < 0 ? 'red' : 'green'}>
       <Text variant="figure" tone={balanceCents < 0 ? 'red' : undefined}>
-        {money(balanceCents)} available
+        {balanceCents < 0 ? `${money(-balanceCents)} overdrawn` : `${money(balanceCents)} available`}
       </Text>
       <ProgressBar label="Share of the value still available" fraction={availableShare} tone="green" />
       <Stack gap="sm">

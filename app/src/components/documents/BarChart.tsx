@@ -1,9 +1,10 @@
-import type { Tone } from '../../theme';
+import { View } from 'react-native';
+import { useWidthClass, type Tone } from '../../theme';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export interface Bar {
+interface Bar {
   label: string;
   value: number;
   /** The value as it is shown. */
@@ -11,23 +12,29 @@ export interface Bar {
   tone?: Tone;
 }
 
-/** Labelled bars that run sideways, so that long names fit on a phone. */
-export function BarChart({
-  bars,
-  max = Math.max(...bars.map(({ value }) => value)),
-}: {
+interface BarChartProps {
   bars: readonly Bar[];
   max?: number;
-}) {
-  return bars.map(({ label, value, text, tone }, at) => (
-    <Stack key={at} gap="xs">
-      <Row>
-        <Text variant="small" numberOfLines={1} style={{ flex: 1 }}>
-          {label}
-        </Text>
-        <Text variant="label">{text}</Text>
-      </Row>
-      <ProgressBar label={label} fraction={value / max} tone={tone} />
-    </Stack>
-  ));
+}
+
+/** Labelled bars that run sideways. On a phone each goes under its name, so that long names fit. */
+export function BarChart({ bars, max = Math.max(...bars.map(({ value }) => value)) }: BarChartProps) {
+  const { tablet } = useWidthClass();
+  return bars.map(({ label, value, text, tone }, at) => {
+    const bar = <ProgressBar label={label} fraction={value / max} tone={tone} />;
+    return (
+      <Stack key={at} gap="xs">
+        <Row>
+          <Text variant="small" numberOfLines={1} style={{ flex: 3 }}>
+            {label}
+          </Text>
+          {tablet && <View style={{ flex: 8 }}>{bar}</View>}
+          <Text variant="label" style={tablet && { flex: 2, textAlign: 'right' }}>
+            {text}
+          </Text>
+        </Row>
+        {!tablet && bar}
+      </Stack>
+    );
+  });
 }

@@ -1,8 +1,9 @@
 import { cellText, isNumeric, type Cell, type Table } from '@fmm/core';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useOrganisation } from '../../hooks/useRecords';
 import { space, themedStyles, useWidthClass } from '../../theme';
+import { useTextScale } from '../../theme/text-scale';
 import { ShowMore } from '../ui/ShortList';
 import { Text } from '../ui/Text';
 import { columnWidths } from './column-widths';
@@ -20,7 +21,7 @@ export function DataTable({ table: { columns, rows, totals, currency }, empty = 
   const styles = useStyles();
   const organisation = useOrganisation();
   const { tablet } = useWidthClass();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [shown, setShown] = useState(ROWS_AT_FIRST);
   const [cramped, setCramped] = useState(false);
   if (rows.length === 0) return <Text tone="secondary">{empty}</Text>;
@@ -29,7 +30,7 @@ export function DataTable({ table: { columns, rows, totals, currency }, empty = 
     columns.map(({ kind }, at) => cellText(cells[at] ?? null, kind, currency ?? organisation.currency));
   const titles = columns.map(({ title }) => title);
   const lines = [...rows.slice(0, shown), ...(totals ? [totals] : [])].map(asText);
-  const widths = columnWidths(columns, lines, tablet ? 10 : 13, fontScale);
+  const widths = columnWidths(columns, lines, tablet ? 10 : 13, textScale);
   const leastWidth = widths.reduce((sum, { width }) => sum + width, 0);
   const line = (texts: readonly string[], key: number, strong: boolean) => (
     <View key={key} role="row" style={[styles.row, strong && styles.tinted]}>

@@ -17,7 +17,7 @@ export function columnWidths(
   columns: readonly Column[],
   lines: readonly (readonly string[])[],
   wrapAt: number,
-  fontScale: number,
+  textScale: number,
 ): { width: number; flexGrow: number }[] {
   return columns.map((column, at) => {
     const texts = lines.map((line) => line[at] ?? '');
@@ -27,7 +27,7 @@ export function columnWidths(
     const least = Math.max(word, unbroken ? whole : Math.min(whole, wrapAt));
     const wanted = Math.min(Math.max(whole, column.title.length), LONGEST_LINE);
     return {
-      width: Math.ceil(least * LETTER_WIDTH * fontScale) + 2 * space.sm,
+      width: Math.ceil(least * LETTER_WIDTH * textScale) + 2 * space.sm,
       flexGrow: Math.max(wanted - least, 0) + 1,
     };
   });

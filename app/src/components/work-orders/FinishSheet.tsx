@@ -1,79 +1,93 @@
 import {
   checklistObstacle,
   commands,
-  counted,
   field,
   hasEvidence,
-  type Intent,
+  meterText,
+  meterValue,
+  type Meter,
   type Reader,
   type WorkOrder,
 } from '@fmm/core';
 import { useState } from 'react';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useChanges } from '../../hooks/useChanges';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { newId } from '../../utils/new-id';
+import { useFinishOrder, type Finishing } from '../../hooks/work-orders/useFinishOrder';
 import { Attachments } from '../attachments/Attachments';
 import { DateField, NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
-
-interface Finishing {
-  note: string | null;
-  doneAt: string | null;
-  reading: number | null;
-}
+import { Sheet } from '../ui/Sheet';
+import { METER_LABELS } from './order-look';
 
 const SCHEMA = commands['workOrder status'].payload
   .pick(['doneAt', 'reading'])
   .shape({ note: field.text('Note', field.LONG_TEXT).nullable() });
 const METER_SCHEMA = SCHEMA.shape({ reading: field.decimal('Reading', 0, Infinity).required() });
 
-function meterOf(db: Reader, { planId, targetId }: WorkOrder) {
+/** The meter that the order's plan goes by, if any. */
+function meterToRead(db: Reader, { planId }: WorkOrder): Meter | undefined {
   const plan = db.get('preventivePlan', planId);
-  if (plan?.intervalKm)
-    return {
-      label: 'Odometer (km)',
-      kind: 'whole',
-      unit: 'km',
-      last: db.get('vehicle', targetId)?.odometerKm,
-    } as const;
-  if (plan?.intervalHours)
-    return { label: 'Hour meter', kind: 'decimal', unit: 'h', last: db.get('equipment', targetId)?.hours } as const;
-  return undefined;
+  return plan && (plan.intervalKm || plan.intervalHours)
+    ? { targetType: plan.targetType, targetId: plan.targetId }
+    : undefined;
 }
 
-export function FinishSheet({ order, onClose }: { order: WorkOrder; onClose: () => void }) {
+function ReadingField({ meter }: { meter: Meter }) {
+  const { targetType } = meter;
+  const last = meterValue(useRecords(), meter);
+  return (
+    <NumberField
+      name="reading"
+      label={METER_LABELS[targetType]}
+      kind={targetType === 'vehicle' ? 'whole' : 'decimal'}
+      hint={last === null ? undefined : `The last was ${meterText(targetType, last)}.`}
+    />
+  );
+}
+
+interface FinishSheetProps {
+  order: WorkOrder;
+  onFinished: () => void;
+  onClose: () => void;
+}
+
+export function FinishSheet({ order, onFinished, onClose }: FinishSheetProps) {
   const db = useRecords();
-  const { save } = useChanges();
-  const { toast } = useFeedback();
   const today = useToday();
   const [initial] = useState<Finishing>({ note: null, doneAt: today, reading: null });
-  const meter = meterOf(db, order);
-  const obstacle = checklistObstacle(db, order);
-
-  const finish = async ({ note, doneAt, reading }: Finishing) => {
-    const comment: Intent[] = note?.trim() ? [['comment create', newId(), { workOrderId: order.id, text: note }]] : [];
-    const typedDate = doneAt === today ? null : doneAt;
-    const result = await save(...comment, [
-      'workOrder status',
-      order.id,
-      { from: order.status, to: 'done', doneAt: typedDate, reading },
-    ]);
-    if (result.saved) toast('Order finished');
+  // Taken once, so that a colleague's change to the checklist can't take away a half-written note.
+  const [obstacle] = useState(() => checklistObstacle(db, order));
+  const meter = meterToRead(db, order);
+  const finish = useFinishOrder(order, meter);
+  const save = async (typed: Finishing) => {
+    const result = await finish(typed);
+    if (result.saved) onFinished();
     return result;
   };
+
+  if (obstacle) {
+    return (
+      <Sheet
+        title="Not finished yet"
+        onClose={onClose}
+        footer={<Button kind="primary" label="Back to the checklist" onPress={onClose} />}
+      >
+        <Callout tone="amber">{obstacle}</Callout>
+      </Sheet>
+    );
+  }
   return (
     <FormSheet
       title="Finish the job"
       saveLabel="Finish order"
       initial={initial}
       schema={meter ? METER_SCHEMA : SCHEMA}
-      onSave={finish}
+      onSave={save}
       onClose={onClose}
     >
-      {obstacle && <Callout tone="amber">{obstacle}</Callout>}
+      {meter && <ReadingField meter={meter} />}
       <TextField
         name="note"
         label="Note"
@@ -81,16 +95,6 @@ export function FinishSheet({ order, onClose }: { order: WorkOrder; onClose: () 
         multiline
       />
       <DateField name="doneAt" label="Date done" />
-      {meter && (
-        <NumberField
-          name="reading"
-          label={meter.label}
-          kind={meter.kind}
-          hint={
-            typeof meter.last === 'number' ? `Last reading: ${counted(meter.last, meter.unit, meter.unit)}` : undefined
-          }
-        />
-      )}
       <Attachments parentType="workOrder" parentId={order.id} />
     </FormSheet>
   );

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
-import { dotted } from '../../utils/lists';
 import { newId } from '../../utils/new-id';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
@@ -23,7 +22,7 @@ export function OrderComments({ orderId, mayAdd }: { orderId: string; mayAdd: bo
       tone: 'blue',
       title: userName(db, comment.userId),
       detail: comment.text,
-      byline: dotted(format.time(comment.createdAt)),
+      byline: format.time(comment.createdAt) ?? '',
       pending: db.isPending('comment', comment.id),
     }));
   return (

@@ -1,6 +1,18 @@
-import { asStopwatch, orderSteps, userName, workedMs, type StatusChange, type WorkOrder } from '@fmm/core';
+import {
+  asStopwatch,
+  dueText,
+  isUnfinished,
+  occurrenceOfOrder,
+  orderSteps,
+  planStandings,
+  userName,
+  workedMs,
+  type StatusChange,
+  type WorkOrder,
+} from '@fmm/core';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import { useNow } from '../../hooks/work-orders/useNow';
 import { radius, space, usePalette } from '../../theme';
 import { dotted } from '../../utils/lists';
@@ -10,6 +22,20 @@ import { Text } from '../ui/Text';
 import { STATUS_LOOKS } from './order-look';
 
 const Stopwatch = ({ steps }: { steps: readonly StatusChange[] }) => asStopwatch(workedMs(steps, useNow(1000)));
+
+/** Where a plan stands after this order, until a later one has moved it on again. */
+function NextService({ order }: { order: WorkOrder }) {
+  const db = useRecords();
+  const today = useToday();
+  const plan = db.get('preventivePlan', order.planId);
+  const line = plan?.active ? occurrenceOfOrder(db, order) : undefined;
+  if (!plan || line?.occurrence !== plan.occurrence - 1) return null;
+  return planStandings(db, [plan], today).map(({ id, due }) => (
+    <Text key={id} variant="label" tone="onSolid">
+      {dotted('Next service', dueText(plan, due, today))}
+    </Text>
+  ));
+}
 
 /** Where the job stands once it has begun: a running timer, why it is paused, or that it is done. */
 export function OrderProgress({ order }: { order: WorkOrder }) {
@@ -25,7 +51,7 @@ export function OrderProgress({ order }: { order: WorkOrder }) {
   const who = last && userName(db, last.userId);
   const { figure, caption } = {
     in_progress: { figure: <Stopwatch steps={steps} />, caption: 'Time worked' },
-    waiting: { figure: `Paused at ${worked}`, caption: last?.reason },
+    waiting: { figure: 'Paused', caption: dotted(last?.reason, `${worked} worked`) },
     done: { figure: 'Work done', caption: dotted(format.date(order.doneAt), who, `${worked} worked`) },
     cancelled: { figure: 'Order cancelled', caption: dotted(format.date(order.closedAt), who, last?.reason) },
   }[status];
@@ -42,6 +68,7 @@ export function OrderProgress({ order }: { order: WorkOrder }) {
           {figure}
         </Text>
         {!!caption && <Text tone="onSolid">{caption}</Text>}
+        {!isUnfinished(order) && <NextService order={order} />}
       </Stack>
     </Row>
   );

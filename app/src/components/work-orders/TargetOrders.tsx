@@ -1,4 +1,4 @@
-import { ordersToDo, type Target } from '@fmm/core';
+import { orderNumber, ordersToDo, type Target } from '@fmm/core';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -40,6 +40,7 @@ export function TargetOrders({ targetType, targetId }: TargetProps) {
         <RecordRow
           key={order.id}
           {...orderRow(db, order, now)}
+          subtitle={orderNumber(order)}
           onPress={() => nav.navigate('WorkOrder', { id: order.id })}
         />
       ))}

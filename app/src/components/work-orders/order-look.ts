@@ -27,6 +27,8 @@ export const TARGET_LOOKS: Record<Target, { label: string; icon: IconName }> = {
   vehicle: { label: 'Vehicle', icon: 'car-outline' },
 };
 
+export const METER_LABELS = { vehicle: 'Odometer (km)', equipment: 'Hour meter' } as const;
+
 const PRESSING: Partial<Record<Priority, Tone>> = { high: 'amber', urgent: 'red' };
 
 export const orderIcon = (order: WorkOrder): IconName => (order.type === 'preventive' ? 'calendar' : 'construct');

@@ -4,7 +4,6 @@ import {
   orderNumber,
   orderTargetLabel,
   shortDate,
-  toInstant,
   unitName,
   userName,
   type DeviceView,
@@ -16,7 +15,7 @@ import type { RecordRowProps } from '../ui/RecordRow';
 import { orderBadges, orderIcon, STATUS_LOOKS } from './order-look';
 
 /** An order as a row of any list. The list adds `onPress`. */
-export function orderRow(db: DeviceView, order: WorkOrder, now: Instant = toInstant(Date.now())): RecordRowProps {
+export function orderRow(db: DeviceView, order: WorkOrder, now: Instant): RecordRowProps {
   const { assigneeId } = order;
   const timeZone = db.get('organisation', order.orgId)?.timeZone ?? 'UTC';
   const [word, when] = isUnfinished(order) ? ['Due', order.dueAt] : ['Closed', order.closedAt];

@@ -1,7 +1,7 @@
-import { readingProblem, type Intent, type Payload, type Run, type RunStatus, type Saved } from '@fmm/core';
+import { type Intent, type Payload, type Run, type RunStatus, type Saved } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
-import { useWorkspace } from '../../context/WorkspaceContext';
 import { currentPosition } from '../../services/position';
+import { useJumpQuestion } from '../meters/useJumpQuestion';
 import { useChanges } from '../useChanges';
 import { useRecords } from '../useRecords';
 
@@ -17,17 +17,18 @@ const TOLD: Record<RunStatus, string> = {
 /** Saves a step of a run. A run that the server has not planned yet is made first. */
 export function useRunSteps(run: Run): (step: RunStep, withPosition?: boolean) => Promise<Saved> {
   const db = useRecords();
-  const { clock } = useWorkspace().device;
+  const askAboutJump = useJumpQuestion();
   const { save } = useChanges();
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   return async (step, withPosition = false) => {
     const { id, routeId, date, status } = run;
     const targetId = step.vehicleId ?? run.vehicleId;
-    const read = targetId !== null && typeof step.km === 'number' && { targetId, km: step.km };
-    const problem = read && readingProblem(db, { targetType: 'vehicle', ...read }, read.km, clock.now());
-    const question = problem &&
-      problem.kind === 'jump' && { title: 'Is the odometer right?', message: problem.message };
-    const confirmJump = !!question && (await confirm({ ...question, confirm: 'Confirm reading' }));
+    const { km = null } = step;
+    const read = targetId !== null && km !== null;
+    const { confirmJump, refusal } = read
+      ? await askAboutJump({ targetType: 'vehicle', targetId }, km)
+      : { confirmJump: false };
+    if (refusal) return { saved: false, reason: refusal };
     const position = read && withPosition ? await currentPosition() : undefined;
 
     const plan: Intent[] = db.get('routeRun', id) ? [] : [['routeRun create', id, { routeId, date }]];

@@ -3,6 +3,7 @@ import {
   mayReassign,
   movesFor,
   opsToRevive,
+  type Intent,
   type OrderMove,
   type OrderStatus,
   type WorkOrder,
@@ -10,6 +11,7 @@ import {
 import { useState } from 'react';
 import { useFeedback, type TextQuestion } from '../../context/FeedbackContext';
 import type { Action } from '../../types/look';
+import { present } from '../../utils/lists';
 import { useChanges } from '../useChanges';
 import { useRecords } from '../useRecords';
 
@@ -20,13 +22,17 @@ const PAUSE: TextQuestion = {
   confirm: 'Pause job',
 };
 
-const REOPEN: TextQuestion = {
+const reopenQuestion = ({ targetId, planId }: WorkOrder): TextQuestion => ({
   title: 'Reopen this order?',
-  message: 'It goes back to In progress, and its maintenance record is voided.',
+  message: present([
+    'It goes back to In progress.',
+    targetId && 'Its maintenance record is voided.',
+    planId && 'Its plan goes back to the date that it had before.',
+  ]).join(' '),
   label: 'Reason (optional)',
   optional: true,
   confirm: 'Reopen order',
-};
+});
 
 function cancelQuestion({ type }: WorkOrder): TextQuestion {
   const question = { title: 'Cancel this order?', confirm: 'Yes, cancel it', danger: true };
@@ -47,7 +53,12 @@ export function useOrderActions(order: WorkOrder) {
   const move = (to: OrderStatus, done: string, reason?: string) =>
     perform(done, ['workOrder status', id, { from, to, reason }]);
   const start = () =>
-    perform('Job started', ...opsToRevive(db, order), ['workOrder status', id, { from, to: 'in_progress' }]);
+    perform(
+      'Job started',
+      ...opsToRevive(db, order),
+      ...(from === 'open' ? [['workOrder reassign', id, { assigneeId: actor.id }] satisfies Intent] : []),
+      ['workOrder status', id, { from: 'assigned', to: 'in_progress' }],
+    );
   const askThenMove = async (question: TextQuestion, to: OrderStatus, done: string) => {
     const reason = await ask(question);
     if (reason !== null) await move(to, done, reason);
@@ -80,13 +91,29 @@ export function useOrderActions(order: WorkOrder) {
       kind: 'danger',
       onPress: () => askThenMove(cancelQuestion(order), 'cancelled', 'Cancelled'),
     },
-    reopen: { label: 'Reopen', icon: 'refresh', onPress: () => askThenMove(REOPEN, 'in_progress', 'Order reopened') },
+    reopen: {
+      label: 'Reopen',
+      icon: 'refresh',
+      onPress: () => askThenMove(reopenQuestion(order), 'in_progress', 'Order reopened'),
+    },
   };
   const moves = movesFor(actor, order);
-  const actions = [
-    ...moves.filter((each) => each !== 'cancel').map((each) => buttons[each]),
-    mayReassign(actor, order) && handOver,
-    moves.includes('cancel') && buttons.cancel,
-  ];
-  return { actions, sheet, closeSheet: () => setSheet(undefined), assign };
+  const allowed = (...some: OrderMove[]) => some.filter((each) => moves.includes(each)).map((each) => buttons[each]);
+  // Whoever may take an order can start it with the same tap.
+  const takesToStart = !isManager(actor) && moves.includes('assign');
+  return {
+    /** Doing the work. The next step comes last, under the thumb. */
+    steps: takesToStart
+      ? [handOver, buttons.start]
+      : from === 'waiting'
+        ? allowed('finish', 'resume')
+        : allowed('start', 'pause', 'finish'),
+    /** Deciding who does it, and whether. */
+    actions: takesToStart
+      ? []
+      : present([...allowed('assign'), mayReassign(actor, order) && handOver, ...allowed('reopen', 'cancel')]),
+    sheet,
+    closeSheet: () => setSheet(undefined),
+    assign,
+  };
 }

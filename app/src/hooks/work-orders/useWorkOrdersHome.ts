@@ -2,9 +2,10 @@ import {
   counted,
   countOrders,
   isManager,
+  isUnfinished,
   ORDER_STATUS_NAMES,
   orderLabel,
-  ordersToDo,
+  ordersOf,
   orderTargetLabel,
   unitName,
 } from '@fmm/core';
@@ -23,15 +24,10 @@ export function useWorkOrdersHome(): HomePart {
   const db = useRecords();
   const now = useNow();
   const { actor } = db;
-  const toDo = ordersToDo(db.all('workOrder'));
+  const orders = db.all('workOrder');
+  const toDo = useMemo(() => orders.filter(isUnfinished), [orders]);
   const counts = useMemo(() => countOrders(toDo, now), [toDo, now]);
-  const mine = useMemo(() => {
-    const assigned = toDo.filter((order) => order.assigneeId === actor.id);
-    return [
-      ...assigned.filter(({ status }) => status === 'in_progress'),
-      ...assigned.filter(({ status }) => status !== 'in_progress'),
-    ];
-  }, [toDo, actor.id]);
+  const mine = useMemo(() => ordersOf(toDo, actor.id), [toDo, actor.id]);
   const notices = isManager(actor) ? db.all('notice').length : 0;
   const list = (status: string) => () => nav.navigate('WorkOrders', { status });
   return {
@@ -46,7 +42,8 @@ export function useWorkOrdersHome(): HomePart {
         detail: dotted(
           'My work',
           ORDER_STATUS_NAMES[order.status],
-          orderTargetLabel(db, order) ?? unitName(db, order.unitId),
+          // An asset's name would make Home read the whole register.
+          (order.targetType !== 'asset' && orderTargetLabel(db, order)) || unitName(db, order.unitId),
         ),
         icon: orderIcon(order),
         tone: STATUS_LOOKS[order.status].tone,

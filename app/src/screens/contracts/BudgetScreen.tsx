@@ -99,6 +99,10 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
       {pending && status === 'approved' && (
         <Callout tone="amber">The approval stands once the server has checked the balance.</Callout>
       )}
+      {status === 'draft' && contract.status !== 'active' && (
+        <Callout tone="amber">The contract is {contract.status}, so this budget can’t be approved.</Callout>
+      )}
+      {status === 'draft' && lines.length === 0 && <Callout>This budget has no lines yet.</Callout>}
       {lines.length > 0 && (
         <Section title={counted(lines.length, 'line')} icon="list">
           <ShortList items={lines} first={30}>

@@ -2,7 +2,6 @@ import {
   CONTRACT_STATUS_NAMES,
   contractsBySupplier,
   contractStanding,
-  countBy,
   searchContracts,
   type Contract,
 } from '@fmm/core';
@@ -15,7 +14,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
-import { optionsFrom } from '../../utils/lists';
+import { countedOptions } from '../../utils/counted-options';
 import { ContractDetail } from './ContractScreen';
 
 export function ContractListScreen() {
@@ -30,11 +29,6 @@ export function ContractListScreen() {
   const contracts = contractsBySupplier(db.all('contract'));
   const found = searchContracts(contracts, query);
   const shown = found.filter((contract) => !status || contract.status === status);
-  const counts = countBy(found, (contract) => contract.status);
-  const statuses = optionsFrom(CONTRACT_STATUS_NAMES).map((option) => ({
-    ...option,
-    count: counts.get(option.value) ?? 0,
-  }));
   const add = may('contract create') && { label: 'Add contract', onPress: () => nav.navigate('ContractForm') };
   const row = (contract: Contract): RecordRowProps => {
     const { balanceCents, valueCents, executionPercent, overrunCents } = contractStanding(db, contract);
@@ -46,7 +40,7 @@ export function ContractListScreen() {
       title: contract.supplierName,
       subtitle: contract.number,
       facts: [
-        `${format.money(Math.abs(balanceCents), currency)} ${balanceCents < 0 ? 'over' : 'left of'} ${format.money(valueCents, currency)}`,
+        `${format.money(Math.abs(balanceCents), currency)} ${balanceCents < 0 ? 'over its' : 'left of'} ${format.money(valueCents, currency)}`,
         `${Math.floor(executionPercent)}% spent`,
       ],
       badges: [
@@ -63,17 +57,19 @@ export function ContractListScreen() {
   return (
     <ListFrame
       title="Contracts"
-      subtitle="Suppliers, budgets and spending"
+      subtitle="Budgets and spending"
       count={{ count: shown.length, label: 'Shown', icon: 'document-text', tone: 'violet' }}
       search={{ placeholder: 'Search supplier or number', value: query, onChange: setQuery }}
       filters={
-        <PillBar>
-          <Pills
-            options={[{ value: '', label: 'All', count: found.length }, ...statuses]}
-            value={status}
-            onChange={setStatus}
-          />
-        </PillBar>
+        contracts.length > 0 && (
+          <PillBar>
+            <Pills
+              options={countedOptions(CONTRACT_STATUS_NAMES, found, (each) => each.status)}
+              value={status}
+              onChange={setStatus}
+            />
+          </PillBar>
+        )
       }
       onClearFilters={
         contracts.length > 0 &&

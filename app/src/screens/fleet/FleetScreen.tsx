@@ -1,4 +1,4 @@
-import { byPlate, countBy, searchVehicles, unitName, VEHICLE_STATUS_NAMES } from '@fmm/core';
+import { byPlate, searchVehicles, unitName, VEHICLE_STATUS_NAMES } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
 import { ListFrame } from '../../components/frames/ListFrame';
@@ -8,7 +8,7 @@ import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
-import { optionsFrom } from '../../utils/lists';
+import { countedOptions } from '../../utils/counted-options';
 import { VehicleDetail } from './VehicleScreen';
 
 const NO_FILTER = { query: '', status: '', unit: undefined as string | undefined };
@@ -25,27 +25,25 @@ export function FleetScreen() {
   const vehicles = useMemo(() => [...stored].sort(byPlate), [stored]);
   const found = searchVehicles(vehicles, query).filter((vehicle) => !unit || vehicle.unitId === unit);
   const shown = found.filter((vehicle) => !status || vehicle.status === status);
-  const counts = countBy(found, (vehicle) => vehicle.status);
   const add = useRoleMay()('vehicle create') && { label: 'Add vehicle', onPress: () => nav.navigate('VehicleForm') };
 
   return (
     <ListFrame
       title="Fleet"
-      subtitle="Vehicles, mileage and repairs"
+      subtitle="Mileage and repairs"
       count={{ count: shown.length, label: 'Shown', icon: 'car', tone: 'violet' }}
       search={{ placeholder: 'Search plate or model', value: query, onChange: (text) => narrow({ query: text }) }}
       filters={
-        <PillBar>
-          {units.length > 1 && <UnitFilter value={unit} onChange={(id) => narrow({ unit: id })} />}
-          <Pills
-            options={[
-              { value: '', label: 'All', count: found.length },
-              ...optionsFrom(VEHICLE_STATUS_NAMES).map((each) => ({ ...each, count: counts.get(each.value) ?? 0 })),
-            ]}
-            value={status}
-            onChange={(next) => narrow({ status: next })}
-          />
-        </PillBar>
+        vehicles.length > 0 && (
+          <PillBar>
+            {units.length > 1 && <UnitFilter value={unit} onChange={(id) => narrow({ unit: id })} />}
+            <Pills
+              options={countedOptions(VEHICLE_STATUS_NAMES, found, (each) => each.status)}
+              value={status}
+              onChange={(next) => narrow({ status: next })}
+            />
+          </PillBar>
+        )
       }
       onClearFilters={vehicles.length > 0 && (() => setFilter(NO_FILTER))}
       items={shown}

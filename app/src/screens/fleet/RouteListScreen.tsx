@@ -7,7 +7,7 @@ import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { optionsFrom } from '../../utils/lists';
+import { countedOptions } from '../../utils/counted-options';
 import { RouteDetail } from './RouteScreen';
 
 export function RouteListScreen() {
@@ -22,7 +22,6 @@ export function RouteListScreen() {
   const runs = useMemo(() => runsOfTheDay(db, today), [db, today]);
   const badges = new Map(runs.map(({ run }) => [run.routeId, runBadge(run, today)]));
   const found = searchRoutes(routes, query);
-  const ofKind = (wanted: string) => found.filter((route) => !wanted || route.kind === wanted);
   const add = useRoleMay()('route create') && { label: 'Add route', onPress: () => nav.navigate('RouteForm') };
   const showAll = () => {
     setQuery('');
@@ -33,22 +32,21 @@ export function RouteListScreen() {
     <ListFrame
       title="Routes"
       subtitle="Transport and mowing"
-      count={{ count: runs.length, label: "Today's runs", icon: 'today', onPress: () => nav.navigate('Runs') }}
+      count={{ count: runs.length, label: 'Runs today', icon: 'today', onPress: () => nav.navigate('Runs') }}
       search={{ placeholder: 'Search name or area', value: query, onChange: setQuery }}
       filters={
-        <PillBar>
-          <Pills
-            options={optionsFrom({ '': 'All', ...ROUTE_KIND_NAMES }).map((option) => ({
-              ...option,
-              count: ofKind(option.value).length,
-            }))}
-            value={kind}
-            onChange={setKind}
-          />
-        </PillBar>
+        routes.length > 0 && (
+          <PillBar>
+            <Pills
+              options={countedOptions(ROUTE_KIND_NAMES, found, (each) => each.kind)}
+              value={kind}
+              onChange={setKind}
+            />
+          </PillBar>
+        )
       }
       onClearFilters={routes.length > 0 && showAll}
-      items={ofKind(kind)}
+      items={found.filter((route) => !kind || route.kind === kind)}
       row={(route) => ({
         ...ROUTE_LOOKS[route.kind],
         title: route.name,

@@ -1,16 +1,18 @@
 import { REPORTS, type ReportKind } from '@fmm/core';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { REPORT_LOOKS } from '../../components/reports/report-look';
+import { Grid } from '../../components/ui/Grid';
 import { RecordRow } from '../../components/ui/RecordRow';
-import { Stack } from '../../components/ui/Stack';
 import { Heading } from '../../components/ui/Text';
 import { useNav } from '../../hooks/useNav';
+import { useWidthClass } from '../../theme';
 
 const GENERAL: ReportKind[] = ['maintenance', 'inventory', 'financial', 'fleet'];
 const FOR_THE_AUDITOR: ReportKind[] = ['holdings', 'ledger', 'movements'];
 
 export function ReportsScreen() {
   const nav = useNav();
+  const columns = useWidthClass().tablet ? 2 : 1;
   const row = (kind: ReportKind) => (
     <RecordRow
       key={kind}
@@ -21,8 +23,8 @@ export function ReportsScreen() {
     />
   );
   return (
-    <PageFrame title="Reports" subtitle="By date and unit, as PDF or CSV">
-      <Stack gap="sm">
+    <PageFrame title="Reports" subtitle="By date and unit, as PDF or CSV" width="detail">
+      <Grid columns={columns}>
         {GENERAL.map(row)}
         <RecordRow
           icon="shield-checkmark"
@@ -31,9 +33,9 @@ export function ReportsScreen() {
           subtitle="How much planned work was done on time"
           onPress={() => nav.navigate('Compliance')}
         />
-      </Stack>
+      </Grid>
       <Heading>For the auditor</Heading>
-      <Stack gap="sm">{FOR_THE_AUDITOR.map(row)}</Stack>
+      <Grid columns={columns}>{FOR_THE_AUDITOR.map(row)}</Grid>
     </PageFrame>
   );
 }
