@@ -34,6 +34,22 @@ test('two tabs both write offline, see each other, and the second takes over syn
   await second.sees('Renamed at the office');
 });
 
+test('if the browser clears the stored records under an open tab, they are fetched and stored again', async () => {
+  const { admin, id } = await townWithAsset();
+  const person = await app.visit(admin, `/assets/${id}`);
+  await person.sees('Projector');
+  await person.page.evaluate(`new Promise((cleared) => {
+    indexedDB.open('copy-${admin.user.id}').onsuccess = ({ target }) =>
+      (target.result.transaction('page', 'readwrite').objectStore('page').clear().onsuccess = cleared);
+  }).then(() => true)`);
+  await admin.must(['asset update', id, { name: 'Beamer' }]);
+  await person.sees('Beamer');
+  await person.goOffline();
+  await person.page.reload();
+  await person.sees('Beamer');
+  await person.sees('Unit A');
+});
+
 test('a conflict is kept under Needs attention with what was typed, and can be retried', async () => {
   const { admin, id, nameOnServer } = await townWithAsset();
   const person = await app.visit(admin, `/assets/${id}`);

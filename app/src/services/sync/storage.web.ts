@@ -7,14 +7,21 @@ function pageLog(db: IDBPDatabase): PageLog {
     readAfter: (key) => db.getAll('page', IDBKeyRange.lowerBound(key, true)),
     async append(after, texts, replace) {
       // A page lost in a power cut is fetched again, so it needn't wait for the disk.
-      const { store, done } = db.transaction('page', 'readwrite', { durability: 'relaxed' });
-      const last = await store.openKeyCursor(null, 'prev');
-      if ((last?.key ?? 0) !== after) return null;
-      await Promise.all([
+      const transaction = db.transaction('page', 'readwrite', { durability: 'relaxed' });
+      const { store } = transaction;
+      // The writes go out with the check instead of waiting for it, and are undone if it fails.
+      const check = store.openKeyCursor(null, 'prev');
+      const written = Promise.all([
         replace && store.clear(),
         ...texts.map((text, at) => store.add({ key: after + 1 + at, text })),
-        done,
+        transaction.done,
       ]);
+      written.catch(() => undefined);
+      if (((await check)?.key ?? 0) !== after) {
+        transaction.abort();
+        return null;
+      }
+      await written;
       return after + texts.length;
     },
     clear: () => db.clear('page'),

@@ -70,8 +70,9 @@ export class Device {
   /** Reads everything that an earlier run or another tab has stored. */
   reload(): Promise<void> {
     return this.inTurn(async () => {
-      await Promise.all([this.copy.readLog(), this.queue.load(), this.clock.load()]);
-      this.rebuild();
+      const before = this.copy.head;
+      const [queueChanged] = await Promise.all([this.queue.load(), this.copy.readLog(), this.clock.load()]);
+      if (!this.state || queueChanged || this.copy.head !== before) this.rebuild();
     });
   }
 

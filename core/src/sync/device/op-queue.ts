@@ -20,8 +20,13 @@ export class OpQueue {
 
   constructor(private readonly storage: KeyedTexts) {}
 
-  async load(): Promise<void> {
-    this.entries = (await this.storage.readAll()).map(([, text]) => JSON.parse(text) as QueuedOp).sort(inOrderMade);
+  /** Gives false if what is stored is what it held already. */
+  async load(): Promise<boolean> {
+    const stored = await this.storage.readAll();
+    const held = new Map(this.entries.map((entry) => [entry.key, JSON.stringify(entry)]));
+    if (stored.length === held.size && stored.every(([key, text]) => held.get(key) === text)) return false;
+    this.entries = stored.map(([, text]) => JSON.parse(text) as QueuedOp).sort(inOrderMade);
+    return true;
   }
 
   async save(edit: QueueEdit): Promise<void> {

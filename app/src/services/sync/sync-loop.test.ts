@@ -1,0 +1,56 @@
+import { TransportError } from '@fmm/core';
+import { SyncLoop } from './sync-loop';
+
+let mockNetworkChanged;
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: (listener) => {
+    mockNetworkChanged = listener;
+    return { remove: () => undefined };
+  },
+}));
+
+let loop, failure, triedAt;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: 0 });
+  failure = 'offline';
+  triedAt = [];
+  const sync = async () => {
+    triedAt.push(Date.now() / 1000);
+    throw new TransportError(failure, 'No answer');
+  };
+  loop = new SyncLoop({ sync }, () => undefined);
+  await jest.advanceTimersByTimeAsync(100_000);
+});
+afterEach(() => {
+  loop.stop();
+  jest.useRealTimers();
+});
+
+async function triesInTheNext(seconds) {
+  triedAt = [];
+  await jest.advanceTimersByTimeAsync(seconds * 1000);
+  return triedAt;
+}
+
+test('an offline device tries after 2, 4, 8 and 16 seconds, and then every 30', () => {
+  expect(triedAt).toEqual([0, 2, 6, 14, 30, 60, 90]);
+});
+
+test('when the first request on a new network fails, the next does not wait half a minute', async () => {
+  mockNetworkChanged({ isConnected: true });
+  expect(triedAt.at(-1)).toBe(100);
+  expect(await triesInTheNext(7)).toEqual([102, 106]);
+});
+
+test('time spent offline does not lengthen the wait after the first try that reaches a failing server', async () => {
+  failure = 'failed';
+  expect(await triesInTheNext(27)).toEqual([120, 122, 126]);
+});
+
+test("new changes don't use up the tries of a failing server", async () => {
+  failure = 'failed';
+  await triesInTheNext(21);
+  loop.syncSoon();
+  expect(triedAt).toEqual([120]);
+});
