@@ -17,6 +17,10 @@
       #root { display: flex; }
       /* Two rings, so that one shows on any ground. */
       :focus-visible { outline: 2px solid #023e8a !important; outline-offset: 1px; box-shadow: 0 0 0 5px #bae6fd !important; }
+      [tabindex='-1']:focus-visible { outline: none !important; box-shadow: none !important; }
+      input { text-overflow: ellipsis; }
+      textarea[rows='1']::placeholder { white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
+      select { text-overflow: ellipsis; appearance: none; }
     </style>
   </head>
   <body>

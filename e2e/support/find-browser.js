@@ -5,5 +5,8 @@ import which from 'which';
 /** The path of a Chromium: the CHROMIUM_PATH setting, one on PATH, or Playwright's own. */
 export function findBrowser() {
   const onPath = ['chromium', 'chromium-browser', 'google-chrome'].map((name) => which.sync(name, { nothrow: true }));
-  return [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find((path) => path && existsSync(path));
+  return (
+    [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find((path) => path && existsSync(path)) ??
+    undefined
+  );
 }

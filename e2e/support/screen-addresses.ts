@@ -23,11 +23,11 @@ const KINDS: Record<string, readonly string[]> = { reports: REPORT_KINDS, import
 /** An address for every screen in the app's route tables, by its path. A record's screen needs a record to show. */
 export function screenAddresses(db: Reader): [path: string, address: string][] {
   const tables = readdirSync(ROUTES).map((file) => readFileSync(new URL(file, ROUTES), 'utf8'));
-  return [...tables.join('').matchAll(/path: '([^'*]*)'/g)].flatMap(([, path]): [string, string][] => {
-    const [area] = path.split('/');
-    if (path.includes(':kind')) return KINDS[area].map((kind) => [`/${area}/${kind}`, `/${area}/${kind}`]);
+  return [...tables.join('').matchAll(/path: '([^'*]*)'/g)].flatMap(([, path = '']): [string, string][] => {
+    const [area = ''] = path.split('/');
+    if (path.includes(':kind')) return (KINDS[area] ?? []).map((kind) => [`/${area}/${kind}`, `/${area}/${kind}`]);
     if (!path.includes(':id')) return [[`/${path}`, `/${path}`]];
-    const record = db.all(SHOWS[area]).at(-1);
+    const record = db.all(SHOWS[area] as Entity).at(-1);
     return record ? [[`/${path}`, `/${path.replace(':id', record.id)}`]] : [];
   });
 }

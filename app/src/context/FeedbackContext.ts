@@ -27,3 +27,6 @@ export interface Feedback {
 
 export const FeedbackContext = createContext<Feedback | null>(null);
 export const useFeedback = (): Feedback => useRequired(FeedbackContext);
+
+/** True while a dialog waits for an answer. */
+export const AskingContext = createContext(false);

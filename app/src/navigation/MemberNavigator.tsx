@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } fro
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ComponentType } from 'react';
+import { useCopyReady } from '../hooks/sync/useCopyReady';
 import { useDeviceState } from '../hooks/sync/useDeviceState';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { UnknownScreen } from '../screens/home/UnknownScreen';
@@ -27,7 +28,8 @@ export function MemberNavigator() {
   const role = useDeviceState(
     ({ view }) => view.get('organisation', view.actor.orgId) && view.get('user', view.actor.id)?.role,
   );
-  if (!role) return <FirstSyncScreen />;
+  const ready = useCopyReady();
+  if (!ready || !role) return <FirstSyncScreen />;
   const base = dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer

@@ -93,6 +93,7 @@ export function ChoiceField({ name, options, many, clearable, ...labelled }: Cho
       <ChoiceButton
         label={labelled.label}
         text={text}
+        wrong={!!error}
         onPress={() => setOpen(true)}
         onClear={clearable ? () => choose([]) : undefined}
       />

@@ -42,7 +42,7 @@ export function DetailFrame({
   children,
 }: DetailFrameProps) {
   const styles = useStyles();
-  const { cramped } = useWidthClass();
+  const { cramped, tablet } = useWidthClass();
   const [, top, bottom] = usePalette().gradient;
   return (
     <Screen top={top}>
@@ -74,7 +74,7 @@ export function DetailFrame({
           </Row>
         </LinearGradient>
         <Stack gap="lg" style={[styles.column, styles.body]}>
-          <ButtonRow actions={actions} />
+          <ButtonRow actions={actions} snug={tablet} />
           {children}
         </Stack>
       </ScrollView>

@@ -45,6 +45,9 @@ interface ListFrameProps<Item extends { id: string }> {
   footer?: ReactNode;
 }
 
+// Left alone, the list draws two rows at a time, measuring after each, and in a browser a second screenful as well.
+const FIRST_DRAWING = { drawDistance: 150, overrideProps: { initialDrawBatchSize: 8 } };
+
 export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Item>) {
   const {
     title,
@@ -98,6 +101,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
   );
 
   const select: Tool = { label: 'Select', icon: 'checkbox-outline', onPress: () => selection.set([]) };
+  const addTool: Tool | undefined = add && !selection.ids ? { icon: 'add', ...add, kind: 'primary' } : undefined;
   return (
     <Screen>
       <View style={styles.split}>
@@ -105,34 +109,38 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
           <View style={styles.column}>
             <TopBar
               narrow={!!pane}
-              tools={[!!selectionActions && items.length > 0 && !selection.ids && select, ...tools]}
+              tools={[!!selectionActions && items.length > 0 && !selection.ids && select, ...tools, desktop && addTool]}
             />
           </View>
-          <TableRows value={desktop && !pane}>
-            <FlashList
-              data={items}
-              renderItem={renderItem}
-              keyExtractor={(item) => item.id}
-              ListHeaderComponent={header}
-              ListEmptyComponent={<NoItems empty={props.empty} onClearFilters={props.onClearFilters} />}
-              ListFooterComponent={<View style={[styles.column, styles.end]}>{props.footer}</View>}
-              onEndReached={props.onEndReached}
-              keyboardShouldPersistTaps="handled"
-              maintainVisibleContentPosition={{ disabled: true }}
-            />
-          </TableRows>
-          {selection.ids && selectionActions && (
-            <SelectionBar
-              selection={selection}
-              items={items}
-              actions={(ids) => selectionActions(ids, () => selection.set(null))}
-            />
-          )}
-          {add && !selection.ids && (
-            <Tap aria-label={add.label} onPress={add.onPress} style={styles.add}>
-              <Icon name={add.icon ?? 'add'} size={30} tone="onSolid" />
+          {/* What acts on the list comes before it for the keyboard, which would never get past thousands of rows. */}
+          {!desktop && addTool && (
+            <Tap aria-label={addTool.label} onPress={addTool.onPress} style={styles.add}>
+              <Icon name={addTool.icon} size={30} tone="onSolid" />
             </Tap>
           )}
+          <View style={[styles.fill, styles.lastOnTop]}>
+            {selection.ids && selectionActions && (
+              <SelectionBar
+                selection={selection}
+                items={items}
+                actions={(ids) => selectionActions(ids, () => selection.set(null))}
+              />
+            )}
+            <TableRows value={desktop && !pane}>
+              <FlashList
+                data={items}
+                {...FIRST_DRAWING}
+                renderItem={renderItem}
+                keyExtractor={(item) => item.id}
+                ListHeaderComponent={header}
+                ListEmptyComponent={<NoItems empty={props.empty} onClearFilters={props.onClearFilters} />}
+                ListFooterComponent={<View style={[styles.column, styles.end]}>{props.footer}</View>}
+                onEndReached={props.onEndReached}
+                keyboardShouldPersistTaps="handled"
+                maintainVisibleContentPosition={{ disabled: true }}
+              />
+            </TableRows>
+          </View>
         </View>
         {!!pane && (
           <View style={styles.fill}>
@@ -161,6 +169,7 @@ function NoItems({ empty, onClearFilters }: Pick<ListFrameProps<never>, 'empty' 
 const useStyles = themedStyles(({ border, tones, raisedShadow }) => ({
   split: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1, minWidth: 0 },
+  lastOnTop: { flexDirection: 'column-reverse' },
   besidePane: { width: '40%', maxWidth: 560, borderRightWidth: 1, borderColor: border },
   column: { ...centred(widths.page), paddingHorizontal: space.gutter },
   header: { paddingBottom: space.lg },
@@ -170,6 +179,7 @@ const useStyles = themedStyles(({ border, tones, raisedShadow }) => ({
   end: { paddingBottom: 104 },
   add: {
     position: 'absolute',
+    zIndex: 1,
     right: space.gutter,
     bottom: space.xl,
     width: 64,

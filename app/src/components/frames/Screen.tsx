@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeepFocus } from '../../hooks/useKeepFocus';
 import { usePalette } from '../../theme';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ClosePane } from './TopBar';
@@ -19,13 +20,20 @@ export function Screen({ children, top, bottom }: ScreenProps) {
   const { page, dark } = usePalette();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
-  if (useContext(ClosePane)) return <View style={{ flex: 1, backgroundColor: page }}>{children}</View>;
+  const content = useKeepFocus(focused);
+  if (useContext(ClosePane))
+    return (
+      <View ref={content} style={{ flex: 1, backgroundColor: page }}>
+        {children}
+      </View>
+    );
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: bottom ?? page }}>
       {focused && <StatusBar style={top || dark ? 'light' : 'dark'} />}
       <View style={{ height: insets.top, backgroundColor: top }} />
       {focused && <SyncBanner />}
       <View
+        ref={content}
         role="main"
         style={{ flex: 1, marginLeft: insets.left, marginRight: insets.right, marginBottom: insets.bottom }}
       >

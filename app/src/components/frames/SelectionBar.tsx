@@ -17,8 +17,8 @@ export function SelectionBar({ selection, items, actions }: SelectionBarProps) {
   return (
     <Footer width={widths.page}>
       <Stack gap="xs">
-        <Row gap="xs">
-          <Text variant="strong" aria-live="polite" style={{ flex: 1 }}>
+        <Row wrap gap="xs">
+          <Text variant="strong" aria-live="polite" style={{ flexGrow: 1 }}>
             {ids.length.toLocaleString()} selected
           </Text>
           <Button

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNav } from '../../hooks/useNav';
-import { space, useWidthClass } from '../../theme';
+import { space, TARGET, useWidthClass } from '../../theme';
 import type { Action, IconName, Optional } from '../../types/look';
 import { present } from '../../utils/lists';
 import { Button, IconButton } from '../ui/Button';
@@ -45,7 +45,7 @@ export function TopBar({ tools, onGradient, narrow }: TopBarProps) {
       <Row wrap gap={onGradient ? 'sm' : 'xs'} style={{ flexShrink: 1, justifyContent: 'flex-end' }}>
         {present(tools).map((tool) =>
           labelled ? (
-            <Button key={tool.label} kind="quiet" {...tool} />
+            <Button key={tool.label} kind="quiet" {...tool} style={tool.kind === 'primary' && styles.primary} />
           ) : (
             <IconButton key={tool.label} {...tool} onGradient={onGradient} />
           ),
@@ -54,3 +54,5 @@ export function TopBar({ tools, onGradient, narrow }: TopBarProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ primary: { minHeight: TARGET, marginHorizontal: 10 } });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, space, themedStyles, usePalette } from '../../theme';
+import { radius, space, themedStyles, usePalette, useWidthClass } from '../../theme';
 import type { HomeRow } from '../../types/home';
 import { Button } from '../ui/Button';
 import { Icon, IconCircle } from '../ui/Icon';
@@ -8,10 +8,11 @@ import { Text } from '../ui/Text';
 
 export function ActionRow({ label, detail, icon, tone, onPress, action }: HomeRow) {
   const styles = useStyles();
+  const { cramped } = useWidthClass();
   return (
-    <View style={[styles.row, { borderLeftColor: usePalette().tones[tone].accent }]}>
-      <Tap onPress={onPress} style={styles.link}>
-        <Icon name={icon} tone={tone} size={24} />
+    <View style={[styles.row, !cramped && styles.oneLine, { borderLeftColor: usePalette().tones[tone].accent }]}>
+      <Tap onPress={onPress} style={[styles.link, !cramped && styles.words]}>
+        {!cramped && <Icon name={icon} tone={tone} size={24} />}
         <View style={styles.words}>
           <Text variant="strong">{label}</Text>
           <Text variant="small" tone="secondary">
@@ -20,7 +21,7 @@ export function ActionRow({ label, detail, icon, tone, onPress, action }: HomeRo
         </View>
         {!action && <Icon name="chevron-forward" />}
       </Tap>
-      {action && <Button {...action} style={styles.action} />}
+      {action && <Button {...action} style={cramped ? styles.actionBelow : styles.action} />}
     </View>
   );
 }
@@ -43,13 +44,13 @@ export function Tile({ label, detail, icon, tone, onPress }: Omit<HomeRow, 'acti
 const useStyles = themedStyles(({ card, raisedShadow }) => ({
   row: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     borderRadius: radius.control,
     borderLeftWidth: 5,
     backgroundColor: card,
   },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  oneLine: { flexDirection: 'row', alignItems: 'center' },
+  actionBelow: { margin: space.md, marginTop: 0 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   action: { marginRight: space.md },
   words: { flex: 1, minWidth: 0 },
   tile: {

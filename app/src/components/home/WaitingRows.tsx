@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { radius, TARGET, themedStyles, useWidthClass } from '../../theme';
+import { radius, space, TARGET, themedStyles, useWidthClass } from '../../theme';
 import type { HomeRow } from '../../types/home';
 import { Grid } from '../ui/Grid';
 import { Icon } from '../ui/Icon';
@@ -25,7 +25,7 @@ export function WaitingRows({ rows }: { rows: readonly HomeRow[] }) {
       </Grid>
       {folded && (
         <Tap onPress={() => setUnfolded(true)} style={styles.more}>
-          <Text variant="label" tone="onSolid">
+          <Text variant="label" tone="onSolid" centred style={styles.words}>
             {rows.length - room} more waiting for you
           </Text>
           <Icon name="chevron-down" size={16} tone="onSolid" />
@@ -36,7 +36,9 @@ export function WaitingRows({ rows }: { rows: readonly HomeRow[] }) {
 }
 
 const useStyles = themedStyles(({ smoke }) => ({
+  words: { flexShrink: 1 },
   more: {
+    padding: space.sm,
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
-import { useContext, useState } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { FeedbackContext } from '../../context/FeedbackContext';
+import { useContext, useState, type ReactNode } from 'react';
+import { ActivityIndicator, Platform, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { AskingContext, FeedbackContext } from '../../context/FeedbackContext';
 import { radius, space, TARGET, themedStyles, usePalette } from '../../theme';
 import type { Action, IconName, Optional } from '../../types/look';
 import { messageOf } from '../../utils/errors';
@@ -32,11 +32,18 @@ function usePress(onPress: () => unknown): [working: boolean, press: () => void]
   return [working, press];
 }
 
+/** A spinner, unless what the button waits for is the person's answer to its question. */
+function Working({ tone, children }: { tone: (typeof TEXT_TONES)[keyof typeof TEXT_TONES]; children: ReactNode }) {
+  const { onSolid, tones } = usePalette();
+  if (useContext(AskingContext)) return children;
+  return <ActivityIndicator aria-label="Working" color={tone === 'onSolid' ? onSolid : tones[tone].text} />;
+}
+
 export function Button({ label, icon, onPress, kind = 'secondary', busy, disabled, style }: ButtonProps) {
   const styles = useStyles();
-  const palette = usePalette();
   const [working, press] = usePress(onPress);
   const tone = TEXT_TONES[kind];
+  const picture = icon && <Icon name={icon} tone={tone} />;
   return (
     <Tap
       aria-label={label}
@@ -45,14 +52,7 @@ export function Button({ label, icon, onPress, kind = 'secondary', busy, disable
       onPress={press}
       style={[styles.button, styles[kind], style]}
     >
-      {busy || working ? (
-        <ActivityIndicator
-          aria-label="Working"
-          color={tone === 'onSolid' ? palette.onSolid : palette.tones[tone].text}
-        />
-      ) : (
-        icon && <Icon name={icon} tone={tone} />
-      )}
+      {busy || working ? <Working tone={tone}>{picture}</Working> : picture}
       <Text variant="button" tone={tone} centred style={styles.label}>
         {label}
       </Text>
@@ -60,14 +60,21 @@ export function Button({ label, icon, onPress, kind = 'secondary', busy, disable
   );
 }
 
+interface ButtonRowProps {
+  actions: Optional<Action>;
+  /** Each is as wide as its label, where filling the row would make it a bar. */
+  snug?: boolean;
+}
+
 /** Buttons side by side, wrapping where they don't fit. */
-export function ButtonRow({ actions }: { actions: Optional<Action> }) {
+export function ButtonRow({ actions, snug }: ButtonRowProps) {
+  const styles = useStyles();
   const shown = present(actions);
   if (shown.length === 0) return null;
   return (
     <Row wrap gap="sm">
       {shown.map((action) => (
-        <Button key={action.label} {...action} style={{ flexGrow: 1, maxWidth: '100%' }} />
+        <Button key={action.label} {...action} style={snug ? styles.snug : styles.filling} />
       ))}
     </Row>
   );
@@ -77,15 +84,26 @@ interface IconButtonProps {
   label: string;
   icon: IconName;
   onPress: () => unknown;
+  kind?: Action['kind'];
   onGradient?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, onGradient }: IconButtonProps) {
+export function IconButton({ label, icon, onPress, kind, onGradient }: IconButtonProps) {
   const styles = useStyles();
   const [, press] = usePress(onPress);
+  const primary = kind === 'primary';
+  // With a mouse, pointing at the icon names it.
+  const tooltip = (view: View | null) => {
+    if (Platform.OS === 'web') (view as HTMLElement | null)?.setAttribute('title', label);
+  };
   return (
-    <Tap aria-label={label} onPress={press} style={[styles.round, onGradient && styles.onGradient]}>
-      <Icon name={icon} size={22} tone={onGradient ? 'onSolid' : 'grey'} />
+    <Tap
+      ref={tooltip}
+      aria-label={label}
+      onPress={press}
+      style={[styles.round, primary && styles.primary, onGradient && styles.onGradient]}
+    >
+      <Icon name={icon} size={22} tone={onGradient || primary ? 'onSolid' : 'grey'} />
     </Tap>
   );
 }
@@ -103,6 +121,8 @@ const useStyles = themedStyles(({ tones, card, inputBorder, smoke }) => ({
     justifyContent: 'center',
     gap: space.sm,
   },
+  filling: { flexGrow: 1, maxWidth: '100%' },
+  snug: { minWidth: 140, maxWidth: '100%' },
   label: { flexShrink: 1 },
   primary: { backgroundColor: tones.blue.solid },
   secondary: { backgroundColor: card, borderColor: inputBorder },

@@ -2,7 +2,7 @@ import { space, themedStyles } from '../../theme';
 import type { IconName } from '../../types/look';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { inputLook } from './Input';
+import { inputLook, wrongLook } from './Input';
 import { Row } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -12,16 +12,21 @@ interface ChoiceButtonProps {
   /** What is chosen, if anything. */
   text: string | null | undefined;
   icon?: IconName;
+  wrong?: boolean;
   onPress: () => void;
   onClear?: () => void;
 }
 
 /** Looks like an input, and opens a sheet or a picker. */
-export function ChoiceButton({ label, text, icon = 'chevron-down', onPress, onClear }: ChoiceButtonProps) {
+export function ChoiceButton({ label, text, icon = 'chevron-down', wrong, onPress, onClear }: ChoiceButtonProps) {
   const styles = useStyles();
   return (
     <Row gap="xs">
-      <Tap aria-label={`${label}: ${text || 'Choose…'}`} onPress={onPress} style={styles.button}>
+      <Tap
+        aria-label={`${label}: ${text || 'Choose…'}`}
+        onPress={onPress}
+        style={[styles.button, wrong && styles.wrong]}
+      >
         <Text variant="input" tone={text ? undefined : 'secondary'} style={styles.text}>
           {text || 'Choose…'}
         </Text>
@@ -34,5 +39,6 @@ export function ChoiceButton({ label, text, icon = 'chevron-down', onPress, onCl
 
 const useStyles = themedStyles((palette) => ({
   button: { ...inputLook(palette), flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrong: wrongLook(palette),
   text: { flex: 1, paddingVertical: space.sm },
 }));

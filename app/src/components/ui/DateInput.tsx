@@ -39,6 +39,7 @@ export function DateInput({ value, onChange, ...labelled }: DateInputProps) {
         label={labelled.label}
         text={value && shortDate(value)}
         icon="calendar-outline"
+        wrong={!!labelled.error}
         onPress={show}
         onClear={() => onChange(null)}
       />

@@ -2,7 +2,7 @@ import { isCalendarDate } from '@fmm/core';
 import { useState } from 'react';
 import { usePalette } from '../../theme';
 import type { DateInputProps } from './DateInput';
-import { inputLook, Labelled } from './Input';
+import { inputLook, Labelled, wrongLook } from './Input';
 
 export function DateInput({ value, onChange, ...labelled }: DateInputProps) {
   const palette = usePalette();
@@ -26,6 +26,7 @@ export function DateInput({ value, onChange, ...labelled }: DateInputProps) {
         onBlur={() => setHalfTyped(null)}
         style={{
           ...look,
+          ...(labelled.error && wrongLook(palette)),
           paddingInline: paddingHorizontal,
           borderStyle: 'solid',
           boxSizing: 'border-box',

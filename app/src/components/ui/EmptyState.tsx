@@ -26,13 +26,14 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       <Text tone="secondary" centred>
         {message}
       </Text>
-      {action && <Button kind="primary" {...action} />}
+      {action && <Button kind="primary" {...action} style={styles.action} />}
     </Stack>
   );
 }
 
 const useStyles = themedStyles(({ tones }) => ({
-  empty: { ...centred(420), alignItems: 'center', padding: space.xl },
+  empty: { ...centred(420), alignItems: 'center', paddingVertical: space.xl, paddingHorizontal: space.gutter },
+  action: { marginTop: space.sm, maxWidth: '100%' },
   circle: {
     width: 120,
     height: 120,

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { FeedbackContext, type Feedback, type Question } from '../../context/FeedbackContext';
+import { AskingContext, FeedbackContext, type Feedback, type Question } from '../../context/FeedbackContext';
 import { Dialog } from './Dialog';
 import { Toast, type ToastContent } from './Toast';
 
@@ -22,7 +22,7 @@ export function FeedbackHost({ children }: { children: ReactNode }) {
   };
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <AskingContext value={!!dialog}>{children}</AskingContext>
       {toast && <Toast content={toast} onGone={hideToast} />}
       {dialog && <Dialog key={dialog.question.title} question={dialog.question} onAnswer={close} />}
     </FeedbackContext>

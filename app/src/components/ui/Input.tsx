@@ -17,6 +17,8 @@ export const inputLook = ({ input, inputBorder, text }: Palette) => ({
   fontSize: typeScale.input.fontSize,
 });
 
+export const wrongLook = ({ tones }: Palette) => ({ borderColor: tones.red.accent });
+
 export interface LabelledProps {
   label: string;
   hint?: string;
@@ -82,7 +84,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps) 
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[styles.input, styles.searchInput]}
+        style={[styles.input, styles.searchInput, value !== '' && styles.clearable]}
       />
       <View style={styles.lens}>
         <Icon name="search" />
@@ -100,15 +102,15 @@ const useStyles = themedStyles((palette) => ({
   input: inputLook(palette),
   tall: { minHeight: 96 },
   multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
-  wrong: { borderColor: palette.tones.red.accent },
+  wrong: wrongLook(palette),
   search: { justifyContent: 'center' },
   searchInput: {
     minHeight: 52,
     paddingLeft: 44,
-    paddingRight: 48,
     borderRadius: radius.card,
     backgroundColor: palette.card,
   },
+  clearable: { paddingRight: 48 },
   lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: space.xs },
 }));

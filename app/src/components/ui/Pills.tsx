@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { radius, space, TARGET, themedStyles, useWidthClass } from '../../theme';
+import { radius, space, TARGET, themedStyles } from '../../theme';
 import type { IconName, Option } from '../../types/look';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -23,12 +23,7 @@ export function Pill({ label, count, selected, icon, onPress }: PillProps) {
       onPress={onPress}
       style={[styles.pill, selected && styles.selected]}
     >
-      <Text
-        variant="label"
-        tone={selected ? 'onSolid' : undefined}
-        numberOfLines={useWidthClass().cramped ? undefined : 1}
-        style={styles.label}
-      >
+      <Text variant="label" tone={selected ? 'onSolid' : undefined} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       {count !== undefined && (

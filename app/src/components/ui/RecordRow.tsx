@@ -47,7 +47,7 @@ export function RecordRow({
   const styles = useStyles();
   const asTable = useContext(TableRows);
   const { cramped } = useWidthClass();
-  const lines = asTable ? 1 : cramped ? undefined : 2;
+  const lines = asTable ? 1 : 2;
   const marks = (
     <Row wrap gap="xs" style={asTable && styles.badgeColumn}>
       {pending && <PendingBadge />}
@@ -75,7 +75,13 @@ export function RecordRow({
       </View>
       {asTable &&
         facts.map((fact, column) => (
-          <Text key={column} variant="cell" tone="secondary" numberOfLines={2} style={styles.fact}>
+          <Text
+            key={column}
+            variant="cell"
+            tone="secondary"
+            numberOfLines={2}
+            style={facts.length === 1 ? styles.words : styles.fact}
+          >
             {fact || ''}
           </Text>
         ))}

@@ -1,6 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
-import { themedStyles, typeScale, usePalette } from '../../theme';
+import { Platform, View } from 'react-native';
+import { space, themedStyles, typeScale, usePalette } from '../../theme';
 import type { Option } from '../../types/look';
+import { Icon } from './Icon';
 import { inputLook, Labelled, type LabelledProps } from './Input';
 
 export interface SelectProps<Value extends string> extends LabelledProps {
@@ -15,23 +17,32 @@ export function Select<Value extends string>({ options, value, onChange, ...labe
   const { secondary } = usePalette();
   return (
     <Labelled {...labelled}>
-      <Picker
-        aria-label={labelled.label}
-        selectedValue={value}
-        onValueChange={(next) => onChange(next)}
-        dropdownIconColor={secondary}
-        style={styles.picker}
-        itemStyle={styles.wheel}
-      >
-        {options.map((option) => (
-          <Picker.Item key={option.value} value={option.value} label={option.label} />
-        ))}
-      </Picker>
+      <View style={styles.place}>
+        <Picker
+          aria-label={labelled.label}
+          selectedValue={value}
+          onValueChange={(next) => onChange(next)}
+          dropdownIconColor={secondary}
+          style={styles.picker}
+          itemStyle={styles.wheel}
+        >
+          {options.map((option) => (
+            <Picker.Item key={option.value} value={option.value} label={option.label} />
+          ))}
+        </Picker>
+        {Platform.OS === 'web' && (
+          <View style={styles.arrow}>
+            <Icon name="chevron-down" />
+          </View>
+        )}
+      </View>
     </Labelled>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  picker: { ...inputLook(palette), width: '100%' },
+  place: { justifyContent: 'center' },
+  picker: { ...inputLook(palette), width: '100%', ...Platform.select({ web: { paddingRight: 40 } }) },
+  arrow: { position: 'absolute', right: space.md, pointerEvents: 'none' },
   wheel: { height: 120, fontSize: typeScale.input.fontSize, color: palette.text },
 }));

@@ -1,13 +1,16 @@
 import {
   Platform,
   Pressable,
+  StyleSheet,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
-export interface TapProps extends Omit<PressableProps, 'style'> {
+interface TapProps extends Omit<PressableProps, 'style'> {
+  ref?: (view: View | null) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,7 +29,9 @@ export function Tap({ style, disabled, ...props }: TapProps) {
       disabled={disabled}
       {...(ticked && { onKeyDown })}
       {...props}
-      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.55 }]}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );
 }
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.55 } });

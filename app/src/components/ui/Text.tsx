@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { mostGrowth, typeScale, useInks, type Ink, type TextVariant } from '../../theme';
+import { mostGrowth, typeScale, useInks, useWidthClass, type Ink, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -7,9 +7,15 @@ interface TextProps extends NativeTextProps {
   centred?: boolean;
 }
 
+/** Large text on a phone would lose most of its words to a limit on lines. */
+function ShortenedText({ numberOfLines, ...props }: NativeTextProps) {
+  return <NativeText {...props} numberOfLines={useWidthClass().cramped ? undefined : numberOfLines} />;
+}
+
 export function Text({ variant = 'body', tone = 'plain', centred, style, ...props }: TextProps) {
+  const Words = props.numberOfLines ? ShortenedText : NativeText;
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={mostGrowth(variant)}
       {...props}
       style={[styles[variant], useInks()[tone], centred && styles.centred, style]}

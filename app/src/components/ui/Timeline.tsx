@@ -5,6 +5,7 @@ import type { Action, IconName } from '../../types/look';
 import { PendingBadge } from './Badge';
 import { Button } from './Button';
 import { IconCircle } from './Icon';
+import { ShowMore } from './ShortList';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -47,7 +48,7 @@ export function Timeline({ entries, empty }: { entries: readonly TimelineEntry[]
           </Row>
         ))}
       </View>
-      {entries.length > shown && <Button kind="quiet" label="Show more" onPress={() => setShown(shown * 3)} />}
+      <ShowMore left={entries.length - shown} onPress={() => setShown(shown * 3)} />
     </View>
   );
 }

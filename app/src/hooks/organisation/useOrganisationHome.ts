@@ -1,48 +1,11 @@
-import { counted, DAY_MS, openUnits } from '@fmm/core';
+import { counted, openUnits } from '@fmm/core';
 import type { HomePart } from '../../types/home';
-import { useSyncStatus } from '../sync/useSyncStatus';
 import { useNav } from '../useNav';
-import { useOrganisation, useRecords } from '../useRecords';
-import { useNow } from '../work-orders/useNow';
-
-/** After this, an organisation that has skipped a first step is taken to do without it. */
-const FIRST_STEPS_MS = 30 * DAY_MS;
-
-function useFirstSteps(): HomePart['rows'] {
-  const nav = useNav();
-  const db = useRecords();
-  const { complete } = useSyncStatus();
-  const age = Date.parse(useNow()) - Date.parse(useOrganisation().createdAt);
-  if (!complete || age > FIRST_STEPS_MS) return [];
-  return [
-    db.all('asset').length === 0 && {
-      label: 'Import your assets',
-      detail: 'From the spreadsheet that you have',
-      icon: 'cloud-upload',
-      tone: 'blue',
-      onPress: () => nav.navigate('Import', { kind: 'assets' }),
-    },
-    db.all('user').length === 1 && {
-      label: 'Invite your team',
-      detail: 'Give each a role and units',
-      icon: 'person-add',
-      tone: 'violet',
-      onPress: () => nav.navigate('UserForm'),
-    },
-    db.all('preventivePlan').length === 0 && {
-      label: 'Make your first plan',
-      detail: 'So that services open by themselves',
-      icon: 'calendar',
-      tone: 'green',
-      onPress: () => nav.navigate('Plans'),
-    },
-  ];
-}
+import { useRecords } from '../useRecords';
 
 export function useOrganisationHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
-  const firstSteps = useFirstSteps() ?? [];
   const settings = {
     label: 'Settings',
     detail: 'Theme, sync and support',
@@ -57,7 +20,6 @@ export function useOrganisationHome(): HomePart {
   const messages = db.all('supportMessage').filter((message) => !message.handledAt).length;
   return {
     rows: [
-      ...firstSteps,
       leaver && {
         label: 'Account deletion requested',
         detail: others.length > 0 ? `${leaver.displayName} and ${others.length} more` : leaver.displayName,

@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, View } from 'react-native';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { Screen } from '../../components/frames/Screen';
+import { FirstSteps } from '../../components/home/FirstSteps';
 import { Tile } from '../../components/home/HomeLinks';
 import { WaitingRows } from '../../components/home/WaitingRows';
 import { IconButton } from '../../components/ui/Button';
@@ -60,6 +61,7 @@ export function HomeScreen() {
                 {ROLE_NAMES[role]} · {organisation.name}
               </Text>
             </View>
+            <FirstSteps />
             {counts.length > 0 && (
               <Grid columns={Math.min(desktop ? 6 : 3, counts.length)}>
                 {counts.map((count) => (

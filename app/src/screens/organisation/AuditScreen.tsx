@@ -12,9 +12,10 @@ import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { DateInput } from '../../components/ui/DateInput';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
+import { Grid } from '../../components/ui/Grid';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { Pill, PillBar } from '../../components/ui/Pills';
-import { Row, Stack } from '../../components/ui/Stack';
+import { Stack } from '../../components/ui/Stack';
 import { useAuditLog } from '../../hooks/organisation/useAuditLog';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -86,17 +87,18 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
                 onChange={(entity) => nav.setParams({ entity })}
               />
             </PillBar>
-            <Row style={{ maxWidth: 480 }}>
-              {(['from', 'to'] as const).map((end) => (
-                <Stack key={end} grow>
+            <Stack style={{ maxWidth: 480 }}>
+              <Grid columns={2}>
+                {(['from', 'to'] as const).map((end) => (
                   <DateInput
+                    key={end}
                     label={end === 'from' ? 'From' : 'To'}
                     value={filter[end] ?? null}
                     onChange={(date) => nav.setParams({ [end]: date ?? undefined })}
                   />
-                </Stack>
-              ))}
-            </Row>
+                ))}
+              </Grid>
+            </Stack>
           </>
         }
         onClearFilters={!!items && (() => nav.setParams(NO_FILTER))}

@@ -1,4 +1,4 @@
-import { byName, commands, textSearch, unitHoldings, type Payload, type Unit } from '@fmm/core';
+import { byName, commands, openUnits, textSearch, unitHoldings, type Unit } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -6,10 +6,11 @@ import { ListFrame } from '../../components/frames/ListFrame';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { useChanges } from '../../hooks/useChanges';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useRecords } from '../../hooks/useRecords';
-import { changedFields, formValues } from '../../utils/form-values';
-import { newId } from '../../utils/new-id';
+import { formValues } from '../../utils/form-values';
 
+const FIELDS = ['name', 'address'] as const;
 const searchUnits = textSearch<Unit>((unit) => [unit.name, unit.address]);
 
 function ArchiveButton({ unit: { id, archivedAt }, onDone }: { unit: Unit; onDone: () => void }) {
@@ -33,19 +34,13 @@ function ArchiveButton({ unit: { id, archivedAt }, onDone }: { unit: Unit; onDon
 
 function UnitSheet({ unit, onClose }: { unit: Unit | undefined; onClose: () => void }) {
   const { save } = useChanges();
-  const initial = formValues(['name', 'address'], unit ?? {});
+  const { initial, intentFor } = useRecordForm('unit', unit?.id, (stored) => formValues(FIELDS, stored ?? {}));
   return (
     <FormSheet
       title={unit ? 'Edit unit' : 'New unit'}
       initial={initial}
       schema={commands['unit create'].payload}
-      onSave={(values) =>
-        save(
-          unit
-            ? ['unit update', unit.id, changedFields(initial, values) as Payload<'unit update'>]
-            : ['unit create', newId(), values as Payload<'unit create'>],
-        )
-      }
+      onSave={(values) => save(intentFor(values))}
       onClose={onClose}
     >
       <TextField name="name" label="Name" />
@@ -70,6 +65,7 @@ export function UnitListScreen() {
       <ListFrame
         title="Units"
         subtitle="Your buildings, sites and departments"
+        count={{ count: openUnits(db).length, label: 'Open', icon: 'business', tone: 'green' }}
         search={{ placeholder: 'Search name or address', value: query, onChange: setQuery }}
         onClearFilters={() => setQuery('')}
         items={searchUnits(units, query)}

@@ -36,6 +36,12 @@ export function UserListScreen() {
     <ListFrame
       title="Users and roles"
       subtitle="Who may do what, and where"
+      count={{
+        count: users.filter((user) => standingOf(user, now) === 'active').length,
+        label: 'With access',
+        icon: 'people',
+        tone: 'violet',
+      }}
       search={{ placeholder: 'Search name, e-mail or role', value: query, onChange: setQuery }}
       filters={
         <PillBar>

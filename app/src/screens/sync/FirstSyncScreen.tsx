@@ -1,12 +1,15 @@
 import { WelcomeFrame } from '../../components/frames/WelcomeFrame';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
-import { Loading } from '../../components/ui/Loading';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Text } from '../../components/ui/Text';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
+import { useDeviceState } from '../../hooks/sync/useDeviceState';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 
 export function FirstSyncScreen() {
   const { offline, problem, syncNow } = useSyncStatus();
+  const progress = useDeviceState((state) => state.progress);
   const signOut = useSignOut();
   return (
     <WelcomeFrame title="Getting ready" subtitle="Your records are copied to this device, so that it works offline.">
@@ -17,7 +20,12 @@ export function FirstSyncScreen() {
           <Button kind="quiet" label="Sign out" onPress={signOut} />
         </>
       ) : (
-        <Loading message="Fetching your records…" />
+        <>
+          <ProgressBar label="Fetching your records" fraction={progress} />
+          <Text tone="secondary" centred>
+            Fetching your records…
+          </Text>
+        </>
       )}
     </WelcomeFrame>
   );

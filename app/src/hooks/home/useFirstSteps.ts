@@ -1,0 +1,47 @@
+import { DAY_MS } from '@fmm/core';
+import type { HomeRow } from '../../types/home';
+import { useDeviceState } from '../sync/useDeviceState';
+import { useNav } from '../useNav';
+import { useOrganisation, useRecords } from '../useRecords';
+import { useNow } from '../work-orders/useNow';
+
+/** After this, an organisation that has skipped a first step is taken to do without it. */
+const FIRST_STEPS_MS = 30 * DAY_MS;
+
+export type FirstStep = Omit<HomeRow, 'action'> & { done: boolean };
+
+/** What a new organisation's administrator does first. Empty once all of it is done. */
+export function useFirstSteps(): FirstStep[] {
+  const nav = useNav();
+  const db = useRecords();
+  const complete = useDeviceState((state) => state.complete);
+  const age = Date.parse(useNow()) - Date.parse(useOrganisation().createdAt);
+  if (db.actor.role !== 'admin' || !complete || age > FIRST_STEPS_MS) return [];
+  const steps: FirstStep[] = [
+    {
+      label: 'Import your assets',
+      detail: 'From the spreadsheet that you have',
+      icon: 'cloud-upload',
+      tone: 'blue',
+      done: db.all('asset').length > 0,
+      onPress: () => nav.navigate('Import', { kind: 'assets' }),
+    },
+    {
+      label: 'Invite your team',
+      detail: 'Give each a role and units',
+      icon: 'person-add',
+      tone: 'violet',
+      done: db.all('user').length > 1,
+      onPress: () => nav.navigate('UserForm'),
+    },
+    {
+      label: 'Make your first plan',
+      detail: 'So that services open by themselves',
+      icon: 'calendar',
+      tone: 'amber',
+      done: db.all('preventivePlan').length > 0,
+      onPress: () => nav.navigate('Plans'),
+    },
+  ];
+  return steps.every(({ done }) => done) ? [] : steps;
+}
