@@ -1,9 +1,9 @@
-import { build } from 'esbuild';
+import { build, stop } from 'esbuild';
 import { join } from 'node:path';
 import { root } from './steps.js';
 
-export const buildServer = () =>
-  build({
+export async function buildServer() {
+  await build({
     entryPoints: {
       cli: join(root, 'server/src/cli/main.ts'),
       'reading-process': join(root, 'server/src/spreadsheets/reading-process.ts'),
@@ -20,3 +20,6 @@ export const buildServer = () =>
     },
     logLevel: 'warning',
   });
+  // `npm start` goes on to serve from this process, and would keep esbuild's own alive.
+  await stop();
+}

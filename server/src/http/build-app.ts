@@ -38,6 +38,14 @@ const serverInfo = (settings: Settings, demoUsers: ServerInfo['demoUsers']): Ser
   demoUsers,
 });
 
+/** Many clients call every body JSON, even the empty one of a route that takes none. */
+function allowEmptyJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parse(request, body, done),
+  );
+}
+
 export async function buildApp(
   services: Services,
   { webRoot, demoUsers, prepare }: AppOptions = {},
@@ -56,6 +64,7 @@ export async function buildApp(
     pluginTimeout: 0,
   }) as unknown as FastifyInstance;
   app.setErrorHandler(replyWithError);
+  allowEmptyJson(app);
   await addSecurityHeaders(app, settings);
   finishRequestsOnClose(app, services);
   prepare?.(app);

@@ -44,13 +44,24 @@ export function refusalFor(error: unknown, log: FastifyBaseLogger, route: string
   return serverFault(error);
 }
 
+/** The framework's own refusals, under codes that don't depend on it. */
+function inOurWords({ statusCode = 400, message }: FastifyError): HttpError {
+  if (statusCode === 413) return new HttpError(413, 'too_big', 'The request is too large. Send less at a time.');
+  if (statusCode === 415)
+    return new HttpError(415, 'wrong_type', 'Send the body as JSON, with "Content-Type: application/json"');
+  return new HttpError(
+    statusCode,
+    statusCode === 404 ? 'not_found' : statusCode === 403 ? 'forbidden' : 'bad_request',
+    message,
+  );
+}
+
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   // An upload that is given up halfway would otherwise block the next request on its connection.
   request.raw.unpipe().resume();
-  const status = error.statusCode ?? 500;
-  if (status < 500) {
-    return reply.code(status).send({ error: { code: error.code ?? 'bad_request', message: error.message } });
-  }
-  const { statusCode, code, message } = refusalFor(error, request.log, request.routeOptions.url);
+  const isCallers = !(error instanceof HttpError) && (error.statusCode ?? 500) < 500;
+  const { statusCode, code, message } = isCallers
+    ? inOurWords(error)
+    : refusalFor(error, request.log, request.routeOptions.url);
   return reply.code(statusCode).send({ error: { code, message } });
 }

@@ -123,3 +123,18 @@ test.runIf(which.sync('openssl', { nothrow: true }))('with a certificate it serv
   expect(response.statusCode).toBe(200);
   expect(response.headers['strict-transport-security']).toContain('max-age');
 });
+
+test('a body that is not what a route takes is refused under the documented codes, and an empty one passes', async () => {
+  const server = await startStandIn();
+  onTestFinished(server.stop);
+  const { admin } = await foundTestTown(server);
+  async function answerTo(path, body, type = 'application/json') {
+    const headers = { authorization: `Bearer ${admin.token}`, 'content-type': type };
+    const response = await fetch(server.url + path, { method: 'POST', headers, body });
+    return `${response.status} ${(await response.json()).error?.code ?? ''}`.trim();
+  }
+  expect(await answerTo('/sync/ops', '{ops')).toBe('400 bad_request');
+  expect(await answerTo('/sync/ops', '')).toBe('400 bad_request');
+  expect(await answerTo('/sync/ops', 'ops=1', 'application/x-www-form-urlencoded')).toBe('415 wrong_type');
+  expect(await answerTo('/auth/logout', '')).toBe('200');
+});

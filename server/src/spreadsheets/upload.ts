@@ -41,7 +41,7 @@ export async function uploadedSheet(request: FastifyRequest): Promise<{ bytes: B
     }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new HttpError(413, 'file_too_large', SHEET_TOO_LARGE);
+      throw new HttpError(413, 'too_big', SHEET_TOO_LARGE);
     }
     throw badRequest('The upload was incomplete. Send one file, and try again.');
   }
