@@ -10,8 +10,7 @@ import { timedId } from '../values/ids';
 import { dateIn, endOfDay } from '../values/zones';
 import { reject } from './refusal';
 
-export const AUDIT_ACTIONS = ['create', 'update', 'delete', 'status', 'move', 'login'] as const;
-export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+export type AuditAction = 'create' | 'update' | 'delete' | 'status' | 'move' | 'login';
 
 export interface AuditNote {
   action?: AuditAction;

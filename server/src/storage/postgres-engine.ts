@@ -5,7 +5,7 @@ import Cursor from 'pg-cursor';
 import { tablesNamed, type Engine } from './engine';
 import { listenForNews, sendNews } from './postgres-news';
 
-export const CONNECTIONS_IN_POOL = 10;
+const CONNECTIONS_IN_POOL = 10;
 const START_LOCK = 0x666d6d;
 
 // Rows must look as they do on SQLite. No count or amount of cents comes near 2^53.

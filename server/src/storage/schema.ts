@@ -11,7 +11,7 @@ export interface CounterRow {
 }
 
 /** A record came into or left the sight of some units. */
-export interface ScopeChangeRow {
+interface ScopeChangeRow {
   orgId: string;
   seq: number;
   entity: string;
@@ -20,7 +20,7 @@ export interface ScopeChangeRow {
   units: string;
 }
 
-export interface AnsweredOpRow {
+interface AnsweredOpRow {
   orgId: string;
   userId: string;
   opId: string;
@@ -28,7 +28,7 @@ export interface AnsweredOpRow {
   answer: string | null;
 }
 
-export interface AuditRow {
+interface AuditRow {
   id?: number;
   orgId: string;
   userId: string;
@@ -51,14 +51,14 @@ export interface AccountRow {
   userId: string | null;
 }
 
-export interface SecretRow {
+interface SecretRow {
   hash: string;
   accountId: string;
   expiresAt: string;
 }
 
 /** The one row about the installation as a whole. */
-export interface InstallationRow {
+interface InstallationRow {
   keyFingerprint: string;
   backupTriedAt: string | null;
   /** Why the last backup failed, in words for an administrator. */
@@ -66,7 +66,7 @@ export interface InstallationRow {
 }
 
 /** A person's private calendar address. Only the hash of its token is kept. */
-export interface CalendarFeedRow {
+interface CalendarFeedRow {
   hash: string;
   orgId: string;
   userId: string;
