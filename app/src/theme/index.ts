@@ -5,6 +5,7 @@ import { forEachTone, light, type Palette, type Tone } from './palettes';
 import { useTextScale } from './text-scale';
 
 export * from './metrics';
+export { useTextScale };
 export * from './type-scale';
 export { forEachTone, type Palette, type Tone } from './palettes';
 
