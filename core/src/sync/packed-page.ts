@@ -2,8 +2,8 @@ import type { AnyRecord, Entity } from '../records/types';
 import type { Page } from './protocol';
 
 /**
- * Many records of one entity, as the JSON text of one list for each field. That is a third smaller than a list
- * of records, twice as quick to parse, and what a database can write by itself.
+ * Many records of one entity, as JSON text: their organisation's id, and a list for each other field. That is much
+ * smaller than a list of records, twice as quick to parse, and what a database can write by itself.
  */
 export interface Block {
   entity: Entity;
@@ -33,21 +33,24 @@ export function blockOf(entity: Entity, records: readonly AnyRecord[]): Block {
   // Records stored by different releases may differ in their fields.
   const fields = new Set<string>();
   for (const record of records) for (const field in record) fields.add(field);
-  const columns = [...fields].map((field) => [field, records.map((record) => record[field])]);
-  return { entity, columns: JSON.stringify(Object.fromEntries(columns)) };
+  const lists = Object.fromEntries([...fields].map((field) => [field, records.map((record) => record[field])]));
+  return { entity, columns: JSON.stringify({ ...lists, orgId: records[0]?.orgId }) };
 }
 
 export function recordsIn(block: Block): AnyRecord[] {
-  const columns = Object.entries(JSON.parse(block.columns) as Record<string, unknown[]>);
-  const blank = Object.fromEntries(columns.map(([field]): [string, unknown] => [field, null]));
-  const records = (columns[0]?.[1] ?? []).map(() => ({ ...blank }));
-  for (const [field, values] of columns) {
+  const { orgId, ...lists } = JSON.parse(block.columns) as Record<string, unknown[]>;
+  const blank = Object.fromEntries([
+    ['orgId', orgId],
+    ...Object.keys(lists).map((field) => [field, null]),
+  ]) as AnyRecord;
+  const records = (lists.id ?? []).map(() => ({ ...blank }));
+  for (const [field, values] of Object.entries(lists)) {
     let value: unknown = null;
     for (let at = 0; at < values.length; at++) {
-      // Equal neighbours share one string, which saves a fifth of the memory.
+      // Equal neighbours share one string, which saves memory.
       if (values[at] !== value) value = values[at];
       if (value !== null) (records[at] as AnyRecord)[field] = value;
     }
   }
-  return records as AnyRecord[];
+  return records;
 }

@@ -87,15 +87,17 @@ export class RecordTables {
   /** The span's records that are not deleted, written out by the database itself. */
   async blockIn(db: Db, orgId: string, entity: Entity, span: Span): Promise<Block | undefined> {
     const { fields, booleans, json } = this.layouts[entity];
+    const listed = fields.filter((field) => field !== 'orgId');
     const kindOf = (field: string): ColumnKind =>
       booleans.includes(field) ? 'boolean' : json.includes(field) ? 'json' : 'plain';
     const [lists] = await this.statements.run(db, `${entity} block`, [orgId, span.after, span.upTo], () =>
       rowsIn(db, orgId, entity, span)
         .where('deletedAt', 'is', null)
-        .select(fields.map((field) => this.engine.jsonList(field, kindOf(field)).as(field))),
+        .select(listed.map((field) => this.engine.jsonList(field, kindOf(field)).as(field))),
     );
     if (!lists?.id || lists.id === '[]') return undefined;
-    return { entity, columns: `{${fields.map((field) => `"${field}":${lists[field]}`).join()}}` };
+    const members = listed.map((field) => `"${field}":${lists[field]}`);
+    return { entity, columns: `{"orgId":${JSON.stringify(orgId)},${members.join()}}` };
   }
 
   /** Inserts records or, given the fields that changed, updates those. */
