@@ -10,7 +10,7 @@ import { compareKeys, textSearch } from '../values/text';
 import { estimatedDay, recentUse, type RecentUse } from './meter-estimate';
 
 export const AGENDA_GROUP_NAMES = { overdue: 'Overdue', today: 'Today', week: 'Next 7 days', later: 'Later' } as const;
-export type AgendaGroup = keyof typeof AGENDA_GROUP_NAMES;
+type AgendaGroup = keyof typeof AGENDA_GROUP_NAMES;
 
 /** Today and the zone that it is in. */
 export interface Viewpoint {

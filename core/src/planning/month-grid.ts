@@ -2,7 +2,7 @@ import { inChunks } from '../values/collections';
 import { addDays, addMonths, daysBetween, monthName, type CalendarDate } from '../values/dates';
 import { mondayOf } from './workload';
 
-export const firstOfMonth = (date: CalendarDate): CalendarDate => `${date.slice(0, 7)}-01`;
+const firstOfMonth = (date: CalendarDate): CalendarDate => `${date.slice(0, 7)}-01`;
 
 export const lastOfMonth = (date: CalendarDate): CalendarDate => addDays(addMonths(firstOfMonth(date), 1), -1);
 

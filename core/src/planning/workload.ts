@@ -4,7 +4,7 @@ import { addDays, weekdayOf, type CalendarDate } from '../values/dates';
 import { counted } from '../values/text';
 import { assigneeName, type Job } from './agenda';
 
-export const FORECAST_WEEKS = 52;
+const FORECAST_WEEKS = 52;
 
 export interface Workload {
   jobs: number;

@@ -1,8 +1,9 @@
+import { applyTemplate } from './apply-template';
 import { createPlan, deletePlan, updatePlan } from './define-plan';
 import { pausePlan, resumePlan } from './pause-plan';
 import { recordPlanWork, unrecordPlanWork } from './paper-work';
 import { catchUpPlan, openPlan, postponePlan, skipPlan } from './steer-plan';
-import { applyTemplate, createTemplate, deleteTemplate, updateTemplate } from './templates';
+import { createTemplate, deleteTemplate, updateTemplate } from './templates';
 
 export { preventiveReactions } from './reactions';
 

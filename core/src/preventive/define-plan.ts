@@ -3,7 +3,7 @@ import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { MANAGERS } from '../organisation/model';
 import { unitName, userName } from '../organisation/names';
-import type { Fields, Reader } from '../records/types';
+import type { Reader } from '../records/types';
 import * as field from '../values/fields';
 import { dateIn } from '../values/zones';
 import { setOrderStatus } from '../work-orders/order-writes';
@@ -12,16 +12,13 @@ import { PLAN_TARGETS, type PreventivePlan } from './model';
 import { openOrderOf, plansOn } from './occurrences';
 import { blankPlan, planFields, planWith, type TypedPlan } from './plan-draft';
 import { dueMeterOf, meterOf, type Machine } from './plan-meter';
-import { foldCoveredOrders, isUntouched, needMachine, reviewMachine, withdrawOrder } from './plan-orders';
+import { isUntouched, needMachine, withdrawOrder } from './plan-orders';
+import { foldCoveredOrders, reviewMachine } from './review';
 import { checkIntervals, coveredInTurn } from './routine';
+import { withoutStamps } from './without-stamps';
 
 export const isMachineDisposed = (db: Reader, machine: Machine): boolean =>
   'assetId' in machine && db.get('asset', machine.assetId)?.status === 'disposed';
-
-function fieldsOfPlan(plan: PreventivePlan): Fields<'preventivePlan'> {
-  const { id, orgId, version, createdAt, createdBy, updatedAt, deletedAt, ...fields } = plan;
-  return fields;
-}
 
 function checkCovers(ctx: Context, plan: PreventivePlan): void {
   for (const small of ctx.needAll('preventivePlan', plan.coversPlanIds)) {
@@ -57,7 +54,7 @@ function checkedPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): Pr
 
 /** Stores a new plan. The caller reviews its machine, once all that may cover it is in place. */
 export function addPlan(ctx: Context, blank: PreventivePlan, typed: TypedPlan): PreventivePlan {
-  return ctx.create('preventivePlan', blank.id, fieldsOfPlan(checkedPlan(ctx, blank, typed)));
+  return ctx.create('preventivePlan', blank.id, withoutStamps(checkedPlan(ctx, blank, typed)));
 }
 
 /** An order that nobody has begun takes over what was edited. Its checklist stays as it was. */
@@ -79,7 +76,7 @@ function passOnToOrder(ctx: Context, before: PreventivePlan, plan: PreventivePla
 }
 
 export function editPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): void {
-  const plan = ctx.update('preventivePlan', before.id, fieldsOfPlan(checkedPlan(ctx, before, typed)));
+  const plan = ctx.update('preventivePlan', before.id, withoutStamps(checkedPlan(ctx, before, typed)));
   passOnToOrder(ctx, before, plan);
   const putOff =
     plan.nextDueAt !== before.nextDueAt || dueMeterOf(plan) !== dueMeterOf(before) || plan.leadDays < before.leadDays;

@@ -1,3 +1,4 @@
+export { spreadDate, templateObstacle } from './apply-template';
 export * from './assignees';
 export * from './model';
 export * from './occurrences';
@@ -11,4 +12,4 @@ export * from './planned-visits';
 export * from './routine';
 export * from './start-work';
 export * from './starters';
-export { MOST_MACHINES_AT_ONCE, plansFromTemplate, spreadDate, templateObstacle } from './templates';
+export { plansFromTemplate } from './templates';

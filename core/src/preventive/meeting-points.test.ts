@@ -166,6 +166,15 @@ describe('a technician who has been offline', () => {
     expect(world.all('comment')).toHaveLength(2);
   });
 
+  test('keeps work that they recorded on a plan that has been deleted, in the history alone', () => {
+    const { world, plan } = changedMeanwhile('deleted');
+    const record = ['preventivePlan record', plan.id, { notes: 'Greased' }];
+    expect(world.refusal(record, world.member('technician', [world.unitB]))).toBe('Plan not found');
+    expect(world.attempt(record, world.member('technician', [world.unitA])).notice).toMatch('had been deleted');
+    expect(world.all('maintenanceRecord')).toMatchObject([{ title: 'Service', notes: 'Greased', planId: null }]);
+    expect(world.all('planOccurrence')).toEqual([]);
+  });
+
   test('gets back, as cancelled, the order that went when its plan was deleted', () => {
     const { world, plan, orderId, syncWorkOf } = offlineWeek();
     world.goTo('2027-03-05');

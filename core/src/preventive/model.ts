@@ -7,7 +7,7 @@ export const PLAN_TARGETS = ['equipment', 'vehicle'] as const;
 export type PlanTarget = (typeof PLAN_TARGETS)[number];
 
 export const SCHEDULES = ['floating', 'fixed'] as const;
-export type Schedule = (typeof SCHEDULES)[number];
+type Schedule = (typeof SCHEDULES)[number];
 
 /** What is to be done and how often: all that a template gives to its plans. */
 export interface Routine {

@@ -4,9 +4,11 @@ import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import { dateIn } from '../values/zones';
 import { createMaintenanceRecord } from '../work-orders/maintenance-records';
+import type { PreventivePlan } from './model';
 import { lastMeterOf, meterOf } from './plan-meter';
-import { needMachine, reviewMachine } from './plan-orders';
+import { needMachine } from './plan-orders';
 import { isOlderThanLast } from './plan-position';
+import { reviewMachine } from './review';
 import { isLatest, settleByRecord, unsettle } from './settle';
 
 /** For work that was done without an order, such as from a paper sheet. */
@@ -20,7 +22,9 @@ export const recordPlanWork = command({
     notes: field.text('Notes', field.LONG_TEXT).nullable(),
   }),
   run(ctx, id, { doneAt, reading = null, costCents, notes }) {
-    const plan = ctx.need('preventivePlan', id);
+    // The work was done, so its record is kept even if the plan was deleted before it synced.
+    const stored = ctx.source.get('preventivePlan', id) as PreventivePlan | undefined;
+    const plan = stored?.deletedAt && ctx.sees('preventivePlan', stored) ? stored : ctx.need('preventivePlan', id);
     const { targetType, targetId, title, lastDoneAt } = plan;
     if (targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
       reject('An odometer reading must be a whole number');
@@ -29,6 +33,10 @@ export const recordPlanWork = command({
     const meter = targetType === 'vehicle' ? { odometerKm: reading } : { hours: reading };
     const work = { targetType, targetId, kind: 'preventive', title, doneAt, costCents, notes, ...meter } as const;
     createMaintenanceRecord.run(ctx, recordId, work);
+    if (plan.deletedAt) {
+      ctx.notice = `${title} had been deleted, so this work only adds to the history`;
+      return;
+    }
     const at = ctx.update('maintenanceRecord', recordId, { planId: id }).doneAt;
 
     const { timeZone } = ctx.organisation;

@@ -5,8 +5,8 @@ import { MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import type { PlanPause, PreventivePlan } from './model';
 import { firstWorkingDay } from './plan-calendar';
-import { reviewMachine } from './plan-orders';
 import { positionOf, withDate } from './plan-position';
+import { reviewMachine } from './review';
 
 const MOST_PAUSES = 50;
 

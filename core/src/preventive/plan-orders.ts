@@ -3,14 +3,13 @@ import { reject } from '../commands/refusal';
 import { withDescendants } from '../records/scope';
 import type { AnyRecord, Fields } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
-import { dateIn, endOfDay } from '../values/zones';
+import { endOfDay } from '../values/zones';
 import type { WorkOrder } from '../work-orders/model';
 import { isUnfinished, openOrder, setOrderStatus } from '../work-orders/order-writes';
 import { ableAssignee } from './assignees';
 import type { PlanOccurrence, PreventivePlan } from './model';
-import { coveringPlan, currentOrderId, openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
-import { firstWorkingDay, lastDayOnTime, laterDate } from './plan-calendar';
-import { isPressing, openingDay, planDue } from './plan-due';
+import { currentOrderId, openOccurrenceOf, openOrderOf } from './occurrences';
+import { firstWorkingDay, lastDayOnTime } from './plan-calendar';
 import { dueMeterOf, machineOf, meterMark, meterOf, type Machine, type OnMachine } from './plan-meter';
 
 const MACHINE_DELETED = "The plan's equipment or vehicle has been deleted";
@@ -22,7 +21,7 @@ export const lastKnownMachine = (ctx: Context, { targetType, targetId }: OnMachi
   (ctx.source.get(targetType, targetId) as Machine | undefined) ?? reject(MACHINE_DELETED);
 
 /** When the current occurrence is due. `reachedBefore` is the day that the meter was first seen to reach its mark. */
-function deadlines(ctx: Context, plan: PreventivePlan, reachedBefore: CalendarDate | null) {
+export function deadlines(ctx: Context, plan: PreventivePlan, reachedBefore: CalendarDate | null) {
   const { nextDueAt } = plan;
   const dueMeter = dueMeterOf(plan);
   const reached = dueMeter !== null && meterOf(machineOf(ctx, plan)) >= dueMeter;
@@ -36,10 +35,20 @@ function deadlines(ctx: Context, plan: PreventivePlan, reachedBefore: CalendarDa
   };
 }
 
-function orderDueAt(ctx: Context, plan: PreventivePlan, dueOn: CalendarDate | null): Instant | null {
+export function orderDueAt(ctx: Context, plan: PreventivePlan, dueOn: CalendarDate | null): Instant | null {
   const day = plan.postponedTo ?? dueOn;
   return day && endOfDay(day, ctx.organisation.timeZone);
 }
+
+export const UNSETTLED = {
+  outcome: 'open',
+  onTime: null,
+  settledAt: null,
+  settledBy: null,
+  reading: null,
+  reason: null,
+  positionBefore: null,
+} as const;
 
 /** The ledger's line for the plan's current occurrence, before anything has become of it. */
 export function freshOccurrence(
@@ -59,15 +68,9 @@ export function freshOccurrence(
     assigneeId: ableAssignee(ctx, plan.assigneeId, unitId),
     checklist: orderId ? plan.checklist : [],
     postponeReason: null,
-    outcome: 'open',
-    onTime: null,
-    settledAt: null,
-    settledBy: null,
-    reading: null,
-    reason: null,
     recordId: null,
     settledWithId: null,
-    positionBefore: null,
+    ...UNSETTLED,
     ...deadlines(ctx, plan, null),
   };
 }
@@ -123,7 +126,7 @@ export function isUntouched(ctx: Context, order: WorkOrder): boolean {
   );
 }
 
-export function markWithdrawn(ctx: Context, occurrenceId: string, reason: string): void {
+function markWithdrawn(ctx: Context, occurrenceId: string, reason: string): void {
   const withdrawal = { outcome: 'withdrawn', settledAt: ctx.now, settledBy: ctx.actor.id, reason } as const;
   ctx.update('planOccurrence', occurrenceId, { ...withdrawal, onTime: null, settledWithId: null, recordId: null });
 }
@@ -142,62 +145,4 @@ export function stopPlan(ctx: Context, plan: PreventivePlan, reason: string): vo
   if (!order) return;
   markWithdrawn(ctx, order.id, reason);
   if (isUnfinished(order)) setOrderStatus(ctx, order, 'cancelled', { reason });
-}
-
-/** Gives true if the order stays open, with its dates brought into line with the plan's. */
-function keepOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrence, change: string | undefined): boolean {
-  const order = ctx.get('workOrder', line.orderId);
-  // An order that has just been closed is settled by its own reaction, later in this op.
-  if (!order || !isUnfinished(order)) return true;
-  // A change made offline may be older than the order, and must not withdraw what has come due since.
-  const today = laterDate(ctx.today, dateIn(order.updatedAt, ctx.organisation.timeZone));
-  if (change && !isPressing(planDue(plan, meterOf(machineOf(ctx, plan)), today)) && isUntouched(ctx, order)) {
-    withdrawOrder(ctx, order, change);
-    return false;
-  }
-  const dates = deadlines(ctx, plan, line.meterReachedOn);
-  ctx.update('planOccurrence', line.id, dates);
-  ctx.update('workOrder', order.id, { dueAt: orderDueAt(ctx, plan, dates.dueOn) });
-  return true;
-}
-
-/**
- * Opens the plan's order if its time has come, and otherwise notes when it will. After a `change` that may have put
- * the work off, an untouched order that is no longer due is withdrawn with that as the reason.
- */
-export function reviewPlan(ctx: Context, plan: PreventivePlan, change?: string): void {
-  const line = openOccurrenceOf(ctx, plan);
-  let opensOn: CalendarDate | null = null;
-  if (!line || !keepOrder(ctx, plan, line, change)) {
-    const { today } = ctx;
-    opensOn = openingDay(plan, meterOf(machineOf(ctx, plan)), today);
-    if (opensOn && opensOn <= today) {
-      // A plan that waits is looked at again whenever the one that covers it changes.
-      if (!coveringPlan(ctx, plan, today)) openPlanOrder(ctx, plan);
-      opensOn = null;
-    }
-  }
-  ctx.update('preventivePlan', plan.id, { opensOn });
-}
-
-/** Plans on one machine may wait for each other, so a change to one is a reason to look at all. */
-export function reviewMachine(ctx: Context, targetId: string, changed?: { planId: string; change: string }): void {
-  const plan = ctx.get('preventivePlan', changed?.planId);
-  if (plan) reviewPlan(ctx, plan, changed?.change);
-  for (const other of plansOn(ctx, targetId)) if (other.id !== plan?.id) reviewPlan(ctx, other);
-}
-
-/** After a plan is made or edited: an untouched order gives way to an open one that covers it and is due no later. */
-export function foldCoveredOrders(ctx: Context, targetId: string): void {
-  for (const big of plansOn(ctx, targetId)) {
-    const visitDue = big.active && big.coversPlanIds.length > 0 && openOrderOf(ctx, big)?.dueAt;
-    if (!visitDue) continue;
-    for (const id of big.coversPlanIds) {
-      const small = ctx.get('preventivePlan', id);
-      const order = small && !small.postponedTo && openOrderOf(ctx, small);
-      if (!order || !order.dueAt || order.dueAt < visitDue || !isUntouched(ctx, order)) continue;
-      withdrawOrder(ctx, order, `${big.title} covers it`);
-      reviewPlan(ctx, small);
-    }
-  }
 }

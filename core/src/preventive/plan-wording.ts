@@ -56,7 +56,7 @@ export function intervalText(routine: Routine): string {
 }
 
 /** "November to February, June". */
-export function seasonText(months: readonly number[]): string {
+function seasonText(months: readonly number[]): string {
   const after = (month: number) => (month % 12) + 1;
   const starts = months.filter((month) => !months.some((other) => after(other) === month));
   const runs = starts.map((start) => {

@@ -6,7 +6,8 @@ import { isUnfinished } from '../work-orders/order-writes';
 import type { PlanOccurrence, PreventivePlan } from './model';
 import { occurrenceOfOrder, plansOn } from './occurrences';
 import { dueMeterOf, meterOf, type Machine } from './plan-meter';
-import { reviewMachine, reviewPlan, stopPlan } from './plan-orders';
+import { stopPlan } from './plan-orders';
+import { reviewMachine, reviewPlan } from './review';
 import { isLatest, settleAsSkipped, settleByOrder, unsettle } from './settle';
 import { dropVoidedReading } from './voided-readings';
 

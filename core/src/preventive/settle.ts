@@ -9,8 +9,9 @@ import { currentOrderId, openOccurrenceOf, openOrderOf } from './occurrences';
 import { datesPassedOver, hasDateInterval, lastDayOnTime } from './plan-calendar';
 import { isPressing, planDue } from './plan-due';
 import { machineOf, meterOf } from './plan-meter';
-import { freshOccurrence, isUntouched, putOccurrence, withdrawOrder } from './plan-orders';
+import { freshOccurrence, isUntouched, putOccurrence, UNSETTLED, withdrawOrder } from './plan-orders';
 import { afterSkip, afterWork, positionOf, withStart } from './plan-position';
+import { withoutStamps } from './without-stamps';
 
 export interface Service {
   at: Instant;
@@ -24,9 +25,7 @@ type Line = Fields<'planOccurrence'>;
 
 function currentLine(ctx: Context, plan: PreventivePlan): Line {
   const open = openOccurrenceOf(ctx, plan);
-  if (!open) return freshOccurrence(ctx, plan);
-  const { id, orgId, version, createdAt, createdBy, updatedAt, deletedAt, ...line } = open;
-  return line;
+  return open ? withoutStamps(open) : freshOccurrence(ctx, plan);
 }
 
 /** Closes the current line of the ledger, adds those for the dates passed over, and moves the plan on. */
@@ -153,13 +152,5 @@ export function unsettle(ctx: Context, line: PlanOccurrence): void {
     else if (isLatest(ctx, other)) unsettle(ctx, other);
   }
   if (!line.orderId) return ctx.remove('planOccurrence', line.id);
-  ctx.update('planOccurrence', line.id, {
-    outcome: 'open',
-    onTime: null,
-    settledAt: null,
-    settledBy: null,
-    reading: null,
-    reason: null,
-    positionBefore: null,
-  });
+  ctx.update('planOccurrence', line.id, UNSETTLED);
 }

@@ -7,8 +7,9 @@ import * as field from '../values/fields';
 import { setOrderStatus } from '../work-orders/order-writes';
 import { ALREADY_SETTLED, openForOfflineWork, orderOfPastWork } from './late-opening';
 import type { PreventivePlan } from './model';
-import { openOccurrenceOf, openOrderOf } from './occurrences';
-import { openPlanOrder, reviewMachine, reviewPlan } from './plan-orders';
+import { currentOrderId, openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
+import { needMachine, openPlanOrder } from './plan-orders';
+import { reviewMachine, reviewPlan } from './review';
 
 const occurrenceField = field.whole('Occurrence', 0, 1e9);
 
@@ -34,12 +35,25 @@ export const openPlan = command({
   },
 });
 
+/** Asking first for all that an order is made from lets the server load it before the rules run, and not between runs. */
+function askForOrderParts(ctx: Context, plan: PreventivePlan): void {
+  plansOn(ctx, plan.targetId);
+  openOccurrenceOf(ctx, plan);
+  ctx.get('workOrder', currentOrderId(plan));
+  ctx.get('user', plan.assigneeId);
+  ctx.get('contract', plan.contractId);
+  const machine = needMachine(ctx, plan);
+  if ('assetId' in machine && machine.assetId) ctx.need('asset', machine.assetId);
+}
+
 export const catchUpPlan = command({
   act: 'run the scheduler',
   roles: SERVER_ONLY,
   payload: field.nothing(),
   run(ctx, id) {
-    reviewPlan(ctx, ctx.need('preventivePlan', id));
+    const plan = ctx.need('preventivePlan', id);
+    askForOrderParts(ctx, plan);
+    reviewPlan(ctx, plan);
   },
 });
 

@@ -60,8 +60,8 @@ export function calendarOf(
   const db = new SourceReader(source);
   const { name = '', timeZone = 'UTC' } = db.get('organisation', user.orgId) ?? {};
   const today = dateIn(now, timeZone);
-  const seen = outlooksOf(db, { today, timeZone }).filter(({ plan }) => canSee(source, user, 'preventivePlan', plan));
-  const events = forecastOf(seen, today, addDays(today, DAYS_AHEAD))
+  const plans = db.all('preventivePlan').filter((plan) => canSee(source, user, 'preventivePlan', plan));
+  const events = forecastOf(outlooksOf(db, { today, timeZone }, plans), today, addDays(today, DAYS_AHEAD))
     .filter((job) => scope === 'all' || fallsTo(job, user.id))
     .sort(byDueDate)
     .slice(0, MOST_EVENTS)

@@ -1,16 +1,16 @@
-import { FEED_SCOPES, field, SourceReader, type FeedStatus } from '@fmm/core';
+import { FEED_SCOPES, field, type FeedStatus } from '@fmm/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { hashOf, newSecret } from '../accounts/secrets';
 import { memberOf, PUBLIC } from '../http/authentication';
 import { notFound, unauthorised, validated } from '../http/errors';
+import { readRecords, readUser } from '../read-records';
 import type { Services } from '../services';
-import { LoadingSource } from '../storage/loading-source';
 import { calendarOf, calendarText } from './feed';
 
 export const feedRequest = field.shape({ scope: field.choice('Scope', FEED_SCOPES) });
 
 export function calendarRoutes(app: FastifyInstance, services: Services): void {
-  const { db, tables } = services;
+  const { db } = services;
   const ownerOf = (request: FastifyRequest) => {
     const { orgId, id: userId } = memberOf(request);
     return { orgId, userId };
@@ -53,10 +53,12 @@ export function calendarRoutes(app: FastifyInstance, services: Services): void {
       .where('hash', '=', hashOf(params.token))
       .executeTakeFirst();
     if (!feed) throw notFound('This calendar address is not in use');
-    const source = new LoadingSource(tables, db, feed.orgId);
-    const user = await source.settle(() => new SourceReader(source).get('user', feed.userId));
-    if (!user?.active || user.leftAt) throw unauthorised('The owner of this calendar no longer has access');
-    const calendar = await source.settle(() => calendarOf(source, user, feed.scope, services.now()));
+    const user = await readUser(services, feed.orgId, feed.userId);
+    if (!user?.active || user.leftAt || user.deletedAt)
+      throw unauthorised('The owner of this calendar no longer has access');
+    const calendar = await readRecords(services, feed.orgId, (source) =>
+      calendarOf(source, user, feed.scope, services.now()),
+    );
     return reply.type('text/calendar; charset=utf-8').send(calendarText(calendar));
   });
 }

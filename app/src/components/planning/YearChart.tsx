@@ -99,6 +99,9 @@ export function YearChart(props: YearChartProps) {
         step="week"
         onStep={(by) => onChoose(load.weeks[load.weeks.indexOf(chosen) + by] ?? chosen)}
       />
+      <Text variant="small" tone="secondary" centred style={{ marginTop: -space.md }}>
+        {loadText(chosen)}
+      </Text>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { newId } from '../../utils/new-id';
 import { CheckField, NumberField, TextField, useFormField } from '../form/fields';
 import { Button, IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
+import { Grid } from '../ui/Grid';
 import { Select } from '../ui/Select';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -34,20 +35,14 @@ function StepEditor({ at, onMoveUp, onRemove }: StepEditorProps) {
       />
       {step.kind === 'number' && (
         <>
-          <Row gap="sm" style={styles.limits}>
-            <Stack grow>
-              <NumberField name={`${name}.min`} label="Lowest" inputMode="text" />
-            </Stack>
-            <Stack grow>
-              <NumberField name={`${name}.max`} label="Highest" inputMode="text" />
-            </Stack>
-            <Stack grow>
-              <TextField name={`${name}.unit`} label="Measured in" autoCapitalize="none" />
-            </Stack>
-          </Row>
+          <Grid columns={2}>
+            <NumberField name={`${name}.min`} label="Lowest" inputMode="text" />
+            <NumberField name={`${name}.max`} label="Highest" inputMode="text" />
+          </Grid>
           <Text variant="small" tone={error ? 'red' : 'secondary'}>
             {error ?? 'A value outside these limits fails the step.'}
           </Text>
+          <TextField name={`${name}.unit`} label="Measured in" hint="Such as bar or °C." autoCapitalize="none" />
         </>
       )}
       <Row gap="xs">
@@ -96,5 +91,4 @@ const useStyles = themedStyles(({ border }) => ({
     padding: space.md,
     paddingBottom: space.xs,
   },
-  limits: { alignItems: 'flex-end' },
 }));

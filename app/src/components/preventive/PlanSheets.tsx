@@ -11,8 +11,10 @@ import {
   type Intent,
   type Payload,
   type PreventivePlan,
+  type Saved,
 } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useJumpQuestion } from '../../hooks/meters/useJumpQuestion';
 import { useChanges } from '../../hooks/useChanges';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -51,9 +53,12 @@ export function PostponeSheet({ plan, onClose }: PlanSheetProps) {
 export function RecordWorkSheet({ plan, onClose }: PlanSheetProps) {
   const { save } = useChanges();
   const { toast } = useFeedback();
+  const askAboutJump = useJumpQuestion();
   const { currency } = useOrganisation();
   const meter = meterText(plan.targetType, meterOf(machineOf(useRecords(), plan)));
-  const record = async (work: Payload<'preventivePlan record'>) => {
+  const record = async (work: Payload<'preventivePlan record'>): Promise<Saved> => {
+    const refusal = work.reading != null && (await askAboutJump(plan, work.reading)).refusal;
+    if (refusal) return { saved: false, reason: refusal };
     const result = await save(['preventivePlan record', plan.id, work]);
     if (result.saved) toast('Work recorded');
     return result;

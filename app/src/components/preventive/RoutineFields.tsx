@@ -10,15 +10,16 @@ import {
 } from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useState, type ReactNode } from 'react';
+import { optionsFrom } from '../../utils/lists';
 import { NumberField, SelectField, TextField, useFormField } from '../form/fields';
 import { Section } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
+import { Grid } from '../ui/Grid';
 import { Labelled } from '../ui/Input';
 import { NumberInput } from '../ui/NumberInput';
 import { Pill } from '../ui/Pills';
 import { Select } from '../ui/Select';
 import { Row, Stack } from '../ui/Stack';
-import { optionsFrom } from '../../utils/lists';
 
 const UNITS = PERIOD_UNITS.map((value) => ({ value, label: `${value}s` }));
 const PRIORITY_OPTIONS = optionsFrom(PRIORITY_NAMES);
@@ -36,20 +37,17 @@ function PeriodField() {
     void setValues({ ...values, ...intervalOfPeriod(every, unit) });
   };
   return (
-    <Row style={{ alignItems: 'flex-start' }}>
-      <Stack grow>
-        <NumberInput
-          label="Every"
-          kind="whole"
-          value={period.every}
-          onChange={(every) => change(every, period.unit)}
-          error={errors.find(Boolean)}
-        />
-      </Stack>
-      <Stack grow>
-        <Select label="Period" options={UNITS} value={period.unit} onChange={(unit) => change(period.every, unit)} />
-      </Stack>
-    </Row>
+    <Grid columns={2}>
+      <NumberInput
+        label="Every"
+        kind="whole"
+        value={period.every}
+        onChange={(every) => change(every, period.unit)}
+        error={errors.find(Boolean)}
+      />
+
+      <Select label="Period" options={UNITS} value={period.unit} onChange={(unit) => change(period.every, unit)} />
+    </Grid>
   );
 }
 

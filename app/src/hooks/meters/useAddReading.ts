@@ -1,12 +1,11 @@
-import { readingProblem, type Intent, type Meter, type Saved } from '@fmm/core';
+import type { Intent, Meter, Saved } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
-import { useWorkspace } from '../../context/WorkspaceContext';
 import { currentPosition } from '../../services/position';
 import { newId } from '../../utils/new-id';
 import { useChanges } from '../useChanges';
-import { useRecords } from '../useRecords';
+import { useJumpQuestion } from './useJumpQuestion';
 
-export interface TypedReading {
+interface TypedReading {
   value: number;
   note: string | null;
   withPosition: boolean;
@@ -14,17 +13,12 @@ export interface TypedReading {
 
 /** Saves a reading, after asking about a jump and finding the position if that was wanted. */
 export function useAddReading(meter: Meter): (reading: TypedReading) => Promise<Saved> {
-  const db = useRecords();
-  const { clock } = useWorkspace().device;
+  const askAboutJump = useJumpQuestion();
   const { save } = useChanges();
-  const { confirm, toast } = useFeedback();
+  const { toast } = useFeedback();
   return async ({ value, note, withPosition }) => {
-    const problem = readingProblem(db, meter, value, clock.now());
-    const confirmJump =
-      problem?.kind === 'jump' &&
-      (await confirm({ title: 'Is this reading right?', message: problem.message, confirm: 'Confirm reading' }));
-    if (problem && !confirmJump) return { saved: false, reason: problem.message };
-
+    const { confirmJump, refusal } = await askAboutJump(meter, value);
+    if (refusal) return { saved: false, reason: refusal };
     const position = withPosition ? await currentPosition() : null;
     const intent: Intent =
       meter.targetType === 'vehicle'

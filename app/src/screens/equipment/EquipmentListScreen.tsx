@@ -60,7 +60,7 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
   const row = ({ id, equipment, tag }: ListedEquipment): RecordRowProps => {
     const next = planStandings(db, plansOn(db, id), today).find(({ plan }) => plan.active);
     const overdue = next?.due.state === 'overdue';
-    const service = next ? !overdue && dueText(next.plan, next.due, today) : group !== 'disposed' && 'No plan';
+    const service = next ? dueText(next.plan, next.due, today) : group !== 'disposed' && 'No plan';
     return {
       icon: EQUIPMENT_ICON,
       tone: 'violet',

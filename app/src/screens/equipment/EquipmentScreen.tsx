@@ -11,10 +11,12 @@ import { useLeave } from '../../components/frames/TopBar';
 import { Readings } from '../../components/meters/Readings';
 import { TargetPlans } from '../../components/preventive/TargetPlans';
 import { Section } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { MaintenanceHistory } from '../../components/work-orders/MaintenanceHistory';
 import { TargetOrders } from '../../components/work-orders/TargetOrders';
 import { useViewpoint } from '../../hooks/planning/useOutlooks';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useNav } from '../../hooks/useNav';
@@ -37,6 +39,7 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
   const db = useRecords();
   const may = useRoleMay();
   const viewpoint = useViewpoint();
+  const painted = useAfterPaint();
   const { print } = useDocuments();
   const [task, setTask] = useState<'move' | 'tag'>();
   const deleteTool = useDeleteTool('equipment', id, useLeave());
@@ -75,32 +78,52 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
       ]}
     >
       <TargetPlans {...target} />
-      <TargetOrders {...target} />
-      <Section
-        title="Details"
-        icon="information"
-        action={
-          !asset &&
-          may('equipment tag') && { label: 'Give it a tag', icon: 'qr-code-outline', onPress: () => setTask('tag') }
+      <Columns
+        first={
+          <>
+            <Section
+              title="Details"
+              icon="information"
+              action={
+                !asset &&
+                may('equipment tag') && {
+                  label: 'Give it a tag',
+                  icon: 'qr-code-outline',
+                  onPress: () => setTask('tag'),
+                }
+              }
+            >
+              <InfoRow icon="business-outline" label="Unit" value={dotted(unit, asset?.location)} />
+              <InfoRow
+                icon="shield-checkmark-outline"
+                label="Warranty"
+                value={warrantyText(equipment, viewpoint.today)}
+              />
+              <InfoRow icon="construct-outline" label="Manufacturer" value={equipment.manufacturer} />
+              <InfoRow icon="barcode-outline" label="Serial number" value={equipment.serial} />
+              {asset && (
+                <InfoRow
+                  icon="cube-outline"
+                  label="Asset and its moves"
+                  value={asset.tag}
+                  onPress={() => nav.navigate('Asset', { id: asset.id })}
+                />
+              )}
+            </Section>
+            {painted && <TargetOrders {...target} />}
+            {painted && <Readings {...target} />}
+            {painted && <Attachments parentType="equipment" parentId={id} />}
+          </>
         }
-      >
-        <InfoRow icon="business-outline" label="Unit" value={dotted(unit, asset?.location)} />
-        <InfoRow icon="shield-checkmark-outline" label="Warranty" value={warrantyText(equipment, viewpoint.today)} />
-        <InfoRow icon="construct-outline" label="Manufacturer" value={equipment.manufacturer} />
-        <InfoRow icon="barcode-outline" label="Serial number" value={equipment.serial} />
-        {asset && (
-          <InfoRow
-            icon="cube-outline"
-            label="Asset and its moves"
-            value={asset.tag}
-            onPress={() => nav.navigate('Asset', { id: asset.id })}
-          />
-        )}
-      </Section>
-      <Readings {...target} />
-      <MaintenanceHistory {...target} />
-      <Attachments parentType="equipment" parentId={id} />
-      {asset && <AssetCode asset={asset} />}
+        second={
+          painted && (
+            <>
+              <MaintenanceHistory {...target} />
+              {asset && <AssetCode asset={asset} />}
+            </>
+          )
+        }
+      />
       {task === 'move' && asset && <MoveSheet asset={asset} onClose={close} />}
       {task && !asset && <TagSheet equipment={equipment} thenMove={task === 'move'} onClose={close} />}
     </DetailFrame>

@@ -86,41 +86,43 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
     <ListFrame
       title="Agenda"
       subtitle="Preventive work, as it comes due"
-      search={{ placeholder: 'Search plan or machine', value: query, onChange: setQuery }}
+      search={agenda.hasPlans ? { placeholder: 'Search plan or machine', value: query, onChange: setQuery } : undefined}
       filters={
-        <>
-          <PillBar>
-            <Pills options={VIEWS} value={view} onChange={(next) => nav.setParams({ view: next, day: undefined })} />
-            {view !== 'list' && <WorkFilters {...params} />}
-          </PillBar>
-          {agenda.view === 'list' && (
+        agenda.hasPlans && (
+          <>
             <PillBar>
-              <Pills
-                options={dueOptions}
-                value={params.due ?? ''}
-                onChange={(next) => nav.setParams({ due: next || undefined })}
-              />
-              <WorkFilters {...params} />
+              <Pills options={VIEWS} value={view} onChange={(next) => nav.setParams({ view: next, day: undefined })} />
+              {view !== 'list' && <WorkFilters {...params} />}
             </PillBar>
-          )}
-          {agenda.view === 'month' && (
-            <MonthCalendar
-              day={day}
-              today={today}
-              jobsByDay={agenda.jobsByDay}
-              roomy={tablet && !openId}
-              onChoose={(next) => nav.setParams({ day: next })}
-            />
-          )}
-          {agenda.view === 'year' && (
-            <YearChart
-              roomy={tablet && !openId}
-              load={agenda.load}
-              chosen={agenda.week}
-              onChoose={({ from }) => nav.setParams({ day: from })}
-            />
-          )}
-        </>
+            {agenda.view === 'list' && (
+              <PillBar>
+                <Pills
+                  options={dueOptions}
+                  value={params.due ?? ''}
+                  onChange={(next) => nav.setParams({ due: next || undefined })}
+                />
+                <WorkFilters {...params} />
+              </PillBar>
+            )}
+            {agenda.view === 'month' && (
+              <MonthCalendar
+                day={day}
+                today={today}
+                jobsByDay={agenda.jobsByDay}
+                roomy={tablet && !openId}
+                onChoose={(next) => nav.setParams({ day: next })}
+              />
+            )}
+            {agenda.view === 'year' && (
+              <YearChart
+                roomy={tablet && !openId}
+                load={agenda.load}
+                chosen={agenda.week}
+                onChoose={({ from }) => nav.setParams({ day: from })}
+              />
+            )}
+          </>
+        )
       }
       onClearFilters={jobs.length === 0 && !!(query || params.unit || params.person) && clear}
       items={shown}

@@ -30,6 +30,7 @@ import { PostponeSheet, RecordWorkSheet, RestartSheet } from '../../components/p
 import { RoutineDetails } from '../../components/preventive/RoutineDetails';
 import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { useSkipWork } from '../../hooks/preventive/useSkipWork';
 import { useStartWork } from '../../hooks/preventive/useStartWork';
@@ -111,54 +112,75 @@ export function PlanDetail({ id }: { id: string }) {
       ]}
     >
       {waitsFor && <Callout>{`This waits for ${waitsFor.title}, whose order will settle it too.`}</Callout>}
-      <Section title={dueText(plan, due, today)} icon="alarm" tone={DUE_TONES[due.state]}>
-        <InfoRow
-          icon={targetType === 'vehicle' ? 'car-outline' : 'hardware-chip-outline'}
-          label={targetType === 'vehicle' ? 'Vehicle' : 'Equipment'}
-          value={dotted(machineName(machine), dueMeterOf(plan) !== null && meterText(targetType, meterOf(machine)))}
-          onPress={() => nav.navigate(targetType === 'vehicle' ? 'Vehicle' : 'Equipment', { id: machine.id })}
-        />
-        {order && (
-          <InfoRow
-            icon="clipboard-outline"
-            label="Its order"
-            value={dotted(
-              orderNumber(order),
-              ORDER_STATUS_NAMES[order.status],
-              order.assigneeId && userName(db, order.assigneeId),
-            )}
-            onPress={() => nav.navigate('WorkOrder', { id: order.id })}
-          />
-        )}
-        {willWaitFor ? (
-          <InfoRow icon="layers-outline" label="No order of its own: it will be done with" value={willWaitFor.title} />
-        ) : (
-          <InfoRow icon="clipboard-outline" label="Its order opens" value={format.date(plan.opensOn)} />
-        )}
-        <InfoRow icon="calendar-outline" label="Why it was postponed" value={postponeReason} />
-        <InfoRow
-          icon="checkmark-done-outline"
-          label="Last done"
-          value={dotted(format.date(plan.lastDoneAt), lastReading !== null && meterText(targetType, lastReading))}
-        />
-      </Section>
-      <PlanSchedule plan={plan} />
-      <RoutineDetails routine={plan}>
-        <InfoRow icon="person-outline" label="Assignee" value={plan.assigneeId && userName(db, plan.assigneeId)} />
-        <InfoRow
-          icon="briefcase-outline"
-          label="Contract"
-          value={plan.contractId && recordLabel(db, 'contract', plan.contractId)}
-        />
-        {!!templateId && (
-          <InfoRow
-            icon="copy-outline"
-            label="Template"
-            value={db.get('planTemplate', templateId)?.title}
-            onPress={() => nav.navigate('Template', { id: templateId })}
-          />
-        )}
-      </RoutineDetails>
+      <Columns
+        first={
+          <>
+            <Section title={dueText(plan, due, today)} icon="alarm" tone={DUE_TONES[due.state]}>
+              <InfoRow
+                icon={targetType === 'vehicle' ? 'car-outline' : 'hardware-chip-outline'}
+                label={targetType === 'vehicle' ? 'Vehicle' : 'Equipment'}
+                value={dotted(
+                  machineName(machine),
+                  dueMeterOf(plan) !== null && meterText(targetType, meterOf(machine)),
+                )}
+                onPress={() => nav.navigate(targetType === 'vehicle' ? 'Vehicle' : 'Equipment', { id: machine.id })}
+              />
+              {order && (
+                <InfoRow
+                  icon="clipboard-outline"
+                  label="Its order"
+                  value={dotted(
+                    orderNumber(order),
+                    ORDER_STATUS_NAMES[order.status],
+                    order.assigneeId && userName(db, order.assigneeId),
+                  )}
+                  onPress={() => nav.navigate('WorkOrder', { id: order.id })}
+                />
+              )}
+              {willWaitFor ? (
+                <InfoRow
+                  icon="layers-outline"
+                  label="No order of its own: it will be done with"
+                  value={willWaitFor.title}
+                />
+              ) : (
+                <InfoRow icon="clipboard-outline" label="Its order opens" value={format.date(plan.opensOn)} />
+              )}
+              <InfoRow icon="calendar-outline" label="Why it was postponed" value={postponeReason} />
+              <InfoRow
+                icon="checkmark-done-outline"
+                label="Last done"
+                value={dotted(format.date(plan.lastDoneAt), lastReading !== null && meterText(targetType, lastReading))}
+              />
+            </Section>
+            <PlanSchedule plan={plan} />
+          </>
+        }
+        second={
+          <>
+            <RoutineDetails routine={plan}>
+              <InfoRow
+                icon="person-outline"
+                label="Assignee"
+                value={plan.assigneeId && userName(db, plan.assigneeId)}
+              />
+              <InfoRow
+                icon="briefcase-outline"
+                label="Contract"
+                value={plan.contractId && recordLabel(db, 'contract', plan.contractId)}
+              />
+              {!!templateId && (
+                <InfoRow
+                  icon="copy-outline"
+                  label="Template"
+                  value={db.get('planTemplate', templateId)?.title}
+                  onPress={() => nav.navigate('Template', { id: templateId })}
+                />
+              )}
+            </RoutineDetails>
+          </>
+        }
+      />
       <PlanHistory plan={plan} />
       {sheet === 'postpone' && <PostponeSheet plan={plan} onClose={close} />}
       {sheet === 'record' && <RecordWorkSheet plan={plan} onClose={close} />}
