@@ -1,6 +1,6 @@
 import { contractStanding, ENTITIES, INSUFFICIENT_BALANCE } from '@fmm/core';
 import { expect, onTestFinished, test } from 'vitest';
-import { foundTestTown, newId, TestClient } from '../testing';
+import { foundTestTown, newId, sheetUpload, TestClient } from '../testing';
 import { openEventStream } from '../testing/event-stream';
 import { startKeyServer } from '../testing/key-server';
 import { TestInstallation } from '../testing/test-installation';
@@ -38,6 +38,16 @@ test.runIf(suitePostgres())('events and sign-outs cross processes, also after th
   expect((await after.next()).changes.unit).toMatchObject([{ id: next }]);
   await admin.json('/auth/logout', {});
   await after.ended;
+});
+
+test.runIf(suitePostgres())('a list that is imported through three processes at once is stored once', async () => {
+  const { servers, through, admin } = await threeProcesses();
+  const file = ['Equipment,Site', ...Array.from({ length: 2100 }, (_, at) => `Pump ${at},Unit A`)].join('\n');
+  const reports = await Promise.all(
+    servers.map((server) => through(server, admin).json('/imports/equipment', sheetUpload(file, { commit: true }))),
+  );
+  expect(reports.map(({ created }) => created).sort()).toEqual([0, 0, 2100]);
+  expect((await admin.records()).all('equipment')).toHaveLength(2100);
 });
 
 test.runIf(suitePostgres())(
