@@ -1,4 +1,4 @@
-import { commands, type RouteAndRun, type RunStatus } from '@fmm/core';
+import { commands, kmField, type RouteAndRun, type RunStatus } from '@fmm/core';
 import { useRunSteps, type RunStep } from '../../hooks/fleet/useRunSteps';
 import { useVehicleOptions } from '../../hooks/fleet/useVehicleOptions';
 import { useRecords } from '../../hooks/useRecords';
@@ -11,6 +11,9 @@ import { kmText, vehicleBadge } from './fleet-look';
 export type AskedStep = Exclude<RunStatus, 'planned'>;
 
 const VERBS: Record<AskedStep, string> = { running: 'Start', done: 'Finish', skipped: 'Skip' };
+const SCHEMA = commands['routeRun status'].payload;
+// Only a skipped run may leave its vehicle's odometer unread.
+const DRIVEN_SCHEMA = SCHEMA.shape({ km: kmField('Odometer') });
 const COMMON_REASONS = ['Bad weather', 'Vehicle out of service', 'Not needed'];
 
 export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedStep; onClose: () => void }) {
@@ -26,7 +29,7 @@ export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedS
   };
   const toStep = ({ vehicleId, km, reason }: typeof initial): RunStep => ({
     to,
-    km: vehicleId ? km : null,
+    ...(vehicleId && { km }),
     ...(starting && { vehicleId }),
     ...(to === 'skipped' && { reason }),
   });
@@ -35,7 +38,7 @@ export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedS
       title={`${VERBS[to]} ${route.name}`}
       saveLabel={`${VERBS[to]} run`}
       initial={initial}
-      schema={commands['routeRun status'].payload}
+      schema={to === 'skipped' ? SCHEMA : DRIVEN_SCHEMA}
       toPayload={(values) => ({ ...toStep(values), from: run.status })}
       onSave={(values) => takeStep(toStep(values), values.withPosition)}
       onClose={onClose}

@@ -1,4 +1,4 @@
-import { counted, isUnfinished, possibleAssignees, ROLE_NAMES, type WorkOrder } from '@fmm/core';
+import { counted, isUnfinished, possibleAssignees, ROLE_NAMES, unitName, type WorkOrder } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
 import { OptionSheet } from '../ui/OptionSheet';
@@ -21,7 +21,7 @@ export function AssignSheet({ order, onChoose, onClose }: AssignSheetProps) {
   }));
   return (
     <OptionSheet
-      title="Assign to"
+      title={`Assign to someone who works at ${unitName(db, order.unitId)}`}
       options={options}
       chosen={order.assigneeId ? [order.assigneeId] : []}
       onChange={([userId]) => userId && onChoose(userId)}

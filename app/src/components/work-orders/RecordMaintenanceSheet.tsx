@@ -1,6 +1,7 @@
 import { commands, WORK_KIND_NAMES, type Payload } from '@fmm/core';
 import { useChanges } from '../../hooks/useChanges';
 import { useOrganisation } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import { optionsFrom } from '../../utils/lists';
 import { newId } from '../../utils/new-id';
 import { DateField, NumberField, SelectField, TextField } from '../form/fields';
@@ -11,7 +12,6 @@ import type { TargetProps } from './TargetOrders';
 const BLANK = {
   title: null,
   kind: 'corrective',
-  doneAt: null,
   odometerKm: null,
   hours: null,
   costCents: null,
@@ -21,11 +21,12 @@ const BLANK = {
 export function RecordMaintenanceSheet({ onClose, ...target }: TargetProps & { onClose: () => void }) {
   const { save } = useChanges();
   const { currency } = useOrganisation();
+  const doneAt = useToday();
   const toPayload = (values: object) => ({ ...values, ...target }) as Payload<'maintenanceRecord create'>;
   return (
     <FormSheet
       title="Record maintenance"
-      initial={BLANK}
+      initial={{ ...BLANK, doneAt }}
       schema={commands['maintenanceRecord create'].payload}
       toPayload={toPayload}
       onSave={(values) => save(['maintenanceRecord create', newId(), toPayload(values)])}
@@ -33,7 +34,7 @@ export function RecordMaintenanceSheet({ onClose, ...target }: TargetProps & { o
     >
       <TextField name="title" label="What was done" hint="For work that had no order. It does not move any plan." />
       <SelectField name="kind" label="Kind" options={optionsFrom(WORK_KIND_NAMES)} />
-      <DateField name="doneAt" label="Date done" hint="Leave it empty for today." />
+      <DateField name="doneAt" label="Date done" />
       {target.targetType === 'vehicle' && <NumberField name="odometerKm" label={METER_LABELS.vehicle} kind="whole" />}
       {target.targetType === 'equipment' && <NumberField name="hours" label={METER_LABELS.equipment} />}
       <NumberField name="costCents" label={`Cost (${currency})`} kind="money" />

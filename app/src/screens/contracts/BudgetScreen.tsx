@@ -13,13 +13,13 @@ import { useState } from 'react';
 import { Attachments } from '../../components/attachments/Attachments';
 import { FileView } from '../../components/attachments/FileView';
 import { AmountRow } from '../../components/contracts/AmountRow';
+import { BudgetNote } from '../../components/contracts/BudgetNote';
 import { BUDGET_BADGES } from '../../components/contracts/contract-look';
 import { ExpenseSheet } from '../../components/contracts/ExpenseSheet';
 import { LineRow } from '../../components/contracts/LineRow';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
-import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { ShortList } from '../../components/ui/ShortList';
@@ -50,7 +50,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
   const money = (cents: number) => format.money(cents, contract.currency);
   const source = db.get('attachment', budget.sourceAttachmentId);
   const reserved = reservedBy(db, budget);
-  const pending = db.isPending('budget', id);
+  const { balanceCents } = contractStanding(db, contract);
   const editable = manages && status === 'draft';
   const moveTo = (to: BudgetStatus): Intent => ['budget status', id, { from: status, to, totalCents }];
   const edit = () => nav.navigate('BudgetForm', { id });
@@ -68,7 +68,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
       title={`Budget of ${money(totalCents)}`}
       subtitle={contract.supplierName}
       badges={[BUDGET_BADGES[status]]}
-      pending={pending}
+      pending={db.isPending('budget', id)}
       tools={[editable && { label: 'Edit', icon: 'create-outline', onPress: edit }, deleteTool]}
       actions={[
         editable &&
@@ -96,13 +96,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
           },
       ]}
     >
-      {pending && status === 'approved' && (
-        <Callout tone="amber">The approval stands once the server has checked the balance.</Callout>
-      )}
-      {status === 'draft' && contract.status !== 'active' && (
-        <Callout tone="amber">The contract is {contract.status}, so this budget can’t be approved.</Callout>
-      )}
-      {status === 'draft' && lines.length === 0 && <Callout>This budget has no lines yet.</Callout>}
+      <BudgetNote budget={budget} contract={contract} />
       {lines.length > 0 && (
         <Section title={counted(lines.length, 'line')} icon="list">
           <ShortList items={lines} first={30}>
@@ -119,11 +113,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
           value={recordLabel(db, 'contract', contract.id)}
           onPress={() => nav.navigate('Contract', { id: contract.id })}
         />
-        <InfoRow
-          icon="wallet-outline"
-          label="Contract balance"
-          value={money(contractStanding(db, contract).balanceCents)}
-        />
+        <InfoRow icon="wallet-outline" label="Contract balance" value={money(balanceCents)} />
         <InfoRow
           icon="lock-closed-outline"
           label="Still reserved"

@@ -1,32 +1,16 @@
-import {
-  commands,
-  dateIn,
-  isManager,
-  isUnfinished,
-  PRIORITY_NAMES,
-  recordLabel,
-  TARGETS,
-  unitName,
-  type Target,
-  type WorkOrder,
-} from '@fmm/core';
-import { useFormikContext } from 'formik';
+import { commands, dateIn, isManager, isUnfinished, PRIORITY_NAMES, recordLabel, TARGETS } from '@fmm/core';
 import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { Section } from '../../components/ui/Card';
-import { InfoRow } from '../../components/ui/InfoRow';
-import { Select } from '../../components/ui/Select';
-import { TARGET_LOOKS } from '../../components/work-orders/order-look';
-import { WarrantyNote } from '../../components/work-orders/WarrantyNote';
+import { PlaceFields } from '../../components/work-orders/PlaceFields';
 import { useDraftFiles } from '../../hooks/attachments/useDraftFiles';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
-import { useTargetOptions } from '../../hooks/work-orders/useTargetOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
@@ -43,48 +27,10 @@ const FIELDS = [
   'location',
 ] as const;
 type Values = Record<(typeof FIELDS)[number], unknown>;
-type Link = Pick<WorkOrder, 'targetType' | 'targetId'>;
-
-const LINKS = optionsFrom({ none: 'Nothing', asset: 'An asset', equipment: 'Equipment', vehicle: 'A vehicle' });
 
 /** A linked order takes its unit from what it is linked to. */
 const toPayload = ({ unitId, ...values }: Values): object =>
   values.targetType === 'none' ? { ...values, unitId } : values;
-
-function TargetField({ type, id }: { type: Target; id: string | null }) {
-  const db = useRecords();
-  const target = db.get(type, id);
-  return (
-    <>
-      <ChoiceField name="targetId" label={TARGET_LOOKS[type].label} options={useTargetOptions(type)} />
-      <InfoRow icon="business-outline" label="Unit" value={target && unitName(db, target.unitId)} />
-    </>
-  );
-}
-
-function PlaceFields({ linkIsFixed }: { linkIsFixed: boolean }) {
-  const { values, setValues } = useFormikContext<Link>();
-  const units = useUnitOptions('own');
-  const { targetType, targetId } = values;
-  return (
-    <>
-      {!linkIsFixed && (
-        <Select
-          label="Linked to"
-          options={LINKS}
-          value={targetType}
-          onChange={(next) => void setValues({ ...values, targetType: next, targetId: null })}
-        />
-      )}
-      {targetType === 'none' ? (
-        <ChoiceField name="unitId" label="Unit" options={units} />
-      ) : (
-        <TargetField type={targetType} id={targetId} />
-      )}
-      <WarrantyNote targetId={targetId} />
-    </>
-  );
-}
 
 export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
   const { params = {} } = route;
@@ -120,6 +66,12 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
   const contracts = (isManager(db.actor) ? db.all('contract') : [])
     .filter((contract) => contract.status === 'active' || contract.id === initial.contractId)
     .map((contract) => ({ value: contract.id, label: recordLabel(db, 'contract', contract.id) ?? '' }));
+  const place = (
+    <Section title={driving ? 'Which vehicle' : 'Where'} icon={driving ? 'car' : 'location'} tone="green">
+      {(!order || (isUnfinished(order) && !order.planId)) && <PlaceFields linkIsFixed={driving} />}
+      <TextField name="location" label="Location" placeholder={driving ? 'Where it stands' : 'Floor, room or spot'} />
+    </Section>
+  );
   return (
     <FormFrame
       title={editing ? 'Edit work order' : driving ? 'Report a defect' : 'New work order'}
@@ -133,17 +85,15 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
       holdsWork={draft.files.length > 0}
       onSaved={editing ? undefined : () => nav.replace('WorkOrder', { id })}
     >
+      {driving && place}
       <Section title="What needs doing" icon="construct">
         <TextField name="title" label="Title" />
         <TextField name="description" label="Description" multiline />
         <SelectField name="priority" label="Priority" options={optionsFrom(PRIORITY_NAMES)} />
-        {!order?.planId && <DateField name="dueAt" label="Due date" />}
+        {!order?.planId && !driving && <DateField name="dueAt" label="Due date" />}
         {contracts.length > 0 && <ChoiceField name="contractId" label="Contract" options={contracts} clearable />}
       </Section>
-      <Section title="Where" icon="location" tone="green">
-        {(!order || (isUnfinished(order) && !order.planId)) && <PlaceFields linkIsFixed={driving} />}
-        <TextField name="location" label="Location" placeholder="Floor, room or spot" />
-      </Section>
+      {!driving && place}
       {!editing && <DraftFiles draft={draft} />}
     </FormFrame>
   );

@@ -52,6 +52,8 @@ function FoundOrder({ order }: { order: WorkOrder }) {
   const deleteTool = useDeleteTool('workOrder', id, useLeave());
   const [finishes, setFinishes] = useState(0);
   const begun = order.status !== 'open' && order.status !== 'assigned';
+  // Once work has begun, only instructions come between the timer and the checklist.
+  const planFirst = !begun || !!db.get('preventivePlan', order.planId)?.instructions;
   const awaitsManager = isUnfinished(order) && !order.assigneeId && steps.length + actions.length === 0;
   return (
     <DetailFrame
@@ -78,8 +80,9 @@ function FoundOrder({ order }: { order: WorkOrder }) {
       {awaitsManager && order.type === 'corrective' && <Callout>Waiting for a manager to assign it.</Callout>}
       {order.type === 'corrective' && isUnfinished(order) && <WarrantyNote targetId={order.targetId} />}
       {!begun && <OrderFacts order={order} />}
-      <OrderPlan order={order} />
+      {planFirst && <OrderPlan order={order} />}
       <OrderChecklist order={order} />
+      {!planFirst && <OrderPlan order={order} />}
       {begun && <OrderFacts order={order} />}
       <Attachments parentType="workOrder" parentId={id} />
       <OrderComments orderId={id} mayAdd={mayAddNotes(db.actor, order)} />

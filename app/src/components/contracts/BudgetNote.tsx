@@ -1,0 +1,18 @@
+import { contractStanding, type Budget, type Contract } from '@fmm/core';
+import { useRecords } from '../../hooks/useRecords';
+import { Callout } from '../ui/Callout';
+
+/** What stands between a budget and its approval, if anything. */
+export function BudgetNote({ budget, contract }: { budget: Budget; contract: Contract }) {
+  const db = useRecords();
+  if (budget.status === 'approved' && db.isPending('budget', budget.id)) {
+    return <Callout tone="amber">The approval stands once the server has checked the balance.</Callout>;
+  }
+  if (budget.status !== 'draft') return null;
+  if (budget.lines.length === 0) return <Callout>This budget has no lines yet.</Callout>;
+  if (contract.status !== 'active') {
+    return <Callout tone="amber">The contract is {contract.status}, so this budget can’t be approved.</Callout>;
+  }
+  if (budget.totalCents <= contractStanding(db, contract).balanceCents) return null;
+  return <Callout tone="amber">This is more than the contract has left. An addendum raises its value.</Callout>;
+}

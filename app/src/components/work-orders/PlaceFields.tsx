@@ -1,0 +1,51 @@
+import { unitName, type Target, type WorkOrder } from '@fmm/core';
+import { useFormikContext } from 'formik';
+import { useRecords } from '../../hooks/useRecords';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
+import { useTargetOptions } from '../../hooks/work-orders/useTargetOptions';
+import { optionsFrom } from '../../utils/lists';
+import { ChoiceField } from '../form/fields';
+import { InfoRow } from '../ui/InfoRow';
+import { Select } from '../ui/Select';
+import { TARGET_LOOKS } from './order-look';
+import { WarrantyNote } from './WarrantyNote';
+
+type Link = Pick<WorkOrder, 'targetType' | 'targetId'>;
+
+const LINKS = optionsFrom({ none: 'Nothing', asset: 'An asset', equipment: 'Equipment', vehicle: 'A vehicle' });
+
+function TargetField({ type, id }: { type: Target; id: string | null }) {
+  const db = useRecords();
+  const target = db.get(type, id);
+  return (
+    <>
+      <ChoiceField name="targetId" label={TARGET_LOOKS[type].label} options={useTargetOptions(type)} />
+      <InfoRow icon="business-outline" label="Unit" value={target && unitName(db, target.unitId)} />
+    </>
+  );
+}
+
+/** An order's unit, or the record that it is linked to and takes its unit from. */
+export function PlaceFields({ linkIsFixed }: { linkIsFixed: boolean }) {
+  const { values, setValues } = useFormikContext<Link>();
+  const units = useUnitOptions('own');
+  const { targetType, targetId } = values;
+  return (
+    <>
+      {!linkIsFixed && (
+        <Select
+          label="Linked to"
+          options={LINKS}
+          value={targetType}
+          onChange={(next) => void setValues({ ...values, targetType: next, targetId: null })}
+        />
+      )}
+      {targetType === 'none' ? (
+        <ChoiceField name="unitId" label="Unit" options={units} />
+      ) : (
+        <TargetField type={targetType} id={targetId} />
+      )}
+      <WarrantyNote targetId={targetId} />
+    </>
+  );
+}
