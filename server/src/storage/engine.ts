@@ -23,6 +23,8 @@ export interface Engine {
   isAnyOf(column: string, values: readonly unknown[]): RawBuilder<boolean>;
   /** The one parameter that `isAnyOf` makes of its values. */
   asList(values: readonly unknown[]): unknown;
+  /** A column of parameters, made fit to be stored under this type. */
+  typed(column: string, dataType: string): RawBuilder<unknown>;
   /** A column's values in all rows, as the text of a JSON list on one line. */
   jsonList(column: string, kind: ColumnKind): RawBuilder<string>;
   /** Whether the rows caused this error, and not the disk or the connection. */

@@ -75,8 +75,11 @@ export class LoadingSource implements Source {
       this.supply(entity, await this.tables.load(this.db, this.orgId, entity));
       wants.whole = 'loaded';
     } else {
-      for (const [field, values] of wants.missing) {
-        this.supply(entity, await this.tables.load(this.db, this.orgId, entity, { field, values: [...values] }));
+      for (const [field, wanted] of wants.missing) {
+        const values = [...wanted];
+        const held = field === 'id' ? [] : values.flatMap((value) => this.records.find(entity, field, value));
+        const except = held.map(({ id }) => id);
+        this.supply(entity, await this.tables.load(this.db, this.orgId, entity, { field, values, except }));
         for (const value of values) addKey(wants.loaded, field, value);
       }
     }

@@ -47,6 +47,7 @@ export function postgresEngine(url: string): Engine {
     locksRows: true,
     isAnyOf: (column, values) => sql`${sql.id(column)} = any(${values})`,
     asList: (values) => values,
+    typed: (column, dataType) => sql`cast(${sql.ref(column)} as ${sql.raw(dataType)})`,
     jsonList: (column) => sql`array_to_json(array_agg(${sql.id(column)}))`,
     isRefusedData: (error) => error instanceof pg.DatabaseError && REFUSED_DATA.test(error.code ?? ''),
     withRisingId: (table) =>

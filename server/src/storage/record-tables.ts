@@ -3,9 +3,10 @@ import type { TableMetadata } from 'kysely';
 import type { ColumnKind, Engine } from './engine';
 import { anyTables, type Db, type Row } from './schema';
 import type { Statements } from './statements';
-import { RowWriter } from './write-rows';
+import { RowWriter, type Column } from './write-rows';
 
 interface Layout {
+  columns: Column[];
   fields: string[];
   booleans: string[];
   json: string[];
@@ -17,6 +18,13 @@ export interface Span {
   upTo: number;
 }
 
+/** The records whose field has one of the values, but for those with the ids in `except`. */
+interface Match {
+  field: string;
+  values: Key[];
+  except?: string[];
+}
+
 export interface RecordAtPosition {
   record: AnyRecord;
   seq: number;
@@ -26,7 +34,7 @@ function layoutOf({ columns }: TableMetadata): Layout {
   const typed = (prefix: string) =>
     columns.filter(({ dataType }) => dataType.toLowerCase().startsWith(prefix)).map(({ name }) => name);
   const fields = typed('').filter((name) => name !== 'seq');
-  return { fields, booleans: typed('bool'), json: typed('json') };
+  return { columns, fields, booleans: typed('bool'), json: typed('json') };
 }
 
 // Both databases take 1 and 0 for a boolean.
@@ -66,13 +74,15 @@ export class RecordTables {
     return rows as AnyRecord[];
   }
 
-  /** All of an organisation's records, or those whose field has one of the values. */
-  async load(db: Db, orgId: string, entity: Entity, only?: { field: string; values: Key[] }): Promise<AnyRecord[]> {
-    const values = only?.values.map(storable) ?? [];
-    const parameters = only ? [orgId, this.engine.asList(values)] : [orgId];
-    const rows = await this.statements.run(db, `${entity} by ${only?.field}`, parameters, () => {
-      const all = this.select(db, entity).where('orgId', '=', orgId);
-      return only ? all.where(this.engine.isAnyOf(only.field, values)) : all;
+  /** All of an organisation's records, or only some. */
+  async load(db: Db, orgId: string, entity: Entity, only?: Match): Promise<AnyRecord[]> {
+    const { engine } = this;
+    const [values, except] = [only?.values.map(storable), only?.except?.length ? only.except : undefined];
+    const lists = [values, except].flatMap((list) => (list ? [engine.asList(list)] : []));
+    const rows = await this.statements.run(db, `${entity} by ${only?.field} ${lists.length}`, [orgId, ...lists], () => {
+      let query = this.select(db, entity).where('orgId', '=', orgId);
+      if (only) query = query.where(engine.isAnyOf(only.field, only.values));
+      return except ? query.where(({ not }) => not(engine.isAnyOf('id', except))) : query;
     });
     return this.toRecords(entity, rows);
   }
@@ -100,21 +110,23 @@ export class RecordTables {
     return { entity, columns: `{"orgId":${JSON.stringify(orgId)},${members.join()}}` };
   }
 
-  /** Inserts records or, given the fields that changed, updates those. */
+  /** Inserts records or, given the fields that changed, updates only those, so that other indexes stay untouched. */
   write(db: Db, entity: Entity, records: RecordAtPosition[], changedFields?: string[]): Promise<void> {
-    const { fields, json } = this.layouts[entity];
+    const { columns, fields, json } = this.layouts[entity];
     const unstored = Object.keys(records[0]?.record ?? {}).find((field) => !fields.includes(field));
     if (unstored) throw new Error(`No migration makes a column for ${entity}.${unstored}`);
-    const isJson = fields.map((field) => json.includes(field));
+    const written = changedFields ? ['orgId', 'id', ...changedFields] : fields;
+    const isJson = written.map((field) => json.includes(field));
     const rows = records.map(({ record, seq }) => {
-      const row = fields.map((field, at) => {
+      const row = written.map((field, at) => {
         const value = record[field];
         return isJson[at] && value !== null ? JSON.stringify(value) : storable(value);
       });
       row.push(seq);
       return row;
     });
-    const updating = changedFields && [...changedFields, 'seq'];
-    return this.rows.write(db, { table: entity, columns: [...fields, 'seq'], updating }, rows);
+    if (!changedFields) return this.rows.write(db, { table: entity, columns: [...fields, 'seq'] }, rows);
+    const changed = [...changedFields, 'seq'].flatMap((field) => columns.filter(({ name }) => name === field));
+    return this.rows.update(db, this.engine, entity, changed, rows);
   }
 }

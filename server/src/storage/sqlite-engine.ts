@@ -122,6 +122,7 @@ export function sqliteEngine(file: string, key: Buffer): Engine {
     locksRows: false,
     isAnyOf: (column, values) => sql`${sql.id(column)} in (select value from json_each(${JSON.stringify(values)}))`,
     asList: (values) => JSON.stringify(values),
+    typed: (column) => sql.ref(column),
     jsonList: (column, kind) => sql`json_group_array(${AS_JSON[kind](sql.id(column))})`,
     isRefusedData: (error) => codeOf(error).startsWith('SQLITE_CONSTRAINT'),
     withRisingId: (table) => table.addColumn('id', 'integer', (column) => column.primaryKey()),
