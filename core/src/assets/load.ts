@@ -35,6 +35,13 @@ function scanInto(db: Reader, load: Load, codes: readonly string[], objection: (
   return { assetIds: [...assetIds], scans: load.scans.concat(scans) };
 }
 
+/** What is left to do once some assets have been dealt with. */
+export function loadWithout(load: Load, done: readonly string[]): Load {
+  const settled = new Set(done);
+  const assetIds = load.assetIds.filter((id) => !settled.has(id));
+  return assetIds.length > 0 ? { assetIds, scans: [] } : EMPTY_LOAD;
+}
+
 /** The unit that holds most of these assets. */
 export function likelySource(db: Reader, assetIds: readonly string[]): string | null {
   const counts = countBy(assetIds, (id) => db.get('asset', id)?.unitId);

@@ -3,6 +3,7 @@ import { html, Html, printablePage } from '../documents/html';
 import { labelCorner, labelFace, labelSheets, type Labelled, type LabelSetup } from './layout';
 
 const QUIET_MODULES = 4;
+const LABELS_AT_A_TIME = 50;
 // A sheet exactly as tall as its paper can round up and spill onto a blank page.
 const ROUNDING_MM = 0.5;
 
@@ -30,11 +31,26 @@ async function labelHtml({ tag, name, qrValue }: Labelled, position: number, own
   return html`<div class="label" style="left:${mm(left + setup.right)};top:${mm(top + setup.down)}">${code}<div class="words">${words}</div></div>`;
 }
 
-/** The sheets as a page to print at full size. It holds no script and fetches nothing. */
-export async function labelsAsHtml(assets: readonly Labelled[], owner: string, setup: LabelSetup): Promise<string> {
-  const sheets = labelSheets(assets, setup).map(async (sheet) => {
-    const labels = await Promise.all(sheet.map(async (asset, at) => asset && labelHtml(asset, at, owner, setup)));
-    return html`<div class="sheet">${labels}</div>`;
-  });
-  return printablePage('Asset labels', sheetCss(setup), html`${await Promise.all(sheets)}`);
+/**
+ * The sheets as a page to print at full size. It holds no script and fetches nothing.
+ * A thousand codes take seconds to draw, so now and then it says how many are done, and waits for the answer.
+ */
+export async function labelsAsHtml(
+  assets: readonly Labelled[],
+  owner: string,
+  setup: LabelSetup,
+  onProgress?: (done: number) => Promise<void>,
+): Promise<string> {
+  const sheets: Html[] = [];
+  let done = 0;
+  for (const sheet of labelSheets(assets, setup)) {
+    const labels: Html[] = [];
+    for (const [position, asset] of sheet.entries()) {
+      if (!asset) continue;
+      labels.push(await labelHtml(asset, position, owner, setup));
+      if (++done % LABELS_AT_A_TIME === 0) await onProgress?.(done);
+    }
+    sheets.push(html`<div class="sheet">${labels}</div>`);
+  }
+  return printablePage('Asset labels', sheetCss(setup), html`${sheets}`);
 }

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
-import { useLabelPrinting } from '../../hooks/labels/useLabelPrinting';
+import { useShareCode } from '../../hooks/labels/useShareCode';
 import { useNav } from '../../hooks/useNav';
 import { usePalette } from '../../theme';
 import { ButtonRow } from '../ui/Button';
@@ -12,9 +12,9 @@ import { Section } from '../ui/Card';
 export function AssetCode({ asset }: { asset: Asset }) {
   const { ink, paper } = usePalette();
   const nav = useNav();
-  const { shareCode } = useLabelPrinting();
+  const shareCode = useShareCode(asset);
   const drawing = useRef<Svg>(null);
-  const share = async () => shareCode(asset, await new Promise<string>((drawn) => drawing.current?.toDataURL(drawn)));
+  const share = async () => shareCode(await new Promise<string>((drawn) => drawing.current?.toDataURL(drawn)));
   const print = () => nav.navigate('Labels', { asset: asset.id });
   return (
     <Section title="QR code" icon="qr-code" tone="violet">

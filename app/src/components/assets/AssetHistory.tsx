@@ -1,4 +1,4 @@
-import { assetHistory, LINE_STATE_NAMES, routeLabel, transferTitle, userName } from '@fmm/core';
+import { assetHistory, LINE_STATE_NAMES, routeLabel, transferTitle, unitName, userName } from '@fmm/core';
 import type { Asset, AssetEvent, AssetMovement, AssetStatus, Intent } from '@fmm/core';
 import { useMemo } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -20,15 +20,15 @@ function roomsText({ fromLocation, toLocation }: AssetMovement): string | null {
 function useUndo(asset: Asset): Action | false {
   const { allows, perform } = useChanges();
   const { ask } = useFeedback();
-  const reversal = (reason?: string): Intent => [
-    'asset reverse',
-    asset.id,
-    { movementId: asset.lastMovementId ?? '', reason },
-  ];
+  const db = useRecords();
+  const last = db.get('assetMovement', asset.lastMovementId);
+  if (!last) return false;
+  const oldPlace = present([unitName(db, last.fromUnitId), last.fromLocation]).join(', ');
+  const reversal = (reason?: string): Intent => ['asset reverse', asset.id, { movementId: last.id, reason }];
   const onPress = async () => {
     const reason = await ask({
       title: 'Undo the last move?',
-      message: 'The asset goes back to its old unit and room. The history shows the move and its reverse.',
+      message: `The asset goes back to ${oldPlace}. The history shows the move and its reverse.`,
       label: 'Reason (optional)',
       optional: true,
       confirm: 'Undo the move',

@@ -27,10 +27,10 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
       onChange={(status) => onChange({ status: status || undefined })}
     />
   );
-  return (
+  const choices = (
     <>
-      <PillBar>
-        <UnitFilter value={filters.unit} onChange={(unit) => onChange({ unit })} />
+      <UnitFilter value={filters.unit} onChange={(unit) => onChange({ unit })} />
+      {register.categories.length > 0 && (
         <FilterPill
           label="Category"
           all="All categories"
@@ -38,16 +38,20 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
           value={filters.category}
           onChange={(category) => onChange({ category })}
         />
-        <FilterPill label="Sort" options={ORDERS} value={register.order} onChange={(sort) => onChange({ sort })} />
-      </PillBar>
-      {/* A mouse can't drag a bar sideways. */}
-      {tablet ? (
-        <Row wrap gap="sm">
-          {statePills}
-        </Row>
-      ) : (
-        <PillBar>{statePills}</PillBar>
       )}
+      <FilterPill label="Sort" options={ORDERS} value={register.order} onChange={(sort) => onChange({ sort })} />
+    </>
+  );
+  // A mouse can't drag a bar sideways.
+  return tablet ? (
+    <Row wrap gap="sm">
+      {choices}
+      {statePills}
+    </Row>
+  ) : (
+    <>
+      <PillBar>{choices}</PillBar>
+      <PillBar>{statePills}</PillBar>
     </>
   );
 }

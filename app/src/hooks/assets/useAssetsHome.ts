@@ -2,12 +2,12 @@ import { assetLabel, counted, loanReturn, overdueLoans, routeLabel, unitName, ty
 import type { HomePart } from '../../types/home';
 import { useTransferViews, type TransferView } from '../transfers/useTransferViews';
 import { useUnsentTransfer } from '../transfers/useUnsentTransfer';
-import { useAfterPaint } from '../useAfterPaint';
 import { useChanges } from '../useChanges';
 import { useFormat } from '../useFormat';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
 import { useToday } from '../useToday';
+import { useRegisterReady } from './useRegisterReady';
 
 type Rows = NonNullable<HomePart['rows']>;
 
@@ -87,12 +87,11 @@ export function useAssetsHome(): HomePart {
   const db = useRecords();
   const inTransit = db.find('transfer', 'status', 'in_transit');
   const isDriver = db.actor.role === 'driver';
-  // Home doesn't wait for the register, which is the largest thing that it reads.
-  const painted = useAfterPaint();
+  const ready = useRegisterReady();
   const rows = [
     useUnsentTransfer(),
     ...useTransferRows(inTransit),
-    ...useLoanRows(painted && !isDriver),
+    ...useLoanRows(ready && !isDriver),
     ...useOvertakenRows(),
   ];
   return {
@@ -100,7 +99,7 @@ export function useAssetsHome(): HomePart {
     tiles: [
       {
         label: 'Assets',
-        detail: painted ? counted(db.all('asset').length, 'asset') : 'The register',
+        detail: ready ? counted(db.all('asset').length, 'asset') : 'The register',
         icon: 'cube',
         tone: 'blue',
         onPress: () => nav.navigate('Assets'),

@@ -1,19 +1,21 @@
 import { labelsAsHtml, paperInPoints, type Labelled, type LabelSetup } from '@fmm/core';
-import { printPage, shareFile, sharePdf } from '../../services/documents';
+import { useState } from 'react';
+import { printPage, sharePdf } from '../../services/documents';
 import { useOrganisation } from '../useRecords';
 
-export function useLabelPrinting() {
+export function useLabelPrinting(assets: readonly Labelled[], setup: LabelSetup) {
   const { name: owner } = useOrganisation();
+  const [drawn, setDrawn] = useState<number>();
+  const show = (done: number) =>
+    new Promise<void>((shown) => {
+      setDrawn(done);
+      setTimeout(shown);
+    });
+  const page = () => labelsAsHtml(assets, owner, setup, show).finally(() => setDrawn(undefined));
   return {
-    print: async (assets: readonly Labelled[], setup: LabelSetup) =>
-      printPage(await labelsAsHtml(assets, owner, setup), paperInPoints(setup.stock)),
-    exportPdf: async (assets: readonly Labelled[], setup: LabelSetup) =>
-      sharePdf('Labels.pdf', await labelsAsHtml(assets, owner, setup), paperInPoints(setup.stock)),
-    shareCode: ({ tag }: Labelled, pngBase64: string) =>
-      shareFile(
-        `QR code ${tag}.png`,
-        Uint8Array.from(atob(pngBase64), (byte) => byte.charCodeAt(0)),
-        'image/png',
-      ),
+    /** How many labels of a long run are ready, while it is being drawn. */
+    drawn,
+    print: async () => printPage(await page(), paperInPoints(setup.stock)),
+    exportPdf: async () => sharePdf('Labels.pdf', await page(), paperInPoints(setup.stock)),
   };
 }

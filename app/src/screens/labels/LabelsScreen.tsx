@@ -18,8 +18,9 @@ import { Columns } from '../../components/ui/Columns';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { NumberInput } from '../../components/ui/NumberInput';
 import { FilterPill } from '../../components/ui/OptionSheet';
+import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Select } from '../../components/ui/Select';
-import { Row } from '../../components/ui/Stack';
+import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useLabelPrinting } from '../../hooks/labels/useLabelPrinting';
 import { useLabelSetup } from '../../hooks/labels/useLabelSetup';
@@ -40,14 +41,15 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
   const unit = route.params?.unit ?? onlyUnit(units) ?? undefined;
   const { desktop } = useWidthClass();
   const { setup, valid, stockName, chooseStock, input } = useLabelSetup();
-  const { print, exportPdf } = useLabelPrinting();
-  const [part, setPart] = useState('0');
+  const [chosenPart, setPart] = useState('0');
   const ids = useMemo(() => (asset ? [asset] : handedOff(selection)), [asset, selection]);
   const parts = useMemo(() => {
     const chosen = ids.length > 0 ? ids.flatMap((id) => db.get('asset', id) ?? []) : assetsToLabel(db, unit ?? '');
     return inChunks(chosen, MOST_LABELS_AT_ONCE);
   }, [db, ids, unit]);
-  const assets = parts[Number(part)] ?? parts[0] ?? [];
+  const part = Number(chosenPart) < parts.length ? chosenPart : '0';
+  const assets = parts[Number(part)] ?? [];
+  const { drawn, print, exportPdf } = useLabelPrinting(assets, setup);
   const sheets = labelSheets(assets, setup);
   const onSheets = labelsPerSheet(setup.stock) > 1;
 
@@ -80,12 +82,15 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
   }
 
   const footer = valid ? (
-    <ButtonRow
-      actions={[
-        { label: 'Save as PDF', icon: 'document-text-outline', onPress: () => exportPdf(assets, setup) },
-        { label: 'Print', icon: 'print', kind: 'primary', onPress: () => print(assets, setup) },
-      ]}
-    />
+    <Stack gap="sm">
+      {drawn !== undefined && <ProgressBar label="Labels drawn" fraction={drawn / assets.length} />}
+      <ButtonRow
+        actions={[
+          { label: 'Save as PDF', icon: 'document-text-outline', onPress: exportPdf },
+          { label: 'Print', icon: 'print', kind: 'primary', onPress: print },
+        ]}
+      />
+    </Stack>
   ) : (
     <Text tone="red">Mend the number marked above, and then print.</Text>
   );

@@ -1,4 +1,4 @@
-import { assetLabel, counted, EMPTY_LOAD, linesInTransit, routeLabel, scanToAnswer, transferTitle } from '@fmm/core';
+import { assetLabel, counted, linesInTransit, loadWithout, routeLabel, scanToAnswer, transferTitle } from '@fmm/core';
 import type { Transfer } from '@fmm/core';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -98,7 +98,8 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
       const note = question ? await ask({ title: `${label} ${assets}?`, ...question }) : undefined;
       if (note === null) return;
       if (await perform(`${assets} ${done}`, [`transfer ${verb}`, transfer.id, { assetIds, note }])) {
-        setLoad(EMPTY_LOAD);
+        // The camera goes on reading while the question is open, and what it adds then has not been confirmed.
+        setLoad((now) => loadWithout(now, assetIds));
       }
     };
     return { label: `${label} ${assetIds.length.toLocaleString()}`, kind, onPress };
