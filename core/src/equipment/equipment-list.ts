@@ -1,9 +1,10 @@
+import { plansOn } from '../preventive/occurrences';
 import type { Reader } from '../records/types';
 import { oncePerList } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { byName, textSearch } from '../values/text';
 import type { Equipment } from './model';
-import { hasRunningPlan, isRetired } from './register';
+import { isRetired } from './register';
 import { warrantyState } from './warranty';
 
 export const EQUIPMENT_GROUP_NAMES = {
@@ -29,7 +30,7 @@ const sortedByName = oncePerList((equipment: readonly Equipment[]) => [...equipm
 function groupsOf(db: Reader, equipment: Equipment, today: CalendarDate): string[] {
   if (isRetired(db, equipment)) return ['disposed'];
   const groups = ['inService', warrantyState(equipment, today)];
-  return hasRunningPlan(db, equipment) ? groups : [...groups, 'unplanned'];
+  return plansOn(db, equipment.id).some(({ active }) => active) ? groups : [...groups, 'unplanned'];
 }
 
 export const listEquipment = (db: Reader, { today }: { today: CalendarDate }): ListedEquipment[] =>

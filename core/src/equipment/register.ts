@@ -1,5 +1,4 @@
 import type { Asset } from '../assets/model';
-import { plansOn } from '../preventive/occurrences';
 import type { Reader } from '../records/types';
 import type { CalendarDate } from '../values/dates';
 import { compareKeys, compareText } from '../values/text';
@@ -13,18 +12,15 @@ export const equipmentOfAsset = (db: Reader, assetId: string): Equipment | undef
 export const isRetired = (db: Reader, { assetId }: Equipment): boolean =>
   db.get('asset', assetId)?.status === 'disposed';
 
-export const hasRunningPlan = (db: Reader, { id }: Equipment): boolean => plansOn(db, id).some(({ active }) => active);
-
-// Disposal stops a machine's plans, so a running one spares Home from reading the asset register.
-const isInService = (db: Reader, equipment: Equipment): boolean =>
-  hasRunningPlan(db, equipment) || !isRetired(db, equipment);
-
-/** The first to end comes first. */
-export const expiringWarranties = (db: Reader, today: CalendarDate): Equipment[] =>
+/** The first to end comes first. Those that were disposed of are among them, as telling takes the asset register. */
+export const endingWarranties = (db: Reader, today: CalendarDate): Equipment[] =>
   db
     .all('equipment')
-    .filter((each) => warrantyState(each, today) === 'expiring' && isInService(db, each))
+    .filter((each) => warrantyState(each, today) === 'expiring')
     .sort((a, b) => compareKeys(a.warrantyEnd ?? '', b.warrantyEnd ?? ''));
+
+export const expiringWarranties = (db: Reader, today: CalendarDate): Equipment[] =>
+  endingWarranties(db, today).filter((each) => !isRetired(db, each));
 
 /** The assets of a unit that this equipment is linked to or could be. */
 export const linkableAssets = (db: Reader, unitId: string, equipmentId: string): Asset[] =>

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { expiringWarranties } from '../equipment/register';
+import { endingWarranties } from '../equipment/register';
 import { PlanWorld } from '../testing/plan-world';
 import { agendaOf, isDueWithinWeek, outlooksOf, pressingCounts } from './agenda';
 import { remembered } from './remembered';
@@ -21,7 +21,7 @@ test("Home's counts are those of the agenda, with meters, postponements and cove
   expect(pressingCounts(world, world.viewpoint)).toEqual({ overdue: 1, withinWeek: 4 });
 });
 
-test('Home reads neither the ledger nor the asset register for ordinary plans and warranties', () => {
+test('Home first draws with neither the ledger nor the asset register for ordinary plans and warranties', () => {
   const world = new PlanWorld('2027-03-01');
   const { targetId } = world.plan('Service', { intervalDays: 30, nextDueAt: '2027-03-02' });
   world.must(['equipment tag', targetId, { assetId: world.newId(), tag: 'P-1' }]);
@@ -34,7 +34,7 @@ test('Home reads neither the ledger nor the asset register for ordinary plans an
   const db = { get: watched('get'), find: watched('find'), all: watched('all') };
 
   expect(pressingCounts(db, world.viewpoint).withinWeek).toBe(1);
-  expect(expiringWarranties(db, '2027-03-01')).toHaveLength(1);
+  expect(endingWarranties(db, '2027-03-01')).toHaveLength(1);
   expect([...read].sort()).toEqual(['equipment', 'preventivePlan']);
 });
 

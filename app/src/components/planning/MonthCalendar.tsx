@@ -9,7 +9,7 @@ import {
   type Job,
 } from '@fmm/core';
 import { View } from 'react-native';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useWidthClass } from '../../theme';
 import { Card } from '../ui/Card';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -49,6 +49,7 @@ function DayJobs({ jobs, roomy }: { jobs: readonly Job[]; roomy: boolean }) {
 
 export function MonthCalendar({ day, today, jobsByDay, roomy, onChoose }: MonthCalendarProps) {
   const styles = useStyles();
+  const { cramped } = useWidthClass();
   const cell = (date: CalendarDate | null, place: number) => {
     if (!date) return <View key={place} style={styles.place} />;
     const jobs = jobsByDay.get(date) ?? [];
@@ -82,7 +83,7 @@ export function MonthCalendar({ day, today, jobsByDay, roomy, onChoose }: MonthC
         <View style={styles.week} aria-hidden>
           {WEEKDAYS.map((name) => (
             <Text key={name} variant="caption" tone="secondary" centred style={styles.place}>
-              {name}
+              {cramped ? name.charAt(0) : name}
             </Text>
           ))}
         </View>

@@ -1,16 +1,20 @@
-import { counted, expiringWarranties, warrantyText } from '@fmm/core';
-import { useMemo } from 'react';
+import { counted, endingWarranties, expiringWarranties, remembered, warrantyText } from '@fmm/core';
 import { EQUIPMENT_ICON } from '../../components/equipment/equipment-look';
 import type { HomePart } from '../../types/home';
+import { useViewpoint } from '../planning/useOutlooks';
+import { useAfterPaint } from '../useAfterPaint';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
-import { useToday } from '../useToday';
+
+const latestExpiring = remembered((db, { today }) => expiringWarranties(db, today));
 
 export function useEquipmentHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
-  const today = useToday();
-  const expiring = useMemo(() => expiringWarranties(db, today), [db, today]);
+  const viewpoint = useViewpoint();
+  const { today } = viewpoint;
+  // Reading the whole asset register, for the rare machine that was disposed of, must not hold up the first paint.
+  const expiring = useAfterPaint() ? latestExpiring(db, viewpoint) : endingWarranties(db, today);
   const [first] = expiring;
   const look = { icon: 'shield-checkmark', tone: 'amber' } as const;
   const minded = db.actor.role !== 'driver';

@@ -23,7 +23,7 @@ export function TemplateListScreen() {
     <ListFrame<Listed>
       title="Templates"
       subtitle="One routine for many machines"
-      count={{ count: own.length, label: 'Yours', icon: TEMPLATE_ICON, tone: 'green' }}
+      count={{ count: own.length, label: 'Saved', icon: TEMPLATE_ICON, tone: 'green' }}
       search={{ placeholder: 'Search templates', value: query, onChange: setQuery }}
       onClearFilters={!!query && (() => setQuery(''))}
       items={search([...own, ...starters], query)}
