@@ -6,8 +6,7 @@ import type { ListedRow, ReadList, RowProblem } from './read-list';
 import { oneLine, type SheetLayout, type SheetOptions, type SheetQuestion } from './sheet';
 
 export const IMPORT_REASON = 'Imported from a spreadsheet';
-/** An import is planned and stored in pieces of this many rows, and other requests are served in between. */
-export const IMPORT_ROWS_AT_A_TIME = 1000;
+const ROWS_AT_A_TIME = 1000;
 
 export interface RowPlan extends ListedRow {
   /** A row that both moves and changes something counts as moved. */
@@ -58,7 +57,7 @@ export async function planRows(
   const rows: RowPlan[] = [];
   const problems = [...list.problems];
   let done = 0;
-  for (const piece of inChunks(list.rows, IMPORT_ROWS_AT_A_TIME)) {
+  for (const piece of inChunks(list.rows, ROWS_AT_A_TIME)) {
     const planRow = await plannerFor(piece);
     for (const listed of piece) {
       const { row, cells } = listed;

@@ -1,11 +1,4 @@
-export {
-  IMPORT_ROWS_AT_A_TIME,
-  problemTable,
-  type ImportPlan,
-  type ImportReport,
-  type Planning,
-  type RowPlan,
-} from './import-plan';
+export { problemTable, type ImportPlan, type ImportReport, type Planning, type RowPlan } from './import-plan';
 export * from './plan-assets';
 export * from './plan-equipment';
 export * from './progress';

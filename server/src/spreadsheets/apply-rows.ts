@@ -1,5 +1,4 @@
 import { Overlay, runOp, type Actor, type Intent, type RowPlan, type Source } from '@fmm/core';
-import { HttpError } from '../http/errors';
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
 import { applyAll, opsFor } from '../sync/apply-ops';
@@ -42,37 +41,44 @@ export async function checkRows(
   return (await readRecords(services, actor.orgId, (source) => rehearse(source, actor, groups))).slice(1);
 }
 
-async function apply(writer: Writer, actor: Actor, groups: readonly DatedOp[][]): Promise<Refusals> {
+/** Undoes a transaction in which the rules took only a part of some rows. */
+class RowsTorn extends Error {
+  constructor(readonly refusals: Refusals) {
+    super();
+  }
+}
+
+async function applyWhole(writer: Writer, actor: Actor, groups: readonly DatedOp[][]): Promise<Refusals> {
   const ops = groups.flat();
   ops.forEach(({ op }, place) => (op.opId = String(place)));
-  return (await writer.apply(actor, ops)).map(({ reason }) => reason);
+  const results = await writer.apply(actor, ops);
+  let answered = 0;
+  let torn = false;
+  const refusals = groups.map(({ length }) => {
+    const refused = results.slice(answered, (answered += length)).filter(({ result }) => result !== 'applied');
+    torn ||= refused.length > 0 && refused.length < length;
+    return refused[0]?.reason;
+  });
+  if (torn) throw new RowsTorn(refusals);
+  return refusals;
 }
 
 /** Stores the new units and the rows in one transaction. A row is stored whole or not at all. */
-export function storeRows(
+export async function storeRows(
   services: Services,
   actor: Actor,
   newUnits: readonly Intent[],
   rows: readonly RowPlan[],
 ): Promise<Refusals> {
-  const groups = opsOfEach(services, rows);
-  return writeTo(services, actor.orgId, async (writer) => {
-    if (newUnits.length > 0) await applyAll(writer, actor, newUnits, services.now());
-    // A row of one op is all or nothing by itself, so only rows of several need a rehearsal.
-    if (groups.every((ops) => ops.length <= 1)) {
-      const refusals = await apply(writer, actor, groups);
-      let answered = 0;
-      return groups.map((ops) => (ops.length > 0 ? refusals[answered++] : undefined));
-    }
-    const refusals = await writer.read((source) => rehearse(source, actor, groups));
-    const reason = (
-      await apply(
-        writer,
-        actor,
-        groups.filter((_, at) => !refusals[at]),
-      )
-    ).find(Boolean);
-    if (reason) throw new HttpError(422, 'refused', `The import stopped: ${reason}.`);
-    return refusals;
-  });
+  try {
+    return await writeTo(services, actor.orgId, async (writer) => {
+      if (newUnits.length > 0) await applyAll(writer, actor, newUnits, services.now());
+      return applyWhole(writer, actor, opsOfEach(services, rows));
+    });
+  } catch (error) {
+    if (!(error instanceof RowsTorn)) throw error;
+    const rest = rows.map((row, at) => (error.refusals[at] ? { ...row, intents: [] } : row));
+    const refusals = await storeRows(services, actor, newUnits, rest);
+    return refusals.map((reason, at) => error.refusals[at] ?? reason);
+  }
 }

@@ -96,6 +96,25 @@ describe('importing a register', () => {
     ]);
   });
 
+  test('leaves a row out whole when the rules refuse a part of it, and stores the others', async () => {
+    const { admin, unitA, unitB } = await foundTestTown(server);
+    const sent = await admin.add('asset', { tag: 'A1', name: 'Desk', unitId: unitA });
+    await admin.add('transfer', {
+      fromUnitId: unitA,
+      toUnitId: unitB,
+      reason: 'Needed',
+      assetIds: [sent],
+      withReceipt: true,
+    });
+    const file = 'Tag,Name,Unit\nA1,Table,Annexe\nA2,Lamp,Annexe';
+    const expected = { created: 1, moved: 0, problems: [{ row: 2, reason: expect.stringMatching(/transit/i) }] };
+    expect(await importAssets(admin, file, { createUnits: true, commit: false })).toMatchObject(expected);
+    expect(await importAssets(admin, file, { createUnits: true })).toMatchObject(expected);
+    const db = await admin.records();
+    expect(db.get('asset', sent)).toMatchObject({ name: 'Desk', unitId: unitA });
+    expect([db.all('asset').length, db.all('unit').length]).toEqual([2, 3]);
+  });
+
   test('writes nothing while a question is open', async () => {
     const { admin, unitB } = await foundTestTown(server);
     const file = 'Tag,Name,Acquired\nA1,Desk,01/02/2024';

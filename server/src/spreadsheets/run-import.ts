@@ -1,7 +1,5 @@
 import {
   counted,
-  IMPORT_ROWS_AT_A_TIME,
-  inChunks,
   roleMay,
   SourceReader,
   type Actor,
@@ -23,6 +21,7 @@ import { checkRows, storeRows, type Refusals } from './apply-rows';
 
 const EXAMPLES_OF_EACH = 100;
 const MOST_NEW_UNITS = 1000;
+const OPS_IN_A_PIECE = 1000;
 
 const oneAtATime = pLimit(1);
 
@@ -53,6 +52,17 @@ async function planImport(services: Services, { actor, list, options, planner, t
   return plan;
 }
 
+/** Other requests are served between pieces, so one with more work to a row has fewer rows. */
+function* piecesOf(rows: readonly RowPlan[]): Generator<RowPlan[]> {
+  let [from, ops] = [0, 0];
+  for (const [at, { intents }] of rows.entries()) {
+    ops += Math.max(1, intents.length);
+    if (ops < OPS_IN_A_PIECE && at < rows.length - 1) continue;
+    yield rows.slice(from, at + 1);
+    [from, ops] = [at + 1, 0];
+  }
+}
+
 function addToReport(report: ImportReport, rows: readonly RowPlan[], refusals: Refusals): void {
   rows.forEach(({ row, cells, outcome, label, change }, at) => {
     const reason = refusals[at];
@@ -77,7 +87,7 @@ async function carryOut(services: Services, job: ImportJob): Promise<ImportRepor
   const report: ImportReport = { ...list.layout, ...plan, ...counts, committed, examples: [] };
   let done = 0;
   try {
-    for (const piece of inChunks(rows, IMPORT_ROWS_AT_A_TIME)) {
+    for (const piece of piecesOf(rows)) {
       tell({ stage: committed ? 'storing' : 'checking', done, total: rows.length });
       await letOthersIn();
       const refusals = committed
