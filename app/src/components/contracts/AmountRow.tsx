@@ -1,3 +1,4 @@
+import { useWidthClass } from '../../theme';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -8,12 +9,14 @@ interface AmountRowProps {
   strong?: boolean;
 }
 
-/** Words on the left and an amount on the right, as on a bill. */
+/** Words on the left and an amount on the right, as on a bill. Large text on a phone puts the amount underneath. */
 export function AmountRow({ label, detail, amount, strong }: AmountRowProps) {
   const variant = strong ? 'strong' : 'body';
+  const { cramped } = useWidthClass();
+  const Line = cramped ? Stack : Row;
   return (
-    <Row style={{ alignItems: 'flex-start' }}>
-      <Stack grow gap="xs">
+    <Line gap={cramped ? 'xs' : 'md'} style={!cramped && { alignItems: 'flex-start' }}>
+      <Stack grow={!cramped} gap="xs">
         <Text variant={variant}>{label}</Text>
         {!!detail && (
           <Text variant="small" tone="secondary">
@@ -24,6 +27,6 @@ export function AmountRow({ label, detail, amount, strong }: AmountRowProps) {
       <Text variant={variant} style={{ fontVariant: ['tabular-nums'] }}>
         {amount}
       </Text>
-    </Row>
+    </Line>
   );
 }

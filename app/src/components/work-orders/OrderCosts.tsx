@@ -12,10 +12,11 @@ import { useChanges } from '../../hooks/useChanges';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import { dotted } from '../../utils/lists';
 import { newId } from '../../utils/new-id';
+import { AmountRow } from '../contracts/AmountRow';
 import { NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
-import { PendingBadge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { Row, Stack } from '../ui/Stack';
@@ -28,14 +29,13 @@ function CostRow({ line }: { line: CostLine }) {
   const mayRemove = useChanges().allows(['costLine delete', line.id, {}]);
   return (
     <Row gap="sm">
-      <Stack grow gap="xs" style={{ alignItems: 'flex-start' }}>
-        <Text>{line.description}</Text>
-        <Text variant="small" tone="secondary">
-          {line.qty.toLocaleString()} × {format.money(line.unitPriceCents)}
-        </Text>
-        {pending && <PendingBadge />}
+      <Stack grow>
+        <AmountRow
+          label={line.description}
+          detail={dotted(`${line.qty.toLocaleString()} × ${format.money(line.unitPriceCents)}`, pending && 'Pending')}
+          amount={format.money(line.totalCents)}
+        />
       </Stack>
-      <Text variant="label">{format.money(line.totalCents)}</Text>
       {remove && mayRemove && <IconButton {...remove} label={`Remove ${line.description}`} />}
     </Row>
   );
