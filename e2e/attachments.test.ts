@@ -171,3 +171,18 @@ test('a photo taken in a second tab is uploaded by the one that syncs', async ()
   await second.sees('Uploaded');
   expect([await uploaded(), second.errors]).toEqual([1, []]);
 });
+
+test('a caption is changed without being typed again', async () => {
+  const { technician, path, attachments } = await technicianWithOrder();
+  const person = await app.visit(technician, path);
+  await pick(person, 'Take photo', photo);
+  for (const name of ['Open Photo.jpg', 'Caption']) await person.tap(name);
+  await person.fill({ 'What does it show?': 'The valve' });
+  await person.tap('Save');
+  await person.stopsSeeing('What does it show?');
+  await person.tap('Caption');
+  expect(await person.field('What does it show?').inputValue()).toBe('The valve');
+  await person.fill({ 'What does it show?': 'The valve, shut' });
+  await person.tap('Save');
+  await expect.poll(attachments).toMatchObject([{ caption: 'The valve, shut' }]);
+});

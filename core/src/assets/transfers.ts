@@ -26,7 +26,7 @@ export const transferTitle = ({ number }: Pick<Transfer, 'number'>): string =>
 export const routeLabel = (db: Reader, { fromUnitId, toUnitId }: Pick<Transfer, 'fromUnitId' | 'toUnitId'>): string =>
   `${unitName(db, fromUnitId)} → ${unitName(db, toUnitId)}`;
 
-export type TrackedLine = TransferLine & { state: LineState; answer: TransferAnswer | undefined };
+type TrackedLine = TransferLine & { state: LineState; answer: TransferAnswer | undefined };
 
 export function trackedLines({ lines, answers, withReceipt }: Transfer): TrackedLine[] {
   const answered = new Map(answers.flatMap((answer) => answer.assetIds.map((assetId) => [assetId, answer] as const)));

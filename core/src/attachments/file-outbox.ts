@@ -12,7 +12,7 @@ const KEPT_BYTES = 100 * 1024 * 1024;
 // A save that has taken this long was cut short, and the server knows whether its op was stored.
 const LONGEST_SAVE_MS = 60_000;
 
-export interface OutboxOptions {
+interface OutboxOptions {
   device: Device;
   store: FileStore;
   upload: Upload;

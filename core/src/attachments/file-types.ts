@@ -33,6 +33,7 @@ export const TOO_MANY_FILES = `A record can have at most ${MOST_ATTACHMENTS} att
 export const isFileMime = (mime: string | undefined): mime is FileMime => FILE_MIMES.includes(mime as FileMime);
 export const isImage = (mime: string): boolean => mime.startsWith('image/');
 export const isPdf = (mime: string): boolean => mime === 'application/pdf';
+export const showsInApp = (mime: string): boolean => isImage(mime) || isPdf(mime);
 const endingOf = (mime: FileMime): string => ENDINGS[mime][0];
 
 const ENDING = /\.([a-z][a-z0-9]{1,4})$/i;

@@ -46,3 +46,13 @@ test("a label still opens its asset after a new tag and a move, and another orga
   expect(assetByCode(world, qrValue)).toMatchObject({ id, tag: 'T9', qrValue });
   expect(assetByCode(world, `${world.newId()}:asset:${id}`)).toBeUndefined();
 });
+
+test('a long run of labels says how far it has got, and a short one says nothing', async () => {
+  const reports = async (count: number) => {
+    const said: number[] = [];
+    const assets = Array.from({ length: count }, (_, at) => ({ tag: `T${at}`, name: 'Desk', qrValue: `code ${at}` }));
+    await labelsAsHtml(assets, 'Town', setup, async (done) => void said.push(done));
+    return said;
+  };
+  expect([await reports(120), await reports(20)]).toEqual([[50, 100], []]);
+});

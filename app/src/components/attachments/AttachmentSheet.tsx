@@ -1,4 +1,4 @@
-import { attachmentName, commands, fileSizeText, userName, type Attachment } from '@fmm/core';
+import { attachmentName, commands, fileSizeText, showsInApp, userName, type Attachment } from '@fmm/core';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useShareAttachment } from '../../hooks/attachments/useFileContent';
@@ -42,7 +42,7 @@ export function AttachmentSheet({ attachment, onClose }: { attachment: Attachmen
     />
   );
   return (
-    <Sheet title={attachmentName(attachment)} onClose={onClose} footer={actions} wide>
+    <Sheet title={attachmentName(attachment)} onClose={onClose} footer={actions} wide={showsInApp(attachment.mime)}>
       {!!upload.reason && <Callout tone="red">{upload.reason}</Callout>}
       <FileView attachment={attachment} height={height * 0.55} />
       {!!caption && <Text selectable>{caption}</Text>}

@@ -1,4 +1,4 @@
-import { attachmentName, isImage, isPdf, type Attachment } from '@fmm/core';
+import { attachmentName, isPdf, showsInApp, type Attachment } from '@fmm/core';
 import { lazy, Suspense, useState } from 'react';
 import { Image, View } from 'react-native';
 import { useFileAddress, useFileContent, useShareAttachment } from '../../hooks/attachments/useFileContent';
@@ -66,7 +66,7 @@ function Content({ attachment, height = 420 }: FileViewProps) {
 /** Shows an image or a PDF in place, and offers any other file to another app. */
 export function FileView(props: FileViewProps) {
   const { id, mime } = props.attachment;
-  if (isImage(mime) || isPdf(mime)) return <Content key={id} {...props} />;
+  if (showsInApp(mime)) return <Content key={id} {...props} />;
   return <ShareInstead {...props} why="Spreadsheets and Word files open in their own apps." />;
 }
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { lazy, Suspense, useRef, useState } from 'react';
-import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useWidthClass } from '../../theme';
 import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
@@ -14,16 +14,19 @@ export interface CodeScannerProps {
   /** Gets each label that the camera sees, each line from a hand scanner, and each pasted tag. */
   onCodes: (codes: string[]) => void;
   button: string;
-  height?: number;
   /** Where scanning is the screen's job, a desk's hand scanner works without a click. A phone's keyboard stays down. */
   mainJob?: boolean;
+  /** A larger camera, which starts at a desk too. Otherwise a desk is asked for its camera only on request. */
+  cameraFirst?: boolean;
 }
 
-export function CodeScanner({ onCodes, button, height = 180, mainJob }: CodeScannerProps) {
+export function CodeScanner({ onCodes, button, mainJob, cameraFirst }: CodeScannerProps) {
   const [typed, setTyped] = useState('');
   const field = useRef<TextInput>(null);
   const focused = useIsFocused();
-  const holdsCursor = useWidthClass().desktop && mainJob;
+  const atDesk = useWidthClass().desktop && Platform.OS === 'web';
+  const [cameraOn, setCameraOn] = useState(!atDesk || cameraFirst);
+  const height = cameraFirst ? 280 : 180;
   const submit = (text: string) => {
     const codes = text
       .split(BETWEEN_CODES)
@@ -44,7 +47,7 @@ export function CodeScanner({ onCodes, button, height = 180, mainJob }: CodeScan
   return (
     <Stack>
       <Suspense fallback={<View style={{ height }} />}>
-        {focused && <Viewfinder height={height} onCodes={onCodes} />}
+        {focused && cameraOn && <Viewfinder height={height} onCodes={onCodes} />}
       </Suspense>
       <Row gap="sm" style={{ alignItems: 'flex-end' }}>
         <Stack grow>
@@ -59,13 +62,22 @@ export function CodeScanner({ onCodes, button, height = 180, mainJob }: CodeScan
             value={typed}
             onChangeText={change}
             onKeyPress={keyPress}
-            autoFocus={holdsCursor && focused}
+            autoFocus={atDesk && mainJob && focused}
             autoCapitalize="none"
             autoCorrect={false}
           />
         </Stack>
         <Button label={button} onPress={press} />
       </Row>
+      {!cameraOn && (
+        <Button
+          kind="quiet"
+          label="Use the camera"
+          icon="camera-outline"
+          style={{ alignSelf: 'flex-start' }}
+          onPress={() => setCameraOn(true)}
+        />
+      )}
     </Stack>
   );
 }

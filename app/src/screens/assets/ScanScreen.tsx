@@ -36,7 +36,7 @@ export function ScanScreen() {
   };
   return (
     <PageFrame title="Scan" subtitle="Open an asset by its QR code, barcode or tag">
-      <CodeScanner mainJob height={280} onCodes={open} button="Find" />
+      <CodeScanner mainJob cameraFirst onCodes={open} button="Find" />
       {last !== undefined && !assetByCode(db, last) && <UnknownCode code={last} />}
     </PageFrame>
   );

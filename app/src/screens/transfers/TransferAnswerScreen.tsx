@@ -1,4 +1,4 @@
-import { assetLabel, counted, linesInTransit, loadWithout, routeLabel, scanToAnswer, transferTitle } from '@fmm/core';
+import { assetLabel, linesInTransit, loadWithout, routeLabel, scanToAnswer, transferTitle } from '@fmm/core';
 import type { Transfer } from '@fmm/core';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -15,38 +15,20 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { ShortList } from '../../components/ui/ShortList';
 import { Text } from '../../components/ui/Text';
-import { useFeedback, type TextQuestion } from '../../context/FeedbackContext';
+import { useFeedback } from '../../context/FeedbackContext';
+import { answerIntent, useAnswers, type Verb } from '../../hooks/transfers/useAnswers';
 import { useTicks } from '../../hooks/transfers/useTicks';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
-import type { Action } from '../../types/look';
 
-type Verb = 'receive' | 'refuse' | 'recall';
-
-const ANSWERS: Record<Verb, { label: string; done: string; kind: Action['kind']; note?: Omit<TextQuestion, 'title'> }> =
-  {
-    receive: { label: 'Receive', done: 'received', kind: 'primary' },
-    refuse: {
-      label: 'Refuse',
-      done: 'refused',
-      kind: 'danger',
-      note: {
-        label: 'Note',
-        suggestions: ['Damaged', 'Did not arrive', 'Not asked for'],
-        confirm: 'Refuse',
-        danger: true,
-      },
-    },
-    recall: {
-      label: 'Recall',
-      done: 'recalled',
-      kind: 'primary',
-      note: { label: 'Note (optional)', optional: true, confirm: 'Recall' },
-    },
-  };
+const ALL_SETTLED = {
+  icon: 'checkmark-done',
+  title: 'Nothing left in transit',
+  message: 'Every asset on this transfer is accounted for.',
+} as const;
 
 const UNCONFIRMED = {
   title: 'Leave without confirming?',
@@ -64,7 +46,7 @@ export const TransferRecallScreen = ({ route }: ScreenProps<'TransferRecall'>) =
 
 interface AnsweringProps {
   title: string;
-  verbs: Verb[];
+  verbs: [Verb, ...Verb[]];
 }
 
 function Answering({ id, ...props }: AnsweringProps & { id: string }) {
@@ -76,8 +58,8 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
   const nav = useNav();
   const db = useRecords();
   const { desktop } = useWidthClass();
-  const { perform } = useChanges();
-  const { ask, confirm } = useFeedback();
+  const { objection } = useChanges();
+  const { confirm } = useFeedback();
   const [load, setLoad] = useTicks(transfer.id, verbs.join('-'));
   const waiting = useMemo(() => linesInTransit(transfer), [transfer]);
   const waitingIds = waiting.map(({ assetId }) => assetId);
@@ -91,27 +73,17 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
     void confirm(UNCONFIRMED).then((leave) => leave && nav.dispatch(data.action));
   });
 
-  const actionFor = (verb: Verb): Action => {
-    const { label, done, kind, note: question } = ANSWERS[verb];
-    const assets = counted(assetIds.length, 'asset');
-    const onPress = async () => {
-      const note = question ? await ask({ title: `${label} ${assets}?`, ...question }) : undefined;
-      if (note === null) return;
-      if (await perform(`${assets} ${done}`, [`transfer ${verb}`, transfer.id, { assetIds, note }])) {
-        // The camera goes on reading while the question is open, and what it adds then has not been confirmed.
-        setLoad((now) => loadWithout(now, assetIds));
-      }
-    };
-    return { label: `${label} ${assetIds.length.toLocaleString()}`, kind, onPress };
-  };
+  // The camera goes on reading while a question is open, and what it adds then has not been confirmed.
+  const actionFor = useAnswers(transfer.id, assetIds, () => setLoad((now) => loadWithout(now, assetIds)));
 
-  if (waiting.length === 0) {
+  const obstacle = waiting.length > 0 && objection(answerIntent(verbs[0], transfer.id, waitingIds.slice(0, 1)));
+  if (waiting.length === 0 || obstacle) {
     return (
       <PageFrame title={title} subtitle={subtitle}>
         <EmptyState
-          icon="checkmark-done"
-          title="Nothing left in transit"
-          message="Every asset on this transfer is accounted for."
+          {...(obstacle
+            ? { icon: 'lock-closed-outline', title: 'Not yours to answer', message: `${obstacle}.` }
+            : ALL_SETTLED)}
           action={{ label: 'View transfer', onPress: () => nav.popTo('Transfer', { id: transfer.id }) }}
         />
       </PageFrame>

@@ -90,14 +90,23 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
         current: transfer.id === openId,
         onPress: () => open(transfer.id),
       })}
-      empty={{
-        icon: 'paper-plane-outline',
-        title: 'No transfers yet',
-        message: sends
-          ? 'A transfer moves many assets at once, with a number and a handover document.'
-          : 'They show here once a unit sends assets to another.',
-        action: add,
-      }}
+      empty={
+        sends && transfers.length === 0 && db.all('asset').length === 0
+          ? {
+              icon: 'paper-plane-outline',
+              title: 'Nothing to send yet',
+              message: 'A transfer moves many assets at once. Register some first.',
+              action: { label: 'Go to assets', onPress: () => nav.navigate('Assets') },
+            }
+          : {
+              icon: 'paper-plane-outline',
+              title: 'No transfers yet',
+              message: sends
+                ? 'A transfer moves many assets at once, with a number and a handover document.'
+                : 'They show here once a unit sends assets to another.',
+              action: add,
+            }
+      }
       add={transfers.length > 0 && add}
       pane={openId && <TransferDetail id={openId} />}
     />

@@ -12,6 +12,7 @@ import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { ShortList } from '../../components/ui/ShortList';
 import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
+import { answerIntent } from '../../hooks/transfers/useAnswers';
 import { useChanges } from '../../hooks/useChanges';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useFormat } from '../../hooks/useFormat';
@@ -68,7 +69,7 @@ function Found({ transfer }: { transfer: Transfer }) {
     const turnedBack = all.filter(({ state }) => state === 'refused' || state === 'recalled');
     return { lines: [...new Set([...inTransit, ...turnedBack, ...all])], waiting: inTransit };
   }, [transfer]);
-  const sample = { assetIds: waiting.slice(0, 1).map(({ assetId }) => assetId) };
+  const sample = waiting.slice(0, 1).map(({ assetId }) => assetId);
   const handover = () => handoverDocument(db, transfer, timeZone);
 
   return (
@@ -86,14 +87,14 @@ function Found({ transfer }: { transfer: Transfer }) {
         },
       ]}
       actions={[
-        allows(['transfer refuse', id, sample]) && {
+        allows(answerIntent('refuse', id, sample)) && {
           label: 'Receive or refuse',
           icon: 'checkmark-done',
           kind: 'primary',
           onPress: () => nav.navigate('TransferReceipt', { id }),
         },
         { label: 'Print handover', icon: 'print-outline', onPress: () => print(handover()) },
-        allows(['transfer recall', id, sample]) && {
+        allows(answerIntent('recall', id, sample)) && {
           label: 'Recall',
           icon: 'arrow-undo-outline',
           onPress: () => nav.navigate('TransferRecall', { id }),
