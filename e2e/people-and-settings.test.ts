@@ -44,9 +44,42 @@ test('a new administrator is led to invite someone, gives them a unit and later 
 
   const fitter = await TestClient.signIn(app.server, 'fitter@example.org');
   expect(fitter.user).toMatchObject({ role: 'technician', unitIds: [unitB] });
+  const atWork = await app.visit(fitter);
   await person.tap('Deactivate');
   await person.tap('Yes, deactivate');
   await expect.poll(async () => (await fitter.request('/sync')).status).toBe(401);
+  await atWork.page.reload();
+  await atWork.sees('An administrator has turned off your access to Test Town');
+});
+
+test('Home counts off the first steps, and drops them when all are done', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const person = await app.visit(admin);
+  await person.sees('0 of 3 done');
+  await admin.add('asset', { tag: '1', name: 'Desk', unitId: unitA });
+  await admin.invite('viewer');
+  await person.sees('2 of 3 done');
+  const targetId = await admin.add('equipment', { name: 'Boiler', unitId: unitA });
+  await admin.add('preventivePlan', { targetType: 'equipment', targetId, title: 'Service', intervalDays: 30 });
+  await person.stopsSeeing('Get started');
+});
+
+test('changes that the server refused are discarded together, after a question', async () => {
+  const { admin } = await foundTestTown(app.server);
+  const person = await app.visit(admin, '/units');
+  await person.goOffline();
+  for (const name of ['Annex', 'Depot']) {
+    await person.tap('Add unit');
+    await person.fill({ Name: name });
+    await person.tap('Save');
+    await admin.add('unit', { name });
+  }
+  await person.goOnline();
+  await person.tap('2 need attention');
+  await person.tap('Discard all 2 changes');
+  await person.sees('Discard 2 changes?');
+  await person.tap('Discard');
+  await person.sees('All clear');
 });
 
 test('a unit is added, renamed and archived, but not while it holds something', async () => {
@@ -98,6 +131,7 @@ test('a member leaves the organisation from Settings, but its only administrator
   const { admin } = await foundTestTown(app.server);
   const driver = await admin.invite('driver');
   const [member, office] = [await app.visit(driver, '/settings'), await app.visit(admin, '/settings')];
+  await (await app.visit(driver)).sees('You have no units yet');
   await office.tap('Leave organisation');
   await office.sees('An organisation must keep one active administrator');
   await member.tap('Leave organisation');

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useSession } from '../context/SessionContext';
 import { WorkspaceContext } from '../context/WorkspaceContext';
 import { useCrashReports } from '../hooks/settings/useCrashReports';
@@ -5,9 +6,13 @@ import { CreateOrganisationScreen } from '../screens/accounts/CreateOrganisation
 import { SignInScreen } from '../screens/accounts/SignInScreen';
 import { MemberNavigator } from './MemberNavigator';
 
+/** A module is evaluated on first use. Naming the navigator does that while the app is only waiting for its storage. */
+const evaluateNavigator = () => MemberNavigator;
+
 export function AppNavigator() {
   const { starting, session, workspace } = useSession();
   useCrashReports();
+  useEffect(() => void setTimeout(evaluateNavigator), []);
   if (starting) return null;
   if (!session) return <SignInScreen />;
   if (!workspace) return <CreateOrganisationScreen />;

@@ -5,12 +5,13 @@ import { Stack } from '../ui/Stack';
 
 interface OneLineFormProps extends Pick<InputProps, 'label' | 'hint' | 'placeholder' | 'defaultValue'> {
   button: string;
+  primary?: boolean;
   busy?: boolean;
   onSubmit: (text: string) => void;
 }
 
 /** An address or a link, and the button that uses it. */
-export function OneLineForm({ button, busy, onSubmit, defaultValue = '', ...input }: OneLineFormProps) {
+export function OneLineForm({ button, primary, busy, onSubmit, defaultValue = '', ...input }: OneLineFormProps) {
   const [text, setText] = useState(defaultValue);
   const submit = () => onSubmit(text);
   return (
@@ -24,7 +25,13 @@ export function OneLineForm({ button, busy, onSubmit, defaultValue = '', ...inpu
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Button label={button} busy={busy} disabled={text.trim() === ''} onPress={submit} />
+      <Button
+        kind={primary ? 'primary' : 'secondary'}
+        label={button}
+        busy={busy}
+        disabled={text.trim() === ''}
+        onPress={submit}
+      />
     </Stack>
   );
 }

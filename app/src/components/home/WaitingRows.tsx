@@ -18,7 +18,7 @@ export function WaitingRows({ rows }: { rows: readonly HomeRow[] }) {
   const folded = !unfolded && rows.length > room + 1;
   return (
     <Stack gap="sm">
-      <Grid columns={Math.min(rows.length, columns)}>
+      <Grid columns={columns} filled>
         {(folded ? rows.slice(0, room) : rows).map((row, at) => (
           <ActionRow key={`${at} ${row.label}`} {...row} />
         ))}

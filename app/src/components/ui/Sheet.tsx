@@ -54,7 +54,7 @@ export function Sheet({ title, onClose, children, footer, tall, wide }: SheetPro
             {tall ? (
               <View style={[styles.content, styles.title]}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                 {children}
               </ScrollView>
             )}

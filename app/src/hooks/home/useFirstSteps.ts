@@ -1,6 +1,7 @@
 import { DAY_MS } from '@fmm/core';
 import type { HomeRow } from '../../types/home';
 import { useDeviceState } from '../sync/useDeviceState';
+import { useAfterPaint } from '../useAfterPaint';
 import { useNav } from '../useNav';
 import { useOrganisation, useRecords } from '../useRecords';
 import { useNow } from '../work-orders/useNow';
@@ -15,6 +16,8 @@ export function useFirstSteps(): FirstStep[] {
   const nav = useNav();
   const db = useRecords();
   const complete = useDeviceState((state) => state.complete);
+  // Reading a large register would hold up Home's first drawing.
+  const painted = useAfterPaint();
   const age = Date.parse(useNow()) - Date.parse(useOrganisation().createdAt);
   if (db.actor.role !== 'admin' || !complete || age > FIRST_STEPS_MS) return [];
   const steps: FirstStep[] = [
@@ -23,7 +26,7 @@ export function useFirstSteps(): FirstStep[] {
       detail: 'From the spreadsheet that you have',
       icon: 'cloud-upload',
       tone: 'blue',
-      done: db.all('asset').length > 0,
+      done: painted && db.all('asset').length > 0,
       onPress: () => nav.navigate('Import', { kind: 'assets' }),
     },
     {
@@ -43,5 +46,6 @@ export function useFirstSteps(): FirstStep[] {
       onPress: () => nav.navigate('Plans'),
     },
   ];
-  return steps.every(({ done }) => done) ? [] : steps;
+  const known = painted ? steps : steps.slice(1);
+  return known.every(({ done }) => done) ? [] : steps;
 }

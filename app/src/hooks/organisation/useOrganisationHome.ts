@@ -1,4 +1,4 @@
-import { counted, openUnits } from '@fmm/core';
+import { counted, openUnits, seesEveryUnit } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -13,7 +13,16 @@ export function useOrganisationHome(): HomePart {
     tone: 'grey',
     onPress: () => nav.navigate('Settings'),
   } as const;
-  if (db.actor.role !== 'admin') return { tiles: [settings] };
+  const { role, unitIds } = db.actor;
+  const noUnits = !seesEveryUnit(role) &&
+    unitIds.length === 0 && {
+      label: 'You have no units yet',
+      detail: 'Ask an administrator to give you some. Until then you see no records.',
+      icon: 'business' as const,
+      tone: 'red' as const,
+      onPress: settings.onPress,
+    };
+  if (role !== 'admin') return { rows: [noUnits], tiles: [settings] };
 
   const users = db.all('user');
   const [leaver, ...others] = users.filter((user) => user.deletionRequestedAt);

@@ -24,6 +24,7 @@ export function SignInScreen() {
           placeholder="https://maintenance.example.org"
           defaultValue={server}
           button={server ? 'Change server' : 'Connect'}
+          primary={!server}
           onSubmit={chooseServer}
         />
       )}
@@ -68,6 +69,7 @@ export function SignInScreen() {
               : 'Google sign-in is not set up here. Whoever runs the server can make you a link.'
           }
           button="Sign in with the link"
+          primary={!googleClientId}
           busy={busy}
           onSubmit={withLink}
         />

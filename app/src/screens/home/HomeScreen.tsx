@@ -63,7 +63,7 @@ export function HomeScreen() {
             </View>
             <FirstSteps />
             {counts.length > 0 && (
-              <Grid columns={Math.min(desktop ? 6 : 3, counts.length)}>
+              <Grid columns={desktop ? 6 : 3} filled>
                 {counts.map((count) => (
                   <CountCard key={count.label} {...count} compact={!tablet && !cramped} />
                 ))}

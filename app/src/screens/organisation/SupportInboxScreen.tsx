@@ -5,6 +5,7 @@ import { Badge } from '../../components/ui/Badge';
 import { ButtonRow } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { ShortList } from '../../components/ui/ShortList';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Heading, Text } from '../../components/ui/Text';
 import { useChanges } from '../../hooks/useChanges';
@@ -52,9 +53,7 @@ export function SupportInboxScreen() {
       {messages.length === 0 && (
         <EmptyState icon="help-buoy-outline" title="No messages" message="People write to you from Settings." />
       )}
-      {messages.map((message) => (
-        <MessageCard key={message.id} message={message} />
-      ))}
+      <ShortList items={messages}>{(message) => <MessageCard key={message.id} message={message} />}</ShortList>
     </PageFrame>
   );
 }

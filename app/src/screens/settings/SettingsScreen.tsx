@@ -6,27 +6,31 @@ import { SyncSection, ThemeSection } from '../../components/settings/DeviceSecti
 import { OrganisationSection } from '../../components/settings/OrganisationSection';
 import { ProfileSection } from '../../components/settings/ProfileSection';
 import { SupportSection } from '../../components/settings/SupportSection';
-import { Stack } from '../../components/ui/Stack';
+import { Columns } from '../../components/ui/Columns';
 import { useWidthClass } from '../../theme';
 
 export function SettingsScreen() {
   const { desktop } = useWidthClass();
   return (
     <PageFrame title="Settings" subtitle="This device, your account and support" width={desktop ? 'page' : 'form'}>
-      <Stack gap="lg" style={desktop && { flexDirection: 'row' }}>
-        <Stack gap="lg" grow={desktop}>
-          <ThemeSection />
-          <SyncSection />
-          <ReminderSettings />
-          <ProfileSection />
-        </Stack>
-        <Stack gap="lg" grow={desktop}>
-          <OrganisationSection />
-          <ServerHealth />
-          <SupportSection />
-          <AccountSection />
-        </Stack>
-      </Stack>
+      <Columns
+        first={
+          <>
+            <ThemeSection />
+            <SyncSection />
+            <ReminderSettings />
+            <ProfileSection />
+          </>
+        }
+        second={
+          <>
+            <OrganisationSection />
+            <ServerHealth />
+            <SupportSection />
+            <AccountSection />
+          </>
+        }
+      />
     </PageFrame>
   );
 }

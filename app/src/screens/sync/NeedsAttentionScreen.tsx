@@ -2,10 +2,11 @@ import { counted, type QueuedOp } from '@fmm/core';
 import { UploadCard } from '../../components/attachments/UploadCard';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { QueuedOpCard } from '../../components/sync/QueuedOpCard';
-import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Heading, Text } from '../../components/ui/Text';
+import { ShortList } from '../../components/ui/ShortList';
+import { Heading } from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useUnsentFiles } from '../../hooks/attachments/useOutbox';
 import { useMoveAnyway } from '../../hooks/assets/useMoveAnyway';
@@ -13,7 +14,7 @@ import { useAttention } from '../../hooks/sync/useAttention';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import type { Action } from '../../types/look';
 
-const SHOWN = 30;
+const keysOf = (entries: readonly QueuedOp[]): string[] => entries.map(({ key }) => key);
 
 export function NeedsAttentionScreen() {
   const { problems, waiting, held, retry, discard } = useAttention();
@@ -22,23 +23,24 @@ export function NeedsAttentionScreen() {
   const { confirm } = useFeedback();
   const moveAnyway = useMoveAnyway();
   const failed = problems.filter(({ state }) => state === 'failed');
+  const noticed = problems.filter(({ state }) => state === 'noticed');
+  const unsaved = problems.filter(({ state }) => state !== 'noticed');
 
-  const giveUp = async (key: string) => {
+  const giveUp = async (entries: QueuedOp[]) => {
     const question = {
-      title: 'Discard this change?',
-      message: "What you typed for it can't be brought back.",
+      title: entries.length > 1 ? `Discard ${counted(entries.length, 'change')}?` : 'Discard this change?',
+      message: "What you typed can't be brought back.",
       confirm: 'Discard',
       danger: true,
     };
-    if (await confirm(question)) await discard(key);
+    if (await confirm(question)) await discard(...keysOf(entries));
   };
   const actionsFor = (entry: QueuedOp): Action[] => {
-    const { key, state } = entry;
-    return state === 'noticed'
-      ? [{ label: 'Got it', onPress: () => discard(key) }]
+    return entry.state === 'noticed'
+      ? [{ label: 'Got it', onPress: () => discard(entry.key) }]
       : [
-          moveAnyway(entry) ?? { label: 'Retry', icon: 'refresh', kind: 'primary', onPress: () => retry(key) },
-          { label: 'Discard', icon: 'trash-outline', onPress: () => giveUp(key) },
+          moveAnyway(entry) ?? { label: 'Retry', icon: 'refresh', kind: 'primary', onPress: () => retry(entry.key) },
+          { label: 'Discard', icon: 'trash-outline', onPress: () => giveUp([entry]) },
         ];
   };
 
@@ -61,34 +63,40 @@ export function NeedsAttentionScreen() {
           message="Every change from this device has reached the server."
         />
       )}
-      {failed.length > 1 && (
-        <Button
-          kind="primary"
-          icon="refresh"
-          label={`Retry all ${failed.length} failed changes`}
-          onPress={() => retry(...failed.map(({ key }) => key))}
-        />
-      )}
-      {problems.slice(0, SHOWN).map((entry) => (
-        <QueuedOpCard key={entry.key} entry={entry} actions={actionsFor(entry)} />
-      ))}
-      {problems.length > SHOWN && (
-        <Text tone="secondary">{problems.length - SHOWN} more will show as you clear these.</Text>
-      )}
-      {files.failed.slice(0, SHOWN).map((file) => (
-        <UploadCard key={file.id} file={file} />
-      ))}
+      <ButtonRow
+        actions={[
+          failed.length > 1 && {
+            label: `Retry all ${counted(failed.length, 'failed change')}`,
+            icon: 'refresh',
+            kind: 'primary',
+            onPress: () => retry(...keysOf(failed)),
+          },
+          noticed.length > 1 && {
+            label: `Clear all ${counted(noticed.length, 'notice')}`,
+            onPress: () => discard(...keysOf(noticed)),
+          },
+          unsaved.length > 1 && {
+            label: `Discard all ${counted(unsaved.length, 'change')}`,
+            icon: 'trash-outline',
+            onPress: () => giveUp(unsaved),
+          },
+        ]}
+      />
+      <ShortList items={problems}>
+        {(entry) => <QueuedOpCard key={entry.key} entry={entry} actions={actionsFor(entry)} />}
+      </ShortList>
+      <ShortList items={files.failed}>{(file) => <UploadCard key={file.id} file={file} />}</ShortList>
       {pending > 0 && <Heading>{counted(pending, 'change')} waiting to be sent</Heading>}
-      {files.waiting.slice(0, SHOWN).map((file) => (
-        <UploadCard key={file.id} file={file} />
-      ))}
-      {waiting.slice(0, SHOWN).map((entry) => (
-        <QueuedOpCard
-          key={entry.key}
-          entry={entry}
-          note={held.has(entry.key) && 'It waits for a change above that it builds on.'}
-        />
-      ))}
+      <ShortList items={files.waiting}>{(file) => <UploadCard key={file.id} file={file} />}</ShortList>
+      <ShortList items={waiting}>
+        {(entry) => (
+          <QueuedOpCard
+            key={entry.key}
+            entry={entry}
+            note={held.has(entry.key) && 'It waits for a change above that it builds on.'}
+          />
+        )}
+      </ShortList>
     </PageFrame>
   );
 }

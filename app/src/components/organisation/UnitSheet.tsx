@@ -1,0 +1,62 @@
+import { commands, type Unit } from '@fmm/core';
+import { useFormikContext } from 'formik';
+import { useChanges } from '../../hooks/useChanges';
+import { useNav } from '../../hooks/useNav';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { formValues } from '../../utils/form-values';
+import { TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { ButtonRow } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+const FIELDS = ['name', 'address'] as const;
+
+/** These close the sheet, so they are offered only while nothing typed would be lost. */
+function UnitActions({ unit: { id, archivedAt }, onDone }: { unit: Unit; onDone: () => void }) {
+  const nav = useNav();
+  const { perform, objection } = useChanges();
+  if (useFormikContext().dirty) return null;
+  const intent = [archivedAt ? 'unit restore' : 'unit archive', id, {}] as const;
+  const reason = objection(intent);
+  const showAssets = () => {
+    onDone();
+    nav.navigate('Assets', { unit: id });
+  };
+  return (
+    <>
+      <ButtonRow
+        actions={[
+          !archivedAt && { label: 'Show its assets', icon: 'cube-outline', onPress: showAssets },
+          !reason && {
+            label: archivedAt ? 'Restore unit' : 'Archive unit',
+            icon: 'archive-outline',
+            onPress: async () => (await perform(archivedAt ? 'Unit restored' : 'Unit archived', intent)) && onDone(),
+          },
+        ]}
+      />
+      {!!reason && (
+        <Text variant="small" tone="secondary">
+          {reason}.
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function UnitSheet({ unitId, onClose }: { unitId: string | undefined; onClose: () => void }) {
+  const { save } = useChanges();
+  const { record, initial, intentFor } = useRecordForm('unit', unitId, (stored) => formValues(FIELDS, stored ?? {}));
+  return (
+    <FormSheet
+      title={record ? 'Edit unit' : 'New unit'}
+      initial={initial}
+      schema={commands['unit create'].payload}
+      onSave={(values) => save(intentFor(values))}
+      onClose={onClose}
+    >
+      <TextField name="name" label="Name" />
+      <TextField name="address" label="Address" />
+      {record && <UnitActions unit={record} onDone={onClose} />}
+    </FormSheet>
+  );
+}
