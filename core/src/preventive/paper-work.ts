@@ -37,7 +37,7 @@ export const recordPlanWork = command({
       ctx.notice = `${title} had been deleted, so this work only adds to the history`;
       return;
     }
-    const at = ctx.update('maintenanceRecord', recordId, { planId: id }).doneAt;
+    const at = ctx.need('maintenanceRecord', recordId).doneAt;
 
     const { timeZone } = ctx.organisation;
     const meterMoved = (reading ?? meterOf(needMachine(ctx, plan))) > (lastMeterOf(plan) ?? Infinity);
@@ -46,6 +46,8 @@ export const recordPlanWork = command({
       ctx.notice = `This is no newer than the last service of ${title}, so it only adds to the history`;
       return;
     }
+    // Only a record that moves the plan is tied to it. Any other can be deleted like the rest of the history.
+    ctx.update('maintenanceRecord', recordId, { planId: id });
     settleByRecord(ctx, plan, { at, by: ctx.actor.id, reading, recordId });
     reviewMachine(ctx, targetId);
   },

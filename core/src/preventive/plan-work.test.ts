@@ -250,3 +250,10 @@ test.each([
   world.finish(plan);
   expect(world.ledger(plan)).toEqual([`${date} done`]);
 });
+
+test('work that was too old to move its plan can be deleted from the history', () => {
+  const { world, plan } = duePlan({ lastDoneAt: '2027-02-03' });
+  world.must(['preventivePlan record', plan.id, { doneAt: '2027-01-04' }]);
+  world.must(['maintenanceRecord delete', world.all('maintenanceRecord')[0].id, {}]);
+  expect([world.all('maintenanceRecord'), plan().nextDueAt]).toEqual([[], '2027-03-05']);
+});

@@ -2,6 +2,7 @@ import { counted, endingWarranties, expiringWarranties, remembered, warrantyText
 import { EQUIPMENT_ICON } from '../../components/equipment/equipment-look';
 import type { HomePart } from '../../types/home';
 import { useViewpoint } from '../planning/useOutlooks';
+import { useSyncStatus } from '../sync/useSyncStatus';
 import { useAfterPaint } from '../useAfterPaint';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -12,9 +13,10 @@ export function useEquipmentHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
   const viewpoint = useViewpoint();
+  const { complete } = useSyncStatus();
   const { today } = viewpoint;
-  // Reading the whole asset register, for the rare machine that was disposed of, must not hold up the first paint.
-  const expiring = useAfterPaint() ? latestExpiring(db, viewpoint) : endingWarranties(db, today);
+  // Reading the whole asset register, for the rare machine that was disposed of, must not hold up the first paint or sync.
+  const expiring = useAfterPaint() && complete ? latestExpiring(db, viewpoint) : endingWarranties(db, today);
   const [first] = expiring;
   const look = { icon: 'shield-checkmark', tone: 'amber' } as const;
   const minded = db.actor.role !== 'driver';
