@@ -21,7 +21,7 @@ export const IN_MEMORY = ':memory:';
 
 const codeOf = (error: unknown): string => (error instanceof Sqlite.SqliteError ? error.code : '');
 
-function openSqlite(file: string, key: Buffer): Sqlite.Database {
+export function openSqlite(file: string, key: Buffer): Sqlite.Database {
   const connection = new Sqlite(file, { timeout: 15_000 });
   try {
     if (file !== IN_MEMORY) {
