@@ -26,6 +26,12 @@ const importing = (kind) => (client, file, options) =>
 const [importAssets, importEquipment] = ['assets', 'equipment'].map(importing);
 const assetsOf = async (client) => (await client.records()).all('asset');
 const longRegister = ['Tag,Name,Unit', ...Array.from({ length: 2100 }, (_, at) => `T${at},Desk,Annexe`)].join('\n');
+const withProgress = (client, file, options) =>
+  fetch(`${server.url}/imports/assets`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${client.token}`, accept: IMPORT_PROGRESS_TYPE },
+    body: sheetUpload(file, { createUnits: true, ...options }),
+  });
 const refusal = async (pending) => {
   const response = await pending;
   return `${response.status} ${(await response.json()).error.message}`;
@@ -190,14 +196,17 @@ describe('importing a register', () => {
     expect(report).toMatchObject({ created: 2099, problems: [{ row: 2101, reason: expect.stringMatching(/tag/i) }] });
   });
 
+  test('goes on to the end when the person who follows it closes the screen', async () => {
+    const { admin } = await foundTestTown(server);
+    const response = await withProgress(admin, longRegister, { commit: true });
+    await response.body.cancel();
+    await expect.poll(async () => (await assetsOf(admin)).length, { timeout: 100_000, interval: 500 }).toBe(2100);
+  });
+
   test('tells a caller who asks how far it has come, and ends with the report or the refusal', async () => {
     const { admin } = await foundTestTown(server);
     async function linesFor(file, options) {
-      const response = await fetch(`${server.url}/imports/assets`, {
-        method: 'POST',
-        headers: { authorization: `Bearer ${admin.token}`, accept: IMPORT_PROGRESS_TYPE },
-        body: sheetUpload(file, { createUnits: true, ...options }),
-      });
+      const response = await withProgress(admin, file, options);
       expect(response.headers.get('content-encoding')).toBeNull();
       const lines = (await response.text())
         .trim()
@@ -221,13 +230,20 @@ test('a service list that is sent twice at once makes its equipment once', async
   const bytes = Buffer.from(
     `Equipment,Site\n${Array.from({ length: 1100 }, (_, at) => `Pump ${at},Unit A`).join('\n')}`,
   );
-  const options = { commit: true };
+  const [options, stages] = [{ commit: true }, []];
   const list = await readFile({ bytes, kind: 'equipment', options });
-  const job = { actor: admin.user, list, options, planner: planEquipmentImport, tell() {} };
+  const job = {
+    actor: admin.user,
+    list,
+    options,
+    planner: planEquipmentImport,
+    tell: ({ stage }) => stages.push(stage),
+  };
   expect(await Promise.all([runImport(server.services, job), runImport(server.services, job)])).toMatchObject([
     { created: 1100 },
     { created: 0, unchanged: 1100 },
   ]);
+  expect(stages).toContain('waiting');
 });
 
 test('a service list makes equipment and plans once, and later moves and updates them', async () => {

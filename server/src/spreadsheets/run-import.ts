@@ -110,6 +110,6 @@ async function carryOut(services: Services, job: ImportJob): Promise<ImportRepor
 export function runImport(services: Services, job: ImportJob): Promise<ImportReport> {
   if (!job.options.commit || job.list.questions.length > 0) return carryOut(services, job);
   // Two imports of one file would each plan to make the same records, so they take turns, also across processes.
-  if (oneAtATime.activeCount > 0) job.tell({ stage: 'waiting', done: 0, total: 0 });
+  if (oneAtATime.activeCount + oneAtATime.pendingCount > 0) job.tell({ stage: 'waiting', done: 0, total: 0 });
   return oneAtATime(() => services.engine.inTurn(services.db, () => carryOut(services, job)));
 }
