@@ -52,7 +52,7 @@ export const applyTemplate = command({
       if (assigneeId && !able) unassigned++;
       const dated = firstDueAt && hasDateInterval(routine);
       const nextDueAt = dated ? spreadDate(firstDueAt, spreadDays ?? 0, place, machines.length) : undefined;
-      const typed = { ...routine, nextDueAt, contractId, assigneeId: able };
+      const typed = { nextDueAt, contractId, assigneeId: able, ...routine };
       nestLikeTemplates(ctx, addPlan(ctx, blank, typed));
       reviewMachine(ctx, targetId);
       foldCoveredOrders(ctx, targetId);

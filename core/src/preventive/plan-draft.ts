@@ -31,7 +31,6 @@ export interface PlanSetting {
 }
 
 export const blankPlan = (id: string, { targetType, targetId }: OnMachine): PreventivePlan => ({
-  ...BLANK_ROUTINE,
   id,
   orgId: '',
   version: 0,
@@ -58,6 +57,7 @@ export const blankPlan = (id: string, { targetType, targetId }: OnMachine): Prev
   occurrence: 1,
   opensOn: null,
   active: true,
+  ...BLANK_ROUTINE,
 });
 
 const orKept = <T>(typed: T | undefined, kept: T): T => (typed === undefined ? kept : typed);

@@ -41,9 +41,9 @@ export const ROUTINE_FIELDS = Object.keys(BLANK_ROUTINE) as (keyof Routine)[];
 
 /** The routine with the typed fields in place of its own. Other fields of either are left out. */
 export function routineWith(routine: Routine, typed: TypedRoutine = {}): Routine {
-  const merged = Object.fromEntries(
-    ROUTINE_FIELDS.map((name) => [name, typed[name] === undefined ? routine[name] : typed[name]]),
-  ) as unknown as Routine;
+  const fields: Record<string, unknown> = {};
+  for (const name of ROUTINE_FIELDS) fields[name] = typed[name] === undefined ? routine[name] : typed[name];
+  const merged = fields as unknown as Routine;
   // Days and months are two spellings of one interval, so giving one replaces the other.
   if (typed.intervalDays && typed.intervalMonths === undefined) merged.intervalMonths = null;
   if (typed.intervalMonths && typed.intervalDays === undefined) merged.intervalDays = null;
