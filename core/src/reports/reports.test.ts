@@ -98,6 +98,11 @@ test('the financial report keeps currencies apart, and shows what no unit bears 
     ['Unit B', 100_000, 0],
     ['Unallocated', 25_050, 0],
   ]);
+  const history = tableOf(all, 'Spending history (EUR)');
+  expect(history.rows.slice(1, 2).map((row) => [row[0], row[4], row[5]])).toEqual([
+    ['2027-03-31', 'Unallocated', 25_050],
+  ]);
+  expect(history.totals).toEqual(['Total', null, null, null, null, 125_050]);
   expect(tableOf(all, 'Contracts (USD)')).toMatchObject({
     currency: 'USD',
     totals: ['Total', null, 40_000, 500_000, 40_000, 0, 460_000, null],

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { TestWorld } from '../testing';
 import { ORDER_STATUSES } from './model';
 import { asStopwatch, orderSteps, workedMs } from './order-facts';
-import { countOrders, ordersAsListed, searchOrders } from './order-lists';
+import { countOrders, ordersAsListed, ordersOf, searchOrders } from './order-lists';
 import { movesFor } from './order-status';
 
 function workshop(options = {}) {
@@ -262,4 +262,19 @@ describe('an order that is taken from its technician', () => {
     world.now = before;
     expect(comment(stranger)).toEqual(refused('not found'));
   });
+});
+
+test("a person's own work lists what they have begun, then the most pressing, and nobody else's", () => {
+  const { world, technician, start } = workshop();
+  start();
+  const add = (title, priority, assigneeId) =>
+    world.add('workOrder', { title, priority, assigneeId, unitId: world.unitA });
+  add('Squeaky door', 'low', technician.id);
+  add('Gas smell', 'urgent', technician.id);
+  add('Flood', 'urgent', world.admin.id);
+  expect(ordersOf(world.all('workOrder'), technician.id).map(({ title }) => title)).toEqual([
+    'Leaking seal',
+    'Gas smell',
+    'Squeaky door',
+  ]);
 });

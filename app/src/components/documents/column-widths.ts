@@ -5,6 +5,8 @@ import { space } from '../../theme';
 const LETTER_WIDTH = 7.75;
 const LONGEST_WORD = 20;
 const LONGEST_LINE = 40;
+/** Keeps columns of short figures about evenly spaced. */
+const EVEN_SHARE = 12;
 
 const longest = (texts: readonly string[]): number => texts.reduce((most, text) => Math.max(most, text.length), 0);
 const wordsOf = (texts: readonly string[]): string[] => texts.flatMap((text) => text.split(' '));
@@ -23,12 +25,13 @@ export function columnWidths(
     const texts = lines.map((line) => line[at] ?? '');
     const whole = longest(texts);
     const unbroken = isNumeric(column) || column.kind === 'date';
-    const word = Math.min(longest(wordsOf([column.title, ...texts])), LONGEST_WORD);
+    // One letter is spare, as a short word may be all wide letters.
+    const word = Math.min(longest(wordsOf([column.title, ...(unbroken ? [] : texts)])) + 1, LONGEST_WORD);
     const least = Math.max(word, unbroken ? whole : Math.min(whole, wrapAt));
     const wanted = Math.min(Math.max(whole, column.title.length), LONGEST_LINE);
     return {
       width: Math.ceil(least * LETTER_WIDTH * textScale) + 2 * space.sm,
-      flexGrow: Math.max(wanted - least, 0) + 1,
+      flexGrow: Math.max(wanted - least, 0) + EVEN_SHARE,
     };
   });
 }

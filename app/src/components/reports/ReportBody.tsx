@@ -2,24 +2,21 @@ import { reportDocument, reportFileName, REPORTS, type ReportFilter, type Report
 import { useMemo } from 'react';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { useWidthClass } from '../../theme';
 import { BarChart } from '../documents/BarChart';
 import { DataTable } from '../documents/DataTable';
 import { ExportButtons } from '../documents/ExportButtons';
-import { Card, Section } from '../ui/Card';
-import { Grid } from '../ui/Grid';
+import { Section } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { REPORT_LOOKS } from './report-look';
-
-const NOTHING = 'Nothing here. Try other dates or another unit.';
+import { ReportTotals } from './ReportTotals';
 
 export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportFilter }) {
   const db = useRecords();
   const today = useToday();
   const { timeZone, currency } = useOrganisation();
-  const { tablet } = useWidthClass();
   const { compute, basis } = REPORTS[kind];
-  const { tone } = REPORT_LOOKS[kind];
+  const { icon, tone } = REPORT_LOOKS[kind];
   const report = useMemo(
     () => compute(db, filter, { timeZone, currency, today }),
     [compute, db, filter, timeZone, currency, today],
@@ -27,16 +24,7 @@ export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportF
   const { totals, chart, tables } = report;
   return (
     <>
-      <Grid columns={tablet ? 4 : 2}>
-        {totals.map(({ label, text }) => (
-          <Card key={label} accessible aria-label={`${label}: ${text}`} role="group" style={{ flexGrow: 1, gap: 0 }}>
-            <Text variant={tablet ? 'figure' : text.length > 11 ? 'label' : 'heading'}>{text}</Text>
-            <Text variant="small" tone="secondary">
-              {label}
-            </Text>
-          </Card>
-        ))}
-      </Grid>
+      <ReportTotals totals={totals} />
       <ExportButtons
         name={reportFileName(kind, filter)}
         document={() => reportDocument(db, kind, filter, report, today)}
@@ -46,11 +34,15 @@ export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportF
           <BarChart bars={chart.bars.map((bar) => ({ ...bar, tone }))} />
         </Section>
       )}
-      {tables.map((table) => (
-        <Section key={table.title} title={table.title} icon="list" tone={tone}>
-          <DataTable table={table} empty={NOTHING} />
-        </Section>
-      ))}
+      {tables.some(({ rows }) => rows.length > 0) ? (
+        tables.map((table) => (
+          <Section key={table.title} title={table.title} icon="list" tone={tone}>
+            <DataTable table={table} empty="None in this period." />
+          </Section>
+        ))
+      ) : (
+        <EmptyState icon={icon} title="Nothing to report" message="Try other dates or another unit." />
+      )}
       <Text variant="small" tone="secondary">
         {basis}
       </Text>

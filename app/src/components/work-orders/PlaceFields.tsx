@@ -17,9 +17,15 @@ const LINKS = optionsFrom({ none: 'Nothing', asset: 'An asset', equipment: 'Equi
 function TargetField({ type, id }: { type: Target; id: string | null }) {
   const db = useRecords();
   const target = db.get(type, id);
+  const options = useTargetOptions(type);
   return (
     <>
-      <ChoiceField name="targetId" label={TARGET_LOOKS[type].label} options={useTargetOptions(type)} />
+      <ChoiceField
+        name="targetId"
+        label={TARGET_LOOKS[type].label}
+        options={options}
+        hint={options.length === 0 ? 'There is none in your units yet.' : undefined}
+      />
       <InfoRow icon="business-outline" label="Unit" value={target && unitName(db, target.unitId)} />
     </>
   );

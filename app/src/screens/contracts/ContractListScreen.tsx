@@ -83,7 +83,9 @@ export function ContractListScreen() {
       empty={{
         icon: 'document-text-outline',
         title: 'No contracts yet',
-        message: 'Keep each supplier’s budgets, spending and balance here.',
+        message: add
+          ? 'Keep each supplier’s budgets, spending and balance here.'
+          : 'Contracts show here once a manager adds them.',
         action: add,
       }}
       add={contracts.length > 0 && add}

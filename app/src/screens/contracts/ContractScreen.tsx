@@ -11,6 +11,7 @@ import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
 import { ButtonRow } from '../../components/ui/Button';
 import { Section } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { useBudgetUpload } from '../../hooks/contracts/useBudgetUpload';
 import { useChanges } from '../../hooks/useChanges';
@@ -75,18 +76,28 @@ export function ContractDetail({ id }: { id: string }) {
           : []
       }
     >
-      <ContractBalance contract={contract} />
-      <ContractBudgets contract={contract} />
-      <SpendingHistory contract={contract} onEdit={setExpense} />
-      <ContractAdjustments contract={contract} />
-      <Section title="Details" icon="information">
-        <InfoRow icon="flag-outline" label="Status" value={CONTRACT_STATUS_NAMES[status]} />
-        <InfoRow icon="card-outline" label="Tax number" value={contract.supplierTaxId} />
-        <InfoRow icon="calendar-outline" label="Starts" value={format.date(contract.startDate)} />
-        <InfoRow icon="calendar-outline" label="Ends" value={format.date(contract.endDate)} />
-        {manages && <ButtonRow actions={statusActions} />}
-      </Section>
-      <Attachments parentType="contract" parentId={id} />
+      <Columns
+        first={
+          <>
+            <ContractBalance contract={contract} />
+            <ContractBudgets contract={contract} />
+          </>
+        }
+        second={
+          <>
+            <SpendingHistory contract={contract} onEdit={setExpense} />
+            <ContractAdjustments contract={contract} />
+            <Section title="Details" icon="information">
+              <InfoRow icon="flag-outline" label="Status" value={CONTRACT_STATUS_NAMES[status]} />
+              <InfoRow icon="card-outline" label="Tax number" value={contract.supplierTaxId} />
+              <InfoRow icon="calendar-outline" label="Starts" value={format.date(contract.startDate)} />
+              <InfoRow icon="calendar-outline" label="Ends" value={format.date(contract.endDate)} />
+              {manages && <ButtonRow actions={statusActions} />}
+            </Section>
+            <Attachments parentType="contract" parentId={id} />
+          </>
+        }
+      />
       {expense && <ExpenseSheet contract={contract} expense={expense} onClose={() => setExpense(undefined)} />}
       {adjusting && <AdjustmentSheet contract={contract} onClose={() => setAdjusting(false)} />}
     </DetailFrame>

@@ -50,7 +50,7 @@ export function FleetMapScreen({ route: { params } }: ScreenProps<'FleetMap'>) {
         <EmptyState
           icon="map-outline"
           title="No locations yet"
-          message='Tick "Record where I am" when you enter an odometer reading, or start or finish a run.'
+          message='A place shows here when someone ticks "Record where I am" with an odometer reading or a run.'
         />
       ) : (
         <>

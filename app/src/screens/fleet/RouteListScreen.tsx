@@ -22,6 +22,7 @@ export function RouteListScreen() {
   const runs = useMemo(() => runsOfTheDay(db, today), [db, today]);
   const badges = new Map(runs.map(({ run }) => [run.routeId, runBadge(run, today)]));
   const found = searchRoutes(routes, query);
+  const shown = found.filter((route) => !kind || route.kind === kind);
   const add = useRoleMay()('route create') && { label: 'Add route', onPress: () => nav.navigate('RouteForm') };
   const showAll = () => {
     setQuery('');
@@ -32,7 +33,7 @@ export function RouteListScreen() {
     <ListFrame
       title="Routes"
       subtitle="Transport and mowing"
-      count={{ count: runs.length, label: 'Runs today', icon: 'today', onPress: () => nav.navigate('Runs') }}
+      count={{ count: shown.length, label: 'Shown', icon: 'navigate' }}
       search={{ placeholder: 'Search name or area', value: query, onChange: setQuery }}
       filters={
         routes.length > 0 && (
@@ -46,7 +47,7 @@ export function RouteListScreen() {
         )
       }
       onClearFilters={routes.length > 0 && showAll}
-      items={found.filter((route) => !kind || route.kind === kind)}
+      items={shown}
       row={(route) => ({
         ...ROUTE_LOOKS[route.kind],
         title: route.name,
@@ -65,6 +66,9 @@ export function RouteListScreen() {
           : 'Routes show here once a manager adds them.',
         action: add,
       }}
+      tools={[
+        routes.length > 0 && { label: "Today's runs", icon: 'today-outline', onPress: () => nav.navigate('Runs') },
+      ]}
       add={routes.length > 0 && add}
       pane={openId && <RouteDetail key={openId} id={openId} />}
     />

@@ -9,6 +9,7 @@ import { Readings } from '../../components/meters/Readings';
 import { ReadingSheet } from '../../components/meters/ReadingSheet';
 import { TargetPlans } from '../../components/preventive/TargetPlans';
 import { Section } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { MaintenanceHistory } from '../../components/work-orders/MaintenanceHistory';
 import { TargetOrders } from '../../components/work-orders/TargetOrders';
@@ -55,25 +56,35 @@ export function VehicleDetail({ id }: { id: string }) {
         },
       ]}
     >
-      <Section title="Details" icon="information">
-        <InfoRow icon="speedometer-outline" label="Odometer" value={kmText(vehicle.odometerKm)} />
-        <InfoRow icon="business-outline" label="Unit" value={unitName(db, vehicle.unitId)} />
-        {db.find('route', 'vehicleId', id).map((route) => (
-          <InfoRow
-            key={route.id}
-            icon="navigate-outline"
-            label="Route"
-            value={route.name}
-            onPress={() => nav.navigate('Route', { id: route.id })}
-          />
-        ))}
-      </Section>
-      <TargetOrders {...target} />
-      <TargetPlans {...target} />
-      <Readings {...target} />
-      <MaintenanceHistory {...target} />
-      <Trips vehicleId={id} />
-      <Attachments parentType="vehicle" parentId={id} />
+      <Columns
+        first={
+          <>
+            <Section title="Details" icon="information">
+              <InfoRow icon="speedometer-outline" label="Odometer" value={kmText(vehicle.odometerKm)} />
+              <InfoRow icon="business-outline" label="Unit" value={unitName(db, vehicle.unitId)} />
+              {db.find('route', 'vehicleId', id).map((route) => (
+                <InfoRow
+                  key={route.id}
+                  icon="navigate-outline"
+                  label="Route"
+                  value={route.name}
+                  onPress={() => nav.navigate('Route', { id: route.id })}
+                />
+              ))}
+            </Section>
+            <TargetOrders {...target} />
+            <TargetPlans {...target} />
+            <Readings {...target} />
+            <Attachments parentType="vehicle" parentId={id} />
+          </>
+        }
+        second={
+          <>
+            <MaintenanceHistory {...target} />
+            <Trips vehicleId={id} />
+          </>
+        }
+      />
       {logging && <ReadingSheet {...target} onClose={() => setLogging(false)} />}
     </DetailFrame>
   );

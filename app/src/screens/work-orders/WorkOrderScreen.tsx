@@ -16,6 +16,7 @@ import { useLeave } from '../../components/frames/TopBar';
 import { OrderPlan } from '../../components/preventive/OrderPlan';
 import { ButtonRow } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
+import { Columns } from '../../components/ui/Columns';
 import { AssignSheet } from '../../components/work-orders/AssignSheet';
 import { FinishSheet } from '../../components/work-orders/FinishSheet';
 import { LostChanges } from '../../components/work-orders/LostChanges';
@@ -79,15 +80,25 @@ function FoundOrder({ order }: { order: WorkOrder }) {
       <OrderProgress order={order} />
       {awaitsManager && order.type === 'corrective' && <Callout>Waiting for a manager to assign it.</Callout>}
       {order.type === 'corrective' && isUnfinished(order) && <WarrantyNote targetId={order.targetId} />}
-      {!begun && <OrderFacts order={order} />}
-      {planFirst && <OrderPlan order={order} />}
-      <OrderChecklist order={order} />
-      {!planFirst && <OrderPlan order={order} />}
-      {begun && <OrderFacts order={order} />}
-      <Attachments parentType="workOrder" parentId={id} />
-      <OrderComments orderId={id} mayAdd={mayAddNotes(db.actor, order)} />
-      <OrderCosts order={order} />
-      <OrderTimeline order={order} />
+      <Columns
+        first={
+          <>
+            {!begun && <OrderFacts order={order} />}
+            {planFirst && <OrderPlan order={order} />}
+            <OrderChecklist order={order} />
+            {!planFirst && <OrderPlan order={order} />}
+            {begun && <OrderFacts order={order} />}
+          </>
+        }
+        second={
+          <>
+            <Attachments parentType="workOrder" parentId={id} />
+            <OrderComments orderId={id} mayAdd={mayAddNotes(db.actor, order)} />
+            <OrderCosts order={order} />
+            <OrderTimeline order={order} />
+          </>
+        }
+      />
       {sheet === 'assign' && (
         <AssignSheet order={order} onChoose={(userId) => void assign(userId)} onClose={closeSheet} />
       )}
