@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 
@@ -11,15 +11,19 @@ const NOT_KEPT = "This device couldn't keep your work. Finish it before you clos
 /** All kept work of one kind as it stood when the screen came into view. Undefined until read. */
 export function useKeptWork<Work>(kind: Kind): Work[] | undefined {
   const { notes } = useWorkspace();
-  const [kept, setKept] = useState<Work[]>();
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (!focused) return;
-    const read = async () =>
-      (await notes.readAll()).filter(([key]) => key.startsWith(`${kind}:`)).map(([, text]) => JSON.parse(text) as Work);
-    read().then(setKept, () => setKept([]));
-  }, [notes, kind, focused]);
-  return kept;
+  // Held as one text, so that finding nothing new doesn't draw the screen again.
+  const [kept, setKept] = useState<string>();
+  useFocusEffect(
+    useCallback(() => {
+      const read = async () =>
+        (await notes.readAll()).filter(([key]) => key.startsWith(`${kind}:`)).map(([, text]) => text);
+      read().then(
+        (texts) => setKept(`[${texts.join()}]`),
+        () => setKept('[]'),
+      );
+    }, [notes, kind]),
+  );
+  return useMemo(() => (kept === undefined ? undefined : (JSON.parse(kept) as Work[])), [kept]);
 }
 
 export function useWorkKeeper<Work extends { id: string }>(kind: Kind) {
