@@ -2,7 +2,7 @@ import { cellText, isNumeric, type Cell, type Table } from '@fmm/core';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useOrganisation } from '../../hooks/useRecords';
-import { space, themedStyles, useTextScale, useWidthClass } from '../../theme';
+import { space, themedStyles, useTextScale } from '../../theme';
 import { ShowMore } from '../ui/ShortList';
 import { Text } from '../ui/Text';
 import { columnWidths } from './column-widths';
@@ -19,7 +19,6 @@ interface DataTableProps {
 export function DataTable({ table: { columns, rows, totals, currency }, empty = 'Nothing to show.' }: DataTableProps) {
   const styles = useStyles();
   const organisation = useOrganisation();
-  const { tablet } = useWidthClass();
   const textScale = useTextScale();
   const [shown, setShown] = useState(ROWS_AT_FIRST);
   const [cramped, setCramped] = useState(false);
@@ -29,7 +28,7 @@ export function DataTable({ table: { columns, rows, totals, currency }, empty = 
     columns.map(({ kind }, at) => cellText(cells[at] ?? null, kind, currency ?? organisation.currency));
   const titles = columns.map(({ title }) => title);
   const lines = [...rows.slice(0, shown), ...(totals ? [totals] : [])].map(asText);
-  const widths = columnWidths(columns, lines, tablet ? 10 : 13, textScale);
+  const widths = columnWidths(columns, lines, textScale);
   const leastWidth = widths.reduce((sum, { width }) => sum + width, 0);
   const line = (texts: readonly string[], key: number, strong: boolean) => (
     <View key={key} role="row" style={[styles.row, strong && styles.tinted]}>

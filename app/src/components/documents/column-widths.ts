@@ -3,6 +3,7 @@ import { space } from '../../theme';
 
 /** A little more than a digit of the table's type takes. */
 const LETTER_WIDTH = 7.75;
+const WRAP_AT = 10;
 const LONGEST_WORD = 20;
 const LONGEST_LINE = 40;
 /** Keeps columns of short figures about evenly spaced. */
@@ -13,12 +14,11 @@ const wordsOf = (texts: readonly string[]): string[] => texts.flatMap((text) => 
 
 /**
  * The least width of each column, and its share of any room that is left. Figures and dates stay on one line.
- * Words wrap beyond `wrapAt` letters, so that a table with many columns still fits a wide screen.
+ * Words wrap beyond `WRAP_AT` letters, so that a table with many columns still fits a wide screen.
  */
 export function columnWidths(
   columns: readonly Column[],
   lines: readonly (readonly string[])[],
-  wrapAt: number,
   textScale: number,
 ): { width: number; flexGrow: number }[] {
   return columns.map((column, at) => {
@@ -27,7 +27,7 @@ export function columnWidths(
     const unbroken = isNumeric(column) || column.kind === 'date';
     // One letter is spare, as a short word may be all wide letters.
     const word = Math.min(longest(wordsOf([column.title, ...(unbroken ? [] : texts)])) + 1, LONGEST_WORD);
-    const least = Math.max(word, unbroken ? whole : Math.min(whole, wrapAt));
+    const least = Math.max(word, unbroken ? whole : Math.min(whole, WRAP_AT));
     const wanted = Math.min(Math.max(whole, column.title.length), LONGEST_LINE);
     return {
       width: Math.ceil(least * LETTER_WIDTH * textScale) + 2 * space.sm,
