@@ -1,20 +1,9 @@
-import axe from 'axe-core';
 import { expect, test } from 'vitest';
-import { DESKTOP, foundTestTown, setUpApp, TestClient, type Person } from './support/harness';
+import { clippedText, doubleTextSize, faultsOn, SMALL_PHONE } from './support/accessibility';
+import { DESKTOP, foundTestTown, Person, setUpApp, TestClient } from './support/harness';
 import { jumpTo, screenAddresses } from './support/screen-addresses';
 
 const app = setUpApp({ demo: true });
-const SMALL_PHONE = { width: 360, height: 740 };
-
-async function faultsOn({ page }: Person): Promise<string[]> {
-  const { violations } = await page.evaluate<axe.AxeResults>(`axe.run({ resultTypes: ['violations'] })`);
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  const words = await page.locator('body').innerText();
-  return [
-    ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`),
-    ...(words.match(/Something went wrong|undefined|NaN|\[object Object\]/g) ?? []),
-  ];
-}
 
 test.each([
   ['admin', SMALL_PHONE, 'light'],
@@ -31,7 +20,6 @@ test.each([
         ? (await foundTestTown(app.server)).admin
         : await TestClient.signIn(app.server, `${role}@example.org`);
     const person = await app.visit(client, '/no-such-page', { viewport, colorScheme });
-    await person.page.evaluate(axe.source);
     const faults: string[] = [];
     for (const [path, address] of screenAddresses(await client.records())) {
       if (path !== '/') await jumpTo(person.page, '/');
@@ -44,11 +32,65 @@ test.each([
   600_000,
 );
 
-test('Sign-in has no serious fault of accessibility', async () => {
-  const person = await app.visit(await TestClient.signIn(app.server, 'viewer@example.org'));
-  await person.page.evaluate(() => localStorage.clear());
-  await person.page.reload();
-  await person.sees('Choose a role');
-  await person.page.evaluate(axe.source);
-  expect(await faultsOn(person)).toEqual([]);
+test('no screen cuts off or breaks its words on a small phone with text at 200%', async () => {
+  const admin = await TestClient.signIn(app.server, 'admin@example.org');
+  const person = await app.visit(admin, '/no-such-page', { viewport: SMALL_PHONE });
+  await doubleTextSize(person);
+  const faults: string[] = [];
+  for (const [path, address] of screenAddresses(await admin.records())) {
+    await jumpTo(person.page, address);
+    faults.push(...(await clippedText(person)).map((fault) => `${path} ${fault}`));
+  }
+  expect(faults).toEqual([]);
+}, 600_000);
+
+/** One of each kind of sheet and dialog: where it is, and the taps that bring it up. */
+const SHEETS: [path: string, ...taps: (string | RegExp)[]][] = [
+  ['/assets', 'Unit'],
+  ['/assets/:id', 'Move', 'Move asset'],
+  ['/assets/:id', 'Status'],
+  ['/plans/form', /^Equipment or vehicle/],
+  ['/plans/:id', 'Postpone'],
+  ['/plans/:id', 'Skip'],
+  ['/users/form', /^Units/],
+  ['/units', 'Add unit', 'Save'],
+  ['/audit-log', /Signed in/],
+  ['/settings', 'Contact support'],
+  ['/settings', 'Request account deletion'],
+];
+
+test.each([
+  [SMALL_PHONE, 'light'],
+  [DESKTOP, 'dark'],
+] as const)('open sheets and dialogs have no serious fault of accessibility: %o, %s', async (viewport, colorScheme) => {
+  const admin = await TestClient.signIn(app.server, 'admin@example.org');
+  const addresses = new Map(screenAddresses(await admin.records()));
+  const person = await app.visit(admin, '/no-such-page', { viewport, colorScheme });
+  const sheet = person.page.getByRole('dialog');
+  const faults: string[] = [];
+  for (const [path, ...taps] of SHEETS) {
+    await jumpTo(person.page, '/');
+    await jumpTo(person.page, addresses.get(path));
+    for (const name of taps) await person.tap(name);
+    await sheet.waitFor();
+    faults.push(...(await faultsOn(person)).map((fault) => `${path} ${taps} ${fault}`));
+    await person.page.keyboard.press('Escape');
+    await sheet.waitFor({ state: 'detached' });
+  }
+  expect(faults).toEqual([]);
 });
+
+test.each(['light', 'dark'] as const)(
+  'Sign-in and Create organisation have no serious fault of accessibility: %s',
+  async (colorScheme) => {
+    const stranger = app.watch(await Person.arrive(app.browser, app.server.url, { colorScheme }));
+    await stranger.open('/');
+    await stranger.sees('Choose a role');
+    expect(await faultsOn(stranger)).toEqual([]);
+
+    const founder = await app.visit(await TestClient.signIn(app.server, 'founder@example.org'), '/', { colorScheme });
+    await founder.tap('Create organisation');
+    await founder.sees('First unit is required');
+    expect(await faultsOn(founder)).toEqual([]);
+  },
+);

@@ -146,3 +146,25 @@ test('the keyboard gets to what acts on a long list without passing its rows, an
   await reach(onPhone, 'Back', 'Enter', FEW_TABS);
   await expect.poll(() => focusedName(onPhone)).toMatch(/^Chair 2C2/);
 });
+
+test('Tab and Shift+Tab visit every row of a long list in order, and Tab then leaves it', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const names = Array.from({ length: 40 }, (_, at) => `Chair ${at + 10}`);
+  await admin.must(...names.map((name, at) => ['asset create', newId(), { tag: `C${at + 10}`, name, unitId: unitA }]));
+  const person = await app.visit(admin, '/assets');
+  const rowsMetBy = async (key: string, last: string) => {
+    const met = new Set<string>();
+    for (let presses = 0; presses < 200; presses++) {
+      met.add((await focusedName(person)).slice(0, last.length));
+      if (met.has(last)) break;
+      await person.page.keyboard.press(key);
+    }
+    return [...met];
+  };
+  await reach(person, /^Chair/);
+  expect(await rowsMetBy('Tab', 'Chair 49')).toEqual(names);
+  expect(await rowsMetBy('Shift+Tab', 'Chair 10')).toEqual([...names].reverse());
+  expect(await rowsMetBy('Tab', 'Chair 49')).toEqual(names);
+  await person.page.keyboard.press('Tab');
+  expect(await focusedName(person)).not.toMatch(/^Chair/);
+});

@@ -13,6 +13,7 @@ export const ROLE_NAMES: Record<Role, string> = {
 };
 
 export const ADMINS: readonly Role[] = ['admin'];
+export const isAdmin = ({ role }: { role: Role }): boolean => ADMINS.includes(role);
 export const MANAGERS: readonly Role[] = ['admin', 'manager'];
 /** Those who work on assets, equipment and orders. */
 export const MAINTAINERS: readonly Role[] = ['admin', 'manager', 'technician'];
@@ -73,11 +74,11 @@ export const organisationEntities: EntityTable<OrganisationRecords> = {
     noun: 'user',
     personal: ['email', 'displayName'],
     redact: (actor, user) =>
-      actor.role === 'admin' || actor.id === user.id ? user : { ...user, email: null, deletionRequestedAt: null },
+      isAdmin(actor) || actor.id === user.id ? user : { ...user, email: null, deletionRequestedAt: null },
   },
   supportMessage: {
     noun: 'support message',
     personal: ['text'],
-    audience: (actor, message) => actor.role === 'admin' || actor.id === message.createdBy,
+    audience: (actor, message) => isAdmin(actor) || actor.id === message.createdBy,
   },
 };

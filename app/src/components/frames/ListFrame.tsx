@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
@@ -11,6 +10,7 @@ import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { SearchField, type SearchFieldProps } from '../ui/Input';
 import { Loading } from '../ui/Loading';
+import { LongList } from '../ui/LongList';
 import { RecordRow, TableRows, type RecordRowProps } from '../ui/RecordRow';
 import { Row, Stack } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
@@ -44,9 +44,6 @@ interface ListFrameProps<Item extends { id: string }> {
   /** Goes under the last item. */
   footer?: ReactNode;
 }
-
-// Left alone, the list draws two rows at a time, measuring after each, and in a browser a second screenful as well.
-const FIRST_DRAWING = { drawDistance: 150, overrideProps: { initialDrawBatchSize: 8 } };
 
 export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Item>) {
   const {
@@ -127,17 +124,14 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
               />
             )}
             <TableRows value={desktop && !pane}>
-              <FlashList
+              <LongList
                 data={items}
-                {...FIRST_DRAWING}
                 renderItem={renderItem}
                 keyExtractor={(item) => item.id}
                 ListHeaderComponent={header}
                 ListEmptyComponent={<NoItems empty={props.empty} onClearFilters={props.onClearFilters} />}
                 ListFooterComponent={<View style={[styles.column, styles.end]}>{props.footer}</View>}
                 onEndReached={props.onEndReached}
-                keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={{ disabled: true }}
               />
             </TableRows>
           </View>

@@ -10,9 +10,9 @@ const DATABASES = { embedded: 'Embedded and encrypted', postgresql: 'PostgreSQL'
 
 /** Backups and the encryption key, for administrators. */
 export function ServerHealth() {
-  const { isAdmin, report, concerns, unreachable, check, confirmKeyCopy } = useServerHealth();
+  const { allowed, report, concerns, unreachable, check, confirmKeyCopy } = useServerHealth();
   const format = useFormat();
-  if (!isAdmin) return null;
+  if (!allowed) return null;
   return (
     <Section title="Backups" icon="server" tone={concerns[0]?.tone ?? 'green'}>
       {!report && (

@@ -1,10 +1,10 @@
 import { textSearch } from '@fmm/core';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import type { Option } from '../../types/look';
 import { ButtonRow } from './Button';
 import { CheckRow } from './CheckRow';
 import { SearchField } from './Input';
+import { LongList } from './LongList';
 import { Pill } from './Pills';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -57,13 +57,11 @@ export function OptionSheet({ title, options, chosen, onChange, onClose, many }:
         <Text tone="secondary">{query ? 'Nothing matches your search.' : 'There is nothing to choose yet.'}</Text>
       )}
       {long ? (
-        <FlashList
+        <LongList
           data={shown}
           extraData={chosen}
           keyExtractor={({ value }) => value}
           renderItem={({ item }) => row(item)}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       ) : (
         shown.map(row)

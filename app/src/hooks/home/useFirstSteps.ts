@@ -1,4 +1,4 @@
-import { DAY_MS } from '@fmm/core';
+import { DAY_MS, isAdmin } from '@fmm/core';
 import type { HomeRow } from '../../types/home';
 import { useDeviceState } from '../sync/useDeviceState';
 import { useAfterPaint } from '../useAfterPaint';
@@ -19,7 +19,7 @@ export function useFirstSteps(): FirstStep[] {
   // Reading a large register would hold up Home's first drawing.
   const painted = useAfterPaint();
   const age = Date.parse(useNow()) - Date.parse(useOrganisation().createdAt);
-  if (db.actor.role !== 'admin' || !complete || age > FIRST_STEPS_MS) return [];
+  if (!isAdmin(db.actor) || !complete || age > FIRST_STEPS_MS) return [];
   const steps: FirstStep[] = [
     {
       label: 'Import your assets',

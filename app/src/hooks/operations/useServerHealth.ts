@@ -1,4 +1,4 @@
-import type { ServerHealthReport } from '@fmm/core';
+import { isAdmin, type ServerHealthReport } from '@fmm/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { api, post } from '../../services/api';
@@ -47,17 +47,17 @@ export function useServerHealth() {
   const me = useMe();
   const feedback = useFeedback();
   const client = useQueryClient();
-  const isAdmin = me.role === 'admin';
+  const allowed = isAdmin(me);
   const queryKey = ['server-health', me.id];
   const { data, isError, isPaused, refetch } = useQuery({
     queryKey,
     queryFn: () => api<ServerHealthReport>({ url: '/server/health' }),
-    enabled: isAdmin,
+    enabled: allowed,
     refetchInterval: RECHECK_MS,
   });
-  const report = isAdmin ? data : undefined;
+  const report = allowed ? data : undefined;
   return {
-    isAdmin,
+    allowed,
     report,
     concerns: report ? concernsIn(report) : [],
     unreachable: isError || isPaused,

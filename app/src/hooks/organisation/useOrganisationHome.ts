@@ -1,4 +1,4 @@
-import { counted, openUnits, seesEveryUnit } from '@fmm/core';
+import { counted, isAdmin, openUnits, seesEveryUnit } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -22,7 +22,7 @@ export function useOrganisationHome(): HomePart {
       tone: 'red' as const,
       onPress: settings.onPress,
     };
-  if (role !== 'admin') return { rows: [noUnits], tiles: [settings] };
+  if (!isAdmin(db.actor)) return { rows: [noUnits], tiles: [settings] };
 
   const users = db.all('user');
   const [leaver, ...others] = users.filter((user) => user.deletionRequestedAt);

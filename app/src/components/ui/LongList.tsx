@@ -1,0 +1,23 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { View, type ViewProps } from 'react-native';
+import { markRow, tabInRowOrder } from './row-order';
+
+// Left alone, the list draws two rows at a time, measuring after each, and in a browser a second screenful as well.
+const FIRST_DRAWING = { drawDistance: 150, overrideProps: { initialDrawBatchSize: 8 } };
+
+const Cell = ({ index, ...props }: ViewProps & { index: number }) => <View {...props} {...markRow(index)} />;
+
+/** Fills its place and scrolls, drawing only the rows that are in view. */
+export function LongList<Item>(props: FlashListProps<Item>) {
+  return (
+    <View style={{ flex: 1 }} {...tabInRowOrder(props.data?.length ?? 0)}>
+      <FlashList
+        {...FIRST_DRAWING}
+        CellRendererComponent={Cell}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
+    </View>
+  );
+}
