@@ -1,6 +1,6 @@
 import { labelCorner, labelFace, labelsPerSheet, type Labelled, type LabelSetup, type LabelStock } from '@fmm/core';
 import { memo, useState } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useOrganisation } from '../../hooks/useRecords';
 import { centred, themedStyles, usePalette } from '../../theme';
@@ -67,17 +67,17 @@ export function SheetPreview({ sheet, setup: { stock, right, down }, onStart }: 
         };
         const asset = sheet[at];
         return (
-          <Tap
-            key={at}
-            aria-label={`Position ${at + 1}: ${asset ? asset.tag : 'blank'}`}
-            tabIndex={-1}
-            onPress={() => onStart(at + 1)}
-            style={[styles.label, box]}
-          >
-            <View style={[styles.face, shift]}>
+          <View key={at} style={[styles.label, box]}>
+            <View aria-hidden style={[styles.face, shift]}>
               {asset && <Face asset={asset} stock={stock} owner={owner} scale={scale} />}
             </View>
-          </Tap>
+            <Tap
+              aria-label={`Position ${at + 1}: ${asset ? asset.tag : 'blank'}`}
+              tabIndex={-1}
+              onPress={() => onStart(at + 1)}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
         );
       })}
     </View>
