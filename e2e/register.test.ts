@@ -42,7 +42,7 @@ test('a transfer is filled by camera, outlives a reload without a network, and p
     person.page.on('dialog', (dialog) => void dialog.accept());
     await person.goOffline();
     await person.tap('New transfer');
-    await person.sees(/^1 asset ·/);
+    await person.sees(/^1 asset\b/);
     await person.fill({ 'Tag or code': '002\n', 'Room at the destination (optional)': 'Cellar' });
     await person.tap('Unit B');
     await person.sees(/^2 assets ·/);
@@ -64,7 +64,7 @@ test('a draft waits while another transfer is sent, and is gone once discarded',
   const person = await app.visit(admin, '/transfers/form');
   person.page.on('dialog', (dialog) => void dialog.accept());
   await person.fill({ 'Tag or code': '001\n' });
-  await person.sees(/^1 asset ·/);
+  await person.sees(/^1 asset\b/);
   await person.open(`/assets/${ids[1]}`);
   for (const name of ['Transfer', 'Unit B', 'Send transfer']) await person.tap(name);
   await person.sees('Transfer #1');
@@ -75,7 +75,7 @@ test('a draft waits while another transfer is sent, and is gone once discarded',
   await person.tap('Back');
   await person.sees(/^Discard/);
   for (const name of ['Discard', 'New transfer']) await person.tap(name);
-  await person.sees(/^0 assets ·/);
+  await person.sees('Nothing is on this transfer yet');
 });
 
 test('27,83 typed in a comma locale is 2783 cents after three saves, one of them in a dot locale', async () => {
