@@ -45,7 +45,7 @@ export function DataTable({ table: { columns, rows, totals, currency }, empty = 
     </View>
   );
   return (
-    <View onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.width < leastWidth)}>
+    <View onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.width < leastWidth - space.sm)}>
       {cramped && (
         <Text variant="small" tone="secondary" style={styles.hint}>
           Scroll sideways for more columns
