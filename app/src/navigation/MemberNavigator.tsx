@@ -1,4 +1,10 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ComponentType } from 'react';
@@ -19,6 +25,16 @@ const linking: LinkingOptions<AnyRoutes> = {
   prefixes: [createURL('/')],
   // A screen opened by its URL has Home under it, so that Back leads somewhere.
   config: { initialRouteName: 'Home', screens: Object.fromEntries(entries.map(([name, { path }]) => [name, path])) },
+  // Under one key, Home is kept when the browser jumps to an address, instead of being built again.
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    return (
+      state && {
+        ...state,
+        routes: state.routes.map((route) => (route.name === 'Home' ? { ...route, key: 'home' } : route)),
+      }
+    );
+  },
   filter: (url) => !url.includes('signed-in'),
 };
 
