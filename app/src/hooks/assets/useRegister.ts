@@ -1,5 +1,5 @@
 import { categoriesIn, countStates, isInState, REGISTER_ORDERS, searchAssets, type RegisterOrder } from '@fmm/core';
-import { useDeferredValue, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useRecords } from '../useRecords';
 import { useToday } from '../useToday';
 
@@ -11,11 +11,24 @@ export interface RegisterFilters {
   sort?: string;
 }
 
+/**
+ * Follows the text a moment later, so that the field shows a letter before the search runs.
+ * React's deferred values would draw the list in a render that can be abandoned, and FlashList changes its layouts as it renders.
+ */
+function useLagging(text: string): string {
+  const [lagging, setLagging] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setLagging(text));
+    return () => clearTimeout(timer);
+  }, [text]);
+  return lagging;
+}
+
 /** The register as the search, filters and order leave it. */
 export function useRegister(typed: string, { unit, category, status, sort = 'tag' }: RegisterFilters) {
   const all = useRecords().all('asset');
   const today = useToday();
-  const query = useDeferredValue(typed);
+  const query = useLagging(typed);
   const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
   const sorted = useMemo(() => REGISTER_ORDERS[order].arrange(all), [order, all]);
   const narrowed = useMemo(
