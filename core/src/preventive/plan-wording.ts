@@ -86,7 +86,7 @@ export function scheduleSentence(routine: Routine): string {
   return `${rhythm.filter(Boolean).join(', ')}.${season} Its order opens ${opening.filter(Boolean).join(' or ')}.`;
 }
 
-/** "5,468 km overdue", "Due in 3 days", "Due 10 Mar 2027 or at 25,000 km". */
+/** "5,468 km overdue", "Due in 3 days", "Due 10 Mar 2027 or 25,000 km". */
 export function dueText(plan: PreventivePlan, due: PlanDue, today: CalendarDate): string {
   const { state, by, dueOn, daysLeft, meterLeft } = due;
   const gap =
@@ -98,8 +98,8 @@ export function dueText(plan: PreventivePlan, due: PlanDue, today: CalendarDate)
   if (state === 'due') return by === 'date' ? 'Due today' : 'Due now';
   if (state === 'soon') return `Due in ${gap}${ofUse}`;
   const dueMeter = dueMeterOf(plan);
-  const marks = [dueOn && shortDate(dueOn), dueMeter !== null && `at ${meterText(plan.targetType, dueMeter)}`];
-  return `Due ${marks.filter(Boolean).join(' or ')}`;
+  const marks = [dueOn && shortDate(dueOn), dueMeter !== null && meterText(plan.targetType, dueMeter)];
+  return `${dueOn ? 'Due' : 'Due at'} ${marks.filter(Boolean).join(' or ')}`;
 }
 
 /** "45 min", "2 h 30 min". */

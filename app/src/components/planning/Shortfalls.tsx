@@ -15,20 +15,24 @@ export function Shortfalls({ duties }: { duties: readonly Duty[] }) {
   const nav = useNav();
   const db = useRecords();
   const format = useFormat();
-  const { desktop } = useWidthClass();
+  const { tablet, desktop } = useWidthClass();
   const row = (duty: Duty, at: number) => {
     const { result, settledAt } = duty;
     const order = db.get('workOrder', duty.orderId);
     const plan = db.get('preventivePlan', duty.planId);
     const outcome = dotted(COMPLIANCE_RESULT_NAMES[result], settledAt && `done ${format.date(settledAt)}`);
+    const due = `Due ${format.date(duty.dueOn)}`;
+    const whereAndWho = [unitName(db, duty.unitId), assigneeName(db, duty.assigneeId)];
+    // A phone's card has two lines for details, and a reason needs the second.
+    const phoneFacts = duty.reason ? [] : whereAndWho;
     return (
       <RecordRow
         key={at}
         {...RESULT_LOOKS[result]}
         title={duty.title}
         subtitle={dotted(machineOfDuty(db, duty), duty.reason)}
-        facts={[`Due ${format.date(duty.dueOn)}`, unitName(db, duty.unitId), assigneeName(db, duty.assigneeId)]}
-        badges={[{ label: outcome, tone: RESULT_LOOKS[result].tone }]}
+        facts={tablet ? [due, ...whereAndWho] : phoneFacts}
+        badges={[!tablet && { label: due, tone: 'grey' }, { label: outcome, tone: RESULT_LOOKS[result].tone }]}
         onPress={
           order
             ? () => nav.navigate('WorkOrder', { id: order.id })

@@ -63,7 +63,10 @@ export function PlanHistory({ plan }: { plan: PreventivePlan }) {
   }));
   return (
     <Section title="History" icon="time" tone="violet">
-      <Timeline entries={entries} empty="Nothing yet. Each service shows here once it is done or skipped." />
+      <Timeline
+        entries={entries}
+        empty="Nothing since the plan was set up. Each service shows here once it is done or skipped."
+      />
     </Section>
   );
 }

@@ -119,12 +119,16 @@ export function PlanDetail({ id }: { id: string }) {
               <InfoRow
                 icon={targetType === 'vehicle' ? 'car-outline' : 'hardware-chip-outline'}
                 label={targetType === 'vehicle' ? 'Vehicle' : 'Equipment'}
-                value={dotted(
-                  machineName(machine),
-                  dueMeterOf(plan) !== null && meterText(targetType, meterOf(machine)),
-                )}
+                value={machineName(machine)}
                 onPress={() => nav.navigate(targetType === 'vehicle' ? 'Vehicle' : 'Equipment', { id: machine.id })}
               />
+              {dueMeterOf(plan) !== null && (
+                <InfoRow
+                  icon="speedometer-outline"
+                  label="Its meter shows"
+                  value={meterText(targetType, meterOf(machine))}
+                />
+              )}
               {order && (
                 <InfoRow
                   icon="clipboard-outline"

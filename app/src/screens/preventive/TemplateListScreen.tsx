@@ -5,11 +5,15 @@ import { TEMPLATE_ICON } from '../../components/preventive/plan-look';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import type { BadgeLook } from '../../types/look';
 import { TemplateDetail } from './TemplateScreen';
 
 type Listed = Routine & { id: string; starter?: boolean };
 
 const search = textSearch<Listed>((each) => [each.title, each.instructions]);
+
+/** None is left unsaid, since there may be plans in units that the person doesn't see. */
+const plansBadge = (count: number): BadgeLook | false => count > 0 && { label: counted(count, 'plan'), tone: 'blue' };
 
 export function TemplateListScreen() {
   const nav = useNav();
@@ -33,7 +37,7 @@ export function TemplateListScreen() {
         tone: starter ? 'amber' : 'green',
         title: routine.title,
         facts: [intervalText(routine), counted(routine.checklist.length, 'step')],
-        badges: [!starter && { label: counted(plansFromTemplate(db, id).length, 'plan'), tone: 'blue' }],
+        badges: [!starter && plansBadge(plansFromTemplate(db, id).length)],
         pending: db.isPending('planTemplate', id),
         current: id === openId,
         onPress: () => (starter ? nav.navigate('TemplateForm', { starter: id }) : open(id)),
