@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
-import { space } from '../../theme';
+import { centred, space, widths } from '../../theme';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loading';
 import { Screen } from './Screen';
@@ -12,7 +12,7 @@ export function NotFound({ what }: { what: string }) {
   const { complete } = useSyncStatus();
   return (
     <Screen>
-      <View style={{ paddingHorizontal: space.gutter }}>
+      <View style={[centred(widths.detail), { paddingHorizontal: space.gutter }]}>
         <TopBar />
       </View>
       {complete ? (

@@ -41,7 +41,15 @@ export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportF
           </Section>
         ))
       ) : (
-        <EmptyState icon={icon} title="Nothing to report" message="Try other dates or another unit." />
+        <EmptyState
+          icon={icon}
+          title="Nothing to report"
+          message={
+            filter.unitId || filter.userId
+              ? 'Try other dates, or take a filter off.'
+              : 'Nothing is on record for these dates. Try others.'
+          }
+        />
       )}
       <Text variant="small" tone="secondary">
         {basis}

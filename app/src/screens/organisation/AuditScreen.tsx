@@ -49,12 +49,13 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
   const row = ({ entry }: { entry: AuditEntry }) => {
     const { label, icon, tone } = ACTION_LOOKS[entry.action];
     const [change] = entry.action === 'create' || entry.action === 'delete' ? [] : changesOf(entry);
+    const author = userName(db, entry.userId);
     return {
       icon,
       tone,
       title: auditedName(db, entry),
       subtitle: change ? `${change.field}: ${change.text}` : auditedKind(entry),
-      facts: [userName(db, entry.userId), format.time(entry.at)],
+      facts: [entry.userId === SYSTEM_USER_ID ? author : `By ${author}`, format.time(entry.at)],
       badges: [{ label, tone }],
       onPress: () => setOpened(entry),
     };

@@ -21,7 +21,7 @@ export function UnitListScreen() {
       <ListFrame
         title="Units"
         subtitle="Your buildings, sites and departments"
-        count={{ count: openUnits(db).length, label: 'Open', icon: 'business', tone: 'green' }}
+        count={{ count: openUnits(db).length, label: 'In use', icon: 'business', tone: 'green' }}
         search={{ placeholder: 'Search name or address', value: query, onChange: setQuery }}
         onClearFilters={() => setQuery('')}
         items={searchUnits(units, query)}

@@ -54,7 +54,7 @@ export function NoticesScreen() {
   return (
     <PageFrame title="Late notes" subtitle="Work that was noted offline while its order changed">
       {notices.length === 0 && (
-        <EmptyState icon="checkmark-done" title="Nothing to read" message="New notices appear on Home." />
+        <EmptyState icon="checkmark-done" title="Nothing to read" message="Home tells you when a late note arrives." />
       )}
       {notices.map((notice) => (
         <NoticeCard key={notice.id} notice={notice} />
