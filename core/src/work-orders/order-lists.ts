@@ -16,14 +16,17 @@ const mostPressingFirst = (a: WorkOrder, b: WorkOrder): number =>
   compareKeys(a.dueAt ?? NEVER, b.dueAt ?? NEVER) ||
   newestFirst(a, b);
 
+const lastClosedFirst = (a: WorkOrder, b: WorkOrder): number =>
+  compareKeys(b.closedAt ?? '', a.closedAt ?? '') || newestFirst(a, b);
+
 /** The orders that are still to do, by priority and then by due date. */
 export const ordersToDo = oncePerList((orders: readonly WorkOrder[]) =>
   orders.filter(isUnfinished).sort(mostPressingFirst),
 );
 
-/** What is still to do, and then what is closed, newest first. */
+/** What is still to do, and then what is closed, the last closed first. */
 export const ordersAsListed = oncePerList((orders: readonly WorkOrder[]) =>
-  ordersToDo(orders).concat(orders.filter((order) => !isUnfinished(order)).sort(newestFirst)),
+  ordersToDo(orders).concat(orders.filter((order) => !isUnfinished(order)).sort(lastClosedFirst)),
 );
 
 /** What one person has to do: what they are working on, and then the most pressing. */

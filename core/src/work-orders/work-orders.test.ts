@@ -87,6 +87,13 @@ describe('opening an order', () => {
     expect(listed.map(({ title }) => title)).toEqual(['Urgent', 'Sooner', 'Later', 'Leaking seal']);
     expect(searchOrders(listed, '#3').map(({ title }) => title)).toEqual(['Sooner']);
   });
+
+  test('closed orders are listed by when they closed, whatever their numbers', () => {
+    const { order } = workshop();
+    const closed = (number, closedAt) => ({ ...order(), status: 'done', number, closedAt });
+    const orders = [closed(2, '2026-11-09T10:00:00.000Z'), closed(1, '2026-11-28T10:00:00.000Z')];
+    expect(ordersAsListed(orders).map(({ number }) => number)).toEqual([1, 2]);
+  });
 });
 
 describe('status moves', () => {

@@ -29,7 +29,7 @@ export function TargetOrders({ targetType, targetId }: TargetProps) {
       tone="amber"
       action={
         mayOpen && {
-          label: db.actor.role === 'driver' ? 'Report defect' : 'New order',
+          label: 'New order',
           icon: 'add',
           onPress: () => nav.navigate('WorkOrderForm', { targetType, targetId }),
         }

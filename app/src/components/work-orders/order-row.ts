@@ -24,10 +24,11 @@ export function orderRow(db: DeviceView, order: WorkOrder, now: Instant): Record
     tone: STATUS_LOOKS[order.status].tone,
     title: order.title,
     subtitle: dotted(orderNumber(order), orderTargetLabel(db, order)),
+    // The date comes first, since a phone shortens a long line at its end.
     facts: [
-      unitName(db, order.unitId),
-      assigneeId && userName(db, assigneeId),
       when && `${word} ${shortDate(dateIn(when, timeZone))}`,
+      unitName(db, order.unitId),
+      assigneeId && (assigneeId === db.actor.id ? 'You' : userName(db, assigneeId)),
     ],
     badges: orderBadges(order, now),
     pending: db.isPending('workOrder', order.id),

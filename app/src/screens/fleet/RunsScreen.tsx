@@ -3,13 +3,14 @@ import { RunCard } from '../../components/fleet/RunCard';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useNav } from '../../hooks/useNav';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 
 export function RunsScreen() {
   const nav = useNav();
   const today = useToday();
   const runs = runsOfTheDay(useRecords(), today);
+  const extra = useRoleMay()('routeRun create') ? ' To drive one anyway, open it and add a run.' : '';
   return (
     <PageFrame title="Today's runs" subtitle={longDate(today)}>
       {runs.map(({ route, run }) => (
@@ -25,7 +26,7 @@ export function RunsScreen() {
         <EmptyState
           icon="today-outline"
           title="No runs today"
-          message="No route is set for this weekday. An extra run is added on its route."
+          message={`No route is set for this weekday.${extra}`}
           action={{ label: 'See the routes', onPress: () => nav.popTo('RouteList') }}
         />
       )}

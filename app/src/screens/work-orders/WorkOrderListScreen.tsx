@@ -17,6 +17,7 @@ import { orderRow } from '../../components/work-orders/order-row';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useUnitOptions } from '../../hooks/useUnitOptions';
 import { useNow } from '../../hooks/work-orders/useNow';
 import type { ScreenProps } from '../../navigation/routes';
 import { optionsFrom } from '../../utils/lists';
@@ -32,6 +33,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   const db = useRecords();
   const may = useRoleMay();
   const now = useNow();
+  const units = useUnitOptions('own');
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('WorkOrder', { id }));
 
@@ -53,6 +55,8 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
     [found, status, now],
   );
   const create = may('workOrder create') && { label: 'Create', onPress: () => nav.navigate('WorkOrderForm') };
+  const invitation =
+    db.actor.role === 'driver' ? 'Open one when a vehicle has a defect.' : 'Open one when something needs repair.';
   const clear = () => {
     setQuery('');
     nav.setParams({ status: undefined, unit: undefined, priority: undefined, mine: undefined });
@@ -85,7 +89,9 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
                   onPress={() => nav.setParams({ mine: mine ? undefined : 'yes' })}
                 />
               )}
-              <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
+              {(units.length > 1 || !!unit) && (
+                <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
+              )}
               <FilterPill<string>
                 label="Priority"
                 all="Any priority"
@@ -104,7 +110,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
       empty={{
         icon: 'construct-outline',
         title: 'No work orders yet',
-        message: create ? 'Open one when something needs repair.' : 'They appear here as your colleagues open them.',
+        message: create ? invitation : 'They appear here as your colleagues open them.',
         action: create,
       }}
       add={orders.length > 0 && create && { ...create, label: 'Create work order' }}
