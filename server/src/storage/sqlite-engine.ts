@@ -81,7 +81,11 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   return { prepare: (text) => statements.memo(text), close: () => void connection.close() };
 }
 
+const IDLE_MS = 1000;
+
 class WriterFirstDriver extends SqliteDriver {
+  private readonly idle = setTimeout(() => this.checkpoint(), IDLE_MS).unref();
+
   constructor(private readonly sqlite: Sqlite.Database) {
     super({ database: withStatementCache(sqlite) });
   }
@@ -94,6 +98,20 @@ class WriterFirstDriver extends SqliteDriver {
   // The command line shares the file. Taking the write lock at once makes one wait for the other.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  override async commitTransaction(connection: DatabaseConnection): Promise<void> {
+    await super.commitTransaction(connection);
+    this.idle.refresh();
+  }
+
+  // Emptying the log while nobody waits spares a request that work, and commits are quicker over old log space.
+  private checkpoint(): void {
+    try {
+      if (this.sqlite.open && !this.sqlite.inTransaction) this.sqlite.pragma('wal_checkpoint(PASSIVE)');
+    } catch {
+      // On a full disk the log stays as it is, and the next write reports the cause.
+    }
   }
 }
 
