@@ -20,7 +20,7 @@
       [tabindex='-1']:focus-visible { outline: none !important; box-shadow: none !important; }
       input { text-overflow: ellipsis; }
       textarea[rows='1']::placeholder { white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
-      select { text-overflow: ellipsis; appearance: none; }
+      select { text-overflow: ellipsis; appearance: none; font-family: -apple-system, 'Segoe UI', Roboto, sans-serif !important; }
     </style>
   </head>
   <body>

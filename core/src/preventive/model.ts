@@ -1,7 +1,11 @@
 import type { ChecklistStep } from '../checklists/steps';
+import type { Role } from '../organisation/model';
 import type { EntityTable, Stamped } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 import type { Priority } from '../work-orders/model';
+
+/** A driver is only told what is due in their own units. */
+export const PLAN_READERS: readonly Role[] = ['admin', 'manager', 'technician', 'viewer'];
 
 export const PLAN_TARGETS = ['equipment', 'vehicle'] as const;
 export type PlanTarget = (typeof PLAN_TARGETS)[number];
@@ -125,7 +129,7 @@ export interface PreventiveRecords {
 const itsTarget = { field: 'targetId', typeField: 'targetType', entities: PLAN_TARGETS } as const;
 
 export const preventiveEntities: EntityTable<PreventiveRecords> = {
-  planTemplate: { noun: 'template' },
+  planTemplate: { noun: 'template', audience: ({ role }) => PLAN_READERS.includes(role) },
   preventivePlan: { noun: 'plan', parents: [itsTarget] },
   planOccurrence: { noun: 'occurrence', parents: [itsTarget], historyOnly: true },
 };

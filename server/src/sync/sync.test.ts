@@ -164,6 +164,13 @@ describe('who gets what', () => {
     });
   });
 
+  test('a driver is sent no templates', async () => {
+    const { admin, unitA } = await foundTestTown(server);
+    await admin.add('planTemplate', { title: 'Service', intervalMonths: 6 });
+    const templatesOf = async (role) => (await (await admin.invite(role, [unitA])).records()).all('planTemplate');
+    expect([await templatesOf('driver'), await templatesOf('technician')]).toMatchObject([[], [{ title: 'Service' }]]);
+  });
+
   test('a first sync comes in pages and misses nothing that changes meanwhile', async () => {
     const { admin, unitA } = await foundTestTown(server);
     const ids = Array.from({ length: 30 }, () => newId());

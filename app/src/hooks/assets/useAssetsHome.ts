@@ -106,7 +106,7 @@ export function useAssetsHome(): HomePart {
       },
       !isDriver && {
         label: 'Transfers',
-        detail: inTransit.length > 0 ? `${inTransit.length.toLocaleString()} in transit` : 'Send and receive',
+        detail: inTransit.length > 0 ? `${inTransit.length.toLocaleString()} in transit` : 'Between units',
         icon: 'paper-plane',
         tone: 'violet',
         onPress: () => nav.navigate('Transfers'),

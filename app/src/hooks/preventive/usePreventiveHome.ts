@@ -1,4 +1,4 @@
-import { counted, OFFICE } from '@fmm/core';
+import { counted, PLAN_READERS } from '@fmm/core';
 import { PLAN_ICON } from '../../components/preventive/plan-look';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
@@ -10,7 +10,7 @@ export function usePreventiveHome(): HomePart {
   const { role } = db.actor;
   return {
     tiles: [
-      (OFFICE.includes(role) || role === 'technician') && {
+      PLAN_READERS.includes(role) && {
         label: 'Plans',
         detail: counted(db.all('preventivePlan').length, 'plan'),
         icon: PLAN_ICON,

@@ -1,4 +1,4 @@
-import { AGENDA_GROUP_NAMES, longDate, NOBODY, type Job } from '@fmm/core';
+import { AGENDA_GROUP_NAMES, longDate, NOBODY, PLAN_READERS, type Job } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
@@ -136,7 +136,13 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
       row={row}
       empty={empty}
       pane={openId && <Detail key={openId} id={openId} />}
-      tools={[{ label: 'Plans', icon: 'repeat', onPress: () => nav.navigate('Plans') }]}
+      tools={[
+        PLAN_READERS.includes(db.actor.role) && {
+          label: 'Plans',
+          icon: 'repeat',
+          onPress: () => nav.navigate('Plans'),
+        },
+      ]}
     />
   );
 }

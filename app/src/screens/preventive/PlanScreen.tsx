@@ -173,7 +173,7 @@ export function PlanDetail({ id }: { id: string }) {
                 label="Contract"
                 value={plan.contractId && recordLabel(db, 'contract', plan.contractId)}
               />
-              {!!templateId && (
+              {!!templateId && !!db.get('planTemplate', templateId) && (
                 <InfoRow
                   icon="copy-outline"
                   label="Template"
