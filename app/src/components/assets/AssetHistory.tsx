@@ -97,7 +97,7 @@ export function AssetHistory({ asset }: { asset: Asset }) {
       icon: 'construct',
       tone: 'amber',
       title: kind === 'preventive' ? 'Preventive maintenance' : 'Corrective maintenance',
-      detail: dotted(notes || order?.title, costCents > 0 && format.money(costCents)),
+      detail: present([notes || order?.title, costCents > 0 && `Cost: ${format.money(costCents)}`]).join('\n'),
       byline: byline(createdBy, event.at),
       pending: db.isPending('maintenanceRecord', id),
     };

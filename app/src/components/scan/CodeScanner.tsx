@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { lazy, Suspense, useRef, useState } from 'react';
-import { Platform, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useWidthClass } from '../../theme';
 import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
 import { Row, Stack } from '../ui/Stack';
+import { CameraFrame } from './CameraFrame';
 
 const Viewfinder = lazy(() => import('./Viewfinder'));
 
@@ -46,7 +47,7 @@ export function CodeScanner({ onCodes, button, mainJob, cameraFirst }: CodeScann
   const press = () => (typed.trim() ? submit(typed) : field.current?.focus());
   return (
     <Stack>
-      <Suspense fallback={<View style={{ height }} />}>
+      <Suspense fallback={<CameraFrame height={height} />}>
         {focused && cameraOn && <Viewfinder height={height} onCodes={onCodes} />}
       </Suspense>
       <Row gap="sm" style={{ alignItems: 'flex-end' }}>

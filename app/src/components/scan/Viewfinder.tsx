@@ -7,7 +7,7 @@ import { radius, themedStyles } from '../../theme';
 import { ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Stack } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { CameraFrame } from './CameraFrame';
 
 const barcodeTypes: BarcodeType[] = [
   'qr',
@@ -65,29 +65,24 @@ export default function Viewfinder({ onCodes, height }: { onCodes: (codes: strin
     );
   }
   return (
-    <View role="img" aria-label="Camera view" style={[styles.frame, { height }]}>
+    <CameraFrame height={height}>
       {state === 'ready' && (
-        <CameraView
-          style={styles.camera}
-          facing="back"
-          barcodeScannerSettings={{ barcodeTypes }}
-          onBarcodeScanned={seen}
-          onMountError={() => setFailed(true)}
-        />
+        <>
+          <CameraView
+            style={styles.camera}
+            facing="back"
+            barcodeScannerSettings={{ barcodeTypes }}
+            onBarcodeScanned={seen}
+            onMountError={() => setFailed(true)}
+          />
+          <View style={styles.target} />
+        </>
       )}
-      {state === 'ready' ? <View style={styles.target} /> : <Text tone="onSolid">Starting the camera…</Text>}
-    </View>
+    </CameraFrame>
   );
 }
 
-const useStyles = themedStyles(({ ink, paper }) => ({
-  frame: {
-    borderRadius: radius.card,
-    overflow: 'hidden',
-    backgroundColor: ink,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+const useStyles = themedStyles(({ paper }) => ({
   camera: { position: 'absolute', inset: 0 },
   target: {
     height: '65%',

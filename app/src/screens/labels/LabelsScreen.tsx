@@ -33,6 +33,12 @@ import { handedOff } from '../../utils/hand-off';
 
 const STOCKS = Object.entries(LABEL_STOCKS).map(([value, { name }]) => ({ value: value as StockName, label: name }));
 
+const NOTHING_TO_LABEL = {
+  gone: { title: 'Asset not found', message: 'Select the assets to label in the register.' },
+  emptyUnit: { title: 'This unit has no assets', message: 'Its labels show here once assets are registered in it.' },
+  unchosen: { title: 'Which assets?', message: 'Choose a unit above, or select assets in the register.' },
+};
+
 export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
   const { selection, asset } = route.params ?? {};
   const db = useRecords();
@@ -69,12 +75,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
         {unitChoice}
         <EmptyState
           icon="qr-code-outline"
-          title={ids.length > 0 ? 'Asset not found' : unit ? 'This unit has no assets' : 'Which assets?'}
-          message={
-            ids.length > 0
-              ? 'Select the assets to label in the register.'
-              : 'Choose a unit above, or select some in the register.'
-          }
+          {...NOTHING_TO_LABEL[ids.length > 0 ? 'gone' : unit ? 'emptyUnit' : 'unchosen']}
           action={{ label: 'Go to assets', onPress: () => nav.navigate('Assets') }}
         />
       </PageFrame>

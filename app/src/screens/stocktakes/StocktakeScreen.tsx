@@ -63,7 +63,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
           countTitle(count),
           count.closedAt ? `Closed ${format.date(count.closedAt)}` : `Started ${format.date(count.startedAt)}`,
         )}
-        tools={[{ label: 'Export', icon: 'share-outline', onPress: () => setExporting(true) }, deleteTool]}
+        tools={[{ label: 'Export', icon: 'download-outline', onPress: () => setExporting(true) }, deleteTool]}
         filters={
           <>
             <Stack style={tablet && SIDE_BY_SIDE}>

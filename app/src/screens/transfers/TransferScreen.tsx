@@ -9,6 +9,7 @@ import { lineBadge, transferBadges } from '../../components/transfers/transfer-l
 import { Badge } from '../../components/ui/Badge';
 import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
+import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { ShortList } from '../../components/ui/ShortList';
 import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
@@ -20,6 +21,7 @@ import { useNav } from '../../hooks/useNav';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWidthClass } from '../../theme';
 import { dotted } from '../../utils/lists';
 
 export const TransferScreen = ({ route }: ScreenProps<'Transfer'>) => <TransferDetail id={route.params.id} />;
@@ -60,6 +62,7 @@ function Found({ transfer }: { transfer: Transfer }) {
   const db = useRecords();
   const format = useFormat();
   const { timeZone } = useOrganisation();
+  const { desktop } = useWidthClass();
   const { allows } = useChanges();
   const { print, exportPdf } = useDocuments();
   const late = isTransferLate(transfer, useToday(), timeZone);
@@ -82,7 +85,7 @@ function Found({ transfer }: { transfer: Transfer }) {
       tools={[
         {
           label: 'Export PDF',
-          icon: 'share-outline',
+          icon: 'download-outline',
           onPress: () => exportPdf(`transfer-${transfer.number ?? 'pending'}`, handover()),
         },
       ]}
@@ -107,39 +110,50 @@ function Found({ transfer }: { transfer: Transfer }) {
           of {unitName(db, transfer.fromUnitId)}.
         </Callout>
       )}
-      <Section title="Details" icon="information">
-        <InfoRow icon="chatbox-outline" label="Reason" value={transfer.reason} />
-        <InfoRow icon="location-outline" label="Room at the destination" value={transfer.location} />
-        <InfoRow icon="hourglass-outline" label="Return by" value={format.date(transfer.returnBy)} />
-        <InfoRow icon="cash-outline" label="Total value" value={format.money(totalValueCents(lines) || null)} />
-      </Section>
-      {leftOut.length > 0 && (
-        <Section title="Not sent" icon="alert" tone="red">
-          <View>
-            <ShortList items={leftOut} first={LINES_AT_FIRST}>
-              {({ assetId, label, reason }) => (
-                <LineRow key={assetId} label={label ?? 'Unknown asset'} problem={reason} />
-              )}
-            </ShortList>
-          </View>
-        </Section>
-      )}
-      <Section title={counted(lines.length, 'asset')} icon="cube" tone="violet">
-        <View>
-          <ShortList items={lines} first={LINES_AT_FIRST}>
-            {(line) => (
-              <LineRow
-                key={line.assetId}
-                label={assetLabel(line)}
-                detail={dotted(format.money(line.valueCents), line.answer?.note)}
-                trailing={<Badge {...lineBadge(line.state)} />}
-                onPress={db.get('asset', line.assetId) && (() => nav.push('Asset', { id: line.assetId }))}
-              />
+      <Columns
+        first={
+          <>
+            <Section title="Details" icon="information">
+              <InfoRow icon="chatbox-outline" label="Reason" value={transfer.reason} />
+              <InfoRow icon="location-outline" label="Room at the destination" value={transfer.location} />
+              <InfoRow icon="hourglass-outline" label="Return by" value={format.date(transfer.returnBy)} />
+              <InfoRow icon="cash-outline" label="Total value" value={format.money(totalValueCents(lines) || null)} />
+            </Section>
+            {desktop && <Steps transfer={transfer} />}
+          </>
+        }
+        second={
+          <>
+            {leftOut.length > 0 && (
+              <Section title="Not sent" icon="alert" tone="red">
+                <View>
+                  <ShortList items={leftOut} first={LINES_AT_FIRST}>
+                    {({ assetId, label, reason }) => (
+                      <LineRow key={assetId} label={label ?? 'Unknown asset'} problem={reason} />
+                    )}
+                  </ShortList>
+                </View>
+              </Section>
             )}
-          </ShortList>
-        </View>
-      </Section>
-      <Steps transfer={transfer} />
+            <Section title={counted(lines.length, 'asset')} icon="cube" tone="violet">
+              <View>
+                <ShortList items={lines} first={LINES_AT_FIRST}>
+                  {(line) => (
+                    <LineRow
+                      key={line.assetId}
+                      label={assetLabel(line)}
+                      detail={dotted(format.money(line.valueCents), line.answer?.note)}
+                      trailing={<Badge {...lineBadge(line.state)} />}
+                      onPress={db.get('asset', line.assetId) && (() => nav.push('Asset', { id: line.assetId }))}
+                    />
+                  )}
+                </ShortList>
+              </View>
+            </Section>
+            {!desktop && <Steps transfer={transfer} />}
+          </>
+        }
+      />
     </DetailFrame>
   );
 }
