@@ -45,7 +45,7 @@ const rowsIn = (db: Db, orgId: string, entity: Entity, { after, upTo }: Span) =>
 
 /** Reads and writes records. Their columns are read from the database, so a migration is all it takes. */
 export class RecordTables {
-  readonly rows = new RowWriter();
+  readonly rows: RowWriter;
   private readonly layouts: Record<Entity, Layout>;
 
   constructor(
@@ -53,6 +53,7 @@ export class RecordTables {
     private readonly statements: Statements,
     tables: TableMetadata[],
   ) {
+    this.rows = new RowWriter(engine, statements);
     const entries = ENTITIES.map((entity) => {
       const table = tables.find(({ name }) => name === entity);
       if (!table) throw new Error(`No migration makes a table for ${entity}`);
@@ -127,6 +128,6 @@ export class RecordTables {
     });
     if (!changedFields) return this.rows.write(db, { table: entity, columns: [...fields, 'seq'] }, rows);
     const changed = [...changedFields, 'seq'].flatMap((field) => columns.filter(({ name }) => name === field));
-    return this.rows.update(db, this.engine, entity, changed, rows);
+    return this.rows.update(db, entity, changed, rows);
   }
 }

@@ -2,7 +2,7 @@ import { inChunks } from '@fmm/core';
 import { sql, type Compilable } from 'kysely';
 import type { Engine } from './engine';
 import { anyTables, type Db } from './schema';
-import { Statements } from './statements';
+import type { Statements } from './statements';
 
 export const ROWS_PER_STATEMENT = 100;
 
@@ -32,17 +32,20 @@ function updating(db: Db, engine: Engine, table: string, columns: readonly Colum
 
 /** Writes rows with multi-row statements. */
 export class RowWriter {
-  private readonly statements = new Statements();
+  constructor(
+    private readonly engine: Engine,
+    private readonly statements: Statements,
+  ) {}
 
   /** Each row holds its values in the order of `columns`, which must be the same for a table every time. */
   write(db: Db, { table, columns }: { table: string; columns: readonly string[] }, rows: Rows): Promise<void> {
-    return this.inStatements(db, table, rows, (count) => insertion(db, table, columns, count));
+    return this.inStatements(db, `insert ${table}`, rows, (count) => insertion(db, table, columns, count));
   }
 
   /** Each row holds a record's organisation and id, and then its new values in the order of `columns`. */
-  update(db: Db, engine: Engine, table: string, columns: readonly Column[], rows: Rows): Promise<void> {
-    const key = `${table} ${columns.map(({ name }) => name).join()}`;
-    return this.inStatements(db, key, rows, (count) => updating(db, engine, table, columns, count));
+  update(db: Db, table: string, columns: readonly Column[], rows: Rows): Promise<void> {
+    const key = `update ${table} ${columns.map(({ name }) => name).join()}`;
+    return this.inStatements(db, key, rows, (count) => updating(db, this.engine, table, columns, count));
   }
 
   private async inStatements(db: Db, key: string, rows: Rows, build: (count: number) => Compilable): Promise<void> {

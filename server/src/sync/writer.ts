@@ -1,4 +1,5 @@
 import { ENTITIES, groupBy, type Actor, type AnyRecord, type OpResult, type Source } from '@fmm/core';
+import { readRecords } from '../read-records';
 import type { Services } from '../services';
 import { LoadingSource } from '../storage/loading-source';
 import type { CounterRow, Db, Schema } from '../storage/schema';
@@ -25,13 +26,12 @@ export class Writer {
 
   /** Runs synchronous code on the records as this transaction sees them. */
   read<T>(read: (source: Source) => T): Promise<T> {
-    const source = this.newSource();
-    return source.settle(() => read(source));
+    return readRecords({ ...this.services, db: this.trx }, this.counter.orgId, read);
   }
 
   /** Ops that may be sent again must be `remembered`, so that a repeat gets its first answer. */
   async apply(author: Actor, ops: readonly DatedOp[], { remembered = false } = {}): Promise<OpResult[]> {
-    const source = this.newSource();
+    const source = new LoadingSource(this.services.tables, this.trx, this.counter.orgId);
     const earlierAnswers = remembered ? await this.earlierAnswers(author, ops) : new Map<string, Answer>();
     const numbers = JSON.parse(this.counter.numbers) as Record<string, number>;
     const { log } = this.services;
@@ -45,10 +45,6 @@ export class Writer {
     await this.store(batch, source, author);
     if (remembered) await this.remember(batch, author);
     return batch.results;
-  }
-
-  private newSource(): LoadingSource {
-    return new LoadingSource(this.services.tables, this.trx, this.counter.orgId);
   }
 
   private async earlierAnswers(author: Actor, ops: readonly DatedOp[]): Promise<Map<string, Answer>> {

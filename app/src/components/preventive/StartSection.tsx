@@ -5,6 +5,7 @@ import {
   meterText,
   meterValue,
   planWith,
+  problemWith,
   type PreventivePlan,
   type TypedPlan,
 } from '@fmm/core';
@@ -22,10 +23,11 @@ export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; t
   const reading = meterValue(useRecords(), plan);
   const meter = reading ?? 0;
   // The preview needs no title, but can't reckon with a number that is half typed.
-  const sound = commands['preventivePlan update'].payload.isValidSync(
-    { ...typed, title: undefined, checklist: undefined },
-    { strict: true },
-  );
+  const sound = !problemWith(commands['preventivePlan update'].payload, {
+    ...typed,
+    title: undefined,
+    checklist: undefined,
+  });
   const draft = sound ? planWith(plan, { ...typed, title: '', checklist: [] }, { today, timeZone, meter }) : undefined;
   const problem = draft ? intervalProblem(draft, plan.targetType) : 'Check the numbers and dates';
   const { intervalKm = plan.intervalKm, intervalHours = plan.intervalHours } = typed;
