@@ -6,7 +6,7 @@ import { useWorkspace } from '../context/WorkspaceContext';
 const NOT_STORED = 'This device could not store the change. Free some space, or sync what is waiting, and try again.';
 
 export interface Changes {
-  /** Saves all of the changes or none, and gives the reason if none. For forms, which show it themselves. */
+  /** Saves all of the changes or none, after asking about likely slips. For forms, which show a refusal themselves. */
   save(...intents: Intent[]): Promise<Saved>;
   /** Saves, and tells the person how it went. For buttons. */
   perform(done: string, ...intents: Intent[]): Promise<boolean>;
@@ -17,9 +17,13 @@ export interface Changes {
 
 export function useChanges(): Changes {
   const workspace = useWorkspace();
-  const { toast } = useFeedback();
+  const { toast, confirm } = useFeedback();
   return useMemo(() => {
     const save: Changes['save'] = async (...intents) => {
+      for (const message of workspace.device.doubts(intents)) {
+        const meant = await confirm({ title: 'Is this right?', message, confirm: 'Yes, save it' });
+        if (!meant) return { saved: false, reason: message };
+      }
       const result = await workspace.device.submit(intents).catch((): Saved => ({ saved: false, reason: NOT_STORED }));
       if (result.saved) workspace.syncSoon();
       return result;
@@ -34,5 +38,5 @@ export function useChanges(): Changes {
       objection: (intent) => workspace.device.objection(intent),
       allows: (intent) => workspace.device.objection(intent) === null,
     };
-  }, [workspace, toast]);
+  }, [workspace, toast, confirm]);
 }

@@ -10,6 +10,8 @@ export interface Command<Schema extends AnyObjectSchema = AnyObjectSchema> {
   /** Checks the payload on device and server, and the form that makes it. */
   payload: Schema;
   run(ctx: Context, id: string, payload: InferType<Schema>): void;
+  /** Why a change that is allowed is almost surely a slip. Screens ask before they save it; the server never does. */
+  doubt?(ctx: Context, id: string, payload: InferType<Schema>): string | null;
 }
 
 export const command = <Schema extends AnyObjectSchema>(definition: Command<Schema>): Command<Schema> => definition;

@@ -1,6 +1,6 @@
 import { ROLE_NAMES } from '../organisation/model';
-import type { Overlay } from '../records/overlay';
-import type { Entity, Records } from '../records/types';
+import { Overlay } from '../records/overlay';
+import type { Entity, Records, Source } from '../records/types';
 import type { Op } from '../sync/protocol';
 import { problemWith } from '../values/check';
 import { SYSTEM_USER_ID } from '../values/ids';
@@ -28,6 +28,13 @@ function react(ctx: Context): void {
       each.run(ctx, after as unknown as Records[Entity], before as Records[Entity] | undefined);
     }
   }
+}
+
+/** The question to ask before this op is saved, if it would be applied and looks like a slip. */
+export function doubtAbout(source: Source, op: Op, circumstances: Circumstances): string | null {
+  const command = commandFor(op);
+  if (!command?.doubt || runOp(new Overlay(source), op, circumstances).result !== 'applied') return null;
+  return command.doubt(new Context(source, op, circumstances), op.entityId, op.payload);
 }
 
 /** Runs one op. If it is applied its writes land in `world`; otherwise nothing changes. */

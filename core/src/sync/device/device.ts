@@ -1,4 +1,5 @@
 import { makeOp, type Intent } from '../../commands/make-op';
+import { doubtAbout } from '../../commands/run-op';
 import { Overlay } from '../../records/overlay';
 import { SourceReader } from '../../records/reader';
 import type { Actor } from '../../records/types';
@@ -93,6 +94,13 @@ export class Device {
   objection(intent: Intent): string | null {
     const outcome = this.replay.run(makeOp(intent, '', this.clock.now()), new Overlay(this.replay.world));
     return outcome.result === 'applied' ? null : outcome.reason;
+  }
+
+  /** What looks like a slip in these changes, each point once. */
+  doubts(intents: readonly Intent[]): string[] {
+    const { world, actor } = this.replay;
+    const now = this.clock.now();
+    return [...new Set(intents.flatMap((intent) => doubtAbout(world, makeOp(intent, '', now), { actor, now }) ?? []))];
   }
 
   /** Saves all of the changes or none. When it resolves they are stored and on screen. */
