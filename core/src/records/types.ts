@@ -74,6 +74,8 @@ export interface EntityRules<R> {
   personal?: readonly (keyof R & string)[];
   /** It only records a change to its parent, whose audit entry stands for both. */
   historyOnly?: boolean;
+  /** Fields added since the first release, with the values that a record stored without them reads as. */
+  added?: Partial<R>;
 }
 
 export type EntityTable<Area> = { [E in keyof Area]: EntityRules<Area[E]> };
