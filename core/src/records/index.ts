@@ -1,3 +1,4 @@
+export * from './added-fields';
 export * from './entities';
 export * from './overlay';
 export * from './reader';

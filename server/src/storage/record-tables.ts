@@ -1,4 +1,4 @@
-import { ENTITIES, type AnyRecord, type Block, type Entity, type Key } from '@fmm/core';
+import { ENTITIES, fillAddedFields, type AnyRecord, type Block, type Entity, type Key } from '@fmm/core';
 import type { TableMetadata } from 'kysely';
 import type { ColumnKind, Engine } from './engine';
 import { anyTables, type Db, type Row } from './schema';
@@ -72,6 +72,7 @@ export class RecordTables {
     for (const field of booleans) for (const row of rows) if (row[field] !== null) row[field] = Boolean(row[field]);
     for (const field of json)
       for (const row of rows) if (row[field] !== null) row[field] = JSON.parse(row[field] as string);
+    fillAddedFields(entity, rows as AnyRecord[]);
     return rows as AnyRecord[];
   }
 

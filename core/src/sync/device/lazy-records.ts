@@ -1,3 +1,4 @@
+import { fillAddedFields } from '../../records/added-fields';
 import { RecordStore } from '../../records/record-store';
 import type { AnyRecord, Entity, Key, Source } from '../../records/types';
 import { recordsIn, type PackedPage } from '../packed-page';
@@ -40,6 +41,7 @@ export class LazyRecords implements Source {
   }
 
   private put(entity: Entity, records: readonly AnyRecord[]): void {
+    fillAddedFields(entity, records);
     for (const record of records) this.store.put(entity, record);
   }
 
