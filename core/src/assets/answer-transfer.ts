@@ -1,13 +1,25 @@
 import { command } from '../commands/command';
+import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
 import { MAINTAINERS } from '../organisation/model';
 import { unitName } from '../organisation/names';
 import * as field from '../values/fields';
+import { derivedId } from '../values/ids';
 import { counted } from '../values/text';
-import type { TransitOutcome } from './model';
+import { assetLabel } from './codes';
+import type { Asset, Transfer, TransitOutcome } from './model';
 import { writeMove } from './perform-move';
 import { transferAssetIds } from './send-transfer';
 import { linesInTransit } from './transfers';
+
+/** One notice stands for all of a transfer's refusals, and comes back if it was read before another. */
+function tellSender(ctx: Context, { id, createdBy, fromUnitId, toUnitId }: Transfer, first: Asset): void {
+  if (!ctx.onServer || createdBy === ctx.actor.id) return;
+  const noticeId = derivedId('refusal', id);
+  if (ctx.revive('moveNotice', noticeId, {})) return;
+  const about = { assetId: first.id, label: assetLabel(first), fromUnitId, toUnitId, transferId: id };
+  ctx.create('moveNotice', noticeId, { userId: createdBy, ...about });
+}
 
 /** Ends the transit of some of a transfer's assets. Those that someone else has settled are passed over. */
 const answerTransfer = (verb: string, outcome: TransitOutcome, side: 'fromUnitId' | 'toUnitId') =>
@@ -28,11 +40,13 @@ const answerTransfer = (verb: string, outcome: TransitOutcome, side: 'fromUnitId
 
       const { toUnitId, reason, location, returnBy } = transfer;
       const cite = { transferNumber: transfer.number, outcome };
-      for (const asset of ctx.needAll('asset', settled)) {
+      const assets = ctx.needAll('asset', settled);
+      for (const asset of assets) {
         if (outcome === 'received') writeMove(ctx, asset, { toUnitId, reason, location, returnBy, transfer });
         else ctx.update('asset', asset.id, { transferId: null, transitToUnitId: null }, { cite });
       }
       if (outcome === 'received') ctx.needOpenUnit(toUnitId);
+      if (outcome === 'refused') tellSender(ctx, transfer, assets[0] as Asset);
       const answer = { outcome, assetIds: settled, note: note?.trim() || null, userId: ctx.actor.id, at: ctx.now };
       ctx.update('transfer', id, {
         answers: [...transfer.answers, answer],

@@ -2,30 +2,39 @@ import type { PrintedDocument } from '../documents/printed-document';
 import type { Table } from '../documents/table';
 import { unitName, userName } from '../organisation/names';
 import type { Reader } from '../records/types';
+import { groupBy } from '../values/collections';
 import { longDate } from '../values/dates';
 import { counted } from '../values/text';
 import { dateAndTime } from '../values/zones';
 import type { Transfer } from './model';
-import { LINE_STATE_NAMES, routeLabel, totalValueCents, trackedLines, transferTitle } from './transfers';
+import {
+  LINE_STATE_NAMES,
+  routeLabel,
+  totalValueCents,
+  trackedLines,
+  transferTitle,
+  type LineState,
+} from './transfers';
 
-function linesTable(transfer: Transfer): Table {
-  return {
-    columns: [
-      { title: 'Tag' },
-      { title: 'Asset' },
-      { title: 'Serial number' },
-      { title: 'State' },
-      { title: 'Value', kind: 'money' },
-    ],
-    rows: trackedLines(transfer).map(({ tag, name, serial, state, valueCents }) => [
-      tag,
-      name,
-      serial,
-      LINE_STATE_NAMES[state],
-      valueCents,
-    ]),
-    totals: ['Total', counted(transfer.lines.length, 'asset'), null, null, totalValueCents(transfer.lines)],
-  };
+const HANDED_OVER_FIRST: LineState[] = ['moved', 'received', 'in_transit', 'refused', 'recalled', 'undone'];
+
+/** A table and a total for each state, so that nobody signs for what they did not get. */
+function lineTables(transfer: Transfer): Table[] {
+  const byState = groupBy(trackedLines(transfer), ({ state }) => state);
+  return HANDED_OVER_FIRST.map((state) => {
+    const lines = byState.get(state) ?? [];
+    return {
+      columns: [
+        { title: 'Tag' },
+        { title: 'Asset' },
+        { title: 'Serial number' },
+        { title: 'State' },
+        { title: 'Value', kind: 'money' },
+      ],
+      rows: lines.map(({ tag, name, serial, valueCents }) => [tag, name, serial, LINE_STATE_NAMES[state], valueCents]),
+      totals: ['Total', counted(lines.length, 'asset'), null, null, totalValueCents(lines)],
+    };
+  });
 }
 
 /** The paper that travels with a transfer, for both units to sign. */
@@ -59,7 +68,7 @@ export function handoverDocument(db: Reader, transfer: Transfer, timeZone: strin
       ...(location ? [['Room', location] as const] : []),
       ...(returnBy ? [['Return by', longDate(returnBy)] as const] : []),
     ],
-    tables: [linesTable(transfer), receipts, notSent].filter(({ rows }) => rows.length > 0),
+    tables: [...lineTables(transfer), receipts, notSent].filter(({ rows }) => rows.length > 0),
     signatures: [
       `Handed over for ${unitName(db, fromUnitId)}: name, date and signature`,
       `Received for ${unitName(db, toUnitId)}: name, date and signature`,

@@ -3,7 +3,9 @@ import type { Reader } from '../records/types';
 import { oncePerList } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { compareKeys } from '../values/text';
-import type { Asset, Loan } from './model';
+import type { Asset, Loan, Transfer } from './model';
+
+const RETURNED = 'Returned from loan';
 
 export type LentAsset = Asset & { loan: Loan };
 
@@ -29,7 +31,20 @@ export const loanReturn = ({ id, unitId, lastMovementId, loan }: LentAsset): Int
     fromUnitId: unitId,
     afterMovementId: lastMovementId,
     toUnitId: loan.lenderUnitId,
-    location: loan.lenderLocation,
-    reason: 'Returned from loan',
+    reason: RETURNED,
   },
+];
+
+/** The assets of a transfer that are still on loan where it took them. */
+export const stillLentOn = (db: Reader, { lines, fromUnitId, toUnitId }: Transfer): string[] =>
+  lines.flatMap(({ assetId }) => {
+    const asset = db.get('asset', assetId);
+    return asset?.loan?.lenderUnitId === fromUnitId && asset.unitId === toUnitId && !asset.transferId ? assetId : [];
+  });
+
+/** The transfer that takes a lent load back, each asset to the room that it came from. */
+export const loadReturn = (id: string, lent: Transfer, assetIds: string[]): Intent => [
+  'transfer create',
+  id,
+  { fromUnitId: lent.toUnitId, toUnitId: lent.fromUnitId, reason: RETURNED, withReceipt: lent.withReceipt, assetIds },
 ];

@@ -65,6 +65,8 @@ export interface AssetMovement extends Stamped {
   returnBy: CalendarDate | null;
   /** The loan as it stood before, which a reversal restores. */
   priorLoan: Loan | null;
+  /** The version that it gave the asset. An edit made on an earlier one did not know of it. */
+  assetVersion: number | null;
 }
 
 /** An asset as it was when it was sent, since either unit may lose sight of it. */
@@ -93,6 +95,13 @@ export interface TransferAnswer {
   at: Instant;
 }
 
+/** A line whose move a manager has undone. */
+export interface UndoneLine {
+  assetId: string;
+  userId: string;
+  at: Instant;
+}
+
 export interface Transfer extends Stamped {
   number: number | null;
   fromUnitId: string;
@@ -106,6 +115,7 @@ export interface Transfer extends Stamped {
   lines: TransferLine[];
   leftOut: LeftOutLine[];
   answers: TransferAnswer[];
+  undone: UndoneLine[];
 }
 
 /** A tag that an asset once had. No other asset may take it. */
@@ -114,14 +124,16 @@ interface FormerTag extends Stamped {
   tagKey: string;
 }
 
-/** Tells someone that their move was overtaken by a later one, made without knowing of theirs. */
-interface MoveNotice extends Stamped {
+/** Tells someone that their move did not hold: a later one overtook it, or their transfer was refused. */
+export interface MoveNotice extends Stamped {
   userId: string;
   assetId: string;
   label: string;
   /** Where they had put it. */
   fromUnitId: string;
   toUnitId: string;
+  /** The transfer that was refused. `assetId` and `label` then name the first asset that came back. */
+  transferId: string | null;
 }
 
 export interface AssetRecords {
@@ -136,8 +148,13 @@ const itsAsset = [{ field: 'assetId', entities: ['asset'] }] as const;
 
 export const assetEntities: EntityTable<AssetRecords> = {
   asset: { noun: 'asset', units: (asset) => [asset.unitId, asset.transitToUnitId] },
-  transfer: { noun: 'transfer', units: (transfer) => [transfer.fromUnitId, transfer.toUnitId] },
-  assetMovement: { noun: 'movement', parents: itsAsset, historyOnly: true },
+  transfer: { noun: 'transfer', units: (transfer) => [transfer.fromUnitId, transfer.toUnitId], added: { undone: [] } },
+  assetMovement: { noun: 'movement', parents: itsAsset, historyOnly: true, added: { assetVersion: null } },
   formerTag: { noun: 'former tag', parents: itsAsset, historyOnly: true },
-  moveNotice: { noun: 'notice', audience: (actor, notice) => actor.id === notice.userId, historyOnly: true },
+  moveNotice: {
+    noun: 'notice',
+    audience: (actor, notice) => actor.id === notice.userId,
+    historyOnly: true,
+    added: { transferId: null },
+  },
 };

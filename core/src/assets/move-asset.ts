@@ -1,11 +1,10 @@
 import { command } from '../commands/command';
-import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
 import { MAINTAINERS, MANAGERS, ROLES } from '../organisation/model';
 import { unitName } from '../organisation/names';
 import * as field from '../values/fields';
-import { assetLabel } from './codes';
-import type { Asset } from './model';
+import { doubtMoveDate, doubtReturnDate } from './doubts';
+import { conflictIfMovedAway, isOvertaken, wasLentUnseen, winRace } from './move-races';
 import { moveObstacle, performMove } from './perform-move';
 import { needHeldAsset } from './register-asset';
 
@@ -17,35 +16,6 @@ export const moveFields = {
   returnBy: field.date('Return date').nullable(),
 };
 
-/** Whether the asset has left this unit of the actor's, so that they knew it although they can't see it now. */
-export const hasLeftOwnUnit = (ctx: Context, assetId: string, unitId: string): boolean =>
-  ctx.worksIn(unitId) && ctx.find('assetMovement', 'assetId', assetId).some(({ fromUnitId }) => fromUnitId === unitId);
-
-/** Whether someone else moved the asset after this op was made. */
-export function isOvertaken(ctx: Context, { lastMovementId }: Asset): boolean {
-  const last = ctx.get('assetMovement', lastMovementId);
-  return !!last && last.userId !== ctx.actor.id && last.createdAt > ctx.now;
-}
-
-/** The asset moved while this move waited to be sent. The one that was made later wins. */
-function settleRace(ctx: Context, asset: Asset, toUnitId: string): void {
-  const last = ctx.get('assetMovement', asset.lastMovementId);
-  const news = `${asset.tag} ${last ? 'was moved to' : 'is in'} ${unitName(ctx, asset.unitId)}`;
-  if (asset.unitId === toUnitId) conflict(`${news} already`);
-  if (last && last.createdAt > ctx.now) conflict(`${news} after you made this move`);
-  if (!ctx.worksIn(asset.unitId)) conflict(`${news}, where you don't work`);
-  ctx.notice = `${news}, so your move starts from there`;
-  if (ctx.onServer && last && last.userId !== ctx.actor.id) {
-    ctx.create('moveNotice', ctx.newId('moveNotice'), {
-      userId: last.userId,
-      assetId: asset.id,
-      label: assetLabel(asset),
-      fromUnitId: asset.unitId,
-      toUnitId,
-    });
-  }
-}
-
 export const moveAsset = command({
   act: 'move an asset',
   roles: MAINTAINERS,
@@ -55,19 +25,21 @@ export const moveAsset = command({
     movedAt: field.dateOrInstant('Date of the move').nullable(),
   }),
   run(ctx, id, { fromUnitId, afterMovementId, ...move }) {
-    const known = ctx.get('asset', id);
-    if (known && !ctx.sees('asset', known) && hasLeftOwnUnit(ctx, id, fromUnitId)) {
-      conflict(`Someone else has moved ${known.tag} out of your units, so your move was not recorded`);
-    }
+    conflictIfMovedAway(ctx, id, 'move');
     const asset = ctx.need('asset', id);
     const obstacle = moveObstacle(ctx, asset);
     if (obstacle) reject(obstacle);
     if (fromUnitId === move.toUnitId) reject(`The asset is already in ${unitName(ctx, fromUnitId)}`);
     const missedAMove =
       afterMovementId === undefined ? isOvertaken(ctx, asset) : afterMovementId !== asset.lastMovementId;
-    if (asset.unitId !== fromUnitId || missedAMove) settleRace(ctx, asset, move.toUnitId);
-    performMove(ctx, asset, move);
+    if (asset.unitId === fromUnitId && !missedAMove) return void performMove(ctx, asset, move);
+    const endsLoan = !move.returnBy && wasLentUnseen(ctx, asset, fromUnitId);
+    winRace(ctx, asset, move.toUnitId, endsLoan);
+    if (asset.unitId !== move.toUnitId) performMove(ctx, asset, { ...move, endsLoan });
+    else ctx.update('asset', id, { loan: null, location: move.location?.trim() || undefined });
   },
+  doubt: (ctx, id, { movedAt, returnBy }) =>
+    doubtMoveDate(ctx, [ctx.need('asset', id)], movedAt) ?? doubtReturnDate(ctx, returnBy),
 });
 
 export const reverseMove = command({
@@ -103,6 +75,7 @@ export const changeLoan = command({
     if (returnBy && returnBy < ctx.today) reject("The return date can't be in the past");
     ctx.update('asset', id, { loan: returnBy ? { ...loan, returnBy } : null });
   },
+  doubt: (ctx, _id, { returnBy }) => doubtReturnDate(ctx, returnBy),
 });
 
 export const dismissMoveNotice = command({

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import type { Intent } from '../commands';
+import { doubtAbout, makeOp, type Intent } from '../commands';
 import { TestWorld } from '../testing';
 import { assetByCode, assetHistory, loanReturn, movementsOf, overdueLoans, qrValueOf, recentDestinations } from '.';
 
@@ -181,4 +181,60 @@ describe('the register', () => {
     world.must(move(b));
     expect(world.attempt(['asset delete', id, {}])).toEqual(refused('can only be disposed'));
   });
+});
+
+describe('a loan that meets other moves', () => {
+  const loan = { returnBy: '2027-04-01' };
+
+  test('gets its old room back however it comes home, unless another is typed', () => {
+    const { world, a, b, id, asset, move } = town();
+    world.must(move(b, loan));
+    world.must(move(a));
+    expect(asset()).toMatchObject({ location: 'Room 12', loan: null });
+    world.must(move(b, loan));
+    world.add('transfer', { fromUnitId: b, toUnitId: a, reason: 'Back', assetIds: [id] });
+    expect(asset().location).toBe('Room 12');
+    world.must(move(b, loan));
+    world.must(move(a, { location: 'Attic' }));
+    expect(asset().location).toBe('Attic');
+  });
+
+  test.each(['b', 'c'] as const)('ends when a move for good to unit %s overtakes it', (unit) => {
+    const { world, a, asset, move, ...units } = town();
+    const forGood = move(units[unit]);
+    world.must(move(units.b, loan), world.member('technician', [a]));
+    expect(world.attempt(forGood)).toMatchObject({ result: 'applied', notice: expect.any(String) });
+    expect(asset()).toMatchObject({ unitId: units[unit], loan: null });
+    expect(world.all('moveNotice')).toHaveLength(1);
+  });
+
+  test('goes on when the later move knew of it', () => {
+    const { world, a, b, c, asset, move } = town();
+    const d = world.add('unit', { name: 'Annex' }).id;
+    world.must(move(b, loan));
+    const onward = move(d);
+    world.must(move(c), world.member('manager'));
+    world.must(onward);
+    expect(asset()).toMatchObject({ unitId: d, loan: { lenderUnitId: a } });
+  });
+});
+
+test('a likely slip in a date raises a question, and is still accepted', () => {
+  const { world, a, b, id, move } = town();
+  const doubt = (intent: Intent) =>
+    doubtAbout(world.source, makeOp(intent, world.newId(), world.now), { actor: world.admin, now: world.now });
+  const future: Intent = [
+    'asset create',
+    world.newId(),
+    { tag: 'F', name: 'Desk', unitId: a, acquiredAt: '2072-03-01' },
+  ];
+  expect(doubt(future)).toBe('The date acquired, 1 March 2072, is in the future.');
+  world.must(future);
+  expect(doubt(['asset update', id, { acquiredAt: '2027-03-15' }])).toBeNull();
+  world.must(['asset update', id, { acquiredAt: '2027-03-15' }]);
+  expect(doubt(move(b))).toBeNull();
+  expect(doubt(move(b, { returnBy: '2072-04-01' }))).toContain('more than five years');
+  expect(doubt(move(b, { movedAt: '2027-03-10' }))).toContain('acquired on 15 March 2027, after this move');
+  world.must(move(b, { movedAt: '2027-03-16' }));
+  expect(doubt(['asset update', id, { acquiredAt: '2027-03-18' }])).toContain('moved on 16 March 2027');
 });

@@ -9,7 +9,7 @@ import type { Asset, AssetMovement, Loan, Transfer } from './model';
 export interface Move {
   toUnitId: string;
   reason: string;
-  /** The new room. Without one the old room is cleared. */
+  /** The new room. Without one the old room is cleared, and a loan that comes home gets its own back. */
   location?: string | null;
   /** A date or time, only if a person typed one. */
   movedAt?: string | null;
@@ -17,6 +17,8 @@ export interface Move {
   stocktakeId?: string;
   transfer?: Pick<Transfer, 'id' | 'number'>;
   reverses?: AssetMovement;
+  /** It was made for good, by someone who did not know of the loan that the asset is now on. */
+  endsLoan?: boolean;
 }
 
 /** Why an asset can't go to this unit, or anywhere if none is named. Null if it can. */
@@ -56,17 +58,23 @@ function timeOfMove(ctx: Context, typed: Move['movedAt'], last: AssetMovement | 
 }
 
 /** A loan lasts until the asset is back with its lender, whichever units it passes through. */
-function loanAfter({ loan, unitId, location }: Asset, { toUnitId, returnBy, reverses }: Move): Loan | null {
+function loanAfter({ loan, unitId, location }: Asset, { toUnitId, returnBy, reverses, endsLoan }: Move): Loan | null {
   if (reverses) return reverses.priorLoan;
+  if (endsLoan) return null;
   if (loan && loan.lenderUnitId !== toUnitId) return returnBy ? { ...loan, returnBy } : loan;
   return returnBy ? { lenderUnitId: unitId, lenderLocation: location, returnBy } : null;
+}
+
+function roomAfter({ loan }: Asset, { toUnitId, location, reverses }: Move): string | null {
+  const comesHome = !reverses && loan?.lenderUnitId === toUnitId;
+  return location?.trim() || (comesHome ? loan.lenderLocation : null);
 }
 
 /** Adds the next link to an asset's chain. Whether the move is allowed is for the caller to check. */
 export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement {
   const { toUnitId, transfer, stocktakeId } = move;
   const last = ctx.get('assetMovement', asset.lastMovementId);
-  const location = move.location?.trim() || null;
+  const location = roomAfter(asset, move);
   const reason = move.reason.trim();
   const movement = ctx.create('assetMovement', ctx.newId('assetMovement', asset.id), {
     assetId: asset.id,
@@ -84,6 +92,7 @@ export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement
     reversesId: move.reverses?.id ?? null,
     returnBy: move.returnBy ?? null,
     priorLoan: asset.loan,
+    assetVersion: asset.version + 1,
   });
   ctx.update(
     'asset',

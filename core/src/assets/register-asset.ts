@@ -2,12 +2,15 @@ import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
+import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import * as field from '../values/fields';
 import { isManager } from '../work-orders/access';
 import { recordStatusChange } from '../work-orders/order-writes';
 import { LONGEST_TAG, qrValueOf, tagKeyOf } from './codes';
+import { doubtAcquisition } from './doubts';
 import { ASSET_STATUS_NAMES, ASSET_STATUSES, type Asset, type AssetStatus } from './model';
+import { conflictIfMovedAway, missedLastMove } from './move-races';
 
 const assetFields = {
   tag: field.filledText('Tag', LONGEST_TAG),
@@ -71,6 +74,7 @@ export const createAsset = command({
     status: field.choice('Status', ['in_use', 'storage', 'repair'] as const),
   }),
   run: (ctx, id, payload) => void registerAsset(ctx, id, payload),
+  doubt: (ctx, id, { acquiredAt }) => doubtAcquisition(ctx, id, acquiredAt),
 });
 
 /** The destination of a transfer sees an asset before it may change it. */
@@ -84,13 +88,21 @@ export const updateAsset = command({
   roles: MAINTAINERS,
   payload: field.shape(assetFields),
   run(ctx, id, { tag, ...changes }) {
-    const { tagKey } = needHeldAsset(ctx, id);
+    conflictIfMovedAway(ctx, id, 'edit');
+    const asset = needHeldAsset(ctx, id);
+    const { tagKey } = asset;
+    if (changes.location !== undefined && changes.location !== asset.location && missedLastMove(ctx, asset)) {
+      // The room that was typed is one of the unit that the asset has left.
+      delete changes.location;
+      ctx.notice = `${asset.tag} was moved to ${unitName(ctx, asset.unitId)} meanwhile, so the room from that move was kept`;
+    }
     const claimed = tag ? claimTag(ctx, id, tag) : undefined;
     if (claimed && claimed.tagKey !== tagKey && ctx.find('formerTag', 'tagKey', tagKey).length === 0) {
       ctx.create('formerTag', ctx.newId('formerTag'), { assetId: id, tagKey });
     }
     ctx.update('asset', id, { ...changes, name: changes.name?.trim(), ...claimed });
   },
+  doubt: (ctx, id, { acquiredAt }) => doubtAcquisition(ctx, id, acquiredAt),
 });
 
 function dispose(ctx: Context, asset: Asset, reason: string | null): Partial<Asset> {

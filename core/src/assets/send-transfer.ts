@@ -7,8 +7,10 @@ import type { Reader } from '../records/types';
 import * as field from '../values/fields';
 import { counted } from '../values/text';
 import { assetLabel } from './codes';
+import { doubtMoveDate, doubtReturnDate } from './doubts';
 import type { Asset, LeftOutLine } from './model';
-import { hasLeftOwnUnit, isOvertaken, moveFields } from './move-asset';
+import { moveFields } from './move-asset';
+import { hasLeftOwnUnit, isOvertaken } from './move-races';
 import { checkReturnDate, moveObstacle, writeMove } from './perform-move';
 
 const MAX_TRANSFER_ASSETS = 10_000;
@@ -79,6 +81,7 @@ export const sendTransfer = command({
       lines: load.map(({ id: assetId, tag, name, serial, valueCents }) => ({ assetId, tag, name, serial, valueCents })),
       leftOut,
       answers: [],
+      undone: [],
     });
     const cite = { transferNumber: transfer.number };
     for (const asset of load) {
@@ -89,4 +92,9 @@ export const sendTransfer = command({
       ctx.notice = `${counted(leftOut.length, 'asset')} could not be sent. The transfer lists the reasons.`;
     }
   },
+  doubt: (ctx, _id, { assetIds, returnBy }) =>
+    doubtMoveDate(
+      ctx,
+      assetIds.flatMap((assetId) => ctx.get('asset', assetId) ?? []),
+    ) ?? doubtReturnDate(ctx, returnBy),
 });

@@ -7,6 +7,9 @@ import {
   countLines,
   handoverDocument,
   isTransferLate,
+  loadReturn,
+  stillLentOn,
+  trackedLines,
   scanToAnswer,
   scanToSend,
   searchTransfers,
@@ -155,4 +158,44 @@ test('a transfer that waited offline leaves out an asset that someone has since 
   world.now = madeAt;
   expect(transfer(send()).leftOut).toMatchObject([{ assetId: ids[0], reason: expect.stringContaining('moved after') }]);
   expect(ids.map((id) => world.get('asset', id)?.unitId)).toEqual([a, b]);
+});
+
+test('when eight of ten are received, the handover totals those eight, and the sender hears of the refusal', () => {
+  const { world, ids, sender, receiver, send, transfer } = town();
+  const id = send({ withReceipt: true });
+  world.must(['transfer receive', id, { assetIds: ids.slice(0, 8) }], receiver);
+  world.must(['transfer refuse', id, { assetIds: [ids[8]], note: 'Damaged' }], receiver);
+  const [notice] = world.all('moveNotice');
+  expect(notice).toMatchObject({ userId: sender.id, transferId: id, label: 'T9 Chair' });
+  world.must(['moveNotice delete', notice.id, {}], sender);
+  world.must(['transfer refuse', id, { assetIds: [ids[9]], note: 'Damaged' }], receiver);
+  expect(world.all('moveNotice')).toHaveLength(1);
+
+  const totals = handoverDocument(world, transfer(id), 'UTC').tables.flatMap((table) => table.totals?.at(-1) ?? []);
+  expect(totals).toEqual([40_000, 10_000]);
+});
+
+test('a line whose move is undone says so, until the undoing is undone', () => {
+  const { world, ids, receiver, send, transfer } = town(3);
+  const id = send({ withReceipt: true });
+  world.must(['transfer receive', id, { assetIds: ids }], receiver);
+  const undo = () => world.must(['asset reverse', ids[0], { movementId: world.get('asset', ids[0]).lastMovementId }]);
+  undo();
+  expect(trackedLines(transfer(id)).map(({ state }) => state)).toEqual(['undone', 'received', 'received']);
+  expect(countLines(transfer(id))).toMatchObject({ received: 2, undone: 1 });
+  undo();
+  expect(countLines(transfer(id))).toMatchObject({ received: 3, undone: 0 });
+});
+
+test('a lent load goes back at once, each asset to its room', () => {
+  const { world, a, ids, receiver, send, transfer } = town(3);
+  ids.forEach((id, at) => world.must(['asset update', id, { location: `Room ${at}` }]));
+  const lent = transfer(send({ returnBy: '2027-04-01' }));
+  world.must(['asset loan', ids[2], {}]);
+  world.must(loadReturn(world.newId(), lent, stillLentOn(world, lent)), receiver);
+  expect(ids.slice(0, 2).map((id) => world.get('asset', id))).toMatchObject([
+    { unitId: a, location: 'Room 0', loan: null },
+    { unitId: a, location: 'Room 1', loan: null },
+  ]);
+  expect(stillLentOn(world, lent)).toEqual([]);
 });

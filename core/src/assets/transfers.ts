@@ -10,7 +10,7 @@ import type { Transfer, TransferAnswer, TransferLine, TransitOutcome } from './m
 /** A transfer that is still in transit after this many days is late. */
 const DAYS_TO_ARRIVE = 7;
 
-export type LineState = TransitOutcome | 'in_transit' | 'moved';
+export type LineState = TransitOutcome | 'in_transit' | 'moved' | 'undone';
 
 export const LINE_STATE_NAMES: Record<LineState, string> = {
   moved: 'Moved',
@@ -18,6 +18,7 @@ export const LINE_STATE_NAMES: Record<LineState, string> = {
   received: 'Received',
   refused: 'Refused',
   recalled: 'Recalled',
+  undone: 'Undone',
 };
 
 export const transferTitle = ({ number }: Pick<Transfer, 'number'>): string =>
@@ -26,23 +27,30 @@ export const transferTitle = ({ number }: Pick<Transfer, 'number'>): string =>
 export const routeLabel = (db: Reader, { fromUnitId, toUnitId }: Pick<Transfer, 'fromUnitId' | 'toUnitId'>): string =>
   `${unitName(db, fromUnitId)} → ${unitName(db, toUnitId)}`;
 
-type TrackedLine = TransferLine & { state: LineState; answer: TransferAnswer | undefined };
+export type TrackedLine = TransferLine & { state: LineState; answer: TransferAnswer | undefined };
 
-export function trackedLines({ lines, answers, withReceipt }: Transfer): TrackedLine[] {
+export function trackedLines({ lines, answers, undone, withReceipt }: Transfer): TrackedLine[] {
+  const undoneIds = new Set(undone.map(({ assetId }) => assetId));
   const answered = new Map(answers.flatMap((answer) => answer.assetIds.map((assetId) => [assetId, answer] as const)));
   return lines.map((line) => {
     const answer = answered.get(line.assetId);
-    return { ...line, answer, state: answer?.outcome ?? (withReceipt ? 'in_transit' : 'moved') };
+    const state = answer?.outcome ?? (withReceipt ? 'in_transit' : 'moved');
+    return { ...line, answer, state: undoneIds.has(line.assetId) ? 'undone' : state };
   });
 }
+
+/** Whether the line's asset stayed with the sender, or went back. */
+export const isTurnedBack = ({ state }: TrackedLine): boolean =>
+  state === 'refused' || state === 'recalled' || state === 'undone';
 
 export const linesInTransit = (transfer: Transfer): TransferLine[] =>
   trackedLines(transfer).filter(({ state }) => state === 'in_transit');
 
-export function countLines({ lines, answers, withReceipt }: Transfer): Record<LineState, number> {
-  const counts = { moved: 0, in_transit: 0, received: 0, refused: 0, recalled: 0 };
+export function countLines({ lines, answers, undone, withReceipt }: Transfer): Record<LineState, number> {
+  const counts = { moved: 0, in_transit: 0, received: 0, refused: 0, recalled: 0, undone: undone.length };
   for (const { outcome, assetIds } of answers) counts[outcome] += assetIds.length;
   counts[withReceipt ? 'in_transit' : 'moved'] = lines.length - counts.received - counts.refused - counts.recalled;
+  counts[withReceipt ? 'received' : 'moved'] -= undone.length;
   return counts;
 }
 

@@ -74,6 +74,11 @@ export class Context extends SourceReader<Overlay> {
     return this.need('organisation', this.actor.orgId);
   }
 
+  /** The version of its record that the op's author had last heard of, if they said. */
+  get baseVersion(): number | undefined {
+    return this.op.baseVersion;
+  }
+
   get today(): CalendarDate {
     return dateIn(this.now, this.organisation.timeZone);
   }

@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { assetCommands } from '../assets/commands';
+import { assetReactions } from '../assets/undoing';
 import { attachmentCommands, attachmentReactions } from '../attachments/commands';
 import { checklistCommands, checklistReactions } from '../checklists/commands';
 import { contractCommands } from '../contracts/commands';
@@ -9,7 +10,7 @@ import { meterCommands, meterReactions } from '../meters/commands';
 import { organisationCommands } from '../organisation/commands';
 import type { Role } from '../organisation/model';
 import { preventiveCommands, preventiveReactions } from '../preventive/commands';
-import { stocktakeCommands } from '../stocktakes/commands';
+import { stocktakeCommands, stocktakeReactions } from '../stocktakes/commands';
 import { groupBy } from '../values/collections';
 import { workOrderCommands, workOrderReactions } from '../work-orders/commands';
 import type { Command, Reaction } from './command';
@@ -41,6 +42,8 @@ export const roleMay = (role: Role, name: OpName): boolean => commands[name].rol
 
 export const reactions = groupBy<Reaction, string>(
   [
+    ...assetReactions,
+    ...stocktakeReactions,
     ...attachmentReactions,
     ...equipmentReactions,
     ...meterReactions,

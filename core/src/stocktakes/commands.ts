@@ -1,5 +1,6 @@
 import { performMove } from '../assets/perform-move';
-import { command } from '../commands/command';
+import { moveBehind } from '../assets/undoing';
+import { command, reaction, type Reaction } from '../commands/command';
 import { conflict, reject } from '../commands/refusal';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import { unitName } from '../organisation/names';
@@ -7,7 +8,7 @@ import * as field from '../values/fields';
 import { derivedId } from '../values/ids';
 import { counted } from '../values/text';
 import { countTitle } from './count-document';
-import { correctionObstacle, findingsOf } from './findings';
+import { correctionObstacle, countIdFor, findingsOf } from './findings';
 import type { StocktakeLine } from './model';
 import { scanCodes, takeBackScan, writeLine } from './scan';
 
@@ -16,18 +17,19 @@ const MOST_CORRECTIONS = 10_000;
 const startCount = command({
   act: 'start a count',
   roles: MAINTAINERS,
-  payload: field.shape({ unitId: field.id('Unit').required() }),
-  run(ctx, id, { unitId }) {
+  payload: field.shape({ unitId: field.id('Unit').required(), orJoin: field.flag('Join the open count') }),
+  run(ctx, id, { unitId, orJoin }) {
     const unit = ctx.needOwnUnit(unitId);
     const same = ctx.source.get('stocktake', id);
     if (same && same.unitId !== unitId) reject('Count already exists');
     const joined = ctx.get('stocktake', id);
-    if (joined?.closedAt && joined.closedAt < ctx.now) conflict('This count has been closed');
-    // Someone else started it first, and this person has joined in.
-    if (joined) return;
-    if (ctx.find('stocktake', 'unitId', unitId).some(({ status }) => status === 'open')) {
-      conflict(`${unit.name} is being counted already`);
-    }
+    const hadEnded = !!joined?.closedAt && joined.closedAt < ctx.now;
+    const isUnderWay = ctx.find('stocktake', 'unitId', unitId).some(({ status }) => status === 'open');
+    // Someone else started first, and this person's scans join theirs.
+    if ((joined && !hadEnded) || (orJoin && isUnderWay)) return;
+    if (hadEnded && !orJoin) conflict('This count has been closed');
+    if (isUnderWay) conflict(`${unit.name} is being counted already`);
+    const freeId = hadEnded ? countIdFor(ctx, unitId) : id;
     const start = {
       status: 'open',
       startedAt: ctx.now,
@@ -35,8 +37,8 @@ const startCount = command({
       closedAt: null,
       closedBy: null,
     } as const;
-    if (same) ctx.revive('stocktake', id, start);
-    else ctx.create('stocktake', id, { ...start, unitId, number: ctx.nextNumber('stocktake') });
+    if (ctx.revive('stocktake', freeId, start)) return;
+    ctx.create('stocktake', freeId, { ...start, unitId, number: ctx.nextNumber('stocktake') });
   },
 });
 
@@ -111,3 +113,13 @@ export const stocktakeCommands = {
   'stocktake accept': acceptCorrections,
   'stocktake delete': deleteCount,
 };
+
+const lineFollowsUndo = reaction('assetMovement', (ctx, movement) => {
+  if (!movement.reversesId) return;
+  const { original, undone } = moveBehind(ctx, movement);
+  if (!original.stocktakeId) return;
+  const line = ctx.find('stocktakeLine', 'assetId', movement.assetId).find((each) => each.movementId === original.id);
+  if (line) ctx.update('stocktakeLine', line.id, { undoneAt: undone ? movement.movedAt : null });
+});
+
+export const stocktakeReactions: Reaction[] = [lineFollowsUndo];

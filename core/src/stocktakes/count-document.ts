@@ -13,14 +13,15 @@ export const countTitle = ({ number }: Stocktake): string => (number ? `Count #$
 
 /** What a finding means, where its outcome alone doesn't say. */
 export function findingNote(db: Reader, count: Stocktake, finding: Finding): string | null {
-  const { outcome, listedUnitId, listedLocation, location, seenAt, movementId } = finding;
+  const { outcome, listedUnitId, listedLocation, location, seenAt, movementId, undoneAt } = finding;
   switch (outcome) {
     case 'found':
-      return location && foldText(location) !== foldText(listedLocation ?? '') ? `Seen in ${location}` : null;
+      return location && listedLocation && foldText(location) !== foldText(listedLocation) ? 'In another room' : null;
     case 'missing':
       return null;
     case 'misplaced':
       if (listedUnitId === count.unitId) return 'Listed as disposed of';
+      if (undoneAt) return `The correction was undone, back to ${unitName(db, listedUnitId)}`;
       return `${movementId ? 'Moved here from' : 'Listed under'} ${unitName(db, listedUnitId)}`;
     case 'unknown':
       return 'No asset has this code';
@@ -35,7 +36,8 @@ const COLUMNS: Column[] = [
   { title: 'Result' },
   { title: 'Tag or code' },
   { title: 'Name' },
-  { title: 'Room' },
+  { title: 'Listed room' },
+  { title: 'Scanned in' },
   { title: 'Value', kind: 'money' },
   { title: 'Scanned by' },
   { title: 'Scanned at' },
@@ -56,7 +58,8 @@ export function countDocument(db: Reader, count: Stocktake, { timeZone }: Organi
       COUNT_OUTCOME_NAMES[finding.outcome],
       finding.tag ?? finding.code,
       finding.name,
-      finding.listedLocation ?? finding.location,
+      finding.listedLocation,
+      finding.location,
       finding.valueCents,
       finding.seenBy && userName(db, finding.seenBy),
       finding.seenAt && dateAndTime(finding.seenAt, timeZone),

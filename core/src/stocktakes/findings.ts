@@ -1,7 +1,7 @@
 import { assetByCode, tagKeyOf } from '../assets/codes';
 import type { Asset } from '../assets/model';
 import { moveObstacle } from '../assets/perform-move';
-import type { Reader } from '../records/types';
+import type { Reader, Source } from '../records/types';
 import { countBy } from '../values/collections';
 import type { Instant } from '../values/dates';
 import { derivedId } from '../values/ids';
@@ -50,7 +50,7 @@ function reviewed(db: Reader, count: Stocktake, line: Finding): Finding {
 function unscanned(db: Reader, count: Stocktake, asset: Asset): Finding {
   const { startedAt } = count;
   const excused = !!asset.transferId || asset.createdAt > startedAt || changedPlaceSince(db, asset, startedAt);
-  const unseen = { code: null, seenAt: null, seenBy: null, location: null, movementId: null };
+  const unseen = { code: null, seenAt: null, seenBy: null, location: null, movementId: null, undoneAt: null };
   return { id: asset.id, outcome: excused ? 'moved' : 'missing', ...listingOf(asset, count), ...unseen };
 }
 
@@ -113,6 +113,7 @@ export const findingsInOrder = (findings: readonly Finding[]): Finding[] =>
 /** Why a misplaced asset can't be moved to the counted unit, or null if it can. */
 export function correctionObstacle(db: Reader, count: Stocktake, finding: Finding): string | null {
   const asset = db.get('asset', finding.assetId);
+  if (finding.undoneAt) return 'The correction was undone';
   if (finding.movementId) return 'The correction has been accepted already';
   if (finding.outcome !== 'misplaced' || !asset) return 'The count has no correction for this asset';
   const movedSince = changedPlaceSince(db, asset, finding.seenAt ?? count.startedAt);
@@ -136,3 +137,7 @@ export function countIdFor(db: Reader, unitId: string): string {
   while (db.get('stocktake', id)) id = derivedId('stocktake', unitId, id);
   return id;
 }
+
+/** The unit of a count, also of one that has been deleted. */
+export const countedUnitId = (source: Source, countId: string): string | undefined =>
+  source.get('stocktake', countId)?.unitId as string | undefined;

@@ -44,6 +44,8 @@ export interface Finding extends Listing {
   location: string | null;
   /** The correction that a manager accepted. */
   movementId: string | null;
+  /** When that move was undone. */
+  undoneAt: Instant | null;
 }
 
 /** One record for each scanned code, so that people counting together never write the same one. Closing adds the rest. */
@@ -60,5 +62,9 @@ export const seesCounts = ({ role }: Pick<Actor, 'role'>): boolean => role !== '
 
 export const stocktakeEntities: EntityTable<StocktakeRecords> = {
   stocktake: { noun: 'count', audience: seesCounts, units: (count) => [count.unitId] },
-  stocktakeLine: { noun: 'count line', parents: [{ field: 'stocktakeId', entities: ['stocktake'] }] },
+  stocktakeLine: {
+    noun: 'count line',
+    parents: [{ field: 'stocktakeId', entities: ['stocktake'] }],
+    added: { undoneAt: null },
+  },
 };

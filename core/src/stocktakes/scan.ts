@@ -6,7 +6,7 @@ import { MAINTAINERS, seesEveryUnit } from '../organisation/model';
 import type { Fields } from '../records/types';
 import * as field from '../values/fields';
 import { isManager } from '../work-orders/access';
-import { listingOf, NOT_LISTED, outcomeOfSighting, scannedLineId } from './findings';
+import { countedUnitId, countsNewestFirst, listingOf, NOT_LISTED, outcomeOfSighting, scannedLineId } from './findings';
 import type { Stocktake, StocktakeLine } from './model';
 
 const LONGEST_CODE = 300;
@@ -27,6 +27,22 @@ function classified(ctx: Context, count: Stocktake, code: string, earlier: Stock
   return { ...NOT_LISTED, assetId, tag, name, listedUnitId, outcome };
 }
 
+/**
+ * The count that takes what is scanned now. That is the one named, also if it has been closed since. If it had
+ * ended already, or was deleted, it is the unit's count that was open then or has been opened since.
+ */
+function countTaking(ctx: Context, id: string, unitId: string | null | undefined): Stocktake {
+  const takes = ({ closedAt }: Stocktake) => !closedAt || closedAt >= ctx.now;
+  const named = ctx.get('stocktake', id) && ctx.need('stocktake', id);
+  if (named && takes(named)) return named;
+  const itsUnitId = countedUnitId(ctx.source, id) ?? unitId;
+  if (!itsUnitId || !ctx.worksIn(itsUnitId)) return ctx.need('stocktake', id);
+  return (
+    countsNewestFirst(ctx.find('stocktake', 'unitId', itsUnitId)).findLast(takes) ??
+    conflict(named ? 'This count was closed before you scanned' : 'This count has been deleted')
+  );
+}
+
 export const scanCodes = command({
   act: 'scan in a count',
   roles: MAINTAINERS,
@@ -36,11 +52,11 @@ export const scanCodes = command({
       .min(1, 'Scan at least one code')
       .required(),
     location: field.text('Room', 200).nullable(),
+    unitId: field.id('Unit').nullable(),
   }),
-  run(ctx, id, { codes, location }) {
-    const count = ctx.need('stocktake', id);
-    // What was scanned offline before the closing still counts when it arrives after it.
-    if (count.closedAt && count.closedAt < ctx.now) conflict('This count was closed before you scanned');
+  run(ctx, namedId, { codes, location, unitId }) {
+    const count = countTaking(ctx, namedId, unitId);
+    const { id } = count;
     const finalLines = count.closedAt ? ctx.find('stocktakeLine', 'stocktakeId', id) : [];
     const finalByAsset = new Map(finalLines.map((line) => [line.assetId, line]));
 
@@ -61,6 +77,7 @@ export const scanCodes = command({
         seenBy: ctx.actor.id,
         location: location?.trim() || (earlier?.location ?? null),
         movementId: null,
+        undoneAt: null,
       });
       if (count.closedAt) finalByAsset.set(line.assetId, line);
     }
@@ -70,9 +87,13 @@ export const scanCodes = command({
 export const takeBackScan = command({
   act: 'take back a scan',
   roles: MAINTAINERS,
-  payload: field.shape({ code: field.filledText('Code', LONGEST_CODE).required() }),
-  run(ctx, id, { code }) {
-    if (ctx.need('stocktake', id).status === 'closed') conflict('This count is closed');
+  payload: field.shape({
+    code: field.filledText('Code', LONGEST_CODE).required(),
+    unitId: field.id('Unit').nullable(),
+  }),
+  run(ctx, namedId, { code, unitId }) {
+    const { id, status } = countTaking(ctx, namedId, unitId);
+    if (status === 'closed') conflict('This count is closed');
     const line = ctx.get('stocktakeLine', scannedLineId(id, code)) ?? conflict('That code is not in this count');
     const lines = line.assetId ? ctx.find('stocktakeLine', 'assetId', line.assetId) : [line];
     for (const { id: lineId, seenBy } of lines.filter(({ stocktakeId }) => stocktakeId === id)) {

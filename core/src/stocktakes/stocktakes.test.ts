@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
+import { makeOp } from '../commands';
 import { TestWorld } from '../testing';
-import { correctionsOf, countDocument, countIdFor, findingsOf } from '.';
+import { correctionsOf, countDocument, countIdFor, findingNote, findingsOf, scansAnew } from '.';
 
 let world, assets, id, technician, unitC;
 
@@ -155,10 +156,56 @@ test('the export lists every finding, the missing ones first', () => {
   close();
   const { title, tables } = countDocument(world, count(), world.get('organisation', world.admin.orgId));
   expect(title).toBe('Count #1: Unit A');
-  expect(tables[0].rows.map((row) => [row[0], row[1], row[4], row[7]])).toEqual([
+  expect(tables[0].rows.map((row) => [row[0], row[1], row[5], row[8]])).toEqual([
     ['Missing', 'A5', 5000, null],
     ['Misplaced', 'B1', null, 'Listed under Unit B'],
     ['Unknown', 'X', null, 'No asset has this code'],
     ...['A1', 'A2', 'A3', 'A4'].map((tag) => ['Found', tag, 5000, null]),
   ]);
+});
+
+test('a correction that is undone says so', () => {
+  scan('B1');
+  close();
+  accept('B1');
+  world.must(['asset reverse', assets.B1.id, { movementId: world.get('asset', assets.B1.id).lastMovementId }]);
+  const line = findingsOf(world, count()).find(({ tag }) => tag === 'B1');
+  expect(findingNote(world, count(), line)).toBe('The correction was undone, back to Unit B');
+  expect(correctionsOf(world, count(), [line])).toEqual([]);
+});
+
+test.each(['close', 'delete'])('scans made after a manager chose to %s the count join the next one', (ending) => {
+  const first = id;
+  const other = world.newId();
+  world.must([`stocktake ${ending}`, first, {}]);
+  const late = ['stocktake scan', first, { codes: ['A1'] }];
+  expect(world.attempt(late, technician).result).toBe('conflict');
+  expect(world.attempt(late, world.member('technician', [unitC]))).toMatchObject({ reason: 'Count not found' });
+
+  world.must(['stocktake create', (id = other), { unitId: world.unitA }]);
+  world.must(late, technician);
+  expect(result().found).toEqual(['A1']);
+});
+
+test('a count started offline joins the one that is open, or follows the one that has closed', () => {
+  const start = (countId) => world.must(['stocktake create', countId, { unitId: world.unitA, orJoin: true }]);
+  const scanIn = (countId, code) => world.must(['stocktake scan', countId, { codes: [code], unitId: world.unitA }]);
+  const unheardOf = world.newId();
+  start(unheardOf);
+  scanIn(unheardOf, 'A1');
+  expect(result().found).toEqual(['A1']);
+
+  close();
+  const closed = id;
+  start(closed);
+  scanIn(closed, 'A2');
+  id = countIdFor(world, world.unitA);
+  expect([count().number, result().found]).toEqual([2, ['A2']]);
+});
+
+test('scans that found no count can be put into a new one', () => {
+  world.must(['stocktake delete', id, {}]);
+  const stranded = ['A1', 'A2'].map((code) => makeOp(['stocktake scan', id, { codes: [code] }], '', world.now));
+  for (const intent of scansAnew(world, stranded)) world.must(intent, technician);
+  expect(result().found).toEqual(['A1', 'A2']);
 });

@@ -8,6 +8,7 @@ const TONES: Record<LineState, Tone> = {
   received: 'green',
   refused: 'red',
   recalled: 'grey',
+  undone: 'amber',
 };
 
 export const lineBadge = (state: LineState): BadgeLook => ({ label: LINE_STATE_NAMES[state], tone: TONES[state] });

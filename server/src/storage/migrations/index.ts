@@ -12,6 +12,7 @@ import { stocktakes } from './011-stocktakes';
 import { calendarFeeds } from './012-calendar-feeds';
 import { operations } from './013-operations';
 import { auditFilters } from './015-audit-filters';
+import { undoneMoves } from './018-undone-moves';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -30,4 +31,5 @@ export const migrations: Record<string, Migration> = {
   '012-calendar-feeds': calendarFeeds,
   '013-operations': operations,
   '015-audit-filters': auditFilters,
+  '018-undone-moves': undoneMoves,
 };
