@@ -35,24 +35,20 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
       onSave={move}
       onClose={onClose}
     >
-      {({ reason, returnBy }) => (
-        <>
-          <Text tone="secondary">Now in {dotted(unitName(db, asset.unitId), asset.location)}</Text>
-          <DestinationField fromUnitId={asset.unitId} sent={sent} />
-          <ReasonField />
-          <TextField name="location" label="Room (optional)" />
-          {(dated || reason === 'Loan' || returnBy) && <ReturnField />}
-          {dated ? (
-            <DateField name="movedAt" label="Date of the move (optional)" hint="Leave it empty if it moves today." />
-          ) : (
-            <Button
-              kind="quiet"
-              icon="calendar-outline"
-              label="Return date or earlier date"
-              onPress={() => setDated(true)}
-            />
-          )}
-        </>
+      <Text tone="secondary">Now in {dotted(unitName(db, asset.unitId), asset.location)}</Text>
+      <DestinationField fromUnitId={asset.unitId} sent={sent} />
+      <ReasonField />
+      <TextField name="location" label="Room (optional)" />
+      <ReturnField tucked={!dated} />
+      {dated ? (
+        <DateField name="movedAt" label="Date of the move (optional)" hint="Leave it empty if it moves today." />
+      ) : (
+        <Button
+          kind="quiet"
+          icon="calendar-outline"
+          label="Return date or earlier date"
+          onPress={() => setDated(true)}
+        />
       )}
     </FormSheet>
   );

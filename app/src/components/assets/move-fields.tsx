@@ -1,13 +1,15 @@
-import { recentDestinations, type AssetMovement, type Transfer } from '@fmm/core';
+import { foldText, recentDestinations, type AssetMovement, type Transfer } from '@fmm/core';
 import { useState } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
-import { ChoiceField, DateField, TextField, useFormField } from '../form/fields';
+import { ChoiceField, TextField, useFormField } from '../form/fields';
+import { DateInput } from '../ui/DateInput';
 import { Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 
 export const USUAL_REASON = 'Relocation';
-const REASONS = [USUAL_REASON, 'Loan', 'Repair', 'Storage'];
+const LOAN_REASON = 'Loan';
+const REASONS = [USUAL_REASON, LOAN_REASON, 'Repair', 'Storage'];
 const SHORTCUTS = 4;
 
 interface DestinationFieldProps {
@@ -35,8 +37,16 @@ export function DestinationField({ fromUnitId, sent }: DestinationFieldProps) {
   );
 }
 
-export const ReturnField = () => (
-  <DateField name="returnBy" label="Return by (optional)" hint="A return date makes this a loan." />
-);
+const needsDate = (returnBy: string | null) =>
+  returnBy ? undefined : 'A loan needs its return date. For a move for good, choose another reason.';
+
+/** A return date is what makes a loan, so the reason "Loan" asks for one. Otherwise it may be `tucked` away. */
+export function ReturnField({ tucked }: { tucked?: boolean }) {
+  const isLoan = foldText(useFormField<string | null>('reason').value ?? '').trim() === foldText(LOAN_REASON);
+  const field = useFormField<string | null>('returnBy', isLoan ? needsDate : undefined);
+  if (isLoan) return <DateInput label="Return by" {...field} />;
+  if (tucked && !field.value) return null;
+  return <DateInput label="Return by (optional)" hint="A return date makes this a loan." {...field} />;
+}
 
 export const ReasonField = () => <TextField name="reason" label="Reason" suggestions={REASONS} selectTextOnFocus />;

@@ -16,8 +16,11 @@ import { Row } from '../ui/Stack';
 type FieldProps = Omit<LabelledProps, 'error'> & { name: string };
 
 /** A field's value and, once the person has tried to save, its error. */
-export function useFormField<T>(name: string): { value: T; onChange: (value: T) => void; error: string | undefined } {
-  const [{ value }, { error }, { setValue }] = useField<T>(name);
+export function useFormField<T>(
+  name: string,
+  validate?: (value: T) => string | undefined,
+): { value: T; onChange: (value: T) => void; error: string | undefined } {
+  const [{ value }, { error }, { setValue }] = useField<T>({ name, validate });
   const { submitCount } = useFormikContext();
   return {
     value,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, useRef, useState } from 'react';
+import { lazy, Suspense, useRef, useState, type RefObject } from 'react';
 import { Platform, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useWidthClass } from '../../theme';
 import { Button } from '../ui/Button';
@@ -19,11 +19,14 @@ export interface CodeScannerProps {
   mainJob?: boolean;
   /** A larger camera, which starts at a desk too. Otherwise a desk is asked for its camera only on request. */
   cameraFirst?: boolean;
+  /** For giving the cursor back to the code's field. */
+  fieldRef?: RefObject<TextInput | null>;
 }
 
-export function CodeScanner({ onCodes, button, mainJob, cameraFirst }: CodeScannerProps) {
+export function CodeScanner({ onCodes, button, mainJob, cameraFirst, fieldRef }: CodeScannerProps) {
   const [typed, setTyped] = useState('');
-  const field = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const field = fieldRef ?? ownRef;
   const focused = useIsFocused();
   const atDesk = useWidthClass().desktop && Platform.OS === 'web';
   const [cameraOn, setCameraOn] = useState(!atDesk || cameraFirst);

@@ -58,7 +58,7 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
       change({ label: 'It is here', icon: 'checkmark', kind: 'primary' }, 'Counted as found', [
         'stocktake scan',
         id,
-        { codes: [asset.qrValue] },
+        { codes: [asset.qrValue], unitId },
       ]),
     asset &&
       awaitsCorrection &&
@@ -68,7 +68,11 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
         { assetIds: [asset.id] },
       ]),
     code &&
-      change({ label: 'Take back scan', icon: 'arrow-undo' }, 'Scan taken back', ['stocktake unscan', id, { code }]),
+      change({ label: 'Take back scan', icon: 'arrow-undo' }, 'Scan taken back', [
+        'stocktake unscan',
+        id,
+        { code, unitId },
+      ]),
     asset && { label: 'Open asset', onPress: () => openAsset(asset.id) },
   ];
   return (

@@ -26,17 +26,21 @@ export const outcomeName = (outcome: CountOutcome, { status }: Stocktake): strin
   outcome === 'missing' && status === 'open' ? 'To find' : COUNT_OUTCOME_NAMES[outcome];
 
 export function findingRow(db: DeviceView, count: Stocktake, finding: Finding): RecordRowProps {
-  const { outcome, listedLocation, location, seenBy, movementId } = finding;
+  const { outcome, listedLocation, location, seenBy, movementId, undoneAt } = finding;
   const { icon, tone } = LOOKS[outcome];
   const look = { icon, tone: outcome === 'missing' && count.status === 'open' ? 'grey' : tone } as const;
   return {
     ...look,
     title: findingLabel(finding),
     subtitle: findingNote(db, count, finding),
-    facts: [listedLocation ?? (outcome !== 'found' && location), seenBy && userName(db, seenBy)],
+    facts: [
+      listedLocation && `Listed in ${listedLocation}`,
+      location && `Scanned in ${location}`,
+      seenBy && userName(db, seenBy),
+    ],
     badges: [
       { label: outcomeName(outcome, count), tone: look.tone },
-      movementId && { label: 'Corrected', tone: 'green' },
+      movementId && (undoneAt ? { label: 'Correction undone', tone: 'amber' } : { label: 'Corrected', tone: 'green' }),
     ],
     pending: db.isPending('stocktakeLine', finding.id),
   };

@@ -7,6 +7,7 @@ import { useFormat } from '../useFormat';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
 import { useToday } from '../useToday';
+import { useMoveNotices } from './useMoveNotices';
 import { useRegisterReady } from './useRegisterReady';
 
 type Rows = NonNullable<HomePart['rows']>;
@@ -67,21 +68,6 @@ function useLoanRows(wanted: boolean): Rows {
   ];
 }
 
-function useOvertakenRows(): Rows {
-  const nav = useNav();
-  const db = useRecords();
-  const { perform } = useChanges();
-  const latest = new Map(db.all('moveNotice').map((notice) => [notice.assetId, notice]));
-  return [...latest.values()].slice(0, NAMED_ON_HOME).map(({ id, assetId, label, fromUnitId, toUnitId }) => ({
-    label: `Your move of ${label} was overtaken`,
-    detail: `You moved it to ${unitName(db, fromUnitId)}. A later move took it to ${unitName(db, toUnitId)}.`,
-    icon: 'git-compare-outline',
-    tone: 'amber',
-    onPress: () => nav.navigate('Asset', { id: assetId }),
-    action: { label: 'Got it', onPress: () => perform('Notice cleared', ['moveNotice delete', id, {}]) },
-  }));
-}
-
 export function useAssetsHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
@@ -92,7 +78,7 @@ export function useAssetsHome(): HomePart {
     useUnsentTransfer(),
     ...useTransferRows(inTransit),
     ...useLoanRows(ready && !isDriver),
-    ...useOvertakenRows(),
+    ...useMoveNotices(),
   ];
   return {
     rows: isDriver ? [] : rows,

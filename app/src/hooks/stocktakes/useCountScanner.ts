@@ -1,4 +1,12 @@
-import { findingOfCode, inChunks, latestSightings, MOST_CODES_AT_ONCE, type Finding, type Intent } from '@fmm/core';
+import {
+  findingOfCode,
+  inChunks,
+  latestSightings,
+  MOST_CODES_AT_ONCE,
+  type Finding,
+  type Intent,
+  type Stocktake,
+} from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { useChanges } from '../useChanges';
 import { useRecords } from '../useRecords';
@@ -6,7 +14,7 @@ import { useRecords } from '../useRecords';
 const SCANS_SHOWN = 8;
 
 /** Saves each scan of a count. The last few, and the room, are read back from the count, so they outlive a reload. */
-export function useCountScanner(countId: string, findings: readonly Finding[]) {
+export function useCountScanner({ id: countId, unitId }: Stocktake, findings: readonly Finding[]) {
   const db = useRecords();
   const { save } = useChanges();
   const recent = useMemo(() => latestSightings(findings, db.actor.id).slice(0, SCANS_SHOWN), [findings, db.actor.id]);
@@ -14,13 +22,14 @@ export function useCountScanner(countId: string, findings: readonly Finding[]) {
   const [repeated, setRepeated] = useState<ReadonlySet<string>>(new Set());
   const [problem, setProblem] = useState<string | null>(null);
 
-  const scan = async (codes: string[]) => {
+  const scan = async (codes: string[], inRoom = room) => {
+    const location = inRoom || null;
     const seenBefore = codes.slice(-SCANS_SHOWN).flatMap((code) => findingOfCode(db, countId, findings, code) ?? []);
     const result = await save(
       ...inChunks(codes, MOST_CODES_AT_ONCE).map((chunk): Intent => [
         'stocktake scan',
         countId,
-        { codes: chunk, location: room || null },
+        { codes: chunk, location, unitId },
       ]),
     );
     setProblem(result.saved ? null : `Not counted: ${result.reason}`);

@@ -1,20 +1,18 @@
-import { moveObstacle, seesEveryUnit, unitName } from '@fmm/core';
+import { moveObstacle, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { AssetCode } from '../../components/assets/AssetCode';
 import { AssetHistory } from '../../components/assets/AssetHistory';
 import { AssetWhereabouts } from '../../components/assets/AssetWhereabouts';
+import { MissingAsset } from '../../components/assets/MissingAsset';
 import { MoveSheet } from '../../components/assets/MoveSheet';
 import { StatusSheet } from '../../components/assets/StatusSheet';
 import { Attachments } from '../../components/attachments/Attachments';
 import { LinkedEquipment } from '../../components/equipment/LinkedEquipment';
 import { DetailFrame } from '../../components/frames/DetailFrame';
-import { NotFound } from '../../components/frames/NotFound';
-import { PageFrame } from '../../components/frames/PageFrame';
 import { useLeave } from '../../components/frames/TopBar';
 import { Section } from '../../components/ui/Card';
 import { Columns } from '../../components/ui/Columns';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { TargetOrders } from '../../components/work-orders/TargetOrders';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
@@ -31,21 +29,6 @@ export const AssetScreen = ({ route }: ScreenProps<'Asset'>) => (
   <AssetDetail key={route.params.id} id={route.params.id} />
 );
 
-/** What a technician sees once the asset that they have just sent away has left their device. */
-function OutOfSight() {
-  const nav = useNav();
-  return (
-    <PageFrame title="Asset">
-      <EmptyState
-        icon="paper-plane-outline"
-        title="It has left your units"
-        message="This device keeps only the assets of the units where you work."
-        action={{ label: 'Scan another', onPress: () => nav.popTo('Scan') }}
-      />
-    </PageFrame>
-  );
-}
-
 export function AssetDetail({ id }: { id: string }) {
   const nav = useNav();
   const db = useRecords();
@@ -58,7 +41,7 @@ export function AssetDetail({ id }: { id: string }) {
   const [sheet, setSheet] = useState<'move' | 'status' | null>(null);
   const asset = db.get('asset', id);
   const [wasHere] = useState(asset !== undefined);
-  if (!asset) return wasHere && !seesEveryUnit(db.actor.role) ? <OutOfSight /> : <NotFound what="Asset" />;
+  if (!asset) return <MissingAsset id={id} wasHere={wasHere} />;
 
   const held = allows(['asset update', id, {}]);
   const movable = held && !moveObstacle(db, asset);

@@ -31,7 +31,7 @@ function StartSheet({ onClose }: { onClose: () => void }) {
   const units = useUnitOptions('own');
   const start = async ({ unitId }: { unitId: string | null }) => {
     const id = countIdFor(db, unitId ?? '');
-    const result = await save(['stocktake create', id, { unitId: unitId ?? '' }]);
+    const result = await save(['stocktake create', id, { unitId: unitId ?? '', orJoin: true }]);
     if (result.saved) nav.navigate('Stocktake', { id });
     return result;
   };
@@ -51,8 +51,9 @@ function StartSheet({ onClose }: { onClose: () => void }) {
 }
 
 function resultParts(db: DeviceView, count: Stocktake): Pick<RecordRowProps, 'tone' | 'facts' | 'badges'> {
-  const totals = totalsOf(findingsOf(db, count));
-  const { missing, misplaced, unknown } = totals;
+  const findings = findingsOf(db, count);
+  const totals = totalsOf(findings);
+  const { found, missing, misplaced, unknown } = totals;
   const facts = [progressText(totals)];
   if (count.status === 'open') return { tone: 'blue', facts, badges: [{ label: 'Under way', tone: 'blue' }] };
   return {
@@ -62,7 +63,8 @@ function resultParts(db: DeviceView, count: Stocktake): Pick<RecordRowProps, 'to
       missing > 0 && { label: `${missing} missing`, tone: 'red' },
       misplaced > 0 && { label: `${misplaced} misplaced`, tone: 'amber' },
       unknown > 0 && { label: `${unknown} unknown`, tone: 'violet' },
-      missing + misplaced + unknown === 0 && { label: 'All found', tone: 'green' },
+      !findings.some(({ seenAt }) => seenAt) && { label: 'Nothing scanned', tone: 'grey' },
+      found > 0 && missing + misplaced + unknown === 0 && { label: 'All found', tone: 'green' },
     ],
   };
 }

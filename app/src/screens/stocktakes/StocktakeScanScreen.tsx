@@ -1,14 +1,15 @@
-import { unitName } from '@fmm/core';
-import { useState } from 'react';
+import { unitName, type Stocktake } from '@fmm/core';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { CodeScanner } from '../../components/scan/CodeScanner';
 import { CountProgress } from '../../components/stocktakes/CountProgress';
 import { findingRow } from '../../components/stocktakes/finding-row';
 import { FindingSheet } from '../../components/stocktakes/FindingSheet';
+import { RoomInput } from '../../components/stocktakes/RoomInput';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
-import { Input } from '../../components/ui/Input';
 import { RecordRow } from '../../components/ui/RecordRow';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
@@ -18,13 +19,21 @@ import { useNav } from '../../hooks/useNav';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function StocktakeScanScreen({ route }: ScreenProps<'StocktakeScan'>) {
-  const { id } = route.params;
-  const nav = useNav();
-  const { db, count, findings, totals } = useCount(id);
-  const { scan, problem, recent, room, setRoom } = useCountScanner(id, findings);
-  const [openId, setOpenId] = useState<string>();
-  if (!count) return <NotFound what="Count" />;
+  const { count, ...result } = useCount(route.params.id);
+  return count ? <Counting count={count} {...result} /> : <NotFound what="Count" />;
+}
 
+function Counting({ db, count, findings, totals }: ReturnType<typeof useCount> & { count: Stocktake }) {
+  const { id } = count;
+  const nav = useNav();
+  const { scan, problem, recent, room, setRoom } = useCountScanner(count, findings);
+  const [openId, setOpenId] = useState<string>();
+  const codeField = useRef<TextInput>(null);
+
+  const roomNamed = (named: string, code?: string) => {
+    if (code) void scan([code], named);
+    codeField.current?.focus();
+  };
   const opened = recent.find(({ finding }) => finding.id === openId)?.finding;
   const rows = recent.map(({ finding, repeat }) => {
     const row = findingRow(db, count, finding);
@@ -45,14 +54,8 @@ export function StocktakeScanScreen({ route }: ScreenProps<'StocktakeScan'>) {
         <Callout tone="amber">A manager has closed this count.</Callout>
       ) : (
         <>
-          <Input
-            label="Room you are in"
-            placeholder="Optional: noted with each scan"
-            value={room}
-            onChangeText={setRoom}
-            maxLength={200}
-          />
-          <CodeScanner mainJob button="Count" onCodes={(codes) => void scan(codes)} />
+          <RoomInput room={room} onChange={setRoom} onDone={roomNamed} />
+          <CodeScanner mainJob fieldRef={codeField} button="Count" onCodes={(codes) => void scan(codes)} />
         </>
       )}
       {!!problem && <Callout tone="red">{problem}</Callout>}

@@ -39,7 +39,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
   const [query, setQuery] = useState('');
   const [openId, setOpenId] = useState<string>();
   const [exporting, setExporting] = useState(false);
-  const deleteTool = useDeleteTool('stocktake', id, () => nav.popTo('Stocktakes'));
+  const deleteTool = useDeleteTool('stocktake', count?.id ?? id, () => nav.popTo('Stocktakes'));
   // A search looks through every result, since it asks what became of one asset.
   const shown = useMemo(
     () => findingsInOrder(query ? searchFindings(findings, query) : findings.filter(({ outcome }) => outcome === show)),

@@ -1,5 +1,13 @@
 import { assetLabel, counted, handoverDocument, isTransferLate, LINE_STATE_NAMES, routeLabel } from '@fmm/core';
-import { totalValueCents, trackedLines, transferTitle, unitName, userName, type Transfer } from '@fmm/core';
+import {
+  isTurnedBack,
+  totalValueCents,
+  trackedLines,
+  transferTitle,
+  unitName,
+  userName,
+  type Transfer,
+} from '@fmm/core';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { DetailFrame } from '../../components/frames/DetailFrame';
@@ -14,6 +22,7 @@ import { InfoRow } from '../../components/ui/InfoRow';
 import { ShortList } from '../../components/ui/ShortList';
 import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
 import { answerIntent } from '../../hooks/transfers/useAnswers';
+import { useLoadReturn } from '../../hooks/transfers/useLoadReturn';
 import { useChanges } from '../../hooks/useChanges';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useFormat } from '../../hooks/useFormat';
@@ -49,9 +58,20 @@ function Steps({ transfer }: { transfer: Transfer }) {
     detail: note,
     byline: dotted(userName(db, userId), format.time(at)),
   }));
+  const undone = transfer.undone.map(({ assetId, userId, at }): TimelineEntry => {
+    const line = transfer.lines.find((each) => each.assetId === assetId);
+    return {
+      key: assetId,
+      icon: 'arrow-undo',
+      tone: lineBadge('undone').tone,
+      title: 'Move undone',
+      detail: line && assetLabel(line),
+      byline: dotted(userName(db, userId), format.time(at)),
+    };
+  });
   return (
     <Section title="History" icon="time" tone="green">
-      <Timeline entries={[sent, ...answers].reverse()} empty="" />
+      <Timeline entries={[sent, ...answers, ...undone].reverse()} empty="" />
     </Section>
   );
 }
@@ -65,11 +85,12 @@ function Found({ transfer }: { transfer: Transfer }) {
   const { desktop } = useWidthClass();
   const { allows } = useChanges();
   const { print, exportPdf } = useDocuments();
+  const returnLoad = useLoadReturn(transfer);
   const late = isTransferLate(transfer, useToday(), timeZone);
   const { lines, waiting } = useMemo(() => {
     const all = trackedLines(transfer);
     const inTransit = all.filter(({ state }) => state === 'in_transit');
-    const turnedBack = all.filter(({ state }) => state === 'refused' || state === 'recalled');
+    const turnedBack = all.filter(isTurnedBack);
     return { lines: [...new Set([...inTransit, ...turnedBack, ...all])], waiting: inTransit };
   }, [transfer]);
   const sample = waiting.slice(0, 1).map(({ assetId }) => assetId);
@@ -96,6 +117,7 @@ function Found({ transfer }: { transfer: Transfer }) {
           kind: 'primary',
           onPress: () => nav.navigate('TransferReceipt', { id }),
         },
+        returnLoad,
         { label: 'Print handover', icon: 'print-outline', onPress: () => print(handover()) },
         allows(answerIntent('recall', id, sample)) && {
           label: 'Recall',
@@ -117,7 +139,11 @@ function Found({ transfer }: { transfer: Transfer }) {
               <InfoRow icon="chatbox-outline" label="Reason" value={transfer.reason} />
               <InfoRow icon="location-outline" label="Room at the destination" value={transfer.location} />
               <InfoRow icon="hourglass-outline" label="Return by" value={format.date(transfer.returnBy)} />
-              <InfoRow icon="cash-outline" label="Total value" value={format.money(totalValueCents(lines) || null)} />
+              <InfoRow
+                icon="cash-outline"
+                label="Value handed over"
+                value={format.money(totalValueCents(lines.filter((line) => !isTurnedBack(line))) || null)}
+              />
             </Section>
             {desktop && <Steps transfer={transfer} />}
           </>

@@ -1,0 +1,42 @@
+import { counted, countLines, groupBy, transferTitle, unitName, type Intent, type MoveNotice } from '@fmm/core';
+import type { HomeRow } from '../../types/home';
+import { dotted } from '../../utils/lists';
+import { useChanges } from '../useChanges';
+import { useNav } from '../useNav';
+import { useRecords } from '../useRecords';
+
+/** Home's rows for this person's moves that did not hold: one for each asset overtaken, and each transfer refused. */
+export function useMoveNotices(): HomeRow[] {
+  const nav = useNav();
+  const db = useRecords();
+  const { perform } = useChanges();
+
+  const rowOf = ({ assetId, label, fromUnitId, toUnitId, transferId }: MoveNotice): Omit<HomeRow, 'tone'> => {
+    const [from, to] = [unitName(db, fromUnitId), unitName(db, toUnitId)];
+    const transfer = db.get('transfer', transferId);
+    if (transferId) {
+      return {
+        label: `${to} refused ${transfer ? counted(countLines(transfer).refused, 'asset') : label}`,
+        detail: dotted(transfer && transferTitle(transfer), `What was refused stays with ${from}`),
+        icon: 'hand-left-outline',
+        onPress: () => nav.navigate('Transfer', { id: transferId }),
+      };
+    }
+    return {
+      label: `Your move of ${label} was overtaken`,
+      detail:
+        from === to
+          ? `You lent it to ${from}. A later move left it there for good.`
+          : `You moved it to ${from}. A later move took it to ${to}.`,
+      icon: 'git-compare-outline',
+      onPress: () => nav.navigate('Asset', { id: assetId }),
+    };
+  };
+
+  const bySubject = groupBy(db.find('moveNotice', 'userId', db.actor.id), (each) => each.transferId ?? each.assetId);
+  return [...bySubject.values()].map((notices) => {
+    const dismissals = notices.map(({ id }): Intent => ['moveNotice delete', id, {}]);
+    const action = { label: 'Got it', onPress: () => perform('Notice cleared', ...dismissals) };
+    return { ...rowOf(notices.at(-1) as MoveNotice), tone: 'amber', action };
+  });
+}

@@ -1,0 +1,27 @@
+import { counted, loadReturn, stillLentOn, unitName, type Transfer } from '@fmm/core';
+import { useFeedback } from '../../context/FeedbackContext';
+import type { Action } from '../../types/look';
+import { newId } from '../../utils/new-id';
+import { useChanges } from '../useChanges';
+import { useNav } from '../useNav';
+import { useRecords } from '../useRecords';
+
+/** The button that sends back what is still on loan from this transfer, for whoever holds it. */
+export function useLoadReturn(transfer: Transfer): Action | false {
+  const db = useRecords();
+  const nav = useNav();
+  const { allows, perform } = useChanges();
+  const { confirm } = useFeedback();
+  const assetIds = transfer.returnBy ? stillLentOn(db, transfer) : [];
+  if (assetIds.length === 0 || !allows(loadReturn(newId(), transfer, assetIds.slice(0, 1)))) return false;
+
+  const assets = counted(assetIds.length, 'asset');
+  const onPress = async () => {
+    const id = newId();
+    const title = `Return ${assets} to ${unitName(db, transfer.fromUnitId)}?`;
+    const message = 'They go back in one transfer, each to the room that it came from.';
+    if (!(await confirm({ title, message, confirm: 'Return' }))) return;
+    if (await perform(`${assets} sent back`, loadReturn(id, transfer, assetIds))) nav.push('Transfer', { id });
+  };
+  return { label: `Return ${assets}`, icon: 'return-down-back', kind: 'primary', onPress };
+}
