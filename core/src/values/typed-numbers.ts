@@ -1,3 +1,5 @@
+import { toCents } from './money';
+
 export type DecimalMark = '.' | ',';
 
 export const decimalMarkOf = (locale?: string): DecimalMark => ((1.5).toLocaleString(locale).includes(',') ? ',' : '.');
@@ -16,3 +18,33 @@ export function parseTypedNumber(typed: string, mark: DecimalMark): string | nul
 
 export const asTypedNumber = (decimal: string | number, mark: DecimalMark): string =>
   String(decimal).replace('.', mark);
+
+/** `money` is typed in whole units and held in cents. */
+export type NumberKind = 'whole' | 'decimal' | 'money';
+
+const THOUSANDS_ABROAD = { '.': /^-?[1-9]\d{0,2}\.\d{3}$/, ',': /^-?[1-9]\d{0,2},\d{3}$/ };
+
+function valueOf(digits: string | null, kind: NumberKind): number {
+  if (digits === null) return NaN;
+  if (kind !== 'money') return Number(digits);
+  // A third decimal is more likely a slip than something to round away in silence.
+  return /\.\d\d0*[1-9]/.test(digits) ? NaN : toCents(digits);
+}
+
+/**
+ * What a person may have meant, if the text can be read in two ways: "10.000" is ten on an English
+ * device, but ten thousand to much of the world. Only values that suit the kind are given.
+ */
+export function possibleMeanings(typed: string, kind: NumberKind, mark: DecimalMark): number[] {
+  const text = typed.trim();
+  if (!THOUSANDS_ABROAD[mark].test(text)) return [];
+  return [text.replace(mark, ''), text.replace(mark, '.')]
+    .map((digits) => valueOf(digits, kind))
+    .filter(kind === 'decimal' ? Number.isFinite : Number.isInteger);
+}
+
+/** Null when nothing is typed, and NaN while the text is no number or its meaning has to be asked. */
+export function typedValue(typed: string, kind: NumberKind, mark: DecimalMark): number | null {
+  if (typed.trim() === '') return null;
+  return possibleMeanings(typed, kind, mark).length > 0 ? NaN : valueOf(parseTypedNumber(typed, mark), kind);
+}

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, addMonths, isCalendarDate, toInstant } from './dates';
 import { centsAsDecimal, lineTotalCents, toCents } from './money';
-import { asTypedNumber, parseTypedNumber } from './typed-numbers';
+import { asTypedNumber, parseTypedNumber, possibleMeanings, typedValue } from './typed-numbers';
 import { dateIn, endOfDay, startOfDay } from './zones';
 
 const seeded = { seed: 20270106, numRuns: 2000 };
@@ -73,4 +73,20 @@ test('the other mark separates thousands only between full groups', () => {
     null,
     null,
   ]);
+});
+
+test.each([
+  ['10.000', 'money', '.', [1_000_000, 1000]],
+  ['10,000', 'money', ',', [1_000_000, 1000]],
+  ['1.234', 'money', '.', [123_400]],
+  ['53.060', 'whole', '.', [53_060]],
+  ['-1.250', 'decimal', '.', [-1250, -1.25]],
+])('%s as %s has no value until the person says what it means', (typed, kind, mark, meanings) => {
+  expect(typedValue(typed, kind, mark)).toBeNaN();
+  expect(possibleMeanings(typed, kind, mark)).toEqual(meanings);
+});
+
+test('a number with one meaning is taken as typed', () => {
+  const typed = ['10,000', '10.00', '0.125', '1250.500', ' '];
+  expect(typed.map((text) => typedValue(text, 'decimal', '.'))).toEqual([10_000, 10, 0.125, 1250.5, null]);
 });

@@ -1,36 +1,47 @@
-import { asTypedNumber, centsAsDecimal, decimalMarkOf, parseTypedNumber, toCents } from '@fmm/core';
+import { asTypedNumber, centsAsDecimal, decimalMarkOf, possibleMeanings, typedValue, type NumberKind } from '@fmm/core';
 import { useState } from 'react';
 import { Input, type InputProps } from './Input';
+import { Pill } from './Pills';
+import { Row, Stack } from './Stack';
 
 export interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange'> {
   /** Null when empty, and NaN while what is typed is no number. */
   value: number | null;
   onChange: (value: number | null) => void;
-  /** `money` is typed in whole units and held in cents. */
-  kind?: 'whole' | 'decimal' | 'money';
+  kind?: NumberKind;
 }
 
-function read(text: string, kind: NumberInputProps['kind']): number | null {
-  if (text.trim() === '') return null;
-  const digits = parseTypedNumber(text, decimalMarkOf());
-  if (digits === null) return NaN;
-  if (kind !== 'money') return Number(digits);
-  // A third decimal is more likely a slip than something to round away in silence.
-  return /\.\d\d0*[1-9]/.test(digits) ? NaN : toCents(digits);
-}
-
-function write(value: number | null, kind: NumberInputProps['kind']): string {
+function write(value: number | null, kind: NumberKind): string {
   if (value === null || Number.isNaN(value)) return '';
   return asTypedNumber(kind === 'money' ? centsAsDecimal(value) : value, decimalMarkOf());
 }
 
-/** A number typed in the device's own way of writing them. */
+/** A number typed in the device's own way of writing them. One that can be read in two ways is asked about. */
 export function NumberInput({ value, onChange, kind = 'decimal', ...props }: NumberInputProps) {
+  const mark = decimalMarkOf();
   const [typed, setTyped] = useState(() => write(value, kind));
   const change = (text: string) => {
     setTyped(text);
-    onChange(read(text, kind));
+    onChange(typedValue(text, kind, mark));
   };
-  const text = Object.is(read(typed, kind), value) ? typed : write(value, kind);
-  return <Input inputMode={kind === 'whole' ? 'numeric' : 'decimal'} {...props} value={text} onChangeText={change} />;
+  const text = Object.is(typedValue(typed, kind, mark), value) ? typed : write(value, kind);
+  const meanings = Number.isNaN(value) ? possibleMeanings(text, kind, mark) : [];
+  return (
+    <Stack gap="sm">
+      <Input
+        inputMode={kind === 'whole' ? 'numeric' : 'decimal'}
+        {...props}
+        {...(meanings.length > 0 && { error: `What does ${text.trim()} mean? Choose below, or type it again.` })}
+        value={text}
+        onChangeText={change}
+      />
+      {meanings.length > 0 && (
+        <Row wrap gap="sm">
+          {meanings.map((meant) => (
+            <Pill key={meant} label={write(meant, kind)} onPress={() => onChange(meant)} />
+          ))}
+        </Row>
+      )}
+    </Stack>
+  );
 }
