@@ -6,10 +6,8 @@ import { canBeAssigned } from './access';
 import { TARGETS, type Departure, type WorkOrder } from './model';
 import { isUnfinished, recordStatusChange, setOrderStatus } from './order-writes';
 
-const DEPARTURES_KEPT = 10;
-
 function noteDeparture(ctx: Context, order: WorkOrder, left: Omit<Departure, 'at'>): WorkOrder {
-  const departures = [...(order.departures ?? []), { ...left, at: ctx.now }].slice(-DEPARTURES_KEPT);
+  const departures = [...(order.departures ?? []), { ...left, at: ctx.now }];
   return ctx.update('workOrder', order.id, { departures });
 }
 
