@@ -1,8 +1,9 @@
+import { unitNameKey } from '../organisation/units';
 import type { Reader } from '../records/types';
-import { countBy, oncePerList } from '../values/collections';
+import { countBy, groupBy, oncePerList } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { MAX_CENTS } from '../values/fields';
-import { compareText, textSearch } from '../values/text';
+import { compareKeys, compareText, textSearch } from '../values/text';
 import { keptSorted } from './kept-sorted';
 import { isLoanOverdue } from './loans';
 import { ASSET_STATUS_NAMES, type Asset } from './model';
@@ -54,11 +55,32 @@ export function countStates(assets: readonly Asset[], today: CalendarDate): Reco
   return counts;
 }
 
-export const categoriesIn = oncePerList((assets: readonly Asset[]): string[] => {
-  const categories = new Set<string>();
-  for (const { category } of assets) if (category) categories.add(category);
-  return [...categories].sort(compareText);
-});
+/** Spellings that differ only in case, accents or spacing are one category. It is empty for none. */
+const categoryKey = (category: string | null): string => unitNameKey(category ?? '');
+
+/** Gathers what is kept for each spelling under its category's commonest one. No category is an empty name. */
+export function byCategory<T extends { count: number }>(spellings: ReadonlyMap<string | null, T>): [string, T[]][] {
+  const commonestFirst = [...spellings].sort(([a, x], [b, y]) => y.count - x.count || compareKeys(a ?? '', b ?? ''));
+  return [...groupBy(commonestFirst, ([spelling]) => categoryKey(spelling)).values()]
+    .map((group): [string, T[]] => [group[0]?.[0]?.trim() ?? '', group.map(([, kept]) => kept)])
+    .sort(([a], [b]) => compareText(a, b));
+}
+
+const spellingsIn = oncePerList(
+  (assets: readonly Asset[]) =>
+    new Map([...countBy(assets, ({ category }) => category)].map(([spelling, count]) => [spelling, { count }])),
+);
+
+export const categoriesIn = oncePerList((assets: readonly Asset[]): string[] =>
+  byCategory(spellingsIn(assets)).flatMap(([name]) => name || []),
+);
+
+/** The assets of a category, however each spells it. */
+export function inCategory(assets: readonly Asset[], category: string): Asset[] {
+  const key = categoryKey(category);
+  const spellings = new Set([...spellingsIn(assets).keys()].filter((each) => categoryKey(each) === key));
+  return assets.filter((asset) => spellings.has(asset.category));
+}
 
 /** All that a unit holds and could send. */
 export const movableIn = (db: Reader, unitId: string): Asset[] =>

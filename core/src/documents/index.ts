@@ -1,4 +1,5 @@
 export * from './csv';
+export * from './export-name';
 export * from './html';
 export * from './printed-document';
 export * from './table';

@@ -1,5 +1,5 @@
+import { byCategory } from '../assets/register';
 import { sumOf } from '../values/money';
-import { compareText } from '../values/text';
 import { addTo, noAmount, unitLedgers, type Amount, type LedgerColumn } from './asset-books';
 import {
   byUnitName,
@@ -15,14 +15,18 @@ import {
 
 /** What is held at the end of the period, by unit and category, and what came and went during it. */
 export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency }) => {
-  const tallies = new Tallies(noAmount);
+  const tallies = new Tallies<Amount, string | null>(noAmount);
   const byUnit = unitLedgers(db, filter, timeZone, (asset, unitId) => {
-    if (inUnit(filter, unitId)) addTo(tallies.of(asset.category?.trim() || 'No category'), asset);
+    if (inUnit(filter, unitId)) addTo(tallies.of(asset.category), asset);
   });
   const ledgers = byUnitName(db, byUnit, filter);
   const total = (column: LedgerColumn, measure: keyof Amount) =>
     sumOf(ledgers, ([, ledger]) => ledger[column][measure]);
-  const categories = [...tallies].sort((a, b) => compareText(a[0], b[0]));
+  const categories = byCategory(tallies).map(([name, amounts]) => ({
+    name: name || 'No category',
+    count: sumOf(amounts, ({ count }) => count),
+    cents: sumOf(amounts, ({ cents }) => cents),
+  }));
 
   return {
     totals: [
@@ -34,7 +38,7 @@ export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency 
     chart: {
       title: 'Assets by category',
       bars: largestBars(
-        categories.map(([name, { count }]) => [name, count]),
+        categories.map(({ name, count }) => [name, count]),
         countFigure,
       ),
     },
@@ -61,7 +65,7 @@ export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency 
           { title: 'Assets held', kind: 'number' },
           { title: 'Value held', kind: 'money' },
         ],
-        rows: categories.map(([name, { count, cents }]) => [name, count, cents]),
+        rows: categories.map(({ name, count, cents }) => [name, count, cents]),
       }),
     ],
   };

@@ -1,3 +1,4 @@
+import { exportName } from '../documents/export-name';
 import { html, type Html } from '../documents/html';
 import type { PrintedDocument } from '../documents/printed-document';
 import { unitName, userName } from '../organisation/names';
@@ -39,6 +40,10 @@ export function reportDocument(
   };
 }
 
-/** "ledger-2027-01-01-to-2027-01-31". A CSV file has nowhere else to say what it covers. */
-export const reportFileName = (kind: ReportKind, { from, to }: ReportFilter): string =>
-  from === to ? `${kind}-${to}` : `${kind}-${from}-to-${to}`;
+export const reportFileName = (db: Reader, subject: string, { from, to, unitId, userId }: ReportFilter): string =>
+  exportName(
+    subject,
+    unitId && unitName(db, unitId),
+    userId && userName(db, userId),
+    from === to ? to : `${from} to ${to}`,
+  );

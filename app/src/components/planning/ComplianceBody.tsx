@@ -4,6 +4,7 @@ import {
   complianceDocument,
   complianceOf,
   counted,
+  reportFileName,
   scoreTable,
   scoreText,
   wholePercent,
@@ -74,7 +75,7 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
         {counted(total.due, 'job')} came due. {COMPLIANCE_BASIS}
       </Text>
       <ExportButtons
-        name={`compliance-${query.from}-to-${query.to}`}
+        name={reportFileName(db, 'compliance', query)}
         document={() => complianceDocument(db, query, compliance, viewpoint)}
       />
       <Section title="Done on time" icon="bar-chart" tone="green">

@@ -26,7 +26,7 @@ export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportF
     <>
       <ReportTotals totals={totals} />
       <ExportButtons
-        name={reportFileName(kind, filter)}
+        name={reportFileName(db, kind, filter)}
         document={() => reportDocument(db, kind, filter, report, today)}
       />
       {chart.bars.some(({ value }) => value > 0) && (

@@ -1,4 +1,12 @@
-import { categoriesIn, countStates, isInState, REGISTER_ORDERS, searchAssets, type RegisterOrder } from '@fmm/core';
+import {
+  categoriesIn,
+  countStates,
+  inCategory,
+  isInState,
+  REGISTER_ORDERS,
+  searchAssets,
+  type RegisterOrder,
+} from '@fmm/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useRecords } from '../useRecords';
 import { useToday } from '../useToday';
@@ -31,13 +39,10 @@ export function useRegister(typed: string, { unit, category, status, sort = 'tag
   const query = useLagging(typed);
   const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
   const sorted = useMemo(() => REGISTER_ORDERS[order].arrange(all), [order, all]);
-  const narrowed = useMemo(
-    () =>
-      unit || category
-        ? sorted.filter((asset) => (!unit || asset.unitId === unit) && (!category || asset.category === category))
-        : sorted,
-    [sorted, unit, category],
-  );
+  const narrowed = useMemo(() => {
+    const ofCategory = category ? inCategory(sorted, category) : sorted;
+    return unit ? ofCategory.filter((asset) => asset.unitId === unit) : ofCategory;
+  }, [sorted, unit, category]);
   const found = useMemo(() => searchAssets(narrowed, query), [narrowed, query]);
   return {
     isEmpty: all.length === 0,

@@ -1,4 +1,4 @@
-import { isManager, registerTable, unitName } from '@fmm/core';
+import { exportName, isManager, registerTable, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { RegisterFilterBar } from '../../components/assets/RegisterFilterBar';
@@ -121,7 +121,10 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
         register.shown.length > 0 && {
           label: 'Export',
           icon: 'download-outline',
-          onPress: () => exportCsv(`assets-${today}`, [registerTable(db, register.shown)]),
+          onPress: () =>
+            exportCsv(exportName('assets', filters.unit && unitName(db, filters.unit), filters.category, today), [
+              registerTable(db, register.shown),
+            ]),
         },
       ]}
       add={(!register.isEmpty || !!importTool) && add}
