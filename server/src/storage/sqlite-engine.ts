@@ -8,6 +8,7 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type Driver,
   type RawBuilder,
   type SqliteDatabase,
   type SqliteStatement,
@@ -15,6 +16,7 @@ import {
 import { LRUCache } from 'lru-cache';
 import { SetupError } from '../settings';
 import { tablesNamed, type ColumnKind, type Engine } from './engine';
+import { readsBesideWrites } from './reads-beside-writes';
 import type { Schema } from './schema';
 
 export const IN_MEMORY = ':memory:';
@@ -128,10 +130,23 @@ const AS_JSON: Record<ColumnKind, (column: RawBuilder<unknown>) => RawBuilder<un
   boolean: (column) => sql`json(case ${column} when 1 then 'true' when 0 then 'false' end)`,
 };
 
+function driverFor(database: Sqlite.Database, file: string, key: Buffer): Driver {
+  const writer = new WriterFirstDriver(database);
+  if (file === IN_MEMORY) return writer;
+  // SQLite's own waiting stops the whole process. A command that turns it back on has waited enough.
+  database.pragma('busy_timeout=0');
+  return readsBesideWrites({
+    writer,
+    openReader: () => new SqliteDriver({ database: withStatementCache(openSqlite(file, key)) }),
+    isWorthRetrying: (error) =>
+      codeOf(error).startsWith('SQLITE_BUSY') && database.pragma('busy_timeout', { simple: true }) === 0,
+  });
+}
+
 export function sqliteEngine(file: string, key: Buffer): Engine {
   const database = openSqlite(file, key);
   const dialect: Dialect = Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new WriterFirstDriver(database),
+    createDriver: () => driverFor(database, file, key),
     createAdapter: () => new TransactionalDdlAdapter(),
   });
   return {
