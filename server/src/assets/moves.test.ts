@@ -128,3 +128,27 @@ test('the earlier of two offline moves loses, and "Move anyway" continues the sa
     { fromUnitId: unitB, toUnitId: depot },
   ]);
 });
+
+test.each(['before', 'after'])(
+  'a room typed offline %s a move gives way to it, and its author is told',
+  async (when) => {
+    const { admin, unitA, unitB, ids } = await town();
+    const [id] = ids;
+    const device = await (await admin.invite('manager')).device();
+    await device.sync();
+    const move = () =>
+      admin.must(['asset move', id, { fromUnitId: unitA, toUnitId: unitB, reason: 'Needed', location: 'Hall' }]);
+    if (when === 'after') await move();
+    await device.submit([['asset update', id, { serial: 'S1' }]]);
+    await device.submit([['asset update', id, { name: 'Table', location: 'Room 2' }]]);
+    if (when === 'before') await move();
+    await device.sync();
+    expect(device.state.view.get('asset', id)).toMatchObject({ unitId: unitB, location: 'Hall', name: 'Table' });
+    expect(device.state.queue).toMatchObject([
+      { state: 'noticed', reason: expect.stringContaining('moved to Unit B') },
+    ]);
+
+    await saveAndSync(device, ['asset update', id, { location: 'Room 3' }]);
+    expect(device.state.view.get('asset', id).location).toBe('Room 3');
+  },
+);

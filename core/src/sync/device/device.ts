@@ -111,9 +111,9 @@ export class Device {
       const entries: QueuedOp[] = [];
       for (const intent of intents) {
         const op = makeOp(intent, this.options.newId(), this.clock.next());
-        if (op.op === 'update') op.baseVersion = trial.get(op.entity, op.entityId)?.version;
         // Counting this device's own unsent changes would hide as many that others have made meanwhile.
-        if (op.op === 'status') op.baseVersion = this.copy.records.get(op.entity, op.entityId)?.version ?? 1;
+        if (op.op === 'status' || op.op === 'update')
+          op.baseVersion = this.copy.records.get(op.entity, op.entityId)?.version ?? 1;
         const outcome = this.replay.run(op, trial);
         if (outcome.result !== 'applied') return { saved: false, reason: outcome.reason };
         const creates = outcome.writes.filter((write) => !write.before).map((write) => write.after.id);
