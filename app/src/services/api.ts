@@ -1,3 +1,4 @@
+import { FORMAT, FORMAT_HEADER } from '@fmm/core';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 
 const TIME_OUT_MS = 15_000;
@@ -8,6 +9,7 @@ export class ApiError extends Error {
     /** Undefined when no answer came. */
     readonly status?: number,
     readonly code?: string,
+    readonly retryAfterMs?: number,
   ) {
     super(message);
   }
@@ -24,13 +26,21 @@ export const connection: { server: string; token?: string; onSessionEnded?: (ref
 export const authorisation = (): Record<string, string> =>
   connection.token ? { authorization: `Bearer ${connection.token}` } : {};
 
-const client = create();
+export const OUR_FORMAT = { [FORMAT_HEADER]: String(FORMAT) };
+
+const client = create({ headers: OUR_FORMAT });
+
+/** `Retry-After` is either seconds or a date. */
+function waitAskedFor(header: unknown): number | undefined {
+  if (typeof header !== 'string') return undefined;
+  return (/^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now()) || undefined;
+}
 
 function explained(error: unknown): ApiError {
   const response = isAxiosError<{ error?: { code: string; message: string } }>(error) ? error.response : undefined;
   if (!response) return new ApiError("The server can't be reached. Check your connection and try again.");
   const { code, message = `The server had a problem (${response.status})` } = response.data?.error ?? {};
-  return new ApiError(message, response.status, code);
+  return new ApiError(message, response.status, code, waitAskedFor(response.headers['retry-after']));
 }
 
 /** The one way to the server. It gives up after 15 seconds without progress, however long the whole takes. */

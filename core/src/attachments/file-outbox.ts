@@ -1,7 +1,8 @@
 import type { Intent } from '../commands/make-op';
+import { Breather } from '../sync/device/breather';
 import type { Device, Saved } from '../sync/device/device';
 import { TransportError } from '../sync/device/ports';
-import { isStuck, MAX_TRIES, type QueuedOp } from '../sync/device/queued-op';
+import { heldBack, isStuck, MAX_TRIES, type QueuedOp } from '../sync/device/queued-op';
 import { DAY_MS } from '../values/dates';
 import { Listeners } from '../values/listeners';
 import type { FileParent, FileStore, HeldFile, NewFile, Upload } from './held-files';
@@ -44,12 +45,15 @@ export class FileOutbox {
   private readonly listeners = new Listeners();
   readonly subscribe = this.listeners.subscribe;
   private readonly unsubscribe: () => void;
-  private stuckIds: string[] = [];
+  private readonly breather: Breather;
+  private heldIds: string[] = [];
   private turn: Promise<unknown> = Promise.resolve();
   private tidied = false;
   private closed = false;
 
   private constructor(private readonly options: OutboxOptions) {
+    this.breather = new Breather(options.deviceTime);
+    options.device.waitForFiles(() => this.state.files.some(({ state }) => state !== 'sent'));
     this.unsubscribe = options.device.subscribe(() => this.followDiscards());
     this.followDiscards();
   }
@@ -134,15 +138,22 @@ export class FileOutbox {
     if (this.closed) return;
     try {
       show({ id, fraction: 0 });
-      const answer = await this.options.upload(file, bytes, (fraction) => show({ id, fraction }));
+      const answer = await this.breather.request(() =>
+        this.options.upload(file, bytes, (fraction) => show({ id, fraction })),
+      );
       if (answer.result === 'gone') await this.forget(id);
       else
         await this.mark(
           id,
-          answer.result === 'stored' ? { state: 'sent' } : { state: 'failed', reason: answer.reason },
+          answer.result === 'stored'
+            ? { state: 'sent', reason: undefined }
+            : { state: 'failed', reason: answer.reason },
         );
     } catch (error) {
-      if (!(error instanceof TransportError) || error.kind !== 'failed') throw error;
+      if (!(error instanceof TransportError)) throw error;
+      // A full disk can last, and the person should know what their file waits for.
+      if (error.kind === 'busy' && file.reason !== error.message) await this.mark(id, { reason: error.message });
+      if (error.kind !== 'failed') throw error;
       await this.mark(id, tries + 1 < MAX_TRIES ? { tries: tries + 1 } : { state: 'failed', reason: error.message });
     } finally {
       show(null);
@@ -163,11 +174,15 @@ export class FileOutbox {
     });
   }
 
-  /** A stuck op that has left the queue was discarded, and its file goes with it. */
+  /** An op that was held back and has left the queue without a trace was discarded, and its file goes with it. */
   private followDiscards(): void {
-    const creates = this.options.device.state.queue.filter(createsAttachment);
-    const discarded = this.stuckIds.filter((id) => !creates.some(({ op }) => op.entityId === id));
-    this.stuckIds = creates.filter(isStuck).map(({ op }) => op.entityId);
+    const { queue, view } = this.options.device.state;
+    const creates = queue.filter(createsAttachment);
+    const discarded = this.heldIds.filter(
+      (id) => !creates.some(({ op }) => op.entityId === id) && !view.get('attachment', id),
+    );
+    const held = creates.length > 0 ? heldBack(queue) : undefined;
+    this.heldIds = creates.filter(({ key }) => held?.has(key)).map(({ op }) => op.entityId);
     // If this fails, the upload learns that the attachment is gone.
     for (const id of discarded) this.forget(id).catch(() => undefined);
   }

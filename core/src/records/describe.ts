@@ -3,15 +3,19 @@ import { ID_PATTERN } from '../values/ids';
 import { ENTITIES, entityTitle } from './entities';
 import type { AnyRecord, Entity, Reader } from './types';
 
+/** The code and name among a record's fields, if it has either. */
+export function nameIn(fields: Record<string, unknown>): string | undefined {
+  const { tag, number, plate, name, title, displayName, supplierName, fileName, email } = fields;
+  const code = tag ?? plate ?? (typeof number === 'number' ? `#${number}` : number);
+  return (
+    [code, name ?? title ?? displayName ?? supplierName ?? fileName ?? email].filter(Boolean).join(' ') || undefined
+  );
+}
+
 /** A record in a few words: "00123 Office chair", "#12 Leaking tap". */
 export function recordLabel(db: Reader, entity: Entity, id: string): string | undefined {
   const record = db.get(entity, id) as AnyRecord | undefined;
-  if (!record) return undefined;
-  const { tag, number, plate, name, title, displayName, supplierName, fileName } = record;
-  const code = tag ?? plate ?? (typeof number === 'number' ? `#${number}` : number);
-  return (
-    [code, name ?? title ?? displayName ?? supplierName ?? fileName].filter(Boolean).join(' ') || entityTitle(entity)
-  );
+  return record && (nameIn(record) ?? entityTitle(entity));
 }
 
 /** "toUnitId" becomes "To unit". */

@@ -1,7 +1,12 @@
+export * from './attention/causes';
+export * from './attention/subject';
+export * from './attention/typed-values';
 export * from './device/device';
 export type { DeviceView } from './device/device-view';
+export type { DeviceState } from './device/local-state';
 export type { QueueEdit } from './device/op-queue';
 export * from './device/ports';
-export { heldBack, isStuck, needsAttention, type QueuedOp } from './device/queued-op';
+export { heldBack, isLeaving, isStuck, needsAttention, type QueuedOp } from './device/queued-op';
+export * from './format';
 export * from './packed-page';
 export * from './protocol';

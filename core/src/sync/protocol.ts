@@ -1,3 +1,4 @@
+import type { AuditEntry } from '../commands/audit';
 import type { Organisation, Role } from '../organisation/model';
 import type { AnyRecord, Entity } from '../records/types';
 import type { Instant } from '../values/dates';
@@ -14,6 +15,8 @@ export interface Op {
   createdAt: Instant;
 }
 
+export type LastChange = Pick<AuditEntry, 'userId' | 'action' | 'at'>;
+
 export interface OpResult {
   opId: string;
   result: 'applied' | 'conflict' | 'rejected';
@@ -21,6 +24,8 @@ export interface OpResult {
   notice?: string;
   /** The record as it now stands. */
   server?: AnyRecord;
+  /** With a refusal that goes to the app: who else last changed the record that the op is about. */
+  lastChange?: LastChange;
 }
 
 /** A point in an organisation's history. A restore from backup starts a new epoch. */
@@ -35,6 +40,8 @@ export interface PushReply extends Mark {
 }
 
 export interface Page extends Mark {
+  /** Read it with `formatOf`. */
+  format?: number;
   changes: Partial<Record<Entity, AnyRecord[]>>;
   removed: Partial<Record<Entity, string[]>>;
   /** The cursor that this page continues from. */

@@ -4,6 +4,7 @@ import type { ServerInfo } from '@fmm/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
+import { requireSameFormat } from '../sync/format-check';
 import { PUBLIC, requireSessions } from './authentication';
 import { readCertificate } from './certificate';
 import { replyWithError } from './errors';
@@ -77,6 +78,7 @@ export async function buildApp(
     });
     await api.register(multipart, { limits: FORM_LIMITS });
     requireSessions(api, services, await limitRequestRate(api, settings));
+    requireSameFormat(api);
     limitStreams(api, settings);
     limitNesting(api);
     api.get('/auth/options', PUBLIC, async () => serverInfo(settings, demoUsers));

@@ -1,4 +1,4 @@
-import { groupBy, type Actor, type ChangeEvent, type Instant, type User } from '@fmm/core';
+import { FORMAT, groupBy, type Actor, type ChangeEvent, type Instant, type User } from '@fmm/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../storage/database';
 import { LARGEST_LIVE_CHANGE, readChanges, type Changes } from './changes';
@@ -103,7 +103,7 @@ export class ChangeFeed {
         await visible.add(changes, source);
         if (visible.size === 0) continue;
         if (visible.size <= MOST_RECORDS_IN_AN_EVENT) {
-          const flags = { more: false, reset: false, filling: false };
+          const flags = { format: FORMAT, more: false, reset: false, filling: false };
           event = { ...visible.asPage(), ...flags, follows, cursor, epoch, position, serverTime: this.now() };
         }
       }

@@ -1,4 +1,4 @@
-import { seesEveryUnit, type Actor } from '@fmm/core';
+import { FORMAT, seesEveryUnit, type Actor } from '@fmm/core';
 import { createHash } from 'node:crypto';
 
 export interface Cursor {
@@ -19,9 +19,15 @@ export function scopeOf({ role, unitIds }: Actor): string {
 }
 
 export const formatCursor = ({ epoch, scope, position, floor }: Cursor): string =>
-  [epoch, scope, position, floor > position ? floor : 0].join('.');
+  [epoch, scope, position, floor > position ? floor : 0, FORMAT].join('.');
 
-export function parseCursor(text: string): Cursor | undefined {
-  const [, epoch, scope, position, floor] = /^(\w+)\.(\w+)\.(\d{1,15})\.(\d{1,15})$/.exec(text) ?? [];
-  return epoch && scope ? { epoch, scope, position: Number(position), floor: Number(floor) } : undefined;
+/**
+ * The app can't go on from a cursor of another format, since a migration changes records without sending them. An
+ * integration can: the fields that it knows are as they were.
+ */
+export function parseCursor(text: string, { forApp }: { forApp: boolean }): Cursor | undefined {
+  const [, epoch, scope, position, floor, format] =
+    /^(\w+)\.(\w+)\.(\d{1,15})\.(\d{1,15})(?:\.(\d{1,9}))?$/.exec(text) ?? [];
+  if (!epoch || !scope || (forApp && Number(format) !== FORMAT)) return undefined;
+  return { epoch, scope, position: Number(position), floor: Number(floor) };
 }

@@ -1,4 +1,4 @@
-import { ENTITIES, seesAllOf, seesEveryUnit, type Actor, type Block, type PackedPage } from '@fmm/core';
+import { ENTITIES, FORMAT, seesAllOf, seesEveryUnit, type Actor, type Block, type PackedPage } from '@fmm/core';
 import type { Services } from '../services';
 import { LoadingSource } from '../storage/loading-source';
 import { readChanges } from './changes';
@@ -20,7 +20,7 @@ export async function readPage(
   const { orgId } = actor;
   const { epoch, position: head } = await readCounter(services, orgId);
   const scope = scopeOf(actor);
-  const held = since ? parseCursor(since) : undefined;
+  const held = since ? parseCursor(since, { forApp: inBlocks }) : undefined;
   const continues = held?.epoch === epoch && held.scope === scope && held.position <= head && held.floor <= head;
   const floor = continues ? held.floor : head;
   let position = continues ? held.position : 0;
@@ -52,6 +52,7 @@ export async function readPage(
   }
   const page = {
     ...visible.asPage(),
+    format: FORMAT,
     follows: since,
     cursor: formatCursor({ epoch, scope, position, floor }),
     more: position < head,

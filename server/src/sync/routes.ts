@@ -6,7 +6,9 @@ import { validated } from '../http/errors';
 import type { Services } from '../services';
 import { applyOps } from './apply-ops';
 import { readCounter } from './counter';
+import { appFormatOf } from './format-check';
 import { batchSchema, readOp } from './incoming-ops';
+import { nameLastChanges } from './last-changes';
 import { readPage } from './read-page';
 
 const HEARTBEAT_MS = 20_000;
@@ -27,12 +29,9 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     const { ops, sentAt } = validated(batchSchema, request.body);
     const serverTime = services.now();
     const incoming = ops.map((op) => readOp(op, sentAt, serverTime));
-    const answers = await applyOps(
-      services,
-      author,
-      incoming.filter((each) => 'op' in each),
-      { remembered: true },
-    );
+    const dated = incoming.filter((each) => 'op' in each);
+    const answers = await applyOps(services, author, dated, { remembered: true });
+    if (appFormatOf(request)) await nameLastChanges(services, author, dated, answers);
     const { epoch, position } = await readCounter(services, author.orgId);
     let answered = 0;
     const results = incoming.map((each) => ('op' in each ? (answers[answered++] as OpResult) : each));

@@ -1,6 +1,9 @@
 import {
   Device,
+  FORMAT,
+  FORMAT_HEADER,
   makeOp,
+  notNow,
   RecordStore,
   SourceReader,
   TransportError,
@@ -41,11 +44,15 @@ export class TestClient {
   }
 
   /** GET without a body, and POST with one: a `FormData` as multipart, anything else as JSON. */
-  request(path: string, body?: unknown): Promise<Response> {
+  request(path: string, body?: unknown, headers?: Record<string, string>): Promise<Response> {
     const isJson = body !== undefined && !(body instanceof FormData);
     return fetch(this.server.url + path, {
       method: body === undefined ? 'GET' : 'POST',
-      headers: { authorization: `Bearer ${this.token}`, ...(isJson && { 'content-type': 'application/json' }) },
+      headers: {
+        authorization: `Bearer ${this.token}`,
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...headers,
+      },
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
     });
   }
@@ -97,10 +104,20 @@ export class TestClient {
   }
 
   get transport(): Transport {
+    return this.transportOf(FORMAT);
+  }
+
+  /** The requests of an app that says it has this format. */
+  transportOf(format: number): Transport {
     const call = async (path: string, body?: unknown) => {
-      const response = await this.request(path, body).catch(() => undefined);
+      const response = await this.request(path, body, { [FORMAT_HEADER]: String(format) }).catch(() => undefined);
       if (response?.ok) return response.text();
-      throw new TransportError(response?.status === 401 ? 'unauthorised' : 'failed', 'The server did not answer');
+      const { error } = ((await response?.json()) ?? {}) as { error?: { code: string; message: string } };
+      const retryAfterMs = Number(response?.headers.get('retry-after')) * 1000;
+      throw (
+        (error && notNow({ ...error, status: response?.status, retryAfterMs })) ??
+        new TransportError(response?.status === 401 ? 'unauthorised' : 'failed', 'The server did not answer')
+      );
     };
     return {
       pull: (since) => call(`/sync?form=packed&since=${since ?? ''}`),

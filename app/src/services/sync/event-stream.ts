@@ -1,6 +1,6 @@
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
-import { authorisation, connection } from '../api';
+import { authorisation, connection, OUR_FORMAT } from '../api';
 
 // The server sends a heartbeat every 20 seconds. A stream that misses two is dead, whatever the socket says.
 const SILENCE_MS = 45_000;
@@ -10,7 +10,8 @@ export async function listenForEvents(stream: AbortController, onEvent: (data: s
   const watch = () => setTimeout(() => stream.abort(), SILENCE_MS);
   let watchdog = watch();
   try {
-    const response = await fetch(`${connection.server}/events`, { headers: authorisation(), signal: stream.signal });
+    const headers = { ...authorisation(), ...OUR_FORMAT };
+    const response = await fetch(`${connection.server}/events`, { headers, signal: stream.signal });
     if (!response.ok || !response.body) return;
     const parser = createParser({ onEvent: ({ data }) => onEvent(data) });
     const reader = response.body.getReader();

@@ -1,13 +1,14 @@
-import { TransportError, type PushReply, type Transport } from '@fmm/core';
+import { notNow, TransportError, type PushReply, type Transport } from '@fmm/core';
 import { api, ApiError, post } from '../api';
 
-/** Says whether a failure was a try: it was, if the server can be reached at all. */
+/** Says whether a failure was a try: it was, if the server can be reached and is able to work. */
 export async function asTransportError(error: unknown): Promise<unknown> {
   if (!(error instanceof ApiError)) return error;
   if (error.endsSession) return new TransportError('unauthorised', error.message);
-  // A proxy may answer for a server that is down, and a busy server only asks us to wait.
-  const reachable =
-    error.status !== 429 && (await api<{ status?: string }>({ url: '/health' }).catch(() => null))?.status === 'ok';
+  const wait = notNow(error);
+  if (wait) return wait;
+  // A proxy may answer for a server that is down.
+  const reachable = (await api<{ status?: string }>({ url: '/health' }).catch(() => null))?.status === 'ok';
   return new TransportError(
     reachable ? 'failed' : 'offline',
     error.status ? error.message : 'The server did not answer in time',

@@ -10,6 +10,8 @@ import { isReplayed, isUnsent, type QueuedOp } from './queued-op';
 export class Replay {
   readonly world: Overlay;
   readonly unsentIds = new Set<string>();
+  /** The unsent ops that the rules turn down as things now stand. */
+  readonly refusedKeys = new Set<string>();
 
   constructor(
     copy: Source,
@@ -26,6 +28,7 @@ export class Replay {
       if (!isUnsent(entry)) continue;
       this.unsentIds.add(entry.op.entityId);
       if (outcome?.result === 'applied') for (const { after } of outcome.writes) this.unsentIds.add(after.id);
+      else this.refusedKeys.add(entry.key);
     }
   }
 

@@ -1,5 +1,6 @@
 import { ENTITIES } from '../../records/entities';
 import { inChunks } from '../../values/collections';
+import { FORMAT, formatOf } from '../format';
 import { blockOf, packPage, unpackPage, type PackedPage } from '../packed-page';
 import type { Page } from '../protocol';
 import { LazyRecords } from './lazy-records';
@@ -29,7 +30,10 @@ export class LocalCopy {
   /** Takes in what was stored since the last read, by an earlier run or another tab. */
   async readLog(): Promise<void> {
     for (const { key, text } of await this.log.readAfter(this.lastKey)) {
-      this.apply(unpackPage(text), text);
+      const packed = unpackPage(text);
+      // A later build's records may hold what this one would trip over, so its copy counts as none.
+      if (formatOf(packed.page) > FORMAT) Object.assign(this, new LocalCopy(this.log));
+      else this.apply(packed, text);
       this.lastKey = key;
     }
   }
@@ -39,7 +43,7 @@ export class LocalCopy {
     const { follows, cursor, reset } = packed.page;
     if (follows !== this.cursor) return false;
     if (cursor === this.cursor) return true;
-    const key = await this.log.append(this.lastKey, [text], reset);
+    const key = await this.log.append(this.lastKey, [text], reset || follows === null);
     if (key === null) {
       const stale = this.lastKey;
       await this.readLog();

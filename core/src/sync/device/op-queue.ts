@@ -1,7 +1,7 @@
 import { compareKeys } from '../../values/text';
 import { MAX_OPS_IN_BATCH, type PushReply } from '../protocol';
 import type { KeyedTexts } from './ports';
-import { heldBack, MAX_TRIES, type QueuedOp } from './queued-op';
+import { heldBack, isLeaving, isUnsent, MAX_TRIES, upgraded, type QueuedOp } from './queued-op';
 
 // Small enough to get through a weak signal within the time-out.
 const BATCH_CHARACTERS = 1_000_000;
@@ -25,7 +25,7 @@ export class OpQueue {
     const stored = await this.storage.readAll();
     const held = new Map(this.entries.map((entry) => [entry.key, JSON.stringify(entry)]));
     if (stored.length === held.size && stored.every(([key, text]) => held.get(key) === text)) return false;
-    this.entries = stored.map(([, text]) => JSON.parse(text) as QueuedOp).sort(inOrderMade);
+    this.entries = stored.flatMap(([, text]) => upgraded(JSON.parse(text) as QueuedOp) ?? []).sort(inOrderMade);
     return true;
   }
 
@@ -42,12 +42,13 @@ export class OpQueue {
     this.entries = [...this.entries.filter((entry) => !replaced.has(entry.key)), ...put].sort(inOrderMade);
   }
 
-  nextBatch(): QueuedOp[] {
+  nextBatch(filesAreWaiting: boolean): QueuedOp[] {
     const held = heldBack(this.entries);
+    const mustStay = filesAreWaiting || this.entries.some((entry) => isUnsent(entry) && !isLeaving(entry));
     const batch: QueuedOp[] = [];
     let characters = 0;
     for (const entry of this.entries) {
-      if (entry.state !== 'pending' || held.has(entry.key)) continue;
+      if (entry.state !== 'pending' || held.has(entry.key) || (mustStay && isLeaving(entry))) continue;
       characters += JSON.stringify(entry.op.payload).length;
       if (batch.length === MAX_OPS_IN_BATCH || (batch.length > 0 && characters > BATCH_CHARACTERS)) break;
       batch.push(entry);
@@ -68,8 +69,9 @@ export const afterFailedTry = (entry: QueuedOp, reason: string): QueuedOp =>
     : { ...entry, tries: MAX_TRIES, state: 'failed', reason };
 
 /** An op that the server has answered needs a new id, or it would get the same answer. */
-export function forAnotherTry({ key, op, state, creates, needs }: QueuedOp, newOpId: () => string): QueuedOp {
-  return { key, op: state === 'failed' ? op : { ...op, opId: newOpId() }, state: 'pending', tries: 0, creates, needs };
+export function forAnotherTry(entry: QueuedOp, newOpId: () => string): QueuedOp {
+  const op = entry.state === 'failed' ? entry.op : { ...entry.op, opId: newOpId() };
+  return { ...entry, op, state: 'pending', tries: 0, reason: undefined, lastChange: undefined };
 }
 
 export function afterReply(batch: readonly QueuedOp[], reply: PushReply, newOpId: () => string): QueuedOp[] {
@@ -79,11 +81,11 @@ export function afterReply(batch: readonly QueuedOp[], reply: PushReply, newOpId
   return batch.map((entry) => {
     const answer = results.get(entry.op.opId);
     if (!answer) return afterFailedTry(entry, 'The server gave no answer to this change');
-    const { result, reason, notice, server } = answer;
+    const { result, reason, notice, lastChange } = answer;
     if (result === 'applied') return { ...entry, state: notice ? 'noticed' : 'applied', reason: notice, appliedAt };
     refused.add(entry.key);
     // It fell with the op that it builds on, so it waits for that one instead of raising a second alarm.
     if (entry.needs.some((key) => refused.has(key))) return forAnotherTry(entry, newOpId);
-    return { ...entry, state: result, reason, server };
+    return { ...entry, state: result, reason, lastChange };
   });
 }

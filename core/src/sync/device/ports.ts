@@ -1,4 +1,5 @@
 import type { Instant } from '../../values/dates';
+import { isOutdated, type Outdated } from '../format';
 import type { Op, PushReply } from '../protocol';
 
 /** The device's copy, as a log of pages under rising keys. Tabs of one browser share it. */
@@ -28,14 +29,24 @@ export interface DeviceStorage {
   notes: KeyedTexts;
 }
 
-/** `offline` is not a try. `failed` is one: the server is there, but did not answer properly. */
+/** Only `failed` is a try: the server is there and able to work, but did not answer properly. */
 export class TransportError extends Error {
   constructor(
-    readonly kind: 'offline' | 'failed' | 'unauthorised',
+    readonly kind: 'offline' | 'busy' | 'failed' | 'unauthorised' | Outdated,
     message: string,
+    readonly retryAfterMs = 0,
   ) {
     super(message);
   }
+}
+
+const CANT_WORK_NOW = [429, 503, 507];
+
+/** The error for an answer which says that no request could succeed just now, whatever it held. */
+export function notNow(answer: { status?: number; code?: string; message: string; retryAfterMs?: number }) {
+  const { status = 0, code, message, retryAfterMs } = answer;
+  if (isOutdated(code)) return new TransportError(code, message);
+  return CANT_WORK_NOW.includes(status) ? new TransportError('busy', message, retryAfterMs) : undefined;
 }
 
 export interface Transport {

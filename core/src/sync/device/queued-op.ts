@@ -1,9 +1,13 @@
-import type { AnyRecord } from '../../records/types';
-import type { Mark, Op } from '../protocol';
+import type { Instant } from '../../values/dates';
+import type { Subject } from '../attention/subject';
+import { FORMAT, formatOf } from '../format';
+import type { LastChange, Mark, Op } from '../protocol';
 
 export const MAX_TRIES = 5;
 
 export interface QueuedOp {
+  /** Read it with `formatOf`. */
+  format?: number;
   /** Stays the same when a retry gives the op a new id. */
   key: string;
   op: Op;
@@ -14,11 +18,31 @@ export interface QueuedOp {
   creates: string[];
   /** Keys of earlier ops that it builds on. */
   needs: string[];
+  /** Noted when it is made, as the record may have left the device by the time that the op is refused. */
+  about?: Subject & { seenAt?: Instant };
   reason?: string;
-  server?: AnyRecord;
+  lastChange?: LastChange;
   /** Where the server applied it. It is replayed until the copy has come this far. */
   appliedAt?: Pick<Mark, 'epoch' | 'position'>;
 }
+
+/** The step that takes an entry from each earlier format to the next. Servers still accept the op as it was made. */
+const UPGRADES: Record<number, (entry: QueuedOp) => QueuedOp> = {
+  // A busy server used to count as a try.
+  1: (entry) => (isUnsent(entry) ? { ...entry, state: 'pending', tries: 0, reason: undefined } : entry),
+};
+
+/** A stored entry in this build's format, or undefined for a later build's, which is left for that build. */
+export function upgraded(stored: QueuedOp): QueuedOp | undefined {
+  let entry = stored;
+  for (let format = formatOf(stored); format < FORMAT; format++) {
+    entry = { ...(UPGRADES[format]?.(entry) ?? entry), format: format + 1 };
+  }
+  return formatOf(entry) === FORMAT ? entry : undefined;
+}
+
+/** It ends its author's access, so everything else must arrive first. */
+export const isLeaving = ({ op }: QueuedOp): boolean => op.entity === 'user' && op.op === 'leave';
 
 export const isStuck = ({ state }: QueuedOp): boolean =>
   state === 'failed' || state === 'rejected' || state === 'conflict';
@@ -55,12 +79,16 @@ export class Dependencies {
   }
 }
 
+/** The pending ops that build on these, however indirectly. */
+export function waitingFor(entries: readonly QueuedOp[], keys: readonly string[]): QueuedOp[] {
+  const held = new Set(keys);
+  return entries.filter(
+    ({ key, state, needs }) => state === 'pending' && needs.some((each) => held.has(each)) && held.add(key),
+  );
+}
+
 /** Keys of the stuck ops and of every op that waits behind one. */
 export function heldBack(entries: readonly QueuedOp[]): Set<string> {
-  const held = new Set<string>();
-  for (const entry of entries) {
-    const waits = entry.state === 'pending' && entry.needs.some((key) => held.has(key));
-    if (waits || isStuck(entry)) held.add(entry.key);
-  }
-  return held;
+  const stuck = entries.filter(isStuck).map(({ key }) => key);
+  return new Set([...stuck, ...waitingFor(entries, stuck).map(({ key }) => key)]);
 }

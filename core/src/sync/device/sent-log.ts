@@ -1,7 +1,7 @@
 import { DAY_MS, toInstant, type Instant } from '../../values/dates';
 import { groupBy } from '../../values/collections';
 import type { KeyedTexts } from './ports';
-import type { QueuedOp } from './queued-op';
+import { upgraded, type QueuedOp } from './queued-op';
 
 const KEPT_DAYS = 30;
 
@@ -14,7 +14,7 @@ export class SentLog {
     await this.storage.put(
       byEpoch.map(([epoch, group]) => [
         `${now} ${epoch} ${group[0]?.key}`,
-        JSON.stringify(group.map(({ key, op, creates, needs }) => ({ key, op, creates, needs }))),
+        JSON.stringify(group.map(({ format, key, op, creates, needs }) => ({ format, key, op, creates, needs }))),
       ]),
     );
   }
@@ -24,7 +24,7 @@ export class SentLog {
     const lost = (await this.storage.readAll()).filter(([key]) => key.split(' ')[1] !== epoch);
     if (lost.length === 0) return;
     const entries = lost.flatMap(([, text]) => JSON.parse(text) as QueuedOp[]);
-    await enqueue(entries.map((entry) => ({ ...entry, state: 'pending', tries: 0 })));
+    await enqueue(entries.map((entry) => ({ ...(upgraded(entry) ?? entry), state: 'pending', tries: 0 })));
     await this.storage.remove(lost.map(([key]) => key));
   }
 

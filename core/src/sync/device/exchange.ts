@@ -1,0 +1,141 @@
+import { FORMAT, formatOf, OUTDATED, whoIsOutdated } from '../format';
+import { unpackPage, type PackedPage } from '../packed-page';
+import type { ChangeEvent, Page } from '../protocol';
+import { Breather } from './breather';
+import type { LocalState } from './local-state';
+import { afterFailedTry, afterReply } from './op-queue';
+import { TransportError, type DeviceStorage, type Transport } from './ports';
+import { isUnsent, type QueuedOp } from './queued-op';
+import { SentLog } from './sent-log';
+
+export interface ExchangeOptions {
+  storage: DeviceStorage;
+  transport: Transport;
+  deviceTime: () => number;
+  newId: () => string;
+}
+
+/** A device's talk with its server: the queue goes up, and pages come down. */
+export class Exchange {
+  filesAreWaiting = (): boolean => false;
+  private readonly sent: SentLog;
+  private readonly breather: Breather;
+  private tidied = false;
+
+  constructor(
+    private readonly local: LocalState,
+    private readonly options: ExchangeOptions,
+  ) {
+    this.sent = new SentLog(options.storage.sent);
+    this.breather = new Breather(options.deviceTime);
+  }
+
+  nextBatch(): QueuedOp[] {
+    return this.local.queue.nextBatch(this.filesAreWaiting());
+  }
+
+  sync(): Promise<void> {
+    return this.breather.request(async () => {
+      // An empty copy may mean a restored server, which must first get back the work that it lost. An old one may
+      // mean an old server, which would refuse good ops for ever.
+      const { head } = this.local.copy;
+      if (!head || formatOf(head) !== FORMAT) await this.pull();
+      do {
+        await this.push();
+        await this.pull();
+      } while (this.nextBatch().length > 0);
+    });
+  }
+
+  async receive(text: string): Promise<boolean> {
+    const event = JSON.parse(text) as ChangeEvent;
+    if (event.cursor === this.local.copy.cursor) return true;
+    return event.changes !== undefined && formatOf(event) === FORMAT && this.take({ page: event, blocks: [] }, text);
+  }
+
+  private async push(): Promise<void> {
+    const { local, options } = this;
+    for (let batch = this.nextBatch(); batch.length > 0; batch = this.nextBatch()) {
+      const unanswered = () => local.queue.stillPending(batch);
+      try {
+        local.needOpen();
+        const reply = await options.transport.push(
+          batch.map((entry) => entry.op),
+          local.clock.now(),
+        );
+        await local.editQueue(() => ({ put: afterReply(unanswered(), reply, options.newId), drop: [] }));
+      } catch (error) {
+        if (error instanceof TransportError && error.kind === 'failed') {
+          await local.editQueue(() => ({
+            put: unanswered().map((each) => afterFailedTry(each, error.message)),
+            drop: [],
+          }));
+        }
+        throw error;
+      }
+    }
+  }
+
+  private async pull(): Promise<void> {
+    const { transport } = this.options;
+    const { copy } = this.local;
+    let coming: Promise<string> | null = transport.pull(copy.cursor);
+    while (coming) {
+      const text: string = await coming;
+      const packed = unpackPage(text);
+      // The first release's server takes any app for its own.
+      const outdated = whoIsOutdated(FORMAT, formatOf(packed.page));
+      if (outdated) throw new TransportError(outdated, OUTDATED[outdated]);
+      // The next page travels while this one is stored. Its failure is met when it is awaited.
+      coming = packed.page.more ? transport.pull(packed.page.cursor) : null;
+      coming?.catch(() => undefined);
+      if (!(await this.take(packed, text))) coming = transport.pull(copy.cursor);
+    }
+    await this.local.inTurn(() => this.tidy());
+  }
+
+  private take(packed: PackedPage, text: string): Promise<boolean> {
+    const { local } = this;
+    const { page } = packed;
+    return local.inTurn(async () => {
+      if (page.epoch !== local.copy.head?.epoch) await this.resendLostWork(page.epoch);
+      const before = local.copy.cursor;
+      const stored = await local.copy.store(packed, text);
+      const settled = stored && !page.more ? await this.settle(page) : 0;
+      if (local.copy.cursor !== before || settled > 0) local.rebuild();
+      else local.publish(local.published.view);
+      local.announceCopy();
+      return stored;
+    });
+  }
+
+  /** Retires the ops whose results the copy now holds, and gives their number. */
+  private async settle({ position, serverTime }: Page): Promise<number> {
+    const { local } = this;
+    const settled = local.queue.entries.filter(({ appliedAt }) => appliedAt && appliedAt.position <= position);
+    if (settled.length > 0) {
+      await this.sent.add(settled, serverTime);
+      await local.saveQueue({
+        put: settled.filter(({ state }) => state === 'noticed').map((entry) => ({ ...entry, appliedAt: undefined })),
+        drop: settled.filter(({ state }) => state === 'applied').map((entry) => entry.key),
+      });
+    }
+    await local.clock.observe(serverTime, local.queue.entries.some(isUnsent));
+    return settled.length;
+  }
+
+  private async resendLostWork(epoch: string): Promise<void> {
+    const { local } = this;
+    const unsettled = local.queue.entries.filter(({ appliedAt }) => appliedAt && appliedAt.epoch !== epoch);
+    if (unsettled.length > 0) await this.sent.add(unsettled, local.clock.now());
+    await this.sent.resendOutside(epoch, (put) => local.saveQueue({ put, drop: [] }));
+  }
+
+  private async tidy(): Promise<void> {
+    const { copy, clock } = this.local;
+    await copy.compactIfWorthIt();
+    if (this.tidied || !clock.lastServerTime) return;
+    this.tidied = true;
+    await this.sent.forgetOld(clock.lastServerTime);
+  }
+}

@@ -1,0 +1,25 @@
+import { FORMAT, FORMAT_HEADER, OUTDATED, whoIsOutdated } from '@fmm/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { badRequest, HttpError } from '../http/errors';
+
+// The first release can only show the server's words, and doesn't offer to reload.
+const HOW_TO_UPDATE = 'In a browser, close all of its tabs and open it again.';
+
+/** The format of the app that asks, or undefined for an integration. The first release's app named none. */
+export function appFormatOf({ headers, query }: FastifyRequest): number | undefined {
+  const named = headers[FORMAT_HEADER];
+  if (named === undefined) return (query as { form?: unknown }).form === 'packed' ? 1 : undefined;
+  if (!/^\d{1,9}$/.test(String(named))) throw badRequest(`${FORMAT_HEADER} must be a whole number`);
+  return Number(named);
+}
+
+/** Turns away an app of another format, whose copy our records would damage. It may still sign in and out. */
+export function requireSameFormat(app: FastifyInstance): void {
+  app.addHook('onRequest', async (request) => {
+    const { config, url } = request.routeOptions;
+    if (config.public || url?.startsWith('/auth/')) return;
+    const format = appFormatOf(request);
+    const outdated = format !== undefined && whoIsOutdated(format, FORMAT);
+    if (outdated) throw new HttpError(409, outdated, OUTDATED[outdated] + (format === 1 ? ` ${HOW_TO_UPDATE}` : ''));
+  });
+}
