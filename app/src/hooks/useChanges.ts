@@ -2,8 +2,7 @@ import type { Intent, Saved } from '@fmm/core';
 import { useMemo } from 'react';
 import { useFeedback } from '../context/FeedbackContext';
 import { useWorkspace } from '../context/WorkspaceContext';
-
-const NOT_STORED = 'This device could not store the change. Free some space, or sync what is waiting, and try again.';
+import { useSaving } from './useSaving';
 
 export interface Changes {
   /** Saves all of the changes or none, after asking about likely slips. For forms, which show a refusal themselves. */
@@ -17,17 +16,10 @@ export interface Changes {
 
 export function useChanges(): Changes {
   const workspace = useWorkspace();
-  const { toast, confirm } = useFeedback();
+  const { toast } = useFeedback();
+  const saving = useSaving();
   return useMemo(() => {
-    const save: Changes['save'] = async (...intents) => {
-      for (const message of workspace.device.doubts(intents)) {
-        const meant = await confirm({ title: 'Is this right?', message, confirm: 'Yes, save it' });
-        if (!meant) return { saved: false, reason: message };
-      }
-      const result = await workspace.device.submit(intents).catch((): Saved => ({ saved: false, reason: NOT_STORED }));
-      if (result.saved) workspace.syncSoon();
-      return result;
-    };
+    const save: Changes['save'] = (...intents) => saving(intents, () => workspace.device.submit(intents));
     return {
       save,
       async perform(done, ...intents) {
@@ -38,5 +30,5 @@ export function useChanges(): Changes {
       objection: (intent) => workspace.device.objection(intent),
       allows: (intent) => workspace.device.objection(intent) === null,
     };
-  }, [workspace, toast, confirm]);
+  }, [workspace, toast, saving]);
 }

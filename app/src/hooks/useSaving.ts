@@ -1,0 +1,24 @@
+import type { Intent, Saved } from '@fmm/core';
+import { useCallback } from 'react';
+import { useFeedback } from '../context/FeedbackContext';
+import { useWorkspace } from '../context/WorkspaceContext';
+
+const NOT_STORED = 'This device could not store the change. Free some space, or sync what is waiting, and try again.';
+
+/** What every save does, with files or without: it asks about likely slips, stores, and starts a sync. */
+export function useSaving(): (intents: readonly Intent[], store: () => Promise<Saved>) => Promise<Saved> {
+  const workspace = useWorkspace();
+  const { confirm } = useFeedback();
+  return useCallback(
+    async (intents, store) => {
+      for (const message of workspace.device.doubts(intents)) {
+        const meant = await confirm({ title: 'Is this right?', message, confirm: 'Yes, save it' });
+        if (!meant) return { saved: false, reason: message };
+      }
+      const result = await store().catch((): Saved => ({ saved: false, reason: NOT_STORED }));
+      if (result.saved) workspace.syncSoon();
+      return result;
+    },
+    [workspace, confirm],
+  );
+}
