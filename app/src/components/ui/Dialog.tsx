@@ -1,13 +1,39 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import type { Question, TextQuestion } from '../../context/FeedbackContext';
 import { ButtonRow } from './Button';
 import { Input } from './Input';
 import { Pill } from './Pills';
-import { Sheet } from './Sheet';
+import { Sheet, SheetPanel, type SheetProps } from './Sheet';
 import { Row } from './Stack';
 import { Text } from './Text';
 
 const LONGEST_ANSWER = 300;
+
+/**
+ * On a phone a dialog is a plain layer. iOS won't present a second modal beside a sheet's, and can't be relied on
+ * to dismiss two at once, as "Discard" would ask of it. A browser's modal is what keeps the focus inside.
+ */
+export const DIALOG_IS_LAYER = Platform.OS !== 'web';
+
+function Layer(props: SheetProps) {
+  const { onClose } = props;
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+  return (
+    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <SheetPanel {...props} />
+    </View>
+  );
+}
+
+const Frame = DIALOG_IS_LAYER ? Layer : Sheet;
 
 interface DialogProps {
   question: Question | TextQuestion;
@@ -36,7 +62,7 @@ export function Dialog({ question, onAnswer }: DialogProps) {
     />
   );
   return (
-    <Sheet title={question.title} onClose={() => onAnswer(null)} footer={buttons}>
+    <Frame title={question.title} onClose={() => onAnswer(null)} footer={buttons}>
       {!!question.message && <Text tone="secondary">{question.message}</Text>}
       {asked?.suggestions && (
         <Row wrap gap="sm">
@@ -60,6 +86,6 @@ export function Dialog({ question, onAnswer }: DialogProps) {
           maxLength={LONGEST_ANSWER}
         />
       )}
-    </Sheet>
+    </Frame>
   );
 }

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centred, radius, space, themedStyles, useWidthClass } from '../../theme';
 import { IconButton } from './Button';
 import { GestureRoot, SwipeDown } from './Gestures';
+import { useSheetFeedback } from './sheet-feedback';
 import { Row } from './Stack';
 import { Heading } from './Text';
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
@@ -19,52 +20,77 @@ interface SheetProps {
   wide?: boolean;
 }
 
-/** Rises from the bottom on a phone, and sits in the middle on wider screens. Render it only while it is open. */
-export function Sheet({ title, onClose, children, footer, tall, wide }: SheetProps) {
+// Unless told otherwise, iOS turns the app upright for as long as a sheet is open.
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
+/** A sheet and its scrim, filling whatever holds them. */
+export function SheetPanel({ title, onClose, children, footer, tall, wide }: SheetProps) {
   const styles = useStyles();
   const { tablet } = useWidthClass();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, tablet && styles.middle, { paddingTop: top }]}>
+      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <View
+        style={[
+          styles.sheet,
+          tablet && styles.floating,
+          tablet && wide && styles.wide,
+          tall && styles.tall,
+          { paddingBottom: space.lg + (tablet ? 0 : bottom) },
+        ]}
+      >
+        <SwipeDown onSwipe={onClose}>
+          <Row collapsable={false} style={styles.head}>
+            <Heading style={styles.title}>{title}</Heading>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Row>
+        </SwipeDown>
+        {tall ? (
+          <View style={[styles.content, styles.title]}>{children}</View>
+        ) : (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.content}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * Rises from the bottom on a phone, and sits in the middle on wider screens. Render it only while it is open.
+ * One that opens over another must be rendered inside it: iOS won't present two side by side.
+ */
+export function Sheet(props: SheetProps) {
+  const feedback = useSheetFeedback();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="none"
-      onRequestClose={onClose}
-      aria-label={title}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={feedback?.backOut ?? props.onClose}
+      aria-label={props.title}
     >
       <GestureRoot>
-        <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, tablet && styles.middle]}>
-          <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-          <View
-            style={[
-              styles.sheet,
-              tablet && styles.floating,
-              tablet && wide && styles.wide,
-              tall && styles.tall,
-              { paddingBottom: space.lg + (tablet ? 0 : bottom) },
-            ]}
-          >
-            <SwipeDown onSwipe={onClose}>
-              <Row collapsable={false} style={styles.head}>
-                <Heading style={styles.title}>{title}</Heading>
-                <IconButton label="Close" icon="close" onPress={onClose} />
-              </Row>
-            </SwipeDown>
-            {tall ? (
-              <View style={[styles.content, styles.title]}>{children}</View>
-            ) : (
-              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            )}
-            {footer && <View style={styles.content}>{footer}</View>}
-          </View>
-        </KeyboardAvoidingView>
+        <Covered when={!!feedback?.backOut}>
+          <SheetPanel {...props} />
+        </Covered>
+        {feedback?.content}
       </GestureRoot>
     </Modal>
   );
 }
+
+/** Keeps a screen reader out of what lies under a question. */
+export const Covered = ({ when, children }: { when: boolean; children: ReactNode }) => (
+  <View collapsable={false} aria-hidden={when || undefined} style={{ flex: 1 }}>
+    {children}
+  </View>
+);
 
 const useStyles = themedStyles(({ card, scrim }) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end' },

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, TARGET, themedStyles } from '../../theme';
 import type { Action } from '../../types/look';
@@ -17,21 +16,23 @@ export interface ToastContent {
 // Clear of the add button and of a form's Save.
 const LIFT = 108;
 
-export function Toast({ content, onGone }: { content: ToastContent; onGone: () => void }) {
+interface ToastProps {
+  content: ToastContent;
+  overSheet: boolean;
+  onGone: () => void;
+}
+
+export function Toast({ content: { message, failure, action }, overSheet, onGone }: ToastProps) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const { message, failure, action } = content;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(content.message);
-    const timer = setTimeout(onGone, content.failure || content.action ? 8000 : 3500);
-    return () => clearTimeout(timer);
-  }, [content, onGone]);
+  const { top, bottom } = useSafeAreaInsets();
+  // Lower down it would cover a sheet's fields, or lie under the keyboard.
+  const edge = overSheet || Keyboard.isVisible() ? { top: top + space.sm } : { bottom: bottom + LIFT };
   const act = () => {
     onGone();
     action?.onPress();
   };
   return (
-    <View style={[styles.place, { bottom: bottom + LIFT }]}>
+    <View style={[styles.place, edge]}>
       <Row
         role={failure ? 'alert' : 'status'}
         style={[styles.toast, failure && styles.failure, !action && styles.seeThrough]}
