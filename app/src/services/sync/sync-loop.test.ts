@@ -54,3 +54,23 @@ test("new changes don't use up the tries of a failing server", async () => {
   loop.syncSoon();
   expect(triedAt).toEqual([120]);
 });
+
+test("Android's reports of the same network change nothing", async () => {
+  const wifi = { isConnected: true, isInternetReachable: true, type: 'WIFI' };
+  mockNetworkChanged(wifi);
+  await triesInTheNext(7);
+  mockNetworkChanged({ ...wifi });
+  expect(triedAt).toEqual([102, 106]);
+  expect(await triesInTheNext(24)).toEqual([114, 130]);
+});
+
+test("a phone that hops between networks doesn't use up the tries of a failing server", async () => {
+  failure = 'failed';
+  await triesInTheNext(21);
+  for (const type of ['WIFI', 'CELLULAR', 'WIFI', 'CELLULAR', 'WIFI']) {
+    mockNetworkChanged({ isConnected: true, type });
+    await jest.advanceTimersByTimeAsync(0);
+  }
+  expect(triedAt).toEqual([120]);
+  expect(await triesInTheNext(6)).toEqual([122, 126]);
+});

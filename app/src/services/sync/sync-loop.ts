@@ -1,5 +1,5 @@
 import { TransportError, type Device } from '@fmm/core';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import { messageOf } from '../../utils/errors';
 import { listenForEvents } from './event-stream';
@@ -20,6 +20,7 @@ export class SyncLoop {
   private stopped = false;
   private failures = 0;
   private backingOff = false;
+  private network: string | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private stream: AbortController | undefined;
   private readonly subscriptions: { remove(): void }[];
@@ -29,13 +30,7 @@ export class SyncLoop {
     private readonly report: (status: SyncStatus) => void,
   ) {
     this.subscriptions = [
-      addNetworkStateListener(({ isConnected }) => {
-        this.stream?.abort();
-        if (isConnected === false) return report({ offline: true, problem: null });
-        // The first request on a new network often fails, and must not wait out a back-off built up offline.
-        this.failures = 0;
-        void this.syncNow();
-      }),
+      addNetworkStateListener((state) => this.onNetwork(state)),
       AppState.addEventListener('change', (state) => state === 'active' && this.syncSoon()),
     ];
     void this.syncNow();
@@ -56,6 +51,18 @@ export class SyncLoop {
     clearTimeout(this.timer);
     this.stream?.abort();
     for (const subscription of this.subscriptions) subscription.remove();
+  }
+
+  private onNetwork({ isConnected, isInternetReachable, type }: NetworkState): void {
+    // Android also reports each change in a network's strength or speed.
+    const network = [isConnected, isInternetReachable, type].join();
+    if (network === this.network) return;
+    this.network = network;
+    this.stream?.abort();
+    if (isConnected === false) return this.report({ offline: true, problem: null });
+    // The first request on a new network often fails, and must not wait out a back-off built up offline.
+    if (!this.backingOff) this.failures = 0;
+    this.syncSoon();
   }
 
   private async run(): Promise<void> {
