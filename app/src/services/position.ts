@@ -1,16 +1,9 @@
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
-
-export interface Position {
-  lat: number;
-  lng: number;
-}
-
-const PATIENCE_MS = 8000;
+import { PATIENCE_MS, type Position } from './position-types';
 
 async function locate(): Promise<Position | null> {
   if (!(await requestForegroundPermissionsAsync()).granted) return null;
   const fix = getCurrentPositionAsync({ accuracy: Accuracy.Balanced });
-  // In a garage a fix may never come.
   const found = await Promise.race([fix, new Promise<null>((giveUp) => setTimeout(giveUp, PATIENCE_MS, null))]);
   return found && { lat: found.coords.latitude, lng: found.coords.longitude };
 }
