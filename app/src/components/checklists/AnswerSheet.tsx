@@ -8,7 +8,6 @@ import {
   type ChecklistLine,
   type Saved,
 } from '@fmm/core';
-import { Platform } from 'react-native';
 import { NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { Callout } from '../ui/Callout';
@@ -24,11 +23,6 @@ interface AnswerSheetProps extends ChecklistLine {
 export function AnswerSheet({ step, answer, onSave, onClose }: AnswerSheetProps) {
   const measuring = step.kind === 'number';
   const fails = (value: unknown): boolean => typeof value === 'number' && isOutsideLimits(step, value);
-  // The decimal keypad of iOS has no minus sign.
-  const signed =
-    Platform.OS === 'ios' &&
-    (step.min ?? -1) < 0 &&
-    ({ inputMode: undefined, keyboardType: 'numbers-and-punctuation' } as const);
   return (
     <FormSheet
       title={step.text}
@@ -47,7 +41,7 @@ export function AnswerSheet({ step, answer, onSave, onClose }: AnswerSheetProps)
               label={step.unit ? `Value (${step.unit})` : 'Value'}
               hint={limitsText(step) ?? undefined}
               autoFocus
-              {...signed}
+              signed
             />
           ) : (
             <TextField name="value" label="Answer" multiline autoFocus />

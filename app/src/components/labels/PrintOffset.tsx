@@ -4,9 +4,6 @@ import { NumberInput } from '../ui/NumberInput';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-// The number pads of some phones have no minus key.
-const SIGNED = { inputMode: undefined, keyboardType: 'numbers-and-punctuation' } as const;
-
 export function PrintOffset({ input }: Pick<LabelChoices, 'input'>) {
   return (
     <Section title="Print offset" icon="move" tone="amber">
@@ -16,10 +13,10 @@ export function PrintOffset({ input }: Pick<LabelChoices, 'input'>) {
       </Text>
       <Row style={{ alignItems: 'flex-start' }}>
         <Stack grow>
-          <NumberInput label="Shift right, mm" {...SIGNED} {...input('right')} />
+          <NumberInput label="Shift right, mm" signed {...input('right')} />
         </Stack>
         <Stack grow>
-          <NumberInput label="Shift down, mm" {...SIGNED} {...input('down')} />
+          <NumberInput label="Shift down, mm" signed {...input('down')} />
         </Stack>
       </Row>
     </Section>

@@ -36,8 +36,8 @@ function StepEditor({ at, onMoveUp, onRemove }: StepEditorProps) {
       {step.kind === 'number' && (
         <>
           <Grid columns={2}>
-            <NumberField name={`${name}.min`} label="Lowest" inputMode="text" />
-            <NumberField name={`${name}.max`} label="Highest" inputMode="text" />
+            <NumberField name={`${name}.min`} label="Lowest" signed />
+            <NumberField name={`${name}.max`} label="Highest" signed />
           </Grid>
           <Text variant="small" tone={error ? 'red' : 'secondary'}>
             {error ?? 'A value outside these limits fails the step.'}

@@ -1,5 +1,6 @@
 import { asTypedNumber, centsAsDecimal, decimalMarkOf, possibleMeanings, typedValue, type NumberKind } from '@fmm/core';
 import { useState } from 'react';
+import { Platform, type TextInputProps } from 'react-native';
 import { Input, type InputProps } from './Input';
 import { Pill } from './Pills';
 import { Row, Stack } from './Stack';
@@ -9,7 +10,16 @@ export interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange'>
   value: number | null;
   onChange: (value: number | null) => void;
   kind?: NumberKind;
+  /** Whether it may be below zero. */
+  signed?: boolean;
 }
+
+// The plain number pads have no minus key, and in Safari no number pad has one.
+const SIGNED_KEYBOARD = Platform.select<TextInputProps>({
+  ios: { keyboardType: 'numbers-and-punctuation', autoCorrect: false },
+  android: { keyboardType: 'numeric' },
+  default: { inputMode: 'text', autoCorrect: false },
+});
 
 function write(value: number | null, kind: NumberKind): string {
   if (value === null || Number.isNaN(value)) return '';
@@ -17,7 +27,7 @@ function write(value: number | null, kind: NumberKind): string {
 }
 
 /** A number typed in the device's own way of writing them. One that can be read in two ways is asked about. */
-export function NumberInput({ value, onChange, kind = 'decimal', ...props }: NumberInputProps) {
+export function NumberInput({ value, onChange, kind = 'decimal', signed, ...props }: NumberInputProps) {
   const mark = decimalMarkOf();
   const [typed, setTyped] = useState(() => write(value, kind));
   const change = (text: string) => {
@@ -29,7 +39,7 @@ export function NumberInput({ value, onChange, kind = 'decimal', ...props }: Num
   return (
     <Stack gap="sm">
       <Input
-        inputMode={kind === 'whole' ? 'numeric' : 'decimal'}
+        {...(signed ? SIGNED_KEYBOARD : { inputMode: kind === 'whole' ? 'numeric' : 'decimal' })}
         {...props}
         {...(meanings.length > 0 && { error: `What does ${text.trim()} mean? Choose below, or type it again.` })}
         value={text}
