@@ -16,6 +16,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/native-stand-ins.ts'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/tidy-up.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_UNCOMPILED.join('|')}))`],
 });
 

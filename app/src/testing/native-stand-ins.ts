@@ -1,8 +1,35 @@
 // Stand-ins for the native halves of libraries. The app's own phone code runs as it is.
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+// What a phone stores is made once, so that it outlives `jest.resetModules` as it outlives the app's process.
+const mockStored = {
+  texts: jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  databases: jest.requireActual('./stand-ins/sqlite'),
+  secrets: new Map(),
+};
+jest.mock('@react-native-async-storage/async-storage', () => mockStored.texts);
+jest.mock('expo-sqlite', () => mockStored.databases);
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (name) => mockStored.secrets.get(name) ?? null,
+  setItemAsync: async (name, value) => void mockStored.secrets.set(name, value),
+  deleteItemAsync: async (name) => void mockStored.secrets.delete(name),
+}));
+
+// The library's own file system in memory. Android reads each address as a java.net.URI (JavaFile.kt).
+jest.mock('expo-file-system', () => (mockStored.files ??= mockStrictFiles()));
+function mockStrictFiles() {
+  const files = jest.requireActual('expo-file-system');
+  class File extends files.File {
+    constructor(...parts) {
+      super(...parts);
+      if (mockOnAndroid() && /[[\]|^]/.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
+    }
+  }
+  return { ...files, File };
+}
+
+const mockOnAndroid = () => jest.requireActual('react-native').Platform.OS === 'android';
+
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./stand-ins/Modal'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -22,39 +49,22 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
-jest.mock('expo-secure-store', () => {
-  const secrets = new Map();
-  return {
-    getItemAsync: async (name) => secrets.get(name) ?? null,
-    setItemAsync: async (name, value) => void secrets.set(name, value),
-    deleteItemAsync: async (name) => void secrets.delete(name),
+// The library's web implementation of AES stands in for the native one, less what AesCryptoModule.kt refuses.
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => {
+  const web = jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web');
+  const { SealedData } = web.default;
+  const fromCombined = SealedData.fromCombined.bind(SealedData);
+  SealedData.fromCombined = (combined, config) => {
+    if (mockOnAndroid() && typeof combined === 'string')
+      throw new Error('Cannot convert a string to a Kotlin ByteArray');
+    return fromCombined(combined, config);
   };
+  return web;
 });
-
-// The library's web implementation of AES stands in for the native one.
-jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => jest.requireActual('expo-crypto/build/aes/ExpoCryptoAES.web'));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto/build/aes'),
   getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
-
-jest.mock('expo-sqlite', () => {
-  const Sqlite = jest.requireActual('better-sqlite3-multiple-ciphers');
-  const files = new Map();
-  return {
-    async openDatabaseAsync(name) {
-      const db = files.get(name) ?? new Sqlite(':memory:');
-      files.set(name, db);
-      return {
-        // A database in memory takes no key.
-        execAsync: async (sql) => void db.exec(sql.replace(/pragma key.*/, '')),
-        runAsync: async (sql, ...values) => db.prepare(sql).run(...values.flat()),
-        getAllAsync: async (sql, ...values) => db.prepare(sql).all(...values.flat()),
-        withTransactionAsync: (work) => work(),
-      };
-    },
-  };
-});
 
 // The system's scheduler, with the library's own names for its options.
 jest.mock('expo-notifications', () => {

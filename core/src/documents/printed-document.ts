@@ -13,8 +13,10 @@ export interface PrintedDocument {
   signatures?: readonly string[];
 }
 
+export const DOCUMENT_MARGIN_MM = 16;
+
 const CSS = `
-@page { margin: 16mm; }
+@page { margin: ${DOCUMENT_MARGIN_MM}mm; }
 body { font: 10pt/1.4 system-ui, sans-serif; color: #1f2937; margin: 0; }
 header { border-bottom: 2pt solid #0077b6; padding-bottom: 3mm; margin-bottom: 5mm; }
 header p { margin: 0; color: #4b5563; }

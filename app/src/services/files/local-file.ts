@@ -9,14 +9,24 @@ export function appendFile(form: FormData, { uri, name, mime = 'application/octe
   form.append('file', { uri, name, type: mime } as unknown as Blob);
 }
 
-const scratch = () => new Directory(Paths.cache, 'open-files');
+const OWN_FOLDER = 'open-files';
+/** Where the libraries leave what they have picked, shrunk or printed. */
+const LIBRARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
+
+// Android reads a file's address as a java.net.URI, which refuses the brackets, bar and caret that a URL may hold.
+const UNFIT_FOR_NAMES = /[\\/:*?"<>|^[\]]/g;
+
+/** A plain copy under its own name, which is the one that another app shows. Pass it to `release` afterwards. */
+export function namedCopy(content: Uint8Array | string, name: string): File {
+  const file = new File(Paths.cache, OWN_FOLDER, newId(), name.replace(UNFIT_FOR_NAMES, '-'));
+  file.create({ intermediates: true });
+  file.write(content);
+  return file;
+}
 
 /** A plain copy for a viewer or an upload to read. Pass it to `release` afterwards. */
 export async function localFileOf(bytes: Uint8Array, name: string, mime: string): Promise<LocalFile> {
-  const file = new File(scratch(), `${newId()}.${name.split('.').at(-1)}`);
-  file.create({ intermediates: true });
-  file.write(bytes);
-  return { name, mime, size: bytes.length, uri: file.uri };
+  return { name, mime, size: bytes.length, uri: namedCopy(bytes, `file${/\.\w+$/.exec(name)?.[0] ?? ''}`).uri };
 }
 
 /** Deletes the app's own copy of a file. The pickers hand over copies too. */
@@ -25,7 +35,10 @@ export function release({ uri }: Pick<LocalFile, 'uri'>): void {
   if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
 }
 
-/** Clears the plain copies that a crash has left behind. */
+/** Clears the plain copies that a crash has left behind, or that another app was still reading. */
 export function releaseAll(): void {
-  if (scratch().exists) scratch().delete();
+  for (const name of [OWN_FOLDER, ...LIBRARY_FOLDERS]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }

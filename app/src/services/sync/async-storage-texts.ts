@@ -26,3 +26,12 @@ export function asyncStorageTexts(prefix: string, cipher?: Cipher): KeyedTexts {
     remove,
   };
 }
+
+/** Removes the texts that `cipher` can't unlock, and gives their keys. */
+export async function removeUnreadable(prefix: string, cipher: Cipher): Promise<string[]> {
+  const sealed = asyncStorageTexts(prefix);
+  const unreadable: string[] = [];
+  for (const [key, text] of await sealed.readAll()) await cipher.unlock(text).catch(() => unreadable.push(key));
+  if (unreadable.length > 0) await sealed.remove(unreadable);
+  return unreadable;
+}

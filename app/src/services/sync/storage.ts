@@ -1,57 +1,73 @@
 import type { DeviceStorage, KeyedTexts, PageLog } from '@fmm/core';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { deviceKey, seal, unseal } from '../device-key';
-import { asyncStorageTexts, type Cipher } from './async-storage-texts';
+import { Alert } from 'react-native';
+import { cipher } from '../device-key';
+import { removeUnreadableFiles } from '../files/file-store';
+import { asyncStorageTexts, removeUnreadable } from './async-storage-texts';
+import { openDatabase, type Database } from './database';
 
-export const cipher: Cipher = {
-  lock: async (text) => (await seal(new TextEncoder().encode(text))).combined('base64'),
-  unlock: async (text) => new TextDecoder().decode(await unseal(text)),
-};
-
-function pageLog(db: SQLiteDatabase): PageLog {
+function pageLog({ read, write }: Database): PageLog {
   return {
-    readAfter: (key) => db.getAllAsync('select key, text from page where key > ? order by key', key),
+    readAfter: (key) => read((db) => db.getAllAsync('select key, text from page where key > ? order by key', key)),
     // A phone has one writer, so no other can have come in between.
     async append(after, texts, replace) {
-      await db.withTransactionAsync(async () => {
+      await write(async (db) => {
         if (replace) await db.runAsync('delete from page');
         for (const [at, text] of texts.entries())
           await db.runAsync('insert into page values (?, ?)', after + 1 + at, text);
       });
       return after + texts.length;
     },
-    clear: () => db.execAsync('delete from page'),
+    clear: () => write((db) => db.execAsync('delete from page')),
   };
 }
 
-function tableTexts(db: SQLiteDatabase, table: 'sent' | 'note'): KeyedTexts {
+function tableTexts({ read, write }: Database, table: 'sent' | 'note'): KeyedTexts {
   return {
-    readAll: async () =>
-      (await db.getAllAsync<{ key: string; text: string }>(`select key, text from ${table}`)).map(({ key, text }) => [
-        key,
-        text,
-      ]),
-    async put(entries) {
-      for (const entry of entries) await db.runAsync(`replace into ${table} values (?, ?)`, entry);
+    async readAll() {
+      const rows = await read((db) => db.getAllAsync<{ key: string; text: string }>(`select key, text from ${table}`));
+      return rows.map(({ key, text }) => [key, text]);
     },
-    async remove(keys) {
-      for (const key of keys) await db.runAsync(`delete from ${table} where key = ?`, key);
-    },
+    put: (entries) =>
+      write(async (db) => {
+        for (const entry of entries) await db.runAsync(`replace into ${table} values (?, ?)`, entry);
+      }),
+    remove: (keys) =>
+      write(async (db) => {
+        for (const key of keys) await db.runAsync(`delete from ${table} where key = ?`, key);
+      }),
   };
+}
+
+const queuePrefix = (userId: string) => `queue:${userId}:`;
+
+/** An iPhone restored from a backup has the old phone's storage without its key. Whatever still unlocks is kept. */
+async function dropWhatIsLocked(userId: string): Promise<void> {
+  await removeUnreadable(queuePrefix(userId), cipher);
+  await removeUnreadableFiles(userId);
+  Alert.alert(
+    'Your records will be fetched again',
+    "What this phone had stored can't be unlocked, which happens after it is restored from a backup. If your old phone has changes or photos that it never sent, open the app there to send them.",
+  );
+}
+
+/** Each stays open while the app runs, so that a file never has two connections. */
+const databases = new Map<string, Promise<Database>>();
+
+function databaseOf(userId: string): Promise<Database> {
+  const opening =
+    databases.get(userId) ?? openDatabase(`copy-${encodeURIComponent(userId)}.db`, () => dropWhatIsLocked(userId));
+  databases.set(userId, opening);
+  opening.catch(() => databases.delete(userId));
+  return opening;
 }
 
 /** One person's storage on a phone: an encrypted database, and their queue under the same key. */
 export async function openDeviceStorage(userId: string): Promise<DeviceStorage> {
-  const db = await openDatabaseAsync(`copy-${encodeURIComponent(userId)}.db`);
-  await db.execAsync(`
-    pragma key = "x'${(await deviceKey()).hex}'";
-    create table if not exists page (key integer primary key, text text not null);
-    create table if not exists sent (key text primary key, text text not null);
-    create table if not exists note (key text primary key, text text not null);`);
+  const database = await databaseOf(userId);
   return {
-    pages: pageLog(db),
-    queue: asyncStorageTexts(`queue:${userId}:`, cipher),
-    sent: tableTexts(db, 'sent'),
-    notes: tableTexts(db, 'note'),
+    pages: pageLog(database),
+    queue: asyncStorageTexts(queuePrefix(userId), cipher),
+    sent: tableTexts(database, 'sent'),
+    notes: tableTexts(database, 'note'),
   };
 }

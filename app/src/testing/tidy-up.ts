@@ -1,0 +1,3 @@
+import { deleteDatabases } from './stand-ins/sqlite';
+
+afterAll(deleteDatabases);
