@@ -4,12 +4,13 @@ import { api, post } from './api';
 export interface AuditFilter {
   userId?: string;
   entity?: string;
+  /** Its comments, costs and other parts come with it. */
   entityId?: string;
   from?: string;
   to?: string;
 }
 
-export const fetchAudit = (filter: AuditFilter, cursor: string | undefined): Promise<AuditPage> =>
-  api({ url: '/audit', params: { ...filter, cursor } });
+export const fetchAudit = ({ entityId, ...filter }: AuditFilter, cursor: string | undefined): Promise<AuditPage> =>
+  api({ url: '/audit', params: { ...filter, historyOf: entityId, cursor } });
 
 export const eraseAccount = (userId: string): Promise<unknown> => post(`/users/${userId}/erase`);

@@ -18,6 +18,8 @@ export interface AuditEntry {
   action: AuditAction;
   diff: Record<string, FieldChange>;
   at: Instant;
+  /** The record that this one belongs to, such as a comment's order. */
+  partOf?: string;
 }
 
 export interface AuditPage {

@@ -87,7 +87,10 @@ export const REPLIES = {
   }),
   AuditPage: having({
     entries: listOf(
-      having({ id: whole, userId: text, entity: text, entityId: text, action: text, diff: anyObject, at: instant }),
+      having(
+        { id: whole, userId: text, entity: text, entityId: text, action: text, diff: anyObject, at: instant },
+        { partOf: text },
+      ),
     ),
     cursor: orNull(text),
   }),

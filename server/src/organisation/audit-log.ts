@@ -12,6 +12,7 @@ import {
 import { sql } from 'kysely';
 import { object, type InferType } from 'yup';
 import type { Db } from '../storage/schema';
+import { partsOf, withOwners } from './audit-parts';
 
 const PAGE_SIZE = 100;
 
@@ -19,6 +20,8 @@ export const auditQuery = object({
   userId: field.id('userId'),
   entity: field.text('entity', 60),
   entityId: field.id('entityId'),
+  /** Like `entityId`, together with the record's comments, costs, files and other parts. */
+  historyOf: field.id('historyOf'),
   from: field.dateOrInstant('from'),
   to: field.dateOrInstant('to'),
   cursor: field.text('cursor').matches(/^[\dTZ:.-]{24}_\d{1,15}$/, 'cursor must come from an earlier page'),
@@ -28,14 +31,19 @@ type AuditFilters = InferType<typeof auditQuery>;
 
 /** The ids and times of the newest entries that match, read from one index. */
 function newestMatching(db: Db, { id: orgId, timeZone }: Organisation, filters: AuditFilters) {
-  const { userId, entity, entityId, from, to, cursor } = filters;
+  const { userId, entity, entityId, historyOf, from, to, cursor } = filters;
   const instant = (typed: string, edgeOfDay: typeof startOfDay) =>
     isCalendarDate(typed) ? edgeOfDay(typed, timeZone) : toInstant(typed);
   let query = db.selectFrom('auditEntry').select(['at', 'id']).where('orgId', '=', orgId);
   if (entityId) query = query.where('entityId', '=', entityId);
+  if (historyOf) {
+    const ids = sql<string>`(select cast(${historyOf} as text) union all select id from (${partsOf(db, orgId, historyOf)}) as part)`;
+    query = query.where('entityId', 'in', ids);
+  }
+  const ofOneRecord = entityId ?? historyOf;
   for (const [column, value] of Object.entries({ userId, entity })) {
     // One record has few entries. As expressions, the wider filters can't draw the planner from its index.
-    if (value) query = query.where(entityId ? sql`${sql.ref(column)} || ''` : sql`${sql.ref(column)}`, '=', value);
+    if (value) query = query.where(ofOneRecord ? sql`${sql.ref(column)} || ''` : sql`${sql.ref(column)}`, '=', value);
   }
   if (from) query = query.where('at', '>=', instant(from, startOfDay));
   const [cursorAt, cursorId] = cursor?.split('_') ?? [];
@@ -60,7 +68,8 @@ function newestMatching(db: Db, { id: orgId, timeZone }: Organisation, filters: 
 /** Newest first, by when each change was made. Dates are days in the organisation's zone, and both ends count. */
 export async function readAudit(db: Db, organisation: Organisation, filters: AuditFilters): Promise<AuditPage> {
   // A person's entries are indexed by kind of record, so their page is merged from the newest of each kind.
-  const entities = filters.userId && !filters.entity && !filters.entityId ? ENTITIES : [filters.entity];
+  const entities =
+    filters.userId && !filters.entity && !filters.entityId && !filters.historyOf ? ENTITIES : [filters.entity];
   const candidates = entities
     .map((entity) => newestMatching(db, organisation, { ...filters, entity }))
     .reduce((all, next) => all.unionAll(next));
@@ -79,5 +88,5 @@ export async function readAudit(db: Db, organisation: Organisation, filters: Aud
     .slice(0, PAGE_SIZE)
     .map((row) => ({ ...row, diff: JSON.parse(row.diff) as unknown }) as AuditEntry);
   const last = rows.length > PAGE_SIZE ? entries.at(-1) : undefined;
-  return { entries, cursor: last ? `${last.at}_${last.id}` : null };
+  return { entries: await withOwners(db, organisation.id, entries), cursor: last ? `${last.at}_${last.id}` : null };
 }

@@ -62,6 +62,22 @@ describe('the audit log', () => {
     expect(await actions(`entityId=${id}`, (await foundTestTown(own)).admin)).toEqual([]);
   });
 
+  test("an order's history holds its comments and costs, removed ones too, and each names the order", async () => {
+    const { admin, unitA } = await foundTestTown(server);
+    const workOrderId = await admin.add('workOrder', { title: 'Tap', unitId: unitA });
+    const other = await admin.add('workOrder', { title: 'Door', unitId: unitA });
+    for (const id of [workOrderId, other]) await admin.add('comment', { workOrderId: id, text: 'Looked at' });
+    const cost = await admin.add('costLine', { workOrderId, description: 'Washer', unitPriceCents: 50 });
+    await admin.must(['costLine delete', cost, {}]);
+    const { entries } = await admin.json(`/audit?historyOf=${workOrderId}&userId=${admin.user.id}`);
+    expect(entries.map(({ entity, action, partOf }) => [entity, action, partOf])).toEqual([
+      ['costLine', 'delete', workOrderId],
+      ['costLine', 'create', workOrderId],
+      ['comment', 'create', workOrderId],
+      ['workOrder', 'create', undefined],
+    ]);
+  });
+
   test.each(['from=2027-02-31', 'cursor=next', 'userId=7', 'entity=a&entity=b'])(
     '%s is refused with a reason',
     async (query) => {

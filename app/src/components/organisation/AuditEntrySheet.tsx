@@ -1,4 +1,5 @@
 import {
+  ENTITIES,
   entityTitle,
   fieldLabel,
   isEntity,
@@ -32,11 +33,21 @@ export const ACTION_LOOKS: Record<AuditAction, { label: string; icon: IconName; 
 
 export const auditedKind = ({ entity }: AuditEntry): string => (isEntity(entity) ? entityTitle(entity) : entity);
 
-export const auditedName = (db: Reader, entry: AuditEntry): string =>
-  (isEntity(entry.entity) && recordLabel(db, entry.entity, entry.entityId)) || `${auditedKind(entry)}, since deleted`;
+/** A comment, a cost or another part goes under the name of the record that it belongs to. */
+export function auditedName(db: Reader, entry: AuditEntry): string {
+  const id = entry.partOf ?? entry.entityId;
+  const entity = ENTITIES.find((each) => (entry.partOf ? db.get(each, id) : each === entry.entity));
+  return (entity && recordLabel(db, entity, id)) ?? `${auditedKind(entry)}, since deleted`;
+}
+
+/** What a new comment, cost or file says of itself. */
+export function partWords({ partOf, diff }: AuditEntry): string | undefined {
+  const words = (diff.text ?? diff.description ?? diff.stepText ?? diff.fileName)?.to;
+  return partOf && typeof words === 'string' ? words : undefined;
+}
 
 /** Fields that the app keeps for itself, and that would tell a reader nothing. */
-const INTERNAL = /^(departures|lastMovementId|\w+Key|qrValue)$/;
+const INTERNAL = /^(departures|lastMovementId|\w+Keys?|pastStatuses|qrValue)$/;
 
 /** Gives an entry's changes in words, each as a field's name and its values before and after. */
 export function useAuditChanges(): (entry: AuditEntry) => { field: string; text: string }[] {
@@ -71,7 +82,12 @@ export function AuditEntrySheet({ entry, onShowRecord, onClose }: AuditEntryShee
       footer={<Button label="Show this record's history" onPress={onShowRecord} />}
     >
       <Text tone="secondary">
-        {dotted(ACTION_LOOKS[entry.action].label, userName(db, entry.userId), format.time(entry.at))}
+        {dotted(
+          auditedKind(entry),
+          ACTION_LOOKS[entry.action].label,
+          userName(db, entry.userId),
+          format.time(entry.at),
+        )}
       </Text>
       {changes.map(({ field, text }) => (
         <Stack key={field} gap="xs">

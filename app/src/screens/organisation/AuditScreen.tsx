@@ -6,6 +6,7 @@ import {
   auditedKind,
   auditedName,
   AuditEntrySheet,
+  partWords,
   useAuditChanges,
 } from '../../components/organisation/AuditEntrySheet';
 import { Button } from '../../components/ui/Button';
@@ -22,6 +23,7 @@ import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Option } from '../../types/look';
+import { dotted } from '../../utils/lists';
 
 const KINDS: Option[] = ENTITIES.filter((entity) => !rulesOf(entity).historyOnly)
   .map((entity) => ({ value: entity, label: entityTitle(entity) }))
@@ -48,13 +50,16 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
 
   const row = ({ entry }: { entry: AuditEntry }) => {
     const { label, icon, tone } = ACTION_LOOKS[entry.action];
-    const [change] = entry.action === 'create' || entry.action === 'delete' ? [] : changesOf(entry);
+    const change = entry.action === 'create' || entry.action === 'delete' ? undefined : changesOf(entry)[0];
     const author = userName(db, entry.userId);
     return {
       icon,
       tone,
       title: auditedName(db, entry),
-      subtitle: change ? `${change.field}: ${change.text}` : auditedKind(entry),
+      subtitle: dotted(
+        (!change || entry.partOf) && auditedKind(entry),
+        change ? `${change.field}: ${change.text}` : partWords(entry),
+      ),
       facts: [entry.userId === SYSTEM_USER_ID ? author : `By ${author}`, format.time(entry.at)],
       badges: [{ label, tone }],
       onPress: () => setOpened(entry),
@@ -124,7 +129,7 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
           onClose={() => setOpened(undefined)}
           onShowRecord={() => {
             setOpened(undefined);
-            nav.setParams({ ...NO_FILTER, entityId: opened.entityId });
+            nav.setParams({ ...NO_FILTER, entityId: opened.partOf ?? opened.entityId });
           }}
         />
       )}
