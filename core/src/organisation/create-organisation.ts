@@ -1,5 +1,7 @@
 import { command } from '../commands/command';
+import type { Context } from '../commands/context';
 import * as field from '../values/fields';
+import { unknownCurrencyDoubt } from '../values/money';
 import { isTimeZone } from '../values/zones';
 import { ADMINS, SERVER_ONLY } from './model';
 
@@ -45,6 +47,23 @@ export const createOrganisation = command({
   },
 });
 
+/** Contracts are left out, since each keeps its own currency. */
+const hasAmounts = (ctx: Context): boolean =>
+  ctx.all('costLine').length > 0 ||
+  ctx.all('maintenanceRecord').some(({ costCents }) => costCents > 0) ||
+  ctx.all('asset').some(({ valueCents }) => valueCents !== null);
+
+function currencyChangeDoubt(ctx: Context, currency: string | undefined): string | null {
+  const old = ctx.organisation.currency;
+  if (!currency || currency === old) return null;
+  const doubts = [
+    unknownCurrencyDoubt(currency),
+    hasAmounts(ctx) && `Values and costs entered in ${old} will be shown as ${currency}, without being converted.`,
+    ctx.all('contract').some((contract) => contract.currency === old) && `Existing contracts stay in ${old}.`,
+  ];
+  return doubts.filter(Boolean).join(' ') || null;
+}
+
 export const updateOrganisation = command({
   act: "change the organisation's details",
   roles: ADMINS,
@@ -53,4 +72,5 @@ export const updateOrganisation = command({
     ctx.need('organisation', id);
     ctx.update('organisation', id, { ...changes, name: changes.name?.trim() });
   },
+  doubt: (ctx, _id, { currency }) => currencyChangeDoubt(ctx, currency),
 });

@@ -27,3 +27,10 @@ export function formatMoney(cents: number, currency: string, locale?: string): s
   }
   return format.format(cents / 100);
 }
+
+/** A code that names no currency is written as it stands, where a real one is spelt out. */
+export const unknownCurrencyDoubt = (currency: string | null | undefined): string | null =>
+  currency &&
+  new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'name' }).format(2).includes(currency)
+    ? `${currency} is not a known currency code. The euro is EUR, and the US dollar USD.`
+    : null;

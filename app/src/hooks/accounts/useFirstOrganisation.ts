@@ -1,7 +1,8 @@
-import type { Saved } from '@fmm/core';
+import { unknownCurrencyDoubt, type Saved } from '@fmm/core';
 import { useQuery } from '@tanstack/react-query';
 import countryToCurrency from 'country-to-currency';
 import { useEffect } from 'react';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { createOrganisation, fetchMembership, joinOrganisation } from '../../services/accounts';
 import { messageOf } from '../../utils/errors';
@@ -16,6 +17,7 @@ function localCurrency(): string {
 /** For a person who is signed in but belongs nowhere yet: join by invitation, or create. */
 export function useFirstOrganisation() {
   const { controls, session } = useSession();
+  const { confirm } = useFeedback();
   const { data: membership } = useQuery({
     queryKey: ['membership'],
     queryFn: fetchMembership,
@@ -30,7 +32,11 @@ export function useFirstOrganisation() {
     invitations: membership?.invitations ?? [],
     proposed: { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, currency: localCurrency() },
     join: async (orgId: string) => controls.join(await joinOrganisation(orgId)),
-    async create(details: object): Promise<Saved> {
+    async create(details: { currency: string }): Promise<Saved> {
+      const message = unknownCurrencyDoubt(details.currency);
+      if (message && !(await confirm({ title: 'Is this right?', message, confirm: 'Yes, save it' }))) {
+        return { saved: false, reason: message };
+      }
       try {
         await controls.join(await createOrganisation(details));
         return { saved: true };
