@@ -10,6 +10,7 @@ import { meterCommands, meterReactions } from '../meters/commands';
 import { organisationCommands } from '../organisation/commands';
 import type { Role } from '../organisation/model';
 import { preventiveCommands, preventiveReactions } from '../preventive/commands';
+import { withdrawalsFollowOrders } from '../reports/order-spells';
 import { stocktakeCommands, stocktakeReactions } from '../stocktakes/commands';
 import { groupBy } from '../values/collections';
 import { workOrderCommands, workOrderReactions } from '../work-orders/commands';
@@ -51,6 +52,7 @@ export const reactions = groupBy<Reaction, string>(
     ...checklistReactions,
     ...preventiveReactions,
     ...fleetReactions,
+    withdrawalsFollowOrders,
   ],
   (each) => each.entity,
 );

@@ -4,11 +4,15 @@ import { conflict, reject } from '../commands/refusal';
 import { MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import { lineProblem, linesTotal } from './budget-lines';
+import { approvalDoubt } from './doubts';
+import { keyedLines, replacingLines, withLineEdits } from './line-edits';
 import { BUDGET_STATUSES, type Budget, type BudgetLine } from './model';
-import { contractStanding } from './standing';
+import { approvalTime, contractStanding } from './standing';
 
 export const INSUFFICIENT_BALANCE = 'Insufficient balance';
 const MOST_BUDGET_LINES = 10_000;
+
+const lineKey = field.filledText('Line key', 80);
 
 // A discount is a line with a negative price.
 export const budgetLineSchema = field.shape({
@@ -19,6 +23,7 @@ export const budgetLineSchema = field.shape({
   // Extraction adds these two, so that its lines can be sent as they come. Neither is stored.
   row: field.whole('Row', 1, 1e7),
   problem: field.text('Problem', 300).nullable(),
+  key: lineKey,
 });
 
 const budgetFields = {
@@ -63,18 +68,29 @@ export const createBudget = command({
   run(ctx, id, { contractId, lines, workOrderId = null, sourceAttachmentId = null }) {
     ctx.need('contract', contractId);
     const links = { workOrderId, sourceAttachmentId };
-    checkLinks(ctx, ctx.create('budget', id, { contractId, ...links, ...checkedLines(lines), status: 'draft' }), links);
+    const draft = { status: 'draft', lineKeys: null, approvedAt: null, closedAt: null } as const;
+    checkLinks(ctx, ctx.create('budget', id, { contractId, ...links, ...checkedLines(lines), ...draft }), links);
   },
 });
 
 export const updateBudget = command({
   act: 'edit a budget',
   roles: MANAGERS,
-  payload: field.shape(budgetFields),
-  run(ctx, id, { lines, ...links }) {
-    const { status } = ctx.need('budget', id);
-    if (status !== 'draft') reject(`The budget is ${status}, and only a draft can be edited`);
-    checkLinks(ctx, ctx.update('budget', id, { ...links, ...(lines && checkedLines(lines)) }), links);
+  payload: field.shape({
+    ...budgetFields,
+    putLines: field.list('Lines', budgetLineSchema.shape({ key: lineKey.required() }).required(), MOST_BUDGET_LINES),
+    removeLines: field.list('Removed lines', lineKey.required(), MOST_BUDGET_LINES),
+  }),
+  run(ctx, id, { lines: whole, putLines, removeLines, ...links }) {
+    const budget = ctx.need('budget', id);
+    if (budget.status !== 'draft') reject(`The budget is ${budget.status}, and only a draft can be edited`);
+    checkLinks(ctx, ctx.update('budget', id, links), links);
+    if (!whole && !putLines?.length && !removeLines?.length) return;
+    const stored = keyedLines(budget);
+    const start = whole ? replacingLines(stored, whole, ctx.newId('budget')) : stored;
+    const lines = withLineEdits(start, { putLines, removeLines });
+    if (lines.length > MOST_BUDGET_LINES) reject('The budget has too many lines');
+    ctx.update('budget', id, { ...checkedLines(lines), lineKeys: lines.map(({ key }) => key) });
   },
 });
 
@@ -104,7 +120,32 @@ export const changeBudgetStatus = command({
       if (totalCents !== undefined && totalCents !== budget.totalCents) conflict('Its total changed after you saw it');
       checkApproval(ctx, budget);
     }
-    ctx.update('budget', id, { status: to }, { action: 'status' });
+    ctx.update('budget', id, { status: to, approvedAt: to === 'approved' ? ctx.now : undefined }, { action: 'status' });
+  },
+  doubt: (ctx, id, { to }) => (to === 'approved' ? approvalDoubt(ctx, ctx.need('budget', id)) : null),
+});
+
+export const closeBudget = command({
+  act: 'close a budget',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    const budget = ctx.need('budget', id);
+    if (budget.status !== 'approved') reject('Only an approved budget can be closed');
+    const closing = { approvedAt: approvalTime(budget), closedAt: budget.closedAt ?? ctx.now };
+    ctx.update('budget', id, closing, { action: 'status' });
+  },
+});
+
+export const undoBudgetClosing = command({
+  act: 'undo the closing of a budget',
+  roles: MANAGERS,
+  payload: field.nothing(),
+  run(ctx, id) {
+    const contract = ctx.need('contract', ctx.need('budget', id).contractId);
+    const before = contractStanding(ctx, contract).balanceCents;
+    ctx.update('budget', id, { closedAt: null }, { action: 'status' });
+    if (contractStanding(ctx, contract).balanceCents < Math.min(before, 0)) reject(INSUFFICIENT_BALANCE);
   },
 });
 

@@ -28,3 +28,14 @@ export const budgetTitle = ({ lines }: Pick<Budget, 'lines'>): string =>
   lines.length > 1
     ? `${lines[0]?.description} and ${counted(lines.length - 1, 'more line')}`
     : (lines[0]?.description ?? 'Budget without lines');
+
+/** An upload that was abandoned leaves a draft without lines, which nobody can approve. */
+export const awaitsApproval = ({ status, lines }: Budget): boolean => status === 'draft' && lines.length > 0;
+
+/** A line with what was typed over it. The supplier's total stands until the quantity or the price is changed. */
+export function editedLine(line: BudgetLine | undefined, typed: Omit<BudgetLine, 'totalCents'>): BudgetLine {
+  const { qty, unitPriceCents } = typed;
+  if (line && qty === line.qty && unitPriceCents === line.unitPriceCents) return { ...line, ...typed };
+  const complete = Number.isFinite(qty) && Number.isFinite(unitPriceCents);
+  return { ...line, ...typed, totalCents: complete ? lineTotalCents(qty, unitPriceCents) : 0 };
+}

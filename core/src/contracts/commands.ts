@@ -1,4 +1,11 @@
-import { changeBudgetStatus, createBudget, deleteBudget, updateBudget } from './budget-commands';
+import {
+  changeBudgetStatus,
+  closeBudget,
+  createBudget,
+  deleteBudget,
+  undoBudgetClosing,
+  updateBudget,
+} from './budget-commands';
 import {
   changeContractStatus,
   createAdjustment,
@@ -19,6 +26,8 @@ export const contractCommands = {
   'budget create': createBudget,
   'budget update': updateBudget,
   'budget status': changeBudgetStatus,
+  'budget close': closeBudget,
+  'budget unclose': undoBudgetClosing,
   'budget delete': deleteBudget,
   'expense create': createExpense,
   'expense update': updateExpense,

@@ -4,6 +4,7 @@ import { conflict, reject } from '../commands/refusal';
 import { MANAGERS } from '../organisation/model';
 import { editedText } from '../values/edited-text';
 import * as field from '../values/fields';
+import { entryDateDoubt, overdraftDoubt, termDoubt } from './doubts';
 import { CONTRACT_STATUSES, type Contract } from './model';
 import { contractStanding } from './standing';
 
@@ -49,6 +50,7 @@ export const createContract = command({
     });
     checkContract(ctx, contract);
   },
+  doubt: (ctx, _id, { startDate, endDate }) => termDoubt(ctx, { startDate, endDate }),
 });
 
 export const updateContract = command({
@@ -63,6 +65,11 @@ export const updateContract = command({
       number: editedText(number),
     };
     checkContract(ctx, ctx.update('contract', id, { ...changes, ...texts }));
+  },
+  doubt(ctx, id, { startDate, endDate, originalValueCents }) {
+    const contract = ctx.need('contract', id);
+    const takenCents = contract.originalValueCents - (originalValueCents ?? contract.originalValueCents);
+    return termDoubt(ctx, { startDate, endDate }) ?? overdraftDoubt(ctx, contract, takenCents);
   },
 });
 
@@ -110,6 +117,12 @@ export const createAdjustment = command({
     ctx.create('contractAdjustment', id, { ...adjustment, reason: reason?.trim() ?? '', date: date ?? ctx.today });
     checkContract(ctx, contract);
   },
+  doubt(ctx, _id, { contractId, kind, valueCents, date }) {
+    const contract = ctx.need('contract', contractId);
+    return (
+      entryDateDoubt(ctx, contract, date) ?? overdraftDoubt(ctx, contract, kind === 'subtraction' ? valueCents : 0)
+    );
+  },
 });
 
 export const deleteAdjustment = command({
@@ -120,5 +133,9 @@ export const deleteAdjustment = command({
     const { contractId } = ctx.need('contractAdjustment', id);
     ctx.remove('contractAdjustment', id);
     checkContract(ctx, ctx.need('contract', contractId));
+  },
+  doubt(ctx, id) {
+    const { contractId, kind, valueCents } = ctx.need('contractAdjustment', id);
+    return overdraftDoubt(ctx, ctx.need('contract', contractId), kind === 'addendum' ? valueCents : 0);
   },
 });

@@ -2,9 +2,11 @@ import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { MANAGERS } from '../organisation/model';
+import type { Reader } from '../records/types';
 import { editedText } from '../values/edited-text';
 import * as field from '../values/fields';
-import type { Budget } from './model';
+import { entryDateDoubt, paymentDoubt } from './doubts';
+import type { Budget, Expense } from './model';
 
 const expenseFields = {
   valueCents: field.cents('Amount', 1),
@@ -18,6 +20,17 @@ function needApprovedBudget(ctx: Context, budgetId: string, contractId: string):
   const budget = ctx.need('budget', budgetId);
   if (budget.contractId !== contractId) reject('The budget belongs to another contract');
   return budget.status === 'approved' ? budget : reject('Only an approved budget can be expensed');
+}
+
+/** An expense that is put against another budget takes that one's order, unless it had named an order of its own. */
+export function orderAfterSwitch(
+  db: Reader,
+  { budgetId, workOrderId }: Pick<Expense, 'budgetId' | 'workOrderId'>,
+  newBudgetId: string | null | undefined,
+): string | null {
+  const budget = db.get('budget', newBudgetId);
+  const isOwn = workOrderId !== null && workOrderId !== db.get('budget', budgetId)?.workOrderId;
+  return budget && !isOwn ? budget.workOrderId : workOrderId;
 }
 
 /** An expense is a fact, so neither the balance nor the contract's status stops it. */
@@ -42,6 +55,11 @@ export const createExpense = command({
       description: description?.trim() ?? '',
     });
   },
+  doubt(ctx, _id, { contractId, valueCents, date, description, budgetId = null }) {
+    const contract = ctx.need('contract', contractId);
+    const payment = { valueCents, budgetId, date: date ?? ctx.today, description: description?.trim() ?? '' };
+    return entryDateDoubt(ctx, contract, date) ?? paymentDoubt(ctx, contract, payment);
+  },
 });
 
 export const updateExpense = command({
@@ -52,7 +70,8 @@ export const updateExpense = command({
     const expense = ctx.need('expense', id);
     const budget = changes.budgetId ? needApprovedBudget(ctx, changes.budgetId, expense.contractId) : undefined;
     if (changes.workOrderId) ctx.need('workOrder', changes.workOrderId);
-    const named = changes.workOrderId === undefined ? expense.workOrderId : changes.workOrderId;
+    const named =
+      changes.workOrderId === undefined ? orderAfterSwitch(ctx, expense, changes.budgetId) : changes.workOrderId;
     const workOrderId = named ?? budget?.workOrderId ?? null;
     ctx.update('expense', id, {
       ...changes,
@@ -60,6 +79,14 @@ export const updateExpense = command({
       date: date ?? undefined,
       description: editedText(description),
     });
+  },
+  doubt(ctx, id, { date, ...changes }) {
+    const expense = ctx.need('expense', id);
+    const contract = ctx.need('contract', expense.contractId);
+    const { valueCents = expense.valueCents, budgetId = expense.budgetId } = changes;
+    const repaid = valueCents !== expense.valueCents || budgetId !== expense.budgetId;
+    const payment = { ...expense, valueCents, budgetId, date: date ?? expense.date };
+    return entryDateDoubt(ctx, contract, date) ?? (repaid ? paymentDoubt(ctx, contract, payment, expense) : null);
   },
 });
 

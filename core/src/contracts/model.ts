@@ -1,6 +1,6 @@
 import { OFFICE } from '../organisation/model';
 import type { Actor, EntityTable, Stamped } from '../records/types';
-import type { CalendarDate } from '../values/dates';
+import type { CalendarDate, Instant } from '../values/dates';
 
 export const CONTRACT_STATUSES = ['active', 'suspended', 'closed'] as const;
 export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
@@ -46,6 +46,12 @@ export interface Budget extends Stamped {
   totalCents: number;
   status: BudgetStatus;
   lines: BudgetLine[];
+  /** Names each line, so that two people's edits can be merged. Read it through `keyedLines`. */
+  lineKeys: string[] | null;
+  /** Read it through `approvalTime`. */
+  approvedAt: Instant | null;
+  /** From then on an approved budget reserves nothing. */
+  closedAt: Instant | null;
 }
 
 export interface Expense extends Stamped {
@@ -69,6 +75,6 @@ const audience = (actor: Actor): boolean => OFFICE.includes(actor.role);
 export const contractEntities: EntityTable<ContractRecords> = {
   contract: { noun: 'contract', audience },
   contractAdjustment: { noun: 'adjustment', audience },
-  budget: { noun: 'budget', audience },
+  budget: { noun: 'budget', audience, added: { lineKeys: null, approvedAt: null, closedAt: null } },
   expense: { noun: 'expense', audience },
 };

@@ -36,6 +36,8 @@ export interface Vehicle extends Stamped {
   status: VehicleStatus;
   /** Where it was before, oldest first. Reports count kilometres under the unit that had it then. */
   pastUnits: { unitId: string; until: Instant }[];
+  /** Its earlier statuses, oldest first. Null until the status first changes. */
+  pastStatuses: { status: VehicleStatus; until: Instant }[] | null;
 }
 
 export interface OdometerReading extends Stamped {
@@ -74,6 +76,8 @@ export interface RouteRun extends Stamped {
   startedAt: Instant | null;
   /** Why it was skipped. */
   reason: string | null;
+  /** Set when its route is deleted, so that reports can still name it. */
+  routeName: string | null;
 }
 
 export interface FleetRecords {
@@ -84,8 +88,8 @@ export interface FleetRecords {
 }
 
 export const fleetEntities: EntityTable<FleetRecords> = {
-  vehicle: { noun: 'vehicle', units: (vehicle) => [vehicle.unitId] },
+  vehicle: { noun: 'vehicle', units: (vehicle) => [vehicle.unitId], added: { pastStatuses: null } },
   odometerReading: { noun: 'odometer reading', parents: [{ field: 'vehicleId', entities: ['vehicle'] }] },
   route: { noun: 'route', units: (route) => [route.unitId] },
-  routeRun: { noun: 'run', parents: [{ field: 'routeId', entities: ['route'] }] },
+  routeRun: { noun: 'run', parents: [{ field: 'routeId', entities: ['route'] }], added: { routeName: null } },
 };

@@ -6,7 +6,7 @@ import { unitName } from '../organisation/names';
 import * as field from '../values/fields';
 import { ROUTE_KINDS, type Route } from './model';
 import { planRun } from './runs';
-import { isScheduledOn, runIdOf } from './schedule';
+import { isMissed, isScheduledOn, runIdOf } from './schedule';
 
 const routeFields = {
   name: field.filledText('Name'),
@@ -83,7 +83,10 @@ export const deleteRoute = command({
     const { name } = ctx.need('route', id);
     const runs = ctx.find('routeRun', 'routeId', id);
     if (runs.some((run) => run.status !== 'planned')) reject(`${name} has a history. Clear its weekdays instead.`);
-    for (const run of runs) ctx.remove('routeRun', run.id);
+    for (const run of runs) {
+      if (isMissed(run, ctx.today)) ctx.update('routeRun', run.id, { routeName: name });
+      else ctx.remove('routeRun', run.id);
+    }
     ctx.remove('route', id);
   },
 });

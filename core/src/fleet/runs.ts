@@ -80,6 +80,13 @@ function logOdometer(ctx: Context, run: Run, end: End, { km, ...details }: Odome
   addReading(ctx, readingIdOf(run.id, end), { targetType: 'vehicle', ...reading });
 }
 
+function secondRunDoubt(ctx: Context, vehicleId: string): string | null {
+  const other = ctx.find('routeRun', 'vehicleId', vehicleId).find(({ status }) => status === 'running');
+  if (!other) return null;
+  const { plate } = ctx.need('vehicle', vehicleId);
+  return `${plate} is still out on a run that ${userName(ctx, other.driverId)} started on ${longDate(other.date)}.`;
+}
+
 export const changeRunStatus = command({
   act: 'start, finish or skip a run',
   roles: RUNNERS,
@@ -117,6 +124,10 @@ export const changeRunStatus = command({
     } else {
       write({ driverId: to === 'skipped' ? ctx.actor.id : null, reason: why });
     }
+  },
+  doubt(ctx, id, { to, vehicleId: chosen }) {
+    const vehicleId = chosen === undefined ? ctx.need('route', ctx.need('routeRun', id).routeId).vehicleId : chosen;
+    return to === 'running' && vehicleId ? secondRunDoubt(ctx, vehicleId) : null;
   },
 });
 

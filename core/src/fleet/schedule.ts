@@ -41,6 +41,7 @@ export const plannedRun = (route: Route, date: CalendarDate): Fields<'routeRun'>
   endKm: null,
   startedAt: null,
   reason: null,
+  routeName: null,
 });
 
 /** A stored run, or one that the schedule calls for and that this device has not heard of yet. */

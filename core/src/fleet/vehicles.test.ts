@@ -48,7 +48,7 @@ test('trips lie between readings, and close up when one is voided', () => {
   const [, , wrong] = [50_040, 50_040, 50_090, 50_100].map((km) =>
     world.add('odometerReading', { vehicleId: van.id, km }, driver),
   );
-  const trips = () => tripsOf(world, van.id).map(({ km, end }) => [km, end.userId]);
+  const trips = () => tripsOf(world, van).map(({ km, end }) => [km, end.userId]);
   expect(trips()).toEqual([40, 50, 10].map((km) => [km, driver.id]));
   world.must(['odometerReading void', wrong.id, {}]);
   expect(trips()).toEqual([40, 60].map((km) => [km, driver.id]));

@@ -25,6 +25,9 @@ function claimPlate(ctx: Context, vehicleId: string, plate: string): { plate: st
   return holder ? reject(`${holder.plate} is already in the fleet`) : { plate: plate.trim(), plateKey };
 }
 
+const yearDoubt = ({ today }: Context, year?: number | null): string | null =>
+  year && year > Number(today.slice(0, 4)) + 1 ? `The year ${year} is still to come.` : null;
+
 export const createVehicle = command({
   act: 'register a vehicle',
   roles: MANAGERS,
@@ -43,6 +46,7 @@ export const createVehicle = command({
       status,
       odometerKm: odometerKm ?? 0,
       pastUnits: [],
+      pastStatuses: null,
     });
     ctx.needOpenUnit(unitId);
     if (odometerKm === null) return;
@@ -50,23 +54,27 @@ export const createVehicle = command({
     const reading = { targetId: id, value: odometerKm, note: 'Starting odometer' };
     addReading(ctx, ctx.newId('odometerReading'), { targetType: 'vehicle', ...reading });
   },
+  doubt: (ctx, _id, { year }) => yearDoubt(ctx, year),
 });
 
 export const updateVehicle = command({
   act: 'edit a vehicle',
   roles: MANAGERS,
   payload: field.shape(vehicleFields),
-  run(ctx, id, { plate, model, unitId, ...changes }) {
+  run(ctx, id, { plate, model, unitId, year, status }) {
     const vehicle = ctx.need('vehicle', id);
+    const pastStatuses = [...(vehicle.pastStatuses ?? []), { status: vehicle.status, until: ctx.now }];
     const moved = unitId !== undefined && unitId !== vehicle.unitId;
     if (moved) ctx.needOpenUnit(unitId);
     ctx.update('vehicle', id, {
-      ...changes,
+      year,
+      ...(status && status !== vehicle.status && { status, pastStatuses }),
       ...(plate && claimPlate(ctx, id, plate)),
       ...(moved && { unitId, pastUnits: [...vehicle.pastUnits, { unitId: vehicle.unitId, until: ctx.now }] }),
       model: editedText(model),
     });
   },
+  doubt: (ctx, _id, { year }) => yearDoubt(ctx, year),
 });
 
 export const deleteVehicle = command({

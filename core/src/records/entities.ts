@@ -7,6 +7,7 @@ import { equipmentEntities } from '../equipment/model';
 import { fleetEntities } from '../fleet/model';
 import { organisationEntities } from '../organisation/model';
 import { preventiveEntities } from '../preventive/model';
+import { reportEntities } from '../reports/model';
 import { workOrderEntities } from '../work-orders/model';
 import type { AnyRecord, Entity, EntityRules, EntityTable, Records } from './types';
 
@@ -19,6 +20,7 @@ const entities: EntityTable<Records> = {
   ...contractEntities,
   ...preventiveEntities,
   ...workOrderEntities,
+  ...reportEntities,
   ...checklistEntities,
   ...stocktakeEntities,
   ...attachmentEntities,

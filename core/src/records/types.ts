@@ -7,6 +7,7 @@ import type { EquipmentRecords } from '../equipment/model';
 import type { FleetRecords } from '../fleet/model';
 import type { OrganisationRecords, Role } from '../organisation/model';
 import type { PreventiveRecords } from '../preventive/model';
+import type { ReportRecords } from '../reports/model';
 import type { Instant } from '../values/dates';
 import type { WorkOrderRecords } from '../work-orders/model';
 
@@ -30,6 +31,7 @@ export interface Records
     PreventiveRecords,
     WorkOrderRecords,
     ContractRecords,
+    ReportRecords,
     ChecklistRecords,
     StocktakeRecords,
     FleetRecords {}

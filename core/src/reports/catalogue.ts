@@ -39,7 +39,7 @@ export const REPORTS: Record<ReportKind, ReportType> = {
     title: 'Maintenance report',
     summary: 'Orders opened, work done and its cost',
     basis:
-      'A job is a finished order, or maintenance recorded without one. It counts on the day and under the unit where it was done.',
+      'A job is a finished order, or maintenance recorded without one. It counts on the day and under the unit where it was done. An order counts under the unit that had it at the time.',
     compute: maintenanceReport,
   },
   inventory: {
@@ -52,7 +52,7 @@ export const REPORTS: Record<ReportKind, ReportType> = {
     title: 'Financial report',
     summary: 'Spending, and what is left of each contract',
     basis:
-      "An expense belongs to its order's unit, or else is unallocated. A contract's value and balance are today's, for all units. Currencies are never added together, nor are job costs and expenses, which may be the same money.",
+      "An expense belongs to the unit that had its order that day, or else is unallocated. A contract's value and balance are those at the end of the last day, for all units. Currencies are never added together, nor are job costs and expenses, which may be the same money.",
     compute: financialReport,
   },
   fleet: {

@@ -1,13 +1,16 @@
 import type { Contract, Expense } from '../contracts/model';
-import { contractStanding } from '../contracts/standing';
+import { contractStanding, type ContractStanding } from '../contracts/standing';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import { groupBy } from '../values/collections';
 import { sumOf } from '../values/money';
 import { compareKeys, compareText } from '../values/text';
+import { dateIn, endOfDay } from '../values/zones';
+import { orderUnitAt } from '../work-orders/order-facts';
 import { includesDate } from './period';
 import {
   countFigure,
+  inUnit,
   largestBars,
   listing,
   moneyColumns,
@@ -21,38 +24,47 @@ import {
 } from './report';
 import { jobsDone, type Job } from './work-done';
 
+/** An expense with the unit that bears it. */
+type Charge = Expense & { unitId: string | null };
+
 interface Spending {
   contract: Contract;
-  expenses: Expense[];
+  expenses: Charge[];
   cents: number;
+  /** The whole contract's, at the end of the period. */
+  standing: ContractStanding;
 }
 
-const unitOf = (db: Reader, { workOrderId }: Expense): string | null =>
-  db.get('workOrder', workOrderId)?.unitId ?? null;
+function charged(db: Reader, expense: Expense, timeZone: string): Charge {
+  const order = db.get('workOrder', expense.workOrderId);
+  return { unitId: order ? orderUnitAt(order, endOfDay(expense.date, timeZone)) : null, ...expense };
+}
 
 const unitLabel = (db: Reader, unitId: string | null): string => (unitId ? unitName(db, unitId) : 'Unallocated');
 
 const spent = (spending: readonly Spending[]): number => sumOf(spending, ({ cents }) => cents);
 
 /** The contracts with spending that the filter asks for and, for all units, the others that ran in the period. */
-function spendingByContract(db: Reader, filter: ReportFilter): Spending[] {
-  const ran = ({ startDate, endDate }: Contract) =>
-    (startDate ?? filter.to) <= filter.to && (endDate ?? filter.from) >= filter.from;
+function spendingByContract(db: Reader, filter: ReportFilter, timeZone: string): Spending[] {
+  const end = { date: filter.to, at: endOfDay(filter.to, timeZone) };
+  const ran = ({ startDate, endDate, createdAt }: Contract) =>
+    (startDate ?? dateIn(createdAt, timeZone)) <= filter.to && (endDate ?? filter.from) >= filter.from;
   return db
     .all('contract')
     .map((contract) => {
       const expenses = db
         .find('expense', 'contractId', contract.id)
-        .filter(
-          (expense) => includesDate(filter, expense.date) && (!filter.unitId || unitOf(db, expense) === filter.unitId),
-        );
-      return { contract, expenses, cents: sumOf(expenses, ({ valueCents }) => valueCents) };
+        .filter(({ date }) => includesDate(filter, date))
+        .map((expense) => charged(db, expense, timeZone))
+        .filter(({ unitId }) => inUnit(filter, unitId));
+      const cents = sumOf(expenses, ({ valueCents }) => valueCents);
+      return { contract, expenses, cents, standing: contractStanding(db, contract, end) };
     })
     .filter(({ contract, expenses }) => expenses.length > 0 || (!filter.unitId && ran(contract)))
     .sort((a, b) => compareText(a.contract.supplierName, b.contract.supplierName));
 }
 
-function contractTable(db: Reader, spending: readonly Spending[]): ReportTable {
+function contractTable(spending: readonly Spending[]): ReportTable {
   return withTotals({
     title: 'Contracts',
     columns: [
@@ -60,8 +72,8 @@ function contractTable(db: Reader, spending: readonly Spending[]): ReportTable {
       ...moneyColumns('Spent in period', 'Value', 'Spent in all', 'Reserved', 'Balance'),
       { title: 'Executed', kind: 'percent' },
     ],
-    rows: spending.map(({ contract, cents }) => {
-      const { valueCents, spentCents, reservedCents, balanceCents, executionPercent } = contractStanding(db, contract);
+    rows: spending.map(({ contract, cents, standing }) => {
+      const { valueCents, spentCents, reservedCents, balanceCents, executionPercent } = standing;
       const figures = [cents, valueCents, spentCents, reservedCents, balanceCents, Math.floor(executionPercent)];
       return [contract.supplierName, contract.number, ...figures];
     }),
@@ -72,7 +84,7 @@ function contractTable(db: Reader, spending: readonly Spending[]): ReportTable {
 function unitTable(db: Reader, spending: readonly Spending[], jobCosts?: readonly Job[]): ReportTable {
   const tallies = new Tallies<{ expenses: number; jobs: number }, string | null>(() => ({ expenses: 0, jobs: 0 }));
   for (const expense of spending.flatMap(({ expenses }) => expenses)) {
-    tallies.of(unitOf(db, expense)).expenses += expense.valueCents;
+    tallies.of(expense.unitId).expenses += expense.valueCents;
   }
   for (const { unitId, costCents } of jobCosts ?? []) if (costCents > 0) tallies.of(unitId).jobs += costCents;
   return withTotals({
@@ -100,7 +112,7 @@ function expenseTable(db: Reader, spending: readonly Spending[]): ReportTable {
       contract.supplierName,
       contract.number,
       expense.description,
-      unitLabel(db, unitOf(db, expense)),
+      unitLabel(db, expense.unitId),
       expense.valueCents,
     ],
     totalCents: spent(spending),
@@ -109,11 +121,11 @@ function expenseTable(db: Reader, spending: readonly Spending[]): ReportTable {
 
 export const financialReport: ComputeReport = (db, filter, { timeZone, currency: home }) => {
   const jobs = jobsDone(db, filter, timeZone);
-  const spending = spendingByContract(db, filter);
+  const spending = spendingByContract(db, filter, timeZone);
   const byCurrency = groupBy(spending, ({ contract }) => contract.currency);
   const currencies = [home, ...[...byCurrency.keys()].filter((each) => each !== home).sort()];
   const inCurrency = (currency: string) => byCurrency.get(currency) ?? [];
-  const balance = sumOf(inCurrency(home), ({ contract }) => contractStanding(db, contract).balanceCents);
+  const balance = sumOf(inCurrency(home), ({ standing }) => standing.balanceCents);
 
   // Bars can only be compared within one currency: the first in which anything was spent.
   const charted = currencies.find((currency) => spent(inCurrency(currency)) > 0) ?? home;
@@ -126,7 +138,7 @@ export const financialReport: ComputeReport = (db, filter, { timeZone, currency:
         'Expenses',
         sumOf(spending, ({ expenses }) => expenses.length),
       ),
-      moneyFigure(`Balance today (${home})`, balance, home),
+      moneyFigure(`Balance at the end (${home})`, balance, home),
       moneyFigure(
         'Cost of jobs done',
         sumOf(jobs, ({ costCents }) => costCents),
@@ -143,7 +155,7 @@ export const financialReport: ComputeReport = (db, filter, { timeZone, currency:
     tables: currencies.flatMap((currency) => {
       const some = inCurrency(currency);
       const tables = [
-        contractTable(db, some),
+        contractTable(some),
         unitTable(db, some, currency === home ? jobs : undefined),
         expenseTable(db, some),
       ];

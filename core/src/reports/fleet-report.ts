@@ -1,8 +1,9 @@
 import { byPlate } from '../fleet/lists';
 import { isMissed, runKm } from '../fleet/schedule';
-import { tripsOf, vehicleUnitAt } from '../fleet/trips';
+import { tripsOf, vehicleStatusAt, vehicleUnitAt } from '../fleet/trips';
 import type { Vehicle } from '../fleet/model';
 import type { Reader } from '../records/types';
+import { groupBy } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { sumOf } from '../values/money';
 import { compareText } from '../values/text';
@@ -26,8 +27,9 @@ function vehicleLines(db: Reader, vehicle: Vehicle, filter: ReportFilter, timeZo
   const last = endOfDay(filter.to, timeZone);
   const tallies = new Tallies(() => ({ trips: 0, km: 0, jobs: 0, cents: 0 }));
   // A vehicle that stood idle is listed too.
-  if (vehicle.createdAt <= last && vehicle.status !== 'inactive') tallies.of(vehicleUnitAt(vehicle, last));
-  for (const { km, end } of tripsOf(db, vehicle.id)) {
+  if (vehicle.createdAt <= last && vehicleStatusAt(vehicle, last) !== 'inactive')
+    tallies.of(vehicleUnitAt(vehicle, last));
+  for (const { km, end } of tripsOf(db, vehicle)) {
     if (!inPeriod(end.readAt)) continue;
     const tally = tallies.of(vehicleUnitAt(vehicle, end.readAt));
     tally.trips += 1;
@@ -42,18 +44,18 @@ function vehicleLines(db: Reader, vehicle: Vehicle, filter: ReportFilter, timeZo
 }
 
 function routeLines(db: Reader, filter: ReportFilter, today: CalendarDate) {
-  return db
-    .all('route')
-    .flatMap((route) => {
+  const inPeriod = db.all('routeRun').filter(({ date }) => includesDate(filter, date));
+  return [...groupBy(inPeriod, ({ routeId }) => routeId)]
+    .flatMap(([routeId, runs]) => {
+      const name = db.get('route', routeId)?.name ?? runs[0]?.routeName ?? '';
       const tallies = new Tallies(() => ({ done: 0, skipped: 0, missed: 0, toDo: 0, km: 0 }));
-      for (const run of db.find('routeRun', 'routeId', route.id)) {
-        if (!includesDate(filter, run.date)) continue;
+      for (const run of runs) {
         const tally = tallies.of(run.unitId);
         const { status } = run;
         tally[status === 'done' || status === 'skipped' ? status : isMissed(run, today) ? 'missed' : 'toDo'] += 1;
         tally.km += runKm(run) ?? 0;
       }
-      return byUnitName(db, tallies, filter).map(([unit, tally]) => ({ name: route.name, unit, ...tally }));
+      return byUnitName(db, tallies, filter).map(([unit, tally]) => ({ name, unit, ...tally }));
     })
     .sort((a, b) => compareText(a.name, b.name));
 }

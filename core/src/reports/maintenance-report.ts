@@ -5,12 +5,12 @@ import { sumOf } from '../values/money';
 import { compareKeys } from '../values/text';
 import { dateIn, endOfDay } from '../values/zones';
 import { WORK_KIND_NAMES } from '../work-orders/model';
-import { orderLabel } from '../work-orders/order-facts';
+import { orderLabel, orderUnitAt } from '../work-orders/order-facts';
+import { orderSpells } from './order-spells';
 import { during } from './period';
 import {
   byUnitName,
   countFigure,
-  inUnit,
   largestBars,
   listing,
   moneyFigure,
@@ -26,12 +26,11 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
   const inPeriod = during(filter, timeZone);
   const end = endOfDay(filter.to, timeZone);
   const tallies = new Tallies(() => ({ opened: 0, cancelled: 0, open: 0, preventive: 0, corrective: 0, cents: 0 }));
-  for (const { unitId, status, createdAt, closedAt, doneAt } of db.all('workOrder')) {
-    if (!inUnit(filter, unitId)) continue;
-    const endedAt = doneAt ?? closedAt;
-    if (inPeriod(createdAt)) tallies.of(unitId).opened += 1;
-    if (status === 'cancelled' && inPeriod(closedAt)) tallies.of(unitId).cancelled += 1;
-    if (createdAt <= end && (endedAt === null || endedAt > end)) tallies.of(unitId).open += 1;
+  for (const spell of orderSpells(db, timeZone)) {
+    const { openedAt, endedAt } = spell;
+    if (inPeriod(openedAt)) tallies.of(orderUnitAt(spell, openedAt)).opened += 1;
+    if (spell.cancelled && inPeriod(endedAt)) tallies.of(spell.unitId).cancelled += 1;
+    if (openedAt <= end && (endedAt === null || endedAt > end)) tallies.of(orderUnitAt(spell, end)).open += 1;
   }
   const jobs = jobsDone(db, filter, timeZone).sort((a, b) => compareKeys(a.doneAt, b.doneAt));
   for (const { unitId, kind, costCents } of jobs) {
@@ -39,7 +38,7 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
     tally[kind] += 1;
     tally.cents += costCents;
   }
-  const units = byUnitName(db, tallies);
+  const units = byUnitName(db, tallies, filter);
   const total = (name: 'opened' | 'open' | 'cents') => sumOf(units, ([, tally]) => tally[name]);
 
   const row = ({ doneAt, workOrderId, title, kind, targetType, targetId, unitId, doneBy, costCents }: Job): Cell[] => {

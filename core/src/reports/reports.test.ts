@@ -53,8 +53,8 @@ test('the maintenance report counts each job once, under the unit where it was d
     'Cost of jobs done': 2513 + 8000 + 700,
   });
   expect(tableOf(all, 'By unit').rows).toEqual([
-    ['Unit A', 1, 1, 1, 0, 1, 3213],
-    ['Unit B', 3, 0, 1, 1, 1, 8000],
+    ['Unit A', 2, 1, 1, 0, 1, 3213],
+    ['Unit B', 2, 0, 1, 1, 1, 8000],
   ]);
   expect(tableOf(all, 'Jobs done').totals.at(-1)).toBe(11_213);
   expect(
@@ -91,7 +91,7 @@ test('the financial report keeps currencies apart, and shows what no unit bears 
     'Spent (EUR)': 125_050,
     'Spent (USD)': 40_000,
     Expenses: 3,
-    'Balance today (EUR)': 1_200_000 - 135_050,
+    'Balance at the end (EUR)': 1_000_000 - 132_050,
     'Cost of jobs done': 0,
   });
   expect(tableOf(all, 'By unit (EUR)').rows).toEqual([

@@ -16,6 +16,12 @@ export const orderTargetLabel = (db: Reader, { targetType, targetId }: WorkOrder
 export const isOrderOverdue = (order: WorkOrder, now: Instant): boolean =>
   order.dueAt !== null && order.dueAt < now && isUnfinished(order);
 
+/** The unit that an order was in at a past moment: the one that it next left, or else its own. */
+export function orderUnitAt({ unitId, departures }: Pick<WorkOrder, 'unitId' | 'departures'>, at: Instant): string {
+  const later = departures?.filter((departure) => departure.unitId && departure.at > at);
+  return later?.sort((a, b) => compareKeys(a.at, b.at))[0]?.unitId ?? unitId;
+}
+
 /** An order's steps, oldest first. */
 export const orderSteps = (db: Reader, orderId: string): StatusChange[] =>
   [...db.find('statusChange', 'parentId', orderId)].sort((a, b) => compareKeys(a.at, b.at));

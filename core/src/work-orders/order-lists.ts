@@ -1,7 +1,8 @@
-import type { Reader } from '../records/types';
+import { recordLabel } from '../records/describe';
+import type { Entity, Reader } from '../records/types';
 import { oncePerList } from '../values/collections';
 import type { Instant } from '../values/dates';
-import { compareKeys, textSearch } from '../values/text';
+import { compareKeys, foldText, textSearch } from '../values/text';
 import { PRIORITIES, type MaintenanceRecord, type OrderStatus, type WorkOrder } from './model';
 import { isOrderOverdue } from './order-facts';
 import { isUnfinished } from './order-writes';
@@ -29,18 +30,47 @@ export const ordersAsListed = oncePerList((orders: readonly WorkOrder[]) =>
   ordersToDo(orders).concat(orders.filter((order) => !isUnfinished(order)).sort(lastClosedFirst)),
 );
 
+/** The last cancelled first. They leave no maintenance record, so their target's page lists them. */
+export const cancelledOrders = (orders: readonly WorkOrder[]): WorkOrder[] =>
+  orders.filter(({ status }) => status === 'cancelled').sort(lastClosedFirst);
+
 /** What one person has to do: what they are working on, and then the most pressing. */
 export const ordersOf = (orders: readonly WorkOrder[], assigneeId: string): WorkOrder[] =>
   orders
     .filter((order) => order.assigneeId === assigneeId && isUnfinished(order))
     .sort((a, b) => Number(b.status === 'in_progress') - Number(a.status === 'in_progress') || mostPressingFirst(a, b));
 
-export const searchOrders = textSearch<WorkOrder>(({ number, title, description, location }) => [
+const searchOwnWords = textSearch<WorkOrder>(({ number, title, description, location }) => [
   number === null ? null : `#${number}`,
   title,
   description,
   location,
 ]);
+
+// A plate is also found without its dashes and spaces, as in the fleet's own search.
+const searchedName = (db: Reader, entity: Entity, id: string): string =>
+  [recordLabel(db, entity, id), entity === 'vehicle' ? db.get(entity, id)?.plateKey : null].join('\n');
+
+/** Every typed word must occur in the order or in a name that its row shows: its tag or plate, unit or assignee. */
+export function searchOrders(db: Reader, orders: readonly WorkOrder[], query: string): readonly WorkOrder[] {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  return words.reduce((left, word) => {
+    const byOwnWords = new Set(searchOwnWords(orders, word));
+    const named = new Map<string, boolean>();
+    const isNamed = (entity: Entity | 'none', id: string | null): boolean => {
+      if (entity === 'none' || !id) return false;
+      if (!named.has(id)) named.set(id, foldText(searchedName(db, entity, id)).includes(word));
+      return !!named.get(id);
+    };
+    return left.filter(
+      (order) =>
+        byOwnWords.has(order) ||
+        isNamed(order.targetType, order.targetId) ||
+        isNamed('unit', order.unitId) ||
+        isNamed('user', order.assigneeId),
+    );
+  }, orders);
+}
 
 /** A status, or the orders of any status that are late. */
 type OrderFilter = OrderStatus | 'overdue';

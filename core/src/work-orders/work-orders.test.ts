@@ -85,7 +85,7 @@ describe('opening an order', () => {
     }
     const listed = ordersAsListed(world.all('workOrder'));
     expect(listed.map(({ title }) => title)).toEqual(['Urgent', 'Sooner', 'Later', 'Leaking seal']);
-    expect(searchOrders(listed, '#3').map(({ title }) => title)).toEqual(['Sooner']);
+    expect(searchOrders(world, listed, '#3').map(({ title }) => title)).toEqual(['Sooner']);
   });
 
   test('closed orders are listed by when they closed, whatever their numbers', () => {

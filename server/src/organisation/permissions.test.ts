@@ -56,7 +56,7 @@ const OPS = [
 
   [MANAGERS, 'contract', 'create update status delete'],
   [MANAGERS, 'contractAdjustment', 'create delete'],
-  [MANAGERS, 'budget', 'create update status delete'],
+  [MANAGERS, 'budget', 'create update status close unclose delete'],
   [MANAGERS, 'expense', 'create update delete'],
 
   [MANAGERS, 'vehicle', 'create update delete'],

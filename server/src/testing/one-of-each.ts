@@ -32,6 +32,16 @@ async function addPreventiveWork({ act, newId, units, people, read, day }: Sampl
     ['planTemplate create', newId(), service],
     ['preventivePlan create', planId, { ...service, targetType: 'equipment', targetId, nextDueAt: day(0) }],
   ]);
+  const dropped = newId();
+  await act('manager', [
+    [
+      'preventivePlan create',
+      dropped,
+      { title: 'Test run', intervalDays: 7, targetType: 'equipment', targetId, nextDueAt: day(1) },
+    ],
+    // Its order is withdrawn with it.
+    ['preventivePlan delete', dropped, {}],
+  ]);
   const orderOfPlan = (source: Source) => source.find('workOrder', 'planId', planId)[0]?.id ?? '';
   const workOrderId = await read(orderOfPlan);
   await act('technician', [

@@ -1,11 +1,20 @@
-import { contractStanding, type Budget, type Contract } from '@fmm/core';
+import { budgetStanding, contractStanding, formatMoney, type Budget, type Contract } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { Callout } from '../ui/Callout';
 
-/** What stands between a budget and its approval, if anything. */
+/** What stands between a budget and its approval, or what is odd about its payment. */
 export function BudgetNote({ budget, contract }: { budget: Budget; contract: Contract }) {
   const db = useRecords();
-  if (budget.status === 'approved' && db.isPending('budget', budget.id)) {
+  const { overrunCents } = budgetStanding(db, budget);
+  if (overrunCents > 0) {
+    return (
+      <Callout tone="red">
+        Its expenses exceed this budget by {formatMoney(overrunCents, contract.currency)}. Check that none was paid
+        twice.
+      </Callout>
+    );
+  }
+  if (budget.status === 'approved' && !budget.closedAt && db.isPending('budget', budget.id)) {
     return <Callout tone="amber">The approval stands once the server has checked the balance.</Callout>;
   }
   if (budget.status !== 'draft') return null;

@@ -18,7 +18,7 @@ import { ShortList } from '../ui/ShortList';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { AmountRow } from './AmountRow';
-import { BUDGET_BADGES } from './contract-look';
+import { budgetBadge } from './contract-look';
 
 export function ContractBudgets({ contract }: { contract: Contract }) {
   const db = useRecords();
@@ -36,7 +36,7 @@ export function ContractBudgets({ contract }: { contract: Contract }) {
             tone="violet"
             title={budgetTitle(budget)}
             subtitle={dotted(format.money(budget.totalCents, contract.currency), format.date(budget.createdAt))}
-            badges={[BUDGET_BADGES[budget.status]]}
+            badges={[budgetBadge(budget)]}
             pending={db.isPending('budget', budget.id)}
             onPress={() => nav.navigate('Budget', { id: budget.id })}
           />
@@ -46,11 +46,20 @@ export function ContractBudgets({ contract }: { contract: Contract }) {
   );
 }
 
-export function SpendingHistory({ contract, onEdit }: { contract: Contract; onEdit: (expense: Expense) => void }) {
+interface SpendingHistoryProps {
+  contract: Contract;
+  /** Lists only the expenses against this budget. */
+  ofBudget?: string;
+  onEdit: (expense: Expense) => void;
+}
+
+export function SpendingHistory({ contract, ofBudget, onEdit }: SpendingHistoryProps) {
   const db = useRecords();
   const may = useRoleMay();
   const format = useFormat();
-  const expenses = entriesOfContract(db, 'expense', contract.id);
+  const expenses = entriesOfContract(db, 'expense', contract.id).filter(
+    ({ budgetId }) => !ofBudget || budgetId === ofBudget,
+  );
   return (
     <Section title="Spending history" icon="receipt" tone="amber">
       {expenses.length === 0 && <Text tone="secondary">Nothing has been spent yet.</Text>}
@@ -66,7 +75,7 @@ export function SpendingHistory({ contract, onEdit }: { contract: Contract; onEd
                   detail={dotted(
                     format.date(date),
                     order,
-                    budgetId && 'Against a budget',
+                    budgetId && !ofBudget && 'Against a budget',
                     db.isPending('expense', id) && 'Pending',
                   )}
                   amount={format.money(valueCents, contract.currency)}

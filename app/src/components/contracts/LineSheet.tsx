@@ -1,4 +1,4 @@
-import { budgetLineSchema, formatMoney, lineProblem, lineTotalCents, type BudgetLine } from '@fmm/core';
+import { budgetLineSchema, editedLine, formatMoney, type BudgetLine } from '@fmm/core';
 import { useState } from 'react';
 import { formValues } from '../../utils/form-values';
 import { NumberField, TextField } from '../form/fields';
@@ -18,15 +18,7 @@ interface LineSheetProps {
 
 export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineSheetProps) {
   const [initial] = useState(() => formValues(FIELDS, line ?? { qty: 1 }));
-  const asLine = (values: typeof initial): BudgetLine => {
-    const typed = values as Omit<BudgetLine, 'totalCents'>;
-    const { qty, unitPriceCents } = typed;
-    // A supplier's total that is a cent off stands until its figures are changed.
-    if (line && !lineProblem(line) && qty === line.qty && unitPriceCents === line.unitPriceCents)
-      return { ...line, ...typed };
-    const complete = Number.isFinite(qty) && Number.isFinite(unitPriceCents);
-    return { ...line, ...typed, totalCents: complete ? lineTotalCents(qty, unitPriceCents) : 0 };
-  };
+  const asLine = (values: typeof initial) => editedLine(line, values as Omit<BudgetLine, 'totalCents'>);
   const save = async (values: typeof initial) => {
     onSave(asLine(values));
     return { saved: true } as const;

@@ -1,4 +1,4 @@
-import { CONTRACT_STATUS_NAMES, type BudgetStatus, type ContractStatus } from '@fmm/core';
+import { awaitsApproval, CONTRACT_STATUS_NAMES, type Budget, type ContractStatus } from '@fmm/core';
 import type { Tone } from '../../theme';
 import type { BadgeLook } from '../../types/look';
 
@@ -11,8 +11,9 @@ export const contractBadge = (status: ContractStatus): BadgeLook => ({
 
 export const OVERRUN_BADGE: BadgeLook = { label: 'Over-run', tone: 'red' };
 
-export const BUDGET_BADGES: Record<BudgetStatus, BadgeLook> = {
-  draft: { label: 'Draft', tone: 'amber' },
-  approved: { label: 'Approved', tone: 'green' },
-  rejected: { label: 'Rejected', tone: 'grey' },
-};
+export function budgetBadge(budget: Budget): BadgeLook {
+  if (budget.status === 'rejected') return { label: 'Rejected', tone: 'grey' };
+  if (budget.closedAt) return { label: 'Closed', tone: 'blue' };
+  if (budget.status === 'approved') return { label: 'Approved', tone: 'green' };
+  return awaitsApproval(budget) ? { label: 'Draft', tone: 'amber' } : { label: 'No lines yet', tone: 'grey' };
+}

@@ -1,4 +1,4 @@
-import { tripsOf, userName } from '@fmm/core';
+import { tripsAndNotes, userName, type Vehicle } from '@fmm/core';
 import { useMemo } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -8,31 +8,29 @@ import { Section } from '../ui/Card';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
 import { kmText } from './fleet-look';
 
-export function Trips({ vehicleId }: { vehicleId: string }) {
+export function Trips({ vehicle }: { vehicle: Vehicle }) {
   const nav = useNav();
   const db = useRecords();
   const format = useFormat();
   const entries = useMemo(
     () =>
-      tripsOf(db, vehicleId)
-        .reverse()
-        .map(({ km, start, end }): TimelineEntry => ({
-          key: end.id,
-          icon: end.lat === null ? 'car' : 'location',
-          tone: 'violet',
-          title: dotted(kmText(km), end.note),
-          detail: `${kmText(start.km)} → ${kmText(end.km)}`,
-          byline: dotted(userName(db, end.userId), format.time(end.readAt)),
-          pending: db.isPending('odometerReading', end.id),
-        })),
-    [db, vehicleId, format],
+      tripsAndNotes(db, vehicle).map(({ reading, trip }): TimelineEntry => ({
+        key: reading.id,
+        icon: !trip ? 'chatbubble' : reading.lat === null ? 'car' : 'location',
+        tone: trip ? 'violet' : 'grey',
+        title: dotted(trip && kmText(trip.km), reading.note),
+        detail: trip ? `${kmText(trip.start.km)} → ${kmText(reading.km)}` : `At ${kmText(reading.km)}`,
+        byline: dotted(userName(db, reading.userId), format.time(reading.readAt)),
+        pending: db.isPending('odometerReading', reading.id),
+      })),
+    [db, vehicle, format],
   );
   return (
     <Section
       title="Trips"
       icon="trail-sign"
       tone="violet"
-      action={{ label: 'Map', icon: 'map-outline', onPress: () => nav.navigate('FleetMap', { vehicle: vehicleId }) }}
+      action={{ label: 'Map', icon: 'map-outline', onPress: () => nav.navigate('FleetMap', { vehicle: vehicle.id }) }}
     >
       <Timeline entries={entries} empty="No trips yet. A trip is the stretch between two odometer readings." />
     </Section>

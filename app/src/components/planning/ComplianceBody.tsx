@@ -75,7 +75,7 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
         {counted(total.due, 'job')} came due. {COMPLIANCE_BASIS}
       </Text>
       <ExportButtons
-        name={reportFileName(db, 'compliance', query)}
+        name={reportFileName(db, 'compliance', { ...query, unitId: query.unit })}
         document={() => complianceDocument(db, query, compliance, viewpoint)}
       />
       <Section title="Done on time" icon="bar-chart" tone="green">

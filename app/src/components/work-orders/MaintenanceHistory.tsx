@@ -12,6 +12,7 @@ import { PlanOrOtherWork } from '../preventive/PlanOrOtherWork';
 import { Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
+import { CancelledOrders } from './CancelledOrders';
 import { RecordMaintenanceSheet } from './RecordMaintenanceSheet';
 import type { TargetProps } from './TargetOrders';
 
@@ -69,6 +70,7 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
         </Text>
       )}
       <Timeline entries={entries} empty="No work has been recorded. Finished orders appear here." />
+      <CancelledOrders targetId={targetId} />
       {recording && (
         <PlanOrOtherWork targetId={targetId} onClose={stopRecording}>
           <RecordMaintenanceSheet targetType={targetType} targetId={targetId} onClose={stopRecording} />

@@ -1,4 +1,13 @@
-import { attachmentName, commands, SHEET_MIMES } from '@fmm/core';
+import {
+  attachmentName,
+  commands,
+  keyedLines,
+  lineEditsBetween,
+  SHEET_MIMES,
+  type BudgetLine,
+  type Intent,
+  type KeyedLine,
+} from '@fmm/core';
 import { FileView } from '../../components/attachments/FileView';
 import { ExtractionReview } from '../../components/contracts/ExtractionReview';
 import { LineEditor } from '../../components/contracts/LineEditor';
@@ -14,6 +23,13 @@ import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
 import { dotted } from '../../utils/lists';
+import { newId } from '../../utils/new-id';
+
+// A line from the file is known by its row, so two people who accept the same file don't double it.
+const withKey = (line: BudgetLine & { key?: string; row?: number }): KeyedLine => ({
+  ...line,
+  key: line.key ?? (line.row ? `row ${line.row}` : newId()),
+});
 
 export function BudgetFormScreen({ route }: ScreenProps<'BudgetForm'>) {
   const nav = useNav();
@@ -29,12 +45,18 @@ export function BudgetFormScreen({ route }: ScreenProps<'BudgetForm'>) {
     intentFor,
   } = useRecordForm('budget', route.params?.id, (stored) => ({
     contractId: stored?.contractId ?? route.params?.contractId,
-    lines: stored?.lines ?? [],
+    lines: stored ? keyedLines(stored) : [],
     workOrderId: stored?.workOrderId ?? null,
   }));
   const contract = db.get('contract', initial.contractId);
   if (missing || !contract) return <NotFound what={editing ? 'Budget' : 'Contract'} />;
 
+  const intentOf = (values: typeof initial): Intent => {
+    if (!editing) return intentFor(values);
+    const { lines, workOrderId } = values;
+    const order = workOrderId !== initial.workOrderId && { workOrderId };
+    return ['budget update', id, { ...order, ...lineEditsBetween(initial.lines, lines.map(withKey)) }];
+  };
   const { currency } = contract;
   const source = db.get('attachment', budget?.sourceAttachmentId);
   const isSheet = !!source && SHEET_MIMES.includes(source.mime);
@@ -48,7 +70,7 @@ export function BudgetFormScreen({ route }: ScreenProps<'BudgetForm'>) {
       initial={initial}
       schema={commands['budget create'].payload}
       onSave={async (values) =>
-        values.lines.length > 0 ? save(intentFor(values)) : { saved: false, reason: 'Add at least one line' }
+        values.lines.length > 0 ? save(intentOf(values)) : { saved: false, reason: 'Add at least one line' }
       }
       onSaved={() => nav.popTo('Budget', { id })}
     >

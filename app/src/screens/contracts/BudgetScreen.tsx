@@ -1,12 +1,13 @@
 import {
+  budgetStanding,
   budgetTitle,
   contractStanding,
   counted,
   isPdf,
   recordLabel,
-  reservedBy,
   userName,
   type BudgetStatus,
+  type Expense,
   type Intent,
 } from '@fmm/core';
 import { useState } from 'react';
@@ -14,7 +15,8 @@ import { Attachments } from '../../components/attachments/Attachments';
 import { FileView } from '../../components/attachments/FileView';
 import { AmountRow } from '../../components/contracts/AmountRow';
 import { BudgetNote } from '../../components/contracts/BudgetNote';
-import { BUDGET_BADGES } from '../../components/contracts/contract-look';
+import { budgetBadge } from '../../components/contracts/contract-look';
+import { SpendingHistory } from '../../components/contracts/ContractEntries';
 import { ExpenseSheet } from '../../components/contracts/ExpenseSheet';
 import { LineRow } from '../../components/contracts/LineRow';
 import { DetailFrame } from '../../components/frames/DetailFrame';
@@ -41,15 +43,15 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
   const { objection, perform } = useChanges();
   const { confirm, toast } = useFeedback();
   const deleteTool = useDeleteTool('budget', id, useLeave());
-  const [expensing, setExpensing] = useState(false);
+  const [expense, setExpense] = useState<Partial<Expense>>();
   const budget = db.get('budget', id);
   const contract = db.get('contract', budget?.contractId);
   if (!budget || !contract) return <NotFound what="Budget" />;
 
-  const { status, lines, totalCents, workOrderId } = budget;
+  const { status, lines, totalCents, workOrderId, closedAt } = budget;
   const money = (cents: number) => format.money(cents, contract.currency);
   const source = db.get('attachment', budget.sourceAttachmentId);
-  const reserved = reservedBy(db, budget);
+  const { reservedCents: reserved, spentCents } = budgetStanding(db, budget);
   const { balanceCents } = contractStanding(db, contract);
   const editable = manages && status === 'draft';
   const moveTo = (to: BudgetStatus): Intent => ['budget status', id, { from: status, to, totalCents }];
@@ -61,13 +63,20 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
     if (await confirm({ title: 'Approve this budget?', message, confirm: 'Approve' }))
       await perform('Budget approved', moveTo('approved'));
   };
+  const close = async () => {
+    const message = `This frees the ${money(reserved)} that it still reserves. Its expenses stay as they are.`;
+    if (await confirm({ title: 'Close this budget?', message, confirm: 'Close budget' }))
+      await perform('Budget closed', ['budget close', id, {}]);
+  };
+  const recordExpense = () =>
+    setExpense({ budgetId: id, workOrderId, valueCents: reserved, description: budgetTitle(budget).slice(0, 200) });
 
   return (
     <DetailFrame
       icon="calculator"
       title={`Budget of ${money(totalCents)}`}
       subtitle={contract.supplierName}
-      badges={[BUDGET_BADGES[status]]}
+      badges={[budgetBadge(budget)]}
       pending={db.isPending('budget', id)}
       tools={[editable && { label: 'Edit', icon: 'create-outline', onPress: edit }, deleteTool]}
       actions={[
@@ -92,7 +101,14 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
             label: 'Record expense',
             icon: 'receipt-outline',
             kind: 'primary',
-            onPress: () => setExpensing(true),
+            onPress: recordExpense,
+          },
+        manages && reserved > 0 && { label: 'Close budget', icon: 'lock-open-outline', onPress: close },
+        manages &&
+          !!closedAt && {
+            label: 'Undo closing',
+            icon: 'arrow-undo-outline',
+            onPress: () => perform('The budget is open again', ['budget unclose', id, {}]),
           },
       ]}
     >
@@ -105,6 +121,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
           <AmountRow strong label="Total" amount={money(totalCents)} />
         </Section>
       )}
+      {status === 'approved' && <SpendingHistory contract={contract} ofBudget={id} onEdit={setExpense} />}
       {source && isPdf(source.mime) && <FileView attachment={source} />}
       <Section title="Details" icon="information" tone="green">
         <InfoRow
@@ -114,6 +131,8 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
           onPress={() => nav.navigate('Contract', { id: contract.id })}
         />
         <InfoRow icon="wallet-outline" label="Contract balance" value={money(balanceCents)} />
+        <InfoRow icon="receipt-outline" label="Paid" value={status === 'approved' ? money(spentCents) : null} />
+        <InfoRow icon="calendar-outline" label="Closed on" value={format.date(closedAt ?? null)} />
         <InfoRow
           icon="lock-closed-outline"
           label="Still reserved"
@@ -134,13 +153,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
         />
       </Section>
       <Attachments parentType="budget" parentId={id} />
-      {expensing && (
-        <ExpenseSheet
-          contract={contract}
-          expense={{ budgetId: id, workOrderId, valueCents: reserved, description: budgetTitle(budget).slice(0, 200) }}
-          onClose={() => setExpensing(false)}
-        />
-      )}
+      {expense && <ExpenseSheet contract={contract} expense={expense} onClose={() => setExpense(undefined)} />}
     </DetailFrame>
   );
 }

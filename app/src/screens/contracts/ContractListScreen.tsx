@@ -1,4 +1,5 @@
 import {
+  awaitsApproval,
   CONTRACT_STATUS_NAMES,
   contractsBySupplier,
   contractStanding,
@@ -33,7 +34,7 @@ export function ContractListScreen() {
   const row = (contract: Contract): RecordRowProps => {
     const { balanceCents, valueCents, executionPercent, overrunCents } = contractStanding(db, contract);
     const { id, currency } = contract;
-    const waiting = db.find('budget', 'contractId', id).filter((budget) => budget.status === 'draft').length;
+    const waiting = db.find('budget', 'contractId', id).filter(awaitsApproval).length;
     return {
       icon: 'document-text',
       tone: 'violet',

@@ -81,7 +81,7 @@ export function VehicleDetail({ id }: { id: string }) {
         second={
           <>
             <MaintenanceHistory {...target} />
-            <Trips vehicleId={id} />
+            <Trips vehicle={vehicle} />
           </>
         }
       />

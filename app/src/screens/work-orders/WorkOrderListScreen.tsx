@@ -41,13 +41,13 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   const assigneeId = mine && db.actor.id;
   const found = useMemo(
     () =>
-      searchOrders(orders, query).filter(
+      searchOrders(db, orders, query).filter(
         (order) =>
           (!unit || order.unitId === unit) &&
           (!priority || order.priority === priority) &&
           (!assigneeId || order.assigneeId === assigneeId),
       ),
-    [orders, query, unit, priority, assigneeId],
+    [db, orders, query, unit, priority, assigneeId],
   );
   const counts = useMemo(() => countOrders(found, now), [found, now]);
   const shown = useMemo(
@@ -67,7 +67,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
       title="Work orders"
       subtitle="Most pressing first"
       count={{ count: shown.length, label: 'Shown', icon: 'construct' }}
-      search={{ placeholder: 'Search number, title or location', value: query, onChange: setQuery }}
+      search={{ placeholder: 'Search number, title, tag or place', value: query, onChange: setQuery }}
       filters={
         orders.length > 0 && (
           <>

@@ -13,6 +13,7 @@ import { calendarFeeds } from './012-calendar-feeds';
 import { operations } from './013-operations';
 import { auditFilters } from './015-audit-filters';
 import { undoneMoves } from './018-undone-moves';
+import { settledPast } from './024-settled-past';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '013-operations': operations,
   '015-audit-filters': auditFilters,
   '018-undone-moves': undoneMoves,
+  '024-settled-past': settledPast,
 };

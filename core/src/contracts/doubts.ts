@@ -1,0 +1,68 @@
+import type { Context } from '../commands/context';
+import { addMonths, longDate, type CalendarDate } from '../values/dates';
+import { formatMoney } from '../values/money';
+import type { Budget, Contract, Expense } from './model';
+import { budgetStanding, contractStanding } from './standing';
+
+const YEARS_OF_LATE_ENTRIES = 5;
+const YEARS_OF_A_TERM = 30;
+
+const yearsOn = ({ today }: Context, years: number): CalendarDate => addMonths(today, 12 * years);
+
+/** For the date of an expense or an adjustment. */
+export function entryDateDoubt(ctx: Context, { startDate }: Contract, date?: CalendarDate | null): string | null {
+  if (!date) return null;
+  if (date > ctx.today) return `${longDate(date)} is in the future.`;
+  if (startDate) {
+    return date < startDate ? `${longDate(date)} is before the contract starts, on ${longDate(startDate)}.` : null;
+  }
+  return date < yearsOn(ctx, -YEARS_OF_LATE_ENTRIES)
+    ? `${longDate(date)} is more than ${YEARS_OF_LATE_ENTRIES} years ago.`
+    : null;
+}
+
+export function termDoubt(ctx: Context, { startDate, endDate }: Partial<Contract>): string | null {
+  const far = [startDate, endDate].find(
+    (date) => date && (date < yearsOn(ctx, -YEARS_OF_A_TERM) || date > yearsOn(ctx, YEARS_OF_A_TERM)),
+  );
+  return far ? `${longDate(far)} is more than ${YEARS_OF_A_TERM} years from today.` : null;
+}
+
+/** For a change that takes this much from the balance. */
+export function overdraftDoubt(ctx: Context, contract: Contract, takenCents: number): string | null {
+  const shortCents = takenCents - contractStanding(ctx, contract).balanceCents;
+  return takenCents > 0 && shortCents > 0
+    ? `This leaves the contract ${formatMoney(shortCents, contract.currency)} overdrawn.`
+    : null;
+}
+
+export function approvalDoubt(ctx: Context, { contractId }: Budget): string | null {
+  const { endDate } = ctx.need('contract', contractId);
+  return endDate && endDate < ctx.today ? `The contract ended on ${longDate(endDate)}.` : null;
+}
+
+type Payment = Pick<Expense, 'valueCents' | 'budgetId' | 'date' | 'description'>;
+
+const looksTheSame = (a: Payment, b: Payment): boolean =>
+  a.valueCents === b.valueCents &&
+  ((a.budgetId !== null && a.budgetId === b.budgetId) || (a.date === b.date && a.description === b.description));
+
+/** For a new expense, or one that is to replace `before`. */
+export function paymentDoubt(ctx: Context, contract: Contract, payment: Payment, before?: Expense): string | null {
+  const money = (cents: number) => formatMoney(cents, contract.currency);
+  const twin = ctx
+    .find('expense', 'contractId', contract.id)
+    .find((other) => other.id !== before?.id && looksTheSame(other, payment));
+  if (twin)
+    return `An expense of ${money(twin.valueCents)} is already recorded, on ${longDate(twin.date)}. It may be paid twice.`;
+
+  const budget = ctx.get('budget', payment.budgetId);
+  if (!budget) return overdraftDoubt(ctx, contract, payment.valueCents - (before?.valueCents ?? 0));
+  const addedCents = payment.valueCents - (before?.budgetId === budget.id ? before.valueCents : 0);
+  if (addedCents <= 0) return null;
+  const paidCents = budgetStanding(ctx, budget).spentCents + addedCents;
+  if (paidCents > budget.totalCents) {
+    return `This makes ${money(paidCents)} paid on a budget of ${money(budget.totalCents)}.`;
+  }
+  return budget.closedAt ? 'This budget has been closed.' : null;
+}
