@@ -72,3 +72,20 @@ test('the room and the latest scans outlive a reload, and an unknown code is reg
     .poll(async () => (await admin.records()).find('asset', 'tag', 'OLD-7'))
     .toMatchObject([{ unitId: unitA, location: 'Attic' }]);
 });
+
+test('a hand scanner works straight after a room is typed, with or without Enter', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  for (const tag of ['A101', 'A102']) await admin.add('asset', { tag, name: 'Desk', unitId: unitA, location: 'Attic' });
+  const id = await admin.add('stocktake', { unitId: unitA });
+  const person = await app.visit(admin, `/counts/${id}/scan`, { viewport: DESKTOP });
+  const { keyboard } = person.page;
+  await person.fill({ 'Room you are in': 'Room 1' });
+  await keyboard.type('\nA101\n');
+  await person.sees('Scanned in Room 1');
+  await person.fill({ 'Room you are in': 'Room 2' });
+  await keyboard.type('A102\n');
+  await person.sees('Scanned in Room 2');
+  await person.sees('Listed in Attic');
+  await person.sees('2 of 2 found');
+  await person.screenshot('count-rooms');
+});

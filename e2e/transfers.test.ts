@@ -172,3 +172,48 @@ test('someone whose offline move lost is told, and moves the asset anyway', asyn
   await person.sees('All clear');
   expect(await tagsIn(depot)).toEqual(['CH-01']);
 });
+
+test('a loan needs its date, a refusal reaches the sender, and the rest of the load goes back at once', async () => {
+  const { admin, unitA, unitB } = await foundTestTown(app.server);
+  const assetIds = [];
+  for (const tag of ['L1', 'L2', 'L3'])
+    assetIds.push(await admin.add('asset', { tag, name: 'Lamp', unitId: unitA, location: `Room ${tag}` }));
+  const [sender, borrower] = [await admin.invite('technician', [unitA]), await admin.invite('technician', [unitB])];
+  const lender = await app.visit(sender, `/assets/${assetIds[0]}`);
+  for (const name of ['Move', 'Unit B', 'Loan', 'Move asset']) await lender.tap(name);
+  await lender.sees('A loan needs its return date');
+  await lender.screenshot('loan-date');
+
+  const returnBy = addDays(new Date().toISOString().slice(0, 10), 30);
+  const load = { fromUnitId: unitA, toUnitId: unitB, reason: 'Fair', withReceipt: true, returnBy, assetIds };
+  const id = await sender.add('transfer', load);
+  await borrower.must(
+    ['transfer receive', id, { assetIds: assetIds.slice(1) }],
+    ['transfer refuse', id, { assetIds: assetIds.slice(0, 1), note: 'Damaged' }],
+  );
+  const home = await app.visit(sender);
+  await home.sees('Unit B refused 1 asset');
+  await home.screenshot('refusal');
+
+  const holder = await app.visit(borrower, `/transfers/${id}`, { colorScheme: 'dark' });
+  await holder.screenshot('lent-load');
+  await holder.tap('Return 2 assets');
+  await holder.tap('Return');
+  await home.tap('1 transfer to receive');
+  const back = (await admin.records()).find('transfer', 'fromUnitId', unitB)[0];
+  await sender.must(['transfer receive', back.id, { assetIds }]);
+  expect((await admin.records()).get('asset', assetIds[2])).toMatchObject({ location: 'Room L3', loan: null });
+});
+
+test("registering another unit's tag says that it is taken", async () => {
+  const { admin, unitA, unitB } = await foundTestTown(app.server);
+  await admin.add('asset', { tag: 'B1', name: 'Lamp', unitId: unitB });
+  const person = await app.visit(await admin.invite('technician', [unitA]), '/assets/form');
+  await person.fill({ Tag: 'B1', Name: 'Drill', 'Date acquired': '2072-01-06' });
+  await person.tap('Save');
+  await person.sees('is in the future');
+  await person.screenshot('future-date');
+  await person.tap('Yes, save it');
+  await person.sees('It was not registered');
+  await person.sees('Tag B1 is already taken');
+});
