@@ -1,4 +1,5 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { appUpdate } from './app-update';
 
 export function prepareStart(): void {
   // In Google's pop-up window, this hands the answer to the window that opened it.
@@ -9,6 +10,6 @@ export function prepareStart(): void {
 
 export function finishStart(): void {
   // Both exist only on HTTPS and localhost. Elsewhere the app works, but can't start offline.
-  if (!__DEV__) void navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
+  if (!__DEV__ && 'serviceWorker' in navigator) appUpdate.watch().catch(() => undefined);
   void navigator.storage?.persist?.();
 }

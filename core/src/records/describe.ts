@@ -1,5 +1,6 @@
 import { centsAsDecimal } from '../values/money';
 import { ID_PATTERN } from '../values/ids';
+import { capitalised } from '../values/text';
 import { ENTITIES, entityTitle } from './entities';
 import type { AnyRecord, Entity, Reader } from './types';
 
@@ -25,7 +26,7 @@ export function fieldLabel(field: string): string {
     .replace(/(Id|Cents)$/, '')
     .replace(/[A-Z]/g, ' $&')
     .toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalised(words);
 }
 
 const MOST_LISTED = 20;

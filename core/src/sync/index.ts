@@ -1,4 +1,5 @@
 export * from './attention/causes';
+export * from './attention/describe-change';
 export * from './attention/subject';
 export * from './attention/typed-values';
 export * from './device/device';

@@ -52,3 +52,5 @@ export function textSearch<T extends object>(textsOf: (item: T) => (string | nul
     return items.filter((_, at) => words.every((word) => texts[at]?.includes(word)));
   };
 }
+
+export const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);

@@ -43,7 +43,7 @@ export function AttachmentSheet({ attachment, onClose }: { attachment: Attachmen
   );
   return (
     <Sheet title={attachmentName(attachment)} onClose={onClose} footer={actions} wide={showsInApp(attachment.mime)}>
-      {!!upload.reason && <Callout tone="red">{upload.reason}</Callout>}
+      {!!upload.reason && <Callout tone={upload.badge.tone}>{upload.reason}</Callout>}
       <FileView attachment={attachment} height={height * 0.55} />
       {!!caption && <Text selectable>{caption}</Text>}
       <Text variant="small" tone="secondary">

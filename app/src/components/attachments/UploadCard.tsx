@@ -26,7 +26,7 @@ export function UploadCard({ file }: { file: HeldFile }) {
         <Badge {...badge} />
       </Row>
       {progress !== undefined && <ProgressBar label={`Uploading ${file.fileName}`} fraction={progress} />}
-      {!!reason && <Callout tone="red">{reason}</Callout>}
+      {!!reason && <Callout tone={badge.tone}>{reason}</Callout>}
       <ButtonRow actions={actions} />
     </Card>
   );

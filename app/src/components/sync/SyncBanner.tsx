@@ -1,5 +1,8 @@
 import { counted } from '@fmm/core';
 import { useEffect, useState } from 'react';
+import { useUnsentFiles } from '../../hooks/attachments/useOutbox';
+import { useAppUpdate } from '../../hooks/sync/useAppUpdate';
+import { useCauses } from '../../hooks/sync/useAttention';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useNav } from '../../hooks/useNav';
 import { space, TARGET, usePalette, type Tone } from '../../theme';
@@ -21,29 +24,21 @@ function useLasting(condition: boolean): boolean {
   return condition && lasted;
 }
 
-/** Says when the device is offline, has changes waiting, or needs the person. Otherwise it is not there. */
-export function SyncBanner() {
-  const { offline, problem, pending, attention, complete } = useSyncStatus();
-  const slow = useLasting(pending > 0 || !complete);
+interface BarProps {
+  tone: Tone;
+  icon: IconName;
+  words: string;
+  onPress: () => unknown;
+  testID?: string;
+}
+
+function Bar({ tone, icon, words, onPress, testID }: BarProps) {
   const { tones } = usePalette();
-  const nav = useNav();
-  if (!offline && !problem && !attention && !slow) return null;
-  const [tone, icon]: [Tone, IconName] = attention
-    ? ['red', 'alert-circle']
-    : offline || problem
-      ? ['amber', 'cloud-offline']
-      : ['blue', 'sync'];
-  const words = dotted(
-    offline ? 'Offline' : problem ? "Can't sync just now" : !complete && 'Fetching your records',
-    pending > 0 && `${counted(pending, 'change')} pending`,
-    attention > 0 && `${attention} ${attention === 1 ? 'needs' : 'need'} attention`,
-    offline && !pending && !attention && 'You can keep working',
-  );
   return (
     <Tap
-      testID="sync-banner"
+      testID={testID}
       aria-live="polite"
-      onPress={() => nav.navigate('NeedsAttention')}
+      onPress={onPress}
       style={{
         minHeight: TARGET,
         paddingHorizontal: space.gutter,
@@ -60,5 +55,42 @@ export function SyncBanner() {
       </Text>
       <Icon name="chevron-forward" size={16} tone="onSolid" />
     </Tap>
+  );
+}
+
+const NEEDS_UPDATING = { app_outdated: 'This app needs updating', server_outdated: 'The server needs updating' };
+
+function SyncBar() {
+  const { offline, problem, outdated, pending, complete } = useSyncStatus();
+  const causes = useCauses();
+  const notes = causes.filter(({ kind }) => kind === 'noticed').length;
+  const attention = causes.length - notes + useUnsentFiles().failed.length;
+  const slow = useLasting(pending > 0 || !complete);
+  const nav = useNav();
+  if (!offline && !problem && !attention && !notes && !slow) return null;
+  const [tone, icon]: [Tone, IconName] = attention
+    ? ['red', 'alert-circle']
+    : offline || problem
+      ? ['amber', 'cloud-offline']
+      : ['blue', slow ? 'sync' : 'information-circle'];
+  const cantSync = outdated ? NEEDS_UPDATING[outdated] : "Can't sync just now";
+  const words = dotted(
+    offline ? 'Offline' : problem ? cantSync : !complete && 'Fetching your records',
+    pending > 0 && `${counted(pending, 'change')} pending`,
+    attention > 0 && `${attention} ${attention === 1 ? 'needs' : 'need'} attention`,
+    notes > 0 && `Saved, with ${counted(notes, 'note')} to read`,
+    offline && !pending && !attention && !notes && 'You can keep working',
+  );
+  return <Bar testID="sync-banner" {...{ tone, icon, words }} onPress={() => nav.navigate('NeedsAttention')} />;
+}
+
+/** Says when the device is offline, has changes waiting, needs the person or has a new version. Otherwise it is not there. */
+export function SyncBanner() {
+  const reload = useAppUpdate();
+  return (
+    <>
+      <SyncBar />
+      {reload && <Bar tone="violet" icon="refresh" words="A new version is ready · Reload" onPress={reload} />}
+    </>
   );
 }

@@ -50,7 +50,10 @@ export function useUpload(id: string, recorded: Attachment['uploadState'] = 'pen
   return {
     badge: LOOKS[state],
     progress,
-    reason: failedHere ? held.reason : state === 'failed' ? 'The server turned this file down' : undefined,
+    reason:
+      state === 'uploaded'
+        ? undefined
+        : (held?.reason ?? (state === 'failed' ? 'The server turned this file down' : undefined)),
     actions: [
       failedHere && { label: 'Retry', icon: 'refresh', kind: 'primary', onPress: retry },
       (failedHere || mayWithdraw) &&

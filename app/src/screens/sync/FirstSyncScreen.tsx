@@ -4,19 +4,21 @@ import { Callout } from '../../components/ui/Callout';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
+import { useAppUpdate } from '../../hooks/sync/useAppUpdate';
 import { useDeviceState } from '../../hooks/sync/useDeviceState';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 
 export function FirstSyncScreen() {
   const { offline, problem, syncNow } = useSyncStatus();
   const progress = useDeviceState((state) => state.progress);
+  const reload = useAppUpdate();
   const signOut = useSignOut();
   return (
     <WelcomeFrame title="Getting ready" subtitle="Your records are copied to this device, so that it works offline.">
       {offline || problem ? (
         <>
           <Callout tone="amber">{problem ?? 'This first copy needs a connection.'}</Callout>
-          <Button kind="primary" label="Try again" icon="refresh" onPress={syncNow} />
+          <Button kind="primary" label={reload ? 'Reload' : 'Try again'} icon="refresh" onPress={reload ?? syncNow} />
           <Button kind="quiet" label="Sign out" onPress={signOut} />
         </>
       ) : (

@@ -1,48 +1,31 @@
-import { counted, type QueuedOp } from '@fmm/core';
+import { counted, type Cause, type QueuedOp } from '@fmm/core';
+import { useState } from 'react';
 import { UploadCard } from '../../components/attachments/UploadCard';
 import { PageFrame } from '../../components/frames/PageFrame';
-import { QueuedOpCard } from '../../components/sync/QueuedOpCard';
-import { ButtonRow } from '../../components/ui/Button';
+import { AmendSheet } from '../../components/sync/AmendSheet';
+import { CauseCard } from '../../components/sync/CauseCard';
+import { ChangeDetails } from '../../components/sync/ChangeDetails';
+import { Button, ButtonRow } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
+import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ShortList } from '../../components/ui/ShortList';
 import { Heading } from '../../components/ui/Text';
-import { useFeedback } from '../../context/FeedbackContext';
 import { useUnsentFiles } from '../../hooks/attachments/useOutbox';
-import { useMoveAnyway } from '../../hooks/assets/useMoveAnyway';
 import { useAttention } from '../../hooks/sync/useAttention';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
-import type { Action } from '../../types/look';
 
-const keysOf = (entries: readonly QueuedOp[]): string[] => entries.map(({ key }) => key);
+const entriesOf = (causes: readonly Cause[]): QueuedOp[] => causes.flatMap(({ entries }) => entries);
 
 export function NeedsAttentionScreen() {
-  const { problems, waiting, held, retry, discard } = useAttention();
+  const { causes, waiting, isKeptBack, discard, giveUp } = useAttention();
   const { offline, problem, pending, attention, syncNow } = useSyncStatus();
   const files = useUnsentFiles();
-  const { confirm } = useFeedback();
-  const moveAnyway = useMoveAnyway();
-  const failed = problems.filter(({ state }) => state === 'failed');
-  const noticed = problems.filter(({ state }) => state === 'noticed');
-  const unsaved = problems.filter(({ state }) => state !== 'noticed');
-
-  const giveUp = async (entries: QueuedOp[]) => {
-    const question = {
-      title: entries.length > 1 ? `Discard ${counted(entries.length, 'change')}?` : 'Discard this change?',
-      message: "What you typed can't be brought back.",
-      confirm: 'Discard',
-      danger: true,
-    };
-    if (await confirm(question)) await discard(...keysOf(entries));
-  };
-  const actionsFor = (entry: QueuedOp): Action[] => {
-    return entry.state === 'noticed'
-      ? [{ label: 'Got it', onPress: () => discard(entry.key) }]
-      : [
-          moveAnyway(entry) ?? { label: 'Retry', icon: 'refresh', kind: 'primary', onPress: () => retry(entry.key) },
-          { label: 'Discard', icon: 'trash-outline', onPress: () => giveUp([entry]) },
-        ];
-  };
+  const [editing, setEditing] = useState<QueuedOp | null>(null);
+  const notices = causes.filter(({ kind }) => kind === 'noticed');
+  const unsaved = causes.filter(({ kind }) => kind !== 'noticed');
+  const toBeSent = waiting.length + files.waiting.length;
+  const card = (cause: Cause) => <CauseCard key={cause.entries[0]?.key} cause={cause} onEdit={setEditing} />;
 
   return (
     <PageFrame
@@ -56,7 +39,7 @@ export function NeedsAttentionScreen() {
         </Callout>
       )}
       {!!problem && <Callout tone="amber">{problem}</Callout>}
-      {attention + pending === 0 && (
+      {attention + pending + notices.length === 0 && (
         <EmptyState
           icon="checkmark-done"
           title="All clear"
@@ -65,38 +48,36 @@ export function NeedsAttentionScreen() {
       )}
       <ButtonRow
         actions={[
-          failed.length > 1 && {
-            label: `Retry all ${counted(failed.length, 'failed change')}`,
-            icon: 'refresh',
-            kind: 'primary',
-            onPress: () => retry(...keysOf(failed)),
-          },
-          noticed.length > 1 && {
-            label: `Clear all ${counted(noticed.length, 'notice')}`,
-            onPress: () => discard(...keysOf(noticed)),
+          notices.length > 1 && {
+            label: `Clear all ${counted(notices.length, 'note')}`,
+            onPress: () => discard(...entriesOf(notices).map(({ key }) => key)),
           },
           unsaved.length > 1 && {
-            label: `Discard all ${counted(unsaved.length, 'change')}`,
+            label: `Discard all ${counted(entriesOf(unsaved).length, 'change')}`,
             icon: 'trash-outline',
-            onPress: () => giveUp(unsaved),
+            onPress: () => giveUp(entriesOf(unsaved)),
           },
         ]}
       />
-      <ShortList items={problems}>
-        {(entry) => <QueuedOpCard key={entry.key} entry={entry} actions={actionsFor(entry)} />}
-      </ShortList>
+      <ShortList items={unsaved}>{card}</ShortList>
       <ShortList items={files.failed}>{(file) => <UploadCard key={file.id} file={file} />}</ShortList>
-      {pending > 0 && <Heading>{counted(pending, 'change')} waiting to be sent</Heading>}
+      <ShortList items={notices}>{card}</ShortList>
+      {toBeSent > 0 && <Heading>{counted(toBeSent, 'change')} waiting to be sent</Heading>}
       <ShortList items={files.waiting}>{(file) => <UploadCard key={file.id} file={file} />}</ShortList>
       <ShortList items={waiting}>
         {(entry) => (
-          <QueuedOpCard
-            key={entry.key}
-            entry={entry}
-            note={held.has(entry.key) && 'It waits for a change above that it builds on.'}
-          />
+          <Card key={entry.key}>
+            <ChangeDetails entry={entry} />
+            {isKeptBack(entry) && (
+              <>
+                <Callout tone="amber">You leave once your other changes and files have been sent or discarded.</Callout>
+                <Button label="Stay" onPress={() => discard(entry.key)} />
+              </>
+            )}
+          </Card>
         )}
       </ShortList>
+      {editing && <AmendSheet entry={editing} onClose={() => setEditing(null)} />}
     </PageFrame>
   );
 }

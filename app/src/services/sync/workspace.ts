@@ -1,13 +1,17 @@
 import {
   Device,
   FileOutbox,
+  FORMAT,
+  isLeaving,
   Listeners,
   type Actor,
   type DeviceStorage,
   type KeyedTexts,
+  type Outdated,
   type QueueEdit,
 } from '@fmm/core';
 import { newId } from '../../utils/new-id';
+import { appUpdate } from '../app-update';
 import { openFileStore } from '../files/file-store';
 import { upload } from '../files/transfer';
 import { Uploader } from '../files/uploader';
@@ -17,11 +21,13 @@ import { SyncLoop, type SyncStatus } from './sync-loop';
 import { joinTabs, type Tabs } from './tabs';
 import { transport } from './transport';
 
-type TabMessage = { edit: QueueEdit } | { status: SyncStatus } | 'sync' | 'files' | 'hello';
+type Status = SyncStatus & { outdated?: Outdated };
+
+type TabMessage = { edit: QueueEdit } | { status: Status } | 'sync' | 'files' | 'hello';
 
 /** A signed-in person's device with all that keeps it in step: the sync loop, the uploader and the other tabs. */
 export class Workspace {
-  status: SyncStatus = { offline: false, problem: null };
+  status: Status = { offline: false, problem: null };
   private loop: SyncLoop | undefined;
   private uploader: Uploader | undefined;
   private closed = false;
@@ -48,7 +54,11 @@ export class Workspace {
       const outbox = await FileOutbox.open({ device, store, upload, deviceTime, announce: () => tabs.tell('files') });
       return new Workspace(device, outbox, storage.notes, tabs);
     });
-    const tabs = joinTabs<TabMessage>(`sync:${actor.id}`, (message) => void opening.then((open) => open.hear(message)));
+    // A tab that still runs an older app can't sync, and must not be the one that leads the others.
+    const tabs = joinTabs<TabMessage>(
+      `sync:${FORMAT}:${actor.id}`,
+      (message) => void opening.then((open) => open.hear(message)),
+    );
     const workspace = await opening;
     tabs.tell('hello');
     tabs.whenLeading(() => void workspace.lead());
@@ -85,7 +95,12 @@ export class Workspace {
     await this.device.reload();
     if (this.closed) return;
     const uploader = (this.uploader = new Uploader(this.outbox, () => this.syncSoon()));
-    this.loop = new SyncLoop(this.device, (status) => {
+    // The last file to go may be what leaving the organisation has waited for.
+    this.outbox.subscribe(() => this.device.state.queue.some(isLeaving) && this.device.hasOpsToSend && this.syncSoon());
+    this.loop = new SyncLoop(this.device, (reported) => {
+      const status = { ...reported, outdated: reported.problem ? this.device.outdated : undefined };
+      // A server that has been away, or has changed its answer, may have been upgraded.
+      if (!status.offline && (this.status.offline || status.problem !== this.status.problem)) appUpdate.look();
       if (status.offline) uploader.resume();
       else if (!status.problem) uploader.sendSoon();
       this.tabs.tell({ status });
@@ -104,7 +119,7 @@ export class Workspace {
     }
   }
 
-  private show(status: SyncStatus): void {
+  private show(status: Status): void {
     this.status = status;
     this.listeners.notify();
   }

@@ -2,7 +2,7 @@ import { makeOp, type Intent } from '../../commands/make-op';
 import { doubtAbout } from '../../commands/run-op';
 import { Overlay } from '../../records/overlay';
 import { subjectOf } from '../attention/subject';
-import { FORMAT } from '../format';
+import { FORMAT, type Outdated } from '../format';
 import type { Op } from '../protocol';
 import type { DeviceClock } from './device-clock';
 import { Exchange, type ExchangeOptions } from './exchange';
@@ -148,8 +148,18 @@ export class Device {
     this.exchange.filesAreWaiting = areWaiting;
   }
 
+  /** Whether this op goes with the next request. */
+  willSend(key: string): boolean {
+    return this.exchange.nextBatch().some((entry) => entry.key === key);
+  }
+
   get hasOpsToSend(): boolean {
     return this.exchange.nextBatch().length > 0;
+  }
+
+  /** Which side the last sync found in need of an update, if either. */
+  get outdated(): Outdated | undefined {
+    return this.exchange.outdated;
   }
 
   /** Sends the queue and fetches what has changed. Throws a `TransportError` if it is cut short. */

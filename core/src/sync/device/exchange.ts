@@ -1,4 +1,4 @@
-import { FORMAT, formatOf, OUTDATED, whoIsOutdated } from '../format';
+import { FORMAT, formatOf, isOutdated, OUTDATED, whoIsOutdated, type Outdated } from '../format';
 import { unpackPage, type PackedPage } from '../packed-page';
 import type { ChangeEvent, Page } from '../protocol';
 import { Breather } from './breather';
@@ -18,6 +18,7 @@ export interface ExchangeOptions {
 /** A device's talk with its server: the queue goes up, and pages come down. */
 export class Exchange {
   filesAreWaiting = (): boolean => false;
+  outdated: Outdated | undefined;
   private readonly sent: SentLog;
   private readonly breather: Breather;
   private tidied = false;
@@ -34,23 +35,31 @@ export class Exchange {
     return this.local.queue.nextBatch(this.filesAreWaiting());
   }
 
-  sync(): Promise<void> {
-    return this.breather.request(async () => {
-      // An empty copy may mean a restored server, which must first get back the work that it lost. An old one may
-      // mean an old server, which would refuse good ops for ever.
-      const { head } = this.local.copy;
-      if (!head || formatOf(head) !== FORMAT) await this.pull();
-      do {
-        await this.push();
-        await this.pull();
-      } while (this.nextBatch().length > 0);
-    });
+  async sync(): Promise<void> {
+    try {
+      await this.breather.request(() => this.pushAndPull());
+      this.outdated = undefined;
+    } catch (error) {
+      this.outdated = error instanceof TransportError && isOutdated(error.kind) ? error.kind : undefined;
+      throw error;
+    }
   }
 
   async receive(text: string): Promise<boolean> {
     const event = JSON.parse(text) as ChangeEvent;
     if (event.cursor === this.local.copy.cursor) return true;
     return event.changes !== undefined && formatOf(event) === FORMAT && this.take({ page: event, blocks: [] }, text);
+  }
+
+  private async pushAndPull(): Promise<void> {
+    // An empty copy may mean a restored server, which must first get back the work that it lost. An old one may
+    // mean an old server, which would refuse good ops.
+    const { head } = this.local.copy;
+    if (!head || formatOf(head) !== FORMAT) await this.pull();
+    do {
+      await this.push();
+      await this.pull();
+    } while (this.nextBatch().length > 0);
   }
 
   private async push(): Promise<void> {

@@ -15,13 +15,23 @@ export type Head = Omit<Page, 'changes' | 'removed'>;
 
 /** The records that the server has sent: in memory for reading, and in a log of pages for restarts. */
 export class LocalCopy {
-  records = new LazyRecords();
   head: Head | undefined = undefined;
+  private latest = new LazyRecords();
+  /** An earlier format's copy, which stays in use until the one that replaces it is whole. */
+  private outgoing: LazyRecords | undefined = undefined;
   private lastKey = 0;
   /** Blocks come from a first sync or a rewrite and are cheap to open. The rest has piled up since. */
   private weight = { blocks: 0, rest: 0 };
 
   constructor(private readonly log: PageLog) {}
+
+  get records(): LazyRecords {
+    return this.outgoing ?? this.latest;
+  }
+
+  get isWhole(): boolean {
+    return this.outgoing !== undefined || (this.head !== undefined && !this.head.filling);
+  }
 
   get cursor(): string | null {
     return this.head?.cursor ?? null;
@@ -43,7 +53,8 @@ export class LocalCopy {
     const { follows, cursor, reset } = packed.page;
     if (follows !== this.cursor) return false;
     if (cursor === this.cursor) return true;
-    const key = await this.log.append(this.lastKey, [text], reset || follows === null);
+    const replaces = (reset || follows === null) && !this.keptThrough(packed.page);
+    const key = await this.log.append(this.lastKey, [text], replaces);
     if (key === null) {
       const stale = this.lastKey;
       await this.readLog();
@@ -59,7 +70,7 @@ export class LocalCopy {
   /** Rewrites the log as blocks once much has piled up, so that starting the app stays quick. */
   async compactIfWorthIt(): Promise<void> {
     const { head, records, weight } = this;
-    if (!head || weight.rest < weight.blocks / 2 + LEAST_WEIGHT_TO_SHED) return;
+    if (!head || this.outgoing || weight.rest < weight.blocks / 2 + LEAST_WEIGHT_TO_SHED) return;
     const texts = ENTITIES.flatMap((entity) =>
       inChunks(records.all(entity), RECORDS_PER_BLOCK).map((chunk) => blockOf(entity, chunk)),
     ).map((block, at) => packPage({ page: { ...head, reset: at === 0, changes: {}, removed: {} }, blocks: [block] }));
@@ -69,13 +80,22 @@ export class LocalCopy {
     this.weight = { blocks: texts.reduce((sum, text) => sum + text.length, 0), rest: 0 };
   }
 
+  /** The copy to go on using, if this page is part of fetching another for no other reason than an upgrade. */
+  private keptThrough(page: Head): LazyRecords | undefined {
+    const { head } = this;
+    if (!page.filling) return undefined;
+    return this.outgoing ?? (head && !head.filling && formatOf(head) < formatOf(page) ? this.latest : undefined);
+  }
+
   private apply(packed: PackedPage, text: string): void {
     const { changes: _changes, removed: _removed, ...head } = packed.page;
+    this.outgoing = this.keptThrough(head);
     if (head.reset) {
-      this.records = new LazyRecords();
-      this.weight = { blocks: 0, rest: 0 };
+      this.latest = new LazyRecords();
+      // The outgoing copy's pages are still in the log, and must be shed.
+      this.weight = { blocks: 0, rest: this.outgoing ? Infinity : 0 };
     }
-    this.records.add(packed);
+    this.latest.add(packed);
     this.head = head;
     const inBlocks = packed.blocks.reduce((sum, { columns }) => sum + columns.length, 0);
     this.weight.blocks += inBlocks;

@@ -110,8 +110,7 @@ export class LocalState {
   }
 
   publish(view = new DeviceView(this.replay)): void {
-    const { head } = this.copy;
-    const complete = head !== undefined && !head.filling;
+    const { head, isWhole: complete } = this.copy;
     const progress = head?.fillsAt ? head.position / head.fillsAt : Number(complete);
     this.published = { view, queue: this.queue.entries, complete, progress, lastSyncedAt: this.clock.lastServerTime };
     this.listeners.notify();
