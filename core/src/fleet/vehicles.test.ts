@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { TestWorld } from '../testing';
-import { tripsOf } from './trips';
+import { searchOrders } from '../work-orders/order-lists';
+import { tripsAndNotes, tripsOf } from './trips';
 
 function withVan() {
   const world = new TestWorld();
@@ -52,4 +53,32 @@ test('trips lie between readings, and close up when one is voided', () => {
   expect(trips()).toEqual([40, 50, 10].map((km) => [km, driver.id]));
   world.must(['odometerReading void', wrong.id, {}]);
   expect(trips()).toEqual([40, 60].map((km) => [km, driver.id]));
+});
+
+test('a note on a first or unchanged reading is listed with the trips', () => {
+  const world = new TestWorld();
+  const van = world.add('vehicle', { plate: 'VAN', unitId: world.unitA });
+  for (const [km, note] of [
+    [100, 'Collected'],
+    [100, null],
+    [100, 'Would not start'],
+    [130, null],
+  ]) {
+    world.add('odometerReading', { vehicleId: van.id, km, note });
+  }
+  expect(tripsAndNotes(world, van).map(({ reading, trip }) => trip?.km ?? reading.note)).toEqual([
+    30,
+    'Would not start',
+    'Collected',
+  ]);
+});
+
+test('an order is found by the plate or tag that its row shows, together with its own words', () => {
+  const world = new TestWorld();
+  const van = world.add('vehicle', { plate: 'AB-12-CD', unitId: world.unitA });
+  const desk = world.add('asset', { tag: '00731', name: 'Desk', unitId: world.unitA });
+  for (const title of ['Brakes', 'Mirror']) world.add('workOrder', { title, targetType: 'vehicle', targetId: van.id });
+  world.add('workOrder', { title: 'Drawer', targetType: 'asset', targetId: desk.id });
+  const found = (query) => searchOrders(world, world.all('workOrder'), query).map(({ title }) => title);
+  expect(['ab-12', 'ab12cd mirror', '00731'].map(found)).toEqual([['Brakes', 'Mirror'], ['Mirror'], ['Drawer']]);
 });

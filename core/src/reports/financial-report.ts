@@ -7,6 +7,7 @@ import { sumOf } from '../values/money';
 import { compareKeys, compareText } from '../values/text';
 import { dateIn, endOfDay } from '../values/zones';
 import { orderUnitAt } from '../work-orders/order-facts';
+import { placesOfOrder } from './order-spells';
 import { includesDate } from './period';
 import {
   countFigure,
@@ -36,7 +37,7 @@ interface Spending {
 }
 
 function charged(db: Reader, expense: Expense, timeZone: string): Charge {
-  const order = db.get('workOrder', expense.workOrderId);
+  const order = expense.workOrderId && placesOfOrder(db, expense.workOrderId);
   return { unitId: order ? orderUnitAt(order, endOfDay(expense.date, timeZone)) : null, ...expense };
 }
 

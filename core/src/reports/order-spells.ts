@@ -28,6 +28,10 @@ export const withdrawalsFollowOrders = reaction('workOrder', (ctx, order, before
   }
 });
 
+/** An order's places, which are still known if its plan has withdrawn it. */
+export const placesOfOrder = (db: Reader, id: string): Pick<WorkOrder, 'unitId' | 'departures'> | undefined =>
+  db.get('workOrder', id) ?? db.find('withdrawal', 'workOrderId', id).find(({ restoredAt }) => !restoredAt);
+
 /** A withdrawn order counts as cancelled, unless it was taken back on the day that it was opened. */
 export function orderSpells(db: Reader, timeZone: string): Spell[] {
   const withdrawals = db.all('withdrawal');

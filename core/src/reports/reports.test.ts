@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { categoriesIn, inCategory } from '../assets/register';
 import { documentAsHtml, tablesAsCsv } from '../documents';
 import { runIdOf } from '../fleet/schedule';
 import { TestWorld } from '../testing';
 import { REPORT_KINDS, REPORTS } from './catalogue';
 import { periodPresets, periodProblem } from './period';
 import { countFigure, largestBars } from './report';
-import { reportDocument } from './report-document';
+import { reportDocument, reportFileName } from './report-document';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 const SETTING = { timeZone: 'UTC', currency: 'EUR', today: '2027-04-15' };
@@ -165,6 +166,28 @@ test('the fleet report leaves kilometres and costs with the unit that had the ve
     'Runs done': 0,
     'Maintenance cost': 3_000,
   });
+});
+
+test('spellings of a category are counted, filtered and suggested as one', () => {
+  const world = new TestWorld();
+  const spellings = ['furniture', 'Furniture', 'Furniture', ' FURNITURE ', 'Tools', ' ', null];
+  spellings.forEach((category, at) =>
+    world.add('asset', { tag: `T${at}`, name: 'Thing', unitId: world.unitA, category }),
+  );
+  expect(tableOf(march(world, 'inventory'), 'By category').rows).toEqual([
+    ['No category', 2, 0],
+    ['Furniture', 4, 0],
+    ['Tools', 1, 0],
+  ]);
+  expect(categoriesIn(world.all('asset'))).toEqual(['Furniture', 'Tools']);
+  expect(inCategory(world.all('asset'), 'furniture')).toHaveLength(4);
+});
+
+test("an export is named for its unit, in characters that a file's name can hold", () => {
+  const world = new TestWorld();
+  const unitId = world.add('unit', { name: '../Saúde: "Norte"' }).id;
+  expect(reportFileName(world, 'ledger', { ...MARCH, unitId })).toBe('ledger-Saúde-Norte-2027-03-01-to-2027-03-31');
+  expect(reportFileName(world, 'ledger', MARCH)).toBe('ledger-2027-03-01-to-2027-03-31');
 });
 
 test.each(REPORT_KINDS)('the %s report of an empty organisation is all zeros', (kind) => {

@@ -1,5 +1,5 @@
 import { makeOp, type Intent } from '../commands/make-op';
-import { runOp, type Outcome } from '../commands/run-op';
+import { doubtAbout, runOp, type Outcome } from '../commands/run-op';
 import type { Role } from '../organisation/model';
 import { Overlay } from '../records/overlay';
 import { SourceReader } from '../records/reader';
@@ -41,6 +41,11 @@ export class TestWorld extends SourceReader<Overlay> {
     const { now, numbers } = this;
     this.now = toInstant(Date.parse(now) + 1000);
     return runOp(this.source, makeOp(intent, this.newId(), now), { actor, now, numbers });
+  }
+
+  /** What a screen would ask before saving this. */
+  doubt(intent: Intent, actor: Actor = this.admin): string | null {
+    return doubtAbout(this.source, makeOp(intent, this.newId(), this.now), { actor, now: this.now });
   }
 
   must(intent: Intent, actor?: Actor): void {
