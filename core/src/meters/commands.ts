@@ -2,10 +2,11 @@ import { command, type Reaction } from '../commands/command';
 import { EVERYONE_BUT_VIEWERS, MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import { hoursField, kmField } from './reading-fields';
-import { addReading, voidReading } from './reading-writes';
+import { correctReading, enterReading, voidReading } from './reading-writes';
 import { logServiceReading } from './service-reading';
 
 const confirmJump = field.flag('Confirmation');
+const readAt = field.dateOrInstant('Date read').nullable();
 
 export const meterCommands = {
   'meterReading create': command({
@@ -14,11 +15,11 @@ export const meterCommands = {
     payload: field.shape({
       equipmentId: field.id('Equipment').required(),
       hours: hoursField('Reading').required(),
+      readAt,
       confirmJump,
     }),
-    run(ctx, id, { equipmentId, hours, confirmJump }) {
-      ctx.need('equipment', equipmentId);
-      addReading(ctx, id, { targetType: 'equipment', targetId: equipmentId, value: hours, confirmJump });
+    run(ctx, id, { equipmentId, hours, ...details }) {
+      enterReading(ctx, id, { targetType: 'equipment', targetId: equipmentId, value: hours, ...details });
     },
   }),
 
@@ -28,14 +29,34 @@ export const meterCommands = {
     payload: field.shape({
       vehicleId: field.id('Vehicle').required(),
       km: kmField('Reading').required(),
+      readAt,
       confirmJump,
       lat: field.decimal('Latitude', -90, 90).nullable(),
       lng: field.decimal('Longitude', -180, 180).nullable(),
       note: field.text('Note', 300).nullable(),
     }),
     run(ctx, id, { vehicleId, km, ...details }) {
-      ctx.need('vehicle', vehicleId);
-      addReading(ctx, id, { targetType: 'vehicle', targetId: vehicleId, value: km, ...details });
+      enterReading(ctx, id, { targetType: 'vehicle', targetId: vehicleId, value: km, ...details });
+    },
+  }),
+
+  'meterReading correct': command({
+    act: 'correct an hour reading',
+    roles: MANAGERS,
+    payload: field.shape({ hours: hoursField('Reading').required(), confirmJump }),
+    run(ctx, id, { hours, confirmJump }) {
+      const targetId = ctx.need('meterReading', id).equipmentId;
+      correctReading(ctx, id, { targetType: 'equipment', targetId, value: hours, confirmJump });
+    },
+  }),
+
+  'odometerReading correct': command({
+    act: 'correct an odometer reading',
+    roles: MANAGERS,
+    payload: field.shape({ km: kmField('Reading').required(), confirmJump }),
+    run(ctx, id, { km, confirmJump }) {
+      const targetId = ctx.need('odometerReading', id).vehicleId;
+      correctReading(ctx, id, { targetType: 'vehicle', targetId, value: km, confirmJump });
     },
   }),
 

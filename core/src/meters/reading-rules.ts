@@ -17,8 +17,10 @@ export interface ReadingProblem {
 
 type Neighbour = Pick<Reading, 'value' | 'readAt'>;
 
-function neighbours(db: Reader, meter: Meter, at: Instant): { earlier?: Neighbour; later?: Neighbour } {
+function neighbours(db: Reader, meter: Meter, at: Instant, ownId?: string): { earlier?: Neighbour; later?: Neighbour } {
   const readings = readingsOf(db, meter);
+  const own = readings.findIndex(({ id }) => id === ownId);
+  if (own >= 0) return { earlier: readings[own - 1], later: readings[own + 1] };
   if (readings.length === 0) {
     const value = meterValue(db, meter);
     return value ? { earlier: { value, readAt: at } } : {};
@@ -27,9 +29,15 @@ function neighbours(db: Reader, meter: Meter, at: Instant): { earlier?: Neighbou
   return { earlier: readings[place - 1], later: readings[place] };
 }
 
-/** Checks a reading against those taken just before and just after it, however late it arrives. */
-export function readingProblem(db: Reader, meter: Meter, value: number, at: Instant): ReadingProblem | null {
-  const { earlier, later } = neighbours(db, meter, at);
+/** Checks a reading against those taken just before and just after it, however late it arrives. A correction gives its `ownId`. */
+export function readingProblem(
+  db: Reader,
+  meter: Meter,
+  value: number,
+  at: Instant,
+  ownId?: string,
+): ReadingProblem | null {
+  const { earlier, later } = neighbours(db, meter, at, ownId);
   const text = (amount: number): string => meterText(meter.targetType, amount);
   if (earlier && value < earlier.value) {
     const message = `The reading must be at least the last one, ${text(earlier.value)}`;

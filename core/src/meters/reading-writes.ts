@@ -30,14 +30,18 @@ function createOrRevive<E extends Entity>(ctx: Context, entity: E, id: string, f
   else ctx.create(entity, id, fields);
 }
 
+function checkReading(ctx: Context, reading: NewReading, readAt: Instant, ownId?: string): void {
+  const problem = readingProblem(ctx, reading, reading.value, readAt, ownId);
+  if (problem && !(problem.kind === 'jump' && reading.confirmJump)) reject(problem.message);
+}
+
 /**
  * Checks a reading, stores it and brings the meter up to date. Whether the actor may see the
  * target is for the caller to check. A new vehicle's first odometer value comes through here too.
  */
 export function addReading(ctx: Context, id: string, reading: NewReading): void {
   const { targetId, value, readAt = ctx.now, lat = null, lng = null, note = null } = reading;
-  const problem = readingProblem(ctx, reading, value, readAt);
-  if (problem && !(problem.kind === 'jump' && reading.confirmJump)) reject(problem.message);
+  checkReading(ctx, reading, readAt);
   const taken = { readAt, userId: ctx.actor.id };
   if (reading.targetType === 'vehicle') {
     if (!Number.isInteger(value)) reject('An odometer reading must be a whole number of km');
@@ -46,6 +50,24 @@ export function addReading(ctx: Context, id: string, reading: NewReading): void 
     createOrRevive(ctx, 'meterReading', id, { equipmentId: targetId, hours: value, ...taken });
   }
   showLatest(ctx, reading);
+}
+
+/** A reading as a person types it, perhaps with the day on which it was taken. */
+export function enterReading(
+  ctx: Context,
+  id: string,
+  typed: Omit<NewReading, 'readAt'> & { readAt?: string | null },
+): void {
+  ctx.need(typed.targetType, typed.targetId);
+  addReading(ctx, id, { ...typed, readAt: ctx.pastInstant(typed.readAt, 'The date read') });
+}
+
+/** Puts the right figure in the place of a wrong one. The reading keeps its time and its author. */
+export function correctReading(ctx: Context, id: string, right: Omit<NewReading, 'readAt'>): void {
+  checkReading(ctx, right, ctx.need(READING_ENTITIES[right.targetType], id).readAt, id);
+  if (right.targetType === 'vehicle') ctx.update('odometerReading', id, { km: right.value });
+  else ctx.update('meterReading', id, { hours: right.value });
+  showLatest(ctx, right);
 }
 
 /** The meter falls back to the latest reading that is left. */

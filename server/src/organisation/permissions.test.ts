@@ -36,9 +36,9 @@ const OPS = [
   [MAINTAINERS, 'equipment', 'create update tag'],
   [MANAGERS, 'equipment', 'delete'],
   [WRITERS, 'meterReading', 'create'],
-  [MANAGERS, 'meterReading', 'void'],
+  [MANAGERS, 'meterReading', 'correct void'],
   [WRITERS, 'odometerReading', 'create'],
-  [MANAGERS, 'odometerReading', 'void'],
+  [MANAGERS, 'odometerReading', 'correct void'],
 
   [WRITERS, 'workOrder', 'create update'],
   [MAINTAINERS, 'workOrder', 'status reassign answer'],
