@@ -139,3 +139,46 @@ test('a viewer reads a contract and its over-run, with nothing to change it', as
   await person.sees(/^100%$/);
   expect(await person.page.getByRole('button', { name: /Edit|Delete|Add|Upload|Adjust|Suspend/ }).count()).toBe(0);
 });
+
+test('a final invoice typed as "6.000" is asked about, closing frees the rest, and paying it twice is questioned', async () => {
+  const { admin, contractId } = await withContract();
+  const id = await admin.add('budget', { contractId, lines: lines(800_000) });
+  await admin.must(['budget status', id, { from: 'draft', to: 'approved' }]);
+  const person = await app.visit(admin, `/budgets/${id}`);
+  await person.tap('Record expense');
+  await person.page.getByLabel(/^Amount/).fill('6.000');
+  await person.sees('What does 6.000 mean?');
+  await person.screenshot('b-typed');
+  await person.tap('6000.00');
+  await person.tap('Save');
+  await person.stopsSeeing(/^Amount/);
+  await person.screenshot('b-paid');
+  await person.tap('Close budget');
+  await person.sees(/frees the \D+2,000\.00/);
+  await person.tap('Close budget');
+  await person.sees('Undo closing');
+  await person.tap('Contract');
+  await person.sees(/\D4,000\.00 available/);
+  await person.tap('Add expense');
+  await person.page.getByLabel(/^Amount/).fill('6000');
+  await person.choose('Budget', 'Roof repair');
+  await person.tap('Save');
+  await person.sees('It may be paid twice');
+  await person.screenshot('b-twice');
+});
+
+test("a manager's offline edit of a draft keeps a line that another added meanwhile", async () => {
+  const { admin, contractId, budgets } = await withContract();
+  const id = await admin.add('budget', { contractId, lines: lines(1000) });
+  const person = await app.visit(await admin.invite('manager'), `/budgets/${id}`);
+  await person.goOffline();
+  await admin.must(['budget update', id, { lines: [...lines(1000), { ...lines(50)[0], description: 'Nails' }] }]);
+  await person.tap('Edit');
+  await person.tap('Edit line 1');
+  await person.fill({ Quantity: '2' });
+  await person.tap('Save line');
+  await person.tap('Accept lines');
+  await person.sees(/Budget of \D+20\.00/);
+  await person.goOnline();
+  await expect.poll(budgets).toMatchObject([{ totalCents: 2050, lines: [{ qty: 2 }, { description: 'Nails' }] }]);
+});
