@@ -28,10 +28,10 @@ test('an administrator is reminded of the key until they confirm a copy, and see
   await person.stopsSeeing(/Keep a copy of the encryption key/);
 });
 
-test('after a restore a browser is signed out, and signing in brings back the move that it made since the backup', async () => {
+test('after a restore of an earlier moment a browser is signed out, and signing in brings back the move that it made since the backup', async () => {
   const { installation, server, admin, unitA } = await installed();
   const assetId = await admin.add('asset', { tag: 'T1', name: 'Piano', unitId: unitA });
-  expect((await installation.run('backup')).code).toBe(0);
+  const [backup] = /\S+\.backup/.exec((await installation.run('backup')).output);
   const person = await app.visit(admin, `/assets/${assetId}`);
   await person.tap('Move');
   await person.choose('Destination', 'Unit B');
@@ -42,7 +42,7 @@ test('after a restore a browser is signed out, and signing in brings back the mo
 
   await server.stop();
   await installation.loseData();
-  expect((await installation.run('restore')).code).toBe(0);
+  expect((await installation.run('restore', backup)).code).toBe(0);
   const restored = await installation.spawn();
   const newCode = async () => (await installation.run('link', admin.user.email)).output.trim().split('#code=')[1];
   const { token } = await admin.json('/auth/link', { code: await newCode() });

@@ -1,6 +1,7 @@
 import { googleIdentifier } from './accounts/google';
 import { openLog } from './log';
 import { openInstallation } from './operations/installation';
+import { RunningCopy } from './operations/running-copy';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { openDatabase, type Connection } from './storage/database';
@@ -16,7 +17,9 @@ export async function servicesOn(
 ): Promise<Services> {
   const database = await openDatabase(connection);
   const { identify = googleIdentifier(settings), now = () => new Date().toISOString(), log = openLog() } = overrides;
-  return { ...database, settings, dataKey, identify, now, log, feed: new ChangeFeed(database, now, log) };
+  const { backupDir } = settings;
+  const copy = backupDir ? new RunningCopy({ ...database, settings, dataKey, now }, backupDir) : undefined;
+  return { ...database, settings, dataKey, copy, identify, now, log, feed: new ChangeFeed(database, now, log) };
 }
 
 /** Opens the installation that the settings describe, making it if it is new. */

@@ -1,6 +1,7 @@
 import type { Instant } from '@fmm/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Identify } from './accounts/google';
+import type { RunningCopy } from './operations/running-copy';
 import type { Settings } from './settings';
 import type { Database } from './storage/database';
 import type { ChangeFeed } from './sync/change-feed';
@@ -9,6 +10,8 @@ import type { ChangeFeed } from './sync/change-feed';
 export interface Services extends Database {
   settings: Settings;
   dataKey: Buffer;
+  /** The stand-in has none. */
+  copy?: RunningCopy;
   feed: ChangeFeed;
   identify: Identify;
   log: FastifyBaseLogger;

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import { buildApp, type AppOptions } from './http/build-app';
 import { startJobs } from './jobs/start-jobs';
+import { keepCopying } from './operations/keep-copying';
 import type { Services } from './services';
 import type { Settings } from './settings';
 
@@ -27,6 +28,8 @@ export async function startServer(services: Services, options?: AppOptions): Pro
     // Devices then reconnect and ask for what they lack.
     missedSome: () => feed.disconnect(),
   });
+  // After a restore or an upgrade the copy needs a full backup to build on, before any change is accepted.
+  const stopCopying = await keepCopying(services);
   await app.listen({ host, port });
   const stopJobs = startJobs(services);
   return {
@@ -35,6 +38,7 @@ export async function startServer(services: Services, options?: AppOptions): Pro
     url: localUrl({ ...services.settings, port: (app.server.address() as AddressInfo).port }),
     async stop() {
       await Promise.all([app.close(), stopJobs(), stopListening()]);
+      await stopCopying();
       await services.db.destroy();
     },
   };

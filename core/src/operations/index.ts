@@ -8,6 +8,10 @@ export interface ServerHealthReport {
   /** Null on the demo, which keeps nothing. */
   backups: {
     lastGoodAt: Instant | null;
+    /** For how long changes have been waiting to be copied. Null until the first backup. */
+    secondsBehind: number | null;
+    /** Why they can't be copied just now, if they can't. */
+    copyProblem: string | null;
     /** None has succeeded for two days. */
     stale: boolean;
     /** Why the last try failed, if it did. */

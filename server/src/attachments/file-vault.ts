@@ -4,7 +4,7 @@ import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline as pipe, type Readable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
-import { filesIn } from '../operations/file-copy';
+import { filesIn, flushFolders } from '../operations/file-copy';
 import type { Services } from '../services';
 
 // A file on disk is its nonce, its AES-256-GCM ciphertext and its tag.
@@ -12,12 +12,7 @@ const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
 
-async function flushFolder(path: string): Promise<void> {
-  // Windows can't open a folder, and journals a rename by itself.
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
-}
+export const pathInVault = (fileKey: string): string => `${fileKey.slice(0, 2)}/${fileKey}`;
 
 /** Encrypted files. One appears in `files` only when it is whole and accepted, and never changes there. */
 export class FileVault {
@@ -60,10 +55,9 @@ export class FileVault {
 
   async keep(fileKey: string): Promise<void> {
     const path = this.pathOf(fileKey);
-    const madeFolder = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    const firstMade = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
     await rename(join(this.incoming, fileKey), path);
-    await flushFolder(dirname(path));
-    if (madeFolder) await Promise.all([this.files, dirname(this.files)].map(flushFolder));
+    await flushFolders(path, firstMade);
   }
 
   /** Removes a file that was received but not kept. */
@@ -95,7 +89,7 @@ export class FileVault {
   }
 
   private pathOf(fileKey: string): string {
-    return join(this.files, fileKey.slice(0, 2), fileKey);
+    return join(this.files, pathInVault(fileKey));
   }
 
   private async decrypted(path: string, fileKey: string): Promise<Readable> {

@@ -13,7 +13,14 @@ export async function purgeFiles(services: Services, days: number): Promise<numb
   const vault = new FileVault(services);
   let purged = 0;
   for (const { fileKey } of tables.toRecords('attachment', rows) as unknown as Attachment[]) {
-    if (fileKey && (await vault.purge(fileKey))) purged++;
+    if (!fileKey) continue;
+    // Noted, so that a restore doesn't bring the file back.
+    await db
+      .insertInto('purgedFile')
+      .values({ fileKey })
+      .onConflict((clash) => clash.doNothing())
+      .execute();
+    if (await vault.purge(fileKey)) purged++;
   }
   return purged;
 }

@@ -1,6 +1,5 @@
 import { counted } from '@fmm/core';
 import { Command, InvalidArgumentError } from 'commander';
-import { resolve } from 'node:path';
 import { version } from '../../../package.json';
 import { LINK_MINUTES, makeSignInCode, signInLink } from '../accounts/sign-in-links';
 import { purgeFiles } from '../attachments/purge-files';
@@ -8,30 +7,26 @@ import { openServices } from '../open-services';
 import { hasOrganisations } from '../operations/installation';
 import { backUpAndNote } from '../operations/jobs';
 import { moveToPostgres } from '../operations/move-to-postgres';
-import { restore, verifyBackup, type BackupReport } from '../operations/restore';
 import type { Services } from '../services';
 import { readDatabaseUrl, readSettings, SetupError } from '../settings';
 import { localUrl } from '../start-server';
 import { isDiskFull } from '../storage/outages';
+import { addRestoreCommands, contents } from './restore-commands';
 import { serve, serveDemo } from './serve';
 
 const settings = () => readSettings(process.env);
 
 async function withServices(work: (services: Services) => Promise<void>): Promise<void> {
   const services = await openServices(settings());
-  await work(services).finally(() => services.db.destroy());
-}
-
-/** npm runs scripts from the project's folder, but a path is meant from where the command was typed. */
-const typedPath = (path: string | undefined) => path && resolve(process.env.INIT_CWD ?? '', path);
-
-const contents = ({ rows, files }: Pick<BackupReport, 'rows' | 'files'>) =>
-  `${counted(rows, 'row')} and ${counted(files, 'file')}`;
-
-function reportMissingFiles({ missingFiles }: BackupReport): void {
-  if (missingFiles.length === 0) return;
-  console.error(`These are missing from the "files" folder beside the backup:\n${missingFiles.join('\n')}`);
-  process.exitCode = 2;
+  try {
+    await work(services);
+    // The server may be stopped, and what a command changed belongs in the copy too.
+    await services.copy?.catchUp({ mayBegin: false }).catch((error: unknown) => {
+      console.error(`This is not in BACKUP_DIR yet. The server will copy it. ${String(explained(error))}`);
+    });
+  } finally {
+    await services.db.destroy();
+  }
 }
 
 const program = new Command('facility-maintenance')
@@ -83,27 +78,7 @@ program
     }),
   );
 
-const BACKUP_ARGUMENT = ['[backup]', 'a .backup file; without it, the newest in BACKUP_DIR'] as const;
-
-program
-  .command('verify')
-  .description('check that a backup is whole and that the key opens it')
-  .argument(...BACKUP_ARGUMENT)
-  .action(async (path?: string) => {
-    const report = await verifyBackup(settings(), typedPath(path));
-    console.log(`The key opens ${report.path}. It was made at ${report.madeAt} and lists ${contents(report)}.`);
-    reportMissingFiles(report);
-  });
-
-program
-  .command('restore')
-  .description('rebuild an empty installation from a backup')
-  .argument(...BACKUP_ARGUMENT)
-  .action(async (path?: string) => {
-    const report = await restore(settings(), typedPath(path));
-    console.log(`Restored the backup of ${report.madeAt}, with ${contents(report)}. Everyone must sign in again.`);
-    reportMissingFiles(report);
-  });
+addRestoreCommands(program);
 
 function wholeDays(typed: string): number {
   if (!/^\d{1,5}$/.test(typed)) throw new InvalidArgumentError('It must be a whole number of days.');

@@ -4,6 +4,7 @@ import { LINK_MINUTES, makeSignInCode, signInLink } from '../accounts/sign-in-li
 import { startDemo } from '../demo/start-demo';
 import { readCertificate } from '../http/certificate';
 import { openServices } from '../open-services';
+import { claimDataFolder } from '../operations/one-server';
 import type { Settings } from '../settings';
 import { startServer, type RunningServer } from '../start-server';
 
@@ -29,6 +30,7 @@ function renewCertificateOnHangUp({ app, services: { settings, log } }: RunningS
 }
 
 export async function serve(settings: Settings): Promise<void> {
+  if (!settings.databaseUrl) claimDataFolder(settings);
   const services = await openServices(settings);
   const server = await startServer(services, { webRoot });
   runUntilStopped(server);

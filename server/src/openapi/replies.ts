@@ -100,6 +100,15 @@ export const REPLIES = {
     database: { enum: ['embedded', 'postgresql'] },
     keyCopyConfirmedAt: orNull(instant),
     lowOnSpace: flag,
-    backups: orNull(having({ lastGoodAt: orNull(instant), stale: flag, problem: orNull(text), onSameDisk: flag })),
+    backups: orNull(
+      having({
+        lastGoodAt: orNull(instant),
+        secondsBehind: orNull(whole),
+        copyProblem: orNull(text),
+        stale: flag,
+        problem: orNull(text),
+        onSameDisk: flag,
+      }),
+    ),
   }),
 } satisfies Record<string, JsonSchema>;

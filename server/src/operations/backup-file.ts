@@ -1,27 +1,46 @@
 import type { Instant } from '@fmm/core';
-import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, hkdfSync, randomBytes, randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline as pipe } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import splitLines from 'split2';
 import { SetupError } from '../settings';
 import { fingerprintOf } from '../storage/data-key';
+import { flushFolders, UNFINISHED } from './file-copy';
 import type { TableRows } from './table-copy';
 
-// A backup file is FORMAT, the key's fingerprint, a salt, gzipped lines of JSON under AES-256-GCM, and its tag.
+// A backup or a part is FORMAT, the key's fingerprint, a salt, gzipped lines of JSON under AES-256-GCM, and its tag.
 const FORMAT = Buffer.from('FMM-BACKUP-1\n');
 const SALT_AT = FORMAT.length + 16;
 const BODY_AT = SALT_AT + 32;
 const TAG_BYTES = 16;
 
-/** The first line. Each later one is a `TableRows`. */
+/** A place in the running copy's history. */
+export interface CopyMark {
+  history: string;
+  position: number;
+}
+
+/** The first line. */
 export interface Manifest {
   madeAt: Instant;
   migration: string;
   files: StoredFile[];
+  /** Without one, no changes follow this backup. */
+  mark?: CopyMark;
 }
+
+/** In a part, it heads the rows that changed between two positions. */
+export interface Step {
+  from: number;
+  to: number;
+  at: Instant;
+}
+
+export type Line = Step | TableRows;
 
 export interface StoredFile {
   path: string;
@@ -33,12 +52,11 @@ function keyAndNonce(dataKey: Buffer, salt: Buffer): [Buffer, Buffer] {
   return [derived.subarray(0, 32), derived.subarray(32)];
 }
 
-/** Gives the number of rows written. */
-export async function writeBackupFile(
+async function writeBackupFile(
   path: string,
   dataKey: Buffer,
   manifest: Manifest,
-  pieces: AsyncIterable<TableRows>,
+  pieces: AsyncIterable<Line>,
 ): Promise<number> {
   const salt = randomBytes(BODY_AT - SALT_AT);
   const cipher = createCipheriv('aes-256-gcm', ...keyAndNonce(dataKey, salt));
@@ -46,7 +64,7 @@ export async function writeBackupFile(
   async function* lines() {
     yield `${JSON.stringify(manifest)}\n`;
     for await (const piece of pieces) {
-      rows += piece.rows.length;
+      if ('table' in piece) rows += piece.rows.length;
       yield `${JSON.stringify(piece)}\n`;
     }
   }
@@ -64,6 +82,27 @@ export async function writeBackupFile(
     // After a failed write, the database's cursor must be closed before its transaction can end.
     await source.return();
     await file.close();
+  }
+}
+
+/** Gives the file its name only once it is on disk and has been read back. Gives the number of its rows. */
+export async function saveBackupFile(
+  path: string,
+  dataKey: Buffer,
+  manifest: Manifest,
+  lines: AsyncIterable<Line>,
+): Promise<number> {
+  const draft = `${path}.${randomUUID()}${UNFINISHED}`;
+  const firstMade = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  try {
+    const written = await writeBackupFile(draft, dataKey, manifest, lines);
+    const { rows } = await verifyBackupFile(draft, dataKey);
+    if (rows !== written) throw new Error('The backup holds other rows than were written');
+    await rename(draft, path);
+    await flushFolders(path, firstMade);
+    return rows;
+  } finally {
+    await rm(draft, { force: true });
   }
 }
 
@@ -85,7 +124,7 @@ async function readEnds(path: string, dataKey: Buffer) {
 }
 
 /** The lines are only known to be genuine once the last has come without an error. */
-async function* readLines(path: string, dataKey: Buffer): AsyncGenerator<Manifest | TableRows> {
+export async function* readBackupFile(path: string, dataKey: Buffer): AsyncGenerator<Manifest | Line> {
   const { salt, tag, tagAt } = await readEnds(path, dataKey);
   const decipher = createDecipheriv('aes-256-gcm', ...keyAndNonce(dataKey, salt)).setAuthTag(tag);
   const sealed = createReadStream(path, { start: BODY_AT, end: tagAt - 1 });
@@ -100,12 +139,12 @@ async function* readLines(path: string, dataKey: Buffer): AsyncGenerator<Manifes
 }
 
 export async function* rowsInBackupFile(path: string, dataKey: Buffer): AsyncGenerator<TableRows> {
-  for await (const line of readLines(path, dataKey)) if ('table' in line) yield line;
+  for await (const line of readBackupFile(path, dataKey)) if ('table' in line) yield line;
 }
 
 /** Reads no further than the first line. */
-export async function filesInBackupFile(path: string, dataKey: Buffer): Promise<StoredFile[]> {
-  for await (const line of readLines(path, dataKey)) if ('files' in line) return line.files;
+export async function manifestOf(path: string, dataKey: Buffer): Promise<Manifest> {
+  for await (const line of readBackupFile(path, dataKey)) if ('files' in line) return line;
   throw damaged(path);
 }
 
@@ -113,9 +152,9 @@ export async function filesInBackupFile(path: string, dataKey: Buffer): Promise<
 export async function verifyBackupFile(path: string, dataKey: Buffer): Promise<Manifest & { rows: number }> {
   let manifest: Manifest | undefined;
   let rows = 0;
-  for await (const line of readLines(path, dataKey)) {
+  for await (const line of readBackupFile(path, dataKey)) {
     if ('table' in line) rows += line.rows.length;
-    else manifest = line;
+    else if ('files' in line) manifest = line;
   }
   if (!manifest) throw damaged(path);
   return { ...manifest, rows };

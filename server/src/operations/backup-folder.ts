@@ -1,10 +1,6 @@
 import { DAY_MS, type Instant } from '@fmm/core';
-import { existsSync, readdirSync } from 'node:fs';
-import { rm, stat } from 'node:fs/promises';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { SetupError } from '../settings';
-import { filesInBackupFile } from './backup-file';
-import { filesIn, listFiles, UNFINISHED } from './file-copy';
 
 export interface Backup {
   path: string;
@@ -12,12 +8,19 @@ export interface Backup {
   beforeUpgrade: boolean;
 }
 
-const NAME = /^(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d\.\d{3}Z)(-before-upgrade)?\.backup$/;
+const NAME = /^(.{24})(-before-upgrade)?\.backup$/;
+
+/** A file's name can't hold colons everywhere. */
+export function instantInName(text: string): Instant | undefined {
+  const [, hour, minute, second] = /^(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d\.\d{3}Z)$/.exec(text) ?? [];
+  return hour && `${hour}:${minute}:${second}`;
+}
 
 export const backupName = (madeAt: Instant, beforeUpgrade: boolean): string =>
   `${madeAt.replaceAll(':', '-')}${beforeUpgrade ? '-before-upgrade' : ''}.backup`;
 
-const namesIn = (folder: string): string[] => (existsSync(folder) ? readdirSync(folder) : []);
+export const namesIn = (folder: string): string[] =>
+  existsSync(folder) && statSync(folder).isDirectory() ? readdirSync(folder) : [];
 
 /** Newest first. A file only gets a backup's name once it has been verified. */
 export function backupsIn(folder: string): Backup[] {
@@ -25,10 +28,9 @@ export function backupsIn(folder: string): Backup[] {
     .sort()
     .reverse()
     .flatMap((name) => {
-      const [, hour, minute, second, upgrade] = NAME.exec(name) ?? [];
-      return hour
-        ? [{ path: join(folder, name), madeAt: `${hour}:${minute}:${second}`, beforeUpgrade: !!upgrade }]
-        : [];
+      const [, time = '', upgrade] = NAME.exec(name) ?? [];
+      const madeAt = instantInName(time);
+      return madeAt ? [{ path: join(folder, name), madeAt, beforeUpgrade: !!upgrade }] : [];
     });
 }
 
@@ -53,34 +55,4 @@ export function worthKeeping(newestFirst: Backup[]): Set<Backup> {
     }
   }
   return kept;
-}
-
-export async function thinBackups(folder: string): Promise<void> {
-  const backups = backupsIn(folder);
-  const kept = worthKeeping(backups);
-  for (const backup of backups) if (!kept.has(backup)) await rm(backup.path, { force: true });
-  for (const name of namesIn(folder).filter((each) => each.endsWith(`.backup${UNFINISHED}`))) {
-    // A younger one may be another process's backup under way.
-    const draft = await stat(join(folder, name)).catch(() => undefined);
-    if (draft && Date.now() - draft.mtimeMs > DAY_MS) await rm(join(folder, name), { force: true });
-  }
-}
-
-/** Removes the copies of purged files once no backup in the folder lists them. */
-export async function thinFiles(folder: string, dataDir: string, dataKey: Buffer): Promise<void> {
-  const unwanted = new Set((await listFiles(filesIn(folder))).map(({ path }) => path));
-  // This also spares what another process has just copied for a backup that has no name yet.
-  for (const { path } of await listFiles(filesIn(dataDir))) unwanted.delete(path);
-  if (unwanted.size === 0) return;
-  // A backup that the operator has renamed, to keep it, counts too.
-  for (const name of namesIn(folder).filter((each) => each.endsWith('.backup'))) {
-    try {
-      for (const { path } of await filesInBackupFile(join(folder, name), dataKey)) unwanted.delete(path);
-    } catch (error) {
-      // One that this key can't read may list any of them.
-      if (error instanceof SetupError) return;
-      throw error;
-    }
-  }
-  for (const path of unwanted) await rm(join(filesIn(folder), path), { force: true });
 }

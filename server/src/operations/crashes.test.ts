@@ -1,4 +1,4 @@
-import { makeOp } from '@fmm/core';
+import { inChunks, makeOp } from '@fmm/core';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { execFileSync } from 'node:child_process';
@@ -7,13 +7,14 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
-import { foundTestTown, newId, TestClient, uploadForm } from '../testing';
+import { foundTestTown, newId, sampleFiles, TestClient, uploadForm } from '../testing';
 import { TestInstallation } from '../testing/test-installation';
 import { suitePostgres } from '../testing/test-postgres';
 import { backupsIn } from './backup-folder';
 import { backUpAndNote } from './jobs';
 
 const KILLS = Number(process.env.TEST_KILLS ?? 5);
+const COPIED_WITHIN_MS = 10_000;
 const WRITERS = 4;
 const MOST_BATCHES = 500;
 
@@ -86,6 +87,48 @@ test(
   },
 );
 
+test('after kill -9 under load and the loss of all data, the copy has what was acknowledged, and devices bring the rest', async () => {
+  const installation = await TestInstallation.make();
+  const first = await installation.serve();
+  const { admin, unitA, unitB } = await foundTestTown(first);
+  const parentId = await admin.add('workOrder', { title: 'Leaking tap', unitId: unitA });
+  await first.stop();
+  const servers = await Promise.all((suitePostgres() ? [1, 2, 3] : [1]).map(() => installation.spawn()));
+  const clients = servers.map((server) => new TestClient(server, admin.token, admin.user));
+  const [sent, acknowledged, files] = [[], [], []];
+  const writers = Array.from({ length: WRITERS }, async (_, writer) => {
+    const client = clients[writer % clients.length];
+    for (;;) {
+      const ops = chairsToMove(1 + writer, unitA, unitB);
+      sent.push(ops);
+      if (!(await client.json('/sync/ops', { ops }).catch(() => undefined))) return;
+      acknowledged.push(ops[0].entityId);
+      await sleep(10);
+    }
+  });
+  for (let file = 0; file < 6; file++) {
+    const form = uploadForm({ parentType: 'workOrder', parentId }, 'manual.pdf', sampleFiles().pdf);
+    files.push(await clients[file % clients.length].json('/attachments', form));
+  }
+  const promised = [...acknowledged];
+  await sleep(COPIED_WITHIN_MS);
+  await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+  await Promise.all(writers);
+  await installation.loseData();
+
+  expect(await installation.run('verify')).toMatchObject({ code: 0, output: expect.stringContaining('whole up to') });
+  expect(await installation.run('restore')).toMatchObject({ code: 0 });
+  const restored = await installation.serve();
+  const client = new TestClient(restored, admin.token, admin.user);
+  const records = await client.records();
+  expect(promised.length).toBeGreaterThan(0);
+  expect(promised.filter((id) => !records.get('asset', id))).toEqual([]);
+  for (const { url } of files)
+    expect(Buffer.from(await (await client.request(url)).arrayBuffer())).toEqual(sampleFiles().pdf);
+  for (const ops of inChunks(sent.flat(), 1000)) await client.json('/sync/ops', { ops });
+  await expectExactly(restored.services, sent.flat());
+});
+
 async function townToFill(installation) {
   const server = await installation.serve({ log: pino({ level: 'silent' }) });
   const { admin, unitA, unitB } = await foundTestTown(server);
@@ -134,7 +177,7 @@ test('a full disk gives clear errors and no damage, and service resumes when the
   const parentId = await admin.add('workOrder', { title: 'Leaking tap', unitId: unitA });
   const pdf = `%PDF-1.4\n1 0 obj\n(${'x'.repeat(300_000)})\nendobj\n%%EOF\n`;
   const upload = () => admin.request('/attachments', uploadForm({ parentType: 'workOrder', parentId }, 'a.pdf', pdf));
-  await backUpAndNote(server.services);
+  await server.services.copy.catchUp();
   expect(() => writeFileSync(join(disk, 'filler'), Buffer.alloc(26e6))).toThrow('ENOSPC');
 
   const response = await upload();

@@ -16,13 +16,26 @@ const sizeOf = (file: string): Promise<number | undefined> =>
     (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? undefined : Promise.reject(error)),
   );
 
-export async function listFiles(folder: string): Promise<StoredFile[]> {
+/** Those of the paths that are files in the folder. */
+export async function storedAmong(folder: string, paths: string[]): Promise<StoredFile[]> {
   const files: StoredFile[] = [];
-  for (const path of existsSync(folder) ? await readdir(folder, { recursive: true }) : []) {
+  for (const path of paths) {
     const bytes = path.endsWith(UNFINISHED) ? undefined : await sizeOf(join(folder, path));
     if (bytes !== undefined) files.push({ path: path.replaceAll(sep, '/'), bytes });
   }
   return files;
+}
+
+export const listFiles = async (folder: string): Promise<StoredFile[]> =>
+  storedAmong(folder, existsSync(folder) ? await readdir(folder, { recursive: true }) : []);
+
+/** Puts a file's new name on disk, with those of the folders made for it. `firstMade` is what `mkdir` gave. */
+export async function flushFolders(file: string, firstMade: string | undefined): Promise<void> {
+  // Windows can't open a folder, and journals a rename by itself.
+  if (process.platform === 'win32') return;
+  const folder = await open(dirname(file), 'r');
+  await folder.sync().finally(() => folder.close());
+  if (firstMade && firstMade !== file) await flushFolders(dirname(file), firstMade);
 }
 
 export async function missingFrom(folder: string, files: StoredFile[]): Promise<StoredFile[]> {
@@ -39,13 +52,14 @@ async function digestOf(file: string): Promise<string> {
 
 async function copyAndCompare(from: string, to: string): Promise<void> {
   const draft = `${to}.${randomUUID()}${UNFINISHED}`;
-  await mkdir(dirname(to), { recursive: true, mode: 0o700 });
+  const firstMade = await mkdir(dirname(to), { recursive: true, mode: 0o700 });
   try {
     await copyFile(from, draft);
     const copy = await open(draft, 'r+');
     await copy.sync().finally(() => copy.close());
     if ((await digestOf(draft)) !== (await digestOf(from))) throw new Error('A copy differs from its original');
     await rename(draft, to);
+    await flushFolders(to, firstMade);
   } finally {
     await rm(draft, { force: true });
   }

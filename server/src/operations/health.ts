@@ -5,6 +5,7 @@ import { dirname } from 'node:path';
 import { organisationOf } from '../accounts/membership';
 import type { Services } from '../services';
 import { backupsIn } from './backup-folder';
+import { whyItFailed } from './jobs';
 
 const STALE_AFTER_MS = 2 * DAY_MS;
 const LITTLE_SPACE_BYTES = 1e9;
@@ -26,6 +27,8 @@ async function backupState(services: Services, folder: string, since: Instant): 
   const installation = await services.db.selectFrom('installation').select('backupProblem').executeTakeFirst();
   return {
     lastGoodAt,
+    secondsBehind: (await services.copy?.secondsBehind()) ?? null,
+    copyProblem: services.copy?.failure ? whyItFailed(services.copy.failure) : null,
     stale: Date.parse(now) - Date.parse(lastGoodAt ?? since) > STALE_AFTER_MS,
     problem: installation?.backupProblem ?? null,
     onSameDisk: (await diskOf(folder)) === (await diskOf(services.settings.dataDir)),

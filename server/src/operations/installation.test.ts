@@ -23,8 +23,9 @@ test('the command line explains itself, and its link signs the owner in', async 
   expect(origin).toBe('https://works.example.org');
   expect(await new TestClient(server, '', {}).json('/auth/link', { code })).toHaveProperty('token');
   expect(await installation.run('backup')).toEqual(refusal('no records'));
-  installation.env.PORT = new URL(server.url).port;
-  expect(await installation.run('serve')).toEqual(refusal('using this port'));
+  if (!suitePostgres()) expect(await installation.run('serve')).toEqual(refusal('already running'));
+  const neighbour = await TestInstallation.make({ PORT: new URL(server.url).port });
+  expect(await neighbour.run('serve')).toEqual(refusal('using this port'));
   expect(await server.stop()).toBe(0);
 });
 

@@ -14,6 +14,7 @@ import { postgresEngine } from '../storage/postgres-engine';
 import { sqliteEngine } from '../storage/sqlite-engine';
 import { backUp } from './back-up';
 import { backupsIn } from './backup-folder';
+import { unwatchTables, watchTables } from './changed-rows';
 
 export interface Installation extends Connection {
   dataKey: Buffer;
@@ -58,6 +59,12 @@ function refuseIfRecordsAreElsewhere(settings: Settings): void {
   }
 }
 
+/** True of an installation whose last organisation has been removed: the backups are its own. */
+async function hasBeenCopied({ db, engine }: Connection): Promise<boolean> {
+  if (!(await engine.listTables(db)).some(({ name }) => name === 'copyHead')) return false;
+  return (await db.selectFrom('copyHead').select('history').executeTakeFirst()) !== undefined;
+}
+
 async function recordedFingerprint({ db, engine }: Connection): Promise<string | undefined> {
   if (!(await engine.listTables(db)).some(({ name }) => name === 'installation')) return undefined;
   return (await db.selectFrom('installation').select('keyFingerprint').executeTakeFirst())?.keyFingerprint;
@@ -67,7 +74,7 @@ async function bringUpToDate(connection: Connection, settings: Settings): Promis
   const migration = await lastMigration(connection);
   if (migration) needKnownMigration(migration);
   const inUse = migration !== undefined && (await hasOrganisations(connection));
-  if (!inUse) refuseIfRecordsAreElsewhere(settings);
+  if (!inUse && !(await hasBeenCopied(connection))) refuseIfRecordsAreElsewhere(settings);
   const dataKey = loadDataKey(settings, !migration);
   const keyFingerprint = fingerprintOf(dataKey);
   const recorded = await recordedFingerprint(connection);
@@ -79,7 +86,9 @@ async function bringUpToDate(connection: Connection, settings: Settings): Promis
       throw new SetupError(`The backup before the upgrade failed, so nothing was changed. ${String(error)}`);
     });
   }
+  if (migration !== latestMigration()) await unwatchTables(connection);
   await migrate(connection);
+  await watchTables(connection);
   if (!recorded) await connection.db.insertInto('installation').values({ keyFingerprint }).execute();
   markDataFolder(settings, dataKey);
   return { ...connection, dataKey };

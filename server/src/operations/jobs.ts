@@ -9,12 +9,16 @@ import { hasOrganisations } from './installation';
 
 const HOUR_MS = 3_600_000;
 
+/** In words for an administrator. */
+export const whyItFailed = (error: unknown): string =>
+  isDiskFull(error) ? 'The disk for backups is full.' : "The server's log says why.";
+
 /** Keeps the outcome for administrators, who see no log. */
 export async function backUpAndNote(services: Services): Promise<BackupSummary> {
   const note = (backupProblem: string | null) =>
     services.db.updateTable('installation').set({ backupProblem }).execute();
   const summary = await backUp(services).catch(async (error: unknown) => {
-    await note(isDiskFull(error) ? 'The disk for backups is full.' : "The server's log says why.");
+    await note(whyItFailed(error));
     throw error;
   });
   await note(null);

@@ -9,9 +9,15 @@ export interface TableRows {
   rows: Row[];
 }
 
+/** These say how one database stands to its copy, which means nothing in another. */
+const OF_THE_COPY = ['uncopied', 'copyHead'];
+
+export const copiedTables = async ({ db, engine }: Connection): Promise<string[]> =>
+  (await engine.listTables(db)).map(({ name }) => name).filter((name) => !OF_THE_COPY.includes(name));
+
 /** Every row of every table. `db` should be a snapshot. */
 export async function* readTables({ db, engine }: Connection): AsyncGenerator<TableRows> {
-  for (const { name: table } of await engine.listTables(db)) {
+  for (const table of await copiedTables({ db, engine })) {
     let rows: Row[] = [];
     for await (const row of anyTables(db).selectFrom(table).selectAll().stream(1000)) {
       if (rows.push(row) < ROWS_PER_STATEMENT) continue;
@@ -47,10 +53,12 @@ export async function writeTables(
   await migrate(target, migration);
   return db.transaction().execute(async (trx) => {
     let written = 0;
-    for await (const { table, rows } of pieces) {
-      await anyTables(trx).insertInto(table).values(rows).execute();
-      written += rows.length;
-    }
+    await engine.inAnyOrder(trx, async () => {
+      for await (const { table, rows } of pieces) {
+        if (rows.length > 0) await anyTables(trx).insertInto(table).values(rows).execute();
+        written += rows.length;
+      }
+    });
     for (const { name, columns } of await engine.listTables(trx)) {
       for (const column of columns)
         if (column.isAutoIncrementing) await engine.continueRisingId(trx, name, column.name);

@@ -1,5 +1,6 @@
 import type { CreateTableBuilder, Dialect, Kysely, RawBuilder, TableMetadata } from 'kysely';
 import type { Db } from './schema';
+import type { TableWatch } from './table-watch';
 
 /** What one server process tells the others: an organisation has changed, or a session has ended. */
 export type News = { orgId: string } | { endedSession: string };
@@ -34,6 +35,9 @@ export interface Engine {
   continueRisingId(db: Db, table: string, column: string): Promise<void>;
   /** Makes the database itself refuse to change or delete a table's rows. */
   makeAppendOnly(db: Kysely<unknown>, table: string): Promise<void>;
+  watch: TableWatch;
+  /** Lets a transaction insert rows before those that they point to. */
+  inAnyOrder(trx: Db, insert: () => Promise<void>): Promise<void>;
   /** The product's tables, oldest first, so that each comes after those that it points into. */
   listTables(db: Db): Promise<TableMetadata[]>;
   /** Reads the database as it stands now, however long that takes, while writes go on. */

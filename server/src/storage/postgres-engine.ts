@@ -4,6 +4,7 @@ import pg from 'pg';
 import Cursor from 'pg-cursor';
 import { tablesNamed, type Engine } from './engine';
 import { listenForNews, sendNews } from './postgres-news';
+import { postgresWatch } from './postgres-watch';
 
 const CONNECTIONS_IN_POOL = 10;
 const START_LOCK = 0x666d6d;
@@ -63,6 +64,21 @@ export function postgresEngine(url: string): Engine {
         for each row execute function refuse_change()`.execute(db);
       await sql`create trigger no_truncate before truncate on ${sql.id(table)}
         execute function refuse_change()`.execute(db);
+    },
+    watch: postgresWatch,
+    async inAnyOrder(trx, insert) {
+      const { rows: references } = await sql<{ table: string; name: string }>`
+        select relname as "table", conname as name from pg_constraint join pg_class on pg_class.oid = conrelid
+        where contype = 'f' and not condeferrable and pg_table_is_visible(conrelid)`.execute(trx);
+      const makeThem = async (kind: string) => {
+        for (const { table, name } of references)
+          await sql`alter table ${sql.id(table)} alter constraint ${sql.id(name)} ${sql.raw(kind)}`.execute(trx);
+      };
+      await sql`set local idle_in_transaction_session_timeout = 0`.execute(trx);
+      await makeThem('deferrable initially deferred');
+      await insert();
+      await sql`set constraints all immediate`.execute(trx);
+      await makeThem('not deferrable');
     },
     async listTables(db) {
       const { rows } = await sql<{ name: string; schema: string }>`

@@ -65,6 +65,15 @@ interface InstallationRow {
   backupProblem: string | null;
 }
 
+/** How far the running copy in BACKUP_DIR has come. There is one row, or none before its first backup. */
+export interface CopyHeadRow {
+  history: string;
+  position: number;
+  /** The newest file of the copy, as a path within BACKUP_DIR. */
+  lastFile: string;
+  copiedAt: string;
+}
+
 /** A person's private calendar address. Only the hash of its token is kept. */
 interface CalendarFeedRow {
   hash: string;
@@ -77,6 +86,10 @@ interface CalendarFeedRow {
 /** The server's own tables. Each entity has one more, reached through `RecordTables`. */
 export interface Schema {
   installation: InstallationRow;
+  copyHead: CopyHeadRow;
+  /** Rows that have changed since the last copy. `keys` is JSON: a list of values for each row. */
+  uncopied: { id: number; tableName: string; keys: string };
+  purgedFile: { fileKey: string };
   keyCopy: { orgId: string; confirmedAt: string };
   counter: CounterRow;
   scopeChange: ScopeChangeRow;

@@ -18,6 +18,7 @@ import { SetupError } from '../settings';
 import { tablesNamed, type ColumnKind, type Engine } from './engine';
 import { readsBesideWrites } from './reads-beside-writes';
 import type { Schema } from './schema';
+import { sqliteWatch } from './sqlite-watch';
 
 export const IN_MEMORY = ':memory:';
 
@@ -160,6 +161,11 @@ export function sqliteEngine(file: string, key: Buffer): Engine {
     isRefusedData: (error) => codeOf(error).startsWith('SQLITE_CONSTRAINT'),
     withRisingId: (table) => table.addColumn('id', 'integer', (column) => column.primaryKey()),
     continueRisingId: async () => undefined,
+    watch: sqliteWatch,
+    async inAnyOrder(trx, insert) {
+      await sql`pragma defer_foreign_keys=on`.execute(trx);
+      await insert();
+    },
     async listTables(db) {
       const made = sql<{ name: string }>`select name from sqlite_master where type = 'table' order by rowid`;
       return tablesNamed(db, (await made.execute(db)).rows);

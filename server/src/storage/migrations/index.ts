@@ -14,6 +14,7 @@ import { operations } from './013-operations';
 import { auditFilters } from './015-audit-filters';
 import { undoneMoves } from './018-undone-moves';
 import { settledPast } from './024-settled-past';
+import { runningCopy } from './030-running-copy';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '015-audit-filters': auditFilters,
   '018-undone-moves': undoneMoves,
   '024-settled-past': settledPast,
+  '030-running-copy': runningCopy,
 };
