@@ -89,3 +89,21 @@ test('a hand scanner works straight after a room is typed, with or without Enter
   await person.sees('2 of 2 found');
   await person.screenshot('count-rooms');
 });
+
+test('scans made offline in a count that was deleted are put into a new one', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  await admin.add('asset', { tag: 'A1', name: 'Desk', unitId: unitA });
+  const id = await admin.add('stocktake', { unitId: unitA });
+  const person = await app.visit(await admin.invite('technician', [unitA]), `/counts/${id}/scan`);
+  await person.goOffline();
+  await admin.must(['stocktake delete', id, {}]);
+  await person.fill({ 'Tag or code': 'A1\n' });
+  await person.sees('1 of 1 found');
+  await person.goOnline();
+  await person.tap(/needs attention/);
+  await person.sees('This count has been deleted');
+  await person.screenshot('stranded-scans');
+  await person.tap('Put into a count');
+  await person.sees('All clear');
+  await expect.poll(async () => (await admin.records()).all('stocktakeLine')).toMatchObject([{ outcome: 'found' }]);
+});

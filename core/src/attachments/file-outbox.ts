@@ -39,6 +39,25 @@ export function filesOnTheirOwn(files: readonly HeldFile[], queue: readonly Queu
   return unsent.filter(({ id }) => !queued.has(id));
 }
 
+interface ChangesAround {
+  before?: readonly Intent[];
+  after?: readonly Intent[];
+}
+
+export const changesToAttach = (
+  parent: FileParent,
+  files: readonly NewFile[],
+  around: ChangesAround = {},
+): Intent[] => [
+  ...(around.before ?? []),
+  ...files.map(({ id, fileName, mime, bytes }): Intent => [
+    'attachment create',
+    id,
+    { ...parent, fileName, mime, sizeBytes: bytes.length },
+  ]),
+  ...(around.after ?? []),
+];
+
 /** The bytes of one person's attachments, from being picked until the server has them. */
 export class FileOutbox {
   state: OutboxState = { files: [], uploading: null };
@@ -75,25 +94,16 @@ export class FileOutbox {
   }
 
   /** Saves the files with their ops, and the changes that go `before` and `after` them: all or none. */
-  async attach(
-    parent: FileParent,
-    files: readonly NewFile[],
-    { before = [], after = [] }: { before?: readonly Intent[]; after?: readonly Intent[] } = {},
-  ): Promise<Saved> {
+  async attach(parent: FileParent, files: readonly NewFile[], around?: ChangesAround): Promise<Saved> {
     const { device, store, deviceTime } = this.options;
     const held = files.map(({ bytes, ...file }): HeldFile => {
       return { ...parent, ...file, sizeBytes: bytes.length, heldAt: deviceTime(), state: 'saving', tries: 0 };
     });
-    const creates = held.map(({ id, fileName, mime, sizeBytes }): Intent => [
-      'attachment create',
-      id,
-      { ...parent, fileName, mime, sizeBytes },
-    ]);
     let result: Saved | undefined;
     await this.edit(async () => {
       try {
         for (const [at, file] of held.entries()) await store.put(file, files[at]?.bytes);
-        result = await device.submit([...before, ...creates, ...after]);
+        result = await device.submit(changesToAttach(parent, files, around));
       } finally {
         for (const file of held)
           await (result?.saved ? store.put({ ...file, state: 'waiting' }) : store.remove(file.id));

@@ -11,8 +11,7 @@ export function MissingAsset({ id, wasHere }: { id: string; wasHere: boolean }) 
   const nav = useNav();
   const db = useRecords();
   const refused = useAttention().problems.find((entry) => isStuck(entry) && entry.creates.includes(id));
-  const isDeleted = db.source.get('asset', id) !== undefined;
-  if (!refused && (!wasHere || isDeleted || seesEveryUnit(db.actor.role))) return <NotFound what="Asset" />;
+  if (!refused && (!wasHere || seesEveryUnit(db.actor.role))) return <NotFound what="Asset" />;
   return (
     <PageFrame title="Asset">
       {refused ? (

@@ -1,6 +1,7 @@
 import { amendableValues, counted, type Cause, type QueuedOp } from '@fmm/core';
 import { Fragment } from 'react';
 import { useMoveAnyway } from '../../hooks/assets/useMoveAnyway';
+import { useStrandedScans } from '../../hooks/stocktakes/useStrandedScans';
 import { useAttention } from '../../hooks/sync/useAttention';
 import { useRecords } from '../../hooks/useRecords';
 import type { Action } from '../../types/look';
@@ -19,12 +20,13 @@ export function CauseCard({ cause, onEdit }: { cause: Cause; onEdit: (entry: Que
   const db = useRecords();
   const { mayRetry, retry, discard, giveUp } = useAttention();
   const moveAnyway = useMoveAnyway();
+  const intoCount = useStrandedScans(entries);
   const remedyFor = (entry: QueuedOp): Action | undefined =>
     amendableValues(db, entry).length > 0
       ? { label: 'Edit', icon: 'create-outline', kind: 'primary', onPress: () => onEdit(entry) }
       : moveAnyway(entry);
   const [only] = entries.length === 1 ? entries : [];
-  const remedy = only && remedyFor(only);
+  const remedy = intoCount || (only && remedyFor(only));
   const retriable = kind === 'noticed' ? [] : entries.filter(mayRetry);
   return (
     <Card>

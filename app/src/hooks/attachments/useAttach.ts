@@ -1,4 +1,4 @@
-import type { FileOutbox } from '@fmm/core';
+import { changesToAttach, type FileOutbox } from '@fmm/core';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useSaving } from '../useSaving';
 
@@ -6,6 +6,5 @@ import { useSaving } from '../useSaving';
 export function useAttach(): FileOutbox['attach'] {
   const { outbox } = useWorkspace();
   const saving = useSaving();
-  return (parent, files, changes) =>
-    saving([...(changes?.before ?? []), ...(changes?.after ?? [])], () => outbox.attach(parent, files, changes));
+  return (...what) => saving(changesToAttach(...what), () => outbox.attach(...what));
 }

@@ -62,8 +62,15 @@ export class Device {
   /** What looks like a slip in these changes, each point once. */
   doubts(changes: readonly (Intent | Op)[]): string[] {
     const { world, actor } = this.local.replay;
-    const ops = changes.map((change) => this.asOp(change));
-    return [...new Set(ops.flatMap((op) => doubtAbout(world, op, { actor, now: op.createdAt }) ?? []))];
+    const trial = new Overlay(world);
+    const doubts = new Set<string>();
+    for (const op of changes.map((change) => this.asOp(change))) {
+      const doubt = doubtAbout(trial, op, { actor, now: op.createdAt });
+      if (doubt) doubts.add(doubt);
+      // A later change may build on this one.
+      if (changes.length > 1) this.local.replay.run(op, trial);
+    }
+    return [...doubts];
   }
 
   /** Saves all of the changes or none. When it resolves they are stored and on screen. */
