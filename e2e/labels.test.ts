@@ -1,18 +1,10 @@
-import { LABEL_STOCKS, labelCorner, labelsPerSheet, qrValueOf } from '@fmm/core';
+import { LABEL_STOCKS, labelsAsHtml, labelsPerSheet, qrValueOf } from '@fmm/core';
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { expect, test } from 'vitest';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { foundTestTown, newId, setUpApp } from './support/harness';
+import { byPosition, codesIn, DOTS_PER_INCH, dotsOffPaper } from './support/label-reading';
 
 const app = setUpApp();
-
-const wasm = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
-prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasm) } });
-const codesIn = (png) => readBarcodes(png, { formats: ['QRCode'], maxNumberOfSymbols: 255 });
-
-// An office printer's 300 dots to the inch.
-const DOTS_PER_MM = 300 / 25.4;
 
 async function townWithAssets(howMany) {
   const { admin, orgId, unitA } = await foundTestTown(app.server);
@@ -22,32 +14,33 @@ async function townWithAssets(howMany) {
   return { admin, unitA, ids, codes: ids.map((id) => qrValueOf(orgId, id)) };
 }
 
-/** Presses Print, and gives for each page its codes with the millimetres of their middles. */
-async function printed(person) {
-  await person.page.evaluate(() => document.getElementById('printed-page')?.remove());
-  await person.tap('Print');
-  const paper = await app.browser.newPage({ deviceScaleFactor: 300 / 96, javaScriptEnabled: false });
-  await paper.setContent(await person.page.locator('#printed-page').getAttribute('srcdoc'));
-  const pages = [];
-  for (const sheet of await paper.locator('.sheet').all()) {
-    const found = await codesIn(await sheet.screenshot());
-    const middle = ({ topLeft, bottomRight }, axis) => (topLeft[axis] + bottomRight[axis]) / 2 / DOTS_PER_MM;
-    pages.push(found.map(({ text, position }) => ({ text, x: middle(position, 'x'), y: middle(position, 'y') })));
-  }
-  const pdf = await paper.pdf({ preferCSSPageSize: true });
-  await paper.close();
-  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(pages.length);
-  return pages;
+/** A picture of each page of a PDF, drawn by the app's own copy of pdf.js. */
+async function picturesOf(pdf: Buffer): Promise<Buffer[]> {
+  const page = await app.browser.newPage();
+  await page.goto(app.server.url);
+  const pictures = await page.evaluate<string[]>(`(async () => {
+    const pdfJs = await import('/vendor/pdf.min.mjs');
+    pdfJs.GlobalWorkerOptions.workerSrc = '/vendor/pdf.worker.min.mjs';
+    const pdf = await pdfJs.getDocument({ data: atob('${pdf.toString('base64')}'), isEvalSupported: false }).promise;
+    return Promise.all(Array.from({ length: pdf.numPages }, async (_, at) => {
+      const page = await pdf.getPage(at + 1);
+      const viewport = page.getViewport({ scale: ${DOTS_PER_INCH} / 72 });
+      const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
+      await page.render({ canvasContext: canvas.getContext('2d'), viewport }).promise;
+      return canvas.toDataURL().split(',')[1];
+    }));
+  })()`);
+  await page.close();
+  return pictures.map((picture) => Buffer.from(picture, 'base64'));
 }
 
-/** The code that lies on each label of a sheet. */
-const byPosition = (page, stock) =>
-  Array.from({ length: labelsPerSheet(stock) }, (_, at) => {
-    const { left, top } = labelCorner(stock, at);
-    const isOnLabel = ({ x, y }) =>
-      x > left && x < left + stock.label.width / 2 && Math.abs(y - top - stock.label.height / 2) < 0.5;
-    return page.find(isOnLabel)?.text ?? null;
-  });
+async function savedPdf(person): Promise<Buffer> {
+  const [download] = await Promise.all([person.page.waitForEvent('download'), person.tap('Save as PDF')]);
+  return readFileSync(await download.path());
+}
+
+const codesByPage = async (pdf: Buffer) => Promise.all((await picturesOf(pdf)).map(codesIn));
+const printed = async (person) => codesByPage(await savedPdf(person));
 
 test.each(Object.values(LABEL_STOCKS))(
   'a decoder reads every code of a full sheet of $name, each on its label',
@@ -55,11 +48,36 @@ test.each(Object.values(LABEL_STOCKS))(
     const { admin, unitA, codes } = await townWithAssets(labelsPerSheet(stock) + 1);
     const person = await app.visit(admin, `/labels?unit=${unitA}`);
     await person.field('Label stock').selectOption({ label: stock.name });
-    const pages = await printed(person);
-    expect(pages).toHaveLength(2);
+    const pictures = await picturesOf(await savedPdf(person));
+    expect(pictures.map((picture) => dotsOffPaper(picture, stock) <= 1)).toEqual([true, true]);
+    const pages = await Promise.all(pictures.map(codesIn));
     expect(pages.flatMap((page) => byPosition(page, stock)).slice(0, codes.length)).toEqual(codes);
   },
 );
+
+test('the page that a phone prints has its codes on the labels too', async () => {
+  const stock = LABEL_STOCKS.l7651;
+  const codes = Array.from({ length: labelsPerSheet(stock) + 1 }, () => qrValueOf(newId(), newId()));
+  const assets = codes.map((qrValue, at) => ({ tag: `T${at}`, name: 'Desk', qrValue }));
+  const paper = await app.browser.newPage();
+  await paper.setContent(await labelsAsHtml({ assets, owner: 'Town', setup: { stock, start: 1, right: 0, down: 0 } }));
+  const pages = await codesByPage(await paper.pdf({ preferCSSPageSize: true }));
+  await paper.close();
+  expect(pages.flatMap((page) => byPosition(page, stock))).toEqual([...codes, ...Array(codes.length - 2).fill(null)]);
+});
+
+test('a selection is still there after a reload, and Print opens its PDF, with a stencil for a Greek name', async () => {
+  const { admin, ids } = await townWithAssets(3);
+  await admin.must(['asset update', ids[0], { name: 'Γραφείο' }]);
+  const person = await app.visit(admin, '/assets');
+  for (const name of ['Select', 'T1', 'T3', 'Labels']) await person.tap(name);
+  await person.sees('2 labels on 1 sheet');
+  await person.page.reload();
+  await person.sees('2 labels on 1 sheet');
+  expect((await savedPdf(person)).toString('latin1').match(/ImageMask true/g)).toHaveLength(1);
+  const [tab] = await Promise.all([person.page.waitForEvent('popup'), person.tap('Print')]);
+  await expect.poll(() => tab.evaluate(() => document.contentType)).toBe('application/pdf');
+});
 
 test('20 labels from position 7 leave six blanks and run on to a second sheet, and an offset shifts them', async () => {
   const { admin, unitA, codes } = await townWithAssets(20);

@@ -10,6 +10,7 @@ const web = join(root, 'dist/web');
 /** Files that libraries would otherwise fetch from a CDN. */
 const VENDORED = {
   'zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
+  'pdf-lib.min.mjs': '@cantoo/pdf-lib/dist/pdf-lib.esm.min.js',
   'pdf.min.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
 };

@@ -1,7 +1,17 @@
 import { expect, test } from 'vitest';
 import { assetByCode } from '../assets/codes';
 import { TestWorld } from '../testing';
-import { assetsToLabel, LABEL_STOCKS, labelCorner, labelFace, labelsAsHtml, labelSheets, labelsPerSheet } from '.';
+import {
+  assetsToLabel,
+  LABEL_STOCKS,
+  labelCode,
+  labelCorner,
+  labelFace,
+  labelsAsHtml,
+  labelSheets,
+  labelsPerSheet,
+  wrapText,
+} from '.';
 
 const setup = { stock: LABEL_STOCKS.l7160, start: 1, right: 0, down: 0 };
 
@@ -13,18 +23,18 @@ test('20 labels on a 21-up sheet from position 7 are six blanks and 15 labels, t
   ]);
 });
 
-test.each(Object.values(LABEL_STOCKS))('on $name every label fits the paper, with modules of 0.4 mm', async (stock) => {
+test.each(Object.values(LABEL_STOCKS))('on $name every label fits the paper, with modules of 0.4 mm', (stock) => {
   const { left, top } = labelCorner(stock, labelsPerSheet(stock) - 1);
   expect(left + stock.label.width).toBeLessThan(stock.paper.width);
   expect(top + stock.label.height).toBeLessThan(stock.paper.height);
   const world = new TestWorld();
   const asset = world.add('asset', { tag: 'T1', name: 'Desk', unitId: world.unitA });
-  const [, modules] = /viewBox="0 0 (\d+)/.exec(await labelsAsHtml([asset], 'Town', { ...setup, stock }));
-  expect(labelFace(stock, 'T1').code / Number(modules)).toBeGreaterThanOrEqual(0.4);
+  expect(labelFace(stock, 'T1').code / labelCode(asset.qrValue).modules).toBeGreaterThanOrEqual(0.4);
 });
 
 test('what people typed stays text on a label', async () => {
-  const page = await labelsAsHtml([{ tag: '<img src=x>', name: '</div><script>', qrValue: 'x' }], '<iframe>', setup);
+  const assets = [{ tag: '<img src=x>', name: '</div><script>', qrValue: 'x' }];
+  const page = await labelsAsHtml({ assets, owner: '<iframe>', setup });
   expect(page).not.toMatch(/<(img|script|iframe)/);
   expect(page).toContain('&lt;img src=x&gt;');
 });
@@ -51,8 +61,18 @@ test('a long run of labels says how far it has got, and a short one says nothing
   const reports = async (count: number) => {
     const said: number[] = [];
     const assets = Array.from({ length: count }, (_, at) => ({ tag: `T${at}`, name: 'Desk', qrValue: `code ${at}` }));
-    await labelsAsHtml(assets, 'Town', setup, async (done) => void said.push(done));
+    await labelsAsHtml({ assets, owner: 'Town', setup, onProgress: async (done) => void said.push(done) });
     return said;
   };
   expect([await reports(120), await reports(20)]).toEqual([[50, 100], []]);
+});
+
+test.each([
+  ['Desk', ['Desk']],
+  ['Office chair', ['Office', 'chair']],
+  ['Tall oak filing cabinet', ['Tall oak', 'filing…']],
+  ['会議室用折りたたみ式テーブル', ['会議室用折りたた', 'み式テーブル']],
+  [' ', []],
+])('"%s" is set in two lines of eight letters', (text, lines) => {
+  expect(wrapText([...text], (line) => line.length <= 8, 2)).toEqual(lines);
 });

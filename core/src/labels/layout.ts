@@ -46,6 +46,10 @@ export const labelCorner = ({ first, pitch, columns }: LabelStock, position: num
   top: first.top + Math.floor(position / columns) * pitch.down,
 });
 
+export const LINE_HEIGHT = 1.2;
+/** Above and below the tag. */
+export const TAG_GAP = 0.5;
+
 // In ems, for a bold sans-serif face.
 const CHARACTER_WIDTH = 0.64;
 const SMALLEST_TEXT = 1.8;

@@ -56,7 +56,7 @@ export type StockName = keyof typeof LABEL_STOCKS;
 
 export const labelsPerSheet = ({ columns, rows }: LabelStock): number => columns * rows;
 
-const POINTS_PER_MM = 72 / 25.4;
+export const POINTS_PER_MM = 72 / 25.4;
 
 export const paperInPoints = ({ paper }: LabelStock): { width: number; height: number } => ({
   width: Math.round(paper.width * POINTS_PER_MM),

@@ -22,7 +22,8 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
         fontSrc: [SELF, 'data:'],
         connectSrc: [SELF, 'blob:', 'data:', ...originOf(settings.sentryDsn)],
         workerSrc: [SELF, 'blob:'],
-        objectSrc: [NONE],
+        // Safari counts a PDF that the app opens in a tab, such as a sheet of labels, as an object.
+        objectSrc: ['blob:'],
         baseUri: [NONE],
         formAction: [SELF],
         frameAncestors: [SELF],

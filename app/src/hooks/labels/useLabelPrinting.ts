@@ -1,21 +1,22 @@
-import { labelsAsHtml, paperInPoints, type Labelled, type LabelSetup } from '@fmm/core';
+import type { Labelled, LabelSetup } from '@fmm/core';
 import { useState } from 'react';
-import { printPage, sharePdf } from '../../services/documents';
+import { printLabels, saveLabels } from '../../services/labels/label-sheets';
 import { useOrganisation } from '../useRecords';
 
 export function useLabelPrinting(assets: readonly Labelled[], setup: LabelSetup) {
   const { name: owner } = useOrganisation();
   const [drawn, setDrawn] = useState<number>();
-  const show = (done: number) =>
+  const onProgress = (done: number) =>
     new Promise<void>((shown) => {
       setDrawn(done);
       setTimeout(shown);
     });
-  const page = () => labelsAsHtml(assets, owner, setup, show).finally(() => setDrawn(undefined));
+  const send = (deliver: typeof printLabels) =>
+    deliver('Labels.pdf', { assets, owner, setup, onProgress }).finally(() => setDrawn(undefined));
   return {
     /** How many labels of a long run are ready, while it is being drawn. */
     drawn,
-    print: async () => printPage(await page(), paperInPoints(setup.stock)),
-    exportPdf: async () => sharePdf('Labels.pdf', await page(), paperInPoints(setup.stock)),
+    print: () => send(printLabels),
+    exportPdf: () => send(saveLabels),
   };
 }
