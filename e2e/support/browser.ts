@@ -1,12 +1,17 @@
 import { mkdirSync } from 'node:fs';
+import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { chromium, type Browser, type BrowserContextOptions, type Locator, type Page } from 'playwright-core';
+import { DOUBLE_TAP } from '../../app/src/components/ui/double-tap';
 import { findBrowser } from './find-browser.js';
 
 export const WEB_ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots', import.meta.url));
 
 const PATIENCE_MS = 30_000;
+const SECOND_TAP_MS = 200;
+// A control can still shift between being measured and being tapped.
+const AIM_SLACK = 40;
 
 const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1440, height: 900 };
@@ -16,6 +21,8 @@ export function launchBrowser(camera?: string): Promise<Browser> {
   const cameraFlags = ['--use-fake-ui-for-media-stream', '--use-fake-device-for-media-stream'];
   return chromium.launch({
     executablePath: findBrowser(),
+    // A scrollbar takes room from what it scrolls, as it does on most desktops.
+    ignoreDefaultArgs: ['--hide-scrollbars'],
     args: ['--disable-quic', ...(camera ? [...cameraFlags, `--use-file-for-fake-video-capture=${camera}`] : [])],
   });
 }
@@ -24,6 +31,7 @@ export function launchBrowser(camera?: string): Promise<Browser> {
 export class Person {
   /** Uncaught errors of the page, and what its security policy blocked. The harness fails a test that leaves any. */
   readonly errors: string[] = [];
+  private lastTap = { x: 0, y: 0, at: 0 };
 
   constructor(
     readonly page: Page,
@@ -52,7 +60,7 @@ export class Person {
   }
 
   /** A button, checkbox or radio: the one with exactly this name, or else the first whose name holds it. */
-  async tap(name: string | RegExp): Promise<void> {
+  private async control(name: string | RegExp): Promise<Locator> {
     const named = (within: Page | Locator, exact: boolean) =>
       within
         .getByRole('button', { name, exact })
@@ -67,9 +75,42 @@ export class Person {
         () => true,
         () => false,
       );
-      if (ready) return target.click();
+      if (ready) return target;
       if (Date.now() > deadline) throw await this.missing(`to tap ${name}`);
     }
+  }
+
+  /** Gives the middle of a control once a tap there would be a new one, and not the second of a double tap. */
+  private async aimAt(target: Locator): Promise<{ x: number; y: number }> {
+    const box = (await target.boundingBox()) ?? { ...this.lastTap, width: 0, height: 0 };
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    if (Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < DOUBLE_TAP.points + AIM_SLACK)
+      await pause(Math.max(0, this.lastTap.at + DOUBLE_TAP.ms - Date.now()));
+    return { x, y };
+  }
+
+  /** Taps a control by its name, or whatever a locator finds. Use it in place of `click`. */
+  async tap(what: string | RegExp | Locator): Promise<void> {
+    const target = typeof what === 'string' || what instanceof RegExp ? await this.control(what) : what;
+    if (target === what) await target.click({ trial: true });
+    const spot = await this.aimAt(target);
+    await target.click();
+    this.lastTap = { ...spot, at: Date.now() };
+  }
+
+  /** Taps twice on one spot, whatever has come to lie there by the second time. */
+  async doubleTap(name: string | RegExp): Promise<void> {
+    const spot = await this.aimAt(await this.control(name));
+    // The touches carry their own times, so that a busy machine can't draw them apart.
+    const input = await this.page.context().newCDPSession(this.page);
+    const start = Date.now();
+    for (const after of [0, SECOND_TAP_MS]) {
+      await pause(after);
+      const click = { ...spot, button: 'left', clickCount: 1, timestamp: (start + after) / 1000 } as const;
+      await input.send('Input.dispatchMouseEvent', { type: 'mousePressed', ...click });
+      await input.send('Input.dispatchMouseEvent', { type: 'mouseReleased', ...click });
+    }
+    this.lastTap = { ...spot, at: Date.now() };
   }
 
   private async missing(expectation: string): Promise<Error> {
@@ -90,11 +131,8 @@ export class Person {
 
   /** Opens a choice's sheet and picks an option. */
   async choose(label: string, option: string): Promise<void> {
-    await this.page
-      .getByRole('button', { name: new RegExp(`^${label}(:|$)`) })
-      .last()
-      .click();
-    await this.page.getByRole('radio', { name: option }).last().click();
+    await this.tap(this.page.getByRole('button', { name: new RegExp(`^${label}(:|$)`) }).last());
+    await this.tap(this.page.getByRole('radio', { name: option }).last());
   }
 
   text(text: string | RegExp): Locator {

@@ -12,11 +12,11 @@ interface StepperProps {
 export function Stepper({ title, step, onStep }: StepperProps) {
   return (
     <Row gap="xs">
-      <IconButton label={`Previous ${step}`} icon="chevron-back" onPress={() => onStep(-1)} />
+      <IconButton label={`Previous ${step}`} icon="chevron-back" repeats onPress={() => onStep(-1)} />
       <Heading centred aria-live="polite" style={{ flex: 1 }}>
         {title}
       </Heading>
-      <IconButton label={`Next ${step}`} icon="chevron-forward" onPress={() => onStep(1)} />
+      <IconButton label={`Next ${step}`} icon="chevron-forward" repeats onPress={() => onStep(1)} />
     </Row>
   );
 }

@@ -86,9 +86,11 @@ interface IconButtonProps {
   onPress: () => unknown;
   kind?: Action['kind'];
   onGradient?: boolean;
+  /** See `Tap`. */
+  repeats?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, kind, onGradient }: IconButtonProps) {
+export function IconButton({ label, icon, onPress, kind, onGradient, repeats }: IconButtonProps) {
   const styles = useStyles();
   const [, press] = usePress(onPress);
   const primary = kind === 'primary';
@@ -100,6 +102,7 @@ export function IconButton({ label, icon, onPress, kind, onGradient }: IconButto
     <Tap
       ref={tooltip}
       aria-label={label}
+      repeats={repeats}
       onPress={press}
       style={[styles.round, primary && styles.primary, onGradient && styles.onGradient]}
     >

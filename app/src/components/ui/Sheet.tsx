@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View, type ModalProps } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centred, radius, space, themedStyles, useWidthClass } from '../../theme';
 import { IconButton } from './Button';
+import { isSecondTap } from './double-tap';
 import { GestureRoot, SwipeDown } from './Gestures';
 import { useSheetFeedback } from './sheet-feedback';
 import { Row } from './Stack';
@@ -30,7 +31,11 @@ export function SheetPanel({ title, onClose, children, footer, tall, wide }: She
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, tablet && styles.middle, { paddingTop: top }]}>
-      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <View
+        style={styles.scrim}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => isSecondTap(event) || onClose()}
+      />
       <View
         style={[
           styles.sheet,
