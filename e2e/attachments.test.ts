@@ -157,6 +157,10 @@ test('a viewer reads a PDF in the app and saves it, but can add or change nothin
       .data.some((value, at, all) => value < 50 && all[at | 3] > 0);
   await expect.poll(() => viewer.page.getByRole('img', { name: 'Page 1' }).evaluate(isInked)).toBe(true);
   expect(await viewer.page.getByRole('img', { name: /^Page \d/ }).count()).toBe(2);
+  const pageWidth = async () => (await viewer.page.getByRole('img', { name: 'Page 1' }).boundingBox()).width;
+  const fitted = await pageWidth();
+  await viewer.doubleTap('Zoom in');
+  await expect.poll(pageWidth).toBeCloseTo(2 * fitted);
   expect(await viewer.page.getByRole('button', { name: /Take photo|Add files|Caption|Delete/ }).count()).toBe(0);
   const [download] = await Promise.all([viewer.page.waitForEvent('download'), viewer.tap('Share')]);
   expect(readFileSync(await download.path()).equals(manual)).toBe(true);

@@ -1,11 +1,17 @@
 import type * as PdfJs from 'pdfjs-dist';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { space, usePalette } from '../../theme';
+import { IconButton } from '../ui/Button';
 import { Loading } from '../ui/Loading';
+import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
 import type { PdfPagesProps } from './PdfPages';
 
 const LIBRARY = '/vendor/pdf.min.mjs';
-const PAGE_PIXELS = 1400;
+/** How many times a page is as wide as the viewer. */
+const ZOOMS = [1, 1.5, 2, 3, 4];
+// Safari draws nothing on a much larger canvas.
+const MOST_PIXELS = 12_000_000;
 
 async function openPdf(bytes: Uint8Array): Promise<PdfJs.PDFDocumentProxy> {
   // Metro can't bundle pdf.js, so the browser loads our copy of it as a module.
@@ -15,34 +21,72 @@ async function openPdf(bytes: Uint8Array): Promise<PdfJs.PDFDocumentProxy> {
   return pdfJs.getDocument({ data: bytes.slice(), isEvalSupported: false }).promise;
 }
 
-async function draw(pdf: PdfJs.PDFDocumentProxy, number: number, canvas: HTMLCanvasElement): Promise<void> {
-  const page = await pdf.getPage(number);
-  const natural = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: PAGE_PIXELS / Math.max(natural.width, natural.height / 2) });
-  Object.assign(canvas, { width: viewport.width, height: viewport.height });
-  await page.render({ canvasContext: canvas.getContext('2d') as CanvasRenderingContext2D, viewport }).promise;
+/** Draws a page as sharply as it is shown, and only then puts it in place of the last drawing. */
+async function draw(page: PdfJs.PDFPageProxy, canvas: HTMLCanvasElement, wanted: () => boolean): Promise<void> {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const sharp = (canvas.clientWidth * Math.max(devicePixelRatio, 2)) / width;
+  const viewport = page.getViewport({ scale: Math.min(sharp, Math.sqrt(MOST_PIXELS / (width * height))) });
+  const size = { width: viewport.width, height: viewport.height };
+  const drawing = Object.assign(document.createElement('canvas'), size);
+  await page.render({ canvasContext: drawing.getContext('2d') as CanvasRenderingContext2D, viewport }).promise;
+  if (!wanted()) return;
+  canvas.style.aspectRatio = `${width} / ${height}`;
+  Object.assign(canvas, size).getContext('2d')?.drawImage(drawing, 0, 0);
 }
 
-/** Drawn when it is first scrolled into view, so that a long manual opens at once. */
-function Page({ pdf, number, onError }: { pdf: PdfJs.PDFDocumentProxy; number: number; onError: () => void }) {
+interface PageProps {
+  pdf: PdfJs.PDFDocumentProxy;
+  number: number;
+  zoom: number;
+  onError: () => void;
+}
+
+/** Holds a drawing only while it is in view, so that a long manual opens at once and stays light. */
+function Page({ pdf, number, zoom, onError }: PageProps) {
   const ref = useRef<HTMLCanvasElement>(null);
   const fail = useEffectEvent(onError);
   useEffect(() => {
     const canvas = ref.current as HTMLCanvasElement;
+    let inView = false;
     const watcher = new IntersectionObserver((entries) => {
-      if (!entries.some((entry) => entry.isIntersecting)) return;
-      watcher.disconnect();
-      draw(pdf, number, canvas).catch(() => fail());
+      inView = entries.at(-1)?.isIntersecting === true;
+      if (!inView) return void Object.assign(canvas, { width: 1, height: 1 });
+      pdf
+        .getPage(number)
+        .then((page) => draw(page, canvas, () => inView))
+        .catch(() => inView && fail());
     });
     watcher.observe(canvas);
-    return () => watcher.disconnect();
-  }, [pdf, number]);
-  const style = { display: 'block', width: '100%', marginBottom: space.sm, background: usePalette().paper };
-  return <canvas ref={ref} role="img" aria-label={`Page ${number}`} width={21} height={30} style={style} />;
+    return () => {
+      inView = false;
+      watcher.disconnect();
+    };
+  }, [pdf, number, zoom]);
+  const place = { display: 'block', width: `${zoom * 100}%`, aspectRatio: '21 / 30', marginBottom: space.sm };
+  return (
+    <canvas ref={ref} role="img" aria-label={`Page ${number}`} style={{ ...place, background: usePalette().paper }} />
+  );
 }
+
+/** The zoom, and a scroller that keeps the top left corner of what is being read in place as the zoom changes. */
+function useZoom() {
+  const [zoom, setZoom] = useState(1);
+  const scroller = useRef<HTMLDivElement>(null);
+  const corner = useRef({ left: 0, top: 0 });
+  useLayoutEffect(() => void scroller.current?.scrollTo(corner.current.left * zoom, corner.current.top * zoom), [zoom]);
+  const step = (by: -1 | 1) => {
+    const { scrollLeft = 0, scrollTop = 0 } = scroller.current ?? {};
+    corner.current = { left: scrollLeft / zoom, top: scrollTop / zoom };
+    setZoom(ZOOMS[ZOOMS.indexOf(zoom) + by] ?? zoom);
+  };
+  return { zoom, step, scroller };
+}
+
+const SCROLLER = { flex: 1, minHeight: 0, overflowX: 'auto', overflowY: 'scroll', padding: space.sm } as const;
 
 export default function PdfPages({ name, bytes, onError }: PdfPagesProps) {
   const [pdf, setPdf] = useState<PdfJs.PDFDocumentProxy>();
+  const { zoom, step, scroller } = useZoom();
   const fail = useEffectEvent(onError);
   useEffect(() => {
     const opening = openPdf(bytes);
@@ -51,10 +95,19 @@ export default function PdfPages({ name, bytes, onError }: PdfPagesProps) {
   }, [bytes]);
   if (!pdf) return <Loading message="Opening the file" />;
   return (
-    <div role="document" aria-label={name} tabIndex={0} style={{ flex: 1, overflowY: 'auto', padding: space.sm }}>
-      {Array.from({ length: pdf.numPages }, (_, at) => (
-        <Page key={at} pdf={pdf} number={at + 1} onError={onError} />
-      ))}
-    </div>
+    <>
+      <Row gap="xs" style={{ justifyContent: 'center' }}>
+        <IconButton label="Zoom out" icon="remove" repeats onPress={() => step(-1)} />
+        <Text variant="label" aria-live="polite">
+          {zoom.toLocaleString(undefined, { style: 'percent' })}
+        </Text>
+        <IconButton label="Zoom in" icon="add" repeats onPress={() => step(1)} />
+      </Row>
+      <div ref={scroller} role="document" aria-label={name} tabIndex={0} style={SCROLLER}>
+        {Array.from({ length: pdf.numPages }, (_, at) => (
+          <Page key={at} pdf={pdf} number={at + 1} zoom={zoom} onError={onError} />
+        ))}
+      </div>
+    </>
   );
 }
