@@ -32,6 +32,20 @@ test.each([
   600_000,
 );
 
+test('a list that barely overflows holds still beside its scrollbar, and a jump that shows no screen fails', async () => {
+  const admin = await TestClient.signIn(app.server, 'admin@example.org');
+  const person = await app.visit(admin, '/contracts');
+  await person.sees('Sample Roofing');
+  for (let height = 700; height <= 1000; height += 20) {
+    await person.page.setViewportSize({ width: 390, height });
+    await jumpTo(person.page, '/');
+    await jumpTo(person.page, '/contracts');
+    expect(await person.text('Something went wrong').count()).toBe(0);
+  }
+  await jumpTo(person.page, '/');
+  await expect(jumpTo(person.page, '/', 500)).rejects.toThrow('No screen appeared at /');
+});
+
 test('no screen cuts off or breaks its words on a small phone with text at 200%', async () => {
   const admin = await TestClient.signIn(app.server, 'admin@example.org');
   const person = await app.visit(admin, '/no-such-page', { viewport: SMALL_PHONE });

@@ -1,6 +1,5 @@
 import { REPORT_KINDS, type Entity, type Reader } from '@fmm/core';
 import { readdirSync, readFileSync } from 'node:fs';
-import type { Page } from 'playwright-core';
 
 const ROUTES = new URL('../../app/src/navigation/routes/', import.meta.url);
 
@@ -33,16 +32,21 @@ export function screenAddresses(db: Reader): [path: string, address: string][] {
 }
 
 /** Goes to a screen as the browser's Forward button would, without a reload. Gives the time until it is painted. */
-export function jumpTo(page: Page, address: string): Promise<number> {
-  return page.evaluate(`new Promise((painted) => {
+export function jumpTo(
+  page: { evaluate<T>(expression: string): Promise<T> },
+  address: string,
+  patienceMs = 20_000,
+): Promise<number> {
+  return page.evaluate(`new Promise((painted, failed) => {
     const start = performance.now();
     const title = () => [...document.querySelectorAll('h1, h2')].find((each) => each.checkVisibility());
     const before = title();
     history.pushState(null, '', ${JSON.stringify(address)});
     dispatchEvent(new PopStateEvent('popstate'));
     const look = () => {
-      const shown = title() && title() !== before;
-      if (shown || performance.now() - start > 20000) setTimeout(() => painted(performance.now() - start));
+      if (title() && title() !== before) setTimeout(() => painted(performance.now() - start));
+      else if (performance.now() - start > ${patienceMs})
+        failed(new Error('No screen appeared at ' + ${JSON.stringify(address)} + '. The page says: ' + document.body.innerText));
       else requestAnimationFrame(look);
     };
     requestAnimationFrame(look);

@@ -1,9 +1,12 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { markRow, tabInRowOrder } from './row-order';
 
+// A scrollbar that came and went would change the rows' width, and so their height, and so the need for it, forever.
+const STEADY_SCROLLBAR = Platform.select({ web: { style: { overflowY: 'scroll' } } });
+
 // Left alone, the list draws two rows at a time, measuring after each, and in a browser a second screenful as well.
-const FIRST_DRAWING = { drawDistance: 150, overrideProps: { initialDrawBatchSize: 8 } };
+const DRAWING = { drawDistance: 150, overrideProps: { initialDrawBatchSize: 8, ...STEADY_SCROLLBAR } };
 
 const Cell = ({ index, ...props }: ViewProps & { index: number }) => <View {...props} {...markRow(index)} />;
 
@@ -12,7 +15,7 @@ export function LongList<Item>(props: FlashListProps<Item>) {
   return (
     <View style={{ flex: 1 }} {...tabInRowOrder(props.data?.length ?? 0)}>
       <FlashList
-        {...FIRST_DRAWING}
+        {...DRAWING}
         CellRendererComponent={Cell}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
