@@ -10,7 +10,7 @@ interface RecordForm<Stored, Values> {
   record: Stored | undefined;
   /** Taken once, as the form opens, so that a change that syncs in doesn't disturb the typing. */
   initial: Values;
-  /** The record to edit isn't on this device, or has gone since the form opened. */
+  /** The record to edit wasn't on this device. If it goes later, the form stays with what was typed, and saving says so. */
   missing: boolean;
   /** The change that saves checked values: a `create` with all of them, or an `update` with those that changed. */
   intentFor(values: Values, toPayload?: (values: Values) => object): Intent;
@@ -24,7 +24,9 @@ export function useRecordForm<Name extends Entity, Values extends object>(
 ): RecordForm<Records[Name], Values> {
   const editing = editedId !== undefined;
   const [id] = useState(editedId ?? newId);
-  const record = useRecords().get(entity, editedId);
+  const current = useRecords().get(entity, editedId);
+  const [opened] = useState(current);
+  const record = current ?? opened;
   const [initial] = useState(() => initialFor(record));
   return {
     id,

@@ -7,7 +7,8 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+import { SheetKeeper } from '../components/form/SheetKeeper';
 import { useCopyReady } from '../hooks/sync/useCopyReady';
 import { useDeviceState } from '../hooks/sync/useDeviceState';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
@@ -38,6 +39,8 @@ const linking: LinkingOptions<AnyRoutes> = {
   filter: (url) => !url.includes('signed-in'),
 };
 
+const screenLayout = ({ children }: { children: ReactNode }) => <SheetKeeper>{children}</SheetKeeper>;
+
 /** One stack, rooted at Home, whose screens follow the person's role. */
 export function MemberNavigator() {
   const { dark, page } = usePalette();
@@ -53,7 +56,7 @@ export function MemberNavigator() {
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{ formatter: (options) => `${options?.title ?? 'Home'} · Facility Maintenance` }}
     >
-      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         {entries.map(([name, { title, screen, roles }]) => (
           <Stack.Screen
             key={name}

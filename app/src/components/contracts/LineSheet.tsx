@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { formValues } from '../../utils/form-values';
 import { NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
-import { Button } from '../ui/Button';
 import { AmountRow } from './AmountRow';
 
 const FIELDS = ['description', 'qty', 'unitPriceCents'] as const;
@@ -27,6 +26,7 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineShe
     <FormSheet
       title={line ? 'Edit line' : 'Add line'}
       saveLabel="Save line"
+      remove={line && { label: 'Remove line', onPress: onRemove }}
       onClose={onClose}
       initial={initial}
       schema={budgetLineSchema}
@@ -46,7 +46,6 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineShe
             keyboardType="numbers-and-punctuation"
           />
           <AmountRow strong label="Total" amount={formatMoney(asLine(values).totalCents, currency)} />
-          {line && <Button kind="danger" label="Remove line" icon="trash-outline" onPress={onRemove} />}
         </>
       )}
     </FormSheet>

@@ -1,11 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useFormikContext, type FormikValues } from 'formik';
 import { useEffect, useEffectEvent } from 'react';
-import { useFeedback } from '../../context/FeedbackContext';
-import { useNav } from '../../hooks/useNav';
-import { useUnloadWarning } from '../../hooks/useUnloadWarning';
-import { DISCARD_CHANGES } from '../form/discard-question';
 import { Form, SaveButton, type FormProps, type FormStatus } from '../form/Form';
+import { useLeaveGuard } from '../form/useLeaveGuard';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 import { useLeave } from './TopBar';
 
@@ -28,20 +24,10 @@ function LeaveGuard({
   onDiscard,
   holdsWork,
 }: Pick<FormFrameProps<FormikValues>, 'onSaved' | 'onDiscard' | 'holdsWork'>) {
-  const nav = useNav();
   const leave = useLeave();
-  const { confirm } = useFeedback();
   const { dirty, status } = useFormikContext();
   const saved = (status as FormStatus)?.saved === true;
-  const unsaved = (dirty || !!holdsWork) && !saved;
-  useUnloadWarning(unsaved);
-  usePreventRemove(unsaved, ({ data }) => {
-    void confirm(DISCARD_CHANGES).then((discard) => {
-      if (!discard) return;
-      onDiscard?.();
-      nav.dispatch(data.action);
-    });
-  });
+  useLeaveGuard((dirty || !!holdsWork) && !saved, onDiscard);
   const moveOn = useEffectEvent(onSaved ?? leave);
   useEffect(() => {
     if (saved) moveOn();

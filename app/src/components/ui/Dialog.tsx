@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import type { Question, TextQuestion } from '../../context/FeedbackContext';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
+import { forget, recall, remember } from '../../utils/tab-memory';
 import { ButtonRow } from './Button';
 import { Input } from './Input';
 import { Pill } from './Pills';
@@ -35,6 +37,18 @@ function Layer(props: SheetProps) {
 
 const Frame = DIALOG_IS_LAYER ? Layer : Sheet;
 
+/** A dialog can't ask before it closes, so text that Back or a reload cuts short is there when it next opens. */
+function useTypedAnswer({ title }: Question) {
+  const key = `answer:${title}`;
+  const [text, show] = useState(() => recall<string>(key) ?? '');
+  useUnloadWarning(text !== '');
+  const setText = (typed: string) => {
+    show(typed);
+    remember(key, typed);
+  };
+  return { text, setText, dropText: () => forget(key) };
+}
+
 interface DialogProps {
   question: Question | TextQuestion;
   /** Null if the person backed out. */
@@ -42,20 +56,24 @@ interface DialogProps {
 }
 
 export function Dialog({ question, onAnswer }: DialogProps) {
-  const [text, setText] = useState('');
+  const { text, setText, dropText } = useTypedAnswer(question);
+  const answer = (typed: string | null) => {
+    dropText();
+    onAnswer(typed);
+  };
   const [error, setError] = useState<string>();
   const asked = 'label' in question ? question : undefined;
   const goAhead = () =>
-    asked && !asked.optional && !text.trim() ? setError(`${asked.label} is required`) : onAnswer(text.trim());
+    asked && !asked.optional && !text.trim() ? setError(`${asked.label} is required`) : answer(text.trim());
   const { alternative } = question;
   const goElsewhere = () => {
-    onAnswer(null);
+    answer(null);
     return alternative?.onPress();
   };
   const buttons = (
     <ButtonRow
       actions={[
-        { label: 'Go back', onPress: () => onAnswer(null) },
+        { label: 'Go back', onPress: () => answer(null) },
         alternative && { ...alternative, onPress: goElsewhere },
         { label: question.confirm, kind: question.danger ? 'danger' : 'primary', onPress: goAhead },
       ]}

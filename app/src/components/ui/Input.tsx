@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { radius, space, themedStyles, typeScale, usePalette, type Palette } from '../../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { selectOnFocus } from './select-on-focus';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -42,7 +43,7 @@ export function Labelled({ label, hint, error, children }: LabelledProps & { chi
 
 export type InputProps = LabelledProps & TextInputProps & { ref?: Ref<TextInput> };
 
-export function Input({ label, hint, error, ...props }: InputProps) {
+export function Input({ label, hint, error, selectTextOnFocus, ...props }: InputProps) {
   const styles = useStyles();
   const { secondary } = usePalette();
   return (
@@ -52,6 +53,7 @@ export function Input({ label, hint, error, ...props }: InputProps) {
         aria-invalid={!!error}
         placeholderTextColor={secondary}
         {...props}
+        {...(selectTextOnFocus && selectOnFocus(props))}
         style={[
           styles.input,
           props.multiline && styles.multiline,

@@ -15,12 +15,12 @@ import { useRecords } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
-import { handedOff } from '../../utils/hand-off';
+import { justHandedOff } from '../../utils/hand-off';
 import { newId } from '../../utils/new-id';
 
 export function TransferFormScreen({ route }: ScreenProps<'TransferForm'>) {
   const { selection, from, start } = route.params ?? {};
-  const selected = handedOff(selection);
+  const selected = justHandedOff(selection);
   const drafts = useTransferDrafts();
   if (!drafts) return null;
   const draft = drafts.find(({ values }) => selected.length === 0 && (!from || from === values.fromUnitId));
