@@ -9,6 +9,7 @@ export default defineConfig({
       project('core', 'core/src/**/*.test.ts', { testTimeout: 60_000 }),
       project('server', 'server/src/**/*.test.ts', { testTimeout: 120_000, hookTimeout: 60_000 }),
       project('e2e', 'e2e/**/*.test.ts', {
+        exclude: ['e2e/other-browsers/**'],
         testTimeout: 180_000,
         hookTimeout: 120_000,
         expect: { poll: { timeout: 30_000 } },
