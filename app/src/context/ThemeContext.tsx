@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { readPreference, writePreference } from '../services/preferences';
 import { PaletteContext } from '../theme';
 import { dark, light } from '../theme/palettes';
@@ -36,12 +36,15 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       },
     [choice],
   );
+  const scheme = (choice === 'system' ? system : choice) === 'dark' ? 'dark' : 'light';
+  useEffect(() => {
+    // For what the browser draws itself, such as scrollbars and the date picker.
+    if (Platform.OS === 'web') document.documentElement.style.colorScheme = scheme;
+  }, [scheme]);
   if (!value) return null;
   return (
     <ChoiceContext value={value}>
-      <PaletteContext value={(choice === 'system' ? system : choice) === 'dark' ? dark : light}>
-        {children}
-      </PaletteContext>
+      <PaletteContext value={scheme === 'dark' ? dark : light}>{children}</PaletteContext>
     </ChoiceContext>
   );
 }

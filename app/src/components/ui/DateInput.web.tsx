@@ -32,7 +32,6 @@ export function DateInput({ value, onChange, ...labelled }: DateInputProps) {
           boxSizing: 'border-box',
           width: '100%',
           fontFamily: '-apple-system, "Segoe UI", Roboto, sans-serif',
-          colorScheme: palette.dark ? 'dark' : 'light',
         }}
       />
     </Labelled>
