@@ -28,6 +28,11 @@ test('a newcomer signs in with Google, creates an organisation, stays signed in 
     });
   });
   await person.open('/');
+  // Like Safari, this browser now opens a pop-up only during the click itself.
+  await person.page.evaluate(() => {
+    const open = window.open.bind(window);
+    window.open = (...how) => (window.event?.type === 'click' ? open(...how) : null);
+  });
   await person.tap('Sign in with Google');
   await person.tap('Create organisation');
   await person.sees('First unit is required');

@@ -6,10 +6,10 @@ import { googleReturn } from './server-address';
 const GOOGLE = { authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth' };
 
 /** Opens Google's consent screen. Gives null if the person closes it. */
-export async function askGoogle(
-  server: string,
-  clientId: string,
-): Promise<{ idToken: string; nonceSecret: string } | null> {
+type AskGoogle = () => Promise<{ idToken: string; nonceSecret: string } | null>;
+
+/** Does the waiting for one sign-in beforehand: Safari blocks a pop-up that doesn't open in the tap itself. */
+export async function prepareGoogle(server: string, clientId: string): Promise<AskGoogle> {
   const nonceSecret = randomUUID();
   const { redirectUri, returnUrl } = googleReturn(server);
   const request = new AuthRequest({
@@ -21,10 +21,13 @@ export async function askGoogle(
     usePKCE: false,
     extraParams: { nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonceSecret) },
   });
-  const browser = await openAuthSessionAsync(await request.makeAuthUrlAsync(GOOGLE), returnUrl);
-  if (browser.type !== 'success') return null;
-  const answer = request.parseReturnUrl(browser.url);
-  if (answer.type !== 'success' || !answer.params.id_token)
-    throw new Error('Google did not sign you in. Please try again.');
-  return { idToken: answer.params.id_token, nonceSecret };
+  const url = await request.makeAuthUrlAsync(GOOGLE);
+  return async () => {
+    const browser = await openAuthSessionAsync(url, returnUrl);
+    if (browser.type !== 'success') return null;
+    const answer = request.parseReturnUrl(browser.url);
+    if (answer.type !== 'success' || !answer.params.id_token)
+      throw new Error('Google did not sign you in. Please try again.');
+    return { idToken: answer.params.id_token, nonceSecret };
+  };
 }

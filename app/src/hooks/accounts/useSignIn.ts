@@ -1,8 +1,8 @@
 import type { SignInReply } from '@fmm/core';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useSession } from '../../context/SessionContext';
 import { fetchServerInfo, signInWithCode, signInWithToken } from '../../services/accounts';
-import { askGoogle } from '../../services/google';
+import { prepareGoogle } from '../../services/google';
 import { serverAddress } from '../../services/server-address';
 import { codeInLink } from '../../services/session-keeper';
 import { usePreference } from '../usePreference';
@@ -22,6 +22,11 @@ export function useSignIn() {
     queryFn: () => fetchServerInfo(server),
     enabled: server !== '',
   });
+  const clientId = info.data?.googleClientId;
+  const google = useQuery({
+    queryKey: ['google', server, clientId],
+    queryFn: clientId ? () => prepareGoogle(server, clientId) : skipToken,
+  });
   const attempt = useMutation({
     async mutationFn(signIn: () => Promise<SignInReply | null>) {
       const reply = await signIn();
@@ -35,11 +40,15 @@ export function useSignIn() {
     busy: attempt.isPending,
     problem: attempt.error?.message,
     notice: attempt.isIdle ? notice : null,
-    withGoogle: (clientId: string) =>
+    preparingGoogle: google.isLoading,
+    withGoogle() {
+      const asking = google.data?.() ?? Promise.reject(google.error);
       attempt.mutate(async () => {
-        const proof = await askGoogle(server, clientId);
+        // Each try has a nonce of its own.
+        const proof = await asking.finally(() => void google.refetch());
         return proof && signInWithToken(server, proof);
-      }),
+      });
+    },
     withLink: (link: string) => attempt.mutate(() => signInWithCode(server, codeInLink(link))),
     asDemoUser: (email: string) => attempt.mutate(() => signInWithToken(server, { idToken: email })),
   };

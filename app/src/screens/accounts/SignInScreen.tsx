@@ -11,7 +11,8 @@ import { Text } from '../../components/ui/Text';
 import { useSignIn } from '../../hooks/accounts/useSignIn';
 
 export function SignInScreen() {
-  const { server, chooseServer, info, busy, problem, notice, withGoogle, withLink, asDemoUser } = useSignIn();
+  const { server, chooseServer, info, busy, problem, notice, preparingGoogle, withGoogle, withLink, asDemoUser } =
+    useSignIn();
   const { googleClientId, demoUsers } = info.data ?? {};
   return (
     <WelcomeFrame title="Facility Maintenance" subtitle="Where each asset is, what is due, and who did what.">
@@ -56,8 +57,8 @@ export function SignInScreen() {
           kind="primary"
           icon="logo-google"
           label="Sign in with Google"
-          busy={busy}
-          onPress={() => withGoogle(googleClientId)}
+          busy={busy || preparingGoogle}
+          onPress={withGoogle}
         />
       )}
       {info.data && !demoUsers && (
