@@ -37,6 +37,8 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
     rules: { 'no-undef': 'error' },
   },
+  // Expo and Metro load these as CommonJS.
+  { files: ['app/*.config.js', 'app/plugins/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['core/src/**'],
     ignores: ['**/*.test.ts'],

@@ -20,4 +20,6 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_UNCOMPILED.join('|')}))`],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+const nativeProjects = { displayName: 'Native projects', testMatch: ['<rootDir>/plugins/*.test.js'] };
+
+module.exports = { projects: [project('ios'), project('android'), nativeProjects], testTimeout: 120_000 };
