@@ -1,4 +1,5 @@
-import type { ErrorEvent, StackFrame } from '@sentry/react-native';
+import type { ErrorEvent, ReactNativeOptions, StackFrame } from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 let sentry: Promise<typeof import('@sentry/react-native')> | undefined;
 let userId: string | undefined;
@@ -37,23 +38,24 @@ function withoutContents({
   return { type: undefined, event_id, timestamp, level, ...build, user: { id: userId }, exception: { values } };
 }
 
+export const sentryOptions = (dsn: string): ReactNativeOptions => ({
+  dsn,
+  release: `${Constants.expoConfig?.slug}@${Constants.expoConfig?.version}`,
+  beforeSend: withoutContents,
+  maxBreadcrumbs: 0,
+  sendDefaultPii: false,
+  sendClientReports: false,
+  enableAutoSessionTracking: false,
+  // The native layer's own reports would not pass through `beforeSend`, and Android's of a freeze have no switch.
+  enableNative: false,
+  enableNativeNagger: false,
+});
+
 /** Sentry is large, so it is loaded only when there is somewhere to report to. */
 export function startCrashReports(dsn: string): void {
   if (sentry) return;
   sentry = import('@sentry/react-native').then((library) => {
-    library.init({
-      dsn,
-      beforeSend: withoutContents,
-      maxBreadcrumbs: 0,
-      sendDefaultPii: false,
-      sendClientReports: false,
-      enableAutoSessionTracking: false,
-      // The native layer's own reports would not pass through `beforeSend`.
-      enableNativeCrashHandling: false,
-      enableNdk: false,
-      enableAppHangTracking: false,
-      enableWatchdogTerminationTracking: false,
-    });
+    library.init(sentryOptions(dsn));
     return library;
   });
   sentry.catch(() => (sentry = undefined));
