@@ -1,4 +1,7 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
+import { Text } from '../ui/Text';
 
 export interface PdfPagesProps {
   name: string;
@@ -7,6 +10,23 @@ export interface PdfPagesProps {
   onError: () => void;
 }
 
+// On Android the screen that scrolls around the viewer takes every drag up or down, so pages turn sideways.
+const sideways = Platform.OS === 'android';
+
 export default function PdfPages({ uri, onError }: PdfPagesProps) {
-  return <Pdf source={{ uri }} trustAllCerts={false} onError={onError} style={{ flex: 1 }} />;
+  const [place, setPlace] = useState({ page: 1, pages: 1 });
+  return (
+    <>
+      <Pdf
+        source={{ uri }}
+        trustAllCerts={false}
+        horizontal={sideways}
+        enablePaging={sideways}
+        onPageChanged={(page, pages) => setPlace({ page, pages })}
+        onError={onError}
+        style={{ flex: 1 }}
+      />
+      {place.pages > 1 && <Text variant="small" centred>{`Page ${place.page} of ${place.pages}`}</Text>}
+    </>
+  );
 }

@@ -25,6 +25,8 @@ export default function ClusteredMap({ points }: MapProps) {
           style={{ flex: 1 }}
           userInterfaceStyle={dark ? 'dark' : 'light'}
           toolbarEnabled={false}
+          // A layout animation reorders the adding and removing of markers, which iOS's map tracks by index.
+          animationEnabled={false}
           clusterColor={tones.blue.solid}
           clusterTextColor={onSolid}
           initialRegion={{

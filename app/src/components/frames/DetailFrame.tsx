@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { centred, radius, space, themedStyles, usePalette, useWidthClass, widths } from '../../theme';
 import type { Action, BadgeLook, IconName, Optional } from '../../types/look';
 import { present } from '../../utils/lists';
 import { Badge, PendingBadge } from '../ui/Badge';
 import { ButtonRow } from '../ui/Button';
+import { FieldScroll } from '../ui/FieldScroll';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/Stack';
 import { Heading, Text } from '../ui/Text';
@@ -51,7 +52,7 @@ export function DetailFrame({
           <TopBar tools={tools} onGradient />
         </View>
       </View>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+      <FieldScroll>
         <LinearGradient colors={[top, bottom]} style={styles.header}>
           <Row gap="lg" style={styles.column}>
             {!cramped && (
@@ -77,7 +78,7 @@ export function DetailFrame({
           <ButtonRow actions={actions} snug={tablet} />
           {children}
         </Stack>
-      </ScrollView>
+      </FieldScroll>
       {!!footer && <Footer width={widths.detail}>{footer}</Footer>}
     </Screen>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { centred, space, themedStyles, widths } from '../../theme';
 import type { Optional } from '../../types/look';
+import { FieldScroll } from '../ui/FieldScroll';
 import { Heading, Text } from '../ui/Text';
 import { Screen } from './Screen';
 import { TopBar, type Tool } from './TopBar';
@@ -45,12 +46,12 @@ export function PageFrame({ title, subtitle, tools, width = 'form', footer, chil
       <View style={column}>
         <TopBar tools={tools} />
       </View>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content]}>
+      <FieldScroll contentContainerStyle={[column, styles.content]}>
         <View>
           <PageTitle title={title} subtitle={subtitle} />
         </View>
         {children}
-      </ScrollView>
+      </FieldScroll>
       {footer && <Footer width={widths[width]}>{footer}</Footer>}
     </Screen>
   );

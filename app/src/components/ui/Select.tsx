@@ -19,7 +19,8 @@ export function Select<Value extends string>({ options, value, onChange, ...labe
     <Labelled {...labelled}>
       <View style={styles.place}>
         <Picker
-          aria-label={labelled.label}
+          // A phone's picker passes on no `aria-label`.
+          accessibilityLabel={labelled.label}
           selectedValue={value}
           onValueChange={(next) => onChange(next)}
           dropdownIconColor={secondary}
