@@ -109,6 +109,21 @@ test('an odometer reading has coordinates with permission, and is saved without 
   await expect.poll(positions).toEqual({ 10: 38.7, 20: null });
 });
 
+test('each reading gets the position at which it was taken', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const id = await admin.add('vehicle', { plate: 'AB-12', unitId: unitA });
+  const person = await app.visit(admin, `/fleet/${id}`, { permissions: ['geolocation'] });
+  const positions = async () => (await admin.records()).all('odometerReading').map(({ lat }) => lat);
+  for (const latitude of [38, 39]) {
+    await person.page.context().setGeolocation({ latitude, longitude: -9 });
+    await person.tap('Add reading');
+    await person.fill({ 'Reading (km)': `${latitude}` });
+    await person.page.getByRole('checkbox', { name: 'Record where I am' }).check();
+    await person.tap('Save reading');
+    await expect.poll(positions).toContain(latitude);
+  }
+});
+
 test('offline, a technician works through every kind of step; a failure leaves one corrective order', async () => {
   const { admin, unitA } = await foundTestTown(app.server);
   const technician = await admin.invite('technician', [unitA]);
