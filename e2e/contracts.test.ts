@@ -148,11 +148,9 @@ test('a final invoice typed as "6.000" is asked about, closing frees the rest, a
   await person.tap('Record expense');
   await person.page.getByLabel(/^Amount/).fill('6.000');
   await person.sees('What does 6.000 mean?');
-  await person.screenshot('b-typed');
   await person.tap('6000.00');
   await person.tap('Save');
   await person.stopsSeeing(/^Amount/);
-  await person.screenshot('b-paid');
   await person.tap('Close budget');
   await person.sees(/frees the \D+2,000\.00/);
   await person.tap('Close budget');
@@ -164,7 +162,6 @@ test('a final invoice typed as "6.000" is asked about, closing frees the rest, a
   await person.choose('Budget', 'Roof repair');
   await person.tap('Save');
   await person.sees('It may be paid twice');
-  await person.screenshot('b-twice');
 });
 
 test("a manager's offline edit of a draft keeps a line that another added meanwhile", async () => {

@@ -1,6 +1,7 @@
 import type { Reaction } from '../commands/command';
 import { createRoute, deleteRoute, routesLoseMovedVehicles, updateRoute } from './routes';
-import { changeRunStatus, createRun, runsLoseVoidedReadings } from './runs';
+import { correctRun, runsFollowReadings } from './run-readings';
+import { changeRunStatus, createRun } from './runs';
 import { createVehicle, deleteVehicle, updateVehicle } from './vehicles';
 
 export const fleetCommands = {
@@ -12,6 +13,7 @@ export const fleetCommands = {
   'route delete': deleteRoute,
   'routeRun create': createRun,
   'routeRun status': changeRunStatus,
+  'routeRun correct': correctRun,
 };
 
-export const fleetReactions: Reaction[] = [routesLoseMovedVehicles, runsLoseVoidedReadings];
+export const fleetReactions: Reaction[] = [routesLoseMovedVehicles, runsFollowReadings];

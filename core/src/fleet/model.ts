@@ -1,3 +1,4 @@
+import { MANAGERS, type Role } from '../organisation/model';
 import type { EntityTable, Stamped } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 
@@ -14,6 +15,8 @@ export const ROUTE_KINDS = ['transport', 'mowing'] as const;
 export type RouteKind = (typeof ROUTE_KINDS)[number];
 
 export const ROUTE_KIND_NAMES: Record<RouteKind, string> = { transport: 'Transport', mowing: 'Mowing' };
+
+export const RUNNERS: readonly Role[] = [...MANAGERS, 'driver'];
 
 export const RUN_STATUSES = ['planned', 'running', 'done', 'skipped'] as const;
 export type RunStatus = (typeof RUN_STATUSES)[number];

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { TestWorld } from '../testing';
-import { readingsOfRoute } from './runs';
+import { readingsOfRoute } from './run-readings';
 import { missingRuns, runIdOf, runsOfTheDay } from './schedule';
 
 const MONDAY = '2027-03-01';
@@ -79,6 +79,56 @@ test('voiding a mistyped start lets the driver finish', () => {
   world.must(['odometerReading void', readingsOfRoute(world, route.id)[0].id, {}]);
   step('running', 'done', { km: 50_120 });
   expect(world.get('routeRun', id)).toMatchObject({ status: 'done', startKm: null, endKm: 50_120 });
+});
+
+test('a driver corrects a mistyped start and finishes, and after that day only a manager can', () => {
+  const { world, driver, van, route, id, step } = withRoute();
+  const correct = (right, actor = driver) => world.attempt(['routeRun correct', id, right], actor);
+  const figures = () => [
+    world.get('routeRun', id).startKm,
+    world.get('routeRun', id).endKm,
+    world.get('vehicle', van.id).odometerKm,
+  ];
+  step('planned', 'running', { km: 50_900 });
+  expect(correct({ endKm: 51_000 }).result).toBe('rejected');
+  expect(correct({ startKm: 49_000 }).reason).toMatch('at least the last one');
+  correct({ startKm: 50_090 });
+  step('running', 'done', { km: 50_120 });
+  expect(figures()).toEqual([50_090, 50_120, 50_120]);
+
+  world.now = '2027-03-02T09:00:00.000Z';
+  expect(correct({ endKm: 50_121 }).reason).toBe('Only a manager can correct this run');
+  expect(world.doubt(['routeRun correct', id, { endKm: 501_200 }])).toMatch('jump');
+  correct({ startKm: 50_190, endKm: 50_220 }, world.admin);
+  expect(figures()).toEqual([50_190, 50_220, 50_220]);
+  const [start, end] = readingsOfRoute(world, route.id);
+  world.must(['odometerReading correct', end.id, { km: 50_230 }]);
+  expect(figures()).toEqual([50_190, 50_230, 50_230]);
+  world.must(['odometerReading void', start.id, {}]);
+  correct({ startKm: 50_010 }, world.admin);
+  expect(figures()).toEqual([50_010, 50_230, 50_230]);
+  expect(world.get('odometerReading', start.id).readAt).toBe(start.readAt);
+});
+
+test('a run left running is finished with the date of its reading, after the vehicle has gone further', () => {
+  const { world, van, id, step } = withRoute();
+  step('planned', 'running', { km: 50_000 });
+  world.now = '2027-03-03T09:00:00.000Z';
+  world.add('odometerReading', { vehicleId: van.id, km: 50_300 });
+  expect(step('running', 'done', { km: 50_040, readAt: '2027-02-28' }).reason).toMatch('before the run');
+  step('running', 'done', { km: 50_040, readAt: MONDAY });
+  expect(world.get('routeRun', id)).toMatchObject({ status: 'done', endKm: 50_040 });
+  expect(world.get('vehicle', van.id).odometerKm).toBe(50_300);
+});
+
+test('a second run on a vehicle that is still out is questioned', () => {
+  const { world, van, step } = withRoute();
+  const other = world.add('route', { name: 'South parks', vehicleId: van.id, scheduleDays: [1] });
+  const start = ['routeRun status', runIdOf(other.id, MONDAY), { from: 'planned', to: 'running', km: 50_010 }];
+  step('planned', 'running', { km: 50_000 });
+  expect(world.doubt(start)).toMatch('VAN-1 is still out on a run');
+  step('running', 'done', { km: 50_010 });
+  expect(world.doubt(start)).toBeNull();
 });
 
 test("a change of weekdays withdraws and restores today's run, and plans nothing for the past", () => {

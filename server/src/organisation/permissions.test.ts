@@ -61,7 +61,7 @@ const OPS = [
 
   [MANAGERS, 'vehicle', 'create update delete'],
   [MANAGERS, 'route', 'create update delete'],
-  [DRIVING, 'routeRun', 'create status'],
+  [DRIVING, 'routeRun', 'create status correct'],
 ].flatMap(([roles, entity, ops]) => ops.split(' ').map((op) => [`${entity} ${op}`, roles]));
 
 const ROUTES = Object.entries({

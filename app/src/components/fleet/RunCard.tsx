@@ -1,4 +1,4 @@
-import { nextRunStatuses, userName, type RouteAndRun, type RunStatus } from '@fmm/core';
+import { mayCorrectRun, nextRunStatuses, userName, type RouteAndRun, type RunStatus } from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useRunSteps } from '../../hooks/fleet/useRunSteps';
@@ -13,6 +13,7 @@ import { Section } from '../ui/Card';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { ROUTE_LOOKS, runBadge, runKmText } from './fleet-look';
+import { RunCorrectionSheet } from './RunCorrectionSheet';
 import { RunSheet, type AskedStep } from './RunSheet';
 
 const BUTTONS: Record<RunStatus, Omit<Action, 'onPress'>> = {
@@ -36,6 +37,7 @@ export function RunCard({ route, run, title, action }: RunCardProps) {
   const { toast } = useFeedback();
   const takeStep = useRunSteps(run);
   const [asked, ask] = useState<AskedStep | null>(null);
+  const [correcting, setCorrecting] = useState(false);
   const vehicle = db.get('vehicle', run.status === 'planned' ? route.vehicleId : run.vehicleId);
   const facts = dotted(
     run.date !== today && format.date(run.date),
@@ -61,12 +63,20 @@ export function RunCard({ route, run, title, action }: RunCardProps) {
         </Text>
       )}
       <ButtonRow
-        actions={nextRunStatuses(db.actor, run, today).map((to) => ({
-          ...BUTTONS[to],
-          onPress: to === 'planned' ? undoSkip : () => ask(to),
-        }))}
+        actions={[
+          ...nextRunStatuses(db.actor, run, today).map((to) => ({
+            ...BUTTONS[to],
+            onPress: to === 'planned' ? undoSkip : () => ask(to),
+          })),
+          mayCorrectRun(db.actor, run, today) && {
+            label: 'Correct odometer',
+            icon: 'create-outline',
+            onPress: () => setCorrecting(true),
+          },
+        ]}
       />
       {asked && <RunSheet route={route} run={run} to={asked} onClose={() => ask(null)} />}
+      {correcting && <RunCorrectionSheet run={run} onClose={() => setCorrecting(false)} />}
     </Section>
   );
 }

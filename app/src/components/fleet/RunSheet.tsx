@@ -2,7 +2,8 @@ import { commands, kmField, type RouteAndRun, type RunStatus } from '@fmm/core';
 import { useRunSteps, type RunStep } from '../../hooks/fleet/useRunSteps';
 import { useVehicleOptions } from '../../hooks/fleet/useVehicleOptions';
 import { useRecords } from '../../hooks/useRecords';
-import { CheckField, ChoiceField, NumberField, TextField } from '../form/fields';
+import { useToday } from '../../hooks/useToday';
+import { CheckField, ChoiceField, DateField, NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { Callout } from '../ui/Callout';
 import { Text } from '../ui/Text';
@@ -20,16 +21,18 @@ export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedS
   const db = useRecords();
   const takeStep = useRunSteps(run);
   const starting = to === 'running';
+  const late = run.date < useToday();
   const vehicles = useVehicleOptions(route.unitId, route.vehicleId);
   const initial = {
     vehicleId: starting ? route.vehicleId : run.vehicleId,
     km: null as number | null,
+    readAt: late ? run.date : null,
     reason: null as string | null,
     withPosition: false,
   };
-  const toStep = ({ vehicleId, km, reason }: typeof initial): RunStep => ({
+  const toStep = ({ vehicleId, km, readAt, reason }: typeof initial): RunStep => ({
     to,
-    ...(vehicleId && { km }),
+    ...(vehicleId && { km, ...(readAt && { readAt }) }),
     ...(starting && { vehicleId }),
     ...(to === 'skipped' && { reason }),
   });
@@ -63,6 +66,7 @@ export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedS
                   hint={vehicle && `The last was ${kmText(vehicle.odometerKm)}.`}
                   autoFocus={to !== 'skipped'}
                 />
+                {late && <DateField name="readAt" label="Date read" />}
                 <CheckField name="withPosition" label="Record where I am" />
               </>
             ) : (

@@ -1,7 +1,17 @@
-import { compareKeys, ROUTE_KIND_NAMES, runIdOf, runsOfTheDay, scheduleText, unitName, userName } from '@fmm/core';
+import {
+  compareKeys,
+  mayCorrectRun,
+  ROUTE_KIND_NAMES,
+  runIdOf,
+  runsOfTheDay,
+  scheduleText,
+  unitName,
+  userName,
+} from '@fmm/core';
 import { useState } from 'react';
 import { ROUTE_LOOKS, RUN_ICONS, runBadge, runKmText } from '../../components/fleet/fleet-look';
 import { RunCard } from '../../components/fleet/RunCard';
+import { RunCorrectionSheet } from '../../components/fleet/RunCorrectionSheet';
 import { RunSheet } from '../../components/fleet/RunSheet';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -29,12 +39,14 @@ export function RouteDetail({ id }: { id: string }) {
   const format = useFormat();
   const { perform } = useChanges();
   const [excusedId, excuse] = useState<string | null>(null);
+  const [correctedId, correct] = useState<string | null>(null);
   const deleteTool = useDeleteTool('route', id, () => nav.popTo('RouteList'));
   const route = db.get('route', id);
   if (!route) return <NotFound what="Route" />;
 
   const vehicle = db.get('vehicle', route.vehicleId);
   const excused = db.get('routeRun', excusedId);
+  const corrected = db.get('routeRun', correctedId);
   const current = runsOfTheDay(db, today).flatMap(({ run }) => (run.routeId === id ? [run] : []));
   const past = db
     .find('routeRun', 'routeId', id)
@@ -54,8 +66,10 @@ export function RouteDetail({ id }: { id: string }) {
           db.get('vehicle', run.vehicleId)?.plate,
         ),
         pending: db.isPending('routeRun', run.id),
-        action: run.status === 'planned' &&
-          may('routeRun status') && { label: 'Mark as skipped', onPress: () => excuse(run.id) },
+        action:
+          run.status === 'planned'
+            ? may('routeRun status') && { label: 'Mark as skipped', onPress: () => excuse(run.id) }
+            : mayCorrectRun(db.actor, run, today) && { label: 'Correct odometer', onPress: () => correct(run.id) },
       };
     });
   const addRun = () => perform('Run added', ['routeRun create', runIdOf(id, today), { routeId: id, date: today }]);
@@ -95,6 +109,7 @@ export function RouteDetail({ id }: { id: string }) {
         <Timeline entries={past} empty="None yet. Each run is listed here once its day is over." />
       </Section>
       {excused && <RunSheet route={route} run={excused} to="skipped" onClose={() => excuse(null)} />}
+      {corrected && <RunCorrectionSheet run={corrected} onClose={() => correct(null)} />}
     </DetailFrame>
   );
 }
