@@ -1,4 +1,11 @@
-import { PostgresDialect, sql } from 'kysely';
+import {
+  CompiledQuery,
+  PostgresDialect,
+  PostgresDriver,
+  sql,
+  type DatabaseConnection,
+  type TransactionSettings,
+} from 'kysely';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
@@ -24,13 +31,23 @@ function openPool(config: pg.ClientConfig): pg.Pool {
     ...config,
     types,
     max: CONNECTIONS_IN_POOL,
-    // A process that hangs must not keep an organisation locked for all the others.
-    idle_in_transaction_session_timeout: 120_000,
   });
   // A lost connection fails the query that is on it. Unheard, the event would also end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
+}
+
+// A process that hangs must not keep an organisation locked for all the others.
+const LIMIT_IDLING = 'set local idle_in_transaction_session_timeout = 120000';
+
+/** Sets the limit in each transaction: a pooler refuses it as a startup parameter, and may share a session. */
+class IdleLimitingDriver extends PostgresDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings: TransactionSettings): Promise<void> {
+    const { isolationLevel, accessMode = '' } = settings;
+    const isolation = isolationLevel ? `isolation level ${isolationLevel}` : '';
+    await connection.executeQuery(CompiledQuery.raw(`begin ${isolation} ${accessMode}; ${LIMIT_IDLING}`));
+  }
 }
 
 export function postgresEngine(url: string): Engine {
@@ -42,9 +59,10 @@ export function postgresEngine(url: string): Engine {
     keepAliveInitialDelayMillis: 10_000,
   };
   const sender = randomUUID();
+  const driven = { pool: openPool(config), cursor: Cursor };
   return {
     name: 'postgresql',
-    dialect: new PostgresDialect({ pool: openPool(config), cursor: Cursor }),
+    dialect: Object.assign(new PostgresDialect(driven), { createDriver: () => new IdleLimitingDriver(driven) }),
     locksRows: true,
     isAnyOf: (column, values) => sql`${sql.id(column)} = any(${values})`,
     asList: (values) => values,

@@ -15,6 +15,7 @@ import { auditFilters } from './015-audit-filters';
 import { undoneMoves } from './018-undone-moves';
 import { settledPast } from './024-settled-past';
 import { runningCopy } from './030-running-copy';
+import { endedSessions } from './031-ended-sessions';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   '018-undone-moves': undoneMoves,
   '024-settled-past': settledPast,
   '030-running-copy': runningCopy,
+  '031-ended-sessions': endedSessions,
 };
