@@ -21,6 +21,8 @@ test('an administrator is reminded of the key until they confirm a copy, and see
   const person = await app.visit(admin);
   await person.tap(/Keep a copy of the encryption key|running out of space/);
   await person.sees('Last good backup');
+  await person.sees('Copy of every change');
+  await person.sees('Up to date');
   await person.sees(/Backups are on the same disk/);
   await person.tap('We have a copy of the key');
   await person.tap('Yes, we have a copy');

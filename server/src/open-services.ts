@@ -1,5 +1,6 @@
 import { googleIdentifier } from './accounts/google';
 import { openLog } from './log';
+import { GuardedClock, lastCommitIn } from './operations/guarded-clock';
 import { openInstallation } from './operations/installation';
 import { RunningCopy } from './operations/running-copy';
 import type { Services } from './services';
@@ -7,7 +8,7 @@ import type { Settings } from './settings';
 import { openDatabase, type Connection } from './storage/database';
 import { ChangeFeed } from './sync/change-feed';
 
-export type Overrides = Partial<Pick<Services, 'identify' | 'now' | 'log'>>;
+export type Overrides = Partial<Pick<Services, 'identify' | 'now' | 'log'> & { systemTime(): number }>;
 
 export async function servicesOn(
   connection: Connection,
@@ -16,10 +17,13 @@ export async function servicesOn(
   overrides: Overrides = {},
 ): Promise<Services> {
   const database = await openDatabase(connection);
-  const { identify = googleIdentifier(settings), now = () => new Date().toISOString(), log = openLog() } = overrides;
+  const { identify = googleIdentifier(settings), systemTime = Date.now, log = openLog() } = overrides;
+  const lastCommit = await lastCommitIn(database.db);
+  const guarded = new GuardedClock({ systemTime, steadyTime: () => performance.now(), lastCommit, log });
+  const [now, clock] = overrides.now ? [overrides.now] : [guarded.now, guarded];
   const { backupDir } = settings;
   const copy = backupDir ? new RunningCopy({ ...database, settings, dataKey, now }, backupDir) : undefined;
-  return { ...database, settings, dataKey, copy, identify, now, log, feed: new ChangeFeed(database, now, log) };
+  return { ...database, settings, dataKey, clock, copy, identify, now, log, feed: new ChangeFeed(database, now, log) };
 }
 
 /** Opens the installation that the settings describe, making it if it is new. */

@@ -1,6 +1,7 @@
 import type { Instant } from '@fmm/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Identify } from './accounts/google';
+import type { GuardedClock } from './operations/guarded-clock';
 import type { RunningCopy } from './operations/running-copy';
 import type { Settings } from './settings';
 import type { Database } from './storage/database';
@@ -10,6 +11,8 @@ import type { ChangeFeed } from './sync/change-feed';
 export interface Services extends Database {
   settings: Settings;
   dataKey: Buffer;
+  /** Behind `now`, unless a test gives that. */
+  clock?: GuardedClock;
   /** The stand-in has none. */
   copy?: RunningCopy;
   feed: ChangeFeed;

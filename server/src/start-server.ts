@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import { buildApp, type AppOptions } from './http/build-app';
 import { startJobs } from './jobs/start-jobs';
+import { hearDeviceTimes } from './operations/device-times';
 import { keepCopying } from './operations/keep-copying';
 import type { Services } from './services';
 import type { Settings } from './settings';
@@ -21,7 +22,13 @@ export function localUrl({ host, port, tls }: Pick<Settings, 'host' | 'port' | '
 
 export async function startServer(services: Services, options?: AppOptions): Promise<RunningServer> {
   const { host, port } = services.settings;
-  const app = await buildApp(services, options);
+  const app = await buildApp(services, {
+    ...options,
+    prepare(bare) {
+      if (services.clock) hearDeviceTimes(bare, services.clock);
+      options?.prepare?.(bare);
+    },
+  });
   const { engine, feed } = services;
   const stopListening = await engine.listen({
     hear: (news) => ('orgId' in news ? feed.publish(news.orgId) : feed.disconnect(news.endedSession)),

@@ -1,4 +1,5 @@
 import { FORMAT, FORMAT_HEADER } from '@fmm/core';
+import { DEVICE_TIME_HEADER } from '@fmm/core';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 
 const TIME_OUT_MS = 15_000;
@@ -57,7 +58,7 @@ export async function api<T>(config: AxiosRequestConfig, { patienceMs = TIME_OUT
     const response = await client.request<T>({
       baseURL: server,
       ...config,
-      headers: { ...authorisation(), ...config.headers },
+      headers: { ...authorisation(), [DEVICE_TIME_HEADER]: new Date().toISOString(), ...config.headers },
       signal: stalled.signal,
       onUploadProgress: (event) => {
         progressed();

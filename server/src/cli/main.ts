@@ -3,6 +3,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../../../package.json';
 import { LINK_MINUTES, makeSignInCode, signInLink } from '../accounts/sign-in-links';
 import { purgeFiles } from '../attachments/purge-files';
+import { onSystemClock } from '../clock';
 import { openServices } from '../open-services';
 import { hasOrganisations } from '../operations/installation';
 import { backUpAndNote } from '../operations/jobs';
@@ -62,7 +63,7 @@ program
   .action((email?: string) =>
     withServices(async (services) => {
       const origin = services.settings.publicUrl ?? localUrl(services.settings);
-      console.log(signInLink(origin, await makeSignInCode(services, email)));
+      console.log(signInLink(origin, await makeSignInCode(onSystemClock(services), email)));
     }),
   );
 

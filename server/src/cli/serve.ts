@@ -1,6 +1,7 @@
 import type { Server } from 'node:https';
 import { fileURLToPath } from 'node:url';
 import { LINK_MINUTES, makeSignInCode, signInLink } from '../accounts/sign-in-links';
+import { onSystemClock } from '../clock';
 import { startDemo } from '../demo/start-demo';
 import { readCertificate } from '../http/certificate';
 import { openServices } from '../open-services';
@@ -40,7 +41,7 @@ export async function serve(settings: Settings): Promise<void> {
   if (settings.googleClientIds.length > 0) return;
   // Output that is not a terminal ends up in logs, where a code must never stand.
   if (process.stdout.isTTY) {
-    const link = signInLink(settings.publicUrl ?? server.url, await makeSignInCode(services));
+    const link = signInLink(settings.publicUrl ?? server.url, await makeSignInCode(onSystemClock(services)));
     console.log(`Sign in within ${LINK_MINUTES} minutes: ${link}`);
   } else {
     console.log('Google sign-in is not set up. The "link" command makes a sign-in link.');

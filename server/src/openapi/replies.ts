@@ -99,6 +99,7 @@ export const REPLIES = {
   ServerHealth: having({
     database: { enum: ['embedded', 'postgresql'] },
     keyCopyConfirmedAt: orNull(instant),
+    clockIsWrong: flag,
     lowOnSpace: flag,
     backups: orNull(
       having({

@@ -43,6 +43,7 @@ export async function serverHealth(services: Services, orgId: string): Promise<S
   return {
     database: services.engine.name,
     keyCopyConfirmedAt: keyCopy?.confirmedAt ?? null,
+    clockIsWrong: services.clock?.isDoubted ?? false,
     lowOnSpace: backupDir !== undefined && ((await hasLittleSpace(dataDir)) || (await hasLittleSpace(backupDir))),
     backups: backupDir ? await backupState(services, backupDir, createdAt) : null,
   };

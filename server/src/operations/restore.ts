@@ -1,4 +1,4 @@
-import type { Instant } from '@fmm/core';
+import { toInstant, type Instant } from '@fmm/core';
 import { basename, dirname } from 'node:path';
 import { newEpoch } from '../accounts/membership';
 import { FileVault } from '../attachments/file-vault';
@@ -59,6 +59,11 @@ async function startAfresh(trx: Db, { keepSessions }: { keepSessions: boolean })
   if (!keepSessions) await trx.deleteFrom('session').execute();
   // One of these may have been used in the last second.
   await trx.deleteFrom('signInLink').execute();
+  // A server that starts long after its last commit doubts its clock. This is that commit.
+  await trx
+    .updateTable('installation')
+    .set({ backupTriedAt: toInstant(Date.now()) })
+    .execute();
   await trx.updateTable('counter').set({ epoch: newEpoch() }).execute();
 }
 

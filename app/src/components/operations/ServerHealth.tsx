@@ -1,3 +1,4 @@
+import { counted } from '@fmm/core';
 import { useServerHealth } from '../../hooks/operations/useServerHealth';
 import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../ui/Button';
@@ -8,9 +9,19 @@ import { Text } from '../ui/Text';
 
 const DATABASES = { embedded: 'Embedded and encrypted', postgresql: 'PostgreSQL' };
 
+const RECHECK_MS = 5000;
+
+function howFarBehind(seconds: number | null): string {
+  if (seconds === null) return 'Starts with the first backup';
+  if (seconds === 0) return 'Up to date';
+  if (seconds < 120) return `${counted(seconds, 'second')} behind`;
+  if (seconds < 7200) return `${counted(Math.round(seconds / 60), 'minute')} behind`;
+  return `${counted(Math.round(seconds / 3600), 'hour')} behind`;
+}
+
 /** Backups and the encryption key, for administrators. */
 export function ServerHealth() {
-  const { allowed, report, concerns, unreachable, check, confirmKeyCopy } = useServerHealth();
+  const { allowed, report, concerns, unreachable, check, confirmKeyCopy } = useServerHealth(RECHECK_MS);
   const format = useFormat();
   if (!allowed) return null;
   return (
@@ -24,6 +35,11 @@ export function ServerHealth() {
       {report && !report.backups && <Text tone="secondary">The demo keeps nothing, so it makes no backups.</Text>}
       {report?.backups && (
         <>
+          <InfoRow
+            icon="sync-outline"
+            label="Copy of every change"
+            value={howFarBehind(report.backups.secondsBehind)}
+          />
           <InfoRow
             icon="shield-checkmark-outline"
             label="Last good backup"

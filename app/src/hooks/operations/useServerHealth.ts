@@ -6,6 +6,7 @@ import { present } from '../../utils/lists';
 import { useMe } from '../useRecords';
 
 const RECHECK_MS = 10 * 60_000;
+const LATE_SECONDS = 60;
 
 export interface ServerConcern {
   title: string;
@@ -14,9 +15,19 @@ export interface ServerConcern {
 }
 
 /** The gravest comes first. */
-function concernsIn({ backups, keyCopyConfirmedAt, lowOnSpace }: ServerHealthReport): ServerConcern[] {
+function concernsIn({ backups, clockIsWrong, keyCopyConfirmedAt, lowOnSpace }: ServerHealthReport): ServerConcern[] {
   if (!backups) return [];
   return present<ServerConcern>([
+    (backups.copyProblem !== null || (backups.secondsBehind ?? 0) > LATE_SECONDS) && {
+      title: 'The latest changes are not backed up',
+      advice: backups.copyProblem ?? 'The disk for backups may be slow. Tell whoever runs the server if this lasts.',
+      tone: 'red',
+    },
+    clockIsWrong && {
+      title: "The server's clock is wrong",
+      advice: 'The server keeps its own time meanwhile, so dates stay right. Ask whoever runs it to set its clock.',
+      tone: 'red',
+    },
     backups.problem !== null && { title: 'The last backup failed', advice: backups.problem, tone: 'red' },
     backups.stale && {
       title: 'No backup for over two days',
@@ -43,7 +54,7 @@ function concernsIn({ backups, keyCopyConfirmedAt, lowOnSpace }: ServerHealthRep
 }
 
 /** Asks the server how its backups stand. Only administrators are told. */
-export function useServerHealth() {
+export function useServerHealth(recheckMs = RECHECK_MS) {
   const me = useMe();
   const feedback = useFeedback();
   const client = useQueryClient();
@@ -53,7 +64,7 @@ export function useServerHealth() {
     queryKey,
     queryFn: () => api<ServerHealthReport>({ url: '/server/health' }),
     enabled: allowed,
-    refetchInterval: RECHECK_MS,
+    refetchInterval: recheckMs,
   });
   const report = allowed ? data : undefined;
   return {
