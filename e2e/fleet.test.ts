@@ -109,3 +109,25 @@ test('a manager sets up a mowing route and adds a run, and a viewer can only rea
   await viewer.sees('Planned');
   expect(await viewer.page.getByRole('button', { name: /^(Edit|Delete|Start|Skip)$/ }).count()).toBe(0);
 });
+
+test("a driver corrects a run's mistyped start, and is asked before taking the same van out twice", async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const vehicleId = await admin.add('vehicle', { plate: 'VAN-1', unitId: unitA, odometerKm: 50_000 });
+  for (const name of ['East', 'West'])
+    await admin.add('route', { name, vehicleId, scheduleDays: [0, 1, 2, 3, 4, 5, 6] });
+  const driver = await app.visit(await admin.invite('driver', [unitA]), '/');
+  await driver.tap('2 runs to start today');
+  const start = async (km) => {
+    await driver.tap('Start');
+    await driver.fill({ 'Odometer (km)': km });
+    await driver.tap('Start run');
+  };
+  await start('50900');
+  await driver.tap('Correct odometer');
+  await driver.fill({ 'At the start (km)': '50090' });
+  await driver.tap('Save');
+  await driver.sees('From 50,090 km');
+  await start('50090');
+  await driver.sees('VAN-1 is still out on a run');
+  await expect.poll(async () => (await admin.records()).get('vehicle', vehicleId).odometerKm).toBe(50_090);
+});
