@@ -8,7 +8,7 @@ import type { WorkOrder } from '../work-orders/model';
 import { needOrderForNote } from '../work-orders/notes';
 import { answerId, judge, numberAnswer, textAnswer, type AnswerValue } from './answers';
 import { openCorrective, withdrawCorrective } from './corrective-order';
-import { checklistObstacle, stepsOfOrder } from './order-checklist';
+import { stepsOfOrder } from './order-checklist';
 import { stepSchema, withStepDefaults, type ChecklistStep, type TypedStep } from './steps';
 
 const answerValue = mixed<AnswerValue>()
@@ -82,12 +82,6 @@ const answerStep = command({
 
 export const checklistCommands = { 'workOrder answer': answerStep };
 
-const requiredStepsBlockFinishing = reaction('workOrder', (ctx, order, before) => {
-  const obstacle =
-    order.planId && order.status === 'done' && before?.status !== 'done' && checklistObstacle(ctx, order);
-  if (obstacle) reject(obstacle);
-});
-
 const answerGoesWithItsPhoto = reaction('attachment', (ctx, photo, before) => {
   if (photo.parentType !== 'workOrder' || !photo.deletedAt || before?.deletedAt) return;
   const answers = ctx.find('checklistAnswer', 'workOrderId', photo.parentId);
@@ -96,4 +90,4 @@ const answerGoesWithItsPhoto = reaction('attachment', (ctx, photo, before) => {
     if (kind === 'photo' && value === photo.id) ctx.remove('checklistAnswer', id);
 });
 
-export const checklistReactions: Reaction[] = [requiredStepsBlockFinishing, answerGoesWithItsPhoto];
+export const checklistReactions: Reaction[] = [answerGoesWithItsPhoto];

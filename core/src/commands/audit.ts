@@ -30,7 +30,7 @@ export interface AuditPage {
 
 export type AuditedChange = Pick<AuditEntry, 'entity' | 'entityId' | 'action' | 'diff'>;
 
-const BOOKKEEPING = new Set(['id', 'orgId', 'version', 'createdAt', 'createdBy', 'updatedAt']);
+const BOOKKEEPING = new Set(['id', 'orgId', 'version', 'createdAt', 'createdBy', 'updatedAt', 'statusMark']);
 
 /** One write for each record that an op touched, from its first state to its last. */
 export function netWrites(writes: readonly Write[]): readonly Write[] {

@@ -10,6 +10,8 @@ export interface Command<Schema extends AnyObjectSchema = AnyObjectSchema> {
   /** Checks the payload on device and server, and the form that makes it. */
   payload: Schema;
   run(ctx: Context, id: string, payload: InferType<Schema>): void;
+  /** A `status` op conflicts if someone else has changed the status since. This says that `run` sees to that itself. */
+  weighsOwnConflicts?: true;
   /** Why a change that is allowed is almost surely a slip. Screens ask before they save it; the server never does. */
   doubt?(ctx: Context, id: string, payload: InferType<Schema>): string | null;
 }

@@ -1,4 +1,5 @@
 import { seesEveryUnit, type Organisation, type Unit } from '../organisation/model';
+import { fillAddedFields, hasStatusMark } from '../records/added-fields';
 import { entityTitle } from '../records/entities';
 import { Overlay } from '../records/overlay';
 import { SourceReader } from '../records/reader';
@@ -9,6 +10,7 @@ import { isCalendarDate, toInstant, type CalendarDate, type Instant } from '../v
 import { timedId } from '../values/ids';
 import { dateIn, endOfDay } from '../values/zones';
 import { reject } from './refusal';
+import { markAfterChange } from './status-marks';
 
 export type AuditAction = 'create' | 'update' | 'delete' | 'status' | 'move' | 'login';
 
@@ -55,6 +57,8 @@ export class Context extends SourceReader<Overlay> {
   readonly writes: Write[] = [];
   /** Set this to tell the author that their op was applied, but not quite as they saw it. */
   notice: string | undefined;
+  /** Set this to answer `conflict` and still keep the writes: the server's status stands, and so does the work. */
+  overruled: string | undefined;
   readonly numbersTaken: Record<string, number> = {};
   private readonly numbers: Circumstances['numbers'];
 
@@ -153,6 +157,7 @@ export class Context extends SourceReader<Overlay> {
       deletedAt: null,
       ...fields,
     };
+    fillAddedFields(entity, [record]);
     return this.write(entity, undefined, record, note);
   }
 
@@ -178,6 +183,8 @@ export class Context extends SourceReader<Overlay> {
     }
     if (!after) return before as unknown as Records[E];
     after.version = (this.base.get(entity, id)?.version ?? 0) + 1;
+    if (after.status !== before.status && hasStatusMark(entity))
+      after.statusMark = markAfterChange(after, this.actor.id);
     if (this.now > before.updatedAt) after.updatedAt = this.now;
     return this.write(entity, before, after, note);
   }

@@ -6,7 +6,7 @@ import { checklistCommands, checklistReactions } from '../checklists/commands';
 import { contractCommands } from '../contracts/commands';
 import { equipmentCommands, equipmentReactions } from '../equipment/commands';
 import { fleetCommands, fleetReactions } from '../fleet/commands';
-import { meterCommands, meterReactions } from '../meters/commands';
+import { meterCommands } from '../meters/commands';
 import { organisationCommands } from '../organisation/commands';
 import type { Role } from '../organisation/model';
 import { preventiveCommands, preventiveReactions } from '../preventive/commands';
@@ -47,7 +47,6 @@ export const reactions = groupBy<Reaction, string>(
     ...stocktakeReactions,
     ...attachmentReactions,
     ...equipmentReactions,
-    ...meterReactions,
     ...workOrderReactions,
     ...checklistReactions,
     ...preventiveReactions,

@@ -8,9 +8,11 @@ import type { Command } from './command';
 import { Context, type Circumstances, type Write } from './context';
 import { Refusal } from './refusal';
 import { commandFor, reactions } from './registry';
+import { refuseIfStatusChanged } from './status-marks';
 
 export type Outcome =
-  { result: 'applied'; writes: Write[]; notice?: string } | { result: 'rejected' | 'conflict'; reason: string };
+  | { result: 'applied'; writes: Write[]; notice?: string; overruled?: string }
+  | { result: 'rejected' | 'conflict'; reason: string };
 
 // An op is run many times (replays on a device, loading rounds on the server) but checked once.
 const verdicts = new WeakMap<Op, string | null>();
@@ -51,6 +53,8 @@ export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Out
   const ctx = new Context(world, op, circumstances);
   try {
     command.run(ctx, op.entityId, op.payload);
+    if (op.op === 'status' && !command.weighsOwnConflicts)
+      refuseIfStatusChanged(ctx, world.get(op.entity, op.entityId));
     react(ctx);
   } catch (thrown) {
     if (thrown instanceof Refusal) return { result: thrown.result, reason: thrown.reason };
@@ -58,5 +62,5 @@ export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Out
   }
   for (const { entity, after } of ctx.writes) world.written.put(entity, after);
   if (numbers) Object.assign(numbers, ctx.numbersTaken);
-  return { result: 'applied', writes: ctx.writes, notice: ctx.notice };
+  return { result: 'applied', writes: ctx.writes, notice: ctx.notice, overruled: ctx.overruled };
 }

@@ -1,9 +1,8 @@
-import { command, type Reaction } from '../commands/command';
+import { command } from '../commands/command';
 import { EVERYONE_BUT_VIEWERS, MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import { hoursField, kmField } from './reading-fields';
 import { correctReading, enterReading, voidReading } from './reading-writes';
-import { logServiceReading } from './service-reading';
 
 const confirmJump = field.flag('Confirmation');
 const readAt = field.dateOrInstant('Date read').nullable();
@@ -76,5 +75,3 @@ export const meterCommands = {
       voidReading(ctx, { targetType: 'vehicle', targetId: ctx.need('odometerReading', id).vehicleId }, id),
   }),
 };
-
-export const meterReactions: Reaction[] = [logServiceReading];

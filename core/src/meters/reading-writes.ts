@@ -1,7 +1,11 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { amendPlans } from '../preventive/amended-readings';
+import { disposedAt, unitBeforeLosing } from '../preventive/machines';
+import { machineName, machineOf } from '../preventive/plan-meter';
 import type { Entity, Fields } from '../records/types';
 import type { Instant } from '../values/dates';
+import { amendRecords, shownAt, voidedBefore } from './amendment';
 import { readingsOf, type Meter } from './meter';
 import { readingProblem } from './reading-rules';
 
@@ -42,6 +46,7 @@ function checkReading(ctx: Context, reading: NewReading, readAt: Instant, ownId?
 export function addReading(ctx: Context, id: string, reading: NewReading): void {
   const { targetId, value, readAt = ctx.now, lat = null, lng = null, note = null } = reading;
   checkReading(ctx, reading, readAt);
+  const before = readingsOf(ctx, reading);
   const taken = { readAt, userId: ctx.actor.id };
   if (reading.targetType === 'vehicle') {
     if (!Number.isInteger(value)) reject('An odometer reading must be a whole number of km');
@@ -50,34 +55,58 @@ export function addReading(ctx: Context, id: string, reading: NewReading): void 
     createOrRevive(ctx, 'meterReading', id, { equipmentId: targetId, hours: value, ...taken });
   }
   showLatest(ctx, reading);
+  // One that comes after its time may show that a service fell due earlier than was known.
+  if (readAt < ctx.now || readAt < (before.at(-1)?.readAt ?? '')) {
+    amendPlans(ctx, reading, { readAt, wrong: null, before, after: readingsOf(ctx, reading) });
+  }
 }
 
-/** A reading as a person types it, perhaps with the day on which it was taken. */
+/** A reading as a person types it, perhaps with the day on which it was taken. It may make up for a voided one. */
 export function enterReading(
   ctx: Context,
   id: string,
   typed: Omit<NewReading, 'readAt'> & { readAt?: string | null },
 ): void {
-  ctx.need(typed.targetType, typed.targetId);
-  addReading(ctx, id, { ...typed, readAt: ctx.pastInstant(typed.readAt, 'The date read') });
+  const machine = (unitBeforeLosing(ctx, typed) && machineOf(ctx, typed)) || ctx.need(typed.targetType, typed.targetId);
+  const readAt = ctx.pastInstant(typed.readAt, 'The date read');
+  const disposal = disposedAt(ctx, machine);
+  if (disposal && disposal <= readAt) reject(`${machineName(machine)} has been disposed of`);
+  const before = readingsOf(ctx, typed);
+  const voided = voidedBefore(ctx, typed, readAt);
+  addReading(ctx, id, { ...typed, readAt });
+
+  const since = voided[0]?.readAt;
+  if (!since) return;
+  const after = readingsOf(ctx, typed).map((each) => (each.id === id ? { ...each, readAt: since } : each));
+  const amendment = { readAt: since, wrong: shownAt(before, since), before, after };
+  amendRecords(
+    ctx,
+    typed,
+    amendment,
+    voided.map((each) => each.id),
+    typed.value,
+  );
+  amendPlans(ctx, typed, amendment);
+}
+
+/** Changes a reading or, given null, voids it. The meter, the histories and the plans that went by it all follow. */
+function amendReading(ctx: Context, meter: Meter, id: string, right: number | null): void {
+  const before = readingsOf(ctx, meter);
+  const { value: wrong, readAt } = before.find((each) => each.id === id) ?? reject('Reading not found');
+  if (right === null) ctx.remove(READING_ENTITIES[meter.targetType], id);
+  else if (meter.targetType === 'vehicle') ctx.update('odometerReading', id, { km: right });
+  else ctx.update('meterReading', id, { hours: right });
+  showLatest(ctx, meter);
+  const amendment = { readAt, wrong, before, after: readingsOf(ctx, meter) };
+  amendRecords(ctx, meter, amendment, [id], right);
+  amendPlans(ctx, meter, amendment);
 }
 
 /** Puts the right figure in the place of a wrong one. The reading keeps its time and its author. */
 export function correctReading(ctx: Context, id: string, right: Omit<NewReading, 'readAt'>): void {
   checkReading(ctx, right, ctx.need(READING_ENTITIES[right.targetType], id).readAt, id);
-  if (right.targetType === 'vehicle') ctx.update('odometerReading', id, { km: right.value });
-  else ctx.update('meterReading', id, { hours: right.value });
-  showLatest(ctx, right);
+  amendReading(ctx, right, id, right.value);
 }
 
 /** The meter falls back to the latest reading that is left. */
-export function voidReading(ctx: Context, meter: Meter, id: string): void {
-  ctx.remove(READING_ENTITIES[meter.targetType], id);
-  showLatest(ctx, meter);
-}
-
-export function voidedValues(ctx: Context, { targetType, targetId }: Meter): number[] {
-  const [parent, value] = targetType === 'vehicle' ? ['vehicleId', 'km'] : ['equipmentId', 'hours'];
-  const readings = ctx.source.find(READING_ENTITIES[targetType], parent, targetId);
-  return readings.filter(({ deletedAt }) => deletedAt).map((reading) => Number(reading[value]));
-}
+export const voidReading = (ctx: Context, meter: Meter, id: string): void => amendReading(ctx, meter, id, null);

@@ -1,8 +1,8 @@
-import { reaction } from '../commands/command';
 import type { Context } from '../commands/context';
-import { derivedId } from '../values/ids';
 import { dateIn } from '../values/zones';
 import type { Instant } from '../values/dates';
+import type { MaintenanceRecord } from '../work-orders/model';
+import { serviceReadingId } from './amendment';
 import { meterValue, type Meter } from './meter';
 import { readingProblem } from './reading-rules';
 import { addReading, READING_ENTITIES, voidReading } from './reading-writes';
@@ -17,18 +17,21 @@ function logReading(ctx: Context, id: string, meter: Meter, value: number, readA
     if (problem.kind === 'aboveLater' && value <= (meterValue(ctx, meter) ?? 0)) return;
   }
   if (problem?.kind === 'jump')
-    ctx.notice = 'The reading is far above the last one. If it is wrong, a manager can void it.';
+    ctx.notice = 'The reading is far above the last one. If it is wrong, a manager can correct it.';
   addReading(ctx, id, { ...meter, value, readAt, confirmJump: true });
 }
 
 /** The reading given with a service, on an order or without one, joins the meter's log for as long as its record stands. */
-export const logServiceReading = reaction('maintenanceRecord', (ctx, record, before) => {
-  const { targetType, targetId, deletedAt, doneAt } = record;
-  if (targetType === 'asset' || !ctx.get(targetType, targetId)) return;
-  const meter = { targetType, targetId };
-  const id = derivedId('service reading', record.id);
+export function logServiceReading(ctx: Context, record: MaintenanceRecord): void {
+  const { targetType, targetId } = record;
   const value = targetType === 'vehicle' ? record.odometerKm : record.hours;
-  if (value === null) return;
-  if (!before) logReading(ctx, id, meter, value, doneAt);
-  else if (deletedAt && ctx.get(READING_ENTITIES[targetType], id)) voidReading(ctx, meter, id);
-});
+  if (targetType === 'asset' || value === null || !ctx.get(targetType, targetId)) return;
+  logReading(ctx, serviceReadingId(record.id), { targetType, targetId }, value, record.doneAt);
+}
+
+export function voidServiceReading(ctx: Context, { id, targetType, targetId }: MaintenanceRecord): void {
+  const readingId = serviceReadingId(id);
+  if (targetType !== 'asset' && ctx.get(READING_ENTITIES[targetType], readingId)) {
+    voidReading(ctx, { targetType, targetId }, readingId);
+  }
+}

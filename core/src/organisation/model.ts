@@ -43,6 +43,8 @@ export interface User extends Stamped {
   displayName: string;
   role: Role;
   unitIds: string[];
+  /** The units that they were last taken off, whose work their device may still hold. */
+  pastUnits?: { unitId: string; until: Instant }[] | null;
   active: boolean;
   invitedAt: Instant | null;
   joinedAt: Instant | null;
@@ -72,6 +74,7 @@ export const organisationEntities: EntityTable<OrganisationRecords> = {
   unit: { noun: 'unit' },
   user: {
     noun: 'user',
+    added: { pastUnits: null },
     personal: ['email', 'displayName'],
     redact: (actor, user) =>
       isAdmin(actor) || actor.id === user.id ? user : { ...user, email: null, deletionRequestedAt: null },

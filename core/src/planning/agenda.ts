@@ -1,7 +1,8 @@
 import { userName } from '../organisation/names';
 import { ableAssignee } from '../preventive/assignees';
+import { awaitedPlan } from '../preventive/covering';
 import type { PreventivePlan } from '../preventive/model';
-import { awaitedPlan, openOccurrenceOf } from '../preventive/occurrences';
+import { openOccurrenceOf } from '../preventive/occurrences';
 import { dueDateOf, planDue, type PlanDue } from '../preventive/plan-due';
 import { dueMeterOf, machineName, machineOf, meterOf, type Machine } from '../preventive/plan-meter';
 import type { Reader } from '../records/types';
@@ -77,7 +78,7 @@ function outlookOf(db: Reader, plan: PreventivePlan, viewpoint: Viewpoint, weekE
     plan,
     machine: machineName(machine),
     unitId: machine.unitId,
-    assigneeId: line ? line.assigneeId : plannedAssigneeId,
+    assigneeId: line ? (db.get('workOrder', line.orderId)?.assigneeId ?? null) : plannedAssigneeId,
     plannedAssigneeId,
     orderId: line?.orderId ?? null,
     due,

@@ -13,7 +13,7 @@ const figures = (scores) => scores.map(({ name, onTime, due }) => `${name}: ${on
  * Fan, unit A, fixed on the 10th:  Jan on time (13th), Feb late (13th), Mar skipped, Apr late (15 May),
  *                                  May missed, Jun still open
  * Pump, unit B, every 100 days:    20 Jan on time (30th), 10 May late (21st)
- * Lift, unit B:                    due 5 March, but disposed of while open, so it doesn't count
+ * Lift, unit B:                    due 5 March, and disposed of on the 20th, so it was missed
  */
 function halfYearOfWork() {
   const world = new PlanWorld('2027-01-01');
@@ -46,20 +46,21 @@ function halfYearOfWork() {
 test('half a year of work gives the figures worked out on paper, by month, unit and person', () => {
   const { world, ana } = halfYearOfWork();
   const { total, months, units, people, shortfalls } = complianceOf(world, HALF_YEAR, world.viewpoint);
-  expect(total).toMatchObject({ due: 8, onTime: 2, late: 3, skipped: 1, missed: 1, overdue: 1 });
-  expect(scoreText(total)).toBe('25% (2 of 8)');
+  expect(total).toMatchObject({ due: 9, onTime: 2, late: 3, skipped: 1, missed: 2, overdue: 1 });
+  expect(scoreText(total)).toBe('22% (2 of 9)');
   expect(figures(months)).toEqual([
     'January 2027: 2/2',
     'February 2027: 0/1',
-    'March 2027: 0/1',
+    'March 2027: 0/2',
     'April 2027: 0/1',
     'May 2027: 0/2',
     'June 2027: 0/1',
   ]);
-  expect(figures(units)).toEqual(['Unit A: 1/6', 'Unit B: 1/2']);
-  expect(figures(people)).toEqual(['Admin: 1/2', `${ana.displayName}: 1/6`]);
+  expect(figures(units)).toEqual(['Unit A: 1/6', 'Unit B: 1/3']);
+  expect(figures(people)).toEqual(['Admin: 1/2', `${ana.displayName}: 1/6`, 'Unassigned: 0/1']);
   expect(shortfalls.map(({ dueOn, title, result }) => `${dueOn} ${title} ${result}`).sort()).toEqual([
     '2027-02-10 Fan late',
+    '2027-03-05 Lift missed',
     '2027-03-10 Fan skipped',
     '2027-04-10 Fan late',
     '2027-05-10 Fan missed',
@@ -74,7 +75,7 @@ test('a period includes both its days, and filters narrow it', () => {
   expect([due({ from: '2027-01-10', to: '2027-01-20' }), due({ from: '2027-01-11', to: '2027-01-19' })]).toEqual([
     2, 0,
   ]);
-  expect([due({ unit: world.unitB }), due({ person: ana.id })]).toEqual([2, 6]);
+  expect([due({ unit: world.unitB }), due({ person: ana.id })]).toEqual([3, 6]);
 });
 
 test('neglected work counts the same before its order opens, while it is open and once it is done', () => {
@@ -114,7 +115,7 @@ test('the CSV has the totals and each shortfall, with its reason as text', () =>
     world.viewpoint,
   );
   const csv = tablesAsCsv(tables);
-  expect(csv).toContain('Total,25,8,2,3,1,1,1');
+  expect(csv).toContain('Total,22,9,2,3,1,2,1');
   expect(csv).toContain("'=No access");
   expect(csv).toContain('2027-05-10,Late,Pump,Pump machine,Unit B,Admin,2027-05-21,Postponed: Parts');
 });

@@ -1,6 +1,7 @@
 import { unitName } from '../organisation/names';
+import { unbookedDates, unbookedDueDate } from '../preventive/ledger';
 import type { PlanOccurrence } from '../preventive/model';
-import { datesPassedOver } from '../preventive/plan-calendar';
+import { originalDueDate } from '../preventive/plan-due';
 import type { Reader } from '../records/types';
 import { includesDate, type Period } from '../reports/period';
 import { groupBy } from '../values/collections';
@@ -67,11 +68,10 @@ function dutyOf(line: PlanOccurrence, today: CalendarDate): Duty | null {
 
 /** What the ledger will hold but doesn't yet: orders not opened so far, and fixed dates going by behind a late one. */
 function unwrittenDuties(db: Reader, viewpoint: Viewpoint): Duty[] {
-  const yesterday = addDays(viewpoint.today, -1);
-  const late = db.all('preventivePlan').filter(({ nextDueAt }) => nextDueAt !== null && nextDueAt <= yesterday);
-  return outlooksOf(db, viewpoint, late).flatMap(({ plan, unitId, assigneeId, orderId, covered }) => {
-    const { id: planId, title, targetType, targetId, nextDueAt } = plan;
-    if (covered || nextDueAt === null) return [];
+  const { today } = viewpoint;
+  const late = db.all('preventivePlan').filter((plan) => (originalDueDate(plan) ?? today) < today);
+  return outlooksOf(db, viewpoint, late).flatMap(({ plan, unitId, assigneeId, covered }) => {
+    const { id: planId, title, targetType, targetId } = plan;
     const shared = {
       planId,
       title,
@@ -83,12 +83,11 @@ function unwrittenDuties(db: Reader, viewpoint: Viewpoint): Duty[] {
       settledAt: null,
       reason: null,
     };
-    const missed = datesPassedOver(plan, nextDueAt, yesterday).map((dueOn): Duty => ({
-      ...shared,
-      dueOn,
-      result: 'missed',
-    }));
-    return orderId ? missed : [{ ...shared, dueOn: nextDueAt, result: 'overdue' } as const, ...missed];
+    // The bigger service that it waits for may yet settle all of its dates on time.
+    const result = covered ? 'overdue' : 'missed';
+    const passed = unbookedDates(plan, addDays(today, -1)).map((dueOn): Duty => ({ ...shared, dueOn, result }));
+    const dueOn = unbookedDueDate(db, plan, today);
+    return dueOn ? [{ ...shared, dueOn, result: 'overdue' } as const, ...passed] : passed;
   });
 }
 
@@ -98,15 +97,16 @@ function scoreOf(name: string, duties: readonly Duty[]): Score {
   return { name, due: duties.length, ...counts };
 }
 
-/** Occurrences done on time ÷ all that were due in the period. Open work counts once its day has passed. */
-export function complianceOf(db: Reader, query: ComplianceQuery, viewpoint: Viewpoint): Compliance {
-  const duties = [
-    ...db.all('planOccurrence').map((line) => dutyOf(line, viewpoint.today)),
-    ...unwrittenDuties(db, viewpoint),
-  ]
+/** All that came due in a period, oldest first. Open work counts once its day has passed. */
+export const dutiesOf = (db: Reader, query: ComplianceQuery, viewpoint: Viewpoint): Duty[] =>
+  [...db.all('planOccurrence').map((line) => dutyOf(line, viewpoint.today)), ...unwrittenDuties(db, viewpoint)]
     .filter((duty) => duty !== null)
     .filter((duty) => includesDate(query, duty.dueOn) && passesWorkFilter(duty, query))
     .sort((a, b) => compareKeys(a.dueOn, b.dueOn));
+
+/** Occurrences done on time ÷ all that were due in the period. */
+export function complianceOf(db: Reader, query: ComplianceQuery, viewpoint: Viewpoint): Compliance {
+  const duties = dutiesOf(db, query, viewpoint);
   const scoresBy = <Key>(keyOf: (duty: Duty) => Key, nameOf: (key: Key) => string): Score[] =>
     [...groupBy(duties, keyOf)].map(([key, group]) => scoreOf(nameOf(key), group));
   return {

@@ -3,22 +3,39 @@ import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { MANAGERS } from '../organisation/model';
 import { unitName, userName } from '../organisation/names';
-import type { Reader } from '../records/types';
 import * as field from '../values/fields';
 import { dateIn } from '../values/zones';
 import { setOrderStatus } from '../work-orders/order-writes';
 import { ableAssignee } from './assignees';
+import { bookThePast, countFromToday, keepAsMissed, unbookThePast } from './ledger';
+import { isMachineDisposed, needMachine } from './machines';
 import { PLAN_TARGETS, type PreventivePlan } from './model';
-import { openOrderOf, plansOn } from './occurrences';
+import { openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
 import { blankPlan, planFields, planWith, type TypedPlan } from './plan-draft';
-import { dueMeterOf, meterOf, type Machine } from './plan-meter';
-import { isUntouched, needMachine, withdrawOrder } from './plan-orders';
+import { originalDueDate } from './plan-due';
+import { dueMeterOf, meterOf } from './plan-meter';
+import { isUntouched, withdrawOrder } from './plan-orders';
 import { foldCoveredOrders, reviewMachine } from './review';
 import { checkIntervals, coveredInTurn } from './routine';
 import { withoutStamps } from './without-stamps';
 
-export const isMachineDisposed = (db: Reader, machine: Machine): boolean =>
-  'assetId' in machine && db.get('asset', machine.assetId)?.status === 'disposed';
+export const PLAN_STOPPED = 'The plan was stopped';
+export const PLAN_CHANGED = 'The plan was changed';
+export const PLAN_DELETED = 'The plan was deleted';
+
+/** What decides on which days work is due, and whom it counts under. */
+const TERMS = [
+  'intervalDays',
+  'intervalMonths',
+  'schedule',
+  'seasonMonths',
+  'anchorDate',
+  'nextDueAt',
+  'nextDueKm',
+  'nextDueHours',
+  'assigneeId',
+  'active',
+] as const;
 
 function checkCovers(ctx: Context, plan: PreventivePlan): void {
   for (const small of ctx.needAll('preventivePlan', plan.coversPlanIds)) {
@@ -75,12 +92,23 @@ function passOnToOrder(ctx: Context, before: PreventivePlan, plan: PreventivePla
   }
 }
 
-export function editPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): void {
-  const plan = ctx.update('preventivePlan', before.id, withoutStamps(checkedPlan(ctx, before, typed)));
+export function editPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan, dateWasWrong = false): void {
+  const { countsFrom, ...edited } = withoutStamps(checkedPlan(ctx, before, typed));
+  const differs = (name: keyof typeof edited) => JSON.stringify(edited[name]) !== JSON.stringify(before[name]);
+  const newTerms = TERMS.some(differs);
+  if (dateWasWrong) unbookThePast(ctx, before);
+  else if (newTerms) bookThePast(ctx, before);
+
+  const briefChangedAt = differs('assigneeId') || differs('checklist') ? ctx.now : undefined;
+  let plan = ctx.update('preventivePlan', before.id, { ...edited, briefChangedAt });
+  // A date that the edit works out may lie in the past, when nobody could have known of it. A typed one is meant.
+  const overdue = (originalDueDate(plan) ?? ctx.today) < ctx.today;
+  if (newTerms && overdue && !typed.nextDueAt && !dateWasWrong) plan = countFromToday(ctx, plan);
+
   passOnToOrder(ctx, before, plan);
   const putOff =
     plan.nextDueAt !== before.nextDueAt || dueMeterOf(plan) !== dueMeterOf(before) || plan.leadDays < before.leadDays;
-  const change = !plan.active ? 'The plan was stopped' : putOff && 'The plan was changed';
+  const change = !plan.active ? PLAN_STOPPED : putOff && PLAN_CHANGED;
   reviewMachine(ctx, plan.targetId, change ? { planId: plan.id, change } : undefined);
   foldCoveredOrders(ctx, plan.targetId);
 }
@@ -105,8 +133,8 @@ export const createPlan = command({
 export const updatePlan = command({
   act: 'edit a plan',
   roles: MANAGERS,
-  payload: field.shape(planFields),
-  run: (ctx, id, typed) => editPlan(ctx, ctx.need('preventivePlan', id), typed),
+  payload: field.shape({ ...planFields, dateWasWrong: field.flag('The old date was a mistake') }),
+  run: (ctx, id, { dateWasWrong, ...typed }) => editPlan(ctx, ctx.need('preventivePlan', id), typed, dateWasWrong),
 });
 
 export const deletePlan = command({
@@ -117,7 +145,10 @@ export const deletePlan = command({
     const plan = ctx.need('preventivePlan', id);
     const order = openOrderOf(ctx, plan);
     if (order && !isUntouched(ctx, order)) reject('Work on this plan has begun. Finish or cancel its order first');
-    if (order) withdrawOrder(ctx, order, 'The plan was deleted');
+    const line = openOccurrenceOf(ctx, plan);
+    const booked = bookThePast(ctx, plan);
+    if (line) keepAsMissed(ctx, booked, line);
+    if (order) withdrawOrder(ctx, order, PLAN_DELETED);
     for (const big of plansOn(ctx, plan.targetId)) {
       ctx.update('preventivePlan', big.id, { coversPlanIds: big.coversPlanIds.filter((each) => each !== id) });
     }

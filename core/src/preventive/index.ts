@@ -1,5 +1,7 @@
 export { spreadDate, templateObstacle } from './apply-template';
 export * from './assignees';
+export { awaitedPlan } from './covering';
+export { isMachineDisposed } from './machines';
 export * from './model';
 export * from './occurrences';
 export * from './plan-calendar';

@@ -67,6 +67,14 @@ export interface PreventivePlan extends Stamped, Routine, PlanPosition {
   /** When the scheduler must next look at it. Null while its order is open, or no date is awaited. */
   opensOn: CalendarDate | null;
   active: boolean;
+  /** The first working day on which the meter stood at the due reading, while that service is unsettled. */
+  meterReachedOn: CalendarDate | null;
+  /** Why it was last postponed. It holds while `postponedTo` does. */
+  postponeReason: string | null;
+  /** The ledger holds all that counts before this day, so no earlier date is worked out from the plan. */
+  countsFrom: CalendarDate | null;
+  /** When its assignee or its checklist last changed, which a device that is offline may not have heard of. */
+  briefChangedAt: Instant | null;
 }
 
 export interface PlanTemplate extends Stamped, Routine {
@@ -86,7 +94,7 @@ export interface PlanOccurrence extends Stamped {
   title: string;
   /** Null where it was settled without an order of its own. */
   orderId: string | null;
-  /** Where the target was, and who had the work, when it was settled. */
+  /** Where the target was, and who had the work, when it fell due or was settled before that. */
   unitId: string;
   assigneeId: string | null;
   /** As the plan had it when the order opened. */
@@ -117,6 +125,7 @@ export interface PlanOccurrence extends Stamped {
   recordId: string | null;
   /** The occurrence that covered this one or passed over it. Reopening that one undoes this one. */
   settledWithId: string | null;
+  /** Set once it has moved the plan. A `withdrawn` line with this was settled only because of a wrong reading. */
   positionBefore: PlanPosition | null;
 }
 
@@ -130,6 +139,10 @@ const itsTarget = { field: 'targetId', typeField: 'targetType', entities: PLAN_T
 
 export const preventiveEntities: EntityTable<PreventiveRecords> = {
   planTemplate: { noun: 'template', audience: ({ role }) => PLAN_READERS.includes(role) },
-  preventivePlan: { noun: 'plan', parents: [itsTarget] },
+  preventivePlan: {
+    noun: 'plan',
+    parents: [itsTarget],
+    added: { meterReachedOn: null, postponeReason: null, countsFrom: null, briefChangedAt: null },
+  },
   planOccurrence: { noun: 'occurrence', parents: [itsTarget], historyOnly: true },
 };

@@ -1,15 +1,47 @@
 import { command } from '../commands/command';
+import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { logServiceReading } from '../meters/service-reading';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import { dateIn } from '../values/zones';
-import { createMaintenanceRecord } from '../work-orders/maintenance-records';
+import { addRecord, oldDateDoubt, voidRecord } from '../work-orders/maintenance-records';
+import type { MaintenanceRecord } from '../work-orders/model';
+import { editPlan } from './define-plan';
+import { needMachine, unitBeforeLosing } from './machines';
 import type { PreventivePlan } from './model';
-import { lastMeterOf, meterOf } from './plan-meter';
-import { needMachine } from './plan-orders';
-import { isOlderThanLast } from './plan-position';
+import { lastMeterOf, meterInterval, meterOf } from './plan-meter';
+import { isOlderThanLast, isTooOldToCount, MOST_DAYS_BACK } from './plan-position';
 import { reviewMachine } from './review';
 import { isLatest, settleByRecord, unsettle } from './settle';
+
+/** The work was done, so its record is kept even if the plan was deleted, or left the author's sight, before it synced. */
+function planWorkedOn(ctx: Context, id: string): PreventivePlan {
+  const stored = ctx.source.get('preventivePlan', id) as PreventivePlan | undefined;
+  const known = stored && (ctx.sees('preventivePlan', stored) || unitBeforeLosing(ctx, stored));
+  return known ? stored : ctx.need('preventivePlan', id);
+}
+
+function movePlan(ctx: Context, plan: PreventivePlan, record: MaintenanceRecord, reading: number | null): void {
+  const { title, lastDoneAt } = plan;
+  const { doneAt: at, doneBy: by, unitId } = record;
+  const { timeZone } = ctx.organisation;
+  const on = dateIn(at, timeZone);
+  const meterMoved = (reading ?? meterOf(needMachine(ctx, plan))) > (lastMeterOf(plan) ?? Infinity);
+  const sameDay = lastDoneAt !== null && dateIn(lastDoneAt, timeZone) === on;
+  if (isOlderThanLast(plan, at) || (sameDay && !meterMoved)) {
+    ctx.notice = `This is no newer than the last service of ${title}, so it only adds to the history`;
+  } else if (isTooOldToCount(plan, { at, on }, ctx.today)) {
+    const lastReading = meterInterval(plan) !== null && reading !== null;
+    const meter = plan.targetType === 'vehicle' ? { lastDoneKm: reading } : { lastDoneHours: reading };
+    editPlan(ctx, plan, { lastDoneAt: at, ...(lastReading && meter) });
+    ctx.notice = `This counts as the last service of ${title}. It is too long ago to settle the one that is due.`;
+  } else {
+    // Only a record that settles a service is tied to the plan. Any other can be deleted like the rest of the history.
+    ctx.update('maintenanceRecord', record.id, { planId: plan.id });
+    settleByRecord(ctx, plan, { at, by, unitId, reading }, record.id);
+  }
+}
 
 /** For work that was done without an order, such as from a paper sheet. */
 export const recordPlanWork = command({
@@ -22,35 +54,20 @@ export const recordPlanWork = command({
     notes: field.text('Notes', field.LONG_TEXT).nullable(),
   }),
   run(ctx, id, { doneAt, reading = null, costCents, notes }) {
-    // The work was done, so its record is kept even if the plan was deleted before it synced.
-    const stored = ctx.source.get('preventivePlan', id) as PreventivePlan | undefined;
-    const plan = stored?.deletedAt && ctx.sees('preventivePlan', stored) ? stored : ctx.need('preventivePlan', id);
-    const { targetType, targetId, title, lastDoneAt } = plan;
+    const plan = planWorkedOn(ctx, id);
+    const { targetType, targetId, title } = plan;
     if (targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
       reject('An odometer reading must be a whole number');
     }
-    const recordId = ctx.newId('maintenanceRecord');
     const meter = targetType === 'vehicle' ? { odometerKm: reading } : { hours: reading };
     const work = { targetType, targetId, kind: 'preventive', title, doneAt, costCents, notes, ...meter } as const;
-    createMaintenanceRecord.run(ctx, recordId, work);
-    if (plan.deletedAt) {
-      ctx.notice = `${title} had been deleted, so this work only adds to the history`;
-      return;
-    }
-    const at = ctx.need('maintenanceRecord', recordId).doneAt;
-
-    const { timeZone } = ctx.organisation;
-    const meterMoved = (reading ?? meterOf(needMachine(ctx, plan))) > (lastMeterOf(plan) ?? Infinity);
-    const sameDay = lastDoneAt !== null && dateIn(lastDoneAt, timeZone) === dateIn(at, timeZone);
-    if (isOlderThanLast(plan, at) || (sameDay && !meterMoved)) {
-      ctx.notice = `This is no newer than the last service of ${title}, so it only adds to the history`;
-      return;
-    }
-    // Only a record that moves the plan is tied to it. Any other can be deleted like the rest of the history.
-    ctx.update('maintenanceRecord', recordId, { planId: id });
-    settleByRecord(ctx, plan, { at, by: ctx.actor.id, reading, recordId });
+    const record = addRecord(ctx, ctx.newId('maintenanceRecord'), work);
+    if (plan.deletedAt) ctx.notice = `${title} had been deleted, so this work only adds to the history`;
+    else movePlan(ctx, plan, record, reading);
+    logServiceReading(ctx, record);
     reviewMachine(ctx, targetId);
   },
+  doubt: (ctx, _id, { doneAt }) => oldDateDoubt(ctx, doneAt, MOST_DAYS_BACK),
 });
 
 export const unrecordPlanWork = command({
@@ -65,7 +82,7 @@ export const unrecordPlanWork = command({
     const line = ctx.find('planOccurrence', 'targetId', targetId).find((each) => each.recordId === recordId);
     if (line && !isLatest(ctx, line)) reject("This record can't be voided, as a later service is under way or done");
     if (line) unsettle(ctx, line);
-    ctx.remove('maintenanceRecord', recordId);
+    voidRecord(ctx, record);
     reviewMachine(ctx, targetId);
   },
 });

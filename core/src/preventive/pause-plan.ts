@@ -3,12 +3,14 @@ import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
+import { PLAN_CHANGED } from './define-plan';
 import type { PlanPause, PreventivePlan } from './model';
 import { firstWorkingDay } from './plan-calendar';
 import { positionOf, withDate } from './plan-position';
 import { reviewMachine } from './review';
 
 const MOST_PAUSES = 50;
+const PLAN_PAUSED = 'The plan was paused';
 
 function setPauses(ctx: Context, plan: PreventivePlan, pauses: PlanPause[], change: string): void {
   const paused = withDate({ ...plan, pauses }, plan.scheduledFor);
@@ -36,7 +38,7 @@ export const pausePlan = command({
       (pause) => pause.resumesOn > oldestNeeded && (pause.from < from || pause.resumesOn > resumesOn),
     );
     if (kept.length >= MOST_PAUSES) reject(`A plan can have at most ${MOST_PAUSES} pauses ahead`);
-    setPauses(ctx, plan, [...kept, { from, resumesOn }], 'The plan was paused');
+    setPauses(ctx, plan, [...kept, { from, resumesOn }], PLAN_PAUSED);
   },
 });
 
@@ -51,6 +53,6 @@ export const resumePlan = command({
       const ends = pause.resumesOn > today && (from ? pause.from === from : pause.from <= today);
       return !ends ? [pause] : pause.from < today ? [{ from: pause.from, resumesOn: today }] : [];
     });
-    setPauses(ctx, plan, pauses, 'The plan was changed');
+    setPauses(ctx, plan, pauses, PLAN_CHANGED);
   },
 });

@@ -3,9 +3,9 @@ import { isCalendarDate, type CalendarDate } from '../values/dates';
 import * as field from '../values/fields';
 import { dateIn } from '../values/zones';
 import type { PreventivePlan } from './model';
-import { hasDateInterval } from './plan-calendar';
+import { addIntervals, hasDateInterval, seriesDateAfter } from './plan-calendar';
 import { dueMeterOf, meterInterval, type OnMachine } from './plan-meter';
-import { withDueMeter, withStart } from './plan-position';
+import { withDate, withDueMeter, withStart } from './plan-position';
 import { BLANK_ROUTINE, routineFields, routineWith } from './routine';
 
 export const planFields = {
@@ -57,10 +57,24 @@ export const blankPlan = (id: string, { targetType, targetId }: OnMachine): Prev
   occurrence: 1,
   opensOn: null,
   active: true,
+  meterReachedOn: null,
+  postponeReason: null,
+  countsFrom: null,
+  briefChangedAt: null,
   ...BLANK_ROUTINE,
 });
 
 const orKept = <T>(typed: T | undefined, kept: T): T => (typed === undefined ? kept : typed);
+
+/** The plan's next date under a new routine. A shorter interval brings a distant one in, on the same rhythm. */
+function keptDate(before: PreventivePlan, next: PreventivePlan, today: CalendarDate): CalendarDate | null {
+  const { nextDueAt } = before;
+  const shorter = hasDateInterval(next) && addIntervals(next, today) < addIntervals(before, today);
+  // A date that someone typed is given more room than one that the old interval gave.
+  const reach = addIntervals(next, today, before.scheduledFor === before.anchorDate ? 2 : 1);
+  const tooFar = shorter && nextDueAt && nextDueAt > reach;
+  return tooFar ? seriesDateAfter(next, nextDueAt, today) : nextDueAt;
+}
 
 /**
  * The plan as it would stand after an edit; the form's preview and the commands both ask this. A typed due date or
@@ -93,7 +107,8 @@ export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSe
   ) {
     next = { ...next, scheduledFor: null };
   } else if (newInterval || differs('schedule')) {
-    next = { ...next, scheduledFor: plan.nextDueAt, anchorDate: plan.nextDueAt };
+    const scheduledFor = keptDate(plan, next, setting.today);
+    next = withDate({ ...next, anchorDate: plan.nextDueAt }, scheduledFor);
   }
 
   const typedMeter = next.intervalKm === null ? typed.nextDueHours : typed.nextDueKm;

@@ -20,6 +20,13 @@ export interface PlanDue {
 
 export const dueDateOf = (plan: PreventivePlan): CalendarDate | null => plan.postponedTo ?? plan.nextDueAt;
 
+/** The day that the current service fell or falls due, by date or by meter, whatever was postponed. */
+export const originalDueDate = ({
+  nextDueAt,
+  meterReachedOn,
+}: Pick<PreventivePlan, 'nextDueAt' | 'meterReachedOn'>): CalendarDate | null =>
+  nextDueAt && (!meterReachedOn || nextDueAt < meterReachedOn) ? nextDueAt : meterReachedOn;
+
 const stateAt = (left: number | null, near: boolean): DueState =>
   left === null ? 'ok' : left < 0 ? 'overdue' : left === 0 ? 'due' : near ? 'soon' : 'ok';
 
@@ -29,8 +36,10 @@ export function planDue(plan: PreventivePlan, meter: number, today: CalendarDate
   const dueMeter = dueMeterOf(plan);
   const daysLeft = dueOn === null ? null : daysBetween(today, dueOn);
   const meterLeft = dueMeter === null ? null : roundMeter(dueMeter - meter);
-  const meterCounts = meterLeft !== null && !plan.postponedTo && firstWorkingDay(plan, today) === today;
-  const byDate = stateAt(daysLeft, plan.postponedTo !== null || (daysLeft ?? 0) <= plan.leadDays);
+  // A pause or the end of a season holds back a meter that comes due in it, and not one that was due before.
+  const dueBefore = plan.meterReachedOn !== null && plan.meterReachedOn <= today;
+  const meterCounts = meterLeft !== null && !plan.postponedTo && (dueBefore || firstWorkingDay(plan, today) === today);
+  const byDate = stateAt(daysLeft, (daysLeft ?? 0) <= plan.leadDays);
   const byMeter = meterCounts ? stateAt(meterLeft, isMeterNear(plan, meter)) : 'ok';
   const by = dueOn === null || DUE_STATES.indexOf(byMeter) < DUE_STATES.indexOf(byDate) ? 'meter' : 'date';
   const pressing = by === 'meter' ? byMeter : byDate;
@@ -44,7 +53,8 @@ export const isPressing = ({ state }: PlanDue): boolean => state === 'overdue' |
 /** The day on which the plan's order opens as things stand, or null if it waits for the meter or is stopped. */
 export function openingDay(plan: PreventivePlan, meter: number, today: CalendarDate): CalendarDate | null {
   if (!plan.active) return null;
+  if (plan.postponedTo) return addDays(plan.postponedTo, -plan.leadDays);
   const byDate = plan.nextDueAt && addDays(plan.nextDueAt, -plan.leadDays);
-  const byMeter = isMeterNear(plan, meter) ? firstWorkingDay(plan, today) : null;
+  const byMeter = isMeterNear(plan, meter) ? (plan.meterReachedOn ?? firstWorkingDay(plan, today)) : null;
   return byDate && byMeter ? (byDate < byMeter ? byDate : byMeter) : (byDate ?? byMeter);
 }

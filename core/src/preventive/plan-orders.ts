@@ -1,87 +1,24 @@
 import type { Context } from '../commands/context';
-import { reject } from '../commands/refusal';
 import { withDescendants } from '../records/scope';
-import type { AnyRecord, Fields } from '../records/types';
+import type { AnyRecord } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 import { endOfDay } from '../values/zones';
 import type { WorkOrder } from '../work-orders/model';
 import { isUnfinished, openOrder, setOrderStatus } from '../work-orders/order-writes';
-import { ableAssignee } from './assignees';
+import { bookThePast, currentLine, keepAsMissed, plannedHolder, putOccurrence, type Holder } from './ledger';
+import { lastKnownMachine } from './machines';
 import type { PlanOccurrence, PreventivePlan } from './model';
 import { currentOrderId, openOccurrenceOf, openOrderOf } from './occurrences';
-import { firstWorkingDay, lastDayOnTime } from './plan-calendar';
-import { dueMeterOf, machineOf, meterMark, meterOf, type Machine, type OnMachine } from './plan-meter';
-
-const MACHINE_DELETED = "The plan's equipment or vehicle has been deleted";
-
-export const needMachine = (ctx: Context, plan: OnMachine): Machine => machineOf(ctx, plan) ?? reject(MACHINE_DELETED);
-
-/** Work that was done offline may arrive after its machine was deleted. */
-export const lastKnownMachine = (ctx: Context, { targetType, targetId }: OnMachine): Machine =>
-  (ctx.source.get(targetType, targetId) as Machine | undefined) ?? reject(MACHINE_DELETED);
-
-/** When the current occurrence is due. `reachedBefore` is the day that the meter was first seen to reach its mark. */
-export function deadlines(ctx: Context, plan: PreventivePlan, reachedBefore: CalendarDate | null) {
-  const { nextDueAt } = plan;
-  const dueMeter = dueMeterOf(plan);
-  const reached = dueMeter !== null && meterOf(machineOf(ctx, plan)) >= dueMeter;
-  const meterReachedOn = reached ? firstWorkingDay(plan, reachedBefore ?? ctx.today) : null;
-  return {
-    dueOn: nextDueAt && (!meterReachedOn || nextDueAt < meterReachedOn) ? nextDueAt : meterReachedOn,
-    dueMeter,
-    meterReachedOn,
-    onTimeUntil: nextDueAt && lastDayOnTime(plan, nextDueAt),
-    onTimeMeter: meterMark(plan, 1),
-  };
-}
 
 export function orderDueAt(ctx: Context, plan: PreventivePlan, dueOn: CalendarDate | null): Instant | null {
   const day = plan.postponedTo ?? dueOn;
   return day && endOfDay(day, ctx.organisation.timeZone);
 }
 
-export const UNSETTLED = {
-  outcome: 'open',
-  onTime: null,
-  settledAt: null,
-  settledBy: null,
-  reading: null,
-  reason: null,
-  positionBefore: null,
-} as const;
-
-/** The ledger's line for the plan's current occurrence, before anything has become of it. */
-export function freshOccurrence(
-  ctx: Context,
-  plan: PreventivePlan,
-  orderId: string | null = null,
-): Fields<'planOccurrence'> {
-  const { unitId } = lastKnownMachine(ctx, plan);
-  return {
-    planId: plan.id,
-    targetType: plan.targetType,
-    targetId: plan.targetId,
-    occurrence: plan.occurrence,
-    title: plan.title,
-    orderId,
-    unitId,
-    assigneeId: ableAssignee(ctx, plan.assigneeId, unitId),
-    checklist: orderId ? plan.checklist : [],
-    postponeReason: null,
-    recordId: null,
-    settledWithId: null,
-    ...UNSETTLED,
-    ...deadlines(ctx, plan, null),
-  };
-}
-
-export const putOccurrence = (ctx: Context, id: string, fields: Fields<'planOccurrence'>): PlanOccurrence =>
-  ctx.revive('planOccurrence', id, fields) ?? ctx.create('planOccurrence', id, fields);
-
 /** Makes the order for a line of the ledger, or brings it back under its old number if it was withdrawn. */
-export function putOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrence): WorkOrder {
+export function putOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrence, holder: Holder): WorkOrder {
   const machine = lastKnownMachine(ctx, plan);
-  const { unitId, assigneeId } = line;
+  const { unitId, assigneeId } = holder;
   const fields = {
     unitId,
     assigneeId,
@@ -108,9 +45,9 @@ export function openPlanOrder(ctx: Context, plan: PreventivePlan): WorkOrder {
   const id = currentOrderId(plan);
   const existing = ctx.get('workOrder', id);
   if (openOccurrenceOf(ctx, plan) && existing) return existing;
-  const line = putOccurrence(ctx, id, freshOccurrence(ctx, plan, id));
+  const line = putOccurrence(ctx, id, { ...currentLine(ctx, plan), orderId: id, checklist: plan.checklist });
   ctx.update('preventivePlan', plan.id, { opensOn: null });
-  return putOrder(ctx, plan, line);
+  return putOrder(ctx, plan, line, plannedHolder(ctx, plan));
 }
 
 const NOT_STARTED: readonly unknown[] = ['open', 'assigned'];
@@ -136,13 +73,19 @@ export function withdrawOrder(ctx: Context, order: WorkOrder, reason: string): v
   ctx.remove('workOrder', order.id);
 }
 
-/** Stops the plan and cancels its order, which doesn't count against compliance. */
-export function stopPlan(ctx: Context, plan: PreventivePlan, reason: string): void {
-  const order = openOrderOf(ctx, plan);
-  // A cancelled order keeps its id, so a plan that is started again needs a new occurrence.
-  const occurrence = plan.occurrence + (order ? 1 : 0);
-  ctx.update('preventivePlan', plan.id, { active: false, opensOn: null, postponedTo: null, occurrence });
-  if (!order) return;
-  markWithdrawn(ctx, order.id, reason);
+/** Ends the plan's open service without a skip. It counts against compliance only if it was overdue already. */
+export function cancelPlanOrder(ctx: Context, plan: PreventivePlan, reason: string): void {
+  const [line, order] = [openOccurrenceOf(ctx, plan), openOrderOf(ctx, plan)];
+  if (!line || !order) return;
+  keepAsMissed(ctx, plan, line);
+  markWithdrawn(ctx, line.id, reason);
   if (isUnfinished(order)) setOrderStatus(ctx, order, 'cancelled', { reason });
+  // A cancelled order keeps its id, so a plan that is started again needs a new occurrence.
+  ctx.update('preventivePlan', plan.id, { occurrence: plan.occurrence + 1 });
+}
+
+/** For a plan whose machine is gone. */
+export function retirePlan(ctx: Context, plan: PreventivePlan, reason: string): void {
+  cancelPlanOrder(ctx, bookThePast(ctx, plan), reason);
+  ctx.update('preventivePlan', plan.id, { active: false, opensOn: null, postponedTo: null });
 }

@@ -1,8 +1,11 @@
-import type { CalendarDate, Instant } from '../values/dates';
+import { daysBetween, type CalendarDate, type Instant } from '../values/dates';
 import type { PlanPosition, PreventivePlan } from './model';
 import { addIntervals, allowedDate, dateAfterWork, hasDateInterval, laterDate, seriesDateAfter } from './plan-calendar';
 import { dueMeterOf, isMeterNear, lastMeterOf, meterInterval, roundMeter } from './plan-meter';
 import { planDue } from './plan-due';
+
+/** A date further back than this is more likely a slip in its year. */
+export const MOST_DAYS_BACK = 300;
 
 export interface WorkDone {
   at: Instant;
@@ -22,11 +25,11 @@ export const positionOf = (plan: PlanPosition): PlanPosition => ({
   postponedTo: plan.postponedTo,
 });
 
-export const withDate = (plan: PreventivePlan, scheduledFor: CalendarDate | null): PreventivePlan => ({
-  ...plan,
-  scheduledFor,
-  nextDueAt: scheduledFor && allowedDate(plan, scheduledFor),
-});
+/** A postponed service keeps the date that it was postponed from, whatever pause or season falls on that. */
+export const withDate = (plan: PreventivePlan, scheduledFor: CalendarDate | null): PreventivePlan =>
+  plan.postponedTo && scheduledFor && scheduledFor === plan.scheduledFor
+    ? plan
+    : { ...plan, scheduledFor, nextDueAt: scheduledFor && allowedDate(plan, scheduledFor) };
 
 export const withDueMeter = (plan: PreventivePlan, due: number | null): PreventivePlan => ({
   ...plan,
@@ -53,13 +56,25 @@ function nextMultiple(plan: PreventivePlan, meter: number): number | null {
 
 export const isOlderThanLast = (plan: PreventivePlan, at: Instant): boolean => at < (plan.lastDoneAt ?? '');
 
+/** Whether work of this date lies so far back that, counted from it, the service would be due again already. */
+export function isTooOldToCount(
+  plan: PreventivePlan,
+  { at, on }: Omit<WorkDone, 'reading'>,
+  today: CalendarDate,
+): boolean {
+  if (isOlderThanLast(plan, at)) return true;
+  if (!hasDateInterval(plan)) return daysBetween(on, today) > MOST_DAYS_BACK;
+  const next = addIntervals(plan, on);
+  return next <= today && next <= (plan.nextDueAt ?? today);
+}
+
 export function afterWork(plan: PreventivePlan, { at, on, reading }: WorkDone): PreventivePlan {
+  // A later service is known, so this one only uses up its turn.
+  if (isOlderThanLast(plan, at)) return afterSkip(plan, reading, on);
   const settled = { ...plan, postponedTo: null };
   const interval = meterInterval(plan);
   const byDate = hasDateInterval(plan);
   const nextDate = byDate ? dateAfterWork(plan, plan.nextDueAt ?? on, on) : null;
-  if (isOlderThanLast(plan, at)) return plan.schedule === 'fixed' && byDate ? withDate(settled, nextDate) : settled;
-
   const counted = Math.max(reading, lastMeterOf(plan) ?? 0);
   const done = {
     ...settled,

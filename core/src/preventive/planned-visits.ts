@@ -1,10 +1,10 @@
 import type { Reader } from '../records/types';
 import { addDays, type CalendarDate } from '../values/dates';
+import { biggestFirst, isSettledBy, waitsFor, type Turn } from './covering';
 import type { PreventivePlan } from './model';
 import { openOccurrenceOf, plansOn } from './occurrences';
 import { allowedDate, dateAfterWork, hasDateInterval, laterDate } from './plan-calendar';
 import { dueDateOf } from './plan-due';
-import { coveredInTurn } from './routine';
 
 export interface PlannedVisit {
   plan: PreventivePlan;
@@ -39,16 +39,15 @@ function advance(cursor: Cursor, doneOn: CalendarDate): void {
 const openingOf = ({ plan, dueOn, opensOn }: Cursor): CalendarDate =>
   laterDate(addDays(dueOn, -plan.leadDays), opensOn);
 
-function biggestFirst(plans: readonly PreventivePlan[]): PreventivePlan[] {
-  const coveredBy = (id: string) => plans.find((plan) => plan.id === id)?.coversPlanIds ?? [];
-  const sizes = new Map(plans.map((plan) => [plan, coveredInTurn(plan.coversPlanIds, coveredBy).size]));
-  return [...plans].sort((a, b) => (sizes.get(b) ?? 0) - (sizes.get(a) ?? 0));
+function turnOn(cursor: Cursor, day: CalendarDate): Turn {
+  const { plan, dueOn, opened } = cursor;
+  return { plan, dueOn, opened, pressing: openingOf(cursor) <= day };
 }
 
-function waitsFor(small: Cursor, big: Cursor): boolean {
-  if (big.ended || small.opened || !big.plan.coversPlanIds.includes(small.plan.id)) return false;
+function isWaiting(small: Cursor, cursors: readonly Cursor[]): boolean {
   const day = openingOf(small);
-  return big.opened || openingOf(big) <= day || big.dueOn <= addDays(day, small.plan.leadDays);
+  const turn = turnOn(small, day);
+  return cursors.some((big) => !big.ended && waitsFor(turn, turnOn(big, day), day));
 }
 
 /**
@@ -73,11 +72,9 @@ export function plannedVisits(
   const visit = (cursor: Cursor, doneOn: CalendarDate, coveredBy: PreventivePlan | null, settled: Set<Cursor>) => {
     visits.push({ plan: cursor.plan, dueOn: cursor.dueOn, doneOn, coveredBy });
     settled.add(cursor);
-    for (const small of cursors) {
-      if (small.ended || settled.has(small) || !cursor.plan.coversPlanIds.includes(small.plan.id)) continue;
-      if (small.opened || openingOf(small) <= doneOn || small.dueOn <= cursor.dueOn) {
-        visit(small, doneOn, cursor.plan, settled);
-      }
+    for (const small of nested ? cursors : []) {
+      if (small.ended || settled.has(small) || !isSettledBy(turnOn(small, doneOn), turnOn(cursor, doneOn))) continue;
+      visit(small, doneOn, cursor.plan, settled);
     }
     advance(cursor, doneOn);
   };
@@ -85,7 +82,7 @@ export function plannedVisits(
     let next: Cursor | undefined;
     for (const cursor of cursors) {
       if (cursor.ended || (next && next.dueOn <= cursor.dueOn)) continue;
-      if (!nested || !cursors.some((big) => waitsFor(cursor, big))) next = cursor;
+      if (!nested || !isWaiting(cursor, cursors)) next = cursor;
     }
     if (!next || next.dueOn > until) return visits;
     visit(next, laterDate(next.dueOn, today), null, new Set());

@@ -4,11 +4,13 @@ import { conflict, reject } from '../commands/refusal';
 import { MAINTAINERS, MANAGERS, SERVER_ONLY } from '../organisation/model';
 import { longDate } from '../values/dates';
 import * as field from '../values/fields';
-import { setOrderStatus } from '../work-orders/order-writes';
-import { ALREADY_SETTLED, openForOfflineWork, orderOfPastWork } from './late-opening';
+import { cancelOrder } from '../work-orders/closing';
+import { ALREADY_SETTLED, claimOrder, openForOfflineWork, orderOfPastWork } from './late-opening';
+import { needMachine } from './machines';
 import type { PreventivePlan } from './model';
-import { currentOrderId, openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
-import { needMachine, openPlanOrder } from './plan-orders';
+import { currentOrderId, openOccurrenceOf, openOrderOf, plansOn, postponeReasonOf } from './occurrences';
+import { originalDueDate } from './plan-due';
+import { openPlanOrder } from './plan-orders';
 import { reviewMachine, reviewPlan } from './review';
 
 const occurrenceField = field.whole('Occurrence', 0, 1e9);
@@ -27,11 +29,12 @@ export const openPlan = command({
   roles: MAINTAINERS,
   payload: field.shape({ occurrence: occurrenceField.required(), starting: field.flag('Starting') }),
   run(ctx, id, opening) {
-    if (openForOfflineWork(ctx, id, opening)) return;
-    const { occurrence } = opening;
-    if (!orderOfPastWork(ctx, ctx.need('preventivePlan', id), occurrence)) {
+    const { occurrence, starting } = opening;
+    const order =
+      openForOfflineWork(ctx, id, opening) ??
+      orderOfPastWork(ctx, ctx.need('preventivePlan', id), occurrence) ??
       openPlanOrder(ctx, needPlanAt(ctx, id, occurrence));
-    }
+    if (starting) claimOrder(ctx, order.id);
   },
 });
 
@@ -62,7 +65,7 @@ export const skipPlan = command({
   roles: MANAGERS,
   payload: field.shape({ occurrence: occurrenceField, reason: field.filledText('Reason', 300).required() }),
   run(ctx, id, { occurrence, reason }) {
-    setOrderStatus(ctx, openPlanOrder(ctx, needPlanAt(ctx, id, occurrence)), 'cancelled', { reason: reason.trim() });
+    cancelOrder(ctx, openPlanOrder(ctx, needPlanAt(ctx, id, occurrence)), reason.trim());
   },
 });
 
@@ -76,13 +79,14 @@ export const postponePlan = command({
   }),
   run(ctx, id, { occurrence, to, reason }) {
     const plan = needPlanAt(ctx, id, occurrence);
-    const order = openPlanOrder(ctx, plan);
     const line = openOccurrenceOf(ctx, plan);
-    if (line?.postponeReason) reject('A service can be postponed only once. Do it, or skip it');
+    const dueOn = line?.dueOn ?? originalDueDate(plan);
+    if (postponeReasonOf(ctx, plan)) reject('A service can be postponed only once. Do it, or skip it');
     if (to < ctx.today) reject("The new date can't be in the past");
-    if (line?.dueOn && to <= line.dueOn) reject(`The new date must be after ${longDate(line.dueOn)}`);
-    ctx.update('planOccurrence', order.id, { postponeReason: reason.trim() });
-    ctx.update('preventivePlan', id, { postponedTo: to }, { cite: { reason: reason.trim() } });
+    if (dueOn && to <= dueOn) reject(`The new date must be after ${longDate(dueOn)}`);
+    const postponeReason = reason.trim();
+    if (line) ctx.update('planOccurrence', line.id, { postponeReason });
+    ctx.update('preventivePlan', id, { postponedTo: to, postponeReason }, { cite: { reason: postponeReason } });
     reviewMachine(ctx, plan.targetId);
   },
 });

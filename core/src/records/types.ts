@@ -11,6 +11,13 @@ import type { ReportRecords } from '../reports/model';
 import type { Instant } from '../values/dates';
 import type { WorkOrderRecords } from '../work-orders/model';
 
+/** Who last changed a record's status, the version that this made, and the last one made by anyone else's change. */
+export interface StatusMark {
+  by: string;
+  version: number;
+  others: number;
+}
+
 /** What the engine keeps on every record. Commands never set these. */
 export interface Stamped {
   id: string;
@@ -20,6 +27,8 @@ export interface Stamped {
   createdBy: string;
   updatedAt: Instant;
   deletedAt: Instant | null;
+  /** Only on the entities that have a `status` op. */
+  statusMark?: StatusMark | null;
 }
 
 export interface Records

@@ -1,4 +1,6 @@
 import type { Intent } from '../commands/make-op';
+import { unitName } from '../organisation/names';
+import { dutiesOf } from '../planning/compliance';
 import type { PreventivePlan } from '../preventive/model';
 import { currentOrderId, openOrderOf } from '../preventive/occurrences';
 import { planHistory } from '../preventive/plan-lists';
@@ -49,6 +51,25 @@ export class PumpWorld extends PlanWorld {
     return planHistory(this, plan())
       .reverse()
       .map(({ dueOn, outcome, onTime }) => `${dueOn} ${outcome}${onTime === false ? ' late' : ''}`);
+  }
+
+  /** Gives the pump an asset, with which it can be moved and disposed of. */
+  tagPump(): string {
+    const assetId = this.newId();
+    this.must(['equipment tag', this.pump, { assetId, tag: 'P-1' }]);
+    return assetId;
+  }
+
+  /** Gives the reading's id. */
+  read(hours: number, more: object = {}): string {
+    return this.add('meterReading', { equipmentId: this.pump, hours, confirmJump: true, ...more }).id;
+  }
+
+  /** "2027-03-10 Service late in Unit A" for all that compliance counts up to a day, oldest first. */
+  duties(to: CalendarDate = '2099-12-31'): string[] {
+    return dutiesOf(this, { from: '1900-01-01', to }, this.viewpoint)
+      .map(({ dueOn, title, result, unitId }) => `${dueOn} ${title} ${result} in ${unitName(this, unitId)}`)
+      .sort();
   }
 
   refusal(intent: Intent, actor?: Actor): string | undefined {

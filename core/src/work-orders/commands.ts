@@ -1,8 +1,9 @@
 import type { Reaction } from '../commands/command';
 import { createCostLine, deleteCostLine } from './costs';
+import { workEndsWithItsAsset } from './disposal';
 import { createOrder, deleteOrder, updateOrder } from './edit-order';
 import { followingReactions } from './following';
-import { createMaintenanceRecord, deleteMaintenanceRecord, recordFollowsOrder } from './maintenance-records';
+import { createMaintenanceRecord, deleteMaintenanceRecord } from './maintenance-records';
 import { createComment, dismissNotice } from './notes';
 import { changeOrderStatus, reassignOrder } from './order-status';
 
@@ -20,4 +21,4 @@ export const workOrderCommands = {
   'notice delete': dismissNotice,
 };
 
-export const workOrderReactions: Reaction[] = [recordFollowsOrder, ...followingReactions];
+export const workOrderReactions: Reaction[] = [...followingReactions, workEndsWithItsAsset];

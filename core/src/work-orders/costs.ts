@@ -5,7 +5,8 @@ import { MAINTAINERS } from '../organisation/model';
 import type { Reader } from '../records/types';
 import * as field from '../values/fields';
 import { lineTotalCents, sumOf } from '../values/money';
-import { isManager, mayCarryOut } from './access';
+import { isManager } from './access';
+import { needHeldOrder, tellManagers, wasTheirs } from './late-work';
 
 export const orderCostCents = (db: Reader, orderId: string): number =>
   sumOf(db.find('costLine', 'workOrderId', orderId), (line) => line.totalCents);
@@ -29,8 +30,9 @@ export const createCostLine = command({
     unitPriceCents: field.cents('Unit price').required(),
   }),
   run(ctx, id, { workOrderId, description, qty = 1, unitPriceCents }) {
-    const order = ctx.need('workOrder', workOrderId);
-    if (!mayCarryOut(ctx.actor, order)) reject('Only its assignee or a manager can add costs to this order');
+    const held = needHeldOrder(ctx, workOrderId);
+    if (!wasTheirs(ctx, held)) reject('Only its assignee or a manager can add costs to this order');
+    if (held.lost) tellManagers(ctx, held.order, held.lost);
     const totalCents = lineTotalCents(qty, unitPriceCents);
     ctx.create('costLine', id, { workOrderId, description: description.trim(), qty, unitPriceCents, totalCents });
     carryCostToRecord(ctx, workOrderId);
@@ -42,8 +44,9 @@ export const deleteCostLine = command({
   roles: MAINTAINERS,
   payload: field.nothing(),
   run(ctx, id) {
-    const line = ctx.need('costLine', id);
-    const order = ctx.need('workOrder', line.workOrderId);
+    const stored = ctx.get('costLine', id);
+    const line = stored?.createdBy === ctx.actor.id ? stored : ctx.need('costLine', id);
+    const { order } = needHeldOrder(ctx, line.workOrderId);
     if (!isManager(ctx.actor) && (line.createdBy !== ctx.actor.id || order.status === 'done')) {
       reject('You can only remove your own cost lines, until the order is done');
     }

@@ -3,13 +3,9 @@ import type { Context } from '../commands/context';
 import type { User } from '../organisation/model';
 import { dateIn, endOfDay } from '../values/zones';
 import { canBeAssigned } from './access';
-import { TARGETS, type Departure, type WorkOrder } from './model';
-import { isUnfinished, recordStatusChange, setOrderStatus } from './order-writes';
-
-function noteDeparture(ctx: Context, order: WorkOrder, left: Omit<Departure, 'at'>): WorkOrder {
-  const departures = [...(order.departures ?? []), { ...left, at: ctx.now }];
-  return ctx.update('workOrder', order.id, { departures });
-}
+import { isUnaware } from './late-work';
+import { TARGETS, type WorkOrder } from './model';
+import { isUnfinished, noteDeparture, recordStatusChange, setOrderStatus } from './order-writes';
 
 function dropAssigneeWhoLostSight(ctx: Context, order: WorkOrder): void {
   const { id, status, assigneeId } = order;
@@ -17,7 +13,6 @@ function dropAssigneeWhoLostSight(ctx: Context, order: WorkOrder): void {
   const assignee = assigneeId && (ctx.source.get('user', assigneeId) as User | undefined);
   if (!assignee || !isUnfinished(order) || canBeAssigned(ctx.source, assignee, order)) return;
   const reason = 'The assignee can no longer work on this order';
-  noteDeparture(ctx, order, { unitId: null, assigneeId });
   if (status === 'assigned') {
     setOrderStatus(ctx, order, 'open', { reason, assigneeId: null });
   } else {
@@ -39,7 +34,7 @@ const orderChangesPlace = reaction('workOrder', (ctx, after, before) => {
   const order = before && ctx.get('workOrder', after.id);
   if (!order) return;
   if (before.unitId !== after.unitId) {
-    dropAssigneeWhoLostSight(ctx, noteDeparture(ctx, order, { unitId: before.unitId, assigneeId: null }));
+    dropAssigneeWhoLostSight(ctx, noteDeparture(ctx, order, { unitId: before.unitId, assigneeId: null, at: ctx.now }));
   } else if (before.status === 'done' && isUnfinished(after)) {
     // Its target may have moved, or its assignee left, while the order was closed.
     const target = order.targetType === 'none' ? undefined : ctx.get(order.targetType, order.targetId);
@@ -47,6 +42,18 @@ const orderChangesPlace = reaction('workOrder', (ctx, after, before) => {
     else dropAssigneeWhoLostSight(ctx, order);
     ctx.needOpenUnit(target?.unitId ?? order.unitId);
   }
+});
+
+const orderChangesHands = reaction('workOrder', (ctx, { id, assigneeId }, before) => {
+  const order = before?.assigneeId && before.assigneeId !== assigneeId && ctx.get('workOrder', id);
+  if (order) noteDeparture(ctx, order, { unitId: null, assigneeId: before.assigneeId, at: ctx.now });
+});
+
+const noteUnitsLeft = reaction('user', (ctx, user, before) => {
+  const left = before?.unitIds.filter((unitId) => !user.unitIds.includes(unitId)) ?? [];
+  if (left.length === 0 || user.erasedAt) return;
+  const recent = (user.pastUnits ?? []).filter(({ until }) => isUnaware(ctx, until));
+  ctx.update('user', user.id, { pastUnits: [...recent, ...left.map((unitId) => ({ unitId, until: ctx.now }))] });
 });
 
 const assigneeChanges = reaction('user', (ctx, user, before) => {
@@ -68,6 +75,8 @@ const dueDatesFollowZone = reaction('organisation', (ctx, { timeZone }, before) 
 export const followingReactions: Reaction[] = [
   ...ordersFollowTargets,
   orderChangesPlace,
+  orderChangesHands,
   assigneeChanges,
+  noteUnitsLeft,
   dueDatesFollowZone,
 ];

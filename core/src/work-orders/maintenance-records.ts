@@ -1,72 +1,98 @@
-import { command, reaction } from '../commands/command';
+import type { InferType } from 'yup';
+import { command } from '../commands/command';
+import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { logServiceReading, voidServiceReading } from '../meters/service-reading';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
+import { unitBeforeLosing } from '../preventive/machines';
+import type { Service } from '../preventive/settle';
+import { daysBetween, longDate } from '../values/dates';
 import * as field from '../values/fields';
 import { compareKeys } from '../values/text';
+import { dateIn } from '../values/zones';
 import { orderCostCents } from './costs';
-import { TARGETS, WORK_KIND_NAMES, WORK_KINDS } from './model';
+import { TARGETS, WORK_KIND_NAMES, WORK_KINDS, type MaintenanceRecord, type WorkOrder } from './model';
 import { needTarget } from './targets';
 
-/** Finishing an order on an asset, a machine or a vehicle makes its record. Reopening voids it. */
-export const recordFollowsOrder = reaction('workOrder', (ctx, order, before) => {
-  const { targetType, targetId, reading } = order;
-  const done = order.status === 'done';
-  if (!before || done === (before.status === 'done') || targetType === 'none' || !targetId) return;
-  const records = ctx.find('maintenanceRecord', 'workOrderId', order.id);
-  if (!done) {
-    for (const record of records) ctx.remove('maintenanceRecord', record.id);
-    return;
+// Old paper sheets are typed up too, so only a date in another era is surely a slip.
+const MOST_DAYS_OF_HISTORY = 20 * 365;
+
+export function oldDateDoubt(ctx: Context, typed: string | null | undefined, mostDays: number): string | null {
+  const day = dateIn(ctx.pastInstant(typed, 'The date done'), ctx.organisation.timeZone);
+  return daysBetween(day, ctx.today) > mostDays ? `The work is dated ${longDate(day)}. Check the year.` : null;
+}
+
+export function voidRecord(ctx: Context, record: MaintenanceRecord): void {
+  ctx.remove('maintenanceRecord', record.id);
+  voidServiceReading(ctx, record);
+}
+
+/** The one record of an order on an asset, a machine or a vehicle, which carries all of the order's costs. */
+export function recordOrder(ctx: Context, order: WorkOrder, work: Service): MaintenanceRecord | undefined {
+  const { targetType, targetId } = order;
+  if (targetType === 'none' || !targetId) return undefined;
+  // An earlier finish that came too late to close the order: another person's stays in the history by itself.
+  for (const earlier of ctx.find('maintenanceRecord', 'workOrderId', order.id)) {
+    if (earlier.doneBy === work.by) voidRecord(ctx, earlier);
+    else ctx.update('maintenanceRecord', earlier.id, { workOrderId: null, costCents: 0 });
   }
-  if (records.length > 0) return;
   const comments = [...ctx.find('comment', 'workOrderId', order.id)];
-  ctx.create('maintenanceRecord', ctx.newId('maintenanceRecord', order.id), {
+  return ctx.create('maintenanceRecord', ctx.newId('maintenanceRecord', order.id), {
     targetType,
     targetId,
-    unitId: order.unitId,
+    unitId: work.unitId,
     kind: order.type,
     title: order.title,
     workOrderId: order.id,
     planId: order.planId,
-    doneAt: order.doneAt ?? ctx.now,
-    doneBy: order.assigneeId ?? ctx.actor.id,
-    odometerKm: targetType === 'vehicle' ? reading : null,
-    hours: targetType === 'equipment' ? reading : null,
+    doneAt: work.at,
+    doneBy: work.by,
+    odometerKm: targetType === 'vehicle' ? work.reading : null,
+    hours: targetType === 'equipment' ? work.reading : null,
     costCents: orderCostCents(ctx, order.id),
     notes: comments.sort((a, b) => compareKeys(b.createdAt, a.createdAt))[0]?.text ?? '',
   });
+}
+
+const typedWork = field.shape({
+  targetType: field.choice('Kind of record', TARGETS).required(),
+  targetId: field.id('Record').required(),
+  kind: field.choice('Kind', WORK_KINDS),
+  title: field.filledText('What was done'),
+  doneAt: field.dateOrInstant('Date done').nullable(),
+  odometerKm: field.whole('Odometer', 0, 100_000_000).nullable(),
+  hours: field.decimal('Hour meter', 0, 100_000_000).nullable(),
+  costCents: field.cents('Cost').nullable(),
+  notes: field.text('Notes', field.LONG_TEXT).nullable(),
 });
+
+/** Stores work that had no order. The caller logs its reading. */
+export function addRecord(ctx: Context, id: string, work: InferType<typeof typedWork>): MaintenanceRecord {
+  const { targetType, targetId, kind = 'corrective', title, doneAt, odometerKm, hours, costCents, notes } = work;
+  const formerUnitId = targetType === 'asset' ? undefined : unitBeforeLosing(ctx, { targetType, targetId });
+  return ctx.create('maintenanceRecord', id, {
+    targetType,
+    targetId,
+    unitId: formerUnitId ?? ctx.needOwnUnit(needTarget(ctx, targetType, targetId).unitId).id,
+    kind,
+    title: title?.trim() ?? `${WORK_KIND_NAMES[kind]} maintenance`,
+    workOrderId: null,
+    planId: null,
+    doneAt: ctx.pastInstant(doneAt, 'The date done'),
+    doneBy: ctx.actor.id,
+    odometerKm: odometerKm ?? null,
+    hours: hours ?? null,
+    costCents: costCents ?? 0,
+    notes: notes ?? '',
+  });
+}
 
 export const createMaintenanceRecord = command({
   act: 'record maintenance',
   roles: MAINTAINERS,
-  payload: field.shape({
-    targetType: field.choice('Kind of record', TARGETS).required(),
-    targetId: field.id('Record').required(),
-    kind: field.choice('Kind', WORK_KINDS),
-    title: field.filledText('What was done'),
-    doneAt: field.dateOrInstant('Date done').nullable(),
-    odometerKm: field.whole('Odometer', 0, 100_000_000).nullable(),
-    hours: field.decimal('Hour meter', 0, 100_000_000).nullable(),
-    costCents: field.cents('Cost').nullable(),
-    notes: field.text('Notes', field.LONG_TEXT).nullable(),
-  }),
-  run(ctx, id, { targetType, targetId, kind = 'corrective', title, doneAt, odometerKm, hours, costCents, notes }) {
-    ctx.create('maintenanceRecord', id, {
-      targetType,
-      targetId,
-      unitId: ctx.needOwnUnit(needTarget(ctx, targetType, targetId).unitId).id,
-      kind,
-      title: title?.trim() ?? `${WORK_KIND_NAMES[kind]} maintenance`,
-      workOrderId: null,
-      planId: null,
-      doneAt: ctx.pastInstant(doneAt, 'The date done'),
-      doneBy: ctx.actor.id,
-      odometerKm: odometerKm ?? null,
-      hours: hours ?? null,
-      costCents: costCents ?? 0,
-      notes: notes ?? '',
-    });
-  },
+  payload: typedWork,
+  run: (ctx, id, work) => logServiceReading(ctx, addRecord(ctx, id, work)),
+  doubt: (ctx, _id, { doneAt }) => oldDateDoubt(ctx, doneAt, MOST_DAYS_OF_HISTORY),
 });
 
 export const deleteMaintenanceRecord = command({
@@ -75,9 +101,10 @@ export const deleteMaintenanceRecord = command({
   payload: field.nothing(),
   run(ctx, id) {
     const record = ctx.need('maintenanceRecord', id);
-    if (record.workOrderId) reject('This record comes from a work order. Reopen the order to void it.');
+    if (ctx.get('workOrder', record.workOrderId)?.status === 'done')
+      reject('This record comes from a work order. Reopen the order to void it.');
     if (record.planId)
       reject("A plan's dates depend on this record, so it can't be deleted. Void it under the plan's History.");
-    ctx.remove('maintenanceRecord', id);
+    voidRecord(ctx, record);
   },
 });

@@ -71,13 +71,16 @@ export interface CostLine extends Stamped {
   totalCents: number;
 }
 
-/** Tells the managers that someone's notes reached an order that had been taken from them. */
+/** Tells the managers that someone's work reached an order that had changed behind their back. */
 export interface Notice extends Stamped {
   workOrderId: string;
   /** The order's number and title, since it may no longer be there to look up. */
   orderLabel: string;
   userId: string;
-  cause: 'cancelled' | 'withdrawn' | 'moved';
+  /** `changed` is someone else's change of status, and `checklist` a required step that their device lacked. */
+  cause: 'cancelled' | 'withdrawn' | 'moved' | 'reassigned' | 'changed' | 'checklist';
+  /** They finished the work, and did not only add to it. */
+  finished: boolean;
 }
 
 export interface Comment extends Stamped {
@@ -130,7 +133,7 @@ export const workOrderEntities: EntityTable<WorkOrderRecords> = {
   workOrder: { noun: 'work order', units: (order) => [order.unitId], parents: [itsTarget] },
   comment: { noun: 'comment', parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
   costLine: { noun: 'cost line', parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
-  notice: { noun: 'notice', audience: (actor) => MANAGERS.includes(actor.role) },
+  notice: { noun: 'notice', audience: (actor) => MANAGERS.includes(actor.role), added: { finished: false } },
   statusChange: {
     noun: 'status change',
     historyOnly: true,

@@ -1,10 +1,14 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
+import { refuseIfStatusChanged } from '../commands/status-marks';
 import { MAINTAINERS } from '../organisation/model';
-import type { Actor, Reader } from '../records/types';
+import type { Actor } from '../records/types';
 import * as field from '../values/fields';
 import { checkAssignment, isManager, mayCarryOut } from './access';
+import { cancelOrder, checkedWork, finishingDoubt, finishOrder, reopenOrder } from './closing';
+import { finishLate, isLateFinish } from './late-finish';
+import { needHeldOrder, orderInSight } from './late-work';
 import { ORDER_STATUS_NAMES, ORDER_STATUSES, type OrderStatus, type WorkOrder } from './model';
 import { isUnfinished, recordStatusChange, setOrderStatus } from './order-writes';
 
@@ -37,13 +41,6 @@ export const movesFor = (actor: Actor, order: WorkOrder): OrderMove[] =>
 export const mayReassign = (actor: Actor, order: WorkOrder): boolean =>
   order.status !== 'open' && isUnfinished(order) && (isManager(actor) || mayTake(actor, order));
 
-/** A photo that is still uploading counts. */
-export function hasEvidence(db: Reader, orderId: string): boolean {
-  const comments = db.find('comment', 'workOrderId', orderId);
-  const files = db.find('attachment', 'parentId', orderId);
-  return comments.length > 0 || files.some((file) => file.mime.startsWith('image/') && file.uploadState !== 'failed');
-}
-
 const statusWord = (status: OrderStatus): string => ORDER_STATUS_NAMES[status].toLowerCase();
 
 function needMove(ctx: Context, order: WorkOrder, from: OrderStatus, to: OrderStatus): OrderMove {
@@ -55,7 +52,9 @@ function needMove(ctx: Context, order: WorkOrder, from: OrderStatus, to: OrderSt
   }
   const move = MOVES[from][to] ?? reject(`An order can't go from ${statusWord(from)} to ${statusWord(to)}`);
   const refusal = whyNot(ctx.actor, order, move);
-  return refusal ? reject(refusal) : move;
+  if (refusal) reject(refusal);
+  refuseIfStatusChanged(ctx, order);
+  return move;
 }
 
 export const changeOrderStatus = command({
@@ -69,29 +68,31 @@ export const changeOrderStatus = command({
     doneAt: field.dateOrInstant('Date done').nullable(),
     reading: field.decimal('Reading', 0, 100_000_000).nullable(),
   }),
-  run(ctx, id, payload) {
-    const order = ctx.need('workOrder', id);
-    const { to } = payload;
-    const move = needMove(ctx, order, payload.from, to);
-    const reason = payload.reason?.trim() || null;
-    if (!reason && move === 'pause') reject('Give a reason for pausing');
-    if (!reason && move === 'cancel' && order.type === 'preventive') reject('Give a reason for skipping this work');
+  weighsOwnConflicts: true,
+  run(ctx, id, { from, to, assigneeId: chosen, ...details }) {
+    const held = needHeldOrder(ctx, id);
+    const reason = details.reason?.trim() || null;
+    if (to === 'done' && isLateFinish(ctx, held, from)) return finishLate(ctx, held, { ...details, reason });
 
-    if (move === 'assign') {
-      const assigneeId = payload.assigneeId ?? ctx.actor.id;
+    const order = orderInSight(ctx, held);
+    const move = needMove(ctx, order, from, to);
+    if (move === 'finish') {
+      finishOrder(ctx, order, checkedWork(ctx, order, order.assigneeId ?? ctx.actor.id, details), reason);
+    } else if (move === 'cancel') {
+      cancelOrder(ctx, order, reason);
+    } else if (move === 'reopen') {
+      reopenOrder(ctx, order, reason);
+    } else if (move === 'assign') {
+      const assigneeId = chosen ?? ctx.actor.id;
       checkAssignment(ctx, order, assigneeId);
       setOrderStatus(ctx, order, to, { reason, assigneeId });
-    } else if (move === 'finish') {
-      const { reading = null } = payload;
-      if (!hasEvidence(ctx, id)) reject('Closing needs at least one comment or a photo');
-      if (order.targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
-        reject('An odometer reading must be a whole number');
-      }
-      setOrderStatus(ctx, order, to, { reason, reading, doneAt: ctx.pastInstant(payload.doneAt, 'The date done') });
     } else {
-      setOrderStatus(ctx, order, to, move === 'reopen' ? { reason, doneAt: null, reading: null } : { reason });
+      if (!reason && move === 'pause') reject('Give a reason for pausing');
+      setOrderStatus(ctx, order, to, { reason });
     }
   },
+  doubt: (ctx, id, { to, doneAt }) =>
+    to === 'done' ? finishingDoubt(ctx, needHeldOrder(ctx, id).order, { doneAt }) : null,
 });
 
 export const reassignOrder = command({
@@ -99,7 +100,7 @@ export const reassignOrder = command({
   roles: MAINTAINERS,
   payload: field.shape({ assigneeId: field.id('Assignee').required() }),
   run(ctx, id, { assigneeId }) {
-    const order = ctx.need('workOrder', id);
+    const order = orderInSight(ctx, needHeldOrder(ctx, id));
     const { status } = order;
     if (!isUnfinished(order)) conflict(`This order is already ${statusWord(status)}`);
     checkAssignment(ctx, order, assigneeId);

@@ -1,6 +1,6 @@
 import type { Context } from '../commands/context';
 import type { Fields } from '../records/types';
-import type { OrderStatus, StatusChange, WorkOrder } from './model';
+import type { Departure, OrderStatus, StatusChange, WorkOrder } from './model';
 
 type NewOrder = Pick<WorkOrder, 'unitId' | 'title'> & Partial<Omit<Fields<'workOrder'>, 'number' | 'status'>>;
 
@@ -28,6 +28,9 @@ export function openOrder(ctx: Context, id: string, fields: NewOrder): WorkOrder
     status: fields.assigneeId ? 'assigned' : 'open',
   });
 }
+
+export const noteDeparture = (ctx: Context, order: WorkOrder, departure: Departure): WorkOrder =>
+  ctx.update('workOrder', order.id, { departures: [...(order.departures ?? []), departure] });
 
 type Step = Pick<StatusChange, 'parentType' | 'parentId' | 'from' | 'to'> &
   Partial<Pick<StatusChange, 'reason' | 'assigneeId'>>;

@@ -96,12 +96,11 @@ function checkLedger(db) {
     expect(settled.map(({ dueOn }) => dueOn).sort()).toEqual(calendar);
   }
   const done = lines.filter(({ outcome }) => outcome === 'done');
-  expect(
-    db
-      .all('maintenanceRecord')
-      .flatMap(({ workOrderId }) => workOrderId ?? [])
-      .sort(),
-  ).toEqual(done.flatMap(({ orderId }) => orderId ?? []).sort());
+  // Work that was finished offline on a cancelled order is in the history too, but settles nothing.
+  const recorded = db.all('maintenanceRecord').flatMap(({ workOrderId }) => db.get('workOrder', workOrderId) ?? []);
+  expect(recorded.flatMap(({ id, status }) => (status === 'cancelled' ? [] : id)).sort()).toEqual(
+    done.flatMap(({ orderId }) => orderId ?? []).sort(),
+  );
   expect(done.filter(({ orderId, recordId }) => !orderId && !db.get('maintenanceRecord', recordId))).toEqual([]);
 }
 

@@ -85,6 +85,7 @@ function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: Ba
     const units = write.before && unitsAffected(write.entity, write.before, write.after);
     if (units) batch.scopeChanges.push({ entity: write.entity, entityId: write.after.id, units });
   }
+  if (outcome.overruled) return { result: 'conflict', reason: outcome.overruled, showsRecord: true };
   return { result: 'applied', notice: outcome.notice, showsRecord: version !== op.baseVersion || undefined };
 }
 

@@ -13,9 +13,12 @@ import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 
 const CAUSES: Record<Notice['cause'], string> = {
-  cancelled: 'had been cancelled',
-  withdrawn: 'had been withdrawn',
-  moved: 'had moved out of their sight',
+  cancelled: 'The order had been cancelled, and stays so.',
+  withdrawn: 'The order had been withdrawn.',
+  moved: 'The order was no longer in their units.',
+  reassigned: 'They had been taken off the order.',
+  changed: 'Someone else had changed the status of the order, which it keeps.',
+  checklist: 'A required step had been added that their device did not show, so it has no answer.',
 };
 
 function NoticeCard({ notice }: { notice: Notice }) {
@@ -24,15 +27,18 @@ function NoticeCard({ notice }: { notice: Notice }) {
   const format = useFormat();
   const { perform } = useChanges();
   const { workOrderId: id } = notice;
+  const name = userName(db, notice.userId);
   const exists = db.get('workOrder', id) !== undefined;
   return (
     <Stack gap="sm">
       <Card>
         <Heading>{notice.orderLabel}</Heading>
         <Text>
-          Comments, photos or answers from {userName(db, notice.userId)} arrived after this order {CAUSES[notice.cause]}
-          . They have been kept.
+          {notice.finished
+            ? `${name} finished this work offline. It has been kept, with its answers, costs and photos.`
+            : `Comments, photos, answers or costs from ${name} arrived late. They have been kept.`}
         </Text>
+        <Text>{CAUSES[notice.cause]}</Text>
         <Text variant="small" tone="secondary">
           {format.time(notice.updatedAt)}
         </Text>

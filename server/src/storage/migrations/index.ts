@@ -13,6 +13,7 @@ import { calendarFeeds } from './012-calendar-feeds';
 import { operations } from './013-operations';
 import { auditFilters } from './015-audit-filters';
 import { undoneMoves } from './018-undone-moves';
+import { lateWork } from './020-late-work';
 import { settledPast } from './024-settled-past';
 import { runningCopy } from './030-running-copy';
 import { endedSessions } from './031-ended-sessions';
@@ -35,6 +36,7 @@ export const migrations: Record<string, Migration> = {
   '013-operations': operations,
   '015-audit-filters': auditFilters,
   '018-undone-moves': undoneMoves,
+  '020-late-work': lateWork,
   '024-settled-past': settledPast,
   '030-running-copy': runningCopy,
   '031-ended-sessions': endedSessions,
