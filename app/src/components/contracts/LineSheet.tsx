@@ -42,8 +42,7 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineShe
             label={`Unit price (${currency})`}
             hint="A discount has a minus sign"
             kind="money"
-            inputMode={undefined}
-            keyboardType="numbers-and-punctuation"
+            signed
           />
           <AmountRow strong label="Total" amount={formatMoney(asLine(values).totalCents, currency)} />
         </>

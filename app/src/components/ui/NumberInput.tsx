@@ -5,7 +5,7 @@ import { Input, type InputProps } from './Input';
 import { Pill } from './Pills';
 import { Row, Stack } from './Stack';
 
-export interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange'> {
+export interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange' | 'inputMode' | 'keyboardType'> {
   /** Null when empty, and NaN while what is typed is no number. */
   value: number | null;
   onChange: (value: number | null) => void;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View, type ModalProps } from 'react-native';
+import { KeyboardAvoidingView, Modal, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centred, radius, space, themedStyles, useWidthClass } from '../../theme';
 import { IconButton } from './Button';
 import { isSecondTap } from './double-tap';
+import { FieldScroll } from './FieldScroll';
 import { GestureRoot, SwipeDown } from './Gestures';
 import { useSheetFeedback } from './sheet-feedback';
 import { Row } from './Stack';
@@ -54,9 +55,7 @@ export function SheetPanel({ title, onClose, children, footer, tall, wide }: She
         {tall ? (
           <View style={[styles.content, styles.title]}>{children}</View>
         ) : (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
         )}
         {footer && <View style={styles.content}>{footer}</View>}
       </View>
