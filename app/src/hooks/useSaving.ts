@@ -1,4 +1,4 @@
-import type { Intent, Saved } from '@fmm/core';
+import type { Intent, Op, Saved } from '@fmm/core';
 import { useCallback } from 'react';
 import { useFeedback } from '../context/FeedbackContext';
 import { useWorkspace } from '../context/WorkspaceContext';
@@ -6,7 +6,7 @@ import { useWorkspace } from '../context/WorkspaceContext';
 const NOT_STORED = 'This device could not store the change. Free some space, or sync what is waiting, and try again.';
 
 /** What every save does, with files or without: it asks about likely slips, stores, and starts a sync. */
-export function useSaving(): (intents: readonly Intent[], store: () => Promise<Saved>) => Promise<Saved> {
+export function useSaving(): (intents: readonly (Intent | Op)[], store: () => Promise<Saved>) => Promise<Saved> {
   const workspace = useWorkspace();
   const { confirm } = useFeedback();
   return useCallback(

@@ -1,4 +1,4 @@
-import { ATTACHMENT_GONE, FileOutbox, filesOnTheirOwn, TransportError } from '@fmm/core';
+import { ATTACHMENT_GONE, FileOutbox, filesOnTheirOwn, notNow, TransportError } from '@fmm/core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { foundTestTown, newId, sampleFiles, startStandIn, uploadForm } from '../testing';
 
@@ -32,6 +32,7 @@ async function technicianWithAsset() {
   const upload = async ({ id, fileName }, bytes) => {
     if (!network.up) throw new TransportError('offline', 'Offline');
     network.uploads++;
+    if (network.answer) throw notNow(network.answer);
     const response = await technician.request('/attachments', uploadForm({ id }, fileName, bytes));
     const { error } = await response.json();
     if (response.status >= 500) throw new TransportError('failed', error.message);
@@ -70,6 +71,42 @@ test('being offline is not a try, five failures mark a file failed, and Retry se
   await outbox.retry(file.id);
   await outbox.send();
   expect(await stored()).toEqual(['uploaded']);
+});
+
+test('a full disk is no try: the file says what it waits for, and the server gets the rest it asks for', async () => {
+  const { parent, device, outbox, network, open, stored } = await technicianWithAsset();
+  await outbox.attach(parent, [photo()]);
+  await device.sync();
+  network.answer = { status: 507, message: 'The disk is full' };
+  for (let time = 0; time < 6; time++) await expect(outbox.send()).rejects.toMatchObject({ kind: 'busy' });
+  network.answer.retryAfterMs = 600_000;
+  for (let time = 0; time < 3; time++) await expect(outbox.send()).rejects.toMatchObject({ kind: 'busy' });
+  expect([network.uploads, outbox.state.files]).toMatchObject([
+    7,
+    [{ state: 'waiting', tries: 0, reason: 'The disk is full' }],
+  ]);
+  network.answer = undefined;
+  await (await open()).send();
+  expect(await stored()).toEqual(['uploaded']);
+});
+
+test('leaving the organisation waits for a pending photo, and for changes made after it', async () => {
+  const { admin, parent, device, outbox, stored } = await technicianWithAsset();
+  const { id } = device.state.view.actor;
+  await outbox.attach(parent, [photo()]);
+  await device.submit([['user leave', id, {}]]);
+  await device.submit([['asset update', parent.parentId, { name: 'Old pump' }]]);
+  await device.sync();
+  expect([device.hasOpsToSend, (await admin.records()).get('user', id).active]).toEqual([false, true]);
+  await outbox.send();
+  // The sync ends with the server's word that they are no longer a member.
+  await expect(device.sync()).rejects.toThrow();
+  const records = await admin.records();
+  expect([await stored(), records.get('asset', parent.parentId).name, records.get('user', id).active]).toEqual([
+    ['uploaded'],
+    'Old pump',
+    false,
+  ]);
 });
 
 test('a refused file fails at once with the reason, and holds no other back', async () => {
