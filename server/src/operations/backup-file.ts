@@ -17,6 +17,8 @@ const FORMAT = Buffer.from('FMM-BACKUP-1\n');
 const SALT_AT = FORMAT.length + 16;
 const BODY_AT = SALT_AT + 32;
 const TAG_BYTES = 16;
+// Each piece waits for a turn of the event loop, and a busy server's turns are long.
+const PIECE_BYTES = 256 * 1024;
 
 /** A place in the running copy's history. */
 export interface CopyMark {
@@ -62,17 +64,21 @@ async function writeBackupFile(
   const cipher = createCipheriv('aes-256-gcm', ...keyAndNonce(dataKey, salt));
   let rows = 0;
   async function* lines() {
-    yield `${JSON.stringify(manifest)}\n`;
+    let text = `${JSON.stringify(manifest)}\n`;
     for await (const piece of pieces) {
       if ('table' in piece) rows += piece.rows.length;
-      yield `${JSON.stringify(piece)}\n`;
+      text += `${JSON.stringify(piece)}\n`;
+      if (text.length < PIECE_BYTES) continue;
+      yield text;
+      text = '';
     }
+    yield text;
   }
   const file = await open(path, 'wx', 0o600);
   const source = lines();
   try {
     await file.appendFile(Buffer.concat([FORMAT, Buffer.from(fingerprintOf(dataKey)), salt]));
-    await pipeline(source, createGzip({ level: 3 }), cipher, async (sealed) => {
+    await pipeline(source, createGzip({ level: 3, chunkSize: PIECE_BYTES }), cipher, async (sealed) => {
       for await (const chunk of sealed) await file.appendFile(chunk as Buffer);
     });
     await file.appendFile(cipher.getAuthTag());
@@ -129,7 +135,9 @@ export async function* readBackupFile(path: string, dataKey: Buffer): AsyncGener
   const decipher = createDecipheriv('aes-256-gcm', ...keyAndNonce(dataKey, salt)).setAuthTag(tag);
   const sealed = createReadStream(path, { start: BODY_AT, end: tagAt - 1 });
   const lines = splitLines(JSON.parse);
-  const failure = new Promise((ended) => pipe(sealed, decipher, createGunzip(), lines, ended));
+  const failure = new Promise((ended) =>
+    pipe(sealed, decipher, createGunzip({ chunkSize: PIECE_BYTES }), lines, ended),
+  );
   try {
     yield* lines;
   } catch {
