@@ -45,19 +45,21 @@ function newestMatching(db: Db, { id: orgId, timeZone }: Organisation, filters: 
     // One record has few entries. As expressions, the wider filters can't draw the planner from its index.
     if (value) query = query.where(ofOneRecord ? sql`${sql.ref(column)} || ''` : sql`${sql.ref(column)}`, '=', value);
   }
-  if (from) query = query.where('at', '>=', instant(from, startOfDay));
+  // Nor can the time, whose index would spare the sorting of several records' entries but read the whole log.
+  const at = historyOf ? sql<string>`${sql.ref('at')} || ''` : sql.ref<string>('at');
+  if (from) query = query.where(at, '>=', instant(from, startOfDay));
   const [cursorAt, cursorId] = cursor?.split('_') ?? [];
   const latest = to && instant(to, endOfDay);
   // With two upper bounds the planner may start from the looser one.
   if (cursorAt && !(latest && latest < cursorAt)) {
-    query = query.where((eb) => eb(eb.refTuple('at', 'id'), '<', eb.tuple(cursorAt, Number(cursorId))));
+    query = query.where((eb) => eb(eb.refTuple(at, 'id'), '<', eb.tuple(cursorAt, Number(cursorId))));
   } else if (latest) {
-    query = query.where('at', '<=', latest);
+    query = query.where(at, '<=', latest);
   }
   return db
     .selectFrom(
       query
-        .orderBy('at', 'desc')
+        .orderBy(at, 'desc')
         .orderBy('id', 'desc')
         .limit(PAGE_SIZE + 1)
         .as('newest'),
