@@ -47,6 +47,20 @@ test("a truck's order and its December expense stay with the unit that had the t
   expect(rowsOf(world, 'maintenance', JANUARY, 'By unit')).toEqual([['Unit B', 0, 0, 0, 0, 1, 0]]);
 });
 
+test("December's work that is typed up after a move is charged to the unit where it was done", () => {
+  const world = inDecember();
+  const { unitA, unitB } = world;
+  const van = world.add('vehicle', { plate: 'VAN', unitId: unitA });
+  const desk = world.add('asset', { tag: 'D', name: 'Desk', unitId: unitA });
+  travel(world, '2027-01-05');
+  world.must(['vehicle update', van.id, { unitId: unitB }]);
+  world.must(['asset move', desk.id, { fromUnitId: unitA, toUnitId: unitB, reason: 'Needed' }]);
+  for (const [targetType, { id }] of Object.entries({ vehicle: van, asset: desk })) {
+    world.add('maintenanceRecord', { targetType, targetId: id, doneAt: '2026-12-10', costCents: 50 });
+  }
+  expect(rowsOf(world, 'maintenance', DECEMBER, 'By unit')).toEqual([['Unit A', 0, 0, 2, 0, 0, 100]]);
+});
+
 test('a service from before a van was registered adds no kilometres', () => {
   const world = inDecember();
   const van = world.add('vehicle', { plate: 'VAN', unitId: world.unitA, odometerKm: 80_000 });

@@ -4,14 +4,14 @@ import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { logServiceReading, voidServiceReading } from '../meters/service-reading';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
-import { unitBeforeLosing } from '../preventive/machines';
+import { machineUnitAt, unitBeforeLosing } from '../preventive/machines';
 import type { Service } from '../preventive/settle';
-import { daysBetween, longDate } from '../values/dates';
+import { daysBetween, longDate, type Instant } from '../values/dates';
 import * as field from '../values/fields';
 import { compareKeys } from '../values/text';
 import { dateIn } from '../values/zones';
 import { orderCostCents } from './costs';
-import { TARGETS, WORK_KIND_NAMES, WORK_KINDS, type MaintenanceRecord, type WorkOrder } from './model';
+import { TARGETS, WORK_KIND_NAMES, WORK_KINDS, type MaintenanceRecord, type Target, type WorkOrder } from './model';
 import { needTarget } from './targets';
 
 // Old paper sheets are typed up too, so only a date in another era is surely a slip.
@@ -66,19 +66,29 @@ const typedWork = field.shape({
   notes: field.text('Notes', field.LONG_TEXT).nullable(),
 });
 
+/** Work that is typed up later counts where its target was then. The author must have the target now. */
+function unitOfWork(ctx: Context, targetType: Target, targetId: string, at: Instant): string {
+  const target = needTarget(ctx, targetType, targetId);
+  ctx.needOwnUnit(target.unitId);
+  if (!('tag' in target)) return machineUnitAt(ctx, target, at);
+  const later = ctx.find('assetMovement', 'assetId', targetId).filter(({ movedAt }) => movedAt > at);
+  return later.sort((a, b) => a.step - b.step)[0]?.fromUnitId ?? target.unitId;
+}
+
 /** Stores work that had no order. The caller logs its reading. */
 export function addRecord(ctx: Context, id: string, work: InferType<typeof typedWork>): MaintenanceRecord {
   const { targetType, targetId, kind = 'corrective', title, doneAt, odometerKm, hours, costCents, notes } = work;
   const formerUnitId = targetType === 'asset' ? undefined : unitBeforeLosing(ctx, { targetType, targetId });
+  const at = ctx.pastInstant(doneAt, 'The date done');
   return ctx.create('maintenanceRecord', id, {
     targetType,
     targetId,
-    unitId: formerUnitId ?? ctx.needOwnUnit(needTarget(ctx, targetType, targetId).unitId).id,
+    unitId: formerUnitId ?? unitOfWork(ctx, targetType, targetId, at),
     kind,
     title: title?.trim() ?? `${WORK_KIND_NAMES[kind]} maintenance`,
     workOrderId: null,
     planId: null,
-    doneAt: ctx.pastInstant(doneAt, 'The date done'),
+    doneAt: at,
     doneBy: ctx.actor.id,
     odometerKm: odometerKm ?? null,
     hours: hours ?? null,
