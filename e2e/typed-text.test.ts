@@ -64,4 +64,9 @@ test("typing straight into a move's Reason replaces the usual one and loses no l
   await reason.evaluate(() => new Promise((later) => setTimeout(later)));
   await person.page.keyboard.type('eded');
   expect(await reason.inputValue()).toBe('Needed');
+
+  await person.field('Room (optional)').focus();
+  await reason.click({ delay: 100 });
+  await person.page.keyboard.type('Repair');
+  expect(await reason.inputValue()).toBe('Repair');
 });

@@ -47,7 +47,7 @@ export async function startWebKit(): Promise<Engine> {
     reload: () => driver.navigate().refresh(),
     evaluate: (expression) => driver.executeScript(`return (${expression})`),
     click: (x, y) => driver.actions().move({ x, y, duration: 0 }).click().perform(),
-    type: (text) => driver.switchTo().activeElement().sendKeys(text),
+    type: (text) => driver.actions().sendKeys(text).perform(),
     close: () => driver.quit().finally(() => service.kill()),
   };
 }
