@@ -20,12 +20,13 @@ test.each([
         ? (await foundTestTown(app.server)).admin
         : await TestClient.signIn(app.server, `${role}@example.org`);
     const person = await app.visit(client, '/no-such-page', { viewport, colorScheme });
+    await jumpTo(person.page, '/');
     const faults: string[] = [];
     for (const [path, address] of screenAddresses(await client.records())) {
-      if (path !== '/') await jumpTo(person.page, '/');
-      await jumpTo(person.page, address);
+      if (path !== '/') await jumpTo(person.page, address);
       faults.push(...(await faultsOn(person)).map((fault) => `${path} ${fault}`));
       if (process.env.SCREENSHOTS) await person.screenshot(`${role}${path.replace(/\W+/g, '-')}`);
+      if (path !== '/') await jumpTo(person.page, '/');
     }
     expect(faults).toEqual([]);
   },

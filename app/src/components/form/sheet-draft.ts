@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useFormikContext, type FormikValues } from 'formik';
-import { useEffect, useLayoutEffect, useState } from 'react';
-import { useMe } from '../../hooks/useRecords';
+import { useContext, useEffect, useLayoutEffect, useState } from 'react';
+import { WorkspaceContext } from '../../context/WorkspaceContext';
 import { forget, recall, remember } from '../../utils/tab-memory';
 
 // What is typed in a sheet is held as a draft until it is saved or discarded. A draft that is still there when the
@@ -11,8 +11,8 @@ import { forget, recall, remember } from '../../utils/tab-memory';
 export function useDraftKey(title: string, initial: FormikValues): string {
   const { name, params } = useRoute();
   const { id, open } = (params ?? {}) as { id?: string; open?: string };
-  const me = useMe();
-  return useState(() => `draft:${JSON.stringify([me.id, name, id ?? open, title, initial])}`)[0];
+  const userId = useContext(WorkspaceContext)?.device.state.view.actor.id;
+  return useState(() => `draft:${JSON.stringify([userId, name, id ?? open, title, initial])}`)[0];
 }
 
 /** Keeps the form's draft, and starts from one that was cut short. Says whether there was one. */

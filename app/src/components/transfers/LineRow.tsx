@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { space, TARGET, themedStyles } from '../../theme';
+import { space, TARGET, themedStyles, useWidthClass } from '../../theme';
 import { Row } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -19,9 +19,10 @@ interface LineRowProps {
 
 export function LineRow({ label, detail, problem, trailing, onPress }: LineRowProps) {
   const styles = useStyles();
+  const { cramped } = useWidthClass();
   const row = (
-    <Row style={styles.row}>
-      <View style={styles.words}>
+    <Row wrap={cramped} style={styles.row}>
+      <View style={cramped ? styles.wholeLine : styles.words}>
         <Text numberOfLines={2}>{label}</Text>
         {!!(problem ?? detail) && (
           <Text variant="small" tone={problem ? 'red' : 'secondary'}>
@@ -38,4 +39,5 @@ export function LineRow({ label, detail, problem, trailing, onPress }: LineRowPr
 const useStyles = themedStyles(({ border }) => ({
   row: { minHeight: TARGET + space.sm, paddingVertical: space.xs, borderTopWidth: 1, borderColor: border },
   words: { flex: 1, minWidth: 0 },
+  wholeLine: { width: '100%' },
 }));

@@ -3,10 +3,10 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext';
+import { OnScreen } from '../../testing/OnScreen';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { Button } from './Button';
-import { FeedbackHost } from './FeedbackHost';
 
 const schema = field.shape({});
 
@@ -42,7 +42,7 @@ async function editInSheet() {
   await act(async () => fireEvent.changeText(screen.getByLabelText('Text'), 'Loose hinge'));
 }
 
-beforeEach(() => render(<Page />, { wrapper: FeedbackHost }));
+beforeEach(() => render(<Page />, { wrapper: OnScreen }));
 
 test('an edited sheet asks before it closes, with the keyboard out of the way', async () => {
   const dismiss = jest.spyOn(Keyboard, 'dismiss');

@@ -37,8 +37,10 @@ export function Timeline({ entries, empty }: { entries: readonly TimelineEntry[]
               {at < entries.length - 1 && <View style={styles.line} />}
             </View>
             <View style={[styles.words, at < entries.length - 1 && styles.spaced]}>
-              <Text variant="strong">{title}</Text>
-              {!!detail && <Text>{detail}</Text>}
+              <Text variant="strong" style={styles.bounded}>
+                {title}
+              </Text>
+              {!!detail && <Text style={styles.bounded}>{detail}</Text>}
               <Text variant="small" tone="secondary">
                 {byline}
               </Text>
@@ -58,6 +60,8 @@ const useStyles = themedStyles(({ inputBorder }) => ({
   rail: { alignItems: 'center' },
   line: { flex: 1, marginVertical: space.xs, borderWidth: 1, borderStyle: 'dotted', borderColor: inputBorder },
   words: { flex: 1, minWidth: 0, gap: 2, paddingTop: 2, alignItems: 'flex-start' },
+  // Without it, a word that is longer than the line runs off the screen.
+  bounded: { maxWidth: '100%' },
   spaced: { paddingBottom: space.lg },
   action: { marginLeft: -space.sm },
 }));

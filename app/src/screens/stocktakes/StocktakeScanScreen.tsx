@@ -41,8 +41,8 @@ function Counting({ db, count, findings, totals }: ReturnType<typeof useCount> &
     return <RecordRow key={finding.id} {...row} badges={badges} onPress={() => setOpenId(finding.id)} />;
   });
   const footer = (
-    <Row gap="lg">
-      <Stack grow>
+    <Row wrap gap="lg">
+      <Stack grow style={{ minWidth: 140 }}>
         <CountProgress totals={totals} />
       </Stack>
       <Button kind="primary" label="See result" onPress={() => nav.popTo('Stocktake', { id })} />
