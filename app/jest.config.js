@@ -10,6 +10,8 @@ const SHIPPED_UNCOMPILED = [
   'eventsource-parser',
   'supercluster',
   'kdbush',
+  'intl-messageformat',
+  '@formatjs',
 ];
 
 const project = (platform) => ({

@@ -19,3 +19,4 @@ export * from './sync';
 export * from './values';
 export * from './work-orders';
 export * from './operations';
+export * from './language';

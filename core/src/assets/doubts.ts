@@ -1,5 +1,6 @@
 import type { Context } from '../commands/context';
-import { addMonths, longDate, type CalendarDate } from '../values/dates';
+import { longDate } from '../language/formats';
+import { addMonths, type CalendarDate } from '../values/dates';
 import { dateIn } from '../values/zones';
 import { movementsOf } from './history';
 import type { Asset } from './model';

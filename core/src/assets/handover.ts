@@ -1,11 +1,10 @@
 import type { PrintedDocument } from '../documents/printed-document';
 import type { Table } from '../documents/table';
+import { dateAndTime, longDate } from '../language/formats';
 import { unitName, userName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import { groupBy } from '../values/collections';
-import { longDate } from '../values/dates';
 import { counted } from '../values/text';
-import { dateAndTime } from '../values/zones';
 import type { Transfer } from './model';
 import {
   LINE_STATE_NAMES,

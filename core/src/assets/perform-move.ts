@@ -1,8 +1,9 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { longDate } from '../language/formats';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
-import { longDate, type CalendarDate, type Instant } from '../values/dates';
+import type { CalendarDate, Instant } from '../values/dates';
 import { dateIn } from '../values/zones';
 import type { Asset, AssetMovement, Loan, Transfer } from './model';
 

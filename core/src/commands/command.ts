@@ -1,11 +1,12 @@
 import type { AnyObjectSchema, InferType } from 'yup';
+import type { Message } from '../language/message';
 import type { Role } from '../organisation/model';
 import type { Entity, Records } from '../records/types';
 import type { Context } from './context';
 
 export interface Command<Schema extends AnyObjectSchema = AnyObjectSchema> {
   /** Finishes "You may not…" and names the op under Needs attention: "move an asset". */
-  act: string;
+  act: Message | string;
   roles: readonly Role[];
   /** Checks the payload on device and server, and the form that makes it. */
   payload: Schema;

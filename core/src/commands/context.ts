@@ -1,3 +1,4 @@
+import type { Message } from '../language/message';
 import { seesEveryUnit, type Organisation, type Unit } from '../organisation/model';
 import { fillAddedFields, hasStatusMark } from '../records/added-fields';
 import { entityTitle } from '../records/entities';
@@ -56,9 +57,9 @@ export class Context extends SourceReader<Overlay> {
   /** Every write, in order. */
   readonly writes: Write[] = [];
   /** Set this to tell the author that their op was applied, but not quite as they saw it. */
-  notice: string | undefined;
+  notice: Message | string | undefined;
   /** Set this to answer `conflict` and still keep the writes: the server's status stands, and so does the work. */
-  overruled: string | undefined;
+  overruled: Message | string | undefined;
   readonly numbersTaken: Record<string, number> = {};
   private readonly numbers: Circumstances['numbers'];
 

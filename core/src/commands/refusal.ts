@@ -1,3 +1,5 @@
+import { worded, type Message, type Params, type ParamsOf, type Written } from '../language/message';
+
 /**
  * Thrown by a command to turn an op down; nothing that it wrote is kept. It is not an Error,
  * because refusals are everyday answers and a stack trace for each would slow a batch.
@@ -5,15 +7,22 @@
 export class Refusal {
   constructor(
     readonly result: 'rejected' | 'conflict',
-    readonly reason: string,
+    readonly reason: Message,
   ) {}
 }
 
-export function reject(reason: string): never {
-  throw new Refusal('rejected', reason);
+interface Refuse {
+  (reason: Message | string): never;
+  <Text extends string>(code: string, text: Written<Text>, ...params: ParamsOf<Text>): never;
 }
 
+const refusing =
+  (result: Refusal['result']): Refuse =>
+  (reason: Message | string, text?: string, params?: Params) => {
+    throw new Refusal(result, text === undefined ? worded(reason) : { code: reason as string, text, params });
+  };
+
+export const reject: Refuse = refusing('rejected');
+
 /** For an op that was right when it was made, but that someone else's change has overtaken. */
-export function conflict(reason: string): never {
-  throw new Refusal('conflict', reason);
-}
+export const conflict: Refuse = refusing('conflict');

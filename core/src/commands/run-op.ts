@@ -1,3 +1,5 @@
+import { worded } from '../language/message';
+import { inEnglish } from '../language/translate';
 import { ROLE_NAMES } from '../organisation/model';
 import { Overlay } from '../records/overlay';
 import type { Entity, Records, Source } from '../records/types';
@@ -45,7 +47,10 @@ export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Out
   if (!command) return { result: 'rejected', reason: 'The server knows no such change' };
   const { actor, numbers } = circumstances;
   if (actor.id !== SYSTEM_USER_ID && !command.roles.includes(actor.role)) {
-    return { result: 'rejected', reason: `Your role (${ROLE_NAMES[actor.role]}) may not ${command.act}` };
+    return {
+      result: 'rejected',
+      reason: `Your role (${ROLE_NAMES[actor.role]}) may not ${inEnglish(worded(command.act))}`,
+    };
   }
   const problem = payloadProblem(command, op);
   if (problem) return { result: 'rejected', reason: problem };
@@ -57,10 +62,11 @@ export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Out
       refuseIfStatusChanged(ctx, world.get(op.entity, op.entityId));
     react(ctx);
   } catch (thrown) {
-    if (thrown instanceof Refusal) return { result: thrown.result, reason: thrown.reason };
+    if (thrown instanceof Refusal) return { result: thrown.result, reason: inEnglish(thrown.reason) };
     throw thrown;
   }
   for (const { entity, after } of ctx.writes) world.written.put(entity, after);
   if (numbers) Object.assign(numbers, ctx.numbersTaken);
-  return { result: 'applied', writes: ctx.writes, notice: ctx.notice, overruled: ctx.overruled };
+  const [notice, overruled] = [ctx.notice, ctx.overruled].map((words) => words && inEnglish(worded(words)));
+  return { result: 'applied', writes: ctx.writes, notice, overruled };
 }

@@ -1,6 +1,6 @@
 import type { Context } from '../commands/context';
-import { addMonths, longDate, type CalendarDate } from '../values/dates';
-import { formatMoney } from '../values/money';
+import { formatMoney, longDate } from '../language/formats';
+import { addMonths, type CalendarDate } from '../values/dates';
 import type { Budget, Contract, Expense } from './model';
 import { budgetStanding, contractStanding } from './standing';
 

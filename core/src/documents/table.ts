@@ -1,5 +1,4 @@
-import { shortDate } from '../values/dates';
-import { formatMoney } from '../values/money';
+import { formatMoney, shortDate } from '../language/formats';
 
 /** `money` cells hold cents, `date` cells a calendar date and `percent` cells 0 to 100. */
 export type CellKind = 'text' | 'number' | 'money' | 'date' | 'percent';

@@ -1,4 +1,5 @@
-import { daysBetween, longDate, type CalendarDate } from '../values/dates';
+import { longDate } from '../language/formats';
+import { daysBetween, type CalendarDate } from '../values/dates';
 import { counted } from '../values/text';
 import type { Equipment } from './model';
 

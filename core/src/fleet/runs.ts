@@ -1,10 +1,11 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
+import { longDate } from '../language/formats';
 import { kmField } from '../meters/reading-fields';
 import { userName } from '../organisation/names';
 import type { Actor, Fields } from '../records/types';
-import { longDate, type CalendarDate } from '../values/dates';
+import type { CalendarDate } from '../values/dates';
 import * as field from '../values/fields';
 import { isManager } from '../work-orders/access';
 import { RUN_STATUS_NAMES, RUN_STATUSES, RUNNERS, type Route, type RouteRun, type RunStatus } from './model';

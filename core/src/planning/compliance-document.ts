@@ -1,13 +1,13 @@
 import { html } from '../documents/html';
 import type { PrintedDocument } from '../documents/printed-document';
 import type { Cell, Table } from '../documents/table';
+import { longDate } from '../language/formats';
 import { unitName } from '../organisation/names';
 import { machineName, machineOf } from '../preventive/plan-meter';
 import type { Reader } from '../records/types';
 import { periodText } from '../reports/period';
 import { numberColumns, textColumns } from '../reports/report';
 import { chartHtml } from '../reports/report-document';
-import { longDate } from '../values/dates';
 import { dateIn } from '../values/zones';
 import { assigneeName, NOBODY, type Viewpoint } from './agenda';
 import {

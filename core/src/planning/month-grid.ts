@@ -1,5 +1,6 @@
+import { monthName } from '../language/formats';
 import { inChunks } from '../values/collections';
-import { addDays, addMonths, daysBetween, monthName, type CalendarDate } from '../values/dates';
+import { addDays, addMonths, daysBetween, type CalendarDate } from '../values/dates';
 import { mondayOf } from './workload';
 
 const firstOfMonth = (date: CalendarDate): CalendarDate => `${date.slice(0, 7)}-01`;

@@ -1,5 +1,6 @@
+import { monthName, shortDate } from '../language/formats';
 import { meterText } from '../meters/meter';
-import { monthName, shortDate, type CalendarDate } from '../values/dates';
+import type { CalendarDate } from '../values/dates';
 import { counted } from '../values/text';
 import type { OccurrenceOutcome, PreventivePlan, Routine } from './model';
 import { firstWorkingDay, hasDateInterval, type DateInterval } from './plan-calendar';

@@ -1,8 +1,8 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
+import { longDate } from '../language/formats';
 import { MAINTAINERS, MANAGERS, SERVER_ONLY } from '../organisation/model';
-import { longDate } from '../values/dates';
 import * as field from '../values/fields';
 import { cancelOrder } from '../work-orders/closing';
 import { ALREADY_SETTLED, claimOrder, openForOfflineWork, orderOfPastWork } from './late-opening';

@@ -1,4 +1,5 @@
-import { addDays, addMonths, isCalendarDate, longDate, type CalendarDate, type Instant } from '../values/dates';
+import { longDate } from '../language/formats';
+import { addDays, addMonths, isCalendarDate, type CalendarDate, type Instant } from '../values/dates';
 import { endOfDay, startOfDay } from '../values/zones';
 
 /** Both days are included. */

@@ -1,9 +1,10 @@
 import { exportName } from '../documents/export-name';
 import { html, type Html } from '../documents/html';
 import type { PrintedDocument } from '../documents/printed-document';
+import { longDate } from '../language/formats';
 import { unitName, userName } from '../organisation/names';
 import type { Reader } from '../records/types';
-import { longDate, type CalendarDate } from '../values/dates';
+import type { CalendarDate } from '../values/dates';
 import { REPORTS, type ReportKind } from './catalogue';
 import { periodText } from './period';
 import type { Figure, Report, ReportFilter } from './report';

@@ -1,11 +1,11 @@
 import type { PrintedDocument } from '../documents/printed-document';
 import type { Column } from '../documents/table';
+import { dateAndTime } from '../language/formats';
 import type { Organisation } from '../organisation/model';
 import { unitName, userName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import { groupBy } from '../values/collections';
 import { foldText } from '../values/text';
-import { dateAndTime } from '../values/zones';
 import { findingsInOrder, findingsOf, totalsOf } from './findings';
 import { COUNT_OUTCOME_NAMES, type CountOutcome, type Finding, type Stocktake } from './model';
 

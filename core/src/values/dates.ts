@@ -46,15 +46,3 @@ export const daysBetween = (from: CalendarDate, to: CalendarDate): number => day
 
 /** 0 is Sunday. */
 export const weekdayOf = (date: CalendarDate): number => new Date(date).getUTCDay();
-
-const MONTH_NAMES = 'January February March April May June July August September October November December'.split(' ');
-
-/** `month` runs from 1 to 12. */
-export const monthName = (month: number): string => MONTH_NAMES[month - 1] ?? '';
-
-/** "10 March 2027". The month is spelt out so that no reader can swap it with the day. */
-export const longDate = (date: CalendarDate): string =>
-  `${Number(date.slice(8))} ${monthName(Number(date.slice(5, 7)))} ${date.slice(0, 4)}`;
-
-/** "10 Mar 2027". */
-export const shortDate = (date: CalendarDate): string => longDate(date).replace(/([A-Z][a-z]{2})[a-z]*/, '$1');

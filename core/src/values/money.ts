@@ -16,18 +16,6 @@ export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number | nul
   return sum;
 }
 
-const moneyFormats = new Map<string, Intl.NumberFormat>();
-
-export function formatMoney(cents: number, currency: string, locale?: string): string {
-  const key = `${currency} ${locale}`;
-  let format = moneyFormats.get(key);
-  if (!format) {
-    format = new Intl.NumberFormat(locale, { style: 'currency', currency, minimumFractionDigits: 2 });
-    moneyFormats.set(key, format);
-  }
-  return format.format(cents / 100);
-}
-
 /** A code that names no currency is written as it stands, where a real one is spelt out. */
 export const unknownCurrencyDoubt = (currency: string | null | undefined): string | null =>
   currency &&

@@ -1,4 +1,4 @@
-import { addDays, dateOfDay, DAY_MS, shortDate, toInstant, type CalendarDate, type Instant } from './dates';
+import { addDays, dateOfDay, DAY_MS, toInstant, type CalendarDate, type Instant } from './dates';
 
 const QUARTER_HOUR_MS = 900_000;
 const zones = new Map<string, { format: Intl.DateTimeFormat; offsets: Map<number, number> }>();
@@ -72,9 +72,3 @@ export const startOfDay = (date: CalendarDate, timeZone: string): Instant => toI
 
 export const endOfDay = (date: CalendarDate, timeZone: string): Instant =>
   toInstant(firstMomentOf(addDays(date, 1), timeZone) - 1);
-
-/** "10 Mar 2027, 14:05". */
-export function dateAndTime(instant: Instant, timeZone: string): string {
-  const wall = toInstant(wallTime(instant, timeZone));
-  return `${shortDate(wall.slice(0, 10))}, ${wall.slice(11, 16)}`;
-}

@@ -1,6 +1,7 @@
 import { checklistObstacle } from '../checklists/order-checklist';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { longDate } from '../language/formats';
 import { logServiceReading } from '../meters/service-reading';
 import type { PreventivePlan } from '../preventive/model';
 import { occurrenceOfOrder } from '../preventive/occurrences';
@@ -8,7 +9,7 @@ import { isTooOldToCount, MOST_DAYS_BACK } from '../preventive/plan-position';
 import { reviewMachine } from '../preventive/review';
 import { isLatest, settleAsSkipped, settleByOrder, unsettle, type Service } from '../preventive/settle';
 import type { Reader } from '../records/types';
-import { longDate, type Instant } from '../values/dates';
+import type { Instant } from '../values/dates';
 import { dateIn } from '../values/zones';
 import { isUnaware, sawOlderCopy, tellManagers } from './late-work';
 import { oldDateDoubt, recordOrder, voidRecord } from './maintenance-records';

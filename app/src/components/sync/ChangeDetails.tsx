@@ -9,6 +9,8 @@ import {
   whoChangedIt,
   type QueuedOp,
   type TypedValue,
+  t,
+  worded,
 } from '@fmm/core';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
@@ -46,7 +48,7 @@ export function ChangeDetails({ entry }: { entry: QueuedOp }) {
         <Stack grow gap="xs">
           <Heading level={3}>{changeTitle(db, entry)}</Heading>
           <Text variant="small" tone="secondary">
-            {dotted(capitalised(commandFor(op)?.act ?? op.op), format.time(op.createdAt))}
+            {dotted(capitalised(t(worded(commandFor(op)?.act ?? op.op))), format.time(op.createdAt))}
           </Text>
         </Stack>
         <Badge {...CHANGE_LOOKS[entry.state]} />

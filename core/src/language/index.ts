@@ -1,0 +1,5 @@
+export * from './formats';
+export * from './language';
+export * from './message';
+export * from './reasons';
+export * from './translate';

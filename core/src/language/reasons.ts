@@ -1,0 +1,23 @@
+import type { Message, Params } from './message';
+import { inEnglish, retold } from './translate';
+
+/** Beside a record's English `reason`, where the system wrote that and no person did. */
+export interface ReasonCode {
+  reasonCode: string | null;
+  reasonParams: Params | null;
+}
+
+export const NO_REASON_CODE: ReasonCode = { reasonCode: null, reasonParams: null };
+
+/** The fields that store a reason: what a person typed, or a message of the system's own. */
+export function storedReason<Typed extends string | null>(
+  reason: Typed | Message,
+): ReasonCode & { reason: Typed | string } {
+  if (reason === null || typeof reason === 'string') return { reason, ...NO_REASON_CODE };
+  return { reason: inEnglish(reason), reasonCode: reason.code, reasonParams: reason.params ?? null };
+}
+
+/** A stored reason, in the language being spoken. */
+export const reasonOf = <Typed extends string | null>(
+  record: Partial<ReasonCode> & { reason: Typed },
+): Typed | string => record.reason && retold(record.reason, record.reasonCode, record.reasonParams);
