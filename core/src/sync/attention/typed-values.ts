@@ -44,8 +44,7 @@ function kindOf(field: string, { type, tests, oneOf }: SchemaDescription, value:
   if (type === 'number')
     return { kind: field.endsWith('Cents') ? 'money' : checks('integer') ? 'whole' : 'decimal' } as const;
   if (type === 'mixed' && typeof value === 'number') return { kind: 'decimal' } as const;
-  if (oneOf.length > 0 && field !== 'from' && field !== 'to')
-    return { kind: 'choice', options: oneOf.map(String) } as const;
+  if (oneOf.length > 0 && field !== 'to') return { kind: 'choice', options: oneOf.map(String) } as const;
   if (checks('date') || (checks('time') && !isInstant(String(value)))) return { kind: 'date' } as const;
   return { kind: checks('text') ? 'text' : 'fixed' } as const;
 }
@@ -55,6 +54,8 @@ function valuesIn(shape: SchemaFieldDescription, values: object, within = { path
   return fields.flatMap(([field, schema]): TypedValue[] => {
     const value = (values as Record<string, unknown>)[field];
     if (value === undefined || UNTYPED.has(field) || !('tests' in schema)) return [];
+    // The status that a step started from is what the device knew then, and often no longer true.
+    if (field === 'from' && schema.oneOf.length > 0) return [];
     const [path, label] = [within.path + field, within.label + (schema.label ?? '')];
     // An answer's step is the question that was asked.
     if (field === 'step' && value) return valuesIn(schema, { text: (value as { text: unknown }).text }).map(asFixed);
