@@ -76,7 +76,7 @@ test('changes to an order that was deleted have one cause, which names the order
   const device = await syncedDevice(await admin.invite('manager'));
   await device.submit([
     ['workOrder update', workOrderId, { priority: 'high' }],
-    ['costLine create', newId(), { workOrderId, description: 'Washer', qty: 1, unitPriceCents: 50 }],
+    ['workOrder update', workOrderId, { location: 'Kitchen' }],
     ['workOrder status', workOrderId, { from: 'open', to: 'cancelled', reason: 'Mended' }],
   ]);
   await admin.must(['workOrder delete', workOrderId, {}]);

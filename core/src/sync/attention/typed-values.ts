@@ -21,8 +21,8 @@ export type TypedValue = {
 
 /** The app fills these in by itself, and they would tell the person nothing. */
 const UNTYPED = new Set([
-  ...['id', 'parentId', 'parentType', 'targetType', 'mime', 'sizeBytes', 'sourceAttachmentId', 'row', 'problem'],
-  ...['afterMovementId', 'movementId', 'occurrence', 'starting', 'stepId', 'confirmJump', 'lat', 'lng'],
+  ...['id', 'key', 'parentId', 'parentType', 'targetType', 'mime', 'sizeBytes', 'sourceAttachmentId', 'row', 'problem'],
+  ...['afterMovementId', 'movementId', 'occurrence', 'starting', 'orJoin', 'stepId', 'confirmJump', 'lat', 'lng'],
 ]);
 
 /** The ids that are chosen from a short list. */
