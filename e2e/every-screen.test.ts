@@ -37,12 +37,16 @@ test('a list that barely overflows holds still beside its scrollbar, and a jump 
   const admin = await TestClient.signIn(app.server, 'admin@example.org');
   const person = await app.visit(admin, '/contracts');
   await person.sees('Sample Roofing');
+  // Which heights would loop depends on the machine's fonts, but the cause doesn't: a width that follows the scrollbar.
+  const widths = new Set<number>();
   for (let height = 700; height <= 1000; height += 20) {
     await person.page.setViewportSize({ width: 390, height });
     await jumpTo(person.page, '/');
     await jumpTo(person.page, '/contracts');
     expect(await person.text('Something went wrong').count()).toBe(0);
+    widths.add((await person.page.getByRole('searchbox').boundingBox()).width);
   }
+  expect(widths.size).toBe(1);
   await jumpTo(person.page, '/');
   await expect(jumpTo(person.page, '/', 500)).rejects.toThrow('No screen appeared at /');
 });
