@@ -87,7 +87,7 @@ test('changes to an order that was deleted have one cause, which names the order
   for (const entry of queue) {
     expect(changeTitle(view, entry)).toBe('#1 Leaking tap');
     expect(whoChangedIt(view, entry, () => 'today')).toBe(`Deleted by ${admin.user.displayName}, today`);
-    expect([amendableValues(view, entry), device.objection(entry.op)]).toEqual([[], entry.reason]);
+    expect([amendableValues(view, entry), device.objection(entry.op)]).toEqual([[], 'Work order not found']);
   }
 });
 
