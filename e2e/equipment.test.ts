@@ -176,3 +176,60 @@ test('offline, a technician works through every kind of step; a failure leaves o
   const records = await admin.records();
   expect([records.all('checklistAnswer').length, records.all('workOrder').length]).toEqual([5, 2]);
 });
+
+test('a manager corrects the reading of a service, enters an old one, and is asked about a jump in recorded work', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const targetId = await admin.add('vehicle', { plate: 'AB-1', unitId: unitA, odometerKm: 53_060 });
+  const person = await app.visit(admin, `/fleet/${targetId}`);
+  await person.tap('Record work');
+  await person.fill({ 'What was done': 'Tyres', 'Odometer (km)': '530700' });
+  await person.tap('Save');
+  await person.sees(/jump of 477,640 km/);
+  await person.tap('Confirm reading');
+  await person.tap('Correct 530,700 km');
+  await person.fill({ 'Right reading (km)': '53070' });
+  await person.tap('Save correction');
+  await person.stopsSeeing(/530,700/);
+  await person.tap('Add reading');
+  await person.fill({ 'Reading (km)': '51000', 'Date read': day(-40) });
+  await person.tap('Save reading');
+  await person.sees(/^51,000 km$/);
+  await expect.poll(async () => (await admin.records()).all('odometerReading')).toHaveLength(3);
+  expect((await admin.records()).all('maintenanceRecord')).toMatchObject([{ odometerKm: 53_070 }]);
+});
+
+test("overdue work shows in the month, an asset shows its equipment's orders, and disposal lists them", async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  const assetId = await admin.add('asset', { tag: 'P-1', name: 'Pump', unitId: unitA });
+  const target = {
+    targetType: 'equipment',
+    targetId: await admin.add('equipment', { name: 'Pump', unitId: unitA, assetId }),
+  };
+  await admin.add('workOrder', { ...target, title: 'Leaking seal' });
+  const planId = await admin.add('preventivePlan', {
+    ...target,
+    title: 'Grease',
+    intervalDays: 90,
+    nextDueAt: day(-45),
+  });
+  const person = await app.visit(admin, '/agenda?view=month');
+  await person.sees('Overdue from earlier months');
+
+  await person.page.goto(`${app.server.url}/plans/${planId}`);
+  await person.tap('Edit');
+  await person.fill({ 'Next due date': day(45) });
+  await person.tap('It was a mistake, and nothing was missed');
+  await person.tap('Save');
+  await expect
+    .poll(async () => (await admin.records()).all('planOccurrence'))
+    .toMatchObject([{ outcome: 'withdrawn' }]);
+
+  await person.page.goto(`${app.server.url}/assets/${assetId}`);
+  await person.sees('Leaking seal');
+  await person.tap('Status');
+  await person.tap('Disposed');
+  await person.sees('#1 Leaking seal');
+  await person.fill({ Reason: 'Worn out' });
+  await person.tap('Save status');
+  await person.sees('No orders are open.');
+});

@@ -4,9 +4,10 @@ import { amendPlans } from '../preventive/amended-readings';
 import { disposedAt, unitBeforeLosing } from '../preventive/machines';
 import { machineName, machineOf } from '../preventive/plan-meter';
 import type { Entity, Fields } from '../records/types';
-import type { Instant } from '../values/dates';
+import { toInstant, type Instant } from '../values/dates';
+import { dateIn } from '../values/zones';
 import { amendRecords, shownAt, voidedBefore } from './amendment';
-import { readingsOf, type Meter } from './meter';
+import { readingsOf, type Meter, type Reading } from './meter';
 import { readingProblem } from './reading-rules';
 
 export interface NewReading extends Meter {
@@ -61,6 +62,19 @@ export function addReading(ctx: Context, id: string, reading: NewReading): void 
   }
 }
 
+/** A reading that is dated by its day alone comes before that day's higher ones. */
+function timeOfReading(
+  ctx: Context,
+  log: readonly Reading[],
+  value: number,
+  typed: string | null | undefined,
+): Instant {
+  const latest = ctx.pastInstant(typed, 'The date read');
+  const { timeZone } = ctx.organisation;
+  const higher = log.find((each) => each.value > value && dateIn(each.readAt, timeZone) === typed);
+  return higher ? toInstant(Date.parse(higher.readAt) - 1) : latest;
+}
+
 /** A reading as a person types it, perhaps with the day on which it was taken. It may make up for a voided one. */
 export function enterReading(
   ctx: Context,
@@ -68,10 +82,10 @@ export function enterReading(
   typed: Omit<NewReading, 'readAt'> & { readAt?: string | null },
 ): void {
   const machine = (unitBeforeLosing(ctx, typed) && machineOf(ctx, typed)) || ctx.need(typed.targetType, typed.targetId);
-  const readAt = ctx.pastInstant(typed.readAt, 'The date read');
+  const before = readingsOf(ctx, typed);
+  const readAt = timeOfReading(ctx, before, typed.value, typed.readAt);
   const disposal = disposedAt(ctx, machine);
   if (disposal && disposal <= readAt) reject(`${machineName(machine)} has been disposed of`);
-  const before = readingsOf(ctx, typed);
   const voided = voidedBefore(ctx, typed, readAt);
   addReading(ctx, id, { ...typed, readAt });
 

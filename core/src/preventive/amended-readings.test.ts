@@ -74,6 +74,7 @@ test('a correction stays between its neighbours, and an old reading is placed by
     undefined,
   ]);
   world.read(40, { readAt: '2027-01-10' });
+  world.read(105, { readAt: '2027-03-01' });
   expect(() => world.read(130, { readAt: '2027-03-02' })).toThrow('future');
   expect(world.get('equipment', world.pump).hours).toBe(120);
 });

@@ -99,7 +99,7 @@ function replayLine(ctx: Context, line: SettledLine, both: Both, amendment: Amen
     onTimeUntil: redated ? is.nextDueAt && lastDayOnTime(is, is.nextDueAt) : line.onTimeUntil,
     onTimeMeter: dueMeterOf(is) === dueMeterOf(was) ? line.onTimeMeter : meterMark(is, 1),
   };
-  const waited = visit?.onTime === true && !ctx.source.get('workOrder', line.id);
+  const waited = visit?.onTime === true && (line.onTime === true || !ctx.source.get('workOrder', line.id));
   ctx.update('planOccurrence', line.id, {
     outcome: counts ? kind : 'withdrawn',
     reading: line.reading === null ? null : meter,

@@ -1,10 +1,10 @@
 export { isManager, mayAddNotes, mayCarryOut, possibleAssignees } from './access';
 export { hasEvidence } from './closing';
 export { orderCostCents } from './costs';
-export { ordersOnAsset } from './disposal';
 export { mayEditOrder } from './edit-order';
 export * from './model';
 export * from './order-facts';
 export { mayReassign, movesFor, type OrderMove } from './order-status';
 export { isUnfinished } from './order-writes';
 export * from './order-lists';
+export { ordersAbout } from './targets';

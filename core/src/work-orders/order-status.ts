@@ -8,7 +8,7 @@ import * as field from '../values/fields';
 import { checkAssignment, isManager, mayCarryOut } from './access';
 import { cancelOrder, checkedWork, finishingDoubt, finishOrder, reopenOrder } from './closing';
 import { finishLate, isLateFinish } from './late-finish';
-import { needHeldOrder, orderInSight } from './late-work';
+import { missedHandOver, needHeldOrder, orderInSight, whatBecameOf } from './late-work';
 import { ORDER_STATUS_NAMES, ORDER_STATUSES, type OrderStatus, type WorkOrder } from './model';
 import { isUnfinished, recordStatusChange, setOrderStatus } from './order-writes';
 
@@ -75,6 +75,8 @@ export const changeOrderStatus = command({
     if (to === 'done' && isLateFinish(ctx, held, from)) return finishLate(ctx, held, { ...details, reason });
 
     const order = orderInSight(ctx, held);
+    if (held.lost === 'reassigned' && !isManager(ctx.actor) && missedHandOver(ctx, order))
+      conflict(whatBecameOf(ctx, held));
     const move = needMove(ctx, order, from, to);
     if (move === 'finish') {
       finishOrder(ctx, order, checkedWork(ctx, order, order.assigneeId ?? ctx.actor.id, details), reason);
@@ -100,9 +102,11 @@ export const reassignOrder = command({
   roles: MAINTAINERS,
   payload: field.shape({ assigneeId: field.id('Assignee').required() }),
   run(ctx, id, { assigneeId }) {
-    const order = orderInSight(ctx, needHeldOrder(ctx, id));
+    const held = needHeldOrder(ctx, id);
+    const order = orderInSight(ctx, held);
     const { status } = order;
     if (!isUnfinished(order)) conflict(`This order is already ${statusWord(status)}`);
+    if (held.lost && order.assigneeId && !isManager(ctx.actor)) conflict(whatBecameOf(ctx, held));
     checkAssignment(ctx, order, assigneeId);
     if (status === 'open') {
       setOrderStatus(ctx, order, 'assigned', { assigneeId });

@@ -1,10 +1,17 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
-import type { Records } from '../records/types';
-import type { Target } from './model';
+import { equipmentOfAsset } from '../equipment/register';
+import type { Reader, Records } from '../records/types';
+import type { Target, WorkOrder } from './model';
 
 export function needTarget(ctx: Context, type: Target, id: string | null | undefined): Records[Target] {
   const target = ctx.need(type, id ?? reject(`Choose the ${type} that this is about`));
   const asset = 'tag' in target ? target : 'assetId' in target ? ctx.get('asset', target.assetId) : undefined;
   return asset?.status === 'disposed' ? reject(`${asset.name} has been disposed of`) : target;
+}
+
+/** An asset and its equipment are one machine, so each has the other's orders too. */
+export function ordersAbout(db: Reader, type: Target, id: string): WorkOrder[] {
+  const twinId = type === 'asset' ? equipmentOfAsset(db, id)?.id : db.get('equipment', id)?.assetId;
+  return [id, twinId].flatMap((each) => (each ? db.find('workOrder', 'targetId', each) : []));
 }

@@ -92,6 +92,7 @@ describe.each([
     expect(db.find('checklistAnswer', 'workOrderId', orderId)).toHaveLength(1);
     expect(db.find('attachment', 'parentId', orderId)).toHaveLength(1);
     expect(db.find('notice', 'workOrderId', orderId)).toMatchObject(unaffected ? [] : [{ finished: true }]);
+    expect(device.state.queue.filter(({ state }) => state === 'rejected')).toEqual([]);
   });
 });
 

@@ -4,9 +4,9 @@ import { useMe } from '../../hooks/useRecords';
 import { optionsFrom } from '../../utils/lists';
 import { TextField, useFormField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
-import { Callout } from '../ui/Callout';
 import { CheckRow } from '../ui/CheckRow';
 import { Stack } from '../ui/Stack';
+import { DisposalWarning } from './DisposalWarning';
 
 const DISPOSAL_REASONS = ['Beyond repair', 'Obsolete', 'Sold', 'Donated', 'Lost or stolen'];
 
@@ -49,10 +49,7 @@ export function StatusSheet({ asset, onClose }: { asset: Asset; onClose: () => v
           <StatusChoice current={asset.status} />
           {to === 'disposed' ? (
             <>
-              <Callout tone="amber">
-                Disposal is final. The asset keeps its history, but can never be moved again. Its preventive plans stop
-                and their open orders are cancelled.
-              </Callout>
+              <DisposalWarning assetId={asset.id} />
               <TextField name="reason" label="Reason" suggestions={DISPOSAL_REASONS} />
             </>
           ) : (

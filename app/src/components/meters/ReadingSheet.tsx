@@ -1,7 +1,8 @@
 import { commands, METER_UNITS, meterText, meterValue, READING_ENTITIES, type Command, type Meter } from '@fmm/core';
 import { useAddReading } from '../../hooks/meters/useAddReading';
 import { useRecords } from '../../hooks/useRecords';
-import { CheckField, NumberField, TextField } from '../form/fields';
+import { useToday } from '../../hooks/useToday';
+import { CheckField, DateField, NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
 const BLANK = {
@@ -13,6 +14,7 @@ const BLANK = {
 
 export function ReadingSheet({ onClose, ...meter }: Meter & { onClose: () => void }) {
   const add = useAddReading(meter);
+  const today = useToday();
   const last = meterValue(useRecords(), meter);
   const { targetType, targetId } = meter;
   const onVehicle = targetType === 'vehicle';
@@ -22,12 +24,14 @@ export function ReadingSheet({ onClose, ...meter }: Meter & { onClose: () => voi
     <FormSheet
       title={onVehicle ? 'Odometer reading' : 'Hour meter reading'}
       saveLabel="Save reading"
-      initial={BLANK}
+      initial={{ ...BLANK, readAt: today as string | null }}
       schema={schema}
-      toPayload={({ hours, km, note }) =>
-        onVehicle ? { vehicleId: targetId, km, note } : { equipmentId: targetId, hours }
+      toPayload={({ hours, km, note, readAt }) =>
+        onVehicle ? { vehicleId: targetId, km, note, readAt } : { equipmentId: targetId, hours, readAt }
       }
-      onSave={({ note, withPosition, ...typed }) => add({ value: typed[unit] as number, note, withPosition })}
+      onSave={({ note, withPosition, readAt, ...typed }) =>
+        add({ value: typed[unit] as number, readAt: readAt === today ? null : readAt, note, withPosition })
+      }
       onClose={onClose}
     >
       <NumberField
@@ -37,6 +41,7 @@ export function ReadingSheet({ onClose, ...meter }: Meter & { onClose: () => voi
         hint={last === null ? 'This is its first reading.' : `The last was ${meterText(targetType, last)}.`}
         autoFocus
       />
+      <DateField name="readAt" label="Date read" />
       {onVehicle && <TextField name="note" label="Trip note (optional)" />}
       {onVehicle && <CheckField name="withPosition" label="Record where I am" />}
     </FormSheet>

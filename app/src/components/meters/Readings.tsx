@@ -1,15 +1,27 @@
-import { meterText, READING_ENTITIES, readingsOf, userName, type Meter, type Reading } from '@fmm/core';
+import {
+  dateIn,
+  endOfDay,
+  isMachineDisposed,
+  machineOf,
+  meterText,
+  READING_ENTITIES,
+  readingsOf,
+  userName,
+  type Meter,
+  type Reading,
+} from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useOrganisation, useRecords, useRoleMay } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
 import { Button, IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { PendingBadge } from '../ui/Badge';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { CorrectReadingSheet } from './CorrectReadingSheet';
 import { ReadingSheet } from './ReadingSheet';
 
 const SHOWN_AT_FIRST = 3;
@@ -19,18 +31,27 @@ export function Readings({ targetType, targetId }: Meter) {
   const db = useRecords();
   const may = useRoleMay();
   const format = useFormat();
+  const { timeZone } = useOrganisation();
   const { perform } = useChanges();
   const { confirm } = useFeedback();
   const [adding, setAdding] = useState(false);
+  const [correcting, setCorrecting] = useState<Reading>();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const entity = READING_ENTITIES[targetType];
-  const readings = readingsOf(db, { targetType, targetId }).reverse();
+  const meter = { targetType, targetId };
+  const machine = machineOf(db, meter);
+  const mayAdd = may(`${entity} create`) && !!machine && !isMachineDisposed(db, machine);
+  const readings = readingsOf(db, meter).reverse();
+
+  // One that was dated by its day alone is kept at that day's end, which is no time to show.
+  const whenRead = ({ readAt }: Reading) =>
+    readAt === endOfDay(dateIn(readAt, timeZone), timeZone) ? format.date(readAt) : format.time(readAt);
 
   const strikeOut = async ({ id, value }: Reading) => {
     const question = {
       title: `Void the reading of ${meterText(targetType, value)}?`,
       message:
-        'The meter goes back to the latest reading that is left. Orders that it opened are withdrawn, unless someone has worked on them.',
+        'The meter goes back to the latest reading that is left. Orders that it opened are withdrawn, unless someone has worked on them. If you know the right figure, correct the reading instead.',
       confirm: 'Void reading',
       danger: true,
     };
@@ -42,7 +63,7 @@ export function Readings({ targetType, targetId }: Meter) {
       title={targetType === 'vehicle' ? 'Odometer' : 'Hour meter'}
       icon="speedometer"
       tone="amber"
-      action={may(`${entity} create`) && { label: 'Add reading', icon: 'add', onPress: () => setAdding(true) }}
+      action={mayAdd && { label: 'Add reading', icon: 'add', onPress: () => setAdding(true) }}
     >
       {readings.length === 0 && <Text tone="secondary">No readings yet. Plans that go by use need them.</Text>}
       {readings.slice(0, shown).map((reading) => (
@@ -53,9 +74,16 @@ export function Readings({ targetType, targetId }: Meter) {
               {db.isPending(entity, reading.id) && <PendingBadge />}
             </Row>
             <Text variant="small" tone="secondary">
-              {dotted(format.time(reading.readAt), userName(db, reading.userId))}
+              {dotted(whenRead(reading), userName(db, reading.userId))}
             </Text>
           </Stack>
+          {may(`${entity} correct`) && (
+            <IconButton
+              label={`Correct ${meterText(targetType, reading.value)}`}
+              icon="create-outline"
+              onPress={() => setCorrecting(reading)}
+            />
+          )}
           {may(`${entity} void`) && (
             <IconButton
               label={`Void ${meterText(targetType, reading.value)}`}
@@ -67,6 +95,9 @@ export function Readings({ targetType, targetId }: Meter) {
       ))}
       {readings.length > shown && <Button kind="quiet" label="Earlier readings" onPress={() => setShown(shown + 30)} />}
       {adding && <ReadingSheet targetType={targetType} targetId={targetId} onClose={() => setAdding(false)} />}
+      {correcting && (
+        <CorrectReadingSheet meter={meter} reading={correcting} onClose={() => setCorrecting(undefined)} />
+      )}
     </Section>
   );
 }

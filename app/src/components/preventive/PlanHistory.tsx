@@ -55,9 +55,7 @@ export function PlanHistory({ plan }: { plan: PreventivePlan }) {
       line.reason,
     ),
     byline:
-      line.outcome === 'missed'
-        ? 'The service before it was still open'
-        : dotted(userName(db, line.settledBy), format.date(line.settledAt)),
+      line.outcome === 'missed' ? 'It was not done' : dotted(userName(db, line.settledBy), format.date(line.settledAt)),
     pending: db.isPending('planOccurrence', line.id),
     action: actionOn(line),
   }));

@@ -27,7 +27,7 @@ export function PlanSchedule({ plan }: { plan: PreventivePlan }) {
     (other) => plan.coversPlanIds.includes(other.id) || other.coversPlanIds.includes(id),
   );
   const message =
-    'It opens no more orders, and one that nobody has begun is withdrawn. It keeps its history, and you can start it again later.';
+    'It opens no more orders, and one that nobody has begun is withdrawn. It keeps its history, with any dates that it has missed, and you can start it again later.';
   const stop = async () =>
     (await confirm({ title: 'Stop this plan?', message, confirm: 'Stop', danger: true })) &&
     perform('Stopped', ['preventivePlan update', id, { active: false }]);

@@ -57,7 +57,7 @@ export function RecordWorkSheet({ plan, onClose }: PlanSheetProps) {
   const { currency } = useOrganisation();
   const meter = meterText(plan.targetType, meterOf(machineOf(useRecords(), plan)));
   const record = async (work: Payload<'preventivePlan record'>): Promise<Saved> => {
-    const refusal = work.reading != null && (await askAboutJump(plan, work.reading)).refusal;
+    const refusal = work.reading != null && (await askAboutJump(plan, work.reading, work.doneAt)).refusal;
     if (refusal) return { saved: false, reason: refusal };
     const result = await save(['preventivePlan record', plan.id, work]);
     if (result.saved) toast('Work recorded');
@@ -102,7 +102,7 @@ export function RestartSheet({ plan, onClose }: PlanSheetProps) {
       onClose={onClose}
     >
       <Text tone="secondary">
-        Its old due date has gone by. Dates before the new one won’t count against compliance.
+        Its old due date has gone by. Dates that passed while it was stopped won’t count against compliance.
       </Text>
       <DateField name="nextDueAt" label="Next due date" />
     </FormSheet>

@@ -4,6 +4,7 @@ import {
   METER_UNITS,
   meterText,
   meterValue,
+  originalDueDate,
   planWith,
   problemWith,
   type PreventivePlan,
@@ -11,10 +12,13 @@ import {
 } from '@fmm/core';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { DateField, NumberField } from '../form/fields';
+import { CheckField, DateField, NumberField } from '../form/fields';
 import { Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { NextDates } from './NextDates';
+
+export const changesDueMark = ({ nextDueAt, nextDueKm, nextDueHours }: TypedPlan): boolean =>
+  [nextDueAt, nextDueKm, nextDueHours].some((mark) => mark !== undefined);
 
 /** The plan form's first date and reading, with the dates that `typed` would bring. */
 export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; typed: TypedPlan; editing: boolean }) {
@@ -58,6 +62,12 @@ export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; t
           label={`Next due reading (${unit})`}
           hint={editing ? now : 'Left empty, it is one interval further on.'}
         />
+      )}
+      {editing && changesDueMark(typed) && (originalDueDate(plan) ?? today) < today && (
+        <>
+          <Text tone="secondary">This plan is overdue. Dates that have gone by will stay in compliance as missed.</Text>
+          <CheckField name="dateWasWrong" label="It was a mistake, and nothing was missed" />
+        </>
       )}
       {draft && !problem ? <NextDates plan={draft} /> : <Text tone="secondary">{problem} to see the next dates.</Text>}
     </Section>

@@ -28,15 +28,13 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
   const records = maintenanceOf(db, targetId);
 
   const actionFor = ({ id, workOrderId, title }: MaintenanceRecord): Action | false => {
-    if (workOrderId) return { label: 'Open order', onPress: () => nav.navigate('WorkOrder', { id: workOrderId }) };
     const remove = ['maintenanceRecord delete', id, {}] as const;
     const question = { title: 'Delete this record?', message: title, confirm: 'Delete', danger: true };
-    return (
-      allows(remove) && {
-        label: 'Delete record',
-        onPress: async () => (await confirm(question)) && perform('Deleted', remove),
-      }
-    );
+    const order = db.get('workOrder', workOrderId);
+    if (order?.status !== 'done' && allows(remove)) {
+      return { label: 'Delete record', onPress: async () => (await confirm(question)) && perform('Deleted', remove) };
+    }
+    return !!order && { label: 'Open order', onPress: () => nav.navigate('WorkOrder', { id: order.id }) };
   };
   const entries = records.map((record): TimelineEntry => ({
     key: record.id,

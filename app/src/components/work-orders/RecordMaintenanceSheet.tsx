@@ -1,4 +1,5 @@
-import { commands, WORK_KIND_NAMES, type Payload } from '@fmm/core';
+import { commands, WORK_KIND_NAMES, type Payload, type Saved } from '@fmm/core';
+import { useJumpQuestion } from '../../hooks/meters/useJumpQuestion';
 import { useChanges } from '../../hooks/useChanges';
 import { useOrganisation } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -23,13 +24,23 @@ export function RecordMaintenanceSheet({ onClose, ...target }: TargetProps & { o
   const { currency } = useOrganisation();
   const doneAt = useToday();
   const toPayload = (values: object) => ({ ...values, ...target }) as Payload<'maintenanceRecord create'>;
+  const askAboutJump = useJumpQuestion();
+  const record = async (work: Payload<'maintenanceRecord create'>): Promise<Saved> => {
+    const { targetType, targetId } = target;
+    const reading = work.odometerKm ?? work.hours;
+    const asked =
+      targetType !== 'asset' && reading != null && (await askAboutJump({ targetType, targetId }, reading, work.doneAt));
+    return asked && asked.refusal
+      ? { saved: false, reason: asked.refusal }
+      : save(['maintenanceRecord create', newId(), work]);
+  };
   return (
     <FormSheet
       title="Record maintenance"
       initial={{ ...BLANK, doneAt }}
       schema={commands['maintenanceRecord create'].payload}
       toPayload={toPayload}
-      onSave={(values) => save(['maintenanceRecord create', newId(), toPayload(values)])}
+      onSave={(values) => record(toPayload(values))}
       onClose={onClose}
     >
       <TextField name="title" label="What was done" hint="For work that had no order. It does not move any plan." />

@@ -1,4 +1,4 @@
-import { orderNumber, ordersToDo, type Target } from '@fmm/core';
+import { orderNumber, ordersAbout, ordersToDo, type Target } from '@fmm/core';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -20,7 +20,7 @@ export function TargetOrders({ targetType, targetId }: TargetProps) {
   const nav = useNav();
   const now = useNow();
   const { allows } = useChanges();
-  const orders = ordersToDo(db.find('workOrder', 'targetId', targetId));
+  const orders = ordersToDo(ordersAbout(db, targetType, targetId));
   const mayOpen = allows(['workOrder create', newId(), { title: 'Any order', targetType, targetId }]);
   return (
     <Section
@@ -35,7 +35,7 @@ export function TargetOrders({ targetType, targetId }: TargetProps) {
         }
       }
     >
-      {orders.length === 0 && <Text tone="secondary">No work is waiting.</Text>}
+      {orders.length === 0 && <Text tone="secondary">No orders are open.</Text>}
       {orders.map((order) => (
         <RecordRow
           key={order.id}

@@ -7,6 +7,8 @@ import { useJumpQuestion } from './useJumpQuestion';
 
 interface TypedReading {
   value: number;
+  /** Null for a reading that is taken now. */
+  readAt: string | null;
   note: string | null;
   withPosition: boolean;
 }
@@ -16,14 +18,15 @@ export function useAddReading(meter: Meter): (reading: TypedReading) => Promise<
   const askAboutJump = useJumpQuestion();
   const { save } = useChanges();
   const { toast } = useFeedback();
-  return async ({ value, note, withPosition }) => {
-    const { confirmJump, refusal } = await askAboutJump(meter, value);
+  return async ({ value, readAt, note, withPosition }) => {
+    const { confirmJump, refusal } = await askAboutJump(meter, value, readAt);
     if (refusal) return { saved: false, reason: refusal };
     const position = withPosition ? await currentPosition() : null;
+    const details = { confirmJump, ...(readAt && { readAt }) };
     const intent: Intent =
       meter.targetType === 'vehicle'
-        ? ['odometerReading create', newId(), { vehicleId: meter.targetId, km: value, note, confirmJump, ...position }]
-        : ['meterReading create', newId(), { equipmentId: meter.targetId, hours: value, confirmJump }];
+        ? ['odometerReading create', newId(), { vehicleId: meter.targetId, km: value, note, ...details, ...position }]
+        : ['meterReading create', newId(), { equipmentId: meter.targetId, hours: value, ...details }];
     const result = await save(intent);
     if (result.saved) toast(withPosition && !position ? 'Reading saved without a location' : 'Reading saved');
     return result;

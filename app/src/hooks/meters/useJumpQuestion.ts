@@ -1,7 +1,7 @@
-import { readingProblem, type Meter } from '@fmm/core';
+import { endOfDay, readingProblem, type CalendarDate, type Meter, type Reading } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { useRecords } from '../useRecords';
+import { useOrganisation, useRecords } from '../useRecords';
 
 interface JumpAnswer {
   confirmJump: boolean;
@@ -9,13 +9,20 @@ interface JumpAnswer {
   refusal?: string;
 }
 
+/** The day on which a new reading was taken, if not today, or the reading that is being corrected. */
+type Place = CalendarDate | null | Reading;
+
 /** Asks about a reading that is far above the last one, as most of those are slips of the thumb. */
-export function useJumpQuestion(): (meter: Meter, value: number) => Promise<JumpAnswer> {
+export function useJumpQuestion(): (meter: Meter, value: number, place?: Place) => Promise<JumpAnswer> {
   const db = useRecords();
   const { clock } = useWorkspace().device;
   const { confirm } = useFeedback();
-  return async (meter, value) => {
-    const problem = readingProblem(db, meter, value, clock.now());
+  const { timeZone } = useOrganisation();
+  return async (meter, value, place) => {
+    const now = clock.now();
+    const own = typeof place === 'string' ? undefined : place;
+    const at = typeof place === 'string' ? endOfDay(place, timeZone) : (own?.readAt ?? now);
+    const problem = readingProblem(db, meter, value, at < now ? at : now, own?.id);
     if (problem?.kind !== 'jump') return { confirmJump: false };
     const { message } = problem;
     const confirmJump = await confirm({ title: 'Is this reading right?', message, confirm: 'Confirm reading' });

@@ -52,7 +52,10 @@ export function useAgenda({ view, due, unit, person, day: typedDay }: AgendaPara
   return useMemo(() => {
     const shared = { day, jobs, hasPlans: outlooks.length > 0 };
     if (view === 'month') {
-      const jobsByDay = groupBy(jobs, ({ dueOn }) => dueOn);
+      // Overdue work from earlier months has no day on this month's page, so it stands on today.
+      const onThisMonth = lastOfMonth(day) === lastOfMonth(today);
+      const isFromEarlierMonth = (dueOn: string | null) => onThisMonth && !!dueOn && lastOfMonth(dueOn) < today;
+      const jobsByDay = groupBy(jobs, ({ dueOn }) => (isFromEarlierMonth(dueOn) ? today : dueOn));
       return { ...shared, view, shown: jobsByDay.get(day)?.sort(byDueDate) ?? [], jobsByDay } as const;
     }
     if (view === 'year') {

@@ -21,7 +21,7 @@ export function useFinishOrder(
   const today = useToday();
   const askAboutJump = useJumpQuestion();
   return async ({ note, doneAt, reading }) => {
-    const refusal = meter && reading !== null && (await askAboutJump(meter, reading)).refusal;
+    const refusal = meter && reading !== null && (await askAboutJump(meter, reading, doneAt)).refusal;
     if (refusal) return { saved: false, reason: refusal };
     const comment: Intent[] = note?.trim() ? [['comment create', newId(), { workOrderId: id, text: note }]] : [];
     const step = { from: status, to: 'done', doneAt: doneAt === today ? null : doneAt, reading } as const;

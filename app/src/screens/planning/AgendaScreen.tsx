@@ -130,7 +130,7 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
         view === 'list'
           ? ({ outlook }) => AGENDA_GROUP_NAMES[outlook.group]
           : view === 'month'
-            ? () => longDate(day)
+            ? ({ dueOn }) => (dueOn === day ? longDate(day) : 'Overdue from earlier months')
             : undefined
       }
       row={row}

@@ -20,7 +20,7 @@ import { ChecklistEditor } from '../../components/preventive/ChecklistEditor';
 import { NoMachines } from '../../components/preventive/NoMachines';
 import { ResponsibleFields } from '../../components/preventive/ResponsibleFields';
 import { IntervalSection, WorkSection } from '../../components/preventive/RoutineFields';
-import { StartSection } from '../../components/preventive/StartSection';
+import { changesDueMark, StartSection } from '../../components/preventive/StartSection';
 import { Section } from '../../components/ui/Card';
 import { useMachineOptions } from '../../hooks/preventive/usePlanOptions';
 import { useChanges } from '../../hooks/useChanges';
@@ -44,7 +44,7 @@ const FIELDS = [
   'nextDueHours',
 ] as const;
 
-type Values = TypedPlan & { targetId: string };
+type Values = TypedPlan & { targetId: string; dateWasWrong: boolean };
 
 const SCHEMA = withIntervalCheck(commands['preventivePlan create'].payload);
 const NO_HOURS = { intervalHours: null, lastDoneHours: null, nextDueHours: null };
@@ -69,7 +69,8 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
     missing,
   } = useRecordForm('preventivePlan', editedId, (stored) => {
     const dated = stored && { ...stored, lastDoneAt: stored.lastDoneAt && dateIn(stored.lastDoneAt, timeZone) };
-    return formValues(FIELDS, dated ?? { ...BLANK_ROUTINE, targetId: givenTargetId, coversPlanIds: [] }) as Values;
+    const values = formValues(FIELDS, dated ?? { ...BLANK_ROUTINE, targetId: givenTargetId, coversPlanIds: [] });
+    return { ...values, dateWasWrong: false } as Values;
   });
   if (missing) return <NotFound what="Plan" />;
 
@@ -81,10 +82,11 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
 
   // Fields that have gone from the form, as the machine or an interval was changed, keep no value.
   const toPayload = (values: Values) => {
+    const { dateWasWrong, ...fields } = values;
     const target = targetOf(values);
     const others = othersOn(values.targetId);
     return {
-      ...values,
+      ...fields,
       ...target,
       ...((target.targetType === 'vehicle' || values.intervalHours === null) && NO_HOURS),
       ...((target.targetType === 'equipment' || values.intervalKm === null) && NO_KM),
@@ -94,6 +96,10 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
   const typedIn = (values: Values): TypedPlan => {
     const { targetType, targetId, ...typed } = toPayload(values);
     return plan ? changedFields<TypedPlan>(initial, typed) : typed;
+  };
+  const edits = (values: Values) => {
+    const typed = typedIn(values);
+    return values.dateWasWrong && changesDueMark(typed) ? { ...typed, dateWasWrong: true } : typed;
   };
   const fixedMachine = initial.targetId ? machineOf(db, targetOf(initial)) : undefined;
 
@@ -106,7 +112,7 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
       toPayload={toPayload}
       onSave={(values) =>
         plan
-          ? save(['preventivePlan update', id, typedIn(values)])
+          ? save(['preventivePlan update', id, edits(values)])
           : save(['preventivePlan create', id, toPayload(values) as Payload<'preventivePlan create'>])
       }
       onSaved={plan ? undefined : () => nav.replace('Plan', { id })}

@@ -1,4 +1,5 @@
 import {
+  ableAssignee,
   awaitedPlan,
   dueMeterOf,
   dueText,
@@ -10,11 +11,11 @@ import {
   machineOf,
   meterOf,
   meterText,
-  openOccurrenceOf,
   openOrderOf,
   ORDER_STATUS_NAMES,
   orderNumber,
   planDue,
+  postponeReasonOf,
   recordLabel,
   unitName,
   userName,
@@ -63,7 +64,8 @@ export function PlanDetail({ id }: { id: string }) {
   const { targetType, templateId } = plan;
   const due = planDue(plan, meterOf(machine), today);
   const order = openOrderOf(db, plan);
-  const postponeReason = openOccurrenceOf(db, plan)?.postponeReason;
+  const postponeReason = postponeReasonOf(db, plan);
+  const assigneeId = ableAssignee(db, plan.assigneeId, machine.unitId);
   const waitsFor = awaitedPlan(db, plan, due, today);
   const work = workOn(plan);
   const early = !order && (!isPressing(due) || !!waitsFor);
@@ -166,7 +168,11 @@ export function PlanDetail({ id }: { id: string }) {
               <InfoRow
                 icon="person-outline"
                 label="Assignee"
-                value={plan.assigneeId && userName(db, plan.assigneeId)}
+                value={
+                  assigneeId
+                    ? userName(db, assigneeId)
+                    : plan.assigneeId && 'Nobody, as its assignee doesn’t work in this unit'
+                }
               />
               <InfoRow
                 icon="briefcase-outline"

@@ -1,0 +1,66 @@
+import {
+  commands,
+  METER_UNITS,
+  meterText,
+  READING_ENTITIES,
+  type Command,
+  type Intent,
+  type Meter,
+  type Reading,
+  type Saved,
+} from '@fmm/core';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useJumpQuestion } from '../../hooks/meters/useJumpQuestion';
+import { useChanges } from '../../hooks/useChanges';
+import { useFormat } from '../../hooks/useFormat';
+import { NumberField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { Text } from '../ui/Text';
+
+interface CorrectReadingProps {
+  meter: Meter;
+  reading: Reading;
+  onClose: () => void;
+}
+
+export function CorrectReadingSheet({ meter, reading, onClose }: CorrectReadingProps) {
+  const format = useFormat();
+  const askAboutJump = useJumpQuestion();
+  const { save } = useChanges();
+  const { toast } = useFeedback();
+  const { targetType } = meter;
+  const unit = METER_UNITS[targetType];
+  const { payload: schema }: Command = commands[`${READING_ENTITIES[targetType]} correct`];
+  const correct = async (value: number): Promise<Saved> => {
+    const { confirmJump, refusal } = await askAboutJump(meter, value, reading);
+    if (refusal) return { saved: false, reason: refusal };
+    const intent: Intent =
+      targetType === 'vehicle'
+        ? ['odometerReading correct', reading.id, { km: value, confirmJump }]
+        : ['meterReading correct', reading.id, { hours: value, confirmJump }];
+    const result = await save(intent);
+    if (result.saved) toast('Reading corrected');
+    return result;
+  };
+  return (
+    <FormSheet
+      title={`Correct ${meterText(targetType, reading.value)}`}
+      saveLabel="Save correction"
+      initial={{ [unit]: reading.value }}
+      schema={schema}
+      onSave={(typed) => correct(typed[unit] as number)}
+      onClose={onClose}
+    >
+      <Text tone="secondary">
+        The reading of {format.time(reading.readAt)} keeps its date. Histories, plans and compliance become what they
+        would have been with the right figure.
+      </Text>
+      <NumberField
+        name={unit}
+        label={`Right reading (${unit})`}
+        kind={targetType === 'vehicle' ? 'whole' : 'decimal'}
+        autoFocus
+      />
+    </FormSheet>
+  );
+}
