@@ -8,7 +8,7 @@ import * as field from '../values/fields';
 import { checkAssignment, isManager, mayCarryOut } from './access';
 import { cancelOrder, checkedWork, finishingDoubt, finishOrder, reopenOrder } from './closing';
 import { finishLate, isLateFinish } from './late-finish';
-import { missedHandOver, needHeldOrder, orderInSight, whatBecameOf } from './late-work';
+import { needHeldOrder, orderInSight, whatBecameOf } from './late-work';
 import { ORDER_STATUS_NAMES, ORDER_STATUSES, type OrderStatus, type WorkOrder } from './model';
 import { isUnfinished, recordStatusChange, setOrderStatus } from './order-writes';
 
@@ -75,8 +75,7 @@ export const changeOrderStatus = command({
     if (to === 'done' && isLateFinish(ctx, held, from)) return finishLate(ctx, held, { ...details, reason });
 
     const order = orderInSight(ctx, held);
-    if (held.lost === 'reassigned' && !isManager(ctx.actor) && missedHandOver(ctx, order))
-      conflict(whatBecameOf(ctx, held));
+    if (held.lost === 'reassigned' && !isManager(ctx.actor)) conflict(whatBecameOf(ctx, held));
     const move = needMove(ctx, order, from, to);
     if (move === 'finish') {
       finishOrder(ctx, order, checkedWork(ctx, order, order.assigneeId ?? ctx.actor.id, details), reason);
