@@ -7,6 +7,7 @@ export async function buildServer() {
     entryPoints: {
       cli: join(root, 'server/src/cli/main.ts'),
       'reading-process': join(root, 'server/src/spreadsheets/reading-process.ts'),
+      'side-main': join(root, 'server/src/workload/side-main.ts'),
     },
     outdir: join(root, 'dist'),
     bundle: true,

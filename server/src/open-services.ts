@@ -7,6 +7,8 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import { openDatabase, type Connection } from './storage/database';
 import { ChangeFeed } from './sync/change-feed';
+import { sideJobs } from './workload/side-jobs';
+import { Workload } from './workload/workload';
 
 export type Overrides = Partial<Pick<Services, 'identify' | 'now' | 'log'> & { systemTime(): number }>;
 
@@ -23,11 +25,12 @@ export async function servicesOn(
   const [now, clock] = overrides.now ? [overrides.now] : [guarded.now, guarded];
   const { backupDir } = settings;
   const copy = backupDir ? new RunningCopy({ ...database, settings, dataKey, now }, backupDir) : undefined;
-  return { ...database, settings, dataKey, clock, copy, identify, now, log, feed: new ChangeFeed(database, now, log) };
+  const feed = new ChangeFeed(database, now, log);
+  return { ...database, settings, dataKey, clock, copy, identify, now, log, feed, workload: new Workload(sideJobs) };
 }
 
 /** Opens the installation that the settings describe, making it if it is new. */
 export async function openServices(settings: Settings, overrides?: Overrides): Promise<Services> {
   const { dataKey, ...connection } = await openInstallation(settings);
-  return servicesOn(connection, dataKey, settings, overrides);
+  return { ...(await servicesOn(connection, dataKey, settings, overrides)), workload: new Workload() };
 }

@@ -6,6 +6,7 @@ import type { RunningCopy } from './operations/running-copy';
 import type { Settings } from './settings';
 import type { Database } from './storage/database';
 import type { ChangeFeed } from './sync/change-feed';
+import type { Workload } from './workload/workload';
 
 /** What a running server is made of. Routes, jobs and the command line all work through it. */
 export interface Services extends Database {
@@ -16,6 +17,7 @@ export interface Services extends Database {
   /** The stand-in has none. */
   copy?: RunningCopy;
   feed: ChangeFeed;
+  workload: Workload;
   identify: Identify;
   log: FastifyBaseLogger;
   now(): Instant;

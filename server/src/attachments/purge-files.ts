@@ -1,5 +1,6 @@
 import { DAY_MS, type Attachment } from '@fmm/core';
 import { ago } from '../clock';
+import { giveBackRoom } from '../quota/room';
 import type { Services } from '../services';
 import { FileVault } from './file-vault';
 
@@ -12,7 +13,7 @@ export async function purgeFiles(services: Services, days: number): Promise<numb
     .execute();
   const vault = new FileVault(services);
   let purged = 0;
-  for (const { fileKey } of tables.toRecords('attachment', rows) as unknown as Attachment[]) {
+  for (const { fileKey, orgId, sizeBytes } of tables.toRecords('attachment', rows) as unknown as Attachment[]) {
     if (!fileKey) continue;
     // Noted, so that a restore doesn't bring the file back.
     await db
@@ -20,7 +21,9 @@ export async function purgeFiles(services: Services, days: number): Promise<numb
       .values({ fileKey })
       .onConflict((clash) => clash.doNothing())
       .execute();
-    if (await vault.purge(fileKey)) purged++;
+    if (!(await vault.purge(fileKey))) continue;
+    await giveBackRoom(db, orgId, sizeBytes);
+    purged++;
   }
   return purged;
 }

@@ -97,6 +97,7 @@ export async function storeAttachment(
       if (!parentType || !parentId) throw badRequest('parentType and parentId are required');
       await applyAll(writer, actor, [['attachment create', id, { parentType, parentId, caption, ...described }]], at);
     }
+    await writer.takeRoom(sizeBytes);
     await applyAll(writer, system, [['attachment store', id, { fileKey, ...described }]], at);
     // The file is on disk before the commit, so no record ever names one that isn't.
     await vault.keep(fileKey);

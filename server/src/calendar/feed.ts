@@ -5,6 +5,8 @@ import {
   dateIn,
   fallsTo,
   forecastOf,
+  groupBy,
+  inChunks,
   isJobOverdue,
   jobTitle,
   longDate,
@@ -25,6 +27,7 @@ import ical, { ICalEventTransparency, type ICalEventData } from 'ical-generator'
 const DAYS_AHEAD = 182;
 // Calendar programs refuse or cut feeds that are too large.
 const MOST_EVENTS = 2000;
+const MACHINES_AT_A_TIME = 500;
 const REFRESH_SECONDS = 3600;
 
 function eventOf(db: Reader, job: Job, today: string, now: Instant): ICalEventData {
@@ -61,11 +64,15 @@ export function calendarOf(
   const { name = '', timeZone = 'UTC' } = db.get('organisation', user.orgId) ?? {};
   const today = dateIn(now, timeZone);
   const plans = db.all('preventivePlan').filter((plan) => canSee(source, user, 'preventivePlan', plan));
-  const events = forecastOf(outlooksOf(db, { today, timeZone }, plans), today, addDays(today, DAYS_AHEAD))
-    .filter((job) => scope === 'all' || fallsTo(job, user.id))
-    .sort(byDueDate)
-    .slice(0, MOST_EVENTS)
-    .map((job) => eventOf(db, job, today, now));
+  const machines = groupBy(outlooksOf(db, { today, timeZone }, plans), ({ plan }) => plan.targetId);
+  let soonest: Job[] = [];
+  // Daily plans make millions of jobs in half a year, so only the soonest are ever held.
+  for (const some of inChunks([...machines.values()], MACHINES_AT_A_TIME)) {
+    const jobs = forecastOf(some.flat(), today, addDays(today, DAYS_AHEAD));
+    const wanted = jobs.filter((job) => scope === 'all' || fallsTo(job, user.id));
+    soonest = soonest.concat(wanted).sort(byDueDate).slice(0, MOST_EVENTS);
+  }
+  const events = soonest.map((job) => eventOf(db, job, today, now));
   return { name: `Maintenance, ${name}`, events };
 }
 

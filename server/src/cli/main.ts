@@ -12,6 +12,7 @@ import type { Services } from '../services';
 import { readDatabaseUrl, readSettings, SetupError } from '../settings';
 import { localUrl } from '../start-server';
 import { isDiskFull } from '../storage/outages';
+import { addOrganisationCommands } from './organisation-commands';
 import { addRestoreCommands, contents } from './restore-commands';
 import { serve, serveDemo } from './serve';
 
@@ -80,6 +81,7 @@ program
   );
 
 addRestoreCommands(program);
+addOrganisationCommands(program, withServices);
 
 function wholeDays(typed: string): number {
   if (!/^\d{1,5}$/.test(typed)) throw new InvalidArgumentError('It must be a whole number of days.');

@@ -27,7 +27,7 @@ export function requireSessions(app: FastifyInstance, services: Services, countR
       if (!token) throw unauthorised('Please sign in');
       request.caller = await callerFor(services, token);
     } finally {
-      await countRequest(request, reply);
+      await countRequest(request);
     }
   });
 }

@@ -6,16 +6,11 @@ import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { requireSameFormat } from '../sync/format-check';
 import { PUBLIC, requireSessions } from './authentication';
+import { BodiesInHand } from './bodies-in-hand';
 import { readCertificate } from './certificate';
 import { replyWithError } from './errors';
-import {
-  FORM_LIMITS,
-  limitNesting,
-  limitRequestRate,
-  limitStreams,
-  LONGEST_REQUEST_MS,
-  MOST_BODY_BYTES,
-} from './limits';
+import { parseJsonBodies } from './json-body';
+import { FORM_LIMITS, limitRequestRate, limitStreams, LONGEST_REQUEST_MS, MOST_BODY_BYTES } from './limits';
 import { routes } from './routes';
 import { addSecurityHeaders } from './security-headers';
 import { finishRequestsOnClose } from './shutdown';
@@ -39,14 +34,6 @@ const serverInfo = (settings: Settings, demoUsers: ServerInfo['demoUsers']): Ser
   demoUsers,
 });
 
-/** Many clients call every body JSON, even the empty one of a route that takes none. */
-function allowEmptyJson(app: FastifyInstance): void {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parse(request, body, done),
-  );
-}
-
 export async function buildApp(
   services: Services,
   { webRoot, demoUsers, prepare }: AppOptions = {},
@@ -65,7 +52,8 @@ export async function buildApp(
     pluginTimeout: 0,
   }) as unknown as FastifyInstance;
   app.setErrorHandler(replyWithError);
-  allowEmptyJson(app);
+  const bodies = new BodiesInHand(services);
+  parseJsonBodies(app, bodies);
   await addSecurityHeaders(app, settings);
   finishRequestsOnClose(app, services);
   prepare?.(app);
@@ -80,7 +68,7 @@ export async function buildApp(
     requireSessions(api, services, await limitRequestRate(api, settings));
     requireSameFormat(api);
     limitStreams(api, settings);
-    limitNesting(api);
+    bodies.watch(api);
     api.get('/auth/options', PUBLIC, async () => serverInfo(settings, demoUsers));
     for (const addRoutes of routes) addRoutes(api, services);
   });

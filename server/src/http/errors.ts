@@ -3,12 +3,16 @@ import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } fr
 import type { AnyObjectSchema, InferType } from 'yup';
 import { isDiskFull, isOutOfReach } from '../storage/outages';
 
+/** The statuses that say "not just now", with the seconds that a caller is asked to wait. */
+const USUAL_WAITS: Partial<Record<number, number>> = { 429: 5, 503: 5, 507: 60 };
+
 /** A refusal whose message is fit to show to a person. */
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     readonly code: string,
     message: string,
+    readonly retryAfterSeconds = USUAL_WAITS[statusCode],
   ) {
     super(message);
   }
@@ -19,6 +23,8 @@ export const unauthorised = (message = 'Please sign in again'): HttpError =>
 export const forbidden = (message: string): HttpError => new HttpError(403, 'forbidden', message);
 export const notFound = (message: string): HttpError => new HttpError(404, 'not_found', message);
 export const badRequest = (message: string): HttpError => new HttpError(400, 'bad_request', message);
+export const stopping = (): HttpError =>
+  new HttpError(503, 'stopping', 'The server is restarting. Please try again in a moment.');
 
 export function validated<Schema extends AnyObjectSchema>(schema: Schema, input: unknown): InferType<Schema> {
   if (typeof input !== 'object' || input === null || Array.isArray(input))
@@ -60,8 +66,9 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
   // An upload that is given up halfway would otherwise block the next request on its connection.
   request.raw.unpipe().resume();
   const isCallers = !(error instanceof HttpError) && (error.statusCode ?? 500) < 500;
-  const { statusCode, code, message } = isCallers
+  const { statusCode, code, message, retryAfterSeconds } = isCallers
     ? inOurWords(error)
     : refusalFor(error, request.log, request.routeOptions.url);
+  if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
   return reply.code(statusCode).send({ error: { code, message } });
 }

@@ -1,17 +1,16 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Settings } from '../settings';
-import { badRequest, HttpError } from './errors';
+import { HttpError } from './errors';
 
 export const MOST_BODY_BYTES = 1_048_576;
-const DEEPEST_NESTING = 32;
 export const LONGEST_REQUEST_MS = 30 * 60_000;
 /** Each route that takes a file sets the file's size itself. */
 export const FORM_LIMITS = { fields: 20, parts: 30, fieldSize: 100_000 };
 
 const MINUTE_MS = 60_000;
 
-export type CountRequest = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+export type CountRequest = (request: FastifyRequest) => Promise<void>;
 
 /** People share an address behind a router, so requests count against their session where they have one. */
 export async function limitRequestRate(app: FastifyInstance, { limits }: Settings): Promise<CountRequest> {
@@ -23,26 +22,16 @@ export async function limitRequestRate(app: FastifyInstance, { limits }: Setting
     // Devices ask this to tell a busy server from one that is down.
     allowList: ({ routeOptions }) => routeOptions.url === '/health',
   });
-  return async (request, reply) => {
+  return async (request) => {
     const tally = await count(request);
     if (tally.isAllowed || !tally.isExceeded) return;
-    reply.header('retry-after', tally.ttlInSeconds);
-    throw new HttpError(429, 'too_many_requests', 'Too many requests. Please wait a minute and try again.');
+    throw new HttpError(
+      429,
+      'too_many_requests',
+      'Too many requests. Please wait a minute and try again.',
+      tally.ttlInSeconds,
+    );
   };
-}
-
-function nestsDeeperThan(value: unknown, levels: number): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  if (levels === 0) return true;
-  return (Array.isArray(value) ? value : Object.values(value)).some((inner) => nestsDeeperThan(inner, levels - 1));
-}
-
-/** Checking and printing a value take a stack frame for each level. */
-export function limitNesting(app: FastifyInstance): void {
-  app.addHook('preValidation', async ({ body }) => {
-    if (nestsDeeperThan(body, DEEPEST_NESTING))
-      throw badRequest(`A request can be nested at most ${DEEPEST_NESTING} levels deep`);
-  });
 }
 
 /** A device that is refused a stream asks for changes every 30 seconds instead. */

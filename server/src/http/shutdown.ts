@@ -1,17 +1,17 @@
 import type { FastifyInstance } from 'fastify';
 import { EventEmitter, once } from 'node:events';
 import type { Services } from '../services';
-import { HttpError } from './errors';
+import { stopping } from './errors';
 
 /** On closing, turns new requests away, ends the event streams and waits for the requests in hand. */
-export function finishRequestsOnClose(app: FastifyInstance, { feed, settings }: Services): void {
+export function finishRequestsOnClose(app: FastifyInstance, { feed, settings, workload }: Services): void {
   const requests = new EventEmitter();
   let inHand = 0;
   let closing = false;
   app.addHook('onRequest', async ({ routeOptions }, reply) => {
     if (closing) {
       reply.header('connection', 'close');
-      throw new HttpError(503, 'stopping', 'The server is restarting. Please try again in a moment.');
+      throw stopping();
     }
     if (routeOptions.url === '/events' || reply.raw.destroyed) return;
     inHand++;
@@ -23,4 +23,5 @@ export function finishRequestsOnClose(app: FastifyInstance, { feed, settings }: 
     const signal = AbortSignal.timeout(settings.shutdownSeconds * 1000);
     if (inHand > 0) await once(requests, 'done', { signal }).catch(() => undefined);
   });
+  app.addHook('onClose', () => workload.stop());
 }

@@ -3,6 +3,7 @@ import { pathInVault } from '../attachments/file-vault';
 import type { Connection } from '../storage/database';
 import { anyTables, type Db, type Row } from '../storage/schema';
 import { ROWS_PER_STATEMENT } from '../storage/write-rows';
+import { letOthersIn } from '../workload/pace';
 import { copiedTables, type TableRows } from './table-copy';
 
 const NOTES_AT_A_TIME = 500;
@@ -101,6 +102,7 @@ export class NotedRows {
     // Keys that differ only in their last column are one look into the table's index.
     for (const alike of groupBy(distinct, (values) => JSON.stringify(values.slice(0, -1))).values()) {
       for (const keys of inChunks(alike, ROWS_PER_STATEMENT)) {
+        await letOthersIn();
         const rows = await rowsWith(this.snapshot, table, key, keys);
         const found = new Set(rows.map((row) => keyIn(row, key)));
         yield { table, key, rows, gone: keys.filter((values) => !found.has(JSON.stringify(values))) };

@@ -1,6 +1,6 @@
-import { ADMINS } from '@fmm/core';
 import type { FastifyInstance } from 'fastify';
-import { memberOf, PUBLIC } from '../http/authentication';
+import { PUBLIC } from '../http/authentication';
+import { operatorOf } from '../quota/standing';
 import type { Services } from '../services';
 import { serverHealth } from './health';
 
@@ -10,10 +10,10 @@ export function operationRoutes(app: FastifyInstance, services: Services): void 
     return { status: 'ok' };
   });
 
-  app.get('/server/health', (request) => serverHealth(services, memberOf(request, ADMINS).orgId));
+  app.get('/server/health', async (request) => serverHealth(services, (await operatorOf(services, request)).orgId));
 
   app.post('/server/key-copy', async (request) => {
-    const { orgId, id: userId } = memberOf(request, ADMINS);
+    const { orgId, id: userId } = await operatorOf(services, request);
     const at = services.now();
     await services.db.transaction().execute(async (trx) => {
       const isFirst = await trx

@@ -6,12 +6,15 @@ import pLimit from 'p-limit';
 import type { Services } from '../services';
 import { latestMigration } from '../storage/database';
 import type { CopyHeadRow } from '../storage/schema';
+import { letOthersIn } from '../workload/pace';
 import { backUp, markOf } from './back-up';
 import { saveBackupFile, type Line } from './backup-file';
 import { countNotes, NotedRows, type Run } from './changed-rows';
 import { copyFiles, filesIn, storedAmong } from './file-copy';
 import { hasOrganisations } from './installation';
 import { partName, partsOf } from './parts';
+
+const NOTES_CLEARED_AT_A_TIME = 5000;
 
 type Needs = Pick<Services, 'db' | 'engine' | 'settings' | 'dataKey' | 'now'>;
 
@@ -138,8 +141,13 @@ export class RunningCopy {
         .set(next)
         .where((eb) => eb.and({ history: head.history, position: head.position }))
         .executeTakeFirstOrThrow();
-      for (const [first, last] of numUpdatedRows > 0 ? runs : [])
-        await trx.deleteFrom('uncopied').where('id', '>=', first).where('id', '<=', last).execute();
+      for (const [first, last] of numUpdatedRows > 0 ? runs : []) {
+        for (let from = first; from <= last; from += NOTES_CLEARED_AT_A_TIME) {
+          const to = Math.min(last, from + NOTES_CLEARED_AT_A_TIME - 1);
+          await letOthersIn();
+          await trx.deleteFrom('uncopied').where('id', '>=', from).where('id', '<=', to).execute();
+        }
+      }
     });
     this.written = undefined;
   }

@@ -1,5 +1,7 @@
 import { RecordStore, type AnyRecord, type Entity, type Key, type Source } from '@fmm/core';
-import type { RecordTables } from './record-tables';
+import { STEPS, TooMuchWork, type Effort } from '../workload/effort';
+import { letOthersIn } from '../workload/pace';
+import type { Match, RecordTables } from './record-tables';
 import type { Db } from './schema';
 
 // Code that finds one missing record in each round would otherwise take a round for every record.
@@ -30,6 +32,7 @@ export class LoadingSource implements Source {
     private readonly tables: RecordTables,
     private readonly db: Db,
     private readonly orgId: string,
+    private readonly effort?: Effort,
   ) {}
 
   get(entity: Entity, id: string): AnyRecord | undefined {
@@ -56,14 +59,16 @@ export class LoadingSource implements Source {
   }
 
   /** `read` must change nothing outside itself, since only its last run counts. */
-  async settle<T>(read: () => T): Promise<T> {
+  async settle<T>(read: () => T | Promise<T>): Promise<T> {
+    for (const wants of this.wants.values()) wants.rounds = 0;
     for (;;) {
+      await letOthersIn();
       this.incomplete = false;
       try {
-        const result = read();
+        const result = await read();
         if (!this.incomplete) return result;
       } catch (error) {
-        if (!this.incomplete) throw error;
+        if (!this.incomplete || error instanceof TooMuchWork) throw error;
       }
       for (const [entity, wants] of this.wants) await this.load(entity, wants);
     }
@@ -72,18 +77,29 @@ export class LoadingSource implements Source {
   private async load(entity: Entity, wants: Wants): Promise<void> {
     if (wants.missing.size > 0 && ++wants.rounds > ROUNDS_BEFORE_LOADING_ALL) wants.whole = 'wanted';
     if (wants.whole === 'wanted') {
-      this.supply(entity, await this.tables.load(this.db, this.orgId, entity));
+      await this.fetch(entity);
       wants.whole = 'loaded';
     } else {
       for (const [field, wanted] of wants.missing) {
         const values = [...wanted];
         const held = field === 'id' ? [] : values.flatMap((value) => this.records.find(entity, field, value));
         const except = held.map(({ id }) => id);
-        this.supply(entity, await this.tables.load(this.db, this.orgId, entity, { field, values, except }));
+        await this.fetch(entity, { field, values, except });
         for (const value of values) addKey(wants.loaded, field, value);
       }
     }
     wants.missing.clear();
+  }
+
+  private async fetch(entity: Entity, only?: Match): Promise<void> {
+    const { effort } = this;
+    effort?.resume();
+    effort?.spend((only?.values.length ?? 0) * STEPS.read);
+    const most = effort && Math.floor(effort.left / STEPS.load) + 1;
+    const records = await this.tables.load(this.db, this.orgId, entity, only, most);
+    // A list that was cut short always costs more than is left, so it is never taken for the whole.
+    effort?.spend(records.length * STEPS.load);
+    this.supply(entity, records);
   }
 
   /** Gives true if the answer is known, and otherwise notes the question. */

@@ -1,9 +1,9 @@
-import { ENTITIES, fillAddedFields, type AnyRecord, type Block, type Entity, type Key } from '@fmm/core';
-import type { TableMetadata } from 'kysely';
+import { ENTITIES, fillAddedFields, inChunks, type AnyRecord, type Block, type Entity, type Key } from '@fmm/core';
+import { sql, type TableMetadata } from 'kysely';
 import type { ColumnKind, Engine } from './engine';
 import { anyTables, type Db, type Row } from './schema';
 import type { Statements } from './statements';
-import { RowWriter, type Column } from './write-rows';
+import { ROWS_PER_STATEMENT, RowWriter, type Column } from './write-rows';
 
 interface Layout {
   columns: Column[];
@@ -19,7 +19,7 @@ export interface Span {
 }
 
 /** The records whose field has one of the values, but for those with the ids in `except`. */
-interface Match {
+export interface Match {
   field: string;
   values: Key[];
   except?: string[];
@@ -76,17 +76,35 @@ export class RecordTables {
     return rows as AnyRecord[];
   }
 
-  /** All of an organisation's records, or only some. */
-  async load(db: Db, orgId: string, entity: Entity, only?: Match): Promise<AnyRecord[]> {
+  /** All of an organisation's records, or only some. Past `most`, it gives any that many. */
+  async load(db: Db, orgId: string, entity: Entity, only?: Match, most = Infinity): Promise<AnyRecord[]> {
     const { engine } = this;
     const [values, except] = [only?.values.map(storable), only?.except?.length ? only.except : undefined];
     const lists = [values, except].flatMap((list) => (list ? [engine.asList(list)] : []));
-    const rows = await this.statements.run(db, `${entity} by ${only?.field} ${lists.length}`, [orgId, ...lists], () => {
+    const limits = most < Infinity ? [most] : [];
+    const key = `${entity} by ${only?.field} ${lists.length} ${limits.length}`;
+    const rows = await this.statements.run(db, key, [orgId, ...lists, ...limits], () => {
       let query = this.select(db, entity).where('orgId', '=', orgId);
       if (only) query = query.where(engine.isAnyOf(only.field, only.values));
-      return except ? query.where(({ not }) => not(engine.isAnyOf('id', except))) : query;
+      if (except) query = query.where(({ not }) => not(engine.isAnyOf('id', except)));
+      return most < Infinity ? query.limit(most) : query;
     });
     return this.toRecords(entity, rows);
+  }
+
+  /** The entities that have a record in the span. One query saves a round trip for each of the others. */
+  async entitiesIn(db: Db, orgId: string, span: Span): Promise<Entity[]> {
+    const parameters = ENTITIES.flatMap(() => [orgId, span.after, span.upTo]);
+    const [found] = await this.statements.run(db, 'entities in span', parameters, () =>
+      db.selectNoFrom(
+        ENTITIES.map((entity) =>
+          rowsIn(db, orgId, entity, span)
+            .select(sql`min(seq)`.as('seq'))
+            .as(entity),
+        ),
+      ),
+    );
+    return ENTITIES.filter((entity) => (found as Row)[entity] !== null);
   }
 
   async changedIn(db: Db, orgId: string, entity: Entity, span: Span): Promise<AnyRecord[]> {
@@ -113,22 +131,25 @@ export class RecordTables {
   }
 
   /** Inserts records or, given the fields that changed, updates only those, so that other indexes stay untouched. */
-  write(db: Db, entity: Entity, records: RecordAtPosition[], changedFields?: string[]): Promise<void> {
+  async write(db: Db, entity: Entity, records: RecordAtPosition[], changedFields?: string[]): Promise<void> {
     const { columns, fields, json } = this.layouts[entity];
     const unstored = Object.keys(records[0]?.record ?? {}).find((field) => !fields.includes(field));
     if (unstored) throw new Error(`No migration makes a column for ${entity}.${unstored}`);
     const written = changedFields ? ['orgId', 'id', ...changedFields] : fields;
     const isJson = written.map((field) => json.includes(field));
-    const rows = records.map(({ record, seq }) => {
+    const toRow = ({ record, seq }: RecordAtPosition) => {
       const row = written.map((field, at) => {
         const value = record[field];
         return isJson[at] && value !== null ? JSON.stringify(value) : storable(value);
       });
       row.push(seq);
       return row;
-    });
-    if (!changedFields) return this.rows.write(db, { table: entity, columns: [...fields, 'seq'] }, rows);
-    const changed = [...changedFields, 'seq'].flatMap((field) => columns.filter(({ name }) => name === field));
-    return this.rows.update(db, entity, changed, rows);
+    };
+    const changed = changedFields?.concat('seq').flatMap((field) => columns.filter(({ name }) => name === field));
+    // Rows are made for one statement at a time, so that a big write never holds all its text at once.
+    for (const chunk of inChunks(records, ROWS_PER_STATEMENT)) {
+      if (changed) await this.rows.update(db, entity, changed, chunk.map(toRow));
+      else await this.rows.write(db, { table: entity, columns: [...fields, 'seq'] }, chunk.map(toRow));
+    }
   }
 }

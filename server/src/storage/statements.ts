@@ -1,5 +1,6 @@
 import { CompiledQuery, type Compilable } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { letOthersIn } from '../workload/pace';
 import type { Db } from './schema';
 
 /** Keeps the text of frequent queries for one database, since building a query takes longer than running it. */
@@ -11,6 +12,7 @@ export class Statements {
 
   /** `build` is called once for a key. `parameters` stand for the values in it, in the order of its SQL. */
   async run<Row>(db: Db, key: string, parameters: unknown[], build: () => Compilable<Row>): Promise<Row[]> {
+    await letOthersIn();
     let text = this.texts.get(key);
     if (text === undefined) this.texts.set(key, (text = build().compile().sql));
     return (await db.executeQuery<Row>(CompiledQuery.raw(text, parameters) as CompiledQuery<Row>)).rows;

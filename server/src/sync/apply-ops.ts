@@ -1,6 +1,8 @@
 import { makeOp, SYSTEM_USER_ID, type Actor, type Instant, type Intent, type OpResult } from '@fmm/core';
 import { HttpError } from '../http/errors';
+import { lackOfRoom } from '../quota/room';
 import type { Services } from '../services';
+import { readCounter } from './counter';
 import { COULD_NOT_APPLY, type DatedOp } from './run-batch';
 import { writeTo, type Writer } from './writer';
 
@@ -16,24 +18,23 @@ export async function applyAll(writer: Writer, author: Actor, intents: readonly 
   if (refused) throw new HttpError(422, 'refused', refused.reason ?? COULD_NOT_APPLY);
 }
 
-/** Applies ops one after the other, in one transaction. A refused op never stops the others. */
-export async function applyOps(
-  services: Services,
-  author: Actor,
-  ops: readonly DatedOp[],
-  options?: { remembered: boolean },
-): Promise<OpResult[]> {
+/** Applies the server's own ops one after the other, in one transaction. A refused op never stops the others. */
+export async function applyOps(services: Services, author: Actor, ops: readonly DatedOp[]): Promise<OpResult[]> {
+  const refused = (reason: string) => ops.map(({ op }): OpResult => ({ opId: op.opId, result: 'rejected', reason }));
+  // A job that goes through all organisations must not stop at one that is full.
+  const lack = await lackOfRoom(services, await readCounter(services, author.orgId));
+  if (lack) return refused(lack);
   try {
-    return await writeTo(services, author.orgId, (writer) => writer.apply(author, ops, options));
+    return await writeTo(services, author.orgId, (writer) => writer.apply(author, ops));
   } catch (error) {
     if (!services.engine.isRefusedData(error)) throw error;
     // The database turned down a row that the rules let through. Halving finds the op behind it.
     if (ops.length > 1) {
       const half = Math.ceil(ops.length / 2);
-      const first = await applyOps(services, author, ops.slice(0, half), options);
-      return first.concat(await applyOps(services, author, ops.slice(half), options));
+      const first = await applyOps(services, author, ops.slice(0, half));
+      return first.concat(await applyOps(services, author, ops.slice(half)));
     }
     services.log.error({ err: error }, 'The database refused the rows of an op');
-    return ops.map(({ op }) => ({ opId: op.opId, result: 'rejected', reason: COULD_NOT_APPLY }));
+    return refused(COULD_NOT_APPLY);
   }
 }

@@ -1,4 +1,4 @@
-import { ENTITIES, type AnyRecord, type Entity } from '@fmm/core';
+import { type AnyRecord, type Entity } from '@fmm/core';
 import type { Database } from '../storage/database';
 import type { Span } from '../storage/record-tables';
 import type { ScopeChange } from './run-batch';
@@ -16,11 +16,12 @@ export interface Changes extends Span {
 export async function readChanges(
   { db, tables }: Database,
   orgId: string,
-  { after, upTo, scopeAfter = after, entities = ENTITIES }: Span & { scopeAfter?: number; entities?: Entity[] },
+  { after, upTo, scopeAfter = after, entities }: Span & { scopeAfter?: number; entities?: Entity[] },
 ): Promise<Changes> {
   const records: Changes['records'] = [];
-  for (const entity of entities)
+  for (const entity of entities ?? (await tables.entitiesIn(db, orgId, { after, upTo })))
     records.push({ entity, records: await tables.changedIn(db, orgId, entity, { after, upTo }) });
+  if (scopeAfter >= upTo) return { after, upTo, records, scopeChanges: [] };
   const log = await db
     .selectFrom('scopeChange')
     .select(['entity', 'entityId', 'units'])

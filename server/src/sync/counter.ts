@@ -21,8 +21,8 @@ export const lockCounter = (database: Database, trx: Db, orgId: string): Promise
   counterRow(database, trx, orgId, database.engine.locksRows);
 
 export async function saveCounter({ statements }: Database, trx: Db, counter: CounterRow): Promise<void> {
-  const { position, numbers, orgId } = counter;
-  await statements.run(trx, 'save counter', [position, numbers, orgId], () =>
-    trx.updateTable('counter').set({ position, numbers }).where('orgId', '=', orgId),
+  const { position, numbers, storedBytes = null, orgId } = counter;
+  await statements.run(trx, 'save counter', [position, numbers, storedBytes, orgId], () =>
+    trx.updateTable('counter').set({ position, numbers, storedBytes }).where('orgId', '=', orgId),
   );
 }

@@ -10,6 +10,8 @@ import {
   type OpResult,
 } from '@fmm/core';
 import { mixed, object, type InferType } from 'yup';
+import { validated } from '../http/errors';
+import { letOthersIn } from '../workload/pace';
 import type { DatedOp } from './run-batch';
 
 const instant = (label: string) =>
@@ -36,7 +38,7 @@ export const batchSchema = object({
 });
 
 /** Checks an op's envelope and moves its time from the device's clock to the server's. */
-export function readOp(sent: unknown, sentAt: Instant | null | undefined, now: Instant): DatedOp | OpResult {
+function readOp(sent: unknown, sentAt: Instant | null | undefined, now: Instant): DatedOp | OpResult {
   const problem = problemWith(opSchema, sent);
   if (problem) {
     const opId = (sent as Partial<Op> | null)?.opId;
@@ -49,4 +51,18 @@ export function readOp(sent: unknown, sentAt: Instant | null | undefined, now: I
     op: { opId, entity, entityId, op, payload: payload ?? {}, baseVersion: baseVersion ?? undefined, createdAt },
     at: toInstant(Math.max(0, Math.min(shifted, serverTime))),
   };
+}
+
+/** Each op of a request's body, or the answer to one whose envelope is wrong. */
+export async function readBatch(body: unknown, now: Instant): Promise<(DatedOp | OpResult)[]> {
+  // Yup looks at every entry even of a list that is too long.
+  const sent = (body as { ops?: unknown } | undefined)?.ops;
+  const isTooLong = Array.isArray(sent) && sent.length > MAX_OPS_IN_BATCH;
+  const { ops, sentAt } = validated(batchSchema, isTooLong ? { ops: sent.slice(0, MAX_OPS_IN_BATCH + 1) } : body);
+  const incoming = [];
+  for (const op of ops) {
+    await letOthersIn();
+    incoming.push(readOp(op, sentAt, now));
+  }
+  return incoming;
 }

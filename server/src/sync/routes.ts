@@ -1,15 +1,15 @@
-import { field, packPage, type OpResult, type PushReply } from '@fmm/core';
+import { field, type OpResult, type PushReply } from '@fmm/core';
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 import { memberOf } from '../http/authentication';
 import { validated } from '../http/errors';
 import type { Services } from '../services';
-import { applyOps } from './apply-ops';
 import { readCounter } from './counter';
 import { appFormatOf } from './format-check';
-import { batchSchema, readOp } from './incoming-ops';
+import { readBatch } from './incoming-ops';
 import { nameLastChanges } from './last-changes';
-import { readPage } from './read-page';
+import { pushOps } from './push-ops';
+import { pageBytes } from './serve-page';
 
 const HEARTBEAT_MS = 20_000;
 // A device that stops reading is dropped before its events fill the server's memory.
@@ -18,20 +18,21 @@ const MOST_UNREAD_BYTES = 2_000_000;
 export const pageQuery = object({ since: field.text('since', 200), form: field.choice('form', ['packed']) });
 
 export function syncRoutes(app: FastifyInstance, services: Services): void {
-  app.get('/sync', async (request) => {
+  app.get('/sync', async (request, reply) => {
     const { since, form } = validated(pageQuery, request.query);
-    const packed = await readPage(services, memberOf(request), since || null, { inBlocks: form === 'packed' });
-    return form === 'packed' ? packPage(packed) : packed.page;
+    const inBlocks = form === 'packed';
+    const bytes = await pageBytes(services, { actor: memberOf(request), since: since || null, inBlocks });
+    return reply.type(`${inBlocks ? 'text/plain' : 'application/json'}; charset=utf-8`).send(bytes);
   });
 
   app.post('/sync/ops', { bodyLimit: 16_000_000 }, async (request): Promise<PushReply> => {
     const author = memberOf(request);
-    const { ops, sentAt } = validated(batchSchema, request.body);
     const serverTime = services.now();
-    const incoming = ops.map((op) => readOp(op, sentAt, serverTime));
+    const incoming = await readBatch(request.body, serverTime);
     const dated = incoming.filter((each) => 'op' in each);
-    const answers = await applyOps(services, author, dated, { remembered: true });
-    if (appFormatOf(request)) await nameLastChanges(services, author, dated, answers);
+    const fromApp = appFormatOf(request) !== undefined;
+    const answers = await pushOps(services, author, dated, { fromApp });
+    if (fromApp) await nameLastChanges(services, author, dated, answers);
     const { epoch, position } = await readCounter(services, author.orgId);
     let answered = 0;
     const results = incoming.map((each) => ('op' in each ? (answers[answered++] as OpResult) : each));

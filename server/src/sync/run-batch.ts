@@ -3,7 +3,7 @@ import {
   auditedChange,
   canSee,
   netWrites,
-  Overlay,
+  ENTITIES,
   runOp,
   SourceReader,
   SYSTEM_USER_ID,
@@ -15,9 +15,17 @@ import {
   type Op,
   type OpResult,
   type Outcome,
+  type Overlay,
+  type Source,
 } from '@fmm/core';
 import type { FastifyBaseLogger } from 'fastify';
-import type { LoadingSource } from '../storage/loading-source';
+import type { Services } from '../services';
+import { LoadingSource } from '../storage/loading-source';
+import type { CounterRow } from '../storage/schema';
+import { CountedOverlay, Effort, STEPS, TooMuchWork } from '../workload/effort';
+import { letOthersIn } from '../workload/pace';
+import { bulkOf, valuesIn } from '../workload/sizes';
+import { earlierAnswers } from './answers';
 
 export interface DatedOp {
   op: Op;
@@ -36,7 +44,19 @@ export interface ScopeChange {
   units: string[] | 'every';
 }
 
-export interface Batch {
+export interface BatchRequest {
+  author: Actor;
+  ops: readonly DatedOp[];
+  /** Ops that may be sent again must be remembered, so that a repeat gets its first answer. */
+  remembered?: boolean;
+  effort?: Effort;
+}
+
+/** What some ops come to, before any of it is stored. */
+export interface Batch extends BatchRequest {
+  /** The organisation's position when they were run. */
+  after: number;
+  stored: Source;
   world: Overlay;
   results: OpResult[];
   newAnswers: Map<string, Answer>;
@@ -45,12 +65,11 @@ export interface Batch {
   numbers: Record<string, number>;
 }
 
-export interface BatchInput {
+interface BatchInput extends BatchRequest {
   source: LoadingSource;
-  author: Actor;
-  ops: readonly DatedOp[];
-  earlierAnswers: ReadonlyMap<string, Answer>;
-  numbers: Record<string, number>;
+  effort: Effort;
+  earlier: ReadonlyMap<string, Answer>;
+  counter: CounterRow;
   log: FastifyBaseLogger;
 }
 
@@ -72,6 +91,7 @@ function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: Ba
   try {
     outcome = runOp(batch.world, op, { actor, now: at, numbers: batch.numbers });
   } catch (error) {
+    if (error instanceof TooMuchWork) throw error;
     if (!source.incomplete) log.error({ err: error, op: `${op.entity} ${op.op}` }, 'A command failed');
     return { result: 'rejected', reason: COULD_NOT_APPLY };
   }
@@ -89,26 +109,57 @@ function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: Ba
   return { result: 'applied', notice: outcome.notice, showsRecord: version !== op.baseVersion || undefined };
 }
 
-/** Runs ops in memory, in order. Nothing is stored yet. */
-export function runBatch(input: BatchInput): Batch {
-  const world = new Overlay(input.source);
+async function runBatch(input: BatchInput): Promise<Batch> {
+  const { author, ops, remembered, source, effort, counter } = input;
+  const world = new CountedOverlay(source, effort);
   const batch: Batch = {
+    author,
+    ops,
+    remembered,
+    after: counter.position,
+    stored: source,
     world,
     results: [],
     newAnswers: new Map(),
     audit: [],
     scopeChanges: [],
-    numbers: { ...input.numbers },
+    numbers: JSON.parse(counter.numbers) as Record<string, number>,
   };
-  for (const dated of input.ops) {
+  for (const dated of ops) {
+    await letOthersIn();
+    effort.resume();
     const { opId, entity, entityId } = dated.op;
-    let answer = input.earlierAnswers.get(opId) ?? batch.newAnswers.get(opId);
+    let answer = input.earlier.get(opId) ?? batch.newAnswers.get(opId);
     if (!answer) batch.newAnswers.set(opId, (answer = answerTo(dated, batch, input)));
     const { result, reason, notice, showsRecord } = answer;
     const record = showsRecord && world.get(entity, entityId);
-    const actor = record && !record.deletedAt && currentActor(world, input.author);
+    const actor = record && !record.deletedAt && currentActor(world, author);
     const server = actor && canSee(world, actor, entity, record) ? asSeenBy(actor, entity, record) : undefined;
     batch.results.push({ opId, result, reason, notice, server });
+  }
+  return batch;
+}
+
+/** Runs ops in memory, in order, on the organisation as it stands at this counter. Nothing is stored. */
+export async function rehearse(services: Services, counter: CounterRow, request: BatchRequest): Promise<Batch> {
+  const { author, ops, remembered, effort = new Effort() } = request;
+  const source = new LoadingSource(services.tables, services.db, counter.orgId, effort);
+  const earlier = remembered ? await earlierAnswers(services, author, ops) : new Map<string, Answer>();
+  const fresh = ops.filter(({ op }) => !earlier.has(op.opId));
+  for (const { op } of fresh) {
+    effort.resume();
+    effort.spend(valuesIn(op.payload) * STEPS.check);
+  }
+  // Nearly every op reads these, and loading them first saves running the whole batch once more.
+  await source.settle(() => {
+    source.get('organisation', author.orgId);
+    source.get('user', author.id);
+    for (const { op } of fresh) source.get(op.entity, op.entityId);
+  });
+  const input = { ...request, source, effort, earlier, counter, log: services.log };
+  const batch = await source.settle(() => runBatch(input));
+  for (const entity of ENTITIES) {
+    for (const record of batch.world.written.all(entity)) effort.spendGradually(bulkOf(record) * STEPS.store);
   }
   return batch;
 }

@@ -1,13 +1,15 @@
-import { ENTITIES, groupBy, type Actor, type AnyRecord, type OpResult, type Source } from '@fmm/core';
+import { ENTITIES, groupBy, inChunks, type Actor, type AnyRecord, type OpResult, type Source } from '@fmm/core';
+import { bytesIn, needRoom, needsNoRoom } from '../quota/room';
+import { settleStanding } from '../quota/standing';
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
-import { LoadingSource } from '../storage/loading-source';
 import type { CounterRow, Db, Schema } from '../storage/schema';
+import { ROWS_PER_STATEMENT } from '../storage/write-rows';
+import { bulkOf } from '../workload/sizes';
+import { answerRow } from './answers';
 import { LARGEST_LIVE_CHANGE, type Changes } from './changes';
 import { lockCounter, saveCounter } from './counter';
-import { runBatch, type Answer, type Batch, type DatedOp } from './run-batch';
-
-const PLAIN_APPLIED = '{"result":"applied"}';
+import { rehearse, type Batch, type BatchRequest, type DatedOp } from './run-batch';
 
 /** One write transaction on an organisation, holding the lock on its counter. */
 export class Writer {
@@ -15,98 +17,77 @@ export class Writer {
   changes: Changes | undefined;
   /** Whom the audit log names for ops that the server runs at a person's request. By default, their author. */
   onBehalfOf: string | undefined;
+  private readonly services: Services;
+  private hasRoom = false;
 
   constructor(
-    private readonly services: Services,
+    services: Services,
     readonly trx: Db,
     readonly counter: CounterRow,
   ) {
+    this.services = { ...services, db: trx };
     this.changes = { after: counter.position, upTo: counter.position, records: [], scopeChanges: [] };
   }
 
   /** Runs synchronous code on the records as this transaction sees them. */
   read<T>(read: (source: Source) => T): Promise<T> {
-    return readRecords({ ...this.services, db: this.trx }, this.counter.orgId, read);
+    return readRecords(this.services, this.counter.orgId, read);
   }
 
-  /** Ops that may be sent again must be `remembered`, so that a repeat gets its first answer. */
-  async apply(author: Actor, ops: readonly DatedOp[], { remembered = false } = {}): Promise<OpResult[]> {
-    const source = new LoadingSource(this.services.tables, this.trx, this.counter.orgId);
-    const earlierAnswers = remembered ? await this.earlierAnswers(author, ops) : new Map<string, Answer>();
-    const numbers = JSON.parse(this.counter.numbers) as Record<string, number>;
-    const { log } = this.services;
-    // Nearly every op reads these, and loading them first saves running the whole batch once more.
-    await source.settle(() => {
-      source.get('organisation', author.orgId);
-      source.get('user', author.id);
-      for (const { op } of ops) source.get(op.entity, op.entityId);
-    });
-    const batch = await source.settle(() => runBatch({ source, author, ops, earlierAnswers, numbers, log }));
-    await this.store(batch, source, author);
-    if (remembered) await this.remember(batch, author);
+  async apply(author: Actor, ops: readonly DatedOp[]): Promise<OpResult[]> {
+    const batch = await this.rehearse({ author, ops });
+    await this.store(batch);
     return batch.results;
   }
 
-  private async earlierAnswers(author: Actor, ops: readonly DatedOp[]): Promise<Map<string, Answer>> {
-    const { engine, statements } = this.services;
-    const opIds = ops.map(({ op }) => op.opId);
-    const rows = await statements.run(this.trx, 'answers', [author.orgId, author.id, engine.asList(opIds)], () =>
-      this.trx
-        .selectFrom('answeredOp')
-        .select(['opId', 'answer'])
-        .where('orgId', '=', author.orgId)
-        .where('userId', '=', author.id)
-        .where(engine.isAnyOf('opId', opIds)),
-    );
-    return new Map(rows.map(({ opId, answer }) => [opId, JSON.parse(answer ?? PLAIN_APPLIED) as Answer]));
+  rehearse(request: BatchRequest): Promise<Batch> {
+    return rehearse(this.services, this.counter, request);
   }
 
-  private remember({ newAnswers }: Batch, { orgId, id: userId }: Actor): Promise<void> {
-    const rows = [...newAnswers].map(([opId, told]) => {
-      const answer = JSON.stringify(told);
-      return { orgId, userId, opId, answer: answer === PLAIN_APPLIED ? null : answer };
-    });
-    return this.insert('answeredOp', rows);
+  /** The batch must have been run at the position where the counter stands. */
+  async store(batch: Batch): Promise<void> {
+    const { counter, trx, services } = this;
+    const changesRecords = ENTITIES.some((entity) => batch.world.written.has(entity));
+    const answers = batch.remembered ? [...batch.newAnswers] : [];
+    if (!changesRecords && answers.length === 0) return;
+    if (!counter.standing) await settleStanding(trx, counter);
+    if (counter.standing !== 'guest' || !needsNoRoom(batch)) await this.needRoom();
+    if (changesRecords) await this.storeChanges(batch);
+    await this.insert('answeredOp', answers, ([opId, answer]) => answerRow(batch.author, opId, answer));
+    counter.numbers = JSON.stringify(batch.numbers);
+    await saveCounter(services, trx, counter);
   }
 
-  private async store(batch: Batch, stored: Source, author: Actor): Promise<void> {
+  private async storeChanges(batch: Batch): Promise<void> {
     const { counter, trx } = this;
-    const { orgId, position: start } = counter;
+    const { orgId } = counter;
     for (const entity of ENTITIES) {
       const records = batch.world.written.all(entity);
       if (records.length === 0) continue;
-      const positioned = records.map((record) => ({ record, seq: ++counter.position }));
-      const byChange = groupBy(positioned, ({ record }) => changedFields(stored.get(entity, record.id), record));
+      // A large record takes several positions, so that a span of positions bounds the size of a page too.
+      const positioned = records.map((record) => ({ record, seq: (counter.position += bulkOf(record)) }));
+      const byChange = groupBy(positioned, ({ record }) => changedFields(batch.stored.get(entity, record.id), record));
       for (const [fields, group] of byChange) await this.services.tables.write(trx, entity, group, fields?.split(' '));
+      for (const { record } of byChange.get(undefined) ?? []) this.count(record);
       this.changes?.records.push({ entity, records });
     }
-    if (counter.position === start) return;
-
-    await this.insert(
-      'scopeChange',
-      batch.scopeChanges.map(({ entity, entityId, units }) => ({
-        orgId,
-        seq: ++counter.position,
-        entity,
-        entityId,
-        units: JSON.stringify(units),
-      })),
-    );
-    const userId = this.onBehalfOf ?? author.id;
-    await this.insert(
-      'auditEntry',
-      batch.audit.map(({ change: { entity, entityId, action, diff }, at }) => ({
-        orgId,
-        userId,
-        entity,
-        entityId,
-        action,
-        diff: JSON.stringify(diff),
-        at,
-      })),
-    );
-    counter.numbers = JSON.stringify(batch.numbers);
-    await saveCounter(this.services, trx, counter);
+    await this.insert('scopeChange', batch.scopeChanges, ({ entity, entityId, units }) => ({
+      orgId,
+      seq: ++counter.position,
+      entity,
+      entityId,
+      units: JSON.stringify(units),
+    }));
+    const userId = this.onBehalfOf ?? batch.author.id;
+    await this.insert('auditEntry', batch.audit, ({ change: { entity, entityId, action, diff }, at }) => ({
+      orgId,
+      userId,
+      entity,
+      entityId,
+      action,
+      diff: JSON.stringify(diff),
+      at,
+    }));
 
     const { changes } = this;
     this.changes =
@@ -115,9 +96,33 @@ export class Writer {
         : undefined;
   }
 
-  private insert<Table extends keyof Schema>(table: Table, rows: Schema[Table][]): Promise<void> {
-    const columns = Object.keys(rows[0] ?? {});
-    return this.services.tables.rows.write(this.trx, { table, columns }, rows.map(Object.values));
+  /** Counts a file towards a guest's quota. The count is saved with the next batch. */
+  async takeRoom(bytes: number): Promise<void> {
+    await this.needRoom();
+    if (this.counter.standing === 'guest') this.counter.storedBytes = (this.counter.storedBytes ?? 0) + bytes;
+  }
+
+  private async needRoom(): Promise<void> {
+    if (!this.hasRoom) await needRoom(this.services, this.counter);
+    this.hasRoom = true;
+  }
+
+  // An edit's growth is counted through its audit entry, which holds the new values.
+  private count(row: object): void {
+    if (this.counter.standing === 'guest') this.counter.storedBytes = (this.counter.storedBytes ?? 0) + bytesIn(row);
+  }
+
+  private async insert<Table extends keyof Schema, T>(
+    table: Table,
+    items: readonly T[],
+    toRow: (item: T) => Schema[Table],
+  ): Promise<void> {
+    for (const chunk of inChunks(items, ROWS_PER_STATEMENT)) {
+      const rows = chunk.map(toRow);
+      for (const row of rows) this.count(row);
+      const columns = Object.keys(rows[0] ?? {});
+      await this.services.tables.rows.write(this.trx, { table, columns }, rows.map(Object.values));
+    }
   }
 }
 
@@ -130,8 +135,10 @@ function changedFields(before: AnyRecord | undefined, after: AnyRecord): string 
   );
 }
 
-/** Runs `work` in one transaction and then tells the connected devices. If it throws, nothing is kept. */
-export async function writeTo<T>(services: Services, orgId: string, work: (writer: Writer) => Promise<T>): Promise<T> {
+type Work<T> = (writer: Writer) => Promise<T>;
+
+/** Like `writeTo`, for a caller that holds the organisation's turn already. */
+export async function writeInTurn<T>(services: Services, orgId: string, work: Work<T>): Promise<T> {
   const { result, writer, start } = await services.db.transaction().execute(async (trx) => {
     const counter = await lockCounter(services, trx, orgId);
     const writer = new Writer(services, trx, counter);
@@ -143,3 +150,7 @@ export async function writeTo<T>(services: Services, orgId: string, work: (write
   if (writer.counter.position > start) services.feed.publish(orgId, writer.changes);
   return result;
 }
+
+/** Runs `work` in one transaction and then tells the connected devices. If it throws, nothing is kept. */
+export const writeTo = <T>(services: Services, orgId: string, work: Work<T>): Promise<T> =>
+  services.workload.writeTurns.take(orgId, () => writeInTurn(services, orgId, work));

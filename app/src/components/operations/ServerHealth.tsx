@@ -19,19 +19,15 @@ function howFarBehind(seconds: number | null): string {
   return `${counted(Math.round(seconds / 3600), 'hour')} behind`;
 }
 
-/** Backups and the encryption key, for administrators. */
+/** Backups and the encryption key, for the administrators of the server's first organisation. */
 export function ServerHealth() {
-  const { allowed, report, concerns, unreachable, check, confirmKeyCopy } = useServerHealth(RECHECK_MS);
+  const { report, concerns, unreachable, check, confirmKeyCopy } = useServerHealth(RECHECK_MS);
   const format = useFormat();
-  if (!allowed) return null;
+  if (!report && !unreachable) return null;
   return (
     <Section title="Backups" icon="server" tone={concerns[0]?.tone ?? 'green'}>
-      {!report && (
-        <Text tone="secondary">
-          {unreachable ? "The server can't be reached. Check again once you are online." : 'Asking the server…'}
-        </Text>
-      )}
-      {!report && unreachable && <Button kind="secondary" label="Check again" icon="refresh" onPress={check} />}
+      {!report && <Text tone="secondary">{"The server can't be reached. Check again once you are online."}</Text>}
+      {!report && <Button kind="secondary" label="Check again" icon="refresh" onPress={check} />}
       {report && !report.backups && <Text tone="secondary">The demo keeps nothing, so it makes no backups.</Text>}
       {report?.backups && (
         <>

@@ -1,7 +1,7 @@
 import { isAdmin, type ServerHealthReport } from '@fmm/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
-import { api, post } from '../../services/api';
+import { api, ApiError, post } from '../../services/api';
 import { present } from '../../utils/lists';
 import { useMe } from '../useRecords';
 
@@ -53,25 +53,31 @@ function concernsIn({ backups, clockIsWrong, keyCopyConfirmedAt, lowOnSpace }: S
   ]);
 }
 
-/** Asks the server how its backups stand. Only administrators are told. */
+/** Null for an organisation that is only a guest on its server. */
+const askHealth = (): Promise<ServerHealthReport | null> =>
+  api<ServerHealthReport>({ url: '/server/health' }).catch((error: unknown) => {
+    if (error instanceof ApiError && error.code === 'forbidden') return null;
+    throw error;
+  });
+
+/** Asks the server how its backups stand. Only the administrators of its first organisation are told. */
 export function useServerHealth(recheckMs = RECHECK_MS) {
   const me = useMe();
   const feedback = useFeedback();
   const client = useQueryClient();
-  const allowed = isAdmin(me);
   const queryKey = ['server-health', me.id];
   const { data, isError, isPaused, refetch } = useQuery({
     queryKey,
-    queryFn: () => api<ServerHealthReport>({ url: '/server/health' }),
-    enabled: allowed,
-    refetchInterval: recheckMs,
+    queryFn: askHealth,
+    enabled: isAdmin(me),
+    refetchInterval: ({ state }) => state.data !== null && recheckMs,
   });
-  const report = allowed ? data : undefined;
+  const report = (isAdmin(me) && data) || undefined;
+  const unreachable = isAdmin(me) && data !== null && (isError || isPaused);
   return {
-    allowed,
     report,
     concerns: report ? concernsIn(report) : [],
-    unreachable: isError || isPaused,
+    unreachable,
     check: () => refetch(),
     async confirmKeyCopy() {
       const confirmed = await feedback.confirm({

@@ -1,0 +1,29 @@
+import type { Actor } from '@fmm/core';
+import type { Database } from '../storage/database';
+import type { Schema } from '../storage/schema';
+import type { Answer, DatedOp } from './run-batch';
+
+const PLAIN_APPLIED = '{"result":"applied"}';
+
+/** What those of these ops that have come before were told. */
+export async function earlierAnswers(
+  { db, engine, statements }: Database,
+  author: Actor,
+  ops: readonly DatedOp[],
+): Promise<Map<string, Answer>> {
+  const opIds = ops.map(({ op }) => op.opId);
+  const rows = await statements.run(db, 'answers', [author.orgId, author.id, engine.asList(opIds)], () =>
+    db
+      .selectFrom('answeredOp')
+      .select(['opId', 'answer'])
+      .where('orgId', '=', author.orgId)
+      .where('userId', '=', author.id)
+      .where(engine.isAnyOf('opId', opIds)),
+  );
+  return new Map(rows.map(({ opId, answer }) => [opId, JSON.parse(answer ?? PLAIN_APPLIED) as Answer]));
+}
+
+export function answerRow({ orgId, id: userId }: Actor, opId: string, told: Answer): Schema['answeredOp'] {
+  const answer = JSON.stringify(told);
+  return { orgId, userId, opId, answer: answer === PLAIN_APPLIED ? null : answer };
+}

@@ -1,0 +1,36 @@
+import { packPage, seesEveryUnit, type Actor, type PackedPage } from '@fmm/core';
+import type { Services } from '../services';
+import { longRead } from '../workload/long-read';
+import { readPage, startOfPage } from './read-page';
+import { sharedSpan } from './spans';
+
+export interface PageRequest {
+  actor: Actor;
+  since: string | null;
+  inBlocks: boolean;
+}
+
+// Short pages keep a crowd's turns short.
+const MOST_SPANS_IN_A_CROWD = 3;
+
+const bytesOf = (packed: PackedPage, { inBlocks }: PageRequest): Buffer =>
+  Buffer.from(inBlocks ? packPage(packed) : JSON.stringify(packed.page));
+
+export async function sharedPageBytes(services: Services, request: PageRequest): Promise<Buffer> {
+  const { actor, since, inBlocks } = request;
+  const options = { inBlocks, readSpan: sharedSpan, mostSpans: MOST_SPANS_IN_A_CROWD };
+  return bytesOf(await readPage(services, actor, since, options), request);
+}
+
+/** This process reads short pages, and long ones while nobody else wants one. A crowd is served by the side process. */
+export async function pageBytes(services: Services, request: PageRequest): Promise<Buffer> {
+  const { actor, since, inBlocks } = request;
+  const { bounds, longReads, reading } = services.workload;
+  const start = await startOfPage(services, actor, since, inBlocks);
+  const inPlace = async () => bytesOf(await readPage(services, actor, since, { inBlocks, start }), request);
+  if (start.head - start.position <= bounds.shortRead) return inPlace();
+  // Records that came to a person's units bring all their history, which no span bounds.
+  const isBounded = seesEveryUnit(actor.role) || start.position < start.floor;
+  const aside = () => reading.rota.take(actor.orgId, () => reading.run(services, 'sharedPageBytes', request));
+  return longRead(services, actor.orgId, isBounded && longReads.size === 0 ? inPlace : aside);
+}
