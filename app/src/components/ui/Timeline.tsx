@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { space, themedStyles, type Tone } from '../../theme';
+import { space, themedStyles, useWidthClass, type Tone } from '../../theme';
 import type { Action, IconName } from '../../types/look';
 import { PendingBadge } from './Badge';
 import { Button } from './Button';
@@ -25,6 +25,7 @@ const SHOWN_AT_FIRST = 20;
 
 export function Timeline({ entries, empty }: { entries: readonly TimelineEntry[]; empty: string }) {
   const styles = useStyles();
+  const { cramped } = useWidthClass();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   if (entries.length === 0) return <Text tone="secondary">{empty}</Text>;
   return (
@@ -32,10 +33,12 @@ export function Timeline({ entries, empty }: { entries: readonly TimelineEntry[]
       <View role="list">
         {entries.slice(0, shown).map(({ key, icon, tone, title, detail, byline, pending, action }, at) => (
           <Row key={key} role="listitem" style={styles.entry}>
-            <View style={styles.rail}>
-              <IconCircle name={icon} tone={tone} size={28} />
-              {at < entries.length - 1 && <View style={styles.line} />}
-            </View>
+            {!cramped && (
+              <View style={styles.rail}>
+                <IconCircle name={icon} tone={tone} size={28} />
+                {at < entries.length - 1 && <View style={styles.line} />}
+              </View>
+            )}
             <View style={[styles.words, at < entries.length - 1 && styles.spaced]}>
               <Text variant="strong" style={styles.bounded}>
                 {title}
