@@ -7,7 +7,7 @@ export interface Located {
   record: AnyRecord;
 }
 
-const parentEntity = (link: ParentLink<AnyRecord>, record: AnyRecord): Entity | undefined =>
+export const parentEntity = (link: ParentLink<AnyRecord>, record: AnyRecord): Entity | undefined =>
   link.typeField ? link.entities.find((each) => each === record[link.typeField ?? '']) : link.entities[0];
 
 /** The one rule for who sees a record: sync, events, files and ops all ask it. */
@@ -37,7 +37,7 @@ export function asSeenBy(actor: Actor, entity: Entity, record: AnyRecord): AnyRe
 
 const childLinks = new Map<Entity, { child: Entity; link: ParentLink<AnyRecord> }[]>();
 
-function linksTo(parent: Entity) {
+export function linksTo(parent: Entity) {
   let links = childLinks.get(parent);
   if (!links) {
     links = ENTITIES.flatMap((child) =>

@@ -3,6 +3,9 @@ import { runOp, type Outcome } from '../../commands/run-op';
 import { Overlay } from '../../records/overlay';
 import { SourceReader } from '../../records/reader';
 import type { Actor, Entity, Source } from '../../records/types';
+import { WHOLE_PAST, type Horizon } from '../../records/horizon';
+import { Holdings } from '../../records/holdings';
+import type { CalendarDate } from '../../values/dates';
 import type { Op } from '../protocol';
 import { isReplayed, isUnsent, type QueuedOp } from './queued-op';
 
@@ -17,6 +20,7 @@ export class Replay {
     copy: Source,
     readonly actor: Actor,
     entries: readonly QueuedOp[],
+    readonly holdings = new Holdings(copy, WHOLE_PAST),
   ) {
     this.world = new Overlay(copy);
     this.add(entries);
@@ -50,10 +54,24 @@ export class Replay {
 /** What screens read. Each change gives a new view, while lists that didn't change stay the same. */
 export class DeviceView extends SourceReader {
   readonly actor: Actor;
+  /** The days from which this device holds all results, hour readings and details. */
+  readonly horizon: Horizon;
+  /** Figures and histories are whole from this day on, or all the way back if it is null. */
+  readonly wholeSince: CalendarDate | null;
+  /** A first sync has brought what is current, and the past is still to come. Until then `wholeSince` lies ahead. */
+  readonly awaitsPast: boolean;
 
   constructor(private readonly replay: Replay) {
     super(replay.world);
     this.actor = replay.actor;
+    this.horizon = replay.holdings.horizon;
+    this.wholeSince = this.horizon.results;
+    this.awaitsPast = replay.holdings.awaitsPast;
+  }
+
+  /** Whether this device has the order or count with all of its comments, answers, steps, files and lines. */
+  hasDetails(entity: Entity, id: string): boolean {
+    return this.replay.holdings.hasDetails(entity, id) ?? this.get(entity, id) !== undefined;
   }
 
   /** Whether the record has a change that the server hasn't taken yet. */

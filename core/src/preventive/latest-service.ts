@@ -1,0 +1,33 @@
+import type { Located } from '../records/scope';
+import type { AnyRecord, Entity, Source } from '../records/types';
+import type { Instant } from '../values/dates';
+import type { PreventivePlan } from './model';
+import { planOrderId } from './occurrences';
+
+/**
+ * What a plan needs on a device, however old: its latest service, which is shown beside the next and can be undone,
+ * and the ledger from that service on. `isHeld` says whether all lines written since a time are there anyway.
+ */
+export function latestServiceOf(source: Source, plan: PreventivePlan, isHeld: (since: Instant) => boolean): Located[] {
+  const located = (entity: Entity, records: readonly (AnyRecord | undefined)[]): Located[] =>
+    records.flatMap((record) => (record ? { entity, record } : []));
+  const latest = plan.occurrence - 1;
+  const id = planOrderId(plan.id, latest);
+  const order = latest > 0 ? source.get('workOrder', id) : undefined;
+
+  const line = source.get('planOccurrence', id);
+  const lineBefore = source.get('planOccurrence', planOrderId(plan.id, latest - 1));
+  const lines = isHeld((lineBefore?.settledAt as Instant | null) ?? plan.createdAt)
+    ? [line]
+    : source
+        .find('planOccurrence', 'targetId', plan.targetId)
+        .filter(({ planId, occurrence }) => planId === plan.id && (occurrence as number) >= latest);
+  const records = line?.recordId
+    ? [source.get('maintenanceRecord', line.recordId as string)]
+    : source.find('maintenanceRecord', 'workOrderId', id);
+  return [
+    ...located('workOrder', [order]),
+    ...located('planOccurrence', lines),
+    ...located('maintenanceRecord', records),
+  ];
+}
