@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/frames/ErrorBoundary';
 import { FeedbackHost } from './src/components/ui/FeedbackHost';
 import { GestureRoot } from './src/components/ui/Gestures';
+import { LanguageProvider } from './src/context/LanguageContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
@@ -21,15 +22,17 @@ export default function App() {
     <GestureRoot>
       <SafeAreaProvider>
         <ThemeProvider>
-          <ErrorBoundary onCrash={reportCrash}>
-            <FeedbackHost>
-              <QueryClientProvider client={queryClient}>
-                <SessionProvider>
-                  <AppNavigator />
-                </SessionProvider>
-              </QueryClientProvider>
-            </FeedbackHost>
-          </ErrorBoundary>
+          <LanguageProvider>
+            <ErrorBoundary onCrash={reportCrash}>
+              <FeedbackHost>
+                <QueryClientProvider client={queryClient}>
+                  <SessionProvider>
+                    <AppNavigator />
+                  </SessionProvider>
+                </QueryClientProvider>
+              </FeedbackHost>
+            </ErrorBoundary>
+          </LanguageProvider>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureRoot>

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { buildLanguages } from './build-languages.js';
 import { AS_PROGRESS, EXPO_ENV, root, run } from './steps.js';
 
 const web = join(root, 'dist/web');
@@ -35,10 +36,12 @@ export async function buildWeb() {
   await rename(join(root, 'app/dist'), web);
   for (const [name, source] of Object.entries(VENDORED))
     await cp(join(root, 'node_modules', source), join(web, 'vendor', name));
+  const keepLanguages = await buildLanguages(web);
   await generateSW({
     globDirectory: web,
     globPatterns: ['**/*.{html,js,mjs,css,ttf,wasm,png,svg,json}'],
-    globIgnores: [],
+    globIgnores: ['languages/**'],
+    importScripts: [keepLanguages],
     swDest: join(web, 'service-worker.js'),
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(auth|health)\b/, /\.\w+$/],
@@ -50,6 +53,6 @@ export async function buildWeb() {
   });
   const files = await readdir(web, { recursive: true });
   await Promise.all(
-    files.filter((name) => /\.(m?js|css|ttf|wasm)$/.test(name)).map((name) => precompress(join(web, name))),
+    files.filter((name) => /\.(m?js|css|ttf|wasm|json)$/.test(name)).map((name) => precompress(join(web, name))),
   );
 }

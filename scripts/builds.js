@@ -1,7 +1,7 @@
 import { whenStale } from './steps.js';
 
 export async function buildWhatIsStale() {
-  const shared = ['package-lock.json', 'core/src'];
+  const shared = ['package-lock.json', 'core/src', 'languages'];
   await whenStale(
     'dist/.server-built',
     [...shared, 'server/src', 'package.json', 'scripts/build-server.js'],
@@ -21,6 +21,7 @@ export async function buildWhatIsStale() {
       'app/babel.config.js',
       'app/metro.config.js',
       'scripts/build-web.js',
+      'scripts/build-languages.js',
     ],
     async () => (await import('./build-web.js')).buildWeb(),
   );

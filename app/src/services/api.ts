@@ -1,5 +1,4 @@
-import { FORMAT, FORMAT_HEADER } from '@fmm/core';
-import { DEVICE_TIME_HEADER } from '@fmm/core';
+import { DEVICE_TIME_HEADER, FORMAT, FORMAT_HEADER, spokenLanguage, t } from '@fmm/core';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 
 const TIME_OUT_MS = 15_000;
@@ -39,8 +38,9 @@ function waitAskedFor(header: unknown): number | undefined {
 
 function explained(error: unknown): ApiError {
   const response = isAxiosError<{ error?: { code: string; message: string } }>(error) ? error.response : undefined;
-  if (!response) return new ApiError("The server can't be reached. Check your connection and try again.");
-  const { code, message = `The server had a problem (${response.status})` } = response.data?.error ?? {};
+  if (!response) return new ApiError(t("The server can't be reached. Check your connection and try again."));
+  const { code, message = t('The server had a problem ({status})', { status: response.status }) } =
+    response.data?.error ?? {};
   return new ApiError(message, response.status, code, waitAskedFor(response.headers['retry-after']));
 }
 
@@ -58,7 +58,12 @@ export async function api<T>(config: AxiosRequestConfig, { patienceMs = TIME_OUT
     const response = await client.request<T>({
       baseURL: server,
       ...config,
-      headers: { ...authorisation(), [DEVICE_TIME_HEADER]: new Date().toISOString(), ...config.headers },
+      headers: {
+        ...authorisation(),
+        'accept-language': spokenLanguage().locale,
+        [DEVICE_TIME_HEADER]: new Date().toISOString(),
+        ...config.headers,
+      },
       signal: stalled.signal,
       onUploadProgress: (event) => {
         progressed();

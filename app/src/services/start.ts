@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules of its own.
+import 'intl-pluralrules';
 import * as SplashScreen from 'expo-splash-screen';
 
 export function prepareStart(): void {

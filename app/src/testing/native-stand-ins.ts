@@ -38,8 +38,20 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => undefined }) }));
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]) }));
 jest.mock('expo-linking', () => ({ createURL: () => 'facilitymaintenance://' }));
 jest.mock('expo/fetch', () => ({ fetch: () => Promise.reject(new Error('No stream in this test')) }));
+
+// Only Metro can list a folder while it bundles.
+jest.mock('../services/languages/bundled-files', () => {
+  const folder = jest.requireActual('node:path').resolve('../languages');
+  const keys = () =>
+    jest
+      .requireActual('node:fs')
+      .readdirSync(folder)
+      .map((name) => `./${name}`);
+  return { bundledFiles: Object.assign((file) => jest.requireActual(`${folder}/${file}`), { keys }) };
+});
 
 // FlashList's own Jest set-up names a module that it no longer has.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

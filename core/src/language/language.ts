@@ -1,3 +1,5 @@
+import { coded } from './message';
+
 /** A language's file: ICU messages by their code. */
 export type Catalogue = Readonly<Record<string, string>>;
 
@@ -62,3 +64,6 @@ export function localeFor(tag: string, deviceLocale: string): string {
   const country = /-([A-Z]{2}|\d{3})\b/.exec(deviceLocale)?.[1];
   return country ? `${baseOf(tag)}-${country}` : tag;
 }
+
+/** The message by which each file names its own language. */
+export const OWN_NAME = coded('language.ownName', 'English');

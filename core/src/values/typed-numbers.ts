@@ -2,8 +2,6 @@ import { toCents } from './money';
 
 export type DecimalMark = '.' | ',';
 
-export const decimalMarkOf = (locale?: string): DecimalMark => ((1.5).toLocaleString(locale).includes(',') ? ',' : '.');
-
 /**
  * Turns a number as a person typed it into plain digits with a point, or null if it isn't one.
  * The other mark is a thousands separator only between full groups: "27,83" is never 2783.

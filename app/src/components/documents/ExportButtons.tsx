@@ -8,7 +8,7 @@ export function ExportButtons({ name, document }: { name: string; document: () =
   return (
     <ButtonRow
       actions={[
-        { label: 'Export PDF', icon: 'document-text-outline', onPress: () => exportPdf(name, document()) },
+        { label: 'Export PDF', icon: 'document-text-outline', onPress: () => exportPdf(name, document) },
         { label: 'Export CSV', icon: 'grid-outline', onPress: () => exportCsv(name, document().tables) },
       ]}
     />

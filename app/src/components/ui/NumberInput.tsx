@@ -1,4 +1,4 @@
-import { asTypedNumber, centsAsDecimal, decimalMarkOf, possibleMeanings, typedValue, type NumberKind } from '@fmm/core';
+import { asTypedNumber, centsAsDecimal, decimalMark, possibleMeanings, typedValue, type NumberKind } from '@fmm/core';
 import { useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 import { Input, type InputProps } from './Input';
@@ -23,12 +23,12 @@ const SIGNED_KEYBOARD = Platform.select<TextInputProps>({
 
 function write(value: number | null, kind: NumberKind): string {
   if (value === null || Number.isNaN(value)) return '';
-  return asTypedNumber(kind === 'money' ? centsAsDecimal(value) : value, decimalMarkOf());
+  return asTypedNumber(kind === 'money' ? centsAsDecimal(value) : value, decimalMark());
 }
 
 /** A number typed in the device's own way of writing them. One that can be read in two ways is asked about. */
 export function NumberInput({ value, onChange, kind = 'decimal', signed, ...props }: NumberInputProps) {
-  const mark = decimalMarkOf();
+  const mark = decimalMark();
   const [typed, setTyped] = useState(() => write(value, kind));
   const change = (text: string) => {
     setTyped(text);

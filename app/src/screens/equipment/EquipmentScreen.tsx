@@ -73,7 +73,7 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
         {
           label: 'Print history',
           icon: 'print-outline',
-          onPress: () => print(serviceHistory(db, equipment, viewpoint)),
+          onPress: () => print(() => serviceHistory(db, equipment, viewpoint)),
         },
       ]}
     >

@@ -107,7 +107,7 @@ function Found({ transfer }: { transfer: Transfer }) {
         {
           label: 'Export PDF',
           icon: 'download-outline',
-          onPress: () => exportPdf(`transfer-${transfer.number ?? 'pending'}`, handover()),
+          onPress: () => exportPdf(`transfer-${transfer.number ?? 'pending'}`, handover),
         },
       ]}
       actions={[
@@ -118,7 +118,7 @@ function Found({ transfer }: { transfer: Transfer }) {
           onPress: () => nav.navigate('TransferReceipt', { id }),
         },
         returnLoad,
-        { label: 'Print handover', icon: 'print-outline', onPress: () => print(handover()) },
+        { label: 'Print handover', icon: 'print-outline', onPress: () => print(handover) },
         allows(answerIntent('recall', id, sample)) && {
           label: 'Recall',
           icon: 'arrow-undo-outline',
