@@ -87,7 +87,8 @@ export class RecordTables {
       let query = this.select(db, entity).where('orgId', '=', orgId);
       if (only) query = query.where(engine.isAnyOf(only.field, only.values));
       if (except) query = query.where(({ not }) => not(engine.isAnyOf('id', except)));
-      return most < Infinity ? query.limit(most) : query;
+      // SQLite plans a statement anew whenever a bare parameter is its limit.
+      return most < Infinity ? query.limit(sql<number>`cast(${most} as integer)`) : query;
     });
     return this.toRecords(entity, rows);
   }

@@ -1,6 +1,7 @@
 import type { Actor, OpResult } from '@fmm/core';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
+import { valuesIn } from '../workload/sizes';
 import { applyPiece, type PieceOutcome } from './apply-piece';
 import { COULD_NOT_APPLY, type DatedOp } from './run-batch';
 import { writeTo } from './writer';
@@ -45,8 +46,10 @@ export async function pushOps(
 ): Promise<OpResult[]> {
   const { bounds } = services.workload;
   const deadline = performance.now() + (fromApp ? bounds.appRequestMs : Infinity);
-  const inPlace = await applyPiece(services, { author, ops, allowance: bounds.inPlace });
-  if ('results' in inPlace) return inPlace.results;
+  if (ops.every(({ op }) => valuesIn(op.payload) <= bounds.inPlaceValues)) {
+    const inPlace = await applyPiece(services, { author, ops, allowance: bounds.inPlace });
+    if ('results' in inPlace) return inPlace.results;
+  }
 
   const results: OpResult[] = [];
   let [size, spent, anyNew] = [Math.ceil(ops.length / RESIZING), 0, false];

@@ -7,6 +7,8 @@ import { Rota, Turns } from './turns';
 export interface Bounds {
   /** What the serving process runs itself. A thousand everyday ops fit, and so does a transfer of a thousand assets. */
   inPlace: Allowance;
+  /** An op whose payload holds more values is not even tried there. */
+  inPlaceValues: number;
   /** One transaction of several ops in a side process, for which colleagues' saves wait. */
   piece: number;
   /** One op, which can't be split: about 250,000 records. */
@@ -25,6 +27,7 @@ export interface Bounds {
 
 const BOUNDS: Bounds = {
   inPlace: { inAll: 400_000, atOnce: 30_000 },
+  inPlaceValues: 1200,
   piece: 300_000,
   op: 14_000_000,
   request: 5_000_000,
