@@ -1,51 +1,52 @@
-import { addDays, dateOfDay, DAY_MS, toInstant, type CalendarDate, type Instant } from './dates';
+// Intl knows the zones, and is asked only what the date is at a moment. The small zone libraries ask it for
+// offsets by name, which Hermes gets wrong on phones.
+import { dateOfDay, DAY_MS, toInstant, type CalendarDate, type Instant } from './dates';
 
-const QUARTER_HOUR_MS = 900_000;
-const zones = new Map<string, { format: Intl.DateTimeFormat; offsets: Map<number, number> }>();
+const MINUTE_MS = 60_000;
 
-function zoneNamed(timeZone: string) {
+interface Zone {
+  format: Intl.DateTimeFormat;
+  /** When each day begins. Intl is too slow to ask for every row of a report. */
+  starts: Map<number, number>;
+  /** How long after midnight in UTC the day that was last worked out began. */
+  usualLag: number;
+}
+
+const zones = new Map<string, Zone>();
+
+function zoneNamed(timeZone: string): Zone {
   let zone = zones.get(timeZone);
   if (!zone) {
-    const numeric = 'numeric';
-    const format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: numeric,
-      month: numeric,
-      day: numeric,
-      hour: numeric,
-      minute: numeric,
-    });
-    zones.set(timeZone, (zone = { format, offsets: new Map() }));
+    const format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: 'numeric', day: 'numeric' });
+    zones.set(timeZone, (zone = { format, starts: new Map(), usualLag: 0 }));
   }
   return zone;
 }
 
-function offsetAtStep(timeZone: string, step: number): number {
-  const { format, offsets } = zoneNamed(timeZone);
-  let offset = offsets.get(step);
-  if (offset === undefined) {
-    const parts = format.formatToParts(step);
-    const part = (type: string) => Number(parts.find((each) => each.type === type)?.value);
-    offset = Date.UTC(part('year'), part('month') - 1, part('day'), part('hour') % 24, part('minute')) - step;
-    offsets.set(step, offset);
+function findStart(zone: Zone, midnight: number): number {
+  const hasBegun = (time: number) => {
+    const [month, day, year] = (zone.format.format(time).match(/\d+/g) ?? []).map(Number) as [number, number, number];
+    return Date.UTC(year, month - 1, day) >= midnight;
+  };
+  let after = midnight + zone.usualLag;
+  let before = after - MINUTE_MS;
+  if (hasBegun(after) && !hasBegun(before)) return after;
+  // The clocks have changed, and may even have skipped midnight.
+  [before, after] = [midnight - DAY_MS, midnight + DAY_MS];
+  while (after - before > MINUTE_MS) {
+    const middle = before + Math.floor((after - before) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (hasBegun(middle)) after = middle;
+    else before = middle;
   }
-  return offset;
+  zone.usualLag = after - midnight;
+  return after;
 }
 
-// Intl is too slow to ask for every row of a report, so it is asked once for each day,
-// and once for each quarter of an hour on a day when the clocks change.
-function offsetAt(time: number, timeZone: string): number {
-  const day = Math.floor(time / DAY_MS) * DAY_MS;
-  const offset = offsetAtStep(timeZone, day);
-  return offset === offsetAtStep(timeZone, day + DAY_MS)
-    ? offset
-    : offsetAtStep(timeZone, Math.floor(time / QUARTER_HOUR_MS) * QUARTER_HOUR_MS);
-}
-
-function wallTime(instant: Instant, timeZone: string): number {
-  const time = Date.parse(instant);
-  return time + offsetAt(time, timeZone);
+/** `day` counts from 1 January 1970. */
+function startOf(day: number, zone: Zone): number {
+  let start = zone.starts.get(day);
+  if (start === undefined) zone.starts.set(day, (start = findStart(zone, day * DAY_MS)));
+  return start;
 }
 
 export function isTimeZone(name: string): boolean {
@@ -57,18 +58,15 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-export const dateIn = (instant: Instant, timeZone: string): CalendarDate =>
-  dateOfDay(Math.floor(wallTime(instant, timeZone) / DAY_MS));
-
-function firstMomentOf(date: CalendarDate, timeZone: string): number {
-  const wall = Date.parse(date);
-  // Around a clock change either offset may hold at midnight, or midnight may be skipped.
-  const moments = [wall - DAY_MS, wall + DAY_MS].map((near) => wall - offsetAt(near, timeZone));
-  const early = Math.min(...moments);
-  return early + offsetAt(early, timeZone) >= wall ? early : Math.max(...moments);
+export function dateIn(instant: Instant, timeZone: string): CalendarDate {
+  const [time, zone] = [Date.parse(instant), zoneNamed(timeZone)];
+  const day = Math.floor(time / DAY_MS);
+  if (time < startOf(day, zone)) return dateOfDay(day - 1);
+  return dateOfDay(time < startOf(day + 1, zone) ? day : day + 1);
 }
 
-export const startOfDay = (date: CalendarDate, timeZone: string): Instant => toInstant(firstMomentOf(date, timeZone));
+export const startOfDay = (date: CalendarDate, timeZone: string): Instant =>
+  toInstant(startOf(Date.parse(date) / DAY_MS, zoneNamed(timeZone)));
 
 export const endOfDay = (date: CalendarDate, timeZone: string): Instant =>
-  toInstant(firstMomentOf(addDays(date, 1), timeZone) - 1);
+  toInstant(startOf(Date.parse(date) / DAY_MS + 1, zoneNamed(timeZone)) - 1);
