@@ -1,3 +1,5 @@
+import { spokenLanguage } from '../language/language';
+
 import escapeHtml from 'escape-html';
 
 /** Markup that is safe to place in a page. */
@@ -19,5 +21,5 @@ export const html = (strings: TemplateStringsArray, ...parts: Part[]): Html =>
 
 /** A whole page for printing. `css` is never a user's text. */
 export const printablePage = (title: string, css: string, body: Html): string =>
-  html`<!doctype html><html lang="en"><head><meta charset="utf-8" /><title>${title}</title>${new Html(`<style>${css}</style>`)}</head><body>${body}</body></html>`
+  html`<!doctype html><html lang="${spokenLanguage().tag}"><head><meta charset="utf-8" /><title>${title}</title>${new Html(`<style>${css}</style>`)}</head><body>${body}</body></html>`
     .markup;

@@ -1,4 +1,4 @@
-import { formatMoney, shortDate } from '../language/formats';
+import { formatMoney, formatNumber, formatPercent, shortDate } from '../language/formats';
 
 /** `money` cells hold cents, `date` cells a calendar date and `percent` cells 0 to 100. */
 export type CellKind = 'text' | 'number' | 'money' | 'date' | 'percent';
@@ -27,11 +27,9 @@ export interface Table {
 
 export const isNumeric = ({ kind }: Column): boolean => kind === 'number' || kind === 'money' || kind === 'percent';
 
-const numbers = new Intl.NumberFormat(undefined, { maximumFractionDigits: 2 });
-
 export function cellText(cell: Cell, kind: CellKind | undefined, currency: string): string {
   if (cell === null) return '';
   if (typeof cell === 'string') return kind === 'date' && /^\d{4}-\d\d-\d\d$/.test(cell) ? shortDate(cell) : cell;
   if (kind === 'money') return formatMoney(cell, currency);
-  return kind === 'percent' ? `${Math.round(cell)}%` : numbers.format(cell);
+  return kind === 'percent' ? formatPercent(cell) : formatNumber(cell);
 }

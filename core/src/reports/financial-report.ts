@@ -1,5 +1,6 @@
 import type { Contract, Expense } from '../contracts/model';
 import { contractStanding, type ContractStanding } from '../contracts/standing';
+import { t } from '../language/translate';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import { groupBy } from '../values/collections';
@@ -41,7 +42,7 @@ function charged(db: Reader, expense: Expense, timeZone: string): Charge {
   return { unitId: order ? orderUnitAt(order, endOfDay(expense.date, timeZone)) : null, ...expense };
 }
 
-const unitLabel = (db: Reader, unitId: string | null): string => (unitId ? unitName(db, unitId) : 'Unallocated');
+const unitLabel = (db: Reader, unitId: string | null): string => (unitId ? unitName(db, unitId) : t('Unallocated'));
 
 const spent = (spending: readonly Spending[]): number => sumOf(spending, ({ cents }) => cents);
 
@@ -67,11 +68,11 @@ function spendingByContract(db: Reader, filter: ReportFilter, timeZone: string):
 
 function contractTable(spending: readonly Spending[]): ReportTable {
   return withTotals({
-    title: 'Contracts',
+    title: t('Contracts'),
     columns: [
-      ...textColumns('Supplier', 'Contract'),
-      ...moneyColumns('Spent in period', 'Value', 'Spent in all', 'Reserved', 'Balance'),
-      { title: 'Executed', kind: 'percent' },
+      ...textColumns(t('Supplier'), t('Contract')),
+      ...moneyColumns(t('Spent in period'), t('Value'), t('Spent in all'), t('Reserved'), t('Balance')),
+      { title: t('Executed'), kind: 'percent' },
     ],
     rows: spending.map(({ contract, cents, standing }) => {
       const { valueCents, spentCents, reservedCents, balanceCents, executionPercent } = standing;
@@ -89,8 +90,11 @@ function unitTable(db: Reader, spending: readonly Spending[], jobCosts?: readonl
   }
   for (const { unitId, costCents } of jobCosts ?? []) if (costCents > 0) tallies.of(unitId).jobs += costCents;
   return withTotals({
-    title: 'By unit',
-    columns: [{ title: 'Unit' }, ...moneyColumns('Contract expenses', ...(jobCosts ? ['Cost of jobs done'] : []))],
+    title: t('By unit'),
+    columns: [
+      { title: t('Unit') },
+      ...moneyColumns(t('Contract expenses'), ...(jobCosts ? [t('Cost of jobs done')] : [])),
+    ],
     rows: [...tallies]
       .sort(([a], [b]) => Number(!a) - Number(!b) || compareText(unitLabel(db, a), unitLabel(db, b)))
       .map(([unitId, { expenses, jobs }]) => [unitLabel(db, unitId), expenses, ...(jobCosts ? [jobs] : [])]),
@@ -99,11 +103,11 @@ function unitTable(db: Reader, spending: readonly Spending[], jobCosts?: readonl
 
 function expenseTable(db: Reader, spending: readonly Spending[]): ReportTable {
   return listing({
-    title: 'Spending history',
+    title: t('Spending history'),
     columns: [
-      { title: 'Date', kind: 'date' },
-      ...textColumns('Supplier', 'Contract', 'Description', 'Unit'),
-      ...moneyColumns('Amount'),
+      { title: t('Date'), kind: 'date' },
+      ...textColumns(t('Supplier'), t('Contract'), t('Description'), t('Unit')),
+      ...moneyColumns(t('Amount')),
     ],
     items: spending
       .flatMap(({ contract, expenses }) => expenses.map((expense) => ({ contract, expense })))
@@ -134,20 +138,22 @@ export const financialReport: ComputeReport = (db, filter, { timeZone, currency:
 
   return {
     totals: [
-      ...currencies.map((currency) => moneyFigure(`Spent (${currency})`, spent(inCurrency(currency)), currency)),
+      ...currencies.map((currency) =>
+        moneyFigure(t('Spent ({currency})', { currency }), spent(inCurrency(currency)), currency),
+      ),
       countFigure(
-        'Expenses',
+        t('Expenses'),
         sumOf(spending, ({ expenses }) => expenses.length),
       ),
-      moneyFigure(`Balance at the end (${home})`, balance, home),
+      moneyFigure(t('Balance at the end ({currency})', { currency: home }), balance, home),
       moneyFigure(
-        'Cost of jobs done',
+        t('Cost of jobs done'),
         sumOf(jobs, ({ costCents }) => costCents),
         home,
       ),
     ],
     chart: {
-      title: `Spending by supplier (${charted})`,
+      title: t('Spending by supplier ({currency})', { currency: charted }),
       bars: largestBars(
         [...suppliers].map(([name, some]) => [name, spent(some)]),
         (name, cents) => moneyFigure(name, cents, charted),

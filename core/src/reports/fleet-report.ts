@@ -2,6 +2,8 @@ import { byPlate } from '../fleet/lists';
 import { isMissed, runKm } from '../fleet/schedule';
 import { tripsOf, vehicleStatusAt, vehicleUnitAt } from '../fleet/trips';
 import type { Vehicle } from '../fleet/model';
+import { coded } from '../language/message';
+import { t } from '../language/translate';
 import type { Reader } from '../records/types';
 import { groupBy } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
@@ -68,33 +70,33 @@ export const fleetReport: ComputeReport = (db, filter, { timeZone, currency, tod
   return {
     totals: [
       countFigure(
-        'Kilometres',
+        t('Kilometres'),
         sumOf(lines, ({ km }) => km),
       ),
       countFigure(
-        'Trips',
+        t('Trips'),
         sumOf(lines, ({ trips }) => trips),
       ),
       countFigure(
-        'Runs done',
+        t('Runs done'),
         sumOf(routes, ({ done }) => done),
       ),
       moneyFigure(
-        'Maintenance cost',
+        t('Maintenance cost'),
         sumOf(lines, ({ cents }) => cents),
         currency,
       ),
     ],
-    chart: { title: 'Kilometres by vehicle', bars: largestBars([...kmByPlate], countFigure) },
+    chart: { title: t('Kilometres by vehicle'), bars: largestBars([...kmByPlate], countFigure) },
     tables: [
       withTotals({
-        title: 'Vehicles',
+        title: t('Vehicles'),
         columns: [
-          { title: 'Plate' },
-          { title: 'Model' },
-          { title: 'Unit' },
-          ...numberColumns('Trips', 'Kilometres', 'Jobs done'),
-          { title: 'Cost', kind: 'money' },
+          { title: t('Plate') },
+          { title: t('Model') },
+          { title: t('Unit') },
+          ...numberColumns(t('Trips'), t('Kilometres'), t('Jobs done')),
+          { title: t('Cost'), kind: 'money' },
         ],
         rows: lines.map(({ vehicle, unit, trips, km, jobs, cents }) => [
           vehicle.plate,
@@ -107,11 +109,17 @@ export const fleetReport: ComputeReport = (db, filter, { timeZone, currency, tod
         ]),
       }),
       withTotals({
-        title: 'Routes',
+        title: t('Routes'),
         columns: [
-          { title: 'Route' },
-          { title: 'Unit' },
-          ...numberColumns('Done', 'Skipped', 'Missed', 'To do', 'Kilometres'),
+          { title: t('Route') },
+          { title: t('Unit') },
+          ...numberColumns(
+            t(coded('column.runsDone', 'Done')),
+            t(coded('column.runsSkipped', 'Skipped')),
+            t(coded('column.runsMissed', 'Missed')),
+            t('To do'),
+            t('Kilometres'),
+          ),
         ],
         rows: routes.map(({ name, unit, done, skipped, missed, toDo, km }) => [
           name,

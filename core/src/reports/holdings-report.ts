@@ -1,4 +1,5 @@
 import { assetsByTag } from '../assets/register';
+import { t } from '../language/translate';
 import { sumOf } from '../values/money';
 import { heldOn } from './asset-books';
 import { byUnitName, countFigure, largestBars, listing, moneyFigure, withTotals, type ComputeReport } from './report';
@@ -17,13 +18,13 @@ export const holdingsReport: ComputeReport = (db, filter, { timeZone, currency }
   const unvalued = sumOf(units, (unit) => unit.unvalued);
   return {
     totals: [
-      countFigure('Assets held', holdings.length),
-      moneyFigure('Value held', cents, currency),
-      countFigure('Units', units.length),
-      countFigure('Without a value', unvalued),
+      countFigure(t('Assets held'), holdings.length),
+      moneyFigure(t('Value held'), cents, currency),
+      countFigure(t('Units'), units.length),
+      countFigure(t('Without a value'), unvalued),
     ],
     chart: {
-      title: 'Assets by unit',
+      title: t('Assets by unit'),
       bars: largestBars(
         units.map(({ name, assets }) => [name, assets.length]),
         countFigure,
@@ -31,19 +32,19 @@ export const holdingsReport: ComputeReport = (db, filter, { timeZone, currency }
     },
     tables: [
       withTotals({
-        title: 'By unit',
-        columns: [{ title: 'Unit' }, { title: 'Assets', kind: 'number' }, { title: 'Value', kind: 'money' }],
+        title: t('By unit'),
+        columns: [{ title: t('Unit') }, { title: t('Assets'), kind: 'number' }, { title: t('Value'), kind: 'money' }],
         rows: units.map((unit) => [unit.name, unit.assets.length, unit.cents]),
       }),
       listing({
-        title: 'Assets',
+        title: t('Assets'),
         columns: [
-          { title: 'Tag' },
-          { title: 'Name' },
-          { title: 'Unit' },
-          { title: 'Category' },
-          { title: 'Acquired', kind: 'date' },
-          { title: 'Value', kind: 'money' },
+          { title: t('Tag') },
+          { title: t('Name') },
+          { title: t('Unit') },
+          { title: t('Category') },
+          { title: t('Acquired'), kind: 'date' },
+          { title: t('Value'), kind: 'money' },
         ],
         items: holdings,
         row: ({ unit, asset }) => [asset.tag, asset.name, unit, asset.category, asset.acquiredAt, asset.valueCents],

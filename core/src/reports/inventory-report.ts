@@ -1,6 +1,8 @@
 import { byCategory } from '../assets/register';
+import { t } from '../language/translate';
 import { sumOf } from '../values/money';
 import { addTo, noAmount, unitLedgers, type Amount, type LedgerColumn } from './asset-books';
+import { LEDGER_TITLES } from './ledger-report';
 import {
   byUnitName,
   numberColumns,
@@ -23,20 +25,20 @@ export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency 
   const total = (column: LedgerColumn, measure: keyof Amount) =>
     sumOf(ledgers, ([, ledger]) => ledger[column][measure]);
   const categories = byCategory(tallies).map(([name, amounts]) => ({
-    name: name || 'No category',
+    name: name || t('No category'),
     count: sumOf(amounts, ({ count }) => count),
     cents: sumOf(amounts, ({ cents }) => cents),
   }));
 
   return {
     totals: [
-      countFigure('Assets held', total('closing', 'count')),
-      moneyFigure('Value held', total('closing', 'cents'), currency),
-      countFigure('Added', total('added', 'count')),
-      countFigure('Disposed', total('disposed', 'count')),
+      countFigure(t('Assets held'), total('closing', 'count')),
+      moneyFigure(t('Value held'), total('closing', 'cents'), currency),
+      countFigure(t(LEDGER_TITLES.added), total('added', 'count')),
+      countFigure(t(LEDGER_TITLES.disposed), total('disposed', 'count')),
     ],
     chart: {
-      title: 'Assets by category',
+      title: t('Assets by category'),
       bars: largestBars(
         categories.map(({ name, count }) => [name, count]),
         countFigure,
@@ -44,12 +46,17 @@ export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency 
     },
     tables: [
       withTotals({
-        title: 'By unit',
+        title: t('By unit'),
         columns: [
-          { title: 'Unit' },
-          { title: 'Assets held', kind: 'number' },
-          { title: 'Value held', kind: 'money' },
-          ...numberColumns('Added', 'Moved in', 'Moved out', 'Disposed'),
+          { title: t('Unit') },
+          { title: t('Assets held'), kind: 'number' },
+          { title: t('Value held'), kind: 'money' },
+          ...numberColumns(
+            t(LEDGER_TITLES.added),
+            t(LEDGER_TITLES.movedIn),
+            t(LEDGER_TITLES.movedOut),
+            t(LEDGER_TITLES.disposed),
+          ),
         ],
         rows: ledgers.map(([name, { closing, added, movedIn, movedOut, disposed }]) => [
           name,
@@ -59,11 +66,11 @@ export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency 
         ]),
       }),
       withTotals({
-        title: 'By category',
+        title: t('By category'),
         columns: [
-          { title: 'Category' },
-          { title: 'Assets held', kind: 'number' },
-          { title: 'Value held', kind: 'money' },
+          { title: t('Category') },
+          { title: t('Assets held'), kind: 'number' },
+          { title: t('Value held'), kind: 'money' },
         ],
         rows: categories.map(({ name, count, cents }) => [name, count, cents]),
       }),

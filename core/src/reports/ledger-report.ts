@@ -1,4 +1,7 @@
 import type { Asset } from '../assets/model';
+import { coded, type Message } from '../language/message';
+import { reasonOf } from '../language/reasons';
+import { t } from '../language/translate';
 import { unitName, userName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import type { Instant } from '../values/dates';
@@ -21,13 +24,13 @@ import {
   type ReportTable,
 } from './report';
 
-const TITLES: Record<LedgerColumn, string> = {
-  opening: 'Opening',
-  added: 'Added',
-  movedIn: 'Moved in',
-  movedOut: 'Moved out',
-  disposed: 'Disposed',
-  closing: 'Closing',
+export const LEDGER_TITLES: Record<LedgerColumn, Message> = {
+  opening: coded('ledger.opening', 'Opening'),
+  added: coded('ledger.added', 'Added'),
+  movedIn: coded('ledger.movedIn', 'Moved in'),
+  movedOut: coded('ledger.movedOut', 'Moved out'),
+  disposed: coded('ledger.disposed', 'Disposed'),
+  closing: coded('ledger.closing', 'Closing'),
 };
 
 type DisposedAsset = Asset & { disposedAt: Instant };
@@ -40,16 +43,16 @@ function disposalTable(db: Reader, filter: ReportFilter, timeZone: string): Repo
     .filter((asset): asset is DisposedAsset => inPeriod(asset.disposedAt) && inUnit(filter, asset.unitId))
     .sort((a, b) => compareKeys(a.disposedAt, b.disposedAt));
   return listing({
-    title: 'Disposals',
+    title: t('Disposals'),
     columns: [
-      { title: 'Date', kind: 'date' },
-      ...textColumns('Tag', 'Asset', 'Unit', 'Reason', 'By'),
-      { title: 'Value', kind: 'money' },
+      { title: t('Date'), kind: 'date' },
+      ...textColumns(t('Tag'), t('Asset'), t('Unit'), t('Reason'), t(coded('column.doneBy', 'By'))),
+      { title: t('Value'), kind: 'money' },
     ],
     items: disposed,
     row({ id, disposedAt, tag, name, unitId, valueCents }) {
       const step = db.find('statusChange', 'parentId', id).find(({ to }) => to === 'disposed');
-      const [reason, by] = step ? [step.reason, userName(db, step.userId)] : [null, null];
+      const [reason, by] = step ? [reasonOf(step), userName(db, step.userId)] : [null, null];
       return [dateIn(disposedAt, timeZone), tag, name, unitName(db, unitId), reason, by, valueCents];
     },
     totalCents: sumOf(disposed, ({ valueCents }) => valueCents),
@@ -64,31 +67,31 @@ export const ledgerReport: ComputeReport = (db, filter, { timeZone, currency }) 
   const table = (title: string, measure: keyof Amount, kind: 'number' | 'money'): ReportTable =>
     withTotals({
       title,
-      columns: [{ title: 'Unit' }, ...LEDGER_COLUMNS.map((column) => ({ title: TITLES[column], kind }))],
+      columns: [{ title: t('Unit') }, ...LEDGER_COLUMNS.map((column) => ({ title: t(LEDGER_TITLES[column]), kind }))],
       rows: ledgers.map(([name, ledger]) => [name, ...LEDGER_COLUMNS.map((column) => ledger[column][measure])]),
     });
   return {
     totals: [
-      countFigure('Assets at opening', total('count', 'opening')),
-      countFigure('Assets at closing', total('count', 'closing')),
-      moneyFigure('Value at opening', total('cents', 'opening'), currency),
-      moneyFigure('Value at closing', total('cents', 'closing'), currency),
+      countFigure(t('Assets at opening'), total('count', 'opening')),
+      countFigure(t('Assets at closing'), total('count', 'closing')),
+      moneyFigure(t('Value at opening'), total('cents', 'opening'), currency),
+      moneyFigure(t('Value at closing'), total('cents', 'closing'), currency),
     ],
     chart: filter.unitId
       ? {
-          title: 'Assets in and out',
-          bars: LEDGER_COLUMNS.map((column) => countFigure(TITLES[column], total('count', column))),
+          title: t('Assets in and out'),
+          bars: LEDGER_COLUMNS.map((column) => countFigure(t(LEDGER_TITLES[column]), total('count', column))),
         }
       : {
-          title: 'Closing value by unit',
+          title: t('Closing value by unit'),
           bars: largestBars(
             ledgers.map(([name, { closing }]) => [name, closing.cents]),
             (name, cents) => moneyFigure(name, cents, currency),
           ),
         },
     tables: [
-      table('By count', 'count', 'number'),
-      table(`By value (${currency})`, 'cents', 'money'),
+      table(t('By count'), 'count', 'number'),
+      table(t('By value ({currency})', { currency }), 'cents', 'money'),
       disposalTable(db, filter, timeZone),
     ],
   };

@@ -1,4 +1,6 @@
 import type { Cell } from '../documents/table';
+import { coded } from '../language/message';
+import { t } from '../language/translate';
 import { unitName, userName } from '../organisation/names';
 import { recordLabel } from '../records/describe';
 import { sumOf } from '../values/money';
@@ -55,13 +57,13 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
   };
   return {
     totals: [
-      countFigure('Orders opened', total('opened')),
-      countFigure('Jobs done', jobs.length),
-      countFigure('Open at the end', total('open')),
-      moneyFigure('Cost of jobs done', total('cents'), currency),
+      countFigure(t('Orders opened'), total('opened')),
+      countFigure(t('Jobs done'), jobs.length),
+      countFigure(t('Open at the end'), total('open')),
+      moneyFigure(t('Cost of jobs done'), total('cents'), currency),
     ],
     chart: {
-      title: 'Jobs done by unit',
+      title: t('Jobs done by unit'),
       bars: largestBars(
         units.map(([name, { preventive, corrective }]) => [name, preventive + corrective]),
         countFigure,
@@ -69,11 +71,17 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
     },
     tables: [
       withTotals({
-        title: 'By unit',
+        title: t('By unit'),
         columns: [
-          { title: 'Unit' },
-          ...numberColumns('Opened', 'Preventive done', 'Corrective done', 'Cancelled', 'Open at the end'),
-          { title: 'Cost', kind: 'money' },
+          { title: t('Unit') },
+          ...numberColumns(
+            t(coded('column.ordersOpened', 'Opened')),
+            t('Preventive done'),
+            t('Corrective done'),
+            t(coded('column.ordersCancelled', 'Cancelled')),
+            t('Open at the end'),
+          ),
+          { title: t('Cost'), kind: 'money' },
         ],
         rows: units.map(([name, each]) => [
           name,
@@ -86,11 +94,17 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
         ]),
       }),
       listing({
-        title: 'Jobs done',
+        title: t('Jobs done'),
         columns: [
-          { title: 'Date', kind: 'date' },
-          ...textColumns('Work', 'Kind', 'On', 'Unit', 'By'),
-          { title: 'Cost', kind: 'money' },
+          { title: t('Date'), kind: 'date' },
+          ...textColumns(
+            t('Work'),
+            t('Kind'),
+            t(coded('column.workedOn', 'On')),
+            t('Unit'),
+            t(coded('column.doneBy', 'By')),
+          ),
+          { title: t('Cost'), kind: 'money' },
         ],
         items: jobs,
         row,

@@ -1,5 +1,8 @@
 import type { AssetMovement } from '../assets/model';
 import type { Cell } from '../documents/table';
+import { coded } from '../language/message';
+import { reasonOf } from '../language/reasons';
+import { t } from '../language/translate';
 import { unitName, userName } from '../organisation/names';
 import { countBy, oncePerList } from '../values/collections';
 import { sumOf } from '../values/money';
@@ -40,7 +43,7 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
       asset?.name ?? null,
       unitName(db, movement.fromUnitId),
       unitName(db, movement.toUnitId),
-      movement.reason,
+      reasonOf(movement),
       userName(db, movement.userId),
       movement.transferNumber === null ? null : `#${movement.transferNumber}`,
       entered > date ? entered : null,
@@ -49,12 +52,20 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
   };
   const totalCents = sumOf(movements, ({ assetId }) => db.get('asset', assetId)?.valueCents ?? null);
   const table = listing({
-    title: 'Movements',
+    title: t('Movements'),
     columns: [
-      { title: 'Date', kind: 'date' },
-      ...textColumns('Tag', 'Asset', 'From', 'To', 'Reason', 'By', 'Transfer'),
-      { title: 'Entered later', kind: 'date' },
-      { title: 'Value', kind: 'money' },
+      { title: t('Date'), kind: 'date' },
+      ...textColumns(
+        t('Tag'),
+        t('Asset'),
+        t(coded('column.fromUnit', 'From')),
+        t(coded('column.toUnit', 'To')),
+        t('Reason'),
+        t(coded('column.doneBy', 'By')),
+        t(coded('column.transfer', 'Transfer')),
+      ),
+      { title: t('Entered later'), kind: 'date' },
+      { title: t('Value'), kind: 'money' },
     ],
     items: movements,
     row,
@@ -64,12 +75,12 @@ export const movementReport: ComputeReport = (db, filter, { timeZone, currency }
   const undone = sumOf(movements, ({ reversesId }) => Number(reversesId !== null));
   return {
     totals: [
-      countFigure('Movements', movements.length),
-      countFigure('Assets moved', new Set(movements.map(({ assetId }) => assetId)).size),
-      moneyFigure('Value moved', totalCents, currency),
-      countFigure('Reversals', undone),
+      countFigure(t('Movements'), movements.length),
+      countFigure(t('Assets moved'), new Set(movements.map(({ assetId }) => assetId)).size),
+      moneyFigure(t('Value moved'), totalCents, currency),
+      countFigure(t('Reversals'), undone),
     ],
-    chart: { title: 'Movements by destination', bars: largestBars(byUnitName(db, arrivals), countFigure) },
+    chart: { title: t('Movements by destination'), bars: largestBars(byUnitName(db, arrivals), countFigure) },
     tables: [table],
   };
 };

@@ -1,3 +1,4 @@
+import { t } from '../language/translate';
 import { longDate } from '../language/formats';
 import { addDays, addMonths, isCalendarDate, type CalendarDate, type Instant } from '../values/dates';
 import { endOfDay, startOfDay } from '../values/zones';
@@ -9,12 +10,12 @@ export interface Period {
 }
 
 export function periodProblem({ from, to }: Period): string | null {
-  if (!isCalendarDate(from) || !isCalendarDate(to)) return 'Choose a real date';
-  return from > to ? 'The first day must not be after the last' : null;
+  if (!isCalendarDate(from) || !isCalendarDate(to)) return t('Choose a real date');
+  return from > to ? t('The first day must not be after the last') : null;
 }
 
 export const periodText = ({ from, to }: Period): string =>
-  from === to ? longDate(to) : `${longDate(from)} to ${longDate(to)}`;
+  from === to ? longDate(to) : t('{from} to {to}', { from: longDate(from), to: longDate(to) });
 
 export const includesDate = ({ from, to }: Period, date: CalendarDate): boolean => date >= from && date <= to;
 
@@ -34,11 +35,11 @@ export function periodPresets(today: CalendarDate): PeriodPreset[] {
   const month = `${today.slice(0, 7)}-01`;
   const year = newYear(today);
   return [
-    { label: 'Last 12 months', from: addDays(addMonths(today, -12), 1), to: today },
-    { label: 'This month', from: month, to: today },
-    { label: 'Last month', from: addMonths(month, -1), to: addDays(month, -1) },
-    { label: 'This year', from: year, to: today },
-    { label: 'Last year', from: addMonths(year, -12), to: addDays(year, -1) },
+    { label: t('Last 12 months'), from: addDays(addMonths(today, -12), 1), to: today },
+    { label: t('This month'), from: month, to: today },
+    { label: t('Last month'), from: addMonths(month, -1), to: addDays(month, -1) },
+    { label: t('This year'), from: year, to: today },
+    { label: t('Last year'), from: addMonths(year, -12), to: addDays(year, -1) },
   ];
 }
 
@@ -46,8 +47,8 @@ export function periodPresets(today: CalendarDate): PeriodPreset[] {
 export function dayPresets(today: CalendarDate): PeriodPreset[] {
   const day = (label: string, date: CalendarDate) => ({ label, from: date, to: date });
   return [
-    day('Today', today),
-    day('End of last month', addDays(`${today.slice(0, 7)}-01`, -1)),
-    day('End of last year', addDays(newYear(today), -1)),
+    day(t('Today'), today),
+    day(t('End of last month'), addDays(`${today.slice(0, 7)}-01`, -1)),
+    day(t('End of last year'), addDays(newYear(today), -1)),
   ];
 }

@@ -1,6 +1,7 @@
 import { exportName } from '../documents/export-name';
 import { html, type Html } from '../documents/html';
 import type { PrintedDocument } from '../documents/printed-document';
+import { t } from '../language/translate';
 import { longDate } from '../language/formats';
 import { unitName, userName } from '../organisation/names';
 import type { Reader } from '../records/types';
@@ -20,7 +21,7 @@ export function chartHtml({ title, bars }: Report['chart'], fullBar = 1): Html {
 const coverage = (db: Reader, filter: ReportFilter): string =>
   [
     periodText(filter),
-    filter.unitId ? unitName(db, filter.unitId) : 'All units',
+    filter.unitId ? unitName(db, filter.unitId) : t('All units'),
     ...(filter.userId ? [userName(db, filter.userId)] : []),
   ].join(' · ');
 
@@ -33,10 +34,10 @@ export function reportDocument(
 ): PrintedDocument {
   const { title, basis } = REPORTS[kind];
   return {
-    title,
+    title: t(title),
     subtitle: coverage(db, filter),
     facts: totals.map(({ label, text }) => [label, text]),
-    figure: html`<p>${basis} Made on ${longDate(today)}.</p>${chartHtml(chart)}`,
+    figure: html`<p>${t(basis)} ${t('Made on {date}.', { date: longDate(today) })}</p>${chartHtml(chart)}`,
     tables,
   };
 }
@@ -46,5 +47,5 @@ export const reportFileName = (db: Reader, subject: string, { from, to, unitId, 
     subject,
     unitId && unitName(db, unitId),
     userId && userName(db, userId),
-    from === to ? to : `${from} to ${to}`,
+    from === to ? to : t('{from} to {to}', { from, to }),
   );

@@ -1,4 +1,5 @@
 import { cellText, type Cell, type CellKind, type Column, type Table } from '../documents/table';
+import { t } from '../language/translate';
 import type { Organisation } from '../organisation/model';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
@@ -57,7 +58,7 @@ export function largestBars(
   const shown = ranked.length > MOST_BARS ? ranked.slice(0, MOST_BARS - 1) : ranked;
   const rest = ranked.slice(shown.length);
   const others = toFigure(
-    `${rest.length} others`,
+    t('{count, plural, one {# other} other {# others}}', { count: rest.length }),
     sumOf(rest, ([, value]) => value),
   );
   return [...shown.map(([label, value]) => toFigure(label, value)), ...(rest.length > 0 ? [others] : [])];
@@ -67,7 +68,7 @@ export function largestBars(
 export function withTotals(table: ReportTable & { rows: readonly Cell[][] }): ReportTable {
   const totals = table.columns.map(({ kind }, at): Cell => {
     if (kind === 'number' || kind === 'money') return sumOf(table.rows, (row) => row[at] as number | null);
-    return at === 0 ? 'Total' : null;
+    return at === 0 ? t('Total') : null;
   });
   return { ...table, totals };
 }
@@ -83,7 +84,7 @@ interface Listing<Item> extends Pick<ReportTable, 'title' | 'columns'> {
 export const listing = <Item>({ items, row, totalCents, ...table }: Listing<Item>): ReportTable => ({
   ...table,
   rows: { length: items.length, slice: (start, end) => items.slice(start, end).map(row) },
-  totals: ['Total', ...table.columns.slice(2).map(() => null), totalCents],
+  totals: [t('Total'), ...table.columns.slice(2).map(() => null), totalCents],
 });
 
 /** Keeps one running tally for each key. */

@@ -1,4 +1,4 @@
-import { cellText, isNumeric, type Cell, type Table } from '@fmm/core';
+import { cellText, isNumeric, t, type Cell, type Table } from '@fmm/core';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useOrganisation } from '../../hooks/useRecords';
@@ -16,7 +16,10 @@ interface DataTableProps {
 }
 
 /** A table on screen. It shows its first rows, and scrolls sideways where it must. Exports hold every row. */
-export function DataTable({ table: { columns, rows, totals, currency }, empty = 'Nothing to show.' }: DataTableProps) {
+export function DataTable({
+  table: { columns, rows, totals, currency },
+  empty = t('Nothing to show.'),
+}: DataTableProps) {
   const styles = useStyles();
   const organisation = useOrganisation();
   const textScale = useTextScale();
@@ -48,7 +51,7 @@ export function DataTable({ table: { columns, rows, totals, currency }, empty = 
     <View onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.width < leastWidth - space.sm)}>
       {cramped && (
         <Text variant="small" tone="secondary" style={styles.hint}>
-          Scroll sideways for more columns
+          {t('Scroll sideways for more columns')}
         </Text>
       )}
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.wide}>

@@ -1,4 +1,4 @@
-import { reportDocument, reportFileName, REPORTS, type ReportFilter, type ReportKind } from '@fmm/core';
+import { reportDocument, reportFileName, REPORTS, t, type ReportFilter, type ReportKind } from '@fmm/core';
 import { useMemo } from 'react';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -15,7 +15,7 @@ export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportF
   const db = useRecords();
   const today = useToday();
   const { timeZone, currency } = useOrganisation();
-  const { compute, basis } = REPORTS[kind];
+  const { compute, basis, fileName } = REPORTS[kind];
   const { icon, tone } = REPORT_LOOKS[kind];
   const report = useMemo(
     () => compute(db, filter, { timeZone, currency, today }),
@@ -25,9 +25,10 @@ export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportF
   return (
     <>
       <ReportTotals totals={totals} />
+      {/* A paper is worked out afresh, as its language may not be the screen's. */}
       <ExportButtons
-        name={reportFileName(db, kind, filter)}
-        document={() => reportDocument(db, kind, filter, report, today)}
+        name={reportFileName(db, t(fileName), filter)}
+        document={() => reportDocument(db, kind, filter, compute(db, filter, { timeZone, currency, today }), today)}
       />
       {chart.bars.some(({ value }) => value > 0) && (
         <Section title={chart.title} icon="bar-chart" tone={tone}>
@@ -37,22 +38,22 @@ export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportF
       {tables.some(({ rows }) => rows.length > 0) ? (
         tables.map((table) => (
           <Section key={table.title} title={table.title} icon="list" tone={tone}>
-            <DataTable table={table} empty="None in this period." />
+            <DataTable table={table} empty={t('None in this period.')} />
           </Section>
         ))
       ) : (
         <EmptyState
           icon={icon}
-          title="Nothing to report"
+          title={t('Nothing to report')}
           message={
             filter.unitId || filter.userId
-              ? 'Try other dates, or take a filter off.'
-              : 'Nothing is on record for these dates. Try others.'
+              ? t('Try other dates, or take a filter off.')
+              : t('Nothing is on record for these dates. Try others.')
           }
         />
       )}
       <Text variant="small" tone="secondary">
-        {basis}
+        {t(basis)}
       </Text>
     </>
   );

@@ -1,4 +1,4 @@
-import { byLabel, byName, type PeriodPreset, type ReportFilter, type ReportType } from '@fmm/core';
+import { byLabel, byName, coded, t, type PeriodPreset, type ReportFilter, type ReportType } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { useWidthClass } from '../../theme';
 import { UnitFilter } from '../organisation/UnitFilter';
@@ -32,8 +32,8 @@ export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onC
         <UnitFilter options={units} value={filter.unitId} onChange={(unitId) => change({ unitId })} />
         {byPerson && (
           <FilterPill
-            label="Person"
-            all="Everyone"
+            label={t('Person')}
+            all={t('Everyone')}
             options={people}
             value={filter.userId}
             onChange={(userId) => change({ userId })}
@@ -44,8 +44,18 @@ export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onC
         ))}
       </PillBar>
       <Grid columns={tablet ? 4 : 2}>
-        {!oneDay && <DateInput label="From" value={filter.from} onChange={(from) => from && change({ from })} />}
-        <DateInput label={oneDay ? 'At the end of' : 'To'} value={filter.to} onChange={(to) => to && change({ to })} />
+        {!oneDay && (
+          <DateInput
+            label={t(coded('period.from', 'From'))}
+            value={filter.from}
+            onChange={(from) => from && change({ from })}
+          />
+        )}
+        <DateInput
+          label={oneDay ? t('At the end of') : t(coded('period.to', 'To'))}
+          value={filter.to}
+          onChange={(to) => to && change({ to })}
+        />
       </Grid>
     </>
   );

@@ -1,4 +1,4 @@
-import { OFFICE } from '@fmm/core';
+import { OFFICE, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useMe } from '../useRecords';
@@ -9,8 +9,8 @@ export function useReportsHome(): HomePart {
   return {
     tiles: [
       OFFICE.includes(role) && {
-        label: 'Reports',
-        detail: 'PDF and CSV',
+        label: t('Reports'),
+        detail: t('PDF and CSV'),
         icon: 'bar-chart',
         tone: 'blue',
         onPress: () => nav.navigate('Reports'),

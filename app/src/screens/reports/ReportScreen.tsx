@@ -4,6 +4,7 @@ import {
   periodPresets,
   periodProblem,
   REPORTS,
+  t,
   type ReportFilter,
   type ReportKind,
 } from '@fmm/core';
@@ -21,7 +22,7 @@ import type { Routes, ScreenProps } from '../../navigation/routes';
 
 export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
   const { kind } = params;
-  return isReportKind(kind) ? <ReportPage {...params} kind={kind} /> : <NotFound what="Report" />;
+  return isReportKind(kind) ? <ReportPage {...params} kind={kind} /> : <NotFound what={t('Report')} />;
 }
 
 function ReportPage({ kind, unit, person, ...dates }: Routes['Report'] & { kind: ReportKind }) {
@@ -39,7 +40,7 @@ function ReportPage({ kind, unit, person, ...dates }: Routes['Report'] & { kind:
     nav.setParams({ from: type.oneDay ? undefined : next.from, to: next.to, unit: next.unitId, person: next.userId });
 
   return (
-    <PageFrame title={type.title} subtitle={type.summary} width="page">
+    <PageFrame title={t(type.title)} subtitle={t(type.summary)} width="page">
       <ReportFilters type={type} presets={presets} filter={filter} onChange={show} />
       {problem ? (
         <Callout tone="red">{problem}</Callout>
@@ -47,7 +48,7 @@ function ReportPage({ kind, unit, person, ...dates }: Routes['Report'] & { kind:
         <ReportBody kind={kind} filter={filter} />
       ) : (
         // Totals from half a copy would look right and be wrong.
-        <Loading message="Fetching your records…" />
+        <Loading message={t('Fetching your records…')} />
       )}
     </PageFrame>
   );

@@ -1,4 +1,4 @@
-import { REPORTS, type ReportKind } from '@fmm/core';
+import { REPORTS, t, type ReportKind } from '@fmm/core';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { REPORT_LOOKS } from '../../components/reports/report-look';
 import { Grid } from '../../components/ui/Grid';
@@ -17,24 +17,24 @@ export function ReportsScreen() {
     <RecordRow
       key={kind}
       {...REPORT_LOOKS[kind]}
-      title={REPORTS[kind].title}
-      subtitle={REPORTS[kind].summary}
+      title={t(REPORTS[kind].title)}
+      subtitle={t(REPORTS[kind].summary)}
       onPress={() => nav.navigate('Report', { kind })}
     />
   );
   return (
-    <PageFrame title="Reports" subtitle="By date and unit, as PDF or CSV" width="detail">
+    <PageFrame title={t('Reports')} subtitle={t('By date and unit, as PDF or CSV')} width="detail">
       <Grid columns={columns}>
         {GENERAL.map(row)}
         <RecordRow
           icon="shield-checkmark"
           tone="green"
-          title="Preventive compliance"
-          subtitle="How much planned work was done on time"
+          title={t('Preventive compliance')}
+          subtitle={t('How much planned work was done on time')}
           onPress={() => nav.navigate('Compliance')}
         />
       </Grid>
-      <Heading>For the auditor</Heading>
+      <Heading>{t('For the auditor')}</Heading>
       <Grid columns={columns}>{FOR_THE_AUDITOR.map(row)}</Grid>
     </PageFrame>
   );
