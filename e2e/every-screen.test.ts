@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { clippedText, doubleTextSize, faultsOn, SMALL_PHONE } from './support/accessibility';
 import { DESKTOP, foundTestTown, Person, setUpApp, TestClient } from './support/harness';
-import { jumpTo, screenAddresses } from './support/screen-addresses';
+import { jumpTo, screenAddresses, SHEETS } from './support/screen-addresses';
 
 const app = setUpApp({ demo: true });
 
@@ -62,21 +62,6 @@ test('no screen cuts off or breaks its words on a small phone with text at 200%'
   }
   expect(faults).toEqual([]);
 }, 600_000);
-
-/** One of each kind of sheet and dialog: where it is, and the taps that bring it up. */
-const SHEETS: [path: string, ...taps: (string | RegExp)[]][] = [
-  ['/assets', 'Unit'],
-  ['/assets/:id', 'Move', 'Move asset'],
-  ['/assets/:id', 'Status'],
-  ['/plans/form', /^Equipment or vehicle/],
-  ['/plans/:id', 'Postpone'],
-  ['/plans/:id', 'Skip'],
-  ['/users/form', /^Units/],
-  ['/units', 'Add unit', 'Save'],
-  ['/audit-log', /Signed in/],
-  ['/settings', 'Contact support'],
-  ['/settings', 'Request account deletion'],
-];
 
 test.each([
   [SMALL_PHONE, 'light'],

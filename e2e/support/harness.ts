@@ -6,6 +6,11 @@ import { launchBrowser, Person, WEB_ROOT } from './browser';
 export { foundTestTown, newId, TestClient } from '@fmm/server/testing';
 export { DESKTOP, Person } from './browser';
 
+export function rememberedSession({ server: { url }, token, user }: TestClient): BrowserContextOptions['storageState'] {
+  const session = JSON.stringify({ server: url, token, user });
+  return { cookies: [], origins: [{ origin: url, localStorage: [{ name: 'session', value: session }] }] };
+}
+
 /** Opens the app for someone who is already signed in, as a browser that remembers its session would. */
 export async function visitAs(
   browser: Browser,
@@ -13,10 +18,10 @@ export async function visitAs(
   path = '/',
   options?: BrowserContextOptions,
 ): Promise<Person> {
-  const { url } = client.server;
-  const session = JSON.stringify({ server: url, token: client.token, user: client.user });
-  const storageState = { cookies: [], origins: [{ origin: url, localStorage: [{ name: 'session', value: session }] }] };
-  const person = await Person.arrive(browser, url, { storageState, ...options });
+  const person = await Person.arrive(browser, client.server.url, {
+    storageState: rememberedSession(client),
+    ...options,
+  });
   await person.open(path);
   await person.page
     .getByRole('heading', { level: 1 })

@@ -19,6 +19,21 @@ const SHOWS: Record<string, Entity> = {
 };
 const KINDS: Record<string, readonly string[]> = { reports: REPORT_KINDS, import: ['assets', 'equipment'] };
 
+/** One of each kind of sheet and dialog: where it is, and the taps that bring it up. */
+export const SHEETS: [path: string, ...taps: (string | RegExp)[]][] = [
+  ['/assets', 'Unit'],
+  ['/assets/:id', 'Move', 'Move asset'],
+  ['/assets/:id', 'Status'],
+  ['/plans/form', /^Equipment or vehicle/],
+  ['/plans/:id', 'Postpone'],
+  ['/plans/:id', 'Skip'],
+  ['/users/form', /^Units/],
+  ['/units', 'Add unit', 'Save'],
+  ['/audit-log', /Signed in/],
+  ['/settings', 'Contact support'],
+  ['/settings', 'Request account deletion'],
+];
+
 /** An address for every screen in the app's route tables, by its path. A record's screen needs a record to show. */
 export function screenAddresses(db: Reader): [path: string, address: string][] {
   const tables = readdirSync(ROUTES).map((file) => readFileSync(new URL(file, ROUTES), 'utf8'));

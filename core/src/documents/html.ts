@@ -1,6 +1,7 @@
 import { spokenLanguage } from '../language/language';
 
 import escapeHtml from 'escape-html';
+import { spokenLanguage } from '../language/language';
 
 /** Markup that is safe to place in a page. */
 export class Html {
