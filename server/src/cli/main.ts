@@ -4,6 +4,7 @@ import { version } from '../../../package.json';
 import { LINK_MINUTES, makeSignInCode, signInLink } from '../accounts/sign-in-links';
 import { purgeFiles } from '../attachments/purge-files';
 import { onSystemClock } from '../clock';
+import { openLog } from '../log';
 import { openServices } from '../open-services';
 import { hasOrganisations } from '../operations/installation';
 import { backUpAndNote } from '../operations/jobs';
@@ -19,7 +20,7 @@ import { serve, serveDemo } from './serve';
 const settings = () => readSettings(process.env);
 
 async function withServices(work: (services: Services) => Promise<void>): Promise<void> {
-  const services = await openServices(settings());
+  const services = await openServices(settings(), { log: openLog(process.stderr) });
   try {
     await work(services);
     // The server may be stopped, and what a command changed belongs in the copy too.

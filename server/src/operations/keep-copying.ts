@@ -12,7 +12,7 @@ export async function keepCopying({ copy, log }: Services): Promise<() => Promis
     const [start, failedBefore] = [performance.now(), copy.failure];
     try {
       await copy.catchUp();
-      return EVERY_MS;
+      return Math.max(0, start + EVERY_MS - performance.now());
     } catch (error) {
       if (!failedBefore) log.error({ err: error }, 'Changes could not be copied to BACKUP_DIR');
       return EVERY_MS + Math.min(5 * (performance.now() - start), LONGEST_REST_MS);

@@ -97,6 +97,10 @@ export async function restore(
       const missing = await copyFiles(fileFolder, filesIn(settings.dataDir), files);
       const rows = await writeTables(target, migration, chain.rows(), (trx) => startAfresh(trx, { keepSessions }));
       await migrate(target);
+      await target.db
+        .updateTable('counter')
+        .set({ restoredAt: toInstant(Date.now()) })
+        .execute();
       const wanted = await wantedFileKeys(target.db);
       const vault = new FileVault({ dataKey, settings });
       let kept = 0;

@@ -1,7 +1,7 @@
 import type { Instant } from '@fmm/core';
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Services } from '../services';
 import { latestMigration } from '../storage/database';
@@ -15,6 +15,9 @@ import { hasOrganisations } from './installation';
 import { partName, partsOf } from './parts';
 
 const NOTES_CLEARED_AT_A_TIME = 5000;
+
+/** Bulk writes wait for a pass that has been going for this long, but not for one that seems to hang. */
+const SLOW_PASS_MS = { from: 1000, to: 8000 };
 
 type Needs = Pick<Services, 'db' | 'engine' | 'settings' | 'dataKey' | 'now'>;
 
@@ -36,6 +39,7 @@ export class RunningCopy {
   private checkedHistory: string | undefined;
   /** A part that the database has not taken note of, as on a full disk. It need not be written again. */
   private written: Written | undefined;
+  private pass: { startedAt: number; ended: Promise<unknown> } | undefined;
   private readonly oneAtATime = pLimit(1);
   private readonly keys = new Map<string, string[]>();
 
@@ -46,7 +50,20 @@ export class RunningCopy {
 
   /** Copies all that is committed. Only a server `mayBegin` a history, so that trying out a restore leaves no trace. */
   catchUp({ mayBegin = true } = {}): Promise<void> {
-    return this.oneAtATime(() => this.copyAll(mayBegin));
+    return this.oneAtATime(() => {
+      const startedAt = performance.now();
+      const copying = this.copyAll(mayBegin).finally(() => (this.pass = undefined));
+      this.pass = { startedAt, ended: copying.catch(() => undefined) };
+      return copying;
+    });
+  }
+
+  /** Await this before each piece of a bulk write, which could otherwise outrun the copy for as long as it lasts. */
+  async keepPace(): Promise<void> {
+    if (!this.pass || this.failure) return;
+    const age = performance.now() - this.pass.startedAt;
+    if (age > SLOW_PASS_MS.from && age < SLOW_PASS_MS.to)
+      await Promise.race([this.pass.ended, sleep(SLOW_PASS_MS.to - age, undefined, { ref: false })]);
   }
 
   /** For how long changes may have been waiting to be copied. Null if nothing has been copied yet. */
@@ -83,7 +100,7 @@ export class RunningCopy {
   private async canGoOn(): Promise<boolean> {
     const { db, engine } = this.services;
     const head = await this.head();
-    if (!head || !existsSync(join(this.folder, head.lastFile))) return false;
+    if (!head || (await storedAmong(this.folder, [head.lastFile]).catch(() => [])).length === 0) return false;
     if (this.checkedHistory === head.history) return true;
     const parts = partsOf(this.folder, head.history);
     const mark = await engine.snapshot(db, (frozen) => markOf({ db: frozen, engine }));

@@ -90,6 +90,7 @@ async function carryOut(services: Services, job: ImportJob): Promise<ImportRepor
     for (const piece of piecesOf(rows)) {
       tell({ stage: committed ? 'storing' : 'checking', done, total: rows.length });
       await letOthersIn();
+      if (committed) await services.copy?.keepPace();
       const refusals = committed
         ? await storeRows(services, actor, done === 0 ? unitIntents : [], piece)
         : await checkRows(services, actor, unitIntents, piece);

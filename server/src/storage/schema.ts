@@ -8,6 +8,7 @@ export interface CounterRow {
   position: number;
   /** JSON: the last number given to each numbered entity. */
   numbers: string;
+  restoredAt?: string | null;
 }
 
 /** A record came into or left the sight of some units. */
@@ -89,6 +90,8 @@ export interface Schema {
   copyHead: CopyHeadRow;
   /** Rows that have changed since the last copy. `keys` is JSON: a list of values for each row. */
   uncopied: { id: number; tableName: string; keys: string };
+  /** Since a restore: when each field of a record was last edited. */
+  editTime: { orgId: string; entityId: string; field: string; at: string };
   purgedFile: { fileKey: string };
   keyCopy: { orgId: string; confirmedAt: string };
   counter: CounterRow;

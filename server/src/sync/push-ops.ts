@@ -10,6 +10,8 @@ export const OP_TOO_LARGE = 'This change concerns too many records at once. Make
 const UNFINISHED = 'The server has stored a part of these changes. Send them all again for the rest.';
 /** By how much a piece may be larger than the one before it, and is smaller than one that failed. */
 const RESIZING = 4;
+/** A batch of more than this is bulk work. */
+const EVERYDAY_OPS = 50;
 
 function applyAside(services: Services, author: Actor, ops: readonly DatedOp[]): Promise<PieceOutcome> {
   const { writing, writeTurns, bounds } = services.workload;
@@ -46,6 +48,7 @@ export async function pushOps(
 ): Promise<OpResult[]> {
   const { bounds } = services.workload;
   const deadline = performance.now() + (fromApp ? bounds.appRequestMs : Infinity);
+  if (ops.length > EVERYDAY_OPS) await services.copy?.keepPace();
   if (ops.every(({ op }) => valuesIn(op.payload) <= bounds.inPlaceValues)) {
     const inPlace = await applyPiece(services, { author, ops, allowance: bounds.inPlace });
     if ('results' in inPlace) return inPlace.results;
@@ -57,6 +60,7 @@ export async function pushOps(
     const hadItsShare = spent > bounds.request || performance.now() > deadline;
     if (anyNew && hadItsShare) throw new HttpError(429, 'unfinished', UNFINISHED, 1);
     const piece = ops.slice(results.length, results.length + size);
+    await services.copy?.keepPace();
     const outcome = await applyAside(services, author, piece);
     spent += outcome.spent;
     if ('results' in outcome) {

@@ -4,7 +4,6 @@ import {
   canSee,
   netWrites,
   ENTITIES,
-  runOp,
   SourceReader,
   SYSTEM_USER_ID,
   unitsAffected,
@@ -19,6 +18,7 @@ import {
   type Source,
 } from '@fmm/core';
 import type { FastifyBaseLogger } from 'fastify';
+import { EditTimes, loadEditTimes, type StoredEditTimes } from '../operations/edit-times';
 import type { Services } from '../services';
 import { LoadingSource } from '../storage/loading-source';
 import type { CounterRow } from '../storage/schema';
@@ -62,6 +62,7 @@ export interface Batch extends BatchRequest {
   newAnswers: Map<string, Answer>;
   audit: { change: AuditedChange; at: Instant }[];
   scopeChanges: ScopeChange[];
+  editTimes: EditTimes;
   numbers: Record<string, number>;
 }
 
@@ -69,6 +70,7 @@ interface BatchInput extends BatchRequest {
   source: LoadingSource;
   effort: Effort;
   earlier: ReadonlyMap<string, Answer>;
+  edited: StoredEditTimes;
   counter: CounterRow;
   log: FastifyBaseLogger;
 }
@@ -89,7 +91,7 @@ function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: Ba
   const version = op.baseVersion === undefined ? undefined : batch.world.get(op.entity, op.entityId)?.version;
   let outcome: Outcome;
   try {
-    outcome = runOp(batch.world, op, { actor, now: at, numbers: batch.numbers });
+    outcome = batch.editTimes.run(batch.world, op, { actor, now: at, numbers: batch.numbers });
   } catch (error) {
     if (error instanceof TooMuchWork) throw error;
     if (!source.incomplete) log.error({ err: error, op: `${op.entity} ${op.op}` }, 'A command failed');
@@ -123,6 +125,7 @@ async function runBatch(input: BatchInput): Promise<Batch> {
     newAnswers: new Map(),
     audit: [],
     scopeChanges: [],
+    editTimes: new EditTimes(counter, input.edited),
     numbers: JSON.parse(counter.numbers) as Record<string, number>,
   };
   for (const dated of ops) {
@@ -156,7 +159,8 @@ export async function rehearse(services: Services, counter: CounterRow, request:
     source.get('user', author.id);
     for (const { op } of fresh) source.get(op.entity, op.entityId);
   });
-  const input = { ...request, source, effort, earlier, counter, log: services.log };
+  const edited = await loadEditTimes(services, counter, fresh);
+  const input = { ...request, source, effort, earlier, edited, counter, log: services.log };
   const batch = await source.settle(() => runBatch(input));
   for (const entity of ENTITIES) {
     for (const record of batch.world.written.all(entity)) effort.spendGradually(bulkOf(record) * STEPS.store);

@@ -54,6 +54,7 @@ export class Writer {
     if (counter.standing !== 'guest' || !needsNoRoom(batch)) await this.needRoom();
     if (changesRecords) await this.storeChanges(batch);
     await this.insert('answeredOp', answers, ([opId, answer]) => answerRow(batch.author, opId, answer));
+    await batch.editTimes.save(trx);
     counter.numbers = JSON.stringify(batch.numbers);
     await saveCounter(services, trx, counter);
   }

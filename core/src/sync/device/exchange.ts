@@ -3,9 +3,9 @@ import { unpackPage, type PackedPage } from '../packed-page';
 import type { ChangeEvent, Page } from '../protocol';
 import { Breather } from './breather';
 import type { LocalState } from './local-state';
-import { afterFailedTry, afterReply } from './op-queue';
+import { afterFailedTry, afterReply, forAnotherTry } from './op-queue';
 import { TransportError, type DeviceStorage, type Transport } from './ports';
-import { isUnsent, type QueuedOp } from './queued-op';
+import { isStuck, isUnsent, type QueuedOp } from './queued-op';
 import { SentLog } from './sent-log';
 
 export interface ExchangeOptions {
@@ -72,7 +72,12 @@ export class Exchange {
           batch.map((entry) => entry.op),
           local.clock.now(),
         );
-        await local.editQueue(() => ({ put: afterReply(unanswered(), reply, options.newId), drop: [] }));
+        // A restored server may have refused these for want of the work that it lost, which a pull sends first.
+        const restored = reply.epoch !== local.copy.head?.epoch;
+        const answered = (entry: QueuedOp) =>
+          restored && isStuck(entry) ? forAnotherTry(entry, options.newId) : entry;
+        await local.editQueue(() => ({ put: afterReply(unanswered(), reply, options.newId).map(answered), drop: [] }));
+        if (restored) return;
       } catch (error) {
         if (error instanceof TransportError && error.kind === 'failed') {
           await local.editQueue(() => ({

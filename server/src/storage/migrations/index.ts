@@ -17,6 +17,7 @@ import { lateWork } from './020-late-work';
 import { settledPast } from './024-settled-past';
 import { runningCopy } from './030-running-copy';
 import { endedSessions } from './031-ended-sessions';
+import { editTimes } from './032-edit-times';
 import { standing } from './033-standing';
 import type { Migration } from './record-table';
 
@@ -41,5 +42,6 @@ export const migrations: Record<string, Migration> = {
   '024-settled-past': settledPast,
   '030-running-copy': runningCopy,
   '031-ended-sessions': endedSessions,
+  '032-edit-times': editTimes,
   '033-standing': standing,
 };
