@@ -22,6 +22,8 @@ export interface Settings {
   /** The addresses of the proxies whose word on the caller's address is taken. */
   trustedProxies: string[];
   limits: { requestsPerSession: number; requestsPerAddress: number; streams: number };
+  /** What the organisations that are not the operator's own may store. */
+  quotas: { eachBytes: number; togetherBytes: number };
   shutdownSeconds: number;
   googleClientIds: string[];
   googleJwksUrl: string;
@@ -108,6 +110,10 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
       requestsPerSession: readWhole(env, 'REQUESTS_PER_SESSION', 60_000),
       requestsPerAddress: readWhole(env, 'REQUESTS_PER_ADDRESS', 6000),
       streams: readWhole(env, 'MAX_STREAMS', 5000),
+    },
+    quotas: {
+      eachBytes: readWhole(env, 'QUOTA_MB', 2000) * 1e6,
+      togetherBytes: readWhole(env, 'ALL_QUOTAS_MB', 20_000) * 1e6,
     },
     shutdownSeconds: readWhole(env, 'SHUTDOWN_SECONDS', 25, [0, 3600]),
     keyFile: resolve(env.DATA_KEY_FILE || join(userFolders.config, 'data.key')),

@@ -3,9 +3,9 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { hashOf, newSecret } from '../accounts/secrets';
 import { memberOf, PUBLIC } from '../http/authentication';
 import { notFound, unauthorised, validated } from '../http/errors';
-import { readRecords, readUser } from '../read-records';
+import { readUser } from '../read-records';
 import type { Services } from '../services';
-import { calendarOf, calendarText } from './feed';
+import { calendarAside } from './calendar-file';
 
 export const feedRequest = field.shape({ scope: field.choice('Scope', FEED_SCOPES) });
 
@@ -56,9 +56,7 @@ export function calendarRoutes(app: FastifyInstance, services: Services): void {
     const user = await readUser(services, feed.orgId, feed.userId);
     if (!user?.active || user.leftAt || user.deletedAt)
       throw unauthorised('The owner of this calendar no longer has access');
-    const calendar = await readRecords(services, feed.orgId, (source) =>
-      calendarOf(source, user, feed.scope, services.now()),
-    );
-    return reply.type('text/calendar; charset=utf-8').send(calendarText(calendar));
+    const calendar = await calendarAside(services, { user, scope: feed.scope });
+    return reply.type('text/calendar; charset=utf-8').send(calendar);
   });
 }

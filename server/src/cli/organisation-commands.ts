@@ -2,7 +2,6 @@ import { counted, isAdmin } from '@fmm/core';
 import type { Command } from 'commander';
 import { liftQuota, listOrganisations, organisationWithId, type Listed } from '../quota/organisations';
 import { removeOrganisation } from '../quota/remove-organisation';
-import { quotas } from '../quota/room';
 import type { Services } from '../services';
 import { SetupError } from '../settings';
 
@@ -42,7 +41,7 @@ export function addOrganisationCommands(program: Command, withServices: WithServ
     .action(() =>
       withServices(async (services) => {
         const listed = await listOrganisations(services);
-        const texts = listed.map((each) => described(each, quotas.eachBytes));
+        const texts = listed.map((each) => described(each, services.settings.quotas.eachBytes));
         console.log(texts.join('\n') || 'There are no organisations yet.');
       }),
     );
@@ -69,7 +68,7 @@ export function addOrganisationCommands(program: Command, withServices: WithServ
         const listed = await organisationWithId(services, id);
         if (listed.standing === 'first')
           throw new SetupError('The first organisation stays. Make another the first with "lift --first".');
-        console.log(described(listed, quotas.eachBytes));
+        console.log(described(listed, services.settings.quotas.eachBytes));
         if (!yes) throw new SetupError('Nothing was removed. Add --yes to delete this organisation for good.');
         await removeOrganisation(services, id);
         console.log('Removed. Earlier backups keep it until they are thinned out.');

@@ -5,20 +5,17 @@ import { expect, onTestFinished, test } from 'vitest';
 import { purgeFiles } from '../attachments/purge-files';
 import { moveToPostgres } from '../operations/move-to-postgres';
 import { openDueOrders } from '../preventive/jobs';
+import { readSettings } from '../settings';
 import { anyTables } from '../storage/schema';
 import { readCounter } from '../sync/counter';
 import { foundTestTown, newId, sampleFiles, startStandIn, TestClient, uploadForm } from '../testing';
 import { KEPT_INSTALLATIONS, SAMPLE_KEY } from '../testing/kept-installations';
 import { allRows, bytesUnder, TestInstallation } from '../testing/test-installation';
 import { liftQuota } from './organisations';
-import { NO_ROOM_FOR_GUESTS, OWN_QUOTA_FULL, quotas, roomForGuests } from './room';
+import { NO_ROOM_FOR_GUESTS, OWN_QUOTA_FULL, roomForGuests } from './room';
 
 async function serverWithGuest(env?, options?) {
-  Object.assign(quotas, {
-    eachBytes: (env?.QUOTA_MB ?? 2000) * 1e6,
-    togetherBytes: (env?.ALL_QUOTAS_MB ?? 20_000) * 1e6,
-  });
-  const server = await startStandIn(options);
+  const server = await startStandIn({ env, ...options });
   onTestFinished(server.stop);
   return { server, services: server.services, own: await foundTestTown(server), guest: await foundTestTown(server) };
 }
@@ -67,7 +64,7 @@ test('the usual quota holds 200,000 assets with a move each, and refused ops cou
     ...ids.map((id) => ['asset move', id, { fromUnitId: unitId, toUnitId, reason: 'Relocation' }]),
   );
   const before = await stored();
-  expect(before * 1000).toBeLessThan(quotas.eachBytes / 2);
+  expect(before * 1000).toBeLessThan(readSettings({}).quotas.eachBytes / 2);
   await guest.admin.send(['asset delete', newId(), {}]);
   expect(await stored()).toBeGreaterThan(before);
 });

@@ -8,15 +8,6 @@ import type { CounterRow, Db } from '../storage/schema';
 import type { Batch } from '../sync/run-batch';
 import { textBytesIn } from '../workload/sizes';
 
-declare module '../storage/schema' {
-  interface CounterRow {
-    standing?: 'first' | 'own' | 'guest' | 'removing' | null;
-    storedBytes?: number | null;
-  }
-}
-
-export const quotas = { eachBytes: 2e9, togetherBytes: 20e9 };
-
 /** What stays free on each disk, whatever guests do. */
 const RESERVED_BYTES = 2e9;
 /** Guests stop while the room beyond that is still this many times what they hold, since backups copy all of it. */
@@ -61,7 +52,7 @@ export async function heldByGuests(db: Db): Promise<number> {
 export async function lackOfRoom({ db, settings }: Services, counter: CounterRow): Promise<string | null> {
   if (counter.standing === 'removing') return BEING_REMOVED;
   if (counter.standing !== 'guest') return null;
-  const { dataDir, backupDir = dataDir } = settings;
+  const { quotas, dataDir, backupDir = dataDir } = settings;
   if ((counter.storedBytes ?? 0) >= quotas.eachBytes) return OWN_QUOTA_FULL;
   const free = Math.min(await freeBytes.forceFetch(dataDir), await freeBytes.forceFetch(backupDir));
   return (await heldByGuests(db)) >= roomForGuests(free, quotas.togetherBytes) ? NO_ROOM_FOR_GUESTS : null;

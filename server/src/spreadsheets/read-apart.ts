@@ -1,11 +1,9 @@
 import type { Extraction, ReadList, SheetKind } from '@fmm/core';
 import { LRUCache } from 'lru-cache';
-import { fork } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { createRequire } from 'node:module';
-import { pathToFileURL } from 'node:url';
 import pLimit from 'p-limit';
 import { HttpError } from '../http/errors';
+import { startProcess } from '../workload/start-process';
 import type { ReadingJob } from './open-file';
 import { TOO_BIG_INSIDE } from './rows';
 
@@ -23,18 +21,13 @@ const recentReadings = new LRUCache<string, string>({
 type Answer = { json: string } | { refusal: string } | { fault: string };
 type Reading<Kind> = Kind extends 'budget' ? Extraction : ReadList;
 
-// Built, the process is a bundle beside this one. From source, it needs the TypeScript loader.
-const FROM_SOURCE = import.meta.url.endsWith('.ts');
-const SCRIPT = new URL(`./reading-process.${FROM_SOURCE ? 'ts' : 'js'}`, import.meta.url);
-const LOADER = FROM_SOURCE ? ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href] : [];
+const PROGRAM = new URL('./reading-process', import.meta.url);
 
 function ask(job: ReadingJob, { megabytes, seconds }: typeof CAPS): Promise<Answer> {
   return new Promise((resolve, reject) => {
-    const child = fork(SCRIPT, [String(megabytes * 1024 * 1024)], {
-      execArgv: [...LOADER, `--max-old-space-size=${megabytes}`],
+    const child = startProcess(PROGRAM, [String(megabytes * 1024 * 1024)], megabytes, {
       // It reads strangers' files, so it gets none of the server's settings.
       env: {},
-      serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
       timeout: seconds * 1000,
       killSignal: 'SIGKILL',

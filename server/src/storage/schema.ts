@@ -9,6 +9,10 @@ export interface CounterRow {
   /** JSON: the last number given to each numbered entity. */
   numbers: string;
   restoredAt?: string | null;
+  /** The operator's first organisation, another of the operator's own, or a guest. Its first write settles it. */
+  standing?: 'first' | 'own' | 'guest' | 'removing' | null;
+  /** What a guest's records and files take up. The operator's own are not counted. */
+  storedBytes?: number | null;
 }
 
 /** A record came into or left the sight of some units. */

@@ -115,6 +115,8 @@ test('the side processes store a big job, tell devices, serve pages and calendar
   expect((await stream.next()).changes.asset).toHaveLength(50);
   await device.sync();
   expect(device.state.view.all('assetMovement')).toHaveLength(50);
+  const { path } = await admin.json('/calendar/feed', {});
+  expect(await (await admin.request(path)).text()).toContain('BEGIN:VCALENDAR');
   const processes = () => process.getActiveResourcesInfo().filter((kind) => kind === 'ProcessWrap').length;
   const whileServing = processes();
   await server.stop();
