@@ -1,7 +1,7 @@
 import type { Context } from '../commands/context';
 import type { Instant } from '../values/dates';
 import { isManager } from '../work-orders/access';
-import { formerUnits, isUnaware } from '../work-orders/late-work';
+import { formerUnits, hadUnitAt, isUnaware } from '../work-orders/late-work';
 import type { WorkOrder } from '../work-orders/model';
 import { noteDeparture, setOrderStatus } from '../work-orders/order-writes';
 import { PLAN_DELETED, PLAN_STOPPED } from './define-plan';
@@ -50,7 +50,7 @@ export function openForOfflineWork(
   const machine = lastKnownMachine(ctx, plan);
   const departure = inSight
     ? undefined
-    : departuresOf(ctx, machine).find(({ unitId, at }) => unitId && ctx.worksIn(unitId) && unawareOf(at));
+    : departuresOf(ctx, machine).find(({ unitId, at }) => unitId && hadUnitAt(ctx, unitId, at) && unawareOf(at));
   const leftItsUnit =
     !inSight &&
     formerUnits(ctx).some(

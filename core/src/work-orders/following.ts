@@ -1,6 +1,6 @@
 import { reaction, type Reaction } from '../commands/command';
 import type { Context } from '../commands/context';
-import type { User } from '../organisation/model';
+import { seesEveryUnit, type User } from '../organisation/model';
 import { dateIn, endOfDay } from '../values/zones';
 import { canBeAssigned } from './access';
 import { isUnaware } from './late-work';
@@ -50,7 +50,9 @@ const orderChangesHands = reaction('workOrder', (ctx, { id, assigneeId }, before
 });
 
 const noteUnitsLeft = reaction('user', (ctx, user, before) => {
-  const left = before?.unitIds.filter((unitId) => !user.unitIds.includes(unitId)) ?? [];
+  if (!before || seesEveryUnit(user.role)) return;
+  const had = seesEveryUnit(before.role) ? ctx.all('unit').map(({ id }) => id) : before.unitIds;
+  const left = had.filter((unitId) => !user.unitIds.includes(unitId));
   if (left.length === 0 || user.erasedAt) return;
   const recent = (user.pastUnits ?? []).filter(({ until }) => isUnaware(ctx, until));
   ctx.update('user', user.id, { pastUnits: [...recent, ...left.map((unitId) => ({ unitId, until: ctx.now }))] });

@@ -16,12 +16,14 @@ export const isUnaware = (ctx: Context, change: Instant): boolean =>
 
 export const formerUnits = (ctx: Context) => ctx.get('user', ctx.actor.id)?.pastUnits ?? [];
 
+/** Whether the author works in the unit, or still did at that time. */
+export const hadUnitAt = (ctx: Context, unitId: string, at: Instant): boolean =>
+  ctx.worksIn(unitId) || formerUnits(ctx).some((left) => left.unitId === unitId && at <= left.until);
+
 /** Whether the author worked in the unit when they made the op. */
 export function workedIn(ctx: Context, unitId: string): boolean {
   const member = (ctx.get('user', ctx.actor.id)?.createdAt ?? ctx.now) <= ctx.now;
-  return (
-    member && (ctx.worksIn(unitId) || formerUnits(ctx).some((left) => left.unitId === unitId && ctx.now <= left.until))
-  );
+  return member && hadUnitAt(ctx, unitId, ctx.now);
 }
 
 function departuresOf({ departures, deletedAt, unitId, assigneeId }: WorkOrder): Departure[] {
@@ -39,7 +41,7 @@ function couldStillSee(ctx: Context, order: WorkOrder): boolean {
   const inTime = (at: Instant) => ctx.now <= at || (order.planId !== null && isUnaware(ctx, at));
   return (
     !!wasAssignee(ctx, order) ||
-    departuresOf(order).some(({ unitId, at }) => unitId !== null && ctx.worksIn(unitId) && inTime(at)) ||
+    departuresOf(order).some(({ unitId, at }) => unitId !== null && hadUnitAt(ctx, unitId, at) && inTime(at)) ||
     formerUnits(ctx).some(
       ({ unitId, until }) => order.createdAt <= until && orderUnitAt(order, until) === unitId && inTime(until),
     )

@@ -2,11 +2,13 @@ import {
   compareKeys,
   ENTITIES,
   isStuck,
+  linesInTransit,
   movementsOf,
   packPage,
   TransportError,
-  type Intent,
+  userName,
   type OpResult,
+  type QueuedOp,
   type Reader,
   type Transport,
 } from '@fmm/core';
@@ -15,6 +17,7 @@ import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { foundTestTown, newId, startStandIn, type TestClient } from '../testing';
 import { openEventStream } from '../testing/event-stream';
+import { EVERYDAY_CHANGES, pick } from '../testing/everyday-changes';
 import { readPage } from './read-page';
 
 const server = await startStandIn();
@@ -22,20 +25,12 @@ afterAll(server.stop);
 
 const NETWORKS = ['good', 'good', 'good', 'lostReply', 'repeated', 'cutAfterOnePage', 'down'] as const;
 const KINDS = [
-  'create',
-  'rename',
-  'move',
-  'move',
-  'move',
-  'order',
-  'comment',
-  'sync',
-  'sync',
-  'sync',
-  'hear',
-  'restart',
-  'access',
-] as const;
+  ...Object.keys(EVERYDAY_CHANGES),
+  ...['move', 'move', 'service', 'service', 'answer', 'hear', 'restart', 'access'],
+  ...Array<string>(6).fill('sync'),
+];
+/** The changes whose mark is stored just once. */
+const MARKED = ['create', 'move', 'lend', 'order', 'comment', 'service'];
 const step = fc.record({
   who: fc.nat(2),
   kind: fc.constantFrom(...KINDS),
@@ -83,11 +78,18 @@ const contents = (db: Reader) =>
   Object.fromEntries(ENTITIES.map((entity) => [entity, [...db.all(entity)].sort((a, b) => compareKeys(a.id, b.id))]));
 
 test('three devices on a bad network end equal to the server, with no op lost or applied twice', async () => {
-  let movesApplied = 0;
-  const property = fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 80 }), async (steps) => {
+  const tally = { moves: 0, services: 0, lateServices: 0 };
+  const property = fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 100 }), async (steps) => {
     const { admin, unitA, unitB } = await foundTestTown(server);
     const units = [unitA, unitB, await admin.add('unit', { name: 'Unit C' })];
+    const today = server.services.now().slice(0, 10);
     for (const unitId of [...units, ...units]) await admin.add('asset', { tag: newId(), name: 'Desk', unitId });
+    for (const unitId of [unitA, unitB]) {
+      const assetId = await admin.add('asset', { tag: newId(), name: 'Pump', unitId });
+      const targetId = await admin.add('equipment', { name: 'Pump', unitId, assetId });
+      const routine = { title: 'Service', intervalDays: 30, nextDueAt: today };
+      await admin.add('preventivePlan', { targetType: 'equipment', targetId, ...routine });
+    }
     const answers = new Map<string, OpResult>();
     const people = [
       await admin.invite('manager'),
@@ -97,35 +99,19 @@ test('three devices on a bad network end equal to the server, with no op lost or
     const phones = await Promise.all(people.map((client) => phoneOf(client, answers)));
     // Each change carries a mark, by which its effect is counted on the server.
     const marks = new Map<string, string>();
+    const services: { userId: string; orderId: string; key: string }[] = [];
 
     for (const [at, { who, kind, network, a, b }] of steps.entries()) {
       const phone = phones[who]!;
-      const { view } = phone.device.state;
-      const pick = <T>(from: readonly T[], by: number) => from[by % from.length];
-      const [asset, order, unitId, mark] = [
-        pick(view.all('asset'), a),
-        pick(view.all('workOrder'), a),
-        pick(units, b)!,
-        `mark ${at}`,
-      ];
-      const intents: Partial<Record<typeof kind, Intent>> = {
-        create: ['asset create', newId(), { tag: `T${a % 8}`, serial: mark, name: 'Chair', unitId }],
-        rename: asset && ['asset update', asset.id, { name: mark }],
-        move: asset && [
-          'asset move',
-          asset.id,
-          { fromUnitId: asset.unitId, toUnitId: unitId, reason: mark, afterMovementId: asset.lastMovementId },
-        ],
-        order: asset && [
-          'workOrder create',
-          newId(),
-          { title: mark, unitId: asset.unitId, targetType: 'asset', targetId: asset.id },
-        ],
-        comment: order && ['comment create', newId(), { workOrderId: order.id, text: mark }],
-      };
-      const intent = intents[kind];
-      if (intent && (await phone.device.submit([intent])).saved && kind !== 'rename')
-        marks.set(phone.device.state.queue.at(-1)!.key, mark);
+      const userId = phone.client.user.id;
+      const mark = `mark ${at}`;
+      const intents = EVERYDAY_CHANGES[kind]?.({ view: phone.device.state.view, units, today, mark, a, b });
+      if (intents && (await phone.device.submit(intents)).saved) {
+        const queued = phone.device.state.queue.slice(-intents.length);
+        const carrier = queued.find(({ op }) => Object.values(op.payload).includes(mark));
+        if (MARKED.includes(kind)) marks.set(carrier.key, mark);
+        if (kind === 'service') services.push({ userId, orderId: queued.at(-1).op.entityId, key: queued.at(-1).key });
+      }
       if (kind === 'restart') phone.device = await phone.open();
       if (kind === 'hear') for (const event of phone.stream.waiting.splice(0)) await phone.device.receive(event);
       if (kind === 'access') {
@@ -144,11 +130,17 @@ test('three devices on a bad network end equal to the server, with no op lost or
 
     // A change is either applied, or shown to its author as refused before they discard it.
     const shownAsRefused = new Set<string>();
+    // How each change stood once it could be sent, before anyone discarded anything.
+    const unsettled = new Map<string, QueuedOp>();
+    // What someone's new role forbids is refused whenever they made it, and so is the work that builds on it.
+    const demoted = new Set<string>();
     for (const phone of phones) {
       phone.network = 'good';
       phone.stream.close();
       for (await phone.device.sync(); phone.device.state.queue.length > 0; await phone.device.sync()) {
         const { queue } = phone.device.state;
+        for (const entry of queue) if (!unsettled.has(entry.key)) unsettled.set(entry.key, entry);
+        if (queue.some(({ reason }) => reason?.startsWith('Your role'))) demoted.add(phone.client.user.id);
         for (const { key } of queue.filter(isStuck)) shownAsRefused.add(key);
         await phone.device.discard(queue.filter(({ state }) => state !== 'pending').map(({ key }) => key));
       }
@@ -167,10 +159,47 @@ test('three devices on a bad network end equal to the server, with no op lost or
       ...db.all('workOrder').map(({ title }) => title),
       ...db.all('comment').map(({ text }) => text),
     ];
-    expect(effects.filter(Boolean).sort()).toEqual(
+    // A move for good to where an asset is on loan ends the loan, and adds no movement.
+    const stayed = new Set(
+      [...marks].filter(([key]) => answers.get(key)?.notice?.includes('now stays there')).map(([, mark]) => mark),
+    );
+    expect(effects.filter((text) => text?.startsWith('mark')).sort()).toEqual(
       [...marks]
-        .filter(([key]) => !shownAsRefused.has(key))
+        .filter(([key, mark]) => !shownAsRefused.has(key) && !stayed.has(mark))
         .map(([, mark]) => mark)
+        .sort(),
+    );
+
+    for (const { userId, orderId, key } of services.filter(({ userId }) => !demoted.has(userId))) {
+      const timeline = db.find('statusChange', 'parentId', orderId);
+      const records = db.find('maintenanceRecord', 'workOrderId', orderId);
+      const { state, reason = '' } = unsettled.get(key) ?? { state: 'applied' };
+      const isVoided = state !== 'conflict' && timeline.some(({ from }) => from === 'done');
+      if (isVoided || records.some(({ createdBy }) => createdBy === userId)) {
+        tally.services++;
+      } else {
+        const finishers = [...timeline.filter(({ to }) => to === 'done'), ...records].map((each) => each.createdBy);
+        expect(state, reason).toBe('conflict');
+        expect(
+          finishers.some((id) => reason.includes(userName(db, id))),
+          reason,
+        ).toBe(true);
+        tally.lateServices++;
+      }
+    }
+    for (const { id } of db.all('preventivePlan')) {
+      const live = db.find('workOrder', 'planId', id).filter(({ closedAt }) => !closedAt);
+      expect(live.length).toBeLessThan(2);
+    }
+    const countedUnits = db.find('stocktake', 'status', 'open').map(({ unitId }) => unitId);
+    expect(countedUnits).toEqual([...new Set(countedUnits)]);
+    const inTransit = db
+      .all('transfer')
+      .flatMap((each) => linesInTransit(each).map(({ assetId }) => [assetId, each.id]));
+    expect(inTransit.sort()).toEqual(
+      db
+        .all('asset')
+        .flatMap(({ id, transferId }) => (transferId ? [[id, transferId]] : []))
         .sort(),
     );
     expect(
@@ -184,9 +213,12 @@ test('three devices on a bad network end equal to the server, with no op lost or
       expect(chain.map(({ toUnitId }) => toUnitId)).toEqual(
         chain.map((_, at) => chain[at + 1]?.fromUnitId ?? asset.unitId),
       );
-      movesApplied += chain.length;
+      expect(asset.loan?.lenderUnitId).not.toBe(asset.unitId);
+      tally.moves += chain.length;
     }
   });
   await fc.assert(property, { seed: 20270106, numRuns: Number(process.env.PROPERTY_RUNS ?? 25), endOnFailure: true });
-  expect(movesApplied).toBeGreaterThan(50);
+  expect(tally.moves).toBeGreaterThan(50);
+  expect(tally.services).toBeGreaterThan(50);
+  expect(tally.lateServices).toBeGreaterThan(5);
 });

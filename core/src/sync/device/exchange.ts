@@ -76,7 +76,10 @@ export class Exchange {
         const restored = reply.epoch !== local.copy.head?.epoch;
         const answered = (entry: QueuedOp) =>
           restored && isStuck(entry) ? forAnotherTry(entry, options.newId) : entry;
-        await local.editQueue(() => ({ put: afterReply(unanswered(), reply, options.newId).map(answered), drop: [] }));
+        await local.editQueue(() => {
+          const { put, drop } = afterReply(local.queue.entries, unanswered(), reply, options.newId);
+          return { put: put.map(answered), drop };
+        });
         if (restored) return;
       } catch (error) {
         if (error instanceof TransportError && error.kind === 'failed') {

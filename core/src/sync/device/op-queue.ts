@@ -1,4 +1,5 @@
 import { compareKeys } from '../../values/text';
+import { stepsBeforeFinishing } from '../../work-orders/lead-ups';
 import { MAX_OPS_IN_BATCH, type PushReply } from '../protocol';
 import type { KeyedTexts } from './ports';
 import { heldBack, isLeaving, isUnsent, MAX_TRIES, upgraded, type QueuedOp } from './queued-op';
@@ -74,11 +75,19 @@ export function forAnotherTry(entry: QueuedOp, newOpId: () => string): QueuedOp 
   return { ...entry, op, state: 'pending', tries: 0, reason: undefined, lastChange: undefined };
 }
 
-export function afterReply(batch: readonly QueuedOp[], reply: PushReply, newOpId: () => string): QueuedOp[] {
+/** The queue's edit for the server's answers to a batch of it. */
+export function afterReply(
+  queue: readonly QueuedOp[],
+  batch: readonly QueuedOp[],
+  reply: PushReply,
+  newOpId: () => string,
+): QueueEdit {
   const results = new Map(reply.results.map((result) => [result.opId, result]));
   const appliedAt = { epoch: reply.epoch, position: reply.position };
+  const leadUps = stepsBeforeFinishing(queue.map(({ op }) => op));
+  const isMoot = ({ op }: QueuedOp) => leadUps.has(op) && results.get(op.opId)?.result === 'conflict';
   const refused = new Set<string>();
-  return batch.map((entry) => {
+  const answered = (entry: QueuedOp): QueuedOp => {
     const answer = results.get(entry.op.opId);
     if (!answer) return afterFailedTry(entry, 'The server gave no answer to this change');
     const { result, reason, notice, lastChange } = answer;
@@ -87,5 +96,9 @@ export function afterReply(batch: readonly QueuedOp[], reply: PushReply, newOpId
     // It fell with the op that it builds on, so it waits for that one instead of raising a second alarm.
     if (entry.needs.some((key) => refused.has(key))) return forAnotherTry(entry, newOpId);
     return { ...entry, state: result, reason, lastChange };
-  });
+  };
+  return {
+    put: batch.filter((entry) => !isMoot(entry)).map(answered),
+    drop: batch.filter(isMoot).map(({ key }) => key),
+  };
 }
