@@ -1,4 +1,4 @@
-import { isArgumentElement, isLiteralElement, isPoundElement, parse } from '@formatjs/icu-messageformat-parser';
+import { isArgumentElement, isLiteralElement, isPoundElement, isSelectElement, parse } from '@formatjs/icu-messageformat-parser';
 import { GettextExtractor, JsExtractors } from 'gettext-extractor';
 
 const FIELDS = 'text filledText id date dateOrInstant decimal whole cents flag choice list ids'.split(' ');
@@ -40,29 +40,32 @@ export function messagesInSource(root) {
   return { messages: [...byCode.values()].sort((a, b) => (a.code < b.code ? -1 : 1)), problems };
 }
 
-/** The parameters of a message. Those that are shown as numbers, and the cases of a choice, must match too. */
-function parametersOf(elements, found = new Set()) {
+/** The parameters of a message, each with how it is used, and the cases that its choices tell apart. */
+function partsOf(elements, found = { parameters: new Set(), cases: new Set() }) {
   for (const element of elements) {
     if (isLiteralElement(element) || isPoundElement(element)) continue;
-    found.add(
-      isArgumentElement(element)
-        ? element.value
-        : `${element.value}:${'options' in element && !('pluralType' in element) ? Object.keys(element.options).sort().join('|') : 'number'}`,
-    );
-    for (const { value } of Object.values(element.options ?? {})) parametersOf(value, found);
+    const { value: name, options = {} } = element;
+    const isChoice = isSelectElement(element);
+    found.parameters.add(isArgumentElement(element) || isChoice ? name : `${name} as a number`);
+    for (const [option, { value }] of Object.entries(options)) {
+      if (isChoice) found.cases.add(`${name} ${option}`);
+      partsOf(value, found);
+    }
   }
   return found;
 }
 
-const signatureOf = (text) => [...parametersOf(parsed(text))].sort().join(', ');
+const listed = (names) => [...names].sort().join(', ');
 
-/** What a language's file lacks or gets wrong. */
+/** What a language's file lacks or gets wrong. It may tell more cases apart than English does. */
 export function problemsWith(messages, catalogue) {
   return messages.flatMap(({ code, text }) => {
     if (!catalogue[code]) return `no translation of "${code}"`;
     try {
-      const [wanted, given] = [signatureOf(text), signatureOf(catalogue[code])];
-      return wanted === given ? [] : `"${code}" has the parameters (${wanted}), but its translation has (${given})`;
+      const [wanted, given] = [partsOf(parsed(text)), partsOf(parsed(catalogue[code]))];
+      if (listed(wanted.parameters) !== listed(given.parameters))
+        return `"${code}" has the parameters (${listed(wanted.parameters)}), but its translation has (${listed(given.parameters)})`;
+      return [...wanted.cases].filter((each) => !given.cases.has(each)).map((each) => `"${code}" lacks the case ${each}`);
     } catch (error) {
       return `"${code}" or its translation is not valid ICU: ${error.message}`;
     }

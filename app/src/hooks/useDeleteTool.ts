@@ -1,4 +1,4 @@
-import { rulesOf, type Entity, type Intent, type OpName } from '@fmm/core';
+import { entityTitle, t, type Entity, type Intent, type OpName } from '@fmm/core';
 import { useFeedback } from '../context/FeedbackContext';
 import type { Action, IconName } from '../types/look';
 import { useChanges } from './useChanges';
@@ -12,18 +12,18 @@ export function useDeleteTool(
 ): (Action & { icon: IconName }) | false {
   const { objection, perform } = useChanges();
   const { confirm, toast } = useFeedback();
-  const name = `${entity} delete` as OpName;
+  const name = t("{entity} delete", { entity }) as OpName;
   const intent = [name, id, {}] as Intent;
   const onPress = async () => {
     const reason = objection(intent);
     if (reason) return toast(reason, { failure: true });
     const question = {
-      title: `Delete this ${rulesOf(entity).noun}?`,
-      message: 'The audit log keeps a note of it.',
-      confirm: 'Delete',
+      title: t('Delete this {noun}?', { noun: entityTitle(entity).toLowerCase() }),
+      message: t("The audit log keeps a note of it."),
+      confirm: t("Delete"),
       danger: true,
     };
-    if ((await confirm(question)) && (await perform('Deleted', intent))) onDeleted?.();
+    if ((await confirm(question)) && (await perform(t("Deleted"), intent))) onDeleted?.();
   };
-  return useRoleMay()(name) && { label: 'Delete', icon: 'trash-outline', onPress };
+  return useRoleMay()(name) && { label: t("Delete"), icon: 'trash-outline', onPress };
 }

@@ -147,12 +147,11 @@ export interface AssetRecords {
 const itsAsset = [{ field: 'assetId', entities: ['asset'] }] as const;
 
 export const assetEntities: EntityTable<AssetRecords> = {
-  asset: { noun: 'asset', units: (asset) => [asset.unitId, asset.transitToUnitId] },
-  transfer: { noun: 'transfer', units: (transfer) => [transfer.fromUnitId, transfer.toUnitId], added: { undone: [] } },
-  assetMovement: { noun: 'movement', parents: itsAsset, historyOnly: true, added: { assetVersion: null } },
-  formerTag: { noun: 'former tag', parents: itsAsset, historyOnly: true },
+  asset: { units: (asset) => [asset.unitId, asset.transitToUnitId] },
+  transfer: { units: (transfer) => [transfer.fromUnitId, transfer.toUnitId], added: { undone: [] } },
+  assetMovement: { parents: itsAsset, historyOnly: true, added: { assetVersion: null } },
+  formerTag: { parents: itsAsset, historyOnly: true },
   moveNotice: {
-    noun: 'notice',
     audience: (actor, notice) => actor.id === notice.userId,
     historyOnly: true,
     added: { transferId: null },

@@ -20,7 +20,6 @@ export interface AttachmentRecords {
 
 export const attachmentEntities: EntityTable<AttachmentRecords> = {
   attachment: {
-    noun: 'attachment',
     parents: [{ field: 'parentId', typeField: 'parentType', entities: ATTACHMENT_PARENTS }],
   },
 };

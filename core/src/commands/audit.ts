@@ -1,3 +1,5 @@
+import type { Params } from '../language/message';
+import { retold } from '../language/translate';
 import { rulesOf } from '../records/entities';
 import type { Instant } from '../values/dates';
 import type { AuditAction, Write } from './context';
@@ -60,4 +62,14 @@ export function auditedChange({ entity, before, after, action, cite }: Write): A
   }
   for (const fact in cite) diff[fact] = { to: cite[fact] };
   return { entity, entityId: after.id, action: before ? (action ?? 'update') : 'create', diff };
+}
+
+/** An entry's changes, with each text that the system wrote in the language being spoken. */
+export function diffInWords(diff: AuditEntry['diff']): AuditEntry['diff'] {
+  const inWords = (field: string, change: FieldChange): FieldChange => {
+    const [code, params] = [diff[`${field}Code`]?.to, diff[`${field}Params`]?.to];
+    if (typeof change.to !== 'string' || typeof code !== 'string') return change;
+    return { ...change, to: retold(change.to, code, params as Params | undefined) };
+  };
+  return Object.fromEntries(Object.entries(diff).map(([field, change]) => [field, inWords(field, change)]));
 }

@@ -1,7 +1,7 @@
-import type { Message } from '../language/message';
+import type { Message, Params } from '../language/message';
 import { seesEveryUnit, type Organisation, type Unit } from '../organisation/model';
 import { fillAddedFields, hasStatusMark } from '../records/added-fields';
-import { entityTitle } from '../records/entities';
+import { ENTITY_NAMES, recordNotFound } from '../records/entity-names';
 import { Overlay } from '../records/overlay';
 import { SourceReader } from '../records/reader';
 import { canSee } from '../records/scope';
@@ -18,7 +18,7 @@ export type AuditAction = 'create' | 'update' | 'delete' | 'status' | 'move' | '
 export interface AuditNote {
   action?: AuditAction;
   /** Facts for the audit entry that are not fields of the record, such as a transfer's number. */
-  cite?: Record<string, string | number | null>;
+  cite?: Record<string, string | number | Params | null>;
 }
 
 export interface Write extends AuditNote {
@@ -89,11 +89,11 @@ export class Context extends SourceReader<Overlay> {
   }
 
   /** The instant for a date or time that a person typed. It can't lie ahead. */
-  pastInstant(typed: string | null | undefined, label: string): Instant {
+  pastInstant(typed: string | null | undefined, label: Message | string): Instant {
     if (!typed) return this.now;
     const { timeZone } = this.organisation;
     const instant = isCalendarDate(typed) ? endOfDay(typed, timeZone) : toInstant(typed);
-    if (dateIn(instant, timeZone) > this.today) reject(`${label} can't be in the future`);
+    if (dateIn(instant, timeZone) > this.today) reject('date.inFuture', "{label} can't be in the future", { label });
     return instant < this.now ? instant : this.now;
   }
 
@@ -104,7 +104,7 @@ export class Context extends SourceReader<Overlay> {
   /** A record that the actor may see. Any other is treated as one that doesn't exist. */
   need<E extends Entity>(entity: E, id: string): Records[E] {
     const record = this.get(entity, id);
-    return record && this.sees(entity, record) ? record : reject(`${entityTitle(entity)} not found`);
+    return record && this.sees(entity, record) ? record : reject(recordNotFound(entity));
   }
 
   /** Like `need`, but lets the server load all of them in one query. */
@@ -120,12 +120,12 @@ export class Context extends SourceReader<Overlay> {
   /** A unit that records can be put in. */
   needOpenUnit(unitId: string): Unit {
     const unit = this.need('unit', unitId);
-    return unit.archivedAt ? reject(`${unit.name} is archived`) : unit;
+    return unit.archivedAt ? reject('unit.archived', '{unit} is archived', { unit: unit.name }) : unit;
   }
 
   needOwnUnit(unitId: string): Unit {
     const unit = this.needOpenUnit(unitId);
-    return this.worksIn(unitId) ? unit : reject(`You don't work in ${unit.name}`);
+    return this.worksIn(unitId) ? unit : reject('unit.notYours', "You don't work in {unit}", { unit: unit.name });
   }
 
   /** An id for a record that this op brings about, the same on the device and on the server. */
@@ -145,7 +145,7 @@ export class Context extends SourceReader<Overlay> {
   }
 
   create<E extends Entity>(entity: E, id: string, fields: Fields<E>, note?: AuditNote): Records[E] {
-    if (this.source.get(entity, id)) reject(`${entityTitle(entity)} already exists`);
+    if (this.source.get(entity, id)) reject('record.exists', '{name} already exists', { name: ENTITY_NAMES[entity] });
     const { actor, now } = this;
     // The spread comes last: V8 is ten times slower at adding fields to a spread object.
     const record = {
@@ -177,7 +177,7 @@ export class Context extends SourceReader<Overlay> {
   }
 
   private change<E extends Entity>(entity: E, id: string, changes: object, note?: AuditNote): Records[E] {
-    const before = this.source.get(entity, id) ?? reject(`${entityTitle(entity)} not found`);
+    const before = this.source.get(entity, id) ?? reject(recordNotFound(entity));
     let after: AnyRecord | undefined;
     for (const [field, value] of Object.entries(changes)) {
       if (value !== undefined && !same(value, before[field])) (after ??= { ...before })[field] = value;

@@ -1,5 +1,5 @@
-import { worded } from '../language/message';
-import { inEnglish } from '../language/translate';
+import { ENGLISH, inLanguage } from '../language/language';
+import { coded, worded, type Message } from '../language/message';
 import { ROLE_NAMES } from '../organisation/model';
 import { Overlay } from '../records/overlay';
 import type { Entity, Records, Source } from '../records/types';
@@ -13,13 +13,13 @@ import { commandFor, reactions } from './registry';
 import { refuseIfStatusChanged } from './status-marks';
 
 export type Outcome =
-  | { result: 'applied'; writes: Write[]; notice?: string; overruled?: string }
-  | { result: 'rejected' | 'conflict'; reason: string };
+  | { result: 'applied'; writes: Write[]; notice?: Message; overruled?: Message }
+  | { result: 'rejected' | 'conflict'; reason: Message };
 
 // An op is run many times (replays on a device, loading rounds on the server) but checked once.
-const verdicts = new WeakMap<Op, string | null>();
+const verdicts = new WeakMap<Op, Message | null>();
 
-function payloadProblem(command: Command, op: Op): string | null {
+function payloadProblem(command: Command, op: Op): Message | null {
   let verdict = verdicts.get(op);
   if (verdict === undefined) verdicts.set(op, (verdict = problemWith(command.payload, op.payload)));
   return verdict;
@@ -44,12 +44,12 @@ export function doubtAbout(source: Source, op: Op, circumstances: Circumstances)
 /** Runs one op. If it is applied its writes land in `world`; otherwise nothing changes. */
 export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Outcome {
   const command = commandFor(op);
-  if (!command) return { result: 'rejected', reason: 'The server knows no such change' };
+  if (!command) return { result: 'rejected', reason: coded('op.unknown', 'The server knows no such change') };
   const { actor, numbers } = circumstances;
   if (actor.id !== SYSTEM_USER_ID && !command.roles.includes(actor.role)) {
     return {
       result: 'rejected',
-      reason: `Your role (${ROLE_NAMES[actor.role]}) may not ${inEnglish(worded(command.act))}`,
+      reason: coded('op.notAllowed', 'Your role ({role}) may not {act}', { role: ROLE_NAMES[actor.role], act: command.act }),
     };
   }
   const problem = payloadProblem(command, op);
@@ -57,16 +57,19 @@ export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Out
 
   const ctx = new Context(world, op, circumstances);
   try {
+    // A device and the server must write the same records, whatever language the person reads.
+    inLanguage(ENGLISH, () => {
     command.run(ctx, op.entityId, op.payload);
     if (op.op === 'status' && !command.weighsOwnConflicts)
       refuseIfStatusChanged(ctx, world.get(op.entity, op.entityId));
     react(ctx);
+});
   } catch (thrown) {
-    if (thrown instanceof Refusal) return { result: thrown.result, reason: inEnglish(thrown.reason) };
+    if (thrown instanceof Refusal) return { result: thrown.result, reason: thrown.reason };
     throw thrown;
   }
   for (const { entity, after } of ctx.writes) world.written.put(entity, after);
   if (numbers) Object.assign(numbers, ctx.numbersTaken);
-  const [notice, overruled] = [ctx.notice, ctx.overruled].map((words) => words && inEnglish(worded(words)));
+  const [notice, overruled] = [ctx.notice, ctx.overruled].map((words) => (words ? worded(words) : undefined));
   return { result: 'applied', writes: ctx.writes, notice, overruled };
 }

@@ -22,6 +22,6 @@ export const statusChangedByOthers = ({ actor, baseVersion }: Author, record: St
 
 export function refuseIfStatusChanged(author: Author, record: Stamped | undefined): void {
   if (statusChangedByOthers(author, record)) {
-    conflict('Someone else changed the status before your change arrived, so theirs was kept');
+    conflict('status.changedByOther', 'Someone else changed the status before your change arrived, so theirs was kept');
   }
 }

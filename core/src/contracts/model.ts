@@ -73,8 +73,8 @@ export interface ContractRecords {
 const audience = (actor: Actor): boolean => OFFICE.includes(actor.role);
 
 export const contractEntities: EntityTable<ContractRecords> = {
-  contract: { noun: 'contract', audience },
-  contractAdjustment: { noun: 'adjustment', audience },
-  budget: { noun: 'budget', audience, added: { lineKeys: null, approvedAt: null, closedAt: null } },
-  expense: { noun: 'expense', audience },
+  contract: { audience },
+  contractAdjustment: { audience },
+  budget: { audience, added: { lineKeys: null, approvedAt: null, closedAt: null } },
+  expense: { audience },
 };

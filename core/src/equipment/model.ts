@@ -25,6 +25,6 @@ export interface EquipmentRecords {
 }
 
 export const equipmentEntities: EntityTable<EquipmentRecords> = {
-  equipment: { noun: 'equipment', units: (equipment) => [equipment.unitId] },
-  meterReading: { noun: 'hour reading', parents: [{ field: 'equipmentId', entities: ['equipment'] }] },
+  equipment: { units: (equipment) => [equipment.unitId] },
+  meterReading: { parents: [{ field: 'equipmentId', entities: ['equipment'] }] },
 };

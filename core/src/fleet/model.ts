@@ -91,8 +91,8 @@ export interface FleetRecords {
 }
 
 export const fleetEntities: EntityTable<FleetRecords> = {
-  vehicle: { noun: 'vehicle', units: (vehicle) => [vehicle.unitId], added: { pastStatuses: null } },
-  odometerReading: { noun: 'odometer reading', parents: [{ field: 'vehicleId', entities: ['vehicle'] }] },
-  route: { noun: 'route', units: (route) => [route.unitId] },
-  routeRun: { noun: 'run', parents: [{ field: 'routeId', entities: ['route'] }], added: { routeName: null } },
+  vehicle: { units: (vehicle) => [vehicle.unitId], added: { pastStatuses: null } },
+  odometerReading: { parents: [{ field: 'vehicleId', entities: ['vehicle'] }] },
+  route: { units: (route) => [route.unitId] },
+  routeRun: { parents: [{ field: 'routeId', entities: ['route'] }], added: { routeName: null } },
 };

@@ -6,13 +6,13 @@ export type Param = string | number | Message | { date: CalendarDate } | { cents
 export type Params = Readonly<Record<string, Param>>;
 
 /** Words that are not in any language yet. They may be stored and sent, and `t` puts them into the reader's. */
-export interface Message {
+export type Message = {
   /** Its key in the catalogues. */
   readonly code: string;
   /** Its English, in ICU syntax. */
   readonly text: string;
   readonly params?: Params;
-}
+};
 
 // In ICU syntax every brace leads from text into an argument, or from an argument into text.
 type AfterClosings<Text, InArgument> = Text extends `${string}}${infer Rest}`

@@ -138,11 +138,10 @@ export interface PreventiveRecords {
 const itsTarget = { field: 'targetId', typeField: 'targetType', entities: PLAN_TARGETS } as const;
 
 export const preventiveEntities: EntityTable<PreventiveRecords> = {
-  planTemplate: { noun: 'template', audience: ({ role }) => PLAN_READERS.includes(role) },
+  planTemplate: { audience: ({ role }) => PLAN_READERS.includes(role) },
   preventivePlan: {
-    noun: 'plan',
     parents: [itsTarget],
     added: { meterReachedOn: null, postponeReason: null, countsFrom: null, briefChangedAt: null },
   },
-  planOccurrence: { noun: 'occurrence', parents: [itsTarget], historyOnly: true },
+  planOccurrence: { parents: [itsTarget], historyOnly: true },
 };

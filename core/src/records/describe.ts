@@ -1,8 +1,16 @@
+import { decimalMark } from '../language/formats';
+import { isMessage } from '../language/message';
+import { t } from '../language/translate';
 import { centsAsDecimal } from '../values/money';
 import { ID_PATTERN } from '../values/ids';
-import { capitalised } from '../values/text';
-import { ENTITIES, entityTitle } from './entities';
+import { asTypedNumber } from '../values/typed-numbers';
+import { CHOICE_NAMES } from './choice-names';
+import { ENTITIES } from './entities';
+import { ENTITY_NAMES } from './entity-names';
+import { FIELD_NAMES } from './field-names';
 import type { AnyRecord, Entity, Reader } from './types';
+
+export const entityTitle = (entity: Entity): string => t(ENTITY_NAMES[entity]);
 
 /** The code and name among a record's fields, if it has either. */
 export function nameIn(fields: Record<string, unknown>): string | undefined {
@@ -19,38 +27,36 @@ export function recordLabel(db: Reader, entity: Entity, id: string): string | un
   return record && (nameIn(record) ?? entityTitle(entity));
 }
 
-/** "toUnitId" becomes "To unit". */
-export function fieldLabel(field: string): string {
-  const words = field
-    .replace(/Ids$/, 's')
-    .replace(/(Id|Cents)$/, '')
-    .replace(/[A-Z]/g, ' $&')
-    .toLowerCase();
-  return capitalised(words);
-}
+export const fieldLabel = (field: string): string => (FIELD_NAMES[field] ? t(FIELD_NAMES[field]) : field);
 
 const MOST_LISTED = 20;
 
+/** The fields that hold one of a few words of ours. */
+const CHOICES = /(^|\.)(status|from|to|role|priority|type|kind|schedule|targetType|parentType|outcome|uploadState|cause)$/;
+
+function listLabel(db: Reader, field: string, values: readonly unknown[]): string {
+  const listed = values.slice(0, MOST_LISTED).map((each) => valueLabel(db, field, each)).join('; ');
+  const more = values.length - MOST_LISTED;
+  return more > 0 ? t('{listed} and {more, number} more', { listed, more }) : listed || t('none');
+}
+
 /** Any field's value as a person would read it, with names in place of ids. */
 export function valueLabel(db: Reader, field: string, value: unknown): string {
-  if (value === null || value === undefined || value === '') return 'none';
-  if (Array.isArray(value)) {
-    const listed =
-      value
-        .slice(0, MOST_LISTED)
-        .map((each) => valueLabel(db, field, each))
-        .join('; ') || 'none';
-    return value.length > MOST_LISTED ? `${listed} and ${value.length - MOST_LISTED} more` : listed;
-  }
+  if (value === null || value === undefined || value === '') return t('none');
+  if (Array.isArray(value)) return listLabel(db, field, value);
+  if (isMessage(value)) return t(value);
   if (typeof value === 'object') {
     return Object.entries(value)
-      .map(([name, each]) => `${fieldLabel(name)} ${valueLabel(db, name, each)}`)
+      .flatMap(([name, each]) => (FIELD_NAMES[name] ? `${fieldLabel(name)} ${valueLabel(db, name, each)}` : []))
       .join(', ');
   }
-  if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  if (typeof value === 'number') return field.endsWith('Cents') ? centsAsDecimal(value) : String(value);
+  if (typeof value === 'boolean') return value ? t('yes') : t('no');
+  if (typeof value === 'number')
+    return asTypedNumber(field.endsWith('Cents') ? centsAsDecimal(value) : value, decimalMark());
   const text = String(value);
-  if (!ID_PATTERN.test(text)) return /^(status|from|to)$/.test(field) ? text.replaceAll('_', ' ') : text;
+  if (!ID_PATTERN.test(text)) {
+ const name = CHOICES.test(field) && CHOICE_NAMES[text];
+ return name ? t(name) : text; }
   const entity = ENTITIES.find((each) => db.get(each, text));
-  return (entity && recordLabel(db, entity, text)) ?? 'a record that is not on this device';
+  return (entity && recordLabel(db, entity, text)) ?? t('a record that is not on this device');
 }

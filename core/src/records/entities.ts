@@ -32,9 +32,3 @@ export const isEntity = (name: string): name is Entity => Object.hasOwn(entities
 
 export const rulesOf = (entity: Entity): EntityRules<AnyRecord> =>
   entities[entity] as unknown as EntityRules<AnyRecord>;
-
-/** "Work order". */
-export function entityTitle(entity: Entity): string {
-  const { noun } = rulesOf(entity);
-  return noun.charAt(0).toUpperCase() + noun.slice(1);
-}

@@ -6,3 +6,5 @@ export * from './record-store';
 export * from './scope';
 export type * from './types';
 export * from './describe';
+export * from './entity-names';
+export * from './field-names';

@@ -73,8 +73,7 @@ export interface ParentLink<R> {
  * its `units` or whose parent they see. An entity with neither is seen in every unit.
  */
 export interface EntityRules<R> {
-  /** What a person calls it, in lower case. */
-  noun: string;
+  noun?: string;
   /** Whether this person may see it at all, whatever its units. It must not change for a record. */
   audience?: (actor: Actor, record: R) => boolean;
   units?: (record: R) => (string | null)[];

@@ -16,5 +16,5 @@ export interface ReportRecords {
 }
 
 export const reportEntities: EntityTable<ReportRecords> = {
-  withdrawal: { noun: 'withdrawal', audience: (actor) => OFFICE.includes(actor.role), historyOnly: true },
+  withdrawal: { audience: (actor) => OFFICE.includes(actor.role), historyOnly: true },
 };

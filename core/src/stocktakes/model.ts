@@ -61,9 +61,8 @@ export interface StocktakeRecords {
 export const seesCounts = ({ role }: Pick<Actor, 'role'>): boolean => role !== 'driver';
 
 export const stocktakeEntities: EntityTable<StocktakeRecords> = {
-  stocktake: { noun: 'count', audience: seesCounts, units: (count) => [count.unitId] },
+  stocktake: { audience: seesCounts, units: (count) => [count.unitId] },
   stocktakeLine: {
-    noun: 'count line',
     parents: [{ field: 'stocktakeId', entities: ['stocktake'] }],
     added: { undoneAt: null },
   },

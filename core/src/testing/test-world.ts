@@ -1,5 +1,7 @@
+import type { Write } from '../commands/context';
 import { makeOp, type Intent } from '../commands/make-op';
 import { doubtAbout, runOp, type Outcome } from '../commands/run-op';
+import { t } from '../language/translate';
 import type { Role } from '../organisation/model';
 import { Overlay } from '../records/overlay';
 import { SourceReader } from '../records/reader';
@@ -7,6 +9,14 @@ import { RecordStore } from '../records/record-store';
 import type { Actor, Entity, Records } from '../records/types';
 import { toInstant, type Instant } from '../values/dates';
 import { derivedId, SYSTEM_USER_ID } from '../values/ids';
+
+type Told = { result: 'applied'; writes: Write[]; notice?: string; overruled?: string } | { result: 'rejected' | 'conflict'; reason: string };
+
+function inWords(outcome: Outcome): Told {
+  if (outcome.result !== 'applied') return { result: outcome.result, reason: t(outcome.reason) };
+  const { notice, overruled } = outcome;
+  return { ...outcome, notice: notice && t(notice), overruled: overruled && t(overruled) };
+}
 
 /** An organisation in memory, built and changed through the real commands, as the server runs them. */
 export class TestWorld extends SourceReader<Overlay> {
@@ -37,10 +47,10 @@ export class TestWorld extends SourceReader<Overlay> {
     return derivedId('test', this.idsMade++);
   }
 
-  attempt(intent: Intent, actor: Actor = this.admin): Outcome {
+  attempt(intent: Intent, actor: Actor = this.admin): Told {
     const { now, numbers } = this;
     this.now = toInstant(Date.parse(now) + 1000);
-    return runOp(this.source, makeOp(intent, this.newId(), now), { actor, now, numbers });
+    return inWords(runOp(this.source, makeOp(intent, this.newId(), now), { actor, now, numbers }));
   }
 
   /** What a screen would ask before saving this. */

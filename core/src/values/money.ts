@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { t } from '../language/translate';
 
 /** Quantity × unit price in decimal arithmetic, rounded half away from zero. */
 export const lineTotalCents = (qty: number, unitPriceCents: number): number =>
@@ -20,5 +21,5 @@ export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number | nul
 export const unknownCurrencyDoubt = (currency: string | null | undefined): string | null =>
   currency &&
   new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay: 'name' }).format(2).includes(currency)
-    ? `${currency} is not a known currency code. The euro is EUR, and the US dollar USD.`
+    ? t('{currency} is not a known currency code. The euro is EUR, and the US dollar USD.', { currency })
     : null;

@@ -130,14 +130,13 @@ export interface WorkOrderRecords {
 const itsTarget = { field: 'targetId', typeField: 'targetType', entities: TARGETS } as const;
 
 export const workOrderEntities: EntityTable<WorkOrderRecords> = {
-  workOrder: { noun: 'work order', units: (order) => [order.unitId], parents: [itsTarget] },
-  comment: { noun: 'comment', parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
-  costLine: { noun: 'cost line', parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
-  notice: { noun: 'notice', audience: (actor) => MANAGERS.includes(actor.role), added: { finished: false } },
+  workOrder: { units: (order) => [order.unitId], parents: [itsTarget] },
+  comment: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
+  costLine: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
+  notice: { audience: (actor) => MANAGERS.includes(actor.role), added: { finished: false } },
   statusChange: {
-    noun: 'status change',
     historyOnly: true,
     parents: [{ field: 'parentId', typeField: 'parentType', entities: ['workOrder', 'asset'] }],
   },
-  maintenanceRecord: { noun: 'maintenance record', parents: [itsTarget] },
+  maintenanceRecord: { parents: [itsTarget] },
 };

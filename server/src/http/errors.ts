@@ -1,4 +1,4 @@
-import { problemWith } from '@fmm/core';
+import { inEnglish, problemWith } from '@fmm/core';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { AnyObjectSchema, InferType } from 'yup';
 import { isDiskFull, isOutOfReach } from '../storage/outages';
@@ -31,7 +31,7 @@ export function validated<Schema extends AnyObjectSchema>(schema: Schema, input:
     throw badRequest('The request must be a JSON object');
   const fields = { ...input };
   const problem = problemWith(schema, fields);
-  if (problem) throw badRequest(problem.slice(0, 1000));
+  if (problem) throw badRequest(inEnglish(problem));
   return fields;
 }
 

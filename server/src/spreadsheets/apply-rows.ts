@@ -1,4 +1,4 @@
-import { Overlay, runOp, type Actor, type Intent, type RowPlan, type Source } from '@fmm/core';
+import { inEnglish, Overlay, runOp, type Actor, type Intent, type RowPlan, type Source } from '@fmm/core';
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
 import { applyAll, opsFor } from '../sync/apply-ops';
@@ -17,7 +17,7 @@ function rehearse(source: Source, actor: Actor, groups: readonly DatedOp[][]): R
     const writes = [];
     for (const { op, at } of ops) {
       const outcome = runOp(trial, op, { actor, now: at, numbers });
-      if (outcome.result !== 'applied') return outcome.reason;
+      if (outcome.result !== 'applied') return inEnglish(outcome.reason);
       if (trial !== world) writes.push(...outcome.writes);
     }
     for (const { entity, after } of writes) world.written.put(entity, after);

@@ -1,9 +1,16 @@
-import type { Actor } from '@fmm/core';
+import { inEnglish, type Actor, type Message } from '@fmm/core';
 import type { Database } from '../storage/database';
 import type { Schema } from '../storage/schema';
 import type { Answer, DatedOp } from './run-batch';
 
 const PLAIN_APPLIED = '{"result":"applied"}';
+
+const inCode = ({ code, params }: Message) => ({ code, params });
+
+export const refusal = (result: 'rejected' | 'conflict', why: Message): Answer => ({ result, reason: inEnglish(why), ...inCode(why) });
+
+export const acceptance = (notice: Message | undefined): Answer =>
+  notice ? { result: 'applied', notice: inEnglish(notice), ...inCode(notice) } : { result: 'applied' };
 
 /** What those of these ops that have come before were told. */
 export async function earlierAnswers(

@@ -1,4 +1,5 @@
 import {
+  coded,
   ENTITIES,
   field,
   isInstant,
@@ -12,24 +13,27 @@ import {
 import { mixed, object, type InferType } from 'yup';
 import { validated } from '../http/errors';
 import { letOthersIn } from '../workload/pace';
+import { refusal } from './answers';
 import type { DatedOp } from './run-batch';
 
 const instant = (label: string) =>
   field
     .text(label, 40)
-    .test('instant', '${path} must be a time in ISO 8601', (value) => value == null || isInstant(value));
+    .test('instant', field.about((label) => coded('field.notInstant', '{label} must be a time in ISO 8601', { label })), (value) => value == null || isInstant(value));
+
+const NOT_AN_OP = coded('op.notObject', 'An op must be an object');
 
 export const opSchema = object({
   opId: field.id('opId').required(),
   entity: field.choice('entity', ENTITIES).required(),
   entityId: field.id('entityId').required(),
   op: field.text('op', 40).required(),
-  payload: object().typeError('payload must be an object').nullable(),
+  payload: object().typeError(coded('op.payloadNotObject', 'payload must be an object')).nullable(),
   baseVersion: field.whole('baseVersion', 0, 1e9).nullable(),
   createdAt: instant('createdAt').required(),
 })
-  .typeError('An op must be an object')
-  .required('An op must be an object');
+  .typeError(NOT_AN_OP)
+  .required(NOT_AN_OP);
 
 export const batchSchema = object({
   // Each op is checked by itself, so that a bad one doesn't stop the others.
@@ -42,7 +46,7 @@ function readOp(sent: unknown, sentAt: Instant | null | undefined, now: Instant)
   const problem = problemWith(opSchema, sent);
   if (problem) {
     const opId = (sent as Partial<Op> | null)?.opId;
-    return { opId: typeof opId === 'string' ? opId : '', result: 'rejected', reason: problem };
+    return { opId: typeof opId === 'string' ? opId : '', ...refusal('rejected', problem) };
   }
   const { opId, entity, entityId, op, payload, baseVersion, createdAt } = sent as InferType<typeof opSchema>;
   const serverTime = Date.parse(now);

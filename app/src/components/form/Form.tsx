@@ -1,7 +1,8 @@
 import type { Saved } from '@fmm/core';
-import { Formik, useFormikContext, yupToFormErrors, type FormikErrors, type FormikValues } from 'formik';
+import { Formik, useFormikContext, type FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import type { AnyObjectSchema } from 'yup';
+import { formErrors } from '../../utils/form-errors';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Stack } from '../ui/Stack';
@@ -19,14 +20,7 @@ export interface FormProps<Values extends FormikValues> {
 export type FormStatus = Saved | undefined;
 
 export function Form<Values extends FormikValues>({ initial, schema, toPayload, onSave, children }: FormProps<Values>) {
-  const validate = (values: Values): FormikErrors<Values> => {
-    try {
-      schema.validateSync(toPayload?.(values) ?? values, { strict: true, abortEarly: false });
-      return {};
-    } catch (error) {
-      return yupToFormErrors(error);
-    }
-  };
+  const validate = (values: Values) => formErrors<Values>(schema, toPayload?.(values) ?? values);
   return (
     <Formik
       initialValues={initial}

@@ -1,6 +1,8 @@
 import {
+  diffInWords,
   ENTITIES,
   entityTitle,
+  FIELD_NAMES,
   fieldLabel,
   isEntity,
   isInstant,
@@ -46,9 +48,6 @@ export function partWords({ partOf, diff }: AuditEntry): string | undefined {
   return partOf && typeof words === 'string' ? words : undefined;
 }
 
-/** Fields that the app keeps for itself, and that would tell a reader nothing. */
-const INTERNAL = /^(departures|lastMovementId|\w+Keys?|pastStatuses|qrValue)$/;
-
 /** Gives an entry's changes in words, each as a field's name and its values before and after. */
 export function useAuditChanges(): (entry: AuditEntry) => { field: string; text: string }[] {
   const db = useRecords();
@@ -60,8 +59,8 @@ export function useAuditChanges(): (entry: AuditEntry) => { field: string; text:
     return `${'from' in change ? `${shown(field, change.from)} → ` : ''}${shown(field, change.to)}`;
   };
   return ({ diff }) =>
-    Object.entries(diff)
-      .filter(([field]) => !INTERNAL.test(field))
+    Object.entries(diffInWords(diff))
+      .filter(([field]) => FIELD_NAMES[field])
       .map(([field, change]) => ({ field: fieldLabel(field), text: inWords(field, change) }));
 }
 

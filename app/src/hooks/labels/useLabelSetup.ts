@@ -1,21 +1,12 @@
 import { LABEL_STOCKS, labelSetupSchema, type LabelSetup, type StockName } from '@fmm/core';
-import { yupToFormErrors } from 'formik';
 import { useState } from 'react';
+import { formErrors } from '../../utils/form-errors';
 import { usePreference } from '../usePreference';
 
 type Offset = Record<'right' | 'down', number | null>;
 type Typed = Offset & { start: number | null };
 
 const NO_OFFSETS: Partial<Record<StockName, Offset>> = {};
-
-function mistakesIn(typed: Typed, stockName: StockName): Partial<Record<keyof Typed, string>> {
-  try {
-    labelSetupSchema(LABEL_STOCKS[stockName]).validateSync(typed, { strict: true, abortEarly: false });
-    return {};
-  } catch (error) {
-    return yupToFormErrors<Typed>(error);
-  }
-}
 
 /** The stock and each stock's offset belong to the printer, so this device remembers them. */
 export function useLabelSetup() {
@@ -24,7 +15,7 @@ export function useLabelSetup() {
   const [start, setStart] = useState<number | null>(1);
   const offset = offsets[stockName] ?? { right: 0, down: 0 };
   const typed: Typed = { start, ...offset };
-  const errors = mistakesIn(typed, stockName);
+  const errors = formErrors<Typed>(labelSetupSchema(LABEL_STOCKS[stockName]), typed);
   const usable = (name: keyof Typed) => (errors[name] ? null : typed[name]);
   const setup: LabelSetup = {
     stock: LABEL_STOCKS[stockName],

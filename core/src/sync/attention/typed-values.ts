@@ -1,7 +1,9 @@
 import type { SchemaDescription, SchemaFieldDescription } from 'yup';
 import { commandFor } from '../../commands/registry';
+import { t } from '../../language/translate';
 import type { Entity } from '../../records/types';
 import { isInstant } from '../../values/dates';
+import { labelOf } from '../../values/fields';
 import type { Op } from '../protocol';
 
 /** One thing that a person typed or chose for an op, read from the schema of its payload. */
@@ -56,7 +58,7 @@ function valuesIn(shape: SchemaFieldDescription, values: object, within = { path
     if (value === undefined || UNTYPED.has(field) || !('tests' in schema)) return [];
     // The status that a step started from is what the device knew then, and often no longer true.
     if (field === 'from' && schema.oneOf.length > 0) return [];
-    const [path, label] = [within.path + field, within.label + (schema.label ?? '')];
+    const [path, label] = [within.path + field, within.label + (schema.label ? t(labelOf(schema.label)) : '')];
     // An answer's step is the question that was asked.
     if (field === 'step' && value) return valuesIn(schema, { text: (value as { text: unknown }).text }).map(asFixed);
     if ('fields' in schema) return value ? valuesIn(schema, value, { ...within, path: `${path}.` }) : [];

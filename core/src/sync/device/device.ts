@@ -1,5 +1,6 @@
 import { makeOp, type Intent } from '../../commands/make-op';
 import { doubtAbout } from '../../commands/run-op';
+import { t } from '../../language/translate';
 import { Overlay } from '../../records/overlay';
 import { subjectOf } from '../attention/subject';
 import { FORMAT, type Outdated } from '../format';
@@ -56,7 +57,7 @@ export class Device {
   objection(change: Intent | Op): string | null {
     const { replay } = this.local;
     const outcome = replay.run(this.asOp(change), new Overlay(replay.world));
-    return outcome.result === 'applied' ? null : outcome.reason;
+    return outcome.result === 'applied' ? null : t(outcome.reason);
   }
 
   /** What looks like a slip in these changes, each point once. */
@@ -115,7 +116,7 @@ export class Device {
     const { local } = this;
     return local.inTurn(async () => {
       const refused = local.queue.entries.find((entry) => entry.key === key && entry.state === 'rejected');
-      if (!refused) return { saved: false, reason: 'This change has been sent again or discarded meanwhile' };
+      if (!refused) return { saved: false, reason: t('This change has been sent again or discarded meanwhile') };
       const op = { ...refused.op, opId: this.options.newId(), payload };
       const entry = this.entryFor(op, new Overlay(local.replay.world), refused);
       if ('saved' in entry) return entry;
@@ -186,7 +187,7 @@ export class Device {
   /** Runs an op in the trial, and gives its entry for the queue or the rules' refusal. */
   private entryFor(op: Op, trial: Overlay, { key, needs }: Pick<QueuedOp, 'key' | 'needs'>): QueuedOp | Saved {
     const outcome = this.local.replay.run(op, trial);
-    if (outcome.result !== 'applied') return { saved: false, reason: outcome.reason };
+    if (outcome.result !== 'applied') return { saved: false, reason: t(outcome.reason) };
     const creates = outcome.writes.filter((write) => !write.before).map((write) => write.after.id);
     const subject = subjectOf(trial, op);
     const about = { ...subject, seenAt: this.local.copy.records.get(subject.entity, subject.id)?.updatedAt };

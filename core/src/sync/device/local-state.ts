@@ -1,3 +1,4 @@
+import { t } from '../../language/translate';
 import { SourceReader } from '../../records/reader';
 import type { Actor } from '../../records/types';
 import type { Instant } from '../../values/dates';
@@ -66,7 +67,7 @@ export class LocalState {
   }
 
   needOpen(): void {
-    if (this.closed) throw new TransportError('unauthorised', 'You are signed out');
+    if (this.closed) throw new TransportError('unauthorised', t("You are signed out"));
   }
 
   /** Storage is asynchronous, so changes take turns. The network is never awaited within a turn. */

@@ -1,3 +1,4 @@
+import { t } from '../../language/translate';
 import { compareKeys } from '../../values/text';
 import { stepsBeforeFinishing } from '../../work-orders/lead-ups';
 import { MAX_OPS_IN_BATCH, type PushReply } from '../protocol';
@@ -89,7 +90,7 @@ export function afterReply(
   const refused = new Set<string>();
   const answered = (entry: QueuedOp): QueuedOp => {
     const answer = results.get(entry.op.opId);
-    if (!answer) return afterFailedTry(entry, 'The server gave no answer to this change');
+    if (!answer) return afterFailedTry(entry, t("The server gave no answer to this change"));
     const { result, reason, notice, lastChange } = answer;
     if (result === 'applied') return { ...entry, state: notice ? 'noticed' : 'applied', reason: notice, appliedAt };
     refused.add(entry.key);
