@@ -1,15 +1,16 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
 import { MAINTAINERS } from '../organisation/model';
 import { unitName } from '../organisation/names';
 import * as field from '../values/fields';
 import { derivedId } from '../values/ids';
-import { counted } from '../values/text';
 import { assetLabel } from './codes';
 import type { Asset, Transfer, TransitOutcome } from './model';
 import { writeMove } from './perform-move';
 import { transferAssetIds } from './send-transfer';
+import { reasonGiven } from './system-reasons';
 import { linesInTransit } from './transfers';
 
 /** One notice stands for all of a transfer's refusals, and comes back if it was read before another. */
@@ -21,24 +22,35 @@ function tellSender(ctx: Context, { id, createdBy, fromUnitId, toUnitId }: Trans
   ctx.create('moveNotice', noticeId, { userId: createdBy, ...about });
 }
 
+/** The unit that may give each answer, and what the step is called. */
+const ANSWERS = {
+  received: { side: 'toUnitId', act: phrase('receive a transfer') },
+  refused: { side: 'toUnitId', act: phrase('refuse a transfer') },
+  recalled: { side: 'fromUnitId', act: phrase('recall a transfer') },
+} as const;
+
 /** Ends the transit of some of a transfer's assets. Those that someone else has settled are passed over. */
-const answerTransfer = (verb: string, outcome: TransitOutcome, side: 'fromUnitId' | 'toUnitId') =>
+const answerTransfer = (outcome: TransitOutcome) =>
   command({
-    act: `${verb} a transfer`,
+    act: ANSWERS[outcome].act,
     roles: MAINTAINERS,
     payload: field.shape({ assetIds: transferAssetIds, note: field.text('Note', 300).nullable() }),
     run(ctx, id, { assetIds, note }) {
       const named = new Set(assetIds);
       for (const assetId of named) ctx.get('asset', assetId);
       const transfer = ctx.need('transfer', id);
-      if (!ctx.worksIn(transfer[side])) reject(`Only ${unitName(ctx, transfer[side])} can ${verb} this transfer`);
-      if (!transfer.lines.some(({ assetId }) => named.has(assetId))) reject('None of these assets is on this transfer');
-      if (!transfer.withReceipt) reject('This transfer took effect when it was sent');
+      const unitId = transfer[ANSWERS[outcome].side];
+      if (!ctx.worksIn(unitId)) {
+        reject('transfer.notYoursToAnswer', 'Only {unit} can {outcome, select, received {receive} refused {refuse} other {recall}} this transfer', { unit: unitName(ctx, unitId), outcome });
+      }
+      if (!transfer.lines.some(({ assetId }) => named.has(assetId))) reject('transfer.noneOnIt', "None of these assets is on this transfer");
+      if (!transfer.withReceipt) reject('transfer.hasNoReceipt', "This transfer took effect when it was sent");
       const waiting = linesInTransit(transfer).map(({ assetId }) => assetId);
       const settled = waiting.filter((assetId) => named.has(assetId));
-      if (settled.length === 0) conflict('These assets have already been received, refused or recalled');
+      if (settled.length === 0) conflict('transfer.alreadyAnswered', "These assets have already been received, refused or recalled");
 
-      const { toUnitId, reason, location, returnBy } = transfer;
+      const { toUnitId, location, returnBy } = transfer;
+      const reason = reasonGiven(transfer.reason, transfer.reasonCode ?? undefined);
       const cite = { transferNumber: transfer.number, outcome };
       const assets = ctx.needAll('asset', settled);
       for (const asset of assets) {
@@ -53,11 +65,11 @@ const answerTransfer = (verb: string, outcome: TransitOutcome, side: 'fromUnitId
         status: settled.length === waiting.length ? 'closed' : 'in_transit',
       });
       if (settled.length < named.size) {
-        ctx.notice = `${counted(named.size - settled.length, 'asset')} could not be ${outcome}: not in transit on this transfer`;
+        ctx.notice = coded('transfer.partlyAnswered', "{count, plural, one {# asset} other {# assets}} could not be {outcome, select, received {received} refused {refused} other {recalled}}: not in transit on this transfer", { count: named.size - settled.length, outcome });
       }
     },
   });
 
-export const receiveTransfer = answerTransfer('receive', 'received', 'toUnitId');
-export const refuseTransfer = answerTransfer('refuse', 'refused', 'toUnitId');
-export const recallTransfer = answerTransfer('recall', 'recalled', 'fromUnitId');
+export const receiveTransfer = answerTransfer('received');
+export const refuseTransfer = answerTransfer('refused');
+export const recallTransfer = answerTransfer('recalled');

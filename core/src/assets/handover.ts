@@ -1,12 +1,15 @@
 import type { PrintedDocument } from '../documents/printed-document';
 import type { Table } from '../documents/table';
+import { coded } from '../language/message';
 import { dateAndTime, longDate } from '../language/formats';
+import { reasonOf } from '../language/reasons';
+import { t } from '../language/translate';
 import { unitName, userName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import { groupBy } from '../values/collections';
-import { counted } from '../values/text';
-import type { Transfer } from './model';
+import { assetCount, type Transfer } from './model';
 import {
+  answerTitle,
   LINE_STATE_NAMES,
   routeLabel,
   totalValueCents,
@@ -24,14 +27,14 @@ function lineTables(transfer: Transfer): Table[] {
     const lines = byState.get(state) ?? [];
     return {
       columns: [
-        { title: 'Tag' },
-        { title: 'Asset' },
-        { title: 'Serial number' },
-        { title: 'State' },
-        { title: 'Value', kind: 'money' },
+        { title: t("Tag") },
+        { title: t("Asset") },
+        { title: t("Serial number") },
+        { title: t('Status') },
+        { title: t("Value"), kind: 'money' },
       ],
-      rows: lines.map(({ tag, name, serial, valueCents }) => [tag, name, serial, LINE_STATE_NAMES[state], valueCents]),
-      totals: ['Total', counted(lines.length, 'asset'), null, null, totalValueCents(lines)],
+      rows: lines.map(({ tag, name, serial, valueCents }) => [tag, name, serial, t(LINE_STATE_NAMES[state]), valueCents]),
+      totals: [t("Total"), assetCount(lines.length), null, null, totalValueCents(lines)],
     };
   });
 }
@@ -41,36 +44,36 @@ export function handoverDocument(db: Reader, transfer: Transfer, timeZone: strin
   const { fromUnitId, toUnitId, location, returnBy, answers, leftOut } = transfer;
   const place = (unitId: string) => [unitName(db, unitId), db.get('unit', unitId)?.address].filter(Boolean).join(', ');
   const receipts: Table = {
-    title: 'Receipt',
-    columns: [{ title: 'When' }, { title: 'Who' }, { title: 'What' }, { title: 'Note' }],
+    title: t("Receipt"),
+    columns: [{ title: t("When") }, { title: t("Who") }, { title: t("What") }, { title: t("Note") }],
     rows: answers.map(({ at, userId, outcome, assetIds, note }) => [
       dateAndTime(at, timeZone),
       userName(db, userId),
-      `${counted(assetIds.length, 'asset')} ${outcome}`,
+      answerTitle(outcome, assetIds.length),
       note,
     ]),
   };
   const notSent: Table = {
-    title: 'Not sent',
-    columns: [{ title: 'Asset' }, { title: 'Reason' }],
-    rows: leftOut.map(({ label, reason }) => [label ?? 'Unknown asset', reason]),
+    title: t("Not sent"),
+    columns: [{ title: t("Asset") }, { title: t("Reason") }],
+    rows: leftOut.map((line) => [line.label ?? t('Unknown asset'), reasonOf(line)]),
   };
   return {
-    title: `Handover: ${transferTitle(transfer)}`,
+    title: t('Handover: {transfer}', { transfer: transferTitle(transfer) }),
     subtitle: routeLabel(db, transfer),
     facts: [
-      ['From', place(fromUnitId)],
-      ['To', place(toUnitId)],
-      ['Sent', dateAndTime(transfer.createdAt, timeZone)],
-      ['Sent by', userName(db, transfer.createdBy)],
-      ['Reason', transfer.reason],
-      ...(location ? [['Room', location] as const] : []),
-      ...(returnBy ? [['Return by', longDate(returnBy)] as const] : []),
+      [t(coded('route.from', 'From')), place(fromUnitId)],
+      [t(coded('route.to', 'To')), place(toUnitId)],
+      [t('Sent on'), dateAndTime(transfer.createdAt, timeZone)],
+      [t("Sent by"), userName(db, transfer.createdBy)],
+      [t("Reason"), reasonOf(transfer)],
+      ...(location ? [[t("Room"), location] as const] : []),
+      ...(returnBy ? [[t("Return by"), longDate(returnBy)] as const] : []),
     ],
     tables: [...lineTables(transfer), receipts, notSent].filter(({ rows }) => rows.length > 0),
     signatures: [
-      `Handed over for ${unitName(db, fromUnitId)}: name, date and signature`,
-      `Received for ${unitName(db, toUnitId)}: name, date and signature`,
+      t("Handed over for {unit}: name, date and signature", { unit: unitName(db, fromUnitId) }),
+      t("Received for {unit}: name, date and signature", { unit: unitName(db, toUnitId) }),
     ],
   };
 }

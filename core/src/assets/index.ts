@@ -8,3 +8,4 @@ export * from './handover';
 export * from './history';
 export * from './load';
 export * from './loans';
+export { systemReason } from './system-reasons';

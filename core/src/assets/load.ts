@@ -1,9 +1,11 @@
+import { t } from '../language/translate';
+import { recordNotFound } from '../records/entity-names';
 import type { Reader } from '../records/types';
 import { countBy } from '../values/collections';
 import { assetByCode, assetLabel } from './codes';
 import type { Asset, Transfer } from './model';
 import { transferObstacle, type TransferEnds } from './send-transfer';
-import { LINE_STATE_NAMES, trackedLines } from './transfers';
+import { trackedLines } from './transfers';
 
 interface ScanResult {
   /** The asset's tag and name, or the code itself if no asset has it. */
@@ -24,9 +26,9 @@ function scanInto(db: Reader, load: Load, codes: readonly string[], objection: (
   const assetIds = new Set(load.assetIds);
   const scans = codes.map((code): ScanResult => {
     const asset = assetByCode(db, code);
-    if (!asset) return { label: code, verdict: 'refused', reason: 'Asset not found' };
+    if (!asset) return { label: code, verdict: 'refused', reason: t(recordNotFound('asset')) };
     const label = assetLabel(asset);
-    if (assetIds.has(asset.id)) return { label, verdict: 'repeat', reason: 'Already on the list' };
+    if (assetIds.has(asset.id)) return { label, verdict: 'repeat', reason: t("Already on the list") };
     const reason = objection(asset);
     if (reason) return { label, verdict: 'refused', reason };
     assetIds.add(asset.id);
@@ -54,7 +56,7 @@ export function scanToSend(db: Reader, load: Load, codes: readonly string[], end
   return scanInto(db, load, codes, (asset) => {
     const obstacle = transferObstacle(db, asset, { ...ends, fromUnitId });
     if (!obstacle) fromUnitId = asset.unitId;
-    return obstacle;
+    return obstacle && t(obstacle);
   });
 }
 
@@ -62,7 +64,7 @@ export function scanToAnswer(db: Reader, load: Load, codes: readonly string[], t
   const states = new Map(trackedLines(transfer).map(({ assetId, state }) => [assetId, state]));
   return scanInto(db, load, codes, ({ id }) => {
     const state = states.get(id);
-    if (!state) return 'Not on this transfer';
-    return state === 'in_transit' ? null : `Already ${LINE_STATE_NAMES[state].toLowerCase()}`;
+    if (!state) return t("Not on this transfer");
+    return state === 'in_transit' ? null : t('Already {state, select, received {received} refused {refused} recalled {recalled} undone {undone} other {moved}}', { state });
   });
 }

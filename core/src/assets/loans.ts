@@ -4,8 +4,7 @@ import { oncePerList } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { compareKeys } from '../values/text';
 import type { Asset, Loan, Transfer } from './model';
-
-const RETURNED = 'Returned from loan';
+import { systemReason } from './system-reasons';
 
 export type LentAsset = Asset & { loan: Loan };
 
@@ -31,7 +30,7 @@ export const loanReturn = ({ id, unitId, lastMovementId, loan }: LentAsset): Int
     fromUnitId: unitId,
     afterMovementId: lastMovementId,
     toUnitId: loan.lenderUnitId,
-    reason: RETURNED,
+    ...systemReason('returned'),
   },
 ];
 
@@ -46,5 +45,5 @@ export const stillLentOn = (db: Reader, { lines, fromUnitId, toUnitId }: Transfe
 export const loadReturn = (id: string, lent: Transfer, assetIds: string[]): Intent => [
   'transfer create',
   id,
-  { fromUnitId: lent.toUnitId, toUnitId: lent.fromUnitId, reason: RETURNED, withReceipt: lent.withReceipt, assetIds },
+  { fromUnitId: lent.toUnitId, toUnitId: lent.fromUnitId, ...systemReason('returned'), withReceipt: lent.withReceipt, assetIds },
 ];

@@ -1,15 +1,20 @@
+import { coded, type Message } from '../language/message';
+import { NO_REASON_CODE, type ReasonCode } from '../language/reasons';
+import { t } from '../language/translate';
 import type { EntityTable, Stamped } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 
 export const ASSET_STATUSES = ['in_use', 'storage', 'repair', 'disposed'] as const;
 export type AssetStatus = (typeof ASSET_STATUSES)[number];
 
-export const ASSET_STATUS_NAMES: Record<AssetStatus, string> = {
-  in_use: 'In use',
-  storage: 'In storage',
-  repair: 'In repair',
-  disposed: 'Disposed',
+export const ASSET_STATUS_NAMES: Record<AssetStatus, Message> = {
+  in_use: coded('assetStatus.in_use', 'In use'),
+  storage: coded('assetStatus.storage', 'In storage'),
+  repair: coded('assetStatus.repair', 'In repair'),
+  disposed: coded('assetStatus.disposed', 'Disposed'),
 };
+
+export const assetCount = (count: number): string => t('{count, plural, one {# asset} other {# assets}}', { count });
 
 export interface Loan {
   lenderUnitId: string;
@@ -42,7 +47,7 @@ export interface Asset extends Stamped {
   loan: Loan | null;
 }
 
-export interface AssetMovement extends Stamped {
+export interface AssetMovement extends Stamped, ReasonCode {
   assetId: string;
   /** Its place in the asset's chain, from 1. */
   step: number;
@@ -78,7 +83,7 @@ export interface TransferLine {
   valueCents: number | null;
 }
 
-export interface LeftOutLine {
+export interface LeftOutLine extends Partial<ReasonCode> {
   assetId: string;
   /** Tag and name, unless the sender couldn't see the asset. */
   label: string | null;
@@ -102,7 +107,7 @@ export interface UndoneLine {
   at: Instant;
 }
 
-export interface Transfer extends Stamped {
+export interface Transfer extends Stamped, ReasonCode {
   number: number | null;
   fromUnitId: string;
   toUnitId: string;
@@ -148,8 +153,8 @@ const itsAsset = [{ field: 'assetId', entities: ['asset'] }] as const;
 
 export const assetEntities: EntityTable<AssetRecords> = {
   asset: { units: (asset) => [asset.unitId, asset.transitToUnitId] },
-  transfer: { units: (transfer) => [transfer.fromUnitId, transfer.toUnitId], added: { undone: [] } },
-  assetMovement: { parents: itsAsset, historyOnly: true, added: { assetVersion: null } },
+  transfer: { units: (transfer) => [transfer.fromUnitId, transfer.toUnitId], added: { undone: [], ...NO_REASON_CODE } },
+  assetMovement: { parents: itsAsset, historyOnly: true, added: { assetVersion: null, ...NO_REASON_CODE } },
   formerTag: { parents: itsAsset, historyOnly: true },
   moveNotice: {
     audience: (actor, notice) => actor.id === notice.userId,

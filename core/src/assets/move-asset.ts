@@ -1,5 +1,6 @@
 import { command } from '../commands/command';
 import { conflict, reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
 import { MAINTAINERS, MANAGERS, ROLES } from '../organisation/model';
 import { unitName } from '../organisation/names';
 import * as field from '../values/fields';
@@ -7,29 +8,32 @@ import { doubtMoveDate, doubtReturnDate } from './doubts';
 import { conflictIfMovedAway, isOvertaken, wasLentUnseen, winRace } from './move-races';
 import { moveObstacle, performMove } from './perform-move';
 import { needHeldAsset } from './register-asset';
+import { reasonCodeField, reasonGiven } from './system-reasons';
 
 export const moveFields = {
   fromUnitId: field.id('Source unit').required(),
   toUnitId: field.id('Destination').required(),
   reason: field.filledText('Reason', 300).required(),
+  reasonCode: reasonCodeField,
   location: field.text('Room', 200).nullable(),
   returnBy: field.date('Return date').nullable(),
 };
 
 export const moveAsset = command({
-  act: 'move an asset',
+  act: phrase("move an asset"),
   roles: MAINTAINERS,
   payload: field.shape({
     ...moveFields,
     afterMovementId: field.id('Last movement').nullable(),
     movedAt: field.dateOrInstant('Date of the move').nullable(),
   }),
-  run(ctx, id, { fromUnitId, afterMovementId, ...move }) {
+  run(ctx, id, { fromUnitId, afterMovementId, reasonCode, ...typed }) {
+    const move = { ...typed, reason: reasonGiven(typed.reason, reasonCode) };
     conflictIfMovedAway(ctx, id, 'move');
     const asset = ctx.need('asset', id);
     const obstacle = moveObstacle(ctx, asset);
     if (obstacle) reject(obstacle);
-    if (fromUnitId === move.toUnitId) reject(`The asset is already in ${unitName(ctx, fromUnitId)}`);
+    if (fromUnitId === move.toUnitId) reject('asset.alreadyThere', "The asset is already in {unit}", { unit: unitName(ctx, fromUnitId) });
     const missedAMove =
       afterMovementId === undefined ? isOvertaken(ctx, asset) : afterMovementId !== asset.lastMovementId;
     if (asset.unitId === fromUnitId && !missedAMove) return void performMove(ctx, asset, move);
@@ -43,7 +47,7 @@ export const moveAsset = command({
 });
 
 export const reverseMove = command({
-  act: 'undo a move',
+  act: phrase("undo a move"),
   roles: MANAGERS,
   payload: field.shape({
     movementId: field.id('Movement').required(),
@@ -52,13 +56,13 @@ export const reverseMove = command({
   run(ctx, id, { movementId, reason }) {
     const asset = ctx.need('asset', id);
     const movement = ctx.need('assetMovement', movementId);
-    if (movement.assetId !== id) reject('That movement belongs to another asset');
+    if (movement.assetId !== id) reject('movement.ofAnotherAsset', "That movement belongs to another asset");
     if (asset.lastMovementId !== movementId)
-      conflict(`${asset.tag} has moved since. Only its last move can be undone.`);
+      conflict('movement.notTheLast', "{tag} has moved since. Only its last move can be undone.", { tag: asset.tag });
     performMove(ctx, asset, {
       toUnitId: movement.fromUnitId,
       location: movement.fromLocation,
-      reason: reason?.trim() || 'Move undone',
+      reason: reason?.trim() || coded('reason.moveUndone', "Move undone"),
       reverses: movement,
     });
   },
@@ -66,20 +70,20 @@ export const reverseMove = command({
 
 /** Gives a loan another return date or, with none, lets the borrower keep the asset. */
 export const changeLoan = command({
-  act: 'change a loan',
+  act: phrase("change a loan"),
   roles: MAINTAINERS,
   payload: field.shape({ returnBy: moveFields.returnBy }),
   run(ctx, id, { returnBy }) {
     const { loan, tag } = needHeldAsset(ctx, id);
-    if (!loan) conflict(`${tag} is not on loan`);
-    if (returnBy && returnBy < ctx.today) reject("The return date can't be in the past");
+    if (!loan) conflict('loan.none', "{tag} is not on loan", { tag });
+    if (returnBy && returnBy < ctx.today) reject('loan.returnInPast', "The return date can't be in the past");
     ctx.update('asset', id, { loan: returnBy ? { ...loan, returnBy } : null });
   },
   doubt: (ctx, _id, { returnBy }) => doubtReturnDate(ctx, returnBy),
 });
 
 export const dismissMoveNotice = command({
-  act: 'dismiss a notice',
+  act: phrase("dismiss a notice"),
   roles: ROLES,
   payload: field.nothing(),
   run(ctx, id) {

@@ -1,15 +1,18 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
-import { longDate } from '../language/formats';
+import { coded, phrase, type Message } from '../language/message';
+import { citedReason, storedReason } from '../language/reasons';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 import { dateIn } from '../values/zones';
 import type { Asset, AssetMovement, Loan, Transfer } from './model';
 
+export const DATE_OF_MOVE = phrase('The date of a move');
+
 export interface Move {
   toUnitId: string;
-  reason: string;
+  reason: string | Message;
   /** The new room. Without one the old room is cleared, and a loan that comes home gets its own back. */
   location?: string | null;
   /** A date or time, only if a person typed one. */
@@ -23,17 +26,17 @@ export interface Move {
 }
 
 /** Why an asset can't go to this unit, or anywhere if none is named. Null if it can. */
-export function moveObstacle(db: Reader, asset: Asset, toUnitId?: string | null): string | null {
-  if (asset.status === 'disposed') return "A disposed asset can't be moved";
-  if (asset.transferId) return `The asset is in transit to ${unitName(db, asset.transitToUnitId)}`;
-  return asset.unitId === toUnitId ? `The asset is already in ${unitName(db, toUnitId)}` : null;
+export function moveObstacle(db: Reader, asset: Asset, toUnitId?: string | null): Message | null {
+  if (asset.status === 'disposed') return coded('asset.disposed', "A disposed asset can't be moved");
+  if (asset.transferId) return coded('asset.inTransit', "The asset is in transit to {unit}", { unit: unitName(db, asset.transitToUnitId) });
+  return asset.unitId === toUnitId ? coded('asset.alreadyThere', "The asset is already in {unit}", { unit: unitName(db, toUnitId) }) : null;
 }
 
 /** One checked move, for any command that moves an asset. It refuses the op if the move isn't allowed. */
 export function performMove(ctx: Context, asset: Asset, move: Move): AssetMovement {
   const obstacle = moveObstacle(ctx, asset, move.toUnitId);
   if (obstacle) reject(obstacle);
-  if (!ctx.worksIn(asset.unitId)) reject('Only the unit that holds an asset can move it');
+  if (!ctx.worksIn(asset.unitId)) reject('asset.notYoursToMove', "Only the unit that holds an asset can move it");
   const movement = writeMove(ctx, asset, move);
   // Checked last, so that the server loads the unit together with what the move reads.
   ctx.needOpenUnit(move.toUnitId);
@@ -42,17 +45,17 @@ export function performMove(ctx: Context, asset: Asset, move: Move): AssetMoveme
 }
 
 export function checkReturnDate(ctx: Context, returnBy: CalendarDate, lentAt: Instant): void {
-  if (returnBy < dateIn(lentAt, ctx.organisation.timeZone)) reject("The return date can't be before the move");
+  if (returnBy < dateIn(lentAt, ctx.organisation.timeZone)) reject('loan.returnBeforeMove', "The return date can't be before the move");
 }
 
 function timeOfMove(ctx: Context, typed: Move['movedAt'], last: AssetMovement | undefined): Instant {
-  const movedAt = ctx.pastInstant(typed, 'The date of a move');
+  const movedAt = ctx.pastInstant(typed, DATE_OF_MOVE);
   if (!last || movedAt >= last.movedAt) return movedAt;
   if (typed) {
     const { timeZone } = ctx.organisation;
     const lastDay = dateIn(last.movedAt, timeZone);
     if (dateIn(movedAt, timeZone) < lastDay) {
-      reject(`A move can't be dated before the previous one, on ${longDate(lastDay)}`);
+      reject('move.beforePrevious', "A move can't be dated before the previous one, on {date}", { date: { date: lastDay } });
     }
   }
   return last.movedAt;
@@ -76,7 +79,7 @@ export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement
   const { toUnitId, transfer, stocktakeId } = move;
   const last = ctx.get('assetMovement', asset.lastMovementId);
   const location = roomAfter(asset, move);
-  const reason = move.reason.trim();
+  const reason = storedReason(move.reason);
   const movement = ctx.create('assetMovement', ctx.newId('assetMovement', asset.id), {
     assetId: asset.id,
     step: (last?.step ?? 0) + 1,
@@ -84,7 +87,7 @@ export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement
     toUnitId,
     fromLocation: asset.location,
     toLocation: location,
-    reason,
+    ...reason,
     userId: ctx.actor.id,
     movedAt: timeOfMove(ctx, move.movedAt, last),
     transferId: transfer?.id ?? null,
@@ -108,7 +111,7 @@ export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement
     },
     {
       action: 'move',
-      cite: { reason, ...(transfer && { transferNumber: transfer.number }), ...(stocktakeId && { stocktakeId }) },
+      cite: { ...citedReason(move.reason), ...(transfer && { transferNumber: transfer.number }), ...(stocktakeId && { stocktakeId }) },
     },
   );
   return movement;

@@ -1,3 +1,4 @@
+import { phrase } from '../language/message';
 import { unitNameKey } from '../organisation/units';
 import type { Reader } from '../records/types';
 import { countBy, groupBy, oncePerList } from '../values/collections';
@@ -8,6 +9,7 @@ import { keptSorted } from './kept-sorted';
 import { isLoanOverdue } from './loans';
 import { ASSET_STATUS_NAMES, type Asset } from './model';
 import { naturalKey } from './natural-key';
+import { LINE_STATE_NAMES } from './transfers';
 
 export const searchAssets = textSearch<Asset>((asset) => [asset.tag, asset.name, asset.serial, asset.location]);
 
@@ -19,11 +21,11 @@ const thenByTag = (keyOf: (asset: Asset) => string) =>
 export const assetsByTag = keptSorted<Asset>((asset) => naturalKey(asset.tagKey));
 
 export const REGISTER_ORDERS = {
-  tag: { label: 'By tag', arrange: assetsByTag },
-  name: { label: 'By name', arrange: thenByTag((asset) => naturalKey(asset.name)) },
-  room: { label: 'By room', arrange: thenByTag((asset) => (asset.location ? naturalKey(asset.location) : '\uffff')) },
-  value: { label: 'Highest value', arrange: thenByTag((asset) => highestFirst(asset.valueCents ?? -1)) },
-  changed: { label: 'Last changed', arrange: thenByTag((asset) => highestFirst(Date.parse(asset.updatedAt))) },
+  tag: { label: phrase("By tag"), arrange: assetsByTag },
+  name: { label: phrase("By name"), arrange: thenByTag((asset) => naturalKey(asset.name)) },
+  room: { label: phrase("By room"), arrange: thenByTag((asset) => (asset.location ? naturalKey(asset.location) : '\uffff')) },
+  value: { label: phrase("Highest value"), arrange: thenByTag((asset) => highestFirst(asset.valueCents ?? -1)) },
+  changed: { label: phrase("Last changed"), arrange: thenByTag((asset) => highestFirst(Date.parse(asset.updatedAt))) },
 };
 
 export type RegisterOrder = keyof typeof REGISTER_ORDERS;
@@ -31,9 +33,9 @@ export type RegisterOrder = keyof typeof REGISTER_ORDERS;
 /** What the register can be narrowed to: a status, or a passing condition on top of one. */
 export const ASSET_STATE_NAMES = {
   ...ASSET_STATUS_NAMES,
-  in_transit: 'In transit',
-  on_loan: 'On loan',
-  overdue: 'Loan overdue',
+  in_transit: LINE_STATE_NAMES.in_transit,
+  on_loan: phrase("On loan"),
+  overdue: phrase("Loan overdue"),
 };
 
 export type AssetState = keyof typeof ASSET_STATE_NAMES;

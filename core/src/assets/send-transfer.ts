@@ -1,21 +1,24 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded, phrase, type Message } from '../language/message';
+import { storedReason } from '../language/reasons';
 import { MAINTAINERS } from '../organisation/model';
 import { unitName } from '../organisation/names';
+import { recordNotFound } from '../records/entity-names';
 import type { Reader } from '../records/types';
 import * as field from '../values/fields';
-import { counted } from '../values/text';
 import { assetLabel } from './codes';
 import { doubtMoveDate, doubtReturnDate } from './doubts';
 import type { Asset, LeftOutLine } from './model';
 import { moveFields } from './move-asset';
 import { hasLeftOwnUnit, isOvertaken } from './move-races';
 import { checkReturnDate, moveObstacle, writeMove } from './perform-move';
+import { reasonGiven } from './system-reasons';
 
 const MAX_TRANSFER_ASSETS = 10_000;
 
-export const transferAssetIds = field.ids('Assets', MAX_TRANSFER_ASSETS).min(1, 'Choose at least one asset').required();
+export const transferAssetIds = field.ids('Assets', MAX_TRANSFER_ASSETS).min(1, coded('transfer.empty', "Choose at least one asset")).required();
 
 /** Either end may still be unchosen while a transfer is being filled. */
 export interface TransferEnds {
@@ -24,19 +27,19 @@ export interface TransferEnds {
 }
 
 /** Why an asset can't go on a transfer, or null if it can. */
-export function transferObstacle(db: Reader, asset: Asset, { fromUnitId, toUnitId }: TransferEnds): string | null {
+export function transferObstacle(db: Reader, asset: Asset, { fromUnitId, toUnitId }: TransferEnds): Message | null {
   const elsewhere = fromUnitId !== null && asset.unitId !== fromUnitId;
   return (
     moveObstacle(db, asset, toUnitId) ??
-    (elsewhere ? `The asset is in ${unitName(db, asset.unitId)}, not ${unitName(db, fromUnitId)}` : null)
+    (elsewhere ? coded('asset.elsewhere', "The asset is in {unit}, not {source}", { unit: unitName(db, asset.unitId), source: unitName(db, fromUnitId) }) : null)
   );
 }
 
-const OVERTAKEN = 'The asset was moved after this transfer was made';
+const OVERTAKEN = coded('transfer.lineOvertaken', "The asset was moved after this transfer was made");
 
 function sortLoad(ctx: Context, assetIds: string[], ends: { fromUnitId: string; toUnitId: string }) {
   const load: Asset[] = [];
-  const leftOut: LeftOutLine[] = [];
+  const leftOut: (Omit<LeftOutLine, 'reason'> & { reason: Message })[] = [];
   for (const assetId of new Set(assetIds)) {
     const asset = ctx.get('asset', assetId);
     if (asset && ctx.sees('asset', asset)) {
@@ -47,39 +50,40 @@ function sortLoad(ctx: Context, assetIds: string[], ends: { fromUnitId: string; 
       leftOut.push({
         assetId,
         label: assetLabel(asset),
-        reason: `The asset has left ${unitName(ctx, ends.fromUnitId)}`,
+        reason: coded('asset.hasLeft', "The asset has left {unit}", { unit: unitName(ctx, ends.fromUnitId) }),
       });
     } else {
-      leftOut.push({ assetId, label: null, reason: 'Asset not found' });
+      leftOut.push({ assetId, label: null, reason: recordNotFound('asset') });
     }
   }
   return { load, leftOut };
 }
 
 export const sendTransfer = command({
-  act: 'send a transfer',
+  act: phrase("send a transfer"),
   roles: MAINTAINERS,
   payload: field.shape({ ...moveFields, assetIds: transferAssetIds, withReceipt: field.flag('With receipt') }),
-  run(ctx, id, { fromUnitId, toUnitId, reason, assetIds, withReceipt = false, location, returnBy = null }) {
-    if (fromUnitId === toUnitId) reject('A transfer must go to another unit');
+  run(ctx, id, { fromUnitId, toUnitId, assetIds, withReceipt = false, location, returnBy = null, ...typed }) {
+    const reason = reasonGiven(typed.reason, typed.reasonCode);
+    if (fromUnitId === toUnitId) reject('transfer.sameUnit', "A transfer must go to another unit");
     const { load, leftOut } = sortLoad(ctx, assetIds, { fromUnitId, toUnitId });
     const source = ctx.need('unit', fromUnitId);
-    if (!ctx.worksIn(fromUnitId)) reject(`You don't work in ${source.name}`);
+    if (!ctx.worksIn(fromUnitId)) reject('unit.notYours', "You don't work in {unit}", { unit: source.name });
     ctx.needOpenUnit(toUnitId);
     if (returnBy) checkReturnDate(ctx, returnBy, ctx.now);
-    if (load.length === 0) reject(`None of these assets can be sent. ${leftOut[0]?.reason}.`);
+    if (load.length === 0 && leftOut[0]) reject('transfer.nothingSent', "None of these assets can be sent. {reason}.", { reason: leftOut[0].reason });
 
     const transfer = ctx.create('transfer', id, {
       number: ctx.nextNumber('transfer'),
       fromUnitId,
       toUnitId,
-      reason: reason.trim(),
+      ...storedReason(reason),
       location: location?.trim() || null,
       returnBy,
       withReceipt,
       status: withReceipt ? 'in_transit' : 'closed',
       lines: load.map(({ id: assetId, tag, name, serial, valueCents }) => ({ assetId, tag, name, serial, valueCents })),
-      leftOut,
+      leftOut: leftOut.map((line) => ({ ...line, ...storedReason(line.reason) })),
       answers: [],
       undone: [],
     });
@@ -89,7 +93,7 @@ export const sendTransfer = command({
       else writeMove(ctx, asset, { toUnitId, reason, location, returnBy, transfer });
     }
     if (leftOut.length > 0) {
-      ctx.notice = `${counted(leftOut.length, 'asset')} could not be sent. The transfer lists the reasons.`;
+      ctx.notice = coded('transfer.partlySent', "{count, plural, one {# asset} other {# assets}} could not be sent. The transfer lists the reasons.", { count: leftOut.length });
     }
   },
   doubt: (ctx, _id, { assetIds, returnBy }) =>

@@ -1,3 +1,6 @@
+import { coded, type Message } from '../language/message';
+import { reasonOf } from '../language/reasons';
+import { t } from '../language/translate';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import { oncePerList } from '../values/collections';
@@ -12,17 +15,21 @@ const DAYS_TO_ARRIVE = 7;
 
 export type LineState = TransitOutcome | 'in_transit' | 'moved' | 'undone';
 
-export const LINE_STATE_NAMES: Record<LineState, string> = {
-  moved: 'Moved',
-  in_transit: 'In transit',
-  received: 'Received',
-  refused: 'Refused',
-  recalled: 'Recalled',
-  undone: 'Undone',
+export const LINE_STATE_NAMES: Record<LineState, Message> = {
+  moved: coded('lineState.moved', 'Moved'),
+  in_transit: coded('lineState.in_transit', 'In transit'),
+  received: coded('lineState.received', 'Received'),
+  refused: coded('lineState.refused', 'Refused'),
+  recalled: coded('lineState.recalled', 'Recalled'),
+  undone: coded('lineState.undone', 'Undone'),
 };
 
 export const transferTitle = ({ number }: Pick<Transfer, 'number'>): string =>
-  number === null ? 'Transfer (number pending)' : `Transfer #${number}`;
+  number === null ? t("Transfer (number pending)") : t("Transfer #{number}", { number });
+
+/** "Received 8 assets". */
+export const answerTitle = (outcome: TransitOutcome, count: number): string =>
+  t('{outcome, select, received {Received} refused {Refused} other {Recalled}} {count, plural, one {# asset} other {# assets}}', { outcome, count });
 
 export const routeLabel = (db: Reader, { fromUnitId, toUnitId }: Pick<Transfer, 'fromUnitId' | 'toUnitId'>): string =>
   `${unitName(db, fromUnitId)} → ${unitName(db, toUnitId)}`;
@@ -77,7 +84,7 @@ export function searchTransfers(db: Reader, transfers: readonly Transfer[], quer
   const words = foldText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return transfers;
   return transfers.filter((transfer) => {
-    const heading = foldText(`${transferTitle(transfer)} ${routeLabel(db, transfer)} ${transfer.reason}`);
+    const heading = foldText(`${transferTitle(transfer)} ${routeLabel(db, transfer)} ${reasonOf(transfer)}`);
     return words.every((word) => heading.includes(word) || lineTexts(transfer.lines).includes(word));
   });
 }

@@ -17,6 +17,10 @@ export function storedReason<Typed extends string | null>(
   return { reason: inEnglish(reason), reasonCode: reason.code, reasonParams: reason.params ?? null };
 }
 
+/** A reason among the facts of an audit entry, which has no use for empty ones. */
+export const citedReason = (reason: string | Message): Record<string, string | Params> =>
+  Object.fromEntries(Object.entries(storedReason(reason)).filter(([, value]) => value !== null));
+
 /** A stored reason, in the language being spoken. */
 export const reasonOf = <Typed extends string | null>(
   record: Partial<ReasonCode> & { reason: Typed },

@@ -1,6 +1,7 @@
 import { assetByCode, tagKeyOf } from '../assets/codes';
 import type { Asset } from '../assets/model';
 import { moveObstacle } from '../assets/perform-move';
+import { coded, type Message } from '../language/message';
 import type { Reader, Source } from '../records/types';
 import { countBy } from '../values/collections';
 import type { Instant } from '../values/dates';
@@ -110,14 +111,16 @@ export const findingsInOrder = (findings: readonly Finding[]): Finding[] =>
       compareText(a.tag ?? a.code ?? '', b.tag ?? b.code ?? ''),
   );
 
+export const NO_CORRECTION = coded('correction.none', 'The count has no correction for this asset');
+
 /** Why a misplaced asset can't be moved to the counted unit, or null if it can. */
-export function correctionObstacle(db: Reader, count: Stocktake, finding: Finding): string | null {
+export function correctionObstacle(db: Reader, count: Stocktake, finding: Finding): Message | null {
   const asset = db.get('asset', finding.assetId);
-  if (finding.undoneAt) return 'The correction was undone';
-  if (finding.movementId) return 'The correction has been accepted already';
-  if (finding.outcome !== 'misplaced' || !asset) return 'The count has no correction for this asset';
+  if (finding.undoneAt) return coded('correction.undone', "The correction was undone");
+  if (finding.movementId) return coded('correction.acceptedAlready', "The correction has been accepted already");
+  if (finding.outcome !== 'misplaced' || !asset) return NO_CORRECTION;
   const movedSince = changedPlaceSince(db, asset, finding.seenAt ?? count.startedAt);
-  return moveObstacle(db, asset, count.unitId) ?? (movedSince ? 'The asset has been moved since it was scanned' : null);
+  return moveObstacle(db, asset, count.unitId) ?? (movedSince ? coded('correction.movedSince', "The asset has been moved since it was scanned") : null);
 }
 
 export const correctionsOf = (db: Reader, count: Stocktake, findings: readonly Finding[]): string[] =>
