@@ -41,13 +41,19 @@ const answerTransfer = (outcome: TransitOutcome) =>
       const transfer = ctx.need('transfer', id);
       const unitId = transfer[ANSWERS[outcome].side];
       if (!ctx.worksIn(unitId)) {
-        reject('transfer.notYoursToAnswer', 'Only {unit} can {outcome, select, received {receive} refused {refuse} other {recall}} this transfer', { unit: unitName(ctx, unitId), outcome });
+        reject(
+          'transfer.notYoursToAnswer',
+          'Only {unit} can {outcome, select, received {receive} refused {refuse} other {recall}} this transfer',
+          { unit: unitName(ctx, unitId), outcome },
+        );
       }
-      if (!transfer.lines.some(({ assetId }) => named.has(assetId))) reject('transfer.noneOnIt', "None of these assets is on this transfer");
-      if (!transfer.withReceipt) reject('transfer.hasNoReceipt', "This transfer took effect when it was sent");
+      if (!transfer.lines.some(({ assetId }) => named.has(assetId)))
+        reject('transfer.noneOnIt', 'None of these assets is on this transfer');
+      if (!transfer.withReceipt) reject('transfer.hasNoReceipt', 'This transfer took effect when it was sent');
       const waiting = linesInTransit(transfer).map(({ assetId }) => assetId);
       const settled = waiting.filter((assetId) => named.has(assetId));
-      if (settled.length === 0) conflict('transfer.alreadyAnswered', "These assets have already been received, refused or recalled");
+      if (settled.length === 0)
+        conflict('transfer.alreadyAnswered', 'These assets have already been received, refused or recalled');
 
       const { toUnitId, location, returnBy } = transfer;
       const reason = reasonGiven(transfer.reason, transfer.reasonCode ?? undefined);
@@ -65,7 +71,11 @@ const answerTransfer = (outcome: TransitOutcome) =>
         status: settled.length === waiting.length ? 'closed' : 'in_transit',
       });
       if (settled.length < named.size) {
-        ctx.notice = coded('transfer.partlyAnswered', "{count, plural, one {# asset} other {# assets}} could not be {outcome, select, received {received} refused {refused} other {recalled}}: not in transit on this transfer", { count: named.size - settled.length, outcome });
+        ctx.notice = coded(
+          'transfer.partlyAnswered',
+          '{count, plural, one {# asset} other {# assets}} could not be {outcome, select, received {received} refused {refused} other {recalled}}: not in transit on this transfer',
+          { count: named.size - settled.length, outcome },
+        );
       }
     },
   });

@@ -27,14 +27,20 @@ function lineTables(transfer: Transfer): Table[] {
     const lines = byState.get(state) ?? [];
     return {
       columns: [
-        { title: t("Tag") },
-        { title: t("Asset") },
-        { title: t("Serial number") },
+        { title: t('Tag') },
+        { title: t('Asset') },
+        { title: t('Serial number') },
         { title: t('Status') },
-        { title: t("Value"), kind: 'money' },
+        { title: t('Value'), kind: 'money' },
       ],
-      rows: lines.map(({ tag, name, serial, valueCents }) => [tag, name, serial, t(LINE_STATE_NAMES[state]), valueCents]),
-      totals: [t("Total"), assetCount(lines.length), null, null, totalValueCents(lines)],
+      rows: lines.map(({ tag, name, serial, valueCents }) => [
+        tag,
+        name,
+        serial,
+        t(LINE_STATE_NAMES[state]),
+        valueCents,
+      ]),
+      totals: [t('Total'), assetCount(lines.length), null, null, totalValueCents(lines)],
     };
   });
 }
@@ -44,8 +50,8 @@ export function handoverDocument(db: Reader, transfer: Transfer, timeZone: strin
   const { fromUnitId, toUnitId, location, returnBy, answers, leftOut } = transfer;
   const place = (unitId: string) => [unitName(db, unitId), db.get('unit', unitId)?.address].filter(Boolean).join(', ');
   const receipts: Table = {
-    title: t("Receipt"),
-    columns: [{ title: t("When") }, { title: t("Who") }, { title: t("What") }, { title: t("Note") }],
+    title: t('Receipt'),
+    columns: [{ title: t('When') }, { title: t('Who') }, { title: t('What') }, { title: t('Note') }],
     rows: answers.map(({ at, userId, outcome, assetIds, note }) => [
       dateAndTime(at, timeZone),
       userName(db, userId),
@@ -54,8 +60,8 @@ export function handoverDocument(db: Reader, transfer: Transfer, timeZone: strin
     ]),
   };
   const notSent: Table = {
-    title: t("Not sent"),
-    columns: [{ title: t("Asset") }, { title: t("Reason") }],
+    title: t('Not sent'),
+    columns: [{ title: t('Asset') }, { title: t('Reason') }],
     rows: leftOut.map((line) => [line.label ?? t('Unknown asset'), reasonOf(line)]),
   };
   return {
@@ -65,15 +71,15 @@ export function handoverDocument(db: Reader, transfer: Transfer, timeZone: strin
       [t(coded('route.from', 'From')), place(fromUnitId)],
       [t(coded('route.to', 'To')), place(toUnitId)],
       [t('Sent on'), dateAndTime(transfer.createdAt, timeZone)],
-      [t("Sent by"), userName(db, transfer.createdBy)],
-      [t("Reason"), reasonOf(transfer)],
-      ...(location ? [[t("Room"), location] as const] : []),
-      ...(returnBy ? [[t("Return by"), longDate(returnBy)] as const] : []),
+      [t('Sent by'), userName(db, transfer.createdBy)],
+      [t('Reason'), reasonOf(transfer)],
+      ...(location ? [[t('Room'), location] as const] : []),
+      ...(returnBy ? [[t('Return by'), longDate(returnBy)] as const] : []),
     ],
     tables: [...lineTables(transfer), receipts, notSent].filter(({ rows }) => rows.length > 0),
     signatures: [
-      t("Handed over for {unit}: name, date and signature", { unit: unitName(db, fromUnitId) }),
-      t("Received for {unit}: name, date and signature", { unit: unitName(db, toUnitId) }),
+      t('Handed over for {unit}: name, date and signature', { unit: unitName(db, fromUnitId) }),
+      t('Received for {unit}: name, date and signature', { unit: unitName(db, toUnitId) }),
     ],
   };
 }

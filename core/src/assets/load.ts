@@ -28,7 +28,7 @@ function scanInto(db: Reader, load: Load, codes: readonly string[], objection: (
     const asset = assetByCode(db, code);
     if (!asset) return { label: code, verdict: 'refused', reason: t(recordNotFound('asset')) };
     const label = assetLabel(asset);
-    if (assetIds.has(asset.id)) return { label, verdict: 'repeat', reason: t("Already on the list") };
+    if (assetIds.has(asset.id)) return { label, verdict: 'repeat', reason: t('Already on the list') };
     const reason = objection(asset);
     if (reason) return { label, verdict: 'refused', reason };
     assetIds.add(asset.id);
@@ -64,7 +64,12 @@ export function scanToAnswer(db: Reader, load: Load, codes: readonly string[], t
   const states = new Map(trackedLines(transfer).map(({ assetId, state }) => [assetId, state]));
   return scanInto(db, load, codes, ({ id }) => {
     const state = states.get(id);
-    if (!state) return t("Not on this transfer");
-    return state === 'in_transit' ? null : t('Already {state, select, received {received} refused {refused} recalled {recalled} undone {undone} other {moved}}', { state });
+    if (!state) return t('Not on this transfer');
+    return state === 'in_transit'
+      ? null
+      : t(
+          'Already {state, select, received {received} refused {refused} recalled {recalled} undone {undone} other {moved}}',
+          { state },
+        );
   });
 }

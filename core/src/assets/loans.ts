@@ -45,5 +45,11 @@ export const stillLentOn = (db: Reader, { lines, fromUnitId, toUnitId }: Transfe
 export const loadReturn = (id: string, lent: Transfer, assetIds: string[]): Intent => [
   'transfer create',
   id,
-  { fromUnitId: lent.toUnitId, toUnitId: lent.fromUnitId, ...systemReason('returned'), withReceipt: lent.withReceipt, assetIds },
+  {
+    fromUnitId: lent.toUnitId,
+    toUnitId: lent.fromUnitId,
+    ...systemReason('returned'),
+    withReceipt: lent.withReceipt,
+    assetIds,
+  },
 ];

@@ -20,7 +20,7 @@ export const moveFields = {
 };
 
 export const moveAsset = command({
-  act: phrase("move an asset"),
+  act: phrase('move an asset'),
   roles: MAINTAINERS,
   payload: field.shape({
     ...moveFields,
@@ -33,7 +33,8 @@ export const moveAsset = command({
     const asset = ctx.need('asset', id);
     const obstacle = moveObstacle(ctx, asset);
     if (obstacle) reject(obstacle);
-    if (fromUnitId === move.toUnitId) reject('asset.alreadyThere', "The asset is already in {unit}", { unit: unitName(ctx, fromUnitId) });
+    if (fromUnitId === move.toUnitId)
+      reject('asset.alreadyThere', 'The asset is already in {unit}', { unit: unitName(ctx, fromUnitId) });
     const missedAMove =
       afterMovementId === undefined ? isOvertaken(ctx, asset) : afterMovementId !== asset.lastMovementId;
     if (asset.unitId === fromUnitId && !missedAMove) return void performMove(ctx, asset, move);
@@ -47,7 +48,7 @@ export const moveAsset = command({
 });
 
 export const reverseMove = command({
-  act: phrase("undo a move"),
+  act: phrase('undo a move'),
   roles: MANAGERS,
   payload: field.shape({
     movementId: field.id('Movement').required(),
@@ -56,13 +57,13 @@ export const reverseMove = command({
   run(ctx, id, { movementId, reason }) {
     const asset = ctx.need('asset', id);
     const movement = ctx.need('assetMovement', movementId);
-    if (movement.assetId !== id) reject('movement.ofAnotherAsset', "That movement belongs to another asset");
+    if (movement.assetId !== id) reject('movement.ofAnotherAsset', 'That movement belongs to another asset');
     if (asset.lastMovementId !== movementId)
-      conflict('movement.notTheLast', "{tag} has moved since. Only its last move can be undone.", { tag: asset.tag });
+      conflict('movement.notTheLast', '{tag} has moved since. Only its last move can be undone.', { tag: asset.tag });
     performMove(ctx, asset, {
       toUnitId: movement.fromUnitId,
       location: movement.fromLocation,
-      reason: reason?.trim() || coded('reason.moveUndone', "Move undone"),
+      reason: reason?.trim() || coded('reason.moveUndone', 'Move undone'),
       reverses: movement,
     });
   },
@@ -70,12 +71,12 @@ export const reverseMove = command({
 
 /** Gives a loan another return date or, with none, lets the borrower keep the asset. */
 export const changeLoan = command({
-  act: phrase("change a loan"),
+  act: phrase('change a loan'),
   roles: MAINTAINERS,
   payload: field.shape({ returnBy: moveFields.returnBy }),
   run(ctx, id, { returnBy }) {
     const { loan, tag } = needHeldAsset(ctx, id);
-    if (!loan) conflict('loan.none', "{tag} is not on loan", { tag });
+    if (!loan) conflict('loan.none', '{tag} is not on loan', { tag });
     if (returnBy && returnBy < ctx.today) reject('loan.returnInPast', "The return date can't be in the past");
     ctx.update('asset', id, { loan: returnBy ? { ...loan, returnBy } : null });
   },
@@ -83,7 +84,7 @@ export const changeLoan = command({
 });
 
 export const dismissMoveNotice = command({
-  act: phrase("dismiss a notice"),
+  act: phrase('dismiss a notice'),
   roles: ROLES,
   payload: field.nothing(),
   run(ctx, id) {

@@ -15,7 +15,11 @@ export function conflictIfMovedAway(ctx: Context, assetId: string, change: 'move
   const asset = ctx.get('asset', assetId);
   if (!asset || ctx.sees('asset', asset)) return;
   if (ctx.actor.unitIds.some((unitId) => hasLeftOwnUnit(ctx, assetId, unitId))) {
-    conflict('asset.movedOutOfSight', "Someone else has moved {tag} out of your units, so your {change, select, move {move} other {edit}} was not recorded", { tag: asset.tag, change });
+    conflict(
+      'asset.movedOutOfSight',
+      'Someone else has moved {tag} out of your units, so your {change, select, move {move} other {edit}} was not recorded',
+      { tag: asset.tag, change },
+    );
   }
 }
 
@@ -42,13 +46,17 @@ export function wasLentUnseen(ctx: Context, { id, loan }: Asset, fromUnitId: str
 export function winRace(ctx: Context, asset: Asset, toUnitId: string, endsLoan: boolean): void {
   const last = ctx.get('assetMovement', asset.lastMovementId);
   const place = { tag: asset.tag, unit: unitName(ctx, asset.unitId) };
-  const news = last ? coded('asset.wasMovedTo', '{tag} was moved to {unit}', place) : coded('asset.isIn', '{tag} is in {unit}', place);
+  const news = last
+    ? coded('asset.wasMovedTo', '{tag} was moved to {unit}', place)
+    : coded('asset.isIn', '{tag} is in {unit}', place);
   const isLater = !last || last.createdAt <= ctx.now;
   const isThere = asset.unitId === toUnitId;
-  if (isThere && !(endsLoan && isLater)) conflict('move.madeAlready', "{news} already", { news });
-  if (!isLater) conflict('move.overtaken', "{news} after you made this move", { news });
+  if (isThere && !(endsLoan && isLater)) conflict('move.madeAlready', '{news} already', { news });
+  if (!isLater) conflict('move.overtaken', '{news} after you made this move', { news });
   if (!ctx.worksIn(asset.unitId)) conflict('move.outOfReach', "{news}, where you don't work", { news });
-  ctx.notice = isThere ? coded('move.endsLoan', "{news} on loan, and now stays there", { news }) : coded('move.startsElsewhere', "{news}, so your move starts from there", { news });
+  ctx.notice = isThere
+    ? coded('move.endsLoan', '{news} on loan, and now stays there', { news })
+    : coded('move.startsElsewhere', '{news}, so your move starts from there', { news });
   if (ctx.onServer && last && last.userId !== ctx.actor.id) {
     ctx.create('moveNotice', ctx.newId('moveNotice'), {
       userId: last.userId,

@@ -28,15 +28,18 @@ export interface Move {
 /** Why an asset can't go to this unit, or anywhere if none is named. Null if it can. */
 export function moveObstacle(db: Reader, asset: Asset, toUnitId?: string | null): Message | null {
   if (asset.status === 'disposed') return coded('asset.disposed', "A disposed asset can't be moved");
-  if (asset.transferId) return coded('asset.inTransit', "The asset is in transit to {unit}", { unit: unitName(db, asset.transitToUnitId) });
-  return asset.unitId === toUnitId ? coded('asset.alreadyThere', "The asset is already in {unit}", { unit: unitName(db, toUnitId) }) : null;
+  if (asset.transferId)
+    return coded('asset.inTransit', 'The asset is in transit to {unit}', { unit: unitName(db, asset.transitToUnitId) });
+  return asset.unitId === toUnitId
+    ? coded('asset.alreadyThere', 'The asset is already in {unit}', { unit: unitName(db, toUnitId) })
+    : null;
 }
 
 /** One checked move, for any command that moves an asset. It refuses the op if the move isn't allowed. */
 export function performMove(ctx: Context, asset: Asset, move: Move): AssetMovement {
   const obstacle = moveObstacle(ctx, asset, move.toUnitId);
   if (obstacle) reject(obstacle);
-  if (!ctx.worksIn(asset.unitId)) reject('asset.notYoursToMove', "Only the unit that holds an asset can move it");
+  if (!ctx.worksIn(asset.unitId)) reject('asset.notYoursToMove', 'Only the unit that holds an asset can move it');
   const movement = writeMove(ctx, asset, move);
   // Checked last, so that the server loads the unit together with what the move reads.
   ctx.needOpenUnit(move.toUnitId);
@@ -45,7 +48,8 @@ export function performMove(ctx: Context, asset: Asset, move: Move): AssetMoveme
 }
 
 export function checkReturnDate(ctx: Context, returnBy: CalendarDate, lentAt: Instant): void {
-  if (returnBy < dateIn(lentAt, ctx.organisation.timeZone)) reject('loan.returnBeforeMove', "The return date can't be before the move");
+  if (returnBy < dateIn(lentAt, ctx.organisation.timeZone))
+    reject('loan.returnBeforeMove', "The return date can't be before the move");
 }
 
 function timeOfMove(ctx: Context, typed: Move['movedAt'], last: AssetMovement | undefined): Instant {
@@ -55,7 +59,9 @@ function timeOfMove(ctx: Context, typed: Move['movedAt'], last: AssetMovement | 
     const { timeZone } = ctx.organisation;
     const lastDay = dateIn(last.movedAt, timeZone);
     if (dateIn(movedAt, timeZone) < lastDay) {
-      reject('move.beforePrevious', "A move can't be dated before the previous one, on {date}", { date: { date: lastDay } });
+      reject('move.beforePrevious', "A move can't be dated before the previous one, on {date}", {
+        date: { date: lastDay },
+      });
     }
   }
   return last.movedAt;
@@ -111,7 +117,11 @@ export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement
     },
     {
       action: 'move',
-      cite: { ...citedReason(move.reason), ...(transfer && { transferNumber: transfer.number }), ...(stocktakeId && { stocktakeId }) },
+      cite: {
+        ...citedReason(move.reason),
+        ...(transfer && { transferNumber: transfer.number }),
+        ...(stocktakeId && { stocktakeId }),
+      },
     },
   );
   return movement;

@@ -32,7 +32,7 @@ function isTagTaken(ctx: Pick<Context, 'source'>, tag: string, byOtherThan?: str
 }
 
 function claimTag(ctx: Context, assetId: string, tag: string): { tag: string; tagKey: string } {
-  if (isTagTaken(ctx, tag, assetId)) reject('asset.tagTaken', "Tag {tag} is already taken", { tag: tag.trim() });
+  if (isTagTaken(ctx, tag, assetId)) reject('asset.tagTaken', 'Tag {tag} is already taken', { tag: tag.trim() });
   return { tag: tag.trim(), tagKey: tagKeyOf(tag) };
 }
 
@@ -65,7 +65,7 @@ function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
 }
 
 export const createAsset = command({
-  act: phrase("register an asset"),
+  act: phrase('register an asset'),
   roles: MAINTAINERS,
   payload: field.shape({
     ...assetFields,
@@ -81,11 +81,13 @@ export const createAsset = command({
 /** The destination of a transfer sees an asset before it may change it. */
 export function needHeldAsset(ctx: Context, id: string): Asset {
   const asset = ctx.need('asset', id);
-  return ctx.worksIn(asset.unitId) ? asset : reject('asset.notYoursToChange', "Only the unit that holds an asset can change it");
+  return ctx.worksIn(asset.unitId)
+    ? asset
+    : reject('asset.notYoursToChange', 'Only the unit that holds an asset can change it');
 }
 
 export const updateAsset = command({
-  act: phrase("edit an asset"),
+  act: phrase('edit an asset'),
   roles: MAINTAINERS,
   payload: field.shape(assetFields),
   run(ctx, id, { tag, ...changes }) {
@@ -95,7 +97,10 @@ export const updateAsset = command({
     if (changes.location !== undefined && changes.location !== asset.location && missedLastMove(ctx, asset)) {
       // The room that was typed is one of the unit that the asset has left.
       delete changes.location;
-      ctx.notice = coded('asset.roomKept', "{tag} was moved to {unit} meanwhile, so the room from that move was kept", { tag: asset.tag, unit: unitName(ctx, asset.unitId) });
+      ctx.notice = coded('asset.roomKept', '{tag} was moved to {unit} meanwhile, so the room from that move was kept', {
+        tag: asset.tag,
+        unit: unitName(ctx, asset.unitId),
+      });
     }
     const claimed = tag ? claimTag(ctx, id, tag) : undefined;
     if (claimed && claimed.tagKey !== tagKey && ctx.find('formerTag', 'tagKey', tagKey).length === 0) {
@@ -107,16 +112,17 @@ export const updateAsset = command({
 });
 
 function dispose(ctx: Context, asset: Asset, reason: string | null): Partial<Asset> {
-  if (!isManager(ctx.actor)) reject('disposal.managersOnly', "Only a manager or an administrator can dispose of an asset");
-  if (!reason) reject('disposal.needsReason', "Give a reason for the disposal");
-  if (asset.transferId) reject('disposal.inTransit', "An asset in transit can't be disposed of. Receive or recall it first.");
+  if (!isManager(ctx.actor))
+    reject('disposal.managersOnly', 'Only a manager or an administrator can dispose of an asset');
+  if (!reason) reject('disposal.needsReason', 'Give a reason for the disposal');
+  if (asset.transferId)
+    reject('disposal.inTransit', "An asset in transit can't be disposed of. Receive or recall it first.");
   const lastMovedAt = ctx.get('assetMovement', asset.lastMovementId)?.movedAt ?? '';
   return { disposedAt: lastMovedAt > ctx.now ? lastMovedAt : ctx.now, loan: null };
 }
 
-
 export const changeAssetStatus = command({
-  act: phrase("change the status of an asset"),
+  act: phrase('change the status of an asset'),
   roles: MAINTAINERS,
   payload: field.shape({
     from: field.choice('Current status', ASSET_STATUSES).required(),
@@ -126,9 +132,19 @@ export const changeAssetStatus = command({
   run(ctx, id, { from, to, reason: typed }) {
     const asset = needHeldAsset(ctx, id);
     const reason = typed?.trim() || null;
-    if (asset.status !== from) conflict('asset.statusKept', "{tag} is now {status, select, in_use {in use} storage {in storage} repair {in repair} other {disposed}}, so its status was kept", { tag: asset.tag, status: asset.status });
+    if (asset.status !== from)
+      conflict(
+        'asset.statusKept',
+        '{tag} is now {status, select, in_use {in use} storage {in storage} repair {in repair} other {disposed}}, so its status was kept',
+        { tag: asset.tag, status: asset.status },
+      );
     if (from === 'disposed') reject('disposal.final', "A disposal is final and can't be undone");
-    if (from === to) reject('asset.sameStatus', "The asset is already {status, select, in_use {in use} storage {in storage} repair {in repair} other {disposed}}", { status: to });
+    if (from === to)
+      reject(
+        'asset.sameStatus',
+        'The asset is already {status, select, in_use {in use} storage {in storage} repair {in repair} other {disposed}}',
+        { status: to },
+      );
     const disposal = to === 'disposed' && dispose(ctx, asset, reason);
     recordStatusChange(ctx, { parentType: 'asset', parentId: id, from, to, reason });
     ctx.update('asset', id, { status: to, ...disposal }, { action: 'status', cite: reason ? { reason } : undefined });
@@ -146,13 +162,16 @@ function hasHistory(db: Reader, { id, unitId, lastMovementId }: Asset): boolean 
 }
 
 export const deleteAsset = command({
-  act: phrase("delete an asset"),
+  act: phrase('delete an asset'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
-    if (hasHistory(ctx, ctx.need('asset', id))) reject('asset.hasHistory', "An asset with history can only be disposed of");
-    if (ctx.find('equipment', 'assetId', id).length > 0) reject('asset.hasEquipment', "Delete or unlink its equipment first");
-    if (ctx.find('preventivePlan', 'targetId', id).length > 0) reject('asset.hasPlans', "Delete its preventive plans first");
+    if (hasHistory(ctx, ctx.need('asset', id)))
+      reject('asset.hasHistory', 'An asset with history can only be disposed of');
+    if (ctx.find('equipment', 'assetId', id).length > 0)
+      reject('asset.hasEquipment', 'Delete or unlink its equipment first');
+    if (ctx.find('preventivePlan', 'targetId', id).length > 0)
+      reject('asset.hasPlans', 'Delete its preventive plans first');
     ctx.remove('asset', id);
   },
 });

@@ -21,11 +21,14 @@ const thenByTag = (keyOf: (asset: Asset) => string) =>
 export const assetsByTag = keptSorted<Asset>((asset) => naturalKey(asset.tagKey));
 
 export const REGISTER_ORDERS = {
-  tag: { label: phrase("By tag"), arrange: assetsByTag },
-  name: { label: phrase("By name"), arrange: thenByTag((asset) => naturalKey(asset.name)) },
-  room: { label: phrase("By room"), arrange: thenByTag((asset) => (asset.location ? naturalKey(asset.location) : '\uffff')) },
-  value: { label: phrase("Highest value"), arrange: thenByTag((asset) => highestFirst(asset.valueCents ?? -1)) },
-  changed: { label: phrase("Last changed"), arrange: thenByTag((asset) => highestFirst(Date.parse(asset.updatedAt))) },
+  tag: { label: phrase('By tag'), arrange: assetsByTag },
+  name: { label: phrase('By name'), arrange: thenByTag((asset) => naturalKey(asset.name)) },
+  room: {
+    label: phrase('By room'),
+    arrange: thenByTag((asset) => (asset.location ? naturalKey(asset.location) : '\uffff')),
+  },
+  value: { label: phrase('Highest value'), arrange: thenByTag((asset) => highestFirst(asset.valueCents ?? -1)) },
+  changed: { label: phrase('Last changed'), arrange: thenByTag((asset) => highestFirst(Date.parse(asset.updatedAt))) },
 };
 
 export type RegisterOrder = keyof typeof REGISTER_ORDERS;
@@ -34,8 +37,8 @@ export type RegisterOrder = keyof typeof REGISTER_ORDERS;
 export const ASSET_STATE_NAMES = {
   ...ASSET_STATUS_NAMES,
   in_transit: LINE_STATE_NAMES.in_transit,
-  on_loan: phrase("On loan"),
-  overdue: phrase("Loan overdue"),
+  on_loan: phrase('On loan'),
+  overdue: phrase('Loan overdue'),
 };
 
 export type AssetState = keyof typeof ASSET_STATE_NAMES;

@@ -18,7 +18,10 @@ import { reasonGiven } from './system-reasons';
 
 const MAX_TRANSFER_ASSETS = 10_000;
 
-export const transferAssetIds = field.ids('Assets', MAX_TRANSFER_ASSETS).min(1, coded('transfer.empty', "Choose at least one asset")).required();
+export const transferAssetIds = field
+  .ids('Assets', MAX_TRANSFER_ASSETS)
+  .min(1, coded('transfer.empty', 'Choose at least one asset'))
+  .required();
 
 /** Either end may still be unchosen while a transfer is being filled. */
 export interface TransferEnds {
@@ -31,11 +34,16 @@ export function transferObstacle(db: Reader, asset: Asset, { fromUnitId, toUnitI
   const elsewhere = fromUnitId !== null && asset.unitId !== fromUnitId;
   return (
     moveObstacle(db, asset, toUnitId) ??
-    (elsewhere ? coded('asset.elsewhere', "The asset is in {unit}, not {source}", { unit: unitName(db, asset.unitId), source: unitName(db, fromUnitId) }) : null)
+    (elsewhere
+      ? coded('asset.elsewhere', 'The asset is in {unit}, not {source}', {
+          unit: unitName(db, asset.unitId),
+          source: unitName(db, fromUnitId),
+        })
+      : null)
   );
 }
 
-const OVERTAKEN = coded('transfer.lineOvertaken', "The asset was moved after this transfer was made");
+const OVERTAKEN = coded('transfer.lineOvertaken', 'The asset was moved after this transfer was made');
 
 function sortLoad(ctx: Context, assetIds: string[], ends: { fromUnitId: string; toUnitId: string }) {
   const load: Asset[] = [];
@@ -50,7 +58,7 @@ function sortLoad(ctx: Context, assetIds: string[], ends: { fromUnitId: string; 
       leftOut.push({
         assetId,
         label: assetLabel(asset),
-        reason: coded('asset.hasLeft', "The asset has left {unit}", { unit: unitName(ctx, ends.fromUnitId) }),
+        reason: coded('asset.hasLeft', 'The asset has left {unit}', { unit: unitName(ctx, ends.fromUnitId) }),
       });
     } else {
       leftOut.push({ assetId, label: null, reason: recordNotFound('asset') });
@@ -60,18 +68,19 @@ function sortLoad(ctx: Context, assetIds: string[], ends: { fromUnitId: string; 
 }
 
 export const sendTransfer = command({
-  act: phrase("send a transfer"),
+  act: phrase('send a transfer'),
   roles: MAINTAINERS,
   payload: field.shape({ ...moveFields, assetIds: transferAssetIds, withReceipt: field.flag('With receipt') }),
   run(ctx, id, { fromUnitId, toUnitId, assetIds, withReceipt = false, location, returnBy = null, ...typed }) {
     const reason = reasonGiven(typed.reason, typed.reasonCode);
-    if (fromUnitId === toUnitId) reject('transfer.sameUnit', "A transfer must go to another unit");
+    if (fromUnitId === toUnitId) reject('transfer.sameUnit', 'A transfer must go to another unit');
     const { load, leftOut } = sortLoad(ctx, assetIds, { fromUnitId, toUnitId });
     const source = ctx.need('unit', fromUnitId);
     if (!ctx.worksIn(fromUnitId)) reject('unit.notYours', "You don't work in {unit}", { unit: source.name });
     ctx.needOpenUnit(toUnitId);
     if (returnBy) checkReturnDate(ctx, returnBy, ctx.now);
-    if (load.length === 0 && leftOut[0]) reject('transfer.nothingSent', "None of these assets can be sent. {reason}.", { reason: leftOut[0].reason });
+    if (load.length === 0 && leftOut[0])
+      reject('transfer.nothingSent', 'None of these assets can be sent. {reason}.', { reason: leftOut[0].reason });
 
     const transfer = ctx.create('transfer', id, {
       number: ctx.nextNumber('transfer'),
@@ -93,7 +102,11 @@ export const sendTransfer = command({
       else writeMove(ctx, asset, { toUnitId, reason, location, returnBy, transfer });
     }
     if (leftOut.length > 0) {
-      ctx.notice = coded('transfer.partlySent', "{count, plural, one {# asset} other {# assets}} could not be sent. The transfer lists the reasons.", { count: leftOut.length });
+      ctx.notice = coded(
+        'transfer.partlySent',
+        '{count, plural, one {# asset} other {# assets}} could not be sent. The transfer lists the reasons.',
+        { count: leftOut.length },
+      );
     }
   },
   doubt: (ctx, _id, { assetIds, returnBy }) =>

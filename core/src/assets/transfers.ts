@@ -25,11 +25,14 @@ export const LINE_STATE_NAMES: Record<LineState, Message> = {
 };
 
 export const transferTitle = ({ number }: Pick<Transfer, 'number'>): string =>
-  number === null ? t("Transfer (number pending)") : t("Transfer #{number}", { number });
+  number === null ? t('Transfer (number pending)') : t('Transfer #{number}', { number });
 
 /** "Received 8 assets". */
 export const answerTitle = (outcome: TransitOutcome, count: number): string =>
-  t('{outcome, select, received {Received} refused {Refused} other {Recalled}} {count, plural, one {# asset} other {# assets}}', { outcome, count });
+  t(
+    '{outcome, select, received {Received} refused {Refused} other {Recalled}} {count, plural, one {# asset} other {# assets}}',
+    { outcome, count },
+  );
 
 export const routeLabel = (db: Reader, { fromUnitId, toUnitId }: Pick<Transfer, 'fromUnitId' | 'toUnitId'>): string =>
   `${unitName(db, fromUnitId)} → ${unitName(db, toUnitId)}`;

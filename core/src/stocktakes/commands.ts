@@ -14,7 +14,7 @@ import { scanCodes, takeBackScan, writeLine } from './scan';
 const MOST_CORRECTIONS = 10_000;
 
 const startCount = command({
-  act: phrase("start a count"),
+  act: phrase('start a count'),
   roles: MAINTAINERS,
   payload: field.shape({ unitId: field.id('Unit').required(), orJoin: field.flag('Join the open count') }),
   run(ctx, id, { unitId, orJoin }) {
@@ -26,8 +26,8 @@ const startCount = command({
     const isUnderWay = ctx.find('stocktake', 'unitId', unitId).some(({ status }) => status === 'open');
     // Someone else started first, and this person's scans join theirs.
     if ((joined && !hadEnded) || (orJoin && isUnderWay)) return;
-    if (hadEnded && !orJoin) conflict('stocktake.hasEnded', "This count has been closed");
-    if (isUnderWay) conflict('stocktake.underWay', "{unit} is being counted already", { unit: unit.name });
+    if (hadEnded && !orJoin) conflict('stocktake.hasEnded', 'This count has been closed');
+    if (isUnderWay) conflict('stocktake.underWay', '{unit} is being counted already', { unit: unit.name });
     const freeId = hadEnded ? countIdFor(ctx, unitId) : id;
     const start = {
       status: 'open',
@@ -42,12 +42,12 @@ const startCount = command({
 });
 
 const closeCount = command({
-  act: phrase("close a count"),
+  act: phrase('close a count'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
     const count = ctx.need('stocktake', id);
-    if (count.status === 'closed') conflict('stocktake.closedAlready', "This count is closed already");
+    if (count.status === 'closed') conflict('stocktake.closedAlready', 'This count is closed already');
     const superseded = new Set(ctx.find('stocktakeLine', 'stocktakeId', id).map((line) => line.id));
     for (const { id: findingId, ...finding } of findingsOf(ctx, count)) {
       const lineId = superseded.delete(findingId) ? findingId : derivedId(id, 'asset', findingId);
@@ -61,14 +61,17 @@ const closeCount = command({
 const acceptCorrections = command({
   act: phrase("accept a count's corrections"),
   roles: MANAGERS,
-  payload: field.shape({ assetIds: field.ids('Assets', MOST_CORRECTIONS).min(1, coded('stocktake.noAssetChosen', "Choose an asset")).required() }),
+  payload: field.shape({
+    assetIds: field
+      .ids('Assets', MOST_CORRECTIONS)
+      .min(1, coded('stocktake.noAssetChosen', 'Choose an asset'))
+      .required(),
+  }),
   run(ctx, id, { assetIds }) {
     const count = ctx.need('stocktake', id);
-    if (count.status === 'open') reject('stocktake.stillOpen', "Close the count first");
+    if (count.status === 'open') reject('stocktake.stillOpen', 'Close the count first');
     const lines = new Map(ctx.find('stocktakeLine', 'stocktakeId', id).map((line) => [line.assetId, line]));
-    const chosen = [...new Set(assetIds)].map(
-      (assetId): StocktakeLine => lines.get(assetId) ?? reject(NO_CORRECTION),
-    );
+    const chosen = [...new Set(assetIds)].map((assetId): StocktakeLine => lines.get(assetId) ?? reject(NO_CORRECTION));
     const place = { number: count.number ?? 0, unit: unitName(ctx, count.unitId) };
     const reason = coded('reason.foundInCount', 'Found in count #{number} of {unit}', place);
     const leftOut: Message[] = [];
@@ -76,7 +79,12 @@ const acceptCorrections = command({
       const asset = ctx.get('asset', line.assetId);
       const obstacle = correctionObstacle(ctx, count, line);
       if (obstacle || !asset) {
-        leftOut.push(coded('stocktake.notCorrected', '{tag}: {obstacle}', { tag: line.tag ?? '', obstacle: obstacle ?? NO_CORRECTION }));
+        leftOut.push(
+          coded('stocktake.notCorrected', '{tag}: {obstacle}', {
+            tag: line.tag ?? '',
+            obstacle: obstacle ?? NO_CORRECTION,
+          }),
+        );
         continue;
       }
       const movement = performMove(ctx, asset, {
@@ -88,19 +96,26 @@ const acceptCorrections = command({
       ctx.update('stocktakeLine', line.id, { movementId: movement.id });
     }
     if (leftOut.length === 0) return;
-    const why = leftOut.slice(0, 5).reduce((first, next) => coded('sentences.joined', '{first}. {next}', { first, next }));
+    const why = leftOut
+      .slice(0, 5)
+      .reduce((first, next) => coded('sentences.joined', '{first}. {next}', { first, next }));
     if (leftOut.length === chosen.length) conflict(why);
-    ctx.notice = coded('stocktake.partlyCorrected', "{count, plural, one {# asset was} other {# assets were}} not moved. {why}", { count: leftOut.length, why });
+    ctx.notice = coded(
+      'stocktake.partlyCorrected',
+      '{count, plural, one {# asset was} other {# assets were}} not moved. {why}',
+      { count: leftOut.length, why },
+    );
   },
 });
 
 const deleteCount = command({
-  act: phrase("delete a count"),
+  act: phrase('delete a count'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
     const lines = ctx.find('stocktakeLine', 'stocktakeId', ctx.need('stocktake', id).id);
-    if (lines.some(({ movementId }) => movementId)) reject('stocktake.cited', "Moves cite this count, so it can't be deleted");
+    if (lines.some(({ movementId }) => movementId))
+      reject('stocktake.cited', "Moves cite this count, so it can't be deleted");
     for (const line of lines) ctx.remove('stocktakeLine', line.id);
     ctx.remove('stocktake', id);
   },

@@ -116,11 +116,14 @@ export const NO_CORRECTION = coded('correction.none', 'The count has no correcti
 /** Why a misplaced asset can't be moved to the counted unit, or null if it can. */
 export function correctionObstacle(db: Reader, count: Stocktake, finding: Finding): Message | null {
   const asset = db.get('asset', finding.assetId);
-  if (finding.undoneAt) return coded('correction.undone', "The correction was undone");
-  if (finding.movementId) return coded('correction.acceptedAlready', "The correction has been accepted already");
+  if (finding.undoneAt) return coded('correction.undone', 'The correction was undone');
+  if (finding.movementId) return coded('correction.acceptedAlready', 'The correction has been accepted already');
   if (finding.outcome !== 'misplaced' || !asset) return NO_CORRECTION;
   const movedSince = changedPlaceSince(db, asset, finding.seenAt ?? count.startedAt);
-  return moveObstacle(db, asset, count.unitId) ?? (movedSince ? coded('correction.movedSince', "The asset has been moved since it was scanned") : null);
+  return (
+    moveObstacle(db, asset, count.unitId) ??
+    (movedSince ? coded('correction.movedSince', 'The asset has been moved since it was scanned') : null)
+  );
 }
 
 export const correctionsOf = (db: Reader, count: Stocktake, findings: readonly Finding[]): string[] =>

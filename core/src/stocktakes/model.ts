@@ -15,12 +15,12 @@ export interface Stocktake extends Stamped {
 
 /** `moved` came or went while the count was open. `unchecked` is a code that only the server can place. */
 export const COUNT_OUTCOME_NAMES = {
-  found: coded('countOutcome.found', "Found"),
-  missing: coded('countOutcome.missing', "Missing"),
-  misplaced: coded('countOutcome.misplaced', "Misplaced"),
-  unknown: coded('countOutcome.unknown', "Unknown"),
-  moved: coded('countOutcome.moved', "Moved meanwhile"),
-  unchecked: coded('countOutcome.unchecked', "To be checked"),
+  found: coded('countOutcome.found', 'Found'),
+  missing: coded('countOutcome.missing', 'Missing'),
+  misplaced: coded('countOutcome.misplaced', 'Misplaced'),
+  unknown: coded('countOutcome.unknown', 'Unknown'),
+  moved: coded('countOutcome.moved', 'Moved meanwhile'),
+  unchecked: coded('countOutcome.unchecked', 'To be checked'),
 } as const;
 export type CountOutcome = keyof typeof COUNT_OUTCOME_NAMES;
 export const COUNT_OUTCOMES = Object.keys(COUNT_OUTCOME_NAMES) as CountOutcome[];

@@ -40,17 +40,21 @@ function countTaking(ctx: Context, id: string, unitId: string | null | undefined
   if (!itsUnitId || !ctx.worksIn(itsUnitId)) return ctx.need('stocktake', id);
   return (
     countsNewestFirst(ctx.find('stocktake', 'unitId', itsUnitId)).findLast(takes) ??
-    conflict(named ? coded('stocktake.closedBeforeScan', "This count was closed before you scanned") : coded('stocktake.deleted', "This count has been deleted"))
+    conflict(
+      named
+        ? coded('stocktake.closedBeforeScan', 'This count was closed before you scanned')
+        : coded('stocktake.deleted', 'This count has been deleted'),
+    )
   );
 }
 
 export const scanCodes = command({
-  act: phrase("scan in a count"),
+  act: phrase('scan in a count'),
   roles: MAINTAINERS,
   payload: field.shape({
     codes: field
       .list('Codes', field.filledText('A code', LONGEST_CODE).required(), MOST_CODES_AT_ONCE)
-      .min(1, coded('stocktake.noCodes', "Scan at least one code"))
+      .min(1, coded('stocktake.noCodes', 'Scan at least one code'))
       .required(),
     location: field.text('Room', 200).nullable(),
     unitId: field.id('Unit').nullable(),
@@ -86,7 +90,7 @@ export const scanCodes = command({
 });
 
 export const takeBackScan = command({
-  act: phrase("take back a scan"),
+  act: phrase('take back a scan'),
   roles: MAINTAINERS,
   payload: field.shape({
     code: field.filledText('Code', LONGEST_CODE).required(),
@@ -94,8 +98,10 @@ export const takeBackScan = command({
   }),
   run(ctx, namedId, { code, unitId }) {
     const { id, status } = countTaking(ctx, namedId, unitId);
-    if (status === 'closed') conflict('stocktake.closed', "This count is closed");
-    const line = ctx.get('stocktakeLine', scannedLineId(id, code)) ?? conflict('stocktake.codeNotIn', "That code is not in this count");
+    if (status === 'closed') conflict('stocktake.closed', 'This count is closed');
+    const line =
+      ctx.get('stocktakeLine', scannedLineId(id, code)) ??
+      conflict('stocktake.codeNotIn', 'That code is not in this count');
     const lines = line.assetId ? ctx.find('stocktakeLine', 'assetId', line.assetId) : [line];
     for (const { id: lineId, seenBy } of lines.filter(({ stocktakeId }) => stocktakeId === id)) {
       if (seenBy !== ctx.actor.id && !isManager(ctx.actor)) {

@@ -1,4 +1,4 @@
-import { assetHistory, LINE_STATE_NAMES, routeLabel, transferTitle, unitName, userName } from '@fmm/core';
+import { assetHistory, LINE_STATE_NAMES, routeLabel, t, transferTitle, unitName, userName } from '@fmm/core';
 import type { Asset, AssetEvent, AssetMovement, AssetStatus, Intent } from '@fmm/core';
 import { useMemo } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -14,7 +14,9 @@ import { assetBadge } from './asset-look';
 
 function roomsText({ fromLocation, toLocation }: AssetMovement): string | null {
   if (fromLocation && toLocation) return `${fromLocation} → ${toLocation}`;
-  return fromLocation ? `Out of ${fromLocation}` : toLocation && `Into ${toLocation}`;
+  return fromLocation
+    ? t('Out of {fromLocation}', { fromLocation })
+    : toLocation && t('Into {toLocation}', { toLocation });
 }
 
 function useUndo(asset: Asset): Action | false {
@@ -27,15 +29,15 @@ function useUndo(asset: Asset): Action | false {
   const reversal = (reason?: string): Intent => ['asset reverse', asset.id, { movementId: last.id, reason }];
   const onPress = async () => {
     const reason = await ask({
-      title: 'Undo the last move?',
-      message: `The asset goes back to ${oldPlace}. The history shows the move and its reverse.`,
-      label: 'Reason (optional)',
+      title: t('Undo the last move?'),
+      message: t('The asset goes back to {oldPlace}. The history shows the move and its reverse.', { oldPlace }),
+      label: t('Reason (optional)'),
       optional: true,
-      confirm: 'Undo the move',
+      confirm: t('Undo the move'),
     });
-    if (reason !== null) await perform('Move undone', reversal(reason));
+    if (reason !== null) await perform(t('Move undone'), reversal(reason));
   };
-  return allows(reversal()) && { label: 'Undo last move', onPress };
+  return allows(reversal()) && { label: t('Undo last move'), onPress };
 }
 
 /** Moves, status changes and maintenance on one line of time. */
@@ -53,11 +55,15 @@ export function AssetHistory({ asset }: { asset: Asset }) {
     const facts = [
       movement.reason,
       roomsText(movement),
-      movement.returnBy && `Due back on ${format.date(movement.returnBy)}`,
-      reversesId && 'Reverses the move before it',
-      movement.stocktakeId && 'Correction from a count',
+      movement.returnBy && t('Due back on {date}', { date: format.date(movement.returnBy) }),
+      reversesId && t('Reverses the move before it'),
+      movement.stocktakeId && t('Correction from a count'),
       transferId && !transfer && transferTitle({ number: movement.transferNumber }),
-      transfer?.withReceipt && `Sent by ${userName(db, transfer.createdBy)} on ${format.date(transfer.createdAt)}`,
+      transfer?.withReceipt &&
+        t('Sent by {user} on {date}', {
+          user: userName(db, transfer.createdBy),
+          date: format.date(transfer.createdAt),
+        }),
     ];
     return {
       key: id,
@@ -65,7 +71,7 @@ export function AssetHistory({ asset }: { asset: Asset }) {
       tone: 'blue',
       title: routeLabel(db, movement),
       detail: present(facts).join('\n'),
-      byline: `${transfer?.withReceipt ? 'Accepted by ' : ''}${byline(movement.userId, movement.movedAt)}`,
+      byline: `${transfer?.withReceipt ? t('Accepted by ') : ''}${byline(movement.userId, movement.movedAt)}`,
       pending: db.isPending('assetMovement', id),
       action: transfer && { label: transferTitle(transfer), onPress: () => nav.push('Transfer', { id: transfer.id }) },
     };
@@ -96,7 +102,7 @@ export function AssetHistory({ asset }: { asset: Asset }) {
       key: id,
       icon: 'construct',
       tone: 'amber',
-      title: kind === 'preventive' ? 'Preventive maintenance' : 'Corrective maintenance',
+      title: kind === 'preventive' ? t('Preventive maintenance') : t('Corrective maintenance'),
       detail: present([notes || order?.title, costCents > 0 && `Cost: ${format.money(costCents)}`]).join('\n'),
       byline: byline(createdBy, event.at),
       pending: db.isPending('maintenanceRecord', id),
@@ -107,11 +113,11 @@ export function AssetHistory({ asset }: { asset: Asset }) {
     key: asset.id,
     icon: 'add',
     tone: 'grey',
-    title: 'Registered',
+    title: t('Registered'),
     byline: byline(asset.createdBy, asset.createdAt),
   };
   return (
-    <Section title="History" icon="time" tone="green" action={undo}>
+    <Section title={t('History')} icon="time" tone="green" action={undo}>
       <Timeline entries={[...events.map(entryOf), registered]} empty="" />
     </Section>
   );

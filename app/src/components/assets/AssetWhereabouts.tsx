@@ -1,4 +1,4 @@
-import { commands, isLent, isLoanOverdue, loanReturn, transferTitle, unitName } from '@fmm/core';
+import { commands, isLent, isLoanOverdue, loanReturn, t, transferTitle, unitName } from '@fmm/core';
 import type { Asset, Intent, LentAsset, Transfer } from '@fmm/core';
 import { useState } from 'react';
 import { useChanges } from '../../hooks/useChanges';
@@ -19,17 +19,23 @@ function InTransit({ asset, transfer }: { asset: Asset; transfer: Transfer }) {
   const { allows, perform } = useChanges();
   const receipt: Intent = ['transfer receive', transfer.id, { assetIds: [asset.id] }];
   return (
-    <Section title={`On its way to ${unitName(db, transfer.toUnitId)}`} icon="paper-plane" tone="violet">
+    <Section
+      title={t('On its way to {unit}', { unit: unitName(db, transfer.toUnitId) })}
+      icon="paper-plane"
+      tone="violet"
+    >
       <Text>
-        Sent on {format.date(transfer.createdAt)}. It stays on the books of {unitName(db, asset.unitId)} until it is
-        received.
+        {t('Sent on {date}. It stays on the books of {unit} until it is received.', {
+          date: format.date(transfer.createdAt),
+          unit: unitName(db, asset.unitId),
+        })}
       </Text>
       <ButtonRow
         actions={[
           allows(receipt) && {
-            label: 'Receive this asset',
+            label: t('Receive this asset'),
             kind: 'primary',
-            onPress: () => perform('Asset received', receipt),
+            onPress: () => perform(t('Asset received'), receipt),
           },
           { label: transferTitle(transfer), onPress: () => nav.push('Transfer', { id: transfer.id }) },
         ]}
@@ -46,30 +52,34 @@ function OnLoan({ asset }: { asset: LentAsset }) {
   const [changing, setChanging] = useState(false);
   const lender = unitName(db, asset.loan.lenderUnitId);
   return (
-    <Section title={`Borrowed from ${lender}`} icon="hourglass" tone={overdue ? 'red' : 'violet'}>
+    <Section title={t('Borrowed from {lender}', { lender })} icon="hourglass" tone={overdue ? 'red' : 'violet'}>
       <Text tone={overdue ? 'red' : undefined}>
         {overdue ? 'It was' : 'It is'} due back on {format.date(asset.loan.returnBy)}.
       </Text>
       <ButtonRow
         actions={[
           allows(loanReturn(asset)) && {
-            label: 'Return',
+            label: t('Return'),
             icon: 'return-down-back',
             kind: 'primary',
-            onPress: () => perform(`Returned to ${lender}`, loanReturn(asset)),
+            onPress: () => perform(t('Returned to {lender}', { lender }), loanReturn(asset)),
           },
-          allows(['asset loan', asset.id, {}]) && { label: 'Change loan', onPress: () => setChanging(true) },
+          allows(['asset loan', asset.id, {}]) && { label: t('Change loan'), onPress: () => setChanging(true) },
         ]}
       />
       {changing && (
         <FormSheet
-          title="Change loan"
+          title={t('Change loan')}
           initial={{ returnBy: asset.loan.returnBy }}
           schema={commands['asset loan'].payload}
           onSave={(values) => save(['asset loan', asset.id, values])}
           onClose={() => setChanging(false)}
         >
-          <DateField name="returnBy" label="Return by" hint="Clear the date to keep the asset here for good." />
+          <DateField
+            name="returnBy"
+            label={t('Return by')}
+            hint={t('Clear the date to keep the asset here for good.')}
+          />
         </FormSheet>
       )}
     </Section>

@@ -1,4 +1,4 @@
-import { orderLabel, ordersAbout, ordersToDo } from '@fmm/core';
+import { orderLabel, ordersAbout, ordersToDo, t } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { Callout } from '../ui/Callout';
 import { Stack } from '../ui/Stack';
@@ -10,12 +10,13 @@ export function DisposalWarning({ assetId }: { assetId: string }) {
   return (
     <>
       <Callout tone="amber">
-        Disposal is final. The asset keeps its history, but can never be moved again. Its preventive plans stop, and its
-        meter takes no more readings.
+        {t(
+          'Disposal is final. The asset keeps its history, but can never be moved again. Its preventive plans stop, and its meter takes no more readings.',
+        )}
       </Callout>
       {orders.length > 0 && (
         <Stack gap="xs">
-          <Text variant="strong">These orders will be cancelled:</Text>
+          <Text variant="strong">{t('These orders will be cancelled:')}</Text>
           {orders.map((order) => (
             <Text key={order.id}>{orderLabel(order)}</Text>
           ))}

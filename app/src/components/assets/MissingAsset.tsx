@@ -1,4 +1,4 @@
-import { isStuck, seesEveryUnit } from '@fmm/core';
+import { isStuck, seesEveryUnit, t } from '@fmm/core';
 import { useAttention } from '../../hooks/sync/useAttention';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -11,22 +11,22 @@ export function MissingAsset({ id, wasHere }: { id: string; wasHere: boolean }) 
   const nav = useNav();
   const db = useRecords();
   const refused = useAttention().problems.find((entry) => isStuck(entry) && entry.creates.includes(id));
-  if (!refused && (!wasHere || seesEveryUnit(db.actor.role))) return <NotFound what="Asset" />;
+  if (!refused && (!wasHere || seesEveryUnit(db.actor.role))) return <NotFound what={t('Asset')} />;
   return (
-    <PageFrame title="Asset">
+    <PageFrame title={t('Asset')}>
       {refused ? (
         <EmptyState
           icon="alert-circle-outline"
-          title="It was not registered"
+          title={t('It was not registered')}
           message={refused.reason ?? ''}
-          action={{ label: 'Review my change', onPress: () => nav.navigate('NeedsAttention') }}
+          action={{ label: t('Review my change'), onPress: () => nav.navigate('NeedsAttention') }}
         />
       ) : (
         <EmptyState
           icon="paper-plane-outline"
-          title="It has left your units"
-          message="This device keeps only the assets of the units where you work."
-          action={{ label: 'Scan another', onPress: () => nav.popTo('Scan') }}
+          title={t('It has left your units')}
+          message={t('This device keeps only the assets of the units where you work.')}
+          action={{ label: t('Scan another'), onPress: () => nav.popTo('Scan') }}
         />
       )}
     </PageFrame>

@@ -1,4 +1,4 @@
-import { commands, unitName, type Asset, type Payload } from '@fmm/core';
+import { commands, t, unitName, type Asset, type Payload } from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
@@ -22,31 +22,37 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
     ({ ...values, fromUnitId: asset.unitId, afterMovementId: asset.lastMovementId }) as Payload<'asset move'>;
   const move = async (values: object) => {
     const result = await save(['asset move', asset.id, toPayload(values)]);
-    if (result.saved) toast('Asset moved');
+    if (result.saved) toast(t('Asset moved'));
     return result;
   };
   return (
     <FormSheet
-      title={`Move ${asset.tag}`}
-      saveLabel="Move asset"
+      title={t('Move {tag}', { tag: asset.tag })}
+      saveLabel={t('Move asset')}
       initial={INITIAL}
       schema={commands['asset move'].payload}
       toPayload={toPayload}
       onSave={move}
       onClose={onClose}
     >
-      <Text tone="secondary">Now in {dotted(unitName(db, asset.unitId), asset.location)}</Text>
+      <Text tone="secondary">
+        {t('Now in {dotted}', { dotted: dotted(unitName(db, asset.unitId), asset.location) })}
+      </Text>
       <DestinationField fromUnitId={asset.unitId} sent={sent} />
       <ReasonField />
-      <TextField name="location" label="Room (optional)" />
+      <TextField name="location" label={t('Room (optional)')} />
       <ReturnField tucked={!dated} />
       {dated ? (
-        <DateField name="movedAt" label="Date of the move (optional)" hint="Leave it empty if it moves today." />
+        <DateField
+          name="movedAt"
+          label={t('Date of the move (optional)')}
+          hint={t('Leave it empty if it moves today.')}
+        />
       ) : (
         <Button
           kind="quiet"
           icon="calendar-outline"
-          label="Return date or earlier date"
+          label={t('Return date or earlier date')}
           onPress={() => setDated(true)}
         />
       )}

@@ -1,4 +1,4 @@
-import { ASSET_STATE_NAMES, REGISTER_ORDERS } from '@fmm/core';
+import { ASSET_STATE_NAMES, REGISTER_ORDERS, t } from '@fmm/core';
 import type { Register, RegisterFilters } from '../../hooks/assets/useRegister';
 import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
@@ -7,7 +7,7 @@ import { FilterPill } from '../ui/OptionSheet';
 import { PillBar, Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 
-const ORDERS = Object.entries(REGISTER_ORDERS).map(([value, { label }]) => ({ value, label }));
+const orders = () => Object.entries(REGISTER_ORDERS).map(([value, { label }]) => ({ value, label }));
 
 interface RegisterFilterBarProps {
   register: Register;
@@ -22,7 +22,7 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
   const { tablet } = useWidthClass();
   const statePills = (
     <Pills
-      options={[{ value: '', label: 'All', count: register.total }, ...states]}
+      options={[{ value: '', label: t('All'), count: register.total }, ...states]}
       value={filters.status ?? ''}
       onChange={(status) => onChange({ status: status || undefined })}
     />
@@ -32,14 +32,14 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
       <UnitFilter value={filters.unit} onChange={(unit) => onChange({ unit })} />
       {register.categories.length > 0 && (
         <FilterPill
-          label="Category"
-          all="All categories"
+          label={t('Category')}
+          all={t('All categories')}
           options={register.categories.map((value) => ({ value, label: value }))}
           value={filters.category}
           onChange={(category) => onChange({ category })}
         />
       )}
-      <FilterPill label="Sort" options={ORDERS} value={register.order} onChange={(sort) => onChange({ sort })} />
+      <FilterPill label={t('Sort')} options={orders()} value={register.order} onChange={(sort) => onChange({ sort })} />
     </>
   );
   // A mouse can't drag a bar sideways.

@@ -1,4 +1,4 @@
-import { ASSET_STATUS_NAMES, commands, isManager, type Asset, type AssetStatus } from '@fmm/core';
+import { ASSET_STATUS_NAMES, commands, isManager, t, type Asset, type AssetStatus } from '@fmm/core';
 import { useChanges } from '../../hooks/useChanges';
 import { useMe } from '../../hooks/useRecords';
 import { optionsFrom } from '../../utils/lists';
@@ -8,20 +8,20 @@ import { CheckRow } from '../ui/CheckRow';
 import { Stack } from '../ui/Stack';
 import { DisposalWarning } from './DisposalWarning';
 
-const DISPOSAL_REASONS = ['Beyond repair', 'Obsolete', 'Sold', 'Donated', 'Lost or stolen'];
+const disposalReasons = () => [t('Beyond repair'), t('Obsolete'), t('Sold'), t('Donated'), t('Lost or stolen')];
 
 function StatusChoice({ current }: { current: AssetStatus }) {
   const { value, onChange } = useFormField<AssetStatus>('to');
   const mayDispose = isManager(useMe());
   const options = optionsFrom(ASSET_STATUS_NAMES).filter((option) => mayDispose || option.value !== 'disposed');
   return (
-    <Stack gap="xs" role="radiogroup" aria-label="Status">
+    <Stack gap="xs" role="radiogroup" aria-label={t('Status')}>
       {options.map((option) => (
         <CheckRow
           radio
           key={option.value}
           label={option.label}
-          detail={option.value === current ? 'Its status now' : undefined}
+          detail={option.value === current ? t('Its status now') : undefined}
           checked={option.value === value}
           onChange={() => onChange(option.value)}
         />
@@ -36,8 +36,8 @@ export function StatusSheet({ asset, onClose }: { asset: Asset; onClose: () => v
   const toPayload = (values: typeof initial) => ({ ...values, from: asset.status });
   return (
     <FormSheet
-      title={`Status of ${asset.tag}`}
-      saveLabel="Save status"
+      title={t('Status of {tag}', { tag: asset.tag })}
+      saveLabel={t('Save status')}
       initial={initial}
       schema={commands['asset status'].payload}
       toPayload={toPayload}
@@ -50,10 +50,10 @@ export function StatusSheet({ asset, onClose }: { asset: Asset; onClose: () => v
           {to === 'disposed' ? (
             <>
               <DisposalWarning assetId={asset.id} />
-              <TextField name="reason" label="Reason" suggestions={DISPOSAL_REASONS} />
+              <TextField name="reason" label={t('Reason')} suggestions={disposalReasons()} />
             </>
           ) : (
-            <TextField name="reason" label="Reason (optional)" />
+            <TextField name="reason" label={t('Reason (optional)')} />
           )}
         </>
       )}

@@ -1,4 +1,4 @@
-import { foldText, recentDestinations, type AssetMovement, type Transfer } from '@fmm/core';
+import { foldText, phrase, recentDestinations, t, type AssetMovement, type Transfer } from '@fmm/core';
 import { useState } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
@@ -7,9 +7,9 @@ import { DateInput } from '../ui/DateInput';
 import { Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 
-export const USUAL_REASON = 'Relocation';
-const LOAN_REASON = 'Loan';
-const REASONS = [USUAL_REASON, LOAN_REASON, 'Repair', 'Storage'];
+export const USUAL_REASON = phrase('Relocation');
+const LOAN_REASON = phrase('Loan');
+const REASONS = [USUAL_REASON, LOAN_REASON, phrase('Repair'), phrase('Storage')];
 const SHORTCUTS = 4;
 
 interface DestinationFieldProps {
@@ -29,7 +29,7 @@ export function DestinationField({ fromUnitId, sent }: DestinationFieldProps) {
   const shortcuts = options.filter((unit) => unit.value !== fromUnitId).slice(0, SHORTCUTS);
   return (
     <>
-      <ChoiceField name="toUnitId" label="Destination" options={options} />
+      <ChoiceField name="toUnitId" label={t('Destination')} options={options} />
       <Row wrap gap="sm">
         <Pills options={shortcuts} value={value ?? undefined} onChange={onChange} />
       </Row>
@@ -38,15 +38,17 @@ export function DestinationField({ fromUnitId, sent }: DestinationFieldProps) {
 }
 
 const needsDate = (returnBy: string | null) =>
-  returnBy ? undefined : 'A loan needs its return date. For a move for good, choose another reason.';
+  returnBy ? undefined : t('A loan needs its return date. For a move for good, choose another reason.');
 
 /** A return date is what makes a loan, so the reason "Loan" asks for one. Otherwise it may be `tucked` away. */
 export function ReturnField({ tucked }: { tucked?: boolean }) {
   const isLoan = foldText(useFormField<string | null>('reason').value ?? '').trim() === foldText(LOAN_REASON);
   const field = useFormField<string | null>('returnBy', isLoan ? needsDate : undefined);
-  if (isLoan) return <DateInput label="Return by" {...field} />;
+  if (isLoan) return <DateInput label={t('Return by')} {...field} />;
   if (tucked && !field.value) return null;
-  return <DateInput label="Return by (optional)" hint="A return date makes this a loan." {...field} />;
+  return <DateInput label={t('Return by (optional)')} hint={t('A return date makes this a loan.')} {...field} />;
 }
 
-export const ReasonField = () => <TextField name="reason" label="Reason" suggestions={REASONS} selectTextOnFocus />;
+export const ReasonField = () => (
+  <TextField name="reason" label={t('Reason')} suggestions={REASONS} selectTextOnFocus />
+);

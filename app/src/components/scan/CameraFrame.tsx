@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, themedStyles } from '../../theme';
@@ -7,8 +8,8 @@ import { Text } from '../ui/Text';
 export function CameraFrame({ height, children }: { height: number; children?: ReactNode }) {
   const styles = useStyles();
   return (
-    <View role="img" aria-label="Camera view" style={[styles.frame, { height }]}>
-      {children || <Text tone="onSolid">Starting the camera…</Text>}
+    <View role="img" aria-label={t('Camera view')} style={[styles.frame, { height }]}>
+      {children || <Text tone="onSolid">{t('Starting the camera…')}</Text>}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useIsFocused } from '@react-navigation/native';
 import { lazy, Suspense, useRef, useState, type RefObject } from 'react';
 import { Platform, type TextInput, type TextInputKeyPressEvent } from 'react-native';
@@ -59,8 +60,8 @@ export function CodeScanner({ onCodes, button, mainJob, cameraFirst, fieldRef }:
             // Mounted afresh when the screen comes back into view, so that it takes the cursor again.
             key={String(focused)}
             ref={field}
-            label="Tag or code"
-            placeholder="Type, paste or scan"
+            label={t('Tag or code')}
+            placeholder={t('Type, paste or scan')}
             multiline
             numberOfLines={1}
             value={typed}
@@ -76,7 +77,7 @@ export function CodeScanner({ onCodes, button, mainJob, cameraFirst, fieldRef }:
       {!cameraOn && (
         <Button
           kind="quiet"
-          label="Use the camera"
+          label={t('Use the camera')}
           icon="camera-outline"
           style={{ alignSelf: 'flex-start' }}
           onPress={() => setCameraOn(true)}

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { CameraView, type BarcodeType } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { Vibration, View } from 'react-native';
@@ -51,14 +52,14 @@ export default function Viewfinder({ onCodes, height }: { onCodes: (codes: strin
       <Stack gap="sm">
         <Callout tone="amber">
           {failed
-            ? 'The camera could not start. Another app may be using it.'
+            ? t('The camera could not start. Another app may be using it.')
             : `The camera is not allowed, or there is none. Enable it in ${openSettings ? 'Settings' : 'your browser’s settings'}, or type the tag.`}
         </Callout>
         <ButtonRow
           actions={[
-            !failed && openSettings && { label: 'Open Settings', onPress: openSettings },
-            { label: 'Try again', onPress: tryAgain },
-            { label: 'Choose a picture', onPress: fromPicture },
+            !failed && openSettings && { label: t('Open Settings'), onPress: openSettings },
+            { label: t('Try again'), onPress: tryAgain },
+            { label: t('Choose a picture'), onPress: fromPicture },
           ]}
         />
       </Stack>

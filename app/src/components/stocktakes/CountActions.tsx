@@ -1,8 +1,9 @@
 import {
+  assetCount,
   correctionsOf,
-  counted,
   countDocument,
   countTitle,
+  t,
   unitName,
   type CountTotals,
   type Finding,
@@ -40,17 +41,28 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
   const assetIds = !open && may('stocktake accept') ? correctionsOf(db, count, findings) : [];
 
   const close = async () => {
-    const missing = totals.missing > 0 ? `${counted(totals.missing, 'asset')} will be listed as missing. ` : '';
-    const message = `${missing}Nobody can scan any more. Scans that were made offline before now are still added.`;
-    if (await confirm({ title: 'Close this count?', message, confirm: 'Close count' })) {
-      await perform('Count closed', ['stocktake close', id, {}]);
+    const missing =
+      totals.missing > 0
+        ? t('{count, plural, one {# asset} other {# assets}} will be listed as missing. ', { count: totals.missing })
+        : '';
+    const message = t('{missing}Nobody can scan any more. Scans that were made offline before now are still added.', {
+      missing,
+    });
+    if (await confirm({ title: t('Close this count?'), message, confirm: t('Close count') })) {
+      await perform(t('Count closed'), ['stocktake close', id, {}]);
     }
   };
   const accept = async () => {
-    const moving = counted(assetIds.length, 'asset');
-    const message = 'Each move cites this count. To accept only some, open them one by one under Misplaced.';
-    if (await confirm({ title: `Move ${moving} to ${unitName(db, count.unitId)}?`, message, confirm: 'Accept' })) {
-      await perform(`${moving} moved`, ['stocktake accept', id, { assetIds }]);
+    const moving = assetCount(assetIds.length);
+    const message = t('Each move cites this count. To accept only some, open them one by one under Misplaced.');
+    if (
+      await confirm({
+        title: t('Move {moving} to {unit}?', { moving, unit: unitName(db, count.unitId) }),
+        message,
+        confirm: t('Accept'),
+      })
+    ) {
+      await perform(t('{moving} moved', { moving }), ['stocktake accept', id, { assetIds }]);
     }
   };
   return (
@@ -58,14 +70,14 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
       actions={[
         open &&
           may('stocktake scan') && {
-            label: 'Scan',
+            label: t('Scan'),
             icon: 'scan',
             kind: 'primary',
             onPress: () => nav.navigate('StocktakeScan', { id }),
           },
-        open && may('stocktake close') && { label: 'Close count', icon: 'lock-closed-outline', onPress: close },
+        open && may('stocktake close') && { label: t('Close count'), icon: 'lock-closed-outline', onPress: close },
         assetIds.length > 0 && {
-          label: `Accept ${counted(assetIds.length, 'correction')}`,
+          label: t('Accept {count, plural, one {# correction} other {# corrections}}', { count: assetIds.length }),
           icon: 'swap-horizontal',
           kind: 'primary',
           onPress: accept,

@@ -1,10 +1,10 @@
-import type { CountTotals } from '@fmm/core';
+import { t, type CountTotals } from '@fmm/core';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export const progressText = ({ found, expected }: CountTotals): string =>
-  `${found.toLocaleString()} of ${expected.toLocaleString()} found`;
+  t('{found, number} of {expected, number} found', { found, expected });
 
 export function CountProgress({ totals }: { totals: CountTotals }) {
   return (
@@ -12,7 +12,7 @@ export function CountProgress({ totals }: { totals: CountTotals }) {
       <Text variant="strong" aria-live="polite">
         {progressText(totals)}
       </Text>
-      <ProgressBar label="Found so far" tone="green" fraction={totals.found / totals.expected} />
+      <ProgressBar label={t('Found so far')} tone="green" fraction={totals.found / totals.expected} />
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import {
   couldBeTag,
   findingLabel,
   findingNote,
+  t,
   unitName,
   userName,
   type Finding,
@@ -51,53 +52,53 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
     nav.navigate('AssetForm', { tag, unit: unitId, room: finding.location ?? undefined, then: 'back' });
   };
   const actions = [
-    newTag && ({ label: 'Register it', icon: 'add', kind: 'primary', onPress: () => register(newTag) } as const),
+    newTag && ({ label: t('Register it'), icon: 'add', kind: 'primary', onPress: () => register(newTag) } as const),
     asset &&
       !seenAt &&
       status === 'open' &&
-      change({ label: 'It is here', icon: 'checkmark', kind: 'primary' }, 'Counted as found', [
+      change({ label: t('It is here'), icon: 'checkmark', kind: 'primary' }, t('Counted as found'), [
         'stocktake scan',
         id,
         { codes: [asset.qrValue], unitId },
       ]),
     asset &&
       awaitsCorrection &&
-      change({ label: 'Accept correction', kind: 'primary' }, `Moved to ${unitName(db, unitId)}`, [
+      change({ label: t('Accept correction'), kind: 'primary' }, t('Moved to {unit}', { unit: unitName(db, unitId) }), [
         'stocktake accept',
         id,
         { assetIds: [asset.id] },
       ]),
     code &&
-      change({ label: 'Take back scan', icon: 'arrow-undo' }, 'Scan taken back', [
+      change({ label: t('Take back scan'), icon: 'arrow-undo' }, t('Scan taken back'), [
         'stocktake unscan',
         id,
         { code, unitId },
       ]),
-    asset && { label: 'Open asset', onPress: () => openAsset(asset.id) },
+    asset && { label: t('Open asset'), onPress: () => openAsset(asset.id) },
   ];
   return (
     <Sheet title={findingLabel(finding)} onClose={onClose} footer={<ButtonRow actions={actions} />}>
       <InfoRow
         icon="flag-outline"
-        label="Result"
+        label={t('Result')}
         value={dotted(outcomeName(outcome, count), findingNote(db, count, finding))}
       />
       <InfoRow
         icon="business-outline"
-        label="In the register"
+        label={t('In the register')}
         value={listedUnitId && dotted(unitName(db, listedUnitId), finding.listedLocation)}
       />
       <InfoRow
         icon="scan-outline"
-        label="Scanned"
+        label={t('Scanned')}
         value={seenAt && dotted(userName(db, seenBy), format.time(seenAt), finding.location)}
       />
       {obstacle && <Callout tone="amber">{obstacle}</Callout>}
       {awaitsCorrection && !obstacle && status === 'open' && (
-        <Callout>Once the count is closed, a manager can accept the correction that moves it here.</Callout>
+        <Callout>{t('Once the count is closed, a manager can accept the correction that moves it here.')}</Callout>
       )}
       {!!newTag && (
-        <Callout>If it belongs here, register it with this code as its tag. It then counts as found.</Callout>
+        <Callout>{t('If it belongs here, register it with this code as its tag. It then counts as found.')}</Callout>
       )}
     </Sheet>
   );

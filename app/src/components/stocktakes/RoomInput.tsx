@@ -1,4 +1,4 @@
-import { assetByCode } from '@fmm/core';
+import { assetByCode, t } from '@fmm/core';
 import { useRef } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { Input } from '../ui/Input';
@@ -38,8 +38,8 @@ export function RoomInput({ room, onChange, onDone }: RoomInputProps) {
 
   return (
     <Input
-      label="Room you are in"
-      placeholder="Optional: noted with each scan"
+      label={t('Room you are in')}
+      placeholder={t('Optional: noted with each scan')}
       value={room}
       onChangeText={change}
       onSubmitEditing={() => finish(true)}

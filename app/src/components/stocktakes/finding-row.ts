@@ -2,6 +2,7 @@ import {
   COUNT_OUTCOME_NAMES,
   findingLabel,
   findingNote,
+  t,
   userName,
   type CountOutcome,
   type DeviceView,
@@ -23,7 +24,7 @@ const LOOKS: Record<CountOutcome, { icon: IconName; tone: Tone }> = {
 
 /** While a count is open, what nobody has scanned is not missing yet. */
 export const outcomeName = (outcome: CountOutcome, { status }: Stocktake): string =>
-  outcome === 'missing' && status === 'open' ? 'To find' : COUNT_OUTCOME_NAMES[outcome];
+  outcome === 'missing' && status === 'open' ? t('To find') : COUNT_OUTCOME_NAMES[outcome];
 
 export function findingRow(db: DeviceView, count: Stocktake, finding: Finding): RecordRowProps {
   const { outcome, listedLocation, location, seenBy, movementId, undoneAt } = finding;
@@ -34,13 +35,14 @@ export function findingRow(db: DeviceView, count: Stocktake, finding: Finding): 
     title: findingLabel(finding),
     subtitle: findingNote(db, count, finding),
     facts: [
-      listedLocation && `Listed in ${listedLocation}`,
-      location && `Scanned in ${location}`,
+      listedLocation && t('Listed in {listedLocation}', { listedLocation }),
+      location && t('Scanned in {location}', { location }),
       seenBy && userName(db, seenBy),
     ],
     badges: [
       { label: outcomeName(outcome, count), tone: look.tone },
-      movementId && (undoneAt ? { label: 'Correction undone', tone: 'amber' } : { label: 'Corrected', tone: 'green' }),
+      movementId &&
+        (undoneAt ? { label: t('Correction undone'), tone: 'amber' } : { label: t('Corrected'), tone: 'green' }),
     ],
     pending: db.isPending('stocktakeLine', finding.id),
   };

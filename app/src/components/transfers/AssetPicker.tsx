@@ -1,4 +1,4 @@
-import { assetLabel, counted, movableIn, roomsOf, unitName } from '@fmm/core';
+import { assetCount, assetLabel, movableIn, roomsOf, t, unitName } from '@fmm/core';
 import { useMemo } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
@@ -43,7 +43,7 @@ export function AssetPicker({ way, chosen, onChange, onWay }: AssetPickerProps) 
     return (
       <OptionSheet
         key="unit"
-        title="From which unit?"
+        title={t('From which unit?')}
         options={units}
         chosen={[]}
         onChange={chooseSource}
@@ -56,7 +56,7 @@ export function AssetPicker({ way, chosen, onChange, onWay }: AssetPickerProps) 
     return (
       <OptionSheet
         many
-        title={`Assets in ${unit}`}
+        title={t('Assets in {unit}', { unit })}
         options={options}
         chosen={chosen}
         onChange={onChange}
@@ -65,12 +65,16 @@ export function AssetPicker({ way, chosen, onChange, onWay }: AssetPickerProps) 
     );
   }
   const places = [
-    { value: WHOLE_UNIT, label: `All of ${unit}`, detail: counted(assets.length, 'asset') },
-    ...roomsOf(assets).map(({ room, count }) => ({ value: room, label: room, detail: counted(count, 'asset') })),
+    { value: WHOLE_UNIT, label: t('All of {unit}', { unit }), detail: assetCount(assets.length) },
+    ...roomsOf(assets).map(({ room, count }) => ({
+      value: room,
+      label: room,
+      detail: t('{count, plural, one {# asset} other {# assets}}', { count }),
+    })),
   ];
   const empty = ([place]: string[]) => {
     const there = assets.filter(({ location }) => place === WHOLE_UNIT || location === place);
     onChange([...new Set([...chosen, ...there.map(({ id }) => id)])]);
   };
-  return <OptionSheet title="Move everything in…" options={places} chosen={[]} onChange={empty} onClose={close} />;
+  return <OptionSheet title={t('Move everything in…')} options={places} chosen={[]} onChange={empty} onClose={close} />;
 }

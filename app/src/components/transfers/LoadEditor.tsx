@@ -1,5 +1,14 @@
-import { assetLabel, counted, likelySource, scanToSend, totalValueCents, transferObstacle } from '@fmm/core';
-import type { Load, TransferEnds } from '@fmm/core';
+import {
+  assetCount,
+  assetLabel,
+  likelySource,
+  scanToSend,
+  t,
+  totalValueCents,
+  transferObstacle,
+  type Load,
+  type TransferEnds,
+} from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 import { View } from 'react-native';
@@ -47,33 +56,34 @@ export function LoadEditor({ load, setLoad, start }: LoadEditorProps) {
   const choose = (chosen: readonly string[]) => setLoad((now) => ({ ...now, assetIds: chosen }));
 
   return (
-    <Section title="What goes" icon="cube" tone="violet">
+    <Section title={t('What goes')} icon="cube" tone="violet">
       {scanning && (
         <LoadScanner
           load={load}
-          button="Add"
+          button={t('Add')}
           onCodes={(codes) => setLoad((now) => scanToSend(db, now, codes, { fromUnitId, toUnitId }))}
         />
       )}
       <ButtonRow
         actions={[
-          !scanning && { label: 'Scan or paste', icon: 'scan', onPress: () => setScanning(true) },
-          { label: 'Pick from list', onPress: () => setWay('list') },
-          { label: 'Move everything', onPress: () => setWay('everything') },
+          !scanning && { label: t('Scan or paste'), icon: 'scan', onPress: () => setScanning(true) },
+          { label: t('Pick from list'), onPress: () => setWay('list') },
+          { label: t('Move everything'), onPress: () => setWay('everything') },
         ]}
       />
       {assetIds.length === 0 ? (
-        <Text tone="secondary">Nothing is on this transfer yet.</Text>
+        <Text tone="secondary">{t('Nothing is on this transfer yet.')}</Text>
       ) : (
         <Text variant="strong">
-          {dotted(
-            counted(going.length, 'asset'),
-            format.money(totalValueCents(going.map(({ asset }) => asset)) || null),
-          )}
+          {dotted(assetCount(going.length), format.money(totalValueCents(going.map(({ asset }) => asset)) || null))}
         </Text>
       )}
       {staying.length > 0 && (
-        <Callout tone="amber">{counted(staying.length, 'asset')} can’t go and will be listed as not sent.</Callout>
+        <Callout tone="amber">
+          {t('{count, plural, one {# asset} other {# assets}} can’t go and will be listed as not sent.', {
+            count: staying.length,
+          })}
+        </Callout>
       )}
       {assetIds.length > 0 && (
         <View>
@@ -86,7 +96,7 @@ export function LoadEditor({ load, setLoad, start }: LoadEditorProps) {
                 problem={problem}
                 trailing={
                   <IconButton
-                    label={`Take ${asset.tag} off`}
+                    label={t('Take {tag} off', { tag: asset.tag })}
                     icon="close"
                     onPress={() => choose(assetIds.filter((id) => id !== asset.id))}
                   />

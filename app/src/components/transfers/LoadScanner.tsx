@@ -1,4 +1,4 @@
-import type { Load } from '@fmm/core';
+import { t, type Load } from '@fmm/core';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { space } from '../../theme';
@@ -36,7 +36,7 @@ export function LoadScanner({ load, ...scanner }: CodeScannerProps & { load: Loa
       </View>
       {missed.length > 0 && (
         <>
-          <Text variant="label">Earlier scans that added nothing</Text>
+          <Text variant="label">{t('Earlier scans that added nothing')}</Text>
           <View>
             <ShortList items={missed} first={MISSED_AT_FIRST}>
               {({ label, verdict, reason }, at) => (

@@ -1,4 +1,4 @@
-import { countLines, LINE_STATE_NAMES, type LineState, type Transfer } from '@fmm/core';
+import { countLines, LINE_STATE_NAMES, t, type LineState, type Transfer } from '@fmm/core';
 import type { Tone } from '../../theme';
 import type { BadgeLook } from '../../types/look';
 
@@ -20,5 +20,5 @@ export function transferBadges(transfer: Transfer, late: boolean): BadgeLook[] {
     const { label, tone } = lineBadge(state);
     return { label: counts.length === 1 ? label : `${count.toLocaleString()} ${label.toLowerCase()}`, tone };
   });
-  return late ? [...badges, { label: 'Late', tone: 'red' }] : badges;
+  return late ? [...badges, { label: t('Late'), tone: 'red' }] : badges;
 }

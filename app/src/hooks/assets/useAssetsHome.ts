@@ -1,4 +1,4 @@
-import { assetLabel, counted, loanReturn, overdueLoans, routeLabel, unitName, type Transfer } from '@fmm/core';
+import { assetCount, assetLabel, loanReturn, overdueLoans, routeLabel, t, unitName, type Transfer } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useTransferViews, type TransferView } from '../transfers/useTransferViews';
 import { useUnsentTransfer } from '../transfers/useUnsentTransfer';
@@ -23,14 +23,16 @@ function useTransferRows(inTransit: readonly Transfer[]): Rows {
     return (
       first && {
         label: label(others.length + 1),
-        detail: routeLabel(db, first) + (others.length > 0 ? ` and ${others.length} more` : ''),
+        detail: routeLabel(db, first) + (others.length > 0 ? t(' and {count} more', { count: others.length }) : ''),
         onPress: () =>
           others.length > 0 ? nav.navigate('Transfers', { view }) : nav.navigate('Transfer', { id: first.id }),
       }
     );
   };
-  const waiting = link('waiting', (count) => `${counted(count, 'transfer')} to receive`);
-  const late = link('late', (count) => counted(count, 'late transfer'));
+  const waiting = link('waiting', (count) =>
+    t('{count, plural, one {# transfer} other {# transfers}} to receive', { count }),
+  );
+  const late = link('late', (count) => t('{count, plural, one {# late transfer} other {# late transfers}}', { count }));
   return [
     waiting && { ...waiting, icon: 'download-outline', tone: 'violet' },
     late && { ...late, icon: 'alarm-outline', tone: 'red' },
@@ -50,19 +52,21 @@ function useLoanRows(wanted: boolean): Rows {
       const lender = unitName(db, asset.loan.lenderUnitId);
       return {
         ...look,
-        label: `Overdue loan: ${assetLabel(asset)}`,
-        detail: `Due back at ${lender} on ${format.date(asset.loan.returnBy)}`,
+        label: t('Overdue loan: {asset}', { asset: assetLabel(asset) }),
+        detail: t('Due back at {lender} on {date}', { lender, date: format.date(asset.loan.returnBy) }),
         onPress: () => nav.navigate('Asset', { id: asset.id }),
         action: allows(loanReturn(asset)) && {
-          label: 'Return',
-          onPress: () => perform(`Returned to ${lender}`, loanReturn(asset)),
+          label: t('Return'),
+          onPress: () => perform(t('Returned to {lender}', { lender }), loanReturn(asset)),
         },
       };
     }),
     overdue.length > NAMED_ON_HOME && {
       ...look,
-      label: counted(overdue.length - NAMED_ON_HOME, 'more overdue loan'),
-      detail: 'See them in the register',
+      label: t('{count, plural, one {# more overdue loan} other {# more overdue loans}}', {
+        count: overdue.length - NAMED_ON_HOME,
+      }),
+      detail: t('See them in the register'),
       onPress: () => nav.navigate('Assets', { status: 'overdue' }),
     },
   ];
@@ -84,15 +88,16 @@ export function useAssetsHome(): HomePart {
     rows: isDriver ? [] : rows,
     tiles: [
       {
-        label: 'Assets',
-        detail: ready ? counted(db.all('asset').length, 'asset') : 'The register',
+        label: t('Assets'),
+        detail: ready ? assetCount(db.all('asset').length) : t('The register'),
         icon: 'cube',
         tone: 'blue',
         onPress: () => nav.navigate('Assets'),
       },
       !isDriver && {
-        label: 'Transfers',
-        detail: inTransit.length > 0 ? `${inTransit.length.toLocaleString()} in transit` : 'Between units',
+        label: t('Transfers'),
+        detail:
+          inTransit.length > 0 ? t('{count, number} in transit', { count: inTransit.length }) : t('Between units'),
         icon: 'paper-plane',
         tone: 'violet',
         onPress: () => nav.navigate('Transfers'),

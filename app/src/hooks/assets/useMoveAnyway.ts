@@ -1,4 +1,4 @@
-import { moveAnyway, type QueuedOp } from '@fmm/core';
+import { moveAnyway, t, type QueuedOp } from '@fmm/core';
 import type { Action } from '../../types/look';
 import { useAttention } from '../sync/useAttention';
 import { useChanges } from '../useChanges';
@@ -13,8 +13,8 @@ export function useMoveAnyway(): (entry: QueuedOp) => Action | undefined {
     const move = moveAnyway(db, entry);
     if (!move || !allows(move)) return undefined;
     const onPress = async () => {
-      if (await perform('Asset moved', move)) await discard(entry.key);
+      if (await perform(t('Asset moved'), move)) await discard(entry.key);
     };
-    return { label: 'Move anyway', icon: 'swap-horizontal', kind: 'primary', onPress };
+    return { label: t('Move anyway'), icon: 'swap-horizontal', kind: 'primary', onPress };
   };
 }

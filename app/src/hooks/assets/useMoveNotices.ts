@@ -1,4 +1,4 @@
-import { counted, countLines, groupBy, transferTitle, unitName, type Intent, type MoveNotice } from '@fmm/core';
+import { counted, countLines, groupBy, t, transferTitle, unitName, type Intent, type MoveNotice } from '@fmm/core';
 import type { HomeRow } from '../../types/home';
 import { dotted } from '../../utils/lists';
 import { useChanges } from '../useChanges';
@@ -17,17 +17,17 @@ export function useMoveNotices(): HomeRow[] {
     if (transferId) {
       return {
         label: `${to} refused ${transfer ? counted(countLines(transfer).refused, 'asset') : label}`,
-        detail: dotted(transfer && transferTitle(transfer), `What was refused stays with ${from}`),
+        detail: dotted(transfer && transferTitle(transfer), t('What was refused stays with {from}', { from })),
         icon: 'hand-left-outline',
         onPress: () => nav.navigate('Transfer', { id: transferId }),
       };
     }
     return {
-      label: `Your move of ${label} was overtaken`,
+      label: t('Your move of {label} was overtaken', { label }),
       detail:
         from === to
-          ? `You lent it to ${from}. A later move left it there for good.`
-          : `You moved it to ${from}. A later move took it to ${to}.`,
+          ? t('You lent it to {from}. A later move left it there for good.', { from })
+          : t('You moved it to {from}. A later move took it to {to}.', { from, to }),
       icon: 'git-compare-outline',
       onPress: () => nav.navigate('Asset', { id: assetId }),
     };
@@ -36,7 +36,7 @@ export function useMoveNotices(): HomeRow[] {
   const bySubject = groupBy(db.find('moveNotice', 'userId', db.actor.id), (each) => each.transferId ?? each.assetId);
   return [...bySubject.values()].map((notices) => {
     const dismissals = notices.map(({ id }): Intent => ['moveNotice delete', id, {}]);
-    const action = { label: 'Got it', onPress: () => perform('Notice cleared', ...dismissals) };
+    const action = { label: t('Got it'), onPress: () => perform(t('Notice cleared'), ...dismissals) };
     return { ...rowOf(notices.at(-1) as MoveNotice), tone: 'amber', action };
   });
 }

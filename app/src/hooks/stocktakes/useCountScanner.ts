@@ -3,6 +3,7 @@ import {
   inChunks,
   latestSightings,
   MOST_CODES_AT_ONCE,
+  t,
   type Finding,
   type Intent,
   type Stocktake,
@@ -32,7 +33,7 @@ export function useCountScanner({ id: countId, unitId }: Stocktake, findings: re
         { codes: chunk, location, unitId },
       ]),
     );
-    setProblem(result.saved ? null : `Not counted: ${result.reason}`);
+    setProblem(result.saved ? null : t('Not counted: {reason}', { reason: result.reason }));
     if (result.saved) setRepeated((earlier) => new Set([...earlier, ...seenBefore.map(thingOf)]));
   };
   return {

@@ -1,4 +1,4 @@
-import { counted, seesCounts, unitName } from '@fmm/core';
+import { seesCounts, t, unitName } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords, useRoleMay } from '../useRecords';
@@ -17,7 +17,7 @@ export function useStocktakesHome(): HomePart {
       mayCount &&
         open.length > 0 && {
           ...look,
-          label: `${counted(open.length, 'count')} under way`,
+          label: t('{count, plural, one {# count} other {# counts}} under way', { count: open.length }),
           detail: open
             .map(({ unitId }) => unitName(db, unitId))
             .slice(0, 3)
@@ -25,6 +25,6 @@ export function useStocktakesHome(): HomePart {
           onPress: only ? () => nav.navigate('Stocktake', { id: only.id }) : showAll,
         },
     ],
-    tiles: [{ ...look, label: 'Counts', detail: 'Check what a unit holds', onPress: showAll }],
+    tiles: [{ ...look, label: t('Counts'), detail: t('Check what a unit holds'), onPress: showAll }],
   };
 }

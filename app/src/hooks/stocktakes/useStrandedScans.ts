@@ -1,4 +1,4 @@
-import { isStrandedScan, scansAnew, type QueuedOp } from '@fmm/core';
+import { isStrandedScan, scansAnew, t, type QueuedOp } from '@fmm/core';
 import type { Action } from '../../types/look';
 import { useAttention } from '../sync/useAttention';
 import { useChanges } from '../useChanges';
@@ -16,7 +16,7 @@ export function useStrandedScans(entries: readonly QueuedOp[]): Action | false {
   );
   if (!start || !allows(start)) return false;
   const onPress = async () => {
-    if (await perform('Scans counted', start, ...scans)) await discard(...stranded.map(({ key }) => key));
+    if (await perform(t('Scans counted'), start, ...scans)) await discard(...stranded.map(({ key }) => key));
   };
-  return { label: 'Put into a count', icon: 'barcode-outline', kind: 'primary', onPress };
+  return { label: t('Put into a count'), icon: 'barcode-outline', kind: 'primary', onPress };
 }

@@ -1,34 +1,47 @@
-import { counted, type Intent } from '@fmm/core';
+import { assetCount, t, type Intent } from '@fmm/core';
 import { useFeedback, type TextQuestion } from '../../context/FeedbackContext';
 import type { Action } from '../../types/look';
 import { useChanges } from '../useChanges';
 
 export type Verb = 'receive' | 'refuse' | 'recall';
 
-const ANSWERS: Record<Verb, { label: string; done: string; kind: Action['kind']; note?: Omit<TextQuestion, 'title'> }> =
-  {
-    receive: { label: 'Receive', done: 'received', kind: 'primary' },
-    refuse: {
-      label: 'Refuse',
-      done: 'refused',
-      kind: 'danger',
-      note: {
-        label: 'Note',
-        suggestions: ['Damaged', 'Did not arrive', 'Not asked for'],
-        confirm: 'Refuse',
-        danger: true,
-      },
+type Wording = Pick<Action, 'label' | 'kind'> & { done: string; question?: TextQuestion };
+
+const WORDINGS: Record<Verb, (count: number) => Wording> = {
+  receive: (count) => ({
+    label: t('Receive {count, number}', { count }),
+    kind: 'primary',
+    done: t('{count, plural, one {# asset} other {# assets}} received', { count }),
+  }),
+  refuse: (count) => ({
+    label: t('Refuse {count, number}', { count }),
+    kind: 'danger',
+    done: t('{count, plural, one {# asset} other {# assets}} refused', { count }),
+    question: {
+      title: t('Refuse {assets}?', { assets: assetCount(count) }),
+      label: t('Note'),
+      suggestions: [t('Damaged'), t('Did not arrive'), t('Not asked for')],
+      confirm: t('Refuse'),
+      danger: true,
     },
-    recall: {
-      label: 'Recall',
-      done: 'recalled',
-      kind: 'primary',
-      note: { label: 'Note (optional)', optional: true, confirm: 'Recall' },
+  }),
+  recall: (count) => ({
+    label: t('Recall {count, number}', { count }),
+    kind: 'primary',
+    done: t('{count, plural, one {# asset} other {# assets}} recalled', { count }),
+    question: {
+      title: t('Recall {assets}?', { assets: assetCount(count) }),
+      label: t('Note (optional)'),
+      optional: true,
+      confirm: t('Recall'),
     },
-  };
+  }),
+};
+
+const OPS = { receive: 'transfer receive', refuse: 'transfer refuse', recall: 'transfer recall' } as const;
 
 export const answerIntent = (verb: Verb, transferId: string, assetIds: string[], note?: string): Intent => [
-  `transfer ${verb}`,
+  OPS[verb],
   transferId,
   { assetIds, note },
 ];
@@ -38,13 +51,12 @@ export function useAnswers(transferId: string, assetIds: string[], onAnswered: (
   const { perform } = useChanges();
   const { ask } = useFeedback();
   return (verb) => {
-    const { label, done, kind, note: question } = ANSWERS[verb];
-    const assets = counted(assetIds.length, 'asset');
+    const { label, kind, done, question } = WORDINGS[verb](assetIds.length);
     const onPress = async () => {
-      const note = question ? await ask({ title: `${label} ${assets}?`, ...question }) : undefined;
+      const note = question ? await ask(question) : undefined;
       if (note === null) return;
-      if (await perform(`${assets} ${done}`, answerIntent(verb, transferId, assetIds, note))) onAnswered();
+      if (await perform(done, answerIntent(verb, transferId, assetIds, note))) onAnswered();
     };
-    return { label: `${label} ${assetIds.length.toLocaleString()}`, kind, onPress };
+    return { label, kind, onPress };
   };
 }

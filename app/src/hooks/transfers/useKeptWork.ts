@@ -1,3 +1,4 @@
+import { phrase, t } from '@fmm/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -6,7 +7,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 /** Unfinished work that outlives a reload or a restart. The device keeps it for this person alone. */
 type Kind = 'transfer-draft' | 'transfer-ticks';
 
-const NOT_KEPT = "This device couldn't keep your work. Finish it before you close the app.";
+const NOT_KEPT = phrase("This device couldn't keep your work. Finish it before you close the app.");
 
 /** All kept work of one kind as it stood when the screen came into view. Undefined until read. */
 export function useKeptWork<Work>(kind: Kind): Work[] | undefined {
@@ -32,7 +33,9 @@ export function useWorkKeeper<Work extends { id: string }>(kind: Kind) {
   return useMemo(
     () => ({
       keep: (work: Work) =>
-        void notes.put([[`${kind}:${work.id}`, JSON.stringify(work)]]).catch(() => toast(NOT_KEPT, { failure: true })),
+        void notes
+          .put([[`${kind}:${work.id}`, JSON.stringify(work)]])
+          .catch(() => toast(t(NOT_KEPT), { failure: true })),
       drop: (id: string) => void notes.remove([`${kind}:${id}`]).catch(() => undefined),
     }),
     [notes, kind, toast],

@@ -1,4 +1,4 @@
-import { counted, loadReturn, stillLentOn, unitName, type Transfer } from '@fmm/core';
+import { assetCount, loadReturn, stillLentOn, t, unitName, type Transfer } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import type { Action } from '../../types/look';
 import { newId } from '../../utils/new-id';
@@ -15,13 +15,14 @@ export function useLoadReturn(transfer: Transfer): Action | false {
   const assetIds = transfer.returnBy ? stillLentOn(db, transfer) : [];
   if (assetIds.length === 0 || !allows(loadReturn(newId(), transfer, assetIds.slice(0, 1)))) return false;
 
-  const assets = counted(assetIds.length, 'asset');
+  const assets = assetCount(assetIds.length);
   const onPress = async () => {
     const id = newId();
-    const title = `Return ${assets} to ${unitName(db, transfer.fromUnitId)}?`;
-    const message = 'They go back in one transfer, each to the room that it came from.';
-    if (!(await confirm({ title, message, confirm: 'Return' }))) return;
-    if (await perform(`${assets} sent back`, loadReturn(id, transfer, assetIds))) nav.push('Transfer', { id });
+    const title = t('Return {assets} to {unit}?', { assets, unit: unitName(db, transfer.fromUnitId) });
+    const message = t('They go back in one transfer, each to the room that it came from.');
+    if (!(await confirm({ title, message, confirm: t('Return') }))) return;
+    if (await perform(t('{assets} sent back', { assets }), loadReturn(id, transfer, assetIds)))
+      nav.push('Transfer', { id });
   };
-  return { label: `Return ${assets}`, icon: 'return-down-back', kind: 'primary', onPress };
+  return { label: t('Return {assets}', { assets }), icon: 'return-down-back', kind: 'primary', onPress };
 }

@@ -1,4 +1,4 @@
-import { counted, unitName } from '@fmm/core';
+import { assetCount, t, unitName } from '@fmm/core';
 import type { HomeRow } from '../../types/home';
 import { dotted } from '../../utils/lists';
 import { useNav } from '../useNav';
@@ -14,8 +14,11 @@ export function useUnsentTransfer(): HomeRow | undefined {
   if (!draft || !sends) return undefined;
   const { fromUnitId } = draft.values;
   return {
-    label: 'A transfer that you have not sent',
-    detail: dotted(counted(draft.assetIds.length, 'asset'), fromUnitId && `From ${unitName(db, fromUnitId)}`),
+    label: t('A transfer that you have not sent'),
+    detail: dotted(
+      assetCount(draft.assetIds.length),
+      fromUnitId && t('From {unit}', { unit: unitName(db, fromUnitId) }),
+    ),
     icon: 'create-outline',
     tone: 'amber',
     onPress: () => nav.navigate('TransferForm'),

@@ -1,4 +1,4 @@
-import { categoriesIn, commands, foldText } from '@fmm/core';
+import { categoriesIn, commands, foldText, t } from '@fmm/core';
 import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, NumberField, TextField, useFormField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -21,7 +21,7 @@ const SUGGESTED = 4;
 function CategoryField() {
   const typed = foldText(useFormField<string | null>('category').value ?? '');
   const known = categoriesIn(useRecords().all('asset')).filter((category) => foldText(category).includes(typed));
-  return <TextField name="category" label="Category" suggestions={known.slice(0, SUGGESTED)} />;
+  return <TextField name="category" label={t('Category')} suggestions={known.slice(0, SUGGESTED)} />;
 }
 
 export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
@@ -37,36 +37,40 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
       stored ?? { tag, location: room, unitId: units.find(({ value }) => value === unit)?.value ?? onlyUnit(units) },
     ),
   );
-  if (missing) return <NotFound what="Asset" />;
+  if (missing) return <NotFound what={t('Asset')} />;
 
   return (
     <FormFrame
-      title={editing ? 'Edit asset' : 'New asset'}
-      subtitle={editing ? undefined : 'Only the tag, the name and the unit are needed'}
+      title={editing ? t('Edit asset') : t('New asset')}
+      subtitle={editing ? undefined : t('Only the tag, the name and the unit are needed')}
       initial={initial}
       schema={commands['asset create'].payload}
       onSave={(values) => (editing ? save(intentFor(values)) : draft.saveWith('asset', id, intentFor(values)))}
       holdsWork={draft.files.length > 0}
       onSaved={editing || then === 'back' ? undefined : () => nav.replace('Asset', { id })}
     >
-      <Section title="What it is" icon="cube">
+      <Section title={t('What it is')} icon="cube">
         <TextField
           name="tag"
-          label="Tag"
-          hint="The number or code on its label. No two assets share one."
+          label={t('Tag')}
+          hint={t('The number or code on its label. No two assets share one.')}
           autoCapitalize="characters"
         />
-        <TextField name="name" label="Name" />
+        <TextField name="name" label={t('Name')} />
         <CategoryField />
-        <TextField name="serial" label="Serial number" autoCapitalize="characters" />
+        <TextField name="serial" label={t('Serial number')} autoCapitalize="characters" />
       </Section>
-      <Section title="Where it is" icon="location" tone="green">
-        {!editing && <ChoiceField name="unitId" label="Unit" options={units} />}
-        <TextField name="location" label="Room" hint={editing ? 'To take it to another unit, use Move.' : undefined} />
+      <Section title={t('Where it is')} icon="location" tone="green">
+        {!editing && <ChoiceField name="unitId" label={t('Unit')} options={units} />}
+        <TextField
+          name="location"
+          label={t('Room')}
+          hint={editing ? t('To take it to another unit, use Move.') : undefined}
+        />
       </Section>
-      <Section title="Purchase" icon="cash" tone="amber">
-        <DateField name="acquiredAt" label="Date acquired" />
-        <NumberField name="valueCents" label={`Value (${currency})`} kind="money" />
+      <Section title={t('Purchase')} icon="cash" tone="amber">
+        <DateField name="acquiredAt" label={t('Date acquired')} />
+        <NumberField name="valueCents" label={t('Value ({currency})', { currency })} kind="money" />
       </Section>
       {!editing && <DraftFiles draft={draft} />}
     </FormFrame>

@@ -1,4 +1,4 @@
-import { exportName, isManager, registerTable, unitName } from '@fmm/core';
+import { exportName, isManager, registerTable, t, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { RegisterFilterBar } from '../../components/assets/RegisterFilterBar';
@@ -35,13 +35,13 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
   const asTable = useWidthClass().desktop && !openId;
 
   const add = may('asset create') && {
-    label: 'Add asset',
+    label: t('Add asset'),
     onPress: () => nav.navigate('AssetForm', { unit: filters.unit }),
   };
   const importTool =
     isManager(db.actor) &&
     ({
-      label: 'Import',
+      label: t('Import'),
       icon: 'cloud-upload-outline',
       onPress: () => nav.navigate('Import', { kind: 'assets' }),
     } as const);
@@ -51,24 +51,24 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
   };
   const selectionActions = (ids: string[], done: () => void): Optional<Action> => [
     may('transfer create') && {
-      label: 'Transfer',
+      label: t('Transfer'),
       kind: 'primary',
       onPress: () => {
         done();
         nav.navigate('TransferForm', { selection: handOff(ids) });
       },
     },
-    { label: 'Labels', onPress: () => nav.navigate('Labels', { selection: handOff(ids) }) },
+    { label: t('Labels'), onPress: () => nav.navigate('Labels', { selection: handOff(ids) }) },
     makeEquipment(ids, done),
   ];
 
   return (
     <ListFrame
-      title="Assets"
-      subtitle="What you hold, and where"
-      count={{ count: register.shown.length, label: 'Shown', icon: 'cube' }}
+      title={t('Assets')}
+      subtitle={t('What you hold, and where')}
+      count={{ count: register.shown.length, label: t('Shown'), icon: 'cube' }}
       search={
-        register.isEmpty ? undefined : { placeholder: 'Search tag, name or room', value: query, onChange: setQuery }
+        register.isEmpty ? undefined : { placeholder: t('Search tag, name or room'), value: query, onChange: setQuery }
       }
       filters={
         !register.isEmpty && (
@@ -78,11 +78,11 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
               <Row wrap gap="sm">
                 {may('transfer create') && (
                   <Button
-                    label="Move everything"
+                    label={t('Move everything')}
                     onPress={() => nav.navigate('TransferForm', { from: filters.unit, start: 'everything' })}
                   />
                 )}
-                <Button label="Unit labels" onPress={() => nav.navigate('Labels', { unit: filters.unit })} />
+                <Button label={t('Unit labels')} onPress={() => nav.navigate('Labels', { unit: filters.unit })} />
               </Row>
             )}
           </>
@@ -107,19 +107,19 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
       })}
       empty={{
         icon: 'cube-outline',
-        title: 'No assets yet',
+        title: t('No assets yet'),
         message: importTool
-          ? 'Import the register that you keep in a spreadsheet, or add assets one by one.'
+          ? t('Import the register that you keep in a spreadsheet, or add assets one by one.')
           : add
-            ? 'Add the first asset of your units, or ask a manager to import the register.'
-            : 'Assets show here once a manager or a technician has registered them.',
-        action: importTool ? { ...importTool, label: 'Import a spreadsheet' } : add,
+            ? t('Add the first asset of your units, or ask a manager to import the register.')
+            : t('Assets show here once a manager or a technician has registered them.'),
+        action: importTool ? { ...importTool, label: t('Import a spreadsheet') } : add,
       }}
       tools={[
-        { label: 'Scan', icon: 'scan', onPress: () => nav.navigate('Scan') },
+        { label: t('Scan'), icon: 'scan', onPress: () => nav.navigate('Scan') },
         importTool,
         register.shown.length > 0 && {
-          label: 'Export',
+          label: t('Export'),
           icon: 'download-outline',
           onPress: () =>
             exportCsv(exportName('assets', filters.unit && unitName(db, filters.unit), filters.category, today), [

@@ -1,4 +1,4 @@
-import { moveObstacle, unitName } from '@fmm/core';
+import { moveObstacle, t, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { AssetCode } from '../../components/assets/AssetCode';
@@ -53,17 +53,17 @@ export function AssetDetail({ id }: { id: string }) {
       badges={assetBadges(asset, today)}
       pending={db.isPending('asset', id)}
       tools={[
-        held && { label: 'Edit', icon: 'create-outline', onPress: () => nav.navigate('AssetForm', { id }) },
+        held && { label: t('Edit'), icon: 'create-outline', onPress: () => nav.navigate('AssetForm', { id }) },
         deleteTool,
       ]}
       actions={[
-        movable && { label: 'Move', icon: 'swap-horizontal', kind: 'primary', onPress: () => setSheet('move') },
+        movable && { label: t('Move'), icon: 'swap-horizontal', kind: 'primary', onPress: () => setSheet('move') },
         movable && {
-          label: 'Transfer',
+          label: t('Transfer'),
           icon: 'paper-plane-outline',
           onPress: () => nav.push('TransferForm', { selection: handOff([id]) }),
         },
-        held && !asset.disposedAt && { label: 'Status', icon: 'flag-outline', onPress: () => setSheet('status') },
+        held && !asset.disposedAt && { label: t('Status'), icon: 'flag-outline', onPress: () => setSheet('status') },
       ]}
     >
       <AssetWhereabouts asset={asset} />
@@ -71,14 +71,14 @@ export function AssetDetail({ id }: { id: string }) {
       <Columns
         first={
           <>
-            <Section title="Details" icon="information">
-              <InfoRow icon="business-outline" label="Unit" value={unitName(db, asset.unitId)} />
-              <InfoRow icon="location-outline" label="Room" value={asset.location} />
-              <InfoRow icon="pricetag-outline" label="Category" value={asset.category} />
-              <InfoRow icon="barcode-outline" label="Serial number" value={asset.serial} />
-              <InfoRow icon="calendar-outline" label="Acquired" value={format.date(asset.acquiredAt)} />
-              <InfoRow icon="cash-outline" label="Value" value={format.money(asset.valueCents)} />
-              <InfoRow icon="trash-bin-outline" label="Disposed of" value={format.date(asset.disposedAt)} />
+            <Section title={t('Details')} icon="information">
+              <InfoRow icon="business-outline" label={t('Unit')} value={unitName(db, asset.unitId)} />
+              <InfoRow icon="location-outline" label={t('Room')} value={asset.location} />
+              <InfoRow icon="pricetag-outline" label={t('Category')} value={asset.category} />
+              <InfoRow icon="barcode-outline" label={t('Serial number')} value={asset.serial} />
+              <InfoRow icon="calendar-outline" label={t('Acquired')} value={format.date(asset.acquiredAt)} />
+              <InfoRow icon="cash-outline" label={t('Value')} value={format.money(asset.valueCents)} />
+              <InfoRow icon="trash-bin-outline" label={t('Disposed of')} value={format.date(asset.disposedAt)} />
             </Section>
             {painted && <AssetHistory asset={asset} />}
           </>

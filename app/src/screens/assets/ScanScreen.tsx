@@ -1,4 +1,4 @@
-import { assetByCode, couldBeTag, seesEveryUnit } from '@fmm/core';
+import { assetByCode, couldBeTag, seesEveryUnit, t } from '@fmm/core';
 import { useState } from 'react';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { CodeScanner } from '../../components/scan/CodeScanner';
@@ -14,12 +14,16 @@ function UnknownCode({ code }: { code: string }) {
   const registers = useRoleMay()('asset create') && couldBeTag(code);
   return (
     <>
-      <Callout tone="red">Asset not found</Callout>
+      <Callout tone="red">{t('Asset not found')}</Callout>
       <Text tone="secondary" numberOfLines={3}>
         No asset {seesEveryUnit(actor.role) ? 'in the register' : 'of your units'} has the code “{code}”.
       </Text>
       {registers && (
-        <Button label="Register it with this tag" icon="add" onPress={() => nav.navigate('AssetForm', { tag: code })} />
+        <Button
+          label={t('Register it with this tag')}
+          icon="add"
+          onPress={() => nav.navigate('AssetForm', { tag: code })}
+        />
       )}
     </>
   );
@@ -35,8 +39,8 @@ export function ScanScreen() {
     if (asset) nav.navigate('Asset', { id: asset.id });
   };
   return (
-    <PageFrame title="Scan" subtitle="Open an asset by its QR code, barcode or tag">
-      <CodeScanner mainJob cameraFirst onCodes={open} button="Find" />
+    <PageFrame title={t('Scan')} subtitle={t('Open an asset by its QR code, barcode or tag')}>
+      <CodeScanner mainJob cameraFirst onCodes={open} button={t('Find')} />
       {last !== undefined && !assetByCode(db, last) && <UnknownCode code={last} />}
     </PageFrame>
   );

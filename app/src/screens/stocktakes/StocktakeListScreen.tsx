@@ -4,6 +4,7 @@ import {
   countsNewestFirst,
   countTitle,
   findingsOf,
+  t,
   totalsOf,
   unitName,
   type DeviceView,
@@ -37,15 +38,15 @@ function StartSheet({ onClose }: { onClose: () => void }) {
   };
   return (
     <FormSheet
-      title="Start a count"
-      saveLabel="Start counting"
+      title={t('Start a count')}
+      saveLabel={t('Start counting')}
       initial={{ unitId: onlyUnit(units) }}
       schema={commands['stocktake create'].payload}
       onSave={start}
       onClose={onClose}
     >
-      <ChoiceField name="unitId" label="Unit" options={units} />
-      <Text tone="secondary">Others can scan along with you. If the unit is being counted, you join that count.</Text>
+      <ChoiceField name="unitId" label={t('Unit')} options={units} />
+      <Text tone="secondary">{t('Others can scan along with you. If the unit is being you join that count.')}</Text>
     </FormSheet>
   );
 }
@@ -55,16 +56,16 @@ function resultParts(db: DeviceView, count: Stocktake): Pick<RecordRowProps, 'to
   const totals = totalsOf(findings);
   const { found, missing, misplaced, unknown } = totals;
   const facts = [progressText(totals)];
-  if (count.status === 'open') return { tone: 'blue', facts, badges: [{ label: 'Under way', tone: 'blue' }] };
+  if (count.status === 'open') return { tone: 'blue', facts, badges: [{ label: t('Under way'), tone: 'blue' }] };
   return {
     tone: 'green',
     facts,
     badges: [
-      missing > 0 && { label: `${missing} missing`, tone: 'red' },
-      misplaced > 0 && { label: `${misplaced} misplaced`, tone: 'amber' },
-      unknown > 0 && { label: `${unknown} unknown`, tone: 'violet' },
-      !findings.some(({ seenAt }) => seenAt) && { label: 'Nothing scanned', tone: 'grey' },
-      found > 0 && missing + misplaced + unknown === 0 && { label: 'All found', tone: 'green' },
+      missing > 0 && { label: t('{missing} missing', { missing }), tone: 'red' },
+      misplaced > 0 && { label: t('{misplaced} misplaced', { misplaced }), tone: 'amber' },
+      unknown > 0 && { label: t('{unknown} unknown', { unknown }), tone: 'violet' },
+      !findings.some(({ seenAt }) => seenAt) && { label: t('Nothing scanned'), tone: 'grey' },
+      found > 0 && missing + misplaced + unknown === 0 && { label: t('All found'), tone: 'green' },
     ],
   };
 }
@@ -80,13 +81,13 @@ export function StocktakeListScreen() {
     const counts = countsNewestFirst(all.filter(({ unitId }) => !unit || unitId === unit));
     return [...counts.filter(({ closedAt }) => !closedAt), ...counts.filter(({ closedAt }) => closedAt)];
   }, [all, unit]);
-  const add = useRoleMay()('stocktake create') && { label: 'Start a count', onPress: () => setStarting(true) };
+  const add = useRoleMay()('stocktake create') && { label: t('Start a count'), onPress: () => setStarting(true) };
   return (
     <>
       <ListFrame
-        title="Counts"
-        subtitle="What each unit really holds"
-        count={{ count: shown.length, label: 'Shown', icon: 'barcode', tone: 'green' }}
+        title={t('Counts')}
+        subtitle={t('What each unit really holds')}
+        count={{ count: shown.length, label: t('Shown'), icon: 'barcode', tone: 'green' }}
         filters={
           all.length > 0 && (
             <PillBar>
@@ -96,7 +97,7 @@ export function StocktakeListScreen() {
         }
         onClearFilters={!!unit && (() => setUnit(undefined))}
         items={shown}
-        groupOf={({ status }) => (status === 'open' ? 'Open' : 'Closed')}
+        groupOf={({ status }) => (status === 'open' ? t('Open') : t('Closed'))}
         row={(count) => ({
           icon: 'barcode',
           title: unitName(db, count.unitId),
@@ -107,13 +108,13 @@ export function StocktakeListScreen() {
         })}
         empty={{
           icon: 'barcode-outline',
-          title: 'No counts yet',
+          title: t('No counts yet'),
           message: add
-            ? 'Scan everything in a unit to learn what is missing, misplaced or unknown.'
-            : 'They show here once a manager or a technician counts a unit.',
+            ? t('Scan everything in a unit to learn what is missing, misplaced or unknown.')
+            : t('They show here once a manager or a technician counts a unit.'),
           action: add,
         }}
-        tools={[{ label: 'Print labels', icon: 'print-outline', onPress: () => nav.navigate('Labels', { unit }) }]}
+        tools={[{ label: t('Print labels'), icon: 'print-outline', onPress: () => nav.navigate('Labels', { unit }) }]}
         add={all.length > 0 && add}
       />
       {starting && <StartSheet onClose={() => setStarting(false)} />}

@@ -1,4 +1,4 @@
-import { unitName, type Stocktake } from '@fmm/core';
+import { t, unitName, type Stocktake } from '@fmm/core';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { NotFound } from '../../components/frames/NotFound';
@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function StocktakeScanScreen({ route }: ScreenProps<'StocktakeScan'>) {
   const { count, ...result } = useCount(route.params.id);
-  return count ? <Counting count={count} {...result} /> : <NotFound what="Count" />;
+  return count ? <Counting count={count} {...result} /> : <NotFound what={t('Count')} />;
 }
 
 function Counting({ db, count, findings, totals }: ReturnType<typeof useCount> & { count: Stocktake }) {
@@ -37,7 +37,7 @@ function Counting({ db, count, findings, totals }: ReturnType<typeof useCount> &
   const opened = recent.find(({ finding }) => finding.id === openId)?.finding;
   const rows = recent.map(({ finding, repeat }) => {
     const row = findingRow(db, count, finding);
-    const badges = [...(row.badges ?? []), repeat && ({ label: 'Scanned before', tone: 'grey' } as const)];
+    const badges = [...(row.badges ?? []), repeat && ({ label: t('Scanned before'), tone: 'grey' } as const)];
     return <RecordRow key={finding.id} {...row} badges={badges} onPress={() => setOpenId(finding.id)} />;
   });
   const footer = (
@@ -45,22 +45,22 @@ function Counting({ db, count, findings, totals }: ReturnType<typeof useCount> &
       <Stack grow style={{ minWidth: 140 }}>
         <CountProgress totals={totals} />
       </Stack>
-      <Button kind="primary" label="See result" onPress={() => nav.popTo('Stocktake', { id })} />
+      <Button kind="primary" label={t('See result')} onPress={() => nav.popTo('Stocktake', { id })} />
     </Row>
   );
   return (
-    <PageFrame title="Counting" subtitle={unitName(db, count.unitId)} footer={footer}>
+    <PageFrame title={t('Counting')} subtitle={unitName(db, count.unitId)} footer={footer}>
       {count.status === 'closed' ? (
-        <Callout tone="amber">A manager has closed this count.</Callout>
+        <Callout tone="amber">{t('A manager has closed this count.')}</Callout>
       ) : (
         <>
           <RoomInput room={room} onChange={setRoom} onDone={roomNamed} />
-          <CodeScanner mainJob fieldRef={codeField} button="Count" onCodes={(codes) => void scan(codes)} />
+          <CodeScanner mainJob fieldRef={codeField} button={t('Count')} onCodes={(codes) => void scan(codes)} />
         </>
       )}
       {!!problem && <Callout tone="red">{problem}</Callout>}
       <Stack gap="sm" aria-live="polite">
-        {rows.length > 0 && <Text variant="label">Your latest scans</Text>}
+        {rows.length > 0 && <Text variant="label">{t('Your latest scans')}</Text>}
         {rows}
       </Stack>
       {opened && <FindingSheet count={count} finding={opened} onClose={() => setOpenId(undefined)} />}

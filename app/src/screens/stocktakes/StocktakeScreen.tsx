@@ -1,4 +1,13 @@
-import { COUNT_OUTCOMES, countTitle, findingsInOrder, searchFindings, unitName, type CountOutcome } from '@fmm/core';
+import {
+  COUNT_OUTCOMES,
+  countTitle,
+  findingsInOrder,
+  phrase,
+  searchFindings,
+  t,
+  unitName,
+  type CountOutcome,
+} from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -19,12 +28,15 @@ import { space, useWidthClass } from '../../theme';
 import { dotted } from '../../utils/lists';
 
 const NONE_OF: Record<CountOutcome, { title: string; message: string }> = {
-  found: { title: 'Nothing found', message: 'No asset of this unit has been scanned.' },
-  missing: { title: 'Nothing missing', message: 'Everything on the books of this unit is accounted for.' },
-  misplaced: { title: 'Nothing misplaced', message: 'No asset of another unit has been scanned here.' },
-  unknown: { title: 'No unknown codes', message: 'Every scanned code belongs to an asset.' },
-  moved: { title: 'No moves', message: 'Nothing came or went during the count.' },
-  unchecked: { title: 'Nothing to check', message: 'The server has checked every code.' },
+  found: { title: phrase('Nothing found'), message: phrase('No asset of this unit has been scanned.') },
+  missing: {
+    title: phrase('Nothing missing'),
+    message: phrase('Everything on the books of this unit is accounted for.'),
+  },
+  misplaced: { title: phrase('Nothing misplaced'), message: phrase('No asset of another unit has been scanned here.') },
+  unknown: { title: phrase('No unknown codes'), message: phrase('Every scanned code belongs to an asset.') },
+  moved: { title: phrase('No moves'), message: phrase('Nothing came or went during the count.') },
+  unchecked: { title: phrase('Nothing to check'), message: phrase('The server has checked every code.') },
 };
 
 const SIDE_BY_SIDE = { flexDirection: 'row', alignItems: 'center', gap: space.xl } as const;
@@ -45,7 +57,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
     () => findingsInOrder(query ? searchFindings(findings, query) : findings.filter(({ outcome }) => outcome === show)),
     [findings, query, show],
   );
-  if (!count) return <NotFound what="Count" />;
+  if (!count) return <NotFound what={t('Count')} />;
 
   const opened = openId && findings.find((finding) => finding.id === openId);
   const options = COUNT_OUTCOMES.filter(
@@ -61,9 +73,11 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
         title={unitName(db, count.unitId)}
         subtitle={dotted(
           countTitle(count),
-          count.closedAt ? `Closed ${format.date(count.closedAt)}` : `Started ${format.date(count.startedAt)}`,
+          count.closedAt
+            ? t('Closed {date}', { date: format.date(count.closedAt) })
+            : t('Started {date}', { date: format.date(count.startedAt) }),
         )}
-        tools={[{ label: 'Export', icon: 'download-outline', onPress: () => setExporting(true) }, deleteTool]}
+        tools={[{ label: t('Export'), icon: 'download-outline', onPress: () => setExporting(true) }, deleteTool]}
         filters={
           <>
             <Stack style={tablet && SIDE_BY_SIDE}>
@@ -72,7 +86,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
               </Stack>
               <CountActions count={count} findings={findings} totals={totals} />
             </Stack>
-            <SearchField placeholder="Search tag, name or room" value={query} onChange={setQuery} />
+            <SearchField placeholder={t('Search tag, name or room')} value={query} onChange={setQuery} />
             <Row wrap gap="sm">
               <Pills options={options} value={query ? undefined : show} onChange={choose} />
             </Row>
@@ -85,7 +99,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
       />
       {!!opened && <FindingSheet count={count} finding={opened} onClose={() => setOpenId(undefined)} />}
       {exporting && (
-        <Sheet title="Export the result" onClose={() => setExporting(false)}>
+        <Sheet title={t('Export the result')} onClose={() => setExporting(false)}>
           <CountExport count={count} />
         </Sheet>
       )}

@@ -1,5 +1,13 @@
-import { assetLabel, linesInTransit, loadWithout, routeLabel, scanToAnswer, transferTitle } from '@fmm/core';
-import type { Transfer } from '@fmm/core';
+import {
+  assetLabel,
+  linesInTransit,
+  loadWithout,
+  routeLabel,
+  scanToAnswer,
+  t,
+  transferTitle,
+  type Transfer,
+} from '@fmm/core';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { View } from 'react-native';
@@ -24,24 +32,25 @@ import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
 
-const ALL_SETTLED = {
-  icon: 'checkmark-done',
-  title: 'Nothing left in transit',
-  message: 'Every asset on this transfer is accounted for.',
-} as const;
+const allSettled = () =>
+  ({
+    icon: 'checkmark-done',
+    title: t('Nothing left in transit'),
+    message: t('Every asset on this transfer is accounted for.'),
+  }) as const;
 
-const UNCONFIRMED = {
-  title: 'Leave without confirming?',
-  message: 'Nothing changes until you confirm. This device keeps your ticks for when you come back.',
-  confirm: 'Leave',
-};
+const unconfirmed = () => ({
+  title: t('Leave without confirming?'),
+  message: t('Nothing changes until you confirm. This device keeps your ticks for when you come back.'),
+  confirm: t('Leave'),
+});
 
 export const TransferReceiptScreen = ({ route }: ScreenProps<'TransferReceipt'>) => (
-  <Answering id={route.params.id} title="Receive" verbs={['refuse', 'receive']} />
+  <Answering id={route.params.id} title={t('Receive')} verbs={['refuse', 'receive']} />
 );
 
 export const TransferRecallScreen = ({ route }: ScreenProps<'TransferRecall'>) => (
-  <Answering id={route.params.id} title="Recall" verbs={['recall']} />
+  <Answering id={route.params.id} title={t('Recall')} verbs={['recall']} />
 );
 
 interface AnsweringProps {
@@ -51,7 +60,7 @@ interface AnsweringProps {
 
 function Answering({ id, ...props }: AnsweringProps & { id: string }) {
   const transfer = useRecords().get('transfer', id);
-  return transfer ? <Ticking key={id} transfer={transfer} {...props} /> : <NotFound what="Transfer" />;
+  return transfer ? <Ticking key={id} transfer={transfer} {...props} /> : <NotFound what={t('Transfer')} />;
 }
 
 function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transfer }) {
@@ -70,7 +79,7 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
   const subtitle = `${transferTitle(transfer)} · ${routeLabel(db, transfer)}`;
 
   usePreventRemove(assetIds.length > 0, ({ data }) => {
-    void confirm(UNCONFIRMED).then((leave) => leave && nav.dispatch(data.action));
+    void confirm(unconfirmed()).then((leave) => leave && nav.dispatch(data.action));
   });
 
   // The camera goes on reading while a question is open, and what it adds then has not been confirmed.
@@ -82,9 +91,9 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
       <PageFrame title={title} subtitle={subtitle}>
         <EmptyState
           {...(obstacle
-            ? { icon: 'lock-closed-outline', title: 'Not yours to answer', message: `${obstacle}.` }
-            : ALL_SETTLED)}
-          action={{ label: 'View transfer', onPress: () => nav.popTo('Transfer', { id: transfer.id }) }}
+            ? { icon: 'lock-closed-outline', title: t('Not yours to answer'), message: `${obstacle}.` }
+            : allSettled())}
+          action={{ label: t('View transfer'), onPress: () => nav.popTo('Transfer', { id: transfer.id }) }}
         />
       </PageFrame>
     );
@@ -101,7 +110,9 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
           <ButtonRow actions={verbs.map(actionFor)} />
         ) : (
           <Text tone="secondary" centred>
-            Scan or tick the assets to {[...verbs].reverse().join(' or ')}.
+            {verbs.includes('recall')
+              ? t('Scan or tick the assets to recall.')
+              : t('Scan or tick the assets to receive or refuse.')}
           </Text>
         )
       }
@@ -112,19 +123,22 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
             <LoadScanner
               mainJob
               load={load}
-              button="Tick"
+              button={t('Tick')}
               onCodes={(codes) => setLoad((now) => scanToAnswer(db, now, codes, transfer))}
             />
           </Card>
         }
         second={
           <Section
-            title={`${assetIds.length.toLocaleString()} of ${waiting.length.toLocaleString()} ticked`}
+            title={t('{ticked, number} of {total, number} ticked', { ticked: assetIds.length, total: waiting.length })}
             icon="cube"
             tone="violet"
-            action={{ label: allTicked ? 'Untick all' : 'Tick all', onPress: () => tick(allTicked ? [] : waitingIds) }}
+            action={{
+              label: allTicked ? t('Untick all') : t('Tick all'),
+              onPress: () => tick(allTicked ? [] : waitingIds),
+            }}
           >
-            <ProgressBar label="Assets ticked" fraction={assetIds.length / waiting.length} tone="green" />
+            <ProgressBar label={t('Assets ticked')} fraction={assetIds.length / waiting.length} tone="green" />
             <View>
               <ShortList items={waiting} first={LINES_AT_FIRST}>
                 {(line) => (

@@ -1,4 +1,4 @@
-import { commands, likelySource, type Load, type Payload } from '@fmm/core';
+import { commands, likelySource, t, type Load, type Payload } from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useEffect, useState } from 'react';
 import { DestinationField, ReasonField, ReturnField, USUAL_REASON } from '../../components/assets/move-fields';
@@ -39,9 +39,9 @@ function KeepDraft({ id, load }: { id: string; load: Load }) {
 }
 
 const Why = () => (
-  <Section title="Why" icon="document-text" tone="green">
+  <Section title={t('Why')} icon="document-text" tone="green">
     <ReasonField />
-    <TextField name="location" label="Room at the destination (optional)" />
+    <TextField name="location" label={t('Room at the destination (optional)')} />
     <ReturnField />
   </Section>
 );
@@ -78,10 +78,10 @@ function TransferForm({ draft, selected, from, everything }: TransferFormProps) 
 
   return (
     <FormFrame
-      title="New transfer"
-      subtitle="Several assets, from one unit to another"
+      title={t('New transfer')}
+      subtitle={t('Several assets, from one unit to another')}
       width={desktop ? 'page' : 'form'}
-      saveLabel="Send transfer"
+      saveLabel={t('Send transfer')}
       initial={initial}
       schema={commands['transfer create'].payload}
       toPayload={toPayload}
@@ -97,18 +97,20 @@ function TransferForm({ draft, selected, from, everything }: TransferFormProps) 
         <>
           <KeepDraft id={id} load={load} />
           {draft && (
-            <Callout>This is the transfer that you had not sent. To start afresh, go back and discard it.</Callout>
+            <Callout>
+              {t('This is the transfer that you had not sent. To start afresh, go back and discard it.')}
+            </Callout>
           )}
           <Columns
             first={
               <>
-                <Section title="Where" icon="navigate">
-                  <ChoiceField name="fromUnitId" label="From" options={units} />
+                <Section title={t('Where')} icon="navigate">
+                  <ChoiceField name="fromUnitId" label={t('From')} options={units} />
                   <DestinationField fromUnitId={fromUnitId} sent={db.all('transfer')} />
                   <CheckField
                     name="withReceipt"
-                    label="Send with receipt"
-                    hint="The assets stay on your books, in transit, until the destination confirms them."
+                    label={t('Send with receipt')}
+                    hint={t('The assets stay on your books, in transit, until the destination confirms them.')}
                   />
                 </Section>
                 {desktop && <Why />}

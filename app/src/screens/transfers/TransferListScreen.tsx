@@ -1,4 +1,4 @@
-import { counted, routeLabel, searchTransfers, transfersNewestFirst, transferTitle } from '@fmm/core';
+import { assetCount, coded, routeLabel, searchTransfers, t, transfersNewestFirst, transferTitle } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { transferBadges } from '../../components/transfers/transfer-look';
@@ -14,12 +14,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { optionsFrom } from '../../utils/lists';
 import { TransferDetail } from './TransferScreen';
 
-const VIEWS = optionsFrom<TransferView>({
-  waiting: 'To receive',
-  transit: 'In transit',
-  late: 'Late',
-  closed: 'Closed',
-});
+const viewOptions = () =>
+  optionsFrom<TransferView>({
+    waiting: t('To receive'),
+    transit: t('In transit'),
+    late: t(coded('transferView.late', 'Late')),
+    closed: t(coded('transferView.closed', 'Closed')),
+  });
 
 export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
   const nav = useNav();
@@ -33,13 +34,15 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
 
   const transfers = transfersNewestFirst(db.all('transfer'));
   const found = searchTransfers(db, transfers, query);
-  const view = VIEWS.find(({ value }) => value === route.params?.view)?.value;
+  const view = viewOptions().find(({ value }) => value === route.params?.view)?.value;
   const shown = view ? found.filter(isIn[view]) : found;
-  const views = VIEWS.filter(({ value }) => sends || value !== 'waiting').map((option) => ({
-    ...option,
-    count: found.filter(isIn[option.value]).length,
-  }));
-  const add = sends && { label: 'New transfer', onPress: () => nav.navigate('TransferForm') };
+  const views = viewOptions()
+    .filter(({ value }) => sends || value !== 'waiting')
+    .map((option) => ({
+      ...option,
+      count: found.filter(isIn[option.value]).length,
+    }));
+  const add = sends && { label: t('New transfer'), onPress: () => nav.navigate('TransferForm') };
   const clear = () => {
     setQuery('');
     nav.setParams({ view: undefined });
@@ -47,12 +50,12 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
 
   return (
     <ListFrame
-      title="Transfers"
-      subtitle="Loads sent between units"
-      count={{ count: shown.length, label: 'Shown', icon: 'paper-plane' }}
+      title={t('Transfers')}
+      subtitle={t('Loads sent between units')}
+      count={{ count: shown.length, label: t('Shown'), icon: 'paper-plane' }}
       search={
         transfers.length > 0
-          ? { placeholder: 'Search number, unit or tag', value: query, onChange: setQuery }
+          ? { placeholder: t('Search number, unit or tag'), value: query, onChange: setQuery }
           : undefined
       }
       filters={
@@ -60,7 +63,7 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
           {transfers.length > 0 && (
             <PillBar>
               <Pills
-                options={[{ value: '', label: 'All', count: found.length }, ...views]}
+                options={[{ value: '', label: t('All'), count: found.length }, ...views]}
                 value={view ?? ''}
                 onChange={(next) => nav.setParams({ view: next || undefined })}
               />
@@ -84,7 +87,7 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
         tone: isIn.transit(transfer) ? 'violet' : 'blue',
         title: routeLabel(db, transfer),
         subtitle: transferTitle(transfer),
-        facts: [counted(transfer.lines.length, 'asset'), format.date(transfer.createdAt)],
+        facts: [assetCount(transfer.lines.length), format.date(transfer.createdAt)],
         badges: transferBadges(transfer, isIn.late(transfer)),
         pending: db.isPending('transfer', transfer.id),
         current: transfer.id === openId,
@@ -94,16 +97,16 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
         sends && transfers.length === 0 && db.all('asset').length === 0
           ? {
               icon: 'paper-plane-outline',
-              title: 'Nothing to send yet',
-              message: 'A transfer moves many assets at once. Register some first.',
-              action: { label: 'Go to assets', onPress: () => nav.navigate('Assets') },
+              title: t('Nothing to send yet'),
+              message: t('A transfer moves many assets at once. Register some first.'),
+              action: { label: t('Go to assets'), onPress: () => nav.navigate('Assets') },
             }
           : {
               icon: 'paper-plane-outline',
-              title: 'No transfers yet',
+              title: t('No transfers yet'),
               message: sends
-                ? 'A transfer moves many assets at once, with a number and a handover document.'
-                : 'They show here once a unit sends assets to another.',
+                ? t('A transfer moves many assets at once, with a number and a handover document.')
+                : t('They show here once a unit sends assets to another.'),
               action: add,
             }
       }

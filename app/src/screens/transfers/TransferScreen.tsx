@@ -1,6 +1,13 @@
-import { assetLabel, counted, handoverDocument, isTransferLate, LINE_STATE_NAMES, routeLabel } from '@fmm/core';
 import {
+  assetCount,
+  assetLabel,
+  counted,
+  handoverDocument,
+  isTransferLate,
   isTurnedBack,
+  LINE_STATE_NAMES,
+  routeLabel,
+  t,
   totalValueCents,
   trackedLines,
   transferTitle,
@@ -37,7 +44,7 @@ export const TransferScreen = ({ route }: ScreenProps<'Transfer'>) => <TransferD
 
 export function TransferDetail({ id }: { id: string }) {
   const transfer = useRecords().get('transfer', id);
-  return transfer ? <Found key={id} transfer={transfer} /> : <NotFound what="Transfer" />;
+  return transfer ? <Found key={id} transfer={transfer} /> : <NotFound what={t('Transfer')} />;
 }
 
 function Steps({ transfer }: { transfer: Transfer }) {
@@ -54,7 +61,7 @@ function Steps({ transfer }: { transfer: Transfer }) {
     key: String(step),
     icon: outcome === 'received' ? 'checkmark' : 'hand-left',
     tone: lineBadge(outcome).tone,
-    title: `${LINE_STATE_NAMES[outcome]} ${counted(assetIds.length, 'asset')}`,
+    title: `${LINE_STATE_NAMES[outcome]} ${assetCount(assetIds.length)}`,
     detail: note,
     byline: dotted(userName(db, userId), format.time(at)),
   }));
@@ -64,13 +71,13 @@ function Steps({ transfer }: { transfer: Transfer }) {
       key: assetId,
       icon: 'arrow-undo',
       tone: lineBadge('undone').tone,
-      title: 'Move undone',
+      title: t('Move undone'),
       detail: line && assetLabel(line),
       byline: dotted(userName(db, userId), format.time(at)),
     };
   });
   return (
-    <Section title="History" icon="time" tone="green">
+    <Section title={t('History')} icon="time" tone="green">
       <Timeline entries={[sent, ...answers, ...undone].reverse()} empty="" />
     </Section>
   );
@@ -105,22 +112,22 @@ function Found({ transfer }: { transfer: Transfer }) {
       pending={db.isPending('transfer', id)}
       tools={[
         {
-          label: 'Export PDF',
+          label: t('Export PDF'),
           icon: 'download-outline',
           onPress: () => exportPdf(`transfer-${transfer.number ?? 'pending'}`, handover),
         },
       ]}
       actions={[
         allows(answerIntent('refuse', id, sample)) && {
-          label: 'Receive or refuse',
+          label: t('Receive or refuse'),
           icon: 'checkmark-done',
           kind: 'primary',
           onPress: () => nav.navigate('TransferReceipt', { id }),
         },
         returnLoad,
-        { label: 'Print handover', icon: 'print-outline', onPress: () => print(handover) },
+        { label: t('Print handover'), icon: 'print-outline', onPress: () => print(handover) },
         allows(answerIntent('recall', id, sample)) && {
-          label: 'Recall',
+          label: t('Recall'),
           icon: 'arrow-undo-outline',
           onPress: () => nav.navigate('TransferRecall', { id }),
         },
@@ -128,20 +135,22 @@ function Found({ transfer }: { transfer: Transfer }) {
     >
       {waiting.length > 0 && (
         <Callout tone={late || transfer.answers.length > 0 ? 'amber' : 'blue'}>
-          {waiting.length.toLocaleString()} of {counted(lines.length, 'asset')} not yet received, and still on the books
-          of {unitName(db, transfer.fromUnitId)}.
+          {t(
+            '{count, number} of {count2, plural, one {# asset} other {# assets}} not yet received, and still on the books of {unit}.',
+            { count: waiting.length, count2: lines.length, unit: unitName(db, transfer.fromUnitId) },
+          )}
         </Callout>
       )}
       <Columns
         first={
           <>
-            <Section title="Details" icon="information">
-              <InfoRow icon="chatbox-outline" label="Reason" value={transfer.reason} />
-              <InfoRow icon="location-outline" label="Room at the destination" value={transfer.location} />
-              <InfoRow icon="hourglass-outline" label="Return by" value={format.date(transfer.returnBy)} />
+            <Section title={t('Details')} icon="information">
+              <InfoRow icon="chatbox-outline" label={t('Reason')} value={transfer.reason} />
+              <InfoRow icon="location-outline" label={t('Room at the destination')} value={transfer.location} />
+              <InfoRow icon="hourglass-outline" label={t('Return by')} value={format.date(transfer.returnBy)} />
               <InfoRow
                 icon="cash-outline"
-                label="Value handed over"
+                label={t('Value handed over')}
                 value={format.money(totalValueCents(lines.filter((line) => !isTurnedBack(line))) || null)}
               />
             </Section>
@@ -151,17 +160,17 @@ function Found({ transfer }: { transfer: Transfer }) {
         second={
           <>
             {leftOut.length > 0 && (
-              <Section title="Not sent" icon="alert" tone="red">
+              <Section title={t('Not sent')} icon="alert" tone="red">
                 <View>
                   <ShortList items={leftOut} first={LINES_AT_FIRST}>
                     {({ assetId, label, reason }) => (
-                      <LineRow key={assetId} label={label ?? 'Unknown asset'} problem={reason} />
+                      <LineRow key={assetId} label={label ?? t('Unknown asset')} problem={reason} />
                     )}
                   </ShortList>
                 </View>
               </Section>
             )}
-            <Section title={counted(lines.length, 'asset')} icon="cube" tone="violet">
+            <Section title={assetCount(lines.length)} icon="cube" tone="violet">
               <View>
                 <ShortList items={lines} first={LINES_AT_FIRST}>
                   {(line) => (
