@@ -12,7 +12,7 @@ export function useDeleteTool(
 ): (Action & { icon: IconName }) | false {
   const { objection, perform } = useChanges();
   const { confirm, toast } = useFeedback();
-  const name = t("{entity} delete", { entity }) as OpName;
+  const name = `${entity} delete` as OpName;
   const intent = [name, id, {}] as Intent;
   const onPress = async () => {
     const reason = objection(intent);

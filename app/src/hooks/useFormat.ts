@@ -2,15 +2,22 @@ import { dateAndTime, dateIn, formatMoney, shortDate, type CalendarDate, type In
 import { useMemo } from 'react';
 import { useOrganisation } from './useRecords';
 
+interface Formatter<Value, Rest extends unknown[] = []> {
+  (value: Value, ...rest: Rest): string;
+  (value: Value | null, ...rest: Rest): string | null;
+}
+
+const orNull = <Value, Rest extends unknown[]>(format: (value: Value, ...rest: Rest) => string) =>
+  ((value: Value | null, ...rest: Rest) => (value === null || value === undefined ? null : format(value, ...rest))) as Formatter<Value, Rest>;
+
 /** Shows values in the organisation's zone and currency. A missing value stays null. */
 export function useFormat() {
   const { timeZone, currency } = useOrganisation();
   return useMemo(
     () => ({
-      money: (cents: number | null, inCurrency = currency) => (cents === null ? null : formatMoney(cents, inCurrency)),
-      date: (when: CalendarDate | Instant | null) =>
-        when && shortDate(when.length > 10 ? dateIn(when, timeZone) : when),
-      time: (instant: Instant | null) => instant && dateAndTime(instant, timeZone),
+      money: orNull((cents: number, inCurrency: string = currency) => formatMoney(cents, inCurrency)),
+      date: orNull((when: CalendarDate | Instant) => shortDate(when.length > 10 ? dateIn(when, timeZone) : when)),
+      time: orNull((instant: Instant) => dateAndTime(instant, timeZone)),
     }),
     [timeZone, currency],
   );

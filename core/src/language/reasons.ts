@@ -10,9 +10,9 @@ export interface ReasonCode {
 export const NO_REASON_CODE: ReasonCode = { reasonCode: null, reasonParams: null };
 
 /** The fields that store a reason: what a person typed, or a message of the system's own. */
-export function storedReason<Typed extends string | null>(
-  reason: Typed | Message,
-): ReasonCode & { reason: Typed | string } {
+export function storedReason(reason: string | Message): ReasonCode & { reason: string };
+export function storedReason(reason: string | Message | null): ReasonCode & { reason: string | null };
+export function storedReason(reason: string | Message | null): ReasonCode & { reason: string | null } {
   if (reason === null || typeof reason === 'string') return { reason, ...NO_REASON_CODE };
   return { reason: inEnglish(reason), reasonCode: reason.code, reasonParams: reason.params ?? null };
 }

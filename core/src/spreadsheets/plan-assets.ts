@@ -1,6 +1,7 @@
 import { tagKeyOf } from '../assets/codes';
 import { ASSET_STATUS_NAMES, type Asset, type AssetStatus } from '../assets/model';
 import type { Intent } from '../commands/make-op';
+import { t } from '../language/translate';
 import { fieldLabel } from '../records/describe';
 import { toCents } from '../values/money';
 import { foldText } from '../values/text';
@@ -27,7 +28,7 @@ function statusNotes(rows: readonly ListedRow[]): string[] {
     (word) => word && !statusCalled(word),
   );
   const listed = strange.slice(0, 6).map(quoted).join(', ') + (strange.length > 6 ? ' and others' : '');
-  const ours = Object.values(ASSET_STATUS_NAMES).join(', ');
+  const ours = Object.values(ASSET_STATUS_NAMES).map((name) => t(name)).join(', ');
   return strange.length > 0
     ? [`The status is left alone where the file says ${listed}. The statuses are: ${ours}.`]
     : [];

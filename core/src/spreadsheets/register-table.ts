@@ -1,5 +1,6 @@
 import { ASSET_STATUS_NAMES, type Asset } from '../assets/model';
 import type { Table } from '../documents/table';
+import { t } from '../language/translate';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import { ASSET_COLUMNS } from './headings';
@@ -19,7 +20,7 @@ export function registerTable(db: Reader, assets: readonly Asset[]): Table {
       asset.category,
       unitName(db, asset.unitId),
       asset.location,
-      ASSET_STATUS_NAMES[asset.status],
+      t(ASSET_STATUS_NAMES[asset.status]),
       asset.serial,
       asset.acquiredAt,
       asset.valueCents,

@@ -1,5 +1,17 @@
-import { assetHistory, LINE_STATE_NAMES, routeLabel, t, transferTitle, unitName, userName } from '@fmm/core';
-import type { Asset, AssetEvent, AssetMovement, AssetStatus, Intent } from '@fmm/core';
+import {
+  assetHistory,
+  reasonOf,
+  routeLabel,
+  t,
+  transferTitle,
+  unitName,
+  userName,
+  type Asset,
+  type AssetEvent,
+  type AssetMovement,
+  type AssetStatus,
+  type Intent,
+} from '@fmm/core';
 import { useMemo } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
@@ -15,8 +27,8 @@ import { assetBadge } from './asset-look';
 function roomsText({ fromLocation, toLocation }: AssetMovement): string | null {
   if (fromLocation && toLocation) return `${fromLocation} → ${toLocation}`;
   return fromLocation
-    ? t('Out of {fromLocation}', { fromLocation })
-    : toLocation && t('Into {toLocation}', { toLocation });
+    ? t('Out of {room}', { room: fromLocation })
+    : toLocation && t('Into {room}', { room: toLocation });
 }
 
 function useUndo(asset: Asset): Action | false {
@@ -52,8 +64,9 @@ export function AssetHistory({ asset }: { asset: Asset }) {
   const moveEntry = (movement: AssetMovement): TimelineEntry => {
     const { id, transferId, reversesId } = movement;
     const transfer = db.get('transfer', transferId);
+    const movedBy = byline(movement.userId, movement.movedAt);
     const facts = [
-      movement.reason,
+      reasonOf(movement),
       roomsText(movement),
       movement.returnBy && t('Due back on {date}', { date: format.date(movement.returnBy) }),
       reversesId && t('Reverses the move before it'),
@@ -71,7 +84,7 @@ export function AssetHistory({ asset }: { asset: Asset }) {
       tone: 'blue',
       title: routeLabel(db, movement),
       detail: present(facts).join('\n'),
-      byline: `${transfer?.withReceipt ? t('Accepted by ') : ''}${byline(movement.userId, movement.movedAt)}`,
+      byline: transfer?.withReceipt ? t('Accepted by {byline}', { byline: movedBy }) : movedBy,
       pending: db.isPending('assetMovement', id),
       action: transfer && { label: transferTitle(transfer), onPress: () => nav.push('Transfer', { id: transfer.id }) },
     };
@@ -80,10 +93,18 @@ export function AssetHistory({ asset }: { asset: Asset }) {
   const entryOf = (event: AssetEvent): TimelineEntry => {
     if (event.kind === 'move') return moveEntry(event.movement);
     if (event.kind === 'status') {
-      const { id, to, reason, userId } = event.change;
+      const { id, to, userId } = event.change;
       const { label, tone } = assetBadge(to as AssetStatus);
       const pending = db.isPending('statusChange', id);
-      return { key: id, icon: 'flag', tone, title: label, detail: reason, byline: byline(userId, event.at), pending };
+      return {
+        key: id,
+        icon: 'flag',
+        tone,
+        title: label,
+        detail: reasonOf(event.change),
+        byline: byline(userId, event.at),
+        pending,
+      };
     }
     if (event.kind === 'turnedBack') {
       const { transfer, answer } = event;
@@ -91,7 +112,10 @@ export function AssetHistory({ asset }: { asset: Asset }) {
         key: transfer.id,
         icon: 'hand-left',
         tone: 'red',
-        title: `${LINE_STATE_NAMES[answer.outcome]} on ${transferTitle(transfer).toLowerCase()}`,
+        title: t('{outcome, select, refused {Refused} other {Recalled}} on transfer #{number}', {
+          outcome: answer.outcome,
+          number: transfer.number ?? '…',
+        }),
         detail: answer.note,
         byline: byline(answer.userId, event.at),
       };

@@ -50,11 +50,12 @@ function OnLoan({ asset }: { asset: LentAsset }) {
   const overdue = isLoanOverdue(asset, useToday());
   const { allows, perform, save } = useChanges();
   const [changing, setChanging] = useState(false);
+  const date = format.date(asset.loan.returnBy);
   const lender = unitName(db, asset.loan.lenderUnitId);
   return (
     <Section title={t('Borrowed from {lender}', { lender })} icon="hourglass" tone={overdue ? 'red' : 'violet'}>
       <Text tone={overdue ? 'red' : undefined}>
-        {overdue ? 'It was' : 'It is'} due back on {format.date(asset.loan.returnBy)}.
+        {overdue ? t('It was due back on {date}.', { date }) : t('It is due back on {date}.', { date })}
       </Text>
       <ButtonRow
         actions={[

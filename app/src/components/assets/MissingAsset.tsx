@@ -1,4 +1,4 @@
-import { isStuck, seesEveryUnit, t } from '@fmm/core';
+import { isStuck, reasonOf, seesEveryUnit, t } from '@fmm/core';
 import { useAttention } from '../../hooks/sync/useAttention';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -18,7 +18,7 @@ export function MissingAsset({ id, wasHere }: { id: string; wasHere: boolean }) 
         <EmptyState
           icon="alert-circle-outline"
           title={t('It was not registered')}
-          message={refused.reason ?? ''}
+          message={reasonOf({ reason: '', ...refused })}
           action={{ label: t('Review my change'), onPress: () => nav.navigate('NeedsAttention') }}
         />
       ) : (

@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { DestinationField, ReasonField, ReturnField, USUAL_REASON } from './move-fields';
 
-const INITIAL = { toUnitId: null, reason: USUAL_REASON, location: null, movedAt: null, returnBy: null };
+const blankMove = () => ({ toUnitId: null, reason: t(USUAL_REASON), location: null, movedAt: null, returnBy: null });
 
 export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
   const db = useRecords();
@@ -29,15 +29,13 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
     <FormSheet
       title={t('Move {tag}', { tag: asset.tag })}
       saveLabel={t('Move asset')}
-      initial={INITIAL}
+      initial={blankMove()}
       schema={commands['asset move'].payload}
       toPayload={toPayload}
       onSave={move}
       onClose={onClose}
     >
-      <Text tone="secondary">
-        {t('Now in {dotted}', { dotted: dotted(unitName(db, asset.unitId), asset.location) })}
-      </Text>
+      <Text tone="secondary">{t('Now in {place}', { place: dotted(unitName(db, asset.unitId), asset.location) })}</Text>
       <DestinationField fromUnitId={asset.unitId} sent={sent} />
       <ReasonField />
       <TextField name="location" label={t('Room (optional)')} />

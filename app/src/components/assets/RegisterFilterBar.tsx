@@ -7,7 +7,7 @@ import { FilterPill } from '../ui/OptionSheet';
 import { PillBar, Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 
-const orders = () => Object.entries(REGISTER_ORDERS).map(([value, { label }]) => ({ value, label }));
+const orders = () => Object.entries(REGISTER_ORDERS).map(([value, { label }]) => ({ value, label: t(label) }));
 
 interface RegisterFilterBarProps {
   register: Register;

@@ -1,4 +1,4 @@
-import { ASSET_STATE_NAMES, isLoanOverdue, type Asset, type AssetState, type CalendarDate } from '@fmm/core';
+import { ASSET_STATE_NAMES, isLoanOverdue, t, type Asset, type AssetState, type CalendarDate } from '@fmm/core';
 import type { Tone } from '../../theme';
 import type { BadgeLook, Optional } from '../../types/look';
 
@@ -12,7 +12,10 @@ const TONES: Record<AssetState, Tone> = {
   overdue: 'red',
 };
 
-export const assetBadge = (state: AssetState): BadgeLook => ({ label: ASSET_STATE_NAMES[state], tone: TONES[state] });
+export const assetBadge = (state: AssetState): BadgeLook => ({
+  label: t(ASSET_STATE_NAMES[state]),
+  tone: TONES[state],
+});
 
 export const assetBadges = (asset: Asset, today: CalendarDate): Optional<BadgeLook> => [
   assetBadge(asset.status),

@@ -42,7 +42,7 @@ const needsDate = (returnBy: string | null) =>
 
 /** A return date is what makes a loan, so the reason "Loan" asks for one. Otherwise it may be `tucked` away. */
 export function ReturnField({ tucked }: { tucked?: boolean }) {
-  const isLoan = foldText(useFormField<string | null>('reason').value ?? '').trim() === foldText(LOAN_REASON);
+  const isLoan = foldText(useFormField<string | null>('reason').value ?? '').trim() === foldText(t(LOAN_REASON));
   const field = useFormField<string | null>('returnBy', isLoan ? needsDate : undefined);
   if (isLoan) return <DateInput label={t('Return by')} {...field} />;
   if (tucked && !field.value) return null;
@@ -50,5 +50,5 @@ export function ReturnField({ tucked }: { tucked?: boolean }) {
 }
 
 export const ReasonField = () => (
-  <TextField name="reason" label={t('Reason')} suggestions={REASONS} selectTextOnFocus />
+  <TextField name="reason" label={t('Reason')} suggestions={REASONS.map((each) => t(each))} selectTextOnFocus />
 );

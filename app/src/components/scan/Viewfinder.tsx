@@ -53,7 +53,11 @@ export default function Viewfinder({ onCodes, height }: { onCodes: (codes: strin
         <Callout tone="amber">
           {failed
             ? t('The camera could not start. Another app may be using it.')
-            : `The camera is not allowed, or there is none. Enable it in ${openSettings ? 'Settings' : 'your browser’s settings'}, or type the tag.`}
+            : openSettings
+              ? t('The camera is not allowed, or there is none. Enable it in Settings, or type the tag.')
+              : t(
+                  'The camera is not allowed, or there is none. Enable it in your browser’s settings, or type the tag.',
+                )}
         </Callout>
         <ButtonRow
           actions={[

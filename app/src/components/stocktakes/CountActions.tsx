@@ -41,28 +41,28 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
   const assetIds = !open && may('stocktake accept') ? correctionsOf(db, count, findings) : [];
 
   const close = async () => {
-    const missing =
-      totals.missing > 0
-        ? t('{count, plural, one {# asset} other {# assets}} will be listed as missing. ', { count: totals.missing })
-        : '';
-    const message = t('{missing}Nobody can scan any more. Scans that were made offline before now are still added.', {
-      missing,
-    });
+    const message = t(
+      '{missing, plural, =0 {} one {# asset will be listed as missing. } other {# assets will be listed as missing. }}Nobody can scan any more. Scans that were made offline before now are still added.',
+      { missing: totals.missing },
+    );
     if (await confirm({ title: t('Close this count?'), message, confirm: t('Close count') })) {
       await perform(t('Count closed'), ['stocktake close', id, {}]);
     }
   };
   const accept = async () => {
-    const moving = assetCount(assetIds.length);
     const message = t('Each move cites this count. To accept only some, open them one by one under Misplaced.');
     if (
       await confirm({
-        title: t('Move {moving} to {unit}?', { moving, unit: unitName(db, count.unitId) }),
+        title: t('Move {assets} to {unit}?', { assets: assetCount(assetIds.length), unit: unitName(db, count.unitId) }),
         message,
         confirm: t('Accept'),
       })
     ) {
-      await perform(t('{moving} moved', { moving }), ['stocktake accept', id, { assetIds }]);
+      await perform(t('{count, plural, one {# asset} other {# assets}} moved', { count: assetIds.length }), [
+        'stocktake accept',
+        id,
+        { assetIds },
+      ]);
     }
   };
   return (

@@ -93,7 +93,7 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
         label={t('Scanned')}
         value={seenAt && dotted(userName(db, seenBy), format.time(seenAt), finding.location)}
       />
-      {obstacle && <Callout tone="amber">{obstacle}</Callout>}
+      {obstacle && <Callout tone="amber">{t(obstacle)}</Callout>}
       {awaitsCorrection && !obstacle && status === 'open' && (
         <Callout>{t('Once the count is closed, a manager can accept the correction that moves it here.')}</Callout>
       )}

@@ -24,7 +24,7 @@ const LOOKS: Record<CountOutcome, { icon: IconName; tone: Tone }> = {
 
 /** While a count is open, what nobody has scanned is not missing yet. */
 export const outcomeName = (outcome: CountOutcome, { status }: Stocktake): string =>
-  outcome === 'missing' && status === 'open' ? t('To find') : COUNT_OUTCOME_NAMES[outcome];
+  outcome === 'missing' && status === 'open' ? t('To find') : t(COUNT_OUTCOME_NAMES[outcome]);
 
 export function findingRow(db: DeviceView, count: Stocktake, finding: Finding): RecordRowProps {
   const { outcome, listedLocation, location, seenBy, movementId, undoneAt } = finding;
@@ -35,8 +35,8 @@ export function findingRow(db: DeviceView, count: Stocktake, finding: Finding): 
     title: findingLabel(finding),
     subtitle: findingNote(db, count, finding),
     facts: [
-      listedLocation && t('Listed in {listedLocation}', { listedLocation }),
-      location && t('Scanned in {location}', { location }),
+      listedLocation && t('Listed in {room}', { room: listedLocation }),
+      location && t('Scanned in {room}', { room: location }),
       seenBy && userName(db, seenBy),
     ],
     badges: [

@@ -69,7 +69,7 @@ export function AssetPicker({ way, chosen, onChange, onWay }: AssetPickerProps) 
     ...roomsOf(assets).map(({ room, count }) => ({
       value: room,
       label: room,
-      detail: t('{count, plural, one {# asset} other {# assets}}', { count }),
+      detail: assetCount(count),
     })),
   ];
   const empty = ([place]: string[]) => {

@@ -93,7 +93,7 @@ export function LoadEditor({ load, setLoad, start }: LoadEditorProps) {
                 key={asset.id}
                 label={assetLabel(asset)}
                 detail={asset.location}
-                problem={problem}
+                problem={problem && t(problem)}
                 trailing={
                   <IconButton
                     label={t('Take {tag} off', { tag: asset.tag })}

@@ -23,7 +23,10 @@ function useTransferRows(inTransit: readonly Transfer[]): Rows {
     return (
       first && {
         label: label(others.length + 1),
-        detail: routeLabel(db, first) + (others.length > 0 ? t(' and {count} more', { count: others.length }) : ''),
+        detail:
+          others.length > 0
+            ? t('{listed} and {more, number} more', { listed: routeLabel(db, first), more: others.length })
+            : routeLabel(db, first),
         onPress: () =>
           others.length > 0 ? nav.navigate('Transfers', { view }) : nav.navigate('Transfer', { id: first.id }),
       }

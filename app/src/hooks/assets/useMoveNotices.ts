@@ -1,4 +1,4 @@
-import { counted, countLines, groupBy, t, transferTitle, unitName, type Intent, type MoveNotice } from '@fmm/core';
+import { assetCount, countLines, groupBy, t, transferTitle, unitName, type Intent, type MoveNotice } from '@fmm/core';
 import type { HomeRow } from '../../types/home';
 import { dotted } from '../../utils/lists';
 import { useChanges } from '../useChanges';
@@ -16,7 +16,10 @@ export function useMoveNotices(): HomeRow[] {
     const transfer = db.get('transfer', transferId);
     if (transferId) {
       return {
-        label: `${to} refused ${transfer ? counted(countLines(transfer).refused, 'asset') : label}`,
+        label: t('{unit} refused {assets}', {
+          unit: to,
+          assets: transfer ? assetCount(countLines(transfer).refused) : label,
+        }),
         detail: dotted(transfer && transferTitle(transfer), t('What was refused stays with {from}', { from })),
         icon: 'hand-left-outline',
         onPress: () => nav.navigate('Transfer', { id: transferId }),

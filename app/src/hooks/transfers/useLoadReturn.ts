@@ -21,7 +21,12 @@ export function useLoadReturn(transfer: Transfer): Action | false {
     const title = t('Return {assets} to {unit}?', { assets, unit: unitName(db, transfer.fromUnitId) });
     const message = t('They go back in one transfer, each to the room that it came from.');
     if (!(await confirm({ title, message, confirm: t('Return') }))) return;
-    if (await perform(t('{assets} sent back', { assets }), loadReturn(id, transfer, assetIds)))
+    if (
+      await perform(
+        t('{count, plural, one {# asset} other {# assets}} sent back', { count: assetIds.length }),
+        loadReturn(id, transfer, assetIds),
+      )
+    )
       nav.push('Transfer', { id });
   };
   return { label: t('Return {assets}', { assets }), icon: 'return-down-back', kind: 'primary', onPress };

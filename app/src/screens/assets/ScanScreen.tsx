@@ -1,4 +1,4 @@
-import { assetByCode, couldBeTag, seesEveryUnit, t } from '@fmm/core';
+import { assetByCode, couldBeTag, recordNotFound, seesEveryUnit, t } from '@fmm/core';
 import { useState } from 'react';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { CodeScanner } from '../../components/scan/CodeScanner';
@@ -14,9 +14,11 @@ function UnknownCode({ code }: { code: string }) {
   const registers = useRoleMay()('asset create') && couldBeTag(code);
   return (
     <>
-      <Callout tone="red">{t('Asset not found')}</Callout>
+      <Callout tone="red">{t(recordNotFound('asset'))}</Callout>
       <Text tone="secondary" numberOfLines={3}>
-        No asset {seesEveryUnit(actor.role) ? 'in the register' : 'of your units'} has the code “{code}”.
+        {seesEveryUnit(actor.role)
+          ? t('No asset in the register has the code “{code}”.', { code })
+          : t('No asset of your units has the code “{code}”.', { code })}
       </Text>
       {registers && (
         <Button

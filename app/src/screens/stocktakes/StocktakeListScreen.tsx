@@ -1,4 +1,5 @@
 import {
+  coded,
   commands,
   countIdFor,
   countsNewestFirst,
@@ -46,7 +47,9 @@ function StartSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <ChoiceField name="unitId" label={t('Unit')} options={units} />
-      <Text tone="secondary">{t('Others can scan along with you. If the unit is being you join that count.')}</Text>
+      <Text tone="secondary">
+        {t('Others can scan along with you. If the unit is being counted, you join that count.')}
+      </Text>
     </FormSheet>
   );
 }
@@ -61,9 +64,9 @@ function resultParts(db: DeviceView, count: Stocktake): Pick<RecordRowProps, 'to
     tone: 'green',
     facts,
     badges: [
-      missing > 0 && { label: t('{missing} missing', { missing }), tone: 'red' },
-      misplaced > 0 && { label: t('{misplaced} misplaced', { misplaced }), tone: 'amber' },
-      unknown > 0 && { label: t('{unknown} unknown', { unknown }), tone: 'violet' },
+      missing > 0 && { label: t('{count, plural, other {# missing}}', { count: missing }), tone: 'red' },
+      misplaced > 0 && { label: t('{count, plural, other {# misplaced}}', { count: misplaced }), tone: 'amber' },
+      unknown > 0 && { label: t('{count, plural, other {# unknown}}', { count: unknown }), tone: 'violet' },
       !findings.some(({ seenAt }) => seenAt) && { label: t('Nothing scanned'), tone: 'grey' },
       found > 0 && missing + misplaced + unknown === 0 && { label: t('All found'), tone: 'green' },
     ],
@@ -97,7 +100,9 @@ export function StocktakeListScreen() {
         }
         onClearFilters={!!unit && (() => setUnit(undefined))}
         items={shown}
-        groupOf={({ status }) => (status === 'open' ? t('Open') : t('Closed'))}
+        groupOf={({ status }) =>
+          status === 'open' ? t(coded('counts.open', 'Open')) : t(coded('counts.closed', 'Closed'))
+        }
         row={(count) => ({
           icon: 'barcode',
           title: unitName(db, count.unitId),

@@ -1,4 +1,4 @@
-import { t, unitName, type Stocktake } from '@fmm/core';
+import { coded, t, unitName, type Stocktake } from '@fmm/core';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { NotFound } from '../../components/frames/NotFound';
@@ -55,7 +55,12 @@ function Counting({ db, count, findings, totals }: ReturnType<typeof useCount> &
       ) : (
         <>
           <RoomInput room={room} onChange={setRoom} onDone={roomNamed} />
-          <CodeScanner mainJob fieldRef={codeField} button={t('Count')} onCodes={(codes) => void scan(codes)} />
+          <CodeScanner
+            mainJob
+            fieldRef={codeField}
+            button={t(coded('scan.count', 'Count'))}
+            onCodes={(codes) => void scan(codes)}
+          />
         </>
       )}
       {!!problem && <Callout tone="red">{problem}</Callout>}

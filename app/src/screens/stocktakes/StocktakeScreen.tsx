@@ -1,13 +1,4 @@
-import {
-  COUNT_OUTCOMES,
-  countTitle,
-  findingsInOrder,
-  phrase,
-  searchFindings,
-  t,
-  unitName,
-  type CountOutcome,
-} from '@fmm/core';
+import { COUNT_OUTCOMES, countTitle, findingsInOrder, searchFindings, t, unitName, type CountOutcome } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -27,17 +18,17 @@ import type { ScreenProps } from '../../navigation/routes';
 import { space, useWidthClass } from '../../theme';
 import { dotted } from '../../utils/lists';
 
-const NONE_OF: Record<CountOutcome, { title: string; message: string }> = {
-  found: { title: phrase('Nothing found'), message: phrase('No asset of this unit has been scanned.') },
+const noneOf = (): Record<CountOutcome, { title: string; message: string }> => ({
+  found: { title: t('Nothing found'), message: t('No asset of this unit has been scanned.') },
   missing: {
-    title: phrase('Nothing missing'),
-    message: phrase('Everything on the books of this unit is accounted for.'),
+    title: t('Nothing missing'),
+    message: t('Everything on the books of this unit is accounted for.'),
   },
-  misplaced: { title: phrase('Nothing misplaced'), message: phrase('No asset of another unit has been scanned here.') },
-  unknown: { title: phrase('No unknown codes'), message: phrase('Every scanned code belongs to an asset.') },
-  moved: { title: phrase('No moves'), message: phrase('Nothing came or went during the count.') },
-  unchecked: { title: phrase('Nothing to check'), message: phrase('The server has checked every code.') },
-};
+  misplaced: { title: t('Nothing misplaced'), message: t('No asset of another unit has been scanned here.') },
+  unknown: { title: t('No unknown codes'), message: t('Every scanned code belongs to an asset.') },
+  moved: { title: t('No moves'), message: t('Nothing came or went during the count.') },
+  unchecked: { title: t('Nothing to check'), message: t('The server has checked every code.') },
+});
 
 const SIDE_BY_SIDE = { flexDirection: 'row', alignItems: 'center', gap: space.xl } as const;
 
@@ -95,7 +86,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
         onClearFilters={!!query && (() => setQuery(''))}
         items={shown}
         row={(finding) => ({ ...findingRow(db, count, finding), onPress: () => setOpenId(finding.id) })}
-        empty={{ icon: show === 'found' ? 'scan' : 'checkmark-done', ...NONE_OF[show] }}
+        empty={{ icon: show === 'found' ? 'scan' : 'checkmark-done', ...noneOf()[show] }}
       />
       {!!opened && <FindingSheet count={count} finding={opened} onClose={() => setOpenId(undefined)} />}
       {exporting && (

@@ -1,4 +1,4 @@
-import { commands, likelySource, t, type Load, type Payload } from '@fmm/core';
+import { coded, commands, likelySource, t, type Load, type Payload } from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useEffect, useState } from 'react';
 import { DestinationField, ReasonField, ReturnField, USUAL_REASON } from '../../components/assets/move-fields';
@@ -68,7 +68,7 @@ function TransferForm({ draft, selected, from, everything }: TransferFormProps) 
       draft?.values ?? {
         fromUnitId: from ?? likelySource(db, load.assetIds) ?? onlyUnit(units),
         toUnitId: null,
-        reason: USUAL_REASON,
+        reason: t(USUAL_REASON),
         location: null,
         returnBy: null,
         withReceipt: false,
@@ -105,7 +105,7 @@ function TransferForm({ draft, selected, from, everything }: TransferFormProps) 
             first={
               <>
                 <Section title={t('Where')} icon="navigate">
-                  <ChoiceField name="fromUnitId" label={t('From')} options={units} />
+                  <ChoiceField name="fromUnitId" label={t(coded('route.from', 'From'))} options={units} />
                   <DestinationField fromUnitId={fromUnitId} sent={db.all('transfer')} />
                   <CheckField
                     name="withReceipt"

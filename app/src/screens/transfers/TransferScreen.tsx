@@ -1,11 +1,11 @@
 import {
+  answerTitle,
   assetCount,
   assetLabel,
-  counted,
   handoverDocument,
   isTransferLate,
   isTurnedBack,
-  LINE_STATE_NAMES,
+  reasonOf,
   routeLabel,
   t,
   totalValueCents,
@@ -50,18 +50,19 @@ export function TransferDetail({ id }: { id: string }) {
 function Steps({ transfer }: { transfer: Transfer }) {
   const db = useRecords();
   const format = useFormat();
+  const assets = assetCount(transfer.lines.length);
   const sent: TimelineEntry = {
     key: 'sent',
     icon: 'paper-plane',
     tone: 'blue',
-    title: `Sent ${counted(transfer.lines.length, 'asset')}${transfer.withReceipt ? ' with receipt' : ''}`,
+    title: transfer.withReceipt ? t('Sent {assets} with receipt', { assets }) : t('Sent {assets}', { assets }),
     byline: dotted(userName(db, transfer.createdBy), format.time(transfer.createdAt)),
   };
   const answers = transfer.answers.map(({ outcome, assetIds, note, userId, at }, step): TimelineEntry => ({
     key: String(step),
     icon: outcome === 'received' ? 'checkmark' : 'hand-left',
     tone: lineBadge(outcome).tone,
-    title: `${LINE_STATE_NAMES[outcome]} ${assetCount(assetIds.length)}`,
+    title: answerTitle(outcome, assetIds.length),
     detail: note,
     byline: dotted(userName(db, userId), format.time(at)),
   }));
@@ -136,8 +137,8 @@ function Found({ transfer }: { transfer: Transfer }) {
       {waiting.length > 0 && (
         <Callout tone={late || transfer.answers.length > 0 ? 'amber' : 'blue'}>
           {t(
-            '{count, number} of {count2, plural, one {# asset} other {# assets}} not yet received, and still on the books of {unit}.',
-            { count: waiting.length, count2: lines.length, unit: unitName(db, transfer.fromUnitId) },
+            '{count, number} of {total, plural, one {# asset} other {# assets}} not yet received, and still on the books of {unit}.',
+            { count: waiting.length, total: lines.length, unit: unitName(db, transfer.fromUnitId) },
           )}
         </Callout>
       )}
@@ -145,7 +146,7 @@ function Found({ transfer }: { transfer: Transfer }) {
         first={
           <>
             <Section title={t('Details')} icon="information">
-              <InfoRow icon="chatbox-outline" label={t('Reason')} value={transfer.reason} />
+              <InfoRow icon="chatbox-outline" label={t('Reason')} value={reasonOf(transfer)} />
               <InfoRow icon="location-outline" label={t('Room at the destination')} value={transfer.location} />
               <InfoRow icon="hourglass-outline" label={t('Return by')} value={format.date(transfer.returnBy)} />
               <InfoRow
@@ -163,8 +164,8 @@ function Found({ transfer }: { transfer: Transfer }) {
               <Section title={t('Not sent')} icon="alert" tone="red">
                 <View>
                   <ShortList items={leftOut} first={LINES_AT_FIRST}>
-                    {({ assetId, label, reason }) => (
-                      <LineRow key={assetId} label={label ?? t('Unknown asset')} problem={reason} />
+                    {(line) => (
+                      <LineRow key={line.assetId} label={line.label ?? t('Unknown asset')} problem={reasonOf(line)} />
                     )}
                   </ShortList>
                 </View>
