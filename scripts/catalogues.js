@@ -1,4 +1,10 @@
-import { isArgumentElement, isLiteralElement, isPoundElement, isSelectElement, parse } from '@formatjs/icu-messageformat-parser';
+import {
+  isArgumentElement,
+  isLiteralElement,
+  isPoundElement,
+  isSelectElement,
+  parse,
+} from '@formatjs/icu-messageformat-parser';
 import { GettextExtractor, JsExtractors } from 'gettext-extractor';
 
 const FIELDS = 'text filledText id date dateOrInstant decimal whole cents flag choice list ids'.split(' ');
@@ -65,7 +71,9 @@ export function problemsWith(messages, catalogue) {
       const [wanted, given] = [partsOf(parsed(text)), partsOf(parsed(catalogue[code]))];
       if (listed(wanted.parameters) !== listed(given.parameters))
         return `"${code}" has the parameters (${listed(wanted.parameters)}), but its translation has (${listed(given.parameters)})`;
-      return [...wanted.cases].filter((each) => !given.cases.has(each)).map((each) => `"${code}" lacks the case ${each}`);
+      return [...wanted.cases]
+        .filter((each) => !given.cases.has(each))
+        .map((each) => `"${code}" lacks the case ${each}`);
     } catch (error) {
       return `"${code}" or its translation is not valid ICU: ${error.message}`;
     }

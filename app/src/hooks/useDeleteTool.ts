@@ -19,11 +19,11 @@ export function useDeleteTool(
     if (reason) return toast(reason, { failure: true });
     const question = {
       title: t('Delete this {noun}?', { noun: entityTitle(entity).toLowerCase() }),
-      message: t("The audit log keeps a note of it."),
-      confirm: t("Delete"),
+      message: t('The audit log keeps a note of it.'),
+      confirm: t('Delete'),
       danger: true,
     };
-    if ((await confirm(question)) && (await perform(t("Deleted"), intent))) onDeleted?.();
+    if ((await confirm(question)) && (await perform(t('Deleted'), intent))) onDeleted?.();
   };
-  return useRoleMay()(name) && { label: t("Delete"), icon: 'trash-outline', onPress };
+  return useRoleMay()(name) && { label: t('Delete'), icon: 'trash-outline', onPress };
 }

@@ -8,7 +8,8 @@ interface Formatter<Value, Rest extends unknown[] = []> {
 }
 
 const orNull = <Value, Rest extends unknown[]>(format: (value: Value, ...rest: Rest) => string) =>
-  ((value: Value | null, ...rest: Rest) => (value === null || value === undefined ? null : format(value, ...rest))) as Formatter<Value, Rest>;
+  ((value: Value | null, ...rest: Rest) =>
+    value === null || value === undefined ? null : format(value, ...rest)) as Formatter<Value, Rest>;
 
 /** Shows values in the organisation's zone and currency. A missing value stays null. */
 export function useFormat() {

@@ -49,7 +49,10 @@ export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Out
   if (actor.id !== SYSTEM_USER_ID && !command.roles.includes(actor.role)) {
     return {
       result: 'rejected',
-      reason: coded('op.notAllowed', 'Your role ({role}) may not {act}', { role: ROLE_NAMES[actor.role], act: command.act }),
+      reason: coded('op.notAllowed', 'Your role ({role}) may not {act}', {
+        role: ROLE_NAMES[actor.role],
+        act: command.act,
+      }),
     };
   }
   const problem = payloadProblem(command, op);
@@ -59,11 +62,11 @@ export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Out
   try {
     // A device and the server must write the same records, whatever language the person reads.
     inLanguage(ENGLISH, () => {
-    command.run(ctx, op.entityId, op.payload);
-    if (op.op === 'status' && !command.weighsOwnConflicts)
-      refuseIfStatusChanged(ctx, world.get(op.entity, op.entityId));
-    react(ctx);
-});
+      command.run(ctx, op.entityId, op.payload);
+      if (op.op === 'status' && !command.weighsOwnConflicts)
+        refuseIfStatusChanged(ctx, world.get(op.entity, op.entityId));
+      react(ctx);
+    });
   } catch (thrown) {
     if (thrown instanceof Refusal) return { result: thrown.result, reason: thrown.reason };
     throw thrown;

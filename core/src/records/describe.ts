@@ -32,10 +32,14 @@ export const fieldLabel = (field: string): string => (FIELD_NAMES[field] ? t(FIE
 const MOST_LISTED = 20;
 
 /** The fields that hold one of a few words of ours. */
-const CHOICES = /(^|\.)(status|from|to|role|priority|type|kind|schedule|targetType|parentType|outcome|uploadState|cause)$/;
+const CHOICES =
+  /(^|\.)(status|from|to|role|priority|type|kind|schedule|targetType|parentType|outcome|uploadState|cause)$/;
 
 function listLabel(db: Reader, field: string, values: readonly unknown[]): string {
-  const listed = values.slice(0, MOST_LISTED).map((each) => valueLabel(db, field, each)).join('; ');
+  const listed = values
+    .slice(0, MOST_LISTED)
+    .map((each) => valueLabel(db, field, each))
+    .join('; ');
   const more = values.length - MOST_LISTED;
   return more > 0 ? t('{listed} and {more, number} more', { listed, more }) : listed || t('none');
 }
@@ -55,8 +59,9 @@ export function valueLabel(db: Reader, field: string, value: unknown): string {
     return asTypedNumber(field.endsWith('Cents') ? centsAsDecimal(value) : value, decimalMark());
   const text = String(value);
   if (!ID_PATTERN.test(text)) {
- const name = CHOICES.test(field) && CHOICE_NAMES[text];
- return name ? t(name) : text; }
+    const name = CHOICES.test(field) && CHOICE_NAMES[text];
+    return name ? t(name) : text;
+  }
   const entity = ENTITIES.find((each) => db.get(each, text));
   return (entity && recordLabel(db, entity, text)) ?? t('a record that is not on this device');
 }

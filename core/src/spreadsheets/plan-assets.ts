@@ -28,7 +28,9 @@ function statusNotes(rows: readonly ListedRow[]): string[] {
     (word) => word && !statusCalled(word),
   );
   const listed = strange.slice(0, 6).map(quoted).join(', ') + (strange.length > 6 ? ' and others' : '');
-  const ours = Object.values(ASSET_STATUS_NAMES).map((name) => t(name)).join(', ');
+  const ours = Object.values(ASSET_STATUS_NAMES)
+    .map((name) => t(name))
+    .join(', ');
   return strange.length > 0
     ? [`The status is left alone where the file says ${listed}. The statuses are: ${ours}.`]
     : [];

@@ -1,4 +1,5 @@
 import type { AuditEntry } from '../commands/audit';
+import type { Params } from '../language/message';
 import type { Organisation, Role } from '../organisation/model';
 import type { AnyRecord, Entity } from '../records/types';
 import type { Instant } from '../values/dates';
@@ -22,6 +23,9 @@ export interface OpResult {
   result: 'applied' | 'conflict' | 'rejected';
   reason?: string;
   notice?: string;
+  /** Names the reason or the notice in every language. */
+  code?: string;
+  params?: Params;
   /** The record as it now stands. */
   server?: AnyRecord;
   /** With a refusal that goes to the app: who else last changed the record that the op is about. */

@@ -10,7 +10,9 @@ import type { Actor, Entity, Records } from '../records/types';
 import { toInstant, type Instant } from '../values/dates';
 import { derivedId, SYSTEM_USER_ID } from '../values/ids';
 
-type Told = { result: 'applied'; writes: Write[]; notice?: string; overruled?: string } | { result: 'rejected' | 'conflict'; reason: string };
+type Told =
+  | { result: 'applied'; writes: Write[]; notice?: string; overruled?: string }
+  | { result: 'rejected' | 'conflict'; reason: string };
 
 function inWords(outcome: Outcome): Told {
   if (outcome.result !== 'applied') return { result: outcome.result, reason: t(outcome.reason) };

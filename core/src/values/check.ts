@@ -23,5 +23,8 @@ export function problemWith(schema: AnySchema, value: unknown): Message | null {
 /** Everything that is wrong with a form's values, each under its field's path. */
 export function problemsByField(schema: AnySchema, values: unknown): [path: string, problem: Message][] {
   const failure = failureOf(schema, values, false);
-  return (failure?.inner.length === 0 ? [failure] : (failure?.inner ?? [])).map((each) => [each.path ?? '', messageOf(each)]);
+  return (failure?.inner.length === 0 ? [failure] : (failure?.inner ?? [])).map((each) => [
+    each.path ?? '',
+    messageOf(each),
+  ]);
 }

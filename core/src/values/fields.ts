@@ -39,20 +39,40 @@ export const text = (label: string, max = 120) =>
     .meta(described(Number.isFinite(max) ? { maxLength: max } : {}))
     .test('text', (value, { createError }) => {
       if (value == null) return true;
-      if (value.length > max) return createError({ message: about((label) => coded('field.tooLong', "{label} can have at most {max} characters", { label, max })) });
-      return !UNSTORABLE.test(value) || createError({ message: about((label) => coded('field.unstorable', "{label} has a character that can't be stored", { label })) });
+      if (value.length > max)
+        return createError({
+          message: about((label) =>
+            coded('field.tooLong', '{label} can have at most {max} characters', { label, max }),
+          ),
+        });
+      return (
+        !UNSTORABLE.test(value) ||
+        createError({
+          message: about((label) =>
+            coded('field.unstorable', "{label} has a character that can't be stored", { label }),
+          ),
+        })
+      );
     });
 
 /** Text that may be left out, but is never blank when it is given. */
 export const filledText = (label: string, max = 120) =>
   text(label, max).test('filled', REQUIRED, (value) => value == null || value.trim() !== '');
 
-export const id = (label: string) => anyText(label).matches(ID_PATTERN, about((label) => coded('field.notId', "{label} must be a lower-case UUID", { label })));
+export const id = (label: string) =>
+  anyText(label).matches(
+    ID_PATTERN,
+    about((label) => coded('field.notId', '{label} must be a lower-case UUID', { label })),
+  );
 
 export const date = (label: string) =>
   anyText(label)
     .meta(described({ format: 'date' }))
-    .test('date', about((label) => coded('field.notDate', "{label} must be a real date", { label })), (value) => value == null || isCalendarDate(value));
+    .test(
+      'date',
+      about((label) => coded('field.notDate', '{label} must be a real date', { label })),
+      (value) => value == null || isCalendarDate(value),
+    );
 
 /** An instant, or a calendar date where the person gave no time. */
 export const dateOrInstant = (label: string) =>
@@ -60,38 +80,62 @@ export const dateOrInstant = (label: string) =>
     .meta(described({ anyOf: [{ format: 'date' }, { format: 'date-time' }] }))
     .test(
       'time',
-      about((label) => coded('field.notTime', "{label} must be a real date or time", { label })),
+      about((label) => coded('field.notTime', '{label} must be a real date or time', { label })),
       (value) => value == null || isCalendarDate(value) || isInstant(value),
     );
 
 export const decimal = (label: string, min: number, max: number) =>
   number()
     .label(label)
-    .typeError(about((label) => coded('field.notNumber', "{label} must be a number", { label })))
-    .min(min, about((label) => coded('field.tooLow', "{label} must be at least {min, number}", { label, min })))
-    .max(max, about((label) => coded('field.tooHigh', "{label} can be at most {max, number}", { label, max })));
+    .typeError(about((label) => coded('field.notNumber', '{label} must be a number', { label })))
+    .min(
+      min,
+      about((label) => coded('field.tooLow', '{label} must be at least {min, number}', { label, min })),
+    )
+    .max(
+      max,
+      about((label) => coded('field.tooHigh', '{label} can be at most {max, number}', { label, max })),
+    );
 
 export const whole = (label: string, min: number, max: number) =>
-  decimal(label, min, max).integer(about((label) => coded('field.notWhole', "{label} must be a whole number", { label })));
+  decimal(label, min, max).integer(
+    about((label) => coded('field.notWhole', '{label} must be a whole number', { label })),
+  );
 
 export const cents = (label: string, min = 0) =>
   number()
     .label(label)
-    .typeError(about((label) => coded('field.notAmount', "{label} must be an amount", { label })))
-    .integer(about((label) => coded('field.notCents', "{label} must be in whole cents", { label })))
-    .min(min, min === 1 ? about((label) => coded('field.notPositive', "{label} must be more than zero", { label })) : about((label) => coded('field.amountTooLow', "{label} can't be that low", { label })))
-    .max(MAX_CENTS, about((label) => coded('field.amountTooHigh', "{label} is too large", { label })));
+    .typeError(about((label) => coded('field.notAmount', '{label} must be an amount', { label })))
+    .integer(about((label) => coded('field.notCents', '{label} must be in whole cents', { label })))
+    .min(
+      min,
+      min === 1
+        ? about((label) => coded('field.notPositive', '{label} must be more than zero', { label }))
+        : about((label) => coded('field.amountTooLow', "{label} can't be that low", { label })),
+    )
+    .max(
+      MAX_CENTS,
+      about((label) => coded('field.amountTooHigh', '{label} is too large', { label })),
+    );
 
-export const flag = (label: string) => boolean().label(label).typeError(about((label) => coded('field.notFlag', "{label} must be true or false", { label })));
+export const flag = (label: string) =>
+  boolean()
+    .label(label)
+    .typeError(about((label) => coded('field.notFlag', '{label} must be true or false', { label })));
 
 export const choice = <T extends string>(label: string, options: readonly T[]) =>
-  string<T>().label(label).typeError(NOT_TEXT).oneOf(options, about((label) => coded('field.notChoice', "{label} must be one of: {options}", { label, options: options.join(', ') })));
+  string<T>()
+    .label(label)
+    .typeError(NOT_TEXT)
+    .oneOf(
+      options,
+      about((label) =>
+        coded('field.notChoice', '{label} must be one of: {options}', { label, options: options.join(', ') }),
+      ),
+    );
 
 export const list = <T>(label: string, item: ISchema<T>, max: number) =>
-  array(item)
-    .label(label)
-    .typeError(NOT_A_LIST)
-    .max(max, tooMany(max));
+  array(item).label(label).typeError(NOT_A_LIST).max(max, tooMany(max));
 
 /** One pattern test over the list: a schema for each of ten thousand ids is ten times slower. */
 export const ids = (label: string, max: number) =>
@@ -100,14 +144,18 @@ export const ids = (label: string, max: number) =>
     .typeError(NOT_A_LIST)
     .max(max, tooMany(max))
     .meta(described({ items: { type: 'string', pattern: ID_PATTERN.source } }))
-    .test('ids', about((label) => coded('field.notIds', "{label} must be lower-case UUIDs", { label })), (values) =>
-      (values ?? []).every((value: unknown) => typeof value === 'string' && ID_PATTERN.test(value)),
+    .test(
+      'ids',
+      about((label) => coded('field.notIds', '{label} must be lower-case UUIDs', { label })),
+      (values) => (values ?? []).every((value: unknown) => typeof value === 'string' && ID_PATTERN.test(value)),
     );
 
 export const shape = <S extends ObjectShape>(fields: S) =>
   object(fields)
     .meta(described({ additionalProperties: false }))
     .typeError(coded('field.notObject', 'The details must be an object'))
-    .noUnknown(({ unknown }: { unknown: string }) => coded('field.unknown', "These can't be set here: {names}", { names: unknown.slice(0, 300) }));
+    .noUnknown(({ unknown }: { unknown: string }) =>
+      coded('field.unknown', "These can't be set here: {names}", { names: unknown.slice(0, 300) }),
+    );
 
 export const nothing = () => shape({});

@@ -157,7 +157,7 @@ test(
         for (const [at, { result, reason }] of ((await response.json()).results ?? []).entries()) {
           outcomes[result]++;
           if (result !== 'applied') expect(reason, name).toMatch(/\w/);
-          if (reason === COULD_NOT_APPLY) crashed.push(JSON.stringify(batch[at]).slice(0, 600));
+          if (reason === COULD_NOT_APPLY.text) crashed.push(JSON.stringify(batch[at]).slice(0, 600));
         }
       }
     }

@@ -1,4 +1,5 @@
 import {
+  coded,
   inChunks,
   Overlay,
   runOp,
@@ -13,7 +14,10 @@ import type { Connection } from '../storage/database';
 import type { CounterRow, Db, Schema } from '../storage/schema';
 import { ROWS_PER_STATEMENT } from '../storage/write-rows';
 
-export const LATER_EDIT_KEPT = 'The server was restored, and a later edit of the same details was kept over this one';
+export const LATER_EDIT_KEPT = coded(
+  'edit.laterKept',
+  'The server was restored, and a later edit of the same details was kept over this one',
+);
 /** A request's time under way shifts its ops by less than this. */
 const TRAVEL_MS = 60_000;
 

@@ -7,7 +7,11 @@ const PLAIN_APPLIED = '{"result":"applied"}';
 
 const inCode = ({ code, params }: Message) => ({ code, params });
 
-export const refusal = (result: 'rejected' | 'conflict', why: Message): Answer => ({ result, reason: inEnglish(why), ...inCode(why) });
+export const refusal = (result: 'rejected' | 'conflict', why: Message): Answer => ({
+  result,
+  reason: inEnglish(why),
+  ...inCode(why),
+});
 
 export const acceptance = (notice: Message | undefined): Answer =>
   notice ? { result: 'applied', notice: inEnglish(notice), ...inCode(notice) } : { result: 'applied' };

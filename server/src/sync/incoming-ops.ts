@@ -17,9 +17,11 @@ import { refusal } from './answers';
 import type { DatedOp } from './run-batch';
 
 const instant = (label: string) =>
-  field
-    .text(label, 40)
-    .test('instant', field.about((label) => coded('field.notInstant', '{label} must be a time in ISO 8601', { label })), (value) => value == null || isInstant(value));
+  field.text(label, 40).test(
+    'instant',
+    field.about((label) => coded('field.notInstant', '{label} must be a time in ISO 8601', { label })),
+    (value) => value == null || isInstant(value),
+  );
 
 const NOT_AN_OP = coded('op.notObject', 'An op must be an object');
 

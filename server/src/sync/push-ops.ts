@@ -1,12 +1,16 @@
-import type { Actor, OpResult } from '@fmm/core';
+import { coded, type Actor, type Message, type OpResult } from '@fmm/core';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import { valuesIn } from '../workload/sizes';
+import { refusal } from './answers';
 import { applyPiece, type PieceOutcome } from './apply-piece';
 import { COULD_NOT_APPLY, type DatedOp } from './run-batch';
 import { writeTo } from './writer';
 
-export const OP_TOO_LARGE = 'This change concerns too many records at once. Make it in smaller parts.';
+export const OP_TOO_LARGE = coded(
+  'op.tooLarge',
+  'This change concerns too many records at once. Make it in smaller parts.',
+);
 const UNFINISHED = 'The server has stored a part of these changes. Send them all again for the rest.';
 /** By how much a piece may be larger than the one before it, and is smaller than one that failed. */
 const RESIZING = 4;
@@ -25,8 +29,8 @@ function applyAside(services: Services, author: Actor, ops: readonly DatedOp[]):
   );
 }
 
-async function refuse(services: Services, author: Actor, { op }: DatedOp, reason: string): Promise<OpResult> {
-  const answer = { result: 'rejected', reason } as const;
+async function refuse(services: Services, author: Actor, { op }: DatedOp, reason: Message): Promise<OpResult> {
+  const answer = refusal('rejected', reason);
   // It is remembered, so that sending the batch again doesn't spend the request on this op once more.
   await writeTo(services, author.orgId, async (writer) => {
     const nothing = await writer.rehearse({ author, ops: [], remembered: true });

@@ -2,6 +2,7 @@ import {
   asSeenBy,
   auditedChange,
   canSee,
+  coded,
   netWrites,
   ENTITIES,
   SourceReader,
@@ -25,7 +26,7 @@ import type { CounterRow } from '../storage/schema';
 import { CountedOverlay, Effort, STEPS, TooMuchWork } from '../workload/effort';
 import { letOthersIn } from '../workload/pace';
 import { bulkOf, valuesIn } from '../workload/sizes';
-import { earlierAnswers } from './answers';
+import { acceptance, earlierAnswers, refusal } from './answers';
 
 export interface DatedOp {
   op: Op;
@@ -75,8 +76,8 @@ interface BatchInput extends BatchRequest {
   log: FastifyBaseLogger;
 }
 
-export const COULD_NOT_APPLY = 'The server could not apply this change';
-const NO_LONGER_A_MEMBER = 'You are no longer an active member of this organisation';
+export const COULD_NOT_APPLY = coded('op.couldNotApply', 'The server could not apply this change');
+const NO_LONGER_A_MEMBER = coded('member.inactive', 'You are no longer an active member of this organisation');
 
 /** The author as they stand under the write lock, since an earlier op may have changed their role. */
 function currentActor(world: Overlay, author: Actor): Actor | undefined {
@@ -87,7 +88,7 @@ function currentActor(world: Overlay, author: Actor): Actor | undefined {
 
 function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: BatchInput): Answer {
   const actor = currentActor(batch.world, author);
-  if (!actor) return { result: 'rejected', reason: NO_LONGER_A_MEMBER };
+  if (!actor) return refusal('rejected', NO_LONGER_A_MEMBER);
   const version = op.baseVersion === undefined ? undefined : batch.world.get(op.entity, op.entityId)?.version;
   let outcome: Outcome;
   try {
@@ -95,10 +96,10 @@ function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: Ba
   } catch (error) {
     if (error instanceof TooMuchWork) throw error;
     if (!source.incomplete) log.error({ err: error, op: `${op.entity} ${op.op}` }, 'A command failed');
-    return { result: 'rejected', reason: COULD_NOT_APPLY };
+    return refusal('rejected', COULD_NOT_APPLY);
   }
   if (outcome.result !== 'applied') {
-    const answer = { result: outcome.result, reason: outcome.reason.slice(0, 1000) };
+    const answer = refusal(outcome.result, outcome.reason);
     return outcome.result === 'conflict' ? { ...answer, showsRecord: true } : answer;
   }
   for (const write of source.incomplete ? [] : netWrites(outcome.writes)) {
@@ -107,8 +108,8 @@ function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: Ba
     const units = write.before && unitsAffected(write.entity, write.before, write.after);
     if (units) batch.scopeChanges.push({ entity: write.entity, entityId: write.after.id, units });
   }
-  if (outcome.overruled) return { result: 'conflict', reason: outcome.overruled, showsRecord: true };
-  return { result: 'applied', notice: outcome.notice, showsRecord: version !== op.baseVersion || undefined };
+  if (outcome.overruled) return { ...refusal('conflict', outcome.overruled), showsRecord: true };
+  return { ...acceptance(outcome.notice), showsRecord: version !== op.baseVersion || undefined };
 }
 
 async function runBatch(input: BatchInput): Promise<Batch> {
@@ -134,11 +135,11 @@ async function runBatch(input: BatchInput): Promise<Batch> {
     const { opId, entity, entityId } = dated.op;
     let answer = input.earlier.get(opId) ?? batch.newAnswers.get(opId);
     if (!answer) batch.newAnswers.set(opId, (answer = answerTo(dated, batch, input)));
-    const { result, reason, notice, showsRecord } = answer;
+    const { showsRecord, ...told } = answer;
     const record = showsRecord && world.get(entity, entityId);
     const actor = record && !record.deletedAt && currentActor(world, author);
     const server = actor && canSee(world, actor, entity, record) ? asSeenBy(actor, entity, record) : undefined;
-    batch.results.push({ opId, result, reason, notice, server });
+    batch.results.push({ opId, ...told, server });
   }
   return batch;
 }

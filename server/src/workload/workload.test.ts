@@ -87,7 +87,7 @@ test('an op that is too large alone is refused whole, once, and those around it 
   for (let round = 0; round < 2; round++) {
     const aside = vi.spyOn(workload.writing, 'run').mockClear();
     const { results } = await admin.json('/sync/ops', { ops });
-    expect(results.map(({ reason }) => reason)).toEqual([undefined, OP_TOO_LARGE, undefined]);
+    expect(results.map(({ reason }) => reason)).toEqual([undefined, OP_TOO_LARGE.text, undefined]);
     expect(aside.mock.calls.length > 0).toBe(round === 0);
   }
   const db = await admin.records();

@@ -1,4 +1,4 @@
-import { isStuck, reasonOf, seesEveryUnit, t } from '@fmm/core';
+import { answerTo, isStuck, seesEveryUnit, t } from '@fmm/core';
 import { useAttention } from '../../hooks/sync/useAttention';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -18,7 +18,7 @@ export function MissingAsset({ id, wasHere }: { id: string; wasHere: boolean }) 
         <EmptyState
           icon="alert-circle-outline"
           title={t('It was not registered')}
-          message={reasonOf({ reason: '', ...refused })}
+          message={answerTo(refused)}
           action={{ label: t('Review my change'), onPress: () => nav.navigate('NeedsAttention') }}
         />
       ) : (

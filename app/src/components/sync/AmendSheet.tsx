@@ -1,4 +1,5 @@
 import {
+  answerTo,
   amendableValues,
   capitalised,
   changeTitle,
@@ -57,7 +58,7 @@ export function AmendSheet({ entry, onClose }: { entry: QueuedOp; onClose: () =>
       onSave={amend}
       onClose={onClose}
     >
-      <Callout tone="amber">{entry.reason}</Callout>
+      <Callout tone="amber">{answerTo(entry)}</Callout>
       {amendableValues(db, entry).map((typed) => (
         <TypedField key={typed.path} typed={typed} />
       ))}

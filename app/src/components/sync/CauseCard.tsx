@@ -1,4 +1,4 @@
-import { amendableValues, counted, type Cause, type QueuedOp } from '@fmm/core';
+import { answerTo, amendableValues, counted, type Cause, type QueuedOp } from '@fmm/core';
 import { Fragment } from 'react';
 import { useMoveAnyway } from '../../hooks/assets/useMoveAnyway';
 import { useStrandedScans } from '../../hooks/stocktakes/useStrandedScans';
@@ -34,7 +34,7 @@ export function CauseCard({ cause, onEdit }: { cause: Cause; onEdit: (entry: Que
         {(entry, at) => (
           <Fragment key={entry.key}>
             {entry.reason !== entries[at - 1]?.reason && (
-              <Callout tone={CHANGE_LOOKS[entry.state].tone}>{entry.reason}</Callout>
+              <Callout tone={CHANGE_LOOKS[entry.state].tone}>{answerTo(entry)}</Callout>
             )}
             <ChangeDetails entry={entry} />
             {!only && <ButtonRow snug actions={[remedyFor(entry)]} />}

@@ -26,11 +26,11 @@ export function whoChangedIt(db: Reader, entry: QueuedOp, time: (at: Instant) =>
   if (wasKnown && state !== 'conflict' && lastChange.action !== 'delete') return undefined;
   const [who, when] = [userName(db, lastChange.userId), time(lastChange.at) ?? ''];
   const sentences: Partial<Record<LastChange['action'], string>> = {
-    delete: t("Deleted by {who}, {when}", { who, when }),
-    move: t("Moved by {who}, {when}", { who, when }),
-    status: t("Status changed by {who}, {when}", { who, when }),
+    delete: t('Deleted by {who}, {when}', { who, when }),
+    move: t('Moved by {who}, {when}', { who, when }),
+    status: t('Status changed by {who}, {when}', { who, when }),
   };
-  return sentences[lastChange.action] ?? t("Last changed by {who}, {when}", { who, when });
+  return sentences[lastChange.action] ?? t('Last changed by {who}, {when}', { who, when });
 }
 
 /** What can be edited in a refused change. Nothing, where no other values could help. */
@@ -50,5 +50,5 @@ export function recordsToChoose(db: Reader, entity: Entity, present: unknown): {
         ? db.all('user').filter(({ active }) => active)
         : db.all(entity);
   const ids = new Set([...(typeof present === 'string' ? [present] : []), ...records.map(({ id }) => id)]);
-  return [...ids].map((id) => ({ value: id, label: recordLabel(db, entity, id) ?? t("No longer available") }));
+  return [...ids].map((id) => ({ value: id, label: recordLabel(db, entity, id) ?? t('No longer available') }));
 }

@@ -24,7 +24,18 @@ export type TypedValue = {
 /** The app fills these in by itself, and they would tell the person nothing. */
 const UNTYPED = new Set([
   ...['id', 'key', 'parentId', 'parentType', 'targetType', 'mime', 'sizeBytes', 'sourceAttachmentId', 'row', 'problem'],
-  ...['afterMovementId', 'movementId', 'occurrence', 'starting', 'orJoin', 'reasonCode', 'stepId', 'confirmJump', 'lat', 'lng'],
+  ...[
+    'afterMovementId',
+    'movementId',
+    'occurrence',
+    'starting',
+    'orJoin',
+    'reasonCode',
+    'stepId',
+    'confirmJump',
+    'lat',
+    'lng',
+  ],
 ]);
 
 /** The ids that are chosen from a short list. */

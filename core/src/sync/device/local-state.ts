@@ -67,7 +67,7 @@ export class LocalState {
   }
 
   needOpen(): void {
-    if (this.closed) throw new TransportError('unauthorised', t("You are signed out"));
+    if (this.closed) throw new TransportError('unauthorised', t('You are signed out'));
   }
 
   /** Storage is asynchronous, so changes take turns. The network is never awaited within a turn. */

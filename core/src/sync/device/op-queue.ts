@@ -1,3 +1,4 @@
+import { NO_REASON_CODE } from '../../language/reasons';
 import { t } from '../../language/translate';
 import { compareKeys } from '../../values/text';
 import { stepsBeforeFinishing } from '../../work-orders/lead-ups';
@@ -73,7 +74,7 @@ export const afterFailedTry = (entry: QueuedOp, reason: string): QueuedOp =>
 /** An op that the server has answered needs a new id, or it would get the same answer. */
 export function forAnotherTry(entry: QueuedOp, newOpId: () => string): QueuedOp {
   const op = entry.state === 'failed' ? entry.op : { ...entry.op, opId: newOpId() };
-  return { ...entry, op, state: 'pending', tries: 0, reason: undefined, lastChange: undefined };
+  return { ...entry, op, state: 'pending', tries: 0, reason: undefined, ...NO_REASON_CODE, lastChange: undefined };
 }
 
 /** The queue's edit for the server's answers to a batch of it. */
@@ -90,13 +91,14 @@ export function afterReply(
   const refused = new Set<string>();
   const answered = (entry: QueuedOp): QueuedOp => {
     const answer = results.get(entry.op.opId);
-    if (!answer) return afterFailedTry(entry, t("The server gave no answer to this change"));
-    const { result, reason, notice, lastChange } = answer;
-    if (result === 'applied') return { ...entry, state: notice ? 'noticed' : 'applied', reason: notice, appliedAt };
+    if (!answer) return afterFailedTry(entry, t('The server gave no answer to this change'));
+    const { result, reason, notice, lastChange, code: reasonCode, params: reasonParams } = answer;
+    const told = { ...entry, reasonCode, reasonParams };
+    if (result === 'applied') return { ...told, state: notice ? 'noticed' : 'applied', reason: notice, appliedAt };
     refused.add(entry.key);
     // It fell with the op that it builds on, so it waits for that one instead of raising a second alarm.
     if (entry.needs.some((key) => refused.has(key))) return forAnotherTry(entry, newOpId);
-    return { ...entry, state: result, reason, lastChange };
+    return { ...told, state: result, reason, lastChange };
   };
   return {
     put: batch.filter((entry) => !isMoot(entry)).map(answered),

@@ -1,3 +1,4 @@
+import { reasonOf, type ReasonCode } from '../../language/reasons';
 import type { Instant } from '../../values/dates';
 import type { Subject } from '../attention/subject';
 import { FORMAT, formatOf } from '../format';
@@ -5,7 +6,7 @@ import type { LastChange, Mark, Op } from '../protocol';
 
 export const MAX_TRIES = 5;
 
-export interface QueuedOp {
+export interface QueuedOp extends Partial<ReasonCode> {
   /** Read it with `formatOf`. */
   format?: number;
   /** Stays the same when a retry gives the op a new id. */
@@ -92,3 +93,6 @@ export function heldBack(entries: readonly QueuedOp[]): Set<string> {
   const stuck = entries.filter(isStuck).map(({ key }) => key);
   return new Set([...stuck, ...waitingFor(entries, stuck).map(({ key }) => key)]);
 }
+
+/** What the server said of a change, in the language being spoken. */
+export const answerTo = ({ reason = '', ...entry }: QueuedOp): string => reasonOf({ ...entry, reason });
