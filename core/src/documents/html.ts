@@ -1,5 +1,3 @@
-import { spokenLanguage } from '../language/language';
-
 import escapeHtml from 'escape-html';
 import { spokenLanguage } from '../language/language';
 
