@@ -120,7 +120,7 @@ test('a support message and a deletion request reach the administrator, who carr
   await office.tap('Delete account');
   await office.tap('Delete for good');
   await office.sees('Account deleted');
-  await reader.sees('your account has been deleted as you asked');
+  await reader.sees('Your account has been deleted');
   expect((await admin.records()).get('user', viewer.user.id)).toMatchObject({
     displayName: 'Deleted user',
     email: null,

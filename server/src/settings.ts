@@ -27,6 +27,8 @@ export interface Settings {
   shutdownSeconds: number;
   googleClientIds: string[];
   googleJwksUrl: string;
+  /** Whether anyone who signs in may create an organisation. */
+  signUpOpen: boolean;
   /** Where the web map's tiles come from, with `{z}`, `{x}` and `{y}`. Without it the ground is plain. */
   mapTileUrl?: string;
   /** The credit that the tiles' provider asks for, as plain text. */
@@ -56,6 +58,11 @@ function readMail({ SMTP_URL: smtpUrl, MAIL_FROM: from, PUBLIC_URL: link }: Node
   }
   if (!from || !link) throw new SetupError('SMTP_URL needs MAIL_FROM and PUBLIC_URL as well.');
   return { smtpUrl, from, link };
+}
+
+function readSignUp(value: string | undefined): boolean {
+  if (!value || value === 'open' || value === 'closed') return value !== 'closed';
+  throw new SetupError('SIGN_UP must be "open" or "closed".');
 }
 
 function readSentryDsn(dsn: string | undefined): string | undefined {
@@ -119,6 +126,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     keyFile: resolve(env.DATA_KEY_FILE || join(userFolders.config, 'data.key')),
     googleClientIds: readList(env.GOOGLE_CLIENT_IDS),
     googleJwksUrl: env.GOOGLE_JWKS_URL || GOOGLE_JWKS_URL,
+    signUpOpen: readSignUp(env.SIGN_UP),
     mapTileUrl: readTileUrl(env.MAP_TILE_URL),
     mapAttribution: env.MAP_ATTRIBUTION || undefined,
     mail: readMail(env),

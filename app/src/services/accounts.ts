@@ -1,4 +1,5 @@
 import type { Membership, ServerInfo, SessionUser, SignInReply } from '@fmm/core';
+import { Platform } from 'react-native';
 import { api, post } from './api';
 import { onSecretChange, readSecret, writeSecret } from './secrets';
 
@@ -22,12 +23,30 @@ export const fetchServerInfo = (server: string): Promise<ServerInfo> => api({ ba
 export const fetchMembership = (): Promise<Membership> => api({ url: '/auth/me' });
 export const createOrganisation = (details: object): Promise<Membership> => post('/organisations', details);
 export const joinOrganisation = (orgId: string): Promise<Membership> => post('/auth/join', { orgId });
-export const revokeSession = (): Promise<unknown> => post('/auth/logout');
+export const eraseOwnAccount = (): Promise<unknown> => post('/auth/erase');
+
+export const joinWithCode = ({ server, token }: Session, code: string): Promise<Membership> =>
+  api({
+    method: 'post',
+    baseURL: server,
+    url: '/auth/join',
+    data: { code },
+    headers: { authorization: `Bearer ${token}` },
+  });
+
+export const askForLink = (server: string, email: string): Promise<unknown> =>
+  api({ method: 'post', baseURL: server, url: '/auth/mail-link', data: { email } });
+
+// The list of sessions names each device from this. A browser sends its own.
+const headers = Platform.select({
+  android: { 'user-agent': 'App/1 (Android)' },
+  ios: { 'user-agent': 'App/1 (iPhone)' },
+});
 
 export const signInWithToken = (
   server: string,
   data: { idToken: string; nonceSecret?: string },
-): Promise<SignInReply> => api({ method: 'post', baseURL: server, url: '/auth/google', data });
+): Promise<SignInReply> => api({ method: 'post', baseURL: server, url: '/auth/google', data, headers });
 
 export const signInWithCode = (server: string, code: string): Promise<SignInReply> =>
-  api({ method: 'post', baseURL: server, url: '/auth/link', data: { code } });
+  api({ method: 'post', baseURL: server, url: '/auth/link', data: { code }, headers });

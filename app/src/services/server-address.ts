@@ -8,3 +8,6 @@ export const googleReturn = (server: string) => ({
 
 /** Only a browser is opened with a sign-in link. On a phone the link is pasted. */
 export const takeOpeningLink = (): string | null => null;
+
+/** A phone's navigator starts at Home by itself. */
+export const leaveForHome = (): void => undefined;

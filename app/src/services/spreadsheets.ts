@@ -28,7 +28,12 @@ function lastWholeLine(text: string): ImportLine {
   return end > 0 ? (JSON.parse(text.slice(text.lastIndexOf('\n', end - 1) + 1, end)) as ImportLine) : {};
 }
 
-async function send<T>(url: string, file: LocalFile, options: SheetOptions, config?: AxiosRequestConfig): Promise<T> {
+export async function sendSheet<T>(
+  url: string,
+  file: LocalFile,
+  options: SheetOptions,
+  config?: AxiosRequestConfig,
+): Promise<T> {
   if ((file.size ?? 0) > LARGEST_SHEET_BYTES) throw new Error(SHEET_TOO_LARGE);
   const data = new FormData();
   data.append('options', JSON.stringify(options));
@@ -44,7 +49,7 @@ export async function importSheet(
   onSent: (sent: number) => void,
   onProgress?: (progress: ImportProgress) => void,
 ): Promise<ImportReport> {
-  const reply = await send<string | ImportLine>(`/imports/${kind}`, file, options, {
+  const reply = await sendSheet<string | ImportLine>(`/imports/${kind}`, file, options, {
     headers: { accept: IMPORT_PROGRESS_TYPE },
     onUploadProgress: ({ progress }) => onSent(progress ?? 0),
     onDownloadProgress({ event }) {
@@ -59,4 +64,4 @@ export async function importSheet(
 }
 
 export const extractBudget = (file: LocalFile, options: SheetOptions): Promise<Extraction> =>
-  send('/budgets/extract', file, options);
+  sendSheet('/budgets/extract', file, options);

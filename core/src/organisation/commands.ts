@@ -1,19 +1,15 @@
 import { createOrganisation, updateOrganisation } from './create-organisation';
+import { closeOrganisation, leaveOrganisation, reopenOrganisation } from './leaving';
 import { eraseUser, keepAccount, renameSelf, requestDeletion } from './own-account';
 import { askForSupport, closeSupportMessage } from './support';
 import { archiveUnit, createUnit, restoreUnit, updateUnit } from './units';
-import {
-  inviteUser,
-  joinOrganisation,
-  leaveOrganisation,
-  renewInvitation,
-  updateUser,
-  withdrawInvitation,
-} from './users';
+import { inviteUser, joinOrganisation, renewInvitation, updateUser, withdrawInvitation } from './users';
 
 export const organisationCommands = {
   'organisation create': createOrganisation,
   'organisation update': updateOrganisation,
+  'organisation close': closeOrganisation,
+  'organisation reopen': reopenOrganisation,
   'unit create': createUnit,
   'unit update': updateUnit,
   'unit archive': archiveUnit,

@@ -30,7 +30,7 @@ export const createOrganisation = command({
   }),
   run(ctx, id, payload) {
     const { name, timeZone = 'UTC', currency = 'USD' } = payload;
-    ctx.create('organisation', id, { name: name.trim(), timeZone, currency });
+    ctx.create('organisation', id, { name: name.trim(), timeZone, currency, closedAt: null });
     ctx.create('unit', payload.unitId, { name: payload.firstUnit.trim(), address: null, archivedAt: null });
     ctx.create('user', payload.founderId, {
       email: payload.founderEmail ?? null,
@@ -38,6 +38,7 @@ export const createOrganisation = command({
       role: 'admin',
       unitIds: [],
       active: true,
+      deactivations: 0,
       invitedAt: null,
       joinedAt: ctx.now,
       leftAt: null,

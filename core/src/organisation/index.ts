@@ -1,6 +1,19 @@
 export { newOrganisationSchema } from './create-organisation';
+export * from './invitation-list';
+export * from './invitation-text';
+export { isOnlyMember, mayReopen } from './leaving';
 export * from './model';
 export * from './names';
 export { isErasable } from './own-account';
+export * from './signing-in';
 export { unitHoldings } from './units';
-export { emailKey, invitationText, isOpenInvitation, standingOf, type Standing } from './users';
+export {
+  emailField,
+  emailKey,
+  INVITATION_DAYS,
+  isOpenInvitation,
+  mayComeIn,
+  nameFromAddress,
+  standingOf,
+  type Standing,
+} from './users';

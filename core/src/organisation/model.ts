@@ -29,6 +29,8 @@ export interface Organisation extends Stamped {
   name: string;
   timeZone: string;
   currency: string;
+  /** When its last member left. The records stay, and that person can reopen it. */
+  closedAt: Instant | null;
 }
 
 export interface Unit extends Stamped {
@@ -46,6 +48,8 @@ export interface User extends Stamped {
   /** The units that they were last taken off, whose work their device may still hold. */
   pastUnits?: { unitId: string; until: Instant }[] | null;
   active: boolean;
+  /** How often their access has ended. A session, link or calendar address holds only while this stays the same. */
+  deactivations: number;
   invitedAt: Instant | null;
   joinedAt: Instant | null;
   leftAt: Instant | null;
@@ -70,11 +74,11 @@ export interface OrganisationRecords {
 }
 
 export const organisationEntities: EntityTable<OrganisationRecords> = {
-  organisation: { noun: 'organisation' },
+  organisation: { noun: 'organisation', added: { closedAt: null } },
   unit: { noun: 'unit' },
   user: {
     noun: 'user',
-    added: { pastUnits: null },
+    added: { pastUnits: null, deactivations: 0 },
     personal: ['email', 'displayName'],
     redact: (actor, user) =>
       isAdmin(actor) || actor.id === user.id ? user : { ...user, email: null, deletionRequestedAt: null },

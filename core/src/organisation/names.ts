@@ -14,5 +14,5 @@ const openByName = oncePerList((units: readonly Unit[]) => units.filter((unit) =
 export const openUnits = (db: Reader): readonly Unit[] => openByName(db.all('unit'));
 
 /** The units that a person sees, in words. */
-export const unitsOfUser = (db: Reader, { role, unitIds }: User): string =>
+export const unitsOfUser = (db: Reader, { role, unitIds }: Pick<User, 'role' | 'unitIds'>): string =>
   seesEveryUnit(role) ? 'All units' : unitIds.map((id) => unitName(db, id)).join(', ') || 'No units';

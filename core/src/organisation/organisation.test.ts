@@ -73,6 +73,24 @@ test('the last administrator can neither step down, leave nor be erased', () => 
     expect(outcome).toMatchObject({ reason: 'An organisation must keep one active administrator' });
 });
 
+test('demoting yourself asks first, and demoting someone else does not', () => {
+  const world = new TestWorld();
+  const other = world.member('admin');
+  expect(world.doubt(['user update', world.admin.id, { role: 'viewer' }])).toContain('your own role to Viewer');
+  expect(world.doubt(['user update', world.admin.id, { displayName: 'Front desk', role: 'admin' }])).toBeNull();
+  expect(world.doubt(['user update', other.id, { role: 'viewer' }])).toBeNull();
+});
+
+test("joining keeps the name that the administrator typed, and otherwise takes Google's", () => {
+  const world = new TestWorld();
+  const names = ['Night shift', undefined].map((displayName, at) => {
+    const { id } = world.add('user', { email: `p${at}@example.org`, role: 'driver', displayName });
+    world.must(['user join', id, { displayName: 'From Google' }], world.system);
+    return world.get('user', id).displayName;
+  });
+  expect(names).toEqual(['Night shift', 'From Google']);
+});
+
 test('people rename and ask to delete only their own account', () => {
   const world = new TestWorld();
   const viewer = world.member('viewer');

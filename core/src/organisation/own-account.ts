@@ -2,8 +2,9 @@ import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import * as field from '../values/fields';
+import { closeOrKeepAnAdmin } from './leaving';
 import { DELETED_USER, ROLES, SERVER_ONLY, type User } from './model';
-import { keepAnAdmin } from './users';
+import { withoutAccess } from './users';
 
 const needSelf = (ctx: Context, id: string): User =>
   id === ctx.actor.id ? ctx.need('user', id) : reject('You can only do this for your own account');
@@ -50,13 +51,18 @@ export const eraseUser = command({
     const user = ctx.need('user', id);
     if (user.erasedAt) reject('This account has already been deleted');
     if (!isErasable(user)) reject('An account can be deleted once its owner has asked, left or been deactivated');
-    const nobody = { email: null, displayName: DELETED_USER, unitIds: [], active: false, deletionRequestedAt: null };
+    const nobody = { email: null, displayName: DELETED_USER, unitIds: [], deletionRequestedAt: null };
     const note = { action: 'delete', cite: { byUserId } } as const;
-    ctx.update('user', id, { ...nobody, leftAt: user.leftAt ?? ctx.now, erasedAt: ctx.now }, note);
+    ctx.update(
+      'user',
+      id,
+      { ...nobody, ...withoutAccess(user), leftAt: user.leftAt ?? ctx.now, erasedAt: ctx.now },
+      note,
+    );
     for (const message of ctx.find('supportMessage', 'createdBy', id)) {
       ctx.update('supportMessage', message.id, { text: '' }, { action: 'delete' });
       ctx.remove('supportMessage', message.id);
     }
-    keepAnAdmin(ctx);
+    closeOrKeepAnAdmin(ctx);
   },
 });

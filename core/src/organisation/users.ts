@@ -3,9 +3,9 @@ import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { DAY_MS, type Instant } from '../values/dates';
 import * as field from '../values/fields';
-import { ADMINS, DELETED_USER, ROLES, SERVER_ONLY, type User } from './model';
+import { ADMINS, DELETED_USER, ROLE_NAMES, ROLES, SERVER_ONLY, type User } from './model';
 
-const INVITATION_DAYS = 30;
+export const INVITATION_DAYS = 30;
 
 export const emailKey = (email: string): string => email.trim().toLowerCase();
 
@@ -14,6 +14,13 @@ export const isOpenInvitation = (user: User, now: Instant): boolean =>
   !user.deletedAt &&
   !user.joinedAt &&
   Date.parse(now) - Date.parse(user.invitedAt ?? '') < INVITATION_DAYS * DAY_MS;
+
+/** A member with access, or someone who would become one by signing in. */
+export const mayComeIn = (user: User, now: Instant): boolean =>
+  user.joinedAt ? user.active && !user.deletedAt : isOpenInvitation(user, now);
+
+/** What someone is called until they, or an administrator, give a name. */
+export const nameFromAddress = (email: string): string => email.slice(0, Math.min(60, email.indexOf('@')));
 
 export type Standing = 'active' | 'invited' | 'expired' | 'deactivated' | 'left' | 'erased';
 
@@ -25,12 +32,16 @@ export function standingOf(user: User, now: Instant): Standing {
   return isOpenInvitation(user, now) ? 'invited' : 'expired';
 }
 
-/** What an invitation says, whether it is shared or mailed. Its link grants nothing by itself. */
-export const invitationText = (organisationName: string, email: string | null, link: string): string =>
-  `You are invited to join ${organisationName} in Facility Maintenance. ` +
-  `Within ${INVITATION_DAYS} days, sign in with the Google account of ${email} at ${link}`;
-
 const accessFields = { role: field.choice('Role', ROLES), unitIds: field.ids('Units', 2000) };
+
+export const withoutAccess = ({ active, deactivations }: User) => ({
+  active: false,
+  deactivations: deactivations + Number(active),
+});
+
+export const emailField = field
+  .text('E-mail', 254)
+  .matches(/^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/, 'E-mail must be an address such as name@example.org');
 
 export function keepAnAdmin(ctx: Context): void {
   const hasAdmin = ctx.find('user', 'role', 'admin').some((user) => user.active && user.joinedAt);
@@ -41,10 +52,7 @@ export const inviteUser = command({
   act: 'invite someone',
   roles: ADMINS,
   payload: field.shape({
-    email: field
-      .text('E-mail', 254)
-      .matches(/^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/, 'E-mail must be an address such as name@example.org')
-      .required(),
+    email: emailField.required(),
     displayName: field.filledText('Name').nullable(),
     role: accessFields.role.required(),
     unitIds: accessFields.unitIds,
@@ -56,10 +64,11 @@ export const inviteUser = command({
     ctx.needAll('unit', unitIds);
     ctx.create('user', id, {
       email: address,
-      displayName: displayName?.trim() ?? address.slice(0, Math.min(60, address.indexOf('@'))),
+      displayName: displayName?.trim() ?? nameFromAddress(address),
       role,
       unitIds: [...new Set(unitIds)],
       active: true,
+      deactivations: 0,
       invitedAt: ctx.now,
       joinedAt: null,
       leftAt: null,
@@ -74,12 +83,22 @@ export const updateUser = command({
   roles: ADMINS,
   payload: field.shape({ ...accessFields, displayName: field.filledText('Name'), active: field.flag('Active') }),
   run(ctx, id, changes) {
-    if (ctx.need('user', id).leftAt) reject('This person has left. Invite them again to bring them back.');
+    const user = ctx.need('user', id);
+    if (user.leftAt) reject('This person has left. Invite them again to bring them back.');
     ctx.needAll('unit', changes.unitIds ?? []);
     const { displayName, unitIds } = changes;
-    ctx.update('user', id, { ...changes, displayName: displayName?.trim(), unitIds: unitIds && [...new Set(unitIds)] });
+    ctx.update('user', id, {
+      ...changes,
+      ...(changes.active === false && withoutAccess(user)),
+      displayName: displayName?.trim(),
+      unitIds: unitIds && [...new Set(unitIds)],
+    });
     keepAnAdmin(ctx);
   },
+  doubt: (ctx, id, { role }) =>
+    id === ctx.actor.id && role && role !== ctx.actor.role
+      ? `You are changing your own role to ${ROLE_NAMES[role]}. Only another administrator can change it back.`
+      : null,
 });
 
 function checkInvitation(ctx: Context, id: string): void {
@@ -96,14 +115,18 @@ export const renewInvitation = command({
   },
 });
 
+export function dropInvitation(ctx: Context, id: string): void {
+  ctx.update('user', id, { email: null, displayName: DELETED_USER, active: false }, { action: 'delete' });
+  ctx.remove('user', id);
+}
+
 export const withdrawInvitation = command({
   act: 'withdraw an invitation',
   roles: ADMINS,
   payload: field.nothing(),
   run(ctx, id) {
     checkInvitation(ctx, id);
-    ctx.update('user', id, { email: null, displayName: DELETED_USER, active: false }, { action: 'delete' });
-    ctx.remove('user', id);
+    dropInvitation(ctx, id);
   },
 });
 
@@ -112,18 +135,9 @@ export const joinOrganisation = command({
   roles: SERVER_ONLY,
   payload: field.shape({ displayName: field.filledText('Name') }),
   run(ctx, id, { displayName }) {
-    if (!isOpenInvitation(ctx.need('user', id), ctx.now)) reject('This invitation is no longer open');
-    ctx.update('user', id, { displayName, joinedAt: ctx.now });
-  },
-});
-
-export const leaveOrganisation = command({
-  act: 'leave the organisation',
-  roles: ROLES,
-  payload: field.nothing(),
-  run(ctx, id) {
-    if (id !== ctx.actor.id) reject('Only a person can take themselves out of an organisation');
-    ctx.update('user', id, { active: false, leftAt: ctx.now });
-    keepAnAdmin(ctx);
+    const user = ctx.need('user', id);
+    if (!isOpenInvitation(user, ctx.now)) reject('This invitation is no longer open');
+    const unnamed = user.displayName === nameFromAddress(user.email ?? '');
+    ctx.update('user', id, { displayName: unnamed ? displayName : undefined, joinedAt: ctx.now });
   },
 });

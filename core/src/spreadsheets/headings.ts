@@ -130,5 +130,31 @@ export const BUDGET_COLUMNS = {
   ),
 } satisfies Vocabulary;
 
-export const VOCABULARIES = { assets: ASSET_COLUMNS, equipment: EQUIPMENT_COLUMNS, budget: BUDGET_COLUMNS };
+const PEOPLE_COLUMNS = {
+  email: needed(
+    called(
+      'E-mail',
+      'e-mail, email, e-mail address, email address, mail, correo electronico, correo, correio eletronico, google account',
+      /\b(e ?mails?|correo)\b/,
+    ),
+  ),
+  surname: called('Surname', 'surname, last name, family name, sobrenome, apelido, apellido, apellidos'),
+  name: called(
+    'Name',
+    `full name, name, display name, nome completo, nome, nombre completo, nombre, nombres, first name, given name,
+    employee name, employee, person, funcionario, servidor, colaborador, empleado`,
+  ),
+  role: called(
+    'Role',
+    'role, roles, perfil, papel, rol, access, access level, acesso, acceso, funcao, funcion, cargo, job title, position',
+  ),
+  units: called('Units', `units, unidades, sites, sedes, buildings, locations, ${PLACES}`, /^(units?|unidades?)\b/),
+} satisfies Vocabulary;
+
+export const VOCABULARIES = {
+  assets: ASSET_COLUMNS,
+  equipment: EQUIPMENT_COLUMNS,
+  budget: BUDGET_COLUMNS,
+  people: PEOPLE_COLUMNS,
+};
 export type SheetKind = keyof typeof VOCABULARIES;

@@ -3,4 +3,5 @@ export { HEADER_DEPTH, likeness } from './find-table';
 export { VOCABULARIES, type SheetKind, type Vocabulary } from './headings';
 export * from './read-budget';
 export * from './read-list';
+export * from './read-people';
 export * from './sheet';

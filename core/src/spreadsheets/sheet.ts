@@ -1,4 +1,5 @@
 import { STARTS_LIKE_FORMULA } from '../documents/csv';
+import type { Role } from '../organisation/model';
 import type { DecimalMark } from '../values/typed-numbers';
 
 export const LARGEST_SHEET_BYTES = 25 * 1024 * 1024;
@@ -30,6 +31,8 @@ export interface SheetOptions {
   columns?: Record<string, string | null>;
   createUnits?: boolean;
   defaultUnitId?: string;
+  /** For people whose row names no role. */
+  defaultRole?: Role;
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;
 }

@@ -81,7 +81,15 @@ export interface Invitation {
 export interface Membership {
   user: SessionUser;
   organisation: Organisation | null;
+  /** Other organisations that wait for this person, whether or not they belong to one now. */
   invitations: Invitation[];
+  /** An invitation waits at their address, but Google doesn't vouch for it. The invitation's link opens it. */
+  needsLink: boolean;
+  /** Organisations that they closed, and can reopen by joining. */
+  closed: Invitation[];
+  /** The organisation that has turned off their access, while they belong to no other. */
+  deactivatedIn: string | null;
+  mayCreate: boolean;
 }
 
 export interface SignInReply extends Membership {

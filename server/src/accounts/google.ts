@@ -8,6 +8,8 @@ export interface Identity {
   subject: string;
   /** Verified, and in lower case. */
   email: string;
+  /** Whether the address is this person's today. For one that Google doesn't host, it knows only that it once was. */
+  vouched: boolean;
   displayName: string | undefined;
 }
 
@@ -30,12 +32,14 @@ export function googleIdentifier({ googleClientIds, googleJwksUrl }: Settings): 
     const { payload } = await jwtVerify(idToken, keyFor, checks).catch((error: unknown) => {
       throw error instanceof HttpError ? error : unauthorised(REFUSED);
     });
-    const { sub, email, email_verified: verified, name, nonce } = payload;
+    const { sub, email, email_verified: verified, name, nonce, hd } = payload;
     if (!sub || typeof email !== 'string') throw unauthorised(REFUSED);
     if (verified !== true) throw unauthorised('Google has not verified the e-mail address of this account');
     // Another app on the phone could catch the token on its way back, but not the secret behind its nonce.
     if (nonce !== undefined && (!nonceSecret || hashOf(nonceSecret) !== nonce)) throw unauthorised(REFUSED);
     const displayName = typeof name === 'string' ? [...name.trim()].slice(0, 60).join('') : '';
-    return { subject: sub, email: emailKey(email), displayName: displayName || undefined };
+    const address = emailKey(email);
+    const vouched = address.endsWith('@gmail.com') || (typeof hd === 'string' && hd !== '');
+    return { subject: sub, email: address, vouched, displayName: displayName || undefined };
   };
 }

@@ -1,4 +1,4 @@
-import { isOpenInvitation, type Membership, type newOrganisationSchema, type Organisation, type User } from '@fmm/core';
+import type { Invitation, Membership, newOrganisationSchema, User } from '@fmm/core';
 import { randomBytes } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import type { InferType } from 'yup';
@@ -6,75 +6,80 @@ import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 import type { AccountRow } from '../storage/schema';
 import { applyAll, systemActor } from '../sync/apply-ops';
-import { Writer, writeTo } from '../sync/writer';
-import { personFor, type Person } from './sessions';
+import { Writer } from '../sync/writer';
+import { isOwner } from './accounts';
+import { bindAccount, userUnderLock } from './entering';
+import { lastMembership, organisationOf, prospectsOf } from './prospects';
+
+export { organisationOf };
 
 export const newEpoch = (): string => randomBytes(6).toString('hex');
 
-export const alreadyAMember = (): HttpError =>
-  new HttpError(409, 'already_member', 'You already belong to an organisation');
-
-export async function usersWithEmail({ db, tables }: Services, email: string | null): Promise<User[]> {
-  const rows = email ? await tables.select(db, 'user').where('email', '=', email).execute() : [];
-  return tables.toRecords('user', rows) as unknown as User[];
+/** With sign-up closed, only the owner founds organisations, once the server has its first. */
+async function mayFound({ db, settings }: Services, account: AccountRow): Promise<boolean> {
+  if (settings.signUpOpen || isOwner(account)) return true;
+  return !(await db.selectFrom('counter').select('orgId').limit(1).executeTakeFirst());
 }
 
-export async function invitationsFor(services: Services, account: AccountRow): Promise<User[]> {
-  return (await usersWithEmail(services, account.email)).filter((user) => isOpenInvitation(user, services.now()));
+function asInvitations(services: Services, users: User[]): Promise<Invitation[]> {
+  return Promise.all(
+    users.map(async ({ id, orgId, role }) => {
+      const { name } = await organisationOf(services, orgId);
+      return { id, orgId, role, organisationName: name };
+    }),
+  );
 }
 
-export async function organisationOf({ db, tables }: Services, orgId: string): Promise<Organisation> {
-  return (await tables.load(db, orgId, 'organisation'))[0] as unknown as Organisation;
+/** All that a link without an account is told: its own membership. */
+export async function membershipAlone(services: Services, user: User): Promise<Membership> {
+  const nothingElse = { invitations: [], closed: [], needsLink: false, deactivatedIn: null, mayCreate: false };
+  return { user, organisation: await organisationOf(services, user.orgId), ...nothingElse };
 }
 
-export async function membershipOf(services: Services, { account, user }: Person): Promise<Membership> {
-  if (user) return { user, organisation: await organisationOf(services, user.orgId), invitations: [] };
-  const invitations: Membership['invitations'] = [];
-  for (const { id, orgId, role } of await invitationsFor(services, account)) {
-    invitations.push({ id, orgId, role, organisationName: (await organisationOf(services, orgId)).name });
-  }
+export async function membershipOf(
+  services: Services,
+  account: AccountRow,
+  user: User | undefined,
+): Promise<Membership> {
+  const { open, closed, needsLink } = await prospectsOf(services, account);
+  const others = open.filter(({ orgId }) => orgId !== user?.orgId);
+  const elsewhere = {
+    invitations: await asInvitations(services, others),
+    closed: await asInvitations(services, closed),
+    needsLink,
+  };
+  if (user) return { ...(await membershipAlone(services, user)), ...elsewhere };
+  const last = await lastMembership(services, account);
   const { id, email, displayName } = account;
-  return { user: { id, orgId: null, email, displayName, role: null, unitIds: [] }, organisation: null, invitations };
-}
-
-/** Fails if another request has given the account an organisation since it was read. */
-async function bindAccount({ trx, counter }: Writer, account: AccountRow, userId: string): Promise<AccountRow> {
-  const bound = await trx
-    .updateTable('account')
-    .set({ orgId: counter.orgId, userId })
-    .where('id', '=', account.id)
-    .where('userId', account.userId ? '=' : 'is', account.userId)
-    .returningAll()
-    .executeTakeFirst();
-  if (!bound) throw alreadyAMember();
-  return bound;
-}
-
-export async function acceptInvitation(services: Services, account: AccountRow, invitation: User): Promise<Person> {
-  const bound = await writeTo(services, invitation.orgId, async (writer) => {
-    writer.onBehalfOf = invitation.id;
-    const join = ['user join', invitation.id, { displayName: account.displayName }] as const;
-    await applyAll(writer, systemActor(invitation.orgId), [join], services.now());
-    return bindAccount(writer, account, invitation.id);
-  });
-  return personFor(services, bound);
+  return {
+    user: { id, orgId: null, email, displayName, role: null, unitIds: [] },
+    organisation: null,
+    ...elsewhere,
+    deactivatedIn: last && !last.active && !last.leftAt ? (await organisationOf(services, last.orgId)).name : null,
+    mayCreate: await mayFound(services, account),
+  };
 }
 
 export async function foundOrganisation(
   services: Services,
   account: AccountRow,
   details: InferType<typeof newOrganisationSchema>,
+  sessionHash?: string,
 ) {
+  if (!(await mayFound(services, account)))
+    throw new HttpError(403, 'sign_up_closed', 'This server takes no new organisations. Ask for an invitation.');
   const [orgId, unitId, founderId] = [newId(), newId(), newId()];
   const founding = { ...details, unitId, founderId, founderName: account.displayName, founderEmail: account.email };
-  const bound = await services.db.transaction().execute(async (trx) => {
+  const user = await services.db.transaction().execute(async (trx) => {
     const counter = { orgId, epoch: newEpoch(), position: 0, numbers: '{}' };
     await trx.insertInto('counter').values(counter).execute();
     const writer = new Writer(services, trx, counter);
     writer.onBehalfOf = founderId;
     await applyAll(writer, systemActor(orgId), [['organisation create', orgId, founding]], services.now());
-    return bindAccount(writer, account, founderId);
+    const founder = await userUnderLock(writer, founderId);
+    await bindAccount(services, writer, account, founder, sessionHash);
+    return founder;
   });
   const [unit] = await services.tables.load(services.db, orgId, 'unit');
-  return { person: await personFor(services, bound), unit };
+  return { user, unit };
 }

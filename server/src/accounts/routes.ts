@@ -1,58 +1,127 @@
-import { field, newOrganisationSchema } from '@fmm/core';
-import type { FastifyInstance } from 'fastify';
+import { emailField, emailKey, field, newOrganisationSchema, type Membership, type User } from '@fmm/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import { PUBLIC } from '../http/authentication';
-import { notFound, validated } from '../http/errors';
+import { badRequest, HttpError, unauthorised, validated } from '../http/errors';
+import { eraseOwnAccount } from '../organisation/erase-account';
+import { mailSignInLinks } from '../organisation/link-mail';
 import type { Services } from '../services';
-import { acceptInvitation, alreadyAMember, foundOrganisation, invitationsFor, membershipOf } from './membership';
+import type { AccountRow } from '../storage/schema';
+import { accountFor, readAccount } from './accounts';
+import { auditSignIn } from './audit';
+import { alreadyAMember, enter, noLongerOpen } from './entering';
+import { foundOrganisation, membershipAlone, membershipOf } from './membership';
 import { PHONE_RETURN_PAGE, PHONE_RETURN_POLICY } from './phone-return-page';
-import { endSession } from './sessions';
-import { accountFor, auditSignIn, signIn } from './sign-in';
-import { redeemSignInCode } from './sign-in-links';
+import { lastMembership, prospectsOf } from './prospects';
+import { endChosen, ownSessions, summariesOf } from './session-list';
+import { deleteSession } from './sessions';
+import { signIn } from './sign-in';
+import { memberShownBy, signInWithCode } from './sign-in-links';
 
 export const googleBody = object({
   idToken: field.text('idToken', 8000).required(),
   nonceSecret: field.text('nonceSecret', 200),
 });
 export const linkBody = object({ code: field.text('code', 200).required() });
-export const invitationBody = object({ orgId: field.id('orgId').required() });
+export const mailLinkBody = object({ email: emailField.required() });
+export const invitationBody = object({ orgId: field.id('orgId'), code: field.text('code', 200) });
+export const revokeBody = object({ tokenHash: field.text('tokenHash', 64).required() });
+export const sessionsBody = object({ ids: field.list('ids', field.text('id', 32).required(), 1000).required() });
 
 export function accountRoutes(app: FastifyInstance, services: Services): void {
-  app.post('/auth/google', PUBLIC, async (request) => {
-    const { idToken, nonceSecret } = validated(googleBody, request.body);
-    return signIn(services, await accountFor(services, await services.identify(idToken, nonceSecret)));
+  /** Every route that reaches past one membership gets its account here, and a link's session has none. */
+  async function accountOf({ caller }: FastifyRequest): Promise<AccountRow> {
+    const account = caller.accountId && (await readAccount(services.db, caller.accountId));
+    if (!account) throw unauthorised();
+    return account;
+  }
+
+  /** The account of a caller who belongs nowhere, unless to the organisation that they ask for. */
+  async function freeAccountOf(request: FastifyRequest, askedFor?: string): Promise<AccountRow> {
+    if (request.caller.user) throw alreadyAMember();
+    const account = await accountOf(request);
+    const last = await lastMembership(services, account);
+    if (last?.active && last.orgId !== askedFor) throw alreadyAMember();
+    return account;
+  }
+
+  async function welcome(request: FastifyRequest, user: User): Promise<Membership> {
+    await auditSignIn(services, user);
+    return membershipOf(services, await accountOf(request), user);
+  }
+
+  app.post('/auth/google', PUBLIC, async ({ body, headers }) => {
+    const { idToken, nonceSecret } = validated(googleBody, body);
+    const account = await accountFor(services, await services.identify(idToken, nonceSecret));
+    return signIn(services, account, { way: 'google', userAgent: headers['user-agent'] });
   });
 
-  app.post('/auth/link', PUBLIC, async (request) =>
-    signIn(services, await redeemSignInCode(services, validated(linkBody, request.body).code)),
+  app.post('/auth/link', PUBLIC, async ({ body, headers }) =>
+    signInWithCode(services, validated(linkBody, body).code, headers['user-agent']),
   );
+
+  app.post('/auth/mail-link', PUBLIC, async ({ body, log }) => {
+    const { email } = validated(mailLinkBody, body);
+    if (!services.settings.mail)
+      throw new HttpError(409, 'no_mail', 'This server sends no mail. Ask an administrator for a link.');
+    // Not awaited, so that neither the answer nor its delay tells who has an account.
+    mailSignInLinks(services, emailKey(email)).catch((err: unknown) => log.error({ err }, 'A link was not mailed'));
+    return {};
+  });
 
   app.get('/auth/return', PUBLIC, (_request, reply) =>
     reply.type('text/html').header('content-security-policy', PHONE_RETURN_POLICY).send(PHONE_RETURN_PAGE),
   );
 
-  app.get('/auth/me', ({ caller }) => membershipOf(services, caller));
+  app.get('/auth/me', async (request) => {
+    const { accountId, user } = request.caller;
+    return user && !accountId
+      ? membershipAlone(services, user)
+      : membershipOf(services, await accountOf(request), user);
+  });
 
   app.post('/auth/logout', async ({ caller }) => {
-    await endSession(services, caller.sessionHash);
+    await deleteSession(services, caller.sessionHash);
     return {};
   });
 
-  app.post('/auth/join', async ({ caller, body }) => {
-    const { orgId } = validated(invitationBody, body);
-    if (caller.user) throw alreadyAMember();
-    const invitation = (await invitationsFor(services, caller.account)).find((each) => each.orgId === orgId);
-    if (!invitation) throw notFound('This invitation is no longer open');
-    const person = await acceptInvitation(services, caller.account, invitation);
-    await auditSignIn(services, person.user);
-    return membershipOf(services, person);
+  // A device that signed out offline has forgotten its token, and keeps only this much.
+  app.post('/auth/revoke', PUBLIC, async ({ body }) => {
+    await deleteSession(services, validated(revokeBody, body).tokenHash);
+    return {};
   });
 
-  app.post('/organisations', async ({ caller, body }) => {
-    const details = validated(newOrganisationSchema, body);
-    if (caller.user) throw alreadyAMember();
-    const { person, unit } = await foundOrganisation(services, caller.account, details);
-    await auditSignIn(services, person.user);
-    return { ...(await membershipOf(services, person)), unit };
+  app.get('/auth/sessions', async ({ caller }) => ({
+    sessions: summariesOf(await ownSessions(services, caller), caller),
+  }));
+
+  app.post('/auth/sessions/end', async ({ caller, body }) => {
+    const { ids } = validated(sessionsBody, body);
+    await endChosen(services, await ownSessions(services, caller), ids);
+    return {};
+  });
+
+  app.post('/auth/join', async (request) => {
+    const { orgId, code } = validated(invitationBody, request.body);
+    if (!orgId && !code) throw badRequest("Give the orgId of an invitation, or its link's code");
+    const account = await freeAccountOf(request, code ? undefined : orgId);
+    const { open, closed } = await prospectsOf(services, account);
+    const chosen = code
+      ? await memberShownBy(services, code, account)
+      : [...open, ...closed].find((user) => user.orgId === orgId);
+    if (!chosen) throw noLongerOpen();
+    return welcome(request, await enter(services, account, chosen, request.caller.sessionHash));
+  });
+
+  app.post('/auth/erase', async (request) => {
+    await eraseOwnAccount(services, (await freeAccountOf(request)).id);
+    return {};
+  });
+
+  app.post('/organisations', async (request) => {
+    const details = validated(newOrganisationSchema, request.body);
+    const account = await freeAccountOf(request);
+    const { user, unit } = await foundOrganisation(services, account, details, request.caller.sessionHash);
+    return { ...(await welcome(request, user)), unit };
   });
 }

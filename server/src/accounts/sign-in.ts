@@ -1,51 +1,45 @@
 import type { SignInReply, User } from '@fmm/core';
-import { v7 as newId } from 'uuid';
 import type { Services } from '../services';
 import type { AccountRow } from '../storage/schema';
-import type { Identity } from './google';
-import { acceptInvitation, invitationsFor, membershipOf } from './membership';
-import { personFor, startSession } from './sessions';
+import { holderOf, usesGoogle } from './accounts';
+import { auditSignIn } from './audit';
+import { enter, enterByLink, googleOnly } from './entering';
+import { membershipAlone, membershipOf } from './membership';
+import { lastMembership, prospectsOf } from './prospects';
+import { hashOf } from './secrets';
+import { deleteSession, endLinkSessions, startSession, type Arrival } from './sessions';
 
-export async function accountFor({ db }: Services, { subject, email, displayName }: Identity): Promise<AccountRow> {
-  const accounts = db.selectFrom('account').select('id');
-  // Someone who has so far used sign-in links was invited under the address that Google now vouches for.
-  const known =
-    (await accounts.where('subject', '=', subject).executeTakeFirst()) ??
-    (await accounts.where('subject', 'is', null).where('email', '=', email).executeTakeFirst());
-  const query = known
-    ? db.updateTable('account').set({ subject, email, displayName }).where('id', '=', known.id).returningAll()
-    : db
-        .insertInto('account')
-        .values({
-          id: newId(),
-          subject,
-          email,
-          displayName: displayName ?? email.slice(0, Math.min(60, email.indexOf('@'))),
-        })
-        .onConflict((clash) => clash.column('subject').doUpdateSet({ email }))
-        .returningAll();
-  return query.executeTakeFirstOrThrow();
+/** A person with no organisation joins the one that waits for them, or that their link names. With several they pick. */
+async function organisationAtSignIn(services: Services, account: AccountRow, named?: User): Promise<User | undefined> {
+  const last = await lastMembership(services, account);
+  if (last?.active) return last;
+  const { open } = await prospectsOf(services, account);
+  const [only, another] = open.filter(({ orgId }) => !named || orgId === named.orgId);
+  return only && !another ? enter(services, account, only) : undefined;
 }
 
-export async function auditSignIn({ db, now }: Services, user: User | undefined): Promise<void> {
-  if (!user) return;
-  const entry = {
-    orgId: user.orgId,
-    userId: user.id,
-    entity: 'user',
-    entityId: user.id,
-    action: 'login',
-    diff: '{}',
-    at: now(),
-  };
-  await db.insertInto('auditEntry').values(entry).execute();
+export async function signIn(
+  services: Services,
+  account: AccountRow,
+  arrival: Arrival = { way: 'google' },
+  named?: User,
+): Promise<SignInReply> {
+  if (arrival.way === 'google') await endLinkSessions(services, account.id);
+  const user = await organisationAtSignIn(services, account, named);
+  if (user) await auditSignIn(services, user, arrival);
+  const token = await startSession(services, { accountId: account.id, user }, arrival);
+  return { token, ...(await membershipOf(services, account, user)) };
 }
 
-/** Starts a session. A person with no organisation and one invitation joins it; with several they pick. */
-export async function signIn(services: Services, account: AccountRow): Promise<SignInReply> {
-  let person = await personFor(services, account);
-  const [invitation, another] = person.user ? [] : await invitationsFor(services, account);
-  if (invitation && !another) person = await acceptInvitation(services, account, invitation);
-  await auditSignIn(services, person.user);
-  return { token: await startSession(services, account.id), ...(await membershipOf(services, person)) };
+/** Starts a session that has this membership and no account. */
+export async function signInToMembership(services: Services, member: User, arrival: Arrival): Promise<SignInReply> {
+  const user = await enterByLink(services, member);
+  const token = await startSession(services, { accountId: null, user }, arrival);
+  // A sign-in with Google at this very moment would have missed the new session.
+  if (usesGoogle(await holderOf(services.db, user))) {
+    await deleteSession(services, hashOf(token));
+    throw googleOnly(401);
+  }
+  await auditSignIn(services, user, arrival);
+  return { token, ...(await membershipAlone(services, user)) };
 }

@@ -1,6 +1,7 @@
 import { FEED_SCOPES, field, type FeedStatus } from '@fmm/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { hashOf, newSecret } from '../accounts/secrets';
+import { tiedTo } from '../accounts/sessions';
 import { memberOf, PUBLIC } from '../http/authentication';
 import { notFound, unauthorised, validated } from '../http/errors';
 import { readUser } from '../read-records';
@@ -20,19 +21,18 @@ export function calendarRoutes(app: FastifyInstance, services: Services): void {
     const feed = await db
       .selectFrom('calendarFeed')
       .select(['scope', 'createdAt'])
-      .where((where) => where.and(ownerOf(request)))
+      .where((where) => where.and(tiedTo(memberOf(request))))
       .executeTakeFirst();
     return { feed: feed ?? null };
   });
 
   app.post('/calendar/feed', async (request) => {
-    const owner = ownerOf(request);
     const { scope = 'all' } = validated(feedRequest, request.body ?? {});
     const token = newSecret();
-    const feed = { hash: hashOf(token), scope, createdAt: services.now() };
+    const feed = { hash: hashOf(token), scope, createdAt: services.now(), ...tiedTo(memberOf(request)) };
     await db
       .insertInto('calendarFeed')
-      .values({ ...owner, ...feed })
+      .values(feed)
       .onConflict((conflict) => conflict.columns(['orgId', 'userId']).doUpdateSet(feed))
       .execute();
     return { path: `/calendar/${token}/agenda.ics` };
@@ -54,7 +54,7 @@ export function calendarRoutes(app: FastifyInstance, services: Services): void {
       .executeTakeFirst();
     if (!feed) throw notFound('This calendar address is not in use');
     const user = await readUser(services, feed.orgId, feed.userId);
-    if (!user?.active || user.leftAt || user.deletedAt)
+    if (!user?.active || user.leftAt || user.deletedAt || user.deactivations !== feed.deactivations)
       throw unauthorised('The owner of this calendar no longer has access');
     const calendar = await calendarAside(services, { user, scope: feed.scope });
     return reply.type('text/calendar; charset=utf-8').send(calendar);

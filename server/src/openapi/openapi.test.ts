@@ -47,7 +47,10 @@ test('the replies are as it says', async () => {
   const { admin, unitA } = await foundTestTown(server);
   const parentId = await admin.add('asset', { tag: 'T1', name: 'Desk', unitId: unitA });
   const register = uploadForm({}, 'list.csv', 'Tag,Name,Unit\nT2,Chair,Unit C\n,Lamp,Unit A\n');
+  const invited = await admin.add('user', { email: 'invited@example.org', role: 'viewer' });
   const bodies = {
+    'POST /users/{id}/link': {},
+    'POST /imports/people': uploadForm({}, 'staff.csv', 'E-mail,Role\na@example.org,Viewer\nb,Viewer\n'),
     'POST /auth/google': { idToken: 'newcomer@example.org' },
     'POST /sync/ops': { ops: [{}, makeOp(['unit create', newId(), { name: 'C' }], newId(), server.services.now())] },
     'POST /attachments': uploadForm({ parentType: 'asset', parentId }, 'a.png', sampleFiles().png),
@@ -59,7 +62,10 @@ test('the replies are as it says', async () => {
   };
   for (const [route, { gives }] of Object.entries(describeRoutes())) {
     if (gives.includes('/') || !(route.startsWith('GET') || route in bodies)) continue;
-    expect(faultsIn(gives, await admin.json(route.split(' ')[1], bodies[route])), route).toBeNull();
+    expect(
+      faultsIn(gives, await admin.json(route.split(' ')[1].replace('{id}', invited), bodies[route])),
+      route,
+    ).toBeNull();
   }
   expect(faultsIn('Error', await (await admin.request('/auth/link', {})).json())).toBeNull();
 });

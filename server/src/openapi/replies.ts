@@ -25,10 +25,15 @@ const byEntity = (item: JsonSchema): JsonSchema => ({
 const mark = { epoch: text, position: whole, serverTime: instant };
 const rowProblems = listOf(having({ row: whole, reason: text }));
 const sheetAsRead = { sheet: orNull(text), headerRow: orNull(whole), columns: anyObject };
+const invitations = listOf(having({ id: text, orgId: text, organisationName: text, role: { enum: [...ROLES] } }));
 const membership = {
   user: having({ id: text, orgId: orNull(text), displayName: text, role: { enum: [...ROLES, null] } }),
   organisation: orNull(ref('Record')),
-  invitations: listOf(having({ id: text, orgId: text, organisationName: text, role: { enum: [...ROLES] } })),
+  invitations,
+  closed: invitations,
+  needsLink: flag,
+  deactivatedIn: orNull(text),
+  mayCreate: flag,
 };
 
 /** What the routes answer. Later releases may add fields. */
@@ -43,6 +48,33 @@ export const REPLIES = {
   },
   Membership: having(membership, { unit: ref('Record') }),
   Session: having({ token: text, ...membership }),
+  Sessions: having(
+    {
+      sessions: listOf(
+        having({
+          id: text,
+          way: orNull(text),
+          device: orNull(text),
+          startedAt: orNull(instant),
+          lastUsedAt: instant,
+          current: flag,
+        }),
+      ),
+    },
+    { usesGoogle: flag },
+  ),
+  SignInLink: having({ code: text, link: text, expiresAt: instant }),
+  InvitationMail: having({
+    mail: { type: 'object', additionalProperties: { enum: ['waiting', 'sent', 'failed', 'refused'] } },
+  }),
+  PeopleImport: having({
+    people: listOf(
+      having({ row: whole, email: text, displayName: orNull(text), role: { enum: [...ROLES] }, unitIds: listOf(text) }),
+    ),
+    known: listOf(having({ row: whole, email: text })),
+    problems: rowProblems,
+    committed: flag,
+  }),
   Page: having({
     changes: byEntity(ref('Record')),
     removed: byEntity(text),

@@ -1,10 +1,10 @@
 import { field, newOrganisationSchema } from '@fmm/core';
 import { object } from 'yup';
-import { googleBody, invitationBody, linkBody } from '../accounts/routes';
+import { googleBody, invitationBody, linkBody, mailLinkBody, revokeBody, sessionsBody } from '../accounts/routes';
 import { downloadParams, uploadFields } from '../attachments/routes';
 import { feedRequest } from '../calendar/routes';
+import { userParams } from '../organisation/access-routes';
 import { auditQuery } from '../organisation/audit-log';
-import { userParams } from '../organisation/routes';
 import { optionsSchema } from '../spreadsheets/upload';
 import { batchSchema } from '../sync/incoming-ops';
 import { pageQuery } from '../sync/routes';
@@ -29,6 +29,7 @@ export function describeRoutes(): Record<string, DescribedRoute> {
   const sheet = { type: 'object', properties: { options: jsonSchemaOf(optionsSchema) } };
   const batch = jsonSchemaOf(batchSchema);
   const ops = { ...batch.properties?.ops, items: ref('Op') };
+  const [user, sessions] = [jsonSchemaOf(userParams), jsonSchemaOf(sessionsBody)];
   return {
     'GET /health': { summary: 'Whether the server and its database are ready', open: true, gives: 'Health' },
     'GET /openapi.json': { summary: 'This description', open: true, gives: 'Nothing' },
@@ -45,10 +46,29 @@ export function describeRoutes(): Record<string, DescribedRoute> {
       json: jsonSchemaOf(linkBody),
       gives: 'Session',
     },
+    'POST /auth/mail-link': {
+      summary: 'Ask for a sign-in link by mail',
+      open: true,
+      json: jsonSchemaOf(mailLinkBody),
+      gives: 'Nothing',
+    },
+    'POST /auth/revoke': {
+      summary: "End a session, given its token's SHA-256",
+      open: true,
+      json: jsonSchemaOf(revokeBody),
+      gives: 'Nothing',
+    },
     'GET /auth/return': { summary: "Pass Google's answer on to the phone app", open: true, gives: 'text/html' },
     'GET /auth/me': { summary: 'The caller, their organisation and their invitations', gives: 'Membership' },
-    'POST /auth/join': { summary: 'Accept an invitation', json: jsonSchemaOf(invitationBody), gives: 'Membership' },
+    'POST /auth/join': {
+      summary: 'Accept an invitation, or reopen an organisation',
+      json: jsonSchemaOf(invitationBody),
+      gives: 'Membership',
+    },
     'POST /auth/logout': { summary: 'End this session', gives: 'Nothing' },
+    'GET /auth/sessions': { summary: 'Where the caller is signed in', gives: 'Sessions' },
+    'POST /auth/sessions/end': { summary: "End some of the caller's sessions", json: sessions, gives: 'Nothing' },
+    'POST /auth/erase': { summary: 'Delete the account of a caller who belongs nowhere', gives: 'Nothing' },
     'POST /organisations': {
       summary: 'Create an organisation',
       json: jsonSchemaOf(newOrganisationSchema),
@@ -70,11 +90,17 @@ export function describeRoutes(): Record<string, DescribedRoute> {
     'POST /imports/assets': { summary: 'Preview or import an asset register', form: sheet, gives: 'Import' },
     'POST /imports/equipment': { summary: 'Preview or import an equipment list', form: sheet, gives: 'Import' },
     'GET /audit': { summary: 'The audit log, newest first', query: jsonSchemaOf(auditQuery), gives: 'AuditPage' },
-    'POST /users/{id}/erase': {
-      summary: "Erase a person's name and address",
-      path: jsonSchemaOf(userParams),
+    'POST /imports/people': { summary: 'Preview or invite a list of people', form: sheet, gives: 'PeopleImport' },
+    'GET /invitations/mail': { summary: "What became of each invitation's mail", gives: 'InvitationMail' },
+    'GET /users/{id}/access': { summary: 'How a member signs in, and where', path: user, gives: 'Sessions' },
+    'POST /users/{id}/link': { summary: 'Make a one-time link to one membership', path: user, gives: 'SignInLink' },
+    'POST /users/{id}/sessions/end': {
+      summary: "End a member's sessions",
+      path: user,
+      json: sessions,
       gives: 'Nothing',
     },
+    'POST /users/{id}/erase': { summary: "Erase a person's name and address", path: user, gives: 'Nothing' },
     'GET /calendar/feed': { summary: 'Whether the caller has a calendar feed', gives: 'FeedStatus' },
     'POST /calendar/feed': {
       summary: "Make or replace the caller's calendar feed",

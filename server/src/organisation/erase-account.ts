@@ -1,6 +1,6 @@
-import { DELETED_USER, SourceReader, type User } from '@fmm/core';
-import { usersWithEmail } from '../accounts/membership';
-import { notFound } from '../http/errors';
+import { DELETED_USER, type User } from '@fmm/core';
+import { memberKey } from '../accounts/accounts';
+import { membershipsOf, usersWithEmail } from '../accounts/prospects';
 import type { Services } from '../services';
 import { applyAll, systemActor } from '../sync/apply-ops';
 import type { Answer } from '../sync/run-batch';
@@ -21,33 +21,51 @@ async function takeNameFromAnswers({ trx }: Writer, { orgId, displayName }: User
   }
 }
 
-function eraseMembership(services: Services, orgId: string, userId: string, byUserId?: string) {
-  return writeTo(services, orgId, async (writer) => {
-    const user = await writer.read((source) => new SourceReader(source).get('user', userId));
-    if (!user) throw notFound('User not found');
-    await applyAll(writer, systemActor(orgId), [['user erase', userId, { byUserId }]], services.now());
+/** Erases one organisation's record of a person. Gives the row that tied it to their account, if there was one. */
+function eraseMembership(services: Services, user: User, by?: User) {
+  const key = memberKey(user);
+  return writeTo(services, user.orgId, async (writer) => {
+    const { trx } = writer;
+    await applyAll(writer, systemActor(user.orgId), [['user erase', user.id, { byUserId: by?.id }]], services.now());
     await takeNameFromAnswers(writer, user);
-    // Sessions and sign-in links go with the account. One that has since joined elsewhere is not matched.
-    const account = await writer.trx
-      .deleteFrom('account')
-      .where((eb) => eb.and({ orgId, userId }))
-      .returning('email')
+    // The sessions stay, with nothing of the person, so that each device learns to clear itself.
+    await trx
+      .updateTable('session')
+      .set({ accountId: null, device: null })
+      .where((eb) => eb.and(key))
+      .execute();
+    await trx
+      .deleteFrom('signInLink')
+      .where((eb) => eb.and(key))
+      .execute();
+    return trx
+      .deleteFrom('membership')
+      .where((eb) => eb.and(key))
+      .returningAll()
       .executeTakeFirst();
-    return { user, accountEmail: account?.email ?? null };
   });
 }
 
+const deleteAccount = ({ db }: Services, id: string) => db.deleteFrom('account').where('id', '=', id).execute();
+
+/** At the person's own wish: their account goes, and their name in every organisation that they have left. */
+export async function eraseOwnAccount(services: Services, accountId: string): Promise<void> {
+  for (const user of await membershipsOf(services, accountId)) if (user.leftAt) await eraseMembership(services, user);
+  await deleteAccount(services, accountId);
+}
+
 /**
- * Removes a person's name, address and Google identity. Their earlier memberships are erased too:
- * in this organisation always, and in others only if they asked for the deletion themselves.
+ * Removes a person's name and address from this organisation, with their earlier memberships of it. That reaches
+ * other organisations only if the person asked, and no administrator's link could have asked in their name.
  */
-export async function eraseAccount(services: Services, admin: User, userId: string): Promise<void> {
-  const { user, accountEmail } = await eraseMembership(services, admin.orgId, userId, admin.id);
-  for (const email of new Set([user.email, accountEmail])) {
-    for (const { id, orgId, leftAt } of await usersWithEmail(services, email)) {
-      if (!leftAt) continue;
-      if (orgId === admin.orgId) await eraseMembership(services, orgId, id, admin.id);
-      else if (user.deletionRequestedAt) await eraseMembership(services, orgId, id);
-    }
+export async function eraseAccount(services: Services, admin: User, user: User): Promise<void> {
+  const tie = await eraseMembership(services, user, admin);
+  for (const earlier of await usersWithEmail(services, user.email)) {
+    if (earlier.leftAt && earlier.orgId === admin.orgId) await eraseMembership(services, earlier, admin);
   }
+  if (!tie?.accountId) return;
+  const elsewhere = await membershipsOf(services, tie.accountId);
+  const askedThemselves = user.deletionRequestedAt && !tie.linkUsedAt;
+  if (askedThemselves && !elsewhere.some(({ active }) => active)) await eraseOwnAccount(services, tie.accountId);
+  else if (elsewhere.length === 0) await deleteAccount(services, tie.accountId);
 }

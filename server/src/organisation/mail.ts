@@ -1,41 +1,50 @@
-import { DAY_MS, invitationText, isOpenInvitation, type SupportMessage, type User } from '@fmm/core';
-import type { SendMailOptions } from 'nodemailer';
-import { organisationOf } from '../accounts/membership';
+import {
+  DAY_MS,
+  invitationText,
+  isOpenInvitation,
+  type InvitationMail,
+  type SupportMessage,
+  type User,
+} from '@fmm/core';
+import { organisationOf } from '../accounts/prospects';
+import { makeMemberCode, signInLink } from '../accounts/sign-in-links';
 import { ago } from '../clock';
 import { readUser } from '../read-records';
 import type { Services } from '../services';
+import { lettersSince, post, type Letter } from './post-office';
 
 /** Long enough for a message that was written offline, or for an invitation to expire. */
 const TRIED_FOR_MS = 30 * DAY_MS;
 /** Anyone can found an organisation, so none may use the operator's mail server without limit. */
 const MOST_IN_A_DAY = 200;
-const TIME_OUT_MS = 15_000;
 
-interface Letter {
-  orgId: string;
-  /** The same key is never mailed twice. */
-  key: string;
-  write(): Promise<SendMailOptions>;
-}
+const invitationKey = ({ id, invitedAt }: User): string => `invitation ${id} ${invitedAt}`;
 
-async function invitations(services: Services, link: string): Promise<Letter[]> {
+async function openInvitations(services: Services, orgId?: string): Promise<User[]> {
   const { db, tables } = services;
-  const rows = await tables.select(db, 'user').where('invitedAt', '>', ago(services, TRIED_FOR_MS)).execute();
-  return (tables.toRecords('user', rows) as unknown as User[])
-    .filter((user) => isOpenInvitation(user, services.now()))
-    .map(({ id, orgId, email, invitedAt }) => ({
-      orgId,
-      key: `invitation ${id} ${invitedAt}`,
-      async write() {
-        const { name } = await organisationOf(services, orgId);
-        return {
-          to: { name: '', address: email ?? '' },
-          subject: `Join ${name}`,
-          text: invitationText(name, email, link),
-        };
-      },
-    }));
+  const recent = tables.select(db, 'user').where('invitedAt', '>', ago(services, TRIED_FOR_MS));
+  const rows = await (orgId ? recent.where('orgId', '=', orgId) : recent).where('joinedAt', 'is', null).execute();
+  return (tables.toRecords('user', rows) as unknown as User[]).filter((user) => isOpenInvitation(user, services.now()));
 }
+
+const invitationLetter = (services: Services, user: User, appAddress: string): Letter => ({
+  orgId: user.orgId,
+  key: invitationKey(user),
+  async write() {
+    const { name } = await organisationOf(services, user.orgId);
+    const { code } = await makeMemberCode(services, user, 'invitation');
+    const email = user.email ?? '';
+    const text = invitationText({
+      organisationName: name,
+      email,
+      appAddress,
+      hasGoogle: services.settings.googleClientIds.length > 0,
+      sendsMail: true,
+      signInLink: signInLink(appAddress, code),
+    });
+    return { to: { name: '', address: email }, subject: `Join ${name}`, text };
+  },
+});
 
 async function supportMessages(services: Services, to: string): Promise<Letter[]> {
   const { db, tables } = services;
@@ -55,53 +64,28 @@ async function supportMessages(services: Services, to: string): Promise<Letter[]
   );
 }
 
-/** Gives true to the one process that may send this letter. */
-async function claim(services: Services, { orgId, key }: Letter): Promise<boolean> {
-  const { db } = services;
-  const { sent } = await db
-    .selectFrom('sentMail')
-    .select((eb) => eb.fn.countAll<number>().as('sent'))
-    .where('orgId', '=', orgId)
-    .where('at', '>', ago(services, DAY_MS))
-    .executeTakeFirstOrThrow();
-  if (sent >= MOST_IN_A_DAY) return false;
-  const row = db.insertInto('sentMail').values({ orgId, key, at: services.now() });
-  return (
-    (await row
-      .onConflict((clash) => clash.doNothing())
-      .returning('key')
-      .executeTakeFirst()) !== undefined
-  );
-}
-
 /** Mails new invitations and support messages. One that fails is tried again on the next run. */
 export async function sendWaitingMail(services: Services): Promise<void> {
   const { mail, supportEmail } = services.settings;
   if (!mail) return;
   const letters = [
-    ...(await invitations(services, mail.link)),
+    ...(await openInvitations(services)).map((user) => invitationLetter(services, user, mail.link)),
     ...(supportEmail ? await supportMessages(services, supportEmail) : []),
   ];
-  if (letters.length === 0) return;
-  const { createTransport } = await import('nodemailer');
-  const timeOuts = { connectionTimeout: TIME_OUT_MS, greetingTimeout: TIME_OUT_MS, socketTimeout: TIME_OUT_MS };
-  const transport = createTransport({ url: mail.smtpUrl, ...timeOuts }, { from: mail.from });
-  for (const letter of letters) {
-    if (!(await claim(services, letter))) continue;
-    try {
-      await transport.sendMail(await letter.write());
-    } catch (error) {
-      const { orgId, key } = letter;
-      // The message would name the recipient, whose address stays out of the log.
-      const { code, responseCode } = error as { code?: string; responseCode?: number };
-      services.log.error({ key, code, responseCode }, 'A mail could not be sent');
-      const refusedForGood = code === 'EENVELOPE' && (responseCode ?? 500) >= 500;
-      if (refusedForGood) continue;
-      await services.db
-        .deleteFrom('sentMail')
-        .where((eb) => eb.and({ orgId, key }))
-        .execute();
-      if (responseCode === undefined || code === 'EAUTH') return;
-    }
-  }
+  const sentToday = ({ orgId }: Letter) =>
+    lettersSince(services, orgId, ['invitation', 'support'], ago(services, DAY_MS));
+  await post(services, letters, async (letter) => (await sentToday(letter)) < MOST_IN_A_DAY);
+}
+
+export async function invitationMail(services: Services, orgId: string): Promise<InvitationMail> {
+  if (!services.settings.mail) return { mail: {} };
+  const tried = await services.db
+    .selectFrom('sentMail')
+    .select(['key', 'problem'])
+    .where('orgId', '=', orgId)
+    .where('key', 'like', 'invitation %')
+    .execute();
+  const states = new Map(tried.map(({ key, problem }) => [key, problem ?? ('sent' as const)]));
+  const users = await openInvitations(services, orgId);
+  return { mail: Object.fromEntries(users.map((user) => [user.id, states.get(invitationKey(user)) ?? 'waiting'])) };
 }

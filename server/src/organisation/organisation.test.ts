@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
-import { createServer } from 'node:net';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { foundTestTown, newId, startStandIn, TestClient } from '../testing';
-import { sendWaitingMail } from './mail';
 
 let server;
 beforeAll(async () => void (server = await startStandIn()));
@@ -143,57 +141,6 @@ test('a support message reaches the administrators and nobody else', async () =>
   await viewer.add('supportMessage', { text: 'Help' });
   const held = async (client) => (await client.records()).all('supportMessage').length;
   expect([await held(admin), await held(viewer), await held(manager)]).toEqual([1, 1, 0]);
-});
-
-describe('mail', () => {
-  async function mailServer() {
-    const box = { busy: false, letters: [] };
-    const smtp = createServer((socket) => {
-      let letter;
-      socket.on('error', () => socket.destroy()).write(box.busy ? '421 Busy\r\n' : '220 Ready\r\n');
-      socket.setEncoding('utf8').on('data', (text) => {
-        if (letter === undefined) {
-          if (text.startsWith('DATA')) letter = '';
-          return void socket.write(letter === undefined ? '250 OK\r\n' : '354 Go on\r\n');
-        }
-        letter += text;
-        if (!letter.endsWith('\r\n.\r\n')) return;
-        box.letters.push(letter.replaceAll('=\r\n', ''));
-        letter = undefined;
-        socket.write('250 Taken\r\n');
-      });
-    });
-    await new Promise((listening) => smtp.listen(0, '127.0.0.1', listening));
-    onTestFinished(() => void smtp.close());
-    return { box, url: `smtp://127.0.0.1:${smtp.address().port}` };
-  }
-
-  test('invitations and support messages are mailed once, after an outage too', async () => {
-    const { box, url } = await mailServer();
-    const env = {
-      SMTP_URL: url,
-      MAIL_FROM: 'app@example.org',
-      PUBLIC_URL: 'https://app.example.org',
-      SUPPORT_EMAIL: 'help@example.org',
-    };
-    const own = await startStandIn({ env });
-    onTestFinished(() => own.stop());
-    const { admin } = await foundTestTown(own);
-    box.busy = true;
-    await admin.add('user', { email: 'new@example.org', role: 'driver' });
-    await admin.add('supportMessage', { text: 'Labels print too small' });
-    await sendWaitingMail(own.services);
-    expect(box.letters).toEqual([]);
-
-    box.busy = false;
-    await Promise.all([sendWaitingMail(own.services), sendWaitingMail(own.services)]);
-    await sendWaitingMail(own.services);
-    expect(box.letters).toHaveLength(2);
-    expect(box.letters.find((letter) => letter.includes('To: new@example.org'))).toMatch(
-      /Test Town[^]*https:\/\/app.example.org/,
-    );
-    expect(box.letters.find((letter) => letter.includes('To: help@example.org'))).toContain('Labels print too small');
-  });
 });
 
 test('a technician starts and finishes a job offline while a manager changes its priority', async () => {

@@ -1,14 +1,14 @@
-import { ADMINS, field } from '@fmm/core';
+import { ADMINS } from '@fmm/core';
 import type { FastifyInstance } from 'fastify';
-import { object } from 'yup';
 import { organisationOf } from '../accounts/membership';
 import { memberOf } from '../http/authentication';
 import { validated } from '../http/errors';
 import type { Services } from '../services';
+import { readApart } from '../spreadsheets/read-apart';
+import { uploadedSheet } from '../spreadsheets/upload';
+import { accessRoutes } from './access-routes';
 import { auditQuery, readAudit } from './audit-log';
-import { eraseAccount } from './erase-account';
-
-export const userParams = object({ id: field.id('id').required() });
+import { inviteList } from './invite-list';
 
 export function organisationRoutes(app: FastifyInstance, services: Services): void {
   app.get('/audit', async (request) => {
@@ -21,8 +21,11 @@ export function organisationRoutes(app: FastifyInstance, services: Services): vo
     );
   });
 
-  app.post('/users/:id/erase', async (request) => {
-    await eraseAccount(services, memberOf(request, ADMINS), validated(userParams, request.params).id);
-    return {};
+  app.post('/imports/people', async (request) => {
+    const admin = memberOf(request, ADMINS);
+    const { bytes, options } = await uploadedSheet(request);
+    return inviteList(services, admin, await readApart({ bytes, kind: 'people', options }), options);
   });
+
+  accessRoutes(app, services);
 }

@@ -1,8 +1,10 @@
 import {
+  addressedRows,
   HEADER_DEPTH,
   likeness,
   readBudget,
   readList,
+  readPeople,
   UnreadableFile,
   VOCABULARIES,
   type Sheet,
@@ -30,8 +32,9 @@ function openText(bytes: Buffer, kind: SheetKind, options: SheetOptions): Sheet 
   const [best] = SEPARATORS.map((separator) => {
     const { sheet, data } = parseCsv(text, separator, HEADER_DEPTH * 2);
     const split = data.filter((cells) => cells.length > 1).length;
-    return { separator, split, known: likeness(sheet, VOCABULARIES[kind], options) };
-  }).sort((a, b) => b.known - a.known || b.split - a.split);
+    const addressed = kind === 'people' ? addressedRows(sheet) : 0;
+    return { separator, split, addressed, known: likeness(sheet, VOCABULARIES[kind], options) };
+  }).sort((a, b) => b.addressed - a.addressed || b.known - a.known || b.split - a.split);
   const { sheet, errors } = parseCsv(text, best?.separator ?? ',');
   // A stray quotation mark swallows the rows after it.
   if (errors[0]) {
@@ -60,5 +63,6 @@ export interface ReadingJob<Kind extends SheetKind = SheetKind> {
 /** Reads a CSV, XLS or XLSX file, told apart by content. The server does this through `readApart`. */
 export async function readFile({ bytes, kind, options }: ReadingJob) {
   const sheets = await openFile(bytes, kind, options);
+  if (kind === 'people') return readPeople(sheets, options);
   return kind === 'budget' ? readBudget(sheets, options) : readList(sheets, kind, options);
 }

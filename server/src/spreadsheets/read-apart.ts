@@ -1,4 +1,4 @@
-import type { Extraction, ReadList, SheetKind } from '@fmm/core';
+import type { Extraction, PeopleList, ReadList, SheetKind } from '@fmm/core';
 import { LRUCache } from 'lru-cache';
 import { createHash } from 'node:crypto';
 import pLimit from 'p-limit';
@@ -19,7 +19,7 @@ const recentReadings = new LRUCache<string, string>({
 });
 
 type Answer = { json: string } | { refusal: string } | { fault: string };
-type Reading<Kind> = Kind extends 'budget' ? Extraction : ReadList;
+type Reading<Kind> = Kind extends 'budget' ? Extraction : Kind extends 'people' ? PeopleList : ReadList;
 
 const PROGRAM = new URL('./reading-process', import.meta.url);
 
@@ -55,6 +55,6 @@ export async function readApart<Kind extends SheetKind>(job: ReadingJob<Kind>, c
   const answer = await twoAtOnce(ask, job, caps);
   if ('refusal' in answer) throw new HttpError(422, 'unreadable_file', answer.refusal);
   if ('fault' in answer) throw new Error(`The reading process failed: ${answer.fault}`);
-  if (job.kind !== 'budget') recentReadings.set(key, answer.json);
+  if (job.kind === 'assets' || job.kind === 'equipment') recentReadings.set(key, answer.json);
   return JSON.parse(answer.json) as Reading<Kind>;
 }

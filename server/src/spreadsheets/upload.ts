@@ -1,4 +1,4 @@
-import { field, LARGEST_SHEET_BYTES, SHEET_TOO_LARGE, type SheetOptions } from '@fmm/core';
+import { field, LARGEST_SHEET_BYTES, ROLES, SHEET_TOO_LARGE, type SheetOptions } from '@fmm/core';
 import type { FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import { badRequest, HttpError, validated } from '../http/errors';
@@ -14,6 +14,7 @@ export const optionsSchema = field.shape({
     ),
   createUnits: field.flag('createUnits'),
   defaultUnitId: field.id('defaultUnitId'),
+  defaultRole: field.choice('defaultRole', ROLES),
   dateOrder: field.choice('dateOrder', ['dmy', 'mdy'] as const),
   decimalMark: field.choice('decimalMark', ['.', ','] as const),
 });

@@ -1,4 +1,4 @@
-import type { FeedScope } from '@fmm/core';
+import type { FeedScope, LinkWay, SignInWay } from '@fmm/core';
 import type { Kysely } from 'kysely';
 
 /** An organisation's row that every write locks. It orders changes and hands out numbers. */
@@ -51,15 +51,44 @@ export interface AccountRow {
   /** Google's `sub`, `OWNER_SUBJECT`, or null for someone who has only used sign-in links. */
   subject: string | null;
   email: string | null;
+  /** The address that Google vouched for at the last sign-in. */
+  vouchedEmail: string | null;
   displayName: string;
+  /** The membership that it entered last. */
   orgId: string | null;
   userId: string | null;
 }
 
+/** Whose a member's record is. It outlasts leaving and deactivation. */
+interface MembershipRow {
+  orgId: string;
+  userId: string;
+  accountId: string | null;
+  /** When a link without an account last opened it. */
+  linkUsedAt: string | null;
+}
+
+/** A secret that opens an account, a membership or both. */
 interface SecretRow {
   hash: string;
-  accountId: string;
+  accountId: string | null;
+  orgId: string | null;
+  userId: string | null;
+  /** The member's count when this was made. */
+  deactivations: number | null;
   expiresAt: string;
+}
+
+export interface SessionRow extends SecretRow {
+  way: SignInWay | null;
+  device: string | null;
+  startedAt: string | null;
+  endedAt: string | null;
+}
+
+export interface SignInLinkRow extends SecretRow {
+  way: LinkWay;
+  madeBy: string | null;
 }
 
 /** The one row about the installation as a whole. */
@@ -85,6 +114,8 @@ interface CalendarFeedRow {
   orgId: string;
   userId: string;
   scope: FeedScope;
+  /** Its owner's count when it was made. */
+  deactivations: number;
   createdAt: string;
 }
 
@@ -103,10 +134,11 @@ export interface Schema {
   answeredOp: AnsweredOpRow;
   auditEntry: AuditRow;
   account: AccountRow;
-  session: SecretRow;
-  signInLink: SecretRow;
-  /** Mail that has gone, or that a process is sending now. */
-  sentMail: { orgId: string; key: string; at: string };
+  membership: MembershipRow;
+  session: SessionRow;
+  signInLink: SignInLinkRow;
+  /** Mail that has gone, that a process is sending now, or that met a problem. */
+  sentMail: { orgId: string; key: string; at: string; problem: 'failed' | 'refused' | null };
   calendarFeed: CalendarFeedRow;
 }
 

@@ -9,7 +9,7 @@ import { sourceAround, VisibleChanges } from './visible-changes';
 const MOST_RECORDS_IN_AN_EVENT = 200;
 
 export interface Listener {
-  actor: Actor;
+  actor: User;
   sessionHash: string;
   send(event: 'ready' | 'change', data: string): void;
   close(): void;
@@ -124,7 +124,7 @@ export class ChangeFeed {
     for (const listener of listeners) {
       const user = byId.get(listener.actor.id);
       const seat = room.seats.get(listener);
-      if (seat && user?.active && !user.deletedAt) {
+      if (seat && user?.active && !user.deletedAt && user.deactivations === listener.actor.deactivations) {
         Object.assign(seat, { actor: user, scope: scopeOf(user) });
       } else {
         room.seats.delete(listener);

@@ -23,6 +23,7 @@ export async function startKeyServer() {
         iss: 'https://accounts.google.com',
         aud: TEST_CLIENT_ID,
         sub: `sub-${email}`,
+        hd: email.split('@')[1],
         exp: Math.floor(Date.now() / 1000) + 3600,
       };
       return new SignJWT({ ...standard, email, email_verified: true, name: 'Test Person', ...claims })

@@ -3,11 +3,11 @@ import { Button } from '../ui/Button';
 import { Input, type InputProps } from '../ui/Input';
 import { Stack } from '../ui/Stack';
 
-interface OneLineFormProps extends Pick<InputProps, 'label' | 'hint' | 'placeholder' | 'defaultValue'> {
+interface OneLineFormProps extends Pick<InputProps, 'label' | 'hint' | 'placeholder' | 'defaultValue' | 'inputMode'> {
   button: string;
   primary?: boolean;
   busy?: boolean;
-  onSubmit: (text: string) => void;
+  onSubmit: (text: string) => unknown;
 }
 
 /** An address or a link, and the button that uses it. */
@@ -17,11 +17,11 @@ export function OneLineForm({ button, primary, busy, onSubmit, defaultValue = ''
   return (
     <Stack gap="sm">
       <Input
+        inputMode="url"
         {...input}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submit}
-        inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
       />

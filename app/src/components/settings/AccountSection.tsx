@@ -1,8 +1,9 @@
 import { useFeedback } from '../../context/FeedbackContext';
+import { useLeaving } from '../../hooks/accounts/useLeaving';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
-import { useMe, useOrganisation } from '../../hooks/useRecords';
+import { useMe } from '../../hooks/useRecords';
 import { Button, ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Section } from '../ui/Card';
@@ -17,31 +18,28 @@ const DELETION = {
 
 export function AccountSection() {
   const { id, deletionRequestedAt } = useMe();
-  const { name } = useOrganisation();
   const format = useFormat();
-  const { perform, objection } = useChanges();
-  const { confirm, toast } = useFeedback();
+  const { perform } = useChanges();
+  const { confirm } = useFeedback();
   const signOut = useSignOut();
-  const mustStay = objection(['user leave', id, {}]);
-
-  const leave = async () => {
-    if (mustStay) return toast(mustStay, { failure: true });
-    const message = 'You lose access until someone invites you again. Your name stays on the work that you did.';
-    if (await confirm({ title: `Leave ${name}?`, message, confirm: 'Leave', danger: true }))
-      await perform(`You are leaving ${name}`, ['user leave', id, {}]);
-  };
+  const { alone, mustStay, leave, close } = useLeaving();
+  const nextStep = alone
+    ? 'As you are the only member, close the organisation. You can then delete the account yourself.'
+    : mustStay
+      ? 'Make someone else an administrator first.'
+      : 'An administrator will carry it out.';
   return (
     <Section title="Account" icon="shield" tone="red">
       <Button label="Sign out" icon="log-out-outline" onPress={signOut} />
       {deletionRequestedAt && (
         <Callout tone="amber">
-          You asked on {format.date(deletionRequestedAt)} for your account to be deleted.{' '}
-          {mustStay ? 'Make someone else an administrator first.' : 'An administrator will carry it out.'}
+          You asked on {format.date(deletionRequestedAt)} for your account to be deleted. {nextStep}
         </Callout>
       )}
       <ButtonRow
         actions={[
           { label: 'Leave organisation', kind: 'danger', onPress: leave },
+          alone && { label: 'Close organisation', kind: 'danger', onPress: close },
           deletionRequestedAt
             ? { label: 'Keep my account', onPress: () => perform('Request taken back', ['user keep', id, {}]) }
             : {

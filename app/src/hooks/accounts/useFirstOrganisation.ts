@@ -4,10 +4,24 @@ import countryToCurrency from 'country-to-currency';
 import { useEffect } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
-import { createOrganisation, fetchMembership, joinOrganisation } from '../../services/accounts';
+import {
+  createOrganisation,
+  eraseOwnAccount,
+  fetchMembership,
+  joinOrganisation,
+  joinWithCode,
+} from '../../services/accounts';
+import { codeInLink } from '../../services/session-keeper';
 import { messageOf } from '../../utils/errors';
 
 const INVITATION_CHECK_MS = 10_000;
+
+const ERASING = {
+  title: 'Delete your account?',
+  message: `Your name, e-mail address and Google sign-in are erased, also in organisations that you have left or closed. Your work there stays, under "Deleted user". This can't be undone.`,
+  confirm: 'Delete for good',
+  danger: true,
+};
 
 function localCurrency(): string {
   const country = /-([A-Z]{2})\b/.exec(Intl.NumberFormat().resolvedOptions().locale)?.[1] ?? '';
@@ -16,8 +30,8 @@ function localCurrency(): string {
 
 /** For a person who is signed in but belongs nowhere yet: join by invitation, or create. */
 export function useFirstOrganisation() {
-  const { controls, session } = useSession();
-  const { confirm } = useFeedback();
+  const { controls, session, notice } = useSession();
+  const { confirm, toast } = useFeedback();
   const { data: membership } = useQuery({
     queryKey: ['membership'],
     queryFn: fetchMembership,
@@ -29,9 +43,18 @@ export function useFirstOrganisation() {
   }, [membership, controls]);
   return {
     email: session?.user.email,
-    invitations: membership?.invitations ?? [],
+    server: session?.server ?? '',
+    notice,
+    membership,
     proposed: { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, currency: localCurrency() },
     join: async (orgId: string) => controls.join(await joinOrganisation(orgId)),
+    async joinWithLink(link: string) {
+      try {
+        if (session) await controls.join(await joinWithCode(session, codeInLink(link)));
+      } catch (error) {
+        toast(messageOf(error), { failure: true });
+      }
+    },
     async create(details: { currency: string }): Promise<Saved> {
       const message = unknownCurrencyDoubt(details.currency);
       if (message && !(await confirm({ title: 'Is this right?', message, confirm: 'Yes, save it' }))) {
@@ -43,6 +66,12 @@ export function useFirstOrganisation() {
       } catch (error) {
         return { saved: false, reason: messageOf(error) };
       }
+    },
+    async erase() {
+      if (!(await confirm(ERASING))) return;
+      await eraseOwnAccount();
+      await controls.signOut();
+      toast('Account deleted');
     },
     signOut: () => controls.signOut(),
   };

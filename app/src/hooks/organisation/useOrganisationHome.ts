@@ -1,11 +1,13 @@
 import { counted, isAdmin, openUnits, seesEveryUnit } from '@fmm/core';
 import type { HomePart } from '../../types/home';
+import { useWaitingInvitations } from '../accounts/useWaitingInvitations';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
 
 export function useOrganisationHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
+  const { invitations, needsLink } = useWaitingInvitations();
   const settings = {
     label: 'Settings',
     detail: 'Theme, sync and support',
@@ -22,13 +24,22 @@ export function useOrganisationHome(): HomePart {
       tone: 'red' as const,
       onPress: settings.onPress,
     };
-  if (!isAdmin(db.actor)) return { rows: [noUnits], tiles: [settings] };
+  const invited = (invitations.length > 0 || needsLink) && {
+    label: 'You are invited',
+    detail:
+      invitations.map(({ organisationName }) => organisationName).join(', ') || 'An invitation waits at your address',
+    icon: 'mail' as const,
+    tone: 'violet' as const,
+    onPress: settings.onPress,
+  };
+  if (!isAdmin(db.actor)) return { rows: [noUnits, invited], tiles: [settings] };
 
   const users = db.all('user');
   const [leaver, ...others] = users.filter((user) => user.deletionRequestedAt);
   const messages = db.all('supportMessage').filter((message) => !message.handledAt).length;
   return {
     rows: [
+      invited,
       leaver && {
         label: 'Account deletion requested',
         detail: others.length > 0 ? `${leaver.displayName} and ${others.length} more` : leaver.displayName,

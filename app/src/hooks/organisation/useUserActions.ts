@@ -4,20 +4,37 @@ import { useSession } from '../../context/SessionContext';
 import { eraseAccount } from '../../services/organisation';
 import { shareText } from '../../services/share-text';
 import type { Action, Optional } from '../../types/look';
+import { useServerInfo } from '../settings/useServerInfo';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { useChanges } from '../useChanges';
 import { useOrganisation } from '../useRecords';
 
 /** What an administrator can do with a member or an invitation. */
-export function useUserActions(user: User, standing: Standing): { actions: Optional<Action>; invitation: string } {
+export function useUserActions(user: User, standing: Standing, onWithdrawn: () => void) {
   const { perform, objection } = useChanges();
   const { confirm, toast } = useFeedback();
   const { syncNow } = useSyncStatus();
   const { id, displayName } = user;
-  const invitation = invitationText(useOrganisation().name, user.email, useSession().session?.server ?? '');
+  const server = useServerInfo();
+  const invitation = invitationText({
+    organisationName: useOrganisation().name,
+    email: user.email ?? '',
+    appAddress: useSession().session?.server ?? '',
+    hasGoogle: !!server?.googleClientId,
+    sendsMail: !!server?.sendsMail,
+  });
 
   const share = async () => {
     if ((await shareText(invitation)) === 'copied') toast('Invitation copied');
+  };
+  const withdraw = async () => {
+    const question = {
+      title: `Withdraw the invitation of ${displayName}?`,
+      message: 'They can no longer join, and their sign-in links stop working. You can invite them again.',
+      confirm: 'Withdraw',
+      danger: true,
+    };
+    if ((await confirm(question)) && (await perform('Invitation withdrawn', ['user delete', id, {}]))) onWithdrawn();
   };
   const deactivate = async () => {
     const intent = ['user update', id, { active: false }] as const;
@@ -43,22 +60,20 @@ export function useUserActions(user: User, standing: Standing): { actions: Optio
     await eraseAccount(id);
     toast('Account deleted');
   };
-  return {
-    invitation,
-    actions: [
-      standing === 'invited' && { label: 'Share invitation', icon: 'share-outline', kind: 'primary', onPress: share },
-      (standing === 'invited' || standing === 'expired') && {
-        label: 'Renew invitation',
-        kind: standing === 'expired' ? 'primary' : 'secondary',
-        onPress: () => perform('Invitation renewed', ['user renew', id, {}]),
-      },
-      standing === 'active' && { label: 'Deactivate', kind: 'danger', onPress: deactivate },
-      standing === 'deactivated' && {
-        label: 'Reactivate',
-        kind: 'primary',
-        onPress: () => perform('Access turned on', ['user update', id, { active: true }]),
-      },
-      isErasable(user) && { label: 'Delete account', kind: 'danger', onPress: erase },
-    ],
-  };
+  const actions: Optional<Action> = [
+    standing === 'invited' && { label: 'Share invitation', icon: 'share-outline', kind: 'primary', onPress: share },
+    (standing === 'invited' || standing === 'expired') && {
+      label: 'Renew invitation',
+      kind: standing === 'expired' ? 'primary' : 'secondary',
+      onPress: () => perform('Invitation renewed', ['user renew', id, {}]),
+    },
+    standing === 'active' && { label: 'Deactivate', kind: 'danger', onPress: deactivate },
+    standing === 'deactivated' && {
+      label: 'Reactivate',
+      kind: 'primary',
+      onPress: () => perform('Access turned on', ['user update', id, { active: true }]),
+    },
+    isErasable(user) && { label: 'Delete account', kind: 'danger', onPress: erase },
+  ];
+  return { invitation, actions, withdraw };
 }

@@ -1,5 +1,6 @@
 import { ADMINS } from '@fmm/core';
 import { AuditScreen } from '../../screens/organisation/AuditScreen';
+import { InviteListScreen } from '../../screens/organisation/InviteListScreen';
 import { SupportInboxScreen } from '../../screens/organisation/SupportInboxScreen';
 import { UnitListScreen } from '../../screens/organisation/UnitListScreen';
 import { UserFormScreen } from '../../screens/organisation/UserFormScreen';
@@ -13,6 +14,7 @@ export type OrganisationRoutes = {
   Users: PaneParams | undefined;
   User: { id: string };
   UserForm: { id?: string } | undefined;
+  InviteList: undefined;
   Units: undefined;
   Audit: { userId?: string; entity?: string; entityId?: string; from?: string; to?: string } | undefined;
   SupportInbox: undefined;
@@ -23,6 +25,7 @@ export const organisationRoutes: RouteTable<OrganisationRoutes> = {
   Users: { path: 'users', title: 'Users and roles', screen: () => UserListScreen, roles: ADMINS },
   User: { path: 'users/:id', title: 'User', screen: () => UserScreen, roles: ADMINS },
   UserForm: { path: 'users/form', title: 'User form', screen: () => UserFormScreen, roles: ADMINS },
+  InviteList: { path: 'users/invite', title: 'Invite a list', screen: () => InviteListScreen, roles: ADMINS },
   Units: { path: 'units', title: 'Units', screen: () => UnitListScreen, roles: ADMINS },
   Audit: { path: 'audit-log', title: 'Audit log', screen: () => AuditScreen, roles: ADMINS },
   SupportInbox: {

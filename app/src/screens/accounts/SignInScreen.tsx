@@ -1,6 +1,8 @@
 import { ROLE_NAMES } from '@fmm/core';
+import { AskForLink } from '../../components/accounts/AskForLink';
 import { OneLineForm } from '../../components/accounts/OneLineForm';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
+import { ScanLink } from '../../components/accounts/ScanLink';
 import { WelcomeFrame } from '../../components/frames/WelcomeFrame';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
@@ -13,7 +15,7 @@ import { useSignIn } from '../../hooks/accounts/useSignIn';
 export function SignInScreen() {
   const { server, chooseServer, info, busy, problem, notice, preparingGoogle, withGoogle, withLink, asDemoUser } =
     useSignIn();
-  const { googleClientId, demoUsers } = info.data ?? {};
+  const { googleClientId, demoUsers, sendsMail } = info.data ?? {};
   return (
     <WelcomeFrame title="Facility Maintenance" subtitle="Where each asset is, what is due, and who did what.">
       {!!problem && <Callout tone="red">{problem}</Callout>}
@@ -61,20 +63,22 @@ export function SignInScreen() {
           onPress={withGoogle}
         />
       )}
+      {sendsMail && <AskForLink server={server} primary={!googleClientId} />}
       {info.data && !demoUsers && (
         <OneLineForm
-          label={googleClientId ? 'Or paste a sign-in link' : 'Sign-in link'}
+          label={googleClientId || sendsMail ? 'Or paste a sign-in link' : 'Sign-in link'}
           hint={
-            googleClientId
+            googleClientId || sendsMail
               ? undefined
-              : 'Google sign-in is not set up here. Whoever runs the server can make you a link.'
+              : 'Google sign-in is not set up here. Your administrator can make you a link.'
           }
           button="Sign in with the link"
-          primary={!googleClientId}
+          primary={!googleClientId && !sendsMail}
           busy={busy}
           onSubmit={withLink}
         />
       )}
+      {chooseServer && info.data && !demoUsers && <ScanLink onLink={withLink} />}
     </WelcomeFrame>
   );
 }

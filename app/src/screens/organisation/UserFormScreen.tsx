@@ -46,12 +46,16 @@ export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
     >
       {({ role }) => (
         <>
-          <Section title="Who" icon="person">
+          <Section
+            title="Who"
+            icon="person"
+            action={!editing && { label: 'Invite a list', onPress: () => nav.navigate('InviteList') }}
+          >
             {!editing && (
               <TextField
                 name="email"
                 label="E-mail"
-                hint="The address of their Google account."
+                hint="The address that they will sign in with."
                 inputMode="email"
                 autoCapitalize="none"
                 autoCorrect={false}

@@ -2,8 +2,9 @@ import { compareText, countBy, ROLE_NAMES, standingOf, textSearch, unitsOfUser, 
 import { useMemo, useState } from 'react';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { ListFrame } from '../../components/frames/ListFrame';
-import { STANDING_BADGES } from '../../components/organisation/standing-look';
+import { MAIL_LOOKS, STANDING_BADGES } from '../../components/organisation/standing-look';
 import { PillBar, Pills } from '../../components/ui/Pills';
+import { useInvitationMail } from '../../hooks/organisation/useInvitationMail';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords } from '../../hooks/useRecords';
@@ -16,6 +17,7 @@ export function UserListScreen() {
   const nav = useNav();
   const db = useRecords();
   const now = useNow();
+  const mailOf = useInvitationMail();
   const [query, setQuery] = useState('');
   const [standing, setStanding] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('User', { id }));
@@ -65,6 +67,7 @@ export function UserListScreen() {
         facts: [ROLE_NAMES[user.role], unitsOfUser(db, user)],
         badges: [
           STANDING_BADGES[standingOf(user, now)],
+          MAIL_LOOKS[mailOf(user) ?? 'waiting'].badge,
           user.deletionRequestedAt && { label: 'Asks for deletion', tone: 'red' },
         ],
         pending: db.isPending('user', user.id),
@@ -72,6 +75,7 @@ export function UserListScreen() {
         onPress: () => open(user.id),
       })}
       empty={{ icon: 'people-outline', title: 'Nobody yet', message: 'Invite your colleagues.', action: invite }}
+      tools={[{ label: 'Invite a list', icon: 'list-outline', onPress: () => nav.navigate('InviteList') }]}
       add={invite}
       pane={openId && <UserDetail key={openId} id={openId} />}
     />

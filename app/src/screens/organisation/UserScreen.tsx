@@ -3,14 +3,13 @@ import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
+import { InvitationSection } from '../../components/organisation/InvitationSection';
+import { MemberSignIn } from '../../components/organisation/MemberSignIn';
 import { STANDING_BADGES } from '../../components/organisation/standing-look';
 import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
-import { Text } from '../../components/ui/Text';
 import { useUserActions } from '../../hooks/organisation/useUserActions';
-import { useServerInfo } from '../../hooks/settings/useServerInfo';
-import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -29,10 +28,8 @@ function FoundUser({ user }: { user: User }) {
   const nav = useNav();
   const db = useRecords();
   const format = useFormat();
-  const server = useServerInfo();
   const standing = standingOf(user, useNow());
-  const { actions, invitation } = useUserActions(user, standing);
-  const withdraw = useDeleteTool('user', id, useLeave());
+  const { actions, invitation, withdraw } = useUserActions(user, standing, useLeave());
   return (
     <DetailFrame
       icon={ROLE_LOOKS[role].icon}
@@ -42,7 +39,7 @@ function FoundUser({ user }: { user: User }) {
       pending={db.isPending('user', id)}
       tools={[
         !user.leftAt && { label: 'Edit', icon: 'create-outline', onPress: () => nav.navigate('UserForm', { id }) },
-        !user.joinedAt && withdraw && { ...withdraw, label: 'Withdraw invitation' },
+        !user.joinedAt && { label: 'Withdraw invitation', icon: 'trash-outline', onPress: withdraw },
       ]}
       actions={actions}
     >
@@ -52,18 +49,8 @@ function FoundUser({ user }: { user: User }) {
       {!user.leftAt && !seesEveryUnit(role) && user.unitIds.length === 0 && (
         <Callout tone="amber">With no units this person sees no records. Choose Edit to give them some.</Callout>
       )}
-      {standing === 'invited' && (
-        <Section title="Invitation" icon="mail" tone="violet">
-          <Text selectable>{invitation}</Text>
-          {server && (
-            <Text variant="small" tone="secondary">
-              {server.sendsMail
-                ? 'The server mails this to them. You can share it as well.'
-                : 'This server sends no mail, so pass this on yourself.'}
-            </Text>
-          )}
-        </Section>
-      )}
+      {standing === 'invited' && <InvitationSection user={user} text={invitation} />}
+      {(standing === 'invited' || standing === 'active') && <MemberSignIn user={user} />}
       <Section title="Details" icon="information">
         <InfoRow icon="mail-outline" label="E-mail" value={user.email} />
         <InfoRow icon="key-outline" label="Role" value={`${ROLE_NAMES[role]}. ${ROLE_LOOKS[role].does}.`} />

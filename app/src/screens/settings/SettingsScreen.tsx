@@ -3,8 +3,10 @@ import { ServerHealth } from '../../components/operations/ServerHealth';
 import { ReminderSettings } from '../../components/planning/ReminderSettings';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { SyncSection, ThemeSection } from '../../components/settings/DeviceSections';
+import { InvitationsSection } from '../../components/settings/InvitationsSection';
 import { OrganisationSection } from '../../components/settings/OrganisationSection';
 import { ProfileSection } from '../../components/settings/ProfileSection';
+import { SessionsSection } from '../../components/settings/SessionsSection';
 import { SupportSection } from '../../components/settings/SupportSection';
 import { Columns } from '../../components/ui/Columns';
 import { useWidthClass } from '../../theme';
@@ -16,6 +18,7 @@ export function SettingsScreen() {
       <Columns
         first={
           <>
+            <InvitationsSection />
             <ThemeSection />
             <SyncSection />
             <ReminderSettings />
@@ -27,6 +30,7 @@ export function SettingsScreen() {
             <OrganisationSection />
             <ServerHealth />
             <SupportSection />
+            <SessionsSection />
             <AccountSection />
           </>
         }

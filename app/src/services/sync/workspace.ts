@@ -5,7 +5,6 @@ import {
   isLeaving,
   Listeners,
   type Actor,
-  type DeviceStorage,
   type KeyedTexts,
   type Outdated,
   type QueueEdit,
@@ -123,17 +122,4 @@ export class Workspace {
     this.status = status;
     this.listeners.notify();
   }
-}
-
-/**
- * Drops a person's copy of the records. Their unsent changes and files stay. So do the sent ones, unless
- * the person chose to sign out: a server restored from a backup ends all sessions and needs those again.
- */
-export async function forgetCopy(userId: string, { keepSent }: { keepSent: boolean }): Promise<void> {
-  const { pages, sent }: DeviceStorage = await openDeviceStorage(userId);
-  await pages.clear();
-  if (keepSent) return;
-  await sent.remove((await sent.readAll()).map(([key]) => key));
-  const files = await openFileStore(userId);
-  for (const { id, state } of await files.list()) if (state === 'sent') await files.remove(id);
 }

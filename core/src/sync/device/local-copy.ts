@@ -23,6 +23,9 @@ export class LocalCopy {
   /** Blocks come from a first sync or a rewrite and are cheap to open. The rest has piled up since. */
   private weight = { blocks: 0, rest: 0 };
 
+  /** Earlier pages still hold the name and address of someone who has since been erased. */
+  private holdsErasedName = false;
+
   constructor(private readonly log: PageLog) {}
 
   get records(): LazyRecords {
@@ -64,13 +67,15 @@ export class LocalCopy {
     }
     this.lastKey = key;
     this.apply(packed, text);
+    if (this.holdsErasedName) await this.compactIfWorthIt();
     return true;
   }
 
-  /** Rewrites the log as blocks once much has piled up, so that starting the app stays quick. */
+  /** Rewrites the log as blocks once much has piled up, so that starting the app stays quick, or to be rid of a name. */
   async compactIfWorthIt(): Promise<void> {
     const { head, records, weight } = this;
-    if (!head || this.outgoing || weight.rest < weight.blocks / 2 + LEAST_WEIGHT_TO_SHED) return;
+    const isDue = this.holdsErasedName || weight.rest >= weight.blocks / 2 + LEAST_WEIGHT_TO_SHED;
+    if (!head || this.outgoing || !isDue) return;
     const texts = ENTITIES.flatMap((entity) =>
       inChunks(records.all(entity), RECORDS_PER_BLOCK).map((chunk) => blockOf(entity, chunk)),
     ).map((block, at) => packPage({ page: { ...head, reset: at === 0, changes: {}, removed: {} }, blocks: [block] }));
@@ -78,6 +83,12 @@ export class LocalCopy {
     if (key === null) return;
     this.lastKey = key;
     this.weight = { blocks: texts.reduce((sum, text) => sum + text.length, 0), rest: 0 };
+    this.holdsErasedName = false;
+  }
+
+  private erasesSomeone({ changes, removed }: Page): boolean {
+    const erased = (changes.user ?? []).filter((user) => user.erasedAt).map(({ id }) => id);
+    return [...erased, ...(removed.user ?? [])].some((id) => this.latest.get('user', id)?.erasedAt === null);
   }
 
   /** The copy to go on using, if this page is part of fetching another for no other reason than an upgrade. */
@@ -95,6 +106,7 @@ export class LocalCopy {
       // The outgoing copy's pages are still in the log, and must be shed.
       this.weight = { blocks: 0, rest: this.outgoing ? Infinity : 0 };
     }
+    this.holdsErasedName = !head.reset && (this.holdsErasedName || this.erasesSomeone(packed.page));
     this.latest.add(packed);
     this.head = head;
     const inBlocks = packed.blocks.reduce((sum, { columns }) => sum + columns.length, 0);

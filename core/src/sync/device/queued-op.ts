@@ -43,7 +43,8 @@ export function upgraded(stored: QueuedOp): QueuedOp | undefined {
 }
 
 /** It ends its author's access, so everything else must arrive first. */
-export const isLeaving = ({ op }: QueuedOp): boolean => op.entity === 'user' && op.op === 'leave';
+export const isLeaving = ({ op }: QueuedOp): boolean =>
+  ['user leave', 'organisation close'].includes(`${op.entity} ${op.op}`);
 
 export const isStuck = ({ state }: QueuedOp): boolean =>
   state === 'failed' || state === 'rejected' || state === 'conflict';

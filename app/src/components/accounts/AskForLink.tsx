@@ -1,0 +1,33 @@
+import { useAskForLink } from '../../hooks/accounts/useAskForLink';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { OneLineForm } from './OneLineForm';
+
+const BUTTON = 'Mail me a link';
+
+/** Asks the server to mail a sign-in link: to `email` if that is known, and otherwise to an address that is typed. */
+export function AskForLink({ server, email, primary }: { server: string; email?: string | null; primary?: boolean }) {
+  const { ask, busy, sentTo, problem } = useAskForLink(server);
+  return (
+    <>
+      {email ? (
+        <Button label={BUTTON} icon="mail-outline" busy={busy} onPress={() => ask(email)} />
+      ) : (
+        <OneLineForm
+          label="Your e-mail"
+          inputMode="email"
+          button={BUTTON}
+          primary={primary}
+          busy={busy}
+          onSubmit={ask}
+        />
+      )}
+      {!!problem && <Callout tone="red">{problem}</Callout>}
+      {!!sentTo && (
+        <Callout tone="green">
+          If {sentTo} belongs to a member or an invitation, a mail is on its way. Open its link, or paste it here.
+        </Callout>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { SIGN_IN_WAY_NAMES } from '@fmm/core';
+import type { Sessions } from '../../hooks/accounts/useSessions';
+import { useFormat } from '../../hooks/useFormat';
+import { dotted } from '../../utils/lists';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Row, Stack } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+export function SessionList({ sessions, problem, end }: Sessions) {
+  const format = useFormat();
+  if (!sessions) return <Text tone="secondary">{problem ?? 'Asking the server…'}</Text>;
+  if (sessions.length === 0) return <Text tone="secondary">Not signed in on any device.</Text>;
+  const others = sessions.filter(({ current }) => !current);
+  return (
+    <>
+      {sessions.map((session) => (
+        <Row key={session.id}>
+          <Stack grow gap="xs">
+            <Text variant="label">{session.device ?? 'Unknown device'}</Text>
+            <Text variant="small" tone="secondary">
+              {dotted(
+                session.way && SIGN_IN_WAY_NAMES[session.way],
+                session.startedAt && `Since ${format.time(session.startedAt)}`,
+                `Last used ${format.date(session.lastUsedAt)}`,
+              )}
+            </Text>
+          </Stack>
+          {session.current ? (
+            <Badge label="This device" tone="green" />
+          ) : (
+            <Button kind="quiet" label="End session" onPress={() => end([session])} />
+          )}
+        </Row>
+      ))}
+      {others.length > 1 && (
+        <Button kind="danger" label={`End all ${others.length} sessions`} onPress={() => end(others)} />
+      )}
+    </>
+  );
+}
