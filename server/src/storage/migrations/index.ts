@@ -19,6 +19,7 @@ import { runningCopy } from './030-running-copy';
 import { endedSessions } from './031-ended-sessions';
 import { editTimes } from './032-edit-times';
 import { standing } from './033-standing';
+import { memberships } from './035-memberships';
 import { moveReasonCodes } from './039-move-reason-codes';
 import type { Migration } from './record-table';
 
@@ -45,5 +46,6 @@ export const migrations: Record<string, Migration> = {
   '031-ended-sessions': endedSessions,
   '032-edit-times': editTimes,
   '033-standing': standing,
+  '035-memberships': memberships,
   '039-move-reason-codes': moveReasonCodes,
 };
