@@ -42,13 +42,14 @@ export function assetHistory(db: Reader, assetId: string): AssetEvent[] {
 }
 
 /** The units to which someone has sent assets, the latest first. */
-export function recentDestinations(sent: readonly (AssetMovement | Transfer)[], userId: string): string[] {
+export function recentDestinations(db: Reader, userId: string, of: 'moves' | 'transfers'): string[] {
   const latest = new Map<string, Instant>();
-  for (const each of sent) {
-    // A transfer speaks for its own movements, whose author may be the person who received it.
-    if (each.createdBy !== userId || ('transferId' in each && each.transferId)) continue;
-    if (each.createdAt > (latest.get(each.toUnitId) ?? '')) latest.set(each.toUnitId, each.createdAt);
-  }
+  const note = ({ createdBy, createdAt, toUnitId }: AssetMovement | Transfer) => {
+    if (createdBy === userId && createdAt > (latest.get(toUnitId) ?? '')) latest.set(toUnitId, createdAt);
+  };
+  db.all('transfer').forEach(note);
+  // A transfer speaks for its own movements, whose author may be the person who received it.
+  if (of === 'moves') for (const movement of db.all('assetMovement')) if (!movement.transferId) note(movement);
   return [...latest].sort((a, b) => compareKeys(b[1], a[1])).map(([unitId]) => unitId);
 }
 

@@ -1,6 +1,6 @@
 import type { Intent } from '../commands/make-op';
+import { query } from '../records/query';
 import type { Reader } from '../records/types';
-import { oncePerList } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { compareKeys } from '../values/text';
 import type { Asset, Loan, Transfer } from './model';
@@ -14,13 +14,13 @@ export const isLent = (asset: Asset): asset is LentAsset => asset.loan !== null;
 export const isLoanOverdue = ({ loan, transitToUnitId }: Asset, today: CalendarDate): boolean =>
   loan !== null && loan.returnBy < today && transitToUnitId !== loan.lenderUnitId;
 
-const lentAmong = oncePerList((assets: readonly Asset[]) =>
-  assets.filter(isLent).sort((a, b) => compareKeys(a.loan.returnBy, b.loan.returnBy)),
-);
-
 /** The longest overdue first. */
-export const overdueLoans = (db: Reader, today: CalendarDate): LentAsset[] =>
-  lentAmong(db.all('asset')).filter((asset) => isLoanOverdue(asset, today));
+export const overdueLoans = query((db, today: CalendarDate): LentAsset[] =>
+  db
+    .all('asset')
+    .filter((asset): asset is LentAsset => isLoanOverdue(asset, today))
+    .sort((a, b) => compareKeys(a.loan.returnBy, b.loan.returnBy)),
+);
 
 /** The move that takes a lent asset back to the room that it came from. */
 export const loanReturn = ({ id, unitId, lastMovementId, loan }: LentAsset): Intent => [

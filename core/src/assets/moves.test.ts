@@ -67,7 +67,7 @@ describe('one move', () => {
     const { world, b, c, move } = town();
     world.must(move(b));
     world.must(move(c));
-    expect(recentDestinations(world.all('assetMovement'), world.admin.id)).toEqual([c, b]);
+    expect(recentDestinations(world, world.admin.id, 'moves')).toEqual([c, b]);
   });
 });
 

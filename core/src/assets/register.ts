@@ -1,14 +1,14 @@
 import { phrase } from '../language/message';
 import { unitNameKey } from '../organisation/units';
+import { paged, query } from '../records/query';
 import type { Reader } from '../records/types';
-import { countBy, groupBy, oncePerList } from '../values/collections';
+import { countBy, groupBy } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { MAX_CENTS } from '../values/fields';
-import { compareKeys, compareText, textSearch } from '../values/text';
+import { compareKeys, compareText, naturalKey, textSearch } from '../values/text';
 import { keptSorted } from './kept-sorted';
 import { isLoanOverdue } from './loans';
 import { ASSET_STATUS_NAMES, type Asset } from './model';
-import { naturalKey } from './natural-key';
 import { LINE_STATE_NAMES } from './transfers';
 
 export const searchAssets = textSearch<Asset>((asset) => [asset.tag, asset.name, asset.serial, asset.location]);
@@ -43,13 +43,13 @@ export const ASSET_STATE_NAMES = {
 
 export type AssetState = keyof typeof ASSET_STATE_NAMES;
 
-export function isInState(asset: Asset, state: string, today: CalendarDate): boolean {
+function isInState(asset: Asset, state: string, today: CalendarDate): boolean {
   if (state === 'in_transit') return asset.transferId !== null;
   if (state === 'on_loan') return asset.loan !== null;
   return state === 'overdue' ? isLoanOverdue(asset, today) : asset.status === state;
 }
 
-export function countStates(assets: readonly Asset[], today: CalendarDate): Record<AssetState, number> {
+function countStates(assets: readonly Asset[], today: CalendarDate): Record<AssetState, number> {
   const counts = { in_use: 0, storage: 0, repair: 0, disposed: 0, in_transit: 0, on_loan: 0, overdue: 0 };
   for (const asset of assets) {
     counts[asset.status]++;
@@ -71,21 +71,49 @@ export function byCategory<T extends { count: number }>(spellings: ReadonlyMap<s
     .sort(([a], [b]) => compareText(a, b));
 }
 
-const spellingsIn = oncePerList(
-  (assets: readonly Asset[]) =>
-    new Map([...countBy(assets, ({ category }) => category)].map(([spelling, count]) => [spelling, { count }])),
+const spellings = query((db) => countBy(db.all('asset'), ({ category }) => category));
+
+export const assetCategories = query((db): string[] =>
+  byCategory(new Map([...spellings(db)].map(([spelling, count]) => [spelling, { count }]))).flatMap(
+    ([name]) => name || [],
+  ),
 );
 
-export const categoriesIn = oncePerList((assets: readonly Asset[]): string[] =>
-  byCategory(spellingsIn(assets)).flatMap(([name]) => name || []),
-);
-
-/** The assets of a category, however each spells it. */
-export function inCategory(assets: readonly Asset[], category: string): Asset[] {
-  const key = categoryKey(category);
-  const spellings = new Set([...spellingsIn(assets).keys()].filter((each) => categoryKey(each) === key));
-  return assets.filter((asset) => spellings.has(asset.category));
+export interface RegisterFilters {
+  unit?: string;
+  /** It matches however each asset spells it. */
+  category?: string;
+  /** An `AssetState`. */
+  status?: string;
+  /** A `RegisterOrder`. */
+  sort?: string;
 }
+
+/** The register as a search, filters and an order leave it. */
+export const registerList = query((db, words: string, filters: RegisterFilters, today: CalendarDate) => {
+  const { unit, category, status, sort = 'tag' } = filters;
+  const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
+  const sorted = REGISTER_ORDERS[order].arrange(db.all('asset'));
+  let found = searchAssets(sorted, words);
+  if (unit) found = found.filter((asset) => asset.unitId === unit);
+  if (category) {
+    const wanted = new Set([...spellings(db).keys()].filter((each) => categoryKey(each) === categoryKey(category)));
+    found = found.filter((asset) => wanted.has(asset.category));
+  }
+  return {
+    isEmpty: sorted.length === 0,
+    order,
+    categories: assetCategories(db),
+    /** Before the status filter, whose pills show these figures. */
+    total: found.length,
+    counts: countStates(found, today),
+    shown: paged(status ? found.filter((asset) => isInState(asset, status, today)) : found),
+  };
+});
+
+/** By tag. */
+export const keptAssets = (db: Reader): Asset[] =>
+  assetsByTag(db.all('asset')).filter(({ status }) => status !== 'disposed');
 
 /** All that a unit holds and could send. */
 export const movableIn = (db: Reader, unitId: string): Asset[] =>

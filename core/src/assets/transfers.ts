@@ -2,6 +2,7 @@ import { coded, type Message } from '../language/message';
 import { reasonOf } from '../language/reasons';
 import { t } from '../language/translate';
 import { unitName } from '../organisation/names';
+import { paged, query } from '../records/query';
 import type { Reader } from '../records/types';
 import { oncePerList } from '../values/collections';
 import { daysBetween, type CalendarDate } from '../values/dates';
@@ -74,20 +75,57 @@ export const isTransferLate = ({ status, createdAt }: Transfer, today: CalendarD
 export const waitsFor = ({ unitIds }: { unitIds: readonly string[] }, { status, toUnitId }: Transfer): boolean =>
   status === 'in_transit' && (unitIds.length === 0 || unitIds.includes(toUnitId));
 
-export const transfersNewestFirst = oncePerList((transfers: readonly Transfer[]) =>
-  [...transfers].sort((a, b) => compareKeys(b.createdAt, a.createdAt)),
-);
+export type TransferView = 'waiting' | 'transit' | 'late' | 'closed';
+
+/** Who looks at transfers, and when. */
+export interface TransferOnlooker {
+  /** Null for someone who receives nothing. */
+  receivesFor: readonly string[] | null;
+  today: CalendarDate;
+  timeZone: string;
+}
+
+/** Those of these transfers that belong under each heading, for Home and the list alike. */
+function underHeadings(transfers: readonly Transfer[], { receivesFor, today, timeZone }: TransferOnlooker) {
+  const transit = transfers.filter(({ status }) => status === 'in_transit');
+  return {
+    waiting: receivesFor ? transit.filter((transfer) => waitsFor({ unitIds: receivesFor }, transfer)) : [],
+    transit,
+    late: transit.filter((transfer) => isTransferLate(transfer, today, timeZone)),
+    closed: transfers.filter(({ status }) => status === 'closed'),
+  };
+}
+
+export const transfersUnderWay = (
+  db: Reader,
+  onlooker: TransferOnlooker,
+): Record<Exclude<TransferView, 'closed'>, Transfer[]> =>
+  underHeadings(db.find('transfer', 'status', 'in_transit'), onlooker);
 
 const lineTexts = oncePerList((lines: readonly TransferLine[]) =>
   foldText(lines.map(({ tag, name }) => `${tag} ${name}`).join('\n')),
 );
 
 /** By number, unit, reason, or the tag or name of an asset that it carries. */
-export function searchTransfers(db: Reader, transfers: readonly Transfer[], query: string): readonly Transfer[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+export function searchTransfers(db: Reader, transfers: readonly Transfer[], typed: string): readonly Transfer[] {
+  const words = foldText(typed).split(/\s+/).filter(Boolean);
   if (words.length === 0) return transfers;
   return transfers.filter((transfer) => {
     const heading = foldText(`${transferTitle(transfer)} ${routeLabel(db, transfer)} ${reasonOf(transfer)}`);
     return words.every((word) => heading.includes(word) || lineTexts(transfer.lines).includes(word));
   });
 }
+
+/** The newest first. */
+export const transferList = query((db, words: string, view: TransferView | undefined, onlooker: TransferOnlooker) => {
+  const transfers = [...db.all('transfer')].sort((a, b) => compareKeys(b.createdAt, a.createdAt));
+  const found = searchTransfers(db, transfers, words);
+  const under = underHeadings(found, onlooker);
+  const { waiting, transit, late, closed } = under;
+  return {
+    isEmpty: transfers.length === 0,
+    total: found.length,
+    counts: { waiting: waiting.length, transit: transit.length, late: late.length, closed: closed.length },
+    shown: paged(view ? under[view] : found),
+  };
+});

@@ -1,6 +1,7 @@
 export * from './added-fields';
 export * from './entities';
 export * from './overlay';
+export * from './query';
 export * from './reader';
 export * from './record-store';
 export * from './scope';

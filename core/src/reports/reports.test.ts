@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { categoriesIn, inCategory } from '../assets/register';
+import { assetCategories, registerList } from '../assets/register';
 import { documentAsHtml, tablesAsCsv } from '../documents';
 import { runIdOf } from '../fleet/schedule';
 import { TestWorld } from '../testing';
@@ -179,8 +179,8 @@ test('spellings of a category are counted, filtered and suggested as one', () =>
     ['Furniture', 4, 0],
     ['Tools', 1, 0],
   ]);
-  expect(categoriesIn(world.all('asset'))).toEqual(['Furniture', 'Tools']);
-  expect(inCategory(world.all('asset'), 'furniture')).toHaveLength(4);
+  expect(assetCategories(world)).toEqual(['Furniture', 'Tools']);
+  expect(registerList(world, '', { category: 'furniture' }, '2027-01-01').total).toBe(4);
 });
 
 test("an export is named for its unit, in characters that a file's name can hold", () => {

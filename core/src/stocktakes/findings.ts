@@ -2,6 +2,7 @@ import { assetByCode, tagKeyOf } from '../assets/codes';
 import type { Asset } from '../assets/model';
 import { moveObstacle } from '../assets/perform-move';
 import { coded, type Message } from '../language/message';
+import { paged, query } from '../records/query';
 import type { Reader, Source } from '../records/types';
 import { countBy } from '../values/collections';
 import type { Instant } from '../values/dates';
@@ -133,6 +134,14 @@ export const correctionsOf = (db: Reader, count: Stocktake, findings: readonly F
 
 export const countsNewestFirst = (counts: readonly Stocktake[]): Stocktake[] =>
   [...counts].sort((a, b) => compareKeys(b.startedAt, a.startedAt));
+
+/** The open ones first, and then the newest. */
+export const countList = query((db, unitId: string | undefined) => {
+  const counts = countsNewestFirst(db.all('stocktake').filter((count) => !unitId || count.unitId === unitId));
+  return paged(counts.sort((a, b) => Number(!!a.closedAt) - Number(!!b.closedAt)));
+});
+
+export const openCounts = (db: Reader): Stocktake[] => db.all('stocktake').filter(({ status }) => status === 'open');
 
 /** The id of the unit's open count, or else of its next one. Two people who start it offline arrive at the same. */
 export function countIdFor(db: Reader, unitId: string): string {

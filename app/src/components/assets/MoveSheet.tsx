@@ -17,7 +17,6 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
   const { save } = useChanges();
   const { toast } = useFeedback();
   const [dated, setDated] = useState(false);
-  const [sent] = useState(() => [...db.all('assetMovement'), ...db.all('transfer')]);
   const toPayload = (values: object) =>
     ({ ...values, fromUnitId: asset.unitId, afterMovementId: asset.lastMovementId }) as Payload<'asset move'>;
   const move = async (values: object) => {
@@ -36,7 +35,7 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
       onClose={onClose}
     >
       <Text tone="secondary">{t('Now in {place}', { place: dotted(unitName(db, asset.unitId), asset.location) })}</Text>
-      <DestinationField fromUnitId={asset.unitId} sent={sent} />
+      <DestinationField fromUnitId={asset.unitId} of="moves" />
       <ReasonField />
       <TextField name="location" label={t('Room (optional)')} />
       <ReturnField tucked={!dated} />

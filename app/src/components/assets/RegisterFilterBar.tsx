@@ -1,5 +1,5 @@
-import { ASSET_STATE_NAMES, REGISTER_ORDERS, t } from '@fmm/core';
-import type { Register, RegisterFilters } from '../../hooks/assets/useRegister';
+import { ASSET_STATE_NAMES, REGISTER_ORDERS, t, type RegisterFilters } from '@fmm/core';
+import type { Register } from '../../hooks/assets/useRegister';
 import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
 import { UnitFilter } from '../organisation/UnitFilter';

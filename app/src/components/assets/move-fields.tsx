@@ -1,4 +1,4 @@
-import { foldText, phrase, recentDestinations, t, type AssetMovement, type Transfer } from '@fmm/core';
+import { foldText, phrase, recentDestinations, t } from '@fmm/core';
 import { useState } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
@@ -14,16 +14,16 @@ const SHORTCUTS = 4;
 
 interface DestinationFieldProps {
   fromUnitId: string | null;
-  /** Earlier moves or transfers, from which this person's latest destinations are taken. */
-  sent: readonly (AssetMovement | Transfer)[];
+  /** What this person's latest destinations are taken from. Moves include transfers. */
+  of: 'moves' | 'transfers';
 }
 
 /** Any unit from a list, with the latest destinations one tap away. */
-export function DestinationField({ fromUnitId, sent }: DestinationFieldProps) {
+export function DestinationField({ fromUnitId, of }: DestinationFieldProps) {
   const db = useRecords();
   const units = useUnitOptions('all');
   const { value, onChange } = useFormField<string | null>('toUnitId');
-  const [recent] = useState(() => recentDestinations(sent, db.actor.id));
+  const [recent] = useState(() => recentDestinations(db, db.actor.id, of));
   const rank = (unitId: string) => (recent.includes(unitId) ? recent.indexOf(unitId) : recent.length);
   const options = [...units].sort((a, b) => rank(a.value) - rank(b.value));
   const shortcuts = options.filter((unit) => unit.value !== fromUnitId).slice(0, SHORTCUTS);

@@ -1,7 +1,9 @@
+import { type Paged } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useNav } from '../../hooks/useNav';
+import { usePages } from '../../hooks/usePages';
 import { useSelection } from '../../hooks/useSelection';
 import { centred, radius, space, themedStyles, useWidthClass, widths } from '../../theme';
 import type { Action, Optional } from '../../types/look';
@@ -29,7 +31,7 @@ interface ListFrameProps<Item extends { id: string }> {
   filters?: ReactNode;
   /** Given while a search or filter narrows the list. It takes them all off. */
   onClearFilters?: (() => void) | false;
-  items: readonly Item[];
+  items: readonly Item[] | Paged<Item>;
   row: (item: Item) => RecordRowProps;
   /** Puts a heading over each run of items for which it gives the same text. */
   groupOf?: (item: Item) => string;
@@ -46,24 +48,13 @@ interface ListFrameProps<Item extends { id: string }> {
 }
 
 export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Item>) {
-  const {
-    title,
-    subtitle,
-    count,
-    search,
-    filters,
-    items,
-    row,
-    groupOf,
-    tools = [],
-    add,
-    selectionActions,
-    pane,
-  } = props;
+  const { title, subtitle, count, search, filters, row, groupOf, tools = [], add, selectionActions, pane } = props;
   const styles = useStyles();
   const nav = useNav();
   const selection = useSelection();
   const { desktop } = useWidthClass();
+
+  const { items, all, showMore } = usePages(props.items);
 
   const renderItem = ({ item, index }: { item: Item; index: number }) => {
     const toggle = () => selection.toggle(item.id);
@@ -119,7 +110,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
             {selection.ids && selectionActions && (
               <SelectionBar
                 selection={selection}
-                items={items}
+                items={all()}
                 actions={(ids) => selectionActions(ids, () => selection.set(null))}
               />
             )}
@@ -131,7 +122,8 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
                 ListHeaderComponent={header}
                 ListEmptyComponent={<NoItems empty={props.empty} onClearFilters={props.onClearFilters} />}
                 ListFooterComponent={<View style={[styles.column, styles.end]}>{props.footer}</View>}
-                onEndReached={props.onEndReached}
+                onEndReached={showMore ?? props.onEndReached}
+                onEndReachedThreshold={showMore && 5}
               />
             </TableRows>
           </View>

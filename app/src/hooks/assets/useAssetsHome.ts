@@ -1,6 +1,16 @@
-import { assetCount, assetLabel, loanReturn, overdueLoans, routeLabel, t, unitName, type Transfer } from '@fmm/core';
+import {
+  assetCount,
+  assetLabel,
+  countOf,
+  loanReturn,
+  overdueLoans,
+  routeLabel,
+  t,
+  transfersUnderWay,
+  unitName,
+} from '@fmm/core';
 import type { HomePart } from '../../types/home';
-import { useTransferViews, type TransferView } from '../transfers/useTransferViews';
+import { useOnlooker } from '../transfers/useOnlooker';
 import { useUnsentTransfer } from '../transfers/useUnsentTransfer';
 import { useChanges } from '../useChanges';
 import { useFormat } from '../useFormat';
@@ -14,12 +24,11 @@ type Rows = NonNullable<HomePart['rows']>;
 
 const NAMED_ON_HOME = 2;
 
-function useTransferRows(inTransit: readonly Transfer[]): Rows {
+function useTransferRows(underWay: ReturnType<typeof transfersUnderWay>): Rows {
   const nav = useNav();
   const db = useRecords();
-  const isIn = useTransferViews();
-  const link = (view: TransferView, label: (count: number) => string) => {
-    const [first, ...others] = inTransit.filter(isIn[view]);
+  const link = (view: 'waiting' | 'late', label: (count: number) => string) => {
+    const [first, ...others] = underWay[view];
     return (
       first && {
         label: label(others.length + 1),
@@ -78,12 +87,13 @@ function useLoanRows(wanted: boolean): Rows {
 export function useAssetsHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
-  const inTransit = db.find('transfer', 'status', 'in_transit');
+  const underWay = transfersUnderWay(db, useOnlooker());
+  const inTransit = underWay.transit;
   const isDriver = db.actor.role === 'driver';
   const ready = useRegisterReady();
   const rows = [
     useUnsentTransfer(),
-    ...useTransferRows(inTransit),
+    ...useTransferRows(underWay),
     ...useLoanRows(ready && !isDriver),
     ...useMoveNotices(),
   ];
@@ -92,7 +102,7 @@ export function useAssetsHome(): HomePart {
     tiles: [
       {
         label: t('Assets'),
-        detail: ready ? assetCount(db.all('asset').length) : t('The register'),
+        detail: ready ? assetCount(countOf(db, 'asset')) : t('The register'),
         icon: 'cube',
         tone: 'blue',
         onPress: () => nav.navigate('Assets'),

@@ -1,23 +1,7 @@
-import {
-  categoriesIn,
-  countStates,
-  inCategory,
-  isInState,
-  REGISTER_ORDERS,
-  searchAssets,
-  type RegisterOrder,
-} from '@fmm/core';
-import { useEffect, useMemo, useState } from 'react';
+import { registerList, type RegisterFilters } from '@fmm/core';
+import { useEffect, useState } from 'react';
 import { useRecords } from '../useRecords';
 import { useToday } from '../useToday';
-
-export interface RegisterFilters {
-  unit?: string;
-  category?: string;
-  /** An `AssetState`. */
-  status?: string;
-  sort?: string;
-}
 
 /**
  * Follows the text a moment later, so that the field shows a letter before the search runs.
@@ -33,29 +17,7 @@ function useLagging(text: string): string {
 }
 
 /** The register as the search, filters and order leave it. */
-export function useRegister(typed: string, { unit, category, status, sort = 'tag' }: RegisterFilters) {
-  const all = useRecords().all('asset');
-  const today = useToday();
-  const query = useLagging(typed);
-  const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
-  const sorted = useMemo(() => REGISTER_ORDERS[order].arrange(all), [order, all]);
-  const narrowed = useMemo(() => {
-    const ofCategory = category ? inCategory(sorted, category) : sorted;
-    return unit ? ofCategory.filter((asset) => asset.unitId === unit) : ofCategory;
-  }, [sorted, unit, category]);
-  const found = useMemo(() => searchAssets(narrowed, query), [narrowed, query]);
-  return {
-    isEmpty: all.length === 0,
-    order,
-    categories: categoriesIn(all),
-    /** Before the status filter, whose pills show these figures. */
-    total: found.length,
-    counts: useMemo(() => countStates(found, today), [found, today]),
-    shown: useMemo(
-      () => (status ? found.filter((asset) => isInState(asset, status, today)) : found),
-      [found, status, today],
-    ),
-  };
-}
+export const useRegister = (typed: string, { unit, category, status, sort }: RegisterFilters) =>
+  registerList(useRecords(), useLagging(typed), { unit, category, status, sort }, useToday());
 
 export type Register = ReturnType<typeof useRegister>;

@@ -1,4 +1,4 @@
-import { assetsByTag } from '@fmm/core';
+import { keptAssets } from '@fmm/core';
 import { useEffect } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useSyncStatus } from '../sync/useSyncStatus';
@@ -14,7 +14,7 @@ export function useRegisterReady(): boolean {
   const ready = useAfterPaint() && complete;
   useEffect(() => {
     if (!ready) return;
-    const timer = setTimeout(() => assetsByTag(device.state.view.all('asset')));
+    const timer = setTimeout(() => keptAssets(device.state.view));
     return () => clearTimeout(timer);
   }, [ready, device]);
   return ready;

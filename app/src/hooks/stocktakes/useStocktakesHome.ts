@@ -1,4 +1,4 @@
-import { seesCounts, t, unitName } from '@fmm/core';
+import { openCounts, seesCounts, t, unitName } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords, useRoleMay } from '../useRecords';
@@ -8,7 +8,7 @@ export function useStocktakesHome(): HomePart {
   const db = useRecords();
   const mayCount = useRoleMay()('stocktake scan');
   if (!seesCounts(db.actor)) return {};
-  const open = db.all('stocktake').filter(({ status }) => status === 'open');
+  const open = openCounts(db);
   const only = open.length === 1 ? open[0] : undefined;
   const look = { icon: 'barcode', tone: 'green' } as const;
   const showAll = () => nav.navigate('Stocktakes');

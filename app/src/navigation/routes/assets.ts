@@ -1,5 +1,4 @@
-import { MAINTAINERS } from '@fmm/core';
-import type { RegisterFilters } from '../../hooks/assets/useRegister';
+import { MAINTAINERS, type RegisterFilters } from '@fmm/core';
 import { AssetFormScreen } from '../../screens/assets/AssetFormScreen';
 import { AssetListScreen } from '../../screens/assets/AssetListScreen';
 import { AssetScreen } from '../../screens/assets/AssetScreen';

@@ -1,4 +1,4 @@
-import { categoriesIn, commands, foldText, t } from '@fmm/core';
+import { assetCategories, commands, foldText, t } from '@fmm/core';
 import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, NumberField, TextField, useFormField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -20,7 +20,7 @@ const SUGGESTED = 4;
 /** Offers the categories in use, so that one kind of thing isn't filed under three spellings. */
 function CategoryField() {
   const typed = foldText(useFormField<string | null>('category').value ?? '');
-  const known = categoriesIn(useRecords().all('asset')).filter((category) => foldText(category).includes(typed));
+  const known = assetCategories(useRecords()).filter((category) => foldText(category).includes(typed));
   return <TextField name="category" label={t('Category')} suggestions={known.slice(0, SUGGESTED)} />;
 }
 

@@ -1,4 +1,4 @@
-import { exportName, isManager, registerTable, t, unitName } from '@fmm/core';
+import { everyItem, exportName, isManager, registerTable, t, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { RegisterFilterBar } from '../../components/assets/RegisterFilterBar';
@@ -66,7 +66,7 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
     <ListFrame
       title={t('Assets')}
       subtitle={t('What you hold, and where')}
-      count={{ count: register.shown.length, label: t('Shown'), icon: 'cube' }}
+      count={{ count: register.shown.total, label: t('Shown'), icon: 'cube' }}
       search={
         register.isEmpty ? undefined : { placeholder: t('Search tag, name or room'), value: query, onChange: setQuery }
       }
@@ -118,12 +118,12 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
       tools={[
         { label: t('Scan'), icon: 'scan', onPress: () => nav.navigate('Scan') },
         importTool,
-        register.shown.length > 0 && {
+        register.shown.total > 0 && {
           label: t('Export'),
           icon: 'download-outline',
           onPress: () =>
             exportCsv(exportName('assets', filters.unit && unitName(db, filters.unit), filters.category, today), [
-              registerTable(db, register.shown),
+              registerTable(db, everyItem(register.shown)),
             ]),
         },
       ]}

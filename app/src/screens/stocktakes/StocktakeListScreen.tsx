@@ -2,7 +2,8 @@ import {
   coded,
   commands,
   countIdFor,
-  countsNewestFirst,
+  countList,
+  countOf,
   countTitle,
   findingsOf,
   t,
@@ -11,7 +12,7 @@ import {
   type DeviceView,
   type Stocktake,
 } from '@fmm/core';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ChoiceField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { ListFrame } from '../../components/frames/ListFrame';
@@ -79,20 +80,17 @@ export function StocktakeListScreen() {
   const format = useFormat();
   const [unit, setUnit] = useState<string>();
   const [starting, setStarting] = useState(false);
-  const all = db.all('stocktake');
-  const shown = useMemo(() => {
-    const counts = countsNewestFirst(all.filter(({ unitId }) => !unit || unitId === unit));
-    return [...counts.filter(({ closedAt }) => !closedAt), ...counts.filter(({ closedAt }) => closedAt)];
-  }, [all, unit]);
+  const shown = countList(db, unit);
+  const hasAny = countOf(db, 'stocktake') > 0;
   const add = useRoleMay()('stocktake create') && { label: t('Start a count'), onPress: () => setStarting(true) };
   return (
     <>
       <ListFrame
         title={t('Counts')}
         subtitle={t('What each unit really holds')}
-        count={{ count: shown.length, label: t('Shown'), icon: 'barcode', tone: 'green' }}
+        count={{ count: shown.total, label: t('Shown'), icon: 'barcode', tone: 'green' }}
         filters={
-          all.length > 0 && (
+          hasAny && (
             <PillBar>
               <UnitFilter value={unit} onChange={setUnit} />
             </PillBar>
@@ -120,7 +118,7 @@ export function StocktakeListScreen() {
           action: add,
         }}
         tools={[{ label: t('Print labels'), icon: 'print-outline', onPress: () => nav.navigate('Labels', { unit }) }]}
-        add={all.length > 0 && add}
+        add={hasAny && add}
       />
       {starting && <StartSheet onClose={() => setStarting(false)} />}
     </>

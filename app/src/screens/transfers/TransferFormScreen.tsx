@@ -106,7 +106,7 @@ function TransferForm({ draft, selected, from, everything }: TransferFormProps) 
               <>
                 <Section title={t('Where')} icon="navigate">
                   <ChoiceField name="fromUnitId" label={t(coded('route.from', 'From'))} options={units} />
-                  <DestinationField fromUnitId={fromUnitId} sent={db.all('transfer')} />
+                  <DestinationField fromUnitId={fromUnitId} of="transfers" />
                   <CheckField
                     name="withReceipt"
                     label={t('Send with receipt')}

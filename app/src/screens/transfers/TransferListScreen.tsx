@@ -1,10 +1,20 @@
-import { assetCount, coded, routeLabel, searchTransfers, t, transfersNewestFirst, transferTitle } from '@fmm/core';
+import {
+  assetCount,
+  coded,
+  countOf,
+  isTransferLate,
+  routeLabel,
+  t,
+  transferList,
+  transferTitle,
+  type TransferView,
+} from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { transferBadges } from '../../components/transfers/transfer-look';
 import { PillBar, Pills } from '../../components/ui/Pills';
 import { RecordRow } from '../../components/ui/RecordRow';
-import { useTransferViews, type TransferView } from '../../hooks/transfers/useTransferViews';
+import { useOnlooker } from '../../hooks/transfers/useOnlooker';
 import { useUnsentTransfer } from '../../hooks/transfers/useUnsentTransfer';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -27,21 +37,16 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
   const db = useRecords();
   const format = useFormat();
   const sends = useRoleMay()('transfer create');
-  const isIn = useTransferViews();
+  const onlooker = useOnlooker();
   const unsent = useUnsentTransfer();
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Transfer', { id }));
 
-  const transfers = transfersNewestFirst(db.all('transfer'));
-  const found = searchTransfers(db, transfers, query);
   const view = viewOptions().find(({ value }) => value === route.params?.view)?.value;
-  const shown = view ? found.filter(isIn[view]) : found;
+  const { isEmpty, total, counts, shown } = transferList(db, query, view, onlooker);
   const views = viewOptions()
     .filter(({ value }) => sends || value !== 'waiting')
-    .map((option) => ({
-      ...option,
-      count: found.filter(isIn[option.value]).length,
-    }));
+    .map((option) => ({ ...option, count: counts[option.value] }));
   const add = sends && { label: t('New transfer'), onPress: () => nav.navigate('TransferForm') };
   const clear = () => {
     setQuery('');
@@ -52,18 +57,14 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
     <ListFrame
       title={t('Transfers')}
       subtitle={t('Loads sent between units')}
-      count={{ count: shown.length, label: t('Shown'), icon: 'paper-plane' }}
-      search={
-        transfers.length > 0
-          ? { placeholder: t('Search number, unit or tag'), value: query, onChange: setQuery }
-          : undefined
-      }
+      count={{ count: shown.total, label: t('Shown'), icon: 'paper-plane' }}
+      search={!isEmpty ? { placeholder: t('Search number, unit or tag'), value: query, onChange: setQuery } : undefined}
       filters={
         <>
-          {transfers.length > 0 && (
+          {!isEmpty && (
             <PillBar>
               <Pills
-                options={[{ value: '', label: t('All'), count: found.length }, ...views]}
+                options={[{ value: '', label: t('All'), count: total }, ...views]}
                 value={view ?? ''}
                 onChange={(next) => nav.setParams({ view: next || undefined })}
               />
@@ -80,21 +81,21 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
           )}
         </>
       }
-      onClearFilters={transfers.length > 0 && clear}
+      onClearFilters={!isEmpty && clear}
       items={shown}
       row={(transfer) => ({
         icon: 'paper-plane',
-        tone: isIn.transit(transfer) ? 'violet' : 'blue',
+        tone: transfer.status === 'in_transit' ? 'violet' : 'blue',
         title: routeLabel(db, transfer),
         subtitle: transferTitle(transfer),
         facts: [assetCount(transfer.lines.length), format.date(transfer.createdAt)],
-        badges: transferBadges(transfer, isIn.late(transfer)),
+        badges: transferBadges(transfer, isTransferLate(transfer, onlooker.today, onlooker.timeZone)),
         pending: db.isPending('transfer', transfer.id),
         current: transfer.id === openId,
         onPress: () => open(transfer.id),
       })}
       empty={
-        sends && transfers.length === 0 && db.all('asset').length === 0
+        sends && isEmpty && countOf(db, 'asset') === 0
           ? {
               icon: 'paper-plane-outline',
               title: t('Nothing to send yet'),
@@ -110,7 +111,7 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
               action: add,
             }
       }
-      add={transfers.length > 0 && add}
+      add={!isEmpty && add}
       pane={openId && <TransferDetail id={openId} />}
     />
   );
