@@ -32,7 +32,16 @@ export interface AuditPage {
 
 export type AuditedChange = Pick<AuditEntry, 'entity' | 'entityId' | 'action' | 'diff'>;
 
-const BOOKKEEPING = new Set(['id', 'orgId', 'version', 'createdAt', 'createdBy', 'updatedAt', 'statusMark']);
+const BOOKKEEPING = new Set([
+  'id',
+  'orgId',
+  'version',
+  'createdAt',
+  'createdBy',
+  'updatedAt',
+  'statusMark',
+  'meterReadAt',
+]);
 
 /** One write for each record that an op touched, from its first state to its last. */
 export function netWrites(writes: readonly Write[]): readonly Write[] {
@@ -61,6 +70,7 @@ export function auditedChange({ entity, before, after, action, cite }: Write): A
     diff[field] = personal?.includes(field) ? { hidden: true } : before ? { from: before[field], to } : { to };
   }
   for (const fact in cite) diff[fact] = { to: cite[fact] };
+  if (before && !action && Object.keys(diff).length === 0) return undefined;
   return { entity, entityId: after.id, action: before ? (action ?? 'update') : 'create', diff };
 }
 

@@ -10,6 +10,8 @@ export interface Equipment extends Stamped {
   warrantyEnd: CalendarDate | null;
   /** The latest reading of its hour meter. */
   hours: number | null;
+  /** When that reading was taken. Null if there is none, or if only the log can tell what a new one follows. */
+  meterReadAt?: Instant | null;
 }
 
 interface MeterReading extends Stamped {
@@ -25,6 +27,6 @@ export interface EquipmentRecords {
 }
 
 export const equipmentEntities: EntityTable<EquipmentRecords> = {
-  equipment: { units: (equipment) => [equipment.unitId] },
+  equipment: { units: (equipment) => [equipment.unitId], added: { meterReadAt: null } },
   meterReading: { parents: [{ field: 'equipmentId', entities: ['equipment'] }] },
 };

@@ -36,6 +36,8 @@ export interface Vehicle extends Stamped {
   year: number | null;
   unitId: string;
   odometerKm: number;
+  /** As on equipment. */
+  meterReadAt?: Instant | null;
   status: VehicleStatus;
   /** Where it was before, oldest first. Reports count kilometres under the unit that had it then. */
   pastUnits: { unitId: string; until: Instant }[];
@@ -91,7 +93,7 @@ export interface FleetRecords {
 }
 
 export const fleetEntities: EntityTable<FleetRecords> = {
-  vehicle: { units: (vehicle) => [vehicle.unitId], added: { pastStatuses: null } },
+  vehicle: { units: (vehicle) => [vehicle.unitId], added: { pastStatuses: null, meterReadAt: null } },
   odometerReading: { parents: [{ field: 'vehicleId', entities: ['vehicle'] }] },
   route: { units: (route) => [route.unitId] },
   routeRun: { parents: [{ field: 'routeId', entities: ['route'] }], added: { routeName: null } },

@@ -2,23 +2,23 @@ import type { Context } from '../commands/context';
 import { DAY_MS, type Instant } from '../values/dates';
 import { derivedId } from '../values/ids';
 import { compareKeys } from '../values/text';
-import type { Meter, Reading } from './meter';
+import type { Logged, Meter } from './meter';
 
 /** A change to a meter's past: a reading that was corrected, voided, or entered after its time. */
 export interface Amendment {
   readAt: Instant;
   /** The figure that stood at that time and no longer does. Null if a reading was only added. */
   wrong: number | null;
-  /** The log, oldest first. */
-  before: readonly Reading[];
-  after: readonly Reading[];
+  /** The log, oldest first. If a reading was only added, it may begin with the last one before that. */
+  before: readonly Logged[];
+  after: readonly Logged[];
 }
 
 /** A meter that has not been read stands at zero. */
-export const shownAt = (log: readonly Reading[], at: Instant): number =>
+export const shownAt = (log: readonly Logged[], at: Instant): number =>
   log.filter(({ readAt }) => readAt <= at).at(-1)?.value ?? 0;
 
-const holds = (log: readonly Reading[], figure: number | null): boolean => log.some(({ value }) => value === figure);
+const holds = (log: readonly Logged[], figure: number | null): boolean => log.some(({ value }) => value === figure);
 
 /** No other reading has the wrong figure, so wherever it appears it came from this one. */
 const isGone = ({ wrong, before, after }: Amendment): boolean => holds(before, wrong) && !holds(after, wrong);
@@ -53,27 +53,29 @@ export function amendRecords(
 
 const SAME_OCCASION_MS = 3 * DAY_MS;
 
+/** The readings that are left, and those that have been voided with no other entered since. */
+export function freshVoids(ctx: Context, { targetType, targetId }: Meter) {
+  const [entity, parent] =
+    targetType === 'vehicle' ? (['odometerReading', 'vehicleId'] as const) : (['meterReading', 'equipmentId'] as const);
+  const stored = ctx.source
+    .find(entity, parent, targetId)
+    .map(({ id, createdAt, deletedAt, readAt }) => ({ id, createdAt, deletedAt, readAt: String(readAt) }));
+  const live = stored.filter(({ deletedAt }) => !deletedAt);
+  const voids = stored.filter(({ deletedAt }) => deletedAt && live.every(({ createdAt }) => createdAt <= deletedAt));
+  return { live, voids };
+}
+
 /**
  * The voided readings that a new one makes up for, oldest first: it is the first entered since they were voided, and
  * was taken within days of them with no other in between, or the meter has no other reading at all.
  */
-export function voidedBefore(ctx: Context, { targetType, targetId }: Meter, readAt: Instant) {
-  const [entity, parent] =
-    targetType === 'vehicle' ? (['odometerReading', 'vehicleId'] as const) : (['meterReading', 'equipmentId'] as const);
-  const stored = ctx.source.find(entity, parent, targetId).map(({ id, createdAt, deletedAt, ...reading }) => ({
-    id,
-    createdAt,
-    deletedAt,
-    readAt: String(reading.readAt),
-  }));
-  const live = stored.filter(({ deletedAt }) => !deletedAt);
-  return stored
+export function voidedBefore(ctx: Context, meter: Meter, readAt: Instant) {
+  const { live, voids } = freshVoids(ctx, meter);
+  return voids
     .filter((voided) => {
-      const { deletedAt } = voided;
-      if (!deletedAt || deletedAt > ctx.now) return false;
       const near = Math.abs(Date.parse(readAt) - Date.parse(voided.readAt)) <= SAME_OCCASION_MS;
       const between = (other: Instant) => other > voided.readAt !== other > readAt;
-      return live.every((other) => near && other.createdAt <= deletedAt && !between(other.readAt));
+      return (voided.deletedAt ?? '') <= ctx.now && live.every((other) => near && !between(other.readAt));
     })
     .sort((a, b) => compareKeys(a.readAt, b.readAt));
 }

@@ -16,6 +16,11 @@ export interface Reading {
   userId: string;
 }
 
+/** All that the rules need of a reading. */
+export type Logged = Pick<Reading, 'value' | 'readAt'>;
+
+export const READING_ENTITIES = { equipment: 'meterReading', vehicle: 'odometerReading' } as const;
+
 export const METER_UNITS = { equipment: 'hours', vehicle: 'km' } as const;
 
 const numbers = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });
@@ -42,4 +47,13 @@ export function readingsOf(db: Reader, { targetType, targetId }: Meter): Reading
       userId: each.userId,
     }))
     .sort((a, b) => compareKeys(a.readAt, b.readAt) || a.value - b.value);
+}
+
+/**
+ * The meter's latest reading, if its machine tells that it came before this time. No earlier one bears on a reading
+ * taken then, so years of them need not be loaded.
+ */
+export function latestBefore(db: Reader, meter: Meter, at: Instant): Logged | undefined {
+  const [readAt, value] = [db.get(meter.targetType, meter.targetId)?.meterReadAt, meterValue(db, meter)];
+  return readAt && readAt < at && value !== null ? { value, readAt } : undefined;
 }

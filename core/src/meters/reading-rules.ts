@@ -1,6 +1,6 @@
 import type { Reader } from '../records/types';
 import type { Instant } from '../values/dates';
-import { meterText, meterValue, readingsOf, type Meter, type Reading } from './meter';
+import { latestBefore, meterText, meterValue, READING_ENTITIES, readingsOf, type Logged, type Meter } from './meter';
 
 const LONGEST_PLAIN_TRIP_KM = 2000;
 const HOUR_MS = 3_600_000;
@@ -15,9 +15,9 @@ export interface ReadingProblem {
   neighbourAt: Instant;
 }
 
-type Neighbour = Pick<Reading, 'value' | 'readAt'>;
-
-function neighbours(db: Reader, meter: Meter, at: Instant, ownId?: string): { earlier?: Neighbour; later?: Neighbour } {
+function neighbours(db: Reader, meter: Meter, at: Instant, ownId?: string): { earlier?: Logged; later?: Logged } {
+  const latest = latestBefore(db, meter, at);
+  if (latest && !db.get(READING_ENTITIES[meter.targetType], ownId)) return { earlier: latest };
   const readings = readingsOf(db, meter);
   const own = readings.findIndex(({ id }) => id === ownId);
   if (own >= 0) return { earlier: readings[own - 1], later: readings[own + 1] };

@@ -6,8 +6,8 @@ import { machineName, machineOf } from '../preventive/plan-meter';
 import type { Entity, Fields } from '../records/types';
 import { toInstant, type Instant } from '../values/dates';
 import { dateIn } from '../values/zones';
-import { amendRecords, shownAt, voidedBefore } from './amendment';
-import { readingsOf, type Meter, type Reading } from './meter';
+import { amendRecords, freshVoids, shownAt, voidedBefore } from './amendment';
+import { latestBefore, READING_ENTITIES, readingsOf, type Meter, type Reading } from './meter';
 import { readingProblem } from './reading-rules';
 
 export interface NewReading extends Meter {
@@ -22,12 +22,19 @@ export interface NewReading extends Meter {
   note?: string | null;
 }
 
-export const READING_ENTITIES = { equipment: 'meterReading', vehicle: 'odometerReading' } as const;
+type TypedReading = Omit<NewReading, 'readAt'> & { readAt?: string | null };
 
-function showLatest(ctx: Context, meter: Meter): void {
-  const latest = readingsOf(ctx, meter).at(-1)?.value ?? null;
-  if (meter.targetType === 'vehicle') ctx.update('vehicle', meter.targetId, { odometerKm: latest ?? 0 });
-  else ctx.update('equipment', meter.targetId, { hours: latest });
+function show(ctx: Context, { targetType, targetId }: Meter, value: number | null, meterReadAt: Instant | null): void {
+  if (targetType === 'vehicle') ctx.update('vehicle', targetId, { odometerKm: value ?? 0, meterReadAt });
+  else ctx.update('equipment', targetId, { hours: value, meterReadAt });
+}
+
+/** Gives the log. While the next reading may make up for a voided one, the machine doesn't vouch for its latest. */
+function showLatest(ctx: Context, meter: Meter): Reading[] {
+  const log = readingsOf(ctx, meter);
+  const latest = log.at(-1);
+  show(ctx, meter, latest?.value ?? null, latest && freshVoids(ctx, meter).voids.length === 0 ? latest.readAt : null);
+  return log;
 }
 
 function createOrRevive<E extends Entity>(ctx: Context, entity: E, id: string, fields: Fields<E>): void {
@@ -47,7 +54,8 @@ function checkReading(ctx: Context, reading: NewReading, readAt: Instant, ownId?
 export function addReading(ctx: Context, id: string, reading: NewReading): void {
   const { targetId, value, readAt = ctx.now, lat = null, lng = null, note = null } = reading;
   checkReading(ctx, reading, readAt);
-  const before = readingsOf(ctx, reading);
+  const latest = latestBefore(ctx, reading, readAt);
+  const before = latest ? [latest] : readingsOf(ctx, reading);
   const taken = { readAt, userId: ctx.actor.id };
   if (reading.targetType === 'vehicle') {
     if (!Number.isInteger(value)) reject('An odometer reading must be a whole number of km');
@@ -55,38 +63,31 @@ export function addReading(ctx: Context, id: string, reading: NewReading): void 
   } else {
     createOrRevive(ctx, 'meterReading', id, { equipmentId: targetId, hours: value, ...taken });
   }
-  showLatest(ctx, reading);
+  if (latest) show(ctx, reading, value, readAt);
+  const after = latest ? [latest, { value, readAt }] : showLatest(ctx, reading);
   // One that comes after its time may show that a service fell due earlier than was known.
   if (readAt < ctx.now || readAt < (before.at(-1)?.readAt ?? '')) {
-    amendPlans(ctx, reading, { readAt, wrong: null, before, after: readingsOf(ctx, reading) });
+    amendPlans(ctx, reading, { readAt, wrong: null, before, after });
   }
 }
 
 /** A reading that is dated by its day alone comes before that day's higher ones. */
-function timeOfReading(
-  ctx: Context,
-  log: readonly Reading[],
-  value: number,
-  typed: string | null | undefined,
-): Instant {
-  const latest = ctx.pastInstant(typed, 'The date read');
+function beforeHigherOnes(ctx: Context, log: readonly Reading[], { value, readAt }: TypedReading): Instant | undefined {
   const { timeZone } = ctx.organisation;
-  const higher = log.find((each) => each.value > value && dateIn(each.readAt, timeZone) === typed);
-  return higher ? toInstant(Date.parse(higher.readAt) - 1) : latest;
+  const higher = log.find((each) => each.value > value && dateIn(each.readAt, timeZone) === readAt);
+  return higher && toInstant(Date.parse(higher.readAt) - 1);
 }
 
 /** A reading as a person types it, perhaps with the day on which it was taken. It may make up for a voided one. */
-export function enterReading(
-  ctx: Context,
-  id: string,
-  typed: Omit<NewReading, 'readAt'> & { readAt?: string | null },
-): void {
+export function enterReading(ctx: Context, id: string, typed: TypedReading): void {
   const machine = (unitBeforeLosing(ctx, typed) && machineOf(ctx, typed)) || ctx.need(typed.targetType, typed.targetId);
-  const before = readingsOf(ctx, typed);
-  const readAt = timeOfReading(ctx, before, typed.value, typed.readAt);
+  const dated = ctx.pastInstant(typed.readAt, 'The date read');
+  const follows = (latestBefore(ctx, typed, dated)?.value ?? Infinity) <= typed.value;
+  const before = follows ? [] : readingsOf(ctx, typed);
+  const readAt = beforeHigherOnes(ctx, before, typed) ?? dated;
   const disposal = disposedAt(ctx, machine);
   if (disposal && disposal <= readAt) reject(`${machineName(machine)} has been disposed of`);
-  const voided = voidedBefore(ctx, typed, readAt);
+  const voided = follows ? [] : voidedBefore(ctx, typed, readAt);
   addReading(ctx, id, { ...typed, readAt });
 
   const since = voided[0]?.readAt;
@@ -110,8 +111,7 @@ function amendReading(ctx: Context, meter: Meter, id: string, right: number | nu
   if (right === null) ctx.remove(READING_ENTITIES[meter.targetType], id);
   else if (meter.targetType === 'vehicle') ctx.update('odometerReading', id, { km: right });
   else ctx.update('meterReading', id, { hours: right });
-  showLatest(ctx, meter);
-  const amendment = { readAt, wrong, before, after: readingsOf(ctx, meter) };
+  const amendment = { readAt, wrong, before, after: showLatest(ctx, meter) };
   amendRecords(ctx, meter, amendment, [id], right);
   amendPlans(ctx, meter, amendment);
 }

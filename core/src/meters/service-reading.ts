@@ -3,9 +3,9 @@ import { dateIn } from '../values/zones';
 import type { Instant } from '../values/dates';
 import type { MaintenanceRecord } from '../work-orders/model';
 import { serviceReadingId } from './amendment';
-import { meterValue, type Meter } from './meter';
+import { meterValue, READING_ENTITIES, type Meter } from './meter';
 import { readingProblem } from './reading-rules';
-import { addReading, READING_ENTITIES, voidReading } from './reading-writes';
+import { addReading, voidReading } from './reading-writes';
 
 function logReading(ctx: Context, id: string, meter: Meter, value: number, readAt: Instant): void {
   const problem = readingProblem(ctx, meter, value, readAt);

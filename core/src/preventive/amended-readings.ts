@@ -1,6 +1,6 @@
 import type { Context } from '../commands/context';
 import { figureTaken, shownAt, type Amendment } from '../meters/amendment';
-import { meterText, type Meter, type Reading } from '../meters/meter';
+import { meterText, type Logged, type Meter } from '../meters/meter';
 import type { CalendarDate, Instant } from '../values/dates';
 import { dateIn } from '../values/zones';
 import { biggestFirst, isSettledBy, turnAt } from './covering';
@@ -62,7 +62,7 @@ function withRightStart(plan: PreventivePlan, amendment: Amendment): PreventiveP
 
 /** The day on which the meter reached the due reading, or undefined if the amendment makes no difference to it. */
 function reachedAnew(ctx: Context, { was, is, since }: Both, { before, after }: Amendment, until?: Instant) {
-  const reachedOn = (plan: PreventivePlan, log: readonly Reading[]): CalendarDate | null => {
+  const reachedOn = (plan: PreventivePlan, log: readonly Logged[]): CalendarDate | null => {
     const first = log.find(({ value }) => value >= (dueMeterOf(plan) ?? Infinity));
     if (!first || (until && first.readAt >= until)) return null;
     return firstWorkingDay(plan, dateIn(first.readAt > since ? first.readAt : since, ctx.organisation.timeZone));
@@ -133,7 +133,9 @@ function replayPlan(ctx: Context, plan: PreventivePlan, amendment: Amendment): P
     { was, is: withRightStart(was, amendment), since },
   );
 
-  for (const { id, dueOn, meterReachedOn, dueMeter, settledAt } of plan.countsFrom ? missedByChanges(ctx, plan) : []) {
+  // A reading that was only added lowers nothing.
+  const missed = plan.countsFrom && amendment.wrong !== null ? missedByChanges(ctx, plan) : [];
+  for (const { id, dueOn, meterReachedOn, dueMeter, settledAt } of missed) {
     const neverDue = dueOn === meterReachedOn && shownAt(amendment.after, settledAt ?? '') < (dueMeter ?? 0);
     if (neverDue) ctx.remove('planOccurrence', id);
   }

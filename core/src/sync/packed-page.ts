@@ -10,6 +10,35 @@ export interface Block {
   columns: string;
 }
 
+/** How a block lists checklists, of which many records have the same: each once, and each record's place among them. */
+interface SharedList {
+  values: unknown[];
+  places: number[];
+}
+
+/** Checklists by their JSON, so that records from different blocks share them too. */
+export type SharedValues = Map<string, unknown>;
+
+function sharedValue(known: SharedValues, value: unknown): unknown {
+  const text = JSON.stringify(value);
+  if (!known.has(text)) known.set(text, value);
+  return known.get(text);
+}
+
+function sharedList(list: readonly unknown[]): SharedList {
+  const known: SharedValues = new Map();
+  const shared = new Map([...new Set(list)].map((value) => [value, sharedValue(known, value)]));
+  const values = [...known.values()];
+  const placeOf = new Map(values.map((value, place) => [value, place]));
+  return { values, places: list.map((value) => placeOf.get(shared.get(value)) as number) };
+}
+
+/** The first release's blocks have a plain list, with a checklist for each record. */
+function fullList(list: SharedList | unknown[], known: SharedValues): unknown[] {
+  const values = (Array.isArray(list) ? list : list.values).map((value) => sharedValue(known, value));
+  return Array.isArray(list) ? values : list.places.map((place) => values[place]);
+}
+
 /** A page whose bulk is in blocks, which stay text until they are needed. They come before its `changes`. */
 export interface PackedPage {
   page: Page;
@@ -34,11 +63,13 @@ export function blockOf(entity: Entity, records: readonly AnyRecord[]): Block {
   const fields = new Set<string>();
   for (const record of records) for (const field in record) fields.add(field);
   const lists = Object.fromEntries([...fields].map((field) => [field, records.map((record) => record[field])]));
-  return { entity, columns: JSON.stringify({ ...lists, orgId: records[0]?.orgId }) };
+  const checklist = lists.checklist && sharedList(lists.checklist);
+  return { entity, columns: JSON.stringify({ ...lists, checklist, orgId: records[0]?.orgId }) };
 }
 
-export function recordsIn(block: Block): AnyRecord[] {
+export function recordsIn(block: Block, known: SharedValues = new Map()): AnyRecord[] {
   const { orgId, ...lists } = JSON.parse(block.columns) as Record<string, unknown[]>;
+  if (lists.checklist) lists.checklist = fullList(lists.checklist, known);
   const blank = Object.fromEntries([
     ['orgId', orgId],
     ...Object.keys(lists).map((field) => [field, null]),

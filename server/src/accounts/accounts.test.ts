@@ -66,27 +66,19 @@ describe('Google sign-in', () => {
     const email = admin.user.email!;
     expect((await signIn(newEmail(), { sub: `sub-${email}` })).user.id).toBe(admin.user.id);
     expect((await signIn(email, { sub: 'someone-who-got-the-address-later' })).organisation).toBeNull();
-    const logins = await server.services.db
-      .selectFrom('auditEntry')
-      .select('id')
-      .where('userId', '=', admin.user.id)
-      .where('action', '=', 'login')
-      .execute();
+    const { entries } = await admin.json(`/audit?userId=${admin.user.id}`);
+    const logins = entries.filter(({ action }) => action === 'login');
     expect(logins).toHaveLength(2);
   });
 });
 
 describe('invitations', () => {
   test('the audit log names the founder and the person who joined, not the server', async () => {
-    const { admin, orgId } = await newTown();
+    const { admin } = await newTown();
     const email = newEmail();
     const id = await admin.add('user', { email, role: 'viewer' });
     await signIn(email);
-    const entries = await server.services.db
-      .selectFrom('auditEntry')
-      .select('userId')
-      .where('orgId', '=', orgId)
-      .execute();
+    const { entries } = await admin.json('/audit');
     expect(new Set(entries.map(({ userId }) => userId))).toEqual(new Set([admin.user.id, id]));
   });
 

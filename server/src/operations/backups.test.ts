@@ -120,7 +120,12 @@ test('a backup made under load is one moment of the records, with nothing half w
   const chairs = records.all('asset').filter(({ name }) => name === 'Chair');
   expect(before.filter((id) => !records.get('asset', id))).toEqual([]);
   expect(records.all('assetMovement')).toHaveLength(chairs.length);
-  const audit = await restored.services.db.selectFrom('auditEntry').selectAll().where('action', '=', 'move').execute();
+  const audit = await restored.services.db
+    .selectFrom('auditEntry')
+    .innerJoin('term', 'term.id', 'actionTerm')
+    .select('entityId')
+    .where('text', '=', 'move')
+    .execute();
   expect(audit).toHaveLength(chairs.length);
 });
 

@@ -39,11 +39,14 @@ async function expectExactly(services, ops) {
     .map(({ entityId }) => entityId)
     .sort()
     .join('\n');
+  const audited = (action) => sql`select "entityId" as id from "auditEntry"
+    where "entityTerm" in (select id from term where text = 'asset')
+    and "actionTerm" in (select id from term where text = ${action})`;
   const stored = {
     assets: sql`select id from asset where "lastMovementId" is not null`,
     movements: sql`select "assetId" as id from "assetMovement"`,
-    creations: sql`select "entityId" as id from "auditEntry" where entity = 'asset' and action = 'create'`,
-    moves: sql`select "entityId" as id from "auditEntry" where entity = 'asset' and action = 'move'`,
+    creations: audited('create'),
+    moves: audited('move'),
   };
   for (const [name, query] of Object.entries(stored)) expect((await column(query)) === ids, name).toBe(true);
   if (!suitePostgres())

@@ -14,8 +14,9 @@ const agree = (a: number, b: number): boolean => Math.abs(a - b) <= WILD_MS;
 
 /** A running server commits at least daily, for its backup. */
 export async function lastCommitIn(db: Db): Promise<Instant | undefined> {
+  const audited = await db.selectFrom('auditEntry').select('at').orderBy('id', 'desc').limit(1).execute();
   const times = [
-    await db.selectFrom('auditEntry').select('at').orderBy('id', 'desc').limit(1).execute(),
+    audited.map(({ at }) => ({ at: toInstant(at) })),
     await db.selectFrom('installation').select('backupTriedAt as at').execute(),
     await db.selectFrom('copyHead').select('copiedAt as at').execute(),
   ];

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { addAuditEntry } from '../audit/entries';
 import { PUBLIC } from '../http/authentication';
 import { operatorOf } from '../quota/standing';
 import type { Services } from '../services';
@@ -23,11 +24,9 @@ export function operationRoutes(app: FastifyInstance, services: Services): void 
         .returning('orgId')
         .executeTakeFirst();
       if (!isFirst) return;
-      const diff = JSON.stringify({ keyCopyConfirmedAt: { from: null, to: at } });
-      await trx
-        .insertInto('auditEntry')
-        .values({ orgId, userId, entity: 'organisation', entityId: orgId, action: 'update', diff, at })
-        .execute();
+      const diff = { keyCopyConfirmedAt: { from: null, to: at } };
+      const entry = { userId, entity: 'organisation', entityId: orgId, action: 'update', diff, at } as const;
+      await addAuditEntry({ ...services, db: trx }, orgId, entry);
     });
     return serverHealth(services, orgId);
   });

@@ -2,13 +2,14 @@ import { DELETED_USER, type User } from '@fmm/core';
 import { memberKey } from '../accounts/accounts';
 import { membershipsOf, usersWithEmail } from '../accounts/prospects';
 import type { Services } from '../services';
+import { termsOf } from '../storage/terms';
 import { applyAll, systemActor } from '../sync/apply-ops';
 import type { Answer } from '../sync/run-batch';
 import { writeTo, type Writer } from '../sync/writer';
 
 /** Answers are kept for ops that may be sent again, and some name the person who got there first. */
 async function takeNameFromAnswers({ trx }: Writer, { orgId, displayName }: User): Promise<void> {
-  const inOrganisation = trx.selectFrom('answeredOp').selectAll().where('orgId', '=', orgId);
+  const inOrganisation = trx.selectFrom('answeredOp').selectAll().where('userTerm', 'in', termsOf(trx, orgId));
   for (const row of await inOrganisation.where('answer', 'is not', null).execute()) {
     const told = JSON.parse(row.answer as string) as Answer;
     if (!told.reason?.includes(displayName) && !told.notice?.includes(displayName)) continue;
@@ -16,7 +17,7 @@ async function takeNameFromAnswers({ trx }: Writer, { orgId, displayName }: User
     await trx
       .updateTable('answeredOp')
       .set({ answer: JSON.stringify({ ...told, reason, notice }) })
-      .where((eb) => eb.and({ orgId, userId: row.userId, opId: row.opId }))
+      .where((eb) => eb.and({ userTerm: row.userTerm, opId: row.opId }))
       .execute();
   }
 }

@@ -14,11 +14,7 @@ export function organisationRoutes(app: FastifyInstance, services: Services): vo
   app.get('/audit', async (request) => {
     const { orgId } = memberOf(request, ADMINS);
     const given = Object.entries(request.query as object).filter(([, value]) => value !== '');
-    return readAudit(
-      services.db,
-      await organisationOf(services, orgId),
-      validated(auditQuery, Object.fromEntries(given)),
-    );
+    return readAudit(services, await organisationOf(services, orgId), validated(auditQuery, Object.fromEntries(given)));
   });
 
   app.post('/imports/people', async (request) => {

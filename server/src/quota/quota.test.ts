@@ -142,6 +142,10 @@ test('the operator lists organisations and removes one whole while the server ru
   expect(await rowsOf(own)).toEqual(ownRows);
   expect(Object.keys(bytesUnder(join(installation.settings.dataDir, 'files')))).toHaveLength(1);
   expect((await TestClient.signIn(server, 'stranger@example.org')).user.orgId).toBeNull();
-  for (const table of ['auditEntry', 'assetMovement'])
+  for (const table of ['auditEntry', 'answeredOp']) {
+    const owners = server.services.db.selectFrom(table).leftJoin('term', 'term.id', 'userTerm').select('orgId');
+    expect(await owners.distinct().execute()).toEqual([{ orgId: own.orgId }]);
+  }
+  for (const table of ['auditEntry', 'term', 'assetMovement'])
     await expect(anyTables(server.services.db).deleteFrom(table).execute()).rejects.toThrow('history');
 });

@@ -1,9 +1,10 @@
-import type { TableMetadata } from 'kysely';
+import { sql, type TableMetadata } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { FileVault } from '../attachments/file-vault';
 import type { Services } from '../services';
 import { deletingHistory } from '../storage/lift-append-only';
 import { anyTables } from '../storage/schema';
+import { termsOf } from '../storage/terms';
 
 const ROWS_AT_A_TIME = 1000;
 // A running server tries for the embedded database's lock every few milliseconds.
@@ -18,14 +19,21 @@ async function removeFiles(services: Services, orgId: string): Promise<void> {
   for (const { fileKey } of await attachments.execute()) if (fileKey) await vault.purge(fileKey as string);
 }
 
-async function removeRows({ db, engine }: Services, { name, columns }: TableMetadata, orgId: string): Promise<void> {
-  const part = ['id', 'opId', 'seq'].find((key) => columns.some((column) => column.name === key));
+const firstColumn = ({ columns }: TableMetadata, among: string[]) =>
+  among.find((wanted) => columns.some(({ name }) => name === wanted));
+
+async function removeRows({ db, engine }: Services, table: TableMetadata, orgId: string): Promise<void> {
+  const { name } = table;
+  const part = firstColumn(table, ['id', 'opId', 'seq']);
+  const isOwn = firstColumn(table, ['orgId'])
+    ? sql<boolean>`"orgId" = ${orgId}`
+    : sql<boolean>`"userTerm" in ${termsOf(db, orgId)}`;
   for (let more = true; more; await sleep(more ? PAUSE_MS : 0)) {
     const { numDeletedRows } = await deletingHistory(db, engine, name, (trx) => {
       const tables = anyTables(trx);
-      const all = tables.deleteFrom(name).where('orgId', '=', orgId);
+      const all = tables.deleteFrom(name).where(isOwn);
       if (!part) return all.executeTakeFirstOrThrow();
-      const some = tables.selectFrom(name).select(part).where('orgId', '=', orgId).limit(ROWS_AT_A_TIME);
+      const some = tables.selectFrom(name).select(part).where(isOwn).limit(ROWS_AT_A_TIME);
       return all.where(part, 'in', some).executeTakeFirstOrThrow();
     });
     more = part !== undefined && numDeletedRows >= ROWS_AT_A_TIME;
@@ -39,7 +47,7 @@ export async function removeOrganisation(services: Services, orgId: string): Pro
   await db.updateTable('account').set({ orgId: null, userId: null }).where('orgId', '=', orgId).execute();
   await removeFiles(services, orgId);
   const tables = (await engine.listTables(db)).filter(
-    ({ name, columns }) => name !== 'account' && !LAST.includes(name) && columns.some((each) => each.name === 'orgId'),
+    (table) => table.name !== 'account' && !LAST.includes(table.name) && firstColumn(table, ['orgId', 'userTerm']),
   );
   // The newest first, since tables point only into older ones.
   for (const table of tables.reverse()) await removeRows(services, table, orgId);

@@ -31,6 +31,8 @@ export interface Engine {
   /** Whether the rows caused this error, and not the disk or the connection. */
   isRefusedData(error: unknown): boolean;
   withRisingId<T extends string>(table: CreateTableBuilder<T>): CreateTableBuilder<T, 'id'>;
+  /** For a table of little but its key, which is then not stored a second time in an index, where that can be helped. */
+  storedByKey<T extends string>(table: CreateTableBuilder<T>): CreateTableBuilder<T>;
   /** Makes a rising id go on after rows that were inserted with ids of their own. */
   continueRisingId(db: Db, table: string, column: string): Promise<void>;
   /** Makes the database itself refuse to change or delete a table's rows. */

@@ -71,6 +71,7 @@ export function postgresEngine(url: string): Engine {
     isRefusedData: (error) => error instanceof pg.DatabaseError && REFUSED_DATA.test(error.code ?? ''),
     withRisingId: (table) =>
       table.addColumn('id', 'bigint', (column) => column.generatedByDefaultAsIdentity().primaryKey()),
+    storedByKey: (table) => table,
     async continueRisingId(db, table, column) {
       await sql`select setval(pg_get_serial_sequence(quote_ident(${table}), ${column}), max(${sql.id(column)}))
         from ${sql.id(table)}`.execute(db);

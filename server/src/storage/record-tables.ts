@@ -1,5 +1,13 @@
 import { ENTITIES, fillAddedFields, inChunks, type AnyRecord, type Block, type Entity, type Key } from '@fmm/core';
 import { sql, type TableMetadata } from 'kysely';
+import {
+  CHECKLIST_COLUMN,
+  CHECKLIST_FIELD,
+  checklistOfRow,
+  parseChecklist,
+  sharedChecklists,
+  storeChecklistsOf,
+} from './checklists';
 import type { ColumnKind, Engine } from './engine';
 import { anyTables, type Db, type Row } from './schema';
 import type { Statements } from './statements';
@@ -10,6 +18,7 @@ interface Layout {
   fields: string[];
   booleans: string[];
   json: string[];
+  hasChecklist: boolean;
 }
 
 /** The positions after one, up to and including another. */
@@ -30,11 +39,21 @@ export interface RecordAtPosition {
   seq: number;
 }
 
+const columnOf = (field: string): string => (field === CHECKLIST_FIELD ? CHECKLIST_COLUMN : field);
+
 function layoutOf({ columns }: TableMetadata): Layout {
   const typed = (prefix: string) =>
     columns.filter(({ dataType }) => dataType.toLowerCase().startsWith(prefix)).map(({ name }) => name);
-  const fields = typed('').filter((name) => name !== 'seq');
-  return { columns, fields, booleans: typed('bool'), json: typed('json') };
+  const fields = typed('')
+    .filter((name) => name !== 'seq')
+    .map((name) => (name === CHECKLIST_COLUMN ? CHECKLIST_FIELD : name));
+  return {
+    columns,
+    fields,
+    booleans: typed('bool'),
+    json: typed('json'),
+    hasChecklist: fields.includes(CHECKLIST_FIELD),
+  };
 }
 
 // Both databases take 1 and 0 for a boolean.
@@ -64,11 +83,18 @@ export class RecordTables {
 
   /** A query on every organisation's rows. Pass what it gives to `toRecords`. */
   select(db: Db, entity: Entity) {
-    return anyTables(db).selectFrom(entity).select(this.layouts[entity].fields).$castTo<Row>();
+    return anyTables(db).selectFrom(entity).select(this.selection(entity)).$castTo<Row>();
+  }
+
+  private selection(entity: Entity) {
+    return this.layouts[entity].fields.map((field) =>
+      field === CHECKLIST_FIELD ? checklistOfRow(entity).as(field) : field,
+    );
   }
 
   toRecords(entity: Entity, rows: Row[]): AnyRecord[] {
-    const { booleans, json } = this.layouts[entity];
+    const { booleans, json, hasChecklist } = this.layouts[entity];
+    if (hasChecklist) for (const row of rows) row[CHECKLIST_FIELD] = parseChecklist(row[CHECKLIST_FIELD] as string);
     for (const field of booleans) for (const row of rows) if (row[field] !== null) row[field] = Boolean(row[field]);
     for (const field of json)
       for (const row of rows) if (row[field] !== null) row[field] = JSON.parse(row[field] as string);
@@ -110,23 +136,25 @@ export class RecordTables {
 
   async changedIn(db: Db, orgId: string, entity: Entity, span: Span): Promise<AnyRecord[]> {
     const rows = await this.statements.run(db, `${entity} in span`, [orgId, span.after, span.upTo], () =>
-      rowsIn(db, orgId, entity, span).select(this.layouts[entity].fields),
+      rowsIn(db, orgId, entity, span).select(this.selection(entity)),
     );
     return this.toRecords(entity, rows);
   }
 
   /** The span's records that are not deleted, written out by the database itself. */
   async blockIn(db: Db, orgId: string, entity: Entity, span: Span): Promise<Block | undefined> {
-    const { fields, booleans, json } = this.layouts[entity];
+    const { fields, booleans, json, hasChecklist } = this.layouts[entity];
     const listed = fields.filter((field) => field !== 'orgId');
     const kindOf = (field: string): ColumnKind =>
       booleans.includes(field) ? 'boolean' : json.includes(field) ? 'json' : 'plain';
     const [lists] = await this.statements.run(db, `${entity} block`, [orgId, span.after, span.upTo], () =>
       rowsIn(db, orgId, entity, span)
         .where('deletedAt', 'is', null)
-        .select(listed.map((field) => this.engine.jsonList(field, kindOf(field)).as(field))),
+        .select(listed.map((field) => this.engine.jsonList(columnOf(field), kindOf(field)).as(field))),
     );
     if (!lists?.id || lists.id === '[]') return undefined;
+    if (hasChecklist)
+      lists[CHECKLIST_FIELD] = await sharedChecklists(db, this.engine, orgId, lists[CHECKLIST_FIELD] as string);
     const members = listed.map((field) => `"${field}":${lists[field]}`);
     return { entity, columns: `{"orgId":${JSON.stringify(orgId)},${members.join()}}` };
   }
@@ -138,19 +166,28 @@ export class RecordTables {
     if (unstored) throw new Error(`No migration makes a column for ${entity}.${unstored}`);
     const written = changedFields ? ['orgId', 'id', ...changedFields] : fields;
     const isJson = written.map((field) => json.includes(field));
+    const checklistIds = written.includes(CHECKLIST_FIELD)
+      ? await storeChecklistsOf(
+          db,
+          records.map(({ record }) => record),
+        )
+      : undefined;
     const toRow = ({ record, seq }: RecordAtPosition) => {
       const row = written.map((field, at) => {
         const value = record[field];
+        if (field === CHECKLIST_FIELD) return checklistIds?.get(value);
         return isJson[at] && value !== null ? JSON.stringify(value) : storable(value);
       });
       row.push(seq);
       return row;
     };
-    const changed = changedFields?.concat('seq').flatMap((field) => columns.filter(({ name }) => name === field));
+    const changed = changedFields
+      ?.concat('seq')
+      .flatMap((field) => columns.filter(({ name }) => name === columnOf(field)));
     // Rows are made for one statement at a time, so that a big write never holds all its text at once.
     for (const chunk of inChunks(records, ROWS_PER_STATEMENT)) {
       if (changed) await this.rows.update(db, entity, changed, chunk.map(toRow));
-      else await this.rows.write(db, { table: entity, columns: [...fields, 'seq'] }, chunk.map(toRow));
+      else await this.rows.write(db, { table: entity, columns: [...fields.map(columnOf), 'seq'] }, chunk.map(toRow));
     }
   }
 }

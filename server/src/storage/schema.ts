@@ -1,5 +1,5 @@
 import type { FeedScope, LinkWay, SignInWay } from '@fmm/core';
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 /** An organisation's row that every write locks. It orders changes and hands out numbers. */
 export interface CounterRow {
@@ -26,23 +26,24 @@ interface ScopeChangeRow {
 }
 
 interface AnsweredOpRow {
-  orgId: string;
-  userId: string;
+  userTerm: number;
   opId: string;
   /** JSON, or null for a plain "applied". */
   answer: string | null;
 }
 
+/** Each term is the id of a row in `term`. */
 interface AuditRow {
   id?: number;
-  orgId: string;
-  userId: string;
-  entity: string;
+  userTerm: number;
+  entityTerm: number;
   entityId: string;
-  action: string;
-  /** JSON. */
+  actionTerm: number;
+  /** With `diff`, a `PackedDiff`. */
+  shapeTerm: number;
   diff: string;
-  at: string;
+  /** Milliseconds since 1970. */
+  at: number;
 }
 
 /** A person who can sign in, whether or not they belong to an organisation. */
@@ -129,8 +130,11 @@ export interface Schema {
   editTime: { orgId: string; entityId: string; field: string; at: string };
   purgedFile: { fileKey: string };
   keyCopy: { orgId: string; confirmedAt: string };
+  /** `steps` is JSON. */
+  checklist: { orgId: string; id: string; steps: string };
   counter: CounterRow;
   scopeChange: ScopeChangeRow;
+  term: { id: Generated<number>; orgId: string; text: string };
   answeredOp: AnsweredOpRow;
   auditEntry: AuditRow;
   account: AccountRow;

@@ -160,6 +160,7 @@ export function sqliteEngine(file: string, key: Buffer): Engine {
     jsonList: (column, kind) => sql`json_group_array(${AS_JSON[kind](sql.id(column))})`,
     isRefusedData: (error) => codeOf(error).startsWith('SQLITE_CONSTRAINT'),
     withRisingId: (table) => table.addColumn('id', 'integer', (column) => column.primaryKey()),
+    storedByKey: (table) => table.modifyEnd(sql`without rowid`),
     continueRisingId: async () => undefined,
     watch: sqliteWatch,
     async inAnyOrder(trx, insert) {

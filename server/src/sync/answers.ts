@@ -1,6 +1,7 @@
 import { inEnglish, type Actor, type Message } from '@fmm/core';
 import type { Database } from '../storage/database';
 import type { Schema } from '../storage/schema';
+import { numberTerms, termOf } from '../storage/terms';
 import type { Answer, DatedOp } from './run-batch';
 
 const PLAIN_APPLIED = '{"result":"applied"}';
@@ -27,14 +28,21 @@ export async function earlierAnswers(
     db
       .selectFrom('answeredOp')
       .select(['opId', 'answer'])
-      .where('orgId', '=', author.orgId)
-      .where('userId', '=', author.id)
+      .where('userTerm', '=', termOf(db, author.orgId, author.id))
       .where(engine.isAnyOf('opId', opIds)),
   );
   return new Map(rows.map(({ opId, answer }) => [opId, JSON.parse(answer ?? PLAIN_APPLIED) as Answer]));
 }
 
-export function answerRow({ orgId, id: userId }: Actor, opId: string, told: Answer): Schema['answeredOp'] {
-  const answer = JSON.stringify(told);
-  return { orgId, userId, opId, answer: answer === PLAIN_APPLIED ? null : answer };
+export async function answerRows(
+  database: Database,
+  author: Actor,
+  answers: [opId: string, told: Answer][],
+): Promise<Schema['answeredOp'][]> {
+  if (answers.length === 0) return [];
+  const term = await numberTerms(database, author.orgId, [author.id]);
+  return answers.map(([opId, told]) => {
+    const answer = JSON.stringify(told);
+    return { userTerm: term(author.id), opId, answer: answer === PLAIN_APPLIED ? null : answer };
+  });
 }

@@ -1,25 +1,31 @@
 import { canSee, groupBy, subjectOf, type Actor, type LastChange, type OpResult } from '@fmm/core';
+import { entriesWithIds } from '../audit/entries';
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
 import type { DatedOp } from './run-batch';
 
 /** For each of these records and each kind of change, the latest that someone else made. Newest first. */
 async function othersChanges({ db }: Services, { id, orgId }: Actor, entityIds: string[]) {
-  const latest = db
+  const latest = await db
     .selectFrom('auditEntry')
-    .select(({ fn }) => fn.max('id').as('id'))
-    .where('orgId', '=', orgId)
+    // In this order, so that the records' own few entries are read and not all of the organisation's.
+    .crossJoin('term as author')
+    .select(({ fn }) => fn.max('auditEntry.id').$castTo<number>().as('id'))
     .where('entityId', 'in', entityIds)
-    .where('userId', '!=', id)
-    .where('action', 'not in', ['create', 'login'])
-    .groupBy(['entityId', 'action']);
-  const rows = await db
-    .selectFrom('auditEntry')
-    .select(['entityId', 'userId', 'action', 'at'])
-    .where('id', 'in', latest)
-    .orderBy('id', 'desc')
+    .whereRef('author.id', '=', 'userTerm')
+    .where('author.orgId', '=', orgId)
+    .where('author.text', '!=', id)
+    .groupBy(['entityId', 'actionTerm'])
     .execute();
-  return groupBy(rows, ({ entityId }) => entityId);
+  const entries = await entriesWithIds(
+    db,
+    latest.map((row) => row.id),
+  );
+  const changes = entries.filter(({ action }) => action !== 'create' && action !== 'login');
+  return groupBy(
+    changes.sort((a, b) => b.id - a.id),
+    ({ entityId }) => entityId,
+  );
 }
 
 /** Adds to each refusal who else last changed the record that it is about, if its author may see that record. */

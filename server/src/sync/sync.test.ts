@@ -13,8 +13,6 @@ const addAsset = (by: TestClient, unitId: string, tag = newId().slice(-8)) =>
 const move = (id: string, fromUnitId: string, toUnitId: string) =>
   ['asset move', id, { fromUnitId, toUnitId, reason: 'Needed' }] as const;
 const pull = (by: TestClient, since = '') => by.json<Page>(`/sync?since=${since}`);
-const auditOf = (entityId: string) =>
-  server.services.db.selectFrom('auditEntry').selectAll().where('entityId', '=', entityId).orderBy('id').execute();
 
 describe('sending ops', () => {
   test('a repeated op gets its first answer and changes nothing', async () => {
@@ -25,9 +23,9 @@ describe('sending ops', () => {
     const again = await admin.json<PushReply>('/sync/ops', { ops: [op] });
     expect([...first.results, ...again.results]).toEqual(Array(3).fill({ opId: op.opId, result: 'applied' }));
     expect((await admin.records()).all('assetMovement')).toHaveLength(1);
-    expect((await auditOf(id)).map(({ action, userId }) => [action, userId])).toEqual([
-      ['create', admin.user.id],
+    expect((await admin.json(`/audit?entityId=${id}`)).entries.map(({ action, userId }) => [action, userId])).toEqual([
       ['move', admin.user.id],
+      ['create', admin.user.id],
     ]);
   });
 
@@ -94,10 +92,8 @@ describe('sending ops', () => {
   test('the database itself refuses to change history', async () => {
     const { admin, unitA, unitB } = await foundTestTown(server);
     await admin.must(move(await addAsset(admin, unitA), unitA, unitB));
-    for (const table of ['auditEntry', 'assetMovement']) {
-      await expect(sql`update ${sql.id(table)} set "userId" = 'x'`.execute(server.services.db)).rejects.toThrow(
-        /history/,
-      );
+    for (const table of ['auditEntry', 'term', 'assetMovement']) {
+      await expect(sql`update ${sql.id(table)} set id = id`.execute(server.services.db)).rejects.toThrow(/history/);
       await expect(sql`delete from ${sql.id(table)}`.execute(server.services.db)).rejects.toThrow(/history/);
     }
   });

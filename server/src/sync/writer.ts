@@ -1,4 +1,5 @@
 import { ENTITIES, groupBy, inChunks, type Actor, type AnyRecord, type OpResult, type Source } from '@fmm/core';
+import { auditRows } from '../audit/entries';
 import { bytesIn, needRoom, needsNoRoom } from '../quota/room';
 import { settleStanding } from '../quota/standing';
 import { readRecords } from '../read-records';
@@ -6,10 +7,12 @@ import type { Services } from '../services';
 import type { CounterRow, Db, Schema } from '../storage/schema';
 import { ROWS_PER_STATEMENT } from '../storage/write-rows';
 import { bulkOf } from '../workload/sizes';
-import { answerRow } from './answers';
+import { answerRows } from './answers';
 import { LARGEST_LIVE_CHANGE, type Changes } from './changes';
 import { lockCounter, saveCounter } from './counter';
 import { rehearse, type Batch, type BatchRequest, type DatedOp } from './run-batch';
+
+const AUDITED_AT_A_TIME = 1000;
 
 /** One write transaction on an organisation, holding the lock on its counter. */
 export class Writer {
@@ -53,7 +56,7 @@ export class Writer {
     if (!counter.standing) await settleStanding(trx, counter);
     if (counter.standing !== 'guest' || !needsNoRoom(batch)) await this.needRoom();
     if (changesRecords) await this.storeChanges(batch);
-    await this.insert('answeredOp', answers, ([opId, answer]) => answerRow(batch.author, opId, answer));
+    await this.insert('answeredOp', await answerRows(services, batch.author, answers), (row) => row);
     await batch.editTimes.save(trx);
     counter.numbers = JSON.stringify(batch.numbers);
     await saveCounter(services, trx, counter);
@@ -80,15 +83,10 @@ export class Writer {
       units: JSON.stringify(units),
     }));
     const userId = this.onBehalfOf ?? batch.author.id;
-    await this.insert('auditEntry', batch.audit, ({ change: { entity, entityId, action, diff }, at }) => ({
-      orgId,
-      userId,
-      entity,
-      entityId,
-      action,
-      diff: JSON.stringify(diff),
-      at,
-    }));
+    for (const audited of inChunks(batch.audit, AUDITED_AT_A_TIME)) {
+      const entries = audited.map(({ change, at }) => ({ userId, at, ...change }));
+      await this.insert('auditEntry', await auditRows(this.services, orgId, entries), (row) => row);
+    }
 
     const { changes } = this;
     this.changes =

@@ -21,6 +21,10 @@ import { editTimes } from './032-edit-times';
 import { standing } from './033-standing';
 import { memberships } from './035-memberships';
 import { moveReasonCodes } from './039-move-reason-codes';
+import { compactHistory } from './050-compact-history';
+import { meterReadAt } from './051-meter-read-at';
+import { sharedChecklists } from './052-shared-checklists';
+import { findIndexes } from './053-find-indexes';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -48,4 +52,8 @@ export const migrations: Record<string, Migration> = {
   '033-standing': standing,
   '035-memberships': memberships,
   '039-move-reason-codes': moveReasonCodes,
+  '050-compact-history': compactHistory,
+  '051-meter-read-at': meterReadAt,
+  '052-shared-checklists': sharedChecklists,
+  '053-find-indexes': findIndexes,
 };
