@@ -1,4 +1,5 @@
 import { build, stop } from 'esbuild';
+import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { root } from './steps.js';
 
@@ -21,6 +22,8 @@ export async function buildServer() {
     },
     logLevel: 'warning',
   });
+  await rm(join(root, 'dist/languages'), { recursive: true, force: true });
+  await cp(join(root, 'languages'), join(root, 'dist/languages'), { recursive: true });
   // `npm start` goes on to serve from this process, and would keep esbuild's own alive.
   await stop();
 }

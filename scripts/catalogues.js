@@ -6,11 +6,19 @@ import {
   parse,
 } from '@formatjs/icu-messageformat-parser';
 import { GettextExtractor, JsExtractors } from 'gettext-extractor';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 const FIELDS = 'text filledText id date dateOrInstant decimal whole cents flag choice list ids'.split(' ');
 const CODE = /^[a-z]\w*(\.\w+)+$/;
 
 export const parsed = (text) => parse(text, { ignoreTag: true });
+
+function permissionPrompts(root) {
+  const file = join(root, 'app/app.json');
+  const { infoPlist } = JSON.parse(readFileSync(file, 'utf8')).expo.ios;
+  return Object.values(infoPlist).map((text) => ({ code: text, text, files: [file] }));
+}
 
 /** Each message of the source as `{ code, text, files }`, in the order of their codes, and what is wrong with them. */
 export function messagesInSource(root) {
@@ -38,7 +46,7 @@ export function messagesInSource(root) {
     .filter(({ code }) => !CODE.test(code))
     .map(({ code, files }) => `${files[0]}: "${code}" is no code like "asset.tagTaken"`);
   const byCode = new Map();
-  for (const message of [...withCodes, ...labels, ...found(['t', 'phrase'], { text: 0 })]) {
+  for (const message of [...withCodes, ...labels, ...permissionPrompts(root), ...found(['t', 'phrase'], { text: 0 })]) {
     const same = byCode.get(message.code);
     if (same && same.text !== message.text) problems.push(`${message.files[0]}: "${message.code}" has two texts`);
     byCode.set(message.code, { ...message, files: [...(same?.files ?? []), ...message.files] });

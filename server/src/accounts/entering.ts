@@ -1,4 +1,4 @@
-import { SourceReader, type Intent, type User } from '@fmm/core';
+import { coded, SourceReader, type Intent, type User } from '@fmm/core';
 import { HttpError, notFound } from '../http/errors';
 import type { Services } from '../services';
 import type { AccountRow } from '../storage/schema';
@@ -8,12 +8,17 @@ import { holderOf, memberKey, usesGoogle } from './accounts';
 import { endLinkSessions, tiedTo } from './sessions';
 
 export const alreadyAMember = (): HttpError =>
-  new HttpError(409, 'already_member', 'You already belong to an organisation');
+  new HttpError(409, 'already_member', coded('account.alreadyMember', 'You already belong to an organisation'));
 
-export const noLongerOpen = (): HttpError => notFound('This invitation is no longer open');
+export const noLongerOpen = (): HttpError =>
+  notFound(coded('account.invitationClosed', 'This invitation is no longer open'));
 
 export const googleOnly = (status: 401 | 409): HttpError =>
-  new HttpError(status, 'uses_google', "This person signs in with Google, so a link can't open their account.");
+  new HttpError(
+    status,
+    'uses_google',
+    coded('account.usesGoogle', "This person signs in with Google, so a link can't open their account."),
+  );
 
 export async function userUnderLock(writer: Writer, id: string): Promise<User> {
   const user = await writer.read((source) => new SourceReader(source).get('user', id));

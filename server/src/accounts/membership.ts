@@ -1,4 +1,4 @@
-import type { Invitation, Membership, newOrganisationSchema, User } from '@fmm/core';
+import { coded, type Invitation, type Membership, type newOrganisationSchema, type User } from '@fmm/core';
 import { randomBytes } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 import type { InferType } from 'yup';
@@ -67,7 +67,11 @@ export async function foundOrganisation(
   sessionHash?: string,
 ) {
   if (!(await mayFound(services, account)))
-    throw new HttpError(403, 'sign_up_closed', 'This server takes no new organisations. Ask for an invitation.');
+    throw new HttpError(
+      403,
+      'sign_up_closed',
+      coded('account.signUpClosed', 'This server takes no new organisations. Ask for an invitation.'),
+    );
   const [orgId, unitId, founderId] = [newId(), newId(), newId()];
   const founding = { ...details, unitId, founderId, founderName: account.displayName, founderEmail: account.email };
   const user = await services.db.transaction().execute(async (trx) => {

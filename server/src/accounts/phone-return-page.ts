@@ -1,3 +1,4 @@
+import { Html, html, spokenLanguage, t } from '@fmm/core';
 import { createHash } from 'node:crypto';
 
 // Google only redirects to a web address, so this page passes its answer on to the phone app.
@@ -5,6 +6,7 @@ const SCRIPT = `const app = 'facilitymaintenance://signed-in' + location.hash; d
 
 export const PHONE_RETURN_POLICY = `default-src 'none'; script-src 'sha256-${createHash('sha256').update(SCRIPT).digest('base64')}'`;
 
-export const PHONE_RETURN_PAGE = `<!doctype html><html lang="en"><meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1"><title>Signing in</title>
-<h1><a href="/">Return to the app</a></h1><script>${SCRIPT}</script></html>`;
+export const phoneReturnPage = (): string =>
+  html`<!doctype html><html lang="${spokenLanguage().tag}"><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1"><title>${t('Signing in')}</title>
+<h1><a href="/">${t('Return to the app')}</a></h1>${new Html(`<script>${SCRIPT}</script>`)}</html>`.markup;

@@ -1,17 +1,27 @@
-import { emailField, emailKey, field, newOrganisationSchema, type Membership, type User } from '@fmm/core';
+import {
+  coded,
+  emailField,
+  emailKey,
+  field,
+  inLanguage,
+  newOrganisationSchema,
+  type Membership,
+  type User,
+} from '@fmm/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import { PUBLIC } from '../http/authentication';
 import { badRequest, HttpError, unauthorised, validated } from '../http/errors';
 import { eraseOwnAccount } from '../organisation/erase-account';
 import { mailSignInLinks } from '../organisation/link-mail';
+import { languageOf } from '../language/languages';
 import type { Services } from '../services';
 import type { AccountRow } from '../storage/schema';
 import { accountFor, readAccount } from './accounts';
 import { auditSignIn } from './audit';
 import { alreadyAMember, enter, noLongerOpen } from './entering';
 import { foundOrganisation, membershipAlone, membershipOf } from './membership';
-import { PHONE_RETURN_PAGE, PHONE_RETURN_POLICY } from './phone-return-page';
+import { PHONE_RETURN_POLICY, phoneReturnPage } from './phone-return-page';
 import { lastMembership, prospectsOf } from './prospects';
 import { endChosen, ownSessions, summariesOf } from './session-list';
 import { deleteSession } from './sessions';
@@ -63,14 +73,21 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
   app.post('/auth/mail-link', PUBLIC, async ({ body, log }) => {
     const { email } = validated(mailLinkBody, body);
     if (!services.settings.mail)
-      throw new HttpError(409, 'no_mail', 'This server sends no mail. Ask an administrator for a link.');
+      throw new HttpError(
+        409,
+        'no_mail',
+        coded('account.noMail', 'This server sends no mail. Ask an administrator for a link.'),
+      );
     // Not awaited, so that neither the answer nor its delay tells who has an account.
     mailSignInLinks(services, emailKey(email)).catch((err: unknown) => log.error({ err }, 'A link was not mailed'));
     return {};
   });
 
-  app.get('/auth/return', PUBLIC, (_request, reply) =>
-    reply.type('text/html').header('content-security-policy', PHONE_RETURN_POLICY).send(PHONE_RETURN_PAGE),
+  app.get('/auth/return', PUBLIC, (request, reply) =>
+    reply
+      .type('text/html')
+      .header('content-security-policy', PHONE_RETURN_POLICY)
+      .send(inLanguage(languageOf(request), phoneReturnPage)),
   );
 
   app.get('/auth/me', async (request) => {
@@ -103,7 +120,8 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
 
   app.post('/auth/join', async (request) => {
     const { orgId, code } = validated(invitationBody, request.body);
-    if (!orgId && !code) throw badRequest("Give the orgId of an invitation, or its link's code");
+    if (!orgId && !code)
+      throw badRequest(coded('account.nothingToJoin', "Give the orgId of an invitation, or its link's code"));
     const account = await freeAccountOf(request, code ? undefined : orgId);
     const { open, closed } = await prospectsOf(services, account);
     const chosen = code

@@ -1,4 +1,4 @@
-import { DAY_MS, type SignInWay, type User } from '@fmm/core';
+import { coded, DAY_MS, type Message, type SignInWay, type User } from '@fmm/core';
 import Bowser from 'bowser';
 import { fromNow } from '../clock';
 import { HttpError, unauthorised } from '../http/errors';
@@ -58,13 +58,17 @@ export async function startSession(
 
 /** Why a session no longer works, if it doesn't. A device clears what it holds on any code but `unauthorised`. */
 export function refusalOf(session: SessionRow, user: User | undefined, now: string): HttpError | undefined {
-  const refusal = (code: string, message: string) => new HttpError(401, code, message);
-  if (user?.erasedAt) return refusal('erased', 'This account has been deleted');
+  const refusal = (code: string, message: Message) => new HttpError(401, code, message);
+  if (user?.erasedAt) return refusal('erased', coded('session.erased', 'This account has been deleted'));
   if (user && !user.active && !user.leftAt)
-    return refusal('deactivated', 'Your access has been turned off. Ask an administrator.');
+    return refusal(
+      'deactivated',
+      coded('session.deactivated', 'Your access has been turned off. Ask an administrator.'),
+    );
   // Someone who has left goes on to join or create another organisation, which takes an account.
   const outlived = user?.leftAt ? !session.accountId : user && user.deactivations !== session.deactivations;
-  if (session.endedAt || outlived) return refusal('session_ended', 'This session has been ended');
+  if (session.endedAt || outlived)
+    return refusal('session_ended', coded('session.ended', 'This session has been ended'));
   if (session.expiresAt <= now || !(user || session.accountId)) return unauthorised();
   return undefined;
 }

@@ -1,4 +1,5 @@
 import {
+  coded,
   DAY_MS,
   emailKey,
   INVITATION_DAYS,
@@ -39,7 +40,7 @@ const LIFE_MS: Record<LinkWay, number> = {
   invitation: INVITATION_DAYS * DAY_MS,
 };
 
-const SPENT = 'This sign-in link has been used or has expired. Ask for a new one.';
+const SPENT = coded('signInLink.spent', 'This sign-in link has been used or has expired. Ask for a new one.');
 
 /** The code travels in the fragment, which browsers never send and proxies never log. */
 export const signInLink = (origin: string, code: string): string => `${origin}/#code=${code}`;
@@ -131,7 +132,11 @@ export async function memberShownBy(services: Services, code: string, { email }:
   const user = link && (await memberIn(services, link));
   if (!link || !user) throw spent;
   if (!email || user.email !== email)
-    throw new HttpError(403, 'other_address', 'This link is for another address. Sign out to use it.');
+    throw new HttpError(
+      403,
+      'other_address',
+      coded('signInLink.otherAddress', 'This link is for another address. Sign out to use it.'),
+    );
   if (!(await spend(services, link))) throw spent;
   return user;
 }

@@ -1,6 +1,7 @@
 import {
   ATTACHMENT_PARENTS,
   attachmentName,
+  coded,
   EVERYONE_BUT_VIEWERS,
   field,
   LARGEST_FILE_BYTES,
@@ -42,7 +43,7 @@ interface Form {
 
 /** Fills `form` as its parts come, in any order, so that the caller can clear up after a failure. */
 async function readForm(request: FastifyRequest, vault: FileVault, form: Form): Promise<void> {
-  if (!request.isMultipart()) throw badRequest('Send the file as multipart form data');
+  if (!request.isMultipart()) throw badRequest(coded('request.notMultipart', 'Send the file as multipart form data'));
   const options = { limits: LIMITS, throwFileSizeLimit: false };
   try {
     for await (const part of request.parts(options)) {
@@ -52,7 +53,11 @@ async function readForm(request: FastifyRequest, vault: FileVault, form: Form): 
   } catch (error) {
     // A failed system call is the server's own fault, such as a full disk. The rest are the form's.
     if (error instanceof Error && 'syscall' in error) throw error;
-    throw new HttpError(400, 'cut_short', 'The upload was cut short, or did not hold exactly one file');
+    throw new HttpError(
+      400,
+      'cut_short',
+      coded('upload.cutShort', 'The upload was cut short, or did not hold exactly one file'),
+    );
   }
 }
 
@@ -66,8 +71,8 @@ export function attachmentRoutes(app: FastifyInstance, services: Services): void
     try {
       await readForm(request, vault, form);
       const { id, ...details } = validated(uploadFields, Object.fromEntries(form.fields));
-      if (!form.file) throw badRequest('A file is required');
-      if (!id && !details.parentId) throw badRequest('parentType and parentId are required');
+      if (!form.file) throw badRequest(coded('upload.noFile', 'A file is required'));
+      if (!id && !details.parentId) throw badRequest(coded('upload.noParent', 'parentType and parentId are required'));
       return await storeAttachment(services, vault, actor, { ...details, id: id ?? newId() }, form.file);
     } finally {
       if (form.file) await vault.drop(form.file.fileKey);
@@ -77,7 +82,7 @@ export function attachmentRoutes(app: FastifyInstance, services: Services): void
   app.get('/attachments/:id', { compress: false }, async (request, reply) => {
     const { id } = validated(downloadParams, request.params);
     const attachment = await visibleAttachment(services, memberOf(request), id);
-    if (!attachment.fileKey) throw notFound('The file has not been uploaded yet');
+    if (!attachment.fileKey) throw notFound(coded('upload.notYet', 'The file has not been uploaded yet'));
     const bytes = await vault.read(attachment.fileKey);
     // Whatever the file holds, a browser only saves it and never runs it.
     return reply

@@ -1,4 +1,4 @@
-import { FEED_SCOPES, field, type FeedStatus } from '@fmm/core';
+import { coded, FEED_SCOPES, field, type FeedStatus } from '@fmm/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { hashOf, newSecret } from '../accounts/secrets';
 import { tiedTo } from '../accounts/sessions';
@@ -52,10 +52,10 @@ export function calendarRoutes(app: FastifyInstance, services: Services): void {
       .selectAll()
       .where('hash', '=', hashOf(params.token))
       .executeTakeFirst();
-    if (!feed) throw notFound('This calendar address is not in use');
+    if (!feed) throw notFound(coded('calendar.unknown', 'This calendar address is not in use'));
     const user = await readUser(services, feed.orgId, feed.userId);
     if (!user?.active || user.leftAt || user.deletedAt || user.deactivations !== feed.deactivations)
-      throw unauthorised('The owner of this calendar no longer has access');
+      throw unauthorised(coded('calendar.noAccess', 'The owner of this calendar no longer has access'));
     const calendar = await calendarAside(services, { user, scope: feed.scope });
     return reply.type('text/calendar; charset=utf-8').send(calendar);
   });

@@ -1,4 +1,4 @@
-import type { Role, User } from '@fmm/core';
+import { coded, type Role, type User } from '@fmm/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { callerFor, type Caller } from '../accounts/sessions';
 import type { Services } from '../services';
@@ -24,7 +24,7 @@ export function requireSessions(app: FastifyInstance, services: Services, countR
     try {
       if (request.routeOptions.config.public) return;
       const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      if (!token) throw unauthorised('Please sign in');
+      if (!token) throw unauthorised(coded('session.none', 'Please sign in'));
       request.caller = await callerFor(services, token);
     } finally {
       await countRequest(request);
@@ -34,7 +34,13 @@ export function requireSessions(app: FastifyInstance, services: Services, countR
 
 /** The caller as a member of their organisation, in one of these roles if any are given. */
 export function memberOf({ caller }: FastifyRequest, roles?: readonly Role[]): User {
-  if (!caller.user) throw new HttpError(403, 'no_organisation', 'Create or join an organisation first');
-  if (roles && !roles.includes(caller.user.role)) throw forbidden('Your role may not do this');
+  if (!caller.user)
+    throw new HttpError(
+      403,
+      'no_organisation',
+      coded('account.noOrganisation', 'Create or join an organisation first'),
+    );
+  if (roles && !roles.includes(caller.user.role))
+    throw forbidden(coded('request.wrongRole', 'Your role may not do this'));
   return caller.user;
 }

@@ -1,4 +1,4 @@
-import { LARGEST_FILE_BYTES } from '@fmm/core';
+import { coded, LARGEST_FILE_BYTES } from '@fmm/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
 import { readCounter } from '../sync/counter';
@@ -63,7 +63,11 @@ export class BodiesInHand {
     const fits = (holder: string) =>
       (this.totals.get(holder) ?? 0) - held.bytes + bytes <= (holder === STRANGERS ? 2 : 1) * bodyBytes;
     if (!holders.every(fits))
-      throw new HttpError(429, 'busy', 'The server is taking other large requests. Please try again shortly.');
+      throw new HttpError(
+        429,
+        'busy',
+        coded('server.busyWithLarge', 'The server is taking other large requests. Please try again shortly.'),
+      );
     this.resize(held, bytes);
   }
 

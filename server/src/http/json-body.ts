@@ -1,3 +1,4 @@
+import { coded } from '@fmm/core';
 import type { FastifyInstance } from 'fastify';
 import type { BodiesInHand } from './bodies-in-hand';
 import { badRequest, HttpError } from './errors';
@@ -21,10 +22,17 @@ function countValues(text: string): number {
       depth--;
     } else if (code === COMMA || code === OPEN_LIST || code === OPEN_OBJECT) {
       if (code !== COMMA && ++depth > DEEPEST_NESTING)
-        throw badRequest(`A request can be nested at most ${DEEPEST_NESTING} levels deep`);
+        throw badRequest(
+          coded('request.tooDeep', 'A request can be nested at most {most} levels deep', { most: DEEPEST_NESTING }),
+        );
       if (++values > MOST_VALUES) {
-        const most = MOST_VALUES.toLocaleString('en');
-        throw new HttpError(413, 'too_big', `A request can hold at most ${most} values. Send less at a time.`);
+        throw new HttpError(
+          413,
+          'too_big',
+          coded('request.tooManyValues', 'A request can hold at most {most, number} values. Send less at a time.', {
+            most: MOST_VALUES,
+          }),
+        );
       }
     }
   }

@@ -1,3 +1,4 @@
+import { coded } from '@fmm/core';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Settings } from '../settings';
@@ -28,7 +29,7 @@ export async function limitRequestRate(app: FastifyInstance, { limits }: Setting
     throw new HttpError(
       429,
       'too_many_requests',
-      'Too many requests. Please wait a minute and try again.',
+      coded('request.tooMany', 'Too many requests. Please wait a minute and try again.'),
       tally.ttlInSeconds,
     );
   };
@@ -42,7 +43,11 @@ export function limitStreams(app: FastifyInstance, { limits }: Settings): void {
     const orgId = routeOptions.url === '/events' && caller.user?.orgId;
     if (!orgId || raw.destroyed) return;
     if ((open.get(orgId) ?? 0) >= limits.streams)
-      throw new HttpError(429, 'too_many_streams', 'Too many devices are listening for changes');
+      throw new HttpError(
+        429,
+        'too_many_streams',
+        coded('request.tooManyStreams', 'Too many devices are listening for changes'),
+      );
     change(orgId, 1);
     raw.once('close', () => change(orgId, -1));
   });

@@ -1,3 +1,4 @@
+import { coded } from '@fmm/core';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './errors';
@@ -21,6 +22,6 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
   app.setNotFoundHandler((request, reply) => {
     if (root && request.method === 'GET' && request.headers.accept?.includes('text/html'))
       return reply.sendFile('index.html');
-    throw notFound('There is nothing at this address');
+    throw notFound(coded('request.unknownAddress', 'There is nothing at this address'));
   });
 }

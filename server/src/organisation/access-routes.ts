@@ -1,4 +1,13 @@
-import { ADMINS, field, mayComeIn, type MadeLink, type MemberAccess, type User } from '@fmm/core';
+import {
+  ADMINS,
+  coded,
+  field,
+  mayComeIn,
+  recordNotFound,
+  type MadeLink,
+  type MemberAccess,
+  type User,
+} from '@fmm/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import { auditAccess } from '../accounts/audit';
@@ -20,7 +29,7 @@ export function accessRoutes(app: FastifyInstance, services: Services): void {
   async function parties(request: FastifyRequest): Promise<{ admin: User; user: User }> {
     const admin = memberOf(request, ADMINS);
     const user = await readUser(services, admin.orgId, validated(userParams, request.params).id);
-    if (!user || user.deletedAt) throw notFound('User not found');
+    if (!user || user.deletedAt) throw notFound(recordNotFound('user'));
     return { admin, user };
   }
 
@@ -37,7 +46,11 @@ export function accessRoutes(app: FastifyInstance, services: Services): void {
   app.post('/users/:id/link', async (request): Promise<MadeLink> => {
     const { admin, user } = await parties(request);
     if (!mayComeIn(user, services.now()))
-      throw new HttpError(422, 'refused', 'Only an active member or an open invitation can have a sign-in link');
+      throw new HttpError(
+        422,
+        'refused',
+        coded('signInLink.notForThem', 'Only an active member or an open invitation can have a sign-in link'),
+      );
     if (await isLeftToGoogle(services, user, 'admin')) throw googleOnly(409);
     const { code, expiresAt } = await makeMemberCode(services, user, 'admin', admin);
     await auditAccess(services, admin, user, 'update', { signInLinkValidUntil: expiresAt });

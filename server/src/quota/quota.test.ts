@@ -41,14 +41,14 @@ test('a guest that is full still reads and deactivates, and saves again once fil
   await guest.admin.must(['attachment delete', id, {}]);
   await attach(guest, 6e5);
   await attach(own, 3e6);
-  expect([await refusalOfSave(guest), await refusalOfSave(own)]).toEqual([OWN_QUOTA_FULL, null]);
+  expect([await refusalOfSave(guest), await refusalOfSave(own)]).toEqual([OWN_QUOTA_FULL.text, null]);
   expect((await guest.admin.records()).all('workOrder')).toHaveLength(2);
   await guest.admin.must(['user update', member.user.id, { active: false }]);
   await expect(guest.admin.must(['user update', member.user.id, { active: true }])).rejects.toThrow('507');
 
   await purgeFiles(services, 0);
   await attach(guest, 6e5);
-  expect(await refusalOfSave(guest)).toBe(OWN_QUOTA_FULL);
+  expect(await refusalOfSave(guest)).toBe(OWN_QUOTA_FULL.text);
   await liftQuota(services, guest.orgId);
   expect(await refusalOfSave(guest)).toBeNull();
 });
@@ -80,7 +80,7 @@ test("guests share one limit, past which no more are founded, and the operator's
     await admin.add('preventivePlan', plan);
   }
   await attach(second, 1e6);
-  expect([await refusalOfSave(guest), await refusalOfSave(own)]).toEqual([NO_ROOM_FOR_GUESTS, null]);
+  expect([await refusalOfSave(guest), await refusalOfSave(own)]).toEqual([NO_ROOM_FOR_GUESTS.text, null]);
   await expect(foundTestTown(server)).rejects.toThrow('/organisations answered 507');
   now = '2027-03-01T09:00:00.000Z';
   await openDueOrders(services);

@@ -1,4 +1,4 @@
-import type { AnyRecord } from '@fmm/core';
+import { coded, type AnyRecord, type Message } from '@fmm/core';
 import { LRUCache } from 'lru-cache';
 import { existsSync } from 'node:fs';
 import { statfs } from 'node:fs/promises';
@@ -18,12 +18,16 @@ const BYTES_AROUND_A_ROW = 250;
 
 export const bytesIn = (row: object): number => textBytesIn(row) + BYTES_AROUND_A_ROW;
 
-export const OWN_QUOTA_FULL =
-  "Your organisation's storage is full, so this was not saved. Ask whoever runs the server to lift its quota.";
-export const NO_ROOM_FOR_GUESTS =
-  'The server has no room left for your organisation, so this was not saved. Tell whoever runs it.';
+export const OWN_QUOTA_FULL = coded(
+  'quota.full',
+  "Your organisation's storage is full, so this was not saved. Ask whoever runs the server to lift its quota.",
+);
+export const NO_ROOM_FOR_GUESTS = coded(
+  'quota.noRoom',
+  'The server has no room left for your organisation, so this was not saved. Tell whoever runs it.',
+);
 
-const BEING_REMOVED = 'This organisation is being removed from the server.';
+const BEING_REMOVED = coded('quota.beingRemoved', 'This organisation is being removed from the server.');
 
 const freeBytes = new LRUCache<string, number>({
   max: 16,
@@ -49,7 +53,7 @@ export async function heldByGuests(db: Db): Promise<number> {
 }
 
 /** Why this organisation may store no more, or null if it may. The write that crosses a limit is the last one in. */
-export async function lackOfRoom({ db, settings }: Services, counter: CounterRow): Promise<string | null> {
+export async function lackOfRoom({ db, settings }: Services, counter: CounterRow): Promise<Message | null> {
   if (counter.standing === 'removing') return BEING_REMOVED;
   if (counter.standing !== 'guest') return null;
   const { quotas, dataDir, backupDir = dataDir } = settings;

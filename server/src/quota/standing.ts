@@ -1,4 +1,4 @@
-import { ADMINS, type User } from '@fmm/core';
+import { ADMINS, coded, type User } from '@fmm/core';
 import type { FastifyRequest } from 'fastify';
 import { memberOf } from '../http/authentication';
 import { forbidden } from '../http/errors';
@@ -18,5 +18,7 @@ export async function settleStanding(trx: Db, counter: CounterRow): Promise<void
 export async function operatorOf(services: Services, request: FastifyRequest): Promise<User> {
   const admin = memberOf(request, ADMINS);
   if ((await readCounter(services, admin.orgId)).standing === 'first') return admin;
-  throw forbidden("Only the administrators of the server's first organisation may do this");
+  throw forbidden(
+    coded('request.notOperator', "Only the administrators of the server's first organisation may do this"),
+  );
 }

@@ -16,10 +16,7 @@ export async function answerWithProgress(request: FastifyRequest, reply: Fastify
   void work((progress) => write({ progress }))
     .then(
       (report) => write({ report }),
-      (error: unknown) => {
-        const { code, message } = refusalFor(error, request.log, request.routeOptions.url);
-        write({ error: { code, message } });
-      },
+      (error: unknown) => write({ error: refusalFor(error, request.log, request.routeOptions.url).answerTo(request) }),
     )
     .finally(() => lines.end());
   return reply.type(IMPORT_PROGRESS_TYPE).header('x-accel-buffering', 'no').send(lines);

@@ -1,5 +1,6 @@
 import {
-  counted,
+  coded,
+  recordNotFound,
   roleMay,
   SourceReader,
   type Actor,
@@ -37,17 +38,26 @@ async function planImport(services: Services, { actor, list, options, planner, t
   const read: Planning['read'] = (work) =>
     readRecords(services, actor.orgId, (source) => work(new SourceReader(source)));
   const { defaultUnitId } = options;
-  if (defaultUnitId && !(await read((db) => db.get('unit', defaultUnitId)))) throw badRequest('Unit not found');
+  if (defaultUnitId && !(await read((db) => db.get('unit', defaultUnitId)))) throw badRequest(recordNotFound('unit'));
   const planned = (done: number) => {
     tell({ stage: 'matching', done, total: list.rows.length });
     return letOthersIn();
   };
   const plan = await planner({ list, options, newId, read, planned });
   if (plan.unitIntents.length > 0 && !roleMay(actor.role, 'unit create')) {
-    throw forbidden('Only an administrator can add units. Ask one to add them, or import the other rows.');
+    throw forbidden(
+      coded(
+        'import.mayNotAddUnits',
+        'Only an administrator can add units. Ask one to add them, or import the other rows.',
+      ),
+    );
   }
   if (plan.unitIntents.length > MOST_NEW_UNITS) {
-    throw badRequest(`The file names more than ${MOST_NEW_UNITS} new units. Check which column holds the unit.`);
+    throw badRequest(
+      coded('import.tooManyUnits', 'The file names more than {most} new units. Check which column holds the unit.', {
+        most: MOST_NEW_UNITS,
+      }),
+    );
   }
   return plan;
 }
@@ -74,9 +84,13 @@ function addToReport(report: ImportReport, rows: readonly RowPlan[], refusals: R
 function stoppedPartWay(error: unknown, { created, updated, moved }: ImportReport, services: Services): unknown {
   const stored = created + updated + moved;
   if (stored === 0) return error;
-  const { statusCode, code, message } = refusalFor(error, services.log, '/imports');
-  const advice = `${counted(stored, 'row')} had been stored by then. Import the same file again for the rest: nothing is added twice.`;
-  return new HttpError(statusCode, code, `${message} ${advice}`);
+  const { statusCode, code, words } = refusalFor(error, services.log, '/imports');
+  const advice = coded(
+    'import.stoppedPartWay',
+    '{cause} {stored, plural, one {# row} other {# rows}} had been stored by then. Import the same file again for the rest: nothing is added twice.',
+    { cause: words, stored },
+  );
+  return new HttpError(statusCode, code, advice);
 }
 
 async function carryOut(services: Services, job: ImportJob): Promise<ImportReport> {

@@ -1,4 +1,4 @@
-import { field, LARGEST_SHEET_BYTES, ROLES, SHEET_TOO_LARGE, type SheetOptions } from '@fmm/core';
+import { coded, field, LARGEST_SHEET_BYTES, ROLES, SHEET_TOO_LARGE, type SheetOptions } from '@fmm/core';
 import type { FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import { badRequest, HttpError, validated } from '../http/errors';
@@ -8,8 +8,8 @@ export const optionsSchema = field.shape({
   sheet: field.text('sheet', 200),
   headerRow: field.whole('headerRow', 1, 1_048_576),
   columns: object()
-    .typeError('columns must be an object')
-    .test('headings', 'columns must give a heading, or null, for each field', (columns) =>
+    .typeError(coded('import.columnsNotObject', 'columns must be an object'))
+    .test('headings', coded('import.badColumns', 'columns must give a heading, or null, for each field'), (columns) =>
       Object.values(columns ?? {}).every((heading) => heading === null || typeof heading === 'string'),
     ),
   createUnits: field.flag('createUnits'),
@@ -24,14 +24,14 @@ function optionsIn(sent: unknown): SheetOptions {
   try {
     if (typeof sent === 'string') parsed = JSON.parse(sent || '{}');
   } catch {
-    throw badRequest('options must be JSON');
+    throw badRequest(coded('import.optionsNotJson', 'options must be JSON'));
   }
   return validated(optionsSchema, parsed);
 }
 
 /** The `file` and `options` parts of a request, in either order. */
 export async function uploadedSheet(request: FastifyRequest): Promise<{ bytes: Buffer; options: SheetOptions }> {
-  if (!request.isMultipart()) throw badRequest('Send the file as multipart form data');
+  if (!request.isMultipart()) throw badRequest(coded('request.notMultipart', 'Send the file as multipart form data'));
   let bytes: Buffer | undefined;
   let options: unknown = {};
   const limits = { fileSize: LARGEST_SHEET_BYTES, files: 1, fields: 5, fieldSize: 20_000 };
@@ -44,8 +44,8 @@ export async function uploadedSheet(request: FastifyRequest): Promise<{ bytes: B
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw new HttpError(413, 'too_big', SHEET_TOO_LARGE);
     }
-    throw badRequest('The upload was incomplete. Send one file, and try again.');
+    throw badRequest(coded('import.uploadIncomplete', 'The upload was incomplete. Send one file, and try again.'));
   }
-  if (!bytes) throw badRequest('Choose a file');
+  if (!bytes) throw badRequest(coded('import.noFile', 'Choose a file'));
   return { bytes, options: optionsIn(options) };
 }

@@ -1,20 +1,11 @@
-import {
-  inEnglish,
-  makeOp,
-  SYSTEM_USER_ID,
-  worded,
-  type Actor,
-  type Instant,
-  type Intent,
-  type Message,
-  type OpResult,
-} from '@fmm/core';
+import { makeOp, SYSTEM_USER_ID, type Actor, type Instant, type Intent, type Message, type OpResult } from '@fmm/core';
 import { HttpError } from '../http/errors';
 import { lackOfRoom } from '../quota/room';
 import type { Services } from '../services';
 import { readCounter } from './counter';
 import { refusal } from './answers';
 import { COULD_NOT_APPLY, type DatedOp } from './run-batch';
+import { reasonIn } from './result-words';
 import { writeTo, type Writer } from './writer';
 
 export const systemActor = (orgId: string): Actor => ({ id: SYSTEM_USER_ID, orgId, role: 'admin', unitIds: [] });
@@ -26,7 +17,7 @@ export const opsFor = (intents: readonly Intent[], at: Instant): DatedOp[] =>
 /** Applies every change, or throws the first refusal so that the transaction is undone. */
 export async function applyAll(writer: Writer, author: Actor, intents: readonly Intent[], at: Instant): Promise<void> {
   const refused = (await writer.apply(author, opsFor(intents, at))).find(({ result }) => result !== 'applied');
-  if (refused) throw new HttpError(422, 'refused', refused.reason ?? inEnglish(COULD_NOT_APPLY));
+  if (refused) throw new HttpError(422, 'refused', reasonIn(refused));
 }
 
 /** Applies the server's own ops one after the other, in one transaction. A refused op never stops the others. */
@@ -35,7 +26,7 @@ export async function applyOps(services: Services, author: Actor, ops: readonly 
     ops.map(({ op }): OpResult => ({ opId: op.opId, ...refusal('rejected', reason) }));
   // A job that goes through all organisations must not stop at one that is full.
   const lack = await lackOfRoom(services, await readCounter(services, author.orgId));
-  if (lack) return refused(worded(lack));
+  if (lack) return refused(lack);
   try {
     return await writeTo(services, author.orgId, (writer) => writer.apply(author, ops));
   } catch (error) {

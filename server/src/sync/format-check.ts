@@ -1,4 +1,4 @@
-import { FORMAT, FORMAT_HEADER, OUTDATED, whoIsOutdated } from '@fmm/core';
+import { coded, FORMAT, FORMAT_HEADER, OUTDATED, whoIsOutdated } from '@fmm/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { badRequest, HttpError } from '../http/errors';
 
@@ -9,7 +9,8 @@ const HOW_TO_UPDATE = 'In a browser, close all of its tabs and open it again.';
 export function appFormatOf({ headers, query }: FastifyRequest): number | undefined {
   const named = headers[FORMAT_HEADER];
   if (named === undefined) return (query as { form?: unknown }).form === 'packed' ? 1 : undefined;
-  if (!/^\d{1,9}$/.test(String(named))) throw badRequest(`${FORMAT_HEADER} must be a whole number`);
+  if (!/^\d{1,9}$/.test(String(named)))
+    throw badRequest(coded('request.badFormat', '{header} must be a whole number', { header: FORMAT_HEADER }));
   return Number(named);
 }
 

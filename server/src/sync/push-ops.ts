@@ -11,7 +11,10 @@ export const OP_TOO_LARGE = coded(
   'op.tooLarge',
   'This change concerns too many records at once. Make it in smaller parts.',
 );
-const UNFINISHED = 'The server has stored a part of these changes. Send them all again for the rest.';
+const UNFINISHED = coded(
+  'sync.unfinished',
+  'The server has stored a part of these changes. Send them all again for the rest.',
+);
 /** By how much a piece may be larger than the one before it, and is smaller than one that failed. */
 const RESIZING = 4;
 /** A batch of more than this is bulk work. */

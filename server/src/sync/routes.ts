@@ -3,12 +3,14 @@ import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
 import { memberOf } from '../http/authentication';
 import { validated } from '../http/errors';
+import { languageOf } from '../language/languages';
 import type { Services } from '../services';
 import { readCounter } from './counter';
 import { appFormatOf } from './format-check';
 import { readBatch } from './incoming-ops';
 import { nameLastChanges } from './last-changes';
 import { pushOps } from './push-ops';
+import { resultsIn } from './result-words';
 import { pageBytes } from './serve-page';
 
 const HEARTBEAT_MS = 20_000;
@@ -36,7 +38,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     const { epoch, position } = await readCounter(services, author.orgId);
     let answered = 0;
     const results = incoming.map((each) => ('op' in each ? (answers[answered++] as OpResult) : each));
-    return { results, epoch, position, serverTime };
+    return { results: resultsIn(languageOf(request), results), epoch, position, serverTime };
   });
 
   app.get('/events', { exposeHeadRoute: false }, (request, reply) => {

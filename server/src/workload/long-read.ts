@@ -1,3 +1,4 @@
+import { coded } from '@fmm/core';
 import { HttpError } from '../http/errors';
 import type { Services } from '../services';
 
@@ -6,7 +7,11 @@ export async function longRead<T>({ workload }: Services, orgId: string, read: (
   const { longReads, bounds } = workload;
   const inHand = () => longReads.get(orgId) ?? 0;
   if (inHand() >= bounds.waitingReads)
-    throw new HttpError(429, 'busy', 'Many devices are catching up just now. Please try again shortly.');
+    throw new HttpError(
+      429,
+      'busy',
+      coded('server.busyWithDevices', 'Many devices are catching up just now. Please try again shortly.'),
+    );
   longReads.set(orgId, inHand() + 1);
   try {
     return await read();

@@ -28,8 +28,8 @@ async function answer(request: SideRequest): Promise<SideReply> {
     const job = sideJobs[request.name as keyof SideJobs] as (services: Services, input: unknown) => Promise<unknown>;
     return { result: await job({ ...opened, now: () => request.now }, request.input) };
   } catch (error) {
-    const { statusCode, code, message } = refusalFor(error, log, request.name);
-    return { refusal: { statusCode, code, message } };
+    const { statusCode, code, words } = refusalFor(error, log, request.name);
+    return { refusal: { statusCode, code, words } };
   }
 }
 

@@ -14,7 +14,7 @@ export interface SideRequest extends Pick<Services, 'settings' | 'dataKey'> {
   now: Instant;
 }
 
-export type SideReply = { result: unknown } | { refusal: Pick<HttpError, 'statusCode' | 'code' | 'message'> };
+export type SideReply = { result: unknown } | { refusal: Pick<HttpError, 'statusCode' | 'code' | 'words'> };
 
 /**
  * A process with its own heap and connection to the database, so that a big job neither stops the server nor can run
@@ -45,7 +45,7 @@ export class SideProcess {
       throw new Error('The side process ended during a job', { cause: await ended });
     }
     this.after(IDLE_MS, () => void this.rest());
-    if ('refusal' in reply) throw new HttpError(reply.refusal.statusCode, reply.refusal.code, reply.refusal.message);
+    if ('refusal' in reply) throw new HttpError(reply.refusal.statusCode, reply.refusal.code, reply.refusal.words);
     return reply.result;
   }
 
