@@ -34,9 +34,11 @@ export function useRecordForm<Name extends Entity, Values extends object>(
     record,
     initial,
     missing: editing && !record,
-    intentFor: (values, toPayload = (same) => same) =>
-      (editing
-        ? [`${entity} update`, id, changedFields(toPayload(initial), toPayload(values))]
-        : [`${entity} create`, id, toPayload(values)]) as readonly unknown[] as Intent,
+    intentFor(values, toPayload = (same) => same) {
+      const [op, payload] = editing
+        ? ['update', changedFields(toPayload(initial), toPayload(values))]
+        : ['create', toPayload(values)];
+      return [`${entity} ${op}`, id, payload] as readonly unknown[] as Intent;
+    },
   };
 }

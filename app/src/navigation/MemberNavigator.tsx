@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import {
   DarkTheme,
   DefaultTheme,
@@ -14,10 +15,13 @@ import { useDeviceState } from '../hooks/sync/useDeviceState';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { UnknownScreen } from '../screens/home/UnknownScreen';
 import { usePalette } from '../theme';
+import { dotted } from '../utils/lists';
 import type { RouteEntry } from './route';
 import { routes } from './routes';
 
 type AnyRoutes = Record<string, object | undefined>;
+
+const HOME = 'Home';
 
 const Stack = createNativeStackNavigator<AnyRoutes>();
 const entries = Object.entries(routes) as [string, RouteEntry<unknown>][];
@@ -25,14 +29,14 @@ const entries = Object.entries(routes) as [string, RouteEntry<unknown>][];
 const linking: LinkingOptions<AnyRoutes> = {
   prefixes: [createURL('/')],
   // A screen opened by its URL has Home under it, so that Back leads somewhere.
-  config: { initialRouteName: 'Home', screens: Object.fromEntries(entries.map(([name, { path }]) => [name, path])) },
+  config: { initialRouteName: HOME, screens: Object.fromEntries(entries.map(([name, { path }]) => [name, path])) },
   // Under one key, Home is kept when the browser jumps to an address, instead of being built again.
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
     return (
       state && {
         ...state,
-        routes: state.routes.map((route) => (route.name === 'Home' ? { ...route, key: 'home' } : route)),
+        routes: state.routes.map((route) => (route.name === HOME ? { ...route, key: 'home' } : route)),
       }
     );
   },
@@ -54,15 +58,15 @@ export function MemberNavigator() {
     <NavigationContainer
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, background: page } }}
-      documentTitle={{ formatter: (options) => `${options?.title ?? 'Home'} · Facility Maintenance` }}
+      documentTitle={{ formatter: (options) => dotted(options?.title ?? t('Home'), t('Facility Maintenance')) }}
     >
-      <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+      <Stack.Navigator initialRouteName={HOME} screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         {entries.map(([name, { title, screen, roles }]) => (
           <Stack.Screen
             key={name}
             name={name}
             getComponent={() => (!roles || roles.includes(role) ? screen() : UnknownScreen) as ComponentType}
-            options={{ title }}
+            options={{ title: t(title) }}
           />
         ))}
       </Stack.Navigator>

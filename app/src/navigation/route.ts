@@ -1,10 +1,10 @@
-import type { Role } from '@fmm/core';
+import type { Message, Role } from '@fmm/core';
 import type { ReactNode } from 'react';
 
 export interface RouteEntry<Params> {
   /** Its URL. Parameters that the path doesn't name go in the query, so all of them are text. */
   path: string;
-  title: string;
+  title: Message;
   /** A function, so that the screen's code is evaluated only when it is first opened. */
   screen: () => (props: { route: { params: Params } }) => ReactNode;
   /** Who may open it. Without this, everyone. */

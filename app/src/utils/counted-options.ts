@@ -1,4 +1,4 @@
-import { countBy } from '@fmm/core';
+import { countBy, t } from '@fmm/core';
 import type { Option } from '../types/look';
 import { optionsFrom } from './lists';
 
@@ -9,5 +9,5 @@ export function countedOptions<Item>(
   valueOf: (item: Item) => string,
 ): (Option & { count: number })[] {
   const counts = countBy(items, valueOf).set('', items.length);
-  return optionsFrom({ '': 'All', ...names }).map((option) => ({ ...option, count: counts.get(option.value) ?? 0 }));
+  return optionsFrom({ '': t('All'), ...names }).map((option) => ({ ...option, count: counts.get(option.value) ?? 0 }));
 }

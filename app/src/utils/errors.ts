@@ -1,2 +1,4 @@
+import { t } from '@fmm/core';
+
 export const messageOf = (error: unknown): string =>
-  error instanceof Error && error.message ? error.message : 'Something went wrong. Please try again.';
+  error instanceof Error && error.message ? error.message : t('Something went wrong. Please try again.');

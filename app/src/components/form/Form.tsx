@@ -1,4 +1,4 @@
-import type { Saved } from '@fmm/core';
+import { t, type Saved } from '@fmm/core';
 import { Formik, useFormikContext, type FormikValues } from 'formik';
 import type { ReactNode } from 'react';
 import type { AnyObjectSchema } from 'yup';
@@ -40,11 +40,11 @@ const firstMessage = (errors: unknown): string | undefined =>
         .find(Boolean);
 
 /** The Save button, under the reason why the last try did not save. */
-export function SaveButton({ label = 'Save' }: { label?: string }) {
+export function SaveButton({ label = t('Save') }: { label?: string }) {
   const { submitForm, isSubmitting, submitCount, errors, ...form } = useFormikContext();
   const status = form.status as FormStatus;
   const mistake = submitCount > 0 ? firstMessage(errors) : undefined;
-  const problem = mistake ? `Not saved: ${mistake}` : status?.saved === false && status.reason;
+  const problem = mistake ? t('Not saved: {mistake}', { mistake }) : status?.saved === false && status.reason;
   return (
     <Stack gap="sm">
       {problem && <Callout tone="red">{problem}</Callout>}

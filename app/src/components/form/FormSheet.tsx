@@ -1,10 +1,11 @@
+import { phrase, t } from '@fmm/core';
 import { useFormikContext, type FormikValues } from 'formik';
 import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Sheet } from '../ui/Sheet';
-import { DISCARD_CHANGES } from './discard-question';
+import { discardQuestion } from './discard-question';
 import { Form, SaveButton, type FormProps } from './Form';
 import { dropDraft, hasDraft, useDraft, useDraftKey } from './sheet-draft';
 import { KeepSheet } from './SheetKeeper';
@@ -24,8 +25,10 @@ interface Drafting {
   orphaned?: boolean;
 }
 
-const PUT_BACK = 'What you had typed here is back. It has not been saved yet.';
-const ORPHANED = 'The screen behind this changed while you were typing. Your text is still here, to save or to copy.';
+const PUT_BACK = phrase('What you had typed here is back. It has not been saved yet.');
+const ORPHANED = phrase(
+  'The screen behind this changed while you were typing. Your text is still here, to save or to copy.',
+);
 
 function GuardedSheet(props: SheetParts & Drafting & { children: ReactNode }) {
   const { title, saveLabel, remove, onClose, draftKey, orphaned, children } = props;
@@ -34,7 +37,7 @@ function GuardedSheet(props: SheetParts & Drafting & { children: ReactNode }) {
   const putBack = useDraft(draftKey);
   useLeaveGuard(dirty && !isSubmitting, onClose);
   const close = async () => {
-    if (!dirty || (await confirm(DISCARD_CHANGES))) onClose();
+    if (!dirty || (await confirm(discardQuestion()))) onClose();
   };
   const removeAll = () => {
     dropDraft(draftKey);
@@ -42,7 +45,7 @@ function GuardedSheet(props: SheetParts & Drafting & { children: ReactNode }) {
   };
   return (
     <Sheet title={title} onClose={() => void close()} footer={<SaveButton label={saveLabel} />}>
-      {putBack && <Callout tone="amber">{orphaned ? ORPHANED : PUT_BACK}</Callout>}
+      {putBack && <Callout tone="amber">{t(orphaned ? ORPHANED : PUT_BACK)}</Callout>}
       {children}
       {remove && !orphaned && <Button kind="danger" label={remove.label} icon="trash-outline" onPress={removeAll} />}
     </Sheet>

@@ -1,8 +1,9 @@
+import { t } from '@fmm/core';
 import type { Question } from '../../context/FeedbackContext';
 
-export const DISCARD_CHANGES: Question = {
-  title: 'Discard your changes?',
-  message: 'What you typed has not been saved.',
-  confirm: 'Discard',
+export const discardQuestion = (): Question => ({
+  title: t('Discard your changes?'),
+  message: t('What you typed has not been saved.'),
+  confirm: t('Discard'),
   danger: true,
-};
+});

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
 import type { Option } from '../../types/look';
@@ -85,7 +86,7 @@ export function ChoiceField({ name, options, many, clearable, ...labelled }: Cho
   const chosen = [value ?? []].flat();
   const text =
     chosen.length > 3
-      ? `${chosen.length} chosen`
+      ? t('{count, number} chosen', { count: chosen.length })
       : options
           .filter((option) => chosen.includes(option.value))
           .map(({ label }) => label)

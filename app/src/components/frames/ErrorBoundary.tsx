@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { Component, type ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import { WelcomeFrame } from './WelcomeFrame';
@@ -19,8 +20,11 @@ export class ErrorBoundary extends Component<
   override render() {
     if (!this.state.crashed) return this.props.children;
     return (
-      <WelcomeFrame title="Something went wrong" subtitle="Everything that you saved is still on this device.">
-        <Button kind="primary" label="Try again" onPress={() => this.setState({ crashed: false })} />
+      <WelcomeFrame
+        title={t('Something went wrong')}
+        subtitle={t('Everything that you saved is still on this device.')}
+      >
+        <Button kind="primary" label={t('Try again')} onPress={() => this.setState({ crashed: false })} />
       </WelcomeFrame>
     );
   }

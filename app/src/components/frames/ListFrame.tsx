@@ -1,4 +1,4 @@
-import { type Paged } from '@fmm/core';
+import { t, type Paged } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
@@ -88,7 +88,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
     </Stack>
   );
 
-  const select: Tool = { label: 'Select', icon: 'checkbox-outline', onPress: () => selection.set([]) };
+  const select: Tool = { label: t('Select'), icon: 'checkbox-outline', onPress: () => selection.set([]) };
   const addTool: Tool | undefined = add && !selection.ids ? { icon: 'add', ...add, kind: 'primary' } : undefined;
   return (
     <Screen>
@@ -140,14 +140,14 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
 
 function NoItems({ empty, onClearFilters }: Pick<ListFrameProps<never>, 'empty' | 'onClearFilters'>) {
   const { complete } = useSyncStatus();
-  if (!complete) return <Loading message="Fetching your records…" />;
+  if (!complete) return <Loading message={t('Fetching your records…')} />;
   if (!onClearFilters) return <EmptyState {...empty} />;
   return (
     <EmptyState
       icon="search"
-      title="Nothing matches"
-      message="Try other words, or take a filter off."
-      action={{ label: 'Show everything', onPress: onClearFilters }}
+      title={t('Nothing matches')}
+      message={t('Try other words, or take a filter off.')}
+      action={{ label: t('Show everything'), onPress: onClearFilters }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { recordNotFound, t, type Entity } from '@fmm/core';
 import { View } from 'react-native';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { centred, space, widths } from '../../theme';
@@ -6,8 +7,8 @@ import { Loading } from '../ui/Loading';
 import { Screen } from './Screen';
 import { TopBar, useLeave } from './TopBar';
 
-/** In place of a record that is not on this device. `what` is "Asset", "Work order" and so on. */
-export function NotFound({ what }: { what: string }) {
+/** In place of a record that is not on this device or, without an entity, of a page that doesn't exist. */
+export function NotFound({ entity, what }: { entity?: Entity; what?: string }) {
   const leave = useLeave();
   const { complete } = useSyncStatus();
   return (
@@ -18,12 +19,12 @@ export function NotFound({ what }: { what: string }) {
       {complete ? (
         <EmptyState
           icon="help-circle-outline"
-          title={`${what} not found`}
-          message="It may have been deleted, or lie outside what you can see."
-          action={{ label: 'Go back', onPress: leave }}
+          title={what ? `${what} not found` : entity ? t(recordNotFound(entity)) : t('Page not found')}
+          message={t('It may have been deleted, or lie outside what you can see.')}
+          action={{ label: t('Go back'), onPress: leave }}
         />
       ) : (
-        <Loading message="Fetching your records…" />
+        <Loading message={t('Fetching your records…')} />
       )}
     </Screen>
   );

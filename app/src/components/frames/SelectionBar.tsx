@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import type { Selection } from '../../hooks/useSelection';
 import { widths } from '../../theme';
 import type { Action, Optional } from '../../types/look';
@@ -19,14 +20,14 @@ export function SelectionBar({ selection, items, actions }: SelectionBarProps) {
       <Stack gap="xs">
         <Row wrap gap="xs">
           <Text variant="strong" aria-live="polite" style={{ flexGrow: 1 }}>
-            {ids.length.toLocaleString()} selected
+            {t('{count, number} selected', { count: ids.length })}
           </Text>
           <Button
             kind="quiet"
-            label="Select all"
+            label={t('Select all')}
             onPress={() => selection.set([...ids, ...items.map(({ id }) => id)])}
           />
-          <IconButton label="Stop selecting" icon="close" onPress={() => selection.set(null)} />
+          <IconButton label={t('Stop selecting')} icon="close" onPress={() => selection.set(null)} />
         </Row>
         {ids.length > 0 && <ButtonRow actions={actions(ids)} />}
       </Stack>

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNav } from '../../hooks/useNav';
@@ -33,13 +34,13 @@ export function TopBar({ tools, onGradient, narrow }: TopBarProps) {
   return (
     <Row gap={onGradient ? 'sm' : 'xs'} style={{ paddingVertical: space.sm, marginHorizontal: onGradient ? 0 : -10 }}>
       <IconButton
-        label={inPane ? 'Close details' : 'Back'}
+        label={inPane ? t('Close details') : t('Back')}
         icon={inPane ? 'close' : 'arrow-back'}
         onPress={leave}
         onGradient={onGradient}
       />
       {!inPane && (
-        <IconButton label="Home" icon="home-outline" onPress={() => nav.popTo('Home')} onGradient={onGradient} />
+        <IconButton label={t('Home')} icon="home-outline" onPress={() => nav.popTo('Home')} onGradient={onGradient} />
       )}
       <View style={{ flex: 1 }} />
       <Row wrap gap={onGradient ? 'sm' : 'xs'} style={{ flexShrink: 1, justifyContent: 'flex-end' }}>

@@ -1,3 +1,4 @@
+import { coded, t } from '@fmm/core';
 import { useFirstSteps } from '../../hooks/home/useFirstSteps';
 import { useWidthClass } from '../../theme';
 import { Card } from '../ui/Card';
@@ -15,12 +16,12 @@ export function FirstSteps() {
   return (
     <Card>
       <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Heading>Get started</Heading>
+        <Heading>{t('Get started')}</Heading>
         <Text variant="small" tone="secondary">
-          {finished} of {steps.length} done
+          {t('{finished} of {total} done', { finished, total: steps.length })}
         </Text>
       </Row>
-      <ProgressBar label="First steps" fraction={finished / steps.length} tone="green" />
+      <ProgressBar label={t('First steps')} fraction={finished / steps.length} tone="green" />
       <Grid columns={desktop ? steps.length : 1}>
         {steps.map(({ label, detail, done, ...step }) => (
           <RecordRow
@@ -28,7 +29,7 @@ export function FirstSteps() {
             {...step}
             {...(done && { icon: 'checkmark', tone: 'green' })}
             title={label}
-            subtitle={done ? 'Done' : detail}
+            subtitle={done ? t(coded('firstStep.done', 'Done')) : detail}
           />
         ))}
       </Grid>

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useState } from 'react';
 import { radius, space, TARGET, themedStyles, useWidthClass } from '../../theme';
 import type { HomeRow } from '../../types/home';
@@ -26,7 +27,7 @@ export function WaitingRows({ rows }: { rows: readonly HomeRow[] }) {
       {folded && (
         <Tap onPress={() => setUnfolded(true)} style={styles.more}>
           <Text variant="label" tone="onSolid" centred style={styles.words}>
-            {rows.length - room} more waiting for you
+            {t('{count, number} more waiting for you', { count: rows.length - room })}
           </Text>
           <Icon name="chevron-down" size={16} tone="onSolid" />
         </Tap>

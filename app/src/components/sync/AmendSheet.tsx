@@ -1,10 +1,12 @@
 import {
-  answerTo,
   amendableValues,
+  answerTo,
   capitalised,
   changeTitle,
   commandFor,
   recordsToChoose,
+  t,
+  valueLabel,
   type QueuedOp,
   type TypedValue,
 } from '@fmm/core';
@@ -29,7 +31,7 @@ function TypedField({ typed }: { typed: TypedValue }) {
     case 'flag':
       return <CheckField {...field} />;
     case 'choice': {
-      const options = typed.options.map((value) => ({ value, label: capitalised(value.replaceAll('_', ' ')) }));
+      const options = typed.options.map((value) => ({ value, label: capitalised(valueLabel(db, typed.path, value)) }));
       return <ChoiceField {...field} options={options} clearable={typed.nullable} />;
     }
     case 'record':
@@ -52,7 +54,7 @@ export function AmendSheet({ entry, onClose }: { entry: QueuedOp; onClose: () =>
   return (
     <FormSheet
       title={changeTitle(db, entry)}
-      saveLabel="Send again"
+      saveLabel={t('Send again')}
       initial={entry.op.payload}
       schema={command.payload}
       onSave={amend}

@@ -1,4 +1,4 @@
-import { answerTo, amendableValues, counted, type Cause, type QueuedOp } from '@fmm/core';
+import { amendableValues, answerTo, t, type Cause, type QueuedOp } from '@fmm/core';
 import { Fragment } from 'react';
 import { useMoveAnyway } from '../../hooks/assets/useMoveAnyway';
 import { useStrandedScans } from '../../hooks/stocktakes/useStrandedScans';
@@ -23,7 +23,7 @@ export function CauseCard({ cause, onEdit }: { cause: Cause; onEdit: (entry: Que
   const intoCount = useStrandedScans(entries);
   const remedyFor = (entry: QueuedOp): Action | undefined =>
     amendableValues(db, entry).length > 0
-      ? { label: 'Edit', icon: 'create-outline', kind: 'primary', onPress: () => onEdit(entry) }
+      ? { label: t('Edit'), icon: 'create-outline', kind: 'primary', onPress: () => onEdit(entry) }
       : moveAnyway(entry);
   const [only] = entries.length === 1 ? entries : [];
   const remedy = intoCount || (only && remedyFor(only));
@@ -43,7 +43,9 @@ export function CauseCard({ cause, onEdit }: { cause: Cause; onEdit: (entry: Que
       </ShortList>
       {waiting.length > 0 && (
         <Text variant="label" tone="secondary">
-          {counted(waiting.length, 'later change waits', 'later changes wait')} for this:
+          {t('{count, plural, one {# later change waits for this:} other {# later changes wait for this:}}', {
+            count: waiting.length,
+          })}
         </Text>
       )}
       <ShortList items={waiting} first={SHOWN_AT_FIRST}>
@@ -53,14 +55,14 @@ export function CauseCard({ cause, onEdit }: { cause: Cause; onEdit: (entry: Que
         actions={[
           remedy,
           retriable.length > 0 && {
-            label: 'Retry',
+            label: t('Retry'),
             icon: 'refresh',
             kind: remedy ? 'secondary' : 'primary',
             onPress: () => retry(retriable),
           },
           kind === 'noticed'
-            ? { label: 'Got it', onPress: () => discard(...entries.map(({ key }) => key)) }
-            : { label: 'Discard', icon: 'trash-outline', onPress: () => giveUp(entries) },
+            ? { label: t('Got it'), onPress: () => discard(...entries.map(({ key }) => key)) }
+            : { label: t('Discard'), icon: 'trash-outline', onPress: () => giveUp(entries) },
         ]}
       />
     </Card>

@@ -1,32 +1,34 @@
 import {
   capitalised,
   changeTitle,
+  coded,
   commandFor,
   isCalendarDate,
   isInstant,
+  t,
   typedValues,
   valueLabel,
   whoChangedIt,
+  worded,
+  type Message,
   type QueuedOp,
   type TypedValue,
-  t,
-  worded,
 } from '@fmm/core';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
-import type { BadgeLook } from '../../types/look';
+import type { Tone } from '../../theme';
 import { dotted } from '../../utils/lists';
 import { Badge } from '../ui/Badge';
 import { Row, Stack } from '../ui/Stack';
 import { Heading, Text } from '../ui/Text';
 
-export const CHANGE_LOOKS: Record<QueuedOp['state'], BadgeLook> = {
-  pending: { label: 'Pending', tone: 'amber' },
-  applied: { label: 'Sent', tone: 'green' },
-  noticed: { label: 'Saved', tone: 'blue' },
-  failed: { label: 'Failed', tone: 'red' },
-  rejected: { label: 'Refused', tone: 'red' },
-  conflict: { label: 'Overtaken', tone: 'red' },
+export const CHANGE_LOOKS: Record<QueuedOp['state'], { label: Message; tone: Tone }> = {
+  pending: { label: coded('changeState.pending', 'Pending'), tone: 'amber' },
+  applied: { label: coded('changeState.applied', 'Sent'), tone: 'green' },
+  noticed: { label: coded('changeState.noticed', 'Saved'), tone: 'blue' },
+  failed: { label: coded('changeState.failed', 'Failed'), tone: 'red' },
+  rejected: { label: coded('changeState.rejected', 'Refused'), tone: 'red' },
+  conflict: { label: coded('changeState.conflict', 'Overtaken'), tone: 'red' },
 };
 
 /** One change in the queue, with all that was typed, so that nothing is lost with it. */
@@ -34,6 +36,7 @@ export function ChangeDetails({ entry }: { entry: QueuedOp }) {
   const db = useRecords();
   const format = useFormat();
   const { op } = entry;
+  const { label, tone } = CHANGE_LOOKS[entry.state];
   const who = whoChangedIt(db, entry, format.time);
   const inWords = ({ kind, path, value }: TypedValue) => {
     if (typeof value === 'string' && kind !== 'text' && (isCalendarDate(value) || isInstant(value)))
@@ -51,7 +54,7 @@ export function ChangeDetails({ entry }: { entry: QueuedOp }) {
             {dotted(capitalised(t(worded(commandFor(op)?.act ?? op.op))), format.time(op.createdAt))}
           </Text>
         </Stack>
-        <Badge {...CHANGE_LOOKS[entry.state]} />
+        <Badge label={t(label)} tone={tone} />
       </Row>
       {!!who && <Text variant="label">{who}</Text>}
       {typed.length > 0 && (

@@ -1,4 +1,4 @@
-import { counted } from '@fmm/core';
+import { phrase, t } from '@fmm/core';
 import { useEffect, useState } from 'react';
 import { useUnsentFiles } from '../../hooks/attachments/useOutbox';
 import { useAppUpdate } from '../../hooks/sync/useAppUpdate';
@@ -58,7 +58,10 @@ function Bar({ tone, icon, words, onPress, testID }: BarProps) {
   );
 }
 
-const NEEDS_UPDATING = { app_outdated: 'This app needs updating', server_outdated: 'The server needs updating' };
+const NEEDS_UPDATING = {
+  app_outdated: phrase('This app needs updating'),
+  server_outdated: phrase('The server needs updating'),
+};
 
 function SyncBar() {
   const { offline, problem, outdated, pending, complete } = useSyncStatus();
@@ -73,13 +76,14 @@ function SyncBar() {
     : offline || problem
       ? ['amber', 'cloud-offline']
       : ['blue', slow ? 'sync' : 'information-circle'];
-  const cantSync = outdated ? NEEDS_UPDATING[outdated] : "Can't sync just now";
+  const cantSync = outdated ? t(NEEDS_UPDATING[outdated]) : t("Can't sync just now");
   const words = dotted(
-    offline ? 'Offline' : problem ? cantSync : !complete && 'Fetching your records',
-    pending > 0 && `${counted(pending, 'change')} pending`,
-    attention > 0 && `${attention} ${attention === 1 ? 'needs' : 'need'} attention`,
-    notes > 0 && `Saved, with ${counted(notes, 'note')} to read`,
-    offline && !pending && !attention && !notes && 'You can keep working',
+    offline ? t('Offline') : problem ? cantSync : !complete && t('Fetching your records'),
+    pending > 0 && t('{count, plural, one {# change pending} other {# changes pending}}', { count: pending }),
+    attention > 0 && t('{count, plural, one {# needs attention} other {# need attention}}', { count: attention }),
+    notes > 0 &&
+      t('{count, plural, one {Saved, with # note to read} other {Saved, with # notes to read}}', { count: notes }),
+    offline && !pending && !attention && !notes && t('You can keep working'),
   );
   return <Bar testID="sync-banner" {...{ tone, icon, words }} onPress={() => nav.navigate('NeedsAttention')} />;
 }
@@ -90,7 +94,7 @@ export function SyncBanner() {
   return (
     <>
       <SyncBar />
-      {reload && <Bar tone="violet" icon="refresh" words="A new version is ready · Reload" onPress={reload} />}
+      {reload && <Bar tone="violet" icon="refresh" words={t('A new version is ready · Reload')} onPress={reload} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { StyleSheet } from 'react-native';
 import { forEachTone, radius, space, themedStyles } from '../../theme';
 import type { BadgeLook, IconName } from '../../types/look';
@@ -17,7 +18,7 @@ export function Badge({ label, tone, icon }: BadgeLook & { icon?: IconName }) {
 }
 
 /** Marks a record with a change that the server hasn't taken yet. */
-export const PendingBadge = () => <Badge label="Pending" tone="amber" icon="cloud-upload-outline" />;
+export const PendingBadge = () => <Badge label={t('Pending')} tone="amber" icon="cloud-upload-outline" />;
 
 const styles = StyleSheet.create({
   badge: { borderRadius: radius.card, paddingHorizontal: 10, paddingVertical: space.xs, maxWidth: '100%' },

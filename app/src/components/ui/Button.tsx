@@ -1,3 +1,4 @@
+import { coded, t } from '@fmm/core';
 import { useContext, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Platform, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { AskingContext, FeedbackContext } from '../../context/FeedbackContext';
@@ -36,7 +37,12 @@ function usePress(onPress: () => unknown): [working: boolean, press: () => void]
 function Working({ tone, children }: { tone: (typeof TEXT_TONES)[keyof typeof TEXT_TONES]; children: ReactNode }) {
   const { onSolid, tones } = usePalette();
   if (useContext(AskingContext)) return children;
-  return <ActivityIndicator aria-label="Working" color={tone === 'onSolid' ? onSolid : tones[tone].text} />;
+  return (
+    <ActivityIndicator
+      aria-label={t(coded('button.working', 'Working'))}
+      color={tone === 'onSolid' ? onSolid : tones[tone].text}
+    />
+  );
 }
 
 export function Button({ label, icon, onPress, kind = 'secondary', busy, disabled, style }: ButtonProps) {

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { space, themedStyles } from '../../theme';
 import type { IconName } from '../../types/look';
 import { IconButton } from './Button';
@@ -23,16 +24,16 @@ export function ChoiceButton({ label, text, icon = 'chevron-down', wrong, onPres
   return (
     <Row gap="xs">
       <Tap
-        aria-label={`${label}: ${text || 'Choose…'}`}
+        aria-label={`${label}: ${text || t('Choose…')}`}
         onPress={onPress}
         style={[styles.button, wrong && styles.wrong]}
       >
         <Text variant="input" tone={text ? undefined : 'secondary'} style={styles.text}>
-          {text || 'Choose…'}
+          {text || t('Choose…')}
         </Text>
         <Icon name={icon} />
       </Tap>
-      {!!text && onClear && <IconButton label={`Clear ${label}`} icon="close-circle" onPress={onClear} />}
+      {!!text && onClear && <IconButton label={t('Clear {label}', { label })} icon="close-circle" onPress={onClear} />}
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import { formatNumber } from '@fmm/core';
 import { View } from 'react-native';
 import { space, themedStyles, type Tone } from '../../theme';
 import type { IconName } from '../../types/look';
@@ -19,7 +20,7 @@ export interface CountCardProps {
 
 export function CountCard({ count, label, icon, tone, onPress, compact }: CountCardProps) {
   const styles = useStyles();
-  const figure = count.toLocaleString();
+  const figure = typeof count === 'number' ? formatNumber(count) : count;
   const style = [styles.card, compact && styles.compact];
   const content = compact ? (
     <>

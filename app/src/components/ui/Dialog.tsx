@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import type { Question, TextQuestion } from '../../context/FeedbackContext';
@@ -64,7 +65,9 @@ export function Dialog({ question, onAnswer }: DialogProps) {
   const [error, setError] = useState<string>();
   const asked = 'label' in question ? question : undefined;
   const goAhead = () =>
-    asked && !asked.optional && !text.trim() ? setError(`${asked.label} is required`) : answer(text.trim());
+    asked && !asked.optional && !text.trim()
+      ? setError(t('{label} is required', { label: asked.label }))
+      : answer(text.trim());
   const { alternative } = question;
   const goElsewhere = () => {
     answer(null);
@@ -73,7 +76,7 @@ export function Dialog({ question, onAnswer }: DialogProps) {
   const buttons = (
     <ButtonRow
       actions={[
-        { label: 'Go back', onPress: () => answer(null) },
+        { label: t('Go back'), onPress: () => answer(null) },
         alternative && { ...alternative, onPress: goElsewhere },
         { label: question.confirm, kind: question.danger ? 'danger' : 'primary', onPress: goAhead },
       ]}

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { radius, space, themedStyles, typeScale, usePalette, type Palette } from '../../theme';
@@ -93,7 +94,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps) 
       </View>
       {value !== '' && (
         <View style={styles.clear}>
-          <IconButton label="Clear search" icon="close-circle" onPress={() => onChange('')} />
+          <IconButton label={t('Clear search')} icon="close-circle" onPress={() => onChange('')} />
         </View>
       )}
     </View>

@@ -1,4 +1,12 @@
-import { asTypedNumber, centsAsDecimal, decimalMark, possibleMeanings, typedValue, type NumberKind } from '@fmm/core';
+import {
+  asTypedNumber,
+  centsAsDecimal,
+  decimalMark,
+  possibleMeanings,
+  t,
+  typedValue,
+  type NumberKind,
+} from '@fmm/core';
 import { useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 import { Input, type InputProps } from './Input';
@@ -41,7 +49,9 @@ export function NumberInput({ value, onChange, kind = 'decimal', signed, ...prop
       <Input
         {...(signed ? SIGNED_KEYBOARD : { inputMode: kind === 'whole' ? 'numeric' : 'decimal' })}
         {...props}
-        {...(meanings.length > 0 && { error: `What does ${text.trim()} mean? Choose below, or type it again.` })}
+        {...(meanings.length > 0 && {
+          error: t('What does {typed} mean? Choose below, or type it again.', { typed: text.trim() }),
+        })}
         value={text}
         onChangeText={change}
       />

@@ -1,4 +1,4 @@
-import { textSearch } from '@fmm/core';
+import { coded, t, textSearch } from '@fmm/core';
 import { useState } from 'react';
 import type { Option } from '../../types/look';
 import { ButtonRow } from './Button';
@@ -44,17 +44,20 @@ export function OptionSheet({ title, options, chosen, onChange, onClose, many }:
   const footer = many && (
     <ButtonRow
       actions={[
-        { label: 'Select all', onPress: () => onChange([...new Set([...chosen, ...shown.map(({ value }) => value)])]) },
-        { label: 'Clear', onPress: () => onChange([]) },
-        { label: 'Done', kind: 'primary', onPress: onClose },
+        {
+          label: t('Select all'),
+          onPress: () => onChange([...new Set([...chosen, ...shown.map(({ value }) => value)])]),
+        },
+        { label: t('Clear'), onPress: () => onChange([]) },
+        { label: t(coded('optionSheet.done', 'Done')), kind: 'primary', onPress: onClose },
       ]}
     />
   );
   return (
     <Sheet title={title} onClose={onClose} tall={long} footer={footer}>
-      {long && <SearchField placeholder="Search" value={query} onChange={setQuery} />}
+      {long && <SearchField placeholder={t('Search')} value={query} onChange={setQuery} />}
       {shown.length === 0 && (
-        <Text tone="secondary">{query ? 'Nothing matches your search.' : 'There is nothing to choose yet.'}</Text>
+        <Text tone="secondary">{query ? t('Nothing matches your search.') : t('There is nothing to choose yet.')}</Text>
       )}
       {long ? (
         <LongList

@@ -1,3 +1,4 @@
+import { formatNumber } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { radius, space, TARGET, themedStyles } from '../../theme';
@@ -28,7 +29,7 @@ export function Pill({ label, count, selected, icon, onPress }: PillProps) {
       </Text>
       {count !== undefined && (
         <Text variant="caption" tone={selected ? 'onSolid' : 'secondary'}>
-          {count.toLocaleString()}
+          {formatNumber(count)}
         </Text>
       )}
       {icon && <Icon name={icon} size={16} tone={selected ? 'onSolid' : 'secondary'} />}

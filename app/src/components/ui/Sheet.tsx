@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,7 +50,7 @@ export function SheetPanel({ title, onClose, children, footer, tall, wide }: She
         <SwipeDown onSwipe={onClose}>
           <Row collapsable={false} style={styles.head}>
             <Heading style={styles.title}>{title}</Heading>
-            <IconButton label="Close" icon="close" onPress={onClose} />
+            <IconButton label={t('Close')} icon="close" onPress={onClose} />
           </Row>
         </SwipeDown>
         {tall ? (

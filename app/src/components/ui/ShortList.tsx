@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useState, type ReactNode } from 'react';
 import { Button } from './Button';
 
@@ -5,7 +6,7 @@ const MORE_AT_A_TIME = 100;
 
 export function ShowMore({ left, onPress }: { left: number; onPress: () => void }) {
   if (left <= 0) return null;
-  return <Button kind="quiet" label={`Show more (${left.toLocaleString()} left)`} onPress={onPress} />;
+  return <Button kind="quiet" label={t('Show more ({left, number} left)', { left })} onPress={onPress} />;
 }
 
 interface ShortListProps<Item> {

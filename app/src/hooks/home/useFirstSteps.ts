@@ -1,4 +1,4 @@
-import { DAY_MS, isAdmin } from '@fmm/core';
+import { DAY_MS, isAdmin, t } from '@fmm/core';
 import type { HomeRow } from '../../types/home';
 import { useDeviceState } from '../sync/useDeviceState';
 import { useAfterPaint } from '../useAfterPaint';
@@ -22,24 +22,24 @@ export function useFirstSteps(): FirstStep[] {
   if (!isAdmin(db.actor) || !complete || age > FIRST_STEPS_MS) return [];
   const steps: FirstStep[] = [
     {
-      label: 'Import your assets',
-      detail: 'From the spreadsheet that you have',
+      label: t('Import your assets'),
+      detail: t('From the spreadsheet that you have'),
       icon: 'cloud-upload',
       tone: 'blue',
       done: painted && db.all('asset').length > 0,
       onPress: () => nav.navigate('Import', { kind: 'assets' }),
     },
     {
-      label: 'Invite your team',
-      detail: 'Give each a role and units',
+      label: t('Invite your team'),
+      detail: t('Give each a role and units'),
       icon: 'person-add',
       tone: 'violet',
       done: db.all('user').length > 1,
       onPress: () => nav.navigate('UserForm'),
     },
     {
-      label: 'Make your first plan',
-      detail: 'So that services open by themselves',
+      label: t('Make your first plan'),
+      detail: t('So that services open by themselves'),
       icon: 'calendar',
       tone: 'amber',
       done: db.all('preventivePlan').length > 0,

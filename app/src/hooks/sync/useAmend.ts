@@ -1,4 +1,4 @@
-import type { QueuedOp, Saved } from '@fmm/core';
+import { t, type QueuedOp, type Saved } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useSaving } from '../useSaving';
@@ -13,11 +13,11 @@ export function useAmend({ key, op }: QueuedOp): (values: object) => Promise<Sav
     const asTyped = { ...op, payload: 'confirmJump' in values ? { ...values, confirmJump: false } : values };
     const asConfirmed = { ...op, payload: { ...values, confirmJump: true } };
     const jump = device.objection(asConfirmed) ? null : device.objection(asTyped);
-    if (jump && !(await confirm({ title: 'Is this reading right?', message: jump, confirm: 'Confirm reading' })))
+    if (jump && !(await confirm({ title: t('Is this reading right?'), message: jump, confirm: t('Confirm reading') })))
       return { saved: false, reason: jump };
     const amended = jump ? asConfirmed : asTyped;
     const result = await saving([amended], () => device.amend(key, amended.payload));
-    if (result.saved) toast('Change saved again');
+    if (result.saved) toast(t('Change saved again'));
     return result;
   };
 }

@@ -1,4 +1,4 @@
-import { causesIn, counted, isLeaving, needsAttention, type QueuedOp } from '@fmm/core';
+import { causesIn, isLeaving, needsAttention, t, type QueuedOp } from '@fmm/core';
 import { useMemo } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
@@ -38,12 +38,15 @@ export function useAttention() {
       const falling = device.fallingWith(keysOf(entries));
       const all = [...entries, ...falling];
       const question = {
-        title: all.length > 1 ? `Discard ${counted(all.length, 'change')}?` : 'Discard this change?',
+        title: t('{count, plural, one {Discard this change?} other {Discard # changes?}}', { count: all.length }),
         message:
           falling.length > 0
-            ? `That includes ${counted(falling.length, 'later change')} that can't be saved alone. What you typed can't be brought back.`
-            : "What you typed can't be brought back.",
-        confirm: 'Discard',
+            ? t(
+                "That includes {count, plural, one {# later change} other {# later changes}} that can't be saved alone. What you typed can't be brought back.",
+                { count: falling.length },
+              )
+            : t("What you typed can't be brought back."),
+        confirm: t('Discard'),
         danger: true,
       };
       if (await confirm(question)) await discard(...keysOf(all));

@@ -1,4 +1,4 @@
-import { MAINTAINERS, type RegisterFilters } from '@fmm/core';
+import { MAINTAINERS, phrase, type RegisterFilters } from '@fmm/core';
 import { AssetFormScreen } from '../../screens/assets/AssetFormScreen';
 import { AssetListScreen } from '../../screens/assets/AssetListScreen';
 import { AssetScreen } from '../../screens/assets/AssetScreen';
@@ -23,22 +23,27 @@ export type AssetRoutes = {
 };
 
 export const assetRoutes: RouteTable<AssetRoutes> = {
-  Assets: { path: 'assets', title: 'Assets', screen: () => AssetListScreen },
-  Asset: { path: 'assets/:id', title: 'Asset', screen: () => AssetScreen },
-  AssetForm: { path: 'assets/form', title: 'Asset form', screen: () => AssetFormScreen, roles: MAINTAINERS },
-  Scan: { path: 'scan', title: 'Scan', screen: () => ScanScreen },
-  Transfers: { path: 'transfers', title: 'Transfers', screen: () => TransferListScreen },
-  Transfer: { path: 'transfers/:id', title: 'Transfer', screen: () => TransferScreen },
-  TransferForm: { path: 'transfers/form', title: 'New transfer', screen: () => TransferFormScreen, roles: MAINTAINERS },
+  Assets: { path: 'assets', title: phrase('Assets'), screen: () => AssetListScreen },
+  Asset: { path: 'assets/:id', title: phrase('Asset'), screen: () => AssetScreen },
+  AssetForm: { path: 'assets/form', title: phrase('Asset form'), screen: () => AssetFormScreen, roles: MAINTAINERS },
+  Scan: { path: 'scan', title: phrase('Scan'), screen: () => ScanScreen },
+  Transfers: { path: 'transfers', title: phrase('Transfers'), screen: () => TransferListScreen },
+  Transfer: { path: 'transfers/:id', title: phrase('Transfer'), screen: () => TransferScreen },
+  TransferForm: {
+    path: 'transfers/form',
+    title: phrase('New transfer'),
+    screen: () => TransferFormScreen,
+    roles: MAINTAINERS,
+  },
   TransferReceipt: {
     path: 'transfers/:id/receive',
-    title: 'Receive',
+    title: phrase('Receive'),
     screen: () => TransferReceiptScreen,
     roles: MAINTAINERS,
   },
   TransferRecall: {
     path: 'transfers/:id/recall',
-    title: 'Recall',
+    title: phrase('Recall'),
     screen: () => TransferRecallScreen,
     roles: MAINTAINERS,
   },

@@ -1,4 +1,4 @@
-import { MANAGERS, OFFICE } from '@fmm/core';
+import { MANAGERS, OFFICE, phrase } from '@fmm/core';
 import { BudgetFormScreen } from '../../screens/contracts/BudgetFormScreen';
 import { BudgetScreen } from '../../screens/contracts/BudgetScreen';
 import { ContractFormScreen } from '../../screens/contracts/ContractFormScreen';
@@ -15,9 +15,14 @@ export type ContractRoutes = {
 };
 
 export const contractRoutes: RouteTable<ContractRoutes> = {
-  Contracts: { path: 'contracts', title: 'Contracts', screen: () => ContractListScreen, roles: OFFICE },
-  Contract: { path: 'contracts/:id', title: 'Contract', screen: () => ContractScreen, roles: OFFICE },
-  ContractForm: { path: 'contracts/form', title: 'Contract form', screen: () => ContractFormScreen, roles: MANAGERS },
-  Budget: { path: 'budgets/:id', title: 'Budget', screen: () => BudgetScreen, roles: OFFICE },
-  BudgetForm: { path: 'budgets/form', title: 'Budget form', screen: () => BudgetFormScreen, roles: MANAGERS },
+  Contracts: { path: 'contracts', title: phrase('Contracts'), screen: () => ContractListScreen, roles: OFFICE },
+  Contract: { path: 'contracts/:id', title: phrase('Contract'), screen: () => ContractScreen, roles: OFFICE },
+  ContractForm: {
+    path: 'contracts/form',
+    title: phrase('Contract form'),
+    screen: () => ContractFormScreen,
+    roles: MANAGERS,
+  },
+  Budget: { path: 'budgets/:id', title: phrase('Budget'), screen: () => BudgetScreen, roles: OFFICE },
+  BudgetForm: { path: 'budgets/form', title: phrase('Budget form'), screen: () => BudgetFormScreen, roles: MANAGERS },
 };

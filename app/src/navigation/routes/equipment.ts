@@ -1,4 +1,4 @@
-import { MAINTAINERS } from '@fmm/core';
+import { MAINTAINERS, phrase } from '@fmm/core';
 import { EquipmentFormScreen } from '../../screens/equipment/EquipmentFormScreen';
 import { EquipmentListScreen } from '../../screens/equipment/EquipmentListScreen';
 import { EquipmentScreen } from '../../screens/equipment/EquipmentScreen';
@@ -11,11 +11,11 @@ export type EquipmentRoutes = {
 };
 
 export const equipmentRoutes: RouteTable<EquipmentRoutes> = {
-  EquipmentList: { path: 'equipment', title: 'Equipment', screen: () => EquipmentListScreen },
-  Equipment: { path: 'equipment/:id', title: 'Equipment', screen: () => EquipmentScreen },
+  EquipmentList: { path: 'equipment', title: phrase('Equipment'), screen: () => EquipmentListScreen },
+  Equipment: { path: 'equipment/:id', title: phrase('Equipment'), screen: () => EquipmentScreen },
   EquipmentForm: {
     path: 'equipment/form',
-    title: 'Equipment form',
+    title: phrase('Equipment form'),
     screen: () => EquipmentFormScreen,
     roles: MAINTAINERS,
   },

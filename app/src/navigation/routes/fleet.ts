@@ -1,4 +1,4 @@
-import { MANAGERS } from '@fmm/core';
+import { MANAGERS, phrase } from '@fmm/core';
 import { FleetMapScreen } from '../../screens/fleet/FleetMapScreen';
 import { FleetScreen } from '../../screens/fleet/FleetScreen';
 import { RouteFormScreen } from '../../screens/fleet/RouteFormScreen';
@@ -21,12 +21,12 @@ export type FleetRoutes = {
 };
 
 export const fleetRoutes: RouteTable<FleetRoutes> = {
-  Fleet: { path: 'fleet', title: 'Fleet', screen: () => FleetScreen },
-  Vehicle: { path: 'fleet/:id', title: 'Vehicle', screen: () => VehicleScreen },
-  VehicleForm: { path: 'fleet/form', title: 'Vehicle form', screen: () => VehicleFormScreen, roles: MANAGERS },
-  FleetMap: { path: 'fleet/map', title: 'Map', screen: () => FleetMapScreen },
-  RouteList: { path: 'routes', title: 'Routes', screen: () => RouteListScreen },
-  Route: { path: 'routes/:id', title: 'Route', screen: () => RouteScreen },
-  RouteForm: { path: 'routes/form', title: 'Route form', screen: () => RouteFormScreen, roles: MANAGERS },
-  Runs: { path: 'runs', title: "Today's runs", screen: () => RunsScreen },
+  Fleet: { path: 'fleet', title: phrase('Fleet'), screen: () => FleetScreen },
+  Vehicle: { path: 'fleet/:id', title: phrase('Vehicle'), screen: () => VehicleScreen },
+  VehicleForm: { path: 'fleet/form', title: phrase('Vehicle form'), screen: () => VehicleFormScreen, roles: MANAGERS },
+  FleetMap: { path: 'fleet/map', title: phrase('Map'), screen: () => FleetMapScreen },
+  RouteList: { path: 'routes', title: phrase('Routes'), screen: () => RouteListScreen },
+  Route: { path: 'routes/:id', title: phrase('Route'), screen: () => RouteScreen },
+  RouteForm: { path: 'routes/form', title: phrase('Route form'), screen: () => RouteFormScreen, roles: MANAGERS },
+  Runs: { path: 'runs', title: phrase("Today's runs"), screen: () => RunsScreen },
 };

@@ -1,3 +1,4 @@
+import { phrase } from '@fmm/core';
 import { HomeScreen } from '../../screens/home/HomeScreen';
 import { NeedsAttentionScreen } from '../../screens/sync/NeedsAttentionScreen';
 import { UnknownScreen } from '../../screens/home/UnknownScreen';
@@ -10,7 +11,7 @@ export type GeneralRoutes = {
 };
 
 export const generalRoutes: RouteTable<GeneralRoutes> = {
-  Home: { path: '', title: 'Home', screen: () => HomeScreen },
-  NeedsAttention: { path: 'needs-attention', title: 'Needs attention', screen: () => NeedsAttentionScreen },
-  Unknown: { path: '*', title: 'Page not found', screen: () => UnknownScreen },
+  Home: { path: '', title: phrase('Home'), screen: () => HomeScreen },
+  NeedsAttention: { path: 'needs-attention', title: phrase('Needs attention'), screen: () => NeedsAttentionScreen },
+  Unknown: { path: '*', title: phrase('Page not found'), screen: () => UnknownScreen },
 };

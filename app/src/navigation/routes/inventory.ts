@@ -1,4 +1,4 @@
-import { MAINTAINERS, ROLES, seesCounts } from '@fmm/core';
+import { ENTITY_NAMES, MAINTAINERS, phrase, ROLES, seesCounts } from '@fmm/core';
 import { LabelsScreen } from '../../screens/labels/LabelsScreen';
 import { StocktakeListScreen } from '../../screens/stocktakes/StocktakeListScreen';
 import { StocktakeScanScreen } from '../../screens/stocktakes/StocktakeScanScreen';
@@ -16,8 +16,13 @@ export type InventoryRoutes = {
 const roles = ROLES.filter((role) => seesCounts({ role }));
 
 export const inventoryRoutes: RouteTable<InventoryRoutes> = {
-  Labels: { path: 'labels', title: 'Labels', screen: () => LabelsScreen },
-  Stocktakes: { path: 'counts', title: 'Counts', screen: () => StocktakeListScreen, roles },
-  Stocktake: { path: 'counts/:id', title: 'Count', screen: () => StocktakeScreen, roles },
-  StocktakeScan: { path: 'counts/:id/scan', title: 'Counting', screen: () => StocktakeScanScreen, roles: MAINTAINERS },
+  Labels: { path: 'labels', title: phrase('Labels'), screen: () => LabelsScreen },
+  Stocktakes: { path: 'counts', title: phrase('Counts'), screen: () => StocktakeListScreen, roles },
+  Stocktake: { path: 'counts/:id', title: ENTITY_NAMES.stocktake, screen: () => StocktakeScreen, roles },
+  StocktakeScan: {
+    path: 'counts/:id/scan',
+    title: phrase('Counting'),
+    screen: () => StocktakeScanScreen,
+    roles: MAINTAINERS,
+  },
 };

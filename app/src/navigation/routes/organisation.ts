@@ -1,4 +1,4 @@
-import { ADMINS } from '@fmm/core';
+import { ADMINS, phrase } from '@fmm/core';
 import { AuditScreen } from '../../screens/organisation/AuditScreen';
 import { InviteListScreen } from '../../screens/organisation/InviteListScreen';
 import { SupportInboxScreen } from '../../screens/organisation/SupportInboxScreen';
@@ -21,16 +21,16 @@ export type OrganisationRoutes = {
 };
 
 export const organisationRoutes: RouteTable<OrganisationRoutes> = {
-  Settings: { path: 'settings', title: 'Settings', screen: () => SettingsScreen },
-  Users: { path: 'users', title: 'Users and roles', screen: () => UserListScreen, roles: ADMINS },
-  User: { path: 'users/:id', title: 'User', screen: () => UserScreen, roles: ADMINS },
-  UserForm: { path: 'users/form', title: 'User form', screen: () => UserFormScreen, roles: ADMINS },
-  InviteList: { path: 'users/invite', title: 'Invite a list', screen: () => InviteListScreen, roles: ADMINS },
-  Units: { path: 'units', title: 'Units', screen: () => UnitListScreen, roles: ADMINS },
-  Audit: { path: 'audit-log', title: 'Audit log', screen: () => AuditScreen, roles: ADMINS },
+  Settings: { path: 'settings', title: phrase('Settings'), screen: () => SettingsScreen },
+  Users: { path: 'users', title: phrase('Users and roles'), screen: () => UserListScreen, roles: ADMINS },
+  User: { path: 'users/:id', title: phrase('User'), screen: () => UserScreen, roles: ADMINS },
+  UserForm: { path: 'users/form', title: phrase('User form'), screen: () => UserFormScreen, roles: ADMINS },
+  InviteList: { path: 'users/invite', title: phrase('Invite a list'), screen: () => InviteListScreen, roles: ADMINS },
+  Units: { path: 'units', title: phrase('Units'), screen: () => UnitListScreen, roles: ADMINS },
+  Audit: { path: 'audit-log', title: phrase('Audit log'), screen: () => AuditScreen, roles: ADMINS },
   SupportInbox: {
     path: 'support-messages',
-    title: 'Support messages',
+    title: phrase('Support messages'),
     screen: () => SupportInboxScreen,
     roles: ADMINS,
   },

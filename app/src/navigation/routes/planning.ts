@@ -1,4 +1,4 @@
-import { OFFICE } from '@fmm/core';
+import { OFFICE, phrase } from '@fmm/core';
 import type { AgendaParams } from '../../hooks/planning/useAgenda';
 import { AgendaScreen } from '../../screens/planning/AgendaScreen';
 import { ComplianceScreen } from '../../screens/planning/ComplianceScreen';
@@ -10,6 +10,6 @@ export type PlanningRoutes = {
 };
 
 export const planningRoutes: RouteTable<PlanningRoutes> = {
-  Agenda: { path: 'agenda', title: 'Agenda', screen: () => AgendaScreen },
-  Compliance: { path: 'compliance', title: 'Compliance', screen: () => ComplianceScreen, roles: OFFICE },
+  Agenda: { path: 'agenda', title: phrase('Agenda'), screen: () => AgendaScreen },
+  Compliance: { path: 'compliance', title: phrase('Compliance'), screen: () => ComplianceScreen, roles: OFFICE },
 };

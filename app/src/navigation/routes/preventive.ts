@@ -1,4 +1,4 @@
-import { MANAGERS, PLAN_READERS } from '@fmm/core';
+import { MANAGERS, phrase, PLAN_READERS } from '@fmm/core';
 import { ApplyTemplateScreen } from '../../screens/preventive/ApplyTemplateScreen';
 import { PlanFormScreen } from '../../screens/preventive/PlanFormScreen';
 import { PlanListScreen } from '../../screens/preventive/PlanListScreen';
@@ -19,15 +19,20 @@ export type PreventiveRoutes = {
 };
 
 export const preventiveRoutes: RouteTable<PreventiveRoutes> = {
-  Plans: { path: 'plans', title: 'Plans', screen: () => PlanListScreen, roles: PLAN_READERS },
-  Plan: { path: 'plans/:id', title: 'Plan', screen: () => PlanScreen },
-  PlanForm: { path: 'plans/form', title: 'Plan form', screen: () => PlanFormScreen, roles: MANAGERS },
-  Templates: { path: 'templates', title: 'Templates', screen: () => TemplateListScreen, roles: PLAN_READERS },
-  Template: { path: 'templates/:id', title: 'Template', screen: () => TemplateScreen, roles: PLAN_READERS },
-  TemplateForm: { path: 'templates/form', title: 'Template form', screen: () => TemplateFormScreen, roles: MANAGERS },
+  Plans: { path: 'plans', title: phrase('Plans'), screen: () => PlanListScreen, roles: PLAN_READERS },
+  Plan: { path: 'plans/:id', title: phrase('Plan'), screen: () => PlanScreen },
+  PlanForm: { path: 'plans/form', title: phrase('Plan form'), screen: () => PlanFormScreen, roles: MANAGERS },
+  Templates: { path: 'templates', title: phrase('Templates'), screen: () => TemplateListScreen, roles: PLAN_READERS },
+  Template: { path: 'templates/:id', title: phrase('Template'), screen: () => TemplateScreen, roles: PLAN_READERS },
+  TemplateForm: {
+    path: 'templates/form',
+    title: phrase('Template form'),
+    screen: () => TemplateFormScreen,
+    roles: MANAGERS,
+  },
   ApplyTemplate: {
     path: 'templates/apply',
-    title: 'Apply a template',
+    title: phrase('Apply a template'),
     screen: () => ApplyTemplateScreen,
     roles: MANAGERS,
   },

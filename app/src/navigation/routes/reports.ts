@@ -1,4 +1,4 @@
-import { OFFICE } from '@fmm/core';
+import { OFFICE, phrase } from '@fmm/core';
 import { ReportScreen } from '../../screens/reports/ReportScreen';
 import { ReportsScreen } from '../../screens/reports/ReportsScreen';
 import type { RouteTable } from '../route';
@@ -9,6 +9,6 @@ export type ReportRoutes = {
 };
 
 export const reportRoutes: RouteTable<ReportRoutes> = {
-  Reports: { path: 'reports', title: 'Reports', screen: () => ReportsScreen, roles: OFFICE },
-  Report: { path: 'reports/:kind', title: 'Report', screen: () => ReportScreen, roles: OFFICE },
+  Reports: { path: 'reports', title: phrase('Reports'), screen: () => ReportsScreen, roles: OFFICE },
+  Report: { path: 'reports/:kind', title: phrase('Report'), screen: () => ReportScreen, roles: OFFICE },
 };

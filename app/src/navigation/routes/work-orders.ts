@@ -1,4 +1,4 @@
-import { EVERYONE_BUT_VIEWERS, MANAGERS } from '@fmm/core';
+import { EVERYONE_BUT_VIEWERS, MANAGERS, phrase } from '@fmm/core';
 import { NoticesScreen } from '../../screens/work-orders/NoticesScreen';
 import { WorkOrderFormScreen } from '../../screens/work-orders/WorkOrderFormScreen';
 import { WorkOrderListScreen } from '../../screens/work-orders/WorkOrderListScreen';
@@ -13,13 +13,13 @@ export type WorkOrderRoutes = {
 };
 
 export const workOrderRoutes: RouteTable<WorkOrderRoutes> = {
-  WorkOrders: { path: 'work-orders', title: 'Work orders', screen: () => WorkOrderListScreen },
-  WorkOrder: { path: 'work-orders/:id', title: 'Work order', screen: () => WorkOrderScreen },
+  WorkOrders: { path: 'work-orders', title: phrase('Work orders'), screen: () => WorkOrderListScreen },
+  WorkOrder: { path: 'work-orders/:id', title: phrase('Work order'), screen: () => WorkOrderScreen },
   WorkOrderForm: {
     path: 'work-orders/form',
-    title: 'Work order form',
+    title: phrase('Work order form'),
     screen: () => WorkOrderFormScreen,
     roles: EVERYONE_BUT_VIEWERS,
   },
-  Notices: { path: 'notices', title: 'Late notes', screen: () => NoticesScreen, roles: MANAGERS },
+  Notices: { path: 'notices', title: phrase('Late notes'), screen: () => NoticesScreen, roles: MANAGERS },
 };

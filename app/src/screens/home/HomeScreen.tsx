@@ -1,4 +1,4 @@
-import { ROLE_NAMES } from '@fmm/core';
+import { ROLE_NAMES, t } from '@fmm/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, View } from 'react-native';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
@@ -18,7 +18,7 @@ import { useMe, useOrganisation } from '../../hooks/useRecords';
 import { centred, radius, space, themedStyles, usePalette, useWidthClass, widths } from '../../theme';
 
 function greeting(hour = new Date().getHours()): string {
-  return hour < 12 ? 'Good morning' : hour < 18 ? 'Good afternoon' : 'Good evening';
+  return hour < 12 ? t('Good morning') : hour < 18 ? t('Good afternoon') : t('Good evening');
 }
 
 export function HomeScreen() {
@@ -36,12 +36,12 @@ export function HomeScreen() {
         {/* The gradient's light top holds only icons, since white text wouldn't read on it. */}
         <LinearGradient colors={[top, middle]}>
           <Row style={[styles.column, styles.icons]}>
-            <IconButton label="Scan a code" icon="scan" onGradient onPress={() => nav.navigate('Scan')} />
+            <IconButton label={t('Scan a code')} icon="scan" onGradient onPress={() => nav.navigate('Scan')} />
             <View style={styles.emblem}>
               <Icon name={ROLE_LOOKS[role].icon} size={32} tone="onSolid" />
             </View>
             <IconButton
-              label="Open settings"
+              label={t('Open settings')}
               icon="settings-outline"
               onGradient
               onPress={() => nav.navigate('Settings')}

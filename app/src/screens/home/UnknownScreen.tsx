@@ -1,3 +1,3 @@
 import { NotFound } from '../../components/frames/NotFound';
 
-export const UnknownScreen = () => <NotFound what="Page" />;
+export const UnknownScreen = () => <NotFound />;

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { WelcomeFrame } from '../../components/frames/WelcomeFrame';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
@@ -14,18 +15,26 @@ export function FirstSyncScreen() {
   const reload = useAppUpdate();
   const signOut = useSignOut();
   return (
-    <WelcomeFrame title="Getting ready" subtitle="Your records are copied to this device, so that it works offline.">
+    <WelcomeFrame
+      title={t('Getting ready')}
+      subtitle={t('Your records are copied to this device, so that it works offline.')}
+    >
       {offline || problem ? (
         <>
-          <Callout tone="amber">{problem ?? 'This first copy needs a connection.'}</Callout>
-          <Button kind="primary" label={reload ? 'Reload' : 'Try again'} icon="refresh" onPress={reload ?? syncNow} />
-          <Button kind="quiet" label="Sign out" onPress={signOut} />
+          <Callout tone="amber">{problem ?? t('This first copy needs a connection.')}</Callout>
+          <Button
+            kind="primary"
+            label={reload ? t('Reload') : t('Try again')}
+            icon="refresh"
+            onPress={reload ?? syncNow}
+          />
+          <Button kind="quiet" label={t('Sign out')} onPress={signOut} />
         </>
       ) : (
         <>
-          <ProgressBar label="Fetching your records" fraction={progress} />
+          <ProgressBar label={t('Fetching your records')} fraction={progress} />
           <Text tone="secondary" centred>
-            Fetching your records…
+            {t('Fetching your records…')}
           </Text>
         </>
       )}

@@ -1,4 +1,4 @@
-import { counted, type Cause, type QueuedOp } from '@fmm/core';
+import { t, type Cause, type QueuedOp } from '@fmm/core';
 import { useState } from 'react';
 import { UploadCard } from '../../components/attachments/UploadCard';
 import { PageFrame } from '../../components/frames/PageFrame';
@@ -29,31 +29,31 @@ export function NeedsAttentionScreen() {
 
   return (
     <PageFrame
-      title="Needs attention"
-      subtitle="Changes that the server has not taken as you made them"
-      tools={[{ label: 'Sync now', icon: 'sync', onPress: syncNow }]}
+      title={t('Needs attention')}
+      subtitle={t('Changes that the server has not taken as you made them')}
+      tools={[{ label: t('Sync now'), icon: 'sync', onPress: syncNow }]}
     >
       {offline && (
         <Callout tone="amber">
-          You are offline. Your changes are safe on this device, and are sent when the connection returns.
+          {t('You are offline. Your changes are safe on this device, and are sent when the connection returns.')}
         </Callout>
       )}
       {!!problem && <Callout tone="amber">{problem}</Callout>}
       {attention + pending + notices.length === 0 && (
         <EmptyState
           icon="checkmark-done"
-          title="All clear"
-          message="Every change from this device has reached the server."
+          title={t('All clear')}
+          message={t('Every change from this device has reached the server.')}
         />
       )}
       <ButtonRow
         actions={[
           notices.length > 1 && {
-            label: `Clear all ${counted(notices.length, 'note')}`,
+            label: t('Clear all {count, number} notes', { count: notices.length }),
             onPress: () => discard(...entriesOf(notices).map(({ key }) => key)),
           },
           unsaved.length > 1 && {
-            label: `Discard all ${counted(entriesOf(unsaved).length, 'change')}`,
+            label: t('Discard all {count, number} changes', { count: entriesOf(unsaved).length }),
             icon: 'trash-outline',
             onPress: () => giveUp(entriesOf(unsaved)),
           },
@@ -62,7 +62,13 @@ export function NeedsAttentionScreen() {
       <ShortList items={unsaved}>{card}</ShortList>
       <ShortList items={files.failed}>{(file) => <UploadCard key={file.id} file={file} />}</ShortList>
       <ShortList items={notices}>{card}</ShortList>
-      {toBeSent > 0 && <Heading>{counted(toBeSent, 'change')} waiting to be sent</Heading>}
+      {toBeSent > 0 && (
+        <Heading>
+          {t('{count, plural, one {# change waiting to be sent} other {# changes waiting to be sent}}', {
+            count: toBeSent,
+          })}
+        </Heading>
+      )}
       <ShortList items={files.waiting}>{(file) => <UploadCard key={file.id} file={file} />}</ShortList>
       <ShortList items={waiting}>
         {(entry) => (
@@ -70,8 +76,10 @@ export function NeedsAttentionScreen() {
             <ChangeDetails entry={entry} />
             {isKeptBack(entry) && (
               <>
-                <Callout tone="amber">You leave once your other changes and files have been sent or discarded.</Callout>
-                <Button label="Stay" onPress={() => discard(entry.key)} />
+                <Callout tone="amber">
+                  {t('You leave once your other changes and files have been sent or discarded.')}
+                </Callout>
+                <Button label={t('Stay')} onPress={() => discard(entry.key)} />
               </>
             )}
           </Card>
