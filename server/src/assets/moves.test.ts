@@ -121,7 +121,7 @@ test('the earlier of two offline moves loses, and "Move anyway" continues the sa
   await admin.must(move(unitB));
   await device.sync();
   const [lost] = device.state.queue.filter(isStuck);
-  expect(lost).toMatchObject({ state: 'conflict', server: { unitId: unitB } });
+  expect(lost).toMatchObject({ state: 'conflict', reason: expect.stringContaining('was moved to Unit B') });
   await saveAndSync(device, moveAnyway(device.state.view, lost)!);
   expect(movementsOf(await admin.records(), ids[0])).toMatchObject([
     { fromUnitId: unitA, toUnitId: unitB },

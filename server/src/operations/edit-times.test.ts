@@ -73,7 +73,7 @@ test.each([
   const records = await client().records();
   expect(records.get('asset', assetId)).toMatchObject({ name, location: 'Hall' });
   expect(records.get('workOrder', orderId).assigneeId).toBe(technicianIds[1]);
-  expect([leftOn(ana), leftOn(ben)]).toEqual([Array(2).fill(`noticed: ${LATER_EDIT_KEPT}`), []]);
+  expect([leftOn(ana), leftOn(ben)]).toEqual([Array(2).fill(`noticed: ${LATER_EDIT_KEPT.text}`), []]);
 });
 
 test('a unit that was archived and then restored stays open, whoever connects first', async () => {
