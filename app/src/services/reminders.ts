@@ -1,4 +1,4 @@
-import type { Reminder } from '@fmm/core';
+import { t, type Reminder } from '@fmm/core';
 import {
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
@@ -15,7 +15,7 @@ export const remindersAvailable = true;
 /** Asks the system for permission. Android shows the question only once a channel exists. */
 export async function allowReminders(): Promise<boolean> {
   await setNotificationChannelAsync(CHANNEL, {
-    name: 'Maintenance that is due',
+    name: t('Maintenance that is due'),
     importance: AndroidImportance.DEFAULT,
   });
   return (await requestPermissionsAsync()).granted;

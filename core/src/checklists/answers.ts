@@ -1,4 +1,6 @@
 import { reject } from '../commands/refusal';
+import { coded, type Message } from '../language/message';
+import { t } from '../language/translate';
 import * as field from '../values/fields';
 import { derivedId, ID_PATTERN } from '../values/ids';
 import type { ChecklistAnswer } from './model';
@@ -21,26 +23,33 @@ export const isOutsideLimits = ({ min, max }: ChecklistStep, value: number): boo
 /** Turns down a value of the wrong kind for its step. */
 export function judge(step: ChecklistStep, given: AnswerValue): Verdict {
   const plain = (value: string): Verdict => ({ value, measured: null, failed: false });
-  const needs = (what: string): never => reject(`"${step.text}" needs ${what}`);
+  const named = { step: step.text };
   switch (step.kind) {
     case 'tick':
-      return given === true ? plain('done') : needs('a tick');
+      return given === true ? plain('done') : reject('checklist.needsTick', '"{step}" needs a tick', named);
     case 'passFail':
       return given === 'pass' || given === 'fail'
         ? { ...plain(given), failed: given === 'fail' }
-        : needs('pass or fail');
+        : reject('checklist.needsVerdict', '"{step}" needs pass or fail', named);
     case 'number':
       return typeof given === 'number'
         ? { value: null, measured: given, failed: isOutsideLimits(step, given) }
-        : needs('a number');
+        : reject('checklist.needsNumber', '"{step}" needs a number', named);
     case 'text':
-      return typeof given === 'string' && given.trim() ? plain(given.trim()) : needs('some text');
+      return typeof given === 'string' && given.trim()
+        ? plain(given.trim())
+        : reject('checklist.needsText', '"{step}" needs some text', named);
     case 'photo':
-      return typeof given === 'string' && ID_PATTERN.test(given) ? plain(given) : needs('a photo');
+      return typeof given === 'string' && ID_PATTERN.test(given)
+        ? plain(given)
+        : reject('checklist.needsPhoto', '"{step}" needs a photo', named);
   }
 }
 
-const withUnit = (amount: number | null, unit: string | null): string => (unit ? `${amount} ${unit}` : `${amount}`);
+export function measurement(value: number, unit: string | null): Message {
+  const amount = coded('checklist.amount', '{value, number, ::.#########}', { value });
+  return unit ? coded('checklist.amountInUnit', '{amount} {unit}', { amount, unit }) : amount;
+}
 
 export function answerText({
   kind,
@@ -48,15 +57,25 @@ export function answerText({
   measured,
   unit,
 }: Pick<ChecklistAnswer, 'kind' | 'value' | 'measured' | 'unit'>): string {
-  if (kind === 'number') return withUnit(measured, unit);
+  if (kind === 'number') return t(measurement(measured ?? 0, unit));
   if (kind === 'text') return value ?? '';
-  if (kind === 'passFail') return value === 'fail' ? 'Fail' : 'Pass';
-  return kind === 'photo' ? 'Photo taken' : 'Done';
+  if (kind === 'passFail') return t(value === 'fail' ? coded('answer.fail', 'Fail') : coded('answer.pass', 'Pass'));
+  return kind === 'photo' ? t('Photo taken') : t(coded('answer.done', 'Done'));
 }
 
 /** "Allowed: 2 to 4 bar", or null for a step without limits. */
-export function limitsText({ min, max, unit }: ChecklistStep): string | null {
-  if (min !== null && max !== null) return `Allowed: ${min} to ${withUnit(max, unit)}`;
-  if (min !== null) return `Allowed: at least ${withUnit(min, unit)}`;
-  return max === null ? null : `Allowed: at most ${withUnit(max, unit)}`;
+export function limitsOf({ min, max, unit }: ChecklistStep): Message | null {
+  if (max === null)
+    return min === null ? null : coded('checklist.atLeast', 'Allowed: at least {min}', { min: measurement(min, unit) });
+  return min === null
+    ? coded('checklist.atMost', 'Allowed: at most {max}', { max: measurement(max, unit) })
+    : coded('checklist.between', 'Allowed: {min} to {max}', {
+        min: measurement(min, null),
+        max: measurement(max, unit),
+      });
+}
+
+export function limitsText(step: ChecklistStep): string | null {
+  const limits = limitsOf(step);
+  return limits && t(limits);
 }

@@ -2,6 +2,7 @@ import { mixed } from 'yup';
 import { command, reaction, type Reaction } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
 import { MAINTAINERS } from '../organisation/model';
 import * as field from '../values/fields';
 import type { WorkOrder } from '../work-orders/model';
@@ -12,10 +13,10 @@ import { stepsOfOrder } from './order-checklist';
 import { stepSchema, withStepDefaults, type ChecklistStep, type TypedStep } from './steps';
 
 const answerValue = mixed<AnswerValue>()
-  .label('Answer')
+  .label(phrase('Answer').code)
   .test(
     'answer',
-    'An answer is a tick, a number, or a text of up to 2,000 characters',
+    coded('checklist.badAnswer', 'An answer is a tick, a number, or a text of up to 2,000 characters'),
     (value) =>
       value == null ||
       value === true ||
@@ -27,16 +28,16 @@ function stepAnswered(ctx: Context, order: WorkOrder, stepId: string, seen: Type
   const listed = stepsOfOrder(ctx, order).find(({ id }) => id === stepId);
   const [shown] = seen && order.planId ? withStepDefaults([{ ...seen, id: stepId }]) : [];
   const same = !shown || (shown.text === listed?.text && shown.kind === listed.kind);
-  return (same ? listed : shown) ?? reject("This step is not on the order's checklist");
+  return (same ? listed : shown) ?? reject('checklist.noSuchStep', "This step is not on the order's checklist");
 }
 
 const answerStep = command({
-  act: 'answer a checklist step',
+  act: phrase('answer a checklist step'),
   roles: MAINTAINERS,
   payload: field.shape({
     stepId: field.filledText('Step', 64).required(),
     /** Null takes the answer back. */
-    value: answerValue.nullable().defined('Answer is required'),
+    value: answerValue.nullable().defined(),
     note: field.text('Note', 1000).nullable(),
     step: stepSchema.optional().default(undefined),
   }),
@@ -46,9 +47,11 @@ const answerStep = command({
     const order = needOrderForNote(ctx, orderId);
     const step = stepAnswered(ctx, order, stepId, seen);
     if (earlier && order.status === 'done')
-      conflict('This order is finished. A manager must reopen it to change an answer.');
+      conflict('checklist.orderFinished', 'This order is finished. A manager must reopen it to change an answer.');
     if (earlier && earlier.userId !== ctx.actor.id && earlier.answeredAt > ctx.now)
-      conflict(`Someone else has answered "${earlier.stepText}" since, so their answer stands`);
+      conflict('checklist.answeredSince', 'Someone else has answered "{step}" since, so their answer stands', {
+        step: earlier.stepText,
+      });
     if (value === null) {
       withdrawCorrective(ctx, order, stepId);
       if (earlier) ctx.remove('checklistAnswer', id);
@@ -59,7 +62,7 @@ const answerStep = command({
     if (step.kind === 'photo') {
       const photo = ctx.get('attachment', verdict.value);
       if (photo?.parentId !== orderId || !photo.mime.startsWith('image/'))
-        reject(`"${step.text}" needs a photo on this order`);
+        reject('checklist.needsOwnPhoto', '"{step}" needs a photo on this order', { step: step.text });
     }
     const note = typedNote?.trim() || null;
     const answer = {

@@ -1,11 +1,15 @@
 import type { Context } from '../commands/context';
 import { isRetired } from '../equipment/register';
+import { lines } from '../language/joined';
+import { coded, type Message } from '../language/message';
+import { inEnglish } from '../language/translate';
 import { isUntouched } from '../preventive/plan-orders';
 import { derivedId } from '../values/ids';
 import type { WorkOrder } from '../work-orders/model';
 import { orderLabel } from '../work-orders/order-facts';
 import { openOrder } from '../work-orders/order-writes';
-import { answerText, limitsText, type Verdict } from './answers';
+import { storedDescription, storedTitle } from '../work-orders/system-text';
+import { limitsOf, measurement, type Verdict } from './answers';
 import type { ChecklistStep } from './steps';
 
 const LONGEST_TITLE = 120;
@@ -14,11 +18,23 @@ const correctiveId = (order: WorkOrder, stepId: string): string => derivedId('fa
 
 const nobodyTookUp = (ctx: Context, order: WorkOrder): boolean => order.status === 'open' && isUntouched(ctx, order);
 
-function titleFor({ text }: ChecklistStep): string {
-  const title = `Failed check: ${text}`;
-  if (title.length <= LONGEST_TITLE) return title;
+const failedCheck = (step: string): Message => coded('order.failedCheck', 'Failed check: {step}', { step });
+
+function titleFor({ text }: ChecklistStep): Message {
+  const room = LONGEST_TITLE - inEnglish(failedCheck('')).length;
   // The cut may fall within an emoji, whose half can't be stored.
-  return `${title.slice(0, LONGEST_TITLE - 1).replace(/\p{Surrogate}$/u, '')}…`;
+  return failedCheck(text.length <= room ? text : `${text.slice(0, room - 1).replace(/\p{Surrogate}$/u, '')}…`);
+}
+
+function descriptionFor(order: WorkOrder, step: ChecklistStep, { measured }: Verdict, note: string | null): Message {
+  const limits = limitsOf(step);
+  return lines(
+    coded('order.foundDuring', 'Found during {order}: {step}', { order: orderLabel(order), step: step.text }),
+    measured !== null &&
+      limits &&
+      coded('order.measured', 'Measured {value}. {limits}.', { value: measurement(measured, step.unit), limits }),
+    note,
+  );
 }
 
 /** Opens the one order of a failed step, however often it is failed. Null if there is nothing left to repair. */
@@ -35,11 +51,10 @@ export function openCorrective(
   const target = targetType === 'none' ? undefined : ctx.get(targetType, targetId);
   if (!target || ('assetId' in target && isRetired(ctx, target))) return existing?.id ?? null;
 
-  const measurement = step.kind === 'number' && `Measured ${answerText({ ...step, ...verdict })}. ${limitsText(step)}.`;
-  const description = [`Found during ${orderLabel(order)}: ${step.text}`, measurement, note].filter(Boolean).join('\n');
-  const fields = { unitId: target.unitId, title: titleFor(step), description };
+  const description = storedDescription(descriptionFor(order, step, verdict, note));
+  const fields = { unitId: target.unitId, ...storedTitle(titleFor(step)), ...description };
   if (existing) {
-    if (nobodyTookUp(ctx, existing)) ctx.update('workOrder', id, { description });
+    if (nobodyTookUp(ctx, existing)) ctx.update('workOrder', id, description);
   } else if (!ctx.revive('workOrder', id, fields)) {
     openOrder(ctx, id, { ...fields, targetType, targetId, location, priority });
   }

@@ -1,3 +1,4 @@
+import { coded, type Message } from '../language/message';
 import { occurrenceOfOrder } from '../preventive/occurrences';
 import type { Reader } from '../records/types';
 import type { WorkOrder } from '../work-orders/model';
@@ -24,10 +25,14 @@ export function checklistOf(db: Reader, order: WorkOrder): ChecklistLine[] {
 }
 
 /** Why the order can't be finished yet, or null. */
-export function checklistObstacle(db: Reader, order: WorkOrder): string | null {
+export function checklistObstacle(db: Reader, order: WorkOrder): Message | null {
   const [first, ...rest] = checklistOf(db, order).filter(({ step, answer }) => step.required && !answer);
   if (!first) return null;
+  const step = first.step.text;
   return rest.length === 0
-    ? `Answer the required step "${first.step.text}" first`
-    : `Answer the required steps first: "${first.step.text}" and ${rest.length} more`;
+    ? coded('checklist.stepUnanswered', 'Answer the required step "{step}" first', { step })
+    : coded('checklist.stepsUnanswered', 'Answer the required steps first: "{step}" and {more, number} more', {
+        step,
+        more: rest.length,
+      });
 }

@@ -1,3 +1,4 @@
+import { coded } from '../language/message';
 import * as field from '../values/fields';
 
 export const STEP_KINDS = ['tick', 'passFail', 'number', 'text', 'photo'] as const;
@@ -15,7 +16,7 @@ export interface ChecklistStep {
   unit: string | null;
 }
 
-const limit = (label: string) => field.decimal(label, -1e9, 1e9).nullable();
+const FURTHEST_LIMIT = 1e9;
 
 export const stepSchema = field
   .shape({
@@ -23,20 +24,20 @@ export const stepSchema = field
     text: field.filledText('Step', 300).required(),
     kind: field.choice('Kind of step', STEP_KINDS),
     required: field.flag('Required'),
-    min: limit('Lowest value'),
-    max: limit('Highest value'),
-    unit: field.text('Unit', 20).nullable(),
+    min: field.decimal('Lowest value', -FURTHEST_LIMIT, FURTHEST_LIMIT).nullable(),
+    max: field.decimal('Highest value', -FURTHEST_LIMIT, FURTHEST_LIMIT).nullable(),
+    unit: field.text('Measured in', 20).nullable(),
   })
   .test(
     'limits',
-    "A step's lowest value can't lie above its highest",
+    coded('checklist.limitsCrossed', "A step's lowest value can't lie above its highest"),
     (step) => (step?.min ?? -Infinity) <= (step?.max ?? Infinity),
   )
-  .required('Each step must be an object');
+  .required(coded('checklist.stepNotObject', 'Each step must be an object'));
 
 export const checklistSchema = field
   .list('Checklist', stepSchema, 100)
-  .test('ids', 'Each step needs an id of its own', (steps) => {
+  .test('ids', coded('checklist.stepIdTwice', 'Each step needs an id of its own'), (steps) => {
     const ids = (steps ?? []).map((step, at) => step?.id ?? String(at + 1));
     return new Set(ids).size === ids.length;
   });

@@ -14,7 +14,10 @@ const followAsset = reaction('asset', (ctx, asset, before) => {
   if (!before || (asset.unitId === before.unitId && !asset.deletedAt)) return;
   const equipment = equipmentOfAsset(ctx, asset.id);
   if (!equipment) return;
-  if (asset.deletedAt) reject(`This asset is linked to the equipment ${equipment.name}. Unlink or delete that first.`);
+  if (asset.deletedAt)
+    reject('equipment.holdsAsset', 'This asset is linked to the equipment {name}. Unlink or delete that first.', {
+      name: equipment.name,
+    });
   ctx.update('equipment', equipment.id, { unitId: asset.unitId }, { action: 'move' });
 });
 

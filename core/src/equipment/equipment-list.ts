@@ -1,3 +1,4 @@
+import { coded } from '../language/message';
 import { plansOn } from '../preventive/occurrences';
 import type { Reader } from '../records/types';
 import { oncePerList } from '../values/collections';
@@ -8,12 +9,12 @@ import { isRetired } from './register';
 import { warrantyState } from './warranty';
 
 export const EQUIPMENT_GROUP_NAMES = {
-  inService: 'In service',
-  unplanned: 'No plan',
-  expiring: 'Warranty expiring',
-  valid: 'Under warranty',
-  expired: 'Warranty expired',
-  disposed: 'Disposed',
+  inService: coded('equipmentGroup.inService', 'In service'),
+  unplanned: coded('equipmentGroup.unplanned', 'No plan'),
+  expiring: coded('equipmentGroup.expiring', 'Warranty expiring'),
+  valid: coded('equipmentGroup.valid', 'Under warranty'),
+  expired: coded('equipmentGroup.expired', 'Warranty expired'),
+  disposed: coded('equipmentGroup.disposed', 'Disposed'),
 } as const;
 
 export interface ListedEquipment {

@@ -3,7 +3,9 @@ import { createAsset } from '../assets/register-asset';
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
-import { hoursField } from '../meters/reading-fields';
+import { coded, phrase } from '../language/message';
+import { inEnglish } from '../language/translate';
+import { HIGHEST_READING } from '../meters/reading-fields';
 import { addReading } from '../meters/reading-writes';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import { unitName } from '../organisation/names';
@@ -21,23 +23,26 @@ const equipmentFields = {
 function needFreeAsset(ctx: Context, assetId: string): Asset {
   const linked = equipmentOfAsset(ctx, assetId);
   const asset = ctx.need('asset', assetId);
-  if (asset.status === 'disposed') reject(`${asset.tag} is disposed`);
-  return linked ? reject(`${asset.tag} is already linked to ${linked.name}`) : asset;
+  if (asset.status === 'disposed') reject('equipment.assetDisposed', '{tag} is disposed', { tag: asset.tag });
+  return linked
+    ? reject('equipment.assetTaken', '{tag} is already linked to {name}', { tag: asset.tag, name: linked.name })
+    : asset;
 }
 
 export const createEquipment = command({
-  act: 'register equipment',
+  act: phrase('register equipment'),
   roles: MAINTAINERS,
   payload: field.shape({
     ...equipmentFields,
     name: equipmentFields.name.required(),
     unitId: field.id('Unit').required(),
-    hours: hoursField('Hour meter').nullable(),
+    hours: field.decimal('Hour meter', 0, HIGHEST_READING).nullable(),
   }),
   run(ctx, id, { name, unitId, assetId = null, serial = null, manufacturer = null, warrantyEnd = null, hours }) {
     // The asset decides: it may have moved since the form was filled in.
     const unit = ctx.needOwnUnit(assetId ? needFreeAsset(ctx, assetId).unitId : unitId);
-    if (unit.id !== unitId) ctx.notice = `${name} is in ${unit.name}, with its asset`;
+    if (unit.id !== unitId)
+      ctx.notice = coded('equipment.withItsAsset', '{name} is in {unit}, with its asset', { name, unit: unit.name });
     const details = { name: name.trim(), assetId, serial, manufacturer, warrantyEnd };
     ctx.create('equipment', id, { ...details, unitId: unit.id, hours: hours ?? null });
     if (hours != null)
@@ -46,18 +51,21 @@ export const createEquipment = command({
 });
 
 export const updateEquipment = command({
-  act: 'edit equipment',
+  act: phrase('edit equipment'),
   roles: MAINTAINERS,
   payload: field.shape(equipmentFields),
   run(ctx, id, changes) {
     const equipment = ctx.need('equipment', id);
     if (changes.assetId !== undefined && changes.assetId !== equipment.assetId) {
-      if (isRetired(ctx, equipment)) reject('Equipment stays linked to its asset once that is disposed');
+      if (isRetired(ctx, equipment))
+        reject('equipment.staysLinked', 'Equipment stays linked to its asset once that is disposed');
       const asset = changes.assetId ? needFreeAsset(ctx, changes.assetId) : undefined;
       if (asset && asset.unitId !== equipment.unitId) {
-        reject(
-          `${asset.tag} is in ${unitName(ctx, asset.unitId)}. Move it to ${unitName(ctx, equipment.unitId)} first.`,
-        );
+        reject('equipment.assetElsewhere', '{tag} is in {from}. Move it to {to} first.', {
+          tag: asset.tag,
+          from: unitName(ctx, asset.unitId),
+          to: unitName(ctx, equipment.unitId),
+        });
       }
     }
     ctx.update('equipment', id, { ...changes, name: changes.name?.trim() });
@@ -66,19 +74,23 @@ export const updateEquipment = command({
 
 /** Only assets move and carry a QR code, so this comes before unlinked equipment's first move. */
 export const tagEquipment = command({
-  act: 'give equipment an asset record',
+  act: phrase('give equipment an asset record'),
   roles: MAINTAINERS,
-  payload: field.shape({ assetId: field.id('Asset').required(), tag: field.filledText('Tag', 64).required() }),
-  run(ctx, id, { assetId, tag }) {
+  payload: field.shape({
+    assetId: field.id('Asset').required(),
+    tag: field.filledText('Tag', 64).required(),
+    category: field.filledText('Category'),
+  }),
+  run(ctx, id, { assetId, tag, category = inEnglish(phrase('Equipment')) }) {
     const { name, unitId, serial, assetId: linked } = ctx.need('equipment', id);
-    if (linked) reject(`${name} already has an asset record`);
-    createAsset.run(ctx, assetId, { tag, name, unitId, serial, category: 'Equipment' });
+    if (linked) reject('equipment.hasAsset', '{name} already has an asset record', { name });
+    createAsset.run(ctx, assetId, { tag, name, unitId, serial, category });
     ctx.update('equipment', id, { assetId });
   },
 });
 
 export const deleteEquipment = command({
-  act: 'delete equipment',
+  act: phrase('delete equipment'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
@@ -87,8 +99,11 @@ export const deleteEquipment = command({
     );
     ctx.need('equipment', id);
     if (records || orders)
-      reject("Equipment with work orders or a history can't be deleted. Dispose of its asset instead.");
-    if (plans) reject('Delete its plans first');
+      reject(
+        'equipment.hasHistory',
+        "Equipment with work orders or a history can't be deleted. Dispose of its asset instead.",
+      );
+    if (plans) reject('equipment.hasPlans', 'Delete its plans first');
     for (const reading of ctx.find('meterReading', 'equipmentId', id)) ctx.remove('meterReading', reading.id);
     ctx.remove('equipment', id);
   },

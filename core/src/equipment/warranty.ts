@@ -1,6 +1,7 @@
 import { longDate } from '../language/formats';
+import { coded } from '../language/message';
+import { t } from '../language/translate';
 import { daysBetween, type CalendarDate } from '../values/dates';
-import { counted } from '../values/text';
 import type { Equipment } from './model';
 
 export type WarrantyState = 'none' | 'valid' | 'expiring' | 'expired';
@@ -19,9 +20,13 @@ export function warrantyState({ warrantyEnd }: Warranted, today: CalendarDate): 
 /** "Ends in 10 days, on 16 January 2027". */
 export function warrantyText(equipment: Warranted, today: CalendarDate): string {
   const { warrantyEnd } = equipment;
-  if (!warrantyEnd) return 'None recorded';
+  if (!warrantyEnd) return t(coded('warranty.none', 'None recorded'));
   const state = warrantyState(equipment, today);
-  if (state !== 'expiring') return `${state === 'expired' ? 'Ended on' : 'Until'} ${longDate(warrantyEnd)}`;
-  const daysLeft = daysBetween(today, warrantyEnd);
-  return daysLeft === 0 ? 'Ends today' : `Ends in ${counted(daysLeft, 'day')}, on ${longDate(warrantyEnd)}`;
+  const date = longDate(warrantyEnd);
+  if (state === 'expired') return t(coded('warranty.ended', 'Ended on {date}', { date }));
+  if (state === 'valid') return t('Until {date}', { date });
+  const days = daysBetween(today, warrantyEnd);
+  return days === 0
+    ? t('Ends today')
+    : t('Ends in {days, plural, one {# day} other {# days}}, on {date}', { days, date });
 }

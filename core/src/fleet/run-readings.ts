@@ -1,6 +1,7 @@
 import { command, reaction } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { t } from '../language/translate';
 import { meterText } from '../meters/meter';
 import { kmField } from '../meters/reading-fields';
 import { readingProblem } from '../meters/reading-rules';
@@ -84,7 +85,8 @@ export const correctRun = command({
       const km = right[end];
       return km === undefined ? null : readingProblem(ctx, meter, km, timeOf(ctx, run, end), readingIdOf(id, end));
     });
-    return problems.find((problem) => problem?.kind === 'jump')?.message ?? null;
+    const jump = problems.find((problem) => problem?.kind === 'jump');
+    return jump ? t(jump.message) : null;
   },
 });
 

@@ -1,19 +1,22 @@
 import { command } from '../commands/command';
+import { phrase } from '../language/message';
 import { EVERYONE_BUT_VIEWERS, MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
-import { hoursField, kmField } from './reading-fields';
+import { HIGHEST_READING } from './reading-fields';
 import { correctReading, enterReading, voidReading } from './reading-writes';
 
 const confirmJump = field.flag('Confirmation');
 const readAt = field.dateOrInstant('Date read').nullable();
+const hours = field.decimal('Reading', 0, HIGHEST_READING).required();
+const km = field.whole('Reading', 0, HIGHEST_READING).required();
 
 export const meterCommands = {
   'meterReading create': command({
-    act: 'add an hour reading',
+    act: phrase('add an hour reading'),
     roles: EVERYONE_BUT_VIEWERS,
     payload: field.shape({
       equipmentId: field.id('Equipment').required(),
-      hours: hoursField('Reading').required(),
+      hours,
       readAt,
       confirmJump,
     }),
@@ -23,11 +26,11 @@ export const meterCommands = {
   }),
 
   'odometerReading create': command({
-    act: 'add an odometer reading',
+    act: phrase('add an odometer reading'),
     roles: EVERYONE_BUT_VIEWERS,
     payload: field.shape({
       vehicleId: field.id('Vehicle').required(),
-      km: kmField('Reading').required(),
+      km,
       readAt,
       confirmJump,
       lat: field.decimal('Latitude', -90, 90).nullable(),
@@ -40,9 +43,9 @@ export const meterCommands = {
   }),
 
   'meterReading correct': command({
-    act: 'correct an hour reading',
+    act: phrase('correct an hour reading'),
     roles: MANAGERS,
-    payload: field.shape({ hours: hoursField('Reading').required(), confirmJump }),
+    payload: field.shape({ hours, confirmJump }),
     run(ctx, id, { hours, confirmJump }) {
       const targetId = ctx.need('meterReading', id).equipmentId;
       correctReading(ctx, id, { targetType: 'equipment', targetId, value: hours, confirmJump });
@@ -50,9 +53,9 @@ export const meterCommands = {
   }),
 
   'odometerReading correct': command({
-    act: 'correct an odometer reading',
+    act: phrase('correct an odometer reading'),
     roles: MANAGERS,
-    payload: field.shape({ km: kmField('Reading').required(), confirmJump }),
+    payload: field.shape({ km, confirmJump }),
     run(ctx, id, { km, confirmJump }) {
       const targetId = ctx.need('odometerReading', id).vehicleId;
       correctReading(ctx, id, { targetType: 'vehicle', targetId, value: km, confirmJump });
@@ -60,7 +63,7 @@ export const meterCommands = {
   }),
 
   'meterReading void': command({
-    act: 'void an hour reading',
+    act: phrase('void an hour reading'),
     roles: MANAGERS,
     payload: field.nothing(),
     run: (ctx, id) =>
@@ -68,7 +71,7 @@ export const meterCommands = {
   }),
 
   'odometerReading void': command({
-    act: 'void an odometer reading',
+    act: phrase('void an odometer reading'),
     roles: MANAGERS,
     payload: field.nothing(),
     run: (ctx, id) =>

@@ -1,3 +1,5 @@
+import { coded, type Message } from '../language/message';
+import { t } from '../language/translate';
 import type { Reader } from '../records/types';
 import type { Instant } from '../values/dates';
 import { compareKeys } from '../values/text';
@@ -21,13 +23,24 @@ export type Logged = Pick<Reading, 'value' | 'readAt'>;
 
 export const READING_ENTITIES = { equipment: 'meterReading', vehicle: 'odometerReading' } as const;
 
+export const READING_OPS = {
+  equipment: { create: 'meterReading create', correct: 'meterReading correct', void: 'meterReading void' },
+  vehicle: { create: 'odometerReading create', correct: 'odometerReading correct', void: 'odometerReading void' },
+} as const;
+
+/** The field that holds a reading. */
 export const METER_UNITS = { equipment: 'hours', vehicle: 'km' } as const;
 
-const numbers = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });
+export const meterUnit = (targetType: Meter['targetType']): string =>
+  t(targetType === 'vehicle' ? coded('meter.km', 'km') : coded('meter.hours', 'hours'));
 
 /** "50,000 km", "120.5 hours". */
-export const meterText = (targetType: Meter['targetType'], value: number): string =>
-  `${numbers.format(value)} ${value === 1 && targetType === 'equipment' ? 'hour' : METER_UNITS[targetType]}`;
+export const meterAmount = (targetType: Meter['targetType'], value: number): Message =>
+  targetType === 'vehicle'
+    ? coded('meter.kmAmount', '{value, number} km', { value })
+    : coded('meter.hoursAmount', '{value, plural, one {# hour} other {# hours}}', { value });
+
+export const meterText = (targetType: Meter['targetType'], value: number): string => t(meterAmount(targetType, value));
 
 /** What the meter shows now, or null if it has never been read. */
 export const meterValue = (db: Reader, { targetType, targetId }: Meter): number | null =>

@@ -1,6 +1,7 @@
+import { coded, type Message } from '../language/message';
 import type { Reader } from '../records/types';
 import type { Instant } from '../values/dates';
-import { latestBefore, meterText, meterValue, READING_ENTITIES, readingsOf, type Logged, type Meter } from './meter';
+import { latestBefore, meterAmount, meterValue, READING_ENTITIES, readingsOf, type Logged, type Meter } from './meter';
 
 const LONGEST_PLAIN_TRIP_KM = 2000;
 const HOUR_MS = 3_600_000;
@@ -10,7 +11,7 @@ const GRACE_HOURS = 31 * 24;
 export interface ReadingProblem {
   /** A `jump` can be confirmed; the others can't be saved. */
   kind: 'belowEarlier' | 'aboveLater' | 'jump';
-  message: string;
+  message: Message;
   /** When the reading that it clashes with was taken. */
   neighbourAt: Instant;
 }
@@ -38,13 +39,17 @@ export function readingProblem(
   ownId?: string,
 ): ReadingProblem | null {
   const { earlier, later } = neighbours(db, meter, at, ownId);
-  const text = (amount: number): string => meterText(meter.targetType, amount);
+  const amount = (figure: number): Message => meterAmount(meter.targetType, figure);
   if (earlier && value < earlier.value) {
-    const message = `The reading must be at least the last one, ${text(earlier.value)}`;
+    const message = coded('reading.belowEarlier', 'The reading must be at least the last one, {last}', {
+      last: amount(earlier.value),
+    });
     return { kind: 'belowEarlier', message, neighbourAt: earlier.readAt };
   }
   if (later && value > later.value) {
-    const message = `The reading can't be more than the one taken after it, ${text(later.value)}`;
+    const message = coded('reading.aboveLater', "The reading can't be more than the one taken after it, {next}", {
+      next: amount(later.value),
+    });
     return { kind: 'aboveLater', message, neighbourAt: later.readAt };
   }
   // A later reading that is as high already vouches for a jump.
@@ -53,6 +58,8 @@ export function readingProblem(
   const hoursPassed = (Date.parse(at) - Date.parse(earlier.readAt)) / HOUR_MS;
   const plausible = meter.targetType === 'vehicle' ? LONGEST_PLAIN_TRIP_KM : hoursPassed + GRACE_HOURS;
   if (gain <= plausible) return null;
-  const message = `That is a jump of ${text(gain)} since the last reading. Confirm it if it is right.`;
+  const message = coded('reading.jump', 'That is a jump of {gain} since the last reading. Confirm it if it is right.', {
+    gain: amount(gain),
+  });
   return { kind: 'jump', message, neighbourAt: earlier.readAt };
 }

@@ -1,5 +1,6 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { phrase } from '../language/message';
 import { amendPlans } from '../preventive/amended-readings';
 import { disposedAt, unitBeforeLosing } from '../preventive/machines';
 import { machineName, machineOf } from '../preventive/plan-meter';
@@ -58,7 +59,7 @@ export function addReading(ctx: Context, id: string, reading: NewReading): void 
   const before = latest ? [latest] : readingsOf(ctx, reading);
   const taken = { readAt, userId: ctx.actor.id };
   if (reading.targetType === 'vehicle') {
-    if (!Number.isInteger(value)) reject('An odometer reading must be a whole number of km');
+    if (!Number.isInteger(value)) reject('reading.notWholeKm', 'An odometer reading must be a whole number of km');
     createOrRevive(ctx, 'odometerReading', id, { vehicleId: targetId, km: value, lat, lng, note, ...taken });
   } else {
     createOrRevive(ctx, 'meterReading', id, { equipmentId: targetId, hours: value, ...taken });
@@ -81,12 +82,13 @@ function beforeHigherOnes(ctx: Context, log: readonly Reading[], { value, readAt
 /** A reading as a person types it, perhaps with the day on which it was taken. It may make up for a voided one. */
 export function enterReading(ctx: Context, id: string, typed: TypedReading): void {
   const machine = (unitBeforeLosing(ctx, typed) && machineOf(ctx, typed)) || ctx.need(typed.targetType, typed.targetId);
-  const dated = ctx.pastInstant(typed.readAt, 'The date read');
+  const dated = ctx.pastInstant(typed.readAt, phrase('The date read'));
   const follows = (latestBefore(ctx, typed, dated)?.value ?? Infinity) <= typed.value;
   const before = follows ? [] : readingsOf(ctx, typed);
   const readAt = beforeHigherOnes(ctx, before, typed) ?? dated;
   const disposal = disposedAt(ctx, machine);
-  if (disposal && disposal <= readAt) reject(`${machineName(machine)} has been disposed of`);
+  if (disposal && disposal <= readAt)
+    reject('order.targetDisposed', '{name} has been disposed of', { name: machineName(machine) });
   const voided = follows ? [] : voidedBefore(ctx, typed, readAt);
   addReading(ctx, id, { ...typed, readAt });
 
@@ -107,7 +109,8 @@ export function enterReading(ctx: Context, id: string, typed: TypedReading): voi
 /** Changes a reading or, given null, voids it. The meter, the histories and the plans that went by it all follow. */
 function amendReading(ctx: Context, meter: Meter, id: string, right: number | null): void {
   const before = readingsOf(ctx, meter);
-  const { value: wrong, readAt } = before.find((each) => each.id === id) ?? reject('Reading not found');
+  const { value: wrong, readAt } =
+    before.find((each) => each.id === id) ?? reject('reading.notFound', 'Reading not found');
   if (right === null) ctx.remove(READING_ENTITIES[meter.targetType], id);
   else if (meter.targetType === 'vehicle') ctx.update('odometerReading', id, { km: right });
   else ctx.update('meterReading', id, { hours: right });

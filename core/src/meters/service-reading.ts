@@ -1,4 +1,5 @@
 import type { Context } from '../commands/context';
+import { coded } from '../language/message';
 import { dateIn } from '../values/zones';
 import type { Instant } from '../values/dates';
 import type { MaintenanceRecord } from '../work-orders/model';
@@ -17,7 +18,10 @@ function logReading(ctx: Context, id: string, meter: Meter, value: number, readA
     if (problem.kind === 'aboveLater' && value <= (meterValue(ctx, meter) ?? 0)) return;
   }
   if (problem?.kind === 'jump')
-    ctx.notice = 'The reading is far above the last one. If it is wrong, a manager can correct it.';
+    ctx.notice = coded(
+      'reading.farAbove',
+      'The reading is far above the last one. If it is wrong, a manager can correct it.',
+    );
   addReading(ctx, id, { ...meter, value, readAt, confirmJump: true });
 }
 

@@ -1,3 +1,5 @@
+import { coded } from '../language/message';
+import { t } from '../language/translate';
 import { userName } from '../organisation/names';
 import { ableAssignee } from '../preventive/assignees';
 import { awaitedPlan } from '../preventive/covering';
@@ -10,7 +12,12 @@ import { addDays, type CalendarDate } from '../values/dates';
 import { compareKeys, textSearch } from '../values/text';
 import { estimatedDay, recentUse, type RecentUse } from './meter-estimate';
 
-export const AGENDA_GROUP_NAMES = { overdue: 'Overdue', today: 'Today', week: 'Next 7 days', later: 'Later' } as const;
+export const AGENDA_GROUP_NAMES = {
+  overdue: coded('agendaGroup.overdue', 'Overdue'),
+  today: coded('agendaGroup.today', 'Today'),
+  week: coded('agendaGroup.week', 'Next 7 days'),
+  later: coded('agendaGroup.later', 'Later'),
+} as const;
 type AgendaGroup = keyof typeof AGENDA_GROUP_NAMES;
 
 /** Today and the zone that it is in. */
@@ -166,4 +173,5 @@ export interface WorkFilter {
 export const passesWorkFilter = (work: Pick<Job, 'unitId' | 'assigneeId'>, { unit, person }: WorkFilter): boolean =>
   (!unit || work.unitId === unit) && (!person || (work.assigneeId ?? NOBODY) === person);
 
-export const assigneeName = (db: Reader, id: string | null): string => (id === null ? 'Unassigned' : userName(db, id));
+export const assigneeName = (db: Reader, id: string | null): string =>
+  id === null ? t(coded('work.unassigned', 'Unassigned')) : userName(db, id);

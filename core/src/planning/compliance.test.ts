@@ -103,7 +103,7 @@ test('dates that fall in a pause do not count', () => {
 });
 
 test('one late job in a thousand never shows as 100%', () => {
-  expect(scoreText({ due: 1000, onTime: 999 })).toBe('99% (999 of 1000)');
+  expect(scoreText({ due: 1000, onTime: 999 })).toBe('99% (999 of 1,000)');
 });
 
 test('the CSV has the totals and each shortfall, with its reason as text', () => {

@@ -1,3 +1,7 @@
+import { monthAndYear } from '../language/formats';
+import { coded } from '../language/message';
+import { reasonOf } from '../language/reasons';
+import { t } from '../language/translate';
 import { unitName } from '../organisation/names';
 import { unbookedDates, unbookedDueDate } from '../preventive/ledger';
 import type { PlanOccurrence } from '../preventive/model';
@@ -8,14 +12,13 @@ import { groupBy } from '../values/collections';
 import { addDays, type CalendarDate } from '../values/dates';
 import { byName, compareKeys } from '../values/text';
 import { assigneeName, outlooksOf, passesWorkFilter, type Viewpoint, type WorkFilter } from './agenda';
-import { monthTitle } from './month-grid';
 
 export const COMPLIANCE_RESULT_NAMES = {
-  onTime: 'On time',
-  late: 'Late',
-  skipped: 'Skipped',
-  missed: 'Missed',
-  overdue: 'Still open',
+  onTime: coded('compliance.onTime', 'On time'),
+  late: coded('compliance.late', 'Late'),
+  skipped: coded('compliance.skipped', 'Skipped'),
+  missed: coded('compliance.missed', 'Missed'),
+  overdue: coded('compliance.overdue', 'Still open'),
 } as const;
 export type ComplianceResult = keyof typeof COMPLIANCE_RESULT_NAMES;
 
@@ -50,7 +53,7 @@ function dutyOf(line: PlanOccurrence, today: CalendarDate): Duty | null {
   const done = outcome === 'done' || outcome === 'covered';
   const result = done ? (line.onTime ? 'onTime' : 'late') : outcome === 'open' ? 'overdue' : outcome;
   const assigneeId = done ? line.settledBy : line.assigneeId;
-  const reason = line.reason ?? (line.postponeReason && `Postponed: ${line.postponeReason}`);
+  const reason = reasonOf(line) ?? (line.postponeReason && t('Postponed: {reason}', { reason: line.postponeReason }));
   return {
     planId,
     orderId: line.orderId,
@@ -110,8 +113,8 @@ export function complianceOf(db: Reader, query: ComplianceQuery, viewpoint: View
   const scoresBy = <Key>(keyOf: (duty: Duty) => Key, nameOf: (key: Key) => string): Score[] =>
     [...groupBy(duties, keyOf)].map(([key, group]) => scoreOf(nameOf(key), group));
   return {
-    total: scoreOf('Total', duties),
-    months: scoresBy(({ dueOn }) => dueOn.slice(0, 7), monthTitle),
+    total: scoreOf(t('Total'), duties),
+    months: scoresBy(({ dueOn }) => `${dueOn.slice(0, 7)}-01`, monthAndYear),
     units: scoresBy(
       ({ unitId }) => unitId,
       (id) => unitName(db, id),

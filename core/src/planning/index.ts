@@ -6,4 +6,5 @@ export * from './month-grid';
 export * from './remembered';
 export * from './reminders';
 export * from './service-history';
+export * from './week';
 export * from './workload';

@@ -1,7 +1,7 @@
+import { t } from '../language/translate';
 import type { Actor, Reader } from '../records/types';
 import { groupBy } from '../values/collections';
 import { addDays, toInstant, type Instant } from '../values/dates';
-import { counted } from '../values/text';
 import { dateIn, endOfDay } from '../values/zones';
 import { fallsTo, outlooksOf, type Job } from './agenda';
 import { forecastOf } from './forecast';
@@ -41,10 +41,10 @@ export function remindersFor(db: Reader, actor: Actor, now: Instant): Reminder[]
   );
   return [...byDay.keys()].sort().map((day) => {
     const due = byDay.get(day) ?? [];
-    const more = due.length > JOBS_NAMED ? [`and ${due.length - JOBS_NAMED} more`] : [];
+    const more = due.length > JOBS_NAMED ? [t('and {count, number} more', { count: due.length - JOBS_NAMED })] : [];
     return {
       at: morningOf(day),
-      title: `${counted(due.length, 'preventive job')} due`,
+      title: t('{count, plural, one {# preventive job} other {# preventive jobs}} due', { count: due.length }),
       body: [...due.slice(0, JOBS_NAMED).map(jobTitle), ...more].join('\n'),
     };
   });

@@ -4,6 +4,7 @@ import type { PrintedDocument } from '../documents/printed-document';
 import type { Table } from '../documents/table';
 import type { Equipment } from '../equipment/model';
 import { warrantyText } from '../equipment/warranty';
+import { t } from '../language/translate';
 import { longDate, shortDate } from '../language/formats';
 import { meterText } from '../meters/meter';
 import { unitName, userName } from '../organisation/names';
@@ -13,20 +14,25 @@ import { compareKeys } from '../values/text';
 import { dateIn } from '../values/zones';
 import { WORK_KIND_NAMES, type MaintenanceRecord, type WorkOrder } from '../work-orders/model';
 import { orderLabel } from '../work-orders/order-facts';
+import { titleOf } from '../work-orders/system-text';
 import type { Viewpoint } from './agenda';
 
 function answersTable(db: Reader, order: WorkOrder, title: string): Table {
   const rows = checklistOf(db, order).map(({ step, answer }) => {
-    if (!answer) return [step.text, 'Not answered', null, null];
+    if (!answer) return [step.text, t('Not answered'), null, null];
     const corrective = db.get('workOrder', answer.correctiveOrderId);
     const remarks = [
-      answer.failed && step.kind === 'number' && 'Outside its limits',
+      answer.failed && step.kind === 'number' && t('Outside its limits'),
       answer.note,
-      corrective && `Led to ${orderLabel(corrective)}`,
+      corrective && t('Led to {order}', { order: orderLabel(corrective) }),
     ];
     return [answer.stepText, answerText(answer), remarks.filter(Boolean).join('. '), userName(db, answer.userId)];
   });
-  return { title, columns: [{ title: 'Step' }, { title: 'Answer' }, { title: 'Remarks' }, { title: 'By' }], rows };
+  return {
+    title,
+    columns: [{ title: t('Step') }, { title: t('Answer') }, { title: t('Remarks') }, { title: t('By') }],
+    rows,
+  };
 }
 
 /** All work on a machine, newest first, and then the checklist of each service. */
@@ -37,45 +43,45 @@ export function serviceHistory(db: Reader, equipment: Equipment, { today, timeZo
   const dayOf = ({ doneAt }: MaintenanceRecord): string => dateIn(doneAt, timeZone);
   const nameOf = (record: MaintenanceRecord): string => {
     const order = db.get('workOrder', record.workOrderId);
-    return order ? orderLabel(order) : record.title;
+    return order ? orderLabel(order) : titleOf(record);
   };
   const work: Table = {
-    title: 'Work done',
+    title: t('Work done'),
     columns: [
-      { title: 'Date', kind: 'date' },
-      { title: 'Work' },
-      { title: 'Kind' },
-      { title: 'By' },
-      { title: 'Hours', kind: 'number' },
-      { title: 'Notes' },
-      { title: 'Cost', kind: 'money' },
+      { title: t('Date'), kind: 'date' },
+      { title: t('Work') },
+      { title: t('Kind') },
+      { title: t('By') },
+      { title: t('Hours'), kind: 'number' },
+      { title: t('Notes') },
+      { title: t('Cost'), kind: 'money' },
     ],
     rows: records.map((each) => [
       dayOf(each),
       nameOf(each),
-      WORK_KIND_NAMES[each.kind],
+      t(WORK_KIND_NAMES[each.kind]),
       userName(db, each.doneBy),
       each.hours,
       each.notes,
       each.costCents,
     ]),
-    totals: ['Total', null, null, null, null, null, sumOf(records, ({ costCents }) => costCents)],
+    totals: [t('Total'), null, null, null, null, null, sumOf(records, ({ costCents }) => costCents)],
   };
   const checklists = records.flatMap((record) => {
     const order = db.get('workOrder', record.workOrderId);
     return order ? [answersTable(db, order, `${shortDate(dayOf(record))}: ${nameOf(record)}`)] : [];
   });
   const facts: [string, string | null | undefined][] = [
-    ['Unit', unitName(db, equipment.unitId)],
-    ['Asset tag', db.get('asset', equipment.assetId)?.tag],
-    ['Manufacturer', equipment.manufacturer],
-    ['Serial number', equipment.serial],
-    ['Warranty', warrantyText(equipment, today)],
-    ['Hour meter', equipment.hours === null ? null : meterText('equipment', equipment.hours)],
+    [t('Unit'), unitName(db, equipment.unitId)],
+    [t('Asset tag'), db.get('asset', equipment.assetId)?.tag],
+    [t('Manufacturer'), equipment.manufacturer],
+    [t('Serial number'), equipment.serial],
+    [t('Warranty'), warrantyText(equipment, today)],
+    [t('Hour meter'), equipment.hours === null ? null : meterText('equipment', equipment.hours)],
   ];
   return {
-    title: `Service history: ${equipment.name}`,
-    subtitle: `As of ${longDate(today)}`,
+    title: t('Service history: {name}', { name: equipment.name }),
+    subtitle: t('As of {date}', { date: longDate(today) }),
     facts: facts.filter((fact): fact is [string, string] => !!fact[1]),
     tables: [work, ...checklists.filter(({ rows }) => rows.length > 0)],
   };

@@ -1,8 +1,9 @@
+import { t } from '../language/translate';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
-import { addDays, weekdayOf, type CalendarDate } from '../values/dates';
-import { counted } from '../values/text';
+import { addDays, type CalendarDate } from '../values/dates';
 import { assigneeName, type Job } from './agenda';
+import { weekStartOf } from './week';
 
 const FORECAST_WEEKS = 52;
 
@@ -13,7 +14,7 @@ export interface Workload {
 }
 
 export interface WeekLoad extends Workload {
-  /** Its Monday. */
+  /** Its first day. */
   from: CalendarDate;
   work: Job[];
 }
@@ -29,15 +30,17 @@ export interface YearLoad {
   total: Workload;
 }
 
-export const mondayOf = (date: CalendarDate): CalendarDate => addDays(date, -((weekdayOf(date) + 6) % 7));
+/** The day that ends the 52nd week, counting this one. */
+export const forecastEnd = (today: CalendarDate): CalendarDate => addDays(weekStartOf(today), FORECAST_WEEKS * 7 - 1);
 
-/** The Sunday that ends the 52nd week, counting this one. */
-export const forecastEnd = (today: CalendarDate): CalendarDate => addDays(mondayOf(today), FORECAST_WEEKS * 7 - 1);
+export const jobCount = (count: number): string => t('{count, plural, one {# job} other {# jobs}}', { count });
 
 /** "12 jobs, 7.5 hours". */
 export function loadText({ jobs, minutes }: Workload): string {
   const hours = Math.round(minutes / 6) / 10;
-  return hours > 0 ? `${counted(jobs, 'job')}, ${counted(hours, 'hour')}` : counted(jobs, 'job');
+  return hours > 0
+    ? t('{jobs, plural, one {# job} other {# jobs}}, {hours, plural, one {# hour} other {# hours}}', { jobs, hours })
+    : jobCount(jobs);
 }
 
 function addTo(load: Workload, job: Job): void {
@@ -56,7 +59,7 @@ function tally<Id>(nameOf: (id: Id) => string) {
 
 /** Sorts a forecast that ends by `forecastEnd` into weeks. Overdue work weighs on this week. */
 export function yearLoadOf(db: Reader, jobs: readonly Job[], today: CalendarDate): YearLoad {
-  const start = mondayOf(today);
+  const start = weekStartOf(today);
   const weeks = Array.from({ length: FORECAST_WEEKS }, (_, at): WeekLoad => ({
     from: addDays(start, at * 7),
     jobs: 0,

@@ -1,6 +1,8 @@
 import type { Context } from '../commands/context';
+import { sentences } from '../language/joined';
+import { coded } from '../language/message';
 import { figureTaken, shownAt, type Amendment } from '../meters/amendment';
-import { meterText, type Logged, type Meter } from '../meters/meter';
+import { meterAmount, type Logged, type Meter } from '../meters/meter';
 import type { CalendarDate, Instant } from '../values/dates';
 import { dateIn } from '../values/zones';
 import { biggestFirst, isSettledBy, turnAt } from './covering';
@@ -14,7 +16,7 @@ import { afterSkip, afterWork, positionOf, withDueMeter } from './plan-position'
 import { reviewPlan } from './review';
 import { isOnTime } from './settle';
 
-const WRONG_READING = 'The reading that opened it was wrong';
+const WRONG_READING = coded('plan.wrongReading', 'The reading that opened it was wrong');
 
 type SettledLine = PlanOccurrence & { positionBefore: PlanPosition; settledAt: Instant };
 
@@ -153,8 +155,11 @@ export function amendPlans(ctx: Context, meter: Meter, amendment: Amendment): vo
   amended.forEach((plan, place) => {
     const due = dueMeterOf(plan);
     if (due !== null && due !== dueMeterOf(plans[place] ?? plan)) {
-      const told = `${plan.title} went by the wrong reading, and is now due at ${meterText(plan.targetType, due)}.`;
-      ctx.notice = ctx.notice ? `${ctx.notice} ${told}` : told;
+      const told = coded('plan.redated', '{title} went by the wrong reading, and is now due at {due}.', {
+        title: plan.title,
+        due: meterAmount(plan.targetType, due),
+      });
+      ctx.notice = sentences(typeof ctx.notice === 'object' && ctx.notice, told);
     }
     reviewPlan(ctx, plan, due !== null && amendment.wrong !== null ? WRONG_READING : undefined);
   });

@@ -1,10 +1,11 @@
 import { command } from '../commands/command';
 import { reject } from '../commands/refusal';
+import { sentences } from '../language/joined';
+import { coded, phrase } from '../language/message';
 import { MANAGERS } from '../organisation/model';
 import type { Reader } from '../records/types';
 import { addDays, type CalendarDate } from '../values/dates';
 import * as field from '../values/fields';
-import { counted } from '../values/text';
 import { ableAssignee } from './assignees';
 import { addPlan } from './define-plan';
 import { isMachineDisposed } from './machines';
@@ -19,22 +20,23 @@ import { nestLikeTemplates } from './templates';
 
 const MOST_MACHINES_AT_ONCE = 2000;
 
-/** Why a template can't be applied to a machine, if it can't. */
-export function templateObstacle(db: Reader, templateId: string, machine: Machine): string | undefined {
-  if (isMachineDisposed(db, machine)) return 'Disposed of';
-  return plansOn(db, machine.id).some((plan) => plan.templateId === templateId) ? 'Has this plan already' : undefined;
-}
+/** A machine gets one plan from a template, and none once it is disposed of. */
+export const canTakeTemplate = (db: Reader, templateId: string, machine: Machine): boolean =>
+  !isMachineDisposed(db, machine) && !plansOn(db, machine.id).some((plan) => plan.templateId === templateId);
 
 /** The first due date of the machine at `place` among `count`, spread evenly over some days. */
 export const spreadDate = (first: CalendarDate, spreadDays: number, place: number, count: number): CalendarDate =>
   addDays(first, Math.floor((place * spreadDays) / count));
 
 export const applyTemplate = command({
-  act: 'apply a template',
+  act: phrase('apply a template'),
   roles: MANAGERS,
   payload: field.shape({
     targetType: field.choice('Kind of target', PLAN_TARGETS),
-    targetIds: field.ids('Machines', MOST_MACHINES_AT_ONCE).min(1, 'Choose at least one machine').required(),
+    targetIds: field
+      .ids('Machines', MOST_MACHINES_AT_ONCE)
+      .min(1, coded('template.noMachines', 'Choose at least one machine'))
+      .required(),
     firstDueAt: field.date('First due date').nullable(),
     spreadDays: field.whole('Days to spread over', 0, 3660).nullable(),
     assigneeId: field.id('Assignee').nullable(),
@@ -44,8 +46,9 @@ export const applyTemplate = command({
     const named = ctx.needAll(targetType, [...new Set(targetIds)]);
     const routine = routineWith(ctx.need('planTemplate', id));
     if (assigneeId) ctx.need('user', assigneeId);
-    if (spreadDays && !firstDueAt) reject('Give the first due date to spread the others from');
-    const machines = named.filter((machine) => !templateObstacle(ctx, id, machine));
+    if (spreadDays && !firstDueAt)
+      reject('template.spreadNeedsDate', 'Give the first due date to spread the others from');
+    const machines = named.filter((machine) => canTakeTemplate(ctx, id, machine));
     let unassigned = 0;
     machines.forEach(({ id: targetId, unitId }, place) => {
       const blank = { ...blankPlan(ctx.newId('preventivePlan', targetId), { targetType, targetId }), templateId: id };
@@ -59,10 +62,19 @@ export const applyTemplate = command({
       foldCoveredOrders(ctx, targetId);
     });
     const leftOut = named.length - machines.length;
-    const notes = [
-      leftOut > 0 && `Left out: ${counted(leftOut, 'machine')} with this plan already, or disposed of.`,
-      unassigned > 0 && `Left unassigned: ${counted(unassigned, 'plan')} outside the assignee's units.`,
-    ];
-    ctx.notice = notes.filter(Boolean).join(' ') || undefined;
+    ctx.notice = sentences(
+      leftOut > 0 &&
+        coded(
+          'template.leftOut',
+          'Left out: {count, plural, one {# machine} other {# machines}} with this plan already, or disposed of.',
+          { count: leftOut },
+        ),
+      unassigned > 0 &&
+        coded(
+          'template.leftUnassigned',
+          "Left unassigned: {count, plural, one {# plan} other {# plans}} outside the assignee's units.",
+          { count: unassigned },
+        ),
+    );
   },
 });

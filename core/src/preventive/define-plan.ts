@@ -1,6 +1,7 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
 import { MANAGERS } from '../organisation/model';
 import { unitName, userName } from '../organisation/names';
 import * as field from '../values/fields';
@@ -16,12 +17,12 @@ import { originalDueDate } from './plan-due';
 import { dueMeterOf, meterOf } from './plan-meter';
 import { isUntouched, withdrawOrder } from './plan-orders';
 import { foldCoveredOrders, reviewMachine } from './review';
-import { checkIntervals, coveredInTurn } from './routine';
+import { checkIntervals, COUNTS_HOURS, COUNTS_KM, coveredInTurn } from './routine';
 import { withoutStamps } from './without-stamps';
 
-export const PLAN_STOPPED = 'The plan was stopped';
-export const PLAN_CHANGED = 'The plan was changed';
-export const PLAN_DELETED = 'The plan was deleted';
+export const PLAN_STOPPED = coded('plan.stopped', 'The plan was stopped');
+export const PLAN_CHANGED = coded('plan.changed', 'The plan was changed');
+export const PLAN_DELETED = coded('plan.deleted', 'The plan was deleted');
 
 /** What decides on which days work is due, and whom it counts under. */
 const TERMS = [
@@ -39,10 +40,11 @@ const TERMS = [
 
 function checkCovers(ctx: Context, plan: PreventivePlan): void {
   for (const small of ctx.needAll('preventivePlan', plan.coversPlanIds)) {
-    if (small.targetId !== plan.targetId) reject('A plan can only cover plans on the same equipment or vehicle');
+    if (small.targetId !== plan.targetId)
+      reject('plan.coversOtherMachine', 'A plan can only cover plans on the same equipment or vehicle');
   }
   if (coveredInTurn(plan.coversPlanIds, (id) => ctx.get('preventivePlan', id)?.coversPlanIds ?? []).has(plan.id)) {
-    reject("Plans can't cover each other in a circle");
+    reject('plan.coversInCircle', "Plans can't cover each other in a circle");
   }
 }
 
@@ -50,19 +52,24 @@ function checkedPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): Pr
   const machine = needMachine(ctx, before);
   const { timeZone } = ctx.organisation;
   const sameDay = before.lastDoneAt && typed.lastDoneAt === dateIn(before.lastDoneAt, timeZone);
-  const lastDoneAt = sameDay ? undefined : typed.lastDoneAt && ctx.pastInstant(typed.lastDoneAt, 'The last service');
+  const lastDoneAt = sameDay
+    ? undefined
+    : typed.lastDoneAt && ctx.pastInstant(typed.lastDoneAt, phrase('The last service'));
   const plan = planWith(before, { ...typed, lastDoneAt }, { today: ctx.today, timeZone, meter: meterOf(machine) });
   checkIntervals(plan, plan.targetType);
-  if (typed.nextDueKm != null && !plan.intervalKm) reject('A reading in km needs an interval in km');
-  if (typed.nextDueHours != null && !plan.intervalHours) reject('A reading in hours needs an interval in hours');
-  if (plan.targetType === 'equipment' && plan.lastDoneKm !== null) reject('Equipment counts hours, not km');
-  if (plan.targetType === 'vehicle' && plan.lastDoneHours !== null) reject('A vehicle counts km, not hours');
+  if (typed.nextDueKm != null && !plan.intervalKm)
+    reject('plan.kmNeedsInterval', 'A reading in km needs an interval in km');
+  if (typed.nextDueHours != null && !plan.intervalHours)
+    reject('plan.hoursNeedInterval', 'A reading in hours needs an interval in hours');
+  if (plan.targetType === 'equipment' && plan.lastDoneKm !== null) reject(COUNTS_HOURS);
+  if (plan.targetType === 'vehicle' && plan.lastDoneHours !== null) reject(COUNTS_KM);
   if (plan.active && isMachineDisposed(ctx, machine))
-    reject("Equipment that was disposed of can't have a running plan");
+    reject('plan.machineDisposed', "Equipment that was disposed of can't have a running plan");
   if (typed.assigneeId && !ableAssignee(ctx, typed.assigneeId, machine.unitId)) {
-    reject(
-      `${userName(ctx, ctx.need('user', typed.assigneeId).id)} can't be given work in ${unitName(ctx, machine.unitId)}`,
-    );
+    reject('plan.assigneeElsewhere', "{name} can't be given work in {unit}", {
+      name: userName(ctx, ctx.need('user', typed.assigneeId).id),
+      unit: unitName(ctx, machine.unitId),
+    });
   }
   if (typed.contractId) ctx.need('contract', typed.contractId);
   if (typed.coversPlanIds) checkCovers(ctx, plan);
@@ -114,37 +121,39 @@ export function editPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan,
 }
 
 export const createPlan = command({
-  act: 'create a plan',
+  act: phrase('create a plan'),
   roles: MANAGERS,
   payload: field.shape({
     targetType: field.choice('Kind of target', PLAN_TARGETS).required(),
     targetId: field.id('Equipment or vehicle').required(),
     ...planFields,
     title: planFields.title.required(),
+    imported: field.flag('imported'),
   }),
-  run(ctx, id, { targetType, targetId, ...typed }) {
+  run(ctx, id, { targetType, targetId, imported = false, ...typed }) {
     ctx.need(targetType, targetId);
-    addPlan(ctx, blankPlan(id, { targetType, targetId }), typed);
+    addPlan(ctx, { ...blankPlan(id, { targetType, targetId }), imported }, typed);
     reviewMachine(ctx, targetId);
     foldCoveredOrders(ctx, targetId);
   },
 });
 
 export const updatePlan = command({
-  act: 'edit a plan',
+  act: phrase('edit a plan'),
   roles: MANAGERS,
   payload: field.shape({ ...planFields, dateWasWrong: field.flag('The old date was a mistake') }),
   run: (ctx, id, { dateWasWrong, ...typed }) => editPlan(ctx, ctx.need('preventivePlan', id), typed, dateWasWrong),
 });
 
 export const deletePlan = command({
-  act: 'delete a plan',
+  act: phrase('delete a plan'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
     const plan = ctx.need('preventivePlan', id);
     const order = openOrderOf(ctx, plan);
-    if (order && !isUntouched(ctx, order)) reject('Work on this plan has begun. Finish or cancel its order first');
+    if (order && !isUntouched(ctx, order))
+      reject('plan.workBegun', 'Work on this plan has begun. Finish or cancel its order first');
     const line = openOccurrenceOf(ctx, plan);
     const booked = bookThePast(ctx, plan);
     if (line) keepAsMissed(ctx, booked, line);

@@ -1,4 +1,4 @@
-export { spreadDate, templateObstacle } from './apply-template';
+export { canTakeTemplate, spreadDate } from './apply-template';
 export * from './assignees';
 export { awaitedPlan } from './covering';
 export { isMachineDisposed } from './machines';

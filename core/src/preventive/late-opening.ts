@@ -1,4 +1,5 @@
 import type { Context } from '../commands/context';
+import { coded, type Message } from '../language/message';
 import type { Instant } from '../values/dates';
 import { isManager } from '../work-orders/access';
 import { formerUnits, hadUnitAt, isUnaware } from '../work-orders/late-work';
@@ -10,7 +11,7 @@ import type { PreventivePlan } from './model';
 import { openOrderOf, planOrderId } from './occurrences';
 import { cancelPlanOrder, openPlanOrder, putOrder } from './plan-orders';
 
-export const ALREADY_SETTLED = 'This service has already been done or skipped';
+export const ALREADY_SETTLED = coded('plan.alreadySettled', 'This service has already been done or skipped');
 
 export interface Opening {
   occurrence: number;
@@ -18,7 +19,7 @@ export interface Opening {
   starting?: boolean;
 }
 
-function endOf(ctx: Context, plan: PreventivePlan): { reason: string; at: Instant } | undefined {
+function endOf(ctx: Context, plan: PreventivePlan): { reason: Message; at: Instant } | undefined {
   if (plan.deletedAt) return { reason: PLAN_DELETED, at: plan.deletedAt };
   return plan.active || openOrderOf(ctx, plan) ? undefined : { reason: PLAN_STOPPED, at: plan.updatedAt };
 }
@@ -28,7 +29,9 @@ export function orderOfPastWork(ctx: Context, plan: PreventivePlan, occurrence: 
   const line = occurrence < plan.occurrence ? ctx.get('planOccurrence', planOrderId(plan.id, occurrence)) : undefined;
   const order = ctx.get('workOrder', line?.id);
   if (!line || order) return order;
-  ctx.notice = `${plan.title} had already been settled, so its order was cancelled`;
+  ctx.notice = coded('plan.settledMeanwhile', '{title} had already been settled, so its order was cancelled', {
+    title: plan.title,
+  });
   return setOrderStatus(ctx, putOrder(ctx, plan, line, line), 'cancelled', { reason: ALREADY_SETTLED });
 }
 
@@ -67,7 +70,11 @@ export function openForOfflineWork(
   }
   if (end && current) {
     cancelPlanOrder(ctx, plan, end.reason);
-    ctx.notice = `${plan.title} is no longer running, so its order was cancelled. What you added to it is kept.`;
+    ctx.notice = coded(
+      'plan.endedMeanwhile',
+      '{title} is no longer running, so its order was cancelled. What you added to it is kept.',
+      { title: plan.title },
+    );
   }
   return order;
 }

@@ -1,4 +1,5 @@
 import type { Context } from '../commands/context';
+import { NO_REASON_CODE } from '../language/reasons';
 import type { Fields, Reader } from '../records/types';
 import { addDays, type CalendarDate } from '../values/dates';
 import { derivedId } from '../values/ids';
@@ -24,6 +25,7 @@ export const UNSETTLED = {
   settledBy: null,
   reading: null,
   reason: null,
+  ...NO_REASON_CODE,
   positionBefore: null,
 } as const;
 

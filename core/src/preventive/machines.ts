@@ -1,5 +1,6 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded } from '../language/message';
 import type { Reader } from '../records/types';
 import type { Instant } from '../values/dates';
 import { orderUnitAt } from '../work-orders/order-facts';
@@ -7,7 +8,7 @@ import { workedIn } from '../work-orders/late-work';
 import type { Departure } from '../work-orders/model';
 import { machineOf, type Machine, type OnMachine } from './plan-meter';
 
-const MACHINE_DELETED = "The plan's equipment or vehicle has been deleted";
+const MACHINE_DELETED = coded('plan.machineGone', "The plan's equipment or vehicle has been deleted");
 
 export const needMachine = (ctx: Context, plan: OnMachine): Machine => machineOf(ctx, plan) ?? reject(MACHINE_DELETED);
 

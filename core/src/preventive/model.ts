@@ -1,4 +1,5 @@
 import type { ChecklistStep } from '../checklists/steps';
+import { NO_REASON_CODE, type ReasonCode } from '../language/reasons';
 import type { Role } from '../organisation/model';
 import type { EntityTable, Stamped } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
@@ -57,6 +58,8 @@ export interface PreventivePlan extends Stamped, Routine, PlanPosition {
   targetType: PlanTarget;
   targetId: string;
   templateId: string | null;
+  /** A service list made it, so a later list brings it up to date. */
+  imported: boolean;
   assigneeId: string | null;
   contractId: string | null;
   /** Smaller plans on the same target that this one settles too. */
@@ -80,12 +83,14 @@ export interface PreventivePlan extends Stamped, Routine, PlanPosition {
 export interface PlanTemplate extends Stamped, Routine {
   /** Where both are applied to one machine, this template's plan covers theirs. */
   coversTemplateIds: string[];
+  /** The starter that it was made from, in whichever language, for as long as it keeps that title. */
+  starterName: string | null;
 }
 
 export type OccurrenceOutcome = 'open' | 'done' | 'covered' | 'skipped' | 'missed' | 'withdrawn';
 
 /** One line of the ledger: a time that a plan came due, and what became of it. */
-export interface PlanOccurrence extends Stamped {
+export interface PlanOccurrence extends Stamped, ReasonCode {
   planId: string;
   targetType: PlanTarget;
   targetId: string;
@@ -138,10 +143,10 @@ export interface PreventiveRecords {
 const itsTarget = { field: 'targetId', typeField: 'targetType', entities: PLAN_TARGETS } as const;
 
 export const preventiveEntities: EntityTable<PreventiveRecords> = {
-  planTemplate: { audience: ({ role }) => PLAN_READERS.includes(role) },
+  planTemplate: { audience: ({ role }) => PLAN_READERS.includes(role), added: { starterName: null } },
   preventivePlan: {
     parents: [itsTarget],
-    added: { meterReachedOn: null, postponeReason: null, countsFrom: null, briefChangedAt: null },
+    added: { meterReachedOn: null, postponeReason: null, countsFrom: null, briefChangedAt: null, imported: false },
   },
-  planOccurrence: { parents: [itsTarget], historyOnly: true },
+  planOccurrence: { parents: [itsTarget], historyOnly: true, added: NO_REASON_CODE },
 };

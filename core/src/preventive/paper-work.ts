@@ -1,6 +1,7 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
 import { logServiceReading } from '../meters/service-reading';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
@@ -30,12 +31,20 @@ function movePlan(ctx: Context, plan: PreventivePlan, record: MaintenanceRecord,
   const meterMoved = (reading ?? meterOf(needMachine(ctx, plan))) > (lastMeterOf(plan) ?? Infinity);
   const sameDay = lastDoneAt !== null && dateIn(lastDoneAt, timeZone) === on;
   if (isOlderThanLast(plan, at) || (sameDay && !meterMoved)) {
-    ctx.notice = `This is no newer than the last service of ${title}, so it only adds to the history`;
+    ctx.notice = coded(
+      'plan.recordNotNewer',
+      'This is no newer than the last service of {title}, so it only adds to the history',
+      { title },
+    );
   } else if (isTooOldToCount(plan, { at, on }, ctx.today)) {
     const lastReading = meterInterval(plan) !== null && reading !== null;
     const meter = plan.targetType === 'vehicle' ? { lastDoneKm: reading } : { lastDoneHours: reading };
     editPlan(ctx, plan, { lastDoneAt: at, ...(lastReading && meter) });
-    ctx.notice = `This counts as the last service of ${title}. It is too long ago to settle the one that is due.`;
+    ctx.notice = coded(
+      'plan.recordTooOld',
+      'This counts as the last service of {title}. It is too long ago to settle the one that is due.',
+      { title },
+    );
   } else {
     // Only a record that settles a service is tied to the plan. Any other can be deleted like the rest of the history.
     ctx.update('maintenanceRecord', record.id, { planId: plan.id });
@@ -45,7 +54,7 @@ function movePlan(ctx: Context, plan: PreventivePlan, record: MaintenanceRecord,
 
 /** For work that was done without an order, such as from a paper sheet. */
 export const recordPlanWork = command({
-  act: 'record work on a plan',
+  act: phrase('record work on a plan'),
   roles: MAINTAINERS,
   payload: field.shape({
     doneAt: field.dateOrInstant('Date done').nullable(),
@@ -57,12 +66,17 @@ export const recordPlanWork = command({
     const plan = planWorkedOn(ctx, id);
     const { targetType, targetId, title } = plan;
     if (targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
-      reject('An odometer reading must be a whole number');
+      reject('reading.notWhole', 'An odometer reading must be a whole number');
     }
     const meter = targetType === 'vehicle' ? { odometerKm: reading } : { hours: reading };
     const work = { targetType, targetId, kind: 'preventive', title, doneAt, costCents, notes, ...meter } as const;
     const record = addRecord(ctx, ctx.newId('maintenanceRecord'), work);
-    if (plan.deletedAt) ctx.notice = `${title} had been deleted, so this work only adds to the history`;
+    if (plan.deletedAt)
+      ctx.notice = coded(
+        'plan.recordAfterDeletion',
+        '{title} had been deleted, so this work only adds to the history',
+        { title },
+      );
     else movePlan(ctx, plan, record, reading);
     logServiceReading(ctx, record);
     reviewMachine(ctx, targetId);
@@ -71,16 +85,18 @@ export const recordPlanWork = command({
 });
 
 export const unrecordPlanWork = command({
-  act: 'void work recorded on a plan',
+  act: phrase('void work recorded on a plan'),
   roles: MANAGERS,
   payload: field.shape({ recordId: field.id('Maintenance record').required() }),
   run(ctx, id, { recordId }) {
     const { targetId } = ctx.need('preventivePlan', id);
     const record = ctx.need('maintenanceRecord', recordId);
-    if (record.planId !== id) reject('This record belongs to another plan');
-    if (record.workOrderId) reject('This record comes from a work order. Reopen the order to void it.');
+    if (record.planId !== id) reject('plan.recordOfAnother', 'This record belongs to another plan');
+    if (record.workOrderId)
+      reject('maintenance.fromOrder', 'This record comes from a work order. Reopen the order to void it.');
     const line = ctx.find('planOccurrence', 'targetId', targetId).find((each) => each.recordId === recordId);
-    if (line && !isLatest(ctx, line)) reject("This record can't be voided, as a later service is under way or done");
+    if (line && !isLatest(ctx, line))
+      reject('plan.recordNotLatest', "This record can't be voided, as a later service is under way or done");
     if (line) unsettle(ctx, line);
     voidRecord(ctx, record);
     reviewMachine(ctx, targetId);

@@ -1,6 +1,7 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded, phrase, type Message } from '../language/message';
 import { MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import { PLAN_CHANGED } from './define-plan';
@@ -10,9 +11,9 @@ import { positionOf, withDate } from './plan-position';
 import { reviewMachine } from './review';
 
 const MOST_PAUSES = 50;
-const PLAN_PAUSED = 'The plan was paused';
+const PLAN_PAUSED = coded('plan.paused', 'The plan was paused');
 
-function setPauses(ctx: Context, plan: PreventivePlan, pauses: PlanPause[], change: string): void {
+function setPauses(ctx: Context, plan: PreventivePlan, pauses: PlanPause[], change: Message): void {
   const paused = withDate({ ...plan, pauses }, plan.scheduledFor);
   const postponedTo = plan.postponedTo && firstWorkingDay({ ...paused, seasonMonths: [] }, plan.postponedTo);
   ctx.update('preventivePlan', plan.id, { ...positionOf(paused), postponedTo, pauses });
@@ -20,7 +21,7 @@ function setPauses(ctx: Context, plan: PreventivePlan, pauses: PlanPause[], chan
 }
 
 export const pausePlan = command({
-  act: 'pause a plan',
+  act: phrase('pause a plan'),
   roles: MANAGERS,
   payload: field.shape({
     from: field.date('First day of the pause').nullable(),
@@ -31,19 +32,20 @@ export const pausePlan = command({
     const { today } = ctx;
     const from = typedStart ?? today;
     // A pause in the past would wipe overdue work from the record.
-    if (from < today) reject("A pause can't start in the past");
-    if (resumesOn <= from) reject('Work must resume after the pause starts');
+    if (from < today) reject('plan.pauseInPast', "A pause can't start in the past");
+    if (resumesOn <= from) reject('plan.pauseEndsTooEarly', 'Work must resume after the pause starts');
     const oldestNeeded = plan.scheduledFor && plan.scheduledFor < today ? plan.scheduledFor : today;
     const kept = plan.pauses.filter(
       (pause) => pause.resumesOn > oldestNeeded && (pause.from < from || pause.resumesOn > resumesOn),
     );
-    if (kept.length >= MOST_PAUSES) reject(`A plan can have at most ${MOST_PAUSES} pauses ahead`);
+    if (kept.length >= MOST_PAUSES)
+      reject('plan.tooManyPauses', 'A plan can have at most {max} pauses ahead', { max: MOST_PAUSES });
     setPauses(ctx, plan, [...kept, { from, resumesOn }], PLAN_PAUSED);
   },
 });
 
 export const resumePlan = command({
-  act: 'resume a plan',
+  act: phrase('resume a plan'),
   roles: MANAGERS,
   payload: field.shape({ from: field.date('First day of the pause').nullable() }),
   run(ctx, id, { from }) {

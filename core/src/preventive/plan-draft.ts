@@ -41,6 +41,7 @@ export const blankPlan = (id: string, { targetType, targetId }: OnMachine): Prev
   targetType,
   targetId,
   templateId: null,
+  imported: false,
   assigneeId: null,
   contractId: null,
   coversPlanIds: [],

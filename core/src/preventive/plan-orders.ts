@@ -1,4 +1,6 @@
 import type { Context } from '../commands/context';
+import type { Message } from '../language/message';
+import { storedReason } from '../language/reasons';
 import { withDescendants } from '../records/scope';
 import type { AnyRecord } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
@@ -63,18 +65,23 @@ export function isUntouched(ctx: Context, order: WorkOrder): boolean {
   );
 }
 
-function markWithdrawn(ctx: Context, occurrenceId: string, reason: string): void {
-  const withdrawal = { outcome: 'withdrawn', settledAt: ctx.now, settledBy: ctx.actor.id, reason } as const;
+function markWithdrawn(ctx: Context, occurrenceId: string, reason: Message): void {
+  const withdrawal = {
+    outcome: 'withdrawn',
+    settledAt: ctx.now,
+    settledBy: ctx.actor.id,
+    ...storedReason(reason),
+  } as const;
   ctx.update('planOccurrence', occurrenceId, { ...withdrawal, onTime: null, settledWithId: null, recordId: null });
 }
 
-export function withdrawOrder(ctx: Context, order: WorkOrder, reason: string): void {
+export function withdrawOrder(ctx: Context, order: WorkOrder, reason: Message): void {
   markWithdrawn(ctx, order.id, reason);
   ctx.remove('workOrder', order.id);
 }
 
 /** Ends the plan's open service without a skip. It counts against compliance only if it was overdue already. */
-export function cancelPlanOrder(ctx: Context, plan: PreventivePlan, reason: string): void {
+export function cancelPlanOrder(ctx: Context, plan: PreventivePlan, reason: Message): void {
   const [line, order] = [openOccurrenceOf(ctx, plan), openOrderOf(ctx, plan)];
   if (!line || !order) return;
   keepAsMissed(ctx, plan, line);
@@ -85,7 +92,7 @@ export function cancelPlanOrder(ctx: Context, plan: PreventivePlan, reason: stri
 }
 
 /** For a plan whose machine is gone. */
-export function retirePlan(ctx: Context, plan: PreventivePlan, reason: string): void {
+export function retirePlan(ctx: Context, plan: PreventivePlan, reason: Message): void {
   cancelPlanOrder(ctx, bookThePast(ctx, plan), reason);
   ctx.update('preventivePlan', plan.id, { active: false, opensOn: null, postponedTo: null });
 }

@@ -1,32 +1,25 @@
 import { monthName, shortDate } from '../language/formats';
+import { coded, type Message } from '../language/message';
+import { t } from '../language/translate';
 import { meterText } from '../meters/meter';
 import type { CalendarDate } from '../values/dates';
-import { counted } from '../values/text';
-import type { OccurrenceOutcome, PreventivePlan, Routine } from './model';
+import type { PreventivePlan, Routine } from './model';
 import { firstWorkingDay, hasDateInterval, type DateInterval } from './plan-calendar';
 import type { DueState, PlanDue } from './plan-due';
 import { dueMeterOf } from './plan-meter';
 
-export const DUE_STATE_NAMES: Record<DueState, string> = {
-  overdue: 'Overdue',
-  due: 'Due',
-  soon: 'Due soon',
-  ok: 'On track',
-  paused: 'Paused',
-  stopped: 'Stopped',
+export const DUE_STATE_NAMES: Record<DueState, Message> = {
+  overdue: coded('dueState.overdue', 'Overdue'),
+  due: coded('dueState.due', 'Due'),
+  soon: coded('dueState.soon', 'Due soon'),
+  ok: coded('dueState.ok', 'On track'),
+  paused: coded('dueState.paused', 'Paused'),
+  stopped: coded('dueState.stopped', 'Stopped'),
 };
 
-export const OCCURRENCE_OUTCOME_NAMES: Record<OccurrenceOutcome, string> = {
-  open: 'Open',
-  done: 'Done',
-  covered: 'Covered',
-  skipped: 'Skipped',
-  missed: 'Missed',
-  withdrawn: 'Withdrawn',
-};
+export const planCount = (count: number): string => t('{count, plural, one {# plan} other {# plans}}', { count });
 
-export const PERIOD_UNITS = ['day', 'week', 'month', 'year'] as const;
-export type PeriodUnit = (typeof PERIOD_UNITS)[number];
+export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
 
 export interface PlanPeriod {
   every: number;
@@ -48,63 +41,97 @@ export const intervalOfPeriod = (every: number | null, unit: PeriodUnit): DateIn
 /** "Every 3 months or 250 hours". */
 export function intervalText(routine: Routine): string {
   const period = periodOfPlan(routine);
-  const parts = [
-    period && (period.every === 1 ? period.unit : counted(period.every, period.unit)),
-    routine.intervalKm && meterText('vehicle', routine.intervalKm),
-    routine.intervalHours && meterText('equipment', routine.intervalHours),
-  ];
-  return `Every ${parts.filter(Boolean).join(' or ')}`;
+  const amount = routine.intervalKm
+    ? meterText('vehicle', routine.intervalKm)
+    : meterText('equipment', routine.intervalHours ?? 0);
+  if (!period) return t('Every {amount}', { amount });
+  const interval = t(
+    coded(
+      'plan.everyPeriod',
+      '{unit, select, day {{every, plural, one {Every day} other {Every # days}}} week {{every, plural, one {Every week} other {Every # weeks}}} month {{every, plural, one {Every month} other {Every # months}}} other {{every, plural, one {Every year} other {Every # years}}}}',
+      { ...period },
+    ),
+  );
+  return routine.intervalKm || routine.intervalHours ? t('{interval} or {amount}', { interval, amount }) : interval;
 }
 
-/** "November to February, June". */
-function seasonText(months: readonly number[]): string {
+/** "Only in November to February, June." Empty for all year. */
+function seasonSentence(months: readonly number[]): string {
   const after = (month: number) => (month % 12) + 1;
   const starts = months.filter((month) => !months.some((other) => after(other) === month));
   const runs = starts.map((start) => {
     let end = start;
     while (months.includes(after(end))) end = after(end);
-    return end === start ? monthName(start) : `${monthName(start)} to ${monthName(end)}`;
+    return end === start
+      ? monthName(start)
+      : t('{firstMonth} to {lastMonth}', { firstMonth: monthName(start), lastMonth: monthName(end) });
   });
-  return runs.join(', ') || 'All year';
+  return runs.length > 0 ? t('Only in {months}.', { months: runs.join(', ') }) : '';
+}
+
+function rhythmSentence(routine: Routine, byDate: boolean, byMeter: boolean): string {
+  const interval = intervalText(routine);
+  const fixed = routine.schedule === 'fixed';
+  if (byDate && byMeter) {
+    return fixed
+      ? t('{interval}, whichever comes first, on fixed dates.', { interval })
+      : t('{interval}, whichever comes first, counted from when it was last done.', { interval });
+  }
+  if (!fixed) return t('{interval}, counted from when it was last done.', { interval });
+  return byDate ? t('{interval}, on fixed dates.', { interval }) : t('{interval}, at fixed readings.', { interval });
+}
+
+function openingSentence(days: number, byDate: boolean, byMeter: boolean): string {
+  if (!byDate) return t("Its order opens at 90% of the meter's interval.");
+  return byMeter
+    ? t(
+        "Its order opens {days, plural, =0 {on the day} one {# day ahead} other {# days ahead}} or at 90% of the meter's interval.",
+        { days },
+      )
+    : t('Its order opens {days, plural, =0 {on the day} one {# day ahead} other {# days ahead}}.', { days });
 }
 
 /** The whole schedule in plain words. */
 export function scheduleSentence(routine: Routine): string {
-  const { schedule, leadDays, seasonMonths } = routine;
   const byDate = hasDateInterval(routine);
   const byMeter = routine.intervalKm !== null || routine.intervalHours !== null;
-  const kept = byDate ? 'on fixed dates' : 'at fixed readings';
-  const rhythm = [
-    intervalText(routine),
-    byDate && byMeter && 'whichever comes first',
-    schedule === 'fixed' ? kept : 'counted from when it was last done',
-  ];
-  const opening = [
-    byDate && (leadDays === 0 ? 'on the day' : `${counted(leadDays, 'day')} ahead`),
-    byMeter && "at 90% of the meter's interval",
-  ];
-  const season = seasonMonths.length > 0 ? ` Only in ${seasonText(seasonMonths)}.` : '';
-  return `${rhythm.filter(Boolean).join(', ')}.${season} Its order opens ${opening.filter(Boolean).join(' or ')}.`;
+  return [
+    rhythmSentence(routine, byDate, byMeter),
+    seasonSentence(routine.seasonMonths),
+    openingSentence(routine.leadDays, byDate, byMeter),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function dueMarkText(plan: PreventivePlan, dueOn: CalendarDate | null): string {
+  const dueMeter = dueMeterOf(plan);
+  const amount = meterText(plan.targetType, dueMeter ?? 0);
+  if (!dueOn) return t('Due at {amount}', { amount });
+  const date = shortDate(dueOn);
+  return dueMeter === null ? t('Due {date}', { date }) : t('Due {date} or {amount}', { date, amount });
 }
 
 /** "5,468 km overdue", "Due in 3 days", "Due 10 Mar 2027 or 25,000 km". */
 export function dueText(plan: PreventivePlan, due: PlanDue, today: CalendarDate): string {
   const { state, by, dueOn, daysLeft, meterLeft } = due;
-  const gap =
-    by === 'date' ? counted(Math.abs(daysLeft ?? 0), 'day') : meterText(plan.targetType, Math.abs(meterLeft ?? 0));
-  const ofUse = by === 'meter' && plan.targetType === 'equipment' ? ' of use' : '';
-  if (state === 'stopped') return 'Opens no more orders';
-  if (state === 'paused') return `Resumes ${shortDate(firstWorkingDay(plan, today))}`;
-  if (state === 'overdue') return `${gap} overdue`;
-  if (state === 'due') return by === 'date' ? 'Due today' : 'Due now';
-  if (state === 'soon') return `Due in ${gap}${ofUse}`;
-  const dueMeter = dueMeterOf(plan);
-  const marks = [dueOn && shortDate(dueOn), dueMeter !== null && meterText(plan.targetType, dueMeter)];
-  return `${dueOn ? 'Due' : 'Due at'} ${marks.filter(Boolean).join(' or ')}`;
+  if (state === 'stopped') return t('Opens no more orders');
+  if (state === 'paused') return t('Resumes {date}', { date: shortDate(firstWorkingDay(plan, today)) });
+  if (state === 'ok') return dueMarkText(plan, dueOn);
+  if (by === 'date') {
+    const days = Math.abs(daysLeft ?? 0);
+    if (state === 'overdue') return t('{days, plural, one {# day} other {# days}} overdue', { days });
+    return state === 'due' ? t('Due today') : t('Due in {days, plural, one {# day} other {# days}}', { days });
+  }
+  const amount = meterText(plan.targetType, Math.abs(meterLeft ?? 0));
+  if (state === 'overdue') return t('{amount} overdue', { amount });
+  if (state === 'due') return t('Due now');
+  return plan.targetType === 'equipment' ? t('Due in {amount} of use', { amount }) : t('Due in {amount}', { amount });
 }
 
 /** "45 min", "2 h 30 min". */
-export const estimateText = (minutes: number): string =>
-  [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`]
-    .filter(Boolean)
-    .join(' ');
+export function estimateText(total: number): string {
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  if (hours === 0) return t('{minutes} min', { minutes });
+  return minutes === 0 ? t('{hours, number} h', { hours }) : t('{hours, number} h {minutes} min', { hours, minutes });
+}

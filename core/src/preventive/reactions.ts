@@ -1,5 +1,6 @@
 import { reaction, type Reaction } from '../commands/command';
 import type { Context } from '../commands/context';
+import { coded } from '../language/message';
 import { addDays } from '../values/dates';
 import { bookThePast, holderOf, plannedHolder, unbookedDates } from './ledger';
 import { occurrenceOfOrder, openOccurrenceOf, plansOn } from './occurrences';
@@ -7,7 +8,7 @@ import { meterOf, type Machine } from './plan-meter';
 import { retirePlan } from './plan-orders';
 import { reviewMachine } from './review';
 
-const MACHINE_DELETED = 'Its equipment or vehicle was deleted';
+const MACHINE_DELETED = coded('plan.machineDeleted', 'Its equipment or vehicle was deleted');
 
 /** A service counts under its order's unit and assignee until its day has passed, and then stays with them. */
 const lineFollowsOrder = reaction('workOrder', (ctx, written, before) => {

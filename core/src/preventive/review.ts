@@ -1,4 +1,5 @@
 import type { Context } from '../commands/context';
+import { coded, type Message } from '../language/message';
 import type { CalendarDate } from '../values/dates';
 import { dateIn } from '../values/zones';
 import { coveringPlan } from './covering';
@@ -11,7 +12,7 @@ import { machineOf, meterOf } from './plan-meter';
 import { isUntouched, openPlanOrder, orderDueAt, withdrawOrder } from './plan-orders';
 
 /** Gives true if the order stays open, with its dates brought into line with the plan's. */
-function keepOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrence, change: string | undefined): boolean {
+function keepOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrence, change: Message | undefined): boolean {
   const order = ctx.get('workOrder', line.orderId);
   if (!order) return true;
   // A change made offline may be older than the order, and must not withdraw what has come due since.
@@ -33,7 +34,7 @@ function keepOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrence, cha
  * Opens the plan's order if its time has come, and otherwise notes when it will. After a `change` that may have put
  * the work off, an untouched order that is no longer due is withdrawn with that as the reason.
  */
-export function reviewPlan(ctx: Context, stored: PreventivePlan, change?: string): void {
+export function reviewPlan(ctx: Context, stored: PreventivePlan, change?: Message): void {
   const plan = withMeterReached(ctx, stored);
   const line = openOccurrenceOf(ctx, plan);
   let opensOn: CalendarDate | null = null;
@@ -50,7 +51,7 @@ export function reviewPlan(ctx: Context, stored: PreventivePlan, change?: string
 }
 
 /** Plans on one machine may wait for each other, so a change to one is a reason to look at all. */
-export function reviewMachine(ctx: Context, targetId: string, changed?: { planId: string; change: string }): void {
+export function reviewMachine(ctx: Context, targetId: string, changed?: { planId: string; change: Message }): void {
   const plan = ctx.get('preventivePlan', changed?.planId);
   if (plan) reviewPlan(ctx, plan, changed?.change);
   for (const other of plansOn(ctx, targetId)) if (other.id !== plan?.id) reviewPlan(ctx, other);
@@ -66,7 +67,7 @@ export function foldCoveredOrders(ctx: Context, targetId: string): void {
       const order = small && !small.postponedTo && openOrderOf(ctx, small);
       if (!order || !order.dueAt || order.dueAt < visitDue || order.dueAt < ctx.now || !isUntouched(ctx, order))
         continue;
-      withdrawOrder(ctx, order, `${big.title} covers it`);
+      withdrawOrder(ctx, order, coded('plan.coveredBy', '{title} covers it', { title: big.title }));
       reviewPlan(ctx, small);
     }
   }

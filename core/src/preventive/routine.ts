@@ -1,6 +1,7 @@
 import type { AnyObjectSchema, InferType } from 'yup';
 import { checklistSchema, withStepDefaults } from '../checklists/steps';
 import { reject } from '../commands/refusal';
+import { coded, type Message } from '../language/message';
 import * as field from '../values/fields';
 import { PRIORITIES } from '../work-orders/model';
 import { SCHEDULES, type PlanTarget, type Routine } from './model';
@@ -57,14 +58,19 @@ export function routineWith(routine: Routine, typed: TypedRoutine = {}): Routine
   };
 }
 
+export const COUNTS_HOURS = coded('plan.countsHours', 'Equipment counts hours, not km');
+export const COUNTS_KM = coded('plan.countsKm', 'A vehicle counts km, not hours');
+
 /** What is wrong with the intervals, if anything. A template has no target yet. */
-export function intervalProblem(routine: Routine, targetType?: PlanTarget): string | undefined {
+export function intervalProblem(routine: Routine, targetType?: PlanTarget): Message | undefined {
   const { intervalDays, intervalMonths, intervalKm, intervalHours } = routine;
-  if (!intervalDays && !intervalMonths && !intervalKm && !intervalHours) return 'Say how often the work is due';
-  if (intervalDays && intervalMonths) return 'Give the interval in days or in months, not both';
-  if (intervalKm && intervalHours) return 'Give the interval in km or in hours, not both';
-  if (intervalKm && targetType === 'equipment') return 'Equipment counts hours, not km';
-  if (intervalHours && targetType === 'vehicle') return 'A vehicle counts km, not hours';
+  if (!intervalDays && !intervalMonths && !intervalKm && !intervalHours)
+    return coded('plan.noInterval', 'Say how often the work is due');
+  if (intervalDays && intervalMonths)
+    return coded('plan.daysAndMonths', 'Give the interval in days or in months, not both');
+  if (intervalKm && intervalHours) return coded('plan.kmAndHours', 'Give the interval in km or in hours, not both');
+  if (intervalKm && targetType === 'equipment') return COUNTS_HOURS;
+  if (intervalHours && targetType === 'vehicle') return COUNTS_KM;
   return undefined;
 }
 

@@ -1,5 +1,6 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded } from '../language/message';
 import type { CalendarDate, Instant } from '../values/dates';
 import { derivedId } from '../values/ids';
 import { dateIn } from '../values/zones';
@@ -22,8 +23,8 @@ import { machineOf, meterOf } from './plan-meter';
 import { isUntouched, withdrawOrder } from './plan-orders';
 import { afterSkip, afterWork, positionOf, withStart } from './plan-position';
 
-const DONE_WITHOUT_IT = 'The work was done without it';
-const EARLIER_WORK_REOPENED = 'The work before it was reopened';
+const DONE_WITHOUT_IT = coded('plan.doneWithoutOrder', 'The work was done without it');
+const EARLIER_WORK_REOPENED = coded('plan.earlierWorkReopened', 'The work before it was reopened');
 
 export interface Service {
   at: Instant;
@@ -112,7 +113,8 @@ export function settleByOrder(ctx: Context, plan: PreventivePlan, service: Servi
 
 export function settleByRecord(ctx: Context, plan: PreventivePlan, service: Service, recordId: string): void {
   const order = openOrderOf(ctx, plan);
-  if (order && !isUntouched(ctx, order)) reject("Work on this plan's order has begun. Finish that order instead");
+  if (order && !isUntouched(ctx, order))
+    reject('plan.orderBegun', "Work on this plan's order has begun. Finish that order instead");
   settleDone(ctx, plan, { ...withoutOrder(ctx, plan), outcome: 'done', recordId }, service, new Set());
 }
 

@@ -1,7 +1,7 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
-import { longDate } from '../language/formats';
+import { phrase } from '../language/message';
 import { MAINTAINERS, MANAGERS, SERVER_ONLY } from '../organisation/model';
 import * as field from '../values/fields';
 import { cancelOrder } from '../work-orders/closing';
@@ -19,13 +19,14 @@ const occurrenceField = field.whole('Occurrence', 0, 1e9);
 function needPlanAt(ctx: Context, id: string, occurrence: number | undefined): PreventivePlan {
   const plan = ctx.need('preventivePlan', id);
   if ((occurrence ?? plan.occurrence) < plan.occurrence) conflict(ALREADY_SETTLED);
-  if ((occurrence ?? plan.occurrence) > plan.occurrence) conflict('The service before this one is not finished');
-  if (!plan.active && !openOrderOf(ctx, plan)) conflict('This plan has been stopped');
+  if ((occurrence ?? plan.occurrence) > plan.occurrence)
+    conflict('plan.earlierUnfinished', 'The service before this one is not finished');
+  if (!plan.active && !openOrderOf(ctx, plan)) conflict('plan.isStopped', 'This plan has been stopped');
   return plan;
 }
 
 export const openPlan = command({
-  act: "open a plan's order",
+  act: phrase("open a plan's order"),
   roles: MAINTAINERS,
   payload: field.shape({ occurrence: occurrenceField.required(), starting: field.flag('Starting') }),
   run(ctx, id, opening) {
@@ -50,7 +51,7 @@ function askForOrderParts(ctx: Context, plan: PreventivePlan): void {
 }
 
 export const catchUpPlan = command({
-  act: 'run the scheduler',
+  act: phrase('run the scheduler'),
   roles: SERVER_ONLY,
   payload: field.nothing(),
   run(ctx, id) {
@@ -61,7 +62,7 @@ export const catchUpPlan = command({
 });
 
 export const skipPlan = command({
-  act: 'skip a service',
+  act: phrase('skip a service'),
   roles: MANAGERS,
   payload: field.shape({ occurrence: occurrenceField, reason: field.filledText('Reason', 300).required() }),
   run(ctx, id, { occurrence, reason }) {
@@ -70,7 +71,7 @@ export const skipPlan = command({
 });
 
 export const postponePlan = command({
-  act: 'postpone a service',
+  act: phrase('postpone a service'),
   roles: MANAGERS,
   payload: field.shape({
     occurrence: occurrenceField,
@@ -81,9 +82,11 @@ export const postponePlan = command({
     const plan = needPlanAt(ctx, id, occurrence);
     const line = openOccurrenceOf(ctx, plan);
     const dueOn = line?.dueOn ?? originalDueDate(plan);
-    if (postponeReasonOf(ctx, plan)) reject('A service can be postponed only once. Do it, or skip it');
-    if (to < ctx.today) reject("The new date can't be in the past");
-    if (dueOn && to <= dueOn) reject(`The new date must be after ${longDate(dueOn)}`);
+    if (postponeReasonOf(ctx, plan))
+      reject('plan.postponedOnce', 'A service can be postponed only once. Do it, or skip it');
+    if (to < ctx.today) reject('plan.newDateInPast', "The new date can't be in the past");
+    if (dueOn && to <= dueOn)
+      reject('plan.newDateTooEarly', 'The new date must be after {date}', { date: { date: dueOn } });
     const postponeReason = reason.trim();
     if (line) ctx.update('planOccurrence', line.id, { postponeReason });
     ctx.update('preventivePlan', id, { postponedTo: to, postponeReason }, { cite: { reason: postponeReason } });

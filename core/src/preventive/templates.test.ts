@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { plansFromTemplate, plansOn, STARTER_TEMPLATES } from '.';
+import { plansFromTemplate, plansOn } from '.';
 import { PumpWorld } from '../testing';
+import { starterTemplates } from './starters';
 
 function withPumps(count, template = { title: 'Pump service', intervalMonths: 4 }) {
   const world = new PumpWorld();
@@ -75,6 +76,6 @@ test('templates that cover each other nest their plans, whichever is applied fir
   expect(covered()).toEqual([]);
 });
 
-test.each(Object.entries(STARTER_TEMPLATES))('the %s starter can be saved as it is', (_, starter) => {
+test.each(Object.entries(starterTemplates()))('the %s starter can be saved as it is', (_, starter) => {
   expect(new PumpWorld().add('planTemplate', starter)).toMatchObject(starter);
 });

@@ -1,10 +1,10 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { phrase } from '../language/message';
 import { MANAGERS } from '../organisation/model';
 import type { Reader } from '../records/types';
 import * as field from '../values/fields';
-import { counted } from '../values/text';
 import { editPlan } from './define-plan';
 import type { PlanTemplate, PreventivePlan } from './model';
 import { plansOn } from './occurrences';
@@ -16,7 +16,7 @@ const templateFields = { ...routineFields, coversTemplateIds: field.ids('Covered
 function checkedCovers(ctx: Context, id: string, coveredIds: readonly string[]): string[] {
   ctx.needAll('planTemplate', coveredIds);
   if (coveredInTurn(coveredIds, (each) => ctx.get('planTemplate', each)?.coversTemplateIds ?? []).has(id)) {
-    reject("Templates can't cover each other in a circle");
+    reject('template.coversInCircle', "Templates can't cover each other in a circle");
   }
   return [...new Set(coveredIds)];
 }
@@ -40,13 +40,21 @@ export function nestLikeTemplates(ctx: Context, plan: PreventivePlan): void {
 }
 
 export const createTemplate = command({
-  act: 'create a template',
+  act: phrase('create a template'),
   roles: MANAGERS,
-  payload: field.shape({ ...templateFields, title: routineFields.title.required() }),
-  run(ctx, id, { coversTemplateIds = [], ...typed }) {
+  payload: field.shape({
+    ...templateFields,
+    title: routineFields.title.required(),
+    starterName: field.text('Starter template', 64).nullable(),
+  }),
+  run(ctx, id, { coversTemplateIds = [], starterName = null, ...typed }) {
     const routine = routineWith(BLANK_ROUTINE, typed);
     checkIntervals(routine);
-    ctx.create('planTemplate', id, { ...routine, coversTemplateIds: checkedCovers(ctx, id, coversTemplateIds) });
+    ctx.create('planTemplate', id, {
+      ...routine,
+      starterName,
+      coversTemplateIds: checkedCovers(ctx, id, coversTemplateIds),
+    });
   },
 });
 
@@ -70,7 +78,7 @@ function passOnToPlans(ctx: Context, before: PlanTemplate, template: PlanTemplat
 }
 
 export const updateTemplate = command({
-  act: 'edit a template',
+  act: phrase('edit a template'),
   roles: MANAGERS,
   payload: field.shape({ ...templateFields, updatePlans: field.flag('Update its plans') }),
   run(ctx, id, { updatePlans, coversTemplateIds: covered, ...typed }) {
@@ -78,19 +86,23 @@ export const updateTemplate = command({
     const routine = routineWith(before, typed);
     checkIntervals(routine);
     const coversTemplateIds = covered && checkedCovers(ctx, id, covered);
-    const template = ctx.update('planTemplate', id, { ...routine, coversTemplateIds });
+    const starterName = routine.title === before.title ? undefined : null;
+    const template = ctx.update('planTemplate', id, { ...routine, coversTemplateIds, starterName });
     if (updatePlans) passOnToPlans(ctx, before, template);
   },
 });
 
 export const deleteTemplate = command({
-  act: 'delete a template',
+  act: phrase('delete a template'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
     ctx.need('planTemplate', id);
     const { length } = plansFromTemplate(ctx, id);
-    if (length > 0) reject(`This template is in use by ${counted(length, 'plan')}`);
+    if (length > 0)
+      reject('template.inUse', 'This template is in use by {count, plural, one {# plan} other {# plans}}', {
+        count: length,
+      });
     for (const big of ctx.all('planTemplate')) {
       ctx.update('planTemplate', big.id, { coversTemplateIds: big.coversTemplateIds.filter((each) => each !== id) });
     }

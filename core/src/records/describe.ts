@@ -4,6 +4,7 @@ import { t } from '../language/translate';
 import { centsAsDecimal } from '../values/money';
 import { ID_PATTERN } from '../values/ids';
 import { asTypedNumber } from '../values/typed-numbers';
+import { titleOf, type TitleCode } from '../work-orders/system-text';
 import { CHOICE_NAMES } from './choice-names';
 import { ENTITIES } from './entities';
 import { ENTITY_NAMES } from './entity-names';
@@ -14,7 +15,9 @@ export const entityTitle = (entity: Entity): string => t(ENTITY_NAMES[entity]);
 
 /** The code and name among a record's fields, if it has either. */
 export function nameIn(fields: Record<string, unknown>): string | undefined {
-  const { tag, number, plate, name, title, displayName, supplierName, fileName, email } = fields;
+  const { tag, number, plate, name, displayName, supplierName, fileName, email } = fields;
+  const title =
+    typeof fields.title === 'string' ? titleOf(fields as unknown as TitleCode & { title: string }) : undefined;
   const code = tag ?? plate ?? (typeof number === 'number' ? `#${number}` : number);
   return (
     [code, name ?? title ?? displayName ?? supplierName ?? fileName ?? email].filter(Boolean).join(' ') || undefined

@@ -48,7 +48,7 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
     return [
       dateIn(doneAt, timeZone),
       order ? orderLabel(order) : title,
-      WORK_KIND_NAMES[kind],
+      t(WORK_KIND_NAMES[kind]),
       (targetType !== 'none' && targetId && recordLabel(db, targetType, targetId)) || null,
       unitName(db, unitId),
       doneBy && userName(db, doneBy),

@@ -2,6 +2,7 @@ import type { Reader } from '../records/types';
 import type { Instant } from '../values/dates';
 import { orderCostCents } from '../work-orders/costs';
 import type { MaintenanceRecord, WorkOrder } from '../work-orders/model';
+import { titleOf } from '../work-orders/system-text';
 import { during } from './period';
 import { inUnit, type ReportFilter } from './report';
 
@@ -22,7 +23,7 @@ export function jobsDone(db: Reader, filter: ReportFilter, timeZone: string): Jo
     jobs.push({
       unitId,
       kind: order.type,
-      title: order.title,
+      title: titleOf(order),
       workOrderId: id,
       doneAt,
       doneBy: order.assigneeId,

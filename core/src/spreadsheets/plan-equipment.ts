@@ -1,5 +1,6 @@
 import type { Intent } from '../commands/make-op';
 import type { Equipment } from '../equipment/model';
+import { t } from '../language/translate';
 import { unitNameKey } from '../organisation/units';
 import type { PreventivePlan } from '../preventive/model';
 import { fieldLabel } from '../records/describe';
@@ -10,8 +11,6 @@ import { differences, IMPORT_REASON, planRows, type ImportPlan, type Planning } 
 import { readInterval } from './intervals';
 import type { ListedRow } from './read-list';
 import { UnitFinder } from './unit-finder';
-
-const PLAN_TITLE = 'Scheduled service';
 
 const serialKey = (serial: string | null | undefined): string => serial?.trim().toLowerCase() ?? '';
 const placeKey = (name: string, unitId: string): string => `${unitId} ${unitNameKey(name)}`;
@@ -30,9 +29,15 @@ function serviceIntents({ plansOf, timeZone, newId }: Servicing, targetId: strin
   const intervals = { intervalDays: every('days'), intervalMonths: every('months'), intervalHours: every('hours') };
   const field = (['intervalDays', 'intervalMonths', 'intervalHours'] as const).find((name) => intervals[name]);
   const alike = field && plans.find((each) => each[field] === intervals[field]);
-  const plan = alike ?? plans.find(({ title }) => title === PLAN_TITLE);
+  const plan = alike ?? plans.find(({ imported }) => imported);
   if (!plan) {
-    const details = { targetType: 'equipment', targetId, title: PLAN_TITLE, lastDoneAt: cells.lastDone } as const;
+    const details = {
+      targetType: 'equipment',
+      targetId,
+      title: t('Scheduled service'),
+      imported: true,
+      lastDoneAt: cells.lastDone,
+    } as const;
     return interval ? [['preventivePlan create', newId(), { ...details, ...intervals }]] : [];
   }
   const newer = (cells.lastDone ?? '') > (plan.lastDoneAt ? dateIn(plan.lastDoneAt, timeZone) : '');

@@ -1,5 +1,6 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded } from '../language/message';
 import { MAINTAINERS, MANAGERS, type User } from '../organisation/model';
 import type { SourceReader } from '../records/reader';
 import { canSee } from '../records/scope';
@@ -23,16 +24,21 @@ export const mayCarryOut = (actor: Actor, order: WorkOrder): boolean =>
 export const canBeAssigned = (source: Source, user: User, order: WorkOrder): boolean =>
   user.active && MAINTAINERS.includes(user.role) && canSee(source, user, 'workOrder', order);
 
+export const MANAGERS_ASSIGN = coded('order.managersAssign', 'Only a manager can assign this order');
+
 /** Assigning is the approval, which a plan has already given to its own orders. */
 export function checkAssignment(ctx: Context, order: WorkOrder, assigneeId: string): void {
   if (!isManager(ctx.actor)) {
-    if (order.type !== 'preventive') reject('Only a manager can assign this order');
-    if (assigneeId !== ctx.actor.id) reject('You can only take an order for yourself');
-    if (order.assigneeId && order.assigneeId !== assigneeId) reject('Someone else has taken this order');
+    if (order.type !== 'preventive') reject(MANAGERS_ASSIGN);
+    if (assigneeId !== ctx.actor.id) reject('order.takeForYourself', 'You can only take an order for yourself');
+    if (order.assigneeId && order.assigneeId !== assigneeId) reject('order.taken', 'Someone else has taken this order');
   }
   const user = ctx.need('user', assigneeId);
   if (!canBeAssigned(ctx.source, user, order)) {
-    reject('An order can only go to an active technician of its unit, a manager or an administrator');
+    reject(
+      'order.badAssignee',
+      'An order can only go to an active technician of its unit, a manager or an administrator',
+    );
   }
 }
 

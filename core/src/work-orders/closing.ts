@@ -2,6 +2,7 @@ import { checklistObstacle } from '../checklists/order-checklist';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { longDate } from '../language/formats';
+import { t } from '../language/translate';
 import { logServiceReading } from '../meters/service-reading';
 import type { PreventivePlan } from '../preventive/model';
 import { occurrenceOfOrder } from '../preventive/occurrences';
@@ -13,7 +14,7 @@ import type { Instant } from '../values/dates';
 import { dateIn } from '../values/zones';
 import { isUnaware, sawOlderCopy, tellManagers } from './late-work';
 import { oldDateDoubt, recordOrder, voidRecord } from './maintenance-records';
-import type { WorkOrder } from './model';
+import { DATE_DONE, type WorkOrder } from './model';
 import { orderUnitAt } from './order-facts';
 import { setOrderStatus } from './order-writes';
 
@@ -52,14 +53,14 @@ export function checkedWork(
   by: string,
   { doneAt, reading = null }: Finishing,
 ): Service {
-  if (!hasEvidence(ctx, order.id)) reject('Closing needs at least one comment or a photo');
+  if (!hasEvidence(ctx, order.id)) reject('order.needsEvidence', 'Closing needs at least one comment or a photo');
   if (order.targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
-    reject('An odometer reading must be a whole number');
+    reject('reading.notWhole', 'An odometer reading must be a whole number');
   }
   const obstacle = order.planId && checklistObstacle(ctx, order);
   if (obstacle && !missedNewSteps(ctx, order)) reject(obstacle);
   if (obstacle) tellManagers(ctx, order, 'checklist', true);
-  const at = ctx.pastInstant(doneAt, 'The date done');
+  const at = ctx.pastInstant(doneAt, DATE_DONE);
   return { at, by, reading, unitId: orderUnitAt(order, at) };
 }
 
@@ -77,15 +78,18 @@ export function finishOrder(ctx: Context, order: WorkOrder, work: Service, reaso
 
 export function finishingDoubt(ctx: Context, order: WorkOrder, { doneAt }: Finishing): string | null {
   const plan = planServedBy(ctx, order);
-  const at = ctx.pastInstant(doneAt, 'The date done');
+  const at = ctx.pastInstant(doneAt, DATE_DONE);
   if (!doneAt || !plan || !isTooOld(ctx, plan, at)) return oldDateDoubt(ctx, doneAt, MOST_DAYS_BACK);
   const day = longDate(dateIn(at, ctx.organisation.timeZone));
-  return `${day} is too long ago for this service. The history will show that date, and the plan will count from today.`;
+  return t(
+    '{day} is too long ago for this service. The history will show that date, and the plan will count from today.',
+    { day },
+  );
 }
 
 /** Cancelling a plan's order skips its service: the plan moves on with no record, and what is due opens. */
 export function cancelOrder(ctx: Context, order: WorkOrder, reason: string | null): void {
-  if (!reason && order.type === 'preventive') reject('Give a reason for skipping this work');
+  if (!reason && order.type === 'preventive') reject('order.skipNeedsReason', 'Give a reason for skipping this work');
   const plan = planServedBy(ctx, order);
   if (plan && reason) settleAsSkipped(ctx, plan, reason);
   setOrderStatus(ctx, order, 'cancelled', { reason });
@@ -96,10 +100,15 @@ export function cancelOrder(ctx: Context, order: WorkOrder, reason: string | nul
 export function reopenOrder(ctx: Context, order: WorkOrder, reason: string | null): void {
   const line = occurrenceOfOrder(ctx, order);
   if (line) {
-    if (!ctx.get('preventivePlan', line.planId)) reject("This order can't be reopened, as its plan has been deleted");
-    if (!line.orderId || !line.positionBefore) reject("This order can't be reopened, as its plan has moved on");
+    if (!ctx.get('preventivePlan', line.planId))
+      reject('order.reopenPlanDeleted', "This order can't be reopened, as its plan has been deleted");
+    if (!line.orderId || !line.positionBefore)
+      reject('order.reopenPlanMoved', "This order can't be reopened, as its plan has moved on");
     if (!isLatest(ctx, line))
-      reject("This order can't be reopened, as a later service of its plan is under way or done");
+      reject(
+        'order.reopenLaterService',
+        "This order can't be reopened, as a later service of its plan is under way or done",
+      );
   }
   setOrderStatus(ctx, order, 'in_progress', { reason, doneAt: null, reading: null });
   if (line) unsettle(ctx, line);

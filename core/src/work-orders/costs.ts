@@ -1,6 +1,7 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { phrase } from '../language/message';
 import { MAINTAINERS } from '../organisation/model';
 import type { Reader } from '../records/types';
 import * as field from '../values/fields';
@@ -14,14 +15,14 @@ export const orderCostCents = (db: Reader, orderId: string): number =>
 /** An invoice may come after the work, so a finished order's record keeps up with its lines. */
 function carryCostToRecord(ctx: Context, orderId: string): void {
   const costCents = orderCostCents(ctx, orderId);
-  if (costCents > field.MAX_CENTS) reject("The order's cost is too large");
+  if (costCents > field.MAX_CENTS) reject('order.costTooLarge', "The order's cost is too large");
   for (const record of ctx.find('maintenanceRecord', 'workOrderId', orderId)) {
     ctx.update('maintenanceRecord', record.id, { costCents });
   }
 }
 
 export const createCostLine = command({
-  act: 'add a cost line',
+  act: phrase('add a cost line'),
   roles: MAINTAINERS,
   payload: field.shape({
     workOrderId: field.id('Work order').required(),
@@ -31,7 +32,8 @@ export const createCostLine = command({
   }),
   run(ctx, id, { workOrderId, description, qty = 1, unitPriceCents }) {
     const held = needHeldOrder(ctx, workOrderId);
-    if (!wasTheirs(ctx, held)) reject('Only its assignee or a manager can add costs to this order');
+    if (!wasTheirs(ctx, held))
+      reject('order.costsNotYours', 'Only its assignee or a manager can add costs to this order');
     if (held.lost) tellManagers(ctx, held.order, held.lost);
     const totalCents = lineTotalCents(qty, unitPriceCents);
     ctx.create('costLine', id, { workOrderId, description: description.trim(), qty, unitPriceCents, totalCents });
@@ -40,7 +42,7 @@ export const createCostLine = command({
 });
 
 export const deleteCostLine = command({
-  act: 'remove a cost line',
+  act: phrase('remove a cost line'),
   roles: MAINTAINERS,
   payload: field.nothing(),
   run(ctx, id) {
@@ -48,7 +50,7 @@ export const deleteCostLine = command({
     const line = stored?.createdBy === ctx.actor.id ? stored : ctx.need('costLine', id);
     const { order } = needHeldOrder(ctx, line.workOrderId);
     if (!isManager(ctx.actor) && (line.createdBy !== ctx.actor.id || order.status === 'done')) {
-      reject('You can only remove your own cost lines, until the order is done');
+      reject('order.costLineNotYours', 'You can only remove your own cost lines, until the order is done');
     }
     ctx.remove('costLine', id);
     carryCostToRecord(ctx, order.id);

@@ -1,11 +1,12 @@
 import { reaction } from '../commands/command';
 import { equipmentOfAsset } from '../equipment/register';
+import { coded } from '../language/message';
 import { plansOn } from '../preventive/occurrences';
 import { retirePlan } from '../preventive/plan-orders';
 import { isUnfinished, setOrderStatus } from './order-writes';
 import { ordersAbout } from './targets';
 
-const DISPOSED_OF = 'The asset was disposed of';
+const DISPOSED_OF = coded('order.assetDisposed', 'The asset was disposed of');
 
 export const workEndsWithItsAsset = reaction('asset', (ctx, asset, before) => {
   if (asset.status !== 'disposed' || !before || before.status === 'disposed') return;

@@ -1,5 +1,6 @@
 import { reaction, type Reaction } from '../commands/command';
 import type { Context } from '../commands/context';
+import { coded } from '../language/message';
 import { seesEveryUnit, type User } from '../organisation/model';
 import { dateIn, endOfDay } from '../values/zones';
 import { canBeAssigned } from './access';
@@ -12,7 +13,7 @@ function dropAssigneeWhoLostSight(ctx: Context, order: WorkOrder): void {
   // A withdrawn invitation is a deleted user, who must be taken off too.
   const assignee = assigneeId && (ctx.source.get('user', assigneeId) as User | undefined);
   if (!assignee || !isUnfinished(order) || canBeAssigned(ctx.source, assignee, order)) return;
-  const reason = 'The assignee can no longer work on this order';
+  const reason = coded('order.assigneeLost', 'The assignee can no longer work on this order');
   if (status === 'assigned') {
     setOrderStatus(ctx, order, 'open', { reason, assigneeId: null });
   } else {

@@ -8,3 +8,4 @@ export { mayReassign, movesFor, type OrderMove } from './order-status';
 export { isUnfinished } from './order-writes';
 export * from './order-lists';
 export { ordersAbout } from './targets';
+export * from './system-text';

@@ -1,6 +1,8 @@
 import type { Context } from '../commands/context';
 import { conflict } from '../commands/refusal';
 import { statusChangedByOthers } from '../commands/status-marks';
+import { sentences } from '../language/joined';
+import { coded } from '../language/message';
 import { logServiceReading } from '../meters/service-reading';
 import { userName } from '../organisation/names';
 import { checkedWork, finishOrder, type Finishing } from './closing';
@@ -20,15 +22,25 @@ export function isLateFinish(ctx: Context, held: HeldOrder, from: OrderStatus): 
 function refuseSecondFinish(ctx: Context, order: WorkOrder): void {
   const steps = orderSteps(ctx, order.id);
   const finisher = userName(ctx, steps.filter(({ to }) => to === 'done').at(-1)?.userId ?? null);
-  if (order.status === 'done') conflict(`${finisher} finished this order first, so it stays "Done" as they left it`);
+  if (order.status === 'done')
+    conflict('order.finishedFirst', '{finisher} finished this order first, so it stays "Done" as they left it', {
+      finisher,
+    });
   const lastOfOthers = steps.filter(({ from, to, userId }) => from !== to && userId !== ctx.actor.id).at(-1);
   if (lastOfOthers?.from === 'done' && statusChangedByOthers(ctx, order)) {
     const reopener = userName(ctx, lastOfOthers.userId);
-    conflict(`${finisher} finished this order first, and ${reopener} reopened it, so it keeps that status`);
+    conflict(
+      'order.finishedAndReopened',
+      '{finisher} finished this order first, and {reopener} reopened it, so it keeps that status',
+      { finisher, reopener },
+    );
   }
   const [kept] =
     order.status === 'cancelled' || order.deletedAt ? ctx.find('maintenanceRecord', 'workOrderId', order.id) : [];
-  if (kept) conflict(`${userName(ctx, kept.doneBy)} finished this work first, and it is in the history`);
+  if (kept)
+    conflict('order.workInHistory', '{finisher} finished this work first, and it is in the history', {
+      finisher: userName(ctx, kept.doneBy),
+    });
 }
 
 /**
@@ -46,12 +58,20 @@ export function finishLate(ctx: Context, held: HeldOrder, finishing: Finishing):
     const record = recordOrder(ctx, { ...order, planId: null }, work);
     if (record) logServiceReading(ctx, record);
     const became =
-      lost && !begun ? whatBecameOf(ctx, held) : 'Someone else had changed the status of this order, which it keeps.';
-    ctx.overruled = `${became} Your work is kept, and the managers have been told.`;
+      lost && !begun
+        ? whatBecameOf(ctx, held)
+        : coded('order.statusChangedMeanwhile', 'Someone else had changed the status of this order, which it keeps.');
+    ctx.overruled = sentences(
+      became,
+      coded('order.lateWorkKept', 'Your work is kept, and the managers have been told.'),
+    );
   } else {
     finishOrder(ctx, order, work, finishing.reason ?? null);
     if (!lost) return;
-    ctx.notice = `${whatBecameOf(ctx, held)} Your work has finished it, and the managers have been told.`;
+    ctx.notice = sentences(
+      whatBecameOf(ctx, held),
+      coded('order.lateWorkFinished', 'Your work has finished it, and the managers have been told.'),
+    );
   }
   tellManagers(ctx, order, lost ?? 'changed', true);
 }

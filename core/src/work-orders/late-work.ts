@@ -1,6 +1,8 @@
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
+import { coded, type Message } from '../language/message';
 import { userName } from '../organisation/names';
+import { recordNotFound } from '../records/entity-names';
 import { DAY_MS, type Instant } from '../values/dates';
 import { derivedId } from '../values/ids';
 import { isManager, mayCarryOut } from './access';
@@ -57,9 +59,9 @@ export interface HeldOrder {
 
 /** An order that the author sees, or that their device may still have shown when they made the op. */
 export function needHeldOrder(ctx: Context, orderId: string): HeldOrder {
-  const order = (ctx.source.get('workOrder', orderId) as WorkOrder | undefined) ?? reject('Work order not found');
+  const order = (ctx.source.get('workOrder', orderId) as WorkOrder | undefined) ?? reject(recordNotFound('workOrder'));
   const gone = order.deletedAt ? 'withdrawn' : ctx.sees('workOrder', order) ? undefined : 'moved';
-  if (gone && !couldStillSee(ctx, order)) reject('Work order not found');
+  if (gone && !couldStillSee(ctx, order)) reject(recordNotFound('workOrder'));
   if (gone !== 'withdrawn' && order.status === 'cancelled') return { order, lost: 'cancelled' };
   const reassigned = order.assigneeId !== ctx.actor.id && wasAssignee(ctx, order);
   return { order, lost: gone ?? (reassigned ? 'reassigned' : undefined) };
@@ -78,13 +80,13 @@ export const sawOlderCopy = (ctx: Context, order: WorkOrder): boolean => (ctx.ba
 export const missedHandOver = (ctx: Context, order: WorkOrder): boolean =>
   ctx.now <= (wasAssignee(ctx, order)?.at ?? '') || sawOlderCopy(ctx, order);
 
-export function whatBecameOf(ctx: Context, { order, lost }: HeldOrder): string {
-  if (lost === 'withdrawn') return 'This order had been withdrawn.';
-  if (lost === 'cancelled') return 'This order had been cancelled, and stays so.';
-  if (lost === 'moved') return 'This order is no longer in your units.';
+export function whatBecameOf(ctx: Context, { order, lost }: HeldOrder): Message {
+  if (lost === 'withdrawn') return coded('order.wasWithdrawn', 'This order had been withdrawn.');
+  if (lost === 'cancelled') return coded('order.wasCancelled', 'This order had been cancelled, and stays so.');
+  if (lost === 'moved') return coded('order.leftYourUnits', 'This order is no longer in your units.');
   return order.assigneeId
-    ? `This order had gone to ${userName(ctx, order.assigneeId)}.`
-    : 'This order is no longer yours.';
+    ? coded('order.wentTo', 'This order had gone to {name}.', { name: userName(ctx, order.assigneeId) })
+    : coded('order.noLongerYours', 'This order is no longer yours.');
 }
 
 /** The order for a step that only makes sense while it is there to be worked on. */

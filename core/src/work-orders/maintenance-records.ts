@@ -3,6 +3,8 @@ import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { longDate } from '../language/formats';
+import { coded, phrase } from '../language/message';
+import { t } from '../language/translate';
 import { logServiceReading, voidServiceReading } from '../meters/service-reading';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import { machineUnitAt, unitBeforeLosing } from '../preventive/machines';
@@ -12,15 +14,18 @@ import * as field from '../values/fields';
 import { compareKeys } from '../values/text';
 import { dateIn } from '../values/zones';
 import { orderCostCents } from './costs';
-import { TARGETS, WORK_KIND_NAMES, WORK_KINDS, type MaintenanceRecord, type Target, type WorkOrder } from './model';
+import { DATE_DONE, TARGETS, WORK_KINDS, type MaintenanceRecord, type Target, type WorkOrder } from './model';
+import { storedTitle } from './system-text';
 import { needTarget } from './targets';
 
 // Old paper sheets are typed up too, so only a date in another era is surely a slip.
 const MOST_DAYS_OF_HISTORY = 20 * 365;
 
 export function oldDateDoubt(ctx: Context, typed: string | null | undefined, mostDays: number): string | null {
-  const day = dateIn(ctx.pastInstant(typed, 'The date done'), ctx.organisation.timeZone);
-  return daysBetween(day, ctx.today) > mostDays ? `The work is dated ${longDate(day)}. Check the year.` : null;
+  const day = dateIn(ctx.pastInstant(typed, DATE_DONE), ctx.organisation.timeZone);
+  return daysBetween(day, ctx.today) > mostDays
+    ? t('The work is dated {day}. Check the year.', { day: longDate(day) })
+    : null;
 }
 
 export function voidRecord(ctx: Context, record: MaintenanceRecord): void {
@@ -44,6 +49,8 @@ export function recordOrder(ctx: Context, order: WorkOrder, work: Service): Main
     unitId: work.unitId,
     kind: order.type,
     title: order.title,
+    titleCode: order.titleCode,
+    titleParams: order.titleParams,
     workOrderId: order.id,
     planId: order.planId,
     doneAt: work.at,
@@ -54,6 +61,11 @@ export function recordOrder(ctx: Context, order: WorkOrder, work: Service): Main
     notes: comments.sort((a, b) => compareKeys(b.createdAt, a.createdAt))[0]?.text ?? '',
   });
 }
+
+const PLAIN_TITLES = {
+  corrective: coded('maintenance.corrective', 'Corrective maintenance'),
+  preventive: coded('maintenance.preventive', 'Preventive maintenance'),
+};
 
 const typedWork = field.shape({
   targetType: field.choice('Kind of record', TARGETS).required(),
@@ -80,13 +92,13 @@ function unitOfWork(ctx: Context, targetType: Target, targetId: string, at: Inst
 export function addRecord(ctx: Context, id: string, work: InferType<typeof typedWork>): MaintenanceRecord {
   const { targetType, targetId, kind = 'corrective', title, doneAt, odometerKm, hours, costCents, notes } = work;
   const formerUnitId = targetType === 'asset' ? undefined : unitBeforeLosing(ctx, { targetType, targetId });
-  const at = ctx.pastInstant(doneAt, 'The date done');
+  const at = ctx.pastInstant(doneAt, DATE_DONE);
   return ctx.create('maintenanceRecord', id, {
     targetType,
     targetId,
     unitId: formerUnitId ?? unitOfWork(ctx, targetType, targetId, at),
     kind,
-    title: title?.trim() ?? `${WORK_KIND_NAMES[kind]} maintenance`,
+    ...storedTitle(title?.trim() ?? PLAIN_TITLES[kind]),
     workOrderId: null,
     planId: null,
     doneAt: at,
@@ -99,7 +111,7 @@ export function addRecord(ctx: Context, id: string, work: InferType<typeof typed
 }
 
 export const createMaintenanceRecord = command({
-  act: 'record maintenance',
+  act: phrase('record maintenance'),
   roles: MAINTAINERS,
   payload: typedWork,
   run: (ctx, id, work) => logServiceReading(ctx, addRecord(ctx, id, work)),
@@ -107,15 +119,18 @@ export const createMaintenanceRecord = command({
 });
 
 export const deleteMaintenanceRecord = command({
-  act: 'delete a maintenance record',
+  act: phrase('delete a maintenance record'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
     const record = ctx.need('maintenanceRecord', id);
     if (ctx.get('workOrder', record.workOrderId)?.status === 'done')
-      reject('This record comes from a work order. Reopen the order to void it.');
+      reject('maintenance.fromOrder', 'This record comes from a work order. Reopen the order to void it.');
     if (record.planId)
-      reject("A plan's dates depend on this record, so it can't be deleted. Void it under the plan's History.");
+      reject(
+        'maintenance.movedPlan',
+        "A plan's dates depend on this record, so it can't be deleted. Void it under the plan's History.",
+      );
     voidRecord(ctx, record);
   },
 });

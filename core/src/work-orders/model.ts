@@ -1,27 +1,30 @@
+import { coded, phrase, type Message } from '../language/message';
+import { NO_REASON_CODE, type ReasonCode } from '../language/reasons';
 import { MANAGERS } from '../organisation/model';
 import type { EntityTable, Stamped } from '../records/types';
 import type { Instant } from '../values/dates';
+import { NO_DESCRIPTION_CODE, NO_TITLE_CODE, type DescriptionCode, type TitleCode } from './system-text';
 
 export const PRIORITIES = ['low', 'medium', 'high', 'urgent'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
-export const PRIORITY_NAMES: Record<Priority, string> = {
-  low: 'Low',
-  medium: 'Medium',
-  high: 'High',
-  urgent: 'Urgent',
+export const PRIORITY_NAMES: Record<Priority, Message> = {
+  low: coded('priority.low', 'Low'),
+  medium: coded('priority.medium', 'Medium'),
+  high: coded('priority.high', 'High'),
+  urgent: coded('priority.urgent', 'Urgent'),
 };
 
 export const ORDER_STATUSES = ['open', 'assigned', 'in_progress', 'waiting', 'done', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
-export const ORDER_STATUS_NAMES: Record<OrderStatus, string> = {
-  open: 'Open',
-  assigned: 'Assigned',
-  in_progress: 'In progress',
-  waiting: 'Waiting',
-  done: 'Done',
-  cancelled: 'Cancelled',
+export const ORDER_STATUS_NAMES: Record<OrderStatus, Message> = {
+  open: coded('orderStatus.open', 'Open'),
+  assigned: coded('orderStatus.assigned', 'Assigned'),
+  in_progress: coded('orderStatus.inProgress', 'In progress'),
+  waiting: coded('orderStatus.waiting', 'Waiting'),
+  done: coded('orderStatus.done', 'Done'),
+  cancelled: coded('orderStatus.cancelled', 'Cancelled'),
 };
 
 export const TARGETS = ['asset', 'equipment', 'vehicle'] as const;
@@ -30,7 +33,12 @@ export type Target = (typeof TARGETS)[number];
 export const WORK_KINDS = ['corrective', 'preventive'] as const;
 export type WorkKind = (typeof WORK_KINDS)[number];
 
-export const WORK_KIND_NAMES: Record<WorkKind, string> = { corrective: 'Corrective', preventive: 'Preventive' };
+export const WORK_KIND_NAMES: Record<WorkKind, Message> = {
+  corrective: coded('workKind.corrective', 'Corrective'),
+  preventive: coded('workKind.preventive', 'Preventive'),
+};
+
+export const DATE_DONE = phrase('The date done');
 
 /** A moment when an order left a unit or an assignee, who may still hold notes for it offline. */
 export interface Departure {
@@ -39,7 +47,7 @@ export interface Departure {
   at: Instant;
 }
 
-export interface WorkOrder extends Stamped {
+export interface WorkOrder extends Stamped, TitleCode, DescriptionCode {
   /** Null until the server has given it one. */
   number: number | null;
   unitId: string;
@@ -90,7 +98,7 @@ export interface Comment extends Stamped {
 }
 
 /** A step in the timeline of an order or an asset. */
-export interface StatusChange extends Stamped {
+export interface StatusChange extends Stamped, ReasonCode {
   parentType: 'workOrder' | 'asset';
   parentId: string;
   from: string;
@@ -101,7 +109,7 @@ export interface StatusChange extends Stamped {
   at: Instant;
 }
 
-export interface MaintenanceRecord extends Stamped {
+export interface MaintenanceRecord extends Stamped, TitleCode {
   targetType: Target;
   targetId: string;
   /** Where the target was when the work was done. Reports count the cost there. */
@@ -130,13 +138,18 @@ export interface WorkOrderRecords {
 const itsTarget = { field: 'targetId', typeField: 'targetType', entities: TARGETS } as const;
 
 export const workOrderEntities: EntityTable<WorkOrderRecords> = {
-  workOrder: { units: (order) => [order.unitId], parents: [itsTarget] },
+  workOrder: {
+    units: (order) => [order.unitId],
+    parents: [itsTarget],
+    added: { ...NO_TITLE_CODE, ...NO_DESCRIPTION_CODE },
+  },
   comment: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
   costLine: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
   notice: { audience: (actor) => MANAGERS.includes(actor.role), added: { finished: false } },
   statusChange: {
     historyOnly: true,
+    added: NO_REASON_CODE,
     parents: [{ field: 'parentId', typeField: 'parentType', entities: ['workOrder', 'asset'] }],
   },
-  maintenanceRecord: { parents: [itsTarget] },
+  maintenanceRecord: { parents: [itsTarget], added: NO_TITLE_CODE },
 };

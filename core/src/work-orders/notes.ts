@@ -1,6 +1,7 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { phrase } from '../language/message';
 import { EVERYONE_BUT_VIEWERS, MANAGERS } from '../organisation/model';
 import * as field from '../values/fields';
 import { mayAddNotes } from './access';
@@ -14,14 +15,15 @@ import type { WorkOrder } from './model';
  */
 export function needOrderForNote(ctx: Context, orderId: string): WorkOrder {
   const { order, lost } = needHeldOrder(ctx, orderId);
-  if (!mayAddNotes(ctx.actor, order)) reject('A driver can only add to defects on vehicles');
+  if (!mayAddNotes(ctx.actor, order))
+    reject('order.notesOnlyOnDefects', 'A driver can only add to defects on vehicles');
   // Anyone in the unit may add notes to a colleague's order.
   if (lost && lost !== 'reassigned') tellManagers(ctx, order, lost);
   return order;
 }
 
 export const createComment = command({
-  act: 'comment',
+  act: phrase('comment'),
   roles: EVERYONE_BUT_VIEWERS,
   payload: field.shape({
     workOrderId: field.id('Work order').required(),
@@ -34,7 +36,7 @@ export const createComment = command({
 });
 
 export const dismissNotice = command({
-  act: 'dismiss a notice',
+  act: phrase('dismiss a notice'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {

@@ -1,14 +1,16 @@
+import { t } from '../language/translate';
 import { recordLabel } from '../records/describe';
 import type { Reader } from '../records/types';
 import type { Instant } from '../values/dates';
 import { compareKeys } from '../values/text';
 import type { StatusChange, WorkOrder } from './model';
 import { isUnfinished } from './order-writes';
+import { titleOf } from './system-text';
 
-export const orderNumber = ({ number }: WorkOrder): string => (number === null ? 'Number pending' : `#${number}`);
+export const orderNumber = ({ number }: WorkOrder): string => (number === null ? t('Number pending') : `#${number}`);
 
 export const orderLabel = (order: WorkOrder): string =>
-  order.number === null ? order.title : `#${order.number} ${order.title}`;
+  order.number === null ? titleOf(order) : `#${order.number} ${titleOf(order)}`;
 
 export const orderTargetLabel = (db: Reader, { targetType, targetId }: WorkOrder): string | undefined =>
   targetType !== 'none' && targetId ? recordLabel(db, targetType, targetId) : undefined;

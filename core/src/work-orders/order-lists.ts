@@ -1,3 +1,4 @@
+import { perLanguage } from '../language/language';
 import { recordLabel } from '../records/describe';
 import type { Entity, Reader } from '../records/types';
 import { oncePerList } from '../values/collections';
@@ -6,6 +7,7 @@ import { compareKeys, foldText, textSearch } from '../values/text';
 import { PRIORITIES, type MaintenanceRecord, type OrderStatus, type WorkOrder } from './model';
 import { isOrderOverdue } from './order-facts';
 import { isUnfinished } from './order-writes';
+import { descriptionOf, titleOf } from './system-text';
 
 const NEVER = '9999';
 
@@ -40,12 +42,14 @@ export const ordersOf = (orders: readonly WorkOrder[], assigneeId: string): Work
     .filter((order) => order.assigneeId === assigneeId && isUnfinished(order))
     .sort((a, b) => Number(b.status === 'in_progress') - Number(a.status === 'in_progress') || mostPressingFirst(a, b));
 
-const searchOwnWords = textSearch<WorkOrder>(({ number, title, description, location }) => [
-  number === null ? null : `#${number}`,
-  title,
-  description,
-  location,
-]);
+const ownWordsSearch = perLanguage(() =>
+  textSearch<WorkOrder>((order) => [
+    order.number === null ? null : `#${order.number}`,
+    titleOf(order),
+    descriptionOf(order),
+    order.location,
+  ]),
+);
 
 // A plate is also found without its dashes and spaces, as in the fleet's own search.
 const searchedName = (db: Reader, entity: Entity, id: string): string =>
@@ -55,7 +59,7 @@ const searchedName = (db: Reader, entity: Entity, id: string): string =>
 export function searchOrders(db: Reader, orders: readonly WorkOrder[], query: string): readonly WorkOrder[] {
   const words = foldText(query).split(/\s+/).filter(Boolean);
   return words.reduce((left, word) => {
-    const byOwnWords = new Set(searchOwnWords(orders, word));
+    const byOwnWords = new Set(ownWordsSearch()(orders, word));
     const named = new Map<string, boolean>();
     const isNamed = (entity: Entity | 'none', id: string | null): boolean => {
       if (entity === 'none' || !id) return false;

@@ -2,10 +2,11 @@ import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
 import { refuseIfStatusChanged } from '../commands/status-marks';
+import { coded, phrase, type Message } from '../language/message';
 import { MAINTAINERS } from '../organisation/model';
 import type { Actor } from '../records/types';
 import * as field from '../values/fields';
-import { checkAssignment, isManager, mayCarryOut } from './access';
+import { checkAssignment, isManager, MANAGERS_ASSIGN, mayCarryOut } from './access';
 import { cancelOrder, checkedWork, finishingDoubt, finishOrder, reopenOrder } from './closing';
 import { finishLate, isLateFinish } from './late-finish';
 import { needHeldOrder, orderInSight, whatBecameOf } from './late-work';
@@ -26,11 +27,17 @@ const MOVES: Record<OrderStatus, Partial<Record<OrderStatus, OrderMove>>> = {
 const mayTake = (actor: Actor, order: WorkOrder): boolean =>
   actor.role === 'technician' && order.type === 'preventive' && !order.assigneeId;
 
-function whyNot(actor: Actor, order: WorkOrder, move: OrderMove): string | undefined {
+function whyNot(actor: Actor, order: WorkOrder, move: OrderMove): Message | undefined {
   if (isManager(actor)) return undefined;
-  if (move === 'assign') return mayTake(actor, order) ? undefined : 'Only a manager can assign this order';
-  if (move === 'cancel' || move === 'reopen') return `Only a manager can ${move} an order`;
-  return mayCarryOut(actor, order) ? undefined : `Only its assignee or a manager can ${move} this order`;
+  if (move === 'assign') return mayTake(actor, order) ? undefined : MANAGERS_ASSIGN;
+  if (move === 'cancel') return coded('order.managersCancel', 'Only a manager can cancel an order');
+  if (move === 'reopen') return coded('order.managersReopen', 'Only a manager can reopen an order');
+  if (mayCarryOut(actor, order)) return undefined;
+  return coded(
+    'order.notYours',
+    'Only its assignee or a manager can {move, select, start {start} pause {pause} resume {resume} other {finish}} this order',
+    { move },
+  );
 }
 
 /** The status moves that this person may make now. */
@@ -41,16 +48,24 @@ export const movesFor = (actor: Actor, order: WorkOrder): OrderMove[] =>
 export const mayReassign = (actor: Actor, order: WorkOrder): boolean =>
   order.status !== 'open' && isUnfinished(order) && (isManager(actor) || mayTake(actor, order));
 
-const statusWord = (status: OrderStatus): string => ORDER_STATUS_NAMES[status].toLowerCase();
+const statusWord = (status: OrderStatus): Message =>
+  coded(
+    'orderStatus.inSentence',
+    '{status, select, open {open} assigned {assigned} in_progress {in progress} waiting {waiting} done {done} other {cancelled}}',
+    { status },
+  );
 
 function needMove(ctx: Context, order: WorkOrder, from: OrderStatus, to: OrderStatus): OrderMove {
   if (order.status !== from) {
     conflict(
-      `This order was changed to "${ORDER_STATUS_NAMES[order.status]}" before your change to ` +
-        `"${ORDER_STATUS_NAMES[to]}" arrived, so it keeps that status`,
+      'order.changedBefore',
+      'This order was changed to "{status}" before your change to "{wanted}" arrived, so it keeps that status',
+      { status: ORDER_STATUS_NAMES[order.status], wanted: ORDER_STATUS_NAMES[to] },
     );
   }
-  const move = MOVES[from][to] ?? reject(`An order can't go from ${statusWord(from)} to ${statusWord(to)}`);
+  const move =
+    MOVES[from][to] ??
+    reject('order.noSuchMove', "An order can't go from {from} to {to}", { from: statusWord(from), to: statusWord(to) });
   const refusal = whyNot(ctx.actor, order, move);
   if (refusal) reject(refusal);
   refuseIfStatusChanged(ctx, order);
@@ -58,7 +73,7 @@ function needMove(ctx: Context, order: WorkOrder, from: OrderStatus, to: OrderSt
 }
 
 export const changeOrderStatus = command({
-  act: "change an order's status",
+  act: phrase("change an order's status"),
   roles: MAINTAINERS,
   payload: field.shape({
     from: field.choice('Current status', ORDER_STATUSES).required(),
@@ -88,7 +103,7 @@ export const changeOrderStatus = command({
       checkAssignment(ctx, order, assigneeId);
       setOrderStatus(ctx, order, to, { reason, assigneeId });
     } else {
-      if (!reason && move === 'pause') reject('Give a reason for pausing');
+      if (!reason && move === 'pause') reject('order.pauseNeedsReason', 'Give a reason for pausing');
       setOrderStatus(ctx, order, to, { reason });
     }
   },
@@ -97,14 +112,15 @@ export const changeOrderStatus = command({
 });
 
 export const reassignOrder = command({
-  act: 'hand over a work order',
+  act: phrase('hand over a work order'),
   roles: MAINTAINERS,
   payload: field.shape({ assigneeId: field.id('Assignee').required() }),
   run(ctx, id, { assigneeId }) {
     const held = needHeldOrder(ctx, id);
     const order = orderInSight(ctx, held);
     const { status } = order;
-    if (!isUnfinished(order)) conflict(`This order is already ${statusWord(status)}`);
+    if (!isUnfinished(order))
+      conflict('order.alreadyClosed', 'This order is already {status}', { status: statusWord(status) });
     if (held.lost && order.assigneeId && !isManager(ctx.actor)) conflict(whatBecameOf(ctx, held));
     checkAssignment(ctx, order, assigneeId);
     if (status === 'open') {

@@ -5,9 +5,19 @@ import type { Reader, Records } from '../records/types';
 import type { Target, WorkOrder } from './model';
 
 export function needTarget(ctx: Context, type: Target, id: string | null | undefined): Records[Target] {
-  const target = ctx.need(type, id ?? reject(`Choose the ${type} that this is about`));
+  const target = ctx.need(
+    type,
+    id ??
+      reject(
+        'order.targetMissing',
+        '{type, select, asset {Choose the asset that this is about} vehicle {Choose the vehicle that this is about} other {Choose the equipment that this is about}}',
+        { type },
+      ),
+  );
   const asset = 'tag' in target ? target : 'assetId' in target ? ctx.get('asset', target.assetId) : undefined;
-  return asset?.status === 'disposed' ? reject(`${asset.name} has been disposed of`) : target;
+  return asset?.status === 'disposed'
+    ? reject('order.targetDisposed', '{name} has been disposed of', { name: asset.name })
+    : target;
 }
 
 /** An asset and its equipment are one machine, so each has the other's orders too. */

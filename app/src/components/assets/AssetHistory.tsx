@@ -3,6 +3,7 @@ import {
   reasonOf,
   routeLabel,
   t,
+  titleOf,
   transferTitle,
   unitName,
   userName,
@@ -127,7 +128,9 @@ export function AssetHistory({ asset }: { asset: Asset }) {
       icon: 'construct',
       tone: 'amber',
       title: kind === 'preventive' ? t('Preventive maintenance') : t('Corrective maintenance'),
-      detail: present([notes || order?.title, costCents > 0 && `Cost: ${format.money(costCents)}`]).join('\n'),
+      detail: present([notes || (order && titleOf(order)), costCents > 0 && `Cost: ${format.money(costCents)}`]).join(
+        '\n',
+      ),
       byline: byline(createdBy, event.at),
       pending: db.isPending('maintenanceRecord', id),
     };

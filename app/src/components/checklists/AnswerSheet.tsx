@@ -3,6 +3,7 @@ import {
   isOutsideLimits,
   limitsText,
   numberAnswer,
+  t,
   textAnswer,
   type AnswerValue,
   type ChecklistLine,
@@ -26,7 +27,7 @@ export function AnswerSheet({ step, answer, onSave, onClose }: AnswerSheetProps)
   return (
     <FormSheet
       title={step.text}
-      saveLabel="Save answer"
+      saveLabel={t('Save answer')}
       initial={{ value: answer?.measured ?? answer?.value ?? null, note: answer?.note ?? null }}
       schema={schemaFor(measuring)}
       toPayload={({ value }) => ({ value })}
@@ -38,18 +39,18 @@ export function AnswerSheet({ step, answer, onSave, onClose }: AnswerSheetProps)
           {measuring ? (
             <NumberField
               name="value"
-              label={step.unit ? `Value (${step.unit})` : 'Value'}
+              label={step.unit ? t('Value ({unit})', { unit: step.unit }) : t('Value')}
               hint={limitsText(step) ?? undefined}
               autoFocus
               signed
             />
           ) : (
-            <TextField name="value" label="Answer" multiline autoFocus />
+            <TextField name="value" label={t('Answer')} multiline autoFocus />
           )}
           {fails(value) && (
-            <Callout tone="amber">This is outside the limits, so saving it opens a corrective order.</Callout>
+            <Callout tone="amber">{t('This is outside the limits, so saving it opens a corrective order.')}</Callout>
           )}
-          {fails(value) && <TextField name="note" label="What is wrong? (optional)" />}
+          {fails(value) && <TextField name="note" label={t('What is wrong? (optional)')} />}
         </>
       )}
     </FormSheet>

@@ -1,4 +1,4 @@
-import { checklistOf, mayCarryOut, orderLabel, type WorkOrder } from '@fmm/core';
+import { checklistOf, mayCarryOut, orderLabel, t, type WorkOrder } from '@fmm/core';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
@@ -19,7 +19,7 @@ function FoundDuring({ order }: { order: WorkOrder }) {
     <RecordRow
       icon="list"
       tone="violet"
-      title="Found during a service"
+      title={t('Found during a service')}
       subtitle={orderLabel(service)}
       onPress={() => nav.push('WorkOrder', { id: service.id })}
     />
@@ -36,15 +36,19 @@ export function OrderChecklist({ order }: { order: WorkOrder }) {
   const answered = lines.filter(({ answer }) => answer).length;
   const failed = lines.filter(({ answer }) => answer?.failed).length;
   return (
-    <Section title="Checklist" icon="list" tone="violet">
+    <Section title={t('Checklist')} icon="list" tone="violet">
       <Text variant="label" tone="secondary" aria-live="polite">
         {dotted(
-          `${answered} of ${lines.length} answered`,
-          failed > 0 && `${failed} failed`,
-          (status === 'open' || status === 'assigned') && 'Opens when the job starts',
+          t('{answered} of {count} answered', { answered, count: lines.length }),
+          failed > 0 && t('{failed, plural, other {# failed}}', { failed }),
+          (status === 'open' || status === 'assigned') && t('Opens when the job starts'),
         )}
       </Text>
-      <ProgressBar label="Steps answered" fraction={answered / lines.length} tone={failed > 0 ? 'amber' : 'green'} />
+      <ProgressBar
+        label={t('Steps answered')}
+        fraction={answered / lines.length}
+        tone={failed > 0 ? 'amber' : 'green'}
+      />
       {lines.map((line) => (
         <StepRow key={line.step.id} {...line} order={order} editable={editable} />
       ))}

@@ -1,4 +1,4 @@
-import { answerText, limitsText, orderNumber, type ChecklistLine, type WorkOrder } from '@fmm/core';
+import { answerText, coded, limitsText, orderNumber, t, type ChecklistLine, type WorkOrder } from '@fmm/core';
 import { useState } from 'react';
 import { useAnswer } from '../../hooks/checklists/useAnswer';
 import { useNav } from '../../hooks/useNav';
@@ -27,22 +27,32 @@ function StepButtons({ order, step, answer }: StepRowProps) {
       <ButtonRow
         actions={[
           {
-            label: 'Pass',
+            label: t(coded('answer.pass', 'Pass')),
             icon: 'checkmark',
             kind: answer?.value === 'pass' ? 'primary' : 'secondary',
             onPress: () => give('pass'),
           },
-          { label: 'Fail', icon: 'close', kind: answer?.failed ? 'danger' : 'secondary', onPress: fail },
+          {
+            label: t(coded('answer.fail', 'Fail')),
+            icon: 'close',
+            kind: answer?.failed ? 'danger' : 'secondary',
+            onPress: fail,
+          },
         ]}
       />
     );
   }
   if (step.kind === 'photo')
-    return <Button label={answer ? 'Take another photo' : 'Take photo'} icon="camera-outline" onPress={photograph} />;
-  const what = step.kind === 'number' ? 'value' : 'answer';
+    return (
+      <Button label={answer ? t('Take another photo') : t('Take photo')} icon="camera-outline" onPress={photograph} />
+    );
+  const labels =
+    step.kind === 'number'
+      ? { first: t('Enter value'), again: t('Change value') }
+      : { first: t('Enter answer'), again: t('Change answer') };
   return (
     <>
-      <Button label={`${answer ? 'Change' : 'Enter'} ${what}`} icon="create-outline" onPress={() => setTyping(true)} />
+      <Button label={answer ? labels.again : labels.first} icon="create-outline" onPress={() => setTyping(true)} />
       {typing && <AnswerSheet step={step} answer={answer} onSave={submit} onClose={() => setTyping(false)} />}
     </>
   );
@@ -53,7 +63,7 @@ function TickRow({ order, step, answer }: StepRowProps) {
   return (
     <CheckRow
       label={step.text}
-      detail={step.required ? 'Required' : undefined}
+      detail={step.required ? t(coded('step.required', 'Required')) : undefined}
       checked={!!answer}
       onChange={(ticked) => void give(ticked || null)}
     />
@@ -62,7 +72,7 @@ function TickRow({ order, step, answer }: StepRowProps) {
 
 function Outcome({ step, answer, editable }: StepRowProps) {
   const tone = !answer ? 'secondary' : answer.failed ? 'red' : 'green';
-  const hints = dotted(step.required && !answer && 'Required', limitsText(step));
+  const hints = dotted(step.required && !answer && t(coded('step.required', 'Required')), limitsText(step));
   const spelt = answer && !(editable && step.kind === 'passFail');
   return (
     <Row style={{ alignItems: 'flex-start' }}>
@@ -110,7 +120,11 @@ export function StepRow(props: StepRowProps) {
         <Button
           kind="quiet"
           icon="construct-outline"
-          label={corrective.number === null ? 'Corrective order opened' : `Corrective order ${orderNumber(corrective)}`}
+          label={
+            corrective.number === null
+              ? t('Corrective order opened')
+              : t('Corrective order {number}', { number: orderNumber(corrective) })
+          }
           onPress={() => nav.push('WorkOrder', { id: corrective.id })}
         />
       )}

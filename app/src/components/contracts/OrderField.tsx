@@ -1,11 +1,11 @@
-import { compareKeys, oncePerList, orderNumber, type WorkOrder } from '@fmm/core';
+import { compareKeys, oncePerList, orderNumber, titleOf, type WorkOrder } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { ChoiceField } from '../form/fields';
 
 const newestFirst = oncePerList((orders: readonly WorkOrder[]) =>
   [...orders]
     .sort((a, b) => compareKeys(b.createdAt, a.createdAt))
-    .map((order) => ({ value: order.id, label: `${orderNumber(order)} ${order.title}` })),
+    .map((order) => ({ value: order.id, label: `${orderNumber(order)} ${titleOf(order)}` })),
 );
 
 /** The order that a budget or an expense is for. */

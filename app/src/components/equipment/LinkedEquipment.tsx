@@ -1,4 +1,4 @@
-import { equipmentOfAsset, meterText, type Asset } from '@fmm/core';
+import { equipmentOfAsset, meterText, t, type Asset } from '@fmm/core';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -20,7 +20,7 @@ export function LinkedEquipment({ asset }: { asset: Asset }) {
       <RecordRow
         icon={EQUIPMENT_ICON}
         tone="violet"
-        title="Equipment record"
+        title={t('Equipment record')}
         subtitle={name}
         facts={[hours !== null && meterText('equipment', hours)]}
         badges={equipmentBadges(db, equipment, today)}

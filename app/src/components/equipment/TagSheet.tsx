@@ -1,4 +1,4 @@
-import { commands, type Equipment, type Payload } from '@fmm/core';
+import { commands, t, type Equipment, type Payload } from '@fmm/core';
 import { useRef, useState } from 'react';
 import { useChanges } from '../../hooks/useChanges';
 import { newId } from '../../utils/new-id';
@@ -19,23 +19,23 @@ export function TagSheet({ equipment, thenMove, onClose }: TagSheetProps) {
   const [assetId] = useState(newId);
   const tagged = useRef(false);
   const tag = async (payload: Payload<'equipment tag'>) => {
-    const result = await save(['equipment tag', equipment.id, payload]);
+    const result = await save(['equipment tag', equipment.id, { ...payload, category: t('Equipment') }]);
     tagged.current = result.saved;
     return result;
   };
   return (
     <FormSheet
-      title="Give it an asset tag"
-      saveLabel={thenMove ? 'Save and go on' : 'Save tag'}
+      title={t('Give it an asset tag')}
+      saveLabel={thenMove ? t('Save and go on') : t('Save tag')}
       initial={{ assetId, tag: '' }}
       schema={commands['equipment tag'].payload}
       onSave={tag}
       onClose={() => (thenMove && tagged.current) || onClose()}
     >
       <Text tone="secondary">
-        Moves and QR codes belong to assets, so {equipment.name} joins the asset register first.
+        {t('Moves and QR codes belong to assets, so {name} joins the asset register first.', { name: equipment.name })}
       </Text>
-      <TextField name="tag" label="Tag" autoCapitalize="characters" autoFocus />
+      <TextField name="tag" label={t('Tag')} autoCapitalize="characters" autoFocus />
     </FormSheet>
   );
 }

@@ -2,7 +2,9 @@ import {
   commands,
   METER_UNITS,
   meterText,
-  READING_ENTITIES,
+  meterUnit,
+  READING_OPS,
+  t,
   type Command,
   type Intent,
   type Meter,
@@ -30,7 +32,7 @@ export function CorrectReadingSheet({ meter, reading, onClose }: CorrectReadingP
   const { toast } = useFeedback();
   const { targetType } = meter;
   const unit = METER_UNITS[targetType];
-  const { payload: schema }: Command = commands[`${READING_ENTITIES[targetType]} correct`];
+  const { payload: schema }: Command = commands[READING_OPS[targetType].correct];
   const correct = async (value: number): Promise<Saved> => {
     const { confirmJump, refusal } = await askAboutJump(meter, value, reading);
     if (refusal) return { saved: false, reason: refusal };
@@ -39,25 +41,27 @@ export function CorrectReadingSheet({ meter, reading, onClose }: CorrectReadingP
         ? ['odometerReading correct', reading.id, { km: value, confirmJump }]
         : ['meterReading correct', reading.id, { hours: value, confirmJump }];
     const result = await save(intent);
-    if (result.saved) toast('Reading corrected');
+    if (result.saved) toast(t('Reading corrected'));
     return result;
   };
   return (
     <FormSheet
-      title={`Correct ${meterText(targetType, reading.value)}`}
-      saveLabel="Save correction"
+      title={t('Correct {meter}', { meter: meterText(targetType, reading.value) })}
+      saveLabel={t('Save correction')}
       initial={{ [unit]: reading.value }}
       schema={schema}
       onSave={(typed) => correct(typed[unit] as number)}
       onClose={onClose}
     >
       <Text tone="secondary">
-        The reading of {format.time(reading.readAt)} keeps its date. Histories, plans and compliance become what they
-        would have been with the right figure.
+        {t(
+          'The reading of {time} keeps its date. Histories, plans and compliance become what they would have been with the right figure.',
+          { time: format.time(reading.readAt) ?? '' },
+        )}
       </Text>
       <NumberField
         name={unit}
-        label={`Right reading (${unit})`}
+        label={t('Right reading ({unit})', { unit: meterUnit(targetType) })}
         kind={targetType === 'vehicle' ? 'whole' : 'decimal'}
         autoFocus
       />

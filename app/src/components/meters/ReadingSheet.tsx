@@ -1,4 +1,14 @@
-import { commands, METER_UNITS, meterText, meterValue, READING_ENTITIES, type Command, type Meter } from '@fmm/core';
+import {
+  commands,
+  METER_UNITS,
+  meterText,
+  meterUnit,
+  meterValue,
+  READING_OPS,
+  t,
+  type Command,
+  type Meter,
+} from '@fmm/core';
 import { useAddReading } from '../../hooks/meters/useAddReading';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -19,11 +29,11 @@ export function ReadingSheet({ onClose, ...meter }: Meter & { onClose: () => voi
   const { targetType, targetId } = meter;
   const onVehicle = targetType === 'vehicle';
   const unit = METER_UNITS[targetType];
-  const { payload: schema }: Command = commands[`${READING_ENTITIES[targetType]} create`];
+  const { payload: schema }: Command = commands[READING_OPS[targetType].create];
   return (
     <FormSheet
-      title={onVehicle ? 'Odometer reading' : 'Hour meter reading'}
-      saveLabel="Save reading"
+      title={onVehicle ? t('Odometer reading') : t('Hour meter reading')}
+      saveLabel={t('Save reading')}
       initial={{ ...BLANK, readAt: today as string | null }}
       schema={schema}
       toPayload={({ hours, km, note, readAt }) =>
@@ -36,14 +46,18 @@ export function ReadingSheet({ onClose, ...meter }: Meter & { onClose: () => voi
     >
       <NumberField
         name={unit}
-        label={`Reading (${unit})`}
+        label={t('Reading ({unit})', { unit: meterUnit(targetType) })}
         kind={onVehicle ? 'whole' : 'decimal'}
-        hint={last === null ? 'This is its first reading.' : `The last was ${meterText(targetType, last)}.`}
+        hint={
+          last === null
+            ? t('This is its first reading.')
+            : t('The last was {meter}.', { meter: meterText(targetType, last) })
+        }
         autoFocus
       />
-      <DateField name="readAt" label="Date read" />
-      {onVehicle && <TextField name="note" label="Trip note (optional)" />}
-      {onVehicle && <CheckField name="withPosition" label="Record where I am" />}
+      <DateField name="readAt" label={t('Date read')} />
+      {onVehicle && <TextField name="note" label={t('Trip note (optional)')} />}
+      {onVehicle && <CheckField name="withPosition" label={t('Record where I am')} />}
     </FormSheet>
   );
 }

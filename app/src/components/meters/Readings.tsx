@@ -5,7 +5,9 @@ import {
   machineOf,
   meterText,
   READING_ENTITIES,
+  READING_OPS,
   readingsOf,
+  t,
   userName,
   type Meter,
   type Reading,
@@ -40,7 +42,7 @@ export function Readings({ targetType, targetId }: Meter) {
   const entity = READING_ENTITIES[targetType];
   const meter = { targetType, targetId };
   const machine = machineOf(db, meter);
-  const mayAdd = may(`${entity} create`) && !!machine && !isMachineDisposed(db, machine);
+  const mayAdd = may(READING_OPS[targetType].create) && !!machine && !isMachineDisposed(db, machine);
   const readings = readingsOf(db, meter).reverse();
 
   // One that was dated by its day alone is kept at that day's end, which is no time to show.
@@ -49,23 +51,24 @@ export function Readings({ targetType, targetId }: Meter) {
 
   const strikeOut = async ({ id, value }: Reading) => {
     const question = {
-      title: `Void the reading of ${meterText(targetType, value)}?`,
-      message:
+      title: t('Void the reading of {meter}?', { meter: meterText(targetType, value) }),
+      message: t(
         'The meter goes back to the latest reading that is left. Orders that it opened are withdrawn, unless someone has worked on them. If you know the right figure, correct the reading instead.',
-      confirm: 'Void reading',
+      ),
+      confirm: t('Void reading'),
       danger: true,
     };
-    if (await confirm(question)) await perform('Reading voided', [`${entity} void`, id, {}]);
+    if (await confirm(question)) await perform(t('Reading voided'), [READING_OPS[targetType].void, id, {}]);
   };
 
   return (
     <Section
-      title={targetType === 'vehicle' ? 'Odometer' : 'Hour meter'}
+      title={targetType === 'vehicle' ? t('Odometer') : t('Hour meter')}
       icon="speedometer"
       tone="amber"
-      action={mayAdd && { label: 'Add reading', icon: 'add', onPress: () => setAdding(true) }}
+      action={mayAdd && { label: t('Add reading'), icon: 'add', onPress: () => setAdding(true) }}
     >
-      {readings.length === 0 && <Text tone="secondary">No readings yet. Plans that go by use need them.</Text>}
+      {readings.length === 0 && <Text tone="secondary">{t('No readings yet. Plans that go by use need them.')}</Text>}
       {readings.slice(0, shown).map((reading) => (
         <Row key={reading.id}>
           <Stack grow gap="xs">
@@ -77,23 +80,25 @@ export function Readings({ targetType, targetId }: Meter) {
               {dotted(whenRead(reading), userName(db, reading.userId))}
             </Text>
           </Stack>
-          {may(`${entity} correct`) && (
+          {may(READING_OPS[targetType].correct) && (
             <IconButton
-              label={`Correct ${meterText(targetType, reading.value)}`}
+              label={t('Correct {meter}', { meter: meterText(targetType, reading.value) })}
               icon="create-outline"
               onPress={() => setCorrecting(reading)}
             />
           )}
-          {may(`${entity} void`) && (
+          {may(READING_OPS[targetType].void) && (
             <IconButton
-              label={`Void ${meterText(targetType, reading.value)}`}
+              label={t('Void {meter}', { meter: meterText(targetType, reading.value) })}
               icon="close-circle-outline"
               onPress={() => strikeOut(reading)}
             />
           )}
         </Row>
       ))}
-      {readings.length > shown && <Button kind="quiet" label="Earlier readings" onPress={() => setShown(shown + 30)} />}
+      {readings.length > shown && (
+        <Button kind="quiet" label={t('Earlier readings')} onPress={() => setShown(shown + 30)} />
+      )}
       {adding && <ReadingSheet targetType={targetType} targetId={targetId} onClose={() => setAdding(false)} />}
       {correcting && (
         <CorrectReadingSheet meter={meter} reading={correcting} onClose={() => setCorrecting(undefined)} />

@@ -1,12 +1,14 @@
 import {
+  BREAKDOWN_NAMES,
   COMPLIANCE_BASIS,
   COMPLIANCE_RESULT_NAMES,
   complianceDocument,
   complianceOf,
-  counted,
+  formatPercent,
   reportFileName,
   scoreTable,
   scoreText,
+  t,
   wholePercent,
   type ComplianceQuery,
 } from '@fmm/core';
@@ -29,15 +31,13 @@ import { Text } from '../ui/Text';
 import { RESULT_LOOKS, scoreTone } from './compliance-look';
 import { Shortfalls } from './Shortfalls';
 
-const BREAKDOWNS = { months: 'Month', units: 'Unit', people: 'Person' } as const;
-
 export function ComplianceBody({ query }: { query: ComplianceQuery }) {
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
   const viewpoint = useViewpoint();
   const { tablet, desktop } = useWidthClass();
-  const [by, setBy] = useState<keyof typeof BREAKDOWNS>('months');
+  const [by, setBy] = useState<keyof typeof BREAKDOWN_NAMES>('months');
   const compliance = useMemo(() => complianceOf(db, query, viewpoint), [db, query, viewpoint]);
   const { total } = compliance;
   if (total.due === 0) {
@@ -45,14 +45,15 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
     return (
       <EmptyState
         icon="ribbon-outline"
-        title="Nothing came due"
+        title={t('Nothing came due')}
         message={
           planned
-            ? 'No preventive work fell in this period. Try other dates, or take a filter off.'
-            : 'Once machines have plans, this shows how much of their work was done on time.'
+            ? t('No preventive work fell in this period. Try other dates, or take a filter off.')
+            : t('Once machines have plans, this shows how much of their work was done on time.')
         }
         action={
-          !planned && may('preventivePlan create') && { label: 'Add a plan', onPress: () => nav.navigate('PlanForm') }
+          !planned &&
+          may('preventivePlan create') && { label: t('Add a plan'), onPress: () => nav.navigate('PlanForm') }
         }
       />
     );
@@ -66,28 +67,32 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
   return (
     <>
       <Grid columns={desktop ? 6 : tablet ? 3 : 2}>
-        <CountCard label="Compliance" count={`${wholePercent(total)}%`} icon="ribbon" tone={scoreTone(total)} />
+        <CountCard
+          label={t('Compliance')}
+          count={formatPercent(wholePercent(total) ?? 0)}
+          icon="ribbon"
+          tone={scoreTone(total)}
+        />
         {optionsFrom(COMPLIANCE_RESULT_NAMES).map(({ value, label }) => (
           <CountCard key={value} label={label} count={total[value]} {...RESULT_LOOKS[value]} />
         ))}
       </Grid>
       <Text variant="small" tone="secondary">
-        {counted(total.due, 'job')} came due. {COMPLIANCE_BASIS}
+        {t('{count, plural, one {# job} other {# jobs}} came due. {basis}', {
+          count: total.due,
+          basis: COMPLIANCE_BASIS,
+        })}
       </Text>
       <ExportButtons
         name={reportFileName(db, 'compliance', { ...query, unitId: query.unit })}
         document={() => complianceDocument(db, query, compliance, viewpoint)}
       />
-      <Section title="Done on time" icon="bar-chart" tone="green">
+      <Section title={t('Done on time')} icon="bar-chart" tone="green">
         <Row wrap gap="sm">
-          <Pills
-            options={optionsFrom(BREAKDOWNS).map(({ value, label }) => ({ value, label: `By ${label.toLowerCase()}` }))}
-            value={by}
-            onChange={setBy}
-          />
+          <Pills options={optionsFrom(BREAKDOWN_NAMES)} value={by} onChange={setBy} />
         </Row>
         <BarChart bars={bars} max={100} />
-        {tablet && <DataTable table={scoreTable(BREAKDOWNS[by], compliance[by], total)} />}
+        {tablet && <DataTable table={scoreTable(by, compliance)} />}
       </Section>
       <Shortfalls duties={compliance.shortfalls} />
     </>

@@ -1,10 +1,13 @@
 import {
-  counted,
+  firstWeekday,
   isJobOverdue,
+  jobCount,
   longDate,
+  monthAndYear,
   monthGrid,
-  monthTitle,
   stepMonth,
+  t,
+  weekdayName,
   type CalendarDate,
   type Job,
 } from '@fmm/core';
@@ -15,7 +18,6 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { Stepper } from './Stepper';
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const JOBS_NAMED = 2;
 
 interface MonthCalendarProps {
@@ -43,13 +45,15 @@ function DayJobs({ jobs, roomy }: { jobs: readonly Job[]; roomy: boolean }) {
   if (roomy && jobs.length <= JOBS_NAMED) {
     return jobs.map((job) => <Chip key={job.id} text={job.outlook.plan.title} late={isJobOverdue(job)} />);
   }
-  const text = roomy ? counted(jobs.length, 'job') : jobs.length;
+  const text = roomy ? jobCount(jobs.length) : jobs.length;
   return jobs.length > 0 && <Chip text={text} late={jobs.some(isJobOverdue)} />;
 }
 
 export function MonthCalendar({ day, today, jobsByDay, roomy, onChoose }: MonthCalendarProps) {
   const styles = useStyles();
   const { cramped } = useWidthClass();
+  const weekdays = Array.from({ length: 7 }, (_, at) => weekdayName((firstWeekday() + at) % 7, 'short'));
+
   const cell = (date: CalendarDate | null, place: number) => {
     if (!date) return <View key={place} style={styles.place} />;
     const jobs = jobsByDay.get(date) ?? [];
@@ -58,7 +62,14 @@ export function MonthCalendar({ day, today, jobsByDay, roomy, onChoose }: MonthC
     return (
       <Tap
         key={place}
-        aria-label={`${longDate(date)}: ${counted(jobs.length, past ? 'overdue job' : 'job')}`}
+        aria-label={
+          past
+            ? t('{date}: {count, plural, one {# overdue job} other {# overdue jobs}}', {
+                date: longDate(date),
+                count: jobs.length,
+              })
+            : `${longDate(date)}: ${jobCount(jobs.length)}`
+        }
         aria-pressed={chosen}
         onPress={() => onChoose(date)}
         style={[
@@ -78,12 +89,12 @@ export function MonthCalendar({ day, today, jobsByDay, roomy, onChoose }: MonthC
   };
   return (
     <Card style={styles.card}>
-      <Stepper title={monthTitle(day)} step="month" onStep={(by) => onChoose(stepMonth(day, by, today))} />
+      <Stepper title={monthAndYear(day)} step="month" onStep={(by) => onChoose(stepMonth(day, by, today))} />
       <View>
         <View style={styles.week} aria-hidden>
-          {WEEKDAYS.map((name) => (
+          {weekdays.map((name) => (
             <Text key={name} variant="caption" tone="secondary" centred style={styles.place}>
-              {cramped ? name.charAt(0) : name}
+              {cramped ? name.charAt(0).toUpperCase() : name}
             </Text>
           ))}
         </View>

@@ -1,4 +1,4 @@
-import type { FeedScope } from '@fmm/core';
+import { phrase, t, type FeedScope, type Message } from '@fmm/core';
 import { useState } from 'react';
 import { useCalendarFeed } from '../../hooks/planning/useCalendarFeed';
 import { useReminderChoice } from '../../hooks/planning/useReminders';
@@ -14,29 +14,40 @@ import { Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const SCOPE_NAMES: Record<FeedScope, string> = { all: 'All work I can see', mine: 'Mine and unassigned' };
+const SCOPE_NAMES: Record<FeedScope, Message> = {
+  all: phrase('All work I can see'),
+  mine: phrase('Mine and unassigned'),
+};
 
 function CalendarFeed() {
   const format = useFormat();
   const { feed, unreachable, address, make, revoke, copy } = useCalendarFeed();
   const [chosen, setChosen] = useState<FeedScope>();
   const scope = chosen ?? feed?.scope ?? 'all';
-  if (unreachable && !address) return <Text tone="secondary">Connect to the server to set up your calendar feed.</Text>;
+  if (unreachable && !address)
+    return <Text tone="secondary">{t('Connect to the server to set up your calendar feed.')}</Text>;
   return (
     <>
-      <Text tone="secondary">See preventive work in your own calendar, by subscribing to a private address.</Text>
+      <Text tone="secondary">
+        {t('See preventive work in your own calendar, by subscribing to a private address.')}
+      </Text>
       {feed && (
         <InfoRow
           icon="link-outline"
-          label="Calendar feed"
-          value={`${SCOPE_NAMES[feed.scope]}, since ${format.date(feed.createdAt)}`}
+          label={t('Calendar feed')}
+          value={t('{scope}, since {date}', {
+            scope: SCOPE_NAMES[feed.scope],
+            date: format.date(feed.createdAt) ?? '',
+          })}
         />
       )}
       {address ? (
         <>
-          <Input label="Calendar address" value={address} readOnly selectTextOnFocus />
-          <Callout tone="amber">Copy it now, as it is shown only once. Anyone who has it can read your agenda.</Callout>
-          <Button kind="primary" label="Copy address" icon="copy-outline" onPress={copy} />
+          <Input label={t('Calendar address')} value={address} readOnly selectTextOnFocus />
+          <Callout tone="amber">
+            {t('Copy it now, as it is shown only once. Anyone who has it can read your agenda.')}
+          </Callout>
+          <Button kind="primary" label={t('Copy address')} icon="copy-outline" onPress={copy} />
         </>
       ) : (
         <Row wrap gap="sm">
@@ -47,10 +58,10 @@ function CalendarFeed() {
         actions={[
           !address &&
             feed !== undefined && {
-              label: feed ? 'Make a new address' : 'Make my calendar address',
+              label: feed ? t('Make a new address') : t('Make my calendar address'),
               onPress: () => make(scope),
             },
-          feed && { label: 'Turn the feed off', kind: 'danger', onPress: revoke },
+          feed && { label: t('Turn the feed off'), kind: 'danger', onPress: revoke },
         ]}
       />
     </>
@@ -60,11 +71,11 @@ function CalendarFeed() {
 export function ReminderSettings() {
   const { available, wanted, choose } = useReminderChoice();
   return (
-    <Section title="Reminders" icon="notifications" tone="amber">
+    <Section title={t('Reminders')} icon="notifications" tone="amber">
       {available && (
         <CheckRow
-          label="Remind me on this phone"
-          detail="At 8 in the morning, on days when work of yours or unassigned work is due"
+          label={t('Remind me on this phone')}
+          detail={t('At 8 in the morning, on days when work of yours or unassigned work is due')}
           checked={wanted}
           onChange={(on) => void choose(on)}
         />

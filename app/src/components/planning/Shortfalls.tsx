@@ -1,4 +1,4 @@
-import { assigneeName, COMPLIANCE_RESULT_NAMES, machineOfDuty, unitName, type Duty } from '@fmm/core';
+import { assigneeName, COMPLIANCE_RESULT_NAMES, machineOfDuty, t, unitName, type Duty } from '@fmm/core';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -20,8 +20,11 @@ export function Shortfalls({ duties }: { duties: readonly Duty[] }) {
     const { result, settledAt } = duty;
     const order = db.get('workOrder', duty.orderId);
     const plan = db.get('preventivePlan', duty.planId);
-    const outcome = dotted(COMPLIANCE_RESULT_NAMES[result], settledAt && `done ${format.date(settledAt)}`);
-    const due = `Due ${format.date(duty.dueOn)}`;
+    const outcome = dotted(
+      t(COMPLIANCE_RESULT_NAMES[result]),
+      settledAt && t('done {date}', { date: format.date(settledAt) ?? '' }),
+    );
+    const due = t('Due {date}', { date: format.date(duty.dueOn) ?? '' });
     const whereAndWho = [unitName(db, duty.unitId), assigneeName(db, duty.assigneeId)];
     // A phone's card has two lines for details, and a reason needs the second.
     const phoneFacts = duty.reason ? [] : whereAndWho;
@@ -43,8 +46,8 @@ export function Shortfalls({ duties }: { duties: readonly Duty[] }) {
   };
   return (
     <Stack gap="sm">
-      <Heading>Not done on time</Heading>
-      {duties.length === 0 && <Text tone="secondary">Everything was done on time.</Text>}
+      <Heading>{t('Not done on time')}</Heading>
+      {duties.length === 0 && <Text tone="secondary">{t('Everything was done on time.')}</Text>}
       <TableRows value={desktop}>
         <ShortList items={[...duties].reverse()}>{row}</ShortList>
       </TableRows>

@@ -1,4 +1,15 @@
-import { loadText, shortDate, type Workload, type NamedLoad, type WeekLoad, type YearLoad } from '@fmm/core';
+import {
+  dayAndMonth,
+  loadText,
+  phrase,
+  shortDate,
+  t,
+  type Message,
+  type NamedLoad,
+  type WeekLoad,
+  type Workload,
+  type YearLoad,
+} from '@fmm/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { space, themedStyles } from '../../theme';
@@ -15,8 +26,12 @@ import { Stepper } from './Stepper';
 type Measure = keyof Workload;
 type Breakdown = 'weeks' | 'units' | 'people';
 
-const MEASURES = optionsFrom<Measure>({ jobs: 'Jobs', minutes: 'Hours' });
-const BREAKDOWNS = optionsFrom<Breakdown>({ weeks: 'By week', units: 'By unit', people: 'By person' });
+const MEASURES: Record<Measure, Message> = { jobs: phrase('Jobs'), minutes: phrase('Hours') };
+const BREAKDOWNS: Record<Breakdown, Message> = {
+  weeks: phrase('By week'),
+  units: phrase('By unit'),
+  people: phrase('By person'),
+};
 
 interface YearChartProps {
   load: YearLoad;
@@ -34,14 +49,14 @@ function WeekBars({ load: { weeks }, chosen, onChoose, roomy, measure }: YearCha
     <View>
       <Text variant="small" tone="secondary">
         {busiest[measure] > 0
-          ? `Busiest week: ${shortDate(busiest.from)}, with ${loadText(busiest)}`
-          : busiest.jobs > 0 && 'Give plans an estimated time to see their hours.'}
+          ? t('Busiest week: {date}, with {load}', { date: shortDate(busiest.from), load: loadText(busiest) })
+          : busiest.jobs > 0 && t('Give plans an estimated time to see their hours.')}
       </Text>
       <View style={styles.bars}>
         {weeks.map((week) => (
           <Tap
             key={week.from}
-            aria-label={`Week of ${shortDate(week.from)}: ${loadText(week)}`}
+            aria-label={t('Week of {date}: {load}', { date: shortDate(week.from), load: loadText(week) })}
             aria-pressed={week === chosen}
             // The arrows under the chart do the same with a full-sized target.
             tabIndex={-1}
@@ -63,7 +78,7 @@ function WeekBars({ load: { weeks }, chosen, onChoose, roomy, measure }: YearCha
           .filter((_, at) => at % labelEvery === 0)
           .map(({ from }) => (
             <Text key={from} variant="caption" tone="secondary" style={styles.tick}>
-              {shortDate(from).slice(0, -5)}
+              {dayAndMonth(from)}
             </Text>
           ))}
       </View>
@@ -84,18 +99,18 @@ export function YearChart(props: YearChartProps) {
       <Row gap="sm">
         <Heading style={{ flex: 1 }}>{loadText(load.total)}</Heading>
         <FilterPill
-          label="Chart shows"
-          options={MEASURES}
+          label={t('Chart shows')}
+          options={optionsFrom(MEASURES)}
           value={measure}
           onChange={(next) => setMeasure(next ?? measure)}
         />
       </Row>
       <Row wrap gap="sm">
-        <Pills options={BREAKDOWNS} value={breakdown} onChange={setBreakdown} />
+        <Pills options={optionsFrom(BREAKDOWNS)} value={breakdown} onChange={setBreakdown} />
       </Row>
       {breakdown === 'weeks' ? <WeekBars {...props} measure={measure} /> : <BarChart bars={bars(load[breakdown])} />}
       <Stepper
-        title={`Week of ${shortDate(chosen.from)}`}
+        title={t('Week of {date}', { date: shortDate(chosen.from) })}
         step="week"
         onStep={(by) => onChoose(load.weeks[load.weeks.indexOf(chosen) + by] ?? chosen)}
       />

@@ -2,7 +2,9 @@ import {
   assigneeName,
   dueText,
   isJobOverdue,
+  ORDER_STATUS_NAMES,
   shortDate,
+  t,
   unitName,
   type CalendarDate,
   type DeviceView,
@@ -15,8 +17,9 @@ const GROUP_TONES = { overdue: 'red', today: 'amber', week: 'blue', later: 'grey
 
 function whenText(job: Job, today: CalendarDate): string {
   const { outlook, ahead, dueOn, estimated } = job;
-  if (estimated && dueOn && !isJobOverdue(job)) return dueOn === today ? 'Any day now' : `About ${shortDate(dueOn)}`;
-  return ahead > 0 && dueOn ? `Due ${shortDate(dueOn)}` : dueText(outlook.plan, outlook.due, today);
+  if (estimated && dueOn && !isJobOverdue(job))
+    return dueOn === today ? t('Any day now') : t('About {date}', { date: shortDate(dueOn) });
+  return ahead > 0 && dueOn ? t('Due {date}', { date: shortDate(dueOn) }) : dueText(outlook.plan, outlook.due, today);
 }
 
 export function jobRow(db: DeviceView, job: Job, today: CalendarDate): RecordRowProps {
@@ -31,8 +34,8 @@ export function jobRow(db: DeviceView, job: Job, today: CalendarDate): RecordRow
     facts: [unitName(db, job.unitId), assigneeName(db, job.assigneeId)],
     badges: [
       { label: whenText(job, today), tone },
-      status === 'in_progress' && { label: 'In progress', tone: 'violet' },
-      status === 'waiting' && { label: 'Waiting', tone: 'amber' },
+      status === 'in_progress' && { label: t(ORDER_STATUS_NAMES[status]), tone: 'violet' },
+      status === 'waiting' && { label: t(ORDER_STATUS_NAMES[status]), tone: 'amber' },
     ],
   };
 }

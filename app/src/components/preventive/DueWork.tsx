@@ -1,4 +1,4 @@
-import { isPressing, openOrderOf, plansOn, planStandings, type OnMachine } from '@fmm/core';
+import { isPressing, openOrderOf, plansOn, planStandings, t, type OnMachine } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { Section } from '../ui/Card';
@@ -12,7 +12,7 @@ export function DueWork({ targetId }: OnMachine) {
   );
   if (due.length === 0) return null;
   return (
-    <Section title="Due work" icon="alarm" tone={due[0]?.due.state === 'overdue' ? 'red' : 'amber'}>
+    <Section title={t('Due work')} icon="alarm" tone={due[0]?.due.state === 'overdue' ? 'red' : 'amber'}>
       {due.map((standing) => (
         <PlanLine key={standing.id} standing={standing} />
       ))}

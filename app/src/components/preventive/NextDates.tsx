@@ -1,4 +1,4 @@
-import { dueMeterOf, followingDates, meterText, scheduleSentence, shortDate, type PreventivePlan } from '@fmm/core';
+import { dueMeterOf, followingDates, meterText, scheduleSentence, shortDate, t, type PreventivePlan } from '@fmm/core';
 import { useToday } from '../../hooks/useToday';
 import { Badge } from '../ui/Badge';
 import { Labelled } from '../ui/Input';
@@ -12,11 +12,12 @@ export function NextDates({ plan }: { plan: PreventivePlan }) {
   const today = useToday();
   const dates = plan.active ? followingDates(plan, today, DATES_SHOWN) : [];
   const dueMeter = plan.active ? dueMeterOf(plan) : null;
+  const amount = dueMeter !== null && meterText(plan.targetType, dueMeter);
   return (
     <>
       <Text>{scheduleSentence(plan)}</Text>
       {dates.length > 0 && (
-        <Labelled label="Next dates, if work is done on time">
+        <Labelled label={t('Next dates, if work is done on time')}>
           <Row wrap gap="sm">
             {dates.map((date, at) => (
               <Badge key={at} label={shortDate(date)} tone={date < today ? 'red' : 'blue'} />
@@ -24,9 +25,9 @@ export function NextDates({ plan }: { plan: PreventivePlan }) {
           </Row>
         </Labelled>
       )}
-      {dueMeter !== null && (
+      {amount && (
         <Text variant="label">
-          {dates.length > 0 ? 'Or sooner, at' : 'Next due at'} {meterText(plan.targetType, dueMeter)}
+          {dates.length > 0 ? t('Or sooner, at {amount}', { amount }) : t('Next due at {amount}', { amount })}
         </Text>
       )}
     </>

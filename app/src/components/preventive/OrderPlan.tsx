@@ -1,8 +1,10 @@
 import {
+  coded,
   estimateText,
   intervalText,
   meterText,
   occurrenceOfOrder,
+  t,
   type PreventivePlan,
   type WorkOrder,
 } from '@fmm/core';
@@ -31,10 +33,10 @@ export function OrderPlan({ order }: { order: WorkOrder }) {
   const mayPostpone = open && !line.postponeReason && may('preventivePlan postpone');
   return (
     <Section
-      title="Plan"
+      title={t('Plan')}
       icon={PLAN_ICON}
       tone="green"
-      action={mayPostpone && { label: 'Postpone', icon: 'calendar-outline', onPress: () => setPostponing(plan) }}
+      action={mayPostpone && { label: t('Postpone'), icon: 'calendar-outline', onPress: () => setPostponing(plan) }}
     >
       <InfoRow
         icon="repeat-outline"
@@ -42,23 +44,29 @@ export function OrderPlan({ order }: { order: WorkOrder }) {
         value={plan.title}
         onPress={() => nav.navigate('Plan', { id: plan.id })}
       />
-      <InfoRow icon="reader-outline" label="Instructions" value={plan.instructions} />
+      <InfoRow icon="reader-outline" label={t('Instructions')} value={plan.instructions} />
       <InfoRow
         icon="speedometer-outline"
-        label="Due at"
+        label={t(coded('work.dueReading', 'Due at'))}
         value={line.dueMeter === null ? null : meterText(plan.targetType, line.dueMeter)}
       />
       <InfoRow
         icon="calendar-outline"
-        label="Postponed"
-        value={line.postponeReason && dotted(line.dueOn && `From ${format.date(line.dueOn)}`, line.postponeReason)}
+        label={t(coded('plan.postponed', 'Postponed'))}
+        value={
+          line.postponeReason &&
+          dotted(
+            line.dueOn && t(coded('plan.postponedFrom', 'From {date}', { date: format.date(line.dueOn) ?? '' })),
+            line.postponeReason,
+          )
+        }
       />
       <InfoRow
         icon="hourglass-outline"
-        label="Estimated time"
+        label={t('Estimated time')}
         value={plan.estimatedMinutes && estimateText(plan.estimatedMinutes)}
       />
-      {open && <InfoRow icon="layers-outline" label="Also settles, if due" value={covered.join(', ')} />}
+      {open && <InfoRow icon="layers-outline" label={t('Also settles, if due')} value={covered.join(', ')} />}
       {postponing && <PostponeSheet plan={postponing} onClose={() => setPostponing(undefined)} />}
     </Section>
   );

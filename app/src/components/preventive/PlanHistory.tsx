@@ -1,7 +1,10 @@
 import {
+  coded,
+  COMPLIANCE_RESULT_NAMES,
   meterText,
-  OCCURRENCE_OUTCOME_NAMES,
   planHistory,
+  reasonOf,
+  t,
   userName,
   type Intent,
   type PlanOccurrence,
@@ -18,12 +21,18 @@ import { Section } from '../ui/Card';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
 
 function lookOf({ outcome, onTime }: PlanOccurrence): Pick<TimelineEntry, 'icon' | 'tone' | 'title'> {
-  const name = OCCURRENCE_OUTCOME_NAMES[outcome];
-  if (outcome === 'skipped') return { icon: 'play-skip-forward', tone: 'grey', title: name };
-  if (outcome === 'missed') return { icon: 'close', tone: 'red', title: name };
-  const icon = outcome === 'covered' ? 'layers' : 'checkmark';
-  return onTime ? { icon, tone: 'green', title: `${name} on time` } : { icon, tone: 'amber', title: `${name} late` };
+  if (outcome === 'skipped')
+    return { icon: 'play-skip-forward', tone: 'grey', title: t(COMPLIANCE_RESULT_NAMES.skipped) };
+  if (outcome === 'missed') return { icon: 'close', tone: 'red', title: t(COMPLIANCE_RESULT_NAMES.missed) };
+  const covered = outcome === 'covered';
+  const icon = covered ? 'layers' : 'checkmark';
+  return onTime
+    ? { icon, tone: 'green', title: covered ? t('Covered on time') : t('Done on time') }
+    : { icon, tone: 'amber', title: covered ? t('Covered late') : t('Done late') };
 }
+
+const visitText = (visit: PlanOccurrence | undefined): string =>
+  visit ? t('With {plan}', { plan: visit.title }) : t('With another plan');
 
 export function PlanHistory({ plan }: { plan: PreventivePlan }) {
   const nav = useNav();
@@ -33,37 +42,43 @@ export function PlanHistory({ plan }: { plan: PreventivePlan }) {
   const { allows, perform } = useChanges();
 
   const actionOn = ({ orderId, recordId, occurrence }: PlanOccurrence): Action | false => {
-    if (orderId) return { label: 'View order', onPress: () => nav.navigate('WorkOrder', { id: orderId }) };
+    if (orderId) return { label: t('View order'), onPress: () => nav.navigate('WorkOrder', { id: orderId }) };
     if (!recordId || occurrence !== plan.occurrence - 1) return false;
     const intent: Intent = ['preventivePlan unrecord', plan.id, { recordId }];
-    const message = 'The plan goes back to the date that it was due before.';
+    const message = t('The plan goes back to the date that it was due before.');
     const onPress = async () =>
-      (await confirm({ title: 'Void this record?', message, confirm: 'Void', danger: true })) &&
-      perform('Voided', intent);
-    return allows(intent) && { label: 'Void record', onPress };
+      (await confirm({
+        title: t('Void this record?'),
+        message,
+        confirm: t(coded('record.void', 'Void')),
+        danger: true,
+      })) && perform(t(coded('record.voided', 'Voided')), intent);
+    return allows(intent) && { label: t('Void record'), onPress };
   };
 
   const entries = planHistory(db, plan).map((line): TimelineEntry => ({
     key: line.id,
     ...lookOf(line),
     detail: dotted(
-      `Due ${format.date(line.dueOn)}`,
-      line.reading !== null && `Read ${meterText(plan.targetType, line.reading)}`,
-      line.outcome === 'covered' && `With ${db.get('planOccurrence', line.settledWithId)?.title ?? 'another plan'}`,
-      line.recordId && 'Recorded afterwards',
-      line.postponeReason && `Postponed: ${line.postponeReason}`,
-      line.reason,
+      t('Due {date}', { date: format.date(line.dueOn) ?? '' }),
+      line.reading !== null && t('Read {meter}', { meter: meterText(plan.targetType, line.reading) }),
+      line.outcome === 'covered' && visitText(db.get('planOccurrence', line.settledWithId)),
+      line.recordId && t('Recorded afterwards'),
+      line.postponeReason && t('Postponed: {reason}', { reason: line.postponeReason }),
+      reasonOf(line),
     ),
     byline:
-      line.outcome === 'missed' ? 'It was not done' : dotted(userName(db, line.settledBy), format.date(line.settledAt)),
+      line.outcome === 'missed'
+        ? t('It was not done')
+        : dotted(userName(db, line.settledBy), format.date(line.settledAt)),
     pending: db.isPending('planOccurrence', line.id),
     action: actionOn(line),
   }));
   return (
-    <Section title="History" icon="time" tone="violet">
+    <Section title={t('History')} icon="time" tone="violet">
       <Timeline
         entries={entries}
-        empty="Nothing since the plan was set up. Each service shows here once it is done or skipped."
+        empty={t('Nothing since the plan was set up. Each service shows here once it is done or skipped.')}
       />
     </Section>
   );

@@ -5,6 +5,7 @@ import {
   intervalText,
   isPressing,
   openOrderOf,
+  t,
   userName,
   type PlanStanding,
 } from '@fmm/core';
@@ -41,7 +42,7 @@ export function PlanLine({ standing: { plan, due } }: { standing: PlanStanding }
           <Stack grow gap="xs">
             <Text variant="strong">{plan.title}</Text>
             <Text variant="label" tone={DUE_TONES[due.state]}>
-              {dotted(dueText(plan, due, today), waitsFor && `Done with ${waitsFor.title}`)}
+              {dotted(dueText(plan, due, today), waitsFor && t('Done with {title}', { title: waitsFor.title }))}
             </Text>
             <Text variant="small" tone="secondary">
               {dotted(intervalText(plan), assigneeId && userName(db, assigneeId))}

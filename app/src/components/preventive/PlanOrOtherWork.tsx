@@ -5,6 +5,7 @@ import {
   isUnderWay,
   plansOn,
   planStandings,
+  t,
   type PreventivePlan,
 } from '@fmm/core';
 import { useState, type ReactNode } from 'react';
@@ -42,8 +43,8 @@ export function PlanOrOtherWork({ targetId, onClose, children }: PlanOrOtherWork
     nav.navigate('WorkOrder', { id: currentOrderId(plan) });
   };
   return (
-    <Sheet title="Which work was done?" onClose={onClose}>
-      <Text tone="secondary">Choose a plan if this was its service, and it moves on to its next date.</Text>
+    <Sheet title={t('Which work was done?')} onClose={onClose}>
+      <Text tone="secondary">{t('Choose a plan if this was its service, and it moves on to its next date.')}</Text>
       {standings.map(({ id, plan, due }) => (
         <RecordRow
           key={id}
@@ -51,15 +52,15 @@ export function PlanOrOtherWork({ targetId, onClose, children }: PlanOrOtherWork
           tone={DUE_TONES[due.state]}
           title={plan.title}
           facts={[intervalText(plan), dueText(plan, due, today)]}
-          badges={[isUnderWay(db, plan) && { label: 'Under way: finish its order', tone: 'violet' }]}
+          badges={[isUnderWay(db, plan) && { label: t('Under way: finish its order'), tone: 'violet' }]}
           onPress={() => choose(plan)}
         />
       ))}
       <RecordRow
         icon="construct"
         tone="grey"
-        title="Something else"
-        subtitle="A repair, or other work that moves no plan"
+        title={t('Something else')}
+        subtitle={t('A repair, or other work that moves no plan')}
         onPress={() => setChosen(OTHER_WORK)}
       />
     </Sheet>

@@ -1,4 +1,4 @@
-import { plansOn, type PreventivePlan } from '@fmm/core';
+import { coded, plansOn, t, type PreventivePlan } from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
@@ -26,13 +26,14 @@ export function PlanSchedule({ plan }: { plan: PreventivePlan }) {
   const related = plansOn(db, plan.targetId).filter(
     (other) => plan.coversPlanIds.includes(other.id) || other.coversPlanIds.includes(id),
   );
-  const message =
-    'It opens no more orders, and one that nobody has begun is withdrawn. It keeps its history, with any dates that it has missed, and you can start it again later.';
+  const message = t(
+    'It opens no more orders, and one that nobody has begun is withdrawn. It keeps its history, with any dates that it has missed, and you can start it again later.',
+  );
   const stop = async () =>
-    (await confirm({ title: 'Stop this plan?', message, confirm: 'Stop', danger: true })) &&
-    perform('Stopped', ['preventivePlan update', id, { active: false }]);
+    (await confirm({ title: t('Stop this plan?'), message, confirm: t(coded('plan.stop', 'Stop')), danger: true })) &&
+    perform(t(coded('dueState.stopped', 'Stopped')), ['preventivePlan update', id, { active: false }]);
   return (
-    <Section title="Schedule" icon="calendar" tone="green">
+    <Section title={t('Schedule')} icon="calendar" tone="green">
       <NextDates plan={plan} />
       {plan.pauses
         .filter(({ resumesOn }) => resumesOn > today)
@@ -40,14 +41,14 @@ export function PlanSchedule({ plan }: { plan: PreventivePlan }) {
           <InfoRow
             key={from + resumesOn}
             icon="pause-circle-outline"
-            label={`Paused from ${format.date(from)}`}
-            value={`Resumes ${format.date(resumesOn)}`}
+            label={t('Paused from {date}', { date: format.date(from) ?? '' })}
+            value={t('Resumes {date}', { date: format.date(resumesOn) ?? '' })}
             trailing={
               mayEdit && (
                 <Button
                   kind="quiet"
-                  label={from > today ? 'Remove' : 'Resume now'}
-                  onPress={() => perform('Pause ended', ['preventivePlan resume', id, { from }])}
+                  label={from > today ? t('Remove') : t('Resume now')}
+                  onPress={() => perform(t('Pause ended'), ['preventivePlan resume', id, { from }])}
                 />
               )
             }
@@ -57,15 +58,16 @@ export function PlanSchedule({ plan }: { plan: PreventivePlan }) {
         <InfoRow
           key={other.id}
           icon="layers-outline"
-          label={other.coversPlanIds.includes(id) ? 'Covered by' : 'Covers'}
+          label={other.coversPlanIds.includes(id) ? t('Covered by') : t(coded('plan.covers', 'Covers'))}
           value={other.title}
           onPress={() => nav.push('Plan', { id: other.id })}
         />
       ))}
       <ButtonRow
         actions={[
-          mayEdit && active && { label: 'Pause', icon: 'pause', onPress: () => setPausing(true) },
-          mayEdit && active && { label: 'Stop plan', icon: 'stop', onPress: stop },
+          mayEdit &&
+            active && { label: t(coded('work.pause', 'Pause')), icon: 'pause', onPress: () => setPausing(true) },
+          mayEdit && active && { label: t('Stop plan'), icon: 'stop', onPress: stop },
         ]}
       />
       {pausing && <PauseSheet planIds={[id]} onClose={() => setPausing(false)} />}

@@ -1,13 +1,13 @@
 import {
   commands,
-  counted,
   dueMeterOf,
   longDate,
   machineOf,
-  METER_UNITS,
   meterOf,
   meterText,
+  meterUnit,
   restartDate,
+  t,
   type Intent,
   type Payload,
   type PreventivePlan,
@@ -32,20 +32,26 @@ export function PostponeSheet({ plan, onClose }: PlanSheetProps) {
   const { save } = useChanges();
   return (
     <FormSheet
-      title="Postpone this service"
-      saveLabel="Postpone service"
+      title={t('Postpone this service')}
+      saveLabel={t('Postpone service')}
       initial={formValues(['occurrence', 'to', 'reason'], { occurrence: plan.occurrence })}
       schema={commands['preventivePlan postpone'].payload}
       onSave={(values) => save(['preventivePlan postpone', plan.id, values as Payload<'preventivePlan postpone'>])}
       onClose={onClose}
     >
-      <Text tone="secondary">A service can be postponed once. Compliance still counts from its original date.</Text>
+      <Text tone="secondary">
+        {t('A service can be postponed once. Compliance still counts from its original date.')}
+      </Text>
       <DateField
         name="to"
-        label="New date"
-        hint={plan.nextDueAt ? `It is due on ${longDate(plan.nextDueAt)}.` : undefined}
+        label={t('New date')}
+        hint={plan.nextDueAt ? t('It is due on {date}.', { date: longDate(plan.nextDueAt) }) : undefined}
       />
-      <TextField name="reason" label="Reason" suggestions={['Waiting for parts', 'No access', 'Short of staff']} />
+      <TextField
+        name="reason"
+        label={t('Reason')}
+        suggestions={[t('Waiting for parts'), t('No access'), t('Short of staff')]}
+      />
     </FormSheet>
   );
 }
@@ -60,32 +66,34 @@ export function RecordWorkSheet({ plan, onClose }: PlanSheetProps) {
     const refusal = work.reading != null && (await askAboutJump(plan, work.reading, work.doneAt)).refusal;
     if (refusal) return { saved: false, reason: refusal };
     const result = await save(['preventivePlan record', plan.id, work]);
-    if (result.saved) toast('Work recorded');
+    if (result.saved) toast(t('Work recorded'));
     return result;
   };
   return (
     <FormSheet
-      title="Record work already done"
-      saveLabel="Save record"
+      title={t('Record work already done')}
+      saveLabel={t('Save record')}
       initial={formValues(['doneAt', 'reading', 'costCents', 'notes'], { doneAt: useToday() })}
       schema={commands['preventivePlan record'].payload}
       onSave={(values) => record(values as Payload<'preventivePlan record'>)}
       onClose={onClose}
     >
       <Text tone="secondary">
-        For {plan.title} done without an order, such as from a paper sheet. It moves the plan on, unless it is no newer
-        than the last service.
+        {t(
+          'For {title} done without an order, such as from a paper sheet. It moves the plan on, unless it is no newer than the last service.',
+          { title: plan.title },
+        )}
       </Text>
-      <DateField name="doneAt" label="Date done" />
+      <DateField name="doneAt" label={t('Date done')} />
       {dueMeterOf(plan) !== null && (
         <NumberField
           name="reading"
-          label={`Reading on that day (${METER_UNITS[plan.targetType]})`}
-          hint={`Left empty, it is taken as ${meter}.`}
+          label={t('Reading on that day ({unit})', { unit: meterUnit(plan.targetType) })}
+          hint={t('Left empty, it is taken as {meter}.', { meter })}
         />
       )}
-      <NumberField name="costCents" label={`Cost (${currency})`} kind="money" />
-      <TextField name="notes" label="Notes" multiline />
+      <NumberField name="costCents" label={t('Cost ({currency})', { currency })} kind="money" />
+      <TextField name="notes" label={t('Notes')} multiline />
     </FormSheet>
   );
 }
@@ -94,17 +102,17 @@ export function RestartSheet({ plan, onClose }: PlanSheetProps) {
   const { save } = useChanges();
   return (
     <FormSheet
-      title="Start the plan again"
-      saveLabel="Start plan"
+      title={t('Start the plan again')}
+      saveLabel={t('Start plan')}
       initial={{ active: true, nextDueAt: restartDate(plan, useToday()) }}
       schema={commands['preventivePlan update'].payload}
       onSave={(values) => save(['preventivePlan update', plan.id, values])}
       onClose={onClose}
     >
       <Text tone="secondary">
-        Its old due date has gone by. Dates that passed while it was stopped won’t count against compliance.
+        {t('Its old due date has gone by. Dates that passed while it was stopped won’t count against compliance.')}
       </Text>
-      <DateField name="nextDueAt" label="Next due date" />
+      <DateField name="nextDueAt" label={t('Next due date')} />
     </FormSheet>
   );
 }
@@ -118,30 +126,31 @@ interface PauseSheetProps {
 export function PauseSheet({ planIds, onClose, onPaused }: PauseSheetProps) {
   const { save } = useChanges();
   const { toast } = useFeedback();
-  const plans = planIds.length === 1 ? 'this plan' : counted(planIds.length, 'plan');
+  const count = planIds.length;
   const pause = async (pause: Payload<'preventivePlan pause'>) => {
     const result = await save(...planIds.map((id): Intent => ['preventivePlan pause', id, pause]));
     if (result.saved) {
-      toast(`Paused ${plans}`);
+      toast(t('{count, plural, =1 {Paused this plan} other {Paused # plans}}', { count }));
       onPaused?.();
     }
     return result;
   };
   return (
     <FormSheet
-      title={`Pause ${plans}`}
-      saveLabel="Save pause"
+      title={t('{count, plural, =1 {Pause this plan} other {Pause # plans}}', { count })}
+      saveLabel={t('Save pause')}
       initial={formValues(['from', 'resumesOn'], { from: useToday() })}
       schema={commands['preventivePlan pause'].payload}
       onSave={(values) => pause(values as Payload<'preventivePlan pause'>)}
       onClose={onClose}
     >
       <Text tone="secondary">
-        Work that would fall due in the pause moves to after it, and doesn’t count against compliance. Work that is
-        overdue already stays overdue.
+        {t(
+          'Work that would fall due in the pause moves to after it, and doesn’t count against compliance. Work that is overdue already stays overdue.',
+        )}
       </Text>
-      <DateField name="from" label="First day of the pause" />
-      <DateField name="resumesOn" label="Work resumes on" />
+      <DateField name="from" label={t('First day of the pause')} />
+      <DateField name="resumesOn" label={t('Work resumes on')} />
     </FormSheet>
   );
 }

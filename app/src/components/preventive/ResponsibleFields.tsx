@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useContractOptions, useWorkerOptions } from '../../hooks/preventive/usePlanOptions';
 import { ChoiceField, useFormField } from '../form/fields';
 
@@ -5,11 +6,11 @@ import { ChoiceField, useFormField } from '../form/fields';
 export function ResponsibleFields({ unitId }: { unitId?: string }) {
   const workers = useWorkerOptions(unitId);
   const contracts = useContractOptions(useFormField<string | null>('contractId').value);
-  const hint = "With nobody named, any technician of the machine's unit can take the work.";
+  const hint = t("With nobody named, any technician of the machine's unit can take the work.");
   return (
     <>
-      <ChoiceField name="assigneeId" label="Assignee" hint={hint} options={workers} clearable />
-      {contracts.length > 0 && <ChoiceField name="contractId" label="Contract" options={contracts} clearable />}
+      <ChoiceField name="assigneeId" label={t('Assignee')} hint={hint} options={workers} clearable />
+      {contracts.length > 0 && <ChoiceField name="contractId" label={t('Contract')} options={contracts} clearable />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { estimateText, PRIORITY_NAMES, limitsText, type Routine } from '@fmm/core';
+import { coded, estimateText, limitsText, PRIORITY_NAMES, t, type Routine } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { dotted } from '../../utils/lists';
 import { Section } from '../ui/Card';
@@ -10,23 +10,27 @@ export function RoutineDetails({ routine, children }: { routine: Routine; childr
   const { instructions, priority, estimatedMinutes, checklist } = routine;
   return (
     <>
-      <Section title="The work" icon="construct" tone="amber">
-        <InfoRow icon="reader-outline" label="Instructions" value={instructions} />
-        <InfoRow icon="flag-outline" label="Priority" value={PRIORITY_NAMES[priority]} />
+      <Section title={t('The work')} icon="construct" tone="amber">
+        <InfoRow icon="reader-outline" label={t('Instructions')} value={instructions} />
+        <InfoRow icon="flag-outline" label={t('Priority')} value={t(PRIORITY_NAMES[priority])} />
         <InfoRow
           icon="hourglass-outline"
-          label="Estimated time"
+          label={t('Estimated time')}
           value={estimatedMinutes && estimateText(estimatedMinutes)}
         />
         {children}
       </Section>
       {checklist.length > 0 && (
-        <Section title="Checklist" icon="list">
+        <Section title={t('Checklist')} icon="list">
           {checklist.map((step) => (
             <InfoRow
               key={step.id}
               icon={STEP_LOOKS[step.kind].icon}
-              label={dotted(STEP_LOOKS[step.kind].label, limitsText(step) ?? step.unit, step.required && 'Required')}
+              label={dotted(
+                t(STEP_LOOKS[step.kind].label),
+                limitsText(step) ?? step.unit,
+                step.required && t(coded('step.required', 'Required')),
+              )}
               value={step.text}
             />
           ))}

@@ -1,9 +1,11 @@
 import {
+  coded,
   intervalOfPeriod,
   monthName,
-  PERIOD_UNITS,
   periodOfPlan,
   PRIORITY_NAMES,
+  t,
+  type Message,
   type PeriodUnit,
   type PlanTarget,
   type Routine,
@@ -21,8 +23,12 @@ import { Pill } from '../ui/Pills';
 import { Select } from '../ui/Select';
 import { Row, Stack } from '../ui/Stack';
 
-const UNITS = PERIOD_UNITS.map((value) => ({ value, label: `${value}s` }));
-const PRIORITY_OPTIONS = optionsFrom(PRIORITY_NAMES);
+const UNIT_NAMES: Record<PeriodUnit, Message> = {
+  day: coded('period.days', 'days'),
+  week: coded('period.weeks', 'weeks'),
+  month: coded('period.months', 'months'),
+  year: coded('period.years', 'years'),
+};
 const MONTHS = Array.from({ length: 12 }, (_, at) => at + 1);
 
 /** Weeks and years are typed as such, and held as days and months. */
@@ -39,14 +45,19 @@ function PeriodField() {
   return (
     <Grid columns={2}>
       <NumberInput
-        label="Every"
+        label={t(coded('period.every', 'Every'))}
         kind="whole"
         value={period.every}
         onChange={(every) => change(every, period.unit)}
         error={errors.find(Boolean)}
       />
 
-      <Select label="Period" options={UNITS} value={period.unit} onChange={(unit) => change(period.every, unit)} />
+      <Select
+        label={t('Period')}
+        options={optionsFrom(UNIT_NAMES)}
+        value={period.unit}
+        onChange={(unit) => change(period.every, unit)}
+      />
     </Grid>
   );
 }
@@ -54,19 +65,19 @@ function PeriodField() {
 function ScheduleField() {
   const { value, onChange } = useFormField<Routine['schedule']>('schedule');
   return (
-    <Labelled label="The next one counts from">
+    <Labelled label={t('The next one counts from')}>
       <Stack gap="xs" role="radiogroup">
         <CheckRow
           radio
-          label="When it was last done"
-          detail="Floating: late work moves the following dates."
+          label={t('When it was last done')}
+          detail={t('Floating: late work moves the following dates.')}
           checked={value === 'floating'}
           onChange={() => onChange('floating')}
         />
         <CheckRow
           radio
-          label="The calendar"
-          detail="Fixed: dates stay put, and any that go by count as missed."
+          label={t('The calendar')}
+          detail={t('Fixed: dates stay put, and any that go by count as missed.')}
           checked={value === 'fixed'}
           onChange={() => onChange('fixed')}
         />
@@ -85,11 +96,11 @@ function SeasonField() {
   return (
     <>
       <CheckRow
-        label="Only in some months"
+        label={t('Only in some months')}
         detail={
           limited && months.length === 0
-            ? 'Choose the months. With none, it runs all year.'
-            : 'For a heating or mowing season.'
+            ? t('Choose the months. With none, it runs all year.')
+            : t('For a heating or mowing season.')
         }
         checked={limited}
         onChange={limit}
@@ -99,7 +110,7 @@ function SeasonField() {
           {MONTHS.map((month) => (
             <Pill
               key={month}
-              label={monthName(month).slice(0, 3)}
+              label={monthName(month, 'short')}
               selected={months.includes(month)}
               onPress={() =>
                 onChange(months.includes(month) ? months.filter((each) => each !== month) : [...months, month])
@@ -114,27 +125,27 @@ function SeasonField() {
 
 /** A template has no `targetType`, and may count either meter. `children` go at the end. */
 export function IntervalSection({ targetType, children }: { targetType?: PlanTarget; children?: ReactNode }) {
-  const hint = 'Leave either empty, or fill in both for whichever comes first.';
+  const hint = t('Leave either empty, or fill in both for whichever comes first.');
   return (
-    <Section title="How often" icon="repeat" tone="green">
+    <Section title={t('How often')} icon="repeat" tone="green">
       <PeriodField />
       {targetType !== 'vehicle' && (
-        <NumberField name="intervalHours" label="Or every so many running hours" hint={hint} />
+        <NumberField name="intervalHours" label={t('Or every so many running hours')} hint={hint} />
       )}
       {targetType !== 'equipment' && (
         <NumberField
           name="intervalKm"
-          label="Or every so many km"
+          label={t('Or every so many km')}
           kind="whole"
-          hint={targetType ? hint : 'For vehicles.'}
+          hint={targetType ? hint : t('For vehicles.')}
         />
       )}
       <ScheduleField />
       <NumberField
         name="leadDays"
-        label="Days of notice"
+        label={t('Days of notice')}
         kind="whole"
-        hint="Its order opens this long before it is due."
+        hint={t('Its order opens this long before it is due.')}
       />
       <SeasonField />
       {children}
@@ -145,14 +156,14 @@ export function IntervalSection({ targetType, children }: { targetType?: PlanTar
 /** `children` are further fields about the work, such as who does it. */
 export function WorkSection({ children }: { children?: ReactNode }) {
   return (
-    <Section title="The work" icon="construct" tone="amber">
-      <TextField name="instructions" label="Instructions" multiline />
-      <SelectField name="priority" label="Priority" options={PRIORITY_OPTIONS} />
+    <Section title={t('The work')} icon="construct" tone="amber">
+      <TextField name="instructions" label={t('Instructions')} multiline />
+      <SelectField name="priority" label={t('Priority')} options={optionsFrom(PRIORITY_NAMES)} />
       <NumberField
         name="estimatedMinutes"
-        label="Estimated minutes"
+        label={t('Estimated minutes')}
         kind="whole"
-        hint="The workload chart adds these up."
+        hint={t('The workload chart adds these up.')}
       />
       {children}
     </Section>

@@ -1,12 +1,14 @@
 import {
   commands,
   intervalProblem,
-  METER_UNITS,
   meterText,
+  meterUnit,
   meterValue,
   originalDueDate,
+  phrase,
   planWith,
   problemWith,
+  t,
   type PreventivePlan,
   type TypedPlan,
 } from '@fmm/core';
@@ -16,6 +18,9 @@ import { CheckField, DateField, NumberField } from '../form/fields';
 import { Section } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { NextDates } from './NextDates';
+
+const KM_FIELDS = { last: 'lastDoneKm', next: 'nextDueKm' };
+const HOURS_FIELDS = { last: 'lastDoneHours', next: 'nextDueHours' };
 
 export const changesDueMark = ({ nextDueAt, nextDueKm, nextDueHours }: TypedPlan): boolean =>
   [nextDueAt, nextDueKm, nextDueHours].some((mark) => mark !== undefined);
@@ -33,43 +38,46 @@ export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; t
     checklist: undefined,
   });
   const draft = sound ? planWith(plan, { ...typed, title: '', checklist: [] }, { today, timeZone, meter }) : undefined;
-  const problem = draft ? intervalProblem(draft, plan.targetType) : 'Check the numbers and dates';
+  const problem = draft ? intervalProblem(draft, plan.targetType) : phrase('Check the numbers and dates');
   const { intervalKm = plan.intervalKm, intervalHours = plan.intervalHours } = typed;
-  const meterName = intervalKm ? 'Km' : intervalHours && 'Hours';
+  const meterFields = intervalKm ? KM_FIELDS : intervalHours && HOURS_FIELDS;
   const now =
     reading === null
-      ? 'The meter has never been read, so it stands at zero.'
-      : `The meter shows ${meterText(plan.targetType, meter)} now.`;
-  const unit = METER_UNITS[plan.targetType];
+      ? t('The meter has never been read, so it stands at zero.')
+      : t('The meter shows {meter} now.', { meter: meterText(plan.targetType, meter) });
+  const unit = meterUnit(plan.targetType);
   return (
-    <Section title="When it is due" icon="calendar" tone="violet">
-      {!editing && <DateField name="lastDoneAt" label="Last done" hint="If you know." />}
+    <Section title={t('When it is due')} icon="calendar" tone="violet">
+      {!editing && <DateField name="lastDoneAt" label={t('Last done')} hint={t('If you know.')} />}
       <DateField
         name="nextDueAt"
-        label="Next due date"
-        hint="Left empty, it is one interval after it was last done, or after today."
+        label={t('Next due date')}
+        hint={t('Left empty, it is one interval after it was last done, or after today.')}
       />
-      {!!meterName && !editing && (
+      {!!meterFields && !editing && (
         <NumberField
-          name={`lastDone${meterName}`}
-          label={`Reading when last done (${unit})`}
-          hint={`${now} Left empty, it counts from there.`}
+          name={meterFields.last}
+          label={t('Reading when last done ({unit})', { unit })}
+          hint={t('{now} Left empty, it counts from there.', { now })}
         />
       )}
-      {!!meterName && (
+      {!!meterFields && (
         <NumberField
-          name={`nextDue${meterName}`}
-          label={`Next due reading (${unit})`}
-          hint={editing ? now : 'Left empty, it is one interval further on.'}
+          name={meterFields.next}
+          label={t('Next due reading ({unit})', { unit })}
+          hint={editing ? now : t('Left empty, it is one interval further on.')}
         />
       )}
       {editing && changesDueMark(typed) && (originalDueDate(plan) ?? today) < today && (
         <>
-          <Text tone="secondary">This plan is overdue. Dates that have gone by will stay in compliance as missed.</Text>
-          <CheckField name="dateWasWrong" label="It was a mistake, and nothing was missed" />
+          <Text tone="secondary">
+            {t('This plan is overdue. Dates that have gone by will stay in compliance as missed.')}
+          </Text>
+          <CheckField name="dateWasWrong" label={t('It was a mistake, and nothing was missed')} />
         </>
       )}
-      {draft && !problem ? <NextDates plan={draft} /> : <Text tone="secondary">{problem} to see the next dates.</Text>}
+      {draft && !problem && <NextDates plan={draft} />}
+      {problem && <Text tone="secondary">{t('{problem} to see the next dates.', { problem })}</Text>}
     </Section>
   );
 }

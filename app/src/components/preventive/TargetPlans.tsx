@@ -1,4 +1,4 @@
-import { isRetired, plansOn, planStandings, type OnMachine } from '@fmm/core';
+import { isRetired, plansOn, planStandings, t, type OnMachine } from '@fmm/core';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
@@ -17,11 +17,15 @@ export function TargetPlans({ targetType, targetId }: OnMachine) {
   const mayAdd = useRoleMay()('preventivePlan create') && !(equipment && isRetired(db, equipment));
   return (
     <Section
-      title="Plans"
+      title={t('Plans')}
       icon={PLAN_ICON}
       tone="green"
       action={
-        mayAdd && { label: 'Add plan', icon: 'add', onPress: () => nav.navigate('PlanForm', { targetType, targetId }) }
+        mayAdd && {
+          label: t('Add plan'),
+          icon: 'add',
+          onPress: () => nav.navigate('PlanForm', { targetType, targetId }),
+        }
       }
     >
       {standings.map((standing) => (
@@ -29,12 +33,14 @@ export function TargetPlans({ targetType, targetId }: OnMachine) {
       ))}
       {standings.length === 0 && (
         <Text tone="secondary">
-          {mayAdd ? 'No plans yet. Add one, and its orders will open by themselves.' : 'It has no preventive plans.'}
+          {mayAdd
+            ? t('No plans yet. Add one, and its orders will open by themselves.')
+            : t('It has no preventive plans.')}
         </Text>
       )}
       {mayAdd && (
         <Button
-          label="Apply a template"
+          label={t('Apply a template')}
           icon="copy-outline"
           onPress={() => nav.navigate('ApplyTemplate', { selection: handOff([targetId]) })}
         />

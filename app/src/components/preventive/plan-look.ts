@@ -1,4 +1,4 @@
-import { DUE_STATE_NAMES, type DueState, type StepKind } from '@fmm/core';
+import { coded, DUE_STATE_NAMES, t, type DueState, type Message, type StepKind } from '@fmm/core';
 import type { Tone } from '../../theme';
 import type { BadgeLook, IconName } from '../../types/look';
 
@@ -14,12 +14,12 @@ export const DUE_TONES: Record<DueState, Tone> = {
   stopped: 'grey',
 };
 
-export const dueBadge = (state: DueState): BadgeLook => ({ label: DUE_STATE_NAMES[state], tone: DUE_TONES[state] });
+export const dueBadge = (state: DueState): BadgeLook => ({ label: t(DUE_STATE_NAMES[state]), tone: DUE_TONES[state] });
 
-export const STEP_LOOKS: Record<StepKind, { label: string; icon: IconName }> = {
-  tick: { label: 'Tick', icon: 'checkbox-outline' },
-  passFail: { label: 'Pass or fail', icon: 'thumbs-up-outline' },
-  number: { label: 'Number', icon: 'speedometer-outline' },
-  text: { label: 'Text', icon: 'text-outline' },
-  photo: { label: 'Photo', icon: 'camera-outline' },
+export const STEP_LOOKS: Record<StepKind, { label: Message; icon: IconName }> = {
+  tick: { label: coded('stepKind.tick', 'Tick'), icon: 'checkbox-outline' },
+  passFail: { label: coded('stepKind.passFail', 'Pass or fail'), icon: 'thumbs-up-outline' },
+  number: { label: coded('stepKind.number', 'Number'), icon: 'speedometer-outline' },
+  text: { label: coded('stepKind.text', 'Text'), icon: 'text-outline' },
+  photo: { label: coded('stepKind.photo', 'Photo'), icon: 'camera-outline' },
 };

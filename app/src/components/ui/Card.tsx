@@ -48,6 +48,6 @@ export function Section({ title, icon, tone, action, children }: SectionProps) {
 const useStyles = themedStyles((palette) => ({
   card: { ...cardLook(palette), padding: space.lg },
   title: { flex: 1 },
-  action: { marginVertical: -space.sm, maxWidth: '55%' },
+  action: { marginVertical: -space.sm, maxWidth: '55%', flexShrink: 1 },
   actionBelow: { alignSelf: 'flex-start', maxWidth: '100%', marginLeft: -space.sm },
 }));

@@ -1,4 +1,4 @@
-import { counted, isUnfinished, possibleAssignees, ROLE_NAMES, unitName, type WorkOrder } from '@fmm/core';
+import { isUnfinished, possibleAssignees, ROLE_NAMES, t, unitName, type WorkOrder } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
 import { OptionSheet } from '../ui/OptionSheet';
@@ -16,12 +16,14 @@ export function AssignSheet({ order, onChoose, onClose }: AssignSheetProps) {
     label: displayName,
     detail: dotted(
       ROLE_NAMES[role],
-      `${counted(db.find('workOrder', 'assigneeId', id).filter(isUnfinished).length, 'order')} to do`,
+      t('{count, plural, one {# order} other {# orders}} to do', {
+        count: db.find('workOrder', 'assigneeId', id).filter(isUnfinished).length,
+      }),
     ),
   }));
   return (
     <OptionSheet
-      title={`Assign to someone who works at ${unitName(db, order.unitId)}`}
+      title={t('Assign to someone who works at {unit}', { unit: unitName(db, order.unitId) })}
       options={options}
       chosen={order.assigneeId ? [order.assigneeId] : []}
       onChange={([userId]) => userId && onChoose(userId)}

@@ -1,4 +1,4 @@
-import { cancelledOrders, orderNumber } from '@fmm/core';
+import { cancelledOrders, orderNumber, t } from '@fmm/core';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import { useNow } from '../../hooks/work-orders/useNow';
@@ -18,7 +18,7 @@ export function CancelledOrders({ targetId }: { targetId: string }) {
   return (
     <>
       <Text variant="label" tone="secondary">
-        Cancelled orders
+        {t('Cancelled orders')}
       </Text>
       <ShortList items={orders} first={3}>
         {(order) => (

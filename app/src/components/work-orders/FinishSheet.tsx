@@ -5,6 +5,7 @@ import {
   hasEvidence,
   meterText,
   meterValue,
+  t,
   type Meter,
   type Reader,
   type WorkOrder,
@@ -40,9 +41,9 @@ function ReadingField({ meter }: { meter: Meter }) {
   return (
     <NumberField
       name="reading"
-      label={METER_LABELS[targetType]}
+      label={t(METER_LABELS[targetType])}
       kind={targetType === 'vehicle' ? 'whole' : 'decimal'}
-      hint={last === null ? undefined : `The last was ${meterText(targetType, last)}.`}
+      hint={last === null ? undefined : t('The last was {meter}.', { meter: meterText(targetType, last) })}
     />
   );
 }
@@ -70,18 +71,18 @@ export function FinishSheet({ order, onFinished, onClose }: FinishSheetProps) {
   if (obstacle) {
     return (
       <Sheet
-        title="Not finished yet"
+        title={t('Not finished yet')}
         onClose={onClose}
-        footer={<Button kind="primary" label="Back to the checklist" onPress={onClose} />}
+        footer={<Button kind="primary" label={t('Back to the checklist')} onPress={onClose} />}
       >
-        <Callout tone="amber">{obstacle}</Callout>
+        <Callout tone="amber">{t(obstacle)}</Callout>
       </Sheet>
     );
   }
   return (
     <FormSheet
-      title="Finish the job"
-      saveLabel="Finish order"
+      title={t('Finish the job')}
+      saveLabel={t('Finish order')}
       initial={initial}
       schema={meter ? METER_SCHEMA : SCHEMA}
       onSave={save}
@@ -90,11 +91,11 @@ export function FinishSheet({ order, onFinished, onClose }: FinishSheetProps) {
       {meter && <ReadingField meter={meter} />}
       <TextField
         name="note"
-        label="Note"
-        hint={hasEvidence(db, order.id) ? 'Optional.' : 'Say what was done, or add a photo.'}
+        label={t('Note')}
+        hint={hasEvidence(db, order.id) ? t('Optional.') : t('Say what was done, or add a photo.')}
         multiline
       />
-      <DateField name="doneAt" label="Date done" />
+      <DateField name="doneAt" label={t('Date done')} />
       <Attachments parentType="workOrder" parentId={order.id} />
     </FormSheet>
   );

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useAttention } from '../../hooks/sync/useAttention';
 import { useNav } from '../../hooks/useNav';
 import { Button } from '../ui/Button';
@@ -12,7 +13,7 @@ export function LostChanges({ orderId }: { orderId: string }) {
   return (
     <Stack gap="sm">
       <Callout tone="red">{lost.reason}</Callout>
-      <Button label="Review my change" onPress={() => nav.navigate('NeedsAttention')} />
+      <Button label={t('Review my change')} onPress={() => nav.navigate('NeedsAttention')} />
     </Stack>
   );
 }

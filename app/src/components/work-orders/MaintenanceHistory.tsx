@@ -1,4 +1,15 @@
-import { counted, maintenanceOf, meterText, sumOf, userName, WORK_KIND_NAMES, type MaintenanceRecord } from '@fmm/core';
+import {
+  coded,
+  jobCount,
+  maintenanceOf,
+  meterText,
+  sumOf,
+  t,
+  titleOf,
+  userName,
+  WORK_KIND_NAMES,
+  type MaintenanceRecord,
+} from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../../hooks/useChanges';
@@ -27,24 +38,33 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
   const stopRecording = () => setRecording(false);
   const records = maintenanceOf(db, targetId);
 
-  const actionFor = ({ id, workOrderId, title }: MaintenanceRecord): Action | false => {
+  const actionFor = (record: MaintenanceRecord): Action | false => {
+    const { id, workOrderId } = record;
     const remove = ['maintenanceRecord delete', id, {}] as const;
-    const question = { title: 'Delete this record?', message: title, confirm: 'Delete', danger: true };
+    const question = { title: t('Delete this record?'), message: titleOf(record), confirm: t('Delete'), danger: true };
     const order = db.get('workOrder', workOrderId);
     if (order?.status !== 'done' && allows(remove)) {
-      return { label: 'Delete record', onPress: async () => (await confirm(question)) && perform('Deleted', remove) };
+      return {
+        label: t('Delete record'),
+        onPress: async () => (await confirm(question)) && perform(t('Deleted'), remove),
+      };
     }
-    return !!order && { label: 'Open order', onPress: () => nav.navigate('WorkOrder', { id: order.id }) };
+    return (
+      !!order && {
+        label: t(coded('order.show', 'Open order')),
+        onPress: () => nav.navigate('WorkOrder', { id: order.id }),
+      }
+    );
   };
   const entries = records.map((record): TimelineEntry => ({
     key: record.id,
     icon: record.kind === 'preventive' ? 'calendar' : 'construct',
     tone: record.kind === 'preventive' ? 'green' : 'amber',
-    title: record.title,
+    title: titleOf(record),
     detail: record.notes,
     byline: dotted(
       format.date(record.doneAt),
-      WORK_KIND_NAMES[record.kind],
+      t(WORK_KIND_NAMES[record.kind]),
       userName(db, record.doneBy),
       record.odometerKm !== null && meterText('vehicle', record.odometerKm),
       record.hours !== null && meterText('equipment', record.hours),
@@ -57,17 +77,20 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
   const mayRecord = allows(['maintenanceRecord create', newId(), { targetType, targetId }]);
   return (
     <Section
-      title="Maintenance history"
+      title={t('Maintenance history')}
       icon="build"
       tone="green"
-      action={mayRecord && { label: 'Record work', icon: 'add', onPress: () => setRecording(true) }}
+      action={mayRecord && { label: t('Record work'), icon: 'add', onPress: () => setRecording(true) }}
     >
       {records.length > 0 && (
         <Text variant="label" tone="secondary">
-          {dotted(counted(records.length, 'job'), `${format.money(sumOf(records, (each) => each.costCents))} in all`)}
+          {dotted(
+            jobCount(records.length),
+            t('{amount} in all', { amount: format.money(sumOf(records, (each) => each.costCents)) ?? '' }),
+          )}
         </Text>
       )}
-      <Timeline entries={entries} empty="No work has been recorded. Finished orders appear here." />
+      <Timeline entries={entries} empty={t('No work has been recorded. Finished orders appear here.')} />
       <CancelledOrders targetId={targetId} />
       {recording && (
         <PlanOrOtherWork targetId={targetId} onClose={stopRecording}>

@@ -1,4 +1,4 @@
-import { commands, compareKeys, userName, type Payload } from '@fmm/core';
+import { commands, compareKeys, t, userName, type Payload } from '@fmm/core';
 import { useState } from 'react';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
@@ -27,21 +27,21 @@ export function OrderComments({ orderId, mayAdd }: { orderId: string; mayAdd: bo
     }));
   return (
     <Section
-      title="Comments"
+      title={t('Comments')}
       icon="chatbubbles"
-      action={mayAdd && { label: 'Add comment', icon: 'add', onPress: () => setWriting(true) }}
+      action={mayAdd && { label: t('Add comment'), icon: 'add', onPress: () => setWriting(true) }}
     >
-      <Timeline entries={entries} empty="No comments yet." />
+      <Timeline entries={entries} empty={t('No comments yet.')} />
       {writing && (
         <FormSheet
-          title="Add comment"
-          saveLabel="Post comment"
+          title={t('Add comment')}
+          saveLabel={t('Post comment')}
           initial={{ workOrderId: orderId, text: null as unknown }}
           schema={commands['comment create'].payload}
           onSave={(values) => save(['comment create', newId(), values as Payload<'comment create'>])}
           onClose={() => setWriting(false)}
         >
-          <TextField name="text" label="Comment" multiline autoFocus />
+          <TextField name="text" label={t('Comment')} multiline autoFocus />
         </FormSheet>
       )}
     </Section>

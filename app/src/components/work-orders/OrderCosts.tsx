@@ -1,8 +1,10 @@
 import {
   commands,
   compareKeys,
+  formatNumber,
   mayCarryOut,
   orderCostCents,
+  t,
   type CostLine,
   type Payload,
   type WorkOrder,
@@ -32,48 +34,54 @@ function CostRow({ line }: { line: CostLine }) {
       <Stack grow>
         <AmountRow
           label={line.description}
-          detail={dotted(`${line.qty.toLocaleString()} × ${format.money(line.unitPriceCents)}`, pending && 'Pending')}
+          detail={dotted(
+            `${formatNumber(line.qty, 3)} × ${format.money(line.unitPriceCents)}`,
+            pending && t('Pending'),
+          )}
           amount={format.money(line.totalCents)}
         />
       </Stack>
-      {remove && mayRemove && <IconButton {...remove} label={`Remove ${line.description}`} />}
+      {remove && mayRemove && (
+        <IconButton {...remove} label={t('Remove {description}', { description: line.description })} />
+      )}
     </Row>
   );
 }
 
 export function OrderCosts({ order }: { order: WorkOrder }) {
   const db = useRecords();
-  const format = useFormat();
   const { currency } = useOrganisation();
   const { save } = useChanges();
   const [adding, setAdding] = useState(false);
   const lines = [...db.find('costLine', 'workOrderId', order.id)].sort((a, b) => compareKeys(a.createdAt, b.createdAt));
   return (
     <Section
-      title="Costs"
+      title={t('Costs')}
       icon="cash"
       tone="amber"
-      action={mayCarryOut(db.actor, order) && { label: 'Add cost', icon: 'add', onPress: () => setAdding(true) }}
+      action={mayCarryOut(db.actor, order) && { label: t('Add cost'), icon: 'add', onPress: () => setAdding(true) }}
     >
       {lines.map((line) => (
         <CostRow key={line.id} line={line} />
       ))}
       {lines.length === 0 ? (
-        <Text tone="secondary">No parts or labour yet.</Text>
+        <Text tone="secondary">{t('No parts or labour yet.')}</Text>
       ) : (
-        <Text variant="strong">Total {format.money(orderCostCents(db, order.id))}</Text>
+        <Text variant="strong">
+          {t('Total {amount}', { amount: { cents: orderCostCents(db, order.id), currency } })}
+        </Text>
       )}
       {adding && (
         <FormSheet<Record<string, unknown>>
-          title="Add cost"
+          title={t('Add cost')}
           initial={{ workOrderId: order.id, description: null, qty: 1, unitPriceCents: null }}
           schema={commands['costLine create'].payload}
           onSave={(values) => save(['costLine create', newId(), values as Payload<'costLine create'>])}
           onClose={() => setAdding(false)}
         >
-          <TextField name="description" label="Description" />
-          <NumberField name="qty" label="Quantity" />
-          <NumberField name="unitPriceCents" label={`Unit price (${currency})`} kind="money" />
+          <TextField name="description" label={t('Description')} />
+          <NumberField name="qty" label={t('Quantity')} />
+          <NumberField name="unitPriceCents" label={t('Unit price ({currency})', { currency })} kind="money" />
         </FormSheet>
       )}
     </Section>

@@ -1,10 +1,13 @@
 import {
   asStopwatch,
+  coded,
   dueText,
   isUnfinished,
   occurrenceOfOrder,
   orderSteps,
   planStandings,
+  reasonOf,
+  t,
   userName,
   workedMs,
   type StatusChange,
@@ -32,7 +35,7 @@ function NextService({ order }: { order: WorkOrder }) {
   if (!plan || line?.occurrence !== plan.occurrence - 1) return null;
   return planStandings(db, [plan], today).map(({ id, due }) => (
     <Text key={id} variant="label" tone="onSolid">
-      {dotted('Next service', dueText(plan, due, today))}
+      {dotted(t('Next service'), dueText(plan, due, today))}
     </Text>
   ));
 }
@@ -48,12 +51,13 @@ export function OrderProgress({ order }: { order: WorkOrder }) {
   const steps = orderSteps(db, order.id);
   const last = steps.filter((step) => step.from !== step.to).pop();
   const worked = asStopwatch(workedMs(steps, last?.at ?? order.updatedAt));
+  const reason = last && reasonOf(last);
   const who = last && userName(db, last.userId);
   const { figure, caption } = {
-    in_progress: { figure: <Stopwatch steps={steps} />, caption: 'Time worked' },
-    waiting: { figure: 'Paused', caption: dotted(last?.reason, `${worked} worked`) },
-    done: { figure: 'Work done', caption: dotted(format.date(order.doneAt), who, `${worked} worked`) },
-    cancelled: { figure: 'Order cancelled', caption: dotted(format.date(order.closedAt), who, last?.reason) },
+    in_progress: { figure: <Stopwatch steps={steps} />, caption: t('Time worked') },
+    waiting: { figure: t(coded('order.paused', 'Paused')), caption: dotted(reason, t('{worked} worked', { worked })) },
+    done: { figure: t('Work done'), caption: dotted(format.date(order.doneAt), who, t('{worked} worked', { worked })) },
+    cancelled: { figure: t('Order cancelled'), caption: dotted(format.date(order.closedAt), who, reason) },
   }[status];
   const { icon, tone } = STATUS_LOOKS[status];
   return (

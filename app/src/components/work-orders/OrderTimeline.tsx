@@ -1,6 +1,9 @@
 import {
+  coded,
   ORDER_STATUS_NAMES,
   orderSteps,
+  reasonOf,
+  t,
   userName,
   type OrderStatus,
   type Reader,
@@ -15,9 +18,12 @@ import { Timeline, type TimelineEntry } from '../ui/Timeline';
 import { STATUS_LOOKS } from './order-look';
 
 function stepTitle(db: Reader, { from, to, assigneeId }: StatusChange): string {
-  const names: Record<string, string> = ORDER_STATUS_NAMES;
-  if (from === to) return assigneeId ? `Handed to ${userName(db, assigneeId)}` : 'Assignee taken off';
-  return `${names[from]} → ${names[to]}${assigneeId ? ` to ${userName(db, assigneeId)}` : ''}`;
+  if (from === to)
+    return assigneeId ? t('Handed to {name}', { name: userName(db, assigneeId) }) : t('Assignee taken off');
+  const names = { from: ORDER_STATUS_NAMES[from as OrderStatus], to: ORDER_STATUS_NAMES[to as OrderStatus] };
+  return assigneeId
+    ? t('{from} → {to} to {name}', { ...names, name: userName(db, assigneeId) })
+    : `${t(names.from)} → ${t(names.to)}`;
 }
 
 export function OrderTimeline({ order }: { order: WorkOrder }) {
@@ -26,19 +32,19 @@ export function OrderTimeline({ order }: { order: WorkOrder }) {
   const opened: TimelineEntry = {
     key: order.id,
     ...STATUS_LOOKS.open,
-    title: 'Opened',
+    title: t(coded('order.opened', 'Opened')),
     byline: dotted(userName(db, order.createdBy), format.time(order.createdAt)),
   };
   const steps = orderSteps(db, order.id).map((step): TimelineEntry => ({
     key: step.id,
     ...STATUS_LOOKS[step.from === step.to ? 'assigned' : (step.to as OrderStatus)],
     title: stepTitle(db, step),
-    detail: step.reason,
+    detail: reasonOf(step),
     byline: dotted(userName(db, step.userId), format.time(step.at)),
     pending: db.isPending('statusChange', step.id),
   }));
   return (
-    <Section title="Timeline" icon="time" tone="violet">
+    <Section title={t('Timeline')} icon="time" tone="violet">
       <Timeline entries={[opened, ...steps].reverse()} empty="" />
     </Section>
   );

@@ -1,4 +1,4 @@
-import { unitName, type Target, type WorkOrder } from '@fmm/core';
+import { phrase, t, unitName, type Target, type WorkOrder, ENTITY_NAMES } from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useRecords } from '../../hooks/useRecords';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
@@ -7,12 +7,16 @@ import { optionsFrom } from '../../utils/lists';
 import { ChoiceField } from '../form/fields';
 import { InfoRow } from '../ui/InfoRow';
 import { Select } from '../ui/Select';
-import { TARGET_LOOKS } from './order-look';
 import { WarrantyNote } from './WarrantyNote';
 
 type Link = Pick<WorkOrder, 'targetType' | 'targetId'>;
 
-const LINKS = optionsFrom({ none: 'Nothing', asset: 'An asset', equipment: 'Equipment', vehicle: 'A vehicle' });
+const LINKS = {
+  none: phrase('Nothing'),
+  asset: phrase('An asset'),
+  equipment: ENTITY_NAMES.equipment,
+  vehicle: phrase('A vehicle'),
+};
 
 function TargetField({ type, id }: { type: Target; id: string | null }) {
   const db = useRecords();
@@ -22,11 +26,11 @@ function TargetField({ type, id }: { type: Target; id: string | null }) {
     <>
       <ChoiceField
         name="targetId"
-        label={TARGET_LOOKS[type].label}
+        label={t(ENTITY_NAMES[type])}
         options={options}
-        hint={options.length === 0 ? 'There is none in your units yet.' : undefined}
+        hint={options.length === 0 ? t('There is none in your units yet.') : undefined}
       />
-      <InfoRow icon="business-outline" label="Unit" value={target && unitName(db, target.unitId)} />
+      <InfoRow icon="business-outline" label={t('Unit')} value={target && unitName(db, target.unitId)} />
     </>
   );
 }
@@ -40,14 +44,14 @@ export function PlaceFields({ linkIsFixed }: { linkIsFixed: boolean }) {
     <>
       {!linkIsFixed && (
         <Select
-          label="Linked to"
-          options={LINKS}
+          label={t('Linked to')}
+          options={optionsFrom(LINKS)}
           value={targetType}
           onChange={(next) => void setValues({ ...values, targetType: next, targetId: null })}
         />
       )}
       {targetType === 'none' ? (
-        <ChoiceField name="unitId" label="Unit" options={units} />
+        <ChoiceField name="unitId" label={t('Unit')} options={units} />
       ) : (
         <TargetField type={targetType} id={targetId} />
       )}

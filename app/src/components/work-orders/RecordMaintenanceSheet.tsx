@@ -1,4 +1,4 @@
-import { commands, WORK_KIND_NAMES, type Payload, type Saved } from '@fmm/core';
+import { commands, t, WORK_KIND_NAMES, type Payload, type Saved } from '@fmm/core';
 import { useJumpQuestion } from '../../hooks/meters/useJumpQuestion';
 import { useChanges } from '../../hooks/useChanges';
 import { useOrganisation } from '../../hooks/useRecords';
@@ -36,20 +36,26 @@ export function RecordMaintenanceSheet({ onClose, ...target }: TargetProps & { o
   };
   return (
     <FormSheet
-      title="Record maintenance"
+      title={t('Record maintenance')}
       initial={{ ...BLANK, doneAt }}
       schema={commands['maintenanceRecord create'].payload}
       toPayload={toPayload}
       onSave={(values) => record(toPayload(values))}
       onClose={onClose}
     >
-      <TextField name="title" label="What was done" hint="For work that had no order. It does not move any plan." />
-      <SelectField name="kind" label="Kind" options={optionsFrom(WORK_KIND_NAMES)} />
-      <DateField name="doneAt" label="Date done" />
-      {target.targetType === 'vehicle' && <NumberField name="odometerKm" label={METER_LABELS.vehicle} kind="whole" />}
-      {target.targetType === 'equipment' && <NumberField name="hours" label={METER_LABELS.equipment} />}
-      <NumberField name="costCents" label={`Cost (${currency})`} kind="money" />
-      <TextField name="notes" label="Notes" multiline />
+      <TextField
+        name="title"
+        label={t('What was done')}
+        hint={t('For work that had no order. It does not move any plan.')}
+      />
+      <SelectField name="kind" label={t('Kind')} options={optionsFrom(WORK_KIND_NAMES)} />
+      <DateField name="doneAt" label={t('Date done')} />
+      {target.targetType === 'vehicle' && (
+        <NumberField name="odometerKm" label={t(METER_LABELS.vehicle)} kind="whole" />
+      )}
+      {target.targetType === 'equipment' && <NumberField name="hours" label={t(METER_LABELS.equipment)} />}
+      <NumberField name="costCents" label={t('Cost ({currency})', { currency })} kind="money" />
+      <TextField name="notes" label={t('Notes')} multiline />
     </FormSheet>
   );
 }

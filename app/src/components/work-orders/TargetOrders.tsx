@@ -1,4 +1,4 @@
-import { orderNumber, ordersAbout, ordersToDo, type Target } from '@fmm/core';
+import { orderNumber, ordersAbout, ordersToDo, t, type Target } from '@fmm/core';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -21,21 +21,21 @@ export function TargetOrders({ targetType, targetId }: TargetProps) {
   const now = useNow();
   const { allows } = useChanges();
   const orders = ordersToDo(ordersAbout(db, targetType, targetId));
-  const mayOpen = allows(['workOrder create', newId(), { title: 'Any order', targetType, targetId }]);
+  const mayOpen = allows(['workOrder create', newId(), { title: targetId, targetType, targetId }]);
   return (
     <Section
-      title="Work orders"
+      title={t('Work orders')}
       icon="construct"
       tone="amber"
       action={
         mayOpen && {
-          label: 'New order',
+          label: t('New order'),
           icon: 'add',
           onPress: () => nav.navigate('WorkOrderForm', { targetType, targetId }),
         }
       }
     >
-      {orders.length === 0 && <Text tone="secondary">No orders are open.</Text>}
+      {orders.length === 0 && <Text tone="secondary">{t('No orders are open.')}</Text>}
       {orders.map((order) => (
         <RecordRow
           key={order.id}

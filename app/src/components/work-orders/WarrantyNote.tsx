@@ -1,4 +1,4 @@
-import { longDate, warrantyState } from '@fmm/core';
+import { longDate, t, warrantyState } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { Callout } from '../ui/Callout';
@@ -13,7 +13,10 @@ export function WarrantyNote({ targetId }: { targetId: string | null }) {
   if (!equipment?.warrantyEnd || warrantyState(equipment, today) === 'expired') return null;
   return (
     <Callout tone="amber">
-      {equipment.name} is under warranty until {longDate(equipment.warrantyEnd)}. Ask the supplier before repairing it.
+      {t('{name} is under warranty until {date}. Ask the supplier before repairing it.', {
+        name: equipment.name,
+        date: longDate(equipment.warrantyEnd),
+      })}
     </Callout>
   );
 }

@@ -1,8 +1,11 @@
 import {
+  coded,
   isOrderOverdue,
   isUnfinished,
   ORDER_STATUS_NAMES,
+  phrase,
   PRIORITY_NAMES,
+  t,
   type Instant,
   type OrderStatus,
   type Priority,
@@ -21,13 +24,15 @@ export const STATUS_LOOKS: Record<OrderStatus, { icon: IconName; tone: Tone }> =
   cancelled: { icon: 'close', tone: 'grey' },
 };
 
-export const TARGET_LOOKS: Record<Target, { label: string; icon: IconName }> = {
-  asset: { label: 'Asset', icon: 'cube-outline' },
-  equipment: { label: 'Equipment', icon: 'hardware-chip-outline' },
-  vehicle: { label: 'Vehicle', icon: 'car-outline' },
+export const TARGET_ICONS: Record<Target, IconName> = {
+  asset: 'cube-outline',
+  equipment: 'hardware-chip-outline',
+  vehicle: 'car-outline',
 };
 
-export const METER_LABELS = { vehicle: 'Odometer (km)', equipment: 'Hour meter' } as const;
+export const METER_LABELS = { vehicle: phrase('Odometer (km)'), equipment: phrase('Hour meter') } as const;
+
+export const ORDER_OVERDUE = coded('order.overdue', 'Overdue');
 
 const PRESSING: Partial<Record<Priority, Tone>> = { high: 'amber', urgent: 'red' };
 
@@ -36,8 +41,8 @@ export const orderIcon = (order: WorkOrder): IconName => (order.type === 'preven
 export function orderBadges(order: WorkOrder, now: Instant): Optional<BadgeLook> {
   const tone = PRESSING[order.priority];
   return [
-    { label: ORDER_STATUS_NAMES[order.status], tone: STATUS_LOOKS[order.status].tone },
-    isOrderOverdue(order, now) && { label: 'Overdue', tone: 'red' },
-    tone && isUnfinished(order) && { label: PRIORITY_NAMES[order.priority], tone },
+    { label: t(ORDER_STATUS_NAMES[order.status]), tone: STATUS_LOOKS[order.status].tone },
+    isOrderOverdue(order, now) && { label: t(ORDER_OVERDUE), tone: 'red' },
+    tone && isUnfinished(order) && { label: t(PRIORITY_NAMES[order.priority]), tone },
   ];
 }

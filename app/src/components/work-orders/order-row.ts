@@ -1,9 +1,12 @@
 import {
+  coded,
   dateIn,
   isUnfinished,
   orderNumber,
   orderTargetLabel,
   shortDate,
+  t,
+  titleOf,
   unitName,
   userName,
   type DeviceView,
@@ -18,17 +21,18 @@ import { orderBadges, orderIcon, STATUS_LOOKS } from './order-look';
 export function orderRow(db: DeviceView, order: WorkOrder, now: Instant): RecordRowProps {
   const { assigneeId } = order;
   const timeZone = db.get('organisation', order.orgId)?.timeZone ?? 'UTC';
-  const [word, when] = isUnfinished(order) ? ['Due', order.dueAt] : ['Closed', order.closedAt];
+  const when = isUnfinished(order) ? order.dueAt : order.closedAt;
+  const date = when && shortDate(dateIn(when, timeZone));
   return {
     icon: orderIcon(order),
     tone: STATUS_LOOKS[order.status].tone,
-    title: order.title,
+    title: titleOf(order),
     subtitle: dotted(orderNumber(order), orderTargetLabel(db, order)),
     // The date comes first, since a phone shortens a long line at its end.
     facts: [
-      when && `${word} ${shortDate(dateIn(when, timeZone))}`,
+      date && (isUnfinished(order) ? t('Due {date}', { date }) : t(coded('order.closedOn', 'Closed {date}', { date }))),
       unitName(db, order.unitId),
-      assigneeId && (assigneeId === db.actor.id ? 'You' : userName(db, assigneeId)),
+      assigneeId && (assigneeId === db.actor.id ? t('You') : userName(db, assigneeId)),
     ],
     badges: orderBadges(order, now),
     pending: db.isPending('workOrder', order.id),

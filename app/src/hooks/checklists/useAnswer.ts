@@ -1,4 +1,4 @@
-import type { AnswerValue, ChecklistStep, Saved } from '@fmm/core';
+import { t, type AnswerValue, type ChecklistStep, type Saved } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAddPhoto } from '../attachments/useAddPhoto';
 import { useChanges } from '../useChanges';
@@ -21,10 +21,10 @@ export function useAnswer(orderId: string, step: ChecklistStep) {
     async fail() {
       const note = await ask({
         title: step.text,
-        message: 'A failed step opens a corrective order.',
-        label: 'What is wrong? (optional)',
+        message: t('A failed step opens a corrective order.'),
+        label: t('What is wrong? (optional)'),
         optional: true,
-        confirm: 'Mark as failed',
+        confirm: t('Mark as failed'),
         danger: true,
       });
       if (note !== null) await give('fail', note);

@@ -1,4 +1,4 @@
-import { counted, endingWarranties, expiringWarranties, remembered, warrantyText } from '@fmm/core';
+import { endingWarranties, expiringWarranties, remembered, t, warrantyText } from '@fmm/core';
 import { EQUIPMENT_ICON } from '../../components/equipment/equipment-look';
 import type { HomePart } from '../../types/home';
 import { useViewpoint } from '../planning/useOutlooks';
@@ -24,7 +24,7 @@ export function useEquipmentHome(): HomePart {
     counts: [
       minded && {
         ...look,
-        label: 'Warranties expiring',
+        label: t('Warranties expiring'),
         count: expiring.length,
         onPress: () => nav.navigate('EquipmentList', { show: 'expiring' }),
       },
@@ -33,15 +33,15 @@ export function useEquipmentHome(): HomePart {
       minded &&
         first && {
           ...look,
-          label: `Warranty expiring: ${first.name}`,
+          label: t('Warranty expiring: {name}', { name: first.name }),
           detail: warrantyText(first, today),
           onPress: () => nav.navigate('Equipment', { id: first.id }),
         },
     ],
     tiles: [
       {
-        label: 'Equipment',
-        detail: counted(db.all('equipment').length, 'machine'),
+        label: t('Equipment'),
+        detail: t('{count, plural, one {# machine} other {# machines}}', { count: db.all('equipment').length }),
         icon: EQUIPMENT_ICON,
         tone: 'violet',
         onPress: () => nav.navigate('EquipmentList'),

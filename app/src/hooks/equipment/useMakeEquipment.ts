@@ -1,4 +1,4 @@
-import { counted, equipmentOfAsset, type Intent } from '@fmm/core';
+import { equipmentOfAsset, t, type Intent } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import type { Action } from '../../types/look';
 import { newId } from '../../utils/new-id';
@@ -19,16 +19,22 @@ export function useMakeEquipment(): (assetIds: readonly string[], done?: () => v
       const { name, unitId, serial } = asset;
       return [['equipment create', newId(), { name, unitId, serial, assetId }]];
     });
-    if (intents.length === 0) return toast('These assets are equipment already, or disposed', { failure: true });
+    if (intents.length === 0) return toast(t('These assets are equipment already, or disposed'), { failure: true });
     const left = assetIds.length - intents.length;
-    const made = `${counted(intents.length, 'asset is', 'assets are')} now equipment`;
-    const rest = left > 0 ? `. Left out: ${left} that already had a record or had been disposed of.` : '';
-    if (await perform(made + rest, ...intents)) done?.();
+    const count = intents.length;
+    const made =
+      left === 0
+        ? t('{count, plural, one {# asset is} other {# assets are}} now equipment', { count })
+        : t(
+            '{count, plural, one {# asset is} other {# assets are}} now equipment. Left out: {left, number} that already had a record or had been disposed of.',
+            { count, left },
+          );
+    if (await perform(made, ...intents)) done?.();
   };
 
   return (assetIds, done) =>
     may('equipment create') && {
-      label: 'Make equipment',
+      label: t('Make equipment'),
       icon: 'hardware-chip-outline',
       onPress: () => make(assetIds, done),
     };

@@ -1,4 +1,4 @@
-import type { Intent, Meter, Saved } from '@fmm/core';
+import { t, type Intent, type Meter, type Saved } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { currentPosition } from '../../services/position';
 import { newId } from '../../utils/new-id';
@@ -28,7 +28,7 @@ export function useAddReading(meter: Meter): (reading: TypedReading) => Promise<
         ? ['odometerReading create', newId(), { vehicleId: meter.targetId, km: value, note, ...details, ...position }]
         : ['meterReading create', newId(), { equipmentId: meter.targetId, hours: value, ...details }];
     const result = await save(intent);
-    if (result.saved) toast(withPosition && !position ? 'Reading saved without a location' : 'Reading saved');
+    if (result.saved) toast(withPosition && !position ? t('Reading saved without a location') : t('Reading saved'));
     return result;
   };
 }

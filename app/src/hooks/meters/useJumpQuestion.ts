@@ -1,4 +1,4 @@
-import { endOfDay, readingProblem, type CalendarDate, type Meter, type Reading } from '@fmm/core';
+import { endOfDay, readingProblem, t, type CalendarDate, type Meter, type Reading } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useOrganisation, useRecords } from '../useRecords';
@@ -24,8 +24,8 @@ export function useJumpQuestion(): (meter: Meter, value: number, place?: Place) 
     const at = typeof place === 'string' ? endOfDay(place, timeZone) : (own?.readAt ?? now);
     const problem = readingProblem(db, meter, value, at < now ? at : now, own?.id);
     if (problem?.kind !== 'jump') return { confirmJump: false };
-    const { message } = problem;
-    const confirmJump = await confirm({ title: 'Is this reading right?', message, confirm: 'Confirm reading' });
+    const message = t(problem.message);
+    const confirmJump = await confirm({ title: t('Is this reading right?'), message, confirm: t('Confirm reading') });
     return confirmJump ? { confirmJump } : { confirmJump, refusal: message };
   };
 }

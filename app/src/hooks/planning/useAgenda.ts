@@ -7,9 +7,9 @@ import {
   isCalendarDate,
   isDueWithinWeek,
   lastOfMonth,
-  mondayOf,
   passesWorkFilter,
   searchJobs,
+  weekStartOf,
   yearLoadOf,
   type Job,
   type WeekLoad,
@@ -60,8 +60,8 @@ export function useAgenda({ view, due, unit, person, day: typedDay }: AgendaPara
     }
     if (view === 'year') {
       const load = yearLoadOf(db, jobs, today);
-      const monday = mondayOf(day);
-      const week = (load.weeks.find(({ from }) => from === monday) ?? load.weeks[0]) as WeekLoad;
+      const start = weekStartOf(day);
+      const week = (load.weeks.find(({ from }) => from === start) ?? load.weeks[0]) as WeekLoad;
       return { ...shared, view, shown: week.work.sort(byDueDate), load, week } as const;
     }
     const wanted = Object.entries(DUE_FILTERS).find(([name]) => name === due)?.[1];

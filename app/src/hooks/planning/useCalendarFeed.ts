@@ -1,4 +1,4 @@
-import type { FeedScope } from '@fmm/core';
+import { t, type FeedScope } from '@fmm/core';
 import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
@@ -14,7 +14,7 @@ export function useCalendarFeed() {
   const agreed = (title: string, label: string) =>
     confirm({
       title,
-      message: 'Calendars that use the old address stop getting updates.',
+      message: t('Calendars that use the old address stop getting updates.'),
       confirm: label,
       danger: true,
     });
@@ -24,19 +24,19 @@ export function useCalendarFeed() {
     /** Known only just after it was made. */
     address,
     async make(scope: FeedScope) {
-      if (feed && !(await agreed('Replace your calendar address?', 'Replace'))) return;
+      if (feed && !(await agreed(t('Replace your calendar address?'), t('Replace')))) return;
       setAddress(await makeFeed(scope));
       await status.refetch();
     },
     async revoke() {
-      if (!(await agreed('Turn your calendar feed off?', 'Turn off'))) return;
+      if (!(await agreed(t('Turn your calendar feed off?'), t('Turn off')))) return;
       await revokeFeed();
       setAddress(null);
       await status.refetch();
     },
     async copy() {
       const copied = await setStringAsync(address ?? '');
-      toast(copied ? 'Address copied' : 'Select the address and copy it', { failure: !copied });
+      toast(copied ? t('Address copied') : t('Select the address and copy it'), { failure: !copied });
     },
   };
 }

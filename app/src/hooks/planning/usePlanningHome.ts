@@ -1,4 +1,4 @@
-import { OFFICE, pressingCounts, remembered } from '@fmm/core';
+import { OFFICE, pressingCounts, remembered, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -17,14 +17,14 @@ export function usePlanningHome(): HomePart {
   return {
     counts: [
       {
-        label: 'Preventive overdue',
+        label: t('Preventive overdue'),
         count: overdue,
         icon: 'alarm',
         tone: 'red',
         onPress: () => nav.navigate('Agenda', { due: 'overdue' }),
       },
       {
-        label: 'Due in 7 days',
+        label: t('Due in 7 days'),
         count: withinWeek,
         icon: 'calendar',
         tone: 'green',
@@ -33,15 +33,15 @@ export function usePlanningHome(): HomePart {
     ],
     tiles: [
       {
-        label: 'Agenda',
-        detail: 'Preventive work ahead',
+        label: t('Agenda'),
+        detail: t('Preventive work ahead'),
         icon: 'calendar',
         tone: 'green',
         onPress: () => nav.navigate('Agenda'),
       },
       OFFICE.includes(db.actor.role) && {
-        label: 'Compliance',
-        detail: 'Done on time',
+        label: t('Compliance'),
+        detail: t('Done on time'),
         icon: 'ribbon',
         tone: 'blue',
         onPress: () => nav.navigate('Compliance'),

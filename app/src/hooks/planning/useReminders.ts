@@ -1,4 +1,4 @@
-import { remindersFor } from '@fmm/core';
+import { remindersFor, t } from '@fmm/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -23,7 +23,7 @@ export function useReminderChoice() {
   });
   const choose = async (on: boolean) => {
     if (on && !(await allowReminders())) {
-      return toast("Allow notifications for this app in the phone's Settings first", { failure: true });
+      return toast(t("Allow notifications for this app in the phone's Settings first"), { failure: true });
     }
     if (!on) await setReminders([]);
     await writePreference(name, on);

@@ -1,4 +1,4 @@
-import { counted, PLAN_READERS } from '@fmm/core';
+import { PLAN_READERS, planCount, t } from '@fmm/core';
 import { PLAN_ICON } from '../../components/preventive/plan-look';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
@@ -11,8 +11,8 @@ export function usePreventiveHome(): HomePart {
   return {
     tiles: [
       PLAN_READERS.includes(role) && {
-        label: 'Plans',
-        detail: counted(db.all('preventivePlan').length, 'plan'),
+        label: t('Plans'),
+        detail: planCount(db.all('preventivePlan').length),
         icon: PLAN_ICON,
         tone: 'green',
         onPress: () => nav.navigate('Plans'),

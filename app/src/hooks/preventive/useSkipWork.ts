@@ -1,4 +1,4 @@
-import type { PreventivePlan } from '@fmm/core';
+import { coded, t, type PreventivePlan } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useChanges } from '../useChanges';
 
@@ -7,13 +7,14 @@ export function useSkipWork(): (plan: PreventivePlan) => Promise<void> {
   const { perform } = useChanges();
   return async ({ id, occurrence }) => {
     const reason = await ask({
-      title: 'Skip this service?',
-      message: "The plan moves on with no work recorded. A skip counts against compliance and can't be undone.",
-      label: 'Reason',
-      suggestions: ['Not in use', 'No access', 'No parts'],
-      confirm: 'Skip service',
+      title: t('Skip this service?'),
+      message: t("The plan moves on with no work recorded. A skip counts against compliance and can't be undone."),
+      label: t('Reason'),
+      suggestions: [t('Not in use'), t('No access'), t('No parts')],
+      confirm: t('Skip service'),
       danger: true,
     });
-    if (reason) await perform('Skipped', ['preventivePlan skip', id, { occurrence, reason }]);
+    if (reason)
+      await perform(t(coded('compliance.skipped', 'Skipped')), ['preventivePlan skip', id, { occurrence, reason }]);
   };
 }

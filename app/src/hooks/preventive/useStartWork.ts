@@ -1,4 +1,4 @@
-import { currentOrderId, openOrderOf, opsToStart, type PreventivePlan } from '@fmm/core';
+import { coded, currentOrderId, openOrderOf, opsToStart, t, type PreventivePlan } from '@fmm/core';
 import type { Action } from '../../types/look';
 import { useChanges } from '../useChanges';
 import { useNav } from '../useNav';
@@ -14,12 +14,12 @@ export function useStartWork(): (plan: PreventivePlan) => Action | undefined {
     const order = openOrderOf(db, plan);
     const showOrder = () => nav.navigate('WorkOrder', { id: currentOrderId(plan) });
     if (ops) {
-      const onPress = async () => (await perform('Started', ...ops)) && showOrder();
-      return { label: 'Start', icon: 'play', kind: 'primary', onPress };
+      const onPress = async () => (await perform(t(coded('work.started', 'Started')), ...ops)) && showOrder();
+      return { label: t(coded('work.start', 'Start')), icon: 'play', kind: 'primary', onPress };
     }
     if (order?.assigneeId === db.actor.id) {
-      return { label: 'Continue', icon: 'arrow-forward', kind: 'primary', onPress: showOrder };
+      return { label: t('Continue'), icon: 'arrow-forward', kind: 'primary', onPress: showOrder };
     }
-    return order && { label: 'View order', icon: 'clipboard-outline', onPress: showOrder };
+    return order && { label: t('View order'), icon: 'clipboard-outline', onPress: showOrder };
   };
 }

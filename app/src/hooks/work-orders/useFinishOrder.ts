@@ -1,4 +1,4 @@
-import type { Intent, Meter, Saved, WorkOrder } from '@fmm/core';
+import { t, type Intent, type Meter, type Saved, type WorkOrder } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { newId } from '../../utils/new-id';
 import { useJumpQuestion } from '../meters/useJumpQuestion';
@@ -26,7 +26,7 @@ export function useFinishOrder(
     const comment: Intent[] = note?.trim() ? [['comment create', newId(), { workOrderId: id, text: note }]] : [];
     const step = { from: status, to: 'done', doneAt: doneAt === today ? null : doneAt, reading } as const;
     const result = await save(...comment, ['workOrder status', id, step]);
-    if (result.saved) toast('Order finished');
+    if (result.saved) toast(t('Order finished'));
     return result;
   };
 }

@@ -1,8 +1,10 @@
 import {
+  coded,
   isManager,
   mayReassign,
   movesFor,
   opsToRevive,
+  t,
   type Intent,
   type OrderMove,
   type OrderStatus,
@@ -15,30 +17,39 @@ import { present } from '../../utils/lists';
 import { useChanges } from '../useChanges';
 import { useRecords } from '../useRecords';
 
-const PAUSE: TextQuestion = {
-  title: 'Pause this job',
-  label: 'Reason',
-  suggestions: ['Waiting for parts', 'No access', 'Waiting for a contractor', 'End of shift'],
-  confirm: 'Pause job',
-};
+const pauseQuestion = (): TextQuestion => ({
+  title: t('Pause this job'),
+  label: t('Reason'),
+  suggestions: [t('Waiting for parts'), t('No access'), t('Waiting for a contractor'), t('End of shift')],
+  confirm: t('Pause job'),
+});
 
 const reopenQuestion = ({ targetId, planId }: WorkOrder): TextQuestion => ({
-  title: 'Reopen this order?',
+  title: t('Reopen this order?'),
   message: present([
-    'It goes back to In progress.',
-    targetId && 'Its maintenance record is voided.',
-    planId && 'Its plan goes back to the date that it had before.',
+    t('It goes back to In progress.'),
+    targetId && t('Its maintenance record is voided.'),
+    planId && t('Its plan goes back to the date that it had before.'),
   ]).join(' '),
-  label: 'Reason (optional)',
+  label: t('Reason (optional)'),
   optional: true,
-  confirm: 'Reopen order',
+  confirm: t('Reopen order'),
 });
 
 function cancelQuestion({ type }: WorkOrder): TextQuestion {
-  const question = { title: 'Cancel this order?', confirm: 'Yes, cancel it', danger: true };
+  const question = {
+    title: t('Cancel this order?'),
+    confirm: t(coded('order.confirmCancel', 'Yes, cancel it')),
+    danger: true,
+  };
   return type === 'preventive'
-    ? { ...question, message: 'This skips the service, which counts against compliance.', label: 'Reason' }
-    : { ...question, message: "A cancelled order can't be reopened.", label: 'Reason (optional)', optional: true };
+    ? { ...question, message: t('This skips the service, which counts against compliance.'), label: t('Reason') }
+    : {
+        ...question,
+        message: t("A cancelled order can't be reopened."),
+        label: t('Reason (optional)'),
+        optional: true,
+      };
 }
 
 /** The buttons that this person's role and the order's status allow, and the sheet that one has opened. */
@@ -54,7 +65,7 @@ export function useOrderActions(order: WorkOrder) {
     perform(done, ['workOrder status', id, { from, to, reason }]);
   const start = () =>
     perform(
-      'Job started',
+      t('Job started'),
       ...opsToRevive(db, order),
       ...(from === 'open' ? [['workOrder reassign', id, { assigneeId: actor.id }] satisfies Intent] : []),
       ['workOrder status', id, { from: 'assigned', to: 'in_progress' }],
@@ -65,36 +76,45 @@ export function useOrderActions(order: WorkOrder) {
   };
   const assign = (assigneeId: string) =>
     perform(
-      'Order assigned',
+      t('Order assigned'),
       ...(assigneeId === actor.id ? opsToRevive(db, order) : []),
       from === 'open'
         ? ['workOrder status', id, { from, to: 'assigned', assigneeId }]
         : ['workOrder reassign', id, { assigneeId }],
     );
   const handOver: Action = isManager(actor)
-    ? { label: order.assigneeId ? 'Reassign' : 'Assign', icon: 'person-add', onPress: () => setSheet('assign') }
-    : { label: 'Take', icon: 'hand-right', onPress: () => assign(actor.id) };
+    ? { label: order.assigneeId ? t('Reassign') : t('Assign'), icon: 'person-add', onPress: () => setSheet('assign') }
+    : { label: t(coded('order.take', 'Take')), icon: 'hand-right', onPress: () => assign(actor.id) };
 
   const buttons: Record<OrderMove, Action> = {
     assign: { ...handOver, kind: 'primary' },
-    start: { label: 'Start', icon: 'play', kind: 'primary', onPress: start },
-    pause: { label: 'Pause', icon: 'pause', onPress: () => askThenMove(PAUSE, 'waiting', 'Job paused') },
-    resume: { label: 'Resume', icon: 'play', kind: 'primary', onPress: () => move('in_progress', 'Job resumed') },
+    start: { label: t(coded('work.start', 'Start')), icon: 'play', kind: 'primary', onPress: start },
+    pause: {
+      label: t(coded('work.pause', 'Pause')),
+      icon: 'pause',
+      onPress: () => askThenMove(pauseQuestion(), 'waiting', t('Job paused')),
+    },
+    resume: {
+      label: t(coded('work.resume', 'Resume')),
+      icon: 'play',
+      kind: 'primary',
+      onPress: () => move('in_progress', t('Job resumed')),
+    },
     finish: {
-      label: 'Finish',
+      label: t(coded('order.finish', 'Finish')),
       icon: 'checkmark',
       kind: from === 'waiting' ? 'secondary' : 'primary',
       onPress: () => setSheet('finish'),
     },
     cancel: {
-      label: 'Cancel order',
+      label: t('Cancel order'),
       kind: 'danger',
-      onPress: () => askThenMove(cancelQuestion(order), 'cancelled', 'Cancelled'),
+      onPress: () => askThenMove(cancelQuestion(order), 'cancelled', t(coded('orderStatus.cancelled', 'Cancelled'))),
     },
     reopen: {
-      label: 'Reopen',
+      label: t('Reopen'),
       icon: 'refresh',
-      onPress: () => askThenMove(reopenQuestion(order), 'in_progress', 'Order reopened'),
+      onPress: () => askThenMove(reopenQuestion(order), 'in_progress', t('Order reopened')),
     },
   };
   const moves = movesFor(actor, order);

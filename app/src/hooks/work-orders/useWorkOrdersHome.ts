@@ -1,5 +1,4 @@
 import {
-  counted,
   countOrders,
   isManager,
   isUnfinished,
@@ -7,6 +6,7 @@ import {
   orderLabel,
   ordersOf,
   orderTargetLabel,
+  t,
   unitName,
 } from '@fmm/core';
 import { useMemo } from 'react';
@@ -32,16 +32,16 @@ export function useWorkOrdersHome(): HomePart {
   const list = (status: string) => () => nav.navigate('WorkOrders', { status });
   return {
     counts: [
-      { label: 'Open orders', count: counts.open, icon: 'document-text', tone: 'blue', onPress: list('open') },
-      { label: 'Overdue orders', count: counts.overdue, icon: 'alarm', tone: 'red', onPress: list('overdue') },
-      { label: 'Waiting orders', count: counts.waiting, icon: 'pause', tone: 'amber', onPress: list('waiting') },
+      { label: t('Open orders'), count: counts.open, icon: 'document-text', tone: 'blue', onPress: list('open') },
+      { label: t('Overdue orders'), count: counts.overdue, icon: 'alarm', tone: 'red', onPress: list('overdue') },
+      { label: t('Waiting orders'), count: counts.waiting, icon: 'pause', tone: 'amber', onPress: list('waiting') },
     ],
     rows: [
       ...mine.slice(0, MY_ORDERS_SHOWN).map((order) => ({
         label: orderLabel(order),
         detail: dotted(
-          'My work',
-          ORDER_STATUS_NAMES[order.status],
+          t('My work'),
+          t(ORDER_STATUS_NAMES[order.status]),
           // An asset's name would make Home read the whole register.
           (order.targetType !== 'asset' && orderTargetLabel(db, order)) || unitName(db, order.unitId),
         ),
@@ -50,22 +50,22 @@ export function useWorkOrdersHome(): HomePart {
         onPress: () => nav.navigate('WorkOrder', { id: order.id }),
       })),
       mine.length > MY_ORDERS_SHOWN && {
-        label: 'All my work',
-        detail: `${counted(mine.length, 'order')} to do`,
+        label: t('All my work'),
+        detail: t('{count, plural, one {# order} other {# orders}} to do', { count: mine.length }),
         icon: 'person',
         tone: 'violet',
         onPress: () => nav.navigate('WorkOrders', { mine: 'yes' }),
       },
       notices > 0 && {
-        label: 'Late notes on orders',
-        detail: `${counted(notices, 'notice')} to read`,
+        label: t('Late notes on orders'),
+        detail: t('{count, plural, one {# notice} other {# notices}} to read', { count: notices }),
         icon: 'notifications',
         tone: 'amber',
         onPress: () => nav.navigate('Notices'),
       },
       actor.role === 'driver' && {
-        label: 'Report a defect',
-        detail: 'Something wrong with a vehicle',
+        label: t('Report a defect'),
+        detail: t('Something wrong with a vehicle'),
         icon: 'warning',
         tone: 'amber',
         onPress: () => nav.navigate('WorkOrderForm'),
@@ -73,8 +73,8 @@ export function useWorkOrdersHome(): HomePart {
     ],
     tiles: [
       {
-        label: 'Work orders',
-        detail: `${counted(toDo.length, 'order')} to do`,
+        label: t('Work orders'),
+        detail: t('{count, plural, one {# order} other {# orders}} to do', { count: toDo.length }),
         icon: 'construct',
         tone: 'amber',
         onPress: () => nav.navigate('WorkOrders'),

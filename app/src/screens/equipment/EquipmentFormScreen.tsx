@@ -1,4 +1,4 @@
-import { commands, linkableAssets, unitName } from '@fmm/core';
+import { commands, linkableAssets, t, unitName, ENTITY_NAMES } from '@fmm/core';
 import { useMemo } from 'react';
 import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -29,11 +29,13 @@ function AssetField({ unitId, equipmentId }: { unitId: string | null; equipmentI
   if (!unitId) return null;
   if (options.length === 0) {
     return (
-      <Text tone="secondary">{unitName(db, unitId)} has no asset to link it to. It can be given a tag later.</Text>
+      <Text tone="secondary">
+        {t('{unit} has no asset to link it to. It can be given a tag later.', { unit: unitName(db, unitId) })}
+      </Text>
     );
   }
-  const hint = 'Linked equipment shares the QR code of its asset, and moves with it.';
-  return <ChoiceField name="assetId" label="Linked asset" hint={hint} options={options} clearable />;
+  const hint = t('Linked equipment shares the QR code of its asset, and moves with it.');
+  return <ChoiceField name="assetId" label={t('Linked asset')} hint={hint} options={options} clearable />;
 }
 
 export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
@@ -44,7 +46,7 @@ export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
   const { id, editing, initial, missing, intentFor } = useRecordForm('equipment', route.params?.id, (stored) =>
     formValues(FIELDS, stored ?? { unitId: onlyUnit(units) }),
   );
-  if (missing) return <NotFound what="Equipment" />;
+  if (missing) return <NotFound what={t(ENTITY_NAMES.equipment)} />;
 
   // An asset that was picked before the unit was changed no longer shows in its field.
   const toPayload = (values: typeof initial) =>
@@ -53,7 +55,7 @@ export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
       : { ...values, assetId: null };
   return (
     <FormFrame
-      title={editing ? 'Edit equipment' : 'New equipment'}
+      title={editing ? t('Edit equipment') : t('New equipment')}
       initial={initial}
       schema={commands['equipment create'].payload}
       onSave={(values) => save(intentFor(values, toPayload))}
@@ -61,18 +63,20 @@ export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
     >
       {(values) => (
         <>
-          <Section title="What it is" icon="hardware-chip" tone="violet">
-            <TextField name="name" label="Name" />
-            <TextField name="manufacturer" label="Manufacturer" />
-            <TextField name="serial" label="Serial number" autoCapitalize="characters" />
-            {!editing && <NumberField name="hours" label="Hour meter" hint="What it shows now, if it has one." />}
+          <Section title={t('What it is')} icon="hardware-chip" tone="violet">
+            <TextField name="name" label={t('Name')} />
+            <TextField name="manufacturer" label={t('Manufacturer')} />
+            <TextField name="serial" label={t('Serial number')} autoCapitalize="characters" />
+            {!editing && (
+              <NumberField name="hours" label={t('Hour meter')} hint={t('What it shows now, if it has one.')} />
+            )}
           </Section>
-          <Section title="Where it is" icon="location" tone="green">
-            {!editing && <ChoiceField name="unitId" label="Unit" options={units} />}
+          <Section title={t('Where it is')} icon="location" tone="green">
+            {!editing && <ChoiceField name="unitId" label={t('Unit')} options={units} />}
             <AssetField unitId={values.unitId as string | null} equipmentId={id} />
           </Section>
-          <Section title="Warranty" icon="shield-checkmark" tone="amber">
-            <DateField name="warrantyEnd" label="End of warranty" hint="Home warns 30 days ahead." />
+          <Section title={t('Warranty')} icon="shield-checkmark" tone="amber">
+            <DateField name="warrantyEnd" label={t('End of warranty')} hint={t('Home warns 30 days ahead.')} />
           </Section>
         </>
       )}

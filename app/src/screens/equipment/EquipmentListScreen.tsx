@@ -8,6 +8,7 @@ import {
   planStandings,
   remembered,
   searchEquipment,
+  t,
   unitName,
   type ListedEquipment,
 } from '@fmm/core';
@@ -28,7 +29,6 @@ import { handOff } from '../../utils/hand-off';
 import { dotted, optionsFrom } from '../../utils/lists';
 import { EquipmentDetail } from './EquipmentScreen';
 
-const GROUPS = optionsFrom<string>(EQUIPMENT_GROUP_NAMES);
 const WARRANTY_GROUPS = ['expiring', 'valid', 'expired'];
 const latestList = remembered(listEquipment);
 
@@ -56,11 +56,14 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
     };
   }, [all, query, unit, group]);
 
-  const groups = GROUPS.map((each) => ({ ...each, count: counts.get(each.value) ?? 0 }));
+  const groups = optionsFrom<string>(EQUIPMENT_GROUP_NAMES).map((each) => ({
+    ...each,
+    count: counts.get(each.value) ?? 0,
+  }));
   const row = ({ id, equipment, tag }: ListedEquipment): RecordRowProps => {
     const next = planStandings(db, plansOn(db, id), today).find(({ plan }) => plan.active);
     const overdue = next?.due.state === 'overdue';
-    const service = next ? dueText(next.plan, next.due, today) : group !== 'disposed' && 'No plan';
+    const service = next ? dueText(next.plan, next.due, today) : group !== 'disposed' && t('No plan');
     return {
       icon: EQUIPMENT_ICON,
       tone: 'violet',
@@ -68,17 +71,19 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
       subtitle: dotted(tag, equipment.serial),
       facts: [
         unitName(db, equipment.unitId),
-        WARRANTY_GROUPS.includes(group) ? `Warranty to ${format.date(equipment.warrantyEnd)}` : service,
+        WARRANTY_GROUPS.includes(group)
+          ? t('Warranty to {date}', { date: format.date(equipment.warrantyEnd) ?? '' })
+          : service,
       ],
-      badges: [overdue && { label: 'Service overdue', tone: 'red' }, ...equipmentBadges(db, equipment, today)],
+      badges: [overdue && { label: t('Service overdue'), tone: 'red' }, ...equipmentBadges(db, equipment, today)],
       pending: db.isPending('equipment', id),
       current: id === openId,
       onPress: () => open(id),
     };
   };
-  const add = may('equipment create') && { label: 'Add equipment', onPress: () => nav.navigate('EquipmentForm') };
+  const add = may('equipment create') && { label: t('Add equipment'), onPress: () => nav.navigate('EquipmentForm') };
   const applyTemplateTo = (ids: string[], done: () => void): Action => ({
-    label: 'Apply a template',
+    label: t('Apply a template'),
     icon: 'repeat',
     kind: 'primary',
     onPress: () => {
@@ -93,10 +98,10 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
 
   return (
     <ListFrame
-      title="Equipment"
-      subtitle="Machines, their plans and warranties"
-      count={{ count: shown.length, label: 'Shown', icon: EQUIPMENT_ICON, tone: 'violet' }}
-      search={{ placeholder: 'Search name, tag or serial', value: query, onChange: setQuery }}
+      title={t('Equipment')}
+      subtitle={t('Machines, their plans and warranties')}
+      count={{ count: shown.length, label: t('Shown'), icon: EQUIPMENT_ICON, tone: 'violet' }}
+      search={{ placeholder: t('Search name, tag or serial'), value: query, onChange: setQuery }}
       filters={
         <PillBar>
           <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
@@ -112,18 +117,18 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
       row={row}
       empty={{
         icon: 'hardware-chip-outline',
-        title: all.length > 0 ? 'No equipment in service' : 'No equipment yet',
+        title: all.length > 0 ? t('No equipment in service') : t('No equipment yet'),
         message: isManager(db.actor)
-          ? 'Add a machine, import a service list, or select assets and make them equipment.'
+          ? t('Add a machine, import a service list, or select assets and make them equipment.')
           : add
-            ? 'Add a machine, or select assets and make them equipment.'
-            : 'Machines show here once they have been registered.',
+            ? t('Add a machine, or select assets and make them equipment.')
+            : t('Machines show here once they have been registered.'),
         action: add,
       }}
       tools={[
-        { label: 'Scan', icon: 'scan', onPress: () => nav.navigate('Scan') },
+        { label: t('Scan'), icon: 'scan', onPress: () => nav.navigate('Scan') },
         isManager(db.actor) && {
-          label: 'Import',
+          label: t('Import'),
           icon: 'cloud-upload-outline',
           onPress: () => nav.navigate('Import', { kind: 'equipment' }),
         },

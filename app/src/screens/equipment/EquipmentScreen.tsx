@@ -1,4 +1,4 @@
-import { isRetired, serviceHistory, unitName, warrantyText, type Equipment } from '@fmm/core';
+import { isRetired, serviceHistory, t, unitName, warrantyText, type Equipment, ENTITY_NAMES } from '@fmm/core';
 import { useState } from 'react';
 import { AssetCode } from '../../components/assets/AssetCode';
 import { MoveSheet } from '../../components/assets/MoveSheet';
@@ -30,7 +30,7 @@ export const EquipmentScreen = ({ route }: ScreenProps<'Equipment'>) => (
 
 export function EquipmentDetail({ id }: { id: string }) {
   const equipment = useRecords().get('equipment', id);
-  return equipment ? <FoundEquipment equipment={equipment} /> : <NotFound what="Equipment" />;
+  return equipment ? <FoundEquipment equipment={equipment} /> : <NotFound what={t(ENTITY_NAMES.equipment)} />;
 }
 
 function FoundEquipment({ equipment }: { equipment: Equipment }) {
@@ -55,12 +55,12 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
       subtitle={dotted(asset?.tag, unit)}
       badges={[
         ...equipmentBadges(db, equipment, viewpoint.today),
-        !!asset?.transferId && { label: 'In transit', tone: 'violet' },
+        !!asset?.transferId && { label: t('In transit'), tone: 'violet' },
       ]}
       pending={db.isPending('equipment', id)}
       tools={[
         may('equipment update') && {
-          label: 'Edit',
+          label: t('Edit'),
           icon: 'create-outline',
           onPress: () => nav.navigate('EquipmentForm', { id }),
         },
@@ -69,9 +69,9 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
       actions={[
         may('asset move') &&
           !isRetired(db, equipment) &&
-          !asset?.transferId && { label: 'Move', icon: 'swap-horizontal', onPress: () => setTask('move') },
+          !asset?.transferId && { label: t('Move'), icon: 'swap-horizontal', onPress: () => setTask('move') },
         {
-          label: 'Print history',
+          label: t('Print history'),
           icon: 'print-outline',
           onPress: () => print(() => serviceHistory(db, equipment, viewpoint)),
         },
@@ -82,29 +82,29 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
         first={
           <>
             <Section
-              title="Details"
+              title={t('Details')}
               icon="information"
               action={
                 !asset &&
                 may('equipment tag') && {
-                  label: 'Give it a tag',
+                  label: t('Give it a tag'),
                   icon: 'qr-code-outline',
                   onPress: () => setTask('tag'),
                 }
               }
             >
-              <InfoRow icon="business-outline" label="Unit" value={dotted(unit, asset?.location)} />
+              <InfoRow icon="business-outline" label={t('Unit')} value={dotted(unit, asset?.location)} />
               <InfoRow
                 icon="shield-checkmark-outline"
-                label="Warranty"
+                label={t('Warranty')}
                 value={warrantyText(equipment, viewpoint.today)}
               />
-              <InfoRow icon="construct-outline" label="Manufacturer" value={equipment.manufacturer} />
-              <InfoRow icon="barcode-outline" label="Serial number" value={equipment.serial} />
+              <InfoRow icon="construct-outline" label={t('Manufacturer')} value={equipment.manufacturer} />
+              <InfoRow icon="barcode-outline" label={t('Serial number')} value={equipment.serial} />
               {asset && (
                 <InfoRow
                   icon="cube-outline"
-                  label="Asset and its moves"
+                  label={t('Asset and its moves')}
                   value={asset.tag}
                   onPress={() => nav.navigate('Asset', { id: asset.id })}
                 />

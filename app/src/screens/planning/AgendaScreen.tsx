@@ -1,4 +1,4 @@
-import { AGENDA_GROUP_NAMES, longDate, NOBODY, PLAN_READERS, type Job } from '@fmm/core';
+import { AGENDA_GROUP_NAMES, coded, longDate, NOBODY, phrase, PLAN_READERS, t, type Job } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
@@ -20,13 +20,17 @@ import { optionsFrom } from '../../utils/lists';
 import { PlanDetail } from '../preventive/PlanScreen';
 import { WorkOrderDetail } from '../work-orders/WorkOrderScreen';
 
-const VIEWS = optionsFrom({ list: 'List', month: 'Month', year: '52 weeks' });
-const DUE_OPTIONS = optionsFrom({ '': 'All', overdue: 'Overdue', week: 'Due in 7 days' });
+const VIEWS = { list: phrase('List'), month: phrase('Month'), year: phrase('52 weeks') };
+const DUE_OPTIONS = {
+  '': coded('agenda.all', 'All'),
+  overdue: AGENDA_GROUP_NAMES.overdue,
+  week: phrase('Due in 7 days'),
+};
 
 const NOTHING_DUE = {
-  list: 'Nothing is waiting here. Choose All to see what comes later.',
-  month: 'No work falls on this day. Days with work show a number.',
-  year: 'No work falls in this week. Choose another on the chart.',
+  list: phrase('Nothing is waiting here. Choose All to see what comes later.'),
+  month: phrase('No work falls on this day. Days with work show a number.'),
+  year: phrase('No work falls in this week. Choose another on the chart.'),
 };
 
 function WorkFilters({ unit, person }: AgendaParams) {
@@ -36,9 +40,9 @@ function WorkFilters({ unit, person }: AgendaParams) {
     <>
       <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
       <FilterPill
-        label="Person"
-        all="Everyone"
-        options={[{ value: NOBODY, label: 'Unassigned' }, ...people]}
+        label={t('Person')}
+        all={t('Everyone')}
+        options={[{ value: NOBODY, label: t(coded('work.unassigned', 'Unassigned')) }, ...people]}
         value={person}
         onChange={(next) => nav.setParams({ person: next })}
       />
@@ -57,7 +61,8 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
   const agenda = useAgenda(params, query);
   const { view, shown, jobs, day } = agenda;
 
-  const showRecord = (id: string) => nav.navigate(db.get('workOrder', id) ? 'WorkOrder' : 'Plan', { id });
+  const showRecord = (id: string) =>
+    db.get('workOrder', id) ? nav.navigate('WorkOrder', { id }) : nav.navigate('Plan', { id });
   const { openId, open } = useRecordPane(showRecord);
   const row = (job: Job) => {
     const { orderId, plan } = job.outlook;
@@ -69,29 +74,35 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
     setQuery('');
     nav.setParams({ unit: undefined, person: undefined });
   };
-  const dueOptions = DUE_OPTIONS.map((option) => ({
+  const dueOptions = optionsFrom(DUE_OPTIONS).map((option) => ({
     ...option,
     count: jobs.filter(DUE_FILTERS[option.value] ?? Boolean).length,
   }));
   const empty: EmptyStateProps = agenda.hasPlans
-    ? { icon: 'checkmark-done', title: 'Nothing due', message: NOTHING_DUE[view] }
+    ? { icon: 'checkmark-done', title: t('Nothing due'), message: t(NOTHING_DUE[view]) }
     : {
         icon: 'calendar-outline',
-        title: 'No preventive work yet',
-        message: 'Work shows here once equipment or vehicles have plans.',
-        action: may('preventivePlan create') && { label: 'Add a plan', onPress: () => nav.navigate('PlanForm') },
+        title: t('No preventive work yet'),
+        message: t('Work shows here once equipment or vehicles have plans.'),
+        action: may('preventivePlan create') && { label: t('Add a plan'), onPress: () => nav.navigate('PlanForm') },
       };
 
   return (
     <ListFrame
-      title="Agenda"
-      subtitle="Preventive work, as it comes due"
-      search={agenda.hasPlans ? { placeholder: 'Search plan or machine', value: query, onChange: setQuery } : undefined}
+      title={t('Agenda')}
+      subtitle={t('Preventive work, as it comes due')}
+      search={
+        agenda.hasPlans ? { placeholder: t('Search plan or machine'), value: query, onChange: setQuery } : undefined
+      }
       filters={
         agenda.hasPlans && (
           <>
             <PillBar>
-              <Pills options={VIEWS} value={view} onChange={(next) => nav.setParams({ view: next, day: undefined })} />
+              <Pills
+                options={optionsFrom(VIEWS)}
+                value={view}
+                onChange={(next) => nav.setParams({ view: next, day: undefined })}
+              />
               {view !== 'list' && <WorkFilters {...params} />}
             </PillBar>
             {agenda.view === 'list' && (
@@ -128,9 +139,9 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
       items={shown}
       groupOf={
         view === 'list'
-          ? ({ outlook }) => AGENDA_GROUP_NAMES[outlook.group]
+          ? ({ outlook }) => t(AGENDA_GROUP_NAMES[outlook.group])
           : view === 'month'
-            ? ({ dueOn }) => (dueOn === day ? longDate(day) : 'Overdue from earlier months')
+            ? ({ dueOn }) => (dueOn === day ? longDate(day) : t('Overdue from earlier months'))
             : undefined
       }
       row={row}
@@ -138,7 +149,7 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
       pane={openId && <Detail key={openId} id={openId} />}
       tools={[
         PLAN_READERS.includes(db.actor.role) && {
-          label: 'Plans',
+          label: t('Plans'),
           icon: 'repeat',
           onPress: () => nav.navigate('Plans'),
         },

@@ -1,4 +1,4 @@
-import { periodPresets, periodProblem } from '@fmm/core';
+import { periodPresets, periodProblem, t } from '@fmm/core';
 import { useMemo } from 'react';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { ComplianceBody } from '../../components/planning/ComplianceBody';
@@ -19,7 +19,7 @@ export function ComplianceScreen({ route }: ScreenProps<'Compliance'>) {
   const query = useMemo(() => ({ from, to, unit, person }), [from, to, unit, person]);
   const problem = periodProblem(query);
   return (
-    <PageFrame title="Compliance" subtitle="How much preventive work was done on time" width="page">
+    <PageFrame title={t('Compliance')} subtitle={t('How much preventive work was done on time')} width="page">
       <ReportFilters
         type={{ byPerson: true }}
         presets={presets}
@@ -27,7 +27,7 @@ export function ComplianceScreen({ route }: ScreenProps<'Compliance'>) {
         onChange={({ unitId, userId, ...period }) => nav.setParams({ ...period, unit: unitId, person: userId })}
       />
       {problem && <Callout tone="red">{problem}</Callout>}
-      {!problem && (complete ? <ComplianceBody query={query} /> : <Loading message="Fetching your records…" />)}
+      {!problem && (complete ? <ComplianceBody query={query} /> : <Loading message={t('Fetching your records…')} />)}
     </PageFrame>
   );
 }

@@ -1,8 +1,9 @@
 import {
   addIntervals,
   byTitle,
+  canTakeTemplate,
+  coded,
   commands,
-  counted,
   daysBetween,
   field,
   hasDateInterval,
@@ -13,7 +14,7 @@ import {
   spreadDate,
   starterNamed,
   startersBeside,
-  templateObstacle,
+  t,
   type CalendarDate,
   type Intent,
   type PlanTarget,
@@ -48,7 +49,7 @@ interface Values {
 }
 
 const SCHEMA = field
-  .shape({ template: field.text('Template').required('Choose a template') })
+  .shape({ template: field.text('Template').required(coded('template.missing', 'Choose a template')) })
   .concat(commands['planTemplate apply'].payload);
 
 const kindFor = (routine: Routine | undefined): PlanTarget | undefined =>
@@ -57,8 +58,8 @@ const kindFor = (routine: Routine | undefined): PlanTarget | undefined =>
 function MachinesField({ kind }: { kind: PlanTarget | undefined }) {
   const options = useMachineOptions(kind);
   if (options.length === 0) return <NoMachines kind={kind} />;
-  const hint = 'Search by name or unit, and select all that match.';
-  return <ChoiceField name="targetIds" label="Machines" hint={hint} options={options} many clearable />;
+  const hint = t('Search by name or unit, and select all that match.');
+  return <ChoiceField name="targetIds" label={t('Machines')} hint={hint} options={options} many clearable />;
 }
 
 export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
@@ -82,7 +83,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
     ...startersBeside(own).map((each) => ({
       value: each.id,
       label: each.title,
-      detail: `Starter · ${intervalText(each)}`,
+      detail: t('Starter · {interval}', { interval: intervalText(each) }),
     })),
   ];
 
@@ -94,7 +95,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
     const kind = kindFor(routine);
     const chosen = targetIds.filter((id) => {
       const machine = kind ? db.get(kind, id) : (db.get('equipment', id) ?? db.get('vehicle', id));
-      return machine && !templateObstacle(db, templateId, machine);
+      return machine && canTakeTemplate(db, templateId, machine);
     });
     const first = routine && hasDateInterval(routine) && firstDueAt && isCalendarDate(firstDueAt) ? firstDueAt : null;
     const spreadDays = routine && first && spread ? daysBetween(first, addIntervals(routine, first)) : null;
@@ -112,16 +113,16 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
       const targetIds = payload.targetIds.filter((id) => db.get(targetType, id));
       return targetIds.length > 0 ? [['planTemplate apply', templateId, { ...payload, targetType, targetIds }]] : [];
     });
-    if (starter) intents.unshift(['planTemplate create', templateId, starter]);
+    if (starter) intents.unshift(['planTemplate create', templateId, { ...starter, starterName: values.template }]);
     setAppliedId(templateId);
     return save(...intents);
   };
 
   return (
     <FormFrame
-      title="Apply a template"
-      subtitle="Each machine gets a plan of its own"
-      saveLabel="Create plans"
+      title={t('Apply a template')}
+      subtitle={t('Each machine gets a plan of its own')}
+      saveLabel={t('Create plans')}
       initial={initial}
       schema={SCHEMA}
       toPayload={(values) => ({ template: outcomeOf(values).routine && values.template, ...outcomeOf(values).payload })}
@@ -139,39 +140,58 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
         const last = firstDueAt && count > 0 && spreadDate(firstDueAt, spreadDays ?? 0, count - 1, count);
         return (
           <>
-            <Section title="What and where" icon={TEMPLATE_ICON} tone="green">
-              <ChoiceField name="template" label="Template" options={templates} />
+            <Section title={t('What and where')} icon={TEMPLATE_ICON} tone="green">
+              <ChoiceField name="template" label={t('Template')} options={templates} />
               {routine && <Text tone="secondary">{scheduleSentence(routine)}</Text>}
               <MachinesField kind={kindFor(routine)} />
               {leftOut > 0 && (
                 <Callout tone="amber">
-                  {`Left out: ${counted(leftOut, 'machine')} with this plan already, disposed of, or with another kind of meter.`}
+                  {t(
+                    'Left out: {count, plural, one {# machine} other {# machines}} with this plan already, disposed of, or with another kind of meter.',
+                    { count: leftOut },
+                  )}
                 </Callout>
               )}
               {unread > 0 && (
                 <Callout tone="amber">
-                  {`No hour reading yet on ${counted(unread, 'machine')}, so the hours count from zero. If that is wrong, add a reading first.`}
+                  {t(
+                    'No hour reading yet on {count, plural, one {# machine} other {# machines}}, so the hours count from zero. If that is wrong, add a reading first.',
+                    { count: unread },
+                  )}
                 </Callout>
               )}
             </Section>
             {(!routine || hasDateInterval(routine)) && (
-              <Section title="First dates" icon="calendar" tone="violet">
-                <DateField name="firstDueAt" label="First due date" hint="Left empty, it is one interval from today." />
+              <Section title={t('First dates')} icon="calendar" tone="violet">
+                <DateField
+                  name="firstDueAt"
+                  label={t('First due date')}
+                  hint={t('Left empty, it is one interval from today.')}
+                />
                 {!!values.firstDueAt && (
                   <CheckField
                     name="spread"
-                    label="Spread the first dates"
-                    hint="Evenly over one interval, to level the load."
+                    label={t('Spread the first dates')}
+                    hint={t('Evenly over one interval, to level the load.')}
                   />
                 )}
                 {!!last && (
                   <Callout>
-                    {`${counted(count, 'plan')}, first due ${last === firstDueAt ? 'on' : `from ${shortDate(firstDueAt)} to`} ${shortDate(last)}.`}
+                    {last === firstDueAt
+                      ? t('{count, plural, one {# plan} other {# plans}}, first due on {date}.', {
+                          count,
+                          date: shortDate(last),
+                        })
+                      : t('{count, plural, one {# plan} other {# plans}}, first due from {first} to {last}.', {
+                          count,
+                          first: shortDate(firstDueAt),
+                          last: shortDate(last),
+                        })}
                   </Callout>
                 )}
               </Section>
             )}
-            <Section title="Who does it" icon="person" tone="amber">
+            <Section title={t('Who does it')} icon="person" tone="amber">
               <ResponsibleFields />
             </Section>
           </>

@@ -8,6 +8,7 @@ import {
   machineOf,
   plansOn,
   ROUTINE_FIELDS,
+  t,
   withIntervalCheck,
   type OnMachine,
   type Payload,
@@ -53,7 +54,7 @@ const NO_KM = { intervalKm: null, lastDoneKm: null, nextDueKm: null };
 function MachineField() {
   const options = useMachineOptions();
   if (options.length === 0) return <NoMachines />;
-  return <ChoiceField name="targetId" label="Equipment or vehicle" options={options} />;
+  return <ChoiceField name="targetId" label={t('Equipment or vehicle')} options={options} />;
 }
 
 export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
@@ -72,7 +73,7 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
     const values = formValues(FIELDS, dated ?? { ...BLANK_ROUTINE, targetId: givenTargetId, coversPlanIds: [] });
     return { ...values, dateWasWrong: false } as Values;
   });
-  if (missing) return <NotFound what="Plan" />;
+  if (missing) return <NotFound what={t('Plan')} />;
 
   const targetOf = ({ targetId }: Values): OnMachine => ({
     targetType: db.get('vehicle', targetId) ? 'vehicle' : 'equipment',
@@ -105,7 +106,7 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
 
   return (
     <FormFrame
-      title={plan ? 'Edit plan' : 'New plan'}
+      title={plan ? t('Edit plan') : t('New plan')}
       subtitle={fixedMachine && machineName(fixedMachine)}
       initial={initial}
       schema={SCHEMA}
@@ -122,9 +123,9 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
         const others = othersOn(values.targetId);
         return (
           <>
-            <Section title="What it is" icon="create">
+            <Section title={t('What it is')} icon="create">
               {!fixedMachine && <MachineField />}
-              <TextField name="title" label="Title" hint="Each of its orders is called this." />
+              <TextField name="title" label={t('Title')} hint={t('Each of its orders is called this.')} />
             </Section>
             <IntervalSection targetType={target.targetType} />
             <StartSection plan={plan ?? blankPlan(id, target)} typed={typedIn(values)} editing={!!plan} />
@@ -133,8 +134,10 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
               {others.length > 0 && (
                 <ChoiceField
                   name="coversPlanIds"
-                  label="Covers these smaller plans"
-                  hint="When they fall due together, only this plan's order opens, and finishing it settles them too."
+                  label={t('Covers these smaller plans')}
+                  hint={t(
+                    "When they fall due together, only this plan's order opens, and finishing it settles them too.",
+                  )}
                   options={others.map((other) => ({
                     value: other.id,
                     label: other.title,

@@ -1,7 +1,7 @@
 import {
   byLabel,
+  coded,
   countBy,
-  counted,
   DUE_STATE_NAMES,
   dueText,
   intervalText,
@@ -10,6 +10,7 @@ import {
   planStandings,
   remembered,
   searchPlans,
+  t,
   unitName,
   type Intent,
 } from '@fmm/core';
@@ -33,7 +34,6 @@ import type { Action, Optional } from '../../types/look';
 import { optionsFrom } from '../../utils/lists';
 import { PlanDetail } from './PlanScreen';
 
-const STATES = optionsFrom(DUE_STATE_NAMES);
 const latestStandings = remembered((db, { today }) => planStandings(db, db.all('preventivePlan'), today));
 
 export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
@@ -57,17 +57,17 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
     const shown = state ? found.filter(({ due }) => due.state === state) : found;
     return { found, shown, counts: countBy(found, ({ due }) => due.state) };
   }, [all, query, state, unit, template]);
-  const states = STATES.map((each) => ({ ...each, count: counts.get(each.value) ?? 0 }));
+  const states = optionsFrom(DUE_STATE_NAMES).map((each) => ({ ...each, count: counts.get(each.value) ?? 0 }));
   const templates = db
     .all('planTemplate')
     .map(({ id, title }) => ({ value: id, label: title }))
     .sort(byLabel);
 
-  const add = may('preventivePlan create') && { label: 'Add plan', onPress: () => nav.navigate('PlanForm') };
+  const add = may('preventivePlan create') && { label: t('Add plan'), onPress: () => nav.navigate('PlanForm') };
   const templateTools: Optional<Tool> = [
-    { label: 'Templates', icon: 'copy-outline', onPress: () => nav.navigate('Templates') },
+    { label: t('Templates'), icon: 'copy-outline', onPress: () => nav.navigate('Templates') },
     may('planTemplate apply') && {
-      label: 'Apply a template',
+      label: t('Apply a template'),
       icon: 'duplicate-outline',
       onPress: () => nav.navigate('ApplyTemplate'),
     },
@@ -83,20 +83,28 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
       .filter((id) => pauseOn(db.get('preventivePlan', id) ?? { pauses: [] }, today))
       .map((id): Intent => ['preventivePlan resume', id, {}]);
     const resume = async () =>
-      (await perform(`Resumed ${counted(resumptions.length, 'plan')}`, ...resumptions)) && done();
+      (await perform(
+        t('Resumed {count, plural, one {# plan} other {# plans}}', { count: resumptions.length }),
+        ...resumptions,
+      )) && done();
     return [
-      { label: 'Pause', icon: 'pause', kind: 'primary', onPress: () => setPausing({ ids, done }) },
-      resumptions.length > 0 && { label: 'Resume', icon: 'play', onPress: resume },
+      {
+        label: t(coded('work.pause', 'Pause')),
+        icon: 'pause',
+        kind: 'primary',
+        onPress: () => setPausing({ ids, done }),
+      },
+      resumptions.length > 0 && { label: t(coded('work.resume', 'Resume')), icon: 'play', onPress: resume },
     ];
   };
 
   return (
     <>
       <ListFrame
-        title="Plans"
-        subtitle="Work that comes round again"
-        count={{ count: shown.length, label: 'Shown', icon: PLAN_ICON, tone: 'green' }}
-        search={{ placeholder: 'Search plan or machine', value: query, onChange: setQuery }}
+        title={t('Plans')}
+        subtitle={t('Work that comes round again')}
+        count={{ count: shown.length, label: t('Shown'), icon: PLAN_ICON, tone: 'green' }}
+        search={{ placeholder: t('Search plan or machine'), value: query, onChange: setQuery }}
         filters={
           <>
             {!inTopBar && <ButtonRow actions={templateTools} />}
@@ -104,8 +112,8 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
               <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
               {templates.length > 0 && (
                 <FilterPill
-                  label="Template"
-                  all="Any or none"
+                  label={t('Template')}
+                  all={t('Any or none')}
                   options={templates}
                   value={template}
                   onChange={(next) => nav.setParams({ template: next })}
@@ -113,7 +121,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
               )}
               <Pills
                 options={[
-                  { value: '', label: 'All', count: found.length },
+                  { value: '', label: t('All'), count: found.length },
                   ...states.filter(({ value, count }) => count > 0 || value === state),
                 ]}
                 value={state ?? ''}
@@ -141,10 +149,10 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
         })}
         empty={{
           icon: 'repeat-outline',
-          title: 'No plans yet',
+          title: t('No plans yet'),
           message: add
-            ? 'Add a plan to one machine, or apply a template to many at once.'
-            : 'Plans show here once a manager has set them up.',
+            ? t('Add a plan to one machine, or apply a template to many at once.')
+            : t('Plans show here once a manager has set them up.'),
           action: add,
         }}
         tools={inTopBar ? templateTools : []}

@@ -1,8 +1,10 @@
 import {
   ableAssignee,
   awaitedPlan,
+  coded,
   dueMeterOf,
   dueText,
+  ENTITY_NAMES,
   expectedCover,
   isPressing,
   isUnderWay,
@@ -17,6 +19,7 @@ import {
   planDue,
   postponeReasonOf,
   recordLabel,
+  t,
   unitName,
   userName,
 } from '@fmm/core';
@@ -59,7 +62,7 @@ export function PlanDetail({ id }: { id: string }) {
   const deleteTool = useDeleteTool('preventivePlan', id, useLeave());
   const plan = db.get('preventivePlan', id);
   const machine = plan && machineOf(db, plan);
-  if (!plan || !machine) return <NotFound what="Plan" />;
+  if (!plan || !machine) return <NotFound what={t('Plan')} />;
 
   const { targetType, templateId } = plan;
   const due = planDue(plan, meterOf(machine), today);
@@ -75,7 +78,7 @@ export function PlanDetail({ id }: { id: string }) {
   const restart = () =>
     (plan.nextDueAt ?? today) < today
       ? setSheet('restart')
-      : perform('Running again', ['preventivePlan update', id, { active: true }]);
+      : perform(t('Running again'), ['preventivePlan update', id, { active: true }]);
   const close = () => setSheet(undefined);
 
   return (
@@ -83,61 +86,74 @@ export function PlanDetail({ id }: { id: string }) {
       icon={PLAN_ICON}
       title={plan.title}
       subtitle={dotted(machineName(machine), unitName(db, machine.unitId))}
-      badges={[dueBadge(due.state), !!plan.postponedTo && { label: 'Postponed', tone: 'violet' }]}
+      badges={[
+        dueBadge(due.state),
+        !!plan.postponedTo && { label: t(coded('plan.postponed', 'Postponed')), tone: 'violet' },
+      ]}
       pending={db.isPending('preventivePlan', id)}
       tools={[
         may('preventivePlan update') && {
-          label: 'Edit',
+          label: t('Edit'),
           icon: 'create-outline',
           onPress: () => nav.navigate('PlanForm', { id }),
         },
         deleteTool,
       ]}
       actions={[
-        work && (early ? { ...work, label: 'Start now', kind: 'secondary' } : work),
+        work && (early ? { ...work, label: t('Start now'), kind: 'secondary' } : work),
         plan.active &&
           !isUnderWay(db, plan) &&
           may('preventivePlan record') && {
-            label: 'Record work',
+            label: t('Record work'),
             icon: 'document-text-outline',
             onPress: () => setSheet('record'),
           },
         maySteer &&
-          !postponeReason && { label: 'Postpone', icon: 'calendar-outline', onPress: () => setSheet('postpone') },
-        maySteer && { label: 'Skip', icon: 'play-skip-forward-outline', onPress: () => skip(plan) },
+          !postponeReason && { label: t('Postpone'), icon: 'calendar-outline', onPress: () => setSheet('postpone') },
+        maySteer && {
+          label: t(coded('plan.skip', 'Skip')),
+          icon: 'play-skip-forward-outline',
+          onPress: () => skip(plan),
+        },
         !plan.active &&
           may('preventivePlan update') && {
-            label: 'Start the plan again',
+            label: t('Start the plan again'),
             icon: 'refresh',
             onPress: restart,
           },
       ]}
     >
-      {waitsFor && <Callout>{`This waits for ${waitsFor.title}, whose order will settle it too.`}</Callout>}
+      {waitsFor && (
+        <Callout>{t('This waits for {title}, whose order will settle it too.', { title: waitsFor.title })}</Callout>
+      )}
       <Columns
         first={
           <>
             <Section title={dueText(plan, due, today)} icon="alarm" tone={DUE_TONES[due.state]}>
               <InfoRow
                 icon={targetType === 'vehicle' ? 'car-outline' : 'hardware-chip-outline'}
-                label={targetType === 'vehicle' ? 'Vehicle' : 'Equipment'}
+                label={targetType === 'vehicle' ? t('Vehicle') : t(ENTITY_NAMES.equipment)}
                 value={machineName(machine)}
-                onPress={() => nav.navigate(targetType === 'vehicle' ? 'Vehicle' : 'Equipment', { id: machine.id })}
+                onPress={() =>
+                  targetType === 'vehicle'
+                    ? nav.navigate('Vehicle', { id: machine.id })
+                    : nav.navigate('Equipment', { id: machine.id })
+                }
               />
               {dueMeterOf(plan) !== null && (
                 <InfoRow
                   icon="speedometer-outline"
-                  label="Its meter shows"
+                  label={t('Its meter shows')}
                   value={meterText(targetType, meterOf(machine))}
                 />
               )}
               {order && (
                 <InfoRow
                   icon="clipboard-outline"
-                  label="Its order"
+                  label={t('Its order')}
                   value={dotted(
                     orderNumber(order),
-                    ORDER_STATUS_NAMES[order.status],
+                    t(ORDER_STATUS_NAMES[order.status]),
                     order.assigneeId && userName(db, order.assigneeId),
                   )}
                   onPress={() => nav.navigate('WorkOrder', { id: order.id })}
@@ -146,16 +162,16 @@ export function PlanDetail({ id }: { id: string }) {
               {willWaitFor ? (
                 <InfoRow
                   icon="layers-outline"
-                  label="No order of its own: it will be done with"
+                  label={t('No order of its own: it will be done with')}
                   value={willWaitFor.title}
                 />
               ) : (
-                <InfoRow icon="clipboard-outline" label="Its order opens" value={format.date(plan.opensOn)} />
+                <InfoRow icon="clipboard-outline" label={t('Its order opens')} value={format.date(plan.opensOn)} />
               )}
-              <InfoRow icon="calendar-outline" label="Why it was postponed" value={postponeReason} />
+              <InfoRow icon="calendar-outline" label={t('Why it was postponed')} value={postponeReason} />
               <InfoRow
                 icon="checkmark-done-outline"
-                label="Last done"
+                label={t('Last done')}
                 value={dotted(format.date(plan.lastDoneAt), lastReading !== null && meterText(targetType, lastReading))}
               />
             </Section>
@@ -167,22 +183,22 @@ export function PlanDetail({ id }: { id: string }) {
             <RoutineDetails routine={plan}>
               <InfoRow
                 icon="person-outline"
-                label="Assignee"
+                label={t('Assignee')}
                 value={
                   assigneeId
                     ? userName(db, assigneeId)
-                    : plan.assigneeId && 'Nobody, as its assignee doesn’t work in this unit'
+                    : plan.assigneeId && t('Nobody, as its assignee doesn’t work in this unit')
                 }
               />
               <InfoRow
                 icon="briefcase-outline"
-                label="Contract"
+                label={t('Contract')}
                 value={plan.contractId && recordLabel(db, 'contract', plan.contractId)}
               />
               {!!templateId && !!db.get('planTemplate', templateId) && (
                 <InfoRow
                   icon="copy-outline"
-                  label="Template"
+                  label={t('Template')}
                   value={db.get('planTemplate', templateId)?.title}
                   onPress={() => nav.navigate('Template', { id: templateId })}
                 />

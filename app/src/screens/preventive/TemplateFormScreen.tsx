@@ -1,13 +1,13 @@
 import {
   BLANK_ROUTINE,
   commands,
-  counted,
   intervalProblem,
   intervalText,
   plansFromTemplate,
   ROUTINE_FIELDS,
   scheduleSentence,
   starterNamed,
+  t,
   withIntervalCheck,
   type Routine,
 } from '@fmm/core';
@@ -53,33 +53,37 @@ export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>) {
         ...(stored ?? starter ?? BLANK_ROUTINE),
       }) as Values,
   );
-  if (missing) return <NotFound what="Template" />;
+  if (missing) return <NotFound what={t('Template')} />;
   const plans = plansFromTemplate(db, id).length;
   const others = db.all('planTemplate').filter((other) => other.id !== id);
 
   return (
     <FormFrame
-      title={template ? 'Edit template' : 'New template'}
-      subtitle={starter && "A starting point: check it against the maker's manual and local law."}
+      title={template ? t('Edit template') : t('New template')}
+      subtitle={starter && t("A starting point: check it against the maker's manual and local law.")}
       initial={initial}
       schema={SCHEMA}
       toPayload={toPayload}
       onSave={(values) =>
         template
           ? save(['planTemplate update', id, { ...changedFields(initial, values), updatePlans: values.updatePlans }])
-          : save(['planTemplate create', id, toPayload(values)])
+          : save([
+              'planTemplate create',
+              id,
+              { ...toPayload(values), starterName: values.title === starter?.title ? starterName : null },
+            ])
       }
       onSaved={template ? undefined : () => nav.replace('Template', { id })}
     >
       {(values) => (
         <>
-          <Section title="What it is" icon="create">
-            <TextField name="title" label="Title" />
+          <Section title={t('What it is')} icon="create">
+            <TextField name="title" label={t('Title')} />
             {plans > 0 && (
               <CheckField
                 name="updatePlans"
-                label={`Also update its ${counted(plans, 'plan')}`}
-                hint="They take only what you change here. Orders that are open keep their checklist."
+                label={t('Also update its {count, plural, one {# plan} other {# plans}}', { count: plans })}
+                hint={t('They take only what you change here. Orders that are open keep their checklist.')}
               />
             )}
           </Section>
@@ -92,8 +96,8 @@ export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>) {
             {others.length > 0 && (
               <ChoiceField
                 name="coversTemplateIds"
-                label="Covers these smaller templates"
-                hint="On a machine that has both, this service also settles the smaller one."
+                label={t('Covers these smaller templates')}
+                hint={t('On a machine that has both, this service also settles the smaller one.')}
                 options={others.map((other) => ({ value: other.id, label: other.title, detail: intervalText(other) }))}
                 many
                 clearable

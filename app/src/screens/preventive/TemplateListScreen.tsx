@@ -1,4 +1,14 @@
-import { byTitle, counted, intervalText, plansFromTemplate, startersBeside, textSearch, type Routine } from '@fmm/core';
+import {
+  byTitle,
+  coded,
+  intervalText,
+  planCount,
+  plansFromTemplate,
+  startersBeside,
+  t,
+  textSearch,
+  type Routine,
+} from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { TEMPLATE_ICON } from '../../components/preventive/plan-look';
@@ -13,7 +23,7 @@ type Listed = Routine & { id: string; starter?: boolean };
 const search = textSearch<Listed>((each) => [each.title, each.instructions]);
 
 /** None is left unsaid, since there may be plans in units that the person doesn't see. */
-const plansBadge = (count: number): BadgeLook | false => count > 0 && { label: counted(count, 'plan'), tone: 'blue' };
+const plansBadge = (count: number): BadgeLook | false => count > 0 && { label: planCount(count), tone: 'blue' };
 
 export function TemplateListScreen() {
   const nav = useNav();
@@ -25,18 +35,21 @@ export function TemplateListScreen() {
   const starters = mayAdd ? startersBeside(own) : [];
   return (
     <ListFrame<Listed>
-      title="Templates"
-      subtitle="One routine for many machines"
-      count={{ count: own.length, label: 'Saved', icon: TEMPLATE_ICON, tone: 'green' }}
-      search={{ placeholder: 'Search templates', value: query, onChange: setQuery }}
+      title={t('Templates')}
+      subtitle={t('One routine for many machines')}
+      count={{ count: own.length, label: t(coded('templates.saved', 'Saved')), icon: TEMPLATE_ICON, tone: 'green' }}
+      search={{ placeholder: t('Search templates'), value: query, onChange: setQuery }}
       onClearFilters={!!query && (() => setQuery(''))}
       items={search([...own, ...starters], query)}
-      groupOf={({ starter }) => (starter ? 'Starters to adapt' : 'Your templates')}
+      groupOf={({ starter }) => (starter ? t('Starters to adapt') : t('Your templates'))}
       row={({ id, starter, ...routine }) => ({
         icon: starter ? 'bulb' : TEMPLATE_ICON,
         tone: starter ? 'amber' : 'green',
         title: routine.title,
-        facts: [intervalText(routine), counted(routine.checklist.length, 'step')],
+        facts: [
+          intervalText(routine),
+          t('{count, plural, one {# step} other {# steps}}', { count: routine.checklist.length }),
+        ],
         badges: [!starter && plansBadge(plansFromTemplate(db, id).length)],
         pending: db.isPending('planTemplate', id),
         current: id === openId,
@@ -44,10 +57,10 @@ export function TemplateListScreen() {
       })}
       empty={{
         icon: 'copy-outline',
-        title: 'No templates yet',
-        message: 'They show here once a manager has made one.',
+        title: t('No templates yet'),
+        message: t('They show here once a manager has made one.'),
       }}
-      add={mayAdd && { label: 'Add template', onPress: () => nav.navigate('TemplateForm') }}
+      add={mayAdd && { label: t('Add template'), onPress: () => nav.navigate('TemplateForm') }}
       pane={openId && <TemplateDetail key={openId} id={openId} />}
     />
   );

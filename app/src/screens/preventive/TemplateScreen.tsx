@@ -1,4 +1,4 @@
-import { counted, intervalText, plansFromTemplate, scheduleSentence } from '@fmm/core';
+import { coded, intervalText, planCount, plansFromTemplate, scheduleSentence, t } from '@fmm/core';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
@@ -20,7 +20,7 @@ export function TemplateDetail({ id }: { id: string }) {
   const may = useRoleMay();
   const deleteTool = useDeleteTool('planTemplate', id, useLeave());
   const template = db.get('planTemplate', id);
-  if (!template) return <NotFound what="Template" />;
+  if (!template) return <NotFound what={t('Template')} />;
   const plans = plansFromTemplate(db, id).length;
   const covered = template.coversTemplateIds.flatMap((each) => db.get('planTemplate', each)?.title ?? []);
   return (
@@ -31,7 +31,7 @@ export function TemplateDetail({ id }: { id: string }) {
       pending={db.isPending('planTemplate', id)}
       tools={[
         may('planTemplate update') && {
-          label: 'Edit',
+          label: t('Edit'),
           icon: 'create-outline',
           onPress: () => nav.navigate('TemplateForm', { id }),
         },
@@ -39,20 +39,20 @@ export function TemplateDetail({ id }: { id: string }) {
       ]}
       actions={[
         may('planTemplate apply') && {
-          label: 'Apply to machines',
+          label: t('Apply to machines'),
           icon: 'duplicate-outline',
           kind: 'primary',
           onPress: () => nav.navigate('ApplyTemplate', { template: id }),
         },
       ]}
     >
-      <Section title="Schedule" icon="calendar" tone="green">
+      <Section title={t('Schedule')} icon="calendar" tone="green">
         <Text>{scheduleSentence(template)}</Text>
-        <InfoRow icon="layers-outline" label="Covers" value={covered.join(', ')} />
+        <InfoRow icon="layers-outline" label={t(coded('plan.covers', 'Covers'))} value={covered.join(', ')} />
         <InfoRow
           icon="repeat-outline"
-          label="In use by"
-          value={plans > 0 ? counted(plans, 'plan') : null}
+          label={t('In use by')}
+          value={plans > 0 ? planCount(plans) : null}
           onPress={() => nav.navigate('Plans', { template: id })}
         />
       </Section>

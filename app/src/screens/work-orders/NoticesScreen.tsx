@@ -1,4 +1,4 @@
-import { compareKeys, userName, type Notice } from '@fmm/core';
+import { coded, compareKeys, orderLabel, phrase, t, userName, type Message, type Notice } from '@fmm/core';
 import { Attachments } from '../../components/attachments/Attachments';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { ButtonRow } from '../../components/ui/Button';
@@ -12,13 +12,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 
-const CAUSES: Record<Notice['cause'], string> = {
-  cancelled: 'The order had been cancelled, and stays so.',
-  withdrawn: 'The order had been withdrawn.',
-  moved: 'The order was no longer in their units.',
-  reassigned: 'They had been taken off the order.',
-  changed: 'Someone else had changed the status of the order, which it keeps.',
-  checklist: 'A required step had been added that their device did not show, so it has no answer.',
+const CAUSES: Record<Notice['cause'], Message> = {
+  cancelled: phrase('The order had been cancelled, and stays so.'),
+  withdrawn: phrase('The order had been withdrawn.'),
+  moved: phrase('The order was no longer in their units.'),
+  reassigned: phrase('They had been taken off the order.'),
+  changed: phrase('Someone else had changed the status of the order, which it keeps.'),
+  checklist: phrase('A required step had been added that their device did not show, so it has no answer.'),
 };
 
 function NoticeCard({ notice }: { notice: Notice }) {
@@ -28,29 +28,36 @@ function NoticeCard({ notice }: { notice: Notice }) {
   const { perform } = useChanges();
   const { workOrderId: id } = notice;
   const name = userName(db, notice.userId);
-  const exists = db.get('workOrder', id) !== undefined;
+  const order = db.get('workOrder', id);
   return (
     <Stack gap="sm">
       <Card>
-        <Heading>{notice.orderLabel}</Heading>
+        <Heading>{order ? orderLabel(order) : notice.orderLabel}</Heading>
         <Text>
           {notice.finished
-            ? `${name} finished this work offline. It has been kept, with its answers, costs and photos.`
-            : `Comments, photos, answers or costs from ${name} arrived late. They have been kept.`}
+            ? t('{name} finished this work offline. It has been kept, with its answers, costs and photos.', { name })
+            : t('Comments, photos, answers or costs from {name} arrived late. They have been kept.', { name })}
         </Text>
-        <Text>{CAUSES[notice.cause]}</Text>
+        <Text>{t(CAUSES[notice.cause])}</Text>
         <Text variant="small" tone="secondary">
           {format.time(notice.updatedAt)}
         </Text>
         <ButtonRow
           actions={[
-            exists && { label: 'Open order', kind: 'primary', onPress: () => nav.navigate('WorkOrder', { id }) },
-            { label: 'Dismiss', onPress: () => perform('Dismissed', ['notice delete', notice.id, {}]) },
+            order && {
+              label: t(coded('order.show', 'Open order')),
+              kind: 'primary',
+              onPress: () => nav.navigate('WorkOrder', { id }),
+            },
+            {
+              label: t(coded('notice.dismiss', 'Dismiss')),
+              onPress: () => perform(t(coded('notice.dismissed', 'Dismissed')), ['notice delete', notice.id, {}]),
+            },
           ]}
         />
       </Card>
-      {!exists && <OrderComments orderId={id} mayAdd={false} />}
-      {!exists && <Attachments parentType="workOrder" parentId={id} />}
+      {!order && <OrderComments orderId={id} mayAdd={false} />}
+      {!order && <Attachments parentType="workOrder" parentId={id} />}
     </Stack>
   );
 }
@@ -58,9 +65,13 @@ function NoticeCard({ notice }: { notice: Notice }) {
 export function NoticesScreen() {
   const notices = [...useRecords().all('notice')].sort((a, b) => compareKeys(b.updatedAt, a.updatedAt));
   return (
-    <PageFrame title="Late notes" subtitle="Work that was noted offline while its order changed">
+    <PageFrame title={t('Late notes')} subtitle={t('Work that was noted offline while its order changed')}>
       {notices.length === 0 && (
-        <EmptyState icon="checkmark-done" title="Nothing to read" message="Home tells you when a late note arrives." />
+        <EmptyState
+          icon="checkmark-done"
+          title={t('Nothing to read')}
+          message={t('Home tells you when a late note arrives.')}
+        />
       )}
       {notices.map((notice) => (
         <NoticeCard key={notice.id} notice={notice} />

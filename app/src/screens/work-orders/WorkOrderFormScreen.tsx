@@ -1,4 +1,15 @@
-import { commands, dateIn, isManager, isUnfinished, PRIORITY_NAMES, recordLabel, TARGETS } from '@fmm/core';
+import {
+  commands,
+  dateIn,
+  descriptionOf,
+  isManager,
+  isUnfinished,
+  PRIORITY_NAMES,
+  recordLabel,
+  t,
+  TARGETS,
+  titleOf,
+} from '@fmm/core';
 import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -52,7 +63,12 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
     formValues(
       FIELDS,
       stored
-        ? { ...stored, description: stored.description || null, dueAt: stored.dueAt && dateIn(stored.dueAt, timeZone) }
+        ? {
+            ...stored,
+            title: titleOf(stored),
+            description: descriptionOf(stored) || null,
+            dueAt: stored.dueAt && dateIn(stored.dueAt, timeZone),
+          }
         : {
             priority: 'medium',
             targetType: driving ? 'vehicle' : (TARGETS.find((type) => type === params.targetType) ?? 'none'),
@@ -61,20 +77,24 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
           },
     ),
   );
-  if (missing) return <NotFound what="Work order" />;
+  if (missing) return <NotFound what={t('Work order')} />;
 
   const contracts = (isManager(db.actor) ? db.all('contract') : [])
     .filter((contract) => contract.status === 'active' || contract.id === initial.contractId)
     .map((contract) => ({ value: contract.id, label: recordLabel(db, 'contract', contract.id) ?? '' }));
   const place = (
-    <Section title={driving ? 'Which vehicle' : 'Where'} icon={driving ? 'car' : 'location'} tone="green">
+    <Section title={driving ? t('Which vehicle') : t('Where')} icon={driving ? 'car' : 'location'} tone="green">
       {(!order || (isUnfinished(order) && !order.planId)) && <PlaceFields linkIsFixed={driving} />}
-      <TextField name="location" label="Location" placeholder={driving ? 'Where it stands' : 'Floor, room or spot'} />
+      <TextField
+        name="location"
+        label={t('Location')}
+        placeholder={driving ? t('Where it stands') : t('Floor, room or spot')}
+      />
     </Section>
   );
   return (
     <FormFrame
-      title={editing ? 'Edit work order' : driving ? 'Report a defect' : 'New work order'}
+      title={editing ? t('Edit work order') : driving ? t('Report a defect') : t('New work order')}
       initial={initial}
       schema={commands['workOrder create'].payload}
       toPayload={toPayload}
@@ -86,12 +106,12 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
       onSaved={editing ? undefined : () => nav.replace('WorkOrder', { id })}
     >
       {driving && place}
-      <Section title="What needs doing" icon="construct">
-        <TextField name="title" label="Title" />
-        <TextField name="description" label="Description" multiline />
-        <SelectField name="priority" label="Priority" options={optionsFrom(PRIORITY_NAMES)} />
-        {!order?.planId && !driving && <DateField name="dueAt" label="Due date" />}
-        {contracts.length > 0 && <ChoiceField name="contractId" label="Contract" options={contracts} clearable />}
+      <Section title={t('What needs doing')} icon="construct">
+        <TextField name="title" label={t('Title')} />
+        <TextField name="description" label={t('Description')} multiline />
+        <SelectField name="priority" label={t('Priority')} options={optionsFrom(PRIORITY_NAMES)} />
+        {!order?.planId && !driving && <DateField name="dueAt" label={t('Due date')} />}
+        {contracts.length > 0 && <ChoiceField name="contractId" label={t('Contract')} options={contracts} clearable />}
       </Section>
       {!driving && place}
       {!editing && <DraftFiles draft={draft} />}

@@ -1,4 +1,5 @@
 import {
+  coded,
   countOrders,
   isUnfinished,
   MAINTAINERS,
@@ -7,12 +8,14 @@ import {
   ordersAsListed,
   PRIORITY_NAMES,
   searchOrders,
+  t,
 } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { Pill, PillBar, Pills } from '../../components/ui/Pills';
+import { ORDER_OVERDUE } from '../../components/work-orders/order-look';
 import { orderRow } from '../../components/work-orders/order-row';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
@@ -25,7 +28,7 @@ import { WorkOrderDetail } from './WorkOrderScreen';
 
 const { open: OPEN, waiting: WAITING, ...OTHER_STATUSES } = ORDER_STATUS_NAMES;
 // Home's three counts come first, so that the chosen one is in view on a phone.
-const FILTERS = optionsFrom({ open: OPEN, overdue: 'Overdue', waiting: WAITING, ...OTHER_STATUSES });
+const FILTERS = { open: OPEN, overdue: ORDER_OVERDUE, waiting: WAITING, ...OTHER_STATUSES };
 
 export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   const { status, unit, priority, mine } = route.params ?? {};
@@ -54,9 +57,11 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
     () => (status ? found.filter((order) => matchesOrderFilter(order, status, now)) : found),
     [found, status, now],
   );
-  const create = may('workOrder create') && { label: 'Create', onPress: () => nav.navigate('WorkOrderForm') };
+  const create = may('workOrder create') && { label: t('Create'), onPress: () => nav.navigate('WorkOrderForm') };
   const invitation =
-    db.actor.role === 'driver' ? 'Open one when a vehicle has a defect.' : 'Open one when something needs repair.';
+    db.actor.role === 'driver'
+      ? t('Open one when a vehicle has a defect.')
+      : t('Open one when something needs repair.');
   const clear = () => {
     setQuery('');
     nav.setParams({ status: undefined, unit: undefined, priority: undefined, mine: undefined });
@@ -64,18 +69,18 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
 
   return (
     <ListFrame
-      title="Work orders"
-      subtitle="Most pressing first"
-      count={{ count: shown.length, label: 'Shown', icon: 'construct' }}
-      search={{ placeholder: 'Search number, title, tag or place', value: query, onChange: setQuery }}
+      title={t('Work orders')}
+      subtitle={t('Most pressing first')}
+      count={{ count: shown.length, label: t('Shown'), icon: 'construct' }}
+      search={{ placeholder: t('Search number, title, tag or place'), value: query, onChange: setQuery }}
       filters={
         orders.length > 0 && (
           <>
             <PillBar>
               <Pills
                 options={[
-                  { value: '', label: 'All', count: found.length },
-                  ...FILTERS.map((filter) => ({ ...filter, count: counts[filter.value] })),
+                  { value: '', label: t(coded('orders.all', 'All')), count: found.length },
+                  ...optionsFrom(FILTERS).map((filter) => ({ ...filter, count: counts[filter.value] })),
                 ]}
                 value={status ?? ''}
                 onChange={(next) => nav.setParams({ status: next || undefined })}
@@ -84,7 +89,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
             <PillBar>
               {MAINTAINERS.includes(db.actor.role) && (
                 <Pill
-                  label="Mine"
+                  label={t(coded('orders.mine', 'Mine'))}
                   selected={!!mine}
                   onPress={() => nav.setParams({ mine: mine ? undefined : 'yes' })}
                 />
@@ -93,8 +98,8 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
                 <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
               )}
               <FilterPill<string>
-                label="Priority"
-                all="Any priority"
+                label={t('Priority')}
+                all={t('Any priority')}
                 options={optionsFrom(PRIORITY_NAMES)}
                 value={priority}
                 onChange={(next) => nav.setParams({ priority: next })}
@@ -105,15 +110,19 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
       }
       onClearFilters={orders.length > 0 && clear}
       items={shown}
-      groupOf={status ? undefined : (order) => (isUnfinished(order) ? 'To do' : 'Closed')}
+      groupOf={
+        status
+          ? undefined
+          : (order) => (isUnfinished(order) ? t(coded('orders.toDo', 'To do')) : t(coded('orders.closed', 'Closed')))
+      }
       row={(order) => ({ ...orderRow(db, order, now), current: order.id === openId, onPress: () => open(order.id) })}
       empty={{
         icon: 'construct-outline',
-        title: 'No work orders yet',
-        message: create ? invitation : 'They appear here as your colleagues open them.',
+        title: t('No work orders yet'),
+        message: create ? invitation : t('They appear here as your colleagues open them.'),
         action: create,
       }}
-      add={orders.length > 0 && create && { ...create, label: 'Create work order' }}
+      add={orders.length > 0 && create && { ...create, label: t('Create work order') }}
       pane={openId && <WorkOrderDetail key={openId} id={openId} />}
     />
   );

@@ -4,6 +4,8 @@ import {
   mayEditOrder,
   orderNumber,
   orderTargetLabel,
+  t,
+  titleOf,
   WORK_KIND_NAMES,
   type WorkOrder,
 } from '@fmm/core';
@@ -41,7 +43,7 @@ export const WorkOrderScreen = ({ route }: ScreenProps<'WorkOrder'>) => (
 
 export function WorkOrderDetail({ id }: { id: string }) {
   const order = useRecords().get('workOrder', id);
-  return order ? <FoundOrder order={order} /> : <NotFound what="Work order" />;
+  return order ? <FoundOrder order={order} /> : <NotFound what={t('Work order')} />;
 }
 
 function FoundOrder({ order }: { order: WorkOrder }) {
@@ -61,13 +63,13 @@ function FoundOrder({ order }: { order: WorkOrder }) {
       // Finishing at the foot of a checklist shows the page afresh, from its "Work done" at the top.
       key={finishes}
       icon={orderIcon(order)}
-      title={order.title}
-      subtitle={dotted(orderNumber(order), WORK_KIND_NAMES[order.type], order.planId && orderTargetLabel(db, order))}
+      title={titleOf(order)}
+      subtitle={dotted(orderNumber(order), t(WORK_KIND_NAMES[order.type]), order.planId && orderTargetLabel(db, order))}
       badges={orderBadges(order, now)}
       pending={db.isPending('workOrder', id)}
       tools={[
         mayEditOrder(db.actor, order) && {
-          label: 'Edit',
+          label: t('Edit'),
           icon: 'create-outline',
           onPress: () => nav.navigate('WorkOrderForm', { id }),
         },
@@ -78,7 +80,7 @@ function FoundOrder({ order }: { order: WorkOrder }) {
     >
       <LostChanges orderId={id} />
       <OrderProgress order={order} />
-      {awaitsManager && order.type === 'corrective' && <Callout>Waiting for a manager to assign it.</Callout>}
+      {awaitsManager && order.type === 'corrective' && <Callout>{t('Waiting for a manager to assign it.')}</Callout>}
       {order.type === 'corrective' && isUnfinished(order) && <WarrantyNote targetId={order.targetId} />}
       <Columns
         first={

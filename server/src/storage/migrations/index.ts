@@ -21,6 +21,8 @@ import { editTimes } from './032-edit-times';
 import { standing } from './033-standing';
 import { memberships } from './035-memberships';
 import { moveReasonCodes } from './039-move-reason-codes';
+import { codedUpkeepText } from './042-coded-upkeep-text';
+import { importedPlans } from './043-imported-plans';
 import { compactHistory } from './050-compact-history';
 import { meterReadAt } from './051-meter-read-at';
 import { sharedChecklists } from './052-shared-checklists';
@@ -52,6 +54,8 @@ export const migrations: Record<string, Migration> = {
   '033-standing': standing,
   '035-memberships': memberships,
   '039-move-reason-codes': moveReasonCodes,
+  '042-coded-upkeep-text': codedUpkeepText,
+  '043-imported-plans': importedPlans,
   '050-compact-history': compactHistory,
   '051-meter-read-at': meterReadAt,
   '052-shared-checklists': sharedChecklists,
