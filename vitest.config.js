@@ -1,10 +1,11 @@
 import { defineConfig } from 'vitest/config';
+import { TEST_WORKERS } from './scripts/steps.js';
 
 const project = (name, include, options) => ({ test: { name, include: [include], ...options } });
 
 export default defineConfig({
   test: {
-    maxWorkers: 2,
+    maxWorkers: TEST_WORKERS,
     projects: [
       project('core', 'core/src/**/*.test.ts', { testTimeout: 60_000 }),
       project('server', 'server/src/**/*.test.ts', { testTimeout: 120_000, hookTimeout: 60_000 }),
