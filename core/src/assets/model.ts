@@ -152,8 +152,8 @@ export interface AssetRecords {
 const itsAsset = [{ field: 'assetId', entities: ['asset'] }] as const;
 
 export const assetEntities: EntityTable<AssetRecords> = {
-  asset: { units: (asset) => [asset.unitId, asset.transitToUnitId] },
-  transfer: { units: (transfer) => [transfer.fromUnitId, transfer.toUnitId], added: { undone: [], ...NO_REASON_CODE } },
+  asset: { units: ['unitId', 'transitToUnitId'] },
+  transfer: { units: ['fromUnitId', 'toUnitId'], added: { undone: [], ...NO_REASON_CODE } },
   assetMovement: { parents: itsAsset, historyOnly: true, added: { assetVersion: null, ...NO_REASON_CODE } },
   formerTag: { parents: itsAsset, historyOnly: true },
   moveNotice: {

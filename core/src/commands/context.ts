@@ -2,14 +2,16 @@ import type { Message, Params } from '../language/message';
 import { seesEveryUnit, type Organisation, type Unit } from '../organisation/model';
 import { fillAddedFields, hasStatusMark } from '../records/added-fields';
 import { ENTITY_NAMES, recordNotFound } from '../records/entity-names';
+import type { Holdings } from '../records/holdings';
 import { Overlay } from '../records/overlay';
 import { SourceReader } from '../records/reader';
 import { canSee } from '../records/scope';
-import type { Actor, AnyRecord, Entity, Fields, Records, Source } from '../records/types';
+import type { Actor, AnyRecord, Entity, FieldName, Fields, Key, Records, Source } from '../records/types';
 import type { Op } from '../sync/protocol';
 import { isCalendarDate, toInstant, type CalendarDate, type Instant } from '../values/dates';
 import { timedId } from '../values/ids';
 import { dateIn, endOfDay } from '../values/zones';
+import { LeftToServer, resultsAbout, seeksDroppedDetails } from './left-to-server';
 import { reject } from './refusal';
 import { markAfterChange } from './status-marks';
 
@@ -33,6 +35,8 @@ export interface Circumstances {
   now: Instant;
   /** The last number given to each numbered entity. Only the server has these. */
   numbers?: Record<string, number>;
+  /** How much of the past is at hand. Only a device has this. */
+  holdings?: Holdings;
 }
 
 // An op is run many times, and hashing is the slow part of a big transfer.
@@ -62,16 +66,18 @@ export class Context extends SourceReader<Overlay> {
   overruled: Message | string | undefined;
   readonly numbersTaken: Record<string, number> = {};
   private readonly numbers: Circumstances['numbers'];
+  private readonly holdings: Holdings | undefined;
 
   constructor(
     private readonly base: Source,
     private readonly op: Op,
-    { actor, now, numbers }: Circumstances,
+    { actor, now, numbers, holdings }: Circumstances,
   ) {
     super(new Overlay(base));
     this.actor = actor;
     this.now = now;
     this.numbers = numbers;
+    this.holdings = holdings;
     this.onServer = numbers !== undefined;
   }
 
@@ -101,9 +107,29 @@ export class Context extends SourceReader<Overlay> {
     return canSee(this.source, actor, entity, record);
   }
 
+  override find<E extends Entity>(entity: E, field: FieldName<E>, value: Key): readonly Records[E][] {
+    if (this.holdings && seeksDroppedDetails(this.holdings, entity, field, value)) throw new LeftToServer();
+    return super.find(entity, field, value);
+  }
+
+  /** Whether this is a device that may have dropped some of these records: any, or any dated at `since` or later. */
+  mayLack(entity: Entity, since?: string): boolean {
+    return this.holdings?.mayLack(entity, since) ?? false;
+  }
+
+  /** For a rule that goes by all such records. A device that may lack some leaves the op to the server. */
+  needPast(entity: Entity, since?: string): void {
+    if (this.mayLack(entity, since)) throw new LeftToServer();
+  }
+
+  needDetails(entity: Entity, id: string): void {
+    if (this.holdings?.hasDetails(entity, id) === false) throw new LeftToServer();
+  }
+
   /** A record that the actor may see. Any other is treated as one that doesn't exist. */
   need<E extends Entity>(entity: E, id: string): Records[E] {
     const record = this.get(entity, id);
+    if (!record) this.needPast(entity);
     return record && this.sees(entity, record) ? record : reject(recordNotFound(entity));
   }
 
@@ -168,6 +194,8 @@ export class Context extends SourceReader<Overlay> {
   }
 
   remove(entity: Entity, id: string): void {
+    // Only what has no history can be deleted.
+    for (const kind of this.holdings ? resultsAbout(entity) : []) this.needPast(kind, this.get(entity, id)?.createdAt);
     this.change(entity, id, { deletedAt: this.now }, { action: 'delete' });
   }
 

@@ -1,5 +1,6 @@
 import { ENGLISH, inLanguage } from '../language/language';
 import { coded, worded, type Message } from '../language/message';
+import { t } from '../language/translate';
 import { ROLE_NAMES } from '../organisation/model';
 import { Overlay } from '../records/overlay';
 import type { Entity, Records, Source } from '../records/types';
@@ -8,12 +9,13 @@ import { problemWith } from '../values/check';
 import { SYSTEM_USER_ID } from '../values/ids';
 import type { Command } from './command';
 import { Context, type Circumstances, type Write } from './context';
+import { LeftToServer } from './left-to-server';
 import { Refusal } from './refusal';
 import { commandFor, reactions } from './registry';
 import { refuseIfStatusChanged } from './status-marks';
 
 export type Outcome =
-  | { result: 'applied'; writes: Write[]; notice?: Message; overruled?: Message }
+  | { result: 'applied'; writes: Write[]; leftToServer?: true; notice?: Message; overruled?: Message }
   | { result: 'rejected' | 'conflict'; reason: Message };
 
 // An op is run many times (replays on a device, loading rounds on the server) but checked once.
@@ -37,7 +39,14 @@ function react(ctx: Context): void {
 /** The question to ask before this op is saved, if it would be applied and looks like a slip. */
 export function doubtAbout(source: Source, op: Op, circumstances: Circumstances): string | null {
   const command = commandFor(op);
-  if (!command?.doubt || runOp(new Overlay(source), op, circumstances).result !== 'applied') return null;
+  if (!command || !(command.doubt || circumstances.holdings?.horizon.details)) return null;
+  const outcome = runOp(new Overlay(source), op, circumstances);
+  if (outcome.result === 'applied' && outcome.leftToServer) {
+    return t(
+      'This change depends on records that are not on this device. The server will check it, and it will show here once it has been sent.',
+    );
+  }
+  if (!command.doubt || outcome.result !== 'applied') return null;
   return command.doubt(new Context(source, op, circumstances), op.entityId, op.payload);
 }
 
@@ -68,6 +77,7 @@ export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Out
       react(ctx);
     });
   } catch (thrown) {
+    if (thrown instanceof LeftToServer) return { result: 'applied', writes: [], leftToServer: true };
     if (thrown instanceof Refusal) return { result: thrown.result, reason: thrown.reason };
     throw thrown;
   }

@@ -27,6 +27,6 @@ export interface EquipmentRecords {
 }
 
 export const equipmentEntities: EntityTable<EquipmentRecords> = {
-  equipment: { units: (equipment) => [equipment.unitId], added: { meterReadAt: null } },
+  equipment: { units: ['unitId'], added: { meterReadAt: null } },
   meterReading: { parents: [{ field: 'equipmentId', entities: ['equipment'] }] },
 };

@@ -93,8 +93,8 @@ export interface FleetRecords {
 }
 
 export const fleetEntities: EntityTable<FleetRecords> = {
-  vehicle: { units: (vehicle) => [vehicle.unitId], added: { pastStatuses: null, meterReadAt: null } },
+  vehicle: { units: ['unitId'], added: { pastStatuses: null, meterReadAt: null } },
   odometerReading: { parents: [{ field: 'vehicleId', entities: ['vehicle'] }] },
-  route: { units: (route) => [route.unitId] },
+  route: { units: ['unitId'] },
   routeRun: { parents: [{ field: 'routeId', entities: ['route'] }], added: { routeName: null } },
 };

@@ -14,6 +14,7 @@ import { plannedRun, type Run } from './schedule';
 
 /** Stores a route's run for a day, unless it has one. Gives that day's run, whatever its id. */
 export function planRun(ctx: Context, id: string, route: Route, date: CalendarDate): string {
+  ctx.needPast('routeRun', date);
   // A withdrawn run still holds its route and day, so it is brought back.
   const stored = ctx.source.find('routeRun', 'date', date).find((run) => run.routeId === route.id);
   if (!stored) return ctx.create('routeRun', id, plannedRun(route, date)).id;

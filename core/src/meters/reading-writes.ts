@@ -43,7 +43,17 @@ function createOrRevive<E extends Entity>(ctx: Context, entity: E, id: string, f
   else ctx.create(entity, id, fields);
 }
 
+/** A device keeps a meter's last reading before its horizon, so its log is whole from that one on. */
+export function needLogFrom(ctx: Context, meter: Meter, at: Instant): void {
+  const entity = READING_ENTITIES[meter.targetType];
+  if (!ctx.mayLack(entity, at)) return;
+  ctx.needPast('planOccurrence', at);
+  const older = readingsOf(ctx, meter).filter(({ readAt }) => ctx.mayLack(entity, readAt));
+  if (older.some(({ readAt }) => readAt >= at)) ctx.needPast(entity, at);
+}
+
 function checkReading(ctx: Context, reading: NewReading, readAt: Instant, ownId?: string): void {
+  needLogFrom(ctx, reading, readAt);
   const problem = readingProblem(ctx, reading, reading.value, readAt, ownId);
   if (problem && !(problem.kind === 'jump' && reading.confirmJump)) reject(problem.message);
 }
@@ -111,6 +121,8 @@ function amendReading(ctx: Context, meter: Meter, id: string, right: number | nu
   const before = readingsOf(ctx, meter);
   const { value: wrong, readAt } =
     before.find((each) => each.id === id) ?? reject('reading.notFound', 'Reading not found');
+  // Whatever went by this figure is put right, however long the meter had stood at it.
+  needLogFrom(ctx, meter, before.find(({ value }) => value === wrong)?.readAt ?? readAt);
   if (right === null) ctx.remove(READING_ENTITIES[meter.targetType], id);
   else if (meter.targetType === 'vehicle') ctx.update('odometerReading', id, { km: right });
   else ctx.update('meterReading', id, { hours: right });

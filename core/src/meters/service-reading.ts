@@ -6,9 +6,10 @@ import type { MaintenanceRecord } from '../work-orders/model';
 import { serviceReadingId } from './amendment';
 import { meterValue, READING_ENTITIES, type Meter } from './meter';
 import { readingProblem } from './reading-rules';
-import { addReading, voidReading } from './reading-writes';
+import { addReading, needLogFrom, voidReading } from './reading-writes';
 
 function logReading(ctx: Context, id: string, meter: Meter, value: number, readAt: Instant): void {
+  needLogFrom(ctx, meter, readAt);
   const problem = readingProblem(ctx, meter, value, readAt);
   if (problem && problem.kind !== 'jump' && readAt < ctx.now) {
     const { timeZone } = ctx.organisation;
@@ -33,7 +34,10 @@ export function logServiceReading(ctx: Context, record: MaintenanceRecord): void
   logReading(ctx, serviceReadingId(record.id), { targetType, targetId }, value, record.doneAt);
 }
 
-export function voidServiceReading(ctx: Context, { id, targetType, targetId }: MaintenanceRecord): void {
+export function voidServiceReading(ctx: Context, record: MaintenanceRecord): void {
+  const { id, targetType, targetId, doneAt } = record;
+  if (targetType !== 'asset' && (record.odometerKm ?? record.hours) !== null)
+    needLogFrom(ctx, { targetType, targetId }, doneAt);
   const readingId = serviceReadingId(id);
   if (targetType !== 'asset' && ctx.get(READING_ENTITIES[targetType], readingId)) {
     voidReading(ctx, { targetType, targetId }, readingId);

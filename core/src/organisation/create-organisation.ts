@@ -50,6 +50,7 @@ export const createOrganisation = command({
 
 /** Contracts are left out, since each keeps its own currency. */
 const hasAmounts = (ctx: Context): boolean =>
+  ctx.mayLack('costLine') ||
   ctx.all('costLine').length > 0 ||
   ctx.all('maintenanceRecord').some(({ costCents }) => costCents > 0) ||
   ctx.all('asset').some(({ valueCents }) => valueCents !== null);

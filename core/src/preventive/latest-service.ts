@@ -1,7 +1,7 @@
 import type { Located } from '../records/scope';
 import type { AnyRecord, Entity, Source } from '../records/types';
 import type { Instant } from '../values/dates';
-import type { PreventivePlan } from './model';
+import type { PlanOccurrence, PreventivePlan } from './model';
 import { planOrderId } from './occurrences';
 
 /**
@@ -13,18 +13,20 @@ export function latestServiceOf(source: Source, plan: PreventivePlan, isHeld: (s
     records.flatMap((record) => (record ? { entity, record } : []));
   const latest = plan.occurrence - 1;
   const id = planOrderId(plan.id, latest);
-  const order = latest > 0 ? source.get('workOrder', id) : undefined;
+  const [order, line] = latest > 0 ? [source.get('workOrder', id), source.get('planOccurrence', id)] : [];
+  if (latest > 0 && !line) return [];
 
-  const line = source.get('planOccurrence', id);
-  const lineBefore = source.get('planOccurrence', planOrderId(plan.id, latest - 1));
-  const lines = isHeld((lineBefore?.settledAt as Instant | null) ?? plan.createdAt)
+  const { positionBefore, recordId } = (line ?? {}) as Partial<PlanOccurrence>;
+  const lines = [plan.createdAt, positionBefore?.lastDoneAt].some((since) => since && isHeld(since))
     ? [line]
     : source
         .find('planOccurrence', 'targetId', plan.targetId)
         .filter(({ planId, occurrence }) => planId === plan.id && (occurrence as number) >= latest);
-  const records = line?.recordId
-    ? [source.get('maintenanceRecord', line.recordId as string)]
-    : source.find('maintenanceRecord', 'workOrderId', id);
+  const records = recordId
+    ? [source.get('maintenanceRecord', recordId)]
+    : order
+      ? source.find('maintenanceRecord', 'workOrderId', id)
+      : [];
   return [
     ...located('workOrder', [order]),
     ...located('planOccurrence', lines),

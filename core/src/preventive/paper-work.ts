@@ -95,6 +95,7 @@ export const unrecordPlanWork = command({
     if (record.workOrderId)
       reject('maintenance.fromOrder', 'This record comes from a work order. Reopen the order to void it.');
     const line = ctx.find('planOccurrence', 'targetId', targetId).find((each) => each.recordId === recordId);
+    if (!line) ctx.needPast('planOccurrence', record.doneAt);
     if (line && !isLatest(ctx, line))
       reject('plan.recordNotLatest', "This record can't be voided, as a later service is under way or done");
     if (line) unsettle(ctx, line);

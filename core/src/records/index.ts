@@ -9,3 +9,6 @@ export type * from './types';
 export * from './describe';
 export * from './entity-names';
 export * from './field-names';
+export * from './horizon';
+export * from './window';
+export * from './window-rules';

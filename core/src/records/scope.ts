@@ -16,7 +16,7 @@ export function canSee(source: Source, actor: Actor, entity: Entity, stamped: St
   const { audience, units, parents } = rulesOf(entity);
   if (audience && !audience(actor, record)) return false;
   if (seesEveryUnit(actor.role) || (!units && !parents)) return true;
-  if (units?.(record).some((unitId) => unitId !== null && actor.unitIds.includes(unitId))) return true;
+  if (units?.some((field) => actor.unitIds.includes(record[field] as string))) return true;
   return (parents ?? []).some((link) => {
     const parentId = record[link.field];
     const type = parentEntity(link, record);
@@ -25,10 +25,14 @@ export function canSee(source: Source, actor: Actor, entity: Entity, stamped: St
   });
 }
 
-/** Whether this person sees every record of the entity just as it is stored, so that none need be looked at. */
-export function seesAllOf(actor: Actor, entity: Entity): boolean {
-  const { audience, redact } = rulesOf(entity);
-  return seesEveryUnit(actor.role) && !audience && !redact;
+/** Whether this person sees every record of the entity that is in their units, just as it is stored. */
+export function isSeenByUnitsAlone(actor: Actor, entity: Entity): boolean {
+  const { audience, redact, parents = [] } = rulesOf(entity);
+  if (audience || redact) return false;
+  return (
+    seesEveryUnit(actor.role) ||
+    parents.every(({ entities }) => entities.every((parent) => isSeenByUnitsAlone(actor, parent)))
+  );
 }
 
 export function asSeenBy(actor: Actor, entity: Entity, record: AnyRecord): AnyRecord {
@@ -72,8 +76,7 @@ export function unitsAffected(entity: Entity, before: AnyRecord, after: AnyRecor
   const { units, parents } = rulesOf(entity);
   if (parents?.some((link) => before[link.field] !== after[link.field])) return 'every';
   if (!units) return null;
-  const was = units(before);
-  const is = units(after);
+  const [was = [], is = []] = [before, after].map((record) => units.map((field) => record[field] as string | null));
   const differing = [...was.filter((id) => !is.includes(id)), ...is.filter((id) => !was.includes(id))];
   return differing.length > 0 ? differing.filter((id) => id !== null) : null;
 }

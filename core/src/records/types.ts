@@ -76,7 +76,8 @@ export interface EntityRules<R> {
   noun?: string;
   /** Whether this person may see it at all, whatever its units. It must not change for a record. */
   audience?: (actor: Actor, record: R) => boolean;
-  units?: (record: R) => (string | null)[];
+  /** The fields that name its units. */
+  units?: readonly (keyof R & string)[];
   parents?: readonly ParentLink<R>[];
   /** Blanks what this person may not read. */
   redact?: (actor: Actor, record: R) => R;

@@ -48,6 +48,9 @@ const ALWAYS = {};
 export const windowRuleOf = (entity: Entity): WindowRule<AnyRecord> =>
   (RULES[entity] ?? ALWAYS) as WindowRule<AnyRecord>;
 
+/** The ledger and the work that it tells of. Once they are closed, Home can open without them. */
+export const isHistory = (entity: Entity): boolean => windowRuleOf(entity).neededBy !== undefined;
+
 /** Whether a device may lack some of this entity's records for their age. */
 export function isWindowed(entity: Entity): boolean {
   const { dated, follows } = windowRuleOf(entity);

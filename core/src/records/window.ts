@@ -29,7 +29,7 @@ export class DeviceWindow {
 
   /** Those of these records that a device keeps. With a record, the list must hold its siblings. */
   keptOf(entity: Entity, records: readonly AnyRecord[]): readonly AnyRecord[] {
-    if (!isWindowed(entity)) return records;
+    if (!isWindowed(entity) || this.cutoffs.details === null) return records;
     const last = new Set(this.lastOnes(entity, records));
     return records.filter((record) => last.has(record) || this.keeps(entity, record));
   }
@@ -59,17 +59,24 @@ export class DeviceWindow {
   }
 
   private keeps(entity: Entity, record: AnyRecord): boolean {
-    const { follows } = windowRuleOf(entity);
-    if (!follows) return this.isRecent(entity, record) || this.isNeeded(entity, record);
-    const [link] = rulesOf(entity).parents ?? [];
-    const type = link && parentEntity(link, record);
-    if (!type || !windowRuleOf(type).open) return true;
-    const parent = this.source.get(type, record[link.field] as string);
-    if (!parent) return false;
-    return follows === 'details' ? this.hasDetails(type, parent) : this.keeps(type, parent);
+    const parent = this.parentFollowed(entity, record);
+    if (!parent) return this.isRecent(entity, record) || this.isNeeded(entity, record);
+    // A withdrawn order may come back, and a young one brings nothing with it.
+    if (!parent.record) return this.reaches('details', record.createdAt);
+    return windowRuleOf(entity).follows === 'details'
+      ? this.hasDetails(parent.entity, parent.record)
+      : this.keeps(parent.entity, parent.record);
   }
 
-  private isOpen(entity: Entity, record: AnyRecord): boolean {
+  /** The parent on which it depends whether this record is kept, if it does. */
+  private parentFollowed(entity: Entity, record: AnyRecord) {
+    const link = windowRuleOf(entity).follows && rulesOf(entity).parents?.[0];
+    const type = link && parentEntity(link, record);
+    if (!type || !windowRuleOf(type).open) return undefined;
+    return { entity: type, record: this.source.get(type, record[link.field] as string) };
+  }
+
+  isOpen(entity: Entity, record: AnyRecord): boolean {
     const { open } = windowRuleOf(entity);
     return open !== undefined && record[open.field] === open.value;
   }

@@ -62,7 +62,7 @@ export interface StocktakeRecords {
 export const seesCounts = ({ role }: Pick<Actor, 'role'>): boolean => role !== 'driver';
 
 export const stocktakeEntities: EntityTable<StocktakeRecords> = {
-  stocktake: { audience: seesCounts, units: (count) => [count.unitId] },
+  stocktake: { audience: seesCounts, units: ['unitId'] },
   stocktakeLine: {
     parents: [{ field: 'stocktakeId', entities: ['stocktake'] }],
     added: { undoneAt: null },

@@ -2,7 +2,7 @@ import type { AuditEntry } from '../commands/audit';
 import type { Params } from '../language/message';
 import type { Organisation, Role } from '../organisation/model';
 import type { AnyRecord, Entity } from '../records/types';
-import type { Instant } from '../values/dates';
+import type { CalendarDate, Instant } from '../values/dates';
 
 export const MAX_OPS_IN_BATCH = 1000;
 
@@ -57,6 +57,11 @@ export interface Page extends Mark {
   filling: boolean;
   /** While filling: the position at which the copy will be whole. */
   fillsAt?: number;
+  /** For the app: the month whose window its copy keeps. */
+  windowMonth?: CalendarDate;
+  /** In an app's first sync: whether all that is current has come, and how much of that, from 0 to 1. */
+  usable?: boolean;
+  progress?: number;
 }
 
 /** An event holds the page itself when that is small, and otherwise only the cursor to catch up to. */

@@ -99,6 +99,7 @@ export function cancelOrder(ctx: Context, order: WorkOrder, reason: string | nul
 /** Reopening undoes finishing: the plan goes back, and the record and its reading are voided. */
 export function reopenOrder(ctx: Context, order: WorkOrder, reason: string | null): void {
   const line = occurrenceOfOrder(ctx, order);
+  if (order.planId && !line) ctx.needPast('planOccurrence');
   if (line) {
     if (!ctx.get('preventivePlan', line.planId))
       reject('order.reopenPlanDeleted', "This order can't be reopened, as its plan has been deleted");
@@ -110,8 +111,11 @@ export function reopenOrder(ctx: Context, order: WorkOrder, reason: string | nul
         "This order can't be reopened, as a later service of its plan is under way or done",
       );
   }
+  ctx.needDetails('workOrder', order.id);
+  const records = ctx.find('maintenanceRecord', 'workOrderId', order.id);
+  if (records.length === 0 && order.doneAt) ctx.needPast('maintenanceRecord', order.doneAt);
   setOrderStatus(ctx, order, 'in_progress', { reason, doneAt: null, reading: null });
   if (line) unsettle(ctx, line);
-  for (const record of ctx.find('maintenanceRecord', 'workOrderId', order.id)) voidRecord(ctx, record);
+  for (const record of records) voidRecord(ctx, record);
   if (line) reviewMachine(ctx, line.targetId);
 }

@@ -59,6 +59,7 @@ export interface HeldOrder {
 
 /** An order that the author sees, or that their device may still have shown when they made the op. */
 export function needHeldOrder(ctx: Context, orderId: string): HeldOrder {
+  if (!ctx.source.get('workOrder', orderId)) ctx.needPast('workOrder');
   const order = (ctx.source.get('workOrder', orderId) as WorkOrder | undefined) ?? reject(recordNotFound('workOrder'));
   const gone = order.deletedAt ? 'withdrawn' : ctx.sees('workOrder', order) ? undefined : 'moved';
   if (gone && !couldStillSee(ctx, order)) reject(recordNotFound('workOrder'));

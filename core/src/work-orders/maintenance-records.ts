@@ -124,6 +124,7 @@ export const deleteMaintenanceRecord = command({
   payload: field.nothing(),
   run(ctx, id) {
     const record = ctx.need('maintenanceRecord', id);
+    if (record.workOrderId && !ctx.get('workOrder', record.workOrderId)) ctx.needPast('workOrder', record.doneAt);
     if (ctx.get('workOrder', record.workOrderId)?.status === 'done')
       reject('maintenance.fromOrder', 'This record comes from a work order. Reopen the order to void it.');
     if (record.planId)

@@ -139,7 +139,7 @@ const itsTarget = { field: 'targetId', typeField: 'targetType', entities: TARGET
 
 export const workOrderEntities: EntityTable<WorkOrderRecords> = {
   workOrder: {
-    units: (order) => [order.unitId],
+    units: ['unitId'],
     parents: [itsTarget],
     added: { ...NO_TITLE_CODE, ...NO_DESCRIPTION_CODE },
   },

@@ -1,5 +1,5 @@
 import { ENTITIES, fillAddedFields, inChunks, type AnyRecord, type Block, type Entity, type Key } from '@fmm/core';
-import { sql, type TableMetadata } from 'kysely';
+import { sql, type RawBuilder, type TableMetadata } from 'kysely';
 import {
   CHECKLIST_COLUMN,
   CHECKLIST_FIELD,
@@ -12,6 +12,8 @@ import type { ColumnKind, Engine } from './engine';
 import { anyTables, type Db, type Row } from './schema';
 import type { Statements } from './statements';
 import { ROWS_PER_STATEMENT, RowWriter, type Column } from './write-rows';
+
+const CHARACTERS_IN_A_FIELD = 15;
 
 interface Layout {
   columns: Column[];
@@ -141,14 +143,30 @@ export class RecordTables {
     return this.toRecords(entity, rows);
   }
 
-  /** The span's records that are not deleted, written out by the database itself. */
-  async blockIn(db: Db, orgId: string, entity: Entity, span: Span): Promise<Block | undefined> {
+  /** About how many characters a row has. */
+  sizeOf(entity: Entity): RawBuilder<number> {
+    const { columns, hasChecklist } = this.layouts[entity];
+    const long = columns.filter(
+      ({ name, dataType }) => /^(text|json)/i.test(dataType) && !/^id$|Id$|At$|By$/.test(name),
+    );
+    const values = [...long.map(({ name }) => sql.id(name)), ...(hasChecklist ? [checklistOfRow(entity)] : [])];
+    const lengths = values.map((value) => sql`coalesce(length(cast(${value} as text)), 0)`);
+    return sql`(${sql.join([sql.lit(columns.length * CHARACTERS_IN_A_FIELD), ...lengths], sql` + `)})`;
+  }
+
+  /** The records that meet every match and are not deleted, written out by the database itself. */
+  async blockIn(db: Db, orgId: string, entity: Entity, matches: Match[]): Promise<Block | undefined> {
     const { fields, booleans, json, hasChecklist } = this.layouts[entity];
     const listed = fields.filter((field) => field !== 'orgId');
     const kindOf = (field: string): ColumnKind =>
       booleans.includes(field) ? 'boolean' : json.includes(field) ? 'json' : 'plain';
-    const [lists] = await this.statements.run(db, `${entity} block`, [orgId, span.after, span.upTo], () =>
-      rowsIn(db, orgId, entity, span)
+    const key = `${entity} block by ${matches.map(({ field }) => field)}`;
+    const values = matches.map((match) => this.engine.asList(match.values));
+    const [lists] = await this.statements.run(db, key, [orgId, ...values], () =>
+      anyTables(db)
+        .selectFrom(entity)
+        .where('orgId', '=', orgId)
+        .where(({ and }) => and(matches.map(({ field, values }) => this.engine.isAnyOf(field, values))))
         .where('deletedAt', 'is', null)
         .select(listed.map((field) => this.engine.jsonList(columnOf(field), kindOf(field)).as(field))),
     );

@@ -1,4 +1,4 @@
-import { FORMAT, groupBy, type Actor, type ChangeEvent, type Instant, type User } from '@fmm/core';
+import { FORMAT, groupBy, windowMonthAt, type Actor, type ChangeEvent, type Instant, type User } from '@fmm/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../storage/database';
 import { LARGEST_LIVE_CHANGE, readChanges, type Changes } from './changes';
@@ -89,6 +89,7 @@ export class ChangeFeed {
     if (peopleChanged) await this.refreshPeople(orgId, room, [...room.seats.keys()]);
 
     const source = changes && sourceAround(changes, this.database, orgId);
+    const windowMonth = windowMonthAt(this.now());
     // People with the same role and units are told the same, unless the change is about people.
     const alike = groupBy(
       [...room.seats].filter(([, seat]) => seat.position < position),
@@ -99,11 +100,11 @@ export class ChangeFeed {
       const cursor = formatCursor({ epoch, scope, position, floor: 0 });
       let event: ChangeEvent = { cursor };
       if (changes && source && follows.includes(`.${scope}.`)) {
-        const visible = new VisibleChanges(actor);
+        const visible = new VisibleChanges(actor, { windowMonth });
         await visible.add(changes, source);
         if (visible.size === 0) continue;
         if (visible.size <= MOST_RECORDS_IN_AN_EVENT) {
-          const flags = { format: FORMAT, more: false, reset: false, filling: false };
+          const flags = { format: FORMAT, more: false, reset: false, filling: false, windowMonth };
           event = { ...visible.asPage(), ...flags, follows, cursor, epoch, position, serverTime: this.now() };
         }
       }

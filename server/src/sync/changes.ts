@@ -16,10 +16,10 @@ export interface Changes extends Span {
 export async function readChanges(
   { db, tables }: Database,
   orgId: string,
-  { after, upTo, scopeAfter = after, entities }: Span & { scopeAfter?: number; entities?: Entity[] },
+  { after, upTo, scopeAfter = after }: Span & { scopeAfter?: number },
 ): Promise<Changes> {
   const records: Changes['records'] = [];
-  for (const entity of entities ?? (await tables.entitiesIn(db, orgId, { after, upTo })))
+  for (const entity of await tables.entitiesIn(db, orgId, { after, upTo }))
     records.push({ entity, records: await tables.changedIn(db, orgId, entity, { after, upTo }) });
   if (scopeAfter >= upTo) return { after, upTo, records, scopeChanges: [] };
   const log = await db

@@ -1,10 +1,10 @@
-import { fillAddedFields, FORMAT, packPage, TransportError, unpackPage } from '@fmm/core';
+import { DAY_MS, DeviceWindow, fillAddedFields, FORMAT, packPage, TransportError, unpackPage } from '@fmm/core';
 import { memoryStorage } from '@fmm/core/testing';
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { moveToPostgres } from '../operations/move-to-postgres';
-import { TestClient } from '../testing';
+import { newId, TestClient } from '../testing';
 import { KEPT_INSTALLATIONS, SAMPLE_KEY } from '../testing/kept-installations';
 import { TestInstallation } from '../testing/test-installation';
 import { readPage } from './read-page';
@@ -12,13 +12,13 @@ import { readPage } from './read-page';
 const keptFile = (release, name) => JSON.parse(readFileSync(join(KEPT_INSTALLATIONS, release, name), 'utf8'));
 
 /** Today's server on a release's installation, and the copy and queue that its browser had stored. */
-async function upgradedFrom(release) {
+async function upgradedFrom(release, options) {
   const installation = await TestInstallation.make();
   const { settings } = installation;
   writeFileSync(settings.keyFile, SAMPLE_KEY);
   cpSync(join(KEPT_INSTALLATIONS, release, 'data'), settings.dataDir, { recursive: true });
   if (settings.databaseUrl) await moveToPostgres(settings, settings.databaseUrl);
-  const server = await installation.serve();
+  const server = await installation.serve(options);
   const admin = await TestClient.signIn(server, 'admin@example.org');
 
   const { stored, asset } = keptFile(release, 'browser.json');
@@ -52,6 +52,25 @@ describe.each(readdirSync(KEPT_INSTALLATIONS))('a copy made by release %s', (rel
     expect(undeclared, "Give each of these a value in its entity's `added` rule").toEqual([]);
   });
 
+  test('becomes a windowed copy years later, and loses no unsent work', async () => {
+    const now = () => new Date(Date.now() + 3 * 365 * DAY_MS).toISOString();
+    const { admin, storage, asset, assetOnServer } = await upgradedFrom(release, { now });
+    const device = await admin.device(storage);
+    const whole = device.state.view;
+    const closed = whole.all('workOrder').find(({ closedAt, planId }) => closedAt && !planId);
+    expect([whole.wholeSince, whole.hasDetails('workOrder', closed.id)]).toEqual([null, true]);
+    await device.submit([['comment create', newId(), { workOrderId: closed.id, text: 'Unsent, on old work' }]]);
+
+    await device.sync();
+    const { queue, view } = (await admin.device(storage)).state;
+    expect([queue, view.wholeSince]).toEqual([[], expect.any(String)]);
+    expect([view.get('workOrder', closed.id), view.get('asset', asset.id)]).toMatchObject([undefined, asset]);
+    const stored = (await storage.pages.readAfter(0)).map(({ text }) => unpackPage(text));
+    expect(stored.map(({ page }) => page.format)).not.toContain(undefined);
+    expect(await assetOnServer()).toMatchObject(asset);
+    expect((await admin.records()).find('comment', 'text', 'Unsent, on old work')).toHaveLength(1);
+  });
+
   test('works offline, and then becomes the right copy with its unsent work in it', async () => {
     const { admin, storage, asset, assetOnServer } = await upgradedFrom(release);
     const device = await admin.device(storage);
@@ -63,8 +82,9 @@ describe.each(readdirSync(KEPT_INSTALLATIONS))('a copy made by release %s', (rel
     expect([queueOf(device), await assetOnServer()]).toMatchObject([[], { ...asset, serial: 'S-1' }]);
     const [{ view }, onServer] = [(await admin.device(storage)).state, await admin.records()];
     const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+    const window = new DeviceWindow(onServer.source, view.horizon);
     for (const entity of Object.keys(keptFile(release, 'contents.json').records)) {
-      expect(byId(view.all(entity)), entity).toEqual(byId(onServer.all(entity)));
+      expect(byId(view.all(entity)), entity).toEqual(byId(window.keptOf(entity, onServer.all(entity))));
     }
   });
 });

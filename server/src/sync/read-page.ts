@@ -1,7 +1,8 @@
-import { ENTITIES, FORMAT, seesAllOf, seesEveryUnit, type Actor, type Block, type PackedPage } from '@fmm/core';
+import { FORMAT, seesEveryUnit, windowMonthAt, type Actor, type PackedPage } from '@fmm/core';
 import type { Services } from '../services';
 import { readCounter } from './counter';
-import { formatCursor, parseCursor, scopeOf } from './cursor';
+import { formatCursor, parseCursor, scopeOf, type Cursor } from './cursor';
+import { readWindow } from './first-sync/read-window';
 import { freshSpan, type ReadSpan } from './spans';
 import { VisibleChanges } from './visible-changes';
 
@@ -9,13 +10,9 @@ import { VisibleChanges } from './visible-changes';
 const SPAN = 5000;
 const MOST_SPANS = 10;
 
-export interface PageStart {
-  epoch: string;
+export interface PageStart extends Cursor {
   head: number;
-  scope: string;
   continues: boolean;
-  floor: number;
-  position: number;
 }
 
 export async function startOfPage(
@@ -28,17 +25,14 @@ export async function startOfPage(
   const scope = scopeOf(actor);
   const held = since ? parseCursor(since, { forApp }) : undefined;
   const continues = held?.epoch === epoch && held.scope === scope && held.position <= head && held.floor <= head;
-  return {
-    epoch,
-    head,
-    scope,
-    continues,
-    floor: continues ? held.floor : head,
-    position: continues ? held.position : 0,
-  };
+  if (continues) return { ...held, head, continues };
+  const fresh = { epoch, head, scope, continues, floor: head };
+  if (!forApp) return { ...fresh, position: 0 };
+  return { ...fresh, position: head, filling: { month: windowMonthAt(services.now()), part: '', after: 0 } };
 }
 
 interface PageOptions {
+  /** The app gets the window, packed. Anyone else gets every record. */
   inBlocks?: boolean;
   span?: number;
   mostSpans?: number;
@@ -57,32 +51,46 @@ export async function readPage(
   start ??= await startOfPage(services, actor, since, inBlocks);
   const { epoch, head, scope, continues, floor } = start;
   let { position } = start;
+  const common = { format: FORMAT, follows: since, reset: since !== null && !continues, epoch };
 
-  const visible = new VisibleChanges(actor);
-  const blocks: Block[] = [];
+  if (start.filling) {
+    const { filling } = start;
+    const { blocks, next, ...stage } = await readWindow(services, actor, { floor: position, filling, room: span });
+    const page = {
+      ...common,
+      ...stage,
+      changes: {},
+      removed: {},
+      cursor: formatCursor({ epoch, scope, position, floor: 0, filling: next }),
+      // What has changed while the last page was read is in it only in part.
+      more: !!next || position < (await readCounter(services, orgId)).position,
+      filling: !!next,
+      windowMonth: filling.month,
+      position,
+      serverTime: services.now(),
+    };
+    return { page, blocks };
+  }
+
+  const windowMonth = inBlocks ? windowMonthAt(services.now()) : undefined;
+  const visible = new VisibleChanges(actor, { windowMonth, onlyWindow: inBlocks });
   const byUnit = !seesEveryUnit(actor.role);
-  for (let spans = 0; position < head && spans < mostSpans && blocks.length === 0 && visible.size < span / 2; spans++) {
+  for (let spans = 0; position < head && spans < mostSpans && visible.size < span / 2; spans++) {
     const upTo = Math.min(position < floor ? floor : head, position + span);
-    const filling = upTo <= floor;
-    // What a first sync needn't sift goes from the database to the device without being parsed.
-    const unsifted = ENTITIES.filter((entity) => inBlocks && filling && seesAllOf(actor, entity));
-    const contents = await readSpan(services, { orgId, epoch, after: position, upTo, unsifted, byUnit }, start);
-    blocks.push(...contents.blocks);
-    await visible.add(contents.changes, contents.source, { withDeleted: !filling });
+    const { changes, source } = await readSpan(services, { orgId, epoch, after: position, upTo, byUnit }, start);
+    await visible.add(changes, source, { withDeleted: upTo > floor });
     position = upTo;
   }
   const page = {
     ...visible.asPage(),
-    format: FORMAT,
-    follows: since,
+    ...common,
     cursor: formatCursor({ epoch, scope, position, floor }),
     more: position < head,
-    reset: since !== null && !continues,
     filling: position < floor,
     fillsAt: position < floor ? floor : undefined,
-    epoch,
+    windowMonth,
     position,
     serverTime: services.now(),
   };
-  return { page, blocks };
+  return { page, blocks: [] };
 }

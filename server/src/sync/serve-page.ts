@@ -28,9 +28,9 @@ export async function pageBytes(services: Services, request: PageRequest): Promi
   const { bounds, longReads, reading } = services.workload;
   const start = await startOfPage(services, actor, since, inBlocks);
   const inPlace = async () => bytesOf(await readPage(services, actor, since, { inBlocks, start }), request);
-  if (start.head - start.position <= bounds.shortRead) return inPlace();
+  if (start.head - (start.filling ? 0 : start.position) <= bounds.shortRead) return inPlace();
   // Records that came to a person's units bring all their history, which no span bounds.
-  const isBounded = seesEveryUnit(actor.role) || start.position < start.floor;
+  const isBounded = seesEveryUnit(actor.role) || !!start.filling || start.position < start.floor;
   const aside = () => reading.rota.take(actor.orgId, () => reading.run(services, 'sharedPageBytes', request));
   return longRead(services, actor.orgId, isBounded && longReads.size === 0 ? inPlace : aside);
 }

@@ -1,7 +1,6 @@
-import { type Block, type Entity } from '@fmm/core';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../storage/database';
-import { LoadingSource } from '../storage/loading-source';
+import type { LoadingSource } from '../storage/loading-source';
 import type { Span } from '../storage/record-tables';
 import { readChanges, type Changes } from './changes';
 import { sourceAround } from './visible-changes';
@@ -9,15 +8,12 @@ import { sourceAround } from './visible-changes';
 export interface SpanRequest extends Span {
   orgId: string;
   epoch: string;
-  /** The entities that go as blocks. */
-  unsifted: Entity[];
   /** Whether the reader is limited to some units, and so needs parents and the log of what changed units. */
   byUnit: boolean;
 }
 
 /** A span as it is stored, before anyone's scope is applied. */
 export interface SpanContents {
-  blocks: Block[];
   changes: Changes;
   source: LoadingSource;
 }
@@ -29,19 +25,10 @@ export type ReadSpan = (
   moments: { head: number; floor: number },
 ) => Promise<SpanContents>;
 
-export const freshSpan: ReadSpan = async (database, { orgId, after, upTo, unsifted, byUnit }, { floor }) => {
-  const { db, tables } = database;
-  const blocks: Block[] = [];
-  const present = await tables.entitiesIn(db, orgId, { after, upTo });
-  for (const entity of present.filter((each) => unsifted.includes(each))) {
-    const block = await tables.blockIn(db, orgId, entity, { after, upTo });
-    if (block) blocks.push(block);
-  }
-  const entities = present.filter((entity) => !unsifted.includes(entity));
+export const freshSpan: ReadSpan = async (database, { orgId, after, upTo, byUnit }, { floor }) => {
   const scopeAfter = byUnit ? Math.max(after, floor) : upTo;
-  const changes = await readChanges(database, orgId, { after, upTo, scopeAfter, entities });
-  const source = byUnit ? sourceAround(changes, database, orgId) : new LoadingSource(tables, db, orgId);
-  return { blocks, changes, source };
+  const changes = await readChanges(database, orgId, { after, upTo, scopeAfter });
+  return { changes, source: sourceAround(changes, database, orgId) };
 };
 
 const recentSpans = new LRUCache<string, { head: number; contents: SpanContents }>({

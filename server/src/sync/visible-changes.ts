@@ -1,7 +1,13 @@
 import {
   asSeenBy,
   canSee,
+  DeviceWindow,
+  groupBy,
+  horizonOf,
   seesEveryUnit,
+  WHOLE_PAST,
+  windowRuleOf,
+  type CalendarDate,
   withDescendants,
   type Actor,
   type AnyRecord,
@@ -13,11 +19,26 @@ import type { Database } from '../storage/database';
 import { LoadingSource } from '../storage/loading-source';
 import type { Changes } from './changes';
 
+interface Reader {
+  /** For one that keeps a window: an old record that is current again comes with what it needs. */
+  windowMonth?: CalendarDate;
+  /** A record that arrives in its units comes without the history that it would not keep. */
+  onlyWindow?: boolean;
+}
+
+const bringsOthers = (entity: Entity): boolean => {
+  const { open, needs, dated } = windowRuleOf(entity);
+  return !!(open ?? needs ?? dated?.lastFor);
+};
+
 /** What one person is to be told. A later word on a record replaces an earlier one. */
 export class VisibleChanges {
   private readonly told = new Map<Entity, Map<string, AnyRecord | null>>();
 
-  constructor(private readonly actor: Actor) {}
+  constructor(
+    private readonly actor: Actor,
+    private readonly reader: Reader = {},
+  ) {}
 
   get size(): number {
     return [...this.told.values()].reduce((size, records) => size + records.size, 0);
@@ -48,21 +69,48 @@ export class VisibleChanges {
   }
 
   private sift({ records: changed, scopeChanges }: Changes, source: Source) {
-    const { actor } = this;
+    const { actor, reader } = this;
+    const isSeen = (entity: Entity) => (record: AnyRecord) => canSee(source, actor, entity, record);
     const sifted = changed.map(({ entity, records }) => ({
       entity,
-      records: records.filter((record) => canSee(source, actor, entity, record)),
+      records: records.filter(isSeen(entity)) as readonly AnyRecord[],
       inSight: true,
     }));
-    if (seesEveryUnit(actor.role)) return sifted;
-    for (const { entity: rootEntity, entityId, units } of scopeChanges) {
-      if (units !== 'every' && !units.some((unitId) => actor.unitIds.includes(unitId))) continue;
+    const moved = seesEveryUnit(actor.role)
+      ? []
+      : scopeChanges.filter(({ units }) => units === 'every' || units.some((unitId) => actor.unitIds.includes(unitId)));
+    const bringing = sifted.filter(({ entity, records }) => records.length > 0 && bringsOthers(entity));
+    if (bringing.length + moved.length === 0) return sifted;
+
+    const window = this.windowIn(source);
+    if (!window) return sifted;
+    for (const { entity, records } of window.horizon.details === null ? [] : bringing) {
+      for (const other of records.flatMap((record) => window.comingWith(entity, record))) {
+        if (isSeen(other.entity)(other.record))
+          sifted.push({ entity: other.entity, records: [other.record], inSight: true });
+      }
+    }
+    for (const { entity: rootEntity, entityId } of moved) {
       const root = source.get(rootEntity, entityId);
-      for (const { entity, record } of root ? withDescendants(source, rootEntity, root) : []) {
-        sifted.push({ entity, records: [record], inSight: canSee(source, actor, entity, record) });
+      const family = root ? withDescendants(source, rootEntity, root) : [];
+      for (const [entity, group] of groupBy(family, (each) => each.entity)) {
+        const records = group.map(({ record }) => record);
+        const arrived = records.filter(isSeen(entity));
+        sifted.push(
+          { entity, records: reader.onlyWindow ? window.keptOf(entity, arrived) : arrived, inSight: true },
+          { entity, records: records.filter((record) => !isSeen(entity)(record)), inSight: false },
+        );
       }
     }
     return sifted;
+  }
+
+  /** Undefined until the source has loaded the organisation. */
+  private windowIn(source: Source): DeviceWindow | undefined {
+    const { windowMonth } = this.reader;
+    if (!windowMonth) return new DeviceWindow(source, WHOLE_PAST);
+    const organisation = source.get('organisation', this.actor.orgId);
+    return organisation && new DeviceWindow(source, horizonOf(windowMonth, organisation.createdAt));
   }
 }
 

@@ -3,7 +3,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import { useDeviceState } from './useDeviceState';
 
 /**
- * Whether to show the records: once the first copy is whole, or is cut short. It stays true after that, so that
+ * Whether to show the records: once all that is current has come, or the first copy is cut short. It stays true after that, so that
  * a sync which resumes never takes the place of a form.
  */
 export function useCopyReady(): boolean {
@@ -12,9 +12,9 @@ export function useCopyReady(): boolean {
     workspace.subscribe,
     () => workspace.status.offline || !!workspace.status.problem,
   );
-  const complete = useDeviceState((state) => state.complete);
+  const usable = useDeviceState((state) => state.usable);
   const begun = useDeviceState((state) => state.progress > 0);
-  const [ready, setReady] = useState(complete);
-  if (!ready && (complete || (begun && stalled))) setReady(true);
+  const [ready, setReady] = useState(usable);
+  if (!ready && (usable || (begun && stalled))) setReady(true);
   return ready;
 }

@@ -3,8 +3,8 @@ import { runOp, type Outcome } from '../../commands/run-op';
 import { Overlay } from '../../records/overlay';
 import { SourceReader } from '../../records/reader';
 import type { Actor, Entity, Source } from '../../records/types';
-import { WHOLE_PAST, type Horizon } from '../../records/horizon';
-import { Holdings } from '../../records/holdings';
+import type { Horizon } from '../../records/horizon';
+import type { Holdings } from '../../records/holdings';
 import type { CalendarDate } from '../../values/dates';
 import type { Op } from '../protocol';
 import { isReplayed, isUnsent, type QueuedOp } from './queued-op';
@@ -20,7 +20,7 @@ export class Replay {
     copy: Source,
     readonly actor: Actor,
     entries: readonly QueuedOp[],
-    readonly holdings = new Holdings(copy, WHOLE_PAST),
+    readonly holdings: Holdings,
   ) {
     this.world = new Overlay(copy);
     this.add(entries);
@@ -46,8 +46,11 @@ export class Replay {
   }
 
   run(op: Op, world: Overlay): Outcome {
-    const circumstances: Circumstances = { actor: this.actor, now: op.createdAt };
-    return runOp(world, op, circumstances);
+    return runOp(world, op, this.circumstancesOf(op));
+  }
+
+  circumstancesOf(op: Op): Circumstances {
+    return { actor: this.actor, now: op.createdAt, holdings: this.holdings };
   }
 }
 

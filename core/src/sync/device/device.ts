@@ -62,14 +62,14 @@ export class Device {
 
   /** What looks like a slip in these changes, each point once. */
   doubts(changes: readonly (Intent | Op)[]): string[] {
-    const { world, actor } = this.local.replay;
-    const trial = new Overlay(world);
+    const { replay } = this.local;
+    const trial = new Overlay(replay.world);
     const doubts = new Set<string>();
     for (const op of changes.map((change) => this.asOp(change))) {
-      const doubt = doubtAbout(trial, op, { actor, now: op.createdAt });
+      const doubt = doubtAbout(trial, op, replay.circumstancesOf(op));
       if (doubt) doubts.add(doubt);
       // A later change may build on this one.
-      if (changes.length > 1) this.local.replay.run(op, trial);
+      if (changes.length > 1) replay.run(op, trial);
     }
     return [...doubts];
   }

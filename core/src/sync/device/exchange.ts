@@ -150,7 +150,10 @@ export class Exchange {
 
   private async tidy(): Promise<void> {
     const { copy, clock } = this.local;
-    await copy.compactIfWorthIt();
+    if (await copy.compactIfWorthIt()) {
+      this.local.rebuild();
+      this.local.announceCopy();
+    }
     if (this.tidied || !clock.lastServerTime) return;
     this.tidied = true;
     await this.sent.forgetOld(clock.lastServerTime);

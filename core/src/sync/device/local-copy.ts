@@ -1,5 +1,7 @@
 import { ENTITIES } from '../../records/entities';
+import { Holdings } from '../../records/holdings';
 import { inChunks } from '../../values/collections';
+import type { CalendarDate } from '../../values/dates';
 import { FORMAT, formatOf } from '../format';
 import { blockOf, packPage, unpackPage, type PackedPage } from '../packed-page';
 import type { Page } from '../protocol';
@@ -20,6 +22,8 @@ export class LocalCopy {
   /** An earlier format's copy, which stays in use until the one that replaces it is whole. */
   private outgoing: LazyRecords | undefined = undefined;
   private lastKey = 0;
+  /** The month whose window the log was fetched for, or last cut down to. */
+  private trimmedTo: CalendarDate | undefined = undefined;
   /** Blocks come from a first sync or a rewrite and are cheap to open. The rest has piled up since. */
   private weight = { blocks: 0, rest: 0 };
 
@@ -34,6 +38,16 @@ export class LocalCopy {
 
   get isWhole(): boolean {
     return this.outgoing !== undefined || (this.head !== undefined && !this.head.filling);
+  }
+
+  /** Whether all that is current is here, though the past may still be on its way. */
+  get isUsable(): boolean {
+    return this.isWhole || !!this.head?.usable;
+  }
+
+  get holdings(): Holdings {
+    const { head, outgoing, latest } = this;
+    return outgoing ? new Holdings(outgoing) : new Holdings(latest, head?.windowMonth, head?.filling);
   }
 
   get cursor(): string | null {
@@ -71,19 +85,27 @@ export class LocalCopy {
     return true;
   }
 
-  /** Rewrites the log as blocks once much has piled up, so that starting the app stays quick, or to be rid of a name. */
-  async compactIfWorthIt(): Promise<void> {
+  /**
+   * Rewrites the log as blocks once much has piled up, so that starting the app stays quick, when the window has moved
+   * on, or to be rid of a name. Gives whether it did.
+   */
+  async compactIfWorthIt(): Promise<boolean> {
     const { head, records, weight } = this;
-    const isDue = this.holdsErasedName || weight.rest >= weight.blocks / 2 + LEAST_WEIGHT_TO_SHED;
-    if (!head || this.outgoing || !isDue) return;
+    if (!head || this.outgoing) return false;
+    // Halfway through catching up, a record's parent may be yet to come, so nothing is dropped then.
+    const { window } = head.more ? new Holdings(records) : this.holdings;
+    const hasMoved = window.horizon.details !== null && head.windowMonth !== this.trimmedTo;
+    const hasPiledUp = weight.rest >= weight.blocks / 2 + LEAST_WEIGHT_TO_SHED;
+    if (!hasMoved && !hasPiledUp && !this.holdsErasedName) return false;
     const texts = ENTITIES.flatMap((entity) =>
-      inChunks(records.all(entity), RECORDS_PER_BLOCK).map((chunk) => blockOf(entity, chunk)),
+      inChunks(window.keptOf(entity, records.all(entity)), RECORDS_PER_BLOCK).map((chunk) => blockOf(entity, chunk)),
     ).map((block, at) => packPage({ page: { ...head, reset: at === 0, changes: {}, removed: {} }, blocks: [block] }));
     const key = await this.log.append(this.lastKey, texts, true);
-    if (key === null) return;
+    if (key === null) return false;
     this.lastKey = key;
-    this.weight = { blocks: texts.reduce((sum, text) => sum + text.length, 0), rest: 0 };
-    this.holdsErasedName = false;
+    for (const text of texts) this.apply(unpackPage(text), text);
+    this.weight.rest = 0;
+    return true;
   }
 
   private erasesSomeone({ changes, removed }: Page): boolean {
@@ -106,6 +128,9 @@ export class LocalCopy {
       // The outgoing copy's pages are still in the log, and must be shed.
       this.weight = { blocks: 0, rest: this.outgoing ? Infinity : 0 };
     }
+    if (head.reset || !this.head) this.trimmedTo = head.windowMonth;
+    // What has been dropped doesn't come back if the server's clock is set back.
+    else if ((this.head.windowMonth ?? '') > (head.windowMonth ?? '')) head.windowMonth = this.head.windowMonth;
     this.holdsErasedName = !head.reset && (this.holdsErasedName || this.erasesSomeone(packed.page));
     this.latest.add(packed);
     this.head = head;

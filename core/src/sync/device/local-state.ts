@@ -24,7 +24,9 @@ export interface DeviceState {
   queue: readonly QueuedOp[];
   /** False until a first sync, or one after a reset, has reached its last page. */
   complete: boolean;
-  /** How far that first sync has come, from 0 to 1. */
+  /** True as soon as that has brought all that is current. The past follows. */
+  usable: boolean;
+  /** How far it has come towards that, from 0 to 1. */
   progress: number;
   lastSyncedAt: Instant | null;
 }
@@ -100,7 +102,7 @@ export class LocalState {
   replayOf(entries: readonly QueuedOp[]): Replay {
     const { actor } = this.options;
     const user = new SourceReader(this.copy.records).get('user', actor.id);
-    return new Replay(this.copy.records, user ?? actor, entries);
+    return new Replay(this.copy.records, user ?? actor, entries, this.copy.holdings);
   }
 
   rebuild(): void {
@@ -111,9 +113,16 @@ export class LocalState {
   }
 
   publish(view = new DeviceView(this.replay)): void {
-    const { head, isWhole: complete } = this.copy;
-    const progress = head?.fillsAt ? head.position / head.fillsAt : Number(complete);
-    this.published = { view, queue: this.queue.entries, complete, progress, lastSyncedAt: this.clock.lastServerTime };
+    const { head, isWhole: complete, isUsable: usable } = this.copy;
+    const progress = usable ? 1 : (head?.progress ?? (head?.fillsAt ? head.position / head.fillsAt : 0));
+    this.published = {
+      view,
+      queue: this.queue.entries,
+      complete,
+      usable,
+      progress,
+      lastSyncedAt: this.clock.lastServerTime,
+    };
     this.listeners.notify();
   }
 }

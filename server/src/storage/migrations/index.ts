@@ -27,6 +27,7 @@ import { compactHistory } from './050-compact-history';
 import { meterReadAt } from './051-meter-read-at';
 import { sharedChecklists } from './052-shared-checklists';
 import { findIndexes } from './053-find-indexes';
+import { window } from './054-window';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -60,4 +61,5 @@ export const migrations: Record<string, Migration> = {
   '051-meter-read-at': meterReadAt,
   '052-shared-checklists': sharedChecklists,
   '053-find-indexes': findIndexes,
+  '054-window': window,
 };
