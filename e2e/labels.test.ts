@@ -43,11 +43,11 @@ const codesByPage = async (pdf: Buffer) => Promise.all((await picturesOf(pdf)).m
 const printed = async (person) => codesByPage(await savedPdf(person));
 
 test.each(Object.values(LABEL_STOCKS))(
-  'a decoder reads every code of a full sheet of $name, each on its label',
+  'a decoder reads every code of a full sheet of $name.text, each on its label',
   async (stock) => {
     const { admin, unitA, codes } = await townWithAssets(labelsPerSheet(stock) + 1);
     const person = await app.visit(admin, `/labels?unit=${unitA}`);
-    await person.field('Label stock').selectOption({ label: stock.name });
+    await person.field('Label stock').selectOption({ label: stock.name.text });
     const pictures = await picturesOf(await savedPdf(person));
     expect(pictures.map((picture) => dotsOffPaper(picture, stock) <= 1)).toEqual([true, true]);
     const pages = await Promise.all(pictures.map(codesIn));

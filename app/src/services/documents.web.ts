@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 export async function shareFile(name: string, content: string | Uint8Array, mimeType: string): Promise<void> {
   const url = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
   Object.assign(document.createElement('a'), { href: url, download: name }).click();
@@ -9,7 +10,11 @@ const FRAME_ID = 'printed-page';
 // On the web, expo-print prints the app's own page and ignores the HTML.
 export async function printPage(html: string): Promise<void> {
   document.getElementById(FRAME_ID)?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, title: 'Page to print', srcdoc: html });
+  const frame = Object.assign(document.createElement('iframe'), {
+    id: FRAME_ID,
+    title: t('Page to print'),
+    srcdoc: html,
+  });
   frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
   frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
   await new Promise((loaded) => {

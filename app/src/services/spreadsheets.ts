@@ -1,7 +1,9 @@
 import {
   IMPORT_PROGRESS_TYPE,
   LARGEST_SHEET_BYTES,
+  phrase,
   SHEET_TOO_LARGE,
+  t,
   type Extraction,
   type ImportKind,
   type ImportProgress,
@@ -15,7 +17,7 @@ import type { LocalFile } from './files/pick';
 
 // The server is silent while it reads a file or waits its turn, and a proxy may hold its progress back.
 const PATIENCE_MS = 600_000;
-const CUT_OFF = 'The connection was lost. Send the file again: nothing is added twice.';
+const CUT_OFF = phrase('The connection was lost. Send the file again: nothing is added twice.');
 
 interface ImportLine {
   progress?: ImportProgress;
@@ -34,7 +36,7 @@ export async function sendSheet<T>(
   options: SheetOptions,
   config?: AxiosRequestConfig,
 ): Promise<T> {
-  if ((file.size ?? 0) > LARGEST_SHEET_BYTES) throw new Error(SHEET_TOO_LARGE);
+  if ((file.size ?? 0) > LARGEST_SHEET_BYTES) throw new Error(t(SHEET_TOO_LARGE));
   const data = new FormData();
   data.append('options', JSON.stringify(options));
   appendFile(data, file);
@@ -59,7 +61,7 @@ export async function importSheet(
   });
   // Axios parses a reply of one line itself.
   const { report, error } = typeof reply === 'string' ? lastWholeLine(reply) : reply;
-  if (!report) throw new ApiError(error?.message ?? CUT_OFF, undefined, error?.code);
+  if (!report) throw new ApiError(error?.message ?? t(CUT_OFF), undefined, error?.code);
   return report;
 }
 

@@ -4,7 +4,7 @@ import { optionsFrom } from './lists';
 
 /** A list's filter pills: "All", and then each name with how many of the items have it. */
 export function countedOptions<Item>(
-  names: Record<string, string>,
+  names: Parameters<typeof optionsFrom<string>>[0],
   items: readonly Item[],
   valueOf: (item: Item) => string,
 ): (Option & { count: number })[] {

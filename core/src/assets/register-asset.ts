@@ -1,7 +1,8 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
-import { coded, phrase } from '../language/message';
+import { coded, phrase, type Message } from '../language/message';
+import { citedReason } from '../language/reasons';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
@@ -12,6 +13,7 @@ import { LONGEST_TAG, qrValueOf, tagKeyOf } from './codes';
 import { doubtAcquisition } from './doubts';
 import { ASSET_STATUSES, type Asset } from './model';
 import { conflictIfMovedAway, missedLastMove } from './move-races';
+import { reasonCodeField, reasonGiven } from './system-reasons';
 
 const assetFields = {
   tag: field.filledText('Tag', LONGEST_TAG),
@@ -111,7 +113,7 @@ export const updateAsset = command({
   doubt: (ctx, id, { acquiredAt }) => doubtAcquisition(ctx, id, acquiredAt),
 });
 
-function dispose(ctx: Context, asset: Asset, reason: string | null): Partial<Asset> {
+function dispose(ctx: Context, asset: Asset, reason: string | Message | null): Partial<Asset> {
   if (!isManager(ctx.actor))
     reject('disposal.managersOnly', 'Only a manager or an administrator can dispose of an asset');
   if (!reason) reject('disposal.needsReason', 'Give a reason for the disposal');
@@ -128,10 +130,11 @@ export const changeAssetStatus = command({
     from: field.choice('Current status', ASSET_STATUSES).required(),
     to: field.choice('Status', ASSET_STATUSES).required(),
     reason: field.text('Reason', 300).nullable(),
+    reasonCode: reasonCodeField,
   }),
-  run(ctx, id, { from, to, reason: typed }) {
+  run(ctx, id, { from, to, reason: typed, reasonCode }) {
     const asset = needHeldAsset(ctx, id);
-    const reason = typed?.trim() || null;
+    const reason = (typed && reasonGiven(typed, reasonCode)) || null;
     if (asset.status !== from)
       conflict(
         'asset.statusKept',
@@ -147,7 +150,12 @@ export const changeAssetStatus = command({
       );
     const disposal = to === 'disposed' && dispose(ctx, asset, reason);
     recordStatusChange(ctx, { parentType: 'asset', parentId: id, from, to, reason });
-    ctx.update('asset', id, { status: to, ...disposal }, { action: 'status', cite: reason ? { reason } : undefined });
+    ctx.update(
+      'asset',
+      id,
+      { status: to, ...disposal },
+      { action: 'status', cite: reason ? citedReason(reason) : undefined },
+    );
   },
 });
 

@@ -1,8 +1,9 @@
+import { t } from '../language/translate';
 import { MAINTAINERS, MANAGERS } from '../organisation/model';
 import type { Actor, Reader, Records } from '../records/types';
 import { compareKeys } from '../values/text';
 import { mayAddNotes } from '../work-orders/access';
-import { fileNameFor, type FileMime } from './file-types';
+import { fileNameFor, namelessFile, type FileMime } from './file-types';
 import type { Attachment, AttachmentParent } from './model';
 
 /** Oldest first. */
@@ -10,7 +11,7 @@ export const attachmentsOf = (db: Reader, parentId: string): Attachment[] =>
   [...db.find('attachment', 'parentId', parentId)].sort((a, b) => compareKeys(a.createdAt, b.createdAt));
 
 export const attachmentName = ({ fileName, mime }: Attachment): string =>
-  fileName ?? fileNameFor(null, mime as FileMime);
+  fileName ?? fileNameFor(t(namelessFile(mime)), mime as FileMime);
 
 export function mayAttachTo(actor: Actor, parentType: AttachmentParent, parent: Records[AttachmentParent]): boolean {
   if (parentType === 'workOrder') return mayAddNotes(actor, parent as Records['workOrder']);

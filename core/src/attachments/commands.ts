@@ -1,7 +1,9 @@
 import { command, reaction, type Reaction } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { phrase } from '../language/message';
 import { EVERYONE_BUT_VIEWERS, MANAGERS, SERVER_ONLY } from '../organisation/model';
+import { recordNotFound } from '../records/entity-names';
 import * as field from '../values/fields';
 import { isManager } from '../work-orders/access';
 import { needOrderForNote } from '../work-orders/notes';
@@ -28,7 +30,7 @@ const sizeBytes = field
   .required();
 
 const createAttachment = command({
-  act: 'attach a file',
+  act: phrase('attach a file'),
   roles: EVERYONE_BUT_VIEWERS,
   payload: field.shape({
     parentType: field.choice('Kind of record', ATTACHMENT_PARENTS).required(),
@@ -45,7 +47,8 @@ const createAttachment = command({
     if (made?.createdBy === ctx.actor.id && made.parentId === parentId) return;
 
     const parent = parentType === 'workOrder' ? needOrderForNote(ctx, parentId) : ctx.need(parentType, parentId);
-    if (!mayAttachTo(ctx.actor, parentType, parent)) reject('Your role may not attach files to this record');
+    if (!mayAttachTo(ctx.actor, parentType, parent))
+      reject('attachment.notAllowed', 'Your role may not attach files to this record');
     if (ctx.find('attachment', 'parentId', parentId).length >= MOST_ATTACHMENTS) reject(TOO_MANY_FILES);
     ctx.create('attachment', id, {
       parentType,
@@ -61,20 +64,20 @@ const createAttachment = command({
 });
 
 const captionAttachment = command({
-  act: 'caption a file',
+  act: phrase('caption a file'),
   roles: EVERYONE_BUT_VIEWERS,
   payload: field.shape({ caption: caption.nullable() }),
   run(ctx, id, payload) {
     const { createdBy } = ctx.need('attachment', id);
     if (createdBy !== ctx.actor.id && !isManager(ctx.actor)) {
-      reject('Only a manager or whoever added a file can change its caption');
+      reject('attachment.captionNotYours', 'Only a manager or whoever added a file can change its caption');
     }
     if (payload.caption !== undefined) ctx.update('attachment', id, { caption: payload.caption?.trim() ?? '' });
   },
 });
 
 const storeAttachment = command({
-  act: 'store a file',
+  act: phrase('store a file'),
   roles: SERVER_ONLY,
   payload: field.shape({
     fileKey: field.id('File key').required(),
@@ -83,13 +86,13 @@ const storeAttachment = command({
     sizeBytes,
   }),
   run(ctx, id, stored) {
-    if (ctx.need('attachment', id).fileKey) reject('The file is stored already');
+    if (ctx.need('attachment', id).fileKey) reject('attachment.stored', 'The file is stored already');
     ctx.update('attachment', id, { ...stored, uploadState: 'uploaded' });
   },
 });
 
 const failAttachment = command({
-  act: 'turn down a file',
+  act: phrase('turn down a file'),
   roles: SERVER_ONLY,
   payload: field.nothing(),
   run(ctx, id) {
@@ -98,14 +101,15 @@ const failAttachment = command({
 });
 
 const withdrawAttachment = command({
-  act: 'withdraw a file',
+  act: phrase('withdraw a file'),
   roles: EVERYONE_BUT_VIEWERS,
   payload: field.nothing(),
   run(ctx, id) {
     // Its author may withdraw it even when its record has left their sight.
     const attachment = ctx.get('attachment', id);
-    if (attachment?.createdBy !== ctx.actor.id) reject('Attachment not found');
-    if (attachment.fileKey) reject('The file has been uploaded, so only a manager can delete it');
+    if (attachment?.createdBy !== ctx.actor.id) reject(recordNotFound('attachment'));
+    if (attachment.fileKey)
+      reject('attachment.uploaded', 'The file has been uploaded, so only a manager can delete it');
     ctx.remove('attachment', id);
   },
 });
@@ -116,11 +120,12 @@ function isSourceOfBudget(ctx: Context, { id, parentType, parentId }: Attachment
 }
 
 const deleteAttachment = command({
-  act: 'delete a file',
+  act: phrase('delete a file'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
-    if (isSourceOfBudget(ctx, ctx.need('attachment', id))) reject('A budget was made from this file');
+    if (isSourceOfBudget(ctx, ctx.need('attachment', id)))
+      reject('attachment.budgetSource', 'A budget was made from this file');
     ctx.remove('attachment', id);
   },
 });

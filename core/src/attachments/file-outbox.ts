@@ -1,4 +1,5 @@
 import type { Intent } from '../commands/make-op';
+import { t } from '../language/translate';
 import { Breather } from '../sync/device/breather';
 import type { Device, Saved } from '../sync/device/device';
 import { TransportError } from '../sync/device/ports';
@@ -143,7 +144,7 @@ export class FileOutbox {
     const { id, tries } = file;
     const show = (uploading: OutboxState['uploading']) => this.publish({ uploading });
     const bytes = await this.bytesOf(id).catch(() => undefined);
-    if (!bytes) return this.mark(id, { state: 'failed', reason: 'This device can no longer read the file' });
+    if (!bytes) return this.mark(id, { state: 'failed', reason: t('This device can no longer read the file') });
     // Someone else may have signed in meanwhile, and must never send this person's files.
     if (this.closed) return;
     try {
@@ -206,7 +207,7 @@ export class FileOutbox {
 
   private edit(write: () => Promise<void>): Promise<void> {
     return this.inTurn(async () => {
-      if (this.closed) throw new TransportError('unauthorised', 'You are signed out');
+      if (this.closed) throw new TransportError('unauthorised', t('You are signed out'));
       await write();
       await this.load();
       this.options.announce?.();

@@ -1,3 +1,6 @@
+import { formatNumber } from '../language/formats';
+import { coded, phrase, type Message } from '../language/message';
+import { inEnglish, t } from '../language/translate';
 export const MOST_ATTACHMENTS = 20;
 export const LARGEST_FILE_BYTES = 25 * 1024 * 1024;
 const LONGEST_IMAGE_SIDE = 1600;
@@ -25,10 +28,12 @@ const ENDINGS = {
 export type FileMime = keyof typeof ENDINGS;
 export const FILE_MIMES = Object.keys(ENDINGS) as FileMime[];
 
-export const WRONG_FILE_TYPE = 'Only images, PDF, Excel, CSV and Word files can be attached';
-export const FILE_TOO_BIG = 'A file can be at most 25 MB';
-export const FILE_EMPTY = 'The file is empty';
-export const TOO_MANY_FILES = `A record can have at most ${MOST_ATTACHMENTS} attachments`;
+export const WRONG_FILE_TYPE = coded('file.wrongType', 'Only images, PDF, Excel, CSV and Word files can be attached');
+export const FILE_TOO_BIG = coded('file.tooBig', 'A file can be at most 25 MB');
+export const FILE_EMPTY = coded('file.empty', 'The file is empty');
+export const TOO_MANY_FILES = coded('attachment.tooMany', 'A record can have at most {limit} attachments', {
+  limit: MOST_ATTACHMENTS,
+});
 
 export const isFileMime = (mime: string | undefined): mime is FileMime => FILE_MIMES.includes(mime as FileMime);
 export const isImage = (mime: string): boolean => mime.startsWith('image/');
@@ -49,12 +54,14 @@ export const hasEnding = (name: string): boolean => ENDING.test(name);
 
 export const LONGEST_FILE_NAME = 200;
 
+export const namelessFile = (mime: string): Message => (isImage(mime) ? phrase('Photo') : phrase('File'));
+
 /** A name that is safe to store and to save under, with the ending of what the file really is. */
 export function fileNameFor(name: string | null, mime: FileMime): string {
   const tidy = (name ?? '').replace(/[\\/:\p{Cc}\p{Cf}\p{Surrogate}]/gu, '-').trim();
   const ending = claimedMime(tidy, undefined) === mime ? ENDING.exec(tidy)?.[1] : endingOf(mime);
   const stem = [...tidy.replace(ENDING, '')].slice(0, 90).join('');
-  return `${stem || (isImage(mime) ? 'Photo' : 'File')}.${ending}`;
+  return `${stem || inEnglish(namelessFile(mime))}.${ending}`;
 }
 
 /** The size at which an image is stored. Small ones are never enlarged. */
@@ -65,4 +72,6 @@ export function storedImageSize(width: number, height: number): { width: number;
 
 /** "240 KB", "1.5 MB". */
 export const fileSizeText = (bytes: number): string =>
-  bytes < 1024 * 1024 ? `${Math.ceil(bytes / 1024)} KB` : `${Number((bytes / 1024 / 1024).toFixed(1))} MB`;
+  bytes < 1024 * 1024
+    ? t('{size} KB', { size: Math.ceil(bytes / 1024) })
+    : t('{size} MB', { size: formatNumber(bytes / 1024 / 1024, 1) });

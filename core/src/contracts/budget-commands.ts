@@ -1,7 +1,9 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
 import { MANAGERS } from '../organisation/model';
+import { choiceName } from '../records/choice-names';
 import * as field from '../values/fields';
 import { lineProblem, linesTotal } from './budget-lines';
 import { approvalDoubt } from './doubts';
@@ -9,7 +11,7 @@ import { keyedLines, replacingLines, withLineEdits } from './line-edits';
 import { BUDGET_STATUSES, type Budget, type BudgetLine } from './model';
 import { approvalTime, contractStanding } from './standing';
 
-export const INSUFFICIENT_BALANCE = 'Insufficient balance';
+export const INSUFFICIENT_BALANCE = coded('contract.insufficientBalance', 'Insufficient balance');
 const MOST_BUDGET_LINES = 10_000;
 
 const lineKey = field.filledText('Line key', 80);
@@ -36,11 +38,13 @@ function checkedLines(sent: readonly BudgetLine[]): Pick<Budget, 'lines' | 'tota
   const lines = sent.map(({ description, qty, unitPriceCents, totalCents }, at) => {
     const line = { description: description.trim(), qty, unitPriceCents, totalCents };
     const problem = lineProblem(line);
-    return problem ? reject(`Line ${at + 1} needs mending: ${problem}`) : line;
+    return problem
+      ? reject('budget.lineNeedsMending', 'Line {number} needs mending: {problem}', { number: at + 1, problem })
+      : line;
   });
   const totalCents = linesTotal(lines);
-  if (totalCents < 0) reject("A budget's total can't be below zero");
-  if (totalCents > field.MAX_CENTS) reject("The budget's total is too large");
+  if (totalCents < 0) reject('budget.negativeTotal', "A budget's total can't be below zero");
+  if (totalCents > field.MAX_CENTS) reject('budget.totalTooLarge', "The budget's total is too large");
   return { lines, totalCents };
 }
 
@@ -53,12 +57,12 @@ function checkLinks(
   if (!sent.sourceAttachmentId) return;
   const { parentId } = ctx.need('attachment', sent.sourceAttachmentId);
   if (![budget.id, budget.contractId, budget.workOrderId].includes(parentId)) {
-    reject('The source file must be attached to the budget, its contract or its order');
+    reject('budget.straySource', 'The source file must be attached to the budget, its contract or its order');
   }
 }
 
 export const createBudget = command({
-  act: 'add a budget',
+  act: phrase('add a budget'),
   roles: MANAGERS,
   payload: field.shape({
     ...budgetFields,
@@ -74,7 +78,7 @@ export const createBudget = command({
 });
 
 export const updateBudget = command({
-  act: 'edit a budget',
+  act: phrase('edit a budget'),
   roles: MANAGERS,
   payload: field.shape({
     ...budgetFields,
@@ -83,26 +87,30 @@ export const updateBudget = command({
   }),
   run(ctx, id, { lines: whole, putLines, removeLines, ...links }) {
     const budget = ctx.need('budget', id);
-    if (budget.status !== 'draft') reject(`The budget is ${budget.status}, and only a draft can be edited`);
+    if (budget.status !== 'draft')
+      reject('budget.notDraft', 'The budget is {status}, and only a draft can be edited', {
+        status: choiceName(budget.status),
+      });
     checkLinks(ctx, ctx.update('budget', id, links), links);
     if (!whole && !putLines?.length && !removeLines?.length) return;
     const stored = keyedLines(budget);
     const start = whole ? replacingLines(stored, whole, ctx.newId('budget')) : stored;
     const lines = withLineEdits(start, { putLines, removeLines });
-    if (lines.length > MOST_BUDGET_LINES) reject('The budget has too many lines');
+    if (lines.length > MOST_BUDGET_LINES) reject('budget.tooManyLines', 'The budget has too many lines');
     ctx.update('budget', id, { ...checkedLines(lines), lineKeys: lines.map(({ key }) => key) });
   },
 });
 
 function checkApproval(ctx: Context, budget: Budget): void {
   const contract = ctx.need('contract', budget.contractId);
-  if (budget.lines.length === 0) reject('A budget needs at least one line');
-  if (contract.status !== 'active') reject(`The contract is ${contract.status}`);
+  if (budget.lines.length === 0) reject('budget.noLines', 'A budget needs at least one line');
+  if (contract.status !== 'active')
+    reject('contract.notActive', 'The contract is {status}', { status: choiceName(contract.status) });
   if (budget.totalCents > contractStanding(ctx, contract).balanceCents) reject(INSUFFICIENT_BALANCE);
 }
 
 export const changeBudgetStatus = command({
-  act: 'approve or reject a budget',
+  act: phrase('approve or reject a budget'),
   roles: MANAGERS,
   payload: field.shape({
     from: field.choice('Current status', BUDGET_STATUSES).required(),
@@ -112,12 +120,19 @@ export const changeBudgetStatus = command({
   }),
   run(ctx, id, { from, to, totalCents }) {
     const budget = ctx.need('budget', id);
-    if (budget.status !== from) conflict(`The budget is now ${budget.status === 'draft' ? 'a draft' : budget.status}`);
-    if (from === 'approved') reject('An approval is final');
-    if (from === to) reject('The budget already has that status');
-    if (from === 'rejected' && to !== 'draft') reject('Reopen a rejected budget before approving it');
+    if (budget.status !== from)
+      conflict(
+        'budget.statusChanged',
+        'The budget is now {status, select, draft {a draft} approved {approved} other {rejected}}',
+        { status: budget.status },
+      );
+    if (from === 'approved') reject('budget.approvalFinal', 'An approval is final');
+    if (from === to) reject('budget.sameStatus', 'The budget already has that status');
+    if (from === 'rejected' && to !== 'draft')
+      reject('budget.reopenFirst', 'Reopen a rejected budget before approving it');
     if (to === 'approved') {
-      if (totalCents !== undefined && totalCents !== budget.totalCents) conflict('Its total changed after you saw it');
+      if (totalCents !== undefined && totalCents !== budget.totalCents)
+        conflict('budget.totalChanged', 'Its total changed after you saw it');
       checkApproval(ctx, budget);
     }
     ctx.update('budget', id, { status: to, approvedAt: to === 'approved' ? ctx.now : undefined }, { action: 'status' });
@@ -126,19 +141,19 @@ export const changeBudgetStatus = command({
 });
 
 export const closeBudget = command({
-  act: 'close a budget',
+  act: phrase('close a budget'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
     const budget = ctx.need('budget', id);
-    if (budget.status !== 'approved') reject('Only an approved budget can be closed');
+    if (budget.status !== 'approved') reject('budget.closeUnapproved', 'Only an approved budget can be closed');
     const closing = { approvedAt: approvalTime(budget), closedAt: budget.closedAt ?? ctx.now };
     ctx.update('budget', id, closing, { action: 'status' });
   },
 });
 
 export const undoBudgetClosing = command({
-  act: 'undo the closing of a budget',
+  act: phrase('undo the closing of a budget'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
@@ -150,12 +165,13 @@ export const undoBudgetClosing = command({
 });
 
 export const deleteBudget = command({
-  act: 'delete a budget',
+  act: phrase('delete a budget'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
     const expenses = ctx.find('expense', 'contractId', ctx.need('budget', id).contractId);
-    if (expenses.some(({ budgetId }) => budgetId === id)) reject("A budget with expenses can't be deleted");
+    if (expenses.some(({ budgetId }) => budgetId === id))
+      reject('budget.hasExpenses', "A budget with expenses can't be deleted");
     ctx.remove('budget', id);
   },
 });

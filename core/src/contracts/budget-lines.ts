@@ -1,14 +1,19 @@
-import { centsAsDecimal, lineTotalCents, sumOf } from '../values/money';
-import { counted } from '../values/text';
+import { coded, phrase, type Message } from '../language/message';
+import { t } from '../language/translate';
+import { lineTotalCents, sumOf } from '../values/money';
 import type { Budget, BudgetLine } from './model';
 
-export const NO_VALUES_FOUND = 'No values found; enter manually';
+export const NO_VALUES_FOUND = phrase('No values found; enter manually');
 
 /** A line's total must be its quantity × unit price, to within a cent. */
-export function lineProblem({ qty, unitPriceCents, totalCents }: BudgetLine): string | undefined {
+export function lineProblem({ qty, unitPriceCents, totalCents }: BudgetLine): Message | undefined {
   const product = lineTotalCents(qty, unitPriceCents);
   return Math.abs(product - totalCents) > 1
-    ? `${qty} × ${centsAsDecimal(unitPriceCents)} is ${centsAsDecimal(product)}, not ${centsAsDecimal(totalCents)}`
+    ? coded(
+        'budget.lineTotalWrong',
+        '{qty, number, ::.###### group-off} × {price, number, ::.00 group-off} is {product, number, ::.00 group-off}, not {total, number, ::.00 group-off}',
+        { qty, price: unitPriceCents / 100, product: product / 100, total: totalCents / 100 },
+      )
     : undefined;
 }
 
@@ -24,10 +29,14 @@ export function mendLine(line: BudgetLine, how: Mend): BudgetLine {
 
 export const linesTotal = (lines: readonly BudgetLine[]): number => sumOf(lines, (line) => line.totalCents);
 
-export const budgetTitle = ({ lines }: Pick<Budget, 'lines'>): string =>
-  lines.length > 1
-    ? `${lines[0]?.description} and ${counted(lines.length - 1, 'more line')}`
-    : (lines[0]?.description ?? 'Budget without lines');
+export function budgetTitle({ lines }: Pick<Budget, 'lines'>): string {
+  const description = lines[0]?.description;
+  if (description === undefined) return t('Budget without lines');
+  const count = lines.length - 1;
+  return count > 0
+    ? t('{description} and {count, plural, one {# more line} other {# more lines}}', { description, count })
+    : description;
+}
 
 /** An upload that was abandoned leaves a draft without lines, which nobody can approve. */
 export const awaitsApproval = ({ status, lines }: Budget): boolean => status === 'draft' && lines.length > 0;

@@ -1,7 +1,9 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
 import { MANAGERS } from '../organisation/model';
+import { choiceName } from '../records/choice-names';
 import { editedText } from '../values/edited-text';
 import * as field from '../values/fields';
 import { entryDateDoubt, overdraftDoubt, termDoubt } from './doubts';
@@ -20,12 +22,14 @@ const contractFields = {
 /** Runs after the write, which a refusal takes back. */
 function checkContract(ctx: Context, contract: Contract): void {
   const { startDate, endDate } = contract;
-  if (startDate && endDate && endDate < startDate) reject("A contract can't end before it starts");
-  if (contractStanding(ctx, contract).valueCents < 0) reject("The contract's value can't go below zero");
+  if (startDate && endDate && endDate < startDate)
+    reject('contract.endsBeforeStart', "A contract can't end before it starts");
+  if (contractStanding(ctx, contract).valueCents < 0)
+    reject('contract.negativeValue', "The contract's value can't go below zero");
 }
 
 export const createContract = command({
-  act: 'add a contract',
+  act: phrase('add a contract'),
   roles: MANAGERS,
   payload: field.shape({
     ...contractFields,
@@ -33,7 +37,7 @@ export const createContract = command({
     originalValueCents: contractFields.originalValueCents.required(),
     currency: field
       .text('Currency', 3)
-      .matches(/^[A-Z]{3}$/, 'Currency must be a three-letter code such as EUR')
+      .matches(/^[A-Z]{3}$/, coded('contract.badCurrency', 'Currency must be a three-letter code such as EUR'))
       .nullable(),
     status: field.choice('Status', CONTRACT_STATUSES),
   }),
@@ -54,7 +58,7 @@ export const createContract = command({
 });
 
 export const updateContract = command({
-  act: 'edit a contract',
+  act: phrase('edit a contract'),
   roles: MANAGERS,
   payload: field.shape(contractFields),
   run(ctx, id, { supplierName, supplierTaxId, number, ...changes }) {
@@ -74,7 +78,7 @@ export const updateContract = command({
 });
 
 export const changeContractStatus = command({
-  act: "change a contract's status",
+  act: phrase("change a contract's status"),
   roles: MANAGERS,
   payload: field.shape({
     from: field.choice('Current status', CONTRACT_STATUSES).required(),
@@ -82,28 +86,33 @@ export const changeContractStatus = command({
   }),
   run(ctx, id, { from, to }) {
     const { status } = ctx.need('contract', id);
-    if (status !== from) conflict(`The contract is now ${status}`);
-    if (status === to) reject(`The contract is already ${status}`);
+    if (status !== from)
+      conflict('contract.statusChanged', 'The contract is now {status}', { status: choiceName(status) });
+    if (status === to)
+      reject('contract.sameStatus', 'The contract is already {status}', { status: choiceName(status) });
     ctx.update('contract', id, { status: to }, { action: 'status' });
   },
 });
 
 export const deleteContract = command({
-  act: 'delete a contract',
+  act: phrase('delete a contract'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
     ctx.need('contract', id);
     const users = ['contractAdjustment', 'budget', 'expense', 'workOrder', 'preventivePlan'] as const;
     if (users.some((entity) => ctx.find(entity, 'contractId', id).length > 0)) {
-      reject("A contract with adjustments, budgets, expenses, orders or plans can't be deleted. Close it instead.");
+      reject(
+        'contract.inUse',
+        "A contract with adjustments, budgets, expenses, orders or plans can't be deleted. Close it instead.",
+      );
     }
     ctx.remove('contract', id);
   },
 });
 
 export const createAdjustment = command({
-  act: 'adjust a contract',
+  act: phrase('adjust a contract'),
   roles: MANAGERS,
   payload: field.shape({
     contractId: field.id('Contract').required(),
@@ -126,7 +135,7 @@ export const createAdjustment = command({
 });
 
 export const deleteAdjustment = command({
-  act: 'delete an adjustment',
+  act: phrase('delete an adjustment'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {

@@ -1,4 +1,5 @@
 import type { Context } from '../commands/context';
+import { t } from '../language/translate';
 import { formatMoney, longDate } from '../language/formats';
 import { addMonths, type CalendarDate } from '../values/dates';
 import type { Budget, Contract, Expense } from './model';
@@ -12,12 +13,14 @@ const yearsOn = ({ today }: Context, years: number): CalendarDate => addMonths(t
 /** For the date of an expense or an adjustment. */
 export function entryDateDoubt(ctx: Context, { startDate }: Contract, date?: CalendarDate | null): string | null {
   if (!date) return null;
-  if (date > ctx.today) return `${longDate(date)} is in the future.`;
+  if (date > ctx.today) return t('{date} is in the future.', { date: longDate(date) });
   if (startDate) {
-    return date < startDate ? `${longDate(date)} is before the contract starts, on ${longDate(startDate)}.` : null;
+    return date < startDate
+      ? t('{date} is before the contract starts, on {start}.', { date: longDate(date), start: longDate(startDate) })
+      : null;
   }
   return date < yearsOn(ctx, -YEARS_OF_LATE_ENTRIES)
-    ? `${longDate(date)} is more than ${YEARS_OF_LATE_ENTRIES} years ago.`
+    ? t('{date} is more than {limit} years ago.', { date: longDate(date), limit: YEARS_OF_LATE_ENTRIES })
     : null;
 }
 
@@ -25,20 +28,22 @@ export function termDoubt(ctx: Context, { startDate, endDate }: Partial<Contract
   const far = [startDate, endDate].find(
     (date) => date && (date < yearsOn(ctx, -YEARS_OF_A_TERM) || date > yearsOn(ctx, YEARS_OF_A_TERM)),
   );
-  return far ? `${longDate(far)} is more than ${YEARS_OF_A_TERM} years from today.` : null;
+  return far
+    ? t('{date} is more than {limit} years from today.', { date: longDate(far), limit: YEARS_OF_A_TERM })
+    : null;
 }
 
 /** For a change that takes this much from the balance. */
 export function overdraftDoubt(ctx: Context, contract: Contract, takenCents: number): string | null {
   const shortCents = takenCents - contractStanding(ctx, contract).balanceCents;
   return takenCents > 0 && shortCents > 0
-    ? `This leaves the contract ${formatMoney(shortCents, contract.currency)} overdrawn.`
+    ? t('This leaves the contract {money} overdrawn.', { money: formatMoney(shortCents, contract.currency) })
     : null;
 }
 
 export function approvalDoubt(ctx: Context, { contractId }: Budget): string | null {
   const { endDate } = ctx.need('contract', contractId);
-  return endDate && endDate < ctx.today ? `The contract ended on ${longDate(endDate)}.` : null;
+  return endDate && endDate < ctx.today ? t('The contract ended on {date}.', { date: longDate(endDate) }) : null;
 }
 
 type Payment = Pick<Expense, 'valueCents' | 'budgetId' | 'date' | 'description'>;
@@ -54,7 +59,10 @@ export function paymentDoubt(ctx: Context, contract: Contract, payment: Payment,
     .find('expense', 'contractId', contract.id)
     .find((other) => other.id !== before?.id && looksTheSame(other, payment));
   if (twin)
-    return `An expense of ${money(twin.valueCents)} is already recorded, on ${longDate(twin.date)}. It may be paid twice.`;
+    return t('An expense of {money} is already recorded, on {date}. It may be paid twice.', {
+      money: money(twin.valueCents),
+      date: longDate(twin.date),
+    });
 
   const budget = ctx.get('budget', payment.budgetId);
   if (!budget) return overdraftDoubt(ctx, contract, payment.valueCents - (before?.valueCents ?? 0));
@@ -62,7 +70,10 @@ export function paymentDoubt(ctx: Context, contract: Contract, payment: Payment,
   if (addedCents <= 0) return null;
   const paidCents = budgetStanding(ctx, budget).spentCents + addedCents;
   if (paidCents > budget.totalCents) {
-    return `This makes ${money(paidCents)} paid on a budget of ${money(budget.totalCents)}.`;
+    return t('This makes {paid} paid on a budget of {total}.', {
+      paid: money(paidCents),
+      total: money(budget.totalCents),
+    });
   }
-  return budget.closedAt ? 'This budget has been closed.' : null;
+  return budget.closedAt ? t('This budget has been closed.') : null;
 }

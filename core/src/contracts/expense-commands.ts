@@ -1,6 +1,7 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { phrase } from '../language/message';
 import { MANAGERS } from '../organisation/model';
 import type { Reader } from '../records/types';
 import { editedText } from '../values/edited-text';
@@ -18,8 +19,10 @@ const expenseFields = {
 
 function needApprovedBudget(ctx: Context, budgetId: string, contractId: string): Budget {
   const budget = ctx.need('budget', budgetId);
-  if (budget.contractId !== contractId) reject('The budget belongs to another contract');
-  return budget.status === 'approved' ? budget : reject('Only an approved budget can be expensed');
+  if (budget.contractId !== contractId) reject('expense.otherContract', 'The budget belongs to another contract');
+  return budget.status === 'approved'
+    ? budget
+    : reject('expense.budgetUnapproved', 'Only an approved budget can be expensed');
 }
 
 /** An expense that is put against another budget takes that one's order, unless it had named an order of its own. */
@@ -35,7 +38,7 @@ export function orderAfterSwitch(
 
 /** An expense is a fact, so neither the balance nor the contract's status stops it. */
 export const createExpense = command({
-  act: 'record an expense',
+  act: phrase('record an expense'),
   roles: MANAGERS,
   payload: field.shape({
     ...expenseFields,
@@ -63,7 +66,7 @@ export const createExpense = command({
 });
 
 export const updateExpense = command({
-  act: 'edit an expense',
+  act: phrase('edit an expense'),
   roles: MANAGERS,
   payload: field.shape(expenseFields),
   run(ctx, id, { date, description, ...changes }) {
@@ -91,7 +94,7 @@ export const updateExpense = command({
 });
 
 export const deleteExpense = command({
-  act: 'delete an expense',
+  act: phrase('delete an expense'),
   roles: MANAGERS,
   payload: field.nothing(),
   run: (ctx, id) => ctx.remove('expense', ctx.need('expense', id).id),

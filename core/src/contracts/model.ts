@@ -1,13 +1,14 @@
+import { coded, type Message } from '../language/message';
 import { OFFICE } from '../organisation/model';
 import type { Actor, EntityTable, Stamped } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 
 export const CONTRACT_STATUSES = ['active', 'suspended', 'closed'] as const;
 export type ContractStatus = (typeof CONTRACT_STATUSES)[number];
-export const CONTRACT_STATUS_NAMES: Record<ContractStatus, string> = {
-  active: 'Active',
-  suspended: 'Suspended',
-  closed: 'Closed',
+export const CONTRACT_STATUS_NAMES: Record<ContractStatus, Message> = {
+  active: coded('contractStatus.active', 'Active'),
+  suspended: coded('contractStatus.suspended', 'Suspended'),
+  closed: coded('contractStatus.closed', 'Closed'),
 };
 
 export const BUDGET_STATUSES = ['draft', 'approved', 'rejected'] as const;

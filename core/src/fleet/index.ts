@@ -1,5 +1,6 @@
 export * from './lists';
 export * from './model';
+export { readingNote } from './reading-notes';
 export { mayCorrectRun, readingsOfRoute } from './run-readings';
 export { nextRunStatuses } from './runs';
 export * from './schedule';

@@ -1,3 +1,4 @@
+import { coded, phrase, type Message, type Params } from '../language/message';
 import { MANAGERS, type Role } from '../organisation/model';
 import type { EntityTable, Stamped } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
@@ -5,27 +6,30 @@ import type { CalendarDate, Instant } from '../values/dates';
 export const VEHICLE_STATUSES = ['active', 'workshop', 'inactive'] as const;
 export type VehicleStatus = (typeof VEHICLE_STATUSES)[number];
 
-export const VEHICLE_STATUS_NAMES: Record<VehicleStatus, string> = {
-  active: 'Active',
-  workshop: 'In workshop',
-  inactive: 'Inactive',
+export const VEHICLE_STATUS_NAMES: Record<VehicleStatus, Message> = {
+  active: coded('vehicleStatus.active', 'Active'),
+  workshop: coded('vehicleStatus.workshop', 'In workshop'),
+  inactive: coded('vehicleStatus.inactive', 'Inactive'),
 };
 
 export const ROUTE_KINDS = ['transport', 'mowing'] as const;
 export type RouteKind = (typeof ROUTE_KINDS)[number];
 
-export const ROUTE_KIND_NAMES: Record<RouteKind, string> = { transport: 'Transport', mowing: 'Mowing' };
+export const ROUTE_KIND_NAMES: Record<RouteKind, Message> = {
+  transport: phrase('Transport'),
+  mowing: phrase('Mowing'),
+};
 
 export const RUNNERS: readonly Role[] = [...MANAGERS, 'driver'];
 
 export const RUN_STATUSES = ['planned', 'running', 'done', 'skipped'] as const;
 export type RunStatus = (typeof RUN_STATUSES)[number];
 
-export const RUN_STATUS_NAMES: Record<RunStatus, string> = {
-  planned: 'Planned',
-  running: 'Running',
-  done: 'Done',
-  skipped: 'Skipped',
+export const RUN_STATUS_NAMES: Record<RunStatus, Message> = {
+  planned: coded('runStatus.planned', 'Planned'),
+  running: coded('runStatus.running', 'Running'),
+  done: coded('runStatus.done', 'Done'),
+  skipped: coded('runStatus.skipped', 'Skipped'),
 };
 
 export interface Vehicle extends Stamped {
@@ -53,6 +57,9 @@ export interface OdometerReading extends Stamped {
   lat: number | null;
   lng: number | null;
   note: string | null;
+  /** Set where the system wrote the note. Read it through `readingNote`. */
+  noteCode?: string | null;
+  noteParams?: Params | null;
 }
 
 export interface Route extends Stamped {
@@ -94,7 +101,10 @@ export interface FleetRecords {
 
 export const fleetEntities: EntityTable<FleetRecords> = {
   vehicle: { units: ['unitId'], added: { pastStatuses: null, meterReadAt: null } },
-  odometerReading: { parents: [{ field: 'vehicleId', entities: ['vehicle'] }] },
+  odometerReading: {
+    parents: [{ field: 'vehicleId', entities: ['vehicle'] }],
+    added: { noteCode: null, noteParams: null },
+  },
   route: { units: ['unitId'] },
   routeRun: { parents: [{ field: 'routeId', entities: ['route'] }], added: { routeName: null } },
 };

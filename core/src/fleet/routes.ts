@@ -1,6 +1,7 @@
 import { command, reaction } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
 import { MANAGERS } from '../organisation/model';
 import { unitName } from '../organisation/names';
 import * as field from '../values/fields';
@@ -22,7 +23,11 @@ const inWeekOrder = (days: readonly number[]): number[] => [...new Set(days)].so
 // Drivers see only their own units, so they could not log kilometres on another unit's vehicle.
 function checkVehicle(ctx: Context, { vehicleId, unitId }: Route): void {
   const vehicle = vehicleId ? ctx.need('vehicle', vehicleId) : undefined;
-  if (vehicle && vehicle.unitId !== unitId) reject(`${vehicle.plate} is not a vehicle of ${unitName(ctx, unitId)}`);
+  if (vehicle && vehicle.unitId !== unitId)
+    reject('route.strayVehicle', '{plate} is not a vehicle of {unit}', {
+      plate: vehicle.plate,
+      unit: unitName(ctx, unitId),
+    });
 }
 
 /** Brings today's run into line with an edited route, unless someone has dealt with it. */
@@ -37,11 +42,12 @@ function replanToday(ctx: Context, route: Route, before?: Route): void {
 }
 
 export const createRoute = command({
-  act: 'add a route',
+  act: phrase('add a route'),
   roles: MANAGERS,
   payload: field.shape({ ...routeFields, name: routeFields.name.required() }),
   run(ctx, id, { name, kind = 'transport', unitId, vehicleId = null, areas = [], scheduleDays = [] }) {
-    const home = unitId ?? (vehicleId ? ctx.need('vehicle', vehicleId).unitId : reject('Unit is required'));
+    const home =
+      unitId ?? (vehicleId ? ctx.need('vehicle', vehicleId).unitId : reject('route.noUnit', 'Unit is required'));
     const route = ctx.create('route', id, {
       name: name.trim(),
       kind,
@@ -57,7 +63,7 @@ export const createRoute = command({
 });
 
 export const updateRoute = command({
-  act: 'edit a route',
+  act: phrase('edit a route'),
   roles: MANAGERS,
   payload: field.shape(routeFields),
   run(ctx, id, { name, areas, scheduleDays, ...changes }) {
@@ -76,13 +82,14 @@ export const updateRoute = command({
 });
 
 export const deleteRoute = command({
-  act: 'delete a route',
+  act: phrase('delete a route'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
     const { name } = ctx.need('route', id);
     const runs = ctx.find('routeRun', 'routeId', id);
-    if (runs.some((run) => run.status !== 'planned')) reject(`${name} has a history. Clear its weekdays instead.`);
+    if (runs.some((run) => run.status !== 'planned'))
+      reject('route.hasHistory', '{name} has a history. Clear its weekdays instead.', { name });
     for (const run of runs) {
       if (isMissed(run, ctx.today)) ctx.update('routeRun', run.id, { routeName: name });
       else ctx.remove('routeRun', run.id);
@@ -95,5 +102,11 @@ export const routesLoseMovedVehicles = reaction('vehicle', (ctx, vehicle, before
   if (!before || before.unitId === vehicle.unitId) return;
   const routes = ctx.find('route', 'vehicleId', vehicle.id);
   for (const route of routes) ctx.update('route', route.id, { vehicleId: null });
-  if (routes.length > 0) ctx.notice = `${vehicle.plate} was taken off ${routes.map(({ name }) => name).join(', ')}`;
+  if (routes.length > 0) {
+    const names = routes.map(({ name }) => name).join(', ');
+    ctx.notice = coded('vehicle.takenOffRoutes', '{plate} was taken off {routes}', {
+      plate: vehicle.plate,
+      routes: names,
+    });
+  }
 });

@@ -2,8 +2,8 @@ import { command, reaction } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { t } from '../language/translate';
-import { meterText } from '../meters/meter';
-import { kmField } from '../meters/reading-fields';
+import { phrase, type Message } from '../language/message';
+import { HIGHEST_READING } from '../meters/reading-fields';
 import { readingProblem } from '../meters/reading-rules';
 import { addReading, correctReading, type NewReading } from '../meters/reading-writes';
 import type { Actor, Reader } from '../records/types';
@@ -12,6 +12,7 @@ import * as field from '../values/fields';
 import { derivedId } from '../values/ids';
 import { isManager } from '../work-orders/access';
 import { RUNNERS, type OdometerReading, type RouteRun } from './model';
+import { storedNote } from './reading-notes';
 import type { Run } from './schedule';
 
 const ENDS = ['startKm', 'endKm'] as const;
@@ -20,16 +21,22 @@ type Odometer = Pick<NewReading, 'confirmJump' | 'lat' | 'lng' | 'readAt'> & { k
 
 const readingIdOf = (runId: string, end: End): string => derivedId('run reading', runId, end);
 
-export function logOdometer(ctx: Context, run: Run, end: End, { km, ...details }: Odometer, note: string): void {
+export function logOdometer(
+  ctx: Context,
+  run: Run,
+  end: End,
+  { km, ...details }: Odometer,
+  note: string | Message,
+): void {
   // A device may have lost sight of the vehicle since the start. The server then takes the reading.
   if (km === null || !run.vehicleId || !ctx.get('vehicle', run.vehicleId)) return;
-  const reading = { targetId: run.vehicleId, value: km, note, ...details };
+  const reading = { targetId: run.vehicleId, value: km, ...storedNote(note), ...details };
   addReading(ctx, readingIdOf(run.id, end), { targetType: 'vehicle', ...reading });
 }
 
 export function checkDistance(startKm: number | null, endKm: number | null): void {
   if (startKm !== null && endKm !== null && endKm < startKm) {
-    reject(`The run started at ${meterText('vehicle', startKm)}, so it can't end below that`);
+    reject('run.endsBelowStart', "The run started at {km, number} km, so it can't end below that", { km: startKm });
   }
 }
 
@@ -54,15 +61,18 @@ const timeOf = (ctx: Context, run: RouteRun, end: End): Instant =>
   ctx.now;
 
 export const correctRun = command({
-  act: "correct a run's odometer",
+  act: phrase("correct a run's odometer"),
   roles: RUNNERS,
-  payload: field.shape({ startKm: kmField('Odometer at the start'), endKm: kmField('Odometer at the end') }),
+  payload: field.shape({
+    startKm: field.whole('Odometer at the start', 0, HIGHEST_READING),
+    endKm: field.whole('Odometer at the end', 0, HIGHEST_READING),
+  }),
   run(ctx, id, right) {
     const run = ctx.need('routeRun', id);
     const { name } = ctx.need('route', run.routeId);
-    const targetId = ctx.need('vehicle', run.vehicleId ?? reject('This run took no vehicle')).id;
-    if (!mayCorrectRun(ctx.actor, run, ctx.today)) reject('Only a manager can correct this run');
-    if (run.status === 'running' && right.endKm !== undefined) reject('This run has not ended yet');
+    const targetId = ctx.need('vehicle', run.vehicleId ?? reject('run.noVehicle', 'This run took no vehicle')).id;
+    if (!mayCorrectRun(ctx.actor, run, ctx.today)) reject('run.managerCorrects', 'Only a manager can correct this run');
+    if (run.status === 'running' && right.endKm !== undefined) reject('run.notEnded', 'This run has not ended yet');
     checkDistance(right.startKm ?? run.startKm, right.endKm ?? run.endKm);
     // Each figure is checked against the other, so the end makes room for a start that rises past it.
     const endFirst = (right.startKm ?? 0) > (run.endKm ?? Infinity);

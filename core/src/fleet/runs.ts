@@ -1,14 +1,17 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
+import { t } from '../language/translate';
 import { longDate } from '../language/formats';
 import { kmField } from '../meters/reading-fields';
 import { userName } from '../organisation/names';
+import { choiceName } from '../records/choice-names';
 import type { Actor, Fields } from '../records/types';
 import type { CalendarDate } from '../values/dates';
 import * as field from '../values/fields';
 import { isManager } from '../work-orders/access';
-import { RUN_STATUS_NAMES, RUN_STATUSES, RUNNERS, type Route, type RouteRun, type RunStatus } from './model';
+import { RUN_STATUSES, RUNNERS, type Route, type RouteRun, type RunStatus } from './model';
 import { checkDistance, logOdometer } from './run-readings';
 import { plannedRun, type Run } from './schedule';
 
@@ -23,12 +26,13 @@ export function planRun(ctx: Context, id: string, route: Route, date: CalendarDa
 }
 
 export const createRun = command({
-  act: 'plan a run',
+  act: phrase('plan a run'),
   roles: RUNNERS,
   payload: field.shape({ routeId: field.id('Route').required(), date: field.date('Date') }),
   run(ctx, id, { routeId, date = ctx.today }) {
     const route = ctx.need('route', routeId);
-    if (planRun(ctx, id, route, date) !== id) conflict(`${route.name} already has a run on ${longDate(date)}`);
+    if (planRun(ctx, id, route, date) !== id)
+      conflict('run.exists', '{name} already has a run on {date}', { name: route.name, date: { date } });
   },
 });
 
@@ -48,24 +52,30 @@ export function nextRunStatuses(actor: Actor, run: Run, today: CalendarDate): Ru
   );
 }
 
-const inWords = (status: RunStatus): string => RUN_STATUS_NAMES[status].toLowerCase();
-
 function refuseStep(ctx: Context, run: RouteRun, to: RunStatus): never {
-  if (!NEXT[run.status].includes(to)) reject(`A run that is ${inWords(run.status)} can't become ${inWords(to)}`);
-  if (to === 'running') reject(`This run is not until ${longDate(run.date)}`);
-  if (to === 'planned' && run.startedAt) reject("A run that was started can't be planned again");
-  return reject(`Only ${userName(ctx, run.driverId)} or a manager can change this run`);
+  if (!NEXT[run.status].includes(to))
+    reject('run.wrongStep', "A run that is {from} can't become {to}", {
+      from: choiceName(run.status),
+      to: choiceName(to),
+    });
+  if (to === 'running') reject('run.notYet', 'This run is not until {date}', { date: { date: run.date } });
+  if (to === 'planned' && run.startedAt) reject('run.wasStarted', "A run that was started can't be planned again");
+  return reject('run.notYours', 'Only {user} or a manager can change this run', { user: userName(ctx, run.driverId) });
 }
 
 function secondRunDoubt(ctx: Context, vehicleId: string): string | null {
   const other = ctx.find('routeRun', 'vehicleId', vehicleId).find(({ status }) => status === 'running');
   if (!other) return null;
   const { plate } = ctx.need('vehicle', vehicleId);
-  return `${plate} is still out on a run that ${userName(ctx, other.driverId)} started on ${longDate(other.date)}.`;
+  return t('{plate} is still out on a run that {user} started on {date}.', {
+    plate,
+    user: userName(ctx, other.driverId),
+    date: longDate(other.date),
+  });
 }
 
 export const changeRunStatus = command({
-  act: 'start, finish or skip a run',
+  act: phrase('start, finish or skip a run'),
   roles: RUNNERS,
   payload: field.shape({
     from: field.choice('Current status', RUN_STATUSES).required(),
@@ -82,22 +92,33 @@ export const changeRunStatus = command({
   run(ctx, id, { from, to, vehicleId: chosen, km = null, reason, readAt: typedDate, ...rest }) {
     const run = ctx.need('routeRun', id);
     const route = ctx.need('route', run.routeId);
-    if (run.status !== from) conflict(`This run of ${route.name} is already ${inWords(run.status)}`);
+    if (run.status !== from)
+      conflict('run.statusChanged', 'This run of {name} is already {status}', {
+        name: route.name,
+        status: choiceName(run.status),
+      });
     if (!nextRunStatuses(ctx.actor, run, ctx.today).includes(to)) refuseStep(ctx, run, to);
     const write = (changes: Partial<Fields<'routeRun'>>) =>
       ctx.update('routeRun', id, { ...changes, status: to }, { action: 'status' });
-    const details = { km, readAt: ctx.pastInstant(typedDate, 'The date read'), ...rest };
-    if (typedDate && typedDate < run.date) reject(`The date read can't be before the run, on ${longDate(run.date)}`);
+    const details = { km, readAt: ctx.pastInstant(typedDate, phrase('The date read')), ...rest };
+    if (typedDate && typedDate < run.date)
+      reject('run.readBefore', "The date read can't be before the run, on {date}", { date: { date: run.date } });
     const why = to === 'skipped' ? reason?.trim() || null : null;
 
     if (to === 'running') {
       const vehicleId = chosen === undefined ? route.vehicleId : chosen;
       if (vehicleId) ctx.need('vehicle', vehicleId);
-      if (vehicleId && km === null) reject('Enter the odometer at the start');
+      if (vehicleId && km === null) reject('run.noStartKm', 'Enter the odometer at the start');
       const started = write({ vehicleId, driverId: ctx.actor.id, startKm: km, startedAt: details.readAt });
-      logOdometer(ctx, started, 'startKm', details, `Start of ${route.name}`);
+      logOdometer(
+        ctx,
+        started,
+        'startKm',
+        details,
+        coded('reading.runStart', 'Start of {route}', { route: route.name }),
+      );
     } else if (from === 'running') {
-      if (to === 'done' && run.vehicleId && km === null) reject('Enter the odometer at the end');
+      if (to === 'done' && run.vehicleId && km === null) reject('run.noEndKm', 'Enter the odometer at the end');
       checkDistance(run.startKm, km);
       logOdometer(ctx, write({ endKm: km, reason: why }), 'endKm', details, route.name);
     } else {

@@ -1,3 +1,5 @@
+import { weekdayName } from '../language/formats';
+import { t } from '../language/translate';
 import type { Fields, Reader } from '../records/types';
 import { addDays, weekdayOf, type CalendarDate } from '../values/dates';
 import { derivedId } from '../values/ids';
@@ -5,21 +7,13 @@ import { byName } from '../values/text';
 import type { Route, RouteRun } from './model';
 
 /** Monday first. The values are those of `Route.scheduleDays`. */
-export const WEEKDAYS = [
-  { day: 1, name: 'Monday' },
-  { day: 2, name: 'Tuesday' },
-  { day: 3, name: 'Wednesday' },
-  { day: 4, name: 'Thursday' },
-  { day: 5, name: 'Friday' },
-  { day: 6, name: 'Saturday' },
-  { day: 0, name: 'Sunday' },
-] as const;
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
 
 /** "Mon, Wed, Fri". */
 export function scheduleText({ scheduleDays }: Route): string {
-  const days = WEEKDAYS.filter(({ day }) => scheduleDays.includes(day));
-  if (days.length === WEEKDAYS.length) return 'Every day';
-  return days.map(({ name }) => name.slice(0, 3)).join(', ') || 'No set days';
+  const days = WEEKDAYS.filter((day) => scheduleDays.includes(day));
+  if (days.length === WEEKDAYS.length) return t('Every day');
+  return days.map((day) => weekdayName(day, 'short')).join(', ') || t('No set days');
 }
 
 /** The server and every device arrive at this id, so a day's run exists once whoever makes it. */

@@ -1,6 +1,8 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
+import { t } from '../language/translate';
 import { kmField } from '../meters/reading-fields';
 import { addReading } from '../meters/reading-writes';
 import { MANAGERS } from '../organisation/model';
@@ -8,6 +10,7 @@ import { editedText } from '../values/edited-text';
 import * as field from '../values/fields';
 import { foldText } from '../values/text';
 import { VEHICLE_STATUSES } from './model';
+import { storedNote } from './reading-notes';
 
 const vehicleFields = {
   plate: field.filledText('Plate', 24),
@@ -22,14 +25,16 @@ const plateKeyOf = (plate: string): string => foldText(plate).replace(/[\s.-]/g,
 function claimPlate(ctx: Context, vehicleId: string, plate: string): { plate: string; plateKey: string } {
   const plateKey = plateKeyOf(plate);
   const holder = ctx.find('vehicle', 'plateKey', plateKey).find((vehicle) => vehicle.id !== vehicleId);
-  return holder ? reject(`${holder.plate} is already in the fleet`) : { plate: plate.trim(), plateKey };
+  return holder
+    ? reject('vehicle.plateTaken', '{plate} is already in the fleet', { plate: holder.plate })
+    : { plate: plate.trim(), plateKey };
 }
 
 const yearDoubt = ({ today }: Context, year?: number | null): string | null =>
-  year && year > Number(today.slice(0, 4)) + 1 ? `The year ${year} is still to come.` : null;
+  year && year > Number(today.slice(0, 4)) + 1 ? t('The year {year} is still to come.', { year }) : null;
 
 export const createVehicle = command({
-  act: 'register a vehicle',
+  act: phrase('register a vehicle'),
   roles: MANAGERS,
   payload: field.shape({
     ...vehicleFields,
@@ -51,14 +56,14 @@ export const createVehicle = command({
     ctx.needOpenUnit(unitId);
     if (odometerKm === null) return;
     // As a reading, the starting figure bounds later ones, starts the first trip and can be voided.
-    const reading = { targetId: id, value: odometerKm, note: 'Starting odometer' };
+    const reading = { targetId: id, value: odometerKm, ...storedNote(coded('reading.starting', 'Starting odometer')) };
     addReading(ctx, ctx.newId('odometerReading'), { targetType: 'vehicle', ...reading });
   },
   doubt: (ctx, _id, { year }) => yearDoubt(ctx, year),
 });
 
 export const updateVehicle = command({
-  act: 'edit a vehicle',
+  act: phrase('edit a vehicle'),
   roles: MANAGERS,
   payload: field.shape(vehicleFields),
   run(ctx, id, { plate, model, unitId, year, status }) {
@@ -78,7 +83,7 @@ export const updateVehicle = command({
 });
 
 export const deleteVehicle = command({
-  act: 'delete a vehicle',
+  act: phrase('delete a vehicle'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
@@ -89,9 +94,9 @@ export const deleteVehicle = command({
     const [route] = ctx.find('route', 'vehicleId', id);
     const runs = ctx.find('routeRun', 'vehicleId', id);
     if (readings.length > 1 || work.length + runs.length > 0)
-      reject(`${plate} has a history. Mark it inactive instead.`);
-    if (plans.length > 0) reject(`Delete the plans of ${plate} first`);
-    if (route) reject(`The route ${route.name} uses ${plate}`);
+      reject('vehicle.hasHistory', '{plate} has a history. Mark it inactive instead.', { plate });
+    if (plans.length > 0) reject('vehicle.hasPlans', 'Delete the plans of {plate} first', { plate });
+    if (route) reject('vehicle.onRoute', 'The route {name} uses {plate}', { name: route.name, plate });
     for (const reading of readings) ctx.remove('odometerReading', reading.id);
     ctx.remove('vehicle', id);
   },

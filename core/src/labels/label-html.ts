@@ -1,4 +1,5 @@
 import { html, type Html, printablePage } from '../documents/html';
+import { t } from '../language/translate';
 import { labelCode } from './label-code';
 import { drawLabels, type LabelRun, type PlacedLabel } from './label-run';
 import { labelFace, LINE_HEIGHT, TAG_GAP, type LabelSetup } from './layout';
@@ -36,5 +37,5 @@ export async function labelsAsHtml(run: LabelRun): Promise<string> {
   const sheets: Html[][] = [];
   await drawLabels(run, (label) => (sheets[label.sheet] ??= []).push(labelHtml(label, run)));
   const body = html`${sheets.map((labels) => html`<div class="sheet">${labels}</div>`)}`;
-  return printablePage('Asset labels', sheetCss(run.setup), body);
+  return printablePage(t('Asset labels'), sheetCss(run.setup), body);
 }

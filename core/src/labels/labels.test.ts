@@ -23,7 +23,7 @@ test('20 labels on a 21-up sheet from position 7 are six blanks and 15 labels, t
   ]);
 });
 
-test.each(Object.values(LABEL_STOCKS))('on $name every label fits the paper, with modules of 0.4 mm', (stock) => {
+test.each(Object.values(LABEL_STOCKS))('on $name.text every label fits the paper, with modules of 0.4 mm', (stock) => {
   const { left, top } = labelCorner(stock, labelsPerSheet(stock) - 1);
   expect(left + stock.label.width).toBeLessThan(stock.paper.width);
   expect(top + stock.label.height).toBeLessThan(stock.paper.height);

@@ -20,13 +20,11 @@ export interface LabelSetup {
 export const MOST_LABELS_AT_ONCE = 1000;
 const LARGEST_OFFSET_MM = 10;
 
-const offset = (label: string) => field.decimal(label, -LARGEST_OFFSET_MM, LARGEST_OFFSET_MM).nullable();
-
 export const labelSetupSchema = (stock: LabelStock) =>
   field.shape({
     start: field.whole('Start position', 1, labelsPerSheet(stock)).nullable(),
-    right: offset('Shift right'),
-    down: offset('Shift down'),
+    right: field.decimal('Shift right', -LARGEST_OFFSET_MM, LARGEST_OFFSET_MM).nullable(),
+    down: field.decimal('Shift down', -LARGEST_OFFSET_MM, LARGEST_OFFSET_MM).nullable(),
   });
 
 /** Room by room, which is the order in which someone sticks them on. */

@@ -1,6 +1,7 @@
+import { phrase, type Message } from '../language/message';
 /** Every measure is in millimetres. */
 export interface LabelStock {
-  name: string;
+  name: Message;
   paper: { width: number; height: number };
   columns: number;
   rows: number;
@@ -14,7 +15,7 @@ const A4 = { width: 210, height: 297 };
 
 export const LABEL_STOCKS = {
   l7160: {
-    name: 'Avery L7160 (A4, 21 labels)',
+    name: phrase('Avery L7160 (A4, 21 labels)'),
     paper: A4,
     columns: 3,
     rows: 7,
@@ -23,7 +24,7 @@ export const LABEL_STOCKS = {
     pitch: { across: 66, down: 38.1 },
   },
   l7651: {
-    name: 'Avery L7651 (A4, 65 labels)',
+    name: phrase('Avery L7651 (A4, 65 labels)'),
     paper: A4,
     columns: 5,
     rows: 13,
@@ -32,7 +33,7 @@ export const LABEL_STOCKS = {
     pitch: { across: 40.6, down: 21.2 },
   },
   letter5160: {
-    name: 'Avery 5160 (Letter, 30 labels)',
+    name: phrase('Avery 5160 (Letter, 30 labels)'),
     paper: { width: 215.9, height: 279.4 },
     columns: 3,
     rows: 10,
@@ -42,7 +43,7 @@ export const LABEL_STOCKS = {
   },
   // A roll printer can't reach the edges, so its label is the part that it can print on.
   roll: {
-    name: 'Roll (62 × 29 mm)',
+    name: phrase('Roll (62 × 29 mm)'),
     paper: { width: 62, height: 29 },
     columns: 1,
     rows: 1,

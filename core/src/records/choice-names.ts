@@ -69,3 +69,6 @@ export const CHOICE_NAMES: Readonly<Partial<Record<string, Message>>> = {
   workOrder: coded('choice.workOrder', 'work order'),
   workshop: coded('choice.workshop', 'in the workshop'),
 };
+
+/** A status as it reads within a sentence about a contract, a budget or a run. */
+export const choiceName = (value: string): Message | string => CHOICE_NAMES[value] ?? value;

@@ -1,4 +1,5 @@
 export * from './added-fields';
+export { choiceName } from './choice-names';
 export * from './entities';
 export * from './overlay';
 export * from './query';

@@ -1,5 +1,7 @@
-import { counted } from '../values/text';
+import { coded, type Message } from '../language/message';
+import { t } from '../language/translate';
 import { headingKey, type Vocabulary } from './headings';
+import { forHeader } from './own-headings';
 import {
   MOST_SHEET_ROWS,
   oneLine,
@@ -43,7 +45,12 @@ function columnsOf(upper: SheetRow, lower: SheetRow | undefined, width: number):
     const [top, bottom] = [headingAt(upper, place), headingAt(lower, place)];
     spanning = top || (bottom && spanning);
     const name = `${spanning} ${bottom}`.trim();
-    const heading = !name ? `Column ${place + 1}` : taken.has(name) ? `${name} (column ${place + 1})` : name;
+    const number = place + 1;
+    const heading = !name
+      ? t('Column {number}', { number })
+      : taken.has(name)
+        ? t('{name} (column {number})', { name, number })
+        : name;
     taken.add(heading);
     return { place, heading, names: [name, bottom].filter(Boolean) };
   });
@@ -62,7 +69,8 @@ function rivalsIn(columns: SheetColumn[], vocabulary: Vocabulary, chosen: SheetO
         columns.find(({ names }) => names.some((name) => headingKey(name) === headingKey(heading))))
       : undefined;
   const spokenFor = Object.values(chosen).map(named);
-  const entries = Object.entries(vocabulary).map(([field, { fit }]): [string, SheetColumn[]] => {
+  const headings = columns.map(({ heading }) => heading);
+  const entries = Object.entries(forHeader(vocabulary, headings)).map(([field, { fit }]): [string, SheetColumn[]] => {
     if (chosen[field] !== undefined) return [field, columns.filter((column) => column === named(chosen[field]))];
     const fits = columns
       .filter((column) => !spokenFor.includes(column))
@@ -114,24 +122,33 @@ export const likeness = (sheet: Sheet, vocabulary: Vocabulary, { columns }: Shee
 /** The sheet and header row that name the most fields, within what the person has chosen. */
 export function findTable(sheets: readonly Sheet[], vocabulary: Vocabulary, options: SheetOptions): FoundTable {
   const filled = sheets.filter(({ rows }) => rows.length > 0);
-  if (filled.length === 0) throw new UnreadableFile('The file is empty.');
+  if (filled.length === 0) throw new UnreadableFile(coded('sheet.empty', 'The file is empty.'));
   const allowed = filled.filter(({ name }) => !options.sheet || name === options.sheet);
   if (allowed.length === 0)
-    throw new UnreadableFile(`The file has no filled sheet called ${quoted(options.sheet ?? '')}.`);
+    throw new UnreadableFile(
+      coded('sheet.noSuchSheet', 'The file has no filled sheet called {name}.', { name: quoted(options.sheet ?? '') }),
+    );
   const unknown = Object.keys(options.columns ?? {}).find((field) => !Object.keys(vocabulary).includes(field));
-  if (unknown !== undefined) throw new UnreadableFile(`There is no field called ${quoted(unknown)}.`);
+  if (unknown !== undefined)
+    throw new UnreadableFile(coded('sheet.noSuchField', 'There is no field called {name}.', { name: quoted(unknown) }));
 
   const [best] = allowed
     .flatMap((sheet) => headersIn(sheet, vocabulary, options))
     .sort((a, b) => b.score - a.score || b.rows.length - a.rows.length);
-  if (!best) throw new UnreadableFile(`Row ${options.headerRow} is empty, so it can't be the header.`);
+  if (!best)
+    throw new UnreadableFile(
+      coded('sheet.emptyHeader', "Row {row} is empty, so it can't be the header.", { row: options.headerRow ?? 1 }),
+    );
   const { rows, bodyFrom, score: _score, ...table } = best;
   for (const [field, heading] of Object.entries(options.columns ?? {})) {
-    if (heading && !table.rivals[field]?.length) throw new UnreadableFile(`No column is called ${quoted(heading)}.`);
+    if (heading && !table.rivals[field]?.length)
+      throw new UnreadableFile(coded('sheet.noSuchColumn', 'No column is called {name}.', { name: quoted(heading) }));
   }
   if (rows.length - bodyFrom > MOST_SHEET_ROWS) {
     throw new UnreadableFile(
-      `The sheet has more than ${counted(MOST_SHEET_ROWS, 'row')}. Split it into smaller files.`,
+      coded('sheet.tooManyRows', 'The sheet has more than {limit, number} rows. Split it into smaller files.', {
+        limit: MOST_SHEET_ROWS,
+      }),
     );
   }
   return { ...table, body: rows.slice(bodyFrom) };
@@ -153,13 +170,13 @@ export function layoutOf(sheets: readonly Sheet[], table: FoundTable, taken: Rec
 }
 
 /** Why a row under the header is still part of the table's frame, if it is. */
-export function frameReason({ cells, row }: SheetRow, table: FoundTable, taken: SheetColumn[]): string | undefined {
+export function frameReason({ cells, row }: SheetRow, table: FoundTable, taken: SheetColumn[]): Message | undefined {
   if (taken.length > 1 && taken.every(({ place, names }) => names.includes(oneLine(textIn(cells[place]))))) {
-    return 'It repeats the header';
+    return coded('row.repeatsHeader', 'It repeats the header');
   }
   if (row !== table.body[0]?.row) return undefined;
   const texts = cells.map(textIn).filter(Boolean);
   const countsUp =
     texts.length > 2 && texts.every((text, at) => Number(text.replace(/[()]/g, '').replace(',', '.')) === at + 1);
-  return countsUp ? 'It only numbers the columns' : undefined;
+  return countsUp ? coded('row.numbersColumns', 'It only numbers the columns') : undefined;
 }

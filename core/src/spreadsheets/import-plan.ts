@@ -1,11 +1,14 @@
 import type { Intent } from '../commands/make-op';
 import type { Table } from '../documents/table';
+import { inLanguage, type Language } from '../language/language';
+import { coded, isMessage, type Message } from '../language/message';
+import { t } from '../language/translate';
 import type { Reader } from '../records/types';
 import { inChunks } from '../values/collections';
-import type { ListedRow, ReadList, RowProblem } from './read-list';
+import { rowProblem, type ListedRow, type ReadList, type RowProblem } from './read-list';
 import { oneLine, type SheetLayout, type SheetOptions, type SheetQuestion } from './sheet';
 
-export const IMPORT_REASON = 'Imported from a spreadsheet';
+export const NO_NAME = coded('row.noName', 'It has no name');
 const ROWS_AT_A_TIME = 1000;
 
 export interface RowPlan extends ListedRow {
@@ -39,6 +42,10 @@ export interface ImportReport extends SheetLayout, Record<RowPlan['outcome'], nu
 export interface Planning {
   list: ReadList;
   options: SheetOptions;
+  /** What the report is worded in. */
+  language: Language;
+  /** All of the product's, as the file may be an export in any of them. */
+  languages: readonly Language[];
   newId(): string;
   /** `work` may be run several times, so it must only read. */
   read<T>(work: (db: Reader) => T): Promise<T>;
@@ -47,11 +54,11 @@ export interface Planning {
 }
 
 /** What a row would do, or the reason why it is left out. */
-type RowPlanner = (row: ListedRow) => Omit<RowPlan, keyof ListedRow> | string;
+type RowPlanner = (row: ListedRow) => Omit<RowPlan, keyof ListedRow> | Message;
 
 /** Plans a list piece by piece. `plannerFor` looks up what a piece's rows need. */
 export async function planRows(
-  { list, planned }: Planning,
+  { list, language, planned }: Planning,
   plannerFor: (rows: readonly ListedRow[]) => RowPlanner | Promise<RowPlanner>,
 ): Promise<Pick<ImportPlan, 'rows' | 'problems'>> {
   const rows: RowPlan[] = [];
@@ -61,8 +68,8 @@ export async function planRows(
     const planRow = await plannerFor(piece);
     for (const listed of piece) {
       const { row, cells } = listed;
-      const plan = planRow(listed);
-      if (typeof plan === 'string') problems.push({ row, cells, reason: plan });
+      const plan = inLanguage(language, () => planRow(listed));
+      if (isMessage(plan)) problems.push(inLanguage(language, () => rowProblem(listed, plan)));
       else
         rows.push({ row, cells, outcome: plan.outcome, label: plan.label, change: plan.change, intents: plan.intents });
     }
@@ -86,7 +93,7 @@ export function differences<Values extends Record<string, Plain>>(
 /** The rows that were left out, under the file's own headings, so that they can be mended and imported. */
 export function problemTable({ problems, columns }: Pick<ImportReport, 'problems' | 'columns'>): Table {
   return {
-    columns: ['Row', 'Problem', ...Object.values(columns)].map((title) => ({ title })),
+    columns: [t('Row'), t('Problem'), ...Object.values(columns)].map((title) => ({ title })),
     rows: problems.map(({ row, reason, cells }) => [
       row,
       reason,

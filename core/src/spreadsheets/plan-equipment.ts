@@ -1,14 +1,16 @@
+import { systemReason } from '../assets/system-reasons';
 import type { Intent } from '../commands/make-op';
 import type { Equipment } from '../equipment/model';
+import { inLanguage } from '../language/language';
+import { coded, isMessage } from '../language/message';
 import { t } from '../language/translate';
 import { unitNameKey } from '../organisation/units';
 import type { PreventivePlan } from '../preventive/model';
 import { fieldLabel } from '../records/describe';
 import { groupBy } from '../values/collections';
-import { counted } from '../values/text';
 import { dateIn } from '../values/zones';
-import { differences, IMPORT_REASON, planRows, type ImportPlan, type Planning } from './import-plan';
-import { readInterval } from './intervals';
+import { differences, NO_NAME, planRows, type ImportPlan, type Planning } from './import-plan';
+import { readInterval, type ServiceInterval } from './intervals';
 import type { ListedRow } from './read-list';
 import { UnitFinder } from './unit-finder';
 
@@ -48,13 +50,21 @@ function serviceIntents({ plansOf, timeZone, newId }: Servicing, targetId: strin
 /** Only assets move, so unlinked equipment first gets an asset record. */
 function moveIntents({ id, assetId: linked, unitId }: Equipment, toUnitId: string, newId: () => string): Intent[] {
   const assetId = linked ?? newId();
-  const move: Intent = ['asset move', assetId, { fromUnitId: unitId, toUnitId, reason: IMPORT_REASON }];
+  const move: Intent = ['asset move', assetId, { fromUnitId: unitId, toUnitId, ...systemReason('imported') }];
   return linked ? [move] : [['equipment tag', id, { assetId, tag: `EQ-${id.slice(-8).toUpperCase()}` }], move];
+}
+
+function newIn(unit: string, interval: ServiceInterval | undefined): string {
+  if (!interval) return t('New in {unit}', { unit });
+  return t(
+    'New in {unit}, serviced every {measure, select, days {{count, plural, one {day} other {# days}}} months {{count, plural, one {month} other {# months}}} other {{count, plural, one {hour} other {# hours}}}}',
+    { unit, measure: interval.unit, count: interval.count },
+  );
 }
 
 /** Works out what a service list would change. Equipment is matched on its serial, or else on name and unit. */
 export async function planEquipmentImport(planning: Planning): Promise<ImportPlan> {
-  const { list, newId, read } = planning;
+  const { list, language, newId, read } = planning;
   const units = await UnitFinder.open(planning);
   const equipment = await read((db) => db.all('equipment'));
   const servicing = await read((db) => ({
@@ -82,15 +92,19 @@ export async function planEquipmentImport(planning: Planning): Promise<ImportPla
   const plan = await planRows(planning, () => (row) => {
     const { name, serial, manufacturer, warrantyEnd, unit: unitCalled, interval, lastDone } = row.cells;
     const known = !!serial && bySerial.has(serialKey(serial));
-    if (!name && !known) return 'It has no name';
+    if (!name && !known) return NO_NAME;
     const unit = unitCalled || !known ? units.find(unitCalled) : undefined;
-    if (typeof unit === 'string') return unit;
+    if (isMessage(unit)) return unit;
     const leftToAnotherRow = serial && !known && placesWithoutSerial.has(unitNameKey(`${unitCalled} ${name}`));
     const matches = leftToAnotherRow ? [] : candidates(name, serial, unit?.id);
-    if (matches.length > 1 || (known && matches.length === 0)) return 'More than one piece of equipment matches it';
+    if (matches.length > 1 || (known && matches.length === 0))
+      return coded('row.manyMatches', 'More than one piece of equipment matches it');
     const key = serial ? serialKey(serial) : placeKey(name ?? '', unit?.id ?? '');
     const first = firstRows.get(key);
-    if (first) return `The same ${serial ? 'serial number' : 'name and unit'} as row ${first}`;
+    if (first)
+      return serial
+        ? coded('row.serialRepeated', 'The same serial number as row {row}', { row: first })
+        : coded('row.nameRepeated', 'The same name and unit as row {row}', { row: first });
     firstRows.set(key, row.row);
 
     const match = matches.find(({ id }) => !firstRows.has(id));
@@ -100,8 +114,8 @@ export async function planEquipmentImport(planning: Planning): Promise<ImportPla
     if (lastDone && !interval && !match) datesWithoutPlan++;
     const details = { name, serial, manufacturer, warrantyEnd };
     if (!match) {
-      if (!name || !unit) return 'It has no name';
-      const change = `New in ${unitCalled ?? units.nameOf(unit.id)}${interval ? `, serviced every ${interval}` : ''}`;
+      if (!name || !unit) return NO_NAME;
+      const change = newIn(unitCalled ?? units.nameOf(unit.id), readInterval(interval ?? ''));
       const intents: Intent[] = [['equipment create', id, { ...details, name, unitId: unit.id }], ...service];
       return { outcome: 'created', label: name, change, intents };
     }
@@ -115,10 +129,14 @@ export async function planEquipmentImport(planning: Planning): Promise<ImportPla
     return {
       outcome,
       label: match.name,
-      change: [...route, ...changed, ...service.map(() => 'Plan')].join(', '),
+      change: [...route, ...changed, ...service.map(() => t('Plan'))].join(', '),
       intents,
     };
   });
-  const unused = `The last service is not kept for ${counted(datesWithoutPlan, 'row')} without an interval.`;
+  const unused = inLanguage(language, () =>
+    t('The last service is not kept for {count, plural, one {# row} other {# rows}} without an interval.', {
+      count: datesWithoutPlan,
+    }),
+  );
   return { ...plan, ...units.outcome(), notes: datesWithoutPlan > 0 ? [unused] : [] };
 }

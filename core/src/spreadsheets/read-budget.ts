@@ -1,6 +1,8 @@
 import Big from 'big.js';
 import { lineProblem } from '../contracts/budget-lines';
 import type { BudgetLine } from '../contracts/model';
+import { phrase, type Message } from '../language/message';
+import { t } from '../language/translate';
 import { MAX_CENTS } from '../values/fields';
 import { sumOf, toCents } from '../values/money';
 import { chooseFigures, multipliesOut, type Figures } from './budget-columns';
@@ -47,7 +49,7 @@ interface Entry extends Figures {
   /** Whether its quantity and price make it a line, whatever the rows around it add up to. */
   priced: boolean;
   saysTotal: boolean;
-  skip: string | undefined;
+  skip: Message | undefined;
 }
 
 const LONGEST_DESCRIPTION = 1000;
@@ -66,9 +68,11 @@ function entriesOf(table: FoundTable, taken: Record<string, SheetColumn>, figure
     const totalCents = total === undefined ? undefined : toCents(total);
     const text = textOf(sheetRow, taken.description);
     const written = taken.total && textIn(sheetRow.cells[taken.total.place]);
-    const noTotal = written ? `Its total, ${quoted(written)}, is not a number` : 'It has no total';
+    const noTotal = written
+      ? phrase('Its total, {text}, is not a number', { text: quoted(written) })
+      : phrase('It has no total');
     const tooLarge = [qty, price, total].some((figure) => Math.abs(Number(figure ?? 0)) * 100 > MAX_CENTS);
-    const unusable = tooLarge ? 'Its figures are too large' : total === undefined ? noTotal : undefined;
+    const unusable = tooLarge ? phrase('Its figures are too large') : total === undefined ? noTotal : undefined;
     const skip = frameReason(sheetRow, table, columns) ?? unusable;
     // A total row may add up the quantities and prices too, and then they don't multiply out.
     const priced =
@@ -143,7 +147,7 @@ function skipSections(entries: Entry[]): void {
 }
 
 function lineOf({ row, text, qty: written, price, totalCents = 0 }: Entry): BudgetLine {
-  const description = text || `Row ${row}`;
+  const description = text || t('Row {row}', { row });
   const derived = price && Number(price) !== 0 ? new Big(totalCents).div(100).div(price).round(4).toNumber() : 1;
   const qty = written === undefined ? derived : Number(written);
   const unitPriceCents = price ? toCents(price) : qty === 0 ? 0 : new Big(totalCents).div(qty).round().toNumber();
@@ -167,10 +171,11 @@ export function readBudget(sheets: readonly Sheet[], options: SheetOptions): Ext
     const { row, text, totalCents, skip } = entry;
     if (isLine(entry)) {
       const line = lineOf(entry);
-      lines.push({ row, ...line, problem: lineProblem(line) });
+      const problem = lineProblem(line);
+      lines.push({ row, ...line, problem: problem && t(problem) });
     } else {
       const line = totalCents ? lineOf({ ...entry, qty: '1', price: undefined }) : undefined;
-      skipped.push({ row, text, reason: skip ?? 'It has a total, but no quantity or price', line });
+      skipped.push({ row, text, reason: t(skip ?? phrase('It has a total, but no quantity or price')), line });
     }
   }
   const sum = sumOf(lines, (line) => line.totalCents);

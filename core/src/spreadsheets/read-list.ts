@@ -1,6 +1,8 @@
+import { coded, type Message } from '../language/message';
+import { t } from '../language/translate';
 import { centsAsDecimal, toCents } from '../values/money';
 import { assignColumns, findTable, frameReason, layoutOf, type SheetColumn } from './find-table';
-import { VOCABULARIES, type Vocabulary } from './headings';
+import type { Vocabulary } from './headings';
 import { readInterval } from './intervals';
 import {
   oneLine,
@@ -25,7 +27,15 @@ export interface ListedRow {
 
 export interface RowProblem extends ListedRow {
   reason: string;
+  code: string;
 }
+
+export const rowProblem = ({ row, cells }: ListedRow, why: Message): RowProblem => ({
+  row,
+  reason: t(why),
+  code: why.code,
+  cells,
+});
 
 export interface ReadList {
   layout: SheetLayout;
@@ -37,7 +47,7 @@ export interface ReadList {
 interface ColumnReader {
   /** Undefined where the cell is not what the field needs. */
   value(text: string, at: number): string | undefined;
-  complaint: string;
+  complaint?(cell: Record<'text' | 'heading', string>): Message;
   question?: SheetQuestion;
 }
 
@@ -57,13 +67,21 @@ function readerFor(
     case 'value': {
       const { values, question } = spelt(NUMBERS, options.decimalMark);
       const value = (_: string, at: number) => values[at] && centsAsDecimal(toCents(values[at]));
-      return { value, question, complaint: 'is not an amount' };
+      return {
+        value,
+        question,
+        complaint: (cell) => coded('row.notAmount', '{text} under {heading} is not an amount', cell),
+      };
     }
     case 'acquiredAt':
     case 'warrantyEnd':
     case 'lastDone': {
       const { values, question } = spelt(DATES, options.dateOrder);
-      return { value: (_, at) => values[at], question, complaint: 'is not a date' };
+      return {
+        value: (_, at) => values[at],
+        question,
+        complaint: (cell) => coded('row.notDate', '{text} under {heading} is not a date', cell),
+      };
     }
     case 'interval':
       return {
@@ -71,29 +89,42 @@ function readerFor(
           const interval = readInterval(text, heading);
           return interval && `${interval.count} ${interval.unit}`;
         },
-        complaint: 'is not an interval such as “90 days”, “6 months” or “250 hours”',
+        complaint: (cell) =>
+          coded(
+            'row.notInterval',
+            '{text} under {heading} is not an interval such as “90 days”, “6 months” or “250 hours”',
+            cell,
+          ),
       };
     case 'tag':
     case 'serial':
       return {
         value: (text) => (ROUNDED_BY_EXCEL.test(text) ? undefined : text),
-        complaint: 'has lost digits in the spreadsheet. Format the column as text and fill it in again',
+        complaint: (cell) =>
+          coded(
+            'row.lostDigits',
+            '{text} under {heading} has lost digits in the spreadsheet. Format the column as text and fill it in again',
+            cell,
+          ),
       };
     default:
-      return { value: oneLine, complaint: '' };
+      return { value: oneLine };
   }
 }
 
 /** Reads a register or a service list. Every row under the header comes back as a row or as a problem. */
-export function readList(sheets: readonly Sheet[], kind: ImportKind, options: SheetOptions): ReadList {
-  const vocabulary: Vocabulary = VOCABULARIES[kind];
+export function readList(sheets: readonly Sheet[], vocabulary: Vocabulary, options: SheetOptions): ReadList {
   const table = findTable(sheets, vocabulary, options);
   const taken = assignColumns(table);
   const list: ReadList = { layout: layoutOf(sheets, table, taken), rows: [], problems: [], questions: [] };
   const missing = Object.entries(vocabulary).filter(([field, { needed }]) => needed && !taken[field]);
   if (missing.length > 0) {
-    const labels = missing.map(([, { label }]) => label.toLowerCase()).join(' and the ');
-    return { ...list, questions: [{ option: 'columns', message: `Choose the column that holds the ${labels}.` }] };
+    const fields = missing.map(([field]) => field).join('_');
+    const message = t(
+      'Choose the column that holds {fields, select, tag {the tag} name {the name} other {the tag and the name}}.',
+      { fields },
+    );
+    return { ...list, questions: [{ option: 'columns', message }] };
   }
 
   const columns = Object.values(taken);
@@ -113,10 +144,10 @@ export function readList(sheets: readonly Sheet[], kind: ImportKind, options: Sh
       if (!text) continue;
       const read = value(text, at);
       cells[field] = read ?? text;
-      if (read === undefined) reason ??= `${quoted(text)} under ${quoted(heading)} ${complaint}`;
+      if (read === undefined) reason ??= complaint?.({ text: quoted(text), heading: quoted(heading) });
     }
     if (isTotalLabel(cells.tag ?? cells.name ?? '')) reason = A_SUM;
-    if (reason) list.problems.push({ row: sheetRow.row, reason, cells });
+    if (reason) list.problems.push(rowProblem({ row: sheetRow.row, cells }, reason));
     else list.rows.push({ row: sheetRow.row, cells });
   });
   return list;

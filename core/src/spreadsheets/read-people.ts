@@ -1,3 +1,4 @@
+import { coded } from '../language/message';
 import { assignColumns, findTable, frameReason, layoutOf } from './find-table';
 import { VOCABULARIES } from './headings';
 import {
@@ -48,12 +49,18 @@ function oneToARow({ row, cells }: SheetRow): SheetRow[] {
 
 function asTexts(rows: SheetRow[]): PeopleList['rows'] {
   if (rows.length > MOST_PEOPLE_IN_A_LIST)
-    throw new UnreadableFile(`A list can have at most ${MOST_PEOPLE_IN_A_LIST} rows. Split it into smaller lists.`);
+    throw new UnreadableFile(
+      coded('sheet.tooManyPeople', 'A list can have at most {limit} rows. Split it into smaller lists.', {
+        limit: MOST_PEOPLE_IN_A_LIST,
+      }),
+    );
   const people = rows
     .map(({ row, cells }) => ({ row, cells: Array.from(cells, linesIn).slice(0, MOST_COLUMNS) }))
     .filter(({ cells }) => cells.some(Boolean));
   if (people.reduce((sum, { cells }) => sum + cells.join().length, 0) > MOST_CHARACTERS)
-    throw new UnreadableFile('The list is too long. Leave out the columns that are not needed, or split it.');
+    throw new UnreadableFile(
+      coded('sheet.listTooLong', 'The list is too long. Leave out the columns that are not needed, or split it.'),
+    );
   return people;
 }
 
@@ -80,6 +87,6 @@ export function readPeople(sheets: readonly Sheet[], options: SheetOptions): Peo
   const sheet = sheets.find(
     ({ name, rows }) => name === (options.sheet ?? name) && rows.some(({ cells }) => cells.some(hasAddress)),
   );
-  if (!sheet) throw new UnreadableFile('The list holds no e-mail address.');
+  if (!sheet) throw new UnreadableFile(coded('sheet.noAddress', 'The list holds no e-mail address.'));
   return { layout: null, places: {}, width: 0, rows: asTexts(sheet.rows.flatMap(oneToARow)) };
 }

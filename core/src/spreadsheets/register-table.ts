@@ -5,14 +5,14 @@ import { unitName } from '../organisation/names';
 import type { Reader } from '../records/types';
 import { ASSET_COLUMNS } from './headings';
 
-/** The register as a table whose CSV file imports back unchanged. */
+/** The register as a table whose CSV file imports back unchanged, whichever language it is in. */
 export function registerTable(db: Reader, assets: readonly Asset[]): Table {
   const { tag, name, category, unit, location, status, serial, acquiredAt, value } = ASSET_COLUMNS;
   return {
     columns: [
-      ...[tag, name, category, unit, location, status, serial].map(({ label }) => ({ title: label })),
-      { title: acquiredAt.label, kind: 'date' },
-      { title: value.label, kind: 'money' },
+      ...[tag, name, category, unit, location, status, serial].map(({ label }) => ({ title: t(label) })),
+      { title: t(acquiredAt.label), kind: 'date' },
+      { title: t(value.label), kind: 'money' },
     ],
     rows: assets.map((asset) => [
       asset.tag,

@@ -1,10 +1,12 @@
 import { STARTS_LIKE_FORMULA } from '../documents/csv';
+import { coded, type Message } from '../language/message';
+import { inEnglish } from '../language/translate';
 import type { Role } from '../organisation/model';
 import type { DecimalMark } from '../values/typed-numbers';
 
 export const LARGEST_SHEET_BYTES = 25 * 1024 * 1024;
 export const MOST_SHEET_ROWS = 250_000;
-export const SHEET_TOO_LARGE = 'The file is larger than 25 MB. Split it into smaller files.';
+export const SHEET_TOO_LARGE = coded('sheet.tooLarge', 'The file is larger than 25 MB. Split it into smaller files.');
 
 /** A workbook's numbers stay numbers, and its dates come as `YYYY-MM-DD`. */
 export type SheetCell = string | number | undefined;
@@ -53,8 +55,15 @@ export interface SheetQuestion {
   message: string;
 }
 
-/** A file that can't be read at all. The message says why, in words fit to show. */
-export class UnreadableFile extends Error {}
+/** A file that can't be read at all. */
+export class UnreadableFile extends Error {
+  constructor(
+    readonly reason: Message,
+    options?: ErrorOptions,
+  ) {
+    super(inEnglish(reason), options);
+  }
+}
 
 const NOTHING = /^(-+|[–—]|#?n\/[ad]|n\.a\.?|null)?$/i;
 

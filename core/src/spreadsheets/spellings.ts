@@ -1,3 +1,5 @@
+import { phrase, type Message } from '../language/message';
+import { t } from '../language/translate';
 import { isCalendarDate, addDays, type CalendarDate } from '../values/dates';
 import { foldText } from '../values/text';
 import type { DecimalMark } from '../values/typed-numbers';
@@ -9,7 +11,7 @@ export interface Spelling<Way extends string> {
   /** The cell's meaning in each of the two ways, where it has one. */
   read(cell: SheetCell): readonly [string | undefined, string | undefined];
   option: 'decimalMark' | 'dateOrder';
-  question: string;
+  question: Message;
 }
 
 const NEITHER = [undefined, undefined] as const;
@@ -27,7 +29,7 @@ function digitsOf(text: string, sign: string): string | undefined {
 export const NUMBERS: Spelling<DecimalMark> = {
   ways: ['.', ','],
   option: 'decimalMark',
-  question: 'Is its decimal mark a point or a comma?',
+  question: phrase('Is its decimal mark a point or a comma?'),
   read(cell) {
     if (typeof cell === 'number') {
       // Fifteen digits are what a spreadsheet shows. The rest is the noise of binary arithmetic.
@@ -72,7 +74,7 @@ function plainDate(text: string): CalendarDate | undefined {
 export const DATES: Spelling<DateOrder> = {
   ways: ['dmy', 'mdy'],
   option: 'dateOrder',
-  question: 'Does the day or the month come first?',
+  question: phrase('Does the day or the month come first?'),
   read(cell) {
     const written = textIn(cell);
     if (written.length > LONGEST_VALUE) return NEITHER;
@@ -115,7 +117,12 @@ export function spellColumn<Way extends string>(
     proven,
     question: open && {
       option,
-      message: `${quoted(textIn(open.cells[place]))} in row ${open.row}, under ${quoted(heading)}, can be read in two ways. ${question}`,
+      message: t('{text} in row {row}, under {heading}, can be read in two ways. {question}', {
+        text: quoted(textIn(open.cells[place])),
+        row: open.row,
+        heading: quoted(heading),
+        question,
+      }),
     },
     values: (otherwise) => meanings.map(([a, b]) => ((proven ?? otherwise) === ways[1] ? (b ?? a) : (a ?? b))),
   };

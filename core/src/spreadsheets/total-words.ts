@@ -1,6 +1,7 @@
+import { coded } from '../language/message';
 import { foldText } from '../values/text';
 
-export const A_SUM = 'It is a total of other rows';
+export const A_SUM = coded('row.isTotal', 'It is a total of other rows');
 
 const SAYS_TOTAL =
   /^(sub[ -]?|grand |gran |valor |importe |custo |preco )?(totals?|totais|soma|suma)\b(?! station)|\b(sub[ -]?)?total\W*$|\b(carried|brought) forward/;

@@ -1,14 +1,17 @@
+import { inLanguage } from '../language/language';
+import { coded, type Message } from '../language/message';
+import { t } from '../language/translate';
 import type { Unit } from '../organisation/model';
 import { unitNameKey } from '../organisation/units';
 import { compareText } from '../values/text';
 import type { ImportPlan, Planning } from './import-plan';
 import { quoted } from './sheet';
 
-export const NO_UNIT = 'It has no unit';
+export const NO_UNIT = coded('row.noUnit', 'It has no unit');
 const LONGEST_UNIT_NAME = 120;
 
 /** A unit, or the reason why a row has none. */
-type Finding = { id: string } | string;
+type Finding = { id: string } | Message;
 
 /** Finds the units that a file names, and keeps those that would have to be made. */
 export class UnitFinder {
@@ -32,7 +35,7 @@ export class UnitFinder {
   }
 
   nameOf(id: string): string {
-    return this.names.get(id) ?? 'Unknown unit';
+    return this.names.get(id) ?? t('Unknown unit');
   }
 
   /** The unit of this name, or without a name the default one. */
@@ -50,8 +53,9 @@ export class UnitFinder {
 
   /** What the rows found so far ask of the units. */
   outcome(): Pick<ImportPlan, 'newUnits' | 'unitIntents' | 'questions'> {
-    const { list, options } = this.planning;
-    const whichUnit = { option: 'defaultUnitId', message: 'The file names no unit. Which unit are these in?' } as const;
+    const { list, options, language } = this.planning;
+    const message = inLanguage(language, () => t('The file names no unit. Which unit are these in?'));
+    const whichUnit = { option: 'defaultUnitId', message } as const;
     return {
       newUnits: this.unknown.map(({ name }) => name).sort(compareText),
       unitIntents: options.createUnits ? this.unknown.map(({ id, name }) => ['unit create', id, { name }]) : [],
@@ -60,9 +64,14 @@ export class UnitFinder {
   }
 
   private addUnknown(name: string): Finding {
-    if (name.length > LONGEST_UNIT_NAME) return `A unit's name can have at most ${LONGEST_UNIT_NAME} characters`;
+    if (name.length > LONGEST_UNIT_NAME)
+      return coded('row.longUnitName', "A unit's name can have at most {limit} characters", {
+        limit: LONGEST_UNIT_NAME,
+      });
     const unit = { id: this.planning.newId(), name };
-    const finding = this.planning.options.createUnits ? unit : `There is no unit called ${quoted(name)}`;
+    const finding = this.planning.options.createUnits
+      ? unit
+      : coded('row.unknownUnit', 'There is no unit called {name}', { name: quoted(name) });
     this.unknown.push(unit);
     this.byKey.set(unitNameKey(name), finding);
     return finding;

@@ -1,4 +1,4 @@
-import { claimedMime, hasEnding, isFileMime, isImage, WRONG_FILE_TYPE, type FileMime } from '@fmm/core';
+import { claimedMime, coded, hasEnding, isFileMime, isImage, WRONG_FILE_TYPE, type FileMime } from '@fmm/core';
 import { fileTypeFromStream } from 'file-type/node';
 import type { Readable } from 'node:stream';
 import { HttpError } from '../http/errors';
@@ -73,10 +73,15 @@ export async function checkContent(open: () => Promise<Readable>, name: string, 
   if (!claimed && hasEnding(name)) throw new HttpError(415, 'wrong_type', WRONG_FILE_TYPE);
   const survey = await surveyOf(await open());
   const mime = claimed === 'text/csv' && isPlainText(survey.head) ? claimed : await detectedMime(open, survey);
-  if (isCutShort(mime, survey)) throw new HttpError(422, 'cut_short', 'The file is cut short. Save or copy it again.');
+  if (isCutShort(mime, survey))
+    throw new HttpError(422, 'cut_short', coded('file.cutShort', 'The file is cut short. Save or copy it again.'));
   if (!claimed && !isFileMime(mime)) throw new HttpError(415, 'wrong_type', WRONG_FILE_TYPE);
   // A PNG that calls itself a JPEG is common, and does no harm.
   const isAsClaimed = !claimed || mime === claimed || (isImage(claimed) && isImage(mime ?? ''));
   if (isFileMime(mime) && isAsClaimed) return mime;
-  throw new HttpError(415, 'wrong_type', `The file's content is not what its name says. ${WRONG_FILE_TYPE}.`);
+  throw new HttpError(
+    415,
+    'wrong_type',
+    coded('file.misnamed', "The file's content is not what its name says. {rule}.", { rule: WRONG_FILE_TYPE }),
+  );
 }

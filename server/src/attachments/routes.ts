@@ -15,7 +15,7 @@ import { memberOf } from '../http/authentication';
 import { badRequest, HttpError, notFound, validated } from '../http/errors';
 import type { Services } from '../services';
 import { FileVault } from './file-vault';
-import { storeAttachment, visibleAttachment, type ReceivedFile } from './store-attachment';
+import { NO_PARENT, storeAttachment, visibleAttachment, type ReceivedFile } from './store-attachment';
 
 export const uploadFields = object({
   id: field.id('id'),
@@ -72,7 +72,7 @@ export function attachmentRoutes(app: FastifyInstance, services: Services): void
       await readForm(request, vault, form);
       const { id, ...details } = validated(uploadFields, Object.fromEntries(form.fields));
       if (!form.file) throw badRequest(coded('upload.noFile', 'A file is required'));
-      if (!id && !details.parentId) throw badRequest(coded('upload.noParent', 'parentType and parentId are required'));
+      if (!id && !details.parentId) throw badRequest(NO_PARENT);
       return await storeAttachment(services, vault, actor, { ...details, id: id ?? newId() }, form.file);
     } finally {
       if (form.file) await vault.drop(form.file.fileKey);

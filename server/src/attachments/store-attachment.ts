@@ -2,10 +2,12 @@ import {
   ATTACHMENT_GONE,
   attachmentPath,
   canSee,
+  coded,
   FILE_EMPTY,
   FILE_TOO_BIG,
   fileNameFor,
   hasEnding,
+  recordNotFound,
   type Actor,
   type Attachment,
   type AttachmentParent,
@@ -20,6 +22,8 @@ import { applyAll, applyOps, opsFor, systemActor } from '../sync/apply-ops';
 import { writeTo } from '../sync/writer';
 import { checkContent } from './check-content';
 import type { FileVault } from './file-vault';
+
+export const NO_PARENT = coded('upload.noParent', 'parentType and parentId are required');
 
 export interface ReceivedFile {
   fileKey: string;
@@ -42,7 +46,7 @@ export const visibleAttachment = (services: Services, actor: Actor, id: string):
   readRecords(services, actor.orgId, (source) => {
     const attachment = attachmentIn(source, id);
     if (attachment && !attachment.deletedAt && canSee(source, actor, 'attachment', attachment)) return attachment;
-    throw notFound('Attachment not found');
+    throw notFound(recordNotFound('attachment'));
   });
 
 /** The attachment that the bytes are for, if there is one. Its author may finish it even when it has left their sight. */
@@ -51,10 +55,12 @@ function awaitedAttachment(source: Source, actor: Actor, { id, parentId }: Uploa
   if (!attachment && parentId) return undefined;
   const isOwn = attachment?.createdBy === actor.id;
   if (!attachment || attachment.deletedAt || !(isOwn || canSee(source, actor, 'attachment', attachment))) {
-    throw new HttpError(404, ATTACHMENT_GONE, 'Attachment not found');
+    throw new HttpError(404, ATTACHMENT_GONE, recordNotFound('attachment'));
   }
-  if (!isOwn) throw forbidden('Only the person who added an attachment can upload its file');
-  if (parentId && parentId !== attachment.parentId) throw badRequest('This attachment belongs to another record');
+  if (!isOwn)
+    throw forbidden(coded('attachment.uploadNotYours', 'Only the person who added an attachment can upload its file'));
+  if (parentId && parentId !== attachment.parentId)
+    throw badRequest(coded('attachment.otherParent', 'This attachment belongs to another record'));
   return attachment;
 }
 
@@ -94,7 +100,7 @@ export async function storeAttachment(
     const described = { mime, sizeBytes, fileName };
     const at = services.now();
     if (!current) {
-      if (!parentType || !parentId) throw badRequest('parentType and parentId are required');
+      if (!parentType || !parentId) throw badRequest(NO_PARENT);
       await applyAll(writer, actor, [['attachment create', id, { parentType, parentId, caption, ...described }]], at);
     }
     await writer.takeRoom(sizeBytes);

@@ -38,3 +38,5 @@ export function languageFor(...locales: (string | null | undefined)[]): Language
 /** What `Accept-Language` asks for. */
 export const languageOf = (request: Pick<FastifyRequest, 'headers'>): Language =>
   languageFor(...new Negotiator(request).languages());
+
+export const everyLanguage = (): Language[] => TAGS.map((tag) => languageFor(tag));

@@ -144,7 +144,7 @@ test.runIf(suitePostgres())(
     expect(contractStanding(records, records.get('contract', contractId)).balanceCents).toBe(0);
     const refused = devices.flatMap(({ state }) => state.queue.filter((entry) => entry.state !== 'noticed'));
     expect(refused.map(({ reason }) => reason)).toEqual(
-      Array(DEVICES - BUDGETS_THAT_FIT).fill(expect.stringContaining(INSUFFICIENT_BALANCE)),
+      Array(DEVICES - BUDGETS_THAT_FIT).fill(expect.stringContaining(INSUFFICIENT_BALANCE.text)),
     );
     const versionsIn = (reader) =>
       ENTITIES.flatMap((entity) => reader.all(entity).map(({ id, version }) => `${entity} ${id} ${version}`))

@@ -1,4 +1,13 @@
-import { inEnglish, Overlay, runOp, type Actor, type Intent, type RowPlan, type Source } from '@fmm/core';
+import {
+  inEnglish,
+  Overlay,
+  runOp,
+  type Actor,
+  type Intent,
+  type OpResult,
+  type RowPlan,
+  type Source,
+} from '@fmm/core';
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
 import { applyAll, opsFor } from '../sync/apply-ops';
@@ -6,7 +15,7 @@ import type { DatedOp } from '../sync/run-batch';
 import { writeTo, type Writer } from '../sync/writer';
 
 /** For each row, the reason if the rules refuse it. */
-export type Refusals = (string | undefined)[];
+export type Refusals = (Pick<OpResult, 'reason' | 'code' | 'params'> | undefined)[];
 
 /** Runs each group of ops in memory, all of a group or none. */
 function rehearse(source: Source, actor: Actor, groups: readonly DatedOp[][]): Refusals {
@@ -17,7 +26,10 @@ function rehearse(source: Source, actor: Actor, groups: readonly DatedOp[][]): R
     const writes = [];
     for (const { op, at } of ops) {
       const outcome = runOp(trial, op, { actor, now: at, numbers });
-      if (outcome.result !== 'applied') return inEnglish(outcome.reason);
+      if (outcome.result !== 'applied') {
+        const { code, params } = outcome.reason;
+        return { reason: inEnglish(outcome.reason), code, params };
+      }
       if (trial !== world) writes.push(...outcome.writes);
     }
     for (const { entity, after } of writes) world.written.put(entity, after);
@@ -57,7 +69,7 @@ async function applyWhole(writer: Writer, actor: Actor, groups: readonly DatedOp
   const refusals = groups.map(({ length }) => {
     const refused = results.slice(answered, (answered += length)).filter(({ result }) => result !== 'applied');
     torn ||= refused.length > 0 && refused.length < length;
-    return refused[0]?.reason;
+    return refused[0];
   });
   if (torn) throw new RowsTorn(refusals);
   return refusals;
@@ -79,6 +91,6 @@ export async function storeRows(
     if (!(error instanceof RowsTorn)) throw error;
     const rest = rows.map((row, at) => (error.refusals[at] ? { ...row, intents: [] } : row));
     const refusals = await storeRows(services, actor, newUnits, rest);
-    return refusals.map((reason, at) => error.refusals[at] ?? reason);
+    return refusals.map((refusal, at) => error.refusals[at] ?? refusal);
   }
 }

@@ -27,8 +27,8 @@ function valueOf(cell: CellObject | undefined, date1904: boolean | undefined): S
   if (cell?.v === undefined) return undefined;
   if (cell.t === 'e') return '#ERROR';
   if (typeof cell.v !== 'number') return String(cell.v);
-  const format = String(cell.z ?? 'General');
-  if (format === 'General') return cell.v;
+  const format = String(cell.z ?? '');
+  if (/^(General)?$/.test(format)) return cell.v;
   if (SSF.is_date(format)) return SSF.format('yyyy-mm-dd', cell.v, { date1904 }) as string;
   // A tag of 123 that is shown as 00123 is 00123 on its label.
   return PADS_WITH_ZEROS.test(format) && Number.isInteger(cell.v) ? (SSF.format(format, cell.v) as string) : cell.v;

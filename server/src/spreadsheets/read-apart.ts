@@ -1,4 +1,4 @@
-import type { Extraction, PeopleList, ReadList, SheetKind } from '@fmm/core';
+import type { Extraction, Message, PeopleList, ReadList, SheetKind } from '@fmm/core';
 import { LRUCache } from 'lru-cache';
 import { createHash } from 'node:crypto';
 import pLimit from 'p-limit';
@@ -18,7 +18,7 @@ const recentReadings = new LRUCache<string, string>({
   ttlAutopurge: true,
 });
 
-type Answer = { json: string } | { refusal: string } | { fault: string };
+type Answer = { json: string } | { refusal: Message } | { fault: string };
 type Reading<Kind> = Kind extends 'budget' ? Extraction : Kind extends 'people' ? PeopleList : ReadList;
 
 const PROGRAM = new URL('./reading-process', import.meta.url);
@@ -35,16 +35,16 @@ function ask(job: ReadingJob, { megabytes, seconds }: typeof CAPS): Promise<Answ
     child.once('message', (answer) => resolve(answer as Answer));
     child.on('error', reject);
     child.once('close', (code) =>
-      resolve(code === 1 && process.platform !== 'win32' ? { fault: 'It did not start' } : { refusal: TOO_BIG_INSIDE }),
+      resolve(code === 1 && process.platform !== 'win32' ? { fault: 'no start' } : { refusal: TOO_BIG_INSIDE }),
     );
     // A process that dies before it has the file is answered for when it closes.
     child.send(job, () => undefined);
   });
 }
 
-function keyOf({ bytes, kind, options }: ReadingJob): string {
+function keyOf({ bytes, kind, options, language }: ReadingJob): string {
   const { commit: _commit, createUnits: _createUnits, defaultUnitId: _defaultUnitId, ...howToRead } = options;
-  return `${createHash('sha256').update(bytes).digest('hex')} ${kind} ${JSON.stringify(howToRead)}`;
+  return `${createHash('sha256').update(bytes).digest('hex')} ${kind} ${language?.tag} ${language?.locale} ${JSON.stringify(howToRead)}`;
 }
 
 /** Reads a file in a process of its own, so that no file can stall the server or use up its memory. */

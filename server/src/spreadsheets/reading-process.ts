@@ -13,7 +13,7 @@ new Worker(WATCH_MEMORY, { eval: true, execArgv: [], workerData: Number(process.
 process.once('message', async (job: ReadingJob) => {
   const answer = await readFile(job).then(
     (result) => ({ json: JSON.stringify(result) }),
-    (error: unknown) => (error instanceof UnreadableFile ? { refusal: error.message } : { fault: String(error) }),
+    (error: unknown) => (error instanceof UnreadableFile ? { refusal: error.reason } : { fault: String(error) }),
   );
   process.send?.(answer, () => process.disconnect());
 });

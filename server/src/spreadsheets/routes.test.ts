@@ -1,6 +1,7 @@
 import {
   dateIn,
   describeImportProgress,
+  ENGLISH,
   IMPORT_PROGRESS_TYPE,
   planEquipmentImport,
   problemTable,
@@ -236,6 +237,8 @@ test('a service list that is sent twice at once makes its equipment once', async
     actor: admin.user,
     list,
     options,
+    language: ENGLISH,
+    languages: [ENGLISH],
     planner: planEquipmentImport,
     tell: ({ stage }) => stages.push(stage),
   };

@@ -1,6 +1,7 @@
-import { MANAGERS, planAssetImport, planEquipmentImport, type ImportKind } from '@fmm/core';
+import { MANAGERS, ownHeadingsOf, planAssetImport, planEquipmentImport, type ImportKind } from '@fmm/core';
 import type { FastifyInstance } from 'fastify';
 import { memberOf } from '../http/authentication';
+import { everyLanguage, languageOf } from '../language/languages';
 import type { Services } from '../services';
 import { answerWithProgress } from './progress-lines';
 import { readApart } from './read-apart';
@@ -19,13 +20,15 @@ export function spreadsheetRoutes(app: FastifyInstance, services: Services): voi
       const { bytes, options } = await uploadedSheet(request);
       return answerWithProgress(request, reply, async (tell) => {
         tell({ stage: 'reading', done: 0, total: 0 });
-        return runImport(services, { actor, options, planner, tell, list: await readApart({ bytes, kind, options }) });
+        const [language, languages] = [languageOf(request), everyLanguage()];
+        const list = await readApart({ bytes, kind, options, language, ownHeadings: ownHeadingsOf(kind, languages) });
+        return runImport(services, { actor, list, options, language, languages, planner, tell });
       });
     });
   }
 
   app.post('/budgets/extract', async (request) => {
     memberOf(request, MANAGERS);
-    return readApart({ ...(await uploadedSheet(request)), kind: 'budget' });
+    return readApart({ ...(await uploadedSheet(request)), kind: 'budget', language: languageOf(request) });
   });
 }

@@ -1,8 +1,13 @@
-import type { SheetCell, SheetRow } from '@fmm/core/reading';
+import { coded, type SheetCell, type SheetRow } from '@fmm/core/reading';
 
-export const DAMAGED =
-  'The file is damaged, locked with a password, or not a spreadsheet. Save it again as XLSX or CSV.';
-export const TOO_BIG_INSIDE = 'The file holds too much to be read. Split it into smaller files, or save it as CSV.';
+export const DAMAGED = coded(
+  'sheet.damaged',
+  'The file is damaged, locked with a password, or not a spreadsheet. Save it again as XLSX or CSV.',
+);
+export const TOO_BIG_INSIDE = coded(
+  'sheet.tooBigInside',
+  'The file holds too much to be read. Split it into smaller files, or save it as CSV.',
+);
 
 export const MOST_COLUMNS = 256;
 

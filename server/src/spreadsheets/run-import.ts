@@ -1,6 +1,8 @@
 import {
   coded,
+  inLanguage,
   recordNotFound,
+  retold,
   roleMay,
   SourceReader,
   type Actor,
@@ -8,9 +10,7 @@ import {
   type ImportProgress,
   type ImportReport,
   type Planning,
-  type ReadList,
   type RowPlan,
-  type SheetOptions,
 } from '@fmm/core';
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import pLimit from 'p-limit';
@@ -26,15 +26,14 @@ const OPS_IN_A_PIECE = 1000;
 
 const oneAtATime = pLimit(1);
 
-export interface ImportJob {
+export interface ImportJob extends Pick<Planning, 'list' | 'options' | 'language' | 'languages'> {
   actor: Actor;
-  list: ReadList;
-  options: SheetOptions;
   planner: (planning: Planning) => Promise<ImportPlan>;
   tell(progress: ImportProgress): void;
 }
 
-async function planImport(services: Services, { actor, list, options, planner, tell }: ImportJob): Promise<ImportPlan> {
+async function planImport(services: Services, job: ImportJob): Promise<ImportPlan> {
+  const { actor, list, options, language, languages, planner, tell } = job;
   const read: Planning['read'] = (work) =>
     readRecords(services, actor.orgId, (source) => work(new SourceReader(source)));
   const { defaultUnitId } = options;
@@ -43,7 +42,7 @@ async function planImport(services: Services, { actor, list, options, planner, t
     tell({ stage: 'matching', done, total: list.rows.length });
     return letOthersIn();
   };
-  const plan = await planner({ list, options, newId, read, planned });
+  const plan = await planner({ list, options, language, languages, newId, read, planned });
   if (plan.unitIntents.length > 0 && !roleMay(actor.role, 'unit create')) {
     throw forbidden(
       coded(
@@ -75,8 +74,8 @@ function* piecesOf(rows: readonly RowPlan[]): Generator<RowPlan[]> {
 
 function addToReport(report: ImportReport, rows: readonly RowPlan[], refusals: Refusals): void {
   rows.forEach(({ row, cells, outcome, label, change }, at) => {
-    const reason = refusals[at];
-    if (reason) report.problems.push({ row, reason, cells });
+    const { reason, code = '', params } = refusals[at] ?? {};
+    if (reason) report.problems.push({ row, reason: retold(reason, code, params), code, cells });
     else if (++report[outcome] <= EXAMPLES_OF_EACH && change) report.examples.push({ row, outcome, label, change });
   });
 }
@@ -108,7 +107,7 @@ async function carryOut(services: Services, job: ImportJob): Promise<ImportRepor
       const refusals = committed
         ? await storeRows(services, actor, done === 0 ? unitIntents : [], piece)
         : await checkRows(services, actor, unitIntents, piece);
-      addToReport(report, piece, refusals);
+      inLanguage(job.language, () => addToReport(report, piece, refusals));
       done += piece.length;
     }
   } catch (error) {

@@ -1,4 +1,4 @@
-import { TOO_MANY_FILES, type NewFile } from '@fmm/core';
+import { t, TOO_MANY_FILES, type NewFile } from '@fmm/core';
 import { useFilePicker } from '../../hooks/attachments/useFilePicker';
 import { ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -19,12 +19,12 @@ export function AddFiles({ room, onFiles }: AddFilesProps) {
       {room > 0 ? (
         <ButtonRow
           actions={[
-            { label: 'Take photo', icon: 'camera-outline', onPress: () => fromCamera().then(add) },
-            { label: 'Add files', icon: 'attach', onPress: () => fromFiles().then(add) },
+            { label: t('Take photo'), icon: 'camera-outline', onPress: () => fromCamera().then(add) },
+            { label: t('Add files'), icon: 'attach', onPress: () => fromFiles().then(add) },
           ]}
         />
       ) : (
-        <Text tone="secondary">{TOO_MANY_FILES}.</Text>
+        <Text tone="secondary">{t(TOO_MANY_FILES)}.</Text>
       )}
     </>
   );

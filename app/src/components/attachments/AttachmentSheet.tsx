@@ -1,4 +1,4 @@
-import { attachmentName, commands, fileSizeText, showsInApp, userName, type Attachment } from '@fmm/core';
+import { attachmentName, commands, fileSizeText, showsInApp, t, userName, type Attachment } from '@fmm/core';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useShareAttachment } from '../../hooks/attachments/useFileContent';
@@ -31,9 +31,9 @@ export function AttachmentSheet({ attachment, onClose }: { attachment: Attachmen
     <ButtonRow
       actions={[
         ...upload.actions,
-        { label: 'Share', icon: 'share-outline', onPress: () => share(attachment) },
+        { label: t('Share'), icon: 'share-outline', onPress: () => share(attachment) },
         allows(['attachment update', id, {}]) && {
-          label: 'Caption',
+          label: t('Caption'),
           icon: 'create-outline',
           onPress: () => setCaptioning(true),
         },
@@ -51,13 +51,13 @@ export function AttachmentSheet({ attachment, onClose }: { attachment: Attachmen
       </Text>
       {captioning && (
         <FormSheet
-          title="Caption"
+          title={t('Caption')}
           initial={{ caption }}
           schema={commands['attachment update'].payload}
           onSave={(values) => save(['attachment update', id, values])}
           onClose={() => setCaptioning(false)}
         >
-          <TextField name="caption" label="What does it show?" autoFocus />
+          <TextField name="caption" label={t('What does it show?')} autoFocus />
         </FormSheet>
       )}
     </Sheet>

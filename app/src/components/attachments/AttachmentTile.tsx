@@ -1,4 +1,4 @@
-import { attachmentName, isImage, type Attachment } from '@fmm/core';
+import { attachmentName, isImage, t, type Attachment } from '@fmm/core';
 import { useState } from 'react';
 import { useFileContent } from '../../hooks/attachments/useFileContent';
 import { useUpload } from '../../hooks/attachments/useUpload';
@@ -18,11 +18,18 @@ export function AttachmentTile({ attachment }: { attachment: Attachment }) {
   const { id, mime, sizeBytes, caption, uploadState } = attachment;
   const { badge, progress } = useUpload(id, uploadState);
   const name = caption || attachmentName(attachment);
-  const tile = { name, mime, sizeBytes, verb: 'Open', onPress: () => setOpen(true), children: <Badge {...badge} /> };
+  const tile = {
+    name,
+    mime,
+    sizeBytes,
+    action: t('Open {name}', { name }),
+    onPress: () => setOpen(true),
+    children: <Badge {...badge} />,
+  };
   return (
     <Stack gap="xs">
       {isImage(mime) ? <PhotoTile {...tile} attachment={attachment} /> : <FileTile {...tile} />}
-      {progress !== undefined && <ProgressBar label={`Uploading ${name}`} fraction={progress} />}
+      {progress !== undefined && <ProgressBar label={t('Uploading {name}', { name })} fraction={progress} />}
       {open && <AttachmentSheet attachment={attachment} onClose={() => setOpen(false)} />}
     </Stack>
   );

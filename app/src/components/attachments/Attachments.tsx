@@ -1,4 +1,4 @@
-import { attachmentsOf, mayAttachTo, MOST_ATTACHMENTS, type FileParent, type NewFile } from '@fmm/core';
+import { attachmentsOf, mayAttachTo, MOST_ATTACHMENTS, t, type FileParent, type NewFile } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAttach } from '../../hooks/attachments/useAttach';
 import { useRecords } from '../../hooks/useRecords';
@@ -20,9 +20,9 @@ export function Attachments({ parentType, parentId }: FileParent) {
     if (!result.saved) toast(result.reason, { failure: true });
   };
   return (
-    <Section title="Photos and files" icon="images">
+    <Section title={t('Photos and files')} icon="images">
       {attachments.length === 0 ? (
-        <Text tone="secondary">Nothing is attached yet.</Text>
+        <Text tone="secondary">{t('Nothing is attached yet.')}</Text>
       ) : (
         <FileGrid>
           {attachments.map((attachment) => (

@@ -1,4 +1,4 @@
-import { isImage } from '@fmm/core';
+import { isImage, t } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import type { Draft } from '../../hooks/attachments/useDraftFiles';
 import { Badge } from '../ui/Badge';
@@ -10,10 +10,10 @@ import { FileGrid, FileTile } from './FileTile';
 export function DraftFiles({ draft }: { draft: Draft }) {
   const { confirm } = useFeedback();
   const remove = async (id: string, name: string) => {
-    if (await confirm({ title: `Remove ${name}?`, confirm: 'Remove', danger: true })) draft.remove(id);
+    if (await confirm({ title: t('Remove {name}?', { name }), confirm: t('Remove'), danger: true })) draft.remove(id);
   };
   return (
-    <Section title="Photos and files" icon="images">
+    <Section title={t('Photos and files')} icon="images">
       {draft.files.length > 0 && (
         <FileGrid>
           {draft.files.map(({ id, fileName, mime, bytes }) => (
@@ -23,10 +23,10 @@ export function DraftFiles({ draft }: { draft: Draft }) {
               mime={mime}
               sizeBytes={bytes.length}
               picture={isImage(mime) ? bytes : undefined}
-              verb="Remove"
+              action={t('Remove {name}', { name: fileName })}
               onPress={() => void remove(id, fileName)}
             >
-              <Badge label="Remove" tone="grey" icon="close" />
+              <Badge label={t('Remove')} tone="grey" icon="close" />
             </FileTile>
           ))}
         </FileGrid>

@@ -33,17 +33,17 @@ export interface FileTileProps {
   sizeBytes: number;
   /** An image's bytes, once they are here. */
   picture?: Uint8Array;
-  /** What pressing it does: "Open", "Remove". */
-  verb: string;
+  /** What pressing it does: "Open plan.pdf". */
+  action: string;
   onPress: () => void;
   children?: ReactNode;
 }
 
-export function FileTile({ name, mime, sizeBytes, picture, verb, onPress, children }: FileTileProps) {
+export function FileTile({ name, mime, sizeBytes, picture, action, onPress, children }: FileTileProps) {
   const styles = useStyles();
   const uri = useFileAddress(picture, name, mime);
   return (
-    <Tap aria-label={`${verb} ${name}`} onPress={onPress} style={styles.tile}>
+    <Tap aria-label={action} onPress={onPress} style={styles.tile}>
       <View style={styles.face}>
         <Icon name={fileIcon(mime)} size={36} tone="blue" />
         {uri && <Image source={{ uri }} style={styles.picture} aria-hidden />}

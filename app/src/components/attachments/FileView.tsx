@@ -1,4 +1,4 @@
-import { attachmentName, isPdf, showsInApp, type Attachment } from '@fmm/core';
+import { attachmentName, isPdf, showsInApp, t, type Attachment } from '@fmm/core';
 import { lazy, Suspense, useState } from 'react';
 import { Image, View } from 'react-native';
 import { useFileAddress, useFileContent, useShareAttachment } from '../../hooks/attachments/useFileContent';
@@ -20,7 +20,7 @@ function ShareInstead({ attachment, why }: FileViewProps & { why: string }) {
   return (
     <Stack gap="sm">
       <Callout>{why}</Callout>
-      <Button label="Open in another app" icon="open-outline" onPress={() => share(attachment)} />
+      <Button label={t('Open in another app')} icon="open-outline" onPress={() => share(attachment)} />
     </Stack>
   );
 }
@@ -32,16 +32,16 @@ function Content({ attachment, height = 420 }: FileViewProps) {
   const uri = useFileAddress(bytes, name, attachment.mime);
   const [unreadable, setUnreadable] = useState(false);
   const onError = () => setUnreadable(true);
-  if (unreadable) return <ShareInstead attachment={attachment} why="This file can't be shown here." />;
+  if (unreadable) return <ShareInstead attachment={attachment} why={t("This file can't be shown here.")} />;
   if (problem) {
     return (
       <Stack gap="sm">
         <Callout tone="amber">{problem}</Callout>
-        <Button label="Try again" icon="refresh" onPress={retry} />
+        <Button label={t('Try again')} icon="refresh" onPress={retry} />
       </Stack>
     );
   }
-  const loading = <Loading message="Opening the file" />;
+  const loading = <Loading message={t('Opening the file')} />;
   return (
     <View style={[styles.frame, { height }]}>
       {!bytes || !uri ? (
@@ -67,7 +67,7 @@ function Content({ attachment, height = 420 }: FileViewProps) {
 export function FileView(props: FileViewProps) {
   const { id, mime } = props.attachment;
   if (showsInApp(mime)) return <Content key={id} {...props} />;
-  return <ShareInstead {...props} why="Spreadsheets and Word files open in their own apps." />;
+  return <ShareInstead {...props} why={t('Spreadsheets and Word files open in their own apps.')} />;
 }
 
 const useStyles = themedStyles(({ tones }) => ({

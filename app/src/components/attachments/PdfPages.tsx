@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
@@ -26,7 +27,11 @@ export default function PdfPages({ uri, onError }: PdfPagesProps) {
         onError={onError}
         style={{ flex: 1 }}
       />
-      {place.pages > 1 && <Text variant="small" centred>{`Page ${place.page} of ${place.pages}`}</Text>}
+      {place.pages > 1 && (
+        <Text variant="small" centred>
+          {t('Page {page} of {pages}', { page: place.page, pages: place.pages })}
+        </Text>
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { formatPercent, t } from '@fmm/core';
 import type * as PdfJs from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { space, usePalette } from '../../theme';
@@ -64,7 +65,12 @@ function Page({ pdf, number, zoom, onError }: PageProps) {
   }, [pdf, number, zoom]);
   const place = { display: 'block', width: `${zoom * 100}%`, aspectRatio: '21 / 30', marginBottom: space.sm };
   return (
-    <canvas ref={ref} role="img" aria-label={`Page ${number}`} style={{ ...place, background: usePalette().paper }} />
+    <canvas
+      ref={ref}
+      role="img"
+      aria-label={t('Page {number}', { number })}
+      style={{ ...place, background: usePalette().paper }}
+    />
   );
 }
 
@@ -93,15 +99,15 @@ export default function PdfPages({ name, bytes, onError }: PdfPagesProps) {
     opening.then(setPdf, () => fail());
     return () => void opening.then((opened) => opened.destroy()).catch(() => undefined);
   }, [bytes]);
-  if (!pdf) return <Loading message="Opening the file" />;
+  if (!pdf) return <Loading message={t('Opening the file')} />;
   return (
     <>
       <Row gap="xs" style={{ justifyContent: 'center' }}>
-        <IconButton label="Zoom out" icon="remove" repeats onPress={() => step(-1)} />
+        <IconButton label={t('Zoom out')} icon="remove" repeats onPress={() => step(-1)} />
         <Text variant="label" aria-live="polite">
-          {zoom.toLocaleString(undefined, { style: 'percent' })}
+          {formatPercent(zoom * 100)}
         </Text>
-        <IconButton label="Zoom in" icon="add" repeats onPress={() => step(1)} />
+        <IconButton label={t('Zoom in')} icon="add" repeats onPress={() => step(1)} />
       </Row>
       <div ref={scroller} role="document" aria-label={name} tabIndex={0} style={SCROLLER}>
         {Array.from({ length: pdf.numPages }, (_, at) => (

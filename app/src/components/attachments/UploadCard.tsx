@@ -1,4 +1,4 @@
-import { fileSizeText, recordLabel, type HeldFile } from '@fmm/core';
+import { fileSizeText, recordLabel, t, type HeldFile } from '@fmm/core';
 import { useUpload } from '../../hooks/attachments/useUpload';
 import { useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
@@ -18,14 +18,16 @@ export function UploadCard({ file }: { file: HeldFile }) {
     <Card>
       <Row>
         <Stack grow gap="xs">
-          <Heading level={3}>Upload {file.fileName}</Heading>
+          <Heading level={3}>{t('Upload {name}', { name: file.fileName })}</Heading>
           <Text variant="small" tone="secondary">
             {dotted(recordLabel(db, file.parentType, file.parentId), fileSizeText(file.sizeBytes))}
           </Text>
         </Stack>
         <Badge {...badge} />
       </Row>
-      {progress !== undefined && <ProgressBar label={`Uploading ${file.fileName}`} fraction={progress} />}
+      {progress !== undefined && (
+        <ProgressBar label={t('Uploading {name}', { name: file.fileName })} fraction={progress} />
+      )}
       {!!reason && <Callout tone={badge.tone}>{reason}</Callout>}
       <ButtonRow actions={actions} />
     </Card>

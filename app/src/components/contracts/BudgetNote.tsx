@@ -1,4 +1,4 @@
-import { budgetStanding, contractStanding, formatMoney, type Budget, type Contract } from '@fmm/core';
+import { budgetStanding, choiceName, contractStanding, formatMoney, t, type Budget, type Contract } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { Callout } from '../ui/Callout';
 
@@ -9,19 +9,24 @@ export function BudgetNote({ budget, contract }: { budget: Budget; contract: Con
   if (overrunCents > 0) {
     return (
       <Callout tone="red">
-        Its expenses exceed this budget by {formatMoney(overrunCents, contract.currency)}. Check that none was paid
-        twice.
+        {t('Its expenses exceed this budget by {money}. Check that none was paid twice.', {
+          money: formatMoney(overrunCents, contract.currency),
+        })}
       </Callout>
     );
   }
   if (budget.status === 'approved' && !budget.closedAt && db.isPending('budget', budget.id)) {
-    return <Callout tone="amber">The approval stands once the server has checked the balance.</Callout>;
+    return <Callout tone="amber">{t('The approval stands once the server has checked the balance.')}</Callout>;
   }
   if (budget.status !== 'draft') return null;
-  if (budget.lines.length === 0) return <Callout>This budget has no lines yet.</Callout>;
+  if (budget.lines.length === 0) return <Callout>{t('This budget has no lines yet.')}</Callout>;
   if (contract.status !== 'active') {
-    return <Callout tone="amber">The contract is {contract.status}, so this budget can’t be approved.</Callout>;
+    return (
+      <Callout tone="amber">
+        {t('The contract is {status}, so this budget can’t be approved.', { status: choiceName(contract.status) })}
+      </Callout>
+    );
   }
   if (budget.totalCents <= contractStanding(db, contract).balanceCents) return null;
-  return <Callout tone="amber">This is more than the contract has left. An addendum raises its value.</Callout>;
+  return <Callout tone="amber">{t('This is more than the contract has left. An addendum raises its value.')}</Callout>;
 }

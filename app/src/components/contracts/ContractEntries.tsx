@@ -2,6 +2,7 @@ import {
   budgetTitle,
   entriesOfContract,
   recordLabel,
+  t,
   type Contract,
   type ContractAdjustment,
   type Expense,
@@ -26,8 +27,8 @@ export function ContractBudgets({ contract }: { contract: Contract }) {
   const format = useFormat();
   const budgets = entriesOfContract(db, 'budget', contract.id);
   return (
-    <Section title="Budgets" icon="calculator" tone="violet">
-      {budgets.length === 0 && <Text tone="secondary">No budgets yet.</Text>}
+    <Section title={t('Budgets')} icon="calculator" tone="violet">
+      {budgets.length === 0 && <Text tone="secondary">{t('No budgets yet.')}</Text>}
       <ShortList items={budgets}>
         {(budget) => (
           <RecordRow
@@ -61,8 +62,8 @@ export function SpendingHistory({ contract, ofBudget, onEdit }: SpendingHistoryP
     ({ budgetId }) => !ofBudget || budgetId === ofBudget,
   );
   return (
-    <Section title="Spending history" icon="receipt" tone="amber">
-      {expenses.length === 0 && <Text tone="secondary">Nothing has been spent yet.</Text>}
+    <Section title={t('Spending history')} icon="receipt" tone="amber">
+      {expenses.length === 0 && <Text tone="secondary">{t('Nothing has been spent yet.')}</Text>}
       <ShortList items={expenses}>
         {(expense) => {
           const { id, description, date, budgetId, workOrderId, valueCents } = expense;
@@ -71,19 +72,19 @@ export function SpendingHistory({ contract, ofBudget, onEdit }: SpendingHistoryP
             <Row key={id} gap="xs">
               <Stack grow>
                 <AmountRow
-                  label={description || 'Expense'}
+                  label={description || t('Expense')}
                   detail={dotted(
                     format.date(date),
                     order,
-                    budgetId && !ofBudget && 'Against a budget',
-                    db.isPending('expense', id) && 'Pending',
+                    budgetId && !ofBudget && t('Against a budget'),
+                    db.isPending('expense', id) && t('Pending'),
                   )}
                   amount={format.money(valueCents, contract.currency)}
                 />
               </Stack>
               {may('expense update') && (
                 <IconButton
-                  label={`Edit ${description || 'expense'}`}
+                  label={description ? t('Edit {name}', { name: description }) : t('Edit expense')}
                   icon="create-outline"
                   onPress={() => onEdit(expense)}
                 />
@@ -105,12 +106,17 @@ function AdjustmentRow({ adjustment, currency }: { adjustment: ContractAdjustmen
     <Row gap="xs">
       <Stack grow>
         <AmountRow
-          label={kind === 'addendum' ? 'Addendum' : 'Subtraction'}
-          detail={dotted(format.date(date), reason, pending && 'Pending')}
+          label={kind === 'addendum' ? t('Addendum') : t('Subtraction')}
+          detail={dotted(format.date(date), reason, pending && t('Pending'))}
           amount={`${kind === 'addendum' ? '+' : '−'} ${format.money(valueCents, currency)}`}
         />
       </Stack>
-      {deleteTool && <IconButton {...deleteTool} label={`Delete this ${kind}`} />}
+      {deleteTool && (
+        <IconButton
+          {...deleteTool}
+          label={kind === 'addendum' ? t('Delete this addendum') : t('Delete this subtraction')}
+        />
+      )}
     </Row>
   );
 }
@@ -118,8 +124,8 @@ function AdjustmentRow({ adjustment, currency }: { adjustment: ContractAdjustmen
 export function ContractAdjustments({ contract }: { contract: Contract }) {
   const adjustments = entriesOfContract(useRecords(), 'contractAdjustment', contract.id);
   return (
-    <Section title="Addendums and subtractions" icon="swap-vertical">
-      {adjustments.length === 0 && <Text tone="secondary">The value has not been adjusted.</Text>}
+    <Section title={t('Addendums and subtractions')} icon="swap-vertical">
+      {adjustments.length === 0 && <Text tone="secondary">{t('The value has not been adjusted.')}</Text>}
       <ShortList items={adjustments}>
         {(each) => <AdjustmentRow key={each.id} adjustment={each} currency={contract.currency} />}
       </ShortList>

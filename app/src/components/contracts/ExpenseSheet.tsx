@@ -3,6 +3,7 @@ import {
   commands,
   entriesOfContract,
   orderAfterSwitch,
+  t,
   type Contract,
   type Expense,
   type Intent,
@@ -46,8 +47,8 @@ function BudgetField({ options }: { options: readonly Option[] }) {
   return (
     <ChoiceField
       name="budgetId"
-      label="Budget"
-      hint="The expense uses up what it reserves"
+      label={t('Budget')}
+      hint={t('The expense uses up what it reserves')}
       options={options}
       clearable
     />
@@ -78,15 +79,15 @@ export function ExpenseSheet({ contract, expense, onClose }: ExpenseSheetProps) 
     }));
   return (
     <FormSheet
-      title={editing ? 'Edit expense' : 'Record an expense'}
+      title={editing ? t('Edit expense') : t('Record an expense')}
       onClose={onClose}
       initial={initial}
       schema={commands['expense create'].payload}
       onSave={(values) => save(intentOf(values))}
     >
-      <NumberField name="valueCents" label={`Amount (${contract.currency})`} kind="money" />
-      <TextField name="description" label="Description" />
-      <DateField name="date" label="Date" />
+      <NumberField name="valueCents" label={t('Amount ({currency})', { currency: contract.currency })} kind="money" />
+      <TextField name="description" label={t('Description')} />
+      <DateField name="date" label={t('Date')} />
       {budgets.length > 0 && <BudgetField options={budgets} />}
       <OrderField />
       {editing && deleteTool && <Button {...deleteTool} kind="danger" />}

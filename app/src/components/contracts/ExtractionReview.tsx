@@ -1,8 +1,8 @@
 import {
   attachmentName,
-  counted,
   formatMoney,
   NO_VALUES_FOUND,
+  t,
   type Attachment,
   type BudgetLine,
   type Extraction,
@@ -31,22 +31,26 @@ function SkippedRows({ skipped, currency }: Pick<Extraction, 'skipped'> & { curr
   const left = skipped.filter(({ row }) => !included.has(row)).sort((a, b) => Number(!a.line) - Number(!b.line));
   if (left.length === 0) return null;
   return (
-    <Section title={`${counted(left.length, 'row')} skipped`} icon="remove" tone="grey">
+    <Section
+      title={t('{count, plural, one {# row skipped} other {# rows skipped}}', { count: left.length })}
+      icon="remove"
+      tone="grey"
+    >
       <ShortList items={left}>
         {({ row, text, reason, line }) => (
           <Row key={row}>
             <Stack grow gap="xs">
               <Text variant="label">
-                {dotted(text, line && formatMoney(line.totalCents, currency)) || `Row ${row}`}
+                {dotted(text, line && formatMoney(line.totalCents, currency)) || t('Row {row}', { row })}
               </Text>
               <Text variant="small" tone="secondary">
-                Row {row}: {reason}
+                {t('Row {row}: {reason}', { row, reason })}
               </Text>
             </Stack>
             {line && (
               <Button
                 kind="quiet"
-                label={`Include row ${row}`}
+                label={t('Include row {row}', { row })}
                 onPress={() => onChange([...lines, { ...line, row }])}
               />
             )}
@@ -79,18 +83,20 @@ export function ExtractionReview({ source, currency }: { source: Attachment; cur
     <>
       {wanted && !taken && offline && (
         <Callout tone="amber">
-          {attachmentName(source)} is kept with this budget, but extraction needs the server. Its lines are read when
-          you are here with a connection, or you can type them.
+          {t(
+            '{attachment} is kept with this budget, but extraction needs the server. Its lines are read when you are here with a connection, or you can type them.',
+            { attachment: attachmentName(source) },
+          )}
         </Callout>
       )}
       {wanted && !offline && !reading && !!problem && (
         <Stack gap="sm">
           <Callout tone="red">{problem}</Callout>
-          <Button label="Try again" icon="refresh" onPress={retry} />
+          <Button label={t('Try again')} icon="refresh" onPress={retry} />
         </Stack>
       )}
-      {reading && <Loading message="Reading the file" />}
-      {empty && <Callout tone="amber">{NO_VALUES_FOUND}</Callout>}
+      {reading && <Loading message={t('Reading the file')} />}
+      {empty && <Callout tone="amber">{t(NO_VALUES_FOUND)}</Callout>}
       {taken && <SheetQuestions questions={taken.questions} options={options} onChange={setOptions} />}
       <LineEditor
         currency={currency}
@@ -100,10 +106,10 @@ export function ExtractionReview({ source, currency }: { source: Attachment; cur
       {taken && <SheetChoices kind="budget" layout={taken} options={options} onChange={setOptions} open={empty} />}
       {taken && (
         <Text variant="small" tone="secondary">
-          Changing the sheet, header or columns reads the lines afresh.
+          {t('Changing the sheet, header or columns reads the lines afresh.')}
         </Text>
       )}
-      {!wanted && <Button label="Replace the lines from the file" icon="refresh" onPress={() => setAsked(true)} />}
+      {!wanted && <Button label={t('Replace the lines from the file')} icon="refresh" onPress={() => setAsked(true)} />}
     </>
   );
 }

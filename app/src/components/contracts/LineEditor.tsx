@@ -1,4 +1,4 @@
-import { counted, formatMoney, lineProblem, linesTotal, mendLine, type BudgetLine, type Mend } from '@fmm/core';
+import { formatMoney, lineProblem, linesTotal, mendLine, t, type BudgetLine, type Mend } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { useFormField } from '../form/fields';
 import { Button, ButtonRow, IconButton } from '../ui/Button';
@@ -23,18 +23,27 @@ export function LineEditor({ currency, printedTotalCents }: { currency: string; 
   const mendAll = (how: Mend) => () => onChange(lines.map((line) => mendLine(line, how)));
 
   return (
-    <Section title={lines.length > 0 ? counted(lines.length, 'draft line') : 'Lines'} icon="list">
+    <Section
+      title={
+        lines.length > 0
+          ? t('{count, plural, one {# draft line} other {# draft lines}}', { count: lines.length })
+          : t('Lines')
+      }
+      icon="list"
+    >
       {marked > 0 && (
         <Callout tone="amber">
-          {counted(marked, 'line')} must be mended: the total is not quantity × price. Keep the supplier’s total as a
-          single item, or recompute it.
+          {t(
+            '{count, plural, one {# line} other {# lines}} must be mended: the total is not quantity × price. Keep the supplier’s total as a single item, or recompute it.',
+            { count: marked },
+          )}
         </Callout>
       )}
       {marked > 1 && (
         <ButtonRow
           actions={[
-            { label: 'Keep all totals', onPress: mendAll('keepTotal') },
-            { label: 'Recompute all', onPress: mendAll('recompute') },
+            { label: t('Keep all totals'), onPress: mendAll('keepTotal') },
+            { label: t('Recompute all'), onPress: mendAll('recompute') },
           ]}
         />
       )}
@@ -45,17 +54,21 @@ export function LineEditor({ currency, printedTotalCents }: { currency: string; 
               <Stack grow>
                 <LineRow line={line} currency={currency} />
               </Stack>
-              <IconButton label={`Edit line ${at + 1}`} icon="create-outline" onPress={() => setEditing(at)} />
+              <IconButton
+                label={t('Edit line {number}', { number: at + 1 })}
+                icon="create-outline"
+                onPress={() => setEditing(at)}
+              />
             </Row>
             {!!problems[at] && (
               <>
                 <Text variant="small" tone="red">
-                  {problems[at]}
+                  {t(problems[at])}
                 </Text>
                 <ButtonRow
                   actions={[
-                    { label: 'Keep total', onPress: () => replace(at, mendLine(line, 'keepTotal')) },
-                    { label: 'Recompute', onPress: () => replace(at, mendLine(line, 'recompute')) },
+                    { label: t('Keep total'), onPress: () => replace(at, mendLine(line, 'keepTotal')) },
+                    { label: t('Recompute'), onPress: () => replace(at, mendLine(line, 'recompute')) },
                   ]}
                 />
               </>
@@ -63,12 +76,14 @@ export function LineEditor({ currency, printedTotalCents }: { currency: string; 
           </Stack>
         )}
       </ShortList>
-      <Button label="Add line" icon="add" onPress={() => setEditing(lines.length)} />
-      <AmountRow strong label="Total" amount={formatMoney(total, currency)} />
+      <Button label={t('Add line')} icon="add" onPress={() => setEditing(lines.length)} />
+      <AmountRow strong label={t('Total')} amount={formatMoney(total, currency)} />
       {printedTotalCents !== undefined && printedTotalCents !== total && (
         <Callout tone="amber">
-          The file prints a total of {formatMoney(printedTotalCents, currency)}, but these lines add up to{' '}
-          {formatMoney(total, currency)}.
+          {t('The file prints a total of {printed}, but these lines add up to {sum}.', {
+            printed: formatMoney(printedTotalCents, currency),
+            sum: formatMoney(total, currency),
+          })}
         </Callout>
       )}
       {editing !== undefined && (

@@ -1,8 +1,8 @@
-import { formatMoney, type BudgetLine } from '@fmm/core';
+import { formatMoney, formatNumber, type BudgetLine } from '@fmm/core';
 import { AmountRow } from './AmountRow';
 
 export function LineRow({ line, currency }: { line: BudgetLine; currency: string }) {
-  const qty = line.qty.toLocaleString(undefined, { maximumFractionDigits: 6 });
+  const qty = formatNumber(line.qty, 6);
   return (
     <AmountRow
       label={line.description}

@@ -1,4 +1,4 @@
-import { budgetLineSchema, editedLine, formatMoney, type BudgetLine } from '@fmm/core';
+import { budgetLineSchema, editedLine, formatMoney, t, type BudgetLine } from '@fmm/core';
 import { useState } from 'react';
 import { formValues } from '../../utils/form-values';
 import { NumberField, TextField } from '../form/fields';
@@ -24,9 +24,9 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineShe
   };
   return (
     <FormSheet
-      title={line ? 'Edit line' : 'Add line'}
-      saveLabel="Save line"
-      remove={line && { label: 'Remove line', onPress: onRemove }}
+      title={line ? t('Edit line') : t('Add line')}
+      saveLabel={t('Save line')}
+      remove={line && { label: t('Remove line'), onPress: onRemove }}
       onClose={onClose}
       initial={initial}
       schema={budgetLineSchema}
@@ -35,16 +35,16 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineShe
     >
       {(values) => (
         <>
-          <TextField name="description" label="Description" />
-          <NumberField name="qty" label="Quantity" />
+          <TextField name="description" label={t('Description')} />
+          <NumberField name="qty" label={t('Quantity')} />
           <NumberField
             name="unitPriceCents"
-            label={`Unit price (${currency})`}
-            hint="A discount has a minus sign"
+            label={t('Unit price ({currency})', { currency })}
+            hint={t('A discount has a minus sign')}
             kind="money"
             signed
           />
-          <AmountRow strong label="Total" amount={formatMoney(asLine(values).totalCents, currency)} />
+          <AmountRow strong label={t('Total')} amount={formatMoney(asLine(values).totalCents, currency)} />
         </>
       )}
     </FormSheet>

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { Platform, View } from 'react-native';
 import MapView from 'react-native-map-clustering';
 import { Marker } from 'react-native-maps';
@@ -14,7 +15,7 @@ export default function ClusteredMap({ points }: MapProps) {
   const { tones, onSolid, dark } = usePalette();
   // Google's map crashes an Android build that has no key.
   if (Platform.OS === 'android' && !process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY) {
-    return <Callout>This build of the app has no map, so the locations are listed below.</Callout>;
+    return <Callout>{t('This build of the app has no map, so the locations are listed below.')}</Callout>;
   }
   const shown = points.slice(0, MOST_POINTS);
   const { south, west, north, east } = boundsOf(shown);
@@ -42,7 +43,7 @@ export default function ClusteredMap({ points }: MapProps) {
         </MapView>
       </View>
       {points.length > shown.length && (
-        <Callout>{`The map shows the newest ${MOST_POINTS.toLocaleString()} locations.`}</Callout>
+        <Callout>{t('The map shows the newest {limit, number} locations.', { limit: MOST_POINTS })}</Callout>
       )}
     </>
   );

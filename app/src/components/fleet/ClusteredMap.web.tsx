@@ -1,3 +1,4 @@
+import { formatNumber, t } from '@fmm/core';
 import * as L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -18,13 +19,14 @@ function textElement(text: string, style: Partial<CSSStyleDeclaration> = {}): HT
 }
 
 function pin(count: number, { tones, onSolid, raisedShadow }: Palette): L.DivIcon {
-  const html = textElement(count > 1 ? count.toLocaleString() : '', {
+  const html = textElement(count > 1 ? formatNumber(count) : '', {
     display: 'grid',
     placeItems: 'center',
     position: 'absolute',
     inset: count > 1 ? '0' : '11px',
     borderRadius: '50%',
-    border: `3px solid ${onSolid}`,
+    border: '3px solid',
+    borderColor: onSolid,
     background: tones.blue.solid,
     boxShadow: raisedShadow,
     color: onSolid,
@@ -35,7 +37,7 @@ function pin(count: number, { tones, onSolid, raisedShadow }: Palette): L.DivIco
 
 function popup(points: readonly MapPoint[], count: number): HTMLElement {
   const lines = points.map(({ title, detail }) => `${title}\n${detail}`);
-  const more = count > points.length ? [`and ${(count - points.length).toLocaleString()} more`] : [];
+  const more = count > points.length ? [t('and {count, number} more', { count: count - points.length })] : [];
   return textElement([...lines, ...more].join('\n\n'), { whiteSpace: 'pre-line' });
 }
 
@@ -67,7 +69,7 @@ function showClusters(map: L.Map, points: readonly MapPoint[], palette: Palette)
       };
       L.marker([lat, lng], {
         icon: pin(count, palette),
-        title: 'cluster' in found ? `${count} locations` : found.title,
+        title: 'cluster' in found ? t('{count, plural, one {# location} other {# locations}}', { count }) : found.title,
       })
         .on('click', open)
         .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && open())
@@ -95,8 +97,14 @@ export default function ClusteredMap({ points }: MapProps) {
   useEffect(() => {
     if (!ground.current) return undefined;
     // A zoom animation that ends after its map has been removed throws.
-    const made = L.map(ground.current, { maxZoom: MAX_ZOOM, attributionControl: false, zoomAnimation: false });
+    const made = L.map(ground.current, {
+      maxZoom: MAX_ZOOM,
+      attributionControl: false,
+      zoomControl: false,
+      zoomAnimation: false,
+    });
     made.fitBounds(firstView(), { padding: [TARGET, TARGET], maxZoom: 15 });
+    L.control.zoom({ zoomInTitle: t('Zoom in'), zoomOutTitle: t('Zoom out') }).addTo(made);
     L.control.scale({ imperial: false }).addTo(made);
     setMap(made);
     return () => void made.remove();
@@ -113,11 +121,11 @@ export default function ClusteredMap({ points }: MapProps) {
       <div
         ref={ground}
         role="region"
-        aria-label="Map of recorded locations"
+        aria-label={t('Map of recorded locations')}
         style={{ height: MAP_HEIGHT, flexShrink: 0, zIndex: 0, borderRadius: radius.card, background: plain }}
       />
       <Text variant="small" tone="secondary">
-        {mapTileUrl ? mapAttribution : 'Streets show when you are online and the server has a map set up.'}
+        {mapTileUrl ? mapAttribution : t('Streets show when you are online and the server has a map set up.')}
       </Text>
     </>
   );

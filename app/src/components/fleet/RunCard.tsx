@@ -1,4 +1,14 @@
-import { mayCorrectRun, nextRunStatuses, userName, type RouteAndRun, type RunStatus } from '@fmm/core';
+import {
+  coded,
+  mayCorrectRun,
+  nextRunStatuses,
+  phrase,
+  t,
+  userName,
+  type Message,
+  type RouteAndRun,
+  type RunStatus,
+} from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useRunSteps } from '../../hooks/fleet/useRunSteps';
@@ -16,11 +26,11 @@ import { ROUTE_LOOKS, runBadge, runKmText } from './fleet-look';
 import { RunCorrectionSheet } from './RunCorrectionSheet';
 import { RunSheet, type AskedStep } from './RunSheet';
 
-const BUTTONS: Record<RunStatus, Omit<Action, 'onPress'>> = {
-  running: { label: 'Start', icon: 'play', kind: 'primary' },
-  done: { label: 'Finish', icon: 'flag', kind: 'primary' },
-  skipped: { label: 'Skip', icon: 'play-skip-forward-outline' },
-  planned: { label: 'Undo skip', icon: 'arrow-undo-outline' },
+const BUTTONS: Record<RunStatus, Pick<Action, 'icon' | 'kind'> & { label: Message }> = {
+  running: { label: coded('run.start', 'Start'), icon: 'play', kind: 'primary' },
+  done: { label: phrase('Finish'), icon: 'flag', kind: 'primary' },
+  skipped: { label: phrase('Skip'), icon: 'play-skip-forward-outline' },
+  planned: { label: phrase('Undo skip'), icon: 'arrow-undo-outline' },
 };
 
 interface RunCardProps extends RouteAndRun {
@@ -66,10 +76,11 @@ export function RunCard({ route, run, title, action }: RunCardProps) {
         actions={[
           ...nextRunStatuses(db.actor, run, today).map((to) => ({
             ...BUTTONS[to],
+            label: t(BUTTONS[to].label),
             onPress: to === 'planned' ? undoSkip : () => ask(to),
           })),
           mayCorrectRun(db.actor, run, today) && {
-            label: 'Correct odometer',
+            label: t('Correct odometer'),
             icon: 'create-outline',
             onPress: () => setCorrecting(true),
           },

@@ -1,4 +1,4 @@
-import { commands, type Run } from '@fmm/core';
+import { commands, t, type Run } from '@fmm/core';
 import { useState } from 'react';
 import { useChanges } from '../../hooks/useChanges';
 import { changedFields } from '../../utils/form-values';
@@ -12,15 +12,15 @@ export function RunCorrectionSheet({ run, onClose }: { run: Run; onClose: () => 
   const corrected = (values: typeof initial) => changedFields(initial, values) as { startKm?: number; endKm?: number };
   return (
     <FormSheet
-      title="Correct the odometer"
+      title={t('Correct the odometer')}
       initial={initial}
       schema={commands['routeRun correct'].payload}
       toPayload={corrected}
       onSave={(values) => save(['routeRun correct', run.id, corrected(values)])}
       onClose={onClose}
     >
-      <NumberField name="startKm" label="At the start (km)" kind="whole" />
-      {run.status !== 'running' && <NumberField name="endKm" label="At the end (km)" kind="whole" />}
+      <NumberField name="startKm" label={t('At the start (km)')} kind="whole" />
+      {run.status !== 'running' && <NumberField name="endKm" label={t('At the end (km)')} kind="whole" />}
     </FormSheet>
   );
 }

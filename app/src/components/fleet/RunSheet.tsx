@@ -1,4 +1,4 @@
-import { commands, kmField, type RouteAndRun, type RunStatus } from '@fmm/core';
+import { commands, kmField, phrase, t, type Message, type RouteAndRun, type RunStatus } from '@fmm/core';
 import { useRunSteps, type RunStep } from '../../hooks/fleet/useRunSteps';
 import { useVehicleOptions } from '../../hooks/fleet/useVehicleOptions';
 import { useRecords } from '../../hooks/useRecords';
@@ -11,11 +11,15 @@ import { kmText, vehicleBadge } from './fleet-look';
 
 export type AskedStep = Exclude<RunStatus, 'planned'>;
 
-const VERBS: Record<AskedStep, string> = { running: 'Start', done: 'Finish', skipped: 'Skip' };
+const SAVE_LABELS: Record<AskedStep, Message> = {
+  running: phrase('Start run'),
+  done: phrase('Finish run'),
+  skipped: phrase('Skip run'),
+};
 const SCHEMA = commands['routeRun status'].payload;
 // Only a skipped run may leave its vehicle's odometer unread.
 const DRIVEN_SCHEMA = SCHEMA.shape({ km: kmField('Odometer') });
-const COMMON_REASONS = ['Bad weather', 'Vehicle out of service', 'Not needed'];
+const COMMON_REASONS = [phrase('Bad weather'), phrase('Vehicle out of service'), phrase('Not needed')];
 
 export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedStep; onClose: () => void }) {
   const db = useRecords();
@@ -38,8 +42,11 @@ export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedS
   });
   return (
     <FormSheet
-      title={`${VERBS[to]} ${route.name}`}
-      saveLabel={`${VERBS[to]} run`}
+      title={t('{to, select, running {Start {route}} done {Finish {route}} other {Skip {route}}}', {
+        to,
+        route: route.name,
+      })}
+      saveLabel={t(SAVE_LABELS[to])}
       initial={initial}
       schema={to === 'skipped' ? SCHEMA : DRIVEN_SCHEMA}
       toPayload={(values) => ({ ...toStep(values), from: run.status })}
@@ -50,27 +57,40 @@ export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedS
         const vehicle = db.get('vehicle', vehicleId);
         return (
           <>
-            {to === 'skipped' && <TextField name="reason" label="Reason (optional)" suggestions={COMMON_REASONS} />}
+            {to === 'skipped' && (
+              <TextField
+                name="reason"
+                label={t('Reason (optional)')}
+                suggestions={COMMON_REASONS.map((reason) => t(reason))}
+              />
+            )}
             {starting && vehicles.length > 0 && (
-              <ChoiceField name="vehicleId" label="Vehicle" options={vehicles} clearable />
+              <ChoiceField name="vehicleId" label={t('Vehicle')} options={vehicles} clearable />
             )}
             {starting && vehicle && vehicle.status !== 'active' && (
-              <Callout tone="amber">{`${vehicle.plate} is marked "${vehicleBadge(vehicle.status).label}".`}</Callout>
+              <Callout tone="amber">
+                {t('{plate} is marked "{status}".', {
+                  plate: vehicle.plate,
+                  status: vehicleBadge(vehicle.status).label,
+                })}
+              </Callout>
             )}
             {vehicleId ? (
               <>
                 <NumberField
                   name="km"
-                  label="Odometer (km)"
+                  label={t('Odometer (km)')}
                   kind="whole"
-                  hint={vehicle && `The last was ${kmText(vehicle.odometerKm)}.`}
+                  hint={vehicle && t('The last was {km}.', { km: kmText(vehicle.odometerKm) })}
                   autoFocus={to !== 'skipped'}
                 />
-                {late && <DateField name="readAt" label="Date read" />}
-                <CheckField name="withPosition" label="Record where I am" />
+                {late && <DateField name="readAt" label={t('Date read')} />}
+                <CheckField name="withPosition" label={t('Record where I am')} />
               </>
             ) : (
-              to !== 'skipped' && <Text tone="secondary">Without a vehicle there are no kilometres to enter.</Text>
+              to !== 'skipped' && (
+                <Text tone="secondary">{t('Without a vehicle there are no kilometres to enter.')}</Text>
+              )
             )}
           </>
         );

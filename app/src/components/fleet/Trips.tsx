@@ -1,4 +1,4 @@
-import { tripsAndNotes, userName, type Vehicle } from '@fmm/core';
+import { readingNote, t, tripsAndNotes, userName, type Vehicle } from '@fmm/core';
 import { useMemo } from 'react';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -18,8 +18,8 @@ export function Trips({ vehicle }: { vehicle: Vehicle }) {
         key: reading.id,
         icon: !trip ? 'chatbubble' : reading.lat === null ? 'car' : 'location',
         tone: trip ? 'violet' : 'grey',
-        title: dotted(trip && kmText(trip.km), reading.note),
-        detail: trip ? `${kmText(trip.start.km)} → ${kmText(reading.km)}` : `At ${kmText(reading.km)}`,
+        title: dotted(trip && kmText(trip.km), readingNote(reading)),
+        detail: trip ? `${kmText(trip.start.km)} → ${kmText(reading.km)}` : t('At {km}', { km: kmText(reading.km) }),
         byline: dotted(userName(db, reading.userId), format.time(reading.readAt)),
         pending: db.isPending('odometerReading', reading.id),
       })),
@@ -27,12 +27,16 @@ export function Trips({ vehicle }: { vehicle: Vehicle }) {
   );
   return (
     <Section
-      title="Trips"
+      title={t('Trips')}
       icon="trail-sign"
       tone="violet"
-      action={{ label: 'Map', icon: 'map-outline', onPress: () => nav.navigate('FleetMap', { vehicle: vehicle.id }) }}
+      action={{
+        label: t('Map'),
+        icon: 'map-outline',
+        onPress: () => nav.navigate('FleetMap', { vehicle: vehicle.id }),
+      }}
     >
-      <Timeline entries={entries} empty="No trips yet. A trip is the stretch between two odometer readings." />
+      <Timeline entries={entries} empty={t('No trips yet. A trip is the stretch between two odometer readings.')} />
     </Section>
   );
 }

@@ -1,8 +1,10 @@
 import {
+  coded,
   isMissed,
   meterText,
   RUN_STATUS_NAMES,
   runKm,
+  t,
   VEHICLE_STATUS_NAMES,
   type CalendarDate,
   type RouteKind,
@@ -29,19 +31,19 @@ export const RUN_ICONS: Record<RunStatus, IconName> = {
 };
 
 export const vehicleBadge = (status: VehicleStatus): BadgeLook => ({
-  label: VEHICLE_STATUS_NAMES[status],
+  label: t(VEHICLE_STATUS_NAMES[status]),
   tone: VEHICLE_TONES[status],
 });
 
 export const runBadge = (run: Run, today: CalendarDate): BadgeLook =>
   isMissed(run, today)
-    ? { label: 'Missed', tone: 'red' }
-    : { label: RUN_STATUS_NAMES[run.status], tone: RUN_TONES[run.status] };
+    ? { label: t(coded('runStatus.missed', 'Missed')), tone: 'red' }
+    : { label: t(RUN_STATUS_NAMES[run.status]), tone: RUN_TONES[run.status] };
 
 export const kmText = (km: number): string => meterText('vehicle', km);
 
 /** The distance of a run that has ended, or else where it started. */
 export function runKmText(run: Run): string | null {
   const km = runKm(run);
-  return km !== null ? kmText(km) : run.startKm !== null ? `From ${kmText(run.startKm)}` : null;
+  return km !== null ? kmText(km) : run.startKm !== null ? t('From {km}', { km: kmText(run.startKm) }) : null;
 }

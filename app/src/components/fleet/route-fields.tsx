@@ -1,4 +1,4 @@
-import { WEEKDAYS } from '@fmm/core';
+import { t, weekdayName, WEEKDAYS } from '@fmm/core';
 import { useVehicleOptions } from '../../hooks/fleet/useVehicleOptions';
 import { useRecords } from '../../hooks/useRecords';
 import { ChoiceField, useFormField } from '../form/fields';
@@ -9,12 +9,12 @@ import { Row } from '../ui/Stack';
 export function WeekdaysField() {
   const { value: days, onChange, error } = useFormField<number[]>('scheduleDays');
   return (
-    <Labelled label="Weekdays" hint="A run appears on each of these days." error={error}>
+    <Labelled label={t('Weekdays')} hint={t('A run appears on each of these days.')} error={error}>
       <Row wrap gap="sm">
-        {WEEKDAYS.map(({ day, name }) => (
+        {WEEKDAYS.map((day) => (
           <Pill
             key={day}
-            label={name}
+            label={weekdayName(day)}
             selected={days.includes(day)}
             onPress={() => onChange(days.includes(day) ? days.filter((each) => each !== day) : [...days, day])}
           />
@@ -34,8 +34,8 @@ export function RouteVehicleField() {
   return (
     <ChoiceField
       name="vehicleId"
-      label="Vehicle"
-      hint="Optional. It must belong to the route's unit."
+      label={t('Vehicle')}
+      hint={t("Optional. It must belong to the route's unit.")}
       options={[...stray, ...options]}
       clearable
     />

@@ -1,4 +1,4 @@
-import { counted, problemTable, type ImportReport } from '@fmm/core';
+import { coded, problemTable, t, type ImportReport } from '@fmm/core';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useWidthClass } from '../../theme';
 import { Button } from '../ui/Button';
@@ -11,10 +11,10 @@ import { Text } from '../ui/Text';
 import { ShortList } from '../ui/ShortList';
 
 const OUTCOMES = [
-  { outcome: 'created', label: 'New', icon: 'add', tone: 'green' },
-  { outcome: 'updated', label: 'Updated', icon: 'create', tone: 'blue' },
-  { outcome: 'moved', label: 'Moved', icon: 'swap-horizontal', tone: 'violet' },
-  { outcome: 'unchanged', label: 'Unchanged', icon: 'checkmark', tone: 'grey' },
+  { outcome: 'created', label: coded('import.created', 'New'), icon: 'add', tone: 'green' },
+  { outcome: 'updated', label: coded('import.updated', 'Updated'), icon: 'create', tone: 'blue' },
+  { outcome: 'moved', label: coded('import.moved', 'Moved'), icon: 'swap-horizontal', tone: 'violet' },
+  { outcome: 'unchanged', label: coded('import.unchanged', 'Unchanged'), icon: 'checkmark', tone: 'grey' },
 ] as const;
 
 const RowNote = ({ title, detail }: { title: string; detail: string }) => (
@@ -34,24 +34,32 @@ export function ImportOutcome({ report }: { report: ImportReport }) {
   return (
     <>
       <Grid columns={tablet ? 4 : 2}>
-        {OUTCOMES.map(({ outcome, ...look }) => (
-          <CountCard key={outcome} count={report[outcome]} {...look} />
+        {OUTCOMES.map(({ outcome, label, ...look }) => (
+          <CountCard key={outcome} count={report[outcome]} label={t(label)} {...look} />
         ))}
       </Grid>
       {notes.map((note) => (
         <Callout key={note}>{note}</Callout>
       ))}
       {problems.length > 0 && (
-        <Section title={`${counted(problems.length, 'row')} left out`} icon="warning" tone="red">
+        <Section
+          title={t('{count, plural, one {# row left out} other {# rows left out}}', { count: problems.length })}
+          icon="warning"
+          tone="red"
+        >
           <ShortList items={problems} first={5}>
             {({ row, reason, cells }) => (
-              <RowNote key={row} title={`Row ${row}: ${reason}`} detail={Object.values(cells).join(' · ')} />
+              <RowNote
+                key={row}
+                title={t('Row {row}: {reason}', { row, reason })}
+                detail={Object.values(cells).join(' · ')}
+              />
             )}
           </ShortList>
           <Button
-            label="Download these rows"
+            label={t('Download these rows')}
             icon="download-outline"
-            onPress={() => exportCsv('Rows left out', [problemTable(report)])}
+            onPress={() => exportCsv(t('Rows left out'), [problemTable(report)])}
           />
         </Section>
       )}
@@ -61,12 +69,18 @@ export function ImportOutcome({ report }: { report: ImportReport }) {
         return (
           <Section
             key={outcome}
-            title={listed.length < report[outcome] ? `${label}: the first ${listed.length}` : label}
+            title={
+              listed.length < report[outcome]
+                ? t('{label}: the first {count}', { label, count: listed.length })
+                : t(label)
+            }
             icon={icon}
             tone={tone}
           >
             <ShortList items={listed} first={3}>
-              {({ row, label: name, change }) => <RowNote key={row} title={name} detail={`Row ${row} · ${change}`} />}
+              {({ row, label: name, change }) => (
+                <RowNote key={row} title={name} detail={t('Row {row} · {change}', { row, change })} />
+              )}
             </ShortList>
           </Section>
         );

@@ -1,4 +1,4 @@
-import { describeImportProgress } from '@fmm/core';
+import { describeImportProgress, t } from '@fmm/core';
 import { ActivityIndicator } from 'react-native';
 import type { ImportStep } from '../../hooks/imports/useImport';
 import { usePalette } from '../../theme';
@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 
 function wordsAndFraction(step: ImportStep): [string, number] {
   if (step.stage !== 'sending') return [describeImportProgress(step), step.total > 0 ? step.done / step.total : 0];
-  return [step.sent < 1 ? 'Sending the file…' : 'The server has the file…', step.sent];
+  return [step.sent < 1 ? t('Sending the file…') : t('The server has the file…'), step.sent];
 }
 
 /** What the server is doing with the file, and how far it has got. */
@@ -18,7 +18,7 @@ export function ImportProgressLine({ step }: { step: ImportStep }) {
   return (
     <Stack gap="sm">
       <Row gap="sm">
-        <ActivityIndicator aria-label="Working" color={tones.blue.text} />
+        <ActivityIndicator aria-label={t('Working')} color={tones.blue.text} />
         <Text variant="label" style={{ flex: 1 }}>
           {words}
         </Text>

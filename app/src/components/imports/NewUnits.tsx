@@ -1,4 +1,4 @@
-import { counted } from '@fmm/core';
+import { t } from '@fmm/core';
 import { useRoleMay } from '../../hooks/useRecords';
 import { Section } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
@@ -16,24 +16,29 @@ export function NewUnits({ names, create, onChange }: NewUnitsProps) {
   const may = useRoleMay();
   const more = names.length - MOST_NAMED;
   return (
-    <Section title="Units that you don't have yet" icon="business" tone="amber">
+    <Section title={t("Units that you don't have yet")} icon="business" tone="amber">
       <Text>
         {names.slice(0, MOST_NAMED).join(' · ')}
-        {more > 0 && ` and ${more} more`}
+        {more > 0 && ` ${t('and {count, number} more', { count: more })}`}
       </Text>
       {may('unit create') ? (
         <>
           <CheckRow
             radio
-            label={`Create ${counted(names.length, 'unit')}`}
+            label={t('Create {count, plural, one {# unit} other {# units}}', { count: names.length })}
             checked={create === true}
             onChange={() => onChange(true)}
           />
-          <CheckRow radio label="Leave their rows out" checked={create === false} onChange={() => onChange(false)} />
+          <CheckRow
+            radio
+            label={t('Leave their rows out')}
+            checked={create === false}
+            onChange={() => onChange(false)}
+          />
         </>
       ) : (
         <Text tone="secondary">
-          Only an administrator can add units, so their rows are left out. Import the file again once they exist.
+          {t('Only an administrator can add units, so their rows are left out. Import the file again once they exist.')}
         </Text>
       )}
     </Section>

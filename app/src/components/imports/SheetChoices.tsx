@@ -1,4 +1,12 @@
-import { VOCABULARIES, type SheetKind, type SheetLayout, type SheetOptions, type Vocabulary } from '@fmm/core';
+import {
+  coded,
+  t,
+  VOCABULARIES,
+  type SheetKind,
+  type SheetLayout,
+  type SheetOptions,
+  type Vocabulary,
+} from '@fmm/core';
 import { useState } from 'react';
 import { useWidthClass } from '../../theme';
 import { Button } from '../ui/Button';
@@ -37,7 +45,7 @@ function Controls({ kind, layout, options, onChange }: SheetChoicesProps) {
     <>
       {layout.sheets.length > 1 && (
         <Select
-          label="Sheet"
+          label={t(coded('import.sheet', 'Sheet'))}
           options={asOptions(layout.sheets)}
           value={sheet}
           onChange={(next) => onChange({ ...options, sheet: next, headerRow: undefined, columns: undefined })}
@@ -45,10 +53,10 @@ function Controls({ kind, layout, options, onChange }: SheetChoicesProps) {
       )}
       <Row style={{ alignItems: 'flex-end' }}>
         <Stack grow>
-          <NumberInput label="Header row" kind="whole" value={headerRow} onChange={setHeaderRow} />
+          <NumberInput label={t('Header row')} kind="whole" value={headerRow} onChange={setHeaderRow} />
         </Stack>
         <Button
-          label="Use this row"
+          label={t('Use this row')}
           disabled={!headerRow}
           onPress={() => onChange({ ...options, sheet, headerRow: headerRow ?? undefined, columns: undefined })}
         />
@@ -57,8 +65,8 @@ function Controls({ kind, layout, options, onChange }: SheetChoicesProps) {
         {Object.entries(vocabulary).map(([field, { label }]) => (
           <Select
             key={field}
-            label={`${label} column`}
-            options={[{ value: '', label: 'None' }, ...asOptions(layout.headings)]}
+            label={t('{label} column', { label })}
+            options={[{ value: '', label: t(coded('import.noColumn', 'None')) }, ...asOptions(layout.headings)]}
             value={layout.columns[field] ?? ''}
             onChange={(heading) => chooseColumn(field, heading)}
           />
@@ -75,15 +83,18 @@ export function SheetChoices(props: SheetChoicesProps) {
   const vocabulary: Vocabulary = VOCABULARIES[kind];
   return (
     <Section
-      title="Columns"
+      title={t('Columns')}
       icon="grid"
       tone="violet"
-      action={!changing && { label: 'Change', onPress: () => setChanging(true) }}
+      action={!changing && { label: t('Change'), onPress: () => setChanging(true) }}
     >
       <Text tone="secondary">
         {layout.sheets.length > 1
-          ? `Only the sheet “${layout.sheet}” is read. Its header is in row ${layout.headerRow}.`
-          : `The header is in row ${layout.headerRow}.`}
+          ? t('Only the sheet “{sheet}” is read. Its header is in row {headerRow}.', {
+              sheet: layout.sheet,
+              headerRow: layout.headerRow,
+            })
+          : t('The header is in row {headerRow}.', { headerRow: layout.headerRow })}
       </Text>
       {changing ? (
         <Controls key={`${layout.sheet} ${layout.headerRow}`} {...props} />
@@ -92,7 +103,7 @@ export function SheetChoices(props: SheetChoicesProps) {
           {Object.entries(layout.columns).map(([field, heading]) => (
             <Row key={field}>
               <Text variant="label" style={{ flex: 2 }}>
-                {vocabulary[field]?.label}
+                {vocabulary[field] && t(vocabulary[field].label)}
               </Text>
               <Text style={{ flex: 3 }}>{heading}</Text>
             </Row>
@@ -101,7 +112,7 @@ export function SheetChoices(props: SheetChoicesProps) {
       )}
       {layout.ignored.length > 0 && (
         <Text variant="small" tone="secondary">
-          Ignored: {layout.ignored.join(', ')}
+          {t('Ignored: {headings}', { headings: layout.ignored.join(', ') })}
         </Text>
       )}
     </Section>

@@ -1,7 +1,6 @@
-import type { SheetOptions, SheetQuestion } from '@fmm/core';
+import { phrase, t, type Message, type SheetOptions, type SheetQuestion } from '@fmm/core';
 import { useState } from 'react';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
-import type { Option } from '../../types/look';
 import { Callout } from '../ui/Callout';
 import { Section } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
@@ -10,14 +9,14 @@ import { Labelled } from '../ui/Input';
 import { OptionSheet } from '../ui/OptionSheet';
 import { Stack } from '../ui/Stack';
 
-const ANSWERS: Record<'dateOrder' | 'decimalMark', Option[]> = {
+const ANSWERS: Record<'dateOrder' | 'decimalMark', { value: string; label: Message; detail: Message }[]> = {
   dateOrder: [
-    { value: 'dmy', label: 'Day first', detail: '01/02/2024 is 1 February' },
-    { value: 'mdy', label: 'Month first', detail: '01/02/2024 is 2 January' },
+    { value: 'dmy', label: phrase('Day first'), detail: phrase('01/02/2024 is 1 February') },
+    { value: 'mdy', label: phrase('Month first'), detail: phrase('01/02/2024 is 2 January') },
   ],
   decimalMark: [
-    { value: '.', label: 'Decimal point', detail: 'As in 1,234.56' },
-    { value: ',', label: 'Decimal comma', detail: 'As in 1.234,56' },
+    { value: '.', label: phrase('Decimal point'), detail: phrase('As in 1,234.56') },
+    { value: ',', label: phrase('Decimal comma'), detail: phrase('As in 1.234,56') },
   ],
 };
 
@@ -34,15 +33,15 @@ function DefaultUnit({ options, onChange }: Pick<SheetQuestionsProps, 'options' 
   const [open, setOpen] = useState(false);
   const { defaultUnitId } = options;
   return (
-    <Labelled label="Default unit" hint="For new records whose row names no unit">
+    <Labelled label={t('Default unit')} hint={t('For new records whose row names no unit')}>
       <ChoiceButton
-        label="Default unit"
+        label={t('Default unit')}
         text={units.find(({ value }) => value === defaultUnitId)?.label}
         onPress={() => setOpen(true)}
       />
       {open && (
         <OptionSheet
-          title="Default unit"
+          title={t('Default unit')}
           options={units}
           chosen={defaultUnitId ? [defaultUnitId] : []}
           onChange={([id]) => onChange({ ...options, defaultUnitId: id })}
@@ -63,17 +62,18 @@ export function SheetQuestions({ questions, options, onChange, offerUnit }: Shee
     );
   if (shown.length === 0) return null;
   return (
-    <Section title="Questions" icon="help" tone="amber">
+    <Section title={t('Questions')} icon="help" tone="amber">
       {shown.map(({ option, asked }) => (
         <Stack key={option} gap="sm">
           {asked && <Callout tone="amber">{asked.message}</Callout>}
           {option === 'defaultUnitId' && <DefaultUnit options={options} onChange={onChange} />}
           {(option === 'dateOrder' || option === 'decimalMark') &&
-            ANSWERS[option].map(({ value, ...words }) => (
+            ANSWERS[option].map(({ value, label, detail }) => (
               <CheckRow
                 key={value}
                 radio
-                {...words}
+                label={t(label)}
+                detail={t(detail)}
                 checked={options[option] === value}
                 onChange={() => onChange({ ...options, [option]: value })}
               />

@@ -1,4 +1,4 @@
-import { labelCorner, labelFace, labelsPerSheet, type Labelled, type LabelSetup, type LabelStock } from '@fmm/core';
+import { labelCorner, labelFace, labelsPerSheet, t, type Labelled, type LabelSetup, type LabelStock } from '@fmm/core';
 import { memo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -72,7 +72,11 @@ export function SheetPreview({ sheet, setup: { stock, right, down }, onStart }: 
               {asset && <Face asset={asset} stock={stock} owner={owner} scale={scale} />}
             </View>
             <Tap
-              aria-label={`Position ${at + 1}: ${asset ? asset.tag : 'blank'}`}
+              aria-label={
+                asset
+                  ? t('Position {number}: {tag}', { number: at + 1, tag: asset.tag })
+                  : t('Position {number}: blank', { number: at + 1 })
+              }
               tabIndex={-1}
               onPress={() => onStart(at + 1)}
               style={StyleSheet.absoluteFill}

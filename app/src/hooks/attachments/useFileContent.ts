@@ -1,4 +1,4 @@
-import { attachmentName, type Attachment } from '@fmm/core';
+import { attachmentName, phrase, t, type Attachment } from '@fmm/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
@@ -7,7 +7,7 @@ import { localFileOf, release } from '../../services/files/local-file';
 import { download } from '../../services/files/transfer';
 import type { Workspace } from '../../services/sync/workspace';
 
-const NOT_UPLOADED = 'The file has not reached the server yet. It is still on the device that added it.';
+const NOT_UPLOADED = phrase('The file has not reached the server yet. It is still on the device that added it.');
 
 const keyOf = ({ device }: Workspace, id: string) => ['attachment', device.state.view.actor.id, id];
 
@@ -15,7 +15,7 @@ const contentQuery = (workspace: Workspace, { id, uploadState }: Attachment) => 
   queryKey: keyOf(workspace, id),
   queryFn: async () => {
     const held = await workspace.outbox.bytesOf(id).catch(() => undefined);
-    if (!held && uploadState !== 'uploaded') throw new Error(NOT_UPLOADED);
+    if (!held && uploadState !== 'uploaded') throw new Error(t(NOT_UPLOADED));
     return held ?? download(id);
   },
   networkMode: 'always' as const,

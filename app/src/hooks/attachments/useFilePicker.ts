@@ -1,4 +1,4 @@
-import { FILE_MIMES, isImage, TOO_MANY_FILES, type NewFile } from '@fmm/core';
+import { FILE_MIMES, isImage, t, TOO_MANY_FILES, type NewFile } from '@fmm/core';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -21,10 +21,10 @@ export function useCamera(): () => Promise<LocalFile | undefined> {
     const photo = await takePhoto();
     if (photo !== 'denied') return photo;
     const fromFiles = await confirm({
-      title: 'The camera is not allowed',
-      message: 'Enable it in Settings, or choose a picture from your files instead.',
-      confirm: 'Choose a file',
-      alternative: { label: 'Open Settings', onPress: () => Linking.openSettings() },
+      title: t('The camera is not allowed'),
+      message: t('Enable it in Settings, or choose a picture from your files instead.'),
+      confirm: t('Choose a file'),
+      alternative: { label: t('Open Settings'), onPress: () => Linking.openSettings() },
     });
     return fromFiles ? pickFile(FILE_MIMES.filter(isImage)) : undefined;
   };
@@ -39,10 +39,10 @@ export function useFilePicker(room: number): FilePicker {
     const refusals: string[] = [];
     for (const file of picked) {
       try {
-        if (ready.length >= room) throw new Error(TOO_MANY_FILES);
+        if (ready.length >= room) throw new Error(t(TOO_MANY_FILES));
         ready.push(await prepareFile(file));
       } catch (error) {
-        refusals.push(`${file.name} was not added. ${messageOf(error)}`);
+        refusals.push(t('{name} was not added. {reason}', { name: file.name, reason: messageOf(error) }));
       }
       release(file);
     }

@@ -1,14 +1,14 @@
-import type { Attachment, HeldFile } from '@fmm/core';
+import { coded, phrase, t, type Attachment, type HeldFile, type Message } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import type { Action, BadgeLook, Optional } from '../../types/look';
 import { useChanges } from '../useChanges';
 import { useOutbox } from './useOutbox';
 
-const LOOKS: Record<Attachment['uploadState'], BadgeLook> = {
-  pending: { label: 'Pending', tone: 'amber' },
-  uploaded: { label: 'Uploaded', tone: 'green' },
-  failed: { label: 'Failed', tone: 'red' },
+const LOOKS: Record<Attachment['uploadState'], Pick<BadgeLook, 'tone'> & { label: Message }> = {
+  pending: { label: phrase('Pending'), tone: 'amber' },
+  uploaded: { label: coded('upload.done', 'Uploaded'), tone: 'green' },
+  failed: { label: coded('upload.failed', 'Failed'), tone: 'red' },
 };
 
 const HELD_STATES: Record<HeldFile['state'], Attachment['uploadState']> = {
@@ -41,23 +41,23 @@ export function useUpload(id: string, recorded: Attachment['uploadState'] = 'pen
     void workspace.syncNow();
   };
   const discard = async () => {
-    const message = 'It has not reached the server, and is removed from this device.';
-    if (!(await confirm({ title: 'Discard this file?', message, confirm: 'Discard', danger: true }))) return;
+    const message = t('It has not reached the server, and is removed from this device.');
+    if (!(await confirm({ title: t('Discard this file?'), message, confirm: t('Discard'), danger: true }))) return;
     if (mayWithdraw) await save(['attachment withdraw', id, {}]);
     await workspace.outbox.forget(id);
   };
   const failedHere = held?.state === 'failed';
   return {
-    badge: LOOKS[state],
+    badge: { ...LOOKS[state], label: t(LOOKS[state].label) },
     progress,
     reason:
       state === 'uploaded'
         ? undefined
-        : (held?.reason ?? (state === 'failed' ? 'The server turned this file down' : undefined)),
+        : (held?.reason ?? (state === 'failed' ? t('The server turned this file down') : undefined)),
     actions: [
-      failedHere && { label: 'Retry', icon: 'refresh', kind: 'primary', onPress: retry },
+      failedHere && { label: t('Retry'), icon: 'refresh', kind: 'primary', onPress: retry },
       (failedHere || mayWithdraw) &&
-        progress === undefined && { label: 'Discard', icon: 'trash-outline', onPress: discard },
+        progress === undefined && { label: t('Discard'), icon: 'trash-outline', onPress: discard },
     ],
   };
 }

@@ -1,4 +1,4 @@
-import { OFFICE } from '@fmm/core';
+import { coded, OFFICE, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -10,8 +10,8 @@ export function useContractsHome(): HomePart {
   return {
     tiles: [
       OFFICE.includes(db.actor.role) && {
-        label: 'Contracts',
-        detail: `${active.length} active`,
+        label: t('Contracts'),
+        detail: t(coded('home.activeContracts', '{count, plural, other {# active}}', { count: active.length })),
         icon: 'document-text',
         tone: 'violet',
         onPress: () => nav.navigate('Contracts'),

@@ -1,4 +1,4 @@
-import { counted, nextRunStatuses, runsOfTheDay } from '@fmm/core';
+import { nextRunStatuses, runsOfTheDay, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -21,14 +21,14 @@ export function useFleetHome(): HomePart {
   return {
     rows: [
       toFinish.length > 0 && {
-        label: `${counted(toFinish.length, 'run')} to finish`,
+        label: t('{count, plural, one {# run} other {# runs}} to finish', { count: toFinish.length }),
         detail: names(toFinish),
         icon: 'flag',
         tone: 'violet',
         onPress: openRuns,
       },
       toStart.length > 0 && {
-        label: `${counted(toStart.length, 'run')} to start today`,
+        label: t('{count, plural, one {# run} other {# runs}} to start today', { count: toStart.length }),
         detail: names(toStart),
         icon: 'play-circle',
         tone: 'blue',
@@ -37,15 +37,18 @@ export function useFleetHome(): HomePart {
     ],
     tiles: [
       {
-        label: 'Fleet',
-        detail: role === 'driver' ? 'Readings and defects' : counted(db.all('vehicle').length, 'vehicle'),
+        label: t('Fleet'),
+        detail:
+          role === 'driver'
+            ? t('Readings and defects')
+            : t('{count, plural, one {# vehicle} other {# vehicles}}', { count: db.all('vehicle').length }),
         icon: 'car',
         tone: 'violet',
         onPress: () => nav.navigate('Fleet'),
       },
       role !== 'technician' && {
-        label: 'Routes',
-        detail: 'Transport and mowing',
+        label: t('Routes'),
+        detail: t('Transport and mowing'),
         icon: 'navigate',
         tone: 'green',
         onPress: () => nav.navigate('RouteList'),

@@ -1,4 +1,4 @@
-import { type Intent, type Payload, type Run, type RunStatus, type Saved } from '@fmm/core';
+import { phrase, t, type Intent, type Message, type Payload, type Run, type RunStatus, type Saved } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { currentPosition } from '../../services/position';
 import { useJumpQuestion } from '../meters/useJumpQuestion';
@@ -7,11 +7,11 @@ import { useRecords } from '../useRecords';
 
 export type RunStep = Omit<Payload<'routeRun status'>, 'from'>;
 
-const TOLD: Record<RunStatus, string> = {
-  running: 'Run started',
-  done: 'Run finished',
-  skipped: 'Run skipped',
-  planned: 'Run planned again',
+const TOLD: Record<RunStatus, Message> = {
+  running: phrase('Run started'),
+  done: phrase('Run finished'),
+  skipped: phrase('Run skipped'),
+  planned: phrase('Run planned again'),
 };
 
 /** Saves a step of a run. A run that the server has not planned yet is made first. */
@@ -33,7 +33,8 @@ export function useRunSteps(run: Run): (step: RunStep, withPosition?: boolean) =
 
     const plan: Intent[] = db.get('routeRun', id) ? [] : [['routeRun create', id, { routeId, date }]];
     const result = await save(...plan, ['routeRun status', id, { ...step, from: status, confirmJump, ...position }]);
-    if (result.saved) toast(position === null ? `${TOLD[step.to]}, without a location` : TOLD[step.to]);
+    if (result.saved)
+      toast(position === null ? t('{outcome}, without a location', { outcome: TOLD[step.to] }) : t(TOLD[step.to]));
     return result;
   };
 }

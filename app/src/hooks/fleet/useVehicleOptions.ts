@@ -1,4 +1,4 @@
-import { byPlate, VEHICLE_STATUS_NAMES } from '@fmm/core';
+import { byPlate, t, VEHICLE_STATUS_NAMES } from '@fmm/core';
 import type { Option } from '../../types/look';
 import { dotted } from '../../utils/lists';
 import { useRecords } from '../useRecords';
@@ -12,6 +12,6 @@ export function useVehicleOptions(unitId: string | null, current: string | null)
     .map(({ id, plate, model, status }) => ({
       value: id,
       label: plate,
-      detail: dotted(model, status !== 'active' && VEHICLE_STATUS_NAMES[status]),
+      detail: dotted(model, status !== 'active' && t(VEHICLE_STATUS_NAMES[status])),
     }));
 }

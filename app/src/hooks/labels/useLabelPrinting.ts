@@ -1,4 +1,4 @@
-import type { Labelled, LabelSetup } from '@fmm/core';
+import { t, type Labelled, type LabelSetup } from '@fmm/core';
 import { useState } from 'react';
 import { printLabels, saveLabels } from '../../services/labels/label-sheets';
 import { useOrganisation } from '../useRecords';
@@ -12,7 +12,7 @@ export function useLabelPrinting(assets: readonly Labelled[], setup: LabelSetup)
       setTimeout(shown);
     });
   const send = (deliver: typeof printLabels) =>
-    deliver('Labels.pdf', { assets, owner, setup, onProgress }).finally(() => setDrawn(undefined));
+    deliver(`${t('Labels')}.pdf`, { assets, owner, setup, onProgress }).finally(() => setDrawn(undefined));
   return {
     /** How many labels of a long run are ready, while it is being drawn. */
     drawn,

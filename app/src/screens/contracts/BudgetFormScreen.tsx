@@ -4,6 +4,7 @@ import {
   keyedLines,
   lineEditsBetween,
   SHEET_MIMES,
+  t,
   type BudgetLine,
   type Intent,
   type KeyedLine,
@@ -28,7 +29,7 @@ import { newId } from '../../utils/new-id';
 // A line from the file is known by its row, so two people who accept the same file don't double it.
 const withKey = (line: BudgetLine & { key?: string; row?: number }): KeyedLine => ({
   ...line,
-  key: line.key ?? (line.row ? `row ${line.row}` : newId()),
+  key: line.key ?? (line.row ? ['row', line.row].join(' ') : newId()),
 });
 
 export function BudgetFormScreen({ route }: ScreenProps<'BudgetForm'>) {
@@ -49,7 +50,7 @@ export function BudgetFormScreen({ route }: ScreenProps<'BudgetForm'>) {
     workOrderId: stored?.workOrderId ?? null,
   }));
   const contract = db.get('contract', initial.contractId);
-  if (missing || !contract) return <NotFound what={editing ? 'Budget' : 'Contract'} />;
+  if (missing || !contract) return <NotFound what={editing ? t('Budget') : t('Contract')} />;
 
   const intentOf = (values: typeof initial): Intent => {
     if (!editing) return intentFor(values);
@@ -63,14 +64,14 @@ export function BudgetFormScreen({ route }: ScreenProps<'BudgetForm'>) {
   const beside = !!source && !isSheet;
   return (
     <FormFrame
-      title={source ? 'Review budget' : editing ? 'Edit budget' : 'New budget'}
+      title={source ? t('Review budget') : editing ? t('Edit budget') : t('New budget')}
       subtitle={dotted(contract.supplierName, source && attachmentName(source))}
-      saveLabel="Accept lines"
+      saveLabel={t('Accept lines')}
       width={beside ? 'page' : 'form'}
       initial={initial}
       schema={commands['budget create'].payload}
       onSave={async (values) =>
-        values.lines.length > 0 ? save(intentOf(values)) : { saved: false, reason: 'Add at least one line' }
+        values.lines.length > 0 ? save(intentOf(values)) : { saved: false, reason: t('Add at least one line') }
       }
       onSaved={() => nav.popTo('Budget', { id })}
     >

@@ -1,10 +1,12 @@
 import {
   budgetStanding,
   budgetTitle,
+  coded,
   contractStanding,
-  counted,
+  formatMoney,
   isPdf,
   recordLabel,
+  t,
   userName,
   type BudgetStatus,
   type Expense,
@@ -46,10 +48,10 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
   const [expense, setExpense] = useState<Partial<Expense>>();
   const budget = db.get('budget', id);
   const contract = db.get('contract', budget?.contractId);
-  if (!budget || !contract) return <NotFound what="Budget" />;
+  if (!budget || !contract) return <NotFound what={t('Budget')} />;
 
   const { status, lines, totalCents, workOrderId, closedAt } = budget;
-  const money = (cents: number) => format.money(cents, contract.currency);
+  const money = (cents: number) => formatMoney(cents, contract.currency);
   const source = db.get('attachment', budget.sourceAttachmentId);
   const { reservedCents: reserved, spentCents } = budgetStanding(db, budget);
   const { balanceCents } = contractStanding(db, contract);
@@ -59,14 +61,18 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
   const approve = async () => {
     const reason = objection(moveTo('approved'));
     if (reason) return toast(reason, { failure: true });
-    const message = `This reserves ${money(totalCents)} of the contract’s balance, and its lines can no longer be edited.`;
-    if (await confirm({ title: 'Approve this budget?', message, confirm: 'Approve' }))
-      await perform('Budget approved', moveTo('approved'));
+    const message = t('This reserves {money} of the contract’s balance, and its lines can no longer be edited.', {
+      money: money(totalCents),
+    });
+    if (await confirm({ title: t('Approve this budget?'), message, confirm: t('Approve') }))
+      await perform(t('Budget approved'), moveTo('approved'));
   };
   const close = async () => {
-    const message = `This frees the ${money(reserved)} that it still reserves. Its expenses stay as they are.`;
-    if (await confirm({ title: 'Close this budget?', message, confirm: 'Close budget' }))
-      await perform('Budget closed', ['budget close', id, {}]);
+    const message = t('This frees the {money} that it still reserves. Its expenses stay as they are.', {
+      money: money(reserved),
+    });
+    if (await confirm({ title: t('Close this budget?'), message, confirm: t('Close budget') }))
+      await perform(t('Budget closed'), ['budget close', id, {}]);
   };
   const recordExpense = () =>
     setExpense({ budgetId: id, workOrderId, valueCents: reserved, description: budgetTitle(budget).slice(0, 200) });
@@ -74,81 +80,81 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
   return (
     <DetailFrame
       icon="calculator"
-      title={`Budget of ${money(totalCents)}`}
+      title={t('Budget of {money}', { money: money(totalCents) })}
       subtitle={contract.supplierName}
       badges={[budgetBadge(budget)]}
       pending={db.isPending('budget', id)}
-      tools={[editable && { label: 'Edit', icon: 'create-outline', onPress: edit }, deleteTool]}
+      tools={[editable && { label: t('Edit'), icon: 'create-outline', onPress: edit }, deleteTool]}
       actions={[
         editable &&
           (lines.length > 0
-            ? { label: 'Approve', icon: 'checkmark', kind: 'primary', onPress: approve }
-            : { label: 'Fill in its lines', icon: 'list', kind: 'primary', onPress: edit }),
+            ? { label: t('Approve'), icon: 'checkmark', kind: 'primary', onPress: approve }
+            : { label: t('Fill in its lines'), icon: 'list', kind: 'primary', onPress: edit }),
         editable && {
-          label: 'Reject',
+          label: t('Reject'),
           icon: 'close',
           kind: 'danger',
-          onPress: () => perform('Budget rejected', moveTo('rejected')),
+          onPress: () => perform(t('Budget rejected'), moveTo('rejected')),
         },
         manages &&
           status === 'rejected' && {
-            label: 'Reopen',
+            label: t('Reopen'),
             icon: 'refresh',
-            onPress: () => perform('Budget reopened', moveTo('draft')),
+            onPress: () => perform(t('Budget reopened'), moveTo('draft')),
           },
         manages &&
           reserved > 0 && {
-            label: 'Record expense',
+            label: t('Record expense'),
             icon: 'receipt-outline',
             kind: 'primary',
             onPress: recordExpense,
           },
-        manages && reserved > 0 && { label: 'Close budget', icon: 'lock-open-outline', onPress: close },
+        manages && reserved > 0 && { label: t('Close budget'), icon: 'lock-open-outline', onPress: close },
         manages &&
           !!closedAt && {
-            label: 'Undo closing',
+            label: t('Undo closing'),
             icon: 'arrow-undo-outline',
-            onPress: () => perform('The budget is open again', ['budget unclose', id, {}]),
+            onPress: () => perform(t('The budget is open again'), ['budget unclose', id, {}]),
           },
       ]}
     >
       <BudgetNote budget={budget} contract={contract} />
       {lines.length > 0 && (
-        <Section title={counted(lines.length, 'line')} icon="list">
+        <Section title={t('{count, plural, one {# line} other {# lines}}', { count: lines.length })} icon="list">
           <ShortList items={lines} first={30}>
             {(line, at) => <LineRow key={at} line={line} currency={contract.currency} />}
           </ShortList>
-          <AmountRow strong label="Total" amount={money(totalCents)} />
+          <AmountRow strong label={t('Total')} amount={money(totalCents)} />
         </Section>
       )}
       {status === 'approved' && <SpendingHistory contract={contract} ofBudget={id} onEdit={setExpense} />}
       {source && isPdf(source.mime) && <FileView attachment={source} />}
-      <Section title="Details" icon="information" tone="green">
+      <Section title={t('Details')} icon="information" tone="green">
         <InfoRow
           icon="document-text-outline"
-          label="Contract"
+          label={t('Contract')}
           value={recordLabel(db, 'contract', contract.id)}
           onPress={() => nav.navigate('Contract', { id: contract.id })}
         />
-        <InfoRow icon="wallet-outline" label="Contract balance" value={money(balanceCents)} />
-        <InfoRow icon="receipt-outline" label="Paid" value={status === 'approved' ? money(spentCents) : null} />
-        <InfoRow icon="calendar-outline" label="Closed on" value={format.date(closedAt ?? null)} />
+        <InfoRow icon="wallet-outline" label={t('Contract balance')} value={money(balanceCents)} />
+        <InfoRow icon="receipt-outline" label={t('Paid')} value={status === 'approved' ? money(spentCents) : null} />
+        <InfoRow icon="calendar-outline" label={t('Closed on')} value={format.date(closedAt ?? null)} />
         <InfoRow
           icon="lock-closed-outline"
-          label="Still reserved"
+          label={t('Still reserved')}
           value={status === 'approved' ? money(reserved) : null}
         />
         {workOrderId && (
           <InfoRow
             icon="construct-outline"
-            label="Work order"
+            label={t('Work order')}
             value={recordLabel(db, 'workOrder', workOrderId)}
             onPress={() => nav.navigate('WorkOrder', { id: workOrderId })}
           />
         )}
         <InfoRow
           icon="person-outline"
-          label="Added"
+          label={t(coded('budget.addedBy', 'Added'))}
           value={dotted(userName(db, budget.createdBy), format.date(budget.createdAt))}
         />
       </Section>

@@ -1,4 +1,4 @@
-import { commands } from '@fmm/core';
+import { commands, t } from '@fmm/core';
 import { DateField, NumberField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -24,29 +24,29 @@ export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>) {
     missing,
     intentFor,
   } = useRecordForm('contract', route.params?.id, (stored) => formValues(FIELDS, stored ?? {}));
-  if (missing) return <NotFound what="Contract" />;
+  if (missing) return <NotFound what={t('Contract')} />;
 
   return (
     <FormFrame
-      title={editing ? 'Edit contract' : 'New contract'}
+      title={editing ? t('Edit contract') : t('New contract')}
       initial={initial}
       schema={commands['contract create'].payload}
       onSave={(values) => save(intentFor(values))}
       onSaved={editing ? undefined : () => nav.replace('Contract', { id })}
     >
-      <Section title="Supplier" icon="briefcase">
-        <TextField name="supplierName" label="Supplier" />
-        <TextField name="supplierTaxId" label="Tax number" autoCapitalize="characters" />
+      <Section title={t('Supplier')} icon="briefcase">
+        <TextField name="supplierName" label={t('Supplier')} />
+        <TextField name="supplierTaxId" label={t('Tax number')} autoCapitalize="characters" />
       </Section>
-      <Section title="Terms" icon="document-text" tone="green">
-        <TextField name="number" label="Contract number" autoCapitalize="characters" />
+      <Section title={t('Terms')} icon="document-text" tone="green">
+        <TextField name="number" label={t('Contract number')} autoCapitalize="characters" />
         <NumberField
           name="originalValueCents"
-          label={`Original value (${(contract ?? organisation).currency})`}
+          label={t('Original value ({currency})', { currency: (contract ?? organisation).currency })}
           kind="money"
         />
-        <DateField name="startDate" label="Start date" />
-        <DateField name="endDate" label="End date" />
+        <DateField name="startDate" label={t('Start date')} />
+        <DateField name="endDate" label={t('End date')} />
       </Section>
     </FormFrame>
   );

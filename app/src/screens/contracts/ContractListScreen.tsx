@@ -3,15 +3,17 @@ import {
   CONTRACT_STATUS_NAMES,
   contractsBySupplier,
   contractStanding,
+  formatMoney,
+  formatPercent,
   searchContracts,
+  t,
   type Contract,
 } from '@fmm/core';
 import { useState } from 'react';
-import { contractBadge, OVERRUN_BADGE } from '../../components/contracts/contract-look';
+import { contractBadge, overrunBadge } from '../../components/contracts/contract-look';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { PillBar, Pills } from '../../components/ui/Pills';
 import type { RecordRowProps } from '../../components/ui/RecordRow';
-import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
@@ -22,7 +24,6 @@ export function ContractListScreen() {
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
-  const format = useFormat();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Contract', { id }));
@@ -30,10 +31,14 @@ export function ContractListScreen() {
   const contracts = contractsBySupplier(db.all('contract'));
   const found = searchContracts(contracts, query);
   const shown = found.filter((contract) => !status || contract.status === status);
-  const add = may('contract create') && { label: 'Add contract', onPress: () => nav.navigate('ContractForm') };
+  const add = may('contract create') && { label: t('Add contract'), onPress: () => nav.navigate('ContractForm') };
   const row = (contract: Contract): RecordRowProps => {
     const { balanceCents, valueCents, executionPercent, overrunCents } = contractStanding(db, contract);
     const { id, currency } = contract;
+    const amounts = {
+      balance: formatMoney(Math.abs(balanceCents), currency),
+      value: formatMoney(valueCents, currency),
+    };
     const waiting = db.find('budget', 'contractId', id).filter(awaitsApproval).length;
     return {
       icon: 'document-text',
@@ -41,13 +46,13 @@ export function ContractListScreen() {
       title: contract.supplierName,
       subtitle: contract.number,
       facts: [
-        `${format.money(Math.abs(balanceCents), currency)} ${balanceCents < 0 ? 'over its' : 'left of'} ${format.money(valueCents, currency)}`,
-        `${Math.floor(executionPercent)}% spent`,
+        balanceCents < 0 ? t('{balance} over its {value}', amounts) : t('{balance} left of {value}', amounts),
+        t('{percent} spent', { percent: formatPercent(Math.floor(executionPercent)) }),
       ],
       badges: [
         contractBadge(contract.status),
-        overrunCents > 0 && OVERRUN_BADGE,
-        waiting > 0 && { label: `${waiting} to approve`, tone: 'amber' },
+        overrunCents > 0 && overrunBadge(),
+        waiting > 0 && { label: t('{count, number} to approve', { count: waiting }), tone: 'amber' },
       ],
       pending: db.isPending('contract', id),
       current: id === openId,
@@ -57,10 +62,10 @@ export function ContractListScreen() {
 
   return (
     <ListFrame
-      title="Contracts"
-      subtitle="Budgets and spending"
-      count={{ count: shown.length, label: 'Shown', icon: 'document-text', tone: 'violet' }}
-      search={{ placeholder: 'Search supplier or number', value: query, onChange: setQuery }}
+      title={t('Contracts')}
+      subtitle={t('Budgets and spending')}
+      count={{ count: shown.length, label: t('Shown'), icon: 'document-text', tone: 'violet' }}
+      search={{ placeholder: t('Search supplier or number'), value: query, onChange: setQuery }}
       filters={
         contracts.length > 0 && (
           <PillBar>
@@ -83,10 +88,10 @@ export function ContractListScreen() {
       row={row}
       empty={{
         icon: 'document-text-outline',
-        title: 'No contracts yet',
+        title: t('No contracts yet'),
         message: add
-          ? 'Keep each supplier’s budgets, spending and balance here.'
-          : 'Contracts show here once a manager adds them.',
+          ? t('Keep each supplier’s budgets, spending and balance here.')
+          : t('Contracts show here once a manager adds them.'),
         action: add,
       }}
       add={contracts.length > 0 && add}

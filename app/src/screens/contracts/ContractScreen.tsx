@@ -1,8 +1,17 @@
-import { CONTRACT_STATUS_NAMES, contractStanding, type ContractStatus, type Expense } from '@fmm/core';
+import {
+  choiceName,
+  CONTRACT_STATUS_NAMES,
+  contractStanding,
+  phrase,
+  t,
+  type ContractStatus,
+  type Expense,
+  type Message,
+} from '@fmm/core';
 import { useState } from 'react';
 import { Attachments } from '../../components/attachments/Attachments';
 import { AdjustmentSheet } from '../../components/contracts/AdjustmentSheet';
-import { contractBadge, OVERRUN_BADGE } from '../../components/contracts/contract-look';
+import { contractBadge, overrunBadge } from '../../components/contracts/contract-look';
 import { ContractBalance } from '../../components/contracts/ContractBalance';
 import { ContractAdjustments, ContractBudgets, SpendingHistory } from '../../components/contracts/ContractEntries';
 import { ExpenseSheet } from '../../components/contracts/ExpenseSheet';
@@ -21,10 +30,10 @@ import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 
-const STATUS_ACTIONS: [to: ContractStatus, label: string][] = [
-  ['active', 'Make active'],
-  ['suspended', 'Suspend'],
-  ['closed', 'Close contract'],
+const STATUS_ACTIONS: [to: ContractStatus, label: Message][] = [
+  ['active', phrase('Make active')],
+  ['suspended', phrase('Suspend')],
+  ['closed', phrase('Close contract')],
 ];
 
 export const ContractScreen = ({ route }: ScreenProps<'Contract'>) => (
@@ -42,7 +51,7 @@ export function ContractDetail({ id }: { id: string }) {
   const [expense, setExpense] = useState<Partial<Expense>>();
   const [adjusting, setAdjusting] = useState(false);
   const contract = db.get('contract', id);
-  if (!contract) return <NotFound what="Contract" />;
+  if (!contract) return <NotFound what={t('Contract')} />;
 
   const { status } = contract;
   const uploadBudget = async () => {
@@ -50,8 +59,9 @@ export function ContractDetail({ id }: { id: string }) {
     if (budgetId) nav.navigate('BudgetForm', { id: budgetId });
   };
   const statusActions = STATUS_ACTIONS.filter(([to]) => to !== status).map(([to, label]) => ({
-    label,
-    onPress: () => perform(`The contract is ${to}`, ['contract status', id, { from: status, to }]),
+    label: t(label),
+    onPress: () =>
+      perform(t('The contract is {status}', { status: choiceName(to) }), ['contract status', id, { from: status, to }]),
   }));
 
   return (
@@ -59,19 +69,23 @@ export function ContractDetail({ id }: { id: string }) {
       icon="document-text"
       title={contract.supplierName}
       subtitle={contract.number}
-      badges={[contractBadge(status), contractStanding(db, contract).overrunCents > 0 && OVERRUN_BADGE]}
+      badges={[contractBadge(status), contractStanding(db, contract).overrunCents > 0 && overrunBadge()]}
       pending={db.isPending('contract', id)}
       tools={[
-        manages && { label: 'Edit', icon: 'create-outline', onPress: () => nav.navigate('ContractForm', { id }) },
+        manages && { label: t('Edit'), icon: 'create-outline', onPress: () => nav.navigate('ContractForm', { id }) },
         deleteTool,
       ]}
       actions={
         manages
           ? [
-              { label: 'Upload budget', icon: 'cloud-upload-outline', kind: 'primary', onPress: uploadBudget },
-              { label: 'Type a budget', icon: 'list', onPress: () => nav.navigate('BudgetForm', { contractId: id }) },
-              { label: 'Add expense', icon: 'receipt-outline', onPress: () => setExpense({}) },
-              { label: 'Adjust value', icon: 'swap-vertical', onPress: () => setAdjusting(true) },
+              { label: t('Upload budget'), icon: 'cloud-upload-outline', kind: 'primary', onPress: uploadBudget },
+              {
+                label: t('Type a budget'),
+                icon: 'list',
+                onPress: () => nav.navigate('BudgetForm', { contractId: id }),
+              },
+              { label: t('Add expense'), icon: 'receipt-outline', onPress: () => setExpense({}) },
+              { label: t('Adjust value'), icon: 'swap-vertical', onPress: () => setAdjusting(true) },
             ]
           : []
       }
@@ -87,11 +101,11 @@ export function ContractDetail({ id }: { id: string }) {
           <>
             <SpendingHistory contract={contract} onEdit={setExpense} />
             <ContractAdjustments contract={contract} />
-            <Section title="Details" icon="information">
-              <InfoRow icon="flag-outline" label="Status" value={CONTRACT_STATUS_NAMES[status]} />
-              <InfoRow icon="card-outline" label="Tax number" value={contract.supplierTaxId} />
-              <InfoRow icon="calendar-outline" label="Starts" value={format.date(contract.startDate)} />
-              <InfoRow icon="calendar-outline" label="Ends" value={format.date(contract.endDate)} />
+            <Section title={t('Details')} icon="information">
+              <InfoRow icon="flag-outline" label={t('Status')} value={t(CONTRACT_STATUS_NAMES[status])} />
+              <InfoRow icon="card-outline" label={t('Tax number')} value={contract.supplierTaxId} />
+              <InfoRow icon="calendar-outline" label={t('Starts')} value={format.date(contract.startDate)} />
+              <InfoRow icon="calendar-outline" label={t('Ends')} value={format.date(contract.endDate)} />
               {manages && <ButtonRow actions={statusActions} />}
             </Section>
             <Attachments parentType="contract" parentId={id} />

@@ -1,4 +1,4 @@
-import { counted, locatedReadings, readingsOfRoute, userName } from '@fmm/core';
+import { locatedReadings, readingNote, readingsOfRoute, t, userName } from '@fmm/core';
 import { lazy, Suspense, useMemo } from 'react';
 import { kmText } from '../../components/fleet/fleet-look';
 import type { MapPoint } from '../../components/fleet/map-points';
@@ -37,27 +37,31 @@ export function FleetMapScreen({ route: { params } }: ScreenProps<'FleetMap'>) {
       id,
       lat,
       lng,
-      title: dotted(db.get('vehicle', reading.vehicleId)?.plate, kmText(reading.km), reading.note),
+      title: dotted(db.get('vehicle', reading.vehicleId)?.plate, kmText(reading.km), readingNote(reading)),
       detail: dotted(userName(db, reading.userId), format.time(reading.readAt)),
     }));
   }, [db, routeId, vehicleId, format]);
   const entries = useMemo(() => points.map(asEntry), [points]);
-  const subject = db.get('route', routeId)?.name ?? db.get('vehicle', vehicleId)?.plate ?? 'All vehicles';
+  const subject = db.get('route', routeId)?.name ?? db.get('vehicle', vehicleId)?.plate ?? t('All vehicles');
 
   return (
-    <PageFrame title="Map" subtitle={dotted(subject, counted(points.length, 'location'))} width="page">
+    <PageFrame
+      title={t('Map')}
+      subtitle={dotted(subject, t('{count, plural, one {# location} other {# locations}}', { count: points.length }))}
+      width="page"
+    >
       {points.length === 0 ? (
         <EmptyState
           icon="map-outline"
-          title="No locations yet"
-          message='A place shows here when someone ticks "Record where I am" with an odometer reading or a run.'
+          title={t('No locations yet')}
+          message={t('A place shows here when someone ticks "Record where I am" with an odometer reading or a run.')}
         />
       ) : (
         <>
-          <Suspense fallback={<Loading message="Opening the map…" />}>
+          <Suspense fallback={<Loading message={t('Opening the map…')} />}>
             <ClusteredMap key={routeId ?? vehicleId} points={points} />
           </Suspense>
-          <Section title="Locations" icon="location">
+          <Section title={t('Locations')} icon="location">
             <Timeline entries={entries} empty="" />
           </Section>
         </>

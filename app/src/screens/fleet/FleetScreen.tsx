@@ -1,4 +1,4 @@
-import { byPlate, searchVehicles, unitName, VEHICLE_STATUS_NAMES } from '@fmm/core';
+import { byPlate, searchVehicles, t, unitName, VEHICLE_STATUS_NAMES } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
 import { ListFrame } from '../../components/frames/ListFrame';
@@ -25,14 +25,14 @@ export function FleetScreen() {
   const vehicles = useMemo(() => [...stored].sort(byPlate), [stored]);
   const found = searchVehicles(vehicles, query).filter((vehicle) => !unit || vehicle.unitId === unit);
   const shown = found.filter((vehicle) => !status || vehicle.status === status);
-  const add = useRoleMay()('vehicle create') && { label: 'Add vehicle', onPress: () => nav.navigate('VehicleForm') };
+  const add = useRoleMay()('vehicle create') && { label: t('Add vehicle'), onPress: () => nav.navigate('VehicleForm') };
 
   return (
     <ListFrame
-      title="Fleet"
-      subtitle="Mileage and repairs"
-      count={{ count: shown.length, label: 'Shown', icon: 'car', tone: 'violet' }}
-      search={{ placeholder: 'Search plate or model', value: query, onChange: (text) => narrow({ query: text }) }}
+      title={t('Fleet')}
+      subtitle={t('Mileage and repairs')}
+      count={{ count: shown.length, label: t('Shown'), icon: 'car', tone: 'violet' }}
+      search={{ placeholder: t('Search plate or model'), value: query, onChange: (text) => narrow({ query: text }) }}
       filters={
         vehicles.length > 0 && (
           <PillBar>
@@ -60,11 +60,13 @@ export function FleetScreen() {
       })}
       empty={{
         icon: 'car-outline',
-        title: 'No vehicles yet',
-        message: add ? 'Add a vehicle to log its mileage and repairs.' : 'Vehicles show here once a manager adds them.',
+        title: t('No vehicles yet'),
+        message: add
+          ? t('Add a vehicle to log its mileage and repairs.')
+          : t('Vehicles show here once a manager adds them.'),
         action: add,
       }}
-      tools={[vehicles.length > 0 && { label: 'Map', icon: 'map-outline', onPress: () => nav.navigate('FleetMap') }]}
+      tools={[vehicles.length > 0 && { label: t('Map'), icon: 'map-outline', onPress: () => nav.navigate('FleetMap') }]}
       add={vehicles.length > 0 && add}
       pane={openId && <VehicleDetail key={openId} id={openId} />}
     />

@@ -1,4 +1,4 @@
-import { commands, ROUTE_KIND_NAMES } from '@fmm/core';
+import { commands, ROUTE_KIND_NAMES, t } from '@fmm/core';
 import { RouteVehicleField, WeekdaysField } from '../../components/fleet/route-fields';
 import { ChoiceField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -30,24 +30,29 @@ export function RouteFormScreen({ route }: ScreenProps<'RouteForm'>) {
     ...formValues(FIELDS, stored ?? blank),
     areas: stored?.areas.join('\n') || null,
   }));
-  if (missing) return <NotFound what="Route" />;
+  if (missing) return <NotFound what={t('Route')} />;
 
   return (
     <FormFrame
-      title={editing ? 'Edit route' : 'New route'}
+      title={editing ? t('Edit route') : t('New route')}
       initial={initial}
       schema={commands['route create'].payload}
       toPayload={toPayload}
       onSave={(values) => save(intentFor(values, toPayload))}
       onSaved={editing ? undefined : () => nav.replace('Route', { id })}
     >
-      <Section title="Route" icon="navigate">
-        <TextField name="name" label="Name" />
-        <SelectField name="kind" label="Kind" options={optionsFrom(ROUTE_KIND_NAMES)} />
-        <TextField name="areas" label="Areas" hint="One on each line, in the order that they are visited." multiline />
+      <Section title={t('Route')} icon="navigate">
+        <TextField name="name" label={t('Name')} />
+        <SelectField name="kind" label={t('Kind')} options={optionsFrom(ROUTE_KIND_NAMES)} />
+        <TextField
+          name="areas"
+          label={t('Areas')}
+          hint={t('One on each line, in the order that they are visited.')}
+          multiline
+        />
       </Section>
-      <Section title="Who and when" icon="calendar" tone="green">
-        <ChoiceField name="unitId" label="Unit" options={units} />
+      <Section title={t('Who and when')} icon="calendar" tone="green">
+        <ChoiceField name="unitId" label={t('Unit')} options={units} />
         <RouteVehicleField />
         <WeekdaysField />
       </Section>

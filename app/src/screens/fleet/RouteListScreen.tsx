@@ -1,4 +1,4 @@
-import { byName, ROUTE_KIND_NAMES, runsOfTheDay, scheduleText, searchRoutes, unitName } from '@fmm/core';
+import { byName, ROUTE_KIND_NAMES, runsOfTheDay, scheduleText, searchRoutes, t, unitName } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ROUTE_LOOKS, runBadge } from '../../components/fleet/fleet-look';
 import { ListFrame } from '../../components/frames/ListFrame';
@@ -23,7 +23,7 @@ export function RouteListScreen() {
   const badges = new Map(runs.map(({ run }) => [run.routeId, runBadge(run, today)]));
   const found = searchRoutes(routes, query);
   const shown = found.filter((route) => !kind || route.kind === kind);
-  const add = useRoleMay()('route create') && { label: 'Add route', onPress: () => nav.navigate('RouteForm') };
+  const add = useRoleMay()('route create') && { label: t('Add route'), onPress: () => nav.navigate('RouteForm') };
   const showAll = () => {
     setQuery('');
     setKind('');
@@ -31,10 +31,10 @@ export function RouteListScreen() {
 
   return (
     <ListFrame
-      title="Routes"
-      subtitle="Transport and mowing"
-      count={{ count: shown.length, label: 'Shown', icon: 'navigate' }}
-      search={{ placeholder: 'Search name or area', value: query, onChange: setQuery }}
+      title={t('Routes')}
+      subtitle={t('Transport and mowing')}
+      count={{ count: shown.length, label: t('Shown'), icon: 'navigate' }}
+      search={{ placeholder: t('Search name or area'), value: query, onChange: setQuery }}
       filters={
         routes.length > 0 && (
           <PillBar>
@@ -60,14 +60,14 @@ export function RouteListScreen() {
       })}
       empty={{
         icon: 'navigate-outline',
-        title: 'No routes yet',
+        title: t('No routes yet'),
         message: add
-          ? 'Add a route, and its runs appear on the days you choose.'
-          : 'Routes show here once a manager adds them.',
+          ? t('Add a route, and its runs appear on the days you choose.')
+          : t('Routes show here once a manager adds them.'),
         action: add,
       }}
       tools={[
-        routes.length > 0 && { label: "Today's runs", icon: 'today-outline', onPress: () => nav.navigate('Runs') },
+        routes.length > 0 && { label: t("Today's runs"), icon: 'today-outline', onPress: () => nav.navigate('Runs') },
       ]}
       add={routes.length > 0 && add}
       pane={openId && <RouteDetail key={openId} id={openId} />}

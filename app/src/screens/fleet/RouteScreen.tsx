@@ -5,6 +5,7 @@ import {
   runIdOf,
   runsOfTheDay,
   scheduleText,
+  t,
   unitName,
   userName,
 } from '@fmm/core';
@@ -42,7 +43,7 @@ export function RouteDetail({ id }: { id: string }) {
   const [correctedId, correct] = useState<string | null>(null);
   const deleteTool = useDeleteTool('route', id, () => nav.popTo('RouteList'));
   const route = db.get('route', id);
-  if (!route) return <NotFound what="Route" />;
+  if (!route) return <NotFound what={t('Route')} />;
 
   const vehicle = db.get('vehicle', route.vehicleId);
   const excused = db.get('routeRun', excusedId);
@@ -68,45 +69,50 @@ export function RouteDetail({ id }: { id: string }) {
         pending: db.isPending('routeRun', run.id),
         action:
           run.status === 'planned'
-            ? may('routeRun status') && { label: 'Mark as skipped', onPress: () => excuse(run.id) }
-            : mayCorrectRun(db.actor, run, today) && { label: 'Correct odometer', onPress: () => correct(run.id) },
+            ? may('routeRun status') && { label: t('Mark as skipped'), onPress: () => excuse(run.id) }
+            : mayCorrectRun(db.actor, run, today) && { label: t('Correct odometer'), onPress: () => correct(run.id) },
       };
     });
-  const addRun = () => perform('Run added', ['routeRun create', runIdOf(id, today), { routeId: id, date: today }]);
+  const addRun = () => perform(t('Run added'), ['routeRun create', runIdOf(id, today), { routeId: id, date: today }]);
   const edit = () => nav.navigate('RouteForm', { id });
 
   return (
     <DetailFrame
       icon={ROUTE_LOOKS[route.kind].icon}
       title={route.name}
-      subtitle={dotted(ROUTE_KIND_NAMES[route.kind], unitName(db, route.unitId))}
+      subtitle={dotted(t(ROUTE_KIND_NAMES[route.kind]), unitName(db, route.unitId))}
       pending={db.isPending('route', id)}
-      tools={[may('route update') && { label: 'Edit', icon: 'create-outline', onPress: edit }, deleteTool]}
+      tools={[may('route update') && { label: t('Edit'), icon: 'create-outline', onPress: edit }, deleteTool]}
       actions={[
         may('routeRun create') &&
-          !current.some((run) => run.date === today) && { label: 'Add a run today', icon: 'add', onPress: addRun },
+          !current.some((run) => run.date === today) && { label: t('Add a run today'), icon: 'add', onPress: addRun },
       ]}
     >
       {current.map((run) => (
-        <RunCard key={run.id} route={route} run={run} title={run.date === today ? "Today's run" : 'Still running'} />
+        <RunCard
+          key={run.id}
+          route={route}
+          run={run}
+          title={run.date === today ? t("Today's run") : t('Still running')}
+        />
       ))}
-      <Section title="Details" icon="information">
-        <InfoRow icon="calendar-outline" label="Weekdays" value={scheduleText(route)} />
+      <Section title={t('Details')} icon="information">
+        <InfoRow icon="calendar-outline" label={t('Weekdays')} value={scheduleText(route)} />
         <InfoRow
           icon="car-outline"
-          label="Vehicle"
-          value={vehicle ? dotted(vehicle.plate, vehicle.model) : 'None'}
+          label={t('Vehicle')}
+          value={vehicle ? dotted(vehicle.plate, vehicle.model) : t('None')}
           onPress={vehicle && (() => nav.navigate('Vehicle', { id: vehicle.id }))}
         />
-        <InfoRow icon="location-outline" label="Areas" value={route.areas.join('\n')} />
+        <InfoRow icon="location-outline" label={t('Areas')} value={route.areas.join('\n')} />
       </Section>
       <Section
-        title="Past runs"
+        title={t('Past runs')}
         icon="time"
         tone="green"
-        action={{ label: 'Map', icon: 'map-outline', onPress: () => nav.navigate('FleetMap', { route: id }) }}
+        action={{ label: t('Map'), icon: 'map-outline', onPress: () => nav.navigate('FleetMap', { route: id }) }}
       >
-        <Timeline entries={past} empty="None yet. Each run is listed here once its day is over." />
+        <Timeline entries={past} empty={t('None yet. Each run is listed here once its day is over.')} />
       </Section>
       {excused && <RunSheet route={route} run={excused} to="skipped" onClose={() => excuse(null)} />}
       {corrected && <RunCorrectionSheet run={corrected} onClose={() => correct(null)} />}

@@ -1,4 +1,4 @@
-import { longDate, runsOfTheDay } from '@fmm/core';
+import { longDate, runsOfTheDay, t } from '@fmm/core';
 import { RunCard } from '../../components/fleet/RunCard';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -10,24 +10,28 @@ export function RunsScreen() {
   const nav = useNav();
   const today = useToday();
   const runs = runsOfTheDay(useRecords(), today);
-  const extra = useRoleMay()('routeRun create') ? ' To drive one anyway, open it and add a run.' : '';
+  const mayAdd = useRoleMay()('routeRun create');
   return (
-    <PageFrame title="Today's runs" subtitle={longDate(today)}>
+    <PageFrame title={t("Today's runs")} subtitle={longDate(today)}>
       {runs.map(({ route, run }) => (
         <RunCard
           key={run.id}
           route={route}
           run={run}
           title={route.name}
-          action={{ label: 'Route', onPress: () => nav.navigate('Route', { id: route.id }) }}
+          action={{ label: t('Route'), onPress: () => nav.navigate('Route', { id: route.id }) }}
         />
       ))}
       {runs.length === 0 && (
         <EmptyState
           icon="today-outline"
-          title="No runs today"
-          message={`No route is set for this weekday.${extra}`}
-          action={{ label: 'See the routes', onPress: () => nav.popTo('RouteList') }}
+          title={t('No runs today')}
+          message={
+            mayAdd
+              ? t('No route is set for this weekday. To drive one anyway, open it and add a run.')
+              : t('No route is set for this weekday.')
+          }
+          action={{ label: t('See the routes'), onPress: () => nav.popTo('RouteList') }}
         />
       )}
     </PageFrame>

@@ -1,4 +1,4 @@
-import { commands, VEHICLE_STATUS_NAMES } from '@fmm/core';
+import { coded, commands, t, VEHICLE_STATUS_NAMES } from '@fmm/core';
 import { ChoiceField, NumberField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -20,32 +20,37 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
   const { id, editing, initial, missing, intentFor } = useRecordForm('vehicle', route.params?.id, (stored) =>
     formValues(FIELDS, stored ?? { status: 'active', unitId: onlyUnit(units) }),
   );
-  if (missing) return <NotFound what="Vehicle" />;
+  if (missing) return <NotFound what={t('Vehicle')} />;
 
   return (
     <FormFrame
-      title={editing ? 'Edit vehicle' : 'New vehicle'}
+      title={editing ? t('Edit vehicle') : t('New vehicle')}
       initial={initial}
       schema={commands['vehicle create'].payload}
       onSave={(values) => save(intentFor(values))}
       onSaved={editing ? undefined : () => nav.replace('Vehicle', { id })}
     >
-      <Section title="Vehicle" icon="car" tone="violet">
-        <TextField name="plate" label="Plate" autoCapitalize="characters" autoCorrect={false} />
-        <TextField name="model" label="Model" />
-        <NumberField name="year" label="Year" kind="whole" />
+      <Section title={t('Vehicle')} icon="car" tone="violet">
+        <TextField name="plate" label={t('Plate')} autoCapitalize="characters" autoCorrect={false} />
+        <TextField name="model" label={t('Model')} />
+        <NumberField name="year" label={t('Year')} kind="whole" />
         {!editing && (
-          <NumberField name="odometerKm" label="Odometer (km)" kind="whole" hint="No later reading can be lower." />
+          <NumberField
+            name="odometerKm"
+            label={t('Odometer (km)')}
+            kind="whole"
+            hint={t('No later reading can be lower.')}
+          />
         )}
       </Section>
-      <Section title="Use" icon="business" tone="green">
+      <Section title={t(coded('vehicle.useSection', 'Use'))} icon="business" tone="green">
         <ChoiceField
           name="unitId"
-          label="Unit"
+          label={t('Unit')}
           options={units}
-          hint={editing ? 'In another unit, it comes off its present routes.' : undefined}
+          hint={editing ? t('In another unit, it comes off its present routes.') : undefined}
         />
-        <SelectField name="status" label="Status" options={optionsFrom(VEHICLE_STATUS_NAMES)} />
+        <SelectField name="status" label={t('Status')} options={optionsFrom(VEHICLE_STATUS_NAMES)} />
       </Section>
     </FormFrame>
   );

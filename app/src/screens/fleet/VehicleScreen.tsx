@@ -1,4 +1,4 @@
-import { unitName } from '@fmm/core';
+import { t, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { Attachments } from '../../components/attachments/Attachments';
 import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
@@ -30,7 +30,7 @@ export function VehicleDetail({ id }: { id: string }) {
   const [logging, setLogging] = useState(false);
   const deleteTool = useDeleteTool('vehicle', id, () => nav.popTo('Fleet'));
   const vehicle = db.get('vehicle', id);
-  if (!vehicle) return <NotFound what="Vehicle" />;
+  if (!vehicle) return <NotFound what={t('Vehicle')} />;
   const target = { targetType: 'vehicle', targetId: id } as const;
   const edit = () => nav.navigate('VehicleForm', { id });
 
@@ -41,16 +41,16 @@ export function VehicleDetail({ id }: { id: string }) {
       subtitle={dotted(vehicle.model, vehicle.year?.toString())}
       badges={[vehicleBadge(vehicle.status)]}
       pending={db.isPending('vehicle', id)}
-      tools={[may('vehicle update') && { label: 'Edit', icon: 'create-outline', onPress: edit }, deleteTool]}
+      tools={[may('vehicle update') && { label: t('Edit'), icon: 'create-outline', onPress: edit }, deleteTool]}
       actions={[
         may('odometerReading create') && {
-          label: 'Log a trip',
+          label: t('Log a trip'),
           icon: 'speedometer',
           kind: 'primary',
           onPress: () => setLogging(true),
         },
         may('workOrder create') && {
-          label: 'Report a defect',
+          label: t('Report a defect'),
           icon: 'warning-outline',
           onPress: () => nav.navigate('WorkOrderForm', target),
         },
@@ -59,14 +59,14 @@ export function VehicleDetail({ id }: { id: string }) {
       <Columns
         first={
           <>
-            <Section title="Details" icon="information">
-              <InfoRow icon="speedometer-outline" label="Odometer" value={kmText(vehicle.odometerKm)} />
-              <InfoRow icon="business-outline" label="Unit" value={unitName(db, vehicle.unitId)} />
+            <Section title={t('Details')} icon="information">
+              <InfoRow icon="speedometer-outline" label={t('Odometer')} value={kmText(vehicle.odometerKm)} />
+              <InfoRow icon="business-outline" label={t('Unit')} value={unitName(db, vehicle.unitId)} />
               {db.find('route', 'vehicleId', id).map((route) => (
                 <InfoRow
                   key={route.id}
                   icon="navigate-outline"
-                  label="Route"
+                  label={t('Route')}
                   value={route.name}
                   onPress={() => nav.navigate('Route', { id: route.id })}
                 />

@@ -1,4 +1,4 @@
-import { counted, NO_UNIT, type ImportKind } from '@fmm/core';
+import { NO_UNIT, phrase, t, type ImportKind } from '@fmm/core';
 import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { ImportInvitation } from '../../components/imports/ImportInvitation';
@@ -16,11 +16,14 @@ import { useNav } from '../../hooks/useNav';
 import { useRoleMay } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 
-const LISTS = { assets: 'Assets', equipment: 'EquipmentList' } as const;
+const KINDS = {
+  assets: { list: 'Assets', title: phrase('Import assets'), show: phrase('Show assets') },
+  equipment: { list: 'EquipmentList', title: phrase('Import equipment'), show: phrase('Show equipment') },
+} as const;
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { kind } = route.params;
-  return kind === 'assets' || kind === 'equipment' ? <Import key={kind} kind={kind} /> : <NotFound what="Page" />;
+  return kind === 'assets' || kind === 'equipment' ? <Import key={kind} kind={kind} /> : <NotFound what={t('Page')} />;
 }
 
 function Import({ kind }: { kind: ImportKind }) {
@@ -31,7 +34,7 @@ function Import({ kind }: { kind: ImportKind }) {
   const changes = report ? report.created + report.updated + report.moved : 0;
   const unitsOpen = !!report?.newUnits.length && may('unit create') && options.createUnits === undefined;
   const waiting = unitsOpen || !!report?.questions.length;
-  const another = { label: 'Choose another file', onPress: choose };
+  const another = { label: t('Choose another file'), onPress: choose };
 
   function nextStep() {
     if (step) return <ImportProgressLine step={step} />;
@@ -39,34 +42,36 @@ function Import({ kind }: { kind: ImportKind }) {
       return (
         <Stack gap="sm">
           <Callout tone="red">{problem}</Callout>
-          <ButtonRow actions={[{ label: 'Try again', onPress: () => preview(options) }, another]} />
+          <ButtonRow actions={[{ label: t('Try again'), onPress: () => preview(options) }, another]} />
         </Stack>
       );
     }
     if (!report) return undefined;
     if (report.committed)
-      return <Button kind="primary" label={`Show ${kind}`} onPress={() => nav.popTo(LISTS[kind])} />;
+      return <Button kind="primary" label={t(KINDS[kind].show)} onPress={() => nav.popTo(KINDS[kind].list)} />;
     const label = waiting
-      ? 'Answer above to go on'
+      ? t('Answer above to go on')
       : changes > 0
-        ? `Import ${counted(changes, 'row')}`
-        : 'Nothing to change';
+        ? t('Import {count, plural, one {# row} other {# rows}}', { count: changes })
+        : t('Nothing to change');
     return <Button kind="primary" label={label} disabled={waiting || changes === 0} onPress={commit} />;
   }
 
   return (
     <PageFrame
-      title={`Import ${kind}`}
+      title={t(KINDS[kind].title)}
       subtitle={fileName}
       tools={[!!report && !step && { ...another, icon: 'folder-open-outline' }]}
       footer={nextStep()}
     >
-      {offline && <Callout tone="amber">Importing needs the server. Connect, and try again.</Callout>}
+      {offline && <Callout tone="amber">{t('Importing needs the server. Connect, and try again.')}</Callout>}
       {!report ? (
         <ImportInvitation kind={kind} onChoose={!fileName && choose} />
       ) : report.committed ? (
         <>
-          <Callout tone="green">Imported {counted(changes, 'row')}.</Callout>
+          <Callout tone="green">
+            {t('Imported {count, plural, one {# row} other {# rows}}.', { count: changes })}
+          </Callout>
           <ImportOutcome report={report} />
         </>
       ) : (
@@ -75,7 +80,7 @@ function Import({ kind }: { kind: ImportKind }) {
             questions={report.questions}
             options={options}
             onChange={preview}
-            offerUnit={report.problems.some(({ reason }) => reason === NO_UNIT)}
+            offerUnit={report.problems.some(({ code }) => code === NO_UNIT.code)}
           />
           {report.newUnits.length > 0 && (
             <NewUnits

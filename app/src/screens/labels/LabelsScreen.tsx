@@ -1,11 +1,13 @@
 import {
   assetsToLabel,
-  counted,
+  coded,
   inChunks,
   LABEL_STOCKS,
   labelSheets,
   labelsPerSheet,
   MOST_LABELS_AT_ONCE,
+  phrase,
+  t,
   type StockName,
 } from '@fmm/core';
 import { useMemo, useState } from 'react';
@@ -31,12 +33,19 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
 import { handedOff } from '../../utils/hand-off';
 
-const STOCKS = Object.entries(LABEL_STOCKS).map(([value, { name }]) => ({ value: value as StockName, label: name }));
+const stockOptions = () =>
+  Object.entries(LABEL_STOCKS).map(([value, { name }]) => ({ value: value as StockName, label: t(name) }));
 
 const NOTHING_TO_LABEL = {
-  gone: { title: 'Asset not found', message: 'Select the assets to label in the register.' },
-  emptyUnit: { title: 'This unit has no assets', message: 'Its labels show here once assets are registered in it.' },
-  unchosen: { title: 'Which assets?', message: 'Choose a unit above, or select assets in the register.' },
+  gone: { title: phrase('Asset not found'), message: phrase('Select the assets to label in the register.') },
+  emptyUnit: {
+    title: phrase('This unit has no assets'),
+    message: phrase('Its labels show here once assets are registered in it.'),
+  },
+  unchosen: {
+    title: phrase('Which assets?'),
+    message: phrase('Choose a unit above, or select assets in the register.'),
+  },
 };
 
 export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
@@ -62,7 +71,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
   const unitChoice = ids.length === 0 && (
     <Row>
       <FilterPill
-        label="Choose a unit"
+        label={t('Choose a unit')}
         options={units}
         value={unit}
         onChange={(next) => nav.setParams({ unit: next })}
@@ -70,13 +79,15 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
     </Row>
   );
   if (assets.length === 0) {
+    const { title, message } = NOTHING_TO_LABEL[ids.length > 0 ? 'gone' : unit ? 'emptyUnit' : 'unchosen'];
     return (
-      <PageFrame title="Labels" subtitle="QR codes to stick on assets">
+      <PageFrame title={t('Labels')} subtitle={t('QR codes to stick on assets')}>
         {unitChoice}
         <EmptyState
           icon="qr-code-outline"
-          {...NOTHING_TO_LABEL[ids.length > 0 ? 'gone' : unit ? 'emptyUnit' : 'unchosen']}
-          action={{ label: 'Go to assets', onPress: () => nav.navigate('Assets') }}
+          title={t(title)}
+          message={t(message)}
+          action={{ label: t('Go to assets'), onPress: () => nav.navigate('Assets') }}
         />
       </PageFrame>
     );
@@ -84,39 +95,50 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
 
   const footer = valid ? (
     <Stack gap="sm">
-      {drawn !== undefined && <ProgressBar label="Labels drawn" fraction={drawn / assets.length} />}
+      {drawn !== undefined && <ProgressBar label={t('Labels drawn')} fraction={drawn / assets.length} />}
       <ButtonRow
         actions={[
-          { label: 'Save as PDF', icon: 'document-text-outline', onPress: exportPdf },
-          { label: 'Print', icon: 'print', kind: 'primary', onPress: print },
+          { label: t('Save as PDF'), icon: 'document-text-outline', onPress: exportPdf },
+          { label: t('Print'), icon: 'print', kind: 'primary', onPress: print },
         ]}
       />
     </Stack>
   ) : (
-    <Text tone="red">Mend the number marked above, and then print.</Text>
+    <Text tone="red">{t('Mend the number marked above, and then print.')}</Text>
   );
-  const total = `${counted(assets.length, 'label')}${onSheets ? ` on ${counted(sheets.length, 'sheet')}` : ''}`;
+  const count = assets.length;
+  const total = onSheets
+    ? t('{count, plural, one {# label} other {# labels}} on {sheets, plural, one {# sheet} other {# sheets}}', {
+        count,
+        sheets: sheets.length,
+      })
+    : t('{count, plural, one {# label} other {# labels}}', { count });
   return (
-    <PageFrame title="Labels" subtitle={total} width={desktop ? 'page' : 'form'} footer={footer}>
+    <PageFrame title={t('Labels')} subtitle={total} width={desktop ? 'page' : 'form'} footer={footer}>
       {unitChoice}
       <Columns
         first={
           <>
-            <Section title="Paper" icon="copy">
+            <Section title={t('Paper')} icon="copy">
               {parts.length > 1 && (
                 <Select
-                  label="Part"
-                  hint={`Up to ${counted(MOST_LABELS_AT_ONCE, 'label')} are printed at a time.`}
-                  options={parts.map((_, at) => ({ value: String(at), label: `Part ${at + 1} of ${parts.length}` }))}
+                  label={t(coded('labels.part', 'Part'))}
+                  hint={t('Up to {count, plural, one {# label} other {# labels}} are printed at a time.', {
+                    count: MOST_LABELS_AT_ONCE,
+                  })}
+                  options={parts.map((_, at) => ({
+                    value: String(at),
+                    label: t('Part {number} of {count}', { number: at + 1, count: parts.length }),
+                  }))}
                   value={part}
                   onChange={setPart}
                 />
               )}
-              <Select label="Label stock" options={STOCKS} value={stockName} onChange={chooseStock} />
+              <Select label={t('Label stock')} options={stockOptions()} value={stockName} onChange={chooseStock} />
               {onSheets && (
                 <NumberInput
-                  label="Start position"
-                  hint="For a part-used sheet. Count along the rows, or tap the preview."
+                  label={t('Start position')}
+                  hint={t('For a part-used sheet. Count along the rows, or tap the preview.')}
                   kind="whole"
                   {...input('start')}
                 />
@@ -127,7 +149,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
         }
         second={
           <>
-            <Section title={onSheets ? 'First sheet' : 'First label'} icon="eye" tone="violet">
+            <Section title={onSheets ? t('First sheet') : t('First label')} icon="eye" tone="violet">
               <SheetPreview sheet={sheets[0] ?? []} setup={setup} onStart={input('start').onChange} />
             </Section>
             {!desktop && <PrintOffset input={input} />}

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
@@ -28,5 +29,7 @@ export const pickFiles = (mimes: readonly string[]): Promise<LocalFile[]> => pic
 export async function takePhoto(): Promise<LocalFile | 'denied' | undefined> {
   if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
   const photo = (await launchCameraAsync({ mediaTypes: ['images'] })).assets?.[0];
-  return photo && { name: 'Photo.jpg', mime: 'image/jpeg', size: photo.fileSize, uri: photo.uri, blob: photo.file };
+  return (
+    photo && { name: `${t('Photo')}.jpg`, mime: 'image/jpeg', size: photo.fileSize, uri: photo.uri, blob: photo.file }
+  );
 }

@@ -1,5 +1,5 @@
 import type { PDFPage } from '@cantoo/pdf-lib';
-import { drawLabels, labelCode, labelFace, LINE_HEIGHT, POINTS_PER_MM, TAG_GAP, wrapText } from '@fmm/core';
+import { drawLabels, labelCode, labelFace, LINE_HEIGHT, POINTS_PER_MM, t, TAG_GAP, wrapText } from '@fmm/core';
 import type { Labelled, LabelRun, PlacedLabel } from '@fmm/core';
 import { loadPdfLibrary, type PdfLibrary } from './pdf-library';
 import { typesetterFor, type Typesetter } from './typesetter';
@@ -41,7 +41,7 @@ export async function labelsAsPdf(run: LabelRun): Promise<Uint8Array> {
   const { stock } = run.setup;
   const lib = await loadPdfLibrary();
   const pdf = await lib.PDFDocument.create();
-  pdf.setTitle('Asset labels');
+  pdf.setTitle(t('Asset labels'));
   const printing = pdf.catalog.getOrCreateViewerPreferences();
   printing.setPrintScaling(lib.PrintScaling.None);
   printing.setPickTrayByPDFSize(true);

@@ -23,6 +23,7 @@ import { memberships } from './035-memberships';
 import { moveReasonCodes } from './039-move-reason-codes';
 import { codedUpkeepText } from './042-coded-upkeep-text';
 import { importedPlans } from './043-imported-plans';
+import { readingNoteCodes } from './044-reading-note-codes';
 import { compactHistory } from './050-compact-history';
 import { meterReadAt } from './051-meter-read-at';
 import { sharedChecklists } from './052-shared-checklists';
@@ -57,6 +58,7 @@ export const migrations: Record<string, Migration> = {
   '039-move-reason-codes': moveReasonCodes,
   '042-coded-upkeep-text': codedUpkeepText,
   '043-imported-plans': importedPlans,
+  '044-reading-note-codes': readingNoteCodes,
   '050-compact-history': compactHistory,
   '051-meter-read-at': meterReadAt,
   '052-shared-checklists': sharedChecklists,
