@@ -1,13 +1,19 @@
+import { query } from '../records/query';
 import type { Reader } from '../records/types';
-import { oncePerList } from '../values/collections';
 import { compareKeys, compareText, textSearch } from '../values/text';
 import type { Contract, ContractRecords } from './model';
 
 export const searchContracts = textSearch<Contract>((each) => [each.supplierName, each.number, each.supplierTaxId]);
 
-export const contractsBySupplier = oncePerList((contracts: readonly Contract[]) =>
-  [...contracts].sort((a, b) => compareText(a.supplierName, b.supplierName) || compareText(a.number, b.number)),
+export const contractsBySupplier = (contracts: readonly Contract[]): Contract[] =>
+  [...contracts].sort(
+    (a, b) => compareText(a.supplierName, b.supplierName) || compareText(a.number, b.number),
+  ),
 );
+
+/** Those that can be chosen: the active ones, and the one that is chosen already. */
+export const activeContracts = (db: Reader, chosenId?: string | null): Contract[] =>
+  contractList(db).filter(({ id, status }) => status === 'active' || id === chosenId);
 
 /** A contract's adjustments, budgets or expenses, newest first. */
 export function entriesOfContract<E extends 'contractAdjustment' | 'budget' | 'expense'>(

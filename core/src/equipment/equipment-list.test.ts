@@ -14,7 +14,7 @@ test('the list finds a machine by its tag, and sets apart those without a runnin
   add('Boiler', 'EQ-7', { warrantyEnd: '2027-03-20' });
   world.must(['asset status', add('Lift', 'EQ-8'), { from: 'in_use', to: 'disposed', reason: 'Worn out' }]);
 
-  const listed = listEquipment(world, world.viewpoint);
+  const listed = listEquipment(world, world.viewpoint.today);
   const namesIn = (group) => listed.filter(({ groups }) => groups.includes(group)).map((each) => each.equipment.name);
   expect(['inService', 'unplanned', 'expiring', 'disposed'].map(namesIn)).toEqual([
     ['Boiler', 'Pump'],

@@ -1,7 +1,8 @@
 import { coded } from '../language/message';
 import { plansOn } from '../preventive/occurrences';
+import { paged, query } from '../records/query';
 import type { Reader } from '../records/types';
-import { oncePerList } from '../values/collections';
+import { countBy } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
 import { byName, textSearch } from '../values/text';
 import type { Equipment } from './model';
@@ -26,7 +27,7 @@ export interface ListedEquipment {
   groups: string[];
 }
 
-const sortedByName = oncePerList((equipment: readonly Equipment[]) => [...equipment].sort(byName));
+export const equipmentByName = query((db): readonly Equipment[] => [...db.all('equipment')].sort(byName));
 
 function groupsOf(db: Reader, equipment: Equipment, today: CalendarDate): string[] {
   if (isRetired(db, equipment)) return ['disposed'];
@@ -34,13 +35,14 @@ function groupsOf(db: Reader, equipment: Equipment, today: CalendarDate): string
   return plansOn(db, equipment.id).some(({ active }) => active) ? groups : [...groups, 'unplanned'];
 }
 
-export const listEquipment = (db: Reader, { today }: { today: CalendarDate }): ListedEquipment[] =>
-  sortedByName(db.all('equipment')).map((equipment) => ({
+export const listEquipment = query((db, today: CalendarDate): ListedEquipment[] =>
+  equipmentByName(db).map((equipment) => ({
     id: equipment.id,
     equipment,
     tag: db.get('asset', equipment.assetId)?.tag,
     groups: groupsOf(db, equipment, today),
-  }));
+  })),
+);
 
 export const searchEquipment = textSearch<ListedEquipment>(({ equipment, tag }) => [
   equipment.name,
@@ -48,3 +50,19 @@ export const searchEquipment = textSearch<ListedEquipment>(({ equipment, tag }) 
   equipment.serial,
   equipment.manufacturer,
 ]);
+
+/** One group of the equipment that a search and a unit leave, and how many of those each group has. */
+export const equipmentList = query(
+  (db, words: string, { unit, group }: { unit?: string; group: string }, today: CalendarDate) => {
+    const listed = listEquipment(db, today);
+    const found = searchEquipment(listed, words).filter(({ equipment }) => !unit || equipment.unitId === unit);
+    return {
+      isEmpty: listed.length === 0,
+      counts: countBy(
+        found.flatMap(({ groups }) => groups),
+        String,
+      ),
+      shown: paged(found.filter(({ groups }) => groups.includes(group))),
+    };
+  },
+);

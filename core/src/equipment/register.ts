@@ -1,4 +1,5 @@
 import type { Asset } from '../assets/model';
+import { query } from '../records/query';
 import type { Reader } from '../records/types';
 import type { CalendarDate } from '../values/dates';
 import { compareKeys, compareText } from '../values/text';
@@ -19,8 +20,9 @@ export const endingWarranties = (db: Reader, today: CalendarDate): Equipment[] =
     .filter((each) => warrantyState(each, today) === 'expiring')
     .sort((a, b) => compareKeys(a.warrantyEnd ?? '', b.warrantyEnd ?? ''));
 
-export const expiringWarranties = (db: Reader, today: CalendarDate): Equipment[] =>
-  endingWarranties(db, today).filter((each) => !isRetired(db, each));
+export const expiringWarranties = query((db, today: CalendarDate): Equipment[] =>
+  endingWarranties(db, today).filter((each) => !isRetired(db, each)),
+);
 
 /** The assets of a unit that this equipment is linked to or could be. */
 export const linkableAssets = (db: Reader, unitId: string, equipmentId: string): Asset[] =>

@@ -2,6 +2,7 @@ export { newOrganisationSchema } from './create-organisation';
 export * from './invitation-list';
 export * from './invitation-text';
 export { isOnlyMember, mayReopen } from './leaving';
+export * from './lists';
 export * from './model';
 export * from './names';
 export { isErasable } from './own-account';

@@ -7,6 +7,7 @@ import type { PreventivePlan } from '../preventive/model';
 import { openOccurrenceOf } from '../preventive/occurrences';
 import { dueDateOf, planDue, type PlanDue } from '../preventive/plan-due';
 import { dueMeterOf, machineName, machineOf, meterOf, type Machine } from '../preventive/plan-meter';
+import { query } from '../records/query';
 import type { Reader } from '../records/types';
 import { addDays, type CalendarDate } from '../values/dates';
 import { compareKeys, textSearch } from '../values/text';
@@ -103,6 +104,8 @@ export function outlooksOf(db: Reader, viewpoint: Viewpoint, plans = db.all('pre
   return plans.map((plan) => outlookOf(db, plan, viewpoint, weekEnd)).filter((outlook) => outlook !== null);
 }
 
+export const everyOutlook = query((db, viewpoint: Viewpoint) => outlooksOf(db, viewpoint));
+
 /** One visit to a machine: a plan's next, or one that follows it. */
 export interface Job {
   id: string;
@@ -145,7 +148,7 @@ export const agendaOf = (outlooks: readonly Outlook[]): Job[] =>
 export const isDueWithinWeek = ({ group }: Timing): boolean => group === 'today' || group === 'week';
 
 /** How many of the agenda's jobs are overdue, and how many more fall within a week. It reads as little as it can. */
-export function pressingCounts(db: Reader, viewpoint: Viewpoint): { overdue: number; withinWeek: number } {
+export const pressingCounts = query((db, viewpoint: Viewpoint) => {
   const weekEnd = endOfWeekAhead(viewpoint.today);
   const counts = { overdue: 0, withinWeek: 0 };
   for (const plan of db.all('preventivePlan')) {
@@ -157,7 +160,7 @@ export function pressingCounts(db: Reader, viewpoint: Viewpoint): { overdue: num
     else if (isDueWithinWeek(timing)) counts.withinWeek++;
   }
   return counts;
-}
+});
 
 /** Work that is this person's, or that anyone may take. */
 export const fallsTo = ({ assigneeId }: Job, userId: string): boolean => assigneeId === null || assigneeId === userId;

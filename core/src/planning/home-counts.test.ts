@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 import { endingWarranties } from '../equipment/register';
 import { PlanWorld } from '../testing/plan-world';
-import { agendaOf, isDueWithinWeek, outlooksOf, pressingCounts } from './agenda';
-import { remembered } from './remembered';
+import { agendaOf, everyOutlook, isDueWithinWeek, pressingCounts } from './agenda';
 
 test("Home's counts are those of the agenda, with meters, postponements and covered plans", () => {
   const world = new PlanWorld('2027-02-01');
@@ -42,7 +41,7 @@ test('the agenda is kept through other changes, and follows a deactivated assign
   const world = new PlanWorld('2027-03-01');
   const technician = world.member('technician', [world.unitA]);
   world.plan('Service', { intervalDays: 30, assigneeId: technician.id });
-  const latest = remembered(outlooksOf);
+  const latest = everyOutlook;
   const first = latest(world, world.viewpoint);
   world.add('workOrder', { title: 'Leaking tap', unitId: world.unitA });
   expect(latest(world, world.viewpoint)).toBe(first);

@@ -3,7 +3,6 @@ export * from './compliance';
 export * from './compliance-document';
 export * from './forecast';
 export * from './month-grid';
-export * from './remembered';
 export * from './reminders';
 export * from './service-history';
 export * from './week';

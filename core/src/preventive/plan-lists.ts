@@ -1,8 +1,10 @@
+import { isRetired } from '../equipment/register';
+import { paged, query } from '../records/query';
 import type { Reader } from '../records/types';
-import { groupBy } from '../values/collections';
+import { countBy, groupBy } from '../values/collections';
 import type { CalendarDate } from '../values/dates';
-import { compareKeys, textSearch } from '../values/text';
-import type { PlanOccurrence, PreventivePlan } from './model';
+import { byTitle, compareKeys, textSearch } from '../values/text';
+import type { PlanOccurrence, PlanTarget, PlanTemplate, PreventivePlan } from './model';
 import { DUE_STATES, planDue, type PlanDue } from './plan-due';
 import { machineName, machineOf, meterOf, type Machine } from './plan-meter';
 
@@ -33,6 +35,35 @@ export function planStandings(db: Reader, plans: readonly PreventivePlan[], toda
 }
 
 export const searchPlans = textSearch<PlanStanding>(({ plan, machine }) => [plan.title, machineName(machine)]);
+
+const everyStanding = query((db, today: CalendarDate) => planStandings(db, db.all('preventivePlan'), today));
+
+interface PlanFilters {
+  state?: string;
+  unit?: string;
+  template?: string;
+}
+
+export const planList = query((db, words: string, { state, unit, template }: PlanFilters, today: CalendarDate) => {
+  const standings = everyStanding(db, today);
+  const found = searchPlans(standings, words).filter(
+    ({ plan, machine }) => (!unit || machine.unitId === unit) && (!template || plan.templateId === template),
+  );
+  return {
+    isEmpty: standings.length === 0,
+    total: found.length,
+    counts: countBy(found, ({ due }) => due.state),
+    shown: paged(state ? found.filter(({ due }) => due.state === state) : found),
+  };
+});
+
+export const templatesByTitle = (db: Reader): PlanTemplate[] => [...db.all('planTemplate')].sort(byTitle);
+
+/** The machines that can be given a plan: those of one kind, or of both. */
+export const plannableMachines = (db: Reader, kind?: PlanTarget): Machine[] => [
+  ...(kind === 'vehicle' ? [] : db.all('equipment').filter((each) => !isRetired(db, each))),
+  ...(kind === 'equipment' ? [] : db.all('vehicle')),
+];
 
 /** What became of each time that a plan came due, the latest first. */
 export const planHistory = (db: Reader, plan: PreventivePlan): PlanOccurrence[] =>

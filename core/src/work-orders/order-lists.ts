@@ -1,13 +1,14 @@
 import { perLanguage } from '../language/language';
 import { recordLabel } from '../records/describe';
+import { paged, query } from '../records/query';
 import type { Entity, Reader } from '../records/types';
-import { oncePerList } from '../values/collections';
 import type { Instant } from '../values/dates';
 import { compareKeys, foldText, textSearch } from '../values/text';
-import { PRIORITIES, type MaintenanceRecord, type OrderStatus, type WorkOrder } from './model';
-import { isOrderOverdue } from './order-facts';
+import { PRIORITIES, type MaintenanceRecord, type Notice, type OrderStatus, type WorkOrder } from './model';
+import { isOrderOverdue, orderNumber } from './order-facts';
 import { isUnfinished } from './order-writes';
 import { descriptionOf, titleOf } from './system-text';
+import { titleOf } from './system-text';
 
 const NEVER = '9999';
 
@@ -23,14 +24,30 @@ const lastClosedFirst = (a: WorkOrder, b: WorkOrder): number =>
   compareKeys(b.closedAt ?? '', a.closedAt ?? '') || newestFirst(a, b);
 
 /** The orders that are still to do, by priority and then by due date. */
-export const ordersToDo = oncePerList((orders: readonly WorkOrder[]) =>
-  orders.filter(isUnfinished).sort(mostPressingFirst),
-);
+export const toDoAmong = (orders: readonly WorkOrder[]): WorkOrder[] =>
+  orders.filter(isUnfinished).sort(mostPressingFirst);
+
+const ordersToDo = query((db): readonly WorkOrder[] => toDoAmong(db.all('workOrder')));
 
 /** What is still to do, and then what is closed, the last closed first. */
-export const ordersAsListed = oncePerList((orders: readonly WorkOrder[]) =>
-  ordersToDo(orders).concat(orders.filter((order) => !isUnfinished(order)).sort(lastClosedFirst)),
+export const ordersAsListed = query((db): readonly WorkOrder[] =>
+  ordersToDo(db).concat(
+    db
+      .all('workOrder')
+      .filter((order) => !isUnfinished(order))
+      .sort(lastClosedFirst),
+  ),
 );
+
+/** The newest first, for a budget or an expense to be linked to. */
+export const orderChoices = query((db) =>
+  [...db.all('workOrder')]
+    .sort((a, b) => compareKeys(b.createdAt, a.createdAt))
+    .map((order) => ({ value: order.id, label: `${orderNumber(order)} ${titleOf(order)}` })),
+);
+
+export const noticesNewestFirst = (db: Reader): Notice[] =>
+  [...db.all('notice')].sort((a, b) => compareKeys(b.updatedAt, a.updatedAt));
 
 /** The last cancelled first. They leave no maintenance record, so their target's page lists them. */
 export const cancelledOrders = (orders: readonly WorkOrder[]): WorkOrder[] =>
@@ -56,8 +73,8 @@ const searchedName = (db: Reader, entity: Entity, id: string): string =>
   [recordLabel(db, entity, id), entity === 'vehicle' ? db.get(entity, id)?.plateKey : null].join('\n');
 
 /** Every typed word must occur in the order or in a name that its row shows: its tag or plate, unit or assignee. */
-export function searchOrders(db: Reader, orders: readonly WorkOrder[], query: string): readonly WorkOrder[] {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+export function searchOrders(db: Reader, orders: readonly WorkOrder[], typed: string): readonly WorkOrder[] {
+  const words = foldText(typed).split(/\s+/).filter(Boolean);
   return words.reduce((left, word) => {
     const byOwnWords = new Set(ownWordsSearch()(orders, word));
     const named = new Map<string, boolean>();
@@ -90,6 +107,38 @@ export function countOrders(orders: readonly WorkOrder[], now: Instant): Record<
   }
   return counts;
 }
+
+interface OrderFilters {
+  /** An `OrderFilter`. */
+  status?: string;
+  unit?: string;
+  priority?: string;
+  assigneeId?: string;
+}
+
+export const orderList = query(
+  (db, words: string, { status, unit, priority, assigneeId }: OrderFilters, now: Instant) => {
+    const orders = ordersAsListed(db);
+    const found = searchOrders(db, orders, words).filter(
+      (order) =>
+        (!unit || order.unitId === unit) &&
+        (!priority || order.priority === priority) &&
+        (!assigneeId || order.assigneeId === assigneeId),
+    );
+    return {
+      isEmpty: orders.length === 0,
+      total: found.length,
+      counts: countOrders(found, now),
+      shown: paged(status ? found.filter((order) => matchesOrderFilter(order, status, now)) : found),
+    };
+  },
+);
+
+/** What Home tells of the orders that are still to do. */
+export const openWork = query((db, userId: string, now: Instant) => {
+  const toDo = ordersToDo(db);
+  return { total: toDo.length, counts: countOrders(toDo, now), mine: ordersOf(toDo, userId) };
+});
 
 /** The work done on an asset, a machine or a vehicle, newest first. */
 export const maintenanceOf = (db: Reader, targetId: string): MaintenanceRecord[] =>

@@ -83,7 +83,7 @@ describe('opening an order', () => {
     ]) {
       world.add('workOrder', { title, priority, dueAt, unitId: world.unitA });
     }
-    const listed = ordersAsListed(world.all('workOrder'));
+    const listed = ordersAsListed(world);
     expect(listed.map(({ title }) => title)).toEqual(['Urgent', 'Sooner', 'Later', 'Leaking seal']);
     expect(searchOrders(world, listed, '#3').map(({ title }) => title)).toEqual(['Sooner']);
   });
@@ -92,7 +92,7 @@ describe('opening an order', () => {
     const { order } = workshop();
     const closed = (number, closedAt) => ({ ...order(), status: 'done', number, closedAt });
     const orders = [closed(2, '2026-11-09T10:00:00.000Z'), closed(1, '2026-11-28T10:00:00.000Z')];
-    expect(ordersAsListed(orders).map(({ number }) => number)).toEqual([1, 2]);
+    expect(ordersAsListed({ all: () => orders }).map(({ number }) => number)).toEqual([1, 2]);
   });
 });
 

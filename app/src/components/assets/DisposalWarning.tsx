@@ -1,4 +1,4 @@
-import { orderLabel, ordersAbout, ordersToDo, t } from '@fmm/core';
+import { orderLabel, ordersAbout, t, toDoAmong } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { Callout } from '../ui/Callout';
 import { Stack } from '../ui/Stack';
@@ -6,7 +6,7 @@ import { Text } from '../ui/Text';
 
 /** What disposing of an asset ends. */
 export function DisposalWarning({ assetId }: { assetId: string }) {
-  const orders = ordersToDo(ordersAbout(useRecords(), 'asset', assetId));
+  const orders = toDoAmong(ordersAbout(useRecords(), 'asset', assetId));
   return (
     <>
       <Callout tone="amber">

@@ -4,6 +4,7 @@ import {
   COMPLIANCE_RESULT_NAMES,
   complianceDocument,
   complianceOf,
+  countOf,
   formatPercent,
   reportFileName,
   scoreTable,
@@ -41,7 +42,7 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
   const compliance = useMemo(() => complianceOf(db, query, viewpoint), [db, query, viewpoint]);
   const { total } = compliance;
   if (total.due === 0) {
-    const planned = db.all('preventivePlan').length > 0;
+    const planned = countOf(db, 'preventivePlan') > 0;
     return (
       <EmptyState
         icon="ribbon-outline"

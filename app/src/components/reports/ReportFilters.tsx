@@ -1,4 +1,4 @@
-import { byLabel, byName, coded, t, type PeriodPreset, type ReportFilter, type ReportType } from '@fmm/core';
+import { coded, everyUser, t, unitList, type PeriodPreset, type ReportFilter, type ReportType } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { useWidthClass } from '../../theme';
 import { UnitFilter } from '../organisation/UnitFilter';
@@ -19,12 +19,10 @@ export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onC
   const { tablet } = useWidthClass();
   const change = (part: Partial<ReportFilter>) => onChange({ ...filter, ...part });
   // Archived units and former members are offered too, since reports look back.
-  const units = [...db.all('unit')].sort(byName).map(({ id, name }) => ({ value: id, label: name }));
-  const people = db
-    .all('user')
+  const units = unitList(db).map(({ id, name }) => ({ value: id, label: name }));
+  const people = everyUser(db)
     .filter((user) => user.joinedAt !== null)
-    .map(({ id, displayName }) => ({ value: id, label: displayName }))
-    .sort(byLabel);
+    .map(({ id, displayName }) => ({ value: id, label: displayName }));
   const chosen = presets.find(({ from, to }) => from === filter.from && to === filter.to);
   return (
     <>

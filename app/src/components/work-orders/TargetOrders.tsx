@@ -1,4 +1,4 @@
-import { orderNumber, ordersAbout, ordersToDo, t, type Target } from '@fmm/core';
+import { orderNumber, ordersAbout, t, toDoAmong, type Target } from '@fmm/core';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -20,7 +20,7 @@ export function TargetOrders({ targetType, targetId }: TargetProps) {
   const nav = useNav();
   const now = useNow();
   const { allows } = useChanges();
-  const orders = ordersToDo(ordersAbout(db, targetType, targetId));
+  const orders = toDoAmong(ordersAbout(db, targetType, targetId));
   const mayOpen = allows(['workOrder create', newId(), { title: targetId, targetType, targetId }]);
   return (
     <Section

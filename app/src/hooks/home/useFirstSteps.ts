@@ -1,4 +1,4 @@
-import { DAY_MS, isAdmin, t } from '@fmm/core';
+import { countOf, DAY_MS, isAdmin, t } from '@fmm/core';
 import type { HomeRow } from '../../types/home';
 import { useDeviceState } from '../sync/useDeviceState';
 import { useAfterPaint } from '../useAfterPaint';
@@ -26,7 +26,7 @@ export function useFirstSteps(): FirstStep[] {
       detail: t('From the spreadsheet that you have'),
       icon: 'cloud-upload',
       tone: 'blue',
-      done: painted && db.all('asset').length > 0,
+      done: painted && countOf(db, 'asset') > 0,
       onPress: () => nav.navigate('Import', { kind: 'assets' }),
     },
     {
@@ -34,7 +34,7 @@ export function useFirstSteps(): FirstStep[] {
       detail: t('Give each a role and units'),
       icon: 'person-add',
       tone: 'violet',
-      done: db.all('user').length > 1,
+      done: countOf(db, 'user') > 1,
       onPress: () => nav.navigate('UserForm'),
     },
     {
@@ -42,7 +42,7 @@ export function useFirstSteps(): FirstStep[] {
       detail: t('So that services open by themselves'),
       icon: 'calendar',
       tone: 'amber',
-      done: db.all('preventivePlan').length > 0,
+      done: countOf(db, 'preventivePlan') > 0,
       onPress: () => nav.navigate('Plans'),
     },
   ];

@@ -1,4 +1,4 @@
-import { outlooksOf, remembered, type Outlook, type Viewpoint } from '@fmm/core';
+import { everyOutlook, type Outlook, type Viewpoint } from '@fmm/core';
 import { useMemo } from 'react';
 import { useOrganisation, useRecords } from '../useRecords';
 import { useToday } from '../useToday';
@@ -9,7 +9,5 @@ export function useViewpoint(): Viewpoint {
   return useMemo(() => ({ today, timeZone }), [today, timeZone]);
 }
 
-const latestOutlooks = remembered(outlooksOf);
-
 /** Every running plan with its next work. The list stays the same until something that it depends on changes. */
-export const useOutlooks = (): Outlook[] => latestOutlooks(useRecords(), useViewpoint());
+export const useOutlooks = (): Outlook[] => everyOutlook(useRecords(), useViewpoint());

@@ -1,17 +1,14 @@
-import { OFFICE, pressingCounts, remembered, t } from '@fmm/core';
+import { OFFICE, pressingCounts, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
 import { useViewpoint } from './useOutlooks';
 import { useKeepReminders } from './useReminders';
 
-// Home stays mounted under every screen, so a change to anything else must not cost a pass over all plans.
-const latestCounts = remembered(pressingCounts);
-
 export function usePlanningHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
-  const { overdue, withinWeek } = latestCounts(db, useViewpoint());
+  const { overdue, withinWeek } = pressingCounts(db, useViewpoint());
   // Home lies under every other screen, so this runs for as long as someone is signed in.
   useKeepReminders();
   return {

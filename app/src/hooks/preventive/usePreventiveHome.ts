@@ -1,4 +1,4 @@
-import { PLAN_READERS, planCount, t } from '@fmm/core';
+import { countOf, PLAN_READERS, planCount, t } from '@fmm/core';
 import { PLAN_ICON } from '../../components/preventive/plan-look';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
@@ -12,7 +12,7 @@ export function usePreventiveHome(): HomePart {
     tiles: [
       PLAN_READERS.includes(role) && {
         label: t('Plans'),
-        detail: planCount(db.all('preventivePlan').length),
+        detail: planCount(countOf(db, 'preventivePlan')),
         icon: PLAN_ICON,
         tone: 'green',
         onPress: () => nav.navigate('Plans'),

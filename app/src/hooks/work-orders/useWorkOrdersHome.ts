@@ -1,15 +1,4 @@
-import {
-  countOrders,
-  isManager,
-  isUnfinished,
-  ORDER_STATUS_NAMES,
-  orderLabel,
-  ordersOf,
-  orderTargetLabel,
-  t,
-  unitName,
-} from '@fmm/core';
-import { useMemo } from 'react';
+import { countOf, isManager, openWork, ORDER_STATUS_NAMES, orderLabel, orderTargetLabel, t, unitName } from '@fmm/core';
 import { orderIcon, STATUS_LOOKS } from '../../components/work-orders/order-look';
 import type { HomePart } from '../../types/home';
 import { dotted } from '../../utils/lists';
@@ -24,11 +13,8 @@ export function useWorkOrdersHome(): HomePart {
   const db = useRecords();
   const now = useNow();
   const { actor } = db;
-  const orders = db.all('workOrder');
-  const toDo = useMemo(() => orders.filter(isUnfinished), [orders]);
-  const counts = useMemo(() => countOrders(toDo, now), [toDo, now]);
-  const mine = useMemo(() => ordersOf(toDo, actor.id), [toDo, actor.id]);
-  const notices = isManager(actor) ? db.all('notice').length : 0;
+  const { total, counts, mine } = openWork(db, actor.id, now);
+  const notices = isManager(actor) ? countOf(db, 'notice') : 0;
   const list = (status: string) => () => nav.navigate('WorkOrders', { status });
   return {
     counts: [
@@ -74,7 +60,7 @@ export function useWorkOrdersHome(): HomePart {
     tiles: [
       {
         label: t('Work orders'),
-        detail: t('{count, plural, one {# order} other {# orders}} to do', { count: toDo.length }),
+        detail: t('{count, plural, one {# order} other {# orders}} to do', { count: total }),
         icon: 'construct',
         tone: 'amber',
         onPress: () => nav.navigate('WorkOrders'),

@@ -1,28 +1,25 @@
 import {
-  countBy,
   dueText,
   EQUIPMENT_GROUP_NAMES,
+  equipmentList,
   isManager,
-  listEquipment,
   plansOn,
   planStandings,
-  remembered,
-  searchEquipment,
   t,
   unitName,
   type ListedEquipment,
 } from '@fmm/core';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { EQUIPMENT_ICON, equipmentBadges } from '../../components/equipment/equipment-look';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { PillBar, Pills } from '../../components/ui/Pills';
 import type { RecordRowProps } from '../../components/ui/RecordRow';
-import { useViewpoint } from '../../hooks/planning/useOutlooks';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Action } from '../../types/look';
 import { handOff } from '../../utils/hand-off';
@@ -30,31 +27,19 @@ import { dotted, optionsFrom } from '../../utils/lists';
 import { EquipmentDetail } from './EquipmentScreen';
 
 const WARRANTY_GROUPS = ['expiring', 'valid', 'expired'];
-const latestList = remembered(listEquipment);
 
 export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
   const { show, unit } = route.params ?? {};
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
-  const viewpoint = useViewpoint();
-  const { today } = viewpoint;
+  const today = useToday();
   const format = useFormat();
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Equipment', { id }));
 
   const group = show ?? 'inService';
-  const all = latestList(db, viewpoint);
-  const { shown, counts } = useMemo(() => {
-    const found = searchEquipment(all, query).filter(({ equipment }) => !unit || equipment.unitId === unit);
-    return {
-      shown: found.filter(({ groups }) => groups.includes(group)),
-      counts: countBy(
-        found.flatMap(({ groups }) => groups),
-        String,
-      ),
-    };
-  }, [all, query, unit, group]);
+  const { isEmpty, shown, counts } = equipmentList(db, query, { unit, group }, today);
 
   const groups = optionsFrom<string>(EQUIPMENT_GROUP_NAMES).map((each) => ({
     ...each,
@@ -100,7 +85,7 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
     <ListFrame
       title={t('Equipment')}
       subtitle={t('Machines, their plans and warranties')}
-      count={{ count: shown.length, label: t('Shown'), icon: EQUIPMENT_ICON, tone: 'violet' }}
+      count={{ count: shown.total, label: t('Shown'), icon: EQUIPMENT_ICON, tone: 'violet' }}
       search={{ placeholder: t('Search name, tag or serial'), value: query, onChange: setQuery }}
       filters={
         <PillBar>
@@ -112,12 +97,12 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
           />
         </PillBar>
       }
-      onClearFilters={all.length > 0 && !!(query || unit || show) && clear}
+      onClearFilters={!isEmpty && !!(query || unit || show) && clear}
       items={shown}
       row={row}
       empty={{
         icon: 'hardware-chip-outline',
-        title: all.length > 0 ? t('No equipment in service') : t('No equipment yet'),
+        title: !isEmpty ? t('No equipment in service') : t('No equipment yet'),
         message: isManager(db.actor)
           ? t('Add a machine, import a service list, or select assets and make them equipment.')
           : add
@@ -134,7 +119,7 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
         },
       ]}
       selectionActions={may('planTemplate apply') && ((ids, done) => [applyTemplateTo(ids, done)])}
-      add={all.length > 0 && add}
+      add={!isEmpty && add}
       pane={openId && <EquipmentDetail key={openId} id={openId} />}
     />
   );

@@ -1,6 +1,5 @@
 import {
   addIntervals,
-  byTitle,
   canTakeTemplate,
   coded,
   commands,
@@ -15,6 +14,7 @@ import {
   starterNamed,
   startersBeside,
   t,
+  templatesByTitle,
   type CalendarDate,
   type Intent,
   type PlanTarget,
@@ -77,7 +77,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
     assigneeId: null,
     contractId: null,
   });
-  const own = [...db.all('planTemplate')].sort(byTitle);
+  const own = templatesByTitle(db);
   const templates = [
     ...own.map((each) => ({ value: each.id, label: each.title, detail: intervalText(each) })),
     ...startersBeside(own).map((each) => ({

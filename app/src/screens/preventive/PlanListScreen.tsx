@@ -1,20 +1,17 @@
 import {
-  byLabel,
   coded,
-  countBy,
   DUE_STATE_NAMES,
   dueText,
   intervalText,
   machineName,
   pauseOn,
-  planStandings,
-  remembered,
-  searchPlans,
+  planList,
   t,
+  templatesByTitle,
   unitName,
   type Intent,
 } from '@fmm/core';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import type { Tool } from '../../components/frames/TopBar';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
@@ -23,45 +20,32 @@ import { PauseSheet } from '../../components/preventive/PlanSheets';
 import { ButtonRow } from '../../components/ui/Button';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { PillBar, Pills } from '../../components/ui/Pills';
-import { useViewpoint } from '../../hooks/planning/useOutlooks';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
 import type { Action, Optional } from '../../types/look';
 import { optionsFrom } from '../../utils/lists';
 import { PlanDetail } from './PlanScreen';
 
-const latestStandings = remembered((db, { today }) => planStandings(db, db.all('preventivePlan'), today));
-
 export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
   const { state, unit, template } = route.params ?? {};
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
-  const viewpoint = useViewpoint();
-  const { today } = viewpoint;
+  const today = useToday();
   const { tablet } = useWidthClass();
   const { perform } = useChanges();
   const [query, setQuery] = useState('');
   const [pausing, setPausing] = useState<{ ids: string[]; done: () => void }>();
   const { openId, open } = useRecordPane((id) => nav.navigate('Plan', { id }));
 
-  const all = latestStandings(db, viewpoint);
-  const { found, shown, counts } = useMemo(() => {
-    const found = searchPlans(all, query).filter(
-      ({ plan, machine }) => (!unit || machine.unitId === unit) && (!template || plan.templateId === template),
-    );
-    const shown = state ? found.filter(({ due }) => due.state === state) : found;
-    return { found, shown, counts: countBy(found, ({ due }) => due.state) };
-  }, [all, query, state, unit, template]);
+  const { isEmpty, total, shown, counts } = planList(db, query, { state, unit, template }, today);
   const states = optionsFrom(DUE_STATE_NAMES).map((each) => ({ ...each, count: counts.get(each.value) ?? 0 }));
-  const templates = db
-    .all('planTemplate')
-    .map(({ id, title }) => ({ value: id, label: title }))
-    .sort(byLabel);
+  const templates = templatesByTitle(db).map(({ id, title }) => ({ value: id, label: title }));
 
   const add = may('preventivePlan create') && { label: t('Add plan'), onPress: () => nav.navigate('PlanForm') };
   const templateTools: Optional<Tool> = [
@@ -103,7 +87,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
       <ListFrame
         title={t('Plans')}
         subtitle={t('Work that comes round again')}
-        count={{ count: shown.length, label: t('Shown'), icon: PLAN_ICON, tone: 'green' }}
+        count={{ count: shown.total, label: t('Shown'), icon: PLAN_ICON, tone: 'green' }}
         search={{ placeholder: t('Search plan or machine'), value: query, onChange: setQuery }}
         filters={
           <>
@@ -121,7 +105,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
               )}
               <Pills
                 options={[
-                  { value: '', label: t('All'), count: found.length },
+                  { value: '', label: t('All'), count: total },
                   ...states.filter(({ value, count }) => count > 0 || value === state),
                 ]}
                 value={state ?? ''}
@@ -130,7 +114,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
             </PillBar>
           </>
         }
-        onClearFilters={all.length > 0 && !!(query || state || unit || template) && clear}
+        onClearFilters={!isEmpty && !!(query || state || unit || template) && clear}
         items={shown}
         row={({ id, plan, machine, due }) => ({
           icon: PLAN_ICON,
@@ -156,7 +140,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
           action: add,
         }}
         tools={inTopBar ? templateTools : []}
-        add={all.length > 0 && add}
+        add={!isEmpty && add}
         selectionActions={may('preventivePlan pause') && selectionActions}
         pane={openId && <PlanDetail key={openId} id={openId} />}
       />

@@ -8,6 +8,7 @@ import {
   scheduleSentence,
   starterNamed,
   t,
+  templatesByTitle,
   withIntervalCheck,
   type Routine,
 } from '@fmm/core';
@@ -55,7 +56,7 @@ export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>) {
   );
   if (missing) return <NotFound what={t('Template')} />;
   const plans = plansFromTemplate(db, id).length;
-  const others = db.all('planTemplate').filter((other) => other.id !== id);
+  const others = templatesByTitle(db).filter((other) => other.id !== id);
 
   return (
     <FormFrame

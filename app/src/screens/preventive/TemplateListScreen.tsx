@@ -1,11 +1,11 @@
 import {
-  byTitle,
   coded,
   intervalText,
   planCount,
   plansFromTemplate,
   startersBeside,
   t,
+  templatesByTitle,
   textSearch,
   type Routine,
 } from '@fmm/core';
@@ -31,7 +31,7 @@ export function TemplateListScreen() {
   const mayAdd = useRoleMay()('planTemplate create');
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Template', { id }));
-  const own = [...db.all('planTemplate')].sort(byTitle);
+  const own = templatesByTitle(db);
   const starters = mayAdd ? startersBeside(own) : [];
   return (
     <ListFrame<Listed>

@@ -1,4 +1,4 @@
-import { coded, compareKeys, orderLabel, phrase, t, userName, type Message, type Notice } from '@fmm/core';
+import { coded, noticesNewestFirst, orderLabel, phrase, t, userName, type Message, type Notice } from '@fmm/core';
 import { Attachments } from '../../components/attachments/Attachments';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { ButtonRow } from '../../components/ui/Button';
@@ -63,7 +63,7 @@ function NoticeCard({ notice }: { notice: Notice }) {
 }
 
 export function NoticesScreen() {
-  const notices = [...useRecords().all('notice')].sort((a, b) => compareKeys(b.updatedAt, a.updatedAt));
+  const notices = noticesNewestFirst(useRecords());
   return (
     <PageFrame title={t('Late notes')} subtitle={t('Work that was noted offline while its order changed')}>
       {notices.length === 0 && (

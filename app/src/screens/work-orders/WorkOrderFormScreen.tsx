@@ -1,4 +1,5 @@
 import {
+  activeContracts,
   commands,
   dateIn,
   descriptionOf,
@@ -79,9 +80,10 @@ export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
   );
   if (missing) return <NotFound what={t('Work order')} />;
 
-  const contracts = (isManager(db.actor) ? db.all('contract') : [])
-    .filter((contract) => contract.status === 'active' || contract.id === initial.contractId)
-    .map((contract) => ({ value: contract.id, label: recordLabel(db, 'contract', contract.id) ?? '' }));
+  const contracts = (isManager(db.actor) ? activeContracts(db, order?.contractId) : []).map((contract) => ({
+    value: contract.id,
+    label: recordLabel(db, 'contract', contract.id) ?? '',
+  }));
   const place = (
     <Section title={driving ? t('Which vehicle') : t('Where')} icon={driving ? 'car' : 'location'} tone="green">
       {(!order || (isUnfinished(order) && !order.planId)) && <PlaceFields linkIsFixed={driving} />}

@@ -1,16 +1,5 @@
-import {
-  coded,
-  countOrders,
-  isUnfinished,
-  MAINTAINERS,
-  matchesOrderFilter,
-  ORDER_STATUS_NAMES,
-  ordersAsListed,
-  PRIORITY_NAMES,
-  searchOrders,
-  t,
-} from '@fmm/core';
-import { useMemo, useState } from 'react';
+import { coded, isUnfinished, MAINTAINERS, ORDER_STATUS_NAMES, orderList, PRIORITY_NAMES, t } from '@fmm/core';
+import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { FilterPill } from '../../components/ui/OptionSheet';
@@ -40,23 +29,8 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('WorkOrder', { id }));
 
-  const orders = ordersAsListed(db.all('workOrder'));
   const assigneeId = mine && db.actor.id;
-  const found = useMemo(
-    () =>
-      searchOrders(db, orders, query).filter(
-        (order) =>
-          (!unit || order.unitId === unit) &&
-          (!priority || order.priority === priority) &&
-          (!assigneeId || order.assigneeId === assigneeId),
-      ),
-    [db, orders, query, unit, priority, assigneeId],
-  );
-  const counts = useMemo(() => countOrders(found, now), [found, now]);
-  const shown = useMemo(
-    () => (status ? found.filter((order) => matchesOrderFilter(order, status, now)) : found),
-    [found, status, now],
-  );
+  const { isEmpty, total, counts, shown } = orderList(db, query, { status, unit, priority, assigneeId }, now);
   const create = may('workOrder create') && { label: t('Create'), onPress: () => nav.navigate('WorkOrderForm') };
   const invitation =
     db.actor.role === 'driver'
@@ -71,15 +45,15 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
     <ListFrame
       title={t('Work orders')}
       subtitle={t('Most pressing first')}
-      count={{ count: shown.length, label: t('Shown'), icon: 'construct' }}
+      count={{ count: shown.total, label: t('Shown'), icon: 'construct' }}
       search={{ placeholder: t('Search number, title, tag or place'), value: query, onChange: setQuery }}
       filters={
-        orders.length > 0 && (
+        !isEmpty && (
           <>
             <PillBar>
               <Pills
                 options={[
-                  { value: '', label: t(coded('orders.all', 'All')), count: found.length },
+                  { value: '', label: t(coded('orders.all', 'All')), count: total },
                   ...optionsFrom(FILTERS).map((filter) => ({ ...filter, count: counts[filter.value] })),
                 ]}
                 value={status ?? ''}
@@ -108,7 +82,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
           </>
         )
       }
-      onClearFilters={orders.length > 0 && clear}
+      onClearFilters={!isEmpty && clear}
       items={shown}
       groupOf={
         status
@@ -122,7 +96,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
         message: create ? invitation : t('They appear here as your colleagues open them.'),
         action: create,
       }}
-      add={orders.length > 0 && create && { ...create, label: t('Create work order') }}
+      add={!isEmpty && create && { ...create, label: t('Create work order') }}
       pane={openId && <WorkOrderDetail key={openId} id={openId} />}
     />
   );
