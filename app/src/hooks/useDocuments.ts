@@ -21,7 +21,7 @@ const spreadsheetMark = () => inLanguage({ ...ENGLISH, locale: deviceLocale() },
 export function useDocuments() {
   const organisation = useOrganisation();
   const page = async (make: () => PrintedDocument) =>
-    inLanguage(await loadLanguage(null), () => documentAsHtml(make(), organisation));
+    inLanguage(await loadLanguage(organisation.language), () => documentAsHtml(make(), organisation));
   return {
     print: async (make: () => PrintedDocument) => printPage(await page(make)),
     exportPdf: async (name: string, make: () => PrintedDocument) => sharePdf(`${name}.pdf`, await page(make)),

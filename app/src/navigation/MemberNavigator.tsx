@@ -1,15 +1,10 @@
 import { t } from '@fmm/core';
-import {
-  DarkTheme,
-  DefaultTheme,
-  getStateFromPath,
-  NavigationContainer,
-  type LinkingOptions,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ComponentType, ReactNode } from 'react';
 import { SheetKeeper } from '../components/form/SheetKeeper';
+import { useLanguage } from '../context/LanguageContext';
 import { useCopyReady } from '../hooks/sync/useCopyReady';
 import { useDeviceState } from '../hooks/sync/useDeviceState';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
@@ -18,6 +13,7 @@ import { usePalette } from '../theme';
 import { dotted } from '../utils/lists';
 import type { RouteEntry } from './route';
 import { routes } from './routes';
+import { SpokenNavigation } from './SpokenNavigation';
 
 type AnyRoutes = Record<string, object | undefined>;
 
@@ -51,11 +47,13 @@ export function MemberNavigator() {
   const role = useDeviceState(
     ({ view }) => view.get('organisation', view.actor.orgId) && view.get('user', view.actor.id)?.role,
   );
+  const { tag } = useLanguage();
   const ready = useCopyReady();
   if (!ready || !role) return <FirstSyncScreen />;
   const base = dark ? DarkTheme : DefaultTheme;
   return (
-    <NavigationContainer
+    <SpokenNavigation
+      language={tag}
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{ formatter: (options) => dotted(options?.title ?? t('Home'), t('Facility Maintenance')) }}
@@ -70,6 +68,6 @@ export function MemberNavigator() {
           />
         ))}
       </Stack.Navigator>
-    </NavigationContainer>
+    </SpokenNavigation>
   );
 }

@@ -1,4 +1,4 @@
-import type { Membership, ServerInfo, SessionUser, SignInReply } from '@fmm/core';
+import { spokenLanguage, type Membership, type ServerInfo, type SessionUser, type SignInReply } from '@fmm/core';
 import { Platform } from 'react-native';
 import { api, post } from './api';
 import { onSecretChange, readSecret, writeSecret } from './secrets';
@@ -21,7 +21,8 @@ export const onSessionChangeElsewhere = (listener: () => void): (() => void) => 
 
 export const fetchServerInfo = (server: string): Promise<ServerInfo> => api({ baseURL: server, url: '/auth/options' });
 export const fetchMembership = (): Promise<Membership> => api({ url: '/auth/me' });
-export const createOrganisation = (details: object): Promise<Membership> => post('/organisations', details);
+export const createOrganisation = (details: object): Promise<Membership> =>
+  post('/organisations', { ...details, language: spokenLanguage().tag });
 export const joinOrganisation = (orgId: string): Promise<Membership> => post('/auth/join', { orgId });
 export const eraseOwnAccount = (): Promise<unknown> => post('/auth/erase');
 

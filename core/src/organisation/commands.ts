@@ -1,6 +1,6 @@
 import { createOrganisation, updateOrganisation } from './create-organisation';
 import { closeOrganisation, leaveOrganisation, reopenOrganisation } from './leaving';
-import { eraseUser, keepAccount, renameSelf, requestDeletion } from './own-account';
+import { chooseLanguage, eraseUser, keepAccount, renameSelf, requestDeletion } from './own-account';
 import { askForSupport, closeSupportMessage } from './support';
 import { archiveUnit, createUnit, restoreUnit, updateUnit } from './units';
 import { inviteUser, joinOrganisation, renewInvitation, updateUser, withdrawInvitation } from './users';
@@ -21,6 +21,7 @@ export const organisationCommands = {
   'user join': joinOrganisation,
   'user leave': leaveOrganisation,
   'user rename': renameSelf,
+  'user chooseLanguage': chooseLanguage,
   'user requestDeletion': requestDeletion,
   'user keep': keepAccount,
   'user erase': eraseUser,

@@ -1,8 +1,10 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
+import { ENGLISH } from '../language/language';
 import * as field from '../values/fields';
 import { unknownCurrencyDoubt } from '../values/money';
 import { isTimeZone } from '../values/zones';
+import { languageField } from './language-field';
 import { ADMINS, SERVER_ONLY } from './model';
 
 const organisationFields = {
@@ -11,6 +13,7 @@ const organisationFields = {
     .text('Time zone', 64)
     .test('zone', 'Time zone must be a name such as Europe/Lisbon', (name) => name == null || isTimeZone(name)),
   currency: field.text('Currency', 3).matches(/^[A-Z]{3}$/, 'Currency must be a three-letter code such as EUR'),
+  language: languageField,
 };
 
 export const newOrganisationSchema = field.shape({
@@ -29,12 +32,13 @@ export const createOrganisation = command({
     founderEmail: field.text('E-mail', 254).nullable(),
   }),
   run(ctx, id, payload) {
-    const { name, timeZone = 'UTC', currency = 'USD' } = payload;
-    ctx.create('organisation', id, { name: name.trim(), timeZone, currency, closedAt: null });
+    const { name, timeZone = 'UTC', currency = 'USD', language = ENGLISH.tag } = payload;
+    ctx.create('organisation', id, { name: name.trim(), timeZone, currency, language, closedAt: null });
     ctx.create('unit', payload.unitId, { name: payload.firstUnit.trim(), address: null, archivedAt: null });
     ctx.create('user', payload.founderId, {
       email: payload.founderEmail ?? null,
       displayName: payload.founderName,
+      language: null,
       role: 'admin',
       unitIds: [],
       active: true,

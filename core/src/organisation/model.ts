@@ -1,3 +1,4 @@
+import { ENGLISH } from '../language/language';
 import type { EntityTable, Stamped } from '../records/types';
 import type { Instant } from '../values/dates';
 
@@ -29,6 +30,8 @@ export interface Organisation extends Stamped {
   name: string;
   timeZone: string;
   currency: string;
+  /** For its papers, and for mail to people who haven't chosen one. */
+  language: string;
   /** When its last member left. The records stay, and that person can reopen it. */
   closedAt: Instant | null;
 }
@@ -43,6 +46,8 @@ export interface Unit extends Stamped {
 export interface User extends Stamped {
   email: string | null;
   displayName: string;
+  /** Null while they follow their device. */
+  language: string | null;
   role: Role;
   unitIds: string[];
   /** The units that they were last taken off, whose work their device may still hold. */
@@ -74,11 +79,11 @@ export interface OrganisationRecords {
 }
 
 export const organisationEntities: EntityTable<OrganisationRecords> = {
-  organisation: { noun: 'organisation', added: { closedAt: null } },
+  organisation: { noun: 'organisation', added: { closedAt: null, language: ENGLISH.tag } },
   unit: { noun: 'unit' },
   user: {
     noun: 'user',
-    added: { pastUnits: null, deactivations: 0 },
+    added: { pastUnits: null, deactivations: 0, language: null },
     personal: ['email', 'displayName'],
     redact: (actor, user) =>
       isAdmin(actor) || actor.id === user.id ? user : { ...user, email: null, deletionRequestedAt: null },

@@ -1,7 +1,9 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { phrase } from '../language/message';
 import * as field from '../values/fields';
+import { languageField } from './language-field';
 import { closeOrKeepAnAdmin } from './leaving';
 import { DELETED_USER, ROLES, SERVER_ONLY, type User } from './model';
 import { withoutAccess } from './users';
@@ -16,6 +18,16 @@ export const renameSelf = command({
   run(ctx, id, { displayName }) {
     needSelf(ctx, id);
     ctx.update('user', id, { displayName: displayName.trim() });
+  },
+});
+
+export const chooseLanguage = command({
+  act: phrase('choose your language'),
+  roles: ROLES,
+  payload: field.shape({ language: languageField.nullable() }),
+  run(ctx, id, { language = null }) {
+    needSelf(ctx, id);
+    ctx.update('user', id, { language });
   },
 });
 

@@ -65,6 +65,7 @@ export const inviteUser = command({
     ctx.create('user', id, {
       email: address,
       displayName: displayName?.trim() ?? nameFromAddress(address),
+      language: null,
       role,
       unitIds: [...new Set(unitIds)],
       active: true,

@@ -1,5 +1,6 @@
 import {
   addDays,
+  assigneeName,
   byDueDate,
   canSee,
   dateIn,
@@ -7,14 +8,15 @@ import {
   forecastOf,
   groupBy,
   inChunks,
+  inLanguage,
+  intervalText,
   isJobOverdue,
   jobTitle,
   longDate,
   outlooksOf,
   SourceReader,
+  t,
   unitName,
-  assigneeName,
-  intervalText,
   type FeedScope,
   type Instant,
   type Job,
@@ -23,6 +25,7 @@ import {
   type User,
 } from '@fmm/core';
 import ical, { ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import { languageFor } from '../language/languages';
 
 const DAYS_AHEAD = 182;
 // Calendar programs refuse or cut feeds that are too large.
@@ -35,8 +38,8 @@ function eventOf(db: Reader, job: Job, today: string, now: Instant): ICalEventDa
   const dueOn = job.dueOn ?? today;
   const day = overdue ? today : dueOn;
   const notes = [
-    overdue && `Due since ${longDate(dueOn)}`,
-    job.estimated && 'The date is estimated from recent use',
+    overdue && t('Due since {date}', { date: longDate(dueOn) }),
+    job.estimated && t('The date is estimated from recent use'),
     intervalText(job.outlook.plan),
     assigneeName(db, job.assigneeId),
   ];
@@ -47,7 +50,7 @@ function eventOf(db: Reader, job: Job, today: string, now: Instant): ICalEventDa
     start: `${day}T00:00:00Z`,
     end: `${addDays(day, 1)}T00:00:00Z`,
     transparency: ICalEventTransparency.TRANSPARENT,
-    summary: `${overdue ? 'Overdue: ' : ''}${jobTitle(job)}`,
+    summary: overdue ? t('Overdue: {title}', { title: jobTitle(job) }) : jobTitle(job),
     location: unitName(db, job.unitId),
     description: notes.filter(Boolean).join('\n'),
   };
@@ -61,7 +64,7 @@ export function calendarOf(
   now: Instant,
 ): { name: string; events: ICalEventData[] } {
   const db = new SourceReader(source);
-  const { name = '', timeZone = 'UTC' } = db.get('organisation', user.orgId) ?? {};
+  const { name = '', timeZone = 'UTC', language } = db.get('organisation', user.orgId) ?? {};
   const today = dateIn(now, timeZone);
   const plans = db.all('preventivePlan').filter((plan) => canSee(source, user, 'preventivePlan', plan));
   const machines = groupBy(outlooksOf(db, { today, timeZone }, plans), ({ plan }) => plan.targetId);
@@ -72,8 +75,10 @@ export function calendarOf(
     const wanted = jobs.filter((job) => scope === 'all' || fallsTo(job, user.id));
     soonest = soonest.concat(wanted).sort(byDueDate).slice(0, MOST_EVENTS);
   }
-  const events = soonest.map((job) => eventOf(db, job, today, now));
-  return { name: `Maintenance, ${name}`, events };
+  return inLanguage(languageFor(user.language, language), () => ({
+    name: t('Maintenance, {organisation}', { organisation: name }),
+    events: soonest.map((job) => eventOf(db, job, today, now)),
+  }));
 }
 
 export const calendarText = (calendar: ReturnType<typeof calendarOf>): string =>

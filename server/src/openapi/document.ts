@@ -7,6 +7,13 @@ import { describeRoutes, type DescribedRoute } from './route-table';
 
 const asJson = (schema: JsonSchema) => ({ 'application/json': { schema } });
 
+const LANGUAGE = {
+  name: 'Accept-Language',
+  in: 'header',
+  description: 'The language of each message, reason and notice in the reply. Without it they are in English.',
+  schema: { type: 'string', examples: ['pt-BR', 'es'] },
+};
+
 /** One schema for each op that some role may send, under a name such as `asset.move`. */
 function opSchemas(): Record<string, JsonSchema> {
   const sendable = Object.entries(commands).filter(([, { roles }]) => roles.length > 0);
@@ -37,7 +44,11 @@ function operationFor({ summary, open, path, query, json, form, gives }: Describ
   return {
     summary,
     ...(open && { security: [] }),
-    parameters: [...parametersIn('path', path), ...parametersIn('query', query)],
+    parameters: [
+      ...parametersIn('path', path),
+      ...parametersIn('query', query),
+      { $ref: '#/components/parameters/language' },
+    ],
     ...(content && { requestBody: { required: true, content } }),
     responses: {
       200: { description: 'Done', content: gives.includes('/') ? { [gives]: {} } : asJson(ref(gives)) },
@@ -59,6 +70,7 @@ export function openApiDocument() {
     security: [{ session: [] }],
     paths,
     components: {
+      parameters: { language: LANGUAGE },
       securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
       schemas: { ...REPLIES, Envelope: jsonSchemaOf(opSchema), Op: { oneOf: Object.keys(ops).map(ref) }, ...ops },
     },

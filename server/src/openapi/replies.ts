@@ -88,7 +88,7 @@ export const REPLIES = {
     results: listOf(
       having(
         { opId: text, result: { enum: ['applied', 'conflict', 'rejected'] } },
-        { reason: text, notice: text, server: ref('Record') },
+        { reason: text, notice: text, code: text, params: { type: 'object' }, server: ref('Record') },
       ),
     ),
     ...mark,

@@ -1,8 +1,9 @@
-import { DAY_MS, mayComeIn, type User } from '@fmm/core';
+import { coded, DAY_MS, inLanguage, mayComeIn, t, type Message, type User } from '@fmm/core';
 import { holderOf } from '../accounts/accounts';
 import { organisationOf, usersWithEmail } from '../accounts/prospects';
 import { isLeftToGoogle, LINK_MINUTES, makeMemberCode, signInLink } from '../accounts/sign-in-links';
 import { ago } from '../clock';
+import { languageFor } from '../language/languages';
 import type { Services } from '../services';
 import { lettersSince, post } from './post-office';
 
@@ -17,11 +18,18 @@ async function mayGoTo(services: Services, user: User): Promise<boolean> {
   return !!(await holderOf(services.db, user)) || (await since('link', DAY_MS)) < MOST_FOR_NEWCOMERS_IN_A_DAY;
 }
 
-async function linkText(services: Services, user: User, appAddress: string): Promise<string> {
+async function linkText(services: Services, user: User, appAddress: string): Promise<Message> {
   if (await isLeftToGoogle(services, user, 'mail'))
-    return `You sign in with Google, so a link can't open your account. Sign in at ${appAddress}`;
+    return coded(
+      'mail.useGoogle',
+      "You sign in with Google, so a link can't open your account. Sign in at {appAddress}",
+      { appAddress },
+    );
   const { code } = await makeMemberCode(services, user, 'mail');
-  return `This link signs you in, once, within ${LINK_MINUTES} minutes: ${signInLink(appAddress, code)}`;
+  return coded('mail.signInLink', 'This link signs you in, once, within {minutes} minutes: {link}', {
+    minutes: LINK_MINUTES,
+    link: signInLink(appAddress, code),
+  });
 }
 
 /** Answers someone who asks at Sign-in: a letter for each organisation that they belong to or are invited to. */
@@ -31,11 +39,15 @@ export async function mailSignInLinks(services: Services, email: string): Promis
   const users = (await usersWithEmail(services, email)).filter((user) => mayComeIn(user, services.now()));
   const minute = services.now().slice(0, 16);
   for (const user of users.slice(0, MOST_ORGANISATIONS)) {
-    const write = async () => ({
-      to: { name: '', address: email },
-      subject: `Sign in to ${(await organisationOf(services, user.orgId)).name}`,
-      text: `${await linkText(services, user, mail.link)}\n\nIf you didn't ask for this, there is nothing to do.`,
-    });
+    const write = async () => {
+      const { name, language } = await organisationOf(services, user.orgId);
+      const wayIn = await linkText(services, user, mail.link);
+      return inLanguage(languageFor(user.language, language), () => ({
+        to: { name: '', address: email },
+        subject: t('Sign in to {organisation}', { organisation: name }),
+        text: [t(wayIn), t("If you didn't ask for this, there is nothing to do.")].join('\n\n'),
+      }));
+    };
     await post(services, [{ orgId: user.orgId, key: `link ${user.id} ${minute}`, write }], () =>
       mayGoTo(services, user),
     );

@@ -1,7 +1,9 @@
 import {
   DAY_MS,
+  inLanguage,
   invitationText,
   isOpenInvitation,
+  t,
   type InvitationMail,
   type SupportMessage,
   type User,
@@ -9,6 +11,7 @@ import {
 import { organisationOf } from '../accounts/prospects';
 import { makeMemberCode, signInLink } from '../accounts/sign-in-links';
 import { ago } from '../clock';
+import { languageFor } from '../language/languages';
 import { readUser } from '../read-records';
 import type { Services } from '../services';
 import { lettersSince, post, type Letter } from './post-office';
@@ -31,18 +34,22 @@ const invitationLetter = (services: Services, user: User, appAddress: string): L
   orgId: user.orgId,
   key: invitationKey(user),
   async write() {
-    const { name } = await organisationOf(services, user.orgId);
+    const { name, language } = await organisationOf(services, user.orgId);
     const { code } = await makeMemberCode(services, user, 'invitation');
     const email = user.email ?? '';
-    const text = invitationText({
+    const details = {
       organisationName: name,
       email,
       appAddress,
       hasGoogle: services.settings.googleClientIds.length > 0,
       sendsMail: true,
       signInLink: signInLink(appAddress, code),
-    });
-    return { to: { name: '', address: email }, subject: `Join ${name}`, text };
+    };
+    return inLanguage(languageFor(user.language, language), () => ({
+      to: { name: '', address: email },
+      subject: t('Join {organisation}', { organisation: name }),
+      text: invitationText(details),
+    }));
   },
 });
 
@@ -55,10 +62,13 @@ async function supportMessages(services: Services, to: string): Promise<Letter[]
       orgId,
       key: `support ${id}`,
       async write() {
-        const { name } = await organisationOf(services, orgId);
+        const { name, language } = await organisationOf(services, orgId);
         const author = await readUser(services, orgId, createdBy);
         const replyTo = author?.email ? { name: author.displayName, address: author.email } : undefined;
-        return { to, replyTo, subject: `Support request from ${name}`, text };
+        const subject = inLanguage(languageFor(language), () =>
+          t('Support request from {organisation}', { organisation: name }),
+        );
+        return { to, replyTo, subject, text };
       },
     }),
   );

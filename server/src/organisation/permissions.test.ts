@@ -17,7 +17,7 @@ const OPS = [
   [ADMINS, 'organisation', 'update close'],
   [ADMINS, 'unit', 'create update archive restore'],
   [ADMINS, 'user', 'create update renew delete'],
-  [MEMBERS, 'user', 'leave rename requestDeletion keep'],
+  [MEMBERS, 'user', 'leave rename chooseLanguage requestDeletion keep'],
   [SERVER, 'user', 'join erase'],
   [MEMBERS, 'supportMessage', 'create'],
   [ADMINS, 'supportMessage', 'close'],

@@ -1,19 +1,20 @@
-import { commands, counted, openUnits } from '@fmm/core';
+import { commands, counted, openUnits, t } from '@fmm/core';
 import { useState } from 'react';
+import { languageOptions } from '../../hooks/settings/useLanguageChoice';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useOrganisation, useRecords, useRoleMay } from '../../hooks/useRecords';
 import { changedFields } from '../../utils/form-values';
 import { dotted } from '../../utils/lists';
-import { TextField } from '../form/fields';
+import { SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { Section } from '../ui/Card';
 import { InfoRow } from '../ui/InfoRow';
 
 function OrganisationSheet({ onClose }: { onClose: () => void }) {
-  const { id, name, timeZone, currency } = useOrganisation();
+  const { id, name, timeZone, currency, language } = useOrganisation();
   const { save } = useChanges();
-  const [initial] = useState({ name, timeZone, currency });
+  const [initial] = useState({ name, timeZone, currency, language });
   return (
     <FormSheet
       title="Organisation"
@@ -36,6 +37,12 @@ function OrganisationSheet({ onClose }: { onClose: () => void }) {
         hint="Such as EUR. Amounts already entered are not converted."
         autoCapitalize="characters"
       />
+      <SelectField
+        name="language"
+        label={t('Language of papers')}
+        hint={t("Also for mail to people who haven't chosen their own.")}
+        options={languageOptions()}
+      />
     </FormSheet>
   );
 }
@@ -43,7 +50,7 @@ function OrganisationSheet({ onClose }: { onClose: () => void }) {
 export function OrganisationSection() {
   const db = useRecords();
   const nav = useNav();
-  const { name, timeZone, currency } = useOrganisation();
+  const { name, timeZone, currency, language } = useOrganisation();
   const mayEdit = useRoleMay()('organisation update');
   const [editing, setEditing] = useState(false);
   return (
@@ -55,6 +62,11 @@ export function OrganisationSection() {
     >
       <InfoRow icon="business-outline" label="Name" value={name} />
       <InfoRow icon="globe-outline" label="Time zone and currency" value={dotted(timeZone, currency)} />
+      <InfoRow
+        icon="language-outline"
+        label={t('Language of papers')}
+        value={languageOptions().find(({ value }) => value === language)?.label ?? language}
+      />
       {mayEdit && (
         <InfoRow
           icon="map-outline"

@@ -4,6 +4,7 @@ import { ReminderSettings } from '../../components/planning/ReminderSettings';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { SyncSection, ThemeSection } from '../../components/settings/DeviceSections';
 import { InvitationsSection } from '../../components/settings/InvitationsSection';
+import { LanguageSection } from '../../components/settings/LanguageSection';
 import { OrganisationSection } from '../../components/settings/OrganisationSection';
 import { ProfileSection } from '../../components/settings/ProfileSection';
 import { SessionsSection } from '../../components/settings/SessionsSection';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
         first={
           <>
             <InvitationsSection />
+            <LanguageSection />
             <ThemeSection />
             <SyncSection />
             <ReminderSettings />

@@ -21,6 +21,7 @@ import { editTimes } from './032-edit-times';
 import { standing } from './033-standing';
 import { memberships } from './035-memberships';
 import { moveReasonCodes } from './039-move-reason-codes';
+import { languages } from './040-languages';
 import { codedUpkeepText } from './042-coded-upkeep-text';
 import { importedPlans } from './043-imported-plans';
 import { readingNoteCodes } from './044-reading-note-codes';
@@ -56,6 +57,7 @@ export const migrations: Record<string, Migration> = {
   '033-standing': standing,
   '035-memberships': memberships,
   '039-move-reason-codes': moveReasonCodes,
+  '040-languages': languages,
   '042-coded-upkeep-text': codedUpkeepText,
   '043-imported-plans': importedPlans,
   '044-reading-note-codes': readingNoteCodes,
