@@ -6,10 +6,9 @@ import type { Contract, ContractRecords } from './model';
 export const searchContracts = textSearch<Contract>((each) => [each.supplierName, each.number, each.supplierTaxId]);
 
 export const contractsBySupplier = (contracts: readonly Contract[]): Contract[] =>
-  [...contracts].sort(
-    (a, b) => compareText(a.supplierName, b.supplierName) || compareText(a.number, b.number),
-  ),
-);
+  [...contracts].sort((a, b) => compareText(a.supplierName, b.supplierName) || compareText(a.number, b.number));
+
+const contractList = query((db): readonly Contract[] => contractsBySupplier(db.all('contract')));
 
 /** Those that can be chosen: the active ones, and the one that is chosen already. */
 export const activeContracts = (db: Reader, chosenId?: string | null): Contract[] =>
