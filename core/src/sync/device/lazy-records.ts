@@ -1,11 +1,12 @@
 import { fillAddedFields } from '../../records/added-fields';
 import { RecordStore } from '../../records/record-store';
 import type { AnyRecord, Entity, Key, Source } from '../../records/types';
-import { recordsIn, type PackedPage } from '../packed-page';
+import { recordsIn, type PackedPage, type SharedValues } from '../packed-page';
 
 /** The server's records in memory. An entity's blocks are parsed when it is first read, so a start skips history. */
 export class LazyRecords implements Source {
   private readonly store = new RecordStore();
+  private readonly shared: SharedValues = new Map();
   private readonly waiting = new Map<Entity, (() => void)[]>();
 
   get(entity: Entity, id: string): AnyRecord | undefined {
@@ -21,7 +22,7 @@ export class LazyRecords implements Source {
   }
 
   add({ page: { changes, removed }, blocks }: PackedPage): void {
-    for (const block of blocks) this.later(block.entity, () => this.put(block.entity, recordsIn(block)));
+    for (const block of blocks) this.later(block.entity, () => this.put(block.entity, recordsIn(block, this.shared)));
     for (const [entity, records] of Object.entries(changes) as [Entity, AnyRecord[]][]) {
       this.later(entity, () => this.put(entity, records));
     }
