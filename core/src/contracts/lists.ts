@@ -5,14 +5,15 @@ import type { Contract, ContractRecords } from './model';
 
 export const searchContracts = textSearch<Contract>((each) => [each.supplierName, each.number, each.supplierTaxId]);
 
-export const contractsBySupplier = (contracts: readonly Contract[]): Contract[] =>
-  [...contracts].sort((a, b) => compareText(a.supplierName, b.supplierName) || compareText(a.number, b.number));
-
-const contractList = query((db): readonly Contract[] => contractsBySupplier(db.all('contract')));
+export const contractsBySupplier = query((db): readonly Contract[] =>
+  [...db.all('contract')].sort(
+    (a, b) => compareText(a.supplierName, b.supplierName) || compareText(a.number, b.number),
+  ),
+);
 
 /** Those that can be chosen: the active ones, and the one that is chosen already. */
 export const activeContracts = (db: Reader, chosenId?: string | null): Contract[] =>
-  contractList(db).filter(({ id, status }) => status === 'active' || id === chosenId);
+  contractsBySupplier(db).filter(({ id, status }) => status === 'active' || id === chosenId);
 
 /** A contract's adjustments, budgets or expenses, newest first. */
 export function entriesOfContract<E extends 'contractAdjustment' | 'budget' | 'expense'>(

@@ -1,15 +1,11 @@
-import { compareKeys, oncePerList, orderNumber, t, titleOf, type WorkOrder } from '@fmm/core';
+import { orderChoices, t } from '@fmm/core';
 import { useMemo } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { ChoiceField } from '../form/fields';
 
-const newestFirst = oncePerList((orders: readonly WorkOrder[]) =>
-  [...orders].sort((a, b) => compareKeys(b.createdAt, a.createdAt)),
-);
-
 /** The order that a budget or an expense is for. */
 export function OrderField() {
-  const orders = newestFirst(useRecords().all('workOrder'));
+  const orders = orderChoices(useRecords());
   const options = useMemo(
     () => orders.map((order) => ({ value: order.id, label: `${orderNumber(order)} ${titleOf(order)}` })),
     [orders],

@@ -1,4 +1,4 @@
-import { coded, OFFICE, t } from '@fmm/core';
+import { activeContracts, coded, OFFICE, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -6,7 +6,7 @@ import { useRecords } from '../useRecords';
 export function useContractsHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
-  const active = db.all('contract').filter(({ status }) => status === 'active');
+  const active = activeContracts(db);
   return {
     tiles: [
       OFFICE.includes(db.actor.role) && {

@@ -1,4 +1,4 @@
-import { nextRunStatuses, runsOfTheDay, t } from '@fmm/core';
+import { countOf, nextRunStatuses, runsOfTheDay, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -41,7 +41,7 @@ export function useFleetHome(): HomePart {
         detail:
           role === 'driver'
             ? t('Readings and defects')
-            : t('{count, plural, one {# vehicle} other {# vehicles}}', { count: db.all('vehicle').length }),
+            : t('{count, plural, one {# vehicle} other {# vehicles}}', { count: countOf(db, 'vehicle') }),
         icon: 'car',
         tone: 'violet',
         onPress: () => nav.navigate('Fleet'),

@@ -28,7 +28,7 @@ export function ContractListScreen() {
   const [status, setStatus] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Contract', { id }));
 
-  const contracts = contractsBySupplier(db.all('contract'));
+  const contracts = contractsBySupplier(db);
   const found = searchContracts(contracts, query);
   const shown = found.filter((contract) => !status || contract.status === status);
   const add = may('contract create') && { label: t('Add contract'), onPress: () => nav.navigate('ContractForm') };

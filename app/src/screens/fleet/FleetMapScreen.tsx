@@ -1,4 +1,4 @@
-import { locatedReadings, readingNote, readingsOfRoute, t, userName } from '@fmm/core';
+import { fleetReadings, locatedReadings, readingNote, readingsOfRoute, t, userName } from '@fmm/core';
 import { lazy, Suspense, useMemo } from 'react';
 import { kmText } from '../../components/fleet/fleet-look';
 import type { MapPoint } from '../../components/fleet/map-points';
@@ -28,11 +28,7 @@ export function FleetMapScreen({ route: { params } }: ScreenProps<'FleetMap'>) {
   const db = useRecords();
   const format = useFormat();
   const points = useMemo(() => {
-    const readings = routeId
-      ? readingsOfRoute(db, routeId)
-      : vehicleId
-        ? db.find('odometerReading', 'vehicleId', vehicleId)
-        : db.all('odometerReading');
+    const readings = routeId ? readingsOfRoute(db, routeId) : fleetReadings(db, vehicleId);
     return locatedReadings(readings).map(({ id, lat, lng, ...reading }): MapPoint => ({
       id,
       lat,

@@ -1,5 +1,5 @@
-import { byPlate, searchVehicles, t, unitName, VEHICLE_STATUS_NAMES } from '@fmm/core';
-import { useMemo, useState } from 'react';
+import { searchVehicles, t, unitName, VEHICLE_STATUS_NAMES, vehiclesByPlate } from '@fmm/core';
+import { useState } from 'react';
 import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
@@ -21,8 +21,7 @@ export function FleetScreen() {
   const { query, status, unit } = filter;
   const narrow = (change: Partial<typeof filter>) => setFilter({ ...filter, ...change });
   const { openId, open } = useRecordPane((id) => nav.navigate('Vehicle', { id }));
-  const stored = db.all('vehicle');
-  const vehicles = useMemo(() => [...stored].sort(byPlate), [stored]);
+  const vehicles = vehiclesByPlate(db);
   const found = searchVehicles(vehicles, query).filter((vehicle) => !unit || vehicle.unitId === unit);
   const shown = found.filter((vehicle) => !status || vehicle.status === status);
   const add = useRoleMay()('vehicle create') && { label: t('Add vehicle'), onPress: () => nav.navigate('VehicleForm') };

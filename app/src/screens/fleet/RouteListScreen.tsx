@@ -1,4 +1,4 @@
-import { byName, ROUTE_KIND_NAMES, runsOfTheDay, scheduleText, searchRoutes, t, unitName } from '@fmm/core';
+import { ROUTE_KIND_NAMES, routesByName, runsOfTheDay, scheduleText, searchRoutes, t, unitName } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ROUTE_LOOKS, runBadge } from '../../components/fleet/fleet-look';
 import { ListFrame } from '../../components/frames/ListFrame';
@@ -17,8 +17,7 @@ export function RouteListScreen() {
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('Route', { id }));
-  const stored = db.all('route');
-  const routes = useMemo(() => [...stored].sort(byName), [stored]);
+  const routes = routesByName(db);
   const runs = useMemo(() => runsOfTheDay(db, today), [db, today]);
   const badges = new Map(runs.map(({ run }) => [run.routeId, runBadge(run, today)]));
   const found = searchRoutes(routes, query);
