@@ -8,7 +8,6 @@ import { PRIORITIES, type MaintenanceRecord, type Notice, type OrderStatus, type
 import { isOrderOverdue, orderNumber } from './order-facts';
 import { isUnfinished } from './order-writes';
 import { descriptionOf, titleOf } from './system-text';
-import { titleOf } from './system-text';
 
 const NEVER = '9999';
 

@@ -1,15 +1,10 @@
 import { orderChoices, t } from '@fmm/core';
-import { useMemo } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { ChoiceField } from '../form/fields';
 
 /** The order that a budget or an expense is for. */
 export function OrderField() {
-  const orders = orderChoices(useRecords());
-  const options = useMemo(
-    () => orders.map((order) => ({ value: order.id, label: `${orderNumber(order)} ${titleOf(order)}` })),
-    [orders],
-  );
+  const options = orderChoices(useRecords());
   if (options.length === 0) return null;
   return (
     <ChoiceField
