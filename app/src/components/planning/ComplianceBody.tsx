@@ -73,9 +73,10 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
           count={formatPercent(wholePercent(total) ?? 0)}
           icon="ribbon"
           tone={scoreTone(total)}
+          compact={!tablet}
         />
         {optionsFrom(COMPLIANCE_RESULT_NAMES).map(({ value, label }) => (
-          <CountCard key={value} label={label} count={total[value]} {...RESULT_LOOKS[value]} />
+          <CountCard key={value} label={label} count={total[value]} {...RESULT_LOOKS[value]} compact={!tablet} />
         ))}
       </Grid>
       <Text variant="small" tone="secondary">

@@ -31,15 +31,16 @@ interface SectionProps {
 export function Section({ title, icon, tone, action, children }: SectionProps) {
   const styles = useStyles();
   const { cramped } = useWidthClass();
-  const button = action && <Button kind="quiet" {...action} style={cramped ? styles.actionBelow : styles.action} />;
   return (
     <Card>
-      <Row>
-        {!cramped && <IconCircle name={icon} tone={tone} size={32} />}
-        <Heading style={styles.title}>{title}</Heading>
-        {!cramped && button}
+      {/* The action goes below where it doesn't fit beside the title, which depends on the language. */}
+      <Row wrap gap="sm">
+        <Row style={styles.heading}>
+          {!cramped && <IconCircle name={icon} tone={tone} size={32} />}
+          <Heading style={styles.title}>{title}</Heading>
+        </Row>
+        {action && <Button kind="quiet" {...action} style={styles.action} />}
       </Row>
-      {cramped && button}
       {children}
     </Card>
   );
@@ -47,7 +48,7 @@ export function Section({ title, icon, tone, action, children }: SectionProps) {
 
 const useStyles = themedStyles((palette) => ({
   card: { ...cardLook(palette), padding: space.lg },
-  title: { flex: 1 },
-  action: { marginVertical: -space.sm, maxWidth: '55%', flexShrink: 1 },
-  actionBelow: { alignSelf: 'flex-start', maxWidth: '100%', marginLeft: -space.sm },
+  heading: { flexGrow: 1, maxWidth: '100%' },
+  title: { flexShrink: 1 },
+  action: { marginVertical: -space.xs, marginHorizontal: -space.sm, maxWidth: '100%' },
 }));
