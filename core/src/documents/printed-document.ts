@@ -15,7 +15,7 @@ export interface PrintedDocument {
 
 export const DOCUMENT_MARGIN_MM = 16;
 
-const CSS = `
+const CSS = String.raw`
 @page { margin: ${DOCUMENT_MARGIN_MM}mm; }
 body { font: 10pt/1.4 system-ui, sans-serif; color: #1f2937; margin: 0; }
 header { border-bottom: 2pt solid #0077b6; padding-bottom: 3mm; margin-bottom: 5mm; }

@@ -58,8 +58,8 @@ export interface OdometerReading extends Stamped {
   lng: number | null;
   note: string | null;
   /** Set where the system wrote the note. Read it through `readingNote`. */
-  noteCode?: string | null;
-  noteParams?: Params | null;
+  noteCode: string | null;
+  noteParams: Params | null;
 }
 
 export interface Route extends Stamped {

@@ -6,7 +6,7 @@ import type { OdometerReading } from './model';
 type Note = Pick<OdometerReading, 'note' | 'noteCode' | 'noteParams'>;
 
 /** The fields that store a reading's note: people's own words, or a message of the system's. */
-export function storedNote(words: string | Message): Note {
+export function storedNote(words: string | Message | null): Note {
   const { reason, reasonCode, reasonParams } = storedReason(words);
   return { note: reason, noteCode: reasonCode, noteParams: reasonParams };
 }

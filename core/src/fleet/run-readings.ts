@@ -12,7 +12,6 @@ import * as field from '../values/fields';
 import { derivedId } from '../values/ids';
 import { isManager } from '../work-orders/access';
 import { RUNNERS, type OdometerReading, type RouteRun } from './model';
-import { storedNote } from './reading-notes';
 import type { Run } from './schedule';
 
 const ENDS = ['startKm', 'endKm'] as const;
@@ -30,7 +29,7 @@ export function logOdometer(
 ): void {
   // A device may have lost sight of the vehicle since the start. The server then takes the reading.
   if (km === null || !run.vehicleId || !ctx.get('vehicle', run.vehicleId)) return;
-  const reading = { targetId: run.vehicleId, value: km, ...storedNote(note), ...details };
+  const reading = { targetId: run.vehicleId, value: km, note, ...details };
   addReading(ctx, readingIdOf(run.id, end), { targetType: 'vehicle', ...reading });
 }
 

@@ -4,7 +4,7 @@ import { conflict, reject } from '../commands/refusal';
 import { coded, phrase } from '../language/message';
 import { t } from '../language/translate';
 import { longDate } from '../language/formats';
-import { kmField } from '../meters/reading-fields';
+import { odometerField } from '../meters/reading-fields';
 import { userName } from '../organisation/names';
 import { choiceName } from '../records/choice-names';
 import type { Actor, Fields } from '../records/types';
@@ -81,7 +81,7 @@ export const changeRunStatus = command({
     from: field.choice('Current status', RUN_STATUSES).required(),
     to: field.choice('New status', RUN_STATUSES).required(),
     vehicleId: field.id('Vehicle').nullable(),
-    km: kmField('Odometer').nullable(),
+    km: odometerField.nullable(),
     /** When the odometer was read, for a step that is entered afterwards. */
     readAt: field.dateOrInstant('Date read').nullable(),
     confirmJump: field.flag('Confirmation'),

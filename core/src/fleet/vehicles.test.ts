@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
+import { inLanguage } from '../language/language';
 import { TestWorld } from '../testing';
 import { searchOrders } from '../work-orders/order-lists';
+import { readingNote } from './reading-notes';
 import { tripsAndNotes, tripsOf } from './trips';
 
 function withVan() {
@@ -81,4 +83,12 @@ test('an order is found by the plate or tag that its row shows, together with it
   world.add('workOrder', { title: 'Drawer', targetType: 'asset', targetId: desk.id });
   const found = (query) => searchOrders(world, world.all('workOrder'), query).map(({ title }) => title);
   expect(['ab-12', 'ab12cd mirror', '00731'].map(found)).toEqual([['Brakes', 'Mirror'], ['Mirror'], ['Drawer']]);
+});
+
+test('the note on a starting odometer is stored in English and read in any language', () => {
+  const { world, van } = withVan();
+  const [reading] = world.find('odometerReading', 'vehicleId', van.id);
+  const spanish = { tag: 'es', locale: 'es', catalogue: { 'reading.starting': 'Odómetro inicial' } };
+  expect(reading.note).toBe('Starting odometer');
+  expect(inLanguage(spanish, () => readingNote(reading))).toBe('Odómetro inicial');
 });

@@ -3,14 +3,13 @@ import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { coded, phrase } from '../language/message';
 import { t } from '../language/translate';
-import { kmField } from '../meters/reading-fields';
+import { odometerField } from '../meters/reading-fields';
 import { addReading } from '../meters/reading-writes';
 import { MANAGERS } from '../organisation/model';
 import { editedText } from '../values/edited-text';
 import * as field from '../values/fields';
 import { foldText } from '../values/text';
 import { VEHICLE_STATUSES } from './model';
-import { storedNote } from './reading-notes';
 
 const vehicleFields = {
   plate: field.filledText('Plate', 24),
@@ -40,7 +39,7 @@ export const createVehicle = command({
     ...vehicleFields,
     plate: vehicleFields.plate.required(),
     unitId: vehicleFields.unitId.required(),
-    odometerKm: kmField('Odometer').nullable(),
+    odometerKm: odometerField.nullable(),
   }),
   run(ctx, id, { plate, model, year = null, unitId, status = 'active', odometerKm = null }) {
     ctx.create('vehicle', id, {
@@ -56,7 +55,7 @@ export const createVehicle = command({
     ctx.needOpenUnit(unitId);
     if (odometerKm === null) return;
     // As a reading, the starting figure bounds later ones, starts the first trip and can be voided.
-    const reading = { targetId: id, value: odometerKm, ...storedNote(coded('reading.starting', 'Starting odometer')) };
+    const reading = { targetId: id, value: odometerKm, note: coded('reading.starting', 'Starting odometer') };
     addReading(ctx, ctx.newId('odometerReading'), { targetType: 'vehicle', ...reading });
   },
   doubt: (ctx, _id, { year }) => yearDoubt(ctx, year),

@@ -12,7 +12,7 @@ const mm = (length: number): string => `${Number(length.toFixed(3))}mm`;
 function sheetCss({ stock }: LabelSetup): string {
   const { paper, label } = stock;
   const { margin, code, textWidth, small } = labelFace(stock, '');
-  return `
+  return String.raw`
 @page { size: ${mm(paper.width)} ${mm(paper.height)}; margin: 0; }
 body { margin: 0; font: ${mm(small)}/${LINE_HEIGHT} Arial, Helvetica, sans-serif; color: #000; }
 .sheet { position: relative; width: ${mm(paper.width)}; height: ${mm(paper.height - ROUNDING_MM)}; overflow: hidden; }

@@ -1,6 +1,7 @@
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
-import { phrase } from '../language/message';
+import { storedNote } from '../fleet/reading-notes';
+import { phrase, type Message } from '../language/message';
 import { amendPlans } from '../preventive/amended-readings';
 import { disposedAt, unitBeforeLosing } from '../preventive/machines';
 import { machineName, machineOf } from '../preventive/plan-meter';
@@ -20,7 +21,7 @@ export interface NewReading extends Meter {
   /** These three are kept for vehicles only. */
   lat?: number | null;
   lng?: number | null;
-  note?: string | null;
+  note?: string | Message | null;
 }
 
 type TypedReading = Omit<NewReading, 'readAt'> & { readAt?: string | null };
@@ -70,7 +71,14 @@ export function addReading(ctx: Context, id: string, reading: NewReading): void 
   const taken = { readAt, userId: ctx.actor.id };
   if (reading.targetType === 'vehicle') {
     if (!Number.isInteger(value)) reject('reading.notWholeKm', 'An odometer reading must be a whole number of km');
-    createOrRevive(ctx, 'odometerReading', id, { vehicleId: targetId, km: value, lat, lng, note, ...taken });
+    createOrRevive(ctx, 'odometerReading', id, {
+      vehicleId: targetId,
+      km: value,
+      lat,
+      lng,
+      ...storedNote(note),
+      ...taken,
+    });
   } else {
     createOrRevive(ctx, 'meterReading', id, { equipmentId: targetId, hours: value, ...taken });
   }

@@ -1,4 +1,4 @@
-import type { PrintedDocument } from '@fmm/core';
+import { t, type PrintedDocument } from '@fmm/core';
 import { useDocuments } from '../../hooks/useDocuments';
 import { ButtonRow } from '../ui/Button';
 
@@ -8,8 +8,8 @@ export function ExportButtons({ name, document }: { name: string; document: () =
   return (
     <ButtonRow
       actions={[
-        { label: 'Export PDF', icon: 'document-text-outline', onPress: () => exportPdf(name, document) },
-        { label: 'Export CSV', icon: 'grid-outline', onPress: () => exportCsv(name, document().tables) },
+        { label: t('Export PDF'), icon: 'document-text-outline', onPress: () => exportPdf(name, document) },
+        { label: t('Export CSV'), icon: 'grid-outline', onPress: () => exportCsv(name, document().tables) },
       ]}
     />
   );

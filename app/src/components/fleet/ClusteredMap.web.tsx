@@ -115,7 +115,7 @@ export default function ClusteredMap({ points }: MapProps) {
     return () => void tiles?.remove();
   }, [map, mapTileUrl]);
 
-  const plain = `radial-gradient(${palette.inputBorder} 1px, transparent 1px) 0 0 / 24px 24px ${palette.tones.blue.tint}`;
+  const plain = String.raw`radial-gradient(${palette.inputBorder} 1px, transparent 1px) 0 0 / 24px 24px ${palette.tones.blue.tint}`;
   return (
     <>
       <div

@@ -1,4 +1,4 @@
-import { commands, kmField, phrase, t, type Message, type RouteAndRun, type RunStatus } from '@fmm/core';
+import { commands, odometerField, phrase, t, type Message, type RouteAndRun, type RunStatus } from '@fmm/core';
 import { useRunSteps, type RunStep } from '../../hooks/fleet/useRunSteps';
 import { useVehicleOptions } from '../../hooks/fleet/useVehicleOptions';
 import { useRecords } from '../../hooks/useRecords';
@@ -18,7 +18,7 @@ const SAVE_LABELS: Record<AskedStep, Message> = {
 };
 const SCHEMA = commands['routeRun status'].payload;
 // Only a skipped run may leave its vehicle's odometer unread.
-const DRIVEN_SCHEMA = SCHEMA.shape({ km: kmField('Odometer') });
+const DRIVEN_SCHEMA = SCHEMA.shape({ km: odometerField });
 const COMMON_REASONS = [phrase('Bad weather'), phrase('Vehicle out of service'), phrase('Not needed')];
 
 export function RunSheet({ route, run, to, onClose }: RouteAndRun & { to: AskedStep; onClose: () => void }) {

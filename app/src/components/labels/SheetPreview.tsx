@@ -92,7 +92,7 @@ const useStyles = themedStyles(({ paper, inputBorder, raisedShadow, tones }) => 
   paper: {
     ...centred(520),
     backgroundColor: paper,
-    boxShadow: `0 0 0 1px ${inputBorder}, ${raisedShadow}`,
+    boxShadow: String.raw`0 0 0 1px ${inputBorder}, ${raisedShadow}`,
     overflow: 'hidden',
   },
   label: {

@@ -50,7 +50,7 @@ export function BudgetFormScreen({ route }: ScreenProps<'BudgetForm'>) {
     workOrderId: stored?.workOrderId ?? null,
   }));
   const contract = db.get('contract', initial.contractId);
-  if (missing || !contract) return <NotFound what={editing ? t('Budget') : t('Contract')} />;
+  if (missing || !contract) return <NotFound entity={editing ? 'budget' : 'contract'} />;
 
   const intentOf = (values: typeof initial): Intent => {
     if (!editing) return intentFor(values);

@@ -48,7 +48,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
   const [expense, setExpense] = useState<Partial<Expense>>();
   const budget = db.get('budget', id);
   const contract = db.get('contract', budget?.contractId);
-  if (!budget || !contract) return <NotFound what={t('Budget')} />;
+  if (!budget || !contract) return <NotFound entity="budget" />;
 
   const { status, lines, totalCents, workOrderId, closedAt } = budget;
   const money = (cents: number) => formatMoney(cents, contract.currency);

@@ -24,7 +24,7 @@ export function ContractFormScreen({ route }: ScreenProps<'ContractForm'>) {
     missing,
     intentFor,
   } = useRecordForm('contract', route.params?.id, (stored) => formValues(FIELDS, stored ?? {}));
-  if (missing) return <NotFound what={t('Contract')} />;
+  if (missing) return <NotFound entity="contract" />;
 
   return (
     <FormFrame

@@ -51,7 +51,7 @@ export function ContractDetail({ id }: { id: string }) {
   const [expense, setExpense] = useState<Partial<Expense>>();
   const [adjusting, setAdjusting] = useState(false);
   const contract = db.get('contract', id);
-  if (!contract) return <NotFound what={t('Contract')} />;
+  if (!contract) return <NotFound entity="contract" />;
 
   const { status } = contract;
   const uploadBudget = async () => {

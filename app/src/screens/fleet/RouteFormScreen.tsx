@@ -30,7 +30,7 @@ export function RouteFormScreen({ route }: ScreenProps<'RouteForm'>) {
     ...formValues(FIELDS, stored ?? blank),
     areas: stored?.areas.join('\n') || null,
   }));
-  if (missing) return <NotFound what={t('Route')} />;
+  if (missing) return <NotFound entity="route" />;
 
   return (
     <FormFrame

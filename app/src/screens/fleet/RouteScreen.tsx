@@ -43,7 +43,7 @@ export function RouteDetail({ id }: { id: string }) {
   const [correctedId, correct] = useState<string | null>(null);
   const deleteTool = useDeleteTool('route', id, () => nav.popTo('RouteList'));
   const route = db.get('route', id);
-  if (!route) return <NotFound what={t('Route')} />;
+  if (!route) return <NotFound entity="route" />;
 
   const vehicle = db.get('vehicle', route.vehicleId);
   const excused = db.get('routeRun', excusedId);

@@ -20,7 +20,7 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
   const { id, editing, initial, missing, intentFor } = useRecordForm('vehicle', route.params?.id, (stored) =>
     formValues(FIELDS, stored ?? { status: 'active', unitId: onlyUnit(units) }),
   );
-  if (missing) return <NotFound what={t('Vehicle')} />;
+  if (missing) return <NotFound entity="vehicle" />;
 
   return (
     <FormFrame

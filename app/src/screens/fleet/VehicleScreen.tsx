@@ -30,7 +30,7 @@ export function VehicleDetail({ id }: { id: string }) {
   const [logging, setLogging] = useState(false);
   const deleteTool = useDeleteTool('vehicle', id, () => nav.popTo('Fleet'));
   const vehicle = db.get('vehicle', id);
-  if (!vehicle) return <NotFound what={t('Vehicle')} />;
+  if (!vehicle) return <NotFound entity="vehicle" />;
   const target = { targetType: 'vehicle', targetId: id } as const;
   const edit = () => nav.navigate('VehicleForm', { id });
 

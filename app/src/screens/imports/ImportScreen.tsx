@@ -23,7 +23,7 @@ const KINDS = {
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { kind } = route.params;
-  return kind === 'assets' || kind === 'equipment' ? <Import key={kind} kind={kind} /> : <NotFound what={t('Page')} />;
+  return kind === 'assets' || kind === 'equipment' ? <Import key={kind} kind={kind} /> : <NotFound />;
 }
 
 function Import({ kind }: { kind: ImportKind }) {

@@ -22,7 +22,7 @@ import type { Routes, ScreenProps } from '../../navigation/routes';
 
 export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
   const { kind } = params;
-  return isReportKind(kind) ? <ReportPage {...params} kind={kind} /> : <NotFound what={t('Report')} />;
+  return isReportKind(kind) ? <ReportPage {...params} kind={kind} /> : <NotFound />;
 }
 
 function ReportPage({ kind, unit, person, ...dates }: Routes['Report'] & { kind: ReportKind }) {
