@@ -21,5 +21,6 @@ export interface AttachmentRecords {
 export const attachmentEntities: EntityTable<AttachmentRecords> = {
   attachment: {
     parents: [{ field: 'parentId', typeField: 'parentType', entities: ATTACHMENT_PARENTS }],
+    window: { follows: 'details' },
   },
 };

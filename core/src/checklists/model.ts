@@ -25,5 +25,5 @@ export interface ChecklistRecords {
 }
 
 export const checklistEntities: EntityTable<ChecklistRecords> = {
-  checklistAnswer: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
+  checklistAnswer: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }], window: { follows: 'details' } },
 };

@@ -28,5 +28,8 @@ export interface EquipmentRecords {
 
 export const equipmentEntities: EntityTable<EquipmentRecords> = {
   equipment: { units: ['unitId'], added: { meterReadAt: null } },
-  meterReading: { parents: [{ field: 'equipmentId', entities: ['equipment'] }] },
+  meterReading: {
+    parents: [{ field: 'equipmentId', entities: ['equipment'] }],
+    window: { dated: { reach: 'readings', by: ['readAt'], lastFor: 'equipmentId' } },
+  },
 };

@@ -104,7 +104,12 @@ export const fleetEntities: EntityTable<FleetRecords> = {
   odometerReading: {
     parents: [{ field: 'vehicleId', entities: ['vehicle'] }],
     added: { noteCode: null, noteParams: null },
+    window: { dated: { reach: 'results', by: ['readAt'], lastFor: 'vehicleId' } },
   },
   route: { units: ['unitId'] },
-  routeRun: { parents: [{ field: 'routeId', entities: ['route'] }], added: { routeName: null } },
+  routeRun: {
+    parents: [{ field: 'routeId', entities: ['route'] }],
+    added: { routeName: null },
+    window: { dated: { reach: 'results', by: ['date'] }, open: { field: 'status', value: 'running' } },
+  },
 };

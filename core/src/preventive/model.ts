@@ -4,6 +4,7 @@ import type { Role } from '../organisation/model';
 import type { EntityTable, Stamped } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 import type { Priority } from '../work-orders/model';
+import { latestServiceOf } from './latest-service';
 
 /** A driver is only told what is due in their own units. */
 export const PLAN_READERS: readonly Role[] = ['admin', 'manager', 'technician', 'viewer'];
@@ -147,6 +148,16 @@ export const preventiveEntities: EntityTable<PreventiveRecords> = {
   preventivePlan: {
     parents: [itsTarget],
     added: { meterReachedOn: null, postponeReason: null, countsFrom: null, briefChangedAt: null, imported: false },
+    window: { needs: latestServiceOf },
   },
-  planOccurrence: { parents: [itsTarget], historyOnly: true, added: NO_REASON_CODE },
+  planOccurrence: {
+    parents: [itsTarget],
+    historyOnly: true,
+    added: NO_REASON_CODE,
+    window: {
+      dated: { reach: 'results', by: ['settledAt', 'dueOn'] },
+      open: { field: 'settledAt', value: null },
+      neededBy: { entity: 'preventivePlan', field: 'planId' },
+    },
+  },
 };

@@ -10,6 +10,7 @@ import type { PreventiveRecords } from '../preventive/model';
 import type { ReportRecords } from '../reports/model';
 import type { Instant } from '../values/dates';
 import type { WorkOrderRecords } from '../work-orders/model';
+import type { WindowRule } from './window-rules';
 
 /** Who last changed a record's status, the version that this made, and the last one made by anyone else's change. */
 export interface StatusMark {
@@ -79,6 +80,8 @@ export interface EntityRules<R> {
   /** The fields that name its units. */
   units?: readonly (keyof R & string)[];
   parents?: readonly ParentLink<R>[];
+  /** When a device keeps it. Without this, it always does. */
+  window?: WindowRule<R>;
   /** Blanks what this person may not read. */
   redact?: (actor: Actor, record: R) => R;
   /** Fields whose values stay out of the audit log, which can never be erased. */

@@ -1,8 +1,8 @@
-import { latestServiceOf } from '../preventive/latest-service';
 import type { Instant } from '../values/dates';
+import { rulesOf } from './entities';
 import type { Reach } from './horizon';
 import type { Located } from './scope';
-import type { AnyRecord, Entity, Key, Records, Source } from './types';
+import type { AnyRecord, Entity, Key, Source } from './types';
 
 type Field<R> = keyof R & string;
 
@@ -19,34 +19,9 @@ export interface WindowRule<R> {
   neededBy?: { entity: Entity; field: Field<R> };
 }
 
-const untilClosed = { field: 'closedAt', value: null } as const;
-const itsPlan = { entity: 'preventivePlan', field: 'planId' } as const;
-
-const RULES: { [E in Entity]?: WindowRule<Records[E]> } = {
-  meterReading: { dated: { reach: 'readings', by: ['readAt'], lastFor: 'equipmentId' } },
-  odometerReading: { dated: { reach: 'results', by: ['readAt'], lastFor: 'vehicleId' } },
-  routeRun: { dated: { reach: 'results', by: ['date'] }, open: { field: 'status', value: 'running' } },
-  preventivePlan: { needs: latestServiceOf },
-  planOccurrence: {
-    dated: { reach: 'results', by: ['settledAt', 'dueOn'] },
-    open: { field: 'settledAt', value: null },
-    neededBy: itsPlan,
-  },
-  workOrder: { dated: { reach: 'results', by: ['closedAt'] }, open: untilClosed, neededBy: itsPlan },
-  maintenanceRecord: { dated: { reach: 'results', by: ['doneAt'], lastFor: 'targetId' }, neededBy: itsPlan },
-  costLine: { follows: 'parent' },
-  comment: { follows: 'details' },
-  statusChange: { follows: 'details' },
-  checklistAnswer: { follows: 'details' },
-  attachment: { follows: 'details' },
-  stocktake: { open: untilClosed },
-  stocktakeLine: { follows: 'details' },
-};
-
 const ALWAYS = {};
 
-export const windowRuleOf = (entity: Entity): WindowRule<AnyRecord> =>
-  (RULES[entity] ?? ALWAYS) as WindowRule<AnyRecord>;
+export const windowRuleOf = (entity: Entity): WindowRule<AnyRecord> => rulesOf(entity).window ?? ALWAYS;
 
 /** The ledger and the work that it tells of. Once they are closed, Home can open without them. */
 export const isHistory = (entity: Entity): boolean => windowRuleOf(entity).neededBy !== undefined;

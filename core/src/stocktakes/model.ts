@@ -62,9 +62,10 @@ export interface StocktakeRecords {
 export const seesCounts = ({ role }: Pick<Actor, 'role'>): boolean => role !== 'driver';
 
 export const stocktakeEntities: EntityTable<StocktakeRecords> = {
-  stocktake: { audience: seesCounts, units: ['unitId'] },
+  stocktake: { audience: seesCounts, units: ['unitId'], window: { open: { field: 'closedAt', value: null } } },
   stocktakeLine: {
     parents: [{ field: 'stocktakeId', entities: ['stocktake'] }],
     added: { undoneAt: null },
+    window: { follows: 'details' },
   },
 };

@@ -136,20 +136,31 @@ export interface WorkOrderRecords {
 }
 
 const itsTarget = { field: 'targetId', typeField: 'targetType', entities: TARGETS } as const;
+const itsPlan = { entity: 'preventivePlan', field: 'planId' } as const;
 
 export const workOrderEntities: EntityTable<WorkOrderRecords> = {
   workOrder: {
     units: ['unitId'],
     parents: [itsTarget],
     added: { ...NO_TITLE_CODE, ...NO_DESCRIPTION_CODE },
+    window: {
+      dated: { reach: 'results', by: ['closedAt'] },
+      open: { field: 'closedAt', value: null },
+      neededBy: itsPlan,
+    },
   },
-  comment: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
-  costLine: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }] },
+  comment: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }], window: { follows: 'details' } },
+  costLine: { parents: [{ field: 'workOrderId', entities: ['workOrder'] }], window: { follows: 'parent' } },
   notice: { audience: (actor) => MANAGERS.includes(actor.role), added: { finished: false } },
   statusChange: {
     historyOnly: true,
     added: NO_REASON_CODE,
     parents: [{ field: 'parentId', typeField: 'parentType', entities: ['workOrder', 'asset'] }],
+    window: { follows: 'details' },
   },
-  maintenanceRecord: { parents: [itsTarget], added: NO_TITLE_CODE },
+  maintenanceRecord: {
+    parents: [itsTarget],
+    added: NO_TITLE_CODE,
+    window: { dated: { reach: 'results', by: ['doneAt'], lastFor: 'targetId' }, neededBy: itsPlan },
+  },
 };
