@@ -1,4 +1,4 @@
-import { ENTITIES, ROLES, unpackPage } from '@fmm/core';
+import { DeviceWindow, ENTITIES, ROLES, unpackPage } from '@fmm/core';
 import { memoryStorage } from '@fmm/core/testing';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -37,14 +37,19 @@ beforeAll(async () => {
 }, 60_000);
 afterAll(() => server.stop());
 
-test.each(ROLES)('a packed first sync gives a device the very records of a plain one: %s', async (role) => {
-  const client = await TestClient.signIn(server, `${role}@example.org`);
-  const storage = memoryStorage();
-  await (await client.device(storage)).sync();
-  const [{ view }, plain] = [(await client.device(storage)).state, await client.records()];
-  const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
-  for (const entity of ENTITIES) expect(byId(view.all(entity)), entity).toStrictEqual(byId(plain.all(entity)));
+test.each(ROLES)(
+  'a packed first sync gives a device the very records that it keeps of a plain one: %s',
+  async (role) => {
+    const client = await TestClient.signIn(server, `${role}@example.org`);
+    const storage = memoryStorage();
+    await (await client.device(storage)).sync();
+    const [{ view }, plain] = [(await client.device(storage)).state, await client.records()];
+    const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+    const window = new DeviceWindow(plain.source, view.horizon);
+    for (const entity of ENTITIES)
+      expect(byId(view.all(entity)), entity).toStrictEqual(byId(window.keptOf(entity, plain.all(entity))));
 
-  const [{ text }] = await storage.pages.readAfter(0);
-  expect(unpackPage(text).blocks.length > 0).toBe(true);
-});
+    const [{ text }] = await storage.pages.readAfter(0);
+    expect(unpackPage(text).blocks).not.toEqual([]);
+  },
+);

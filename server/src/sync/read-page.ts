@@ -2,8 +2,10 @@ import { FORMAT, seesEveryUnit, windowMonthAt, type Actor, type PackedPage } fro
 import type { Services } from '../services';
 import { readCounter } from './counter';
 import { formatCursor, parseCursor, scopeOf, type Cursor } from './cursor';
+import { readPart } from './first-sync/read-part';
 import { readWindow } from './first-sync/read-window';
-import { freshSpan, type ReadSpan } from './spans';
+import { sharedPart } from './first-sync/shared-parts';
+import { freshSpan, sharedSpan } from './spans';
 import { VisibleChanges } from './visible-changes';
 
 // A position holds at most one record, so a span of positions bounds a page without sorting anything.
@@ -37,7 +39,8 @@ interface PageOptions {
   span?: number;
   mostSpans?: number;
   start?: PageStart;
-  readSpan?: ReadSpan;
+  /** Whether it may use what was just read for someone else. */
+  shared?: boolean;
 }
 
 /** The next page of what a person may see, after the cursor that their device holds. */
@@ -45,7 +48,7 @@ export async function readPage(
   services: Services,
   actor: Actor,
   since: string | null,
-  { inBlocks = false, span = SPAN, mostSpans = MOST_SPANS, start, readSpan = freshSpan }: PageOptions = {},
+  { inBlocks = false, span = SPAN, mostSpans = MOST_SPANS, start, shared = false }: PageOptions = {},
 ): Promise<PackedPage> {
   const { orgId } = actor;
   start ??= await startOfPage(services, actor, since, inBlocks);
@@ -55,7 +58,13 @@ export async function readPage(
 
   if (start.filling) {
     const { filling } = start;
-    const { blocks, next, ...stage } = await readWindow(services, actor, { floor: position, filling, room: span });
+    const { blocks, next, ...stage } = await readWindow(
+      services,
+      actor,
+      { ...start, filling },
+      span,
+      shared ? sharedPart : readPart,
+    );
     const page = {
       ...common,
       ...stage,
@@ -74,6 +83,7 @@ export async function readPage(
 
   const windowMonth = inBlocks ? windowMonthAt(services.now()) : undefined;
   const visible = new VisibleChanges(actor, { windowMonth, onlyWindow: inBlocks });
+  const readSpan = shared ? sharedSpan : freshSpan;
   const byUnit = !seesEveryUnit(actor.role);
   for (let spans = 0; position < head && spans < mostSpans && visible.size < span / 2; spans++) {
     const upTo = Math.min(position < floor ? floor : head, position + span);

@@ -2,7 +2,6 @@ import { packPage, seesEveryUnit, type Actor, type PackedPage } from '@fmm/core'
 import type { Services } from '../services';
 import { longRead } from '../workload/long-read';
 import { readPage, startOfPage } from './read-page';
-import { sharedSpan } from './spans';
 
 export interface PageRequest {
   actor: Actor;
@@ -18,7 +17,7 @@ const bytesOf = (packed: PackedPage, { inBlocks }: PageRequest): Buffer =>
 
 export async function sharedPageBytes(services: Services, request: PageRequest): Promise<Buffer> {
   const { actor, since, inBlocks } = request;
-  const options = { inBlocks, readSpan: sharedSpan, mostSpans: MOST_SPANS_IN_A_CROWD };
+  const options = { inBlocks, shared: true, mostSpans: MOST_SPANS_IN_A_CROWD };
   return bytesOf(await readPage(services, actor, since, options), request);
 }
 

@@ -19,7 +19,7 @@ export interface SpanContents {
 }
 
 /** `head` is where the organisation stands now, and `floor` where it stood when this reader's first sync began. */
-export type ReadSpan = (
+type ReadSpan = (
   database: Database,
   span: SpanRequest,
   moments: { head: number; floor: number },

@@ -1,6 +1,6 @@
 import { countIdFor, ENTITIES, movementsOf, openOrderOf, packPage, TransportError } from '@fmm/core';
 import { memoryStorage } from '@fmm/core/testing';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { newId } from '../testing';
 import { openEventStream } from '../testing/event-stream';
 import { counting, finishing, longLivedTown } from '../testing/long-lived-town';
@@ -91,6 +91,32 @@ test('a first sync can be used before the past has come, and says that it is sti
 
   await device.sync();
   expect(device.state).toMatchObject({ complete: true, view: { awaitsPast: false, wholeSince: '2025-02-01' } });
+});
+
+test('first syncs share what is the same for everyone, until something is written', async () => {
+  const { services } = town.server;
+  const [first, second] = [await admin.invite('manager'), await admin.invite('manager')];
+  const pageOf = async ({ user }) => packPage(await readPage(services, user, null, { inBlocks: true, shared: true }));
+  await pageOf(first);
+  const reading = vi.spyOn(services.tables, 'blockIn');
+  const page = await pageOf(second);
+  expect(reading).not.toHaveBeenCalled();
+  expect([first, second].map(({ user }) => page.includes(user.email))).toEqual([false, true]);
+  await admin.add('unit', { name: 'Unit C' });
+  expect(await pageOf(second)).toContain('Unit C');
+});
+
+test("an order that takes the id of another unit's asset brings nothing of that asset", async () => {
+  const unitId = await admin.add('unit', { name: 'Unit D' });
+  const [stranger, id] = [await admin.invite('technician', [unitId]), newId()];
+  await admin.must(
+    ['asset create', id, { tag: 'SAFE', name: 'Safe', unitId: town.unitB }],
+    ['asset status', id, { from: 'in_use', to: 'storage', reason: 'Not for strangers' }],
+  );
+  await stranger.must(['workOrder create', id, { title: 'Leak', unitId }]);
+  const storage = memoryStorage();
+  await synced(stranger, storage);
+  expect(await storedText(storage)).not.toContain('Not for strangers');
 });
 
 test('reopening an order from before the window is left to the server, and brings it back whole', async () => {

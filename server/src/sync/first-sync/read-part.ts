@@ -34,6 +34,8 @@ export interface Reading {
   actor: Actor;
   horizon: Horizon;
   floor: number;
+  /** Changes with every write to the organisation. */
+  moment: string;
 }
 
 export interface Stretch {

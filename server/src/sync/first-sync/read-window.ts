@@ -1,6 +1,6 @@
 import { horizonOf, sumOf, type Actor, type Block } from '@fmm/core';
 import type { Database } from '../../storage/database';
-import type { Filling } from '../cursor';
+import type { Cursor, Filling } from '../cursor';
 import { partsOfWindow } from './parts';
 import { PLAIN_RECORD, readPart } from './read-part';
 
@@ -16,12 +16,14 @@ export interface WindowPage {
 
 /**
  * The next page of an app's first sync. It reads the tables as they are now, and the pages that follow its end tell
- * of all that has changed since `floor`.
+ * of all that has changed since its cursor's position.
  */
 export async function readWindow(
   database: Database,
   actor: Actor,
-  { floor, filling, room }: { floor: number; filling: Filling; room: number },
+  { epoch, head, position: floor, filling }: Cursor & { head: number; filling: Filling },
+  room: number,
+  read = readPart,
 ): Promise<WindowPage> {
   const { orgId } = actor;
   const [organisation] = await database.tables.load(database.db, orgId, 'organisation');
@@ -33,13 +35,14 @@ export async function readWindow(
   const first = Math.max(known, 0);
   let [at, after] = [first, known < 0 ? 0 : filling.after];
 
+  const reading = { database, actor, horizon, floor, moment: `${epoch} ${head}` };
   const blocks: Block[] = [];
   const used = () => sumOf(blocks, ({ columns }) => columns.length) / PLAIN_RECORD;
   for (let part = parts[at]; part && used() < room / 2; part = parts[at]) {
     // Home need not wait for a page to fill up with the past, unless the whole organisation is this small.
     if (at === firstOfPast && at > first && used() > room / 10) break;
-    const { blocks: read, next } = await readPart({ database, actor, horizon, floor }, part, after, room);
-    blocks.push(...read);
+    const { blocks: more, next } = await read(reading, part, after, room);
+    blocks.push(...more);
     [at, after] = next === null ? [at + 1, 0] : [at, next];
   }
   const part = parts[at];
