@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { UNTRANSLATED_WORDS } from './scripts/lint-words.js';
 
 const NO_CLOCK = 'core has no clock and no chance: take the time or the id as an argument.';
 
@@ -39,6 +40,15 @@ export default defineConfig([
   },
   // Expo and Metro load these as CommonJS.
   { files: ['app/*.config.js', 'app/plugins/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: [
+      'app/src/components/{ui,form,scan}/**',
+      'app/src/hooks/{*.ts,settings/**}',
+      'app/src/services/{api.ts,crash-reports.ts,files/local-file.ts,sync/**}',
+    ],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_WORDS] },
+  },
   {
     files: ['core/src/**'],
     ignores: ['**/*.test.ts'],

@@ -29,6 +29,7 @@ export function useDeleteTool(
 ): (Action & { icon: IconName }) | false {
   const { objection, perform } = useChanges();
   const { confirm, toast } = useFeedback();
+  // eslint-disable-next-line no-restricted-syntax -- the name of an op
   const name = `${entity} delete` as OpName;
   const intent = [name, id, {}] as Intent;
   const onPress = async () => {

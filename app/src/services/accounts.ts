@@ -1,6 +1,6 @@
 import { spokenLanguage, type Membership, type ServerInfo, type SessionUser, type SignInReply } from '@fmm/core';
 import { Platform } from 'react-native';
-import { api, post } from './api';
+import { api, bearer, post } from './api';
 import { onSecretChange, readSecret, writeSecret } from './secrets';
 
 const SESSION = 'session';
@@ -32,7 +32,7 @@ export const joinWithCode = ({ server, token }: Session, code: string): Promise<
     baseURL: server,
     url: '/auth/join',
     data: { code },
-    headers: { authorization: `Bearer ${token}` },
+    headers: bearer(token),
   });
 
 export const askForLink = (server: string, email: string): Promise<unknown> =>

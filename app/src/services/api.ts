@@ -23,8 +23,10 @@ export const connection: { server: string; token?: string; onSessionEnded?: (ref
   server: '',
 };
 
-export const authorisation = (): Record<string, string> =>
-  connection.token ? { authorization: `Bearer ${connection.token}` } : {};
+// eslint-disable-next-line no-restricted-syntax -- a header
+export const bearer = (token: string) => ({ authorization: `Bearer ${token}` });
+
+export const authorisation = (): Record<string, string> => (connection.token ? bearer(connection.token) : {});
 
 export const OUR_FORMAT = { [FORMAT_HEADER]: String(FORMAT) };
 

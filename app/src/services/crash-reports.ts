@@ -21,7 +21,9 @@ function withoutContents({
   exception,
 }: ErrorEvent): ErrorEvent {
   const values = exception?.values?.map(({ type, mechanism, stacktrace }) => ({
+    // eslint-disable-next-line no-restricted-syntax -- for developers
     type: type && /^\w+$/.test(type) ? type : 'Error',
+    // eslint-disable-next-line no-restricted-syntax -- for developers
     value: 'The message is withheld',
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
     stacktrace: {

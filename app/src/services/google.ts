@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { AuthRequest, Prompt, ResponseType } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -27,7 +28,7 @@ export async function prepareGoogle(server: string, clientId: string): Promise<A
     if (browser.type !== 'success') return null;
     const answer = request.parseReturnUrl(browser.url);
     if (answer.type !== 'success' || !answer.params.id_token)
-      throw new Error('Google did not sign you in. Please try again.');
+      throw new Error(t('Google did not sign you in. Please try again.'));
     return { idToken: answer.params.id_token, nonceSecret };
   };
 }

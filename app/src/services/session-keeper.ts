@@ -1,4 +1,4 @@
-import { Listeners, type Membership } from '@fmm/core';
+import { Listeners, t, type Membership } from '@fmm/core';
 import { messageOf } from '../utils/errors';
 import {
   joinWithCode,
@@ -27,13 +27,17 @@ export interface SessionState {
 /** Tells someone whom the server no longer admits what has happened, and what they can do. */
 function whySignedOut({ code }: ApiError, workspace: Workspace | null): string {
   const view = workspace?.device.state.view;
-  const organisation = view?.get('organisation', view.actor.orgId)?.name ?? 'the organisation';
-  if (code === 'erased') return 'Your account has been deleted, and this device has been cleared.';
+  const organisation = view?.get('organisation', view.actor.orgId)?.name ?? t('the organisation');
+  if (code === 'erased') return t('Your account has been deleted, and this device has been cleared.');
   if (code === 'deactivated')
-    return `An administrator has turned off your access to ${organisation}. Ask them if you need it back.`;
-  if (view?.get('organisation', view.actor.orgId)?.closedAt) return `You have closed ${organisation}.`;
-  if (code === 'no_organisation' || view?.get('user', view.actor.id)?.leftAt) return `You have left ${organisation}.`;
-  return 'Your session has ended. Sign in again, and any unsent changes will be sent.';
+    return t('An administrator has turned off your access to {organisation}. Ask them if you need it back.', {
+      organisation,
+    });
+  if (view?.get('organisation', view.actor.orgId)?.closedAt)
+    return t('You have closed {organisation}.', { organisation });
+  if (code === 'no_organisation' || view?.get('user', view.actor.id)?.leftAt)
+    return t('You have left {organisation}.', { organisation });
+  return t('Your session has ended. Sign in again, and any unsent changes will be sent.');
 }
 
 const FORGOTTEN_ON: Partial<Record<string, Forgetting>> = {
@@ -136,7 +140,7 @@ export class SessionKeeper {
         starting: false,
         session: null,
         workspace: null,
-        notice: `This device's storage can't be opened: ${messageOf(error)}`,
+        notice: t("This device's storage can't be opened: {message}", { message: messageOf(error) }),
       });
     }));
   }

@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import type { Session } from './accounts';
-import { api, ApiError } from './api';
+import { api, ApiError, bearer } from './api';
 import { readPreference, writePreference } from './preferences';
 
 const OWED = 'signOuts';
@@ -26,7 +26,7 @@ export class SignOuts {
       void this.send();
     } catch {
       // A page served without HTTPS can't hash, and a full device can't note it. The server may still be there.
-      const headers = { authorization: `Bearer ${token}` };
+      const headers = bearer(token);
       void api({ method: 'post', baseURL: server, url: '/auth/logout', headers }).catch(() => undefined);
     }
   }

@@ -1,6 +1,8 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { ENGLISH } from '../language/language';
+import { coded, phrase } from '../language/message';
+import { t } from '../language/translate';
 import * as field from '../values/fields';
 import { unknownCurrencyDoubt } from '../values/money';
 import { isTimeZone } from '../values/zones';
@@ -11,8 +13,14 @@ const organisationFields = {
   name: field.filledText('Name'),
   timeZone: field
     .text('Time zone', 64)
-    .test('zone', 'Time zone must be a name such as Europe/Lisbon', (name) => name == null || isTimeZone(name)),
-  currency: field.text('Currency', 3).matches(/^[A-Z]{3}$/, 'Currency must be a three-letter code such as EUR'),
+    .test(
+      'zone',
+      coded('organisation.badTimeZone', 'Time zone must be a name such as Europe/Lisbon'),
+      (name) => name == null || isTimeZone(name),
+    ),
+  currency: field
+    .text('Currency', 3)
+    .matches(/^[A-Z]{3}$/, coded('organisation.badCurrency', 'Currency must be a three-letter code such as EUR')),
   language: languageField,
 };
 
@@ -23,7 +31,7 @@ export const newOrganisationSchema = field.shape({
 });
 
 export const createOrganisation = command({
-  act: 'create an organisation',
+  act: phrase('create an organisation'),
   roles: SERVER_ONLY,
   payload: newOrganisationSchema.shape({
     unitId: field.id('Unit').required(),
@@ -64,14 +72,16 @@ function currencyChangeDoubt(ctx: Context, currency: string | undefined): string
   if (!currency || currency === old) return null;
   const doubts = [
     unknownCurrencyDoubt(currency),
-    hasAmounts(ctx) && `Values and costs entered in ${old} will be shown as ${currency}, without being converted.`,
-    ctx.all('contract').some((contract) => contract.currency === old) && `Existing contracts stay in ${old}.`,
+    hasAmounts(ctx) &&
+      t('Values and costs entered in {old} will be shown as {currency}, without being converted.', { old, currency }),
+    ctx.all('contract').some((contract) => contract.currency === old) &&
+      t('Existing contracts stay in {old}.', { old }),
   ];
   return doubts.filter(Boolean).join(' ') || null;
 }
 
 export const updateOrganisation = command({
-  act: "change the organisation's details",
+  act: phrase("change the organisation's details"),
   roles: ADMINS,
   payload: field.shape(organisationFields),
   run(ctx, id, changes) {

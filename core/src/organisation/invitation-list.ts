@@ -39,7 +39,7 @@ const ROLE_WORDS: Record<Role, RegExp> = {
   driver: /^(driver|operator|driver ?\/ ?operator|motorista|conductora?|condutora?|chofer|operadora?)s?$/,
   viewer: /^(viewer|read[ -]?only|reader|leitora?|lectora?|visualizadora?|consulta)s?$/,
 };
-const EVERY_UNIT = /^(all|all units|todas|todas (as|las) unidades)$/;
+const EVERY_UNIT = /^(all|all units|todas|todas (as|las) (unidades|sedes))$/;
 const BETWEEN_UNITS = /([,;|/+&\n]| and | e | y )/i;
 const NAMED_ADDRESS = /^([^<>]*)<([^<>]*)>$/;
 
@@ -136,20 +136,23 @@ export function planInvitations(db: Reader, list: PeopleList, options: SheetOpti
 
   function place(row: number, texts: RowTexts): string | undefined {
     const { email, displayName } = personIn(texts);
-    if (!email) return 'It has no e-mail address';
+    if (!email) return t('It has no e-mail address');
     if (problemWith(inviteUser.payload, { email, role: 'viewer' }) || /[,;<>]/.test(email))
-      return `${quoted(texts.address)} is not one e-mail address`;
+      return t('{text} is not one e-mail address', { text: quoted(texts.address) });
     if (here.has(email)) return void plan.known.push({ row, email });
-    if (rowOf.has(email)) return `${email} is also in row ${rowOf.get(email)}`;
+    const earlier = rowOf.get(email);
+    if (earlier !== undefined) return t('{email} is also in row {row}', { email, row: earlier });
     lacks.role ||= !texts.role;
     const role = texts.role ? roleCalled(texts.role) : options.defaultRole;
-    if (!role && !texts.role) return `${email} has no role`;
+    if (!role && !texts.role) return t('{email} has no role', { email });
     if (!role)
-      return `${quoted(texts.role)} is not a role. Write Administrator, Manager, Technician, Driver or Viewer.`;
+      return t('{text} is not a role. Write Administrator, Manager, Technician, Driver or Viewer.', {
+        text: quoted(texts.role),
+      });
     const { units, unknown } = readUnits(seesEveryUnit(role) ? '' : texts.units);
-    if (unknown) return `There is no unit called ${quoted(unknown)}`;
+    if (unknown) return t('There is no unit called {name}', { name: quoted(unknown) });
     const archived = units.find((unit) => unit.archivedAt);
-    if (archived) return `${archived.name} is archived`;
+    if (archived) return t('{unit} is archived', { unit: archived.name });
     const unitless = !seesEveryUnit(role) && units.length === 0;
     lacks.unit ||= unitless;
     const unitIds =

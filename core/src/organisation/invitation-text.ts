@@ -1,3 +1,4 @@
+import { t } from '../language/translate';
 import { INVITATION_DAYS } from './users';
 
 export interface InvitationDetails {
@@ -11,21 +12,27 @@ export interface InvitationDetails {
 }
 
 function waysIn({ email, appAddress, hasGoogle, sendsMail, signInLink }: InvitationDetails): (string | false)[] {
-  const google = hasGoogle && `Sign in with the Google account of ${email} at ${appAddress}`;
-  const byMail = `You can ask for a sign-in link for ${email} at ${appAddress}`;
-  const byHand = `Your administrator can give you a one-time link that signs in ${email} at ${appAddress}`;
+  const where = { email, appAddress };
+  const google = hasGoogle && t('Sign in with the Google account of {email} at {appAddress}', where);
+  const byMail = t('You can ask for a sign-in link for {email} at {appAddress}', where);
+  const byHand = t('Your administrator can give you a one-time link that signs in {email} at {appAddress}', where);
   if (!signInLink) return [google, sendsMail ? byMail : byHand];
-  if (!hasGoogle) return [`This link signs you in, once: ${signInLink}`, byMail];
+  if (!hasGoogle) return [t('This link signs you in, once: {signInLink}', { signInLink }), byMail];
   return [
     google,
-    `If you have no Google account, or are asked for the invitation's link, use this. It works once: ${signInLink}`,
+    t("If you have no Google account, or are asked for the invitation's link, use this. It works once: {signInLink}", {
+      signInLink,
+    }),
   ];
 }
 
 /** What an invitation says, whether it is shared or mailed. It names only the ways in that this server has. */
 export const invitationText = (details: InvitationDetails): string =>
   [
-    `You are invited to join ${details.organisationName} in Facility Maintenance. The invitation is open for ${INVITATION_DAYS} days.`,
+    t(
+      'You are invited to join {organisation} in Facility Maintenance. The invitation is open for {days, number} days.',
+      { organisation: details.organisationName, days: INVITATION_DAYS },
+    ),
     ...waysIn(details),
   ]
     .filter(Boolean)

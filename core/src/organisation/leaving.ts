@@ -1,6 +1,7 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { phrase } from '../language/message';
 import type { Reader } from '../records/types';
 import * as field from '../values/fields';
 import { ADMINS, isAdmin, ROLES, SERVER_ONLY, type Organisation, type User } from './model';
@@ -32,34 +33,35 @@ function leave(ctx: Context): void {
 }
 
 export const leaveOrganisation = command({
-  act: 'leave the organisation',
+  act: phrase('leave the organisation'),
   roles: ROLES,
   payload: field.nothing(),
   run(ctx, id) {
-    if (id !== ctx.actor.id) reject('Only a person can take themselves out of an organisation');
+    if (id !== ctx.actor.id) reject('user.leavesOnlySelf', 'Only a person can take themselves out of an organisation');
     leave(ctx);
   },
 });
 
 export const closeOrganisation = command({
-  act: 'close the organisation',
+  act: phrase('close the organisation'),
   roles: ADMINS,
   payload: field.nothing(),
   run(ctx, id) {
     ctx.need('organisation', id);
-    if (!isOnlyMember(ctx, ctx.actor.id)) reject('An organisation can be closed only by its last member');
+    if (!isOnlyMember(ctx, ctx.actor.id))
+      reject('organisation.notLastMember', 'An organisation can be closed only by its last member');
     dropInvitations(ctx);
     leave(ctx);
   },
 });
 
 export const reopenOrganisation = command({
-  act: 'reopen an organisation',
+  act: phrase('reopen an organisation'),
   roles: SERVER_ONLY,
   payload: field.shape({ userId: field.id('Administrator').required() }),
   run(ctx, id, { userId }) {
     if (!mayReopen(ctx.need('organisation', id), ctx.need('user', userId)))
-      reject('Only the person who closed an organisation can reopen it');
+      reject('organisation.notItsCloser', 'Only the person who closed an organisation can reopen it');
     ctx.update('organisation', id, { closedAt: null });
     ctx.update('user', userId, { active: true, leftAt: null });
   },

@@ -1,16 +1,17 @@
 import { ENGLISH } from '../language/language';
+import { coded, type Message } from '../language/message';
 import type { EntityTable, Stamped } from '../records/types';
 import type { Instant } from '../values/dates';
 
 export const ROLES = ['admin', 'manager', 'technician', 'driver', 'viewer'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const ROLE_NAMES: Record<Role, string> = {
-  admin: 'Administrator',
-  manager: 'Manager',
-  technician: 'Technician',
-  driver: 'Driver',
-  viewer: 'Viewer',
+export const ROLE_NAMES: Record<Role, Message> = {
+  admin: coded('role.admin', 'Administrator'),
+  manager: coded('role.manager', 'Manager'),
+  technician: coded('role.technician', 'Technician'),
+  driver: coded('role.driver', 'Driver'),
+  viewer: coded('role.viewer', 'Viewer'),
 };
 
 export const ADMINS: readonly Role[] = ['admin'];
@@ -69,7 +70,9 @@ export interface SupportMessage extends Stamped {
   handledAt: Instant | null;
 }
 
-export const DELETED_USER = 'Deleted user';
+export const DELETED_USER_NAME = coded('user.deleted', 'Deleted user');
+/** What is stored in place of an erased name. */
+export const DELETED_USER = DELETED_USER_NAME.text;
 
 export interface OrganisationRecords {
   organisation: Organisation;

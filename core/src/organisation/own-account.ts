@@ -9,10 +9,12 @@ import { DELETED_USER, ROLES, SERVER_ONLY, type User } from './model';
 import { withoutAccess } from './users';
 
 const needSelf = (ctx: Context, id: string): User =>
-  id === ctx.actor.id ? ctx.need('user', id) : reject('You can only do this for your own account');
+  id === ctx.actor.id
+    ? ctx.need('user', id)
+    : reject('user.notOwnAccount', 'You can only do this for your own account');
 
 export const renameSelf = command({
-  act: 'change your name',
+  act: phrase('change your name'),
   roles: ROLES,
   payload: field.shape({ displayName: field.filledText('Name').required() }),
   run(ctx, id, { displayName }) {
@@ -32,7 +34,7 @@ export const chooseLanguage = command({
 });
 
 export const requestDeletion = command({
-  act: 'ask for your account to be deleted',
+  act: phrase('ask for your account to be deleted'),
   roles: ROLES,
   payload: field.nothing(),
   run(ctx, id) {
@@ -41,7 +43,7 @@ export const requestDeletion = command({
 });
 
 export const keepAccount = command({
-  act: 'take back a request for deletion',
+  act: phrase('take back a request for deletion'),
   roles: ROLES,
   payload: field.nothing(),
   run(ctx, id) {
@@ -56,13 +58,14 @@ export const isErasable = (user: User): boolean =>
 
 /** The part of an account's deletion that lies in the records. The server removes the sign-in with it. */
 export const eraseUser = command({
-  act: 'delete an account',
+  act: phrase('delete an account'),
   roles: SERVER_ONLY,
   payload: field.shape({ byUserId: field.id('Administrator') }),
   run(ctx, id, { byUserId = null }) {
     const user = ctx.need('user', id);
-    if (user.erasedAt) reject('This account has already been deleted');
-    if (!isErasable(user)) reject('An account can be deleted once its owner has asked, left or been deactivated');
+    if (user.erasedAt) reject('user.alreadyErased', 'This account has already been deleted');
+    if (!isErasable(user))
+      reject('user.notErasable', 'An account can be deleted once its owner has asked, left or been deactivated');
     const nobody = { email: null, displayName: DELETED_USER, unitIds: [], deletionRequestedAt: null };
     const note = { action: 'delete', cite: { byUserId } } as const;
     ctx.update(

@@ -1,15 +1,16 @@
+import { coded, type Message } from '../language/message';
 import type { Instant } from '../values/dates';
 
 /** Who made a sign-in link: the operator's command, the person's own request, an administrator, or an invitation's mail. */
 export type LinkWay = 'operator' | 'mail' | 'admin' | 'invitation';
 export type SignInWay = 'google' | LinkWay;
 
-export const SIGN_IN_WAY_NAMES: Record<SignInWay, string> = {
-  google: 'Google',
-  operator: "The operator's link",
-  mail: 'A link by mail',
-  admin: "An administrator's link",
-  invitation: "The invitation's link",
+export const SIGN_IN_WAY_NAMES: Record<SignInWay, Message> = {
+  google: coded('signInWay.google', 'Google'),
+  operator: coded('signInWay.operator', "The operator's link"),
+  mail: coded('signInWay.mail', 'A link by mail'),
+  admin: coded('signInWay.admin', "An administrator's link"),
+  invitation: coded('signInWay.invitation', "The invitation's link"),
 };
 
 /** One signed-in device. The first release kept neither the way, the device nor the start. */

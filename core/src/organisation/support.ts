@@ -1,9 +1,10 @@
 import { command } from '../commands/command';
+import { phrase } from '../language/message';
 import * as field from '../values/fields';
 import { ADMINS, ROLES } from './model';
 
 export const askForSupport = command({
-  act: 'ask for support',
+  act: phrase('ask for support'),
   roles: ROLES,
   payload: field.shape({ text: field.filledText('Message', field.LONG_TEXT).required() }),
   run(ctx, id, { text }) {
@@ -12,7 +13,7 @@ export const askForSupport = command({
 });
 
 export const closeSupportMessage = command({
-  act: 'mark a support message as handled',
+  act: phrase('mark a support message as handled'),
   roles: ADMINS,
   payload: field.nothing(),
   run(ctx, id) {

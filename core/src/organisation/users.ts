@@ -1,6 +1,8 @@
 import { command } from '../commands/command';
 import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
+import { coded, phrase } from '../language/message';
+import { t } from '../language/translate';
 import { DAY_MS, type Instant } from '../values/dates';
 import * as field from '../values/fields';
 import { ADMINS, DELETED_USER, ROLE_NAMES, ROLES, SERVER_ONLY, type User } from './model';
@@ -41,15 +43,18 @@ export const withoutAccess = ({ active, deactivations }: User) => ({
 
 export const emailField = field
   .text('E-mail', 254)
-  .matches(/^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/, 'E-mail must be an address such as name@example.org');
+  .matches(
+    /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/,
+    coded('user.badEmail', 'E-mail must be an address such as name@example.org'),
+  );
 
 export function keepAnAdmin(ctx: Context): void {
   const hasAdmin = ctx.find('user', 'role', 'admin').some((user) => user.active && user.joinedAt);
-  if (!hasAdmin) reject('An organisation must keep one active administrator');
+  if (!hasAdmin) reject('user.lastAdmin', 'An organisation must keep one active administrator');
 }
 
 export const inviteUser = command({
-  act: 'invite someone',
+  act: phrase('invite someone'),
   roles: ADMINS,
   payload: field.shape({
     email: emailField.required(),
@@ -60,7 +65,7 @@ export const inviteUser = command({
   run(ctx, id, { email, displayName, role, unitIds = [] }) {
     const address = emailKey(email);
     const known = ctx.find('user', 'email', address).some((user) => !user.leftAt);
-    if (known) reject('That address already belongs to a member or an invitation here');
+    if (known) reject('user.addressTaken', 'That address already belongs to a member or an invitation here');
     ctx.needAll('unit', unitIds);
     ctx.create('user', id, {
       email: address,
@@ -80,12 +85,12 @@ export const inviteUser = command({
 });
 
 export const updateUser = command({
-  act: 'change a user',
+  act: phrase('change a user'),
   roles: ADMINS,
   payload: field.shape({ ...accessFields, displayName: field.filledText('Name'), active: field.flag('Active') }),
   run(ctx, id, changes) {
     const user = ctx.need('user', id);
-    if (user.leftAt) reject('This person has left. Invite them again to bring them back.');
+    if (user.leftAt) reject('user.hasLeft', 'This person has left. Invite them again to bring them back.');
     ctx.needAll('unit', changes.unitIds ?? []);
     const { displayName, unitIds } = changes;
     ctx.update('user', id, {
@@ -98,16 +103,19 @@ export const updateUser = command({
   },
   doubt: (ctx, id, { role }) =>
     id === ctx.actor.id && role && role !== ctx.actor.role
-      ? `You are changing your own role to ${ROLE_NAMES[role]}. Only another administrator can change it back.`
+      ? t('You are changing your own role to {role}. Only another administrator can change it back.', {
+          role: ROLE_NAMES[role],
+        })
       : null,
 });
 
 function checkInvitation(ctx: Context, id: string): void {
-  if (ctx.need('user', id).joinedAt) reject('This person has joined. Deactivate them to end their access.');
+  if (ctx.need('user', id).joinedAt)
+    reject('user.hasJoined', 'This person has joined. Deactivate them to end their access.');
 }
 
 export const renewInvitation = command({
-  act: 'renew an invitation',
+  act: phrase('renew an invitation'),
   roles: ADMINS,
   payload: field.nothing(),
   run(ctx, id) {
@@ -122,7 +130,7 @@ export function dropInvitation(ctx: Context, id: string): void {
 }
 
 export const withdrawInvitation = command({
-  act: 'withdraw an invitation',
+  act: phrase('withdraw an invitation'),
   roles: ADMINS,
   payload: field.nothing(),
   run(ctx, id) {
@@ -132,12 +140,12 @@ export const withdrawInvitation = command({
 });
 
 export const joinOrganisation = command({
-  act: 'accept an invitation',
+  act: phrase('accept an invitation'),
   roles: SERVER_ONLY,
   payload: field.shape({ displayName: field.filledText('Name') }),
   run(ctx, id, { displayName }) {
     const user = ctx.need('user', id);
-    if (!isOpenInvitation(user, ctx.now)) reject('This invitation is no longer open');
+    if (!isOpenInvitation(user, ctx.now)) reject('user.invitationClosed', 'This invitation is no longer open');
     const unnamed = user.displayName === nameFromAddress(user.email ?? '');
     ctx.update('user', id, { displayName: unnamed ? displayName : undefined, joinedAt: ctx.now });
   },

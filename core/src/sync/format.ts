@@ -1,3 +1,5 @@
+import { coded } from '../language/message';
+
 /**
  * The shape of records, pages and stored ops. A release that changes any of them raises it by one. An app and a
  * server exchange nothing unless theirs are the same.
@@ -12,9 +14,14 @@ export const FORMAT_HEADER = 'app-format';
 
 /** Why an app and a server can't work together, by the code of the server's refusal. */
 export const OUTDATED = {
-  app_outdated: 'This app is too old for its server and needs updating. Your changes are kept on this device.',
-  server_outdated:
+  app_outdated: coded(
+    'sync.appOutdated',
+    'This app is too old for its server and needs updating. Your changes are kept on this device.',
+  ),
+  server_outdated: coded(
+    'sync.serverOutdated',
     'The server is older than this app and needs updating. Tell an administrator. Your changes are kept on this device.',
+  ),
 };
 
 export type Outdated = keyof typeof OUTDATED;

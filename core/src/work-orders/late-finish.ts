@@ -4,7 +4,7 @@ import { statusChangedByOthers } from '../commands/status-marks';
 import { sentences } from '../language/joined';
 import { coded } from '../language/message';
 import { logServiceReading } from '../meters/service-reading';
-import { userName } from '../organisation/names';
+import { whoIs } from '../organisation/names';
 import { checkedWork, finishOrder, type Finishing } from './closing';
 import { missedHandOver, tellManagers, wasTheirs, whatBecameOf, type HeldOrder } from './late-work';
 import { recordOrder } from './maintenance-records';
@@ -21,14 +21,14 @@ export function isLateFinish(ctx: Context, held: HeldOrder, from: OrderStatus): 
 
 function refuseSecondFinish(ctx: Context, order: WorkOrder): void {
   const steps = orderSteps(ctx, order.id);
-  const finisher = userName(ctx, steps.filter(({ to }) => to === 'done').at(-1)?.userId ?? null);
+  const finisher = whoIs(ctx, steps.filter(({ to }) => to === 'done').at(-1)?.userId ?? null);
   if (order.status === 'done')
     conflict('order.finishedFirst', '{finisher} finished this order first, so it stays "Done" as they left it', {
       finisher,
     });
   const lastOfOthers = steps.filter(({ from, to, userId }) => from !== to && userId !== ctx.actor.id).at(-1);
   if (lastOfOthers?.from === 'done' && statusChangedByOthers(ctx, order)) {
-    const reopener = userName(ctx, lastOfOthers.userId);
+    const reopener = whoIs(ctx, lastOfOthers.userId);
     conflict(
       'order.finishedAndReopened',
       '{finisher} finished this order first, and {reopener} reopened it, so it keeps that status',
@@ -39,7 +39,7 @@ function refuseSecondFinish(ctx: Context, order: WorkOrder): void {
     order.status === 'cancelled' || order.deletedAt ? ctx.find('maintenanceRecord', 'workOrderId', order.id) : [];
   if (kept)
     conflict('order.workInHistory', '{finisher} finished this work first, and it is in the history', {
-      finisher: userName(ctx, kept.doneBy),
+      finisher: whoIs(ctx, kept.doneBy),
     });
 }
 

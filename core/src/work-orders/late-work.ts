@@ -1,7 +1,7 @@
 import type { Context } from '../commands/context';
 import { conflict, reject } from '../commands/refusal';
 import { coded, type Message } from '../language/message';
-import { userName } from '../organisation/names';
+import { whoIs } from '../organisation/names';
 import { recordNotFound } from '../records/entity-names';
 import { DAY_MS, type Instant } from '../values/dates';
 import { derivedId } from '../values/ids';
@@ -86,7 +86,7 @@ export function whatBecameOf(ctx: Context, { order, lost }: HeldOrder): Message 
   if (lost === 'cancelled') return coded('order.wasCancelled', 'This order had been cancelled, and stays so.');
   if (lost === 'moved') return coded('order.leftYourUnits', 'This order is no longer in your units.');
   return order.assigneeId
-    ? coded('order.wentTo', 'This order had gone to {name}.', { name: userName(ctx, order.assigneeId) })
+    ? coded('order.wentTo', 'This order had gone to {name}.', { name: whoIs(ctx, order.assigneeId) })
     : coded('order.noLongerYours', 'This order is no longer yours.');
 }
 

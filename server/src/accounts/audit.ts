@@ -1,4 +1,4 @@
-import { SIGN_IN_WAY_NAMES, type AuditAction, type User } from '@fmm/core';
+import { inEnglish, SIGN_IN_WAY_NAMES, type AuditAction, type User } from '@fmm/core';
 import { addAuditEntry } from '../audit/entries';
 import type { Services } from '../services';
 import type { Arrival } from './sessions';
@@ -17,8 +17,11 @@ export async function auditAccess(
   await addAuditEntry(services, author.orgId, entry);
 }
 
-export const auditSignIn = (services: Services, user: User, arrival?: Arrival): Promise<void> =>
-  auditAccess(services, user, user, 'login', {
-    signedInWith: arrival && SIGN_IN_WAY_NAMES[arrival.way],
+export const auditSignIn = (services: Services, user: User, arrival?: Arrival): Promise<void> => {
+  const way = arrival && SIGN_IN_WAY_NAMES[arrival.way];
+  return auditAccess(services, user, user, 'login', {
+    signedInWith: way && inEnglish(way),
+    signedInWithCode: way?.code,
     linkMadeBy: arrival?.madeBy,
   });
+};

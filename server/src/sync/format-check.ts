@@ -3,7 +3,9 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { badRequest, HttpError } from '../http/errors';
 
 // The first release can only show the server's words, and doesn't offer to reload.
-const HOW_TO_UPDATE = 'In a browser, close all of its tabs and open it again.';
+const HOW_TO_UPDATE = coded('sync.howToUpdate', '{problem} In a browser, close all of its tabs and open it again.', {
+  problem: OUTDATED.app_outdated,
+});
 
 /** The format of the app that asks, or undefined for an integration. The first release's app named none. */
 export function appFormatOf({ headers, query }: FastifyRequest): number | undefined {
@@ -21,6 +23,6 @@ export function requireSameFormat(app: FastifyInstance): void {
     if (config.public || url?.startsWith('/auth/')) return;
     const format = appFormatOf(request);
     const outdated = format !== undefined && whoIsOutdated(format, FORMAT);
-    if (outdated) throw new HttpError(409, outdated, OUTDATED[outdated] + (format === 1 ? ` ${HOW_TO_UPDATE}` : ''));
+    if (outdated) throw new HttpError(409, outdated, format === 1 ? HOW_TO_UPDATE : OUTDATED[outdated]);
   });
 }

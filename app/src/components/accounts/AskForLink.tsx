@@ -1,9 +1,10 @@
+import { phrase, t } from '@fmm/core';
 import { useAskForLink } from '../../hooks/accounts/useAskForLink';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { OneLineForm } from './OneLineForm';
 
-const BUTTON = 'Mail me a link';
+const BUTTON = phrase('Mail me a link');
 
 /** Asks the server to mail a sign-in link: to `email` if that is known, and otherwise to an address that is typed. */
 export function AskForLink({ server, email, primary }: { server: string; email?: string | null; primary?: boolean }) {
@@ -11,12 +12,12 @@ export function AskForLink({ server, email, primary }: { server: string; email?:
   return (
     <>
       {email ? (
-        <Button label={BUTTON} icon="mail-outline" busy={busy} onPress={() => ask(email)} />
+        <Button label={t(BUTTON)} icon="mail-outline" busy={busy} onPress={() => ask(email)} />
       ) : (
         <OneLineForm
-          label="Your e-mail"
+          label={t('Your e-mail')}
           inputMode="email"
-          button={BUTTON}
+          button={t(BUTTON)}
           primary={primary}
           busy={busy}
           onSubmit={ask}
@@ -25,7 +26,10 @@ export function AskForLink({ server, email, primary }: { server: string; email?:
       {!!problem && <Callout tone="red">{problem}</Callout>}
       {!!sentTo && (
         <Callout tone="green">
-          If {sentTo} belongs to a member or an invitation, a mail is on its way. Open its link, or paste it here.
+          {t(
+            'If {email} belongs to a member or an invitation, a mail is on its way. Open its link, or paste it here.',
+            { email: sentTo },
+          )}
         </Callout>
       )}
     </>

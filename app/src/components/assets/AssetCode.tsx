@@ -1,4 +1,4 @@
-import type { Asset } from '@fmm/core';
+import { t, type Asset } from '@fmm/core';
 import { useRef } from 'react';
 import type Svg from 'react-native-svg';
 import { useShareCode } from '../../hooks/labels/useShareCode';
@@ -17,15 +17,15 @@ export function AssetCode({ asset }: { asset: Asset }) {
     <Section title="QR code" icon="qr-code" tone="violet">
       <QrCode
         value={asset.qrValue}
-        label={`QR code of ${asset.tag}`}
+        label={t('QR code of {tag}', { tag: asset.tag })}
         getRef={(svg: Svg | null) => {
           drawing.current = svg;
         }}
       />
       <ButtonRow
         actions={[
-          { label: 'Share code', icon: 'share-outline', onPress: share },
-          { label: 'Print label', icon: 'print-outline', onPress: print },
+          { label: t('Share code'), icon: 'share-outline', onPress: share },
+          { label: t('Print label'), icon: 'print-outline', onPress: print },
         ]}
       />
     </Section>

@@ -11,7 +11,7 @@ export function MissingAsset({ id, wasHere }: { id: string; wasHere: boolean }) 
   const nav = useNav();
   const db = useRecords();
   const refused = useAttention().problems.find((entry) => isStuck(entry) && entry.creates.includes(id));
-  if (!refused && (!wasHere || seesEveryUnit(db.actor.role))) return <NotFound what={t('Asset')} />;
+  if (!refused && (!wasHere || seesEveryUnit(db.actor.role))) return <NotFound entity="asset" />;
   return (
     <PageFrame title={t('Asset')}>
       {refused ? (

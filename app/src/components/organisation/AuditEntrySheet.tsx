@@ -1,4 +1,5 @@
 import {
+  coded,
   diffInWords,
   ENTITIES,
   entityTitle,
@@ -7,11 +8,13 @@ import {
   isEntity,
   isInstant,
   recordLabel,
+  t,
   userName,
   valueLabel,
   type AuditAction,
   type AuditEntry,
   type FieldChange,
+  type Message,
   type Reader,
 } from '@fmm/core';
 import { useFormat } from '../../hooks/useFormat';
@@ -24,13 +27,13 @@ import { Sheet } from '../ui/Sheet';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export const ACTION_LOOKS: Record<AuditAction, { label: string; icon: IconName; tone: Tone }> = {
-  create: { label: 'Created', icon: 'add', tone: 'green' },
-  update: { label: 'Edited', icon: 'create', tone: 'blue' },
-  delete: { label: 'Deleted', icon: 'trash', tone: 'red' },
-  status: { label: 'Status', icon: 'flag', tone: 'violet' },
-  move: { label: 'Moved', icon: 'swap-horizontal', tone: 'amber' },
-  login: { label: 'Signed in', icon: 'log-in', tone: 'grey' },
+export const ACTION_LOOKS: Record<AuditAction, { label: Message; icon: IconName; tone: Tone }> = {
+  create: { label: coded('auditAction.create', 'Created'), icon: 'add', tone: 'green' },
+  update: { label: coded('auditAction.update', 'Edited'), icon: 'create', tone: 'blue' },
+  delete: { label: coded('auditAction.delete', 'Deleted'), icon: 'trash', tone: 'red' },
+  status: { label: coded('auditAction.status', 'Status'), icon: 'flag', tone: 'violet' },
+  move: { label: coded('auditAction.move', 'Moved'), icon: 'swap-horizontal', tone: 'amber' },
+  login: { label: coded('auditAction.login', 'Signed in'), icon: 'log-in', tone: 'grey' },
 };
 
 export const auditedKind = ({ entity }: AuditEntry): string => (isEntity(entity) ? entityTitle(entity) : entity);
@@ -39,7 +42,7 @@ export const auditedKind = ({ entity }: AuditEntry): string => (isEntity(entity)
 export function auditedName(db: Reader, entry: AuditEntry): string {
   const id = entry.partOf ?? entry.entityId;
   const entity = ENTITIES.find((each) => (entry.partOf ? db.get(each, id) : each === entry.entity));
-  return (entity && recordLabel(db, entity, id)) ?? `${auditedKind(entry)}, since deleted`;
+  return (entity && recordLabel(db, entity, id)) ?? t('{kind}, since deleted', { kind: auditedKind(entry) });
 }
 
 /** What a new comment, cost or file says of itself. */
@@ -55,7 +58,7 @@ export function useAuditChanges(): (entry: AuditEntry) => { field: string; text:
   const shown = (field: string, value: unknown) =>
     typeof value === 'string' && isInstant(value) ? format.time(value) : valueLabel(db, field, value);
   const inWords = (field: string, change: FieldChange): string => {
-    if (change.hidden) return 'changed (personal details are not logged)';
+    if (change.hidden) return t('changed (personal details are not logged)');
     return `${'from' in change ? `${shown(field, change.from)} → ` : ''}${shown(field, change.to)}`;
   };
   return ({ diff }) =>
@@ -78,12 +81,12 @@ export function AuditEntrySheet({ entry, onShowRecord, onClose }: AuditEntryShee
     <Sheet
       title={auditedName(db, entry)}
       onClose={onClose}
-      footer={<Button label="Show this record's history" onPress={onShowRecord} />}
+      footer={<Button label={t("Show this record's history")} onPress={onShowRecord} />}
     >
       <Text tone="secondary">
         {dotted(
           auditedKind(entry),
-          ACTION_LOOKS[entry.action].label,
+          t(ACTION_LOOKS[entry.action].label),
           userName(db, entry.userId),
           format.time(entry.at),
         )}

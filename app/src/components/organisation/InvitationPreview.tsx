@@ -1,4 +1,4 @@
-import { counted, ROLE_NAMES, seesEveryUnit, unitsOfUser, type InvitationReport, type SheetOptions } from '@fmm/core';
+import { ROLE_NAMES, seesEveryUnit, t, unitsOfUser, type InvitationReport, type SheetOptions } from '@fmm/core';
 import { useRecords } from '../../hooks/useRecords';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
 import { dotted, optionsFrom } from '../../utils/lists';
@@ -23,16 +23,16 @@ function Defaults({ report: { lacks }, options, onChange }: InvitationPreviewPro
     <Card>
       {lacks.role && (
         <Select
-          label="Role for rows without one"
-          options={[{ value: '', label: 'Leave them out' }, ...optionsFrom(ROLE_NAMES)]}
+          label={t('Role for rows without one')}
+          options={[{ value: '', label: t('Leave them out') }, ...optionsFrom(ROLE_NAMES)]}
           value={options.defaultRole ?? ''}
           onChange={(role) => onChange({ ...options, defaultRole: role || undefined })}
         />
       )}
       {lacks.unit && (
         <Select
-          label="Unit for technicians and drivers without one"
-          options={[{ value: '', label: 'None for now' }, ...units]}
+          label={t('Unit for technicians and drivers without one')}
+          options={[{ value: '', label: t('None for now') }, ...units]}
           value={options.defaultUnitId ?? ''}
           onChange={(unitId) => onChange({ ...options, defaultUnitId: unitId || undefined })}
         />
@@ -52,20 +52,35 @@ export function InvitationPreview(props: InvitationPreviewProps) {
     <>
       {!committed && <Defaults {...props} />}
       {problems.length > 0 && (
-        <Section title={`${counted(problems.length, 'row')} left out`} icon="alert" tone="red">
+        <Section
+          title={t('{count, plural, one {# row left out} other {# rows left out}}', { count: problems.length })}
+          icon="alert"
+          tone="red"
+        >
           <ShortList items={problems}>
             {({ row, reason }, at) => (
-              <InfoRow key={at} icon="alert-circle-outline" label={`Row ${row}`} value={reason} />
+              <InfoRow key={at} icon="alert-circle-outline" label={t('Row {row}', { row })} value={reason} />
             )}
           </ShortList>
         </Section>
       )}
       {people.length > 0 && (
-        <Section title={counted(people.length, 'invitation')} icon="people" tone="green">
-          {admins > 0 && <Callout>This list makes {counted(admins, 'administrator')}.</Callout>}
+        <Section
+          title={t('{count, plural, one {# invitation} other {# invitations}}', { count: people.length })}
+          icon="people"
+          tone="green"
+        >
+          {admins > 0 && (
+            <Callout>
+              {t('This list makes {count, plural, one {# administrator} other {# administrators}}.', { count: admins })}
+            </Callout>
+          )}
           {unitless > 0 && (
             <Callout tone="amber">
-              {counted(unitless, 'person has', 'people have')} no unit, and will see no records until given one.
+              {t(
+                '{count, plural, one {# person has no unit, and will see no records until given one.} other {# people have no unit, and will see no records until given one.}}',
+                { count: unitless },
+              )}
             </Callout>
           )}
           <ShortList items={people}>
@@ -73,7 +88,7 @@ export function InvitationPreview(props: InvitationPreviewProps) {
               <InfoRow
                 key={person.email}
                 icon={ROLE_LOOKS[person.role].icon}
-                label={dotted(ROLE_NAMES[person.role], unitsOfUser(db, person))}
+                label={dotted(t(ROLE_NAMES[person.role]), unitsOfUser(db, person))}
                 value={dotted(person.displayName, person.email)}
               />
             )}
@@ -81,9 +96,17 @@ export function InvitationPreview(props: InvitationPreviewProps) {
         </Section>
       )}
       {known.length > 0 && (
-        <Section title={`${counted(known.length, 'person', 'people')} already here`} icon="checkmark" tone="grey">
+        <Section
+          title={t('{count, plural, one {# person already here} other {# people already here}}', {
+            count: known.length,
+          })}
+          icon="checkmark"
+          tone="grey"
+        >
           <ShortList items={known} first={3}>
-            {({ row, email }, at) => <InfoRow key={at} icon="person-outline" label={`Row ${row}`} value={email} />}
+            {({ row, email }, at) => (
+              <InfoRow key={at} icon="person-outline" label={t('Row {row}', { row })} value={email} />
+            )}
           </ShortList>
         </Section>
       )}

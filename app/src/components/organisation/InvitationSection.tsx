@@ -1,4 +1,4 @@
-import type { User } from '@fmm/core';
+import { t, type User } from '@fmm/core';
 import { useInvitationMail } from '../../hooks/organisation/useInvitationMail';
 import { useServerInfo } from '../../hooks/settings/useServerInfo';
 import { Callout } from '../ui/Callout';
@@ -10,12 +10,12 @@ export function InvitationSection({ user, text }: { user: User; text: string }) 
   const server = useServerInfo();
   const mail = MAIL_LOOKS[useInvitationMail()(user) ?? 'waiting'];
   return (
-    <Section title="Invitation" icon="mail" tone="violet">
+    <Section title={t('Invitation')} icon="mail" tone="violet">
       <Text selectable>{text}</Text>
-      {server?.sendsMail && <Callout tone={mail.tone}>{mail.text}</Callout>}
+      {server?.sendsMail && <Callout tone={mail.tone}>{t(mail.text)}</Callout>}
       {server && !server.sendsMail && (
         <Text variant="small" tone="secondary">
-          This server sends no mail, so pass this on yourself.
+          {t('This server sends no mail, so pass this on yourself.')}
         </Text>
       )}
     </Section>

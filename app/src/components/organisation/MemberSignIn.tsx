@@ -1,4 +1,4 @@
-import type { User } from '@fmm/core';
+import { coded, t, type User } from '@fmm/core';
 import { useSessions } from '../../hooks/accounts/useSessions';
 import { useSignInLink } from '../../hooks/organisation/useSignInLink';
 import { useFormat } from '../../hooks/useFormat';
@@ -16,26 +16,28 @@ export function MemberSignIn({ user }: { user: User }) {
   const access = useSessions(user.id);
   const { made, make, share, hide } = useSignInLink(user.id);
   return (
-    <Section title="Sign-in" icon="log-in" tone="amber">
+    <Section title={t(coded('member.signIn', 'Sign-in'))} icon="log-in" tone="amber">
       {access.usesGoogle ? (
-        <Text tone="secondary">They sign in with Google, so no link can open their account.</Text>
+        <Text tone="secondary">{t('They sign in with Google, so no link can open their account.')}</Text>
       ) : (
-        <Button icon="qr-code" label="Make a sign-in link" onPress={make} />
+        <Button icon="qr-code" label={t('Make a sign-in link')} onPress={make} />
       )}
       {user.joinedAt && <SessionList {...access} />}
       {made && (
         <Sheet
-          title={`Sign-in link for ${user.displayName}`}
+          title={t('Sign-in link for {name}', { name: user.displayName })}
           onClose={hide}
-          footer={<Button kind="primary" icon="share-outline" label="Share link" onPress={share} />}
+          footer={<Button kind="primary" icon="share-outline" label={t('Share link')} onPress={share} />}
         >
-          <QrCode value={made.link} label="QR code of the sign-in link" />
+          <QrCode value={made.link} label={t('QR code of the sign-in link')} />
           <Text variant="small" tone="secondary" selectable centred>
             {made.link}
           </Text>
           <Callout tone="amber">
-            Whoever opens it is signed in as {user.displayName}. It works once, until {format.time(made.expiresAt)}, and
-            replaces any earlier link.
+            {t('Whoever opens it is signed in as {name}. It works once, until {time}, and replaces any earlier link.', {
+              name: user.displayName,
+              time: format.time(made.expiresAt),
+            })}
           </Callout>
         </Sheet>
       )}

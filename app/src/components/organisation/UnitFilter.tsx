@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
 import type { Option } from '../../types/look';
 import { FilterPill } from '../ui/OptionSheet';
@@ -11,5 +12,7 @@ interface UnitFilterProps {
 
 export function UnitFilter({ value, onChange, options }: UnitFilterProps) {
   const own = useUnitOptions('own');
-  return <FilterPill label="Unit" all="All units" options={options ?? own} value={value} onChange={onChange} />;
+  return (
+    <FilterPill label={t('Unit')} all={t('All units')} options={options ?? own} value={value} onChange={onChange} />
+  );
 }

@@ -1,4 +1,4 @@
-import { commands, type Unit } from '@fmm/core';
+import { commands, t, type Unit } from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
@@ -26,11 +26,12 @@ function UnitActions({ unit: { id, archivedAt }, onDone }: { unit: Unit; onDone:
     <>
       <ButtonRow
         actions={[
-          !archivedAt && { label: 'Show its assets', icon: 'cube-outline', onPress: showAssets },
+          !archivedAt && { label: t('Show its assets'), icon: 'cube-outline', onPress: showAssets },
           !reason && {
-            label: archivedAt ? 'Restore unit' : 'Archive unit',
+            label: archivedAt ? t('Restore unit') : t('Archive unit'),
             icon: 'archive-outline',
-            onPress: async () => (await perform(archivedAt ? 'Unit restored' : 'Unit archived', intent)) && onDone(),
+            onPress: async () =>
+              (await perform(archivedAt ? t('Unit restored') : t('Unit archived'), intent)) && onDone(),
           },
         ]}
       />
@@ -48,14 +49,14 @@ export function UnitSheet({ unitId, onClose }: { unitId: string | undefined; onC
   const { record, initial, intentFor } = useRecordForm('unit', unitId, (stored) => formValues(FIELDS, stored ?? {}));
   return (
     <FormSheet
-      title={record ? 'Edit unit' : 'New unit'}
+      title={record ? t('Edit unit') : t('New unit')}
       initial={initial}
       schema={commands['unit create'].payload}
       onSave={(values) => save(intentFor(values))}
       onClose={onClose}
     >
-      <TextField name="name" label="Name" />
-      <TextField name="address" label="Address" />
+      <TextField name="name" label={t('Name')} />
+      <TextField name="address" label={t('Address')} />
       {record && <UnitActions unit={record} onDone={onClose} />}
     </FormSheet>
   );

@@ -44,6 +44,7 @@ export function CodeScanner({ onCodes, button, mainJob, cameraFirst, fieldRef }:
   const change = (text: string) => (BETWEEN_CODES.test(text) ? submit(text) : setTyped(text));
   // Some hand scanners end a code with Tab, which in a browser would leave the field. It still leaves an empty one.
   const keyPress = (event: TextInputKeyPressEvent) => {
+    // eslint-disable-next-line no-restricted-syntax -- the name of a key
     if (event.nativeEvent.key !== 'Tab' || !typed) return;
     event.preventDefault();
     submit(typed);

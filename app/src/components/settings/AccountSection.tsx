@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useLeaving } from '../../hooks/accounts/useLeaving';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
@@ -8,13 +9,14 @@ import { Button, ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Section } from '../ui/Card';
 
-const DELETION = {
-  title: 'Ask for your account to be deleted?',
-  message:
+const deletionQuestion = () => ({
+  title: t('Ask for your account to be deleted?'),
+  message: t(
     'An administrator then erases your name, e-mail address and Google sign-in. Your work stays, under "Deleted user".',
-  confirm: 'Send request',
+  ),
+  confirm: t('Send request'),
   danger: true,
-};
+});
 
 export function AccountSection() {
   const { id, deletionRequestedAt } = useMe();
@@ -24,29 +26,31 @@ export function AccountSection() {
   const signOut = useSignOut();
   const { alone, mustStay, leave, close } = useLeaving();
   const nextStep = alone
-    ? 'As you are the only member, close the organisation. You can then delete the account yourself.'
+    ? t('As you are the only member, close the organisation. You can then delete the account yourself.')
     : mustStay
-      ? 'Make someone else an administrator first.'
-      : 'An administrator will carry it out.';
+      ? t('Make someone else an administrator first.')
+      : t('An administrator will carry it out.');
   return (
-    <Section title="Account" icon="shield" tone="red">
-      <Button label="Sign out" icon="log-out-outline" onPress={signOut} />
+    <Section title={t('Account')} icon="shield" tone="red">
+      <Button label={t('Sign out')} icon="log-out-outline" onPress={signOut} />
       {deletionRequestedAt && (
         <Callout tone="amber">
-          You asked on {format.date(deletionRequestedAt)} for your account to be deleted. {nextStep}
+          {t('You asked on {date} for your account to be deleted.', { date: format.date(deletionRequestedAt) })}{' '}
+          {nextStep}
         </Callout>
       )}
       <ButtonRow
         actions={[
-          { label: 'Leave organisation', kind: 'danger', onPress: leave },
-          alone && { label: 'Close organisation', kind: 'danger', onPress: close },
+          { label: t('Leave organisation'), kind: 'danger', onPress: leave },
+          alone && { label: t('Close organisation'), kind: 'danger', onPress: close },
           deletionRequestedAt
-            ? { label: 'Keep my account', onPress: () => perform('Request taken back', ['user keep', id, {}]) }
+            ? { label: t('Keep my account'), onPress: () => perform(t('Request taken back'), ['user keep', id, {}]) }
             : {
-                label: 'Request account deletion',
+                label: t('Request account deletion'),
                 kind: 'danger',
                 onPress: async () =>
-                  (await confirm(DELETION)) && perform('Deletion requested', ['user requestDeletion', id, {}]),
+                  (await confirm(deletionQuestion())) &&
+                  perform(t('Deletion requested'), ['user requestDeletion', id, {}]),
               },
         ]}
       />

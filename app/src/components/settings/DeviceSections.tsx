@@ -1,4 +1,4 @@
-import { counted } from '@fmm/core';
+import { coded, t } from '@fmm/core';
 import { useThemeChoice } from '../../context/ThemeContext';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useFormat } from '../../hooks/useFormat';
@@ -10,14 +10,18 @@ import { InfoRow } from '../ui/InfoRow';
 import { Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 
-const THEMES = optionsFrom({ system: 'System', light: 'Light', dark: 'Dark' });
+const THEMES = {
+  system: coded('theme.system', 'System'),
+  light: coded('theme.light', 'Light'),
+  dark: coded('theme.dark', 'Dark'),
+};
 
 export function ThemeSection() {
   const { choice, choose } = useThemeChoice();
   return (
-    <Section title="Theme" icon="contrast" tone="violet">
+    <Section title={t('Theme')} icon="contrast" tone="violet">
       <Row wrap gap="sm">
-        <Pills options={THEMES} value={choice} onChange={choose} />
+        <Pills options={optionsFrom(THEMES)} value={choice} onChange={choose} />
       </Row>
     </Section>
   );
@@ -29,15 +33,15 @@ export function SyncSection() {
   const nav = useNav();
   const unsent = pending + attention;
   return (
-    <Section title="Sync" icon="sync">
-      <InfoRow icon="time-outline" label="Last sync" value={format.time(lastSyncedAt) ?? 'Not yet'} />
+    <Section title={t(coded('settings.sync', 'Sync'))} icon="sync">
+      <InfoRow icon="time-outline" label={t('Last sync')} value={format.time(lastSyncedAt) ?? t('Not yet')} />
       <InfoRow
         icon="cloud-upload-outline"
-        label="Not yet on the server"
-        value={unsent > 0 ? counted(unsent, 'change') : 'Nothing'}
+        label={t('Not yet on the server')}
+        value={unsent > 0 ? t('{count, plural, one {# change} other {# changes}}', { count: unsent }) : t('Nothing')}
         onPress={unsent > 0 ? () => nav.navigate('NeedsAttention') : undefined}
       />
-      <Button label="Sync now" icon="sync" onPress={syncNow} />
+      <Button label={t('Sync now')} icon="sync" onPress={syncNow} />
     </Section>
   );
 }

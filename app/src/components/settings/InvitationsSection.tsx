@@ -1,4 +1,4 @@
-import { ROLE_NAMES } from '@fmm/core';
+import { ROLE_NAMES, t } from '@fmm/core';
 import { useLeaving } from '../../hooks/accounts/useLeaving';
 import { useWaitingInvitations } from '../../hooks/accounts/useWaitingInvitations';
 import { useOrganisation } from '../../hooks/useRecords';
@@ -13,13 +13,15 @@ export function InvitationsSection() {
   const { leave } = useLeaving();
   if (invitations.length === 0 && !needsLink) return null;
   return (
-    <Section title="Invitations" icon="mail" tone="violet">
+    <Section title={t('Invitations')} icon="mail" tone="violet">
       {invitations.map(({ id, organisationName, role }) => (
-        <InfoRow key={id} icon="business-outline" label={ROLE_NAMES[role]} value={organisationName} />
+        <InfoRow key={id} icon="business-outline" label={t(ROLE_NAMES[role])} value={organisationName} />
       ))}
-      {needsLink && <Text>An invitation waits at your address. You will be asked for its link.</Text>}
-      <Text tone="secondary">You belong to one organisation at a time. Leave {name}, and you can then join.</Text>
-      <Button kind="primary" label="Leave to join" onPress={leave} />
+      {needsLink && <Text>{t('An invitation waits at your address. You will be asked for its link.')}</Text>}
+      <Text tone="secondary">
+        {t('You belong to one organisation at a time. Leave {name}, and you can then join.', { name })}
+      </Text>
+      <Button kind="primary" label={t('Leave to join')} onPress={leave} />
     </Section>
   );
 }

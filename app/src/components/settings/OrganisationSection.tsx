@@ -1,4 +1,4 @@
-import { commands, counted, openUnits, t } from '@fmm/core';
+import { commands, openUnits, t, unitCount } from '@fmm/core';
 import { useState } from 'react';
 import { languageOptions } from '../../hooks/settings/useLanguageChoice';
 import { useChanges } from '../../hooks/useChanges';
@@ -17,24 +17,24 @@ function OrganisationSheet({ onClose }: { onClose: () => void }) {
   const [initial] = useState({ name, timeZone, currency, language });
   return (
     <FormSheet
-      title="Organisation"
+      title={t('Organisation')}
       initial={initial}
       schema={commands['organisation update'].payload}
       onSave={(values) => save(['organisation update', id, changedFields(initial, values)])}
       onClose={onClose}
     >
-      <TextField name="name" label="Name" />
+      <TextField name="name" label={t('Name')} />
       <TextField
         name="timeZone"
-        label="Time zone"
-        hint="Such as Europe/Lisbon. Days end by this clock."
+        label={t('Time zone')}
+        hint={t('Such as Europe/Lisbon. Days end by this clock.')}
         autoCapitalize="none"
         autoCorrect={false}
       />
       <TextField
         name="currency"
-        label="Currency"
-        hint="Such as EUR. Amounts already entered are not converted."
+        label={t('Currency')}
+        hint={t('Such as EUR. Amounts already entered are not converted.')}
         autoCapitalize="characters"
       />
       <SelectField
@@ -55,13 +55,13 @@ export function OrganisationSection() {
   const [editing, setEditing] = useState(false);
   return (
     <Section
-      title="Organisation"
+      title={t('Organisation')}
       icon="business"
       tone="green"
-      action={mayEdit && { label: 'Edit', onPress: () => setEditing(true) }}
+      action={mayEdit && { label: t('Edit'), onPress: () => setEditing(true) }}
     >
-      <InfoRow icon="business-outline" label="Name" value={name} />
-      <InfoRow icon="globe-outline" label="Time zone and currency" value={dotted(timeZone, currency)} />
+      <InfoRow icon="business-outline" label={t('Name')} value={name} />
+      <InfoRow icon="globe-outline" label={t('Time zone and currency')} value={dotted(timeZone, currency)} />
       <InfoRow
         icon="language-outline"
         label={t('Language of papers')}
@@ -70,8 +70,8 @@ export function OrganisationSection() {
       {mayEdit && (
         <InfoRow
           icon="map-outline"
-          label="Units"
-          value={counted(openUnits(db).length, 'unit')}
+          label={t('Units')}
+          value={unitCount(openUnits(db).length)}
           onPress={() => nav.navigate('Units')}
         />
       )}

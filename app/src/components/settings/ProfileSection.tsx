@@ -1,4 +1,4 @@
-import { commands, ROLE_NAMES, unitsOfUser } from '@fmm/core';
+import { commands, ROLE_NAMES, t, unitsOfUser } from '@fmm/core';
 import { useState } from 'react';
 import { useChanges } from '../../hooks/useChanges';
 import { useMe, useRecords } from '../../hooks/useRecords';
@@ -14,19 +14,19 @@ export function ProfileSection() {
   const { save } = useChanges();
   const [renaming, setRenaming] = useState(false);
   return (
-    <Section title="You" icon="person" action={{ label: 'Change name', onPress: () => setRenaming(true) }}>
-      <InfoRow icon="person-outline" label="Name" value={me.displayName} />
+    <Section title={t('You')} icon="person" action={{ label: t('Change name'), onPress: () => setRenaming(true) }}>
+      <InfoRow icon="person-outline" label={t('Name')} value={me.displayName} />
       <InfoRow icon="mail-outline" label="E-mail" value={me.email} />
-      <InfoRow icon="key-outline" label="Access" value={dotted(ROLE_NAMES[me.role], unitsOfUser(db, me))} />
+      <InfoRow icon="key-outline" label={t('Access')} value={dotted(t(ROLE_NAMES[me.role]), unitsOfUser(db, me))} />
       {renaming && (
         <FormSheet
-          title="Your name"
+          title={t('Your name')}
           initial={{ displayName: me.displayName }}
           schema={commands['user rename'].payload}
           onSave={(values) => save(['user rename', me.id, values])}
           onClose={() => setRenaming(false)}
         >
-          <TextField name="displayName" label="Name" hint="Your colleagues see this." autoFocus />
+          <TextField name="displayName" label={t('Name')} hint={t('Your colleagues see this.')} autoFocus />
         </FormSheet>
       )}
     </Section>

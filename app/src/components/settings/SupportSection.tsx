@@ -1,4 +1,4 @@
-import { commands, compareKeys, type Payload } from '@fmm/core';
+import { coded, commands, compareKeys, t, type Payload } from '@fmm/core';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -29,50 +29,57 @@ export function SupportSection() {
   const [last] = [...db.find('supportMessage', 'createdBy', db.actor.id)].sort((a, b) =>
     compareKeys(b.createdAt, a.createdAt),
   );
-  const reach = `Your message goes to your organisation's administrators${supportEmail && sendsMail ? ` and to ${supportEmail}` : ''}.`;
+  const reach =
+    supportEmail && sendsMail
+      ? t("Your message goes to your organisation's administrators and to {email}.", { email: supportEmail })
+      : t("Your message goes to your organisation's administrators.");
 
   const send = async (values: object) => {
     const result = await save(['supportMessage create', newId(), values as Payload<'supportMessage create'>]);
-    if (result.saved) toast('Your message is on its way');
+    if (result.saved) toast(t('Your message is on its way'));
     return result;
   };
   return (
-    <Section title="Support" icon="help-buoy" tone="amber">
+    <Section title={t('Support')} icon="help-buoy" tone="amber">
       <Text tone="secondary">{reach}</Text>
       {last && (
         <InfoRow
           icon="chatbubble-outline"
-          label="Your last message"
+          label={t('Your last message')}
           value={dotted(
             format.time(last.createdAt),
-            last.handledAt ? 'Handled' : db.isPending('supportMessage', last.id) ? 'Waiting to be sent' : 'Delivered',
+            last.handledAt
+              ? t(coded('supportMessage.handled', 'Handled'))
+              : db.isPending('supportMessage', last.id)
+                ? t(coded('supportMessage.waiting', 'Waiting to be sent'))
+                : t(coded('supportMessage.delivered', 'Delivered')),
           )}
         />
       )}
       {supportEmail && !sendsMail && (
         <InfoRow
           icon="mail-outline"
-          label="Or write to whoever runs this server"
+          label={t('Or write to whoever runs this server')}
           value={supportEmail}
           onPress={() => void Linking.openURL(mailLink(supportEmail))}
         />
       )}
       <ButtonRow
         actions={[
-          { label: 'Contact support', icon: 'chatbubble-outline', onPress: () => setWriting(true) },
-          may('supportMessage close') && { label: 'Read messages', onPress: () => nav.navigate('SupportInbox') },
+          { label: t('Contact support'), icon: 'chatbubble-outline', onPress: () => setWriting(true) },
+          may('supportMessage close') && { label: t('Read messages'), onPress: () => nav.navigate('SupportInbox') },
         ]}
       />
       {writing && (
         <FormSheet
-          title="Contact support"
-          saveLabel="Send message"
+          title={t('Contact support')}
+          saveLabel={t('Send message')}
           initial={{ text: null }}
           schema={commands['supportMessage create'].payload}
           onSave={send}
           onClose={() => setWriting(false)}
         >
-          <TextField name="text" label="Message" hint={reach} multiline autoFocus />
+          <TextField name="text" label={t('Message')} hint={reach} multiline autoFocus />
         </FormSheet>
       )}
     </Section>

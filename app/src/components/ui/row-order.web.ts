@@ -20,6 +20,7 @@ function inRowOrder(controls: readonly HTMLElement[]): HTMLElement[] {
 /** Makes Tab and Shift+Tab visit the marked rows in the order in which they are shown. */
 export function tabInRowOrder(rowCount: number): ViewProps {
   const onKeyDownCapture = (event: KeyboardEvent<HTMLElement>) => {
+    // eslint-disable-next-line no-restricted-syntax -- the name of a key
     if (event.key !== 'Tab') return;
     const list = event.currentTarget;
     const from = event.target as HTMLElement;

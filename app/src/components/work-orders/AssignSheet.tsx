@@ -15,7 +15,7 @@ export function AssignSheet({ order, onChoose, onClose }: AssignSheetProps) {
     value: id,
     label: displayName,
     detail: dotted(
-      ROLE_NAMES[role],
+      t(ROLE_NAMES[role]),
       t('{count, plural, one {# order} other {# orders}} to do', {
         count: db.find('workOrder', 'assigneeId', id).filter(isUnfinished).length,
       }),

@@ -1,4 +1,4 @@
-import { unknownCurrencyDoubt, type Saved } from '@fmm/core';
+import { t, unknownCurrencyDoubt, type Saved } from '@fmm/core';
 import { useQuery } from '@tanstack/react-query';
 import countryToCurrency from 'country-to-currency';
 import { useEffect } from 'react';
@@ -16,12 +16,14 @@ import { messageOf } from '../../utils/errors';
 
 const INVITATION_CHECK_MS = 10_000;
 
-const ERASING = {
-  title: 'Delete your account?',
-  message: `Your name, e-mail address and Google sign-in are erased, also in organisations that you have left or closed. Your work there stays, under "Deleted user". This can't be undone.`,
-  confirm: 'Delete for good',
+const erasingQuestion = () => ({
+  title: t('Delete your account?'),
+  message: t(
+    'Your name, e-mail address and Google sign-in are erased, also in organisations that you have left or closed. Your work there stays, under "Deleted user". This can\'t be undone.',
+  ),
+  confirm: t('Delete for good'),
   danger: true,
-};
+});
 
 function localCurrency(): string {
   const country = /-([A-Z]{2})\b/.exec(Intl.NumberFormat().resolvedOptions().locale)?.[1] ?? '';
@@ -57,7 +59,7 @@ export function useFirstOrganisation() {
     },
     async create(details: { currency: string }): Promise<Saved> {
       const message = unknownCurrencyDoubt(details.currency);
-      if (message && !(await confirm({ title: 'Is this right?', message, confirm: 'Yes, save it' }))) {
+      if (message && !(await confirm({ title: t('Is this right?'), message, confirm: t('Yes, save it') }))) {
         return { saved: false, reason: message };
       }
       try {
@@ -68,10 +70,10 @@ export function useFirstOrganisation() {
       }
     },
     async erase() {
-      if (!(await confirm(ERASING))) return;
+      if (!(await confirm(erasingQuestion()))) return;
       await eraseOwnAccount();
       await controls.signOut();
-      toast('Account deleted');
+      toast(t('Account deleted'));
     },
     signOut: () => controls.signOut(),
   };

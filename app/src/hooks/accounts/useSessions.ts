@@ -1,4 +1,4 @@
-import type { MemberAccess, SessionSummary } from '@fmm/core';
+import { t, type MemberAccess, type SessionSummary } from '@fmm/core';
 import { useQuery } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { endSessions, fetchAccess, fetchOwnSessions } from '../../services/people';
@@ -23,9 +23,9 @@ export function useSessions(userId?: string): Sessions {
     problem: error?.message,
     async end(sessions) {
       const question = {
-        title: sessions.length === 1 ? 'End this session?' : `End ${sessions.length} sessions?`,
-        message: 'A device is signed out, and its records are cleared, as soon as it is online.',
-        confirm: 'Yes, end',
+        title: t('{count, plural, one {End this session?} other {End # sessions?}}', { count: sessions.length }),
+        message: t('A device is signed out, and its records are cleared, as soon as it is online.'),
+        confirm: t('Yes, end'),
         danger: true,
       };
       if (!(await confirm(question))) return;
@@ -34,7 +34,7 @@ export function useSessions(userId?: string): Sessions {
         userId,
       );
       await refetch();
-      toast(sessions.length === 1 ? 'Session ended' : 'Sessions ended');
+      toast(t('{count, plural, one {Session ended} other {Sessions ended}}', { count: sessions.length }));
     },
   };
 }

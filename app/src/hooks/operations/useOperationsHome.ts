@@ -1,4 +1,4 @@
-import { counted } from '@fmm/core';
+import { t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useServerHealth } from './useServerHealth';
@@ -10,7 +10,12 @@ export function useOperationsHome(): HomePart {
     rows: [
       gravest && {
         label: gravest.title,
-        detail: others.length > 0 ? `And ${counted(others.length, 'more warning')} in Settings` : 'See Settings',
+        detail:
+          others.length > 0
+            ? t('And {count, plural, one {# more warning} other {# more warnings}} in Settings', {
+                count: others.length,
+              })
+            : t('See Settings'),
         icon: 'server',
         tone: gravest.tone,
         onPress: () => nav.navigate('Settings'),

@@ -1,4 +1,4 @@
-import { isAdmin, type ServerHealthReport } from '@fmm/core';
+import { isAdmin, t, type ServerHealthReport } from '@fmm/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFeedback } from '../../context/FeedbackContext';
 import { api, ApiError, post } from '../../services/api';
@@ -19,35 +19,36 @@ function concernsIn({ backups, clockIsWrong, keyCopyConfirmedAt, lowOnSpace }: S
   if (!backups) return [];
   return present<ServerConcern>([
     (backups.copyProblem !== null || (backups.secondsBehind ?? 0) > LATE_SECONDS) && {
-      title: 'The latest changes are not backed up',
-      advice: backups.copyProblem ?? 'The disk for backups may be slow. Tell whoever runs the server if this lasts.',
+      title: t('The latest changes are not backed up'),
+      advice: backups.copyProblem ?? t('The disk for backups may be slow. Tell whoever runs the server if this lasts.'),
       tone: 'red',
     },
     clockIsWrong && {
-      title: "The server's clock is wrong",
-      advice: 'The server keeps its own time meanwhile, so dates stay right. Ask whoever runs it to set its clock.',
+      title: t("The server's clock is wrong"),
+      advice: t('The server keeps its own time meanwhile, so dates stay right. Ask whoever runs it to set its clock.'),
       tone: 'red',
     },
-    backups.problem !== null && { title: 'The last backup failed', advice: backups.problem, tone: 'red' },
+    backups.problem !== null && { title: t('The last backup failed'), advice: backups.problem, tone: 'red' },
     backups.stale && {
-      title: 'No backup for over two days',
-      advice: 'Ask whoever runs the server to run its "backup" command and read its log.',
+      title: t('No backup for over two days'),
+      advice: t('Ask whoever runs the server to run its "backup" command and read its log.'),
       tone: 'red',
     },
     lowOnSpace && {
-      title: 'The server is running out of space',
-      advice: 'Less than 1 GB is free for records or backups.',
+      title: t('The server is running out of space'),
+      advice: t('Less than 1 GB is free for records or backups.'),
       tone: 'red',
     },
     !keyCopyConfirmedAt && {
-      title: 'Keep a copy of the encryption key',
-      advice:
+      title: t('Keep a copy of the encryption key'),
+      advice: t(
         'No backup can be restored without it. The server names the key file when it starts. Store a copy apart from the server and its backups.',
+      ),
       tone: 'amber',
     },
     backups.onSameDisk && {
-      title: 'Backups are on the same disk as the records',
-      advice: 'If it fails, both are lost. Ask whoever runs the server to set BACKUP_DIR to another disk.',
+      title: t('Backups are on the same disk as the records'),
+      advice: t('If it fails, both are lost. Ask whoever runs the server to set BACKUP_DIR to another disk.'),
       tone: 'amber',
     },
   ]);
@@ -81,9 +82,9 @@ export function useServerHealth(recheckMs = RECHECK_MS) {
     check: () => refetch(),
     async confirmKeyCopy() {
       const confirmed = await feedback.confirm({
-        title: 'Is a copy of the key stored safely?',
-        message: 'It should be somewhere that outlasts the server, such as a password manager or a safe.',
-        confirm: 'Yes, we have a copy',
+        title: t('Is a copy of the key stored safely?'),
+        message: t('It should be somewhere that outlasts the server, such as a password manager or a safe.'),
+        confirm: t('Yes, we have a copy'),
       });
       if (confirmed) client.setQueryData(queryKey, await post<ServerHealthReport>('/server/key-copy'));
     },

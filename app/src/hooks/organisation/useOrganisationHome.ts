@@ -1,4 +1,4 @@
-import { counted, isAdmin, openUnits, seesEveryUnit } from '@fmm/core';
+import { isAdmin, openUnits, seesEveryUnit, t, unitCount } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useWaitingInvitations } from '../accounts/useWaitingInvitations';
 import { useNav } from '../useNav';
@@ -9,8 +9,8 @@ export function useOrganisationHome(): HomePart {
   const db = useRecords();
   const { invitations, needsLink } = useWaitingInvitations();
   const settings = {
-    label: 'Settings',
-    detail: 'Theme, sync and support',
+    label: t('Settings'),
+    detail: t('Theme, sync and support'),
     icon: 'settings',
     tone: 'grey',
     onPress: () => nav.navigate('Settings'),
@@ -18,16 +18,17 @@ export function useOrganisationHome(): HomePart {
   const { role, unitIds } = db.actor;
   const noUnits = !seesEveryUnit(role) &&
     unitIds.length === 0 && {
-      label: 'You have no units yet',
-      detail: 'Ask an administrator to give you some. Until then you see no records.',
+      label: t('You have no units yet'),
+      detail: t('Ask an administrator to give you some. Until then you see no records.'),
       icon: 'business' as const,
       tone: 'red' as const,
       onPress: settings.onPress,
     };
   const invited = (invitations.length > 0 || needsLink) && {
-    label: 'You are invited',
+    label: t('You are invited'),
     detail:
-      invitations.map(({ organisationName }) => organisationName).join(', ') || 'An invitation waits at your address',
+      invitations.map(({ organisationName }) => organisationName).join(', ') ||
+      t('An invitation waits at your address'),
     icon: 'mail' as const,
     tone: 'violet' as const,
     onPress: settings.onPress,
@@ -41,15 +42,18 @@ export function useOrganisationHome(): HomePart {
     rows: [
       invited,
       leaver && {
-        label: 'Account deletion requested',
-        detail: others.length > 0 ? `${leaver.displayName} and ${others.length} more` : leaver.displayName,
+        label: t('Account deletion requested'),
+        detail:
+          others.length > 0
+            ? t('{name} and {count, number} more', { name: leaver.displayName, count: others.length })
+            : leaver.displayName,
         icon: 'person-remove',
         tone: 'red',
         onPress: () => nav.navigate('User', { id: leaver.id }),
       },
       messages > 0 && {
-        label: 'Support messages',
-        detail: `${counted(messages, 'message')} to handle`,
+        label: t('Support messages'),
+        detail: t('{count, plural, one {# message to handle} other {# messages to handle}}', { count: messages }),
         icon: 'help-buoy',
         tone: 'amber',
         onPress: () => nav.navigate('SupportInbox'),
@@ -57,22 +61,24 @@ export function useOrganisationHome(): HomePart {
     ],
     tiles: [
       {
-        label: 'Users',
-        detail: counted(users.filter((user) => user.active).length, 'person', 'people'),
+        label: t('Users'),
+        detail: t('{count, plural, one {# person} other {# people}}', {
+          count: users.filter((user) => user.active).length,
+        }),
         icon: 'people',
         tone: 'violet',
         onPress: () => nav.navigate('Users'),
       },
       {
-        label: 'Units',
-        detail: counted(openUnits(db).length, 'unit'),
+        label: t('Units'),
+        detail: unitCount(openUnits(db).length),
         icon: 'business',
         tone: 'green',
         onPress: () => nav.navigate('Units'),
       },
       {
-        label: 'Audit log',
-        detail: 'Who changed what',
+        label: t('Audit log'),
+        detail: t('Who changed what'),
         icon: 'list',
         tone: 'blue',
         onPress: () => nav.navigate('Audit'),

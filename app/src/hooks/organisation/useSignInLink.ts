@@ -1,4 +1,4 @@
-import type { MadeLink } from '@fmm/core';
+import { t, type MadeLink } from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
@@ -18,7 +18,7 @@ export function useSignInLink(userId: string) {
       setMade(await makeSignInLink(userId));
     },
     async share() {
-      if (made && (await shareText(made.link)) === 'copied') toast('Link copied');
+      if (made && (await shareText(made.link)) === 'copied') toast(t('Link copied'));
     },
     hide: () => setMade(undefined),
   };

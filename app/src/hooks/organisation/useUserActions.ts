@@ -1,4 +1,4 @@
-import { invitationText, isErasable, type Standing, type User } from '@fmm/core';
+import { coded, invitationText, isErasable, t, type Standing, type User } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { eraseAccount } from '../../services/organisation';
@@ -25,32 +25,41 @@ export function useUserActions(user: User, standing: Standing, onWithdrawn: () =
   });
 
   const share = async () => {
-    if ((await shareText(invitation)) === 'copied') toast('Invitation copied');
+    if ((await shareText(invitation)) === 'copied') toast(t('Invitation copied'));
   };
   const withdraw = async () => {
     const question = {
-      title: `Withdraw the invitation of ${displayName}?`,
-      message: 'They can no longer join, and their sign-in links stop working. You can invite them again.',
-      confirm: 'Withdraw',
+      title: t('Withdraw the invitation of {name}?', { name: displayName }),
+      message: t('They can no longer join, and their sign-in links stop working. You can invite them again.'),
+      confirm: t(coded('invitation.withdraw', 'Withdraw')),
       danger: true,
     };
-    if ((await confirm(question)) && (await perform('Invitation withdrawn', ['user delete', id, {}]))) onWithdrawn();
+    if ((await confirm(question)) && (await perform(t('Invitation withdrawn'), ['user delete', id, {}]))) onWithdrawn();
   };
   const deactivate = async () => {
     const intent = ['user update', id, { active: false }] as const;
     const reason = objection(intent);
     if (reason) return toast(reason, { failure: true });
-    const message = 'They are signed out and taken off their orders. Their history stays.';
-    if (await confirm({ title: `Deactivate ${displayName}?`, message, confirm: 'Yes, deactivate', danger: true }))
-      await perform('Access turned off', intent);
+    const message = t('They are signed out and taken off their orders. Their history stays.');
+    if (
+      await confirm({
+        title: t('Deactivate {name}?', { name: displayName }),
+        message,
+        confirm: t('Yes, deactivate'),
+        danger: true,
+      })
+    )
+      await perform(t('Access turned off'), intent);
   };
   const erase = async () => {
-    const message = `Their name, e-mail address and Google sign-in are erased. Their work stays, under "Deleted user". This can't be undone.`;
+    const message = t(
+      'Their name, e-mail address and Google sign-in are erased. Their work stays, under "Deleted user". This can\'t be undone.',
+    );
     if (
       !(await confirm({
-        title: `Delete the account of ${displayName}?`,
+        title: t('Delete the account of {name}?', { name: displayName }),
         message,
-        confirm: 'Delete for good',
+        confirm: t('Delete for good'),
         danger: true,
       }))
     )
@@ -58,22 +67,22 @@ export function useUserActions(user: User, standing: Standing, onWithdrawn: () =
     // The deactivation that allows it may still be in the queue.
     await syncNow();
     await eraseAccount(id);
-    toast('Account deleted');
+    toast(t('Account deleted'));
   };
   const actions: Optional<Action> = [
-    standing === 'invited' && { label: 'Share invitation', icon: 'share-outline', kind: 'primary', onPress: share },
+    standing === 'invited' && { label: t('Share invitation'), icon: 'share-outline', kind: 'primary', onPress: share },
     (standing === 'invited' || standing === 'expired') && {
-      label: 'Renew invitation',
+      label: t('Renew invitation'),
       kind: standing === 'expired' ? 'primary' : 'secondary',
-      onPress: () => perform('Invitation renewed', ['user renew', id, {}]),
+      onPress: () => perform(t('Invitation renewed'), ['user renew', id, {}]),
     },
-    standing === 'active' && { label: 'Deactivate', kind: 'danger', onPress: deactivate },
+    standing === 'active' && { label: t('Deactivate'), kind: 'danger', onPress: deactivate },
     standing === 'deactivated' && {
-      label: 'Reactivate',
+      label: t('Reactivate'),
       kind: 'primary',
-      onPress: () => perform('Access turned on', ['user update', id, { active: true }]),
+      onPress: () => perform(t('Access turned on'), ['user update', id, { active: true }]),
     },
-    isErasable(user) && { label: 'Delete account', kind: 'danger', onPress: erase },
+    isErasable(user) && { label: t('Delete account'), kind: 'danger', onPress: erase },
   ];
   return { invitation, actions, withdraw };
 }

@@ -4,6 +4,7 @@ import {
   isRetired,
   machineName,
   ROLE_NAMES,
+  t,
   unitName,
   type Machine,
   type PlanTarget,
@@ -34,7 +35,7 @@ export function useWorkerOptions(unitId?: string): Option[] {
   return useRecords()
     .all('user')
     .filter((user) => canDoPlanWork(user, unitId))
-    .map(({ id, displayName, role }) => ({ value: id, label: displayName, detail: ROLE_NAMES[role] }))
+    .map(({ id, displayName, role }) => ({ value: id, label: displayName, detail: t(ROLE_NAMES[role]) }))
     .sort(byLabel);
 }
 

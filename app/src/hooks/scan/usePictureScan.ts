@@ -1,4 +1,4 @@
-import { FILE_MIMES, isImage } from '@fmm/core';
+import { FILE_MIMES, isImage, t } from '@fmm/core';
 import { scanFromURLAsync, type BarcodeType } from 'expo-camera';
 import { prepareDecoder } from '../../services/barcode-decoder';
 import { release } from '../../services/files/local-file';
@@ -12,7 +12,7 @@ export function usePictureScan(types: BarcodeType[]): () => Promise<string[]> {
     await prepareDecoder();
     const found = await scanFromURLAsync(picture.uri, types).catch(() => []);
     release(picture);
-    if (found.length === 0) throw new Error('No code could be read in that picture');
+    if (found.length === 0) throw new Error(t('No code could be read in that picture'));
     return found.map(({ data }) => data);
   };
 }

@@ -8,6 +8,7 @@ import { useServerInfo } from './useServerInfo';
 export function useCrashReports(): void {
   const { session } = useSession();
   const info = useServerInfo();
+  // eslint-disable-next-line no-restricted-syntax -- the key of a preference
   const name = session && `crash reports of ${session.server}`;
   const userId = session?.user.id;
   useEffect(() => reportCrashesAs(userId), [userId]);

@@ -1,4 +1,4 @@
-import { newOrganisationSchema, ROLE_NAMES } from '@fmm/core';
+import { newOrganisationSchema, phrase, ROLE_NAMES, t } from '@fmm/core';
 import { AskForLink } from '../../components/accounts/AskForLink';
 import { OneLineForm } from '../../components/accounts/OneLineForm';
 import { TextField } from '../../components/form/fields';
@@ -10,9 +10,12 @@ import { Heading, Text } from '../../components/ui/Text';
 import { useFirstOrganisation } from '../../hooks/accounts/useFirstOrganisation';
 import { useServerInfo } from '../../hooks/settings/useServerInfo';
 
-const INVITED = { title: 'You are invited', subtitle: 'Your team is waiting for you.' };
-const FOUNDING = { title: 'Create organisation', subtitle: 'You will be its administrator.' };
-const SHUT_OUT = { title: 'No organisation yet', subtitle: 'This server takes people by invitation only.' };
+const INVITED = { title: phrase('You are invited'), subtitle: phrase('Your team is waiting for you.') };
+const FOUNDING = { title: phrase('Create organisation'), subtitle: phrase('You will be its administrator.') };
+const SHUT_OUT = {
+  title: phrase('No organisation yet'),
+  subtitle: phrase('This server takes people by invitation only.'),
+};
 
 export function CreateOrganisationScreen() {
   const { email, server, notice, membership, proposed, join, joinWithLink, create, erase, signOut } =
@@ -20,56 +23,72 @@ export function CreateOrganisationScreen() {
   const { invitations = [], closed = [], needsLink = false, deactivatedIn, mayCreate = true } = membership ?? {};
   const sendsMail = useServerInfo()?.sendsMail;
   const invited = invitations.length > 0 || needsLink;
+  const { title, subtitle } = invited ? INVITED : mayCreate ? FOUNDING : SHUT_OUT;
   return (
-    <WelcomeFrame {...(invited ? INVITED : mayCreate ? FOUNDING : SHUT_OUT)}>
+    <WelcomeFrame title={t(title)} subtitle={t(subtitle)}>
       {!!notice && <Callout tone="amber">{notice}</Callout>}
       {!!deactivatedIn && (
         <Callout tone="amber">
-          An administrator has turned off your access to {deactivatedIn}. Ask them if you need it back.
+          {t('An administrator has turned off your access to {organisation}. Ask them if you need it back.', {
+            organisation: deactivatedIn,
+          })}
         </Callout>
       )}
       {invitations.map(({ id, orgId, organisationName, role }) => (
         <Button
           key={id}
           kind="primary"
-          label={`Join ${organisationName} as ${ROLE_NAMES[role]}`}
+          label={t('Join {organisation} as {role}', { organisation: organisationName, role: ROLE_NAMES[role] })}
           onPress={() => join(orgId)}
         />
       ))}
       {needsLink && (
         <OneLineForm
-          label="The invitation's link"
-          hint={`Google can't confirm that ${email} is still yours, so this is asked once. The link is in the invitation's mail, or your administrator can make one.`}
-          button="Join with the link"
+          label={t("The invitation's link")}
+          hint={t(
+            "Google can't confirm that {email} is still yours, so this is asked once. The link is in the invitation's mail, or your administrator can make one.",
+            { email: email ?? '' },
+          )}
+          button={t('Join with the link')}
           primary
           onSubmit={joinWithLink}
         />
       )}
       {needsLink && sendsMail && <AskForLink server={server} email={email} />}
       {closed.map(({ id, orgId, organisationName }) => (
-        <Button key={id} icon="refresh" label={`Reopen ${organisationName}`} onPress={() => join(orgId)} />
+        <Button
+          key={id}
+          icon="refresh"
+          label={t('Reopen {organisation}', { organisation: organisationName })}
+          onPress={() => join(orgId)}
+        />
       ))}
-      {invited && mayCreate && <Heading centred>Or create your own</Heading>}
+      {invited && mayCreate && <Heading centred>{t('Or create your own')}</Heading>}
       {mayCreate && (
         <Form initial={{ name: null, firstUnit: null, ...proposed }} schema={newOrganisationSchema} onSave={create}>
-          <TextField name="name" label="Organisation name" />
+          <TextField name="name" label={t('Organisation name')} />
           <TextField
             name="firstUnit"
-            label="First unit"
-            hint="A building, site or department. You can add more later."
+            label={t('First unit')}
+            hint={t('A building, site or department. You can add more later.')}
           />
-          <TextField name="timeZone" label="Time zone" hint="Due dates and reports follow it." autoCapitalize="none" />
-          <TextField name="currency" label="Currency" autoCapitalize="characters" maxLength={3} />
-          <SaveButton label="Create organisation" />
+          <TextField
+            name="timeZone"
+            label={t('Time zone')}
+            hint={t('Due dates and reports follow it.')}
+            autoCapitalize="none"
+          />
+          <TextField name="currency" label={t('Currency')} autoCapitalize="characters" maxLength={3} />
+          <SaveButton label={t('Create organisation')} />
         </Form>
       )}
       {!!email && !invited && (
         <Text variant="small" tone="secondary" centred>
-          Joining a team? Ask its administrator to invite {email}.
+          {t('Joining a team? Ask its administrator to invite {email}.', { email })}
         </Text>
       )}
-      <Button kind="quiet" label="Sign out" onPress={signOut} />
-      <Button kind="quiet" label="Delete my account" onPress={erase} />
+      <Button kind="quiet" label={t('Sign out')} onPress={signOut} />
+      <Button kind="quiet" label={t('Delete my account')} onPress={erase} />
     </WelcomeFrame>
   );
 }

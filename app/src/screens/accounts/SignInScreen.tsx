@@ -1,4 +1,4 @@
-import { ROLE_NAMES } from '@fmm/core';
+import { ROLE_NAMES, t } from '@fmm/core';
 import { AskForLink } from '../../components/accounts/AskForLink';
 import { OneLineForm } from '../../components/accounts/OneLineForm';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
@@ -17,38 +17,38 @@ export function SignInScreen() {
     useSignIn();
   const { googleClientId, demoUsers, sendsMail } = info.data ?? {};
   return (
-    <WelcomeFrame title="Facility Maintenance" subtitle="Where each asset is, what is due, and who did what.">
+    <WelcomeFrame title={t('Facility Maintenance')} subtitle={t('Where each asset is, what is due, and who did what.')}>
       {!!problem && <Callout tone="red">{problem}</Callout>}
       {!!notice && <Callout tone="amber">{notice}</Callout>}
       {chooseServer && (
         <OneLineForm
           key={server}
-          label="Server address"
+          label={t('Server address')}
           placeholder="https://maintenance.example.org"
           defaultValue={server}
-          button={server ? 'Change server' : 'Connect'}
+          button={server ? t('Change server') : t('Connect')}
           primary={!server}
           onSubmit={chooseServer}
         />
       )}
-      {info.isLoading && <Loading message="Reaching the server…" />}
+      {info.isLoading && <Loading message={t('Reaching the server…')} />}
       {info.error && (
         <>
           <Callout tone="amber">{info.error.message}</Callout>
-          <Button label="Try again" icon="refresh" onPress={() => info.refetch()} />
+          <Button label={t('Try again')} icon="refresh" onPress={() => info.refetch()} />
         </>
       )}
       {demoUsers && (
         <Stack gap="sm">
           <Text variant="label" tone="secondary" centred>
-            This is a demo with sample data. Choose a role.
+            {t('This is a demo with sample data. Choose a role.')}
           </Text>
           {demoUsers.map(({ email, role }) => (
             <RecordRow
               key={email}
               {...ROLE_LOOKS[role]}
-              title={ROLE_NAMES[role]}
-              subtitle={ROLE_LOOKS[role].does}
+              title={t(ROLE_NAMES[role])}
+              subtitle={t(ROLE_LOOKS[role].does)}
               onPress={() => asDemoUser(email)}
             />
           ))}
@@ -58,7 +58,7 @@ export function SignInScreen() {
         <Button
           kind="primary"
           icon="logo-google"
-          label="Sign in with Google"
+          label={t('Sign in with Google')}
           busy={busy || preparingGoogle}
           onPress={withGoogle}
         />
@@ -66,13 +66,13 @@ export function SignInScreen() {
       {sendsMail && <AskForLink server={server} primary={!googleClientId} />}
       {info.data && !demoUsers && (
         <OneLineForm
-          label={googleClientId || sendsMail ? 'Or paste a sign-in link' : 'Sign-in link'}
+          label={googleClientId || sendsMail ? t('Or paste a sign-in link') : 'Sign-in link'}
           hint={
             googleClientId || sendsMail
               ? undefined
-              : 'Google sign-in is not set up here. Your administrator can make you a link.'
+              : t('Google sign-in is not set up here. Your administrator can make you a link.')
           }
-          button="Sign in with the link"
+          button={t('Sign in with the link')}
           primary={!googleClientId && !sendsMail}
           busy={busy}
           onSubmit={withLink}

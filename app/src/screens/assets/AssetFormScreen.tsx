@@ -37,7 +37,7 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
       stored ?? { tag, location: room, unitId: units.find(({ value }) => value === unit)?.value ?? onlyUnit(units) },
     ),
   );
-  if (missing) return <NotFound what={t('Asset')} />;
+  if (missing) return <NotFound entity="asset" />;
 
   return (
     <FormFrame

@@ -1,4 +1,4 @@
-import { commands, linkableAssets, t, unitName, ENTITY_NAMES } from '@fmm/core';
+import { commands, linkableAssets, t, unitName } from '@fmm/core';
 import { useMemo } from 'react';
 import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
@@ -46,7 +46,7 @@ export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
   const { id, editing, initial, missing, intentFor } = useRecordForm('equipment', route.params?.id, (stored) =>
     formValues(FIELDS, stored ?? { unitId: onlyUnit(units) }),
   );
-  if (missing) return <NotFound what={t(ENTITY_NAMES.equipment)} />;
+  if (missing) return <NotFound entity="equipment" />;
 
   // An asset that was picked before the unit was changed no longer shows in its field.
   const toPayload = (values: typeof initial) =>

@@ -1,4 +1,4 @@
-import { isRetired, serviceHistory, t, unitName, warrantyText, type Equipment, ENTITY_NAMES } from '@fmm/core';
+import { isRetired, serviceHistory, t, unitName, warrantyText, type Equipment } from '@fmm/core';
 import { useState } from 'react';
 import { AssetCode } from '../../components/assets/AssetCode';
 import { MoveSheet } from '../../components/assets/MoveSheet';
@@ -30,7 +30,7 @@ export const EquipmentScreen = ({ route }: ScreenProps<'Equipment'>) => (
 
 export function EquipmentDetail({ id }: { id: string }) {
   const equipment = useRecords().get('equipment', id);
-  return equipment ? <FoundEquipment equipment={equipment} /> : <NotFound what={t(ENTITY_NAMES.equipment)} />;
+  return equipment ? <FoundEquipment equipment={equipment} /> : <NotFound entity="equipment" />;
 }
 
 function FoundEquipment({ equipment }: { equipment: Equipment }) {

@@ -58,7 +58,7 @@ export function HomeScreen() {
                 {displayName}
               </Heading>
               <Text tone="onSolid" centred>
-                {ROLE_NAMES[role]} · {organisation.name}
+                {t(ROLE_NAMES[role])} · {organisation.name}
               </Text>
             </View>
             <FirstSteps />

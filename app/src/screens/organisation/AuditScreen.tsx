@@ -1,4 +1,14 @@
-import { byLabel, ENTITIES, entityTitle, rulesOf, SYSTEM_USER_ID, userName, type AuditEntry } from '@fmm/core';
+import {
+  byLabel,
+  coded,
+  ENTITIES,
+  entityTitle,
+  rulesOf,
+  SYSTEM_USER_ID,
+  t,
+  userName,
+  type AuditEntry,
+} from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import {
@@ -25,16 +35,17 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { Option } from '../../types/look';
 import { dotted } from '../../utils/lists';
 
-const KINDS: Option[] = ENTITIES.filter((entity) => !rulesOf(entity).historyOnly)
-  .map((entity) => ({ value: entity, label: entityTitle(entity) }))
-  .sort(byLabel);
+const kinds = (): Option[] =>
+  ENTITIES.filter((entity) => !rulesOf(entity).historyOnly)
+    .map((entity) => ({ value: entity, label: entityTitle(entity) }))
+    .sort(byLabel);
 
 const NO_FILTER = { userId: undefined, entity: undefined, entityId: undefined, from: undefined, to: undefined };
-const FETCHING: EmptyStateProps = {
+const fetching = (): EmptyStateProps => ({
   icon: 'hourglass-outline',
-  title: 'Fetching the log…',
-  message: 'It is kept on the server.',
-};
+  title: t('Fetching the log…'),
+  message: t('It is kept on the server.'),
+});
 
 export function AuditScreen({ route }: ScreenProps<'Audit'>) {
   const { params: filter = {} } = route;
@@ -60,35 +71,40 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
         (!change || entry.partOf) && auditedKind(entry),
         change ? `${change.field}: ${change.text}` : partWords(entry),
       ),
-      facts: [entry.userId === SYSTEM_USER_ID ? author : `By ${author}`, format.time(entry.at)],
-      badges: [{ label, tone }],
+      facts: [entry.userId === SYSTEM_USER_ID ? author : t('By {name}', { name: author }), format.time(entry.at)],
+      badges: [{ label: t(label), tone }],
       onPress: () => setOpened(entry),
     };
   };
-  const retry = { label: 'Try again', onPress: reload };
+  const retry = { label: t('Try again'), onPress: reload };
   return (
     <>
       <ListFrame
-        title="Audit log"
-        subtitle="Who changed what, newest first"
-        tools={[{ label: 'Refresh', icon: 'refresh', onPress: reload }]}
+        title={t('Audit log')}
+        subtitle={t('Who changed what, newest first')}
+        tools={[{ label: t('Refresh'), icon: 'refresh', onPress: reload }]}
         filters={
           <>
             <PillBar>
               {!!filter.entityId && (
-                <Pill label="One record" icon="close" selected onPress={() => nav.setParams({ entityId: undefined })} />
+                <Pill
+                  label={t('One record')}
+                  icon="close"
+                  selected
+                  onPress={() => nav.setParams({ entityId: undefined })}
+                />
               )}
               <FilterPill
-                label="User"
-                all="Everyone"
+                label={t('User')}
+                all={t('Everyone')}
                 options={people}
                 value={filter.userId}
                 onChange={(userId) => nav.setParams({ userId })}
               />
               <FilterPill
-                label="Kind of record"
-                all="All records"
-                options={KINDS}
+                label={t('Kind of record')}
+                all={t('All records')}
+                options={kinds()}
                 value={filter.entity}
                 onChange={(entity) => nav.setParams({ entity })}
               />
@@ -98,7 +114,7 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
                 {(['from', 'to'] as const).map((end) => (
                   <DateInput
                     key={end}
-                    label={end === 'from' ? 'From' : 'To'}
+                    label={end === 'from' ? t(coded('audit.fromDate', 'From')) : t(coded('audit.toDate', 'To'))}
                     value={filter[end] ?? null}
                     onChange={(date) => nav.setParams({ [end]: date ?? undefined })}
                   />
@@ -112,14 +128,14 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
         row={row}
         empty={
           problem
-            ? { icon: 'cloud-offline-outline', title: "The log can't be shown", message: problem, action: retry }
-            : FETCHING
+            ? { icon: 'cloud-offline-outline', title: t("The log can't be shown"), message: problem, action: retry }
+            : fetching()
         }
         onEndReached={problem ? undefined : loadMore}
         footer={
           <Stack gap="sm">
             {items && problem && <Callout tone="red">{problem}</Callout>}
-            {loadMore && <Button label="Show older entries" onPress={loadMore} />}
+            {loadMore && <Button label={t('Show older entries')} onPress={loadMore} />}
           </Stack>
         }
       />

@@ -1,4 +1,4 @@
-import { counted } from '@fmm/core';
+import { coded, t } from '@fmm/core';
 import { useState } from 'react';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { InvitationPreview } from '../../components/organisation/InvitationPreview';
@@ -13,7 +13,10 @@ import { useServerInfo } from '../../hooks/settings/useServerInfo';
 import { useNav } from '../../hooks/useNav';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 
-const EXAMPLE = 'name@example.org, Full Name, Technician, Depot\nother@example.org, Viewer';
+const EXAMPLE = coded(
+  'inviteList.example',
+  'name@example.org, Full Name, Technician, Depot\nother@example.org, Viewer',
+);
 
 export function InviteListScreen() {
   const nav = useNav();
@@ -21,23 +24,31 @@ export function InviteListScreen() {
   const [text, setText] = useState('');
   const { report, options, busy, problem, check, choose, preview, commit, startOver } = useInviteList();
   useUnloadWarning(text !== '' && !report?.committed);
-  const people = counted(report?.people.length ?? 0, 'person', 'people');
+  const count = report?.people.length ?? 0;
 
   function nextStep() {
     if (!report)
       return (
-        <Button kind="primary" label="Check the list" busy={busy} disabled={!text.trim()} onPress={() => check(text)} />
+        <Button
+          kind="primary"
+          label={t('Check the list')}
+          busy={busy}
+          disabled={!text.trim()}
+          onPress={() => check(text)}
+        />
       );
-    if (report.committed) return <Button kind="primary" label="Show users" onPress={() => nav.popTo('Users')} />;
+    if (report.committed) return <Button kind="primary" label={t('Show users')} onPress={() => nav.popTo('Users')} />;
     const nobody = report.people.length === 0;
-    const label = nobody ? 'Nobody to invite' : `Invite ${people}`;
+    const label = nobody
+      ? t('Nobody to invite')
+      : t('Invite {count, plural, one {# person} other {# people}}', { count });
     return <Button kind="primary" label={label} busy={busy} disabled={nobody} onPress={commit} />;
   }
 
   return (
     <PageFrame
-      title="Invite a list"
-      subtitle="People with their roles and units"
+      title={t('Invite a list')}
+      subtitle={t('People with their roles and units')}
       footer={
         <Stack gap="sm">
           {!!problem && <Callout tone="red">{problem}</Callout>}
@@ -48,25 +59,29 @@ export function InviteListScreen() {
       {report?.committed && (
         <Callout tone="green">
           {server?.sendsMail
-            ? `Invited ${people}. The server mails each of them.`
-            : `Invited ${people}. This server sends no mail, so share the invitation or a sign-in link from each person's page.`}
+            ? t('Invited {count, plural, one {# person} other {# people}}. The server mails each of them.', { count })
+            : t(
+                "Invited {count, plural, one {# person} other {# people}}. This server sends no mail, so share the invitation or a sign-in link from each person's page.",
+                { count },
+              )}
         </Callout>
       )}
       {report ? (
         <>
           <InvitationPreview report={report} options={options} onChange={preview} />
-          <ButtonRow actions={[{ label: 'Change the list', icon: 'create-outline', onPress: startOver }]} />
+          <ButtonRow actions={[{ label: t('Change the list'), icon: 'create-outline', onPress: startOver }]} />
         </>
       ) : (
-        <Section title="Paste or upload" icon="people" tone="violet">
+        <Section title={t('Paste or upload')} icon="people" tone="violet">
           <Text tone="secondary">
-            Give one person to a line: their e-mail address, role and units, and their name if you like. You see the
-            result before anyone is invited.
+            {t(
+              'Give one person to a line: their e-mail address, role and units, and their name if you like. You see the result before anyone is invited.',
+            )}
           </Text>
           <Input
-            label="People"
-            hint="Cells copied from a spreadsheet work too, with or without their header."
-            placeholder={EXAMPLE}
+            label={t('People')}
+            hint={t('Cells copied from a spreadsheet work too, with or without their header.')}
+            placeholder={t(EXAMPLE)}
             multiline
             numberOfLines={8}
             value={text}
@@ -74,7 +89,7 @@ export function InviteListScreen() {
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <Button icon="folder-open-outline" label="Choose a file" onPress={choose} />
+          <Button icon="folder-open-outline" label={t('Choose a file')} onPress={choose} />
         </Section>
       )}
     </PageFrame>

@@ -1,4 +1,4 @@
-import { compareKeys, userName, type SupportMessage } from '@fmm/core';
+import { coded, compareKeys, t, userName, type SupportMessage } from '@fmm/core';
 import { Linking } from 'react-native';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { Badge } from '../../components/ui/Badge';
@@ -27,16 +27,23 @@ function MessageCard({ message: { id, createdBy, createdAt, text, handledAt } }:
             {format.time(createdAt)}
           </Text>
         </Stack>
-        <Badge label={handledAt ? 'Handled' : 'New'} tone={handledAt ? 'green' : 'amber'} />
+        <Badge
+          label={handledAt ? t(coded('supportMessage.handled', 'Handled')) : t(coded('supportMessage.new', 'New'))}
+          tone={handledAt ? 'green' : 'amber'}
+        />
       </Row>
       <Text selectable>{text}</Text>
       <ButtonRow
         actions={[
-          email && { label: 'Reply by e-mail', icon: 'mail-outline', onPress: () => Linking.openURL(mailLink(email)) },
+          email && {
+            label: t('Reply by e-mail'),
+            icon: 'mail-outline',
+            onPress: () => Linking.openURL(mailLink(email)),
+          },
           !handledAt && {
-            label: 'Mark as handled',
+            label: t('Mark as handled'),
             kind: 'primary',
-            onPress: () => perform('Marked as handled', ['supportMessage close', id, {}]),
+            onPress: () => perform(t('Marked as handled'), ['supportMessage close', id, {}]),
           },
         ]}
       />
@@ -49,9 +56,13 @@ export function SupportInboxScreen() {
     (a, b) => Number(!!a.handledAt) - Number(!!b.handledAt) || compareKeys(b.createdAt, a.createdAt),
   );
   return (
-    <PageFrame title="Support messages" subtitle="What your colleagues have asked">
+    <PageFrame title={t('Support messages')} subtitle={t('What your colleagues have asked')}>
       {messages.length === 0 && (
-        <EmptyState icon="help-buoy-outline" title="No messages" message="People write to you from Settings." />
+        <EmptyState
+          icon="help-buoy-outline"
+          title={t('No messages')}
+          message={t('People write to you from Settings.')}
+        />
       )}
       <ShortList items={messages}>{(message) => <MessageCard key={message.id} message={message} />}</ShortList>
     </PageFrame>

@@ -1,4 +1,4 @@
-import { byName, openUnits, textSearch, unitHoldings, type Unit } from '@fmm/core';
+import { byName, coded, openUnits, t, textSearch, unitHoldings, type Unit } from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitSheet } from '../../components/organisation/UnitSheet';
@@ -15,14 +15,19 @@ export function UnitListScreen() {
     () => [...all].sort((a, b) => Number(!!a.archivedAt) - Number(!!b.archivedAt) || byName(a, b)),
     [all],
   );
-  const add = { label: 'Add unit', onPress: () => setSheet({}) };
+  const add = { label: t('Add unit'), onPress: () => setSheet({}) };
   return (
     <>
       <ListFrame
-        title="Units"
-        subtitle="Your buildings, sites and departments"
-        count={{ count: openUnits(db).length, label: 'In use', icon: 'business', tone: 'green' }}
-        search={{ placeholder: 'Search name or address', value: query, onChange: setQuery }}
+        title={t('Units')}
+        subtitle={t('Your buildings, sites and departments')}
+        count={{
+          count: openUnits(db).length,
+          label: t(coded('units.inUse', 'In use')),
+          icon: 'business',
+          tone: 'green',
+        }}
+        search={{ placeholder: t('Search name or address'), value: query, onChange: setQuery }}
         onClearFilters={() => setQuery('')}
         items={searchUnits(units, query)}
         row={(unit) => ({
@@ -30,15 +35,15 @@ export function UnitListScreen() {
           tone: unit.archivedAt ? 'grey' : 'blue',
           title: unit.name,
           subtitle: unit.address,
-          facts: [unitHoldings(db, unit.id).join(', ') || 'Empty'],
-          badges: [unit.archivedAt && { label: 'Archived', tone: 'grey' }],
+          facts: [t(unitHoldings(db, unit.id) ?? coded('unit.empty', 'Empty'))],
+          badges: [unit.archivedAt && { label: t(coded('unit.archivedBadge', 'Archived')), tone: 'grey' }],
           pending: db.isPending('unit', unit.id),
           onPress: () => setSheet({ unitId: unit.id }),
         })}
         empty={{
           icon: 'business-outline',
-          title: 'No units yet',
-          message: 'Add the places that you look after.',
+          title: t('No units yet'),
+          message: t('Add the places that you look after.'),
           action: add,
         }}
         add={add}

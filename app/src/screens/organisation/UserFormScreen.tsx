@@ -1,4 +1,4 @@
-import { commands, ROLE_NAMES, seesEveryUnit, type Role } from '@fmm/core';
+import { commands, ROLE_NAMES, seesEveryUnit, t, type Role } from '@fmm/core';
 import type { AnyObjectSchema } from 'yup';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { ChoiceField, SelectField, TextField } from '../../components/form/fields';
@@ -33,12 +33,12 @@ export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
             unitIds: units.length === 1 ? units.map(({ value }) => value) : [],
           }),
   );
-  if (missing) return <NotFound what="User" />;
+  if (missing) return <NotFound entity="user" />;
 
   return (
     <FormFrame
-      title={editing ? 'Edit user' : 'Invite someone'}
-      saveLabel={editing ? 'Save' : 'Invite'}
+      title={editing ? t('Edit user') : t('Invite someone')}
+      saveLabel={editing ? t('Save') : t('Invite')}
       initial={initial}
       schema={editing ? EDIT_SCHEMA : INVITE_SCHEMA}
       onSave={(values) => save(intentFor(values))}
@@ -47,33 +47,33 @@ export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
       {({ role }) => (
         <>
           <Section
-            title="Who"
+            title={t('Who')}
             icon="person"
-            action={!editing && { label: 'Invite a list', onPress: () => nav.navigate('InviteList') }}
+            action={!editing && { label: t('Invite a list'), onPress: () => nav.navigate('InviteList') }}
           >
             {!editing && (
               <TextField
                 name="email"
                 label="E-mail"
-                hint="The address that they will sign in with."
+                hint={t('The address that they will sign in with.')}
                 inputMode="email"
                 autoCapitalize="none"
                 autoCorrect={false}
               />
             )}
-            <TextField name="displayName" label={editing ? 'Name' : 'Name (optional)'} />
+            <TextField name="displayName" label={editing ? t('Name') : t('Name (optional)')} />
           </Section>
-          <Section title="Access" icon="key" tone="violet">
+          <Section title={t('Access')} icon="key" tone="violet">
             <SelectField
               name="role"
-              label="Role"
+              label={t('Role')}
               options={optionsFrom(ROLE_NAMES)}
-              hint={`${ROLE_LOOKS[role as Role].does}.`}
+              hint={`${t(ROLE_LOOKS[role as Role].does)}.`}
             />
             {seesEveryUnit(role as Role) ? (
-              <Text tone="secondary">This role sees every unit.</Text>
+              <Text tone="secondary">{t('This role sees every unit.')}</Text>
             ) : (
-              <ChoiceField name="unitIds" label="Units" options={units} many hint="They see only these." />
+              <ChoiceField name="unitIds" label={t('Units')} options={units} many hint={t('They see only these.')} />
             )}
           </Section>
         </>

@@ -1,8 +1,18 @@
-import { compareText, countBy, ROLE_NAMES, standingOf, textSearch, unitsOfUser, type User } from '@fmm/core';
+import {
+  compareText,
+  countBy,
+  perLanguage,
+  ROLE_NAMES,
+  standingOf,
+  t,
+  textSearch,
+  unitsOfUser,
+  type User,
+} from '@fmm/core';
 import { useMemo, useState } from 'react';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { ListFrame } from '../../components/frames/ListFrame';
-import { MAIL_LOOKS, STANDING_BADGES } from '../../components/organisation/standing-look';
+import { badgeOf, MAIL_LOOKS, STANDING_BADGES } from '../../components/organisation/standing-look';
 import { PillBar, Pills } from '../../components/ui/Pills';
 import { useInvitationMail } from '../../hooks/organisation/useInvitationMail';
 import { useNav } from '../../hooks/useNav';
@@ -10,8 +20,11 @@ import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords } from '../../hooks/useRecords';
 import { useNow } from '../../hooks/work-orders/useNow';
 import { UserDetail } from './UserScreen';
+import { present } from '../../utils/lists';
 
-const searchUsers = textSearch<User>((user) => [user.displayName, user.email, ROLE_NAMES[user.role]]);
+const userSearch = perLanguage(() =>
+  textSearch<User>((user) => [user.displayName, user.email, t(ROLE_NAMES[user.role])]),
+);
 
 export function UserListScreen() {
   const nav = useNav();
@@ -27,28 +40,28 @@ export function UserListScreen() {
     () => everyone.filter((user) => !user.erasedAt).sort((a, b) => compareText(a.displayName, b.displayName)),
     [everyone],
   );
-  const found = searchUsers(users, query);
+  const found = userSearch()(users, query);
   const counts = countBy(found, (user): string => standingOf(user, now));
   const pills = Object.entries(STANDING_BADGES)
-    .map(([value, { label }]) => ({ value, label, count: counts.get(value) ?? 0 }))
+    .map(([value, { label }]) => ({ value, label: t(label), count: counts.get(value) ?? 0 }))
     .filter(({ value, count }) => count > 0 || value === standing);
-  const invite = { label: 'Invite someone', icon: 'person-add', onPress: () => nav.navigate('UserForm') } as const;
+  const invite = { label: t('Invite someone'), icon: 'person-add', onPress: () => nav.navigate('UserForm') } as const;
 
   return (
     <ListFrame
-      title="Users and roles"
-      subtitle="Who may do what, and where"
+      title={t('Users and roles')}
+      subtitle={t('Who may do what, and where')}
       count={{
         count: users.filter((user) => standingOf(user, now) === 'active').length,
-        label: 'With access',
+        label: t('With access'),
         icon: 'people',
         tone: 'violet',
       }}
-      search={{ placeholder: 'Search name, e-mail or role', value: query, onChange: setQuery }}
+      search={{ placeholder: t('Search name, e-mail or role'), value: query, onChange: setQuery }}
       filters={
         <PillBar>
           <Pills
-            options={[{ value: '', label: 'All', count: found.length }, ...pills]}
+            options={[{ value: '', label: t('All'), count: found.length }, ...pills]}
             value={standing}
             onChange={setStanding}
           />
@@ -64,18 +77,19 @@ export function UserListScreen() {
         tone: ROLE_LOOKS[user.role].tone,
         title: user.displayName,
         subtitle: user.email,
-        facts: [ROLE_NAMES[user.role], unitsOfUser(db, user)],
+        facts: [t(ROLE_NAMES[user.role]), unitsOfUser(db, user)],
         badges: [
-          STANDING_BADGES[standingOf(user, now)],
-          MAIL_LOOKS[mailOf(user) ?? 'waiting'].badge,
-          user.deletionRequestedAt && { label: 'Asks for deletion', tone: 'red' },
+          ...present([STANDING_BADGES[standingOf(user, now)], MAIL_LOOKS[mailOf(user) ?? 'waiting'].badge]).map(
+            badgeOf,
+          ),
+          user.deletionRequestedAt && { label: t('Asks for deletion'), tone: 'red' },
         ],
         pending: db.isPending('user', user.id),
         current: user.id === openId,
         onPress: () => open(user.id),
       })}
-      empty={{ icon: 'people-outline', title: 'Nobody yet', message: 'Invite your colleagues.', action: invite }}
-      tools={[{ label: 'Invite a list', icon: 'list-outline', onPress: () => nav.navigate('InviteList') }]}
+      empty={{ icon: 'people-outline', title: t('Nobody yet'), message: t('Invite your colleagues.'), action: invite }}
+      tools={[{ label: t('Invite a list'), icon: 'list-outline', onPress: () => nav.navigate('InviteList') }]}
       add={invite}
       pane={openId && <UserDetail key={openId} id={openId} />}
     />

@@ -73,7 +73,7 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
     const values = formValues(FIELDS, dated ?? { ...BLANK_ROUTINE, targetId: givenTargetId, coversPlanIds: [] });
     return { ...values, dateWasWrong: false } as Values;
   });
-  if (missing) return <NotFound what={t('Plan')} />;
+  if (missing) return <NotFound entity="preventivePlan" />;
 
   const targetOf = ({ targetId }: Values): OnMachine => ({
     targetType: db.get('vehicle', targetId) ? 'vehicle' : 'equipment',

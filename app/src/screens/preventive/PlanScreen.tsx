@@ -62,7 +62,7 @@ export function PlanDetail({ id }: { id: string }) {
   const deleteTool = useDeleteTool('preventivePlan', id, useLeave());
   const plan = db.get('preventivePlan', id);
   const machine = plan && machineOf(db, plan);
-  if (!plan || !machine) return <NotFound what={t('Plan')} />;
+  if (!plan || !machine) return <NotFound entity="preventivePlan" />;
 
   const { targetType, templateId } = plan;
   const due = planDue(plan, meterOf(machine), today);

@@ -54,7 +54,7 @@ export function TemplateFormScreen({ route }: ScreenProps<'TemplateForm'>) {
         ...(stored ?? starter ?? BLANK_ROUTINE),
       }) as Values,
   );
-  if (missing) return <NotFound what={t('Template')} />;
+  if (missing) return <NotFound entity="planTemplate" />;
   const plans = plansFromTemplate(db, id).length;
   const others = templatesByTitle(db).filter((other) => other.id !== id);
 

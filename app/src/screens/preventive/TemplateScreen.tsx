@@ -20,7 +20,7 @@ export function TemplateDetail({ id }: { id: string }) {
   const may = useRoleMay();
   const deleteTool = useDeleteTool('planTemplate', id, useLeave());
   const template = db.get('planTemplate', id);
-  if (!template) return <NotFound what={t('Template')} />;
+  if (!template) return <NotFound entity="planTemplate" />;
   const plans = plansFromTemplate(db, id).length;
   const covered = template.coversTemplateIds.flatMap((each) => db.get('planTemplate', each)?.title ?? []);
   return (

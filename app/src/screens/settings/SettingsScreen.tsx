@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { ServerHealth } from '../../components/operations/ServerHealth';
 import { ReminderSettings } from '../../components/planning/ReminderSettings';
@@ -15,7 +16,11 @@ import { useWidthClass } from '../../theme';
 export function SettingsScreen() {
   const { desktop } = useWidthClass();
   return (
-    <PageFrame title="Settings" subtitle="This device, your account and support" width={desktop ? 'page' : 'form'}>
+    <PageFrame
+      title={t('Settings')}
+      subtitle={t('This device, your account and support')}
+      width={desktop ? 'page' : 'form'}
+    >
       <Columns
         first={
           <>

@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function StocktakeScanScreen({ route }: ScreenProps<'StocktakeScan'>) {
   const { count, ...result } = useCount(route.params.id);
-  return count ? <Counting count={count} {...result} /> : <NotFound what={t('Count')} />;
+  return count ? <Counting count={count} {...result} /> : <NotFound entity="stocktake" />;
 }
 
 function Counting({ db, count, findings, totals }: ReturnType<typeof useCount> & { count: Stocktake }) {

@@ -48,7 +48,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
     () => findingsInOrder(query ? searchFindings(findings, query) : findings.filter(({ outcome }) => outcome === show)),
     [findings, query, show],
   );
-  if (!count) return <NotFound what={t('Count')} />;
+  if (!count) return <NotFound entity="stocktake" />;
 
   const opened = openId && findings.find((finding) => finding.id === openId);
   const options = COUNT_OUTCOMES.filter(

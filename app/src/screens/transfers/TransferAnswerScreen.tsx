@@ -60,7 +60,7 @@ interface AnsweringProps {
 
 function Answering({ id, ...props }: AnsweringProps & { id: string }) {
   const transfer = useRecords().get('transfer', id);
-  return transfer ? <Ticking key={id} transfer={transfer} {...props} /> : <NotFound what={t('Transfer')} />;
+  return transfer ? <Ticking key={id} transfer={transfer} {...props} /> : <NotFound entity="transfer" />;
 }
 
 function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transfer }) {

@@ -44,7 +44,7 @@ export const TransferScreen = ({ route }: ScreenProps<'Transfer'>) => <TransferD
 
 export function TransferDetail({ id }: { id: string }) {
   const transfer = useRecords().get('transfer', id);
-  return transfer ? <Found key={id} transfer={transfer} /> : <NotFound what={t('Transfer')} />;
+  return transfer ? <Found key={id} transfer={transfer} /> : <NotFound entity="transfer" />;
 }
 
 function Steps({ transfer }: { transfer: Transfer }) {

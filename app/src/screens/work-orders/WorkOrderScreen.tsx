@@ -43,7 +43,7 @@ export const WorkOrderScreen = ({ route }: ScreenProps<'WorkOrder'>) => (
 
 export function WorkOrderDetail({ id }: { id: string }) {
   const order = useRecords().get('workOrder', id);
-  return order ? <FoundOrder order={order} /> : <NotFound what={t('Work order')} />;
+  return order ? <FoundOrder order={order} /> : <NotFound entity="workOrder" />;
 }
 
 function FoundOrder({ order }: { order: WorkOrder }) {

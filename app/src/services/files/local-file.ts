@@ -11,6 +11,7 @@ export function appendFile(form: FormData, { uri, name, mime = 'application/octe
 
 const OWN_FOLDER = 'open-files';
 /** Where the libraries leave what they have picked, shrunk or printed. */
+// eslint-disable-next-line no-restricted-syntax -- names of folders
 const LIBRARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
 
 // Android reads a file's address as a java.net.URI, which refuses the brackets, bar and caret that a URL may hold.

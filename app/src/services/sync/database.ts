@@ -1,3 +1,4 @@
+/* eslint-disable no-restricted-syntax -- all text here is SQL, or SQLite's own */
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { messageOf } from '../../utils/errors';
 import { deviceKey } from '../device-key';

@@ -1,10 +1,11 @@
-import type { DeviceStorage, KeyedTexts, PageLog } from '@fmm/core';
+import { t, type DeviceStorage, type KeyedTexts, type PageLog } from '@fmm/core';
 import { Alert } from 'react-native';
 import { cipher } from '../device-key';
 import { removeUnreadableFiles } from '../files/file-store';
 import { asyncStorageTexts, removeUnreadable } from './async-storage-texts';
 import { openDatabase, type Database } from './database';
 
+/* eslint-disable no-restricted-syntax -- SQL */
 function pageLog({ read, write }: Database): PageLog {
   return {
     readAfter: (key) => read((db) => db.getAllAsync('select key, text from page where key > ? order by key', key)),
@@ -37,6 +38,7 @@ function tableTexts({ read, write }: Database, table: 'sent' | 'note'): KeyedTex
       }),
   };
 }
+/* eslint-enable no-restricted-syntax */
 
 const queuePrefix = (userId: string) => `queue:${userId}:`;
 
@@ -45,8 +47,10 @@ async function dropWhatIsLocked(userId: string): Promise<void> {
   await removeUnreadable(queuePrefix(userId), cipher);
   await removeUnreadableFiles(userId);
   Alert.alert(
-    'Your records will be fetched again',
-    "What this phone had stored can't be unlocked, which happens after it is restored from a backup. If your old phone has changes or photos that it never sent, open the app there to send them.",
+    t('Your records will be fetched again'),
+    t(
+      "What this phone had stored can't be unlocked, which happens after it is restored from a backup. If your old phone has changes or photos that it never sent, open the app there to send them.",
+    ),
   );
 }
 

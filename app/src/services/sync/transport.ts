@@ -1,4 +1,4 @@
-import { notNow, TransportError, type PushReply, type Transport } from '@fmm/core';
+import { notNow, t, TransportError, type PushReply, type Transport } from '@fmm/core';
 import { api, ApiError, post } from '../api';
 
 /** Says whether a failure was a try: it was, if the server can be reached and is able to work. */
@@ -11,7 +11,7 @@ export async function asTransportError(error: unknown): Promise<unknown> {
   const reachable = (await api<{ status?: string }>({ url: '/health' }).catch(() => null))?.status === 'ok';
   return new TransportError(
     reachable ? 'failed' : 'offline',
-    error.status ? error.message : 'The server did not answer in time',
+    error.status ? error.message : t('The server did not answer in time'),
   );
 }
 

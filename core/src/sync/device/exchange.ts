@@ -1,3 +1,4 @@
+import { t } from '../../language/translate';
 import { FORMAT, formatOf, isOutdated, OUTDATED, whoIsOutdated, type Outdated } from '../format';
 import { unpackPage, type PackedPage } from '../packed-page';
 import type { ChangeEvent, Page } from '../protocol';
@@ -102,7 +103,7 @@ export class Exchange {
       const packed = unpackPage(text);
       // The first release's server takes any app for its own.
       const outdated = whoIsOutdated(FORMAT, formatOf(packed.page));
-      if (outdated) throw new TransportError(outdated, OUTDATED[outdated]);
+      if (outdated) throw new TransportError(outdated, t(OUTDATED[outdated]));
       // The next page travels while this one is stored. Its failure is met when it is awaited.
       coming = packed.page.more ? transport.pull(packed.page.cursor) : null;
       coming?.catch(() => undefined);
