@@ -6,6 +6,7 @@ export * from './contracts';
 export * from './documents';
 export * from './equipment';
 export * from './fleet';
+export * from './history';
 export * from './labels';
 export * from './meters';
 export * from './organisation';

@@ -1,6 +1,7 @@
 import type { Intent, Saved } from '@fmm/core';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useFeedback } from '../context/FeedbackContext';
+import { PastContext } from '../context/PastContext';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { useSaving } from './useSaving';
 
@@ -18,6 +19,7 @@ export function useChanges(): Changes {
   const workspace = useWorkspace();
   const { toast } = useFeedback();
   const saving = useSaving();
+  const past = useContext(PastContext).records;
   return useMemo(() => {
     const save: Changes['save'] = (...intents) => saving(intents, () => workspace.device.submit(intents));
     return {
@@ -27,8 +29,8 @@ export function useChanges(): Changes {
         toast(result.saved ? done : result.reason, { failure: !result.saved });
         return result.saved;
       },
-      objection: (intent) => workspace.device.objection(intent),
-      allows: (intent) => workspace.device.objection(intent) === null,
+      objection: (intent) => workspace.device.objection(intent, past),
+      allows: (intent) => workspace.device.objection(intent, past) === null,
     };
-  }, [workspace, toast, saving]);
+  }, [workspace, toast, saving, past]);
 }

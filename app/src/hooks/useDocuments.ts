@@ -3,7 +3,9 @@ import {
   documentAsHtml,
   ENGLISH,
   inLanguage,
+  spokenLanguage,
   tablesAsCsv,
+  type Language,
   type PrintedDocument,
   type Table,
 } from '@fmm/core';
@@ -14,17 +16,28 @@ import { useOrganisation } from './useRecords';
 // A spreadsheet program reads numbers as its device writes them, whatever language this app shows.
 const spreadsheetMark = () => inLanguage({ ...ENGLISH, locale: deviceLocale() }, decimalMark);
 
+type Make = () => PrintedDocument;
+
+/** A document, or the way to one that first needs something from the server. */
+export type Paper = Make | { fetchIn(language: Language): Promise<Make> };
+
+export const readyToMake = async (paper: Paper, language = spokenLanguage()): Promise<Make> =>
+  'fetchIn' in paper ? paper.fetchIn(language) : paper;
+
 /**
  * Prints and exports what `core` has laid out. Names have no file ending.
- * A paper is made in the organisation's language, so `make` must work out all of its words itself.
+ * A paper is made in the organisation's language, so it must work out all of its words itself.
  */
 export function useDocuments() {
   const organisation = useOrganisation();
-  const page = async (make: () => PrintedDocument) =>
-    inLanguage(await loadLanguage(organisation.language), () => documentAsHtml(make(), organisation));
+  const page = async (paper: Paper) => {
+    const language = await loadLanguage(organisation.language);
+    const make = await readyToMake(paper, language);
+    return inLanguage(language, () => documentAsHtml(make(), organisation));
+  };
   return {
-    print: async (make: () => PrintedDocument) => printPage(await page(make)),
-    exportPdf: async (name: string, make: () => PrintedDocument) => sharePdf(`${name}.pdf`, await page(make)),
+    print: async (paper: Paper) => printPage(await page(paper)),
+    exportPdf: async (name: string, paper: Paper) => sharePdf(`${name}.pdf`, await page(paper)),
     exportCsv: (name: string, tables: readonly Table[]) =>
       shareFile(`${name}.csv`, tablesAsCsv(tables, spreadsheetMark()), 'text/csv'),
   };

@@ -1,8 +1,16 @@
 import { roleMay, type DeviceView, type OpName, type Organisation, type User } from '@fmm/core';
+import { useContext } from 'react';
+import { PastContext } from '../context/PastContext';
 import { useDeviceState } from './sync/useDeviceState';
 
-/** The records on this device with its unsent changes on top. A new value comes with each change. */
-export const useRecords = (): DeviceView => useDeviceState((state) => state.view);
+/**
+ * The records on this device with its unsent changes on top, and within a `PastOf` the fetched past beneath.
+ * A new value comes with each change.
+ */
+export function useRecords(): DeviceView {
+  const own = useDeviceState((state) => state.view);
+  return useContext(PastContext).view ?? own;
+}
 
 // Screens are shown only once the copy holds both of these.
 export const useOrganisation = (): Organisation =>

@@ -20,6 +20,8 @@ export interface Table {
   title?: string;
   columns: readonly Column[];
   rows: Rows;
+  /** How many rows there are in all, where `rows` may be only the first of them. */
+  rowCount?: number;
   totals?: readonly Cell[];
   /** Where its money is not in the organisation's currency. */
   currency?: string;

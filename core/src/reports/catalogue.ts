@@ -31,6 +31,8 @@ export interface ReportType {
   /** It takes one date, in place of a range. */
   oneDay?: boolean;
   byPerson?: boolean;
+  /** It goes by assets and their moves alone, which a device keeps for all time. */
+  ofAssets?: boolean;
   compute: ComputeReport;
 }
 
@@ -53,6 +55,7 @@ export const REPORTS: Record<ReportKind, ReportType> = {
     summary: phrase('Assets and their value, by unit and category'),
     basis: phrase('What is held is counted at the end of the last day. {basis}', { basis: ASSET_BASIS }),
     fileName: coded('fileName.inventory', 'inventory'),
+    ofAssets: true,
     compute: inventoryReport,
   },
   financial: {
@@ -79,6 +82,7 @@ export const REPORTS: Record<ReportKind, ReportType> = {
     basis: ASSET_BASIS,
     oneDay: true,
     fileName: coded('fileName.holdings', 'holdings'),
+    ofAssets: true,
     compute: holdingsReport,
   },
   ledger: {
@@ -86,6 +90,7 @@ export const REPORTS: Record<ReportKind, ReportType> = {
     summary: phrase('From opening to closing, by count and value'),
     basis: phrase('Opening + added + moved in − moved out − disposed = closing. {basis}', { basis: ASSET_BASIS }),
     fileName: coded('fileName.ledger', 'ledger'),
+    ofAssets: true,
     compute: ledgerReport,
   },
   movements: {
@@ -96,6 +101,7 @@ export const REPORTS: Record<ReportKind, ReportType> = {
     ),
     byPerson: true,
     fileName: coded('fileName.movements', 'movements'),
+    ofAssets: true,
     compute: movementReport,
   },
 };

@@ -7,7 +7,7 @@ export type { DeviceView } from './device/device-view';
 export type { DeviceState } from './device/local-state';
 export type { QueueEdit } from './device/op-queue';
 export * from './device/ports';
-export { answerTo, heldBack, isLeaving, isStuck, needsAttention, type QueuedOp } from './device/queued-op';
+export { answerTo, heldBack, isLeaving, isStuck, isUnsent, needsAttention, type QueuedOp } from './device/queued-op';
 export * from './format';
 export * from './packed-page';
 export * from './protocol';

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { accountRoutes } from '../accounts/routes';
 import { attachmentRoutes } from '../attachments/routes';
 import { calendarRoutes } from '../calendar/routes';
+import { historyRoutes } from '../history/routes';
 import { openApiRoutes } from '../openapi/routes';
 import { operationRoutes } from '../operations/routes';
 import { organisationRoutes } from '../organisation/routes';
@@ -16,6 +17,7 @@ export const routes: ((app: FastifyInstance, services: Services) => void)[] = [
   attachmentRoutes,
   spreadsheetRoutes,
   calendarRoutes,
+  historyRoutes,
   organisationRoutes,
   operationRoutes,
   openApiRoutes,

@@ -60,12 +60,11 @@ test('the replies are as it says', async () => {
     'POST /calendar/feed': {},
     'POST /server/key-copy': {},
   };
+  const past = `?entity=asset&id=${parentId}&ids=${parentId}&kind=ledger&before=2030-01-01&from=2020-01-01&to=2030-01-01`;
   for (const [route, { gives }] of Object.entries(describeRoutes())) {
     if (gives.includes('/') || !(route.startsWith('GET') || route in bodies)) continue;
-    expect(
-      faultsIn(gives, await admin.json(route.split(' ')[1].replace('{id}', invited), bodies[route])),
-      route,
-    ).toBeNull();
+    const path = route.split(' ')[1].replace('{id}', invited) + (route.includes('/history/') ? past : '');
+    expect(faultsIn(gives, await admin.json(path, bodies[route])), route).toBeNull();
   }
   expect(faultsIn('Error', await (await admin.request('/auth/link', {})).json())).toBeNull();
 });

@@ -26,6 +26,16 @@ const mark = { epoch: text, position: whole, serverTime: instant };
 const rowProblems = listOf(having({ row: whole, reason: text }));
 const sheetAsRead = { sheet: orNull(text), headerRow: orNull(whole), columns: anyObject };
 const invitations = listOf(having({ id: text, orgId: text, organisationName: text, role: { enum: [...ROLES] } }));
+const figure = having({ label: text, value: { type: 'number' }, text });
+const score = having({
+  name: text,
+  due: whole,
+  onTime: whole,
+  late: whole,
+  skipped: whole,
+  missed: whole,
+  overdue: whole,
+});
 const membership = {
   user: having({ id: text, orgId: orNull(text), displayName: text, role: { enum: [...ROLES, null] } }),
   organisation: orNull(ref('Record')),
@@ -125,6 +135,29 @@ export const REPLIES = {
       ),
     ),
     cursor: orNull(text),
+  }),
+  Past: having({ records: byEntity(ref('Record')), leftOut: whole }),
+  CountResults: having({
+    results: { type: 'object', additionalProperties: having({ expected: whole, found: whole, missing: whole }) },
+  }),
+  Report: having({
+    totals: listOf(figure),
+    chart: having({ title: text, bars: listOf(figure) }),
+    tables: listOf(
+      having({
+        title: text,
+        columns: listOf(having({ title: text })),
+        rows: listOf({ type: 'array' }),
+        rowCount: whole,
+      }),
+    ),
+  }),
+  Compliance: having({
+    total: score,
+    months: listOf(score),
+    units: listOf(score),
+    people: listOf(score),
+    shortfalls: listOf(having({ planId: text, dueOn: text, result: text })),
   }),
   FeedStatus: having({ feed: orNull(having({ scope: text, createdAt: instant })) }),
   FeedAddress: having({ path: text }),

@@ -1,8 +1,9 @@
-import { field, newOrganisationSchema } from '@fmm/core';
+import { field, newOrganisationSchema, type QuestionName } from '@fmm/core';
 import { object } from 'yup';
 import { googleBody, invitationBody, linkBody, mailLinkBody, revokeBody, sessionsBody } from '../accounts/routes';
 import { downloadParams, uploadFields } from '../attachments/routes';
 import { feedRequest } from '../calendar/routes';
+import { HISTORY_ROUTES } from '../history/routes';
 import { userParams } from '../organisation/access-routes';
 import { auditQuery } from '../organisation/audit-log';
 import { optionsSchema } from '../spreadsheets/upload';
@@ -30,6 +31,7 @@ export function describeRoutes(): Record<string, DescribedRoute> {
   const batch = jsonSchemaOf(batchSchema);
   const ops = { ...batch.properties?.ops, items: ref('Op') };
   const [user, sessions] = [jsonSchemaOf(userParams), jsonSchemaOf(sessionsBody)];
+  const history = (name: QuestionName) => jsonSchemaOf(HISTORY_ROUTES[name].query);
   return {
     'GET /health': { summary: 'Whether the server and its database are ready', open: true, gives: 'Health' },
     'GET /openapi.json': { summary: 'This description', open: true, gives: 'Nothing' },
@@ -101,6 +103,33 @@ export function describeRoutes(): Record<string, DescribedRoute> {
       gives: 'Nothing',
     },
     'POST /users/{id}/erase': { summary: "Erase a person's name and address", path: user, gives: 'Nothing' },
+    'GET /history/record': {
+      summary: "One record's whole history, or its details",
+      query: history('record'),
+      gives: 'Past',
+    },
+    'GET /history/records': {
+      summary: 'Records that devices may have dropped, by id',
+      query: history('records'),
+      gives: 'Past',
+    },
+    'GET /history/orders': {
+      summary: 'The latest orders closed before a day that match',
+      query: history('orders'),
+      gives: 'Past',
+    },
+    'GET /history/locations': {
+      summary: 'The latest odometer readings with a place before a day',
+      query: history('locations'),
+      gives: 'Past',
+    },
+    'GET /history/counts': { summary: "Each count's result", query: history('counts'), gives: 'CountResults' },
+    'GET /history/report': { summary: 'A report over any period', query: history('report'), gives: 'Report' },
+    'GET /history/compliance': {
+      summary: 'Compliance over any period',
+      query: history('compliance'),
+      gives: 'Compliance',
+    },
     'GET /calendar/feed': { summary: 'Whether the caller has a calendar feed', gives: 'FeedStatus' },
     'POST /calendar/feed': {
       summary: "Make or replace the caller's calendar feed",

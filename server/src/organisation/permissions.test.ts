@@ -8,6 +8,7 @@ const MEMBERS = ['admin', 'manager', 'technician', 'driver', 'viewer'];
 const WRITERS = ['admin', 'manager', 'technician', 'driver'];
 const MAINTAINERS = ['admin', 'manager', 'technician'];
 const DRIVING = ['admin', 'manager', 'driver'];
+const READERS = ['admin', 'manager', 'viewer'];
 const MANAGERS = ['admin', 'manager'];
 const ADMINS = ['admin'];
 const SERVER = [];
@@ -84,6 +85,13 @@ const ROUTES = Object.entries({
   'POST /sync/ops': MEMBERS,
   'GET /events': MEMBERS,
   'GET /attachments/:id': MEMBERS,
+  'GET /history/record': MEMBERS,
+  'GET /history/records': MEMBERS,
+  'GET /history/orders': MEMBERS,
+  'GET /history/locations': MEMBERS,
+  'GET /history/counts': MEMBERS,
+  'GET /history/report': READERS,
+  'GET /history/compliance': READERS,
   'GET /calendar/feed': MEMBERS,
   'POST /calendar/feed': MEMBERS,
   'POST /calendar/feed/revoke': MEMBERS,

@@ -1,4 +1,13 @@
-import { ENTITIES, fillAddedFields, inChunks, type AnyRecord, type Block, type Entity, type Key } from '@fmm/core';
+import {
+  ENTITIES,
+  fillAddedFields,
+  inChunks,
+  recordsIn,
+  type AnyRecord,
+  type Block,
+  type Entity,
+  type Key,
+} from '@fmm/core';
 import { sql, type RawBuilder, type TableMetadata } from 'kysely';
 import {
   CHECKLIST_COLUMN,
@@ -57,6 +66,9 @@ function layoutOf({ columns }: TableMetadata): Layout {
     hasChecklist: fields.includes(CHECKLIST_FIELD),
   };
 }
+
+const kindOf = ({ booleans, json }: Layout, field: string): ColumnKind =>
+  booleans.includes(field) ? 'boolean' : json.includes(field) ? 'json' : 'plain';
 
 // Both databases take 1 and 0 for a boolean.
 const storable = (value: unknown): unknown => (typeof value === 'boolean' ? Number(value) : value);
@@ -156,10 +168,8 @@ export class RecordTables {
 
   /** The records that meet every match and are not deleted, written out by the database itself. */
   async blockIn(db: Db, orgId: string, entity: Entity, matches: Match[]): Promise<Block | undefined> {
-    const { fields, booleans, json, hasChecklist } = this.layouts[entity];
+    const { fields, hasChecklist } = this.layouts[entity];
     const listed = fields.filter((field) => field !== 'orgId');
-    const kindOf = (field: string): ColumnKind =>
-      booleans.includes(field) ? 'boolean' : json.includes(field) ? 'json' : 'plain';
     const key = `${entity} block by ${matches.map(({ field }) => field)}`;
     const values = matches.map((match) => this.engine.asList(match.values));
     const [lists] = await this.statements.run(db, key, [orgId, ...values], () =>
@@ -168,13 +178,27 @@ export class RecordTables {
         .where('orgId', '=', orgId)
         .where(({ and }) => and(matches.map(({ field, values }) => this.engine.isAnyOf(field, values))))
         .where('deletedAt', 'is', null)
-        .select(listed.map((field) => this.engine.jsonList(columnOf(field), kindOf(field)).as(field))),
+        .select(
+          listed.map((field) => this.engine.jsonList(columnOf(field), kindOf(this.layouts[entity], field)).as(field)),
+        ),
     );
     if (!lists?.id || lists.id === '[]') return undefined;
     if (hasChecklist)
       lists[CHECKLIST_FIELD] = await sharedChecklists(db, this.engine, orgId, lists[CHECKLIST_FIELD] as string);
     const members = listed.map((field) => `"${field}":${lists[field]}`);
     return { entity, columns: `{"orgId":${JSON.stringify(orgId)},${members.join()}}` };
+  }
+
+  /** Some fields of the records that meet a condition. Lists are several times quicker to read than rows. */
+  async partsOf(db: Db, orgId: string, entity: Entity, fields: string[], where: RawBuilder<boolean>) {
+    const lists = await anyTables(db)
+      .selectFrom(entity)
+      .where('orgId', '=', orgId)
+      .where(where)
+      .select(fields.map((field) => this.engine.jsonList(field, kindOf(this.layouts[entity], field)).as(field)))
+      .executeTakeFirstOrThrow();
+    const members = fields.map((field) => `"${field}":${lists[field] ?? '[]'}`);
+    return recordsIn({ entity, columns: `{"orgId":${JSON.stringify(orgId)},${members.join()}}` });
   }
 
   /** Inserts records or, given the fields that changed, updates only those, so that other indexes stay untouched. */

@@ -21,6 +21,10 @@ export interface Bounds {
   shortRead: number;
   /** The long reads of one organisation that may be waiting. */
   waitingReads: number;
+  /** A question about the past that the serving process answers itself: ten years of a machine with a daily meter. */
+  reportInPlace: Allowance;
+  /** The largest such question: about 1,200,000 rows, which a side process's heap holds. */
+  report: Allowance;
   /** The memory that one organisation's large requests may take together. */
   bodyBytes: number;
 }
@@ -34,6 +38,8 @@ const BOUNDS: Bounds = {
   appRequestMs: 8000,
   shortRead: 2000,
   waitingReads: 200,
+  reportInPlace: { inAll: 40_000, atOnce: 30_000 },
+  report: { inAll: 6_000_000, atOnce: 6_000_000 },
   bodyBytes: 128e6,
 };
 
@@ -69,6 +75,7 @@ export class Workload {
   readonly writeTurns = new Turns();
   readonly writing: Side;
   readonly reading: Side;
+  readonly reporting: Side;
   /** For each organisation that has any, the long reads that are running or waiting. */
   readonly longReads = new Map<string, number>();
 
@@ -76,9 +83,10 @@ export class Workload {
   constructor(jobsInPlace?: SideJobs) {
     this.writing = new Side(jobsInPlace);
     this.reading = new Side(jobsInPlace);
+    this.reporting = new Side(jobsInPlace);
   }
 
   async stop(): Promise<void> {
-    await Promise.all([this.writing.stop(), this.reading.stop()]);
+    await Promise.all([this.writing.stop(), this.reading.stop(), this.reporting.stop()]);
   }
 }

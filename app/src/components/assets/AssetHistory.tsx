@@ -21,6 +21,7 @@ import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import type { Action } from '../../types/look';
 import { dotted, present } from '../../utils/lists';
+import { PastNotice } from '../history/PastNotice';
 import { Section } from '../ui/Card';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
 import { assetBadge } from './asset-look';
@@ -145,6 +146,7 @@ export function AssetHistory({ asset }: { asset: Asset }) {
   };
   return (
     <Section title={t('History')} icon="time" tone="green" action={undo}>
+      <PastNotice gap="work" />
       <Timeline entries={[...events.map(entryOf), registered]} empty="" />
     </Section>
   );

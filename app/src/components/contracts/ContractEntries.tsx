@@ -7,11 +7,13 @@ import {
   type ContractAdjustment,
   type Expense,
 } from '@fmm/core';
+import { useLinkedPast } from '../../hooks/history/usePast';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
+import { PastNotice } from '../history/PastNotice';
 import { IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { RecordRow } from '../ui/RecordRow';
@@ -61,13 +63,15 @@ export function SpendingHistory({ contract, ofBudget, onEdit }: SpendingHistoryP
   const expenses = entriesOfContract(db, 'expense', contract.id).filter(
     ({ budgetId }) => !ofBudget || budgetId === ofBudget,
   );
+  const past = useLinkedPast(expenses.map(({ workOrderId }) => workOrderId));
   return (
     <Section title={t('Spending history')} icon="receipt" tone="amber">
+      <PastNotice gap="names" past={past} />
       {expenses.length === 0 && <Text tone="secondary">{t('Nothing has been spent yet.')}</Text>}
       <ShortList items={expenses}>
         {(expense) => {
           const { id, description, date, budgetId, workOrderId, valueCents } = expense;
-          const order = workOrderId && recordLabel(db, 'workOrder', workOrderId);
+          const order = workOrderId && recordLabel(past.view ?? db, 'workOrder', workOrderId);
           return (
             <Row key={id} gap="xs">
               <Stack grow>

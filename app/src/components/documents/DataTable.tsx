@@ -17,7 +17,7 @@ interface DataTableProps {
 
 /** A table on screen. It shows its first rows, and scrolls sideways where it must. Exports hold every row. */
 export function DataTable({
-  table: { columns, rows, totals, currency },
+  table: { columns, rows, totals, currency, rowCount = rows.length },
   empty = t('Nothing to show.'),
 }: DataTableProps) {
   const styles = useStyles();
@@ -60,7 +60,11 @@ export function DataTable({
           {lines.map((texts, at) => line(texts, at, !!totals && at === lines.length - 1))}
         </View>
       </ScrollView>
-      <ShowMore left={rows.length - shown} onPress={() => setShown(shown + MORE_AT_A_TIME)} />
+      <ShowMore
+        left={rows.length - shown}
+        unfetched={rowCount - rows.length}
+        onPress={() => setShown(shown + MORE_AT_A_TIME)}
+      />
     </View>
   );
 }

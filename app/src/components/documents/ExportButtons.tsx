@@ -1,15 +1,19 @@
-import { t, type PrintedDocument } from '@fmm/core';
-import { useDocuments } from '../../hooks/useDocuments';
+import { t } from '@fmm/core';
+import { readyToMake, useDocuments, type Paper } from '../../hooks/useDocuments';
 import { ButtonRow } from '../ui/Button';
 
 /** `document` is called only when someone exports, so a long one costs nothing until then. */
-export function ExportButtons({ name, document }: { name: string; document: () => PrintedDocument }) {
+export function ExportButtons({ name, document }: { name: string; document: Paper }) {
   const { exportPdf, exportCsv } = useDocuments();
   return (
     <ButtonRow
       actions={[
         { label: t('Export PDF'), icon: 'document-text-outline', onPress: () => exportPdf(name, document) },
-        { label: t('Export CSV'), icon: 'grid-outline', onPress: () => exportCsv(name, document().tables) },
+        {
+          label: t('Export CSV'),
+          icon: 'grid-outline',
+          onPress: async () => exportCsv(name, (await readyToMake(document))().tables),
+        },
       ]}
     />
   );

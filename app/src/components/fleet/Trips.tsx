@@ -1,9 +1,11 @@
 import { readingNote, t, tripsAndNotes, userName, type Vehicle } from '@fmm/core';
 import { useMemo } from 'react';
+import { useLacks } from '../../hooks/history/usePast';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
+import { PastNotice } from '../history/PastNotice';
 import { Section } from '../ui/Card';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
 import { kmText } from './fleet-look';
@@ -11,6 +13,7 @@ import { kmText } from './fleet-look';
 export function Trips({ vehicle }: { vehicle: Vehicle }) {
   const nav = useNav();
   const db = useRecords();
+  const partial = useLacks('trips');
   const format = useFormat();
   const entries = useMemo(
     () =>
@@ -36,7 +39,11 @@ export function Trips({ vehicle }: { vehicle: Vehicle }) {
         onPress: () => nav.navigate('FleetMap', { vehicle: vehicle.id }),
       }}
     >
-      <Timeline entries={entries} empty={t('No trips yet. A trip is the stretch between two odometer readings.')} />
+      <PastNotice gap="trips" />
+      <Timeline
+        entries={entries}
+        empty={partial ? '' : t('No trips yet. A trip is the stretch between two odometer readings.')}
+      />
     </Section>
   );
 }

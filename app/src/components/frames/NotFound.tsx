@@ -1,7 +1,9 @@
 import { recordNotFound, t, type Entity } from '@fmm/core';
 import { View } from 'react-native';
+import { useLacks } from '../../hooks/history/usePast';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { centred, space, widths } from '../../theme';
+import { PastNotice } from '../history/PastNotice';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loading';
 import { Screen } from './Screen';
@@ -11,12 +13,14 @@ import { TopBar, useLeave } from './TopBar';
 export function NotFound({ entity, what }: { entity?: Entity; what?: string }) {
   const leave = useLeave();
   const { complete } = useSyncStatus();
+  const mayBeOlder = useLacks('orders');
   return (
     <Screen>
       <View style={[centred(widths.detail), { paddingHorizontal: space.gutter }]}>
         <TopBar />
+        <PastNotice gap="orders" />
       </View>
-      {complete ? (
+      {mayBeOlder ? null : complete ? (
         <EmptyState
           icon="help-circle-outline"
           title={what ? `${what} not found` : entity ? t(recordNotFound(entity)) : t('Page not found')}

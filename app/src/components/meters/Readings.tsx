@@ -18,6 +18,7 @@ import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useOrganisation, useRecords, useRoleMay } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
+import { PastNotice } from '../history/PastNotice';
 import { Button, IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { PendingBadge } from '../ui/Badge';
@@ -99,6 +100,7 @@ export function Readings({ targetType, targetId }: Meter) {
       {readings.length > shown && (
         <Button kind="quiet" label={t('Earlier readings')} onPress={() => setShown(shown + 30)} />
       )}
+      {readings.length <= shown && <PastNotice gap={targetType === 'vehicle' ? 'odometer' : 'hours'} />}
       {adding && <ReadingSheet targetType={targetType} targetId={targetId} onClose={() => setAdding(false)} />}
       {correcting && (
         <CorrectReadingSheet meter={meter} reading={correcting} onClose={() => setCorrecting(undefined)} />

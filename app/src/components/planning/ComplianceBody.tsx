@@ -2,8 +2,6 @@ import {
   BREAKDOWN_NAMES,
   COMPLIANCE_BASIS,
   COMPLIANCE_RESULT_NAMES,
-  complianceDocument,
-  complianceOf,
   countOf,
   formatPercent,
   reportFileName,
@@ -13,8 +11,8 @@ import {
   wholePercent,
   type ComplianceQuery,
 } from '@fmm/core';
-import { useMemo, useState } from 'react';
-import { useViewpoint } from '../../hooks/planning/useOutlooks';
+import { useState } from 'react';
+import { useCompliance } from '../../hooks/history/useFigures';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useWidthClass } from '../../theme';
@@ -22,6 +20,7 @@ import { optionsFrom } from '../../utils/lists';
 import { BarChart } from '../documents/BarChart';
 import { DataTable } from '../documents/DataTable';
 import { ExportButtons } from '../documents/ExportButtons';
+import { FiguresNotice } from '../history/FiguresNotice';
 import { Section } from '../ui/Card';
 import { CountCard } from '../ui/CountCard';
 import { EmptyState } from '../ui/EmptyState';
@@ -36,10 +35,12 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
-  const viewpoint = useViewpoint();
   const { tablet, desktop } = useWidthClass();
   const [by, setBy] = useState<keyof typeof BREAKDOWN_NAMES>('months');
-  const compliance = useMemo(() => complianceOf(db, query, viewpoint), [db, query, viewpoint]);
+  const figures = useCompliance(query);
+  const notice = <FiguresNotice figures={figures} period={query} />;
+  const compliance = figures.result;
+  if (!compliance) return notice;
   const { total } = compliance;
   if (total.due === 0) {
     const planned = countOf(db, 'preventivePlan') > 0;
@@ -67,6 +68,7 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
   }));
   return (
     <>
+      {notice}
       <Grid columns={desktop ? 6 : tablet ? 3 : 2}>
         <CountCard
           label={t('Compliance')}
@@ -87,7 +89,7 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
       </Text>
       <ExportButtons
         name={reportFileName(db, 'compliance', { ...query, unitId: query.unit })}
-        document={() => complianceDocument(db, query, compliance, viewpoint)}
+        document={figures.paper}
       />
       <Section title={t('Done on time')} icon="bar-chart" tone="green">
         <Row wrap gap="sm">
@@ -96,7 +98,7 @@ export function ComplianceBody({ query }: { query: ComplianceQuery }) {
         <BarChart bars={bars} max={100} />
         {tablet && <DataTable table={scoreTable(by, compliance)} />}
       </Section>
-      <Shortfalls duties={compliance.shortfalls} />
+      <Shortfalls duties={compliance.shortfalls} total={total.due - total.onTime} />
     </>
   );
 }

@@ -11,14 +11,15 @@ import { Heading, Text } from '../ui/Text';
 import { RESULT_LOOKS } from './compliance-look';
 
 /** The work that was not done on time, the latest first. Each leads to its order, or else to its plan. */
-export function Shortfalls({ duties }: { duties: readonly Duty[] }) {
+export function Shortfalls({ duties, total }: { duties: readonly Duty[]; total: number }) {
   const nav = useNav();
   const db = useRecords();
   const format = useFormat();
   const { tablet, desktop } = useWidthClass();
   const row = (duty: Duty, at: number) => {
     const { result, settledAt } = duty;
-    const order = db.get('workOrder', duty.orderId);
+    // An order that has left the device is fetched when it is opened.
+    const orderId = db.wholeSince === null ? db.get('workOrder', duty.orderId)?.id : duty.orderId;
     const plan = db.get('preventivePlan', duty.planId);
     const outcome = dotted(
       t(COMPLIANCE_RESULT_NAMES[result]),
@@ -37,8 +38,8 @@ export function Shortfalls({ duties }: { duties: readonly Duty[] }) {
         facts={tablet ? [due, ...whereAndWho] : phoneFacts}
         badges={[!tablet && { label: due, tone: 'grey' }, { label: outcome, tone: RESULT_LOOKS[result].tone }]}
         onPress={
-          order
-            ? () => nav.navigate('WorkOrder', { id: order.id })
+          orderId
+            ? () => nav.navigate('WorkOrder', { id: orderId })
             : plan && (() => nav.navigate('Plan', { id: plan.id }))
         }
       />
@@ -49,7 +50,9 @@ export function Shortfalls({ duties }: { duties: readonly Duty[] }) {
       <Heading>{t('Not done on time')}</Heading>
       {duties.length === 0 && <Text tone="secondary">{t('Everything was done on time.')}</Text>}
       <TableRows value={desktop}>
-        <ShortList items={[...duties].reverse()}>{row}</ShortList>
+        <ShortList items={[...duties].reverse()} total={total}>
+          {row}
+        </ShortList>
       </TableRows>
     </Stack>
   );

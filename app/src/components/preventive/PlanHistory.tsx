@@ -11,12 +11,14 @@ import {
   type PreventivePlan,
 } from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useLacks } from '../../hooks/history/usePast';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import type { Action } from '../../types/look';
 import { dotted } from '../../utils/lists';
+import { PastNotice } from '../history/PastNotice';
 import { Section } from '../ui/Card';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
 
@@ -37,6 +39,7 @@ const visitText = (visit: PlanOccurrence | undefined): string =>
 export function PlanHistory({ plan }: { plan: PreventivePlan }) {
   const nav = useNav();
   const db = useRecords();
+  const partial = useLacks('services');
   const format = useFormat();
   const { confirm } = useFeedback();
   const { allows, perform } = useChanges();
@@ -76,9 +79,12 @@ export function PlanHistory({ plan }: { plan: PreventivePlan }) {
   }));
   return (
     <Section title={t('History')} icon="time" tone="violet">
+      <PastNotice gap="services" />
       <Timeline
         entries={entries}
-        empty={t('Nothing since the plan was set up. Each service shows here once it is done or skipped.')}
+        empty={
+          partial ? '' : t('Nothing since the plan was set up. Each service shows here once it is done or skipped.')
+        }
       />
     </Section>
   );

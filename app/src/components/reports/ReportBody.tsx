@@ -1,10 +1,10 @@
-import { reportDocument, reportFileName, REPORTS, t, type ReportFilter, type ReportKind } from '@fmm/core';
-import { useMemo } from 'react';
-import { useOrganisation, useRecords } from '../../hooks/useRecords';
-import { useToday } from '../../hooks/useToday';
+import { reportFileName, REPORTS, t, type ReportFilter, type ReportKind } from '@fmm/core';
+import { useReport } from '../../hooks/history/useFigures';
+import { useRecords } from '../../hooks/useRecords';
 import { BarChart } from '../documents/BarChart';
 import { DataTable } from '../documents/DataTable';
 import { ExportButtons } from '../documents/ExportButtons';
+import { FiguresNotice } from '../history/FiguresNotice';
 import { Section } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
@@ -13,23 +13,17 @@ import { ReportTotals } from './ReportTotals';
 
 export function ReportBody({ kind, filter }: { kind: ReportKind; filter: ReportFilter }) {
   const db = useRecords();
-  const today = useToday();
-  const { timeZone, currency } = useOrganisation();
-  const { compute, basis, fileName } = REPORTS[kind];
+  const { basis, fileName } = REPORTS[kind];
   const { icon, tone } = REPORT_LOOKS[kind];
-  const report = useMemo(
-    () => compute(db, filter, { timeZone, currency, today }),
-    [compute, db, filter, timeZone, currency, today],
-  );
-  const { totals, chart, tables } = report;
+  const figures = useReport(kind, filter);
+  const notice = <FiguresNotice figures={figures} period={filter} />;
+  if (!figures.result) return notice;
+  const { totals, chart, tables } = figures.result;
   return (
     <>
+      {notice}
       <ReportTotals totals={totals} />
-      {/* A paper is worked out afresh, as its language may not be the screen's. */}
-      <ExportButtons
-        name={reportFileName(db, t(fileName), filter)}
-        document={() => reportDocument(db, kind, filter, compute(db, filter, { timeZone, currency, today }), today)}
-      />
+      <ExportButtons name={reportFileName(db, t(fileName), filter)} document={figures.paper} />
       {chart.bars.some(({ value }) => value > 0) && (
         <Section title={chart.title} icon="bar-chart" tone={tone}>
           <BarChart bars={chart.bars.map((bar) => ({ ...bar, tone }))} />

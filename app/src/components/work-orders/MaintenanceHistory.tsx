@@ -12,6 +12,7 @@ import {
 } from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useLacks } from '../../hooks/history/usePast';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -19,6 +20,7 @@ import { useRecords } from '../../hooks/useRecords';
 import type { Action } from '../../types/look';
 import { dotted } from '../../utils/lists';
 import { newId } from '../../utils/new-id';
+import { PastNotice } from '../history/PastNotice';
 import { PlanOrOtherWork } from '../preventive/PlanOrOtherWork';
 import { Section } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -36,6 +38,7 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
   const { allows, perform } = useChanges();
   const [recording, setRecording] = useState(false);
   const stopRecording = () => setRecording(false);
+  const partial = useLacks('work');
   const records = maintenanceOf(db, targetId);
 
   const actionFor = (record: MaintenanceRecord): Action | false => {
@@ -43,7 +46,8 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
     const remove = ['maintenanceRecord delete', id, {}] as const;
     const question = { title: t('Delete this record?'), message: titleOf(record), confirm: t('Delete'), danger: true };
     const order = db.get('workOrder', workOrderId);
-    if (order?.status !== 'done' && allows(remove)) {
+    const isOrderAway = partial && !!workOrderId && !order;
+    if (!isOrderAway && order?.status !== 'done' && allows(remove)) {
       return {
         label: t('Delete record'),
         onPress: async () => (await confirm(question)) && perform(t('Deleted'), remove),
@@ -82,7 +86,8 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
       tone="green"
       action={mayRecord && { label: t('Record work'), icon: 'add', onPress: () => setRecording(true) }}
     >
-      {records.length > 0 && (
+      <PastNotice gap="work" />
+      {records.length > 0 && !partial && (
         <Text variant="label" tone="secondary">
           {dotted(
             jobCount(records.length),
@@ -90,7 +95,7 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
           )}
         </Text>
       )}
-      <Timeline entries={entries} empty={t('No work has been recorded. Finished orders appear here.')} />
+      <Timeline entries={entries} empty={partial ? '' : t('No work has been recorded. Finished orders appear here.')} />
       <CancelledOrders targetId={targetId} />
       {recording && (
         <PlanOrOtherWork targetId={targetId} onClose={stopRecording}>

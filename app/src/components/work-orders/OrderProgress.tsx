@@ -56,7 +56,10 @@ export function OrderProgress({ order }: { order: WorkOrder }) {
   const { figure, caption } = {
     in_progress: { figure: <Stopwatch steps={steps} />, caption: t('Time worked') },
     waiting: { figure: t(coded('order.paused', 'Paused')), caption: dotted(reason, t('{worked} worked', { worked })) },
-    done: { figure: t('Work done'), caption: dotted(format.date(order.doneAt), who, t('{worked} worked', { worked })) },
+    done: {
+      figure: t('Work done'),
+      caption: dotted(format.date(order.doneAt), who, last && t('{worked} worked', { worked })),
+    },
     cancelled: { figure: t('Order cancelled'), caption: dotted(format.date(order.closedAt), who, reason) },
   }[status];
   const { icon, tone } = STATUS_LOOKS[status];

@@ -11,6 +11,7 @@ import { Attachments } from '../../components/attachments/Attachments';
 import { LinkedEquipment } from '../../components/equipment/LinkedEquipment';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { useLeave } from '../../components/frames/TopBar';
+import { PastOf } from '../../components/history/PastOf';
 import { Section } from '../../components/ui/Card';
 import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
@@ -80,7 +81,11 @@ export function AssetDetail({ id }: { id: string }) {
               <InfoRow icon="cash-outline" label={t('Value')} value={format.money(asset.valueCents)} />
               <InfoRow icon="trash-bin-outline" label={t('Disposed of')} value={format.date(asset.disposedAt)} />
             </Section>
-            {painted && <AssetHistory asset={asset} />}
+            {painted && (
+              <PastOf entity="asset" id={id}>
+                <AssetHistory asset={asset} />
+              </PastOf>
+            )}
           </>
         }
         second={

@@ -28,6 +28,7 @@ import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { ShortList } from '../../components/ui/ShortList';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useLinkedPast } from '../../hooks/history/usePast';
 import { useChanges } from '../../hooks/useChanges';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
@@ -48,6 +49,7 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
   const [expense, setExpense] = useState<Partial<Expense>>();
   const budget = db.get('budget', id);
   const contract = db.get('contract', budget?.contractId);
+  const past = useLinkedPast([budget?.workOrderId]);
   if (!budget || !contract) return <NotFound entity="budget" />;
 
   const { status, lines, totalCents, workOrderId, closedAt } = budget;
@@ -148,7 +150,10 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>) {
           <InfoRow
             icon="construct-outline"
             label={t('Work order')}
-            value={recordLabel(db, 'workOrder', workOrderId)}
+            value={
+              recordLabel(past.view ?? db, 'workOrder', workOrderId) ??
+              (past.state === 'whole' ? null : t('An older order'))
+            }
             onPress={() => nav.navigate('WorkOrder', { id: workOrderId })}
           />
         )}

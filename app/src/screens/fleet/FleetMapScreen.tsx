@@ -3,10 +3,12 @@ import { lazy, Suspense, useMemo } from 'react';
 import { kmText } from '../../components/fleet/fleet-look';
 import type { MapPoint } from '../../components/fleet/map-points';
 import { PageFrame } from '../../components/frames/PageFrame';
+import { PastNotice } from '../../components/history/PastNotice';
 import { Section } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Loading } from '../../components/ui/Loading';
 import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
+import { useEarlierLocations } from '../../hooks/history/usePast';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,7 +27,9 @@ const asEntry = ({ id, lat, lng, title, detail }: MapPoint): TimelineEntry => ({
 
 export function FleetMapScreen({ route: { params } }: ScreenProps<'FleetMap'>) {
   const { vehicle: vehicleId, route: routeId } = params ?? {};
-  const db = useRecords();
+  const own = useRecords();
+  const past = useEarlierLocations(routeId, vehicleId);
+  const db = past.view ?? own;
   const format = useFormat();
   const points = useMemo(() => {
     const readings = routeId ? readingsOfRoute(db, routeId) : fleetReadings(db, vehicleId);
@@ -46,12 +50,15 @@ export function FleetMapScreen({ route: { params } }: ScreenProps<'FleetMap'>) {
       subtitle={dotted(subject, t('{count, plural, one {# location} other {# locations}}', { count: points.length }))}
       width="page"
     >
+      <PastNotice gap="locations" past={past} />
       {points.length === 0 ? (
-        <EmptyState
-          icon="map-outline"
-          title={t('No locations yet')}
-          message={t('A place shows here when someone ticks "Record where I am" with an odometer reading or a run.')}
-        />
+        past.state === 'whole' && (
+          <EmptyState
+            icon="map-outline"
+            title={t('No locations yet')}
+            message={t('A place shows here when someone ticks "Record where I am" with an odometer reading or a run.')}
+          />
+        )
       ) : (
         <>
           <Suspense fallback={<Loading message={t('Opening the map…')} />}>

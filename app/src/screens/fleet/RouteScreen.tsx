@@ -16,9 +16,12 @@ import { RunCorrectionSheet } from '../../components/fleet/RunCorrectionSheet';
 import { RunSheet } from '../../components/fleet/RunSheet';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { PastNotice } from '../../components/history/PastNotice';
+import { PastOf } from '../../components/history/PastOf';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
+import { useLacks } from '../../hooks/history/usePast';
 import { useChanges } from '../../hooks/useChanges';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
@@ -32,11 +35,18 @@ export const RouteScreen = ({ route }: ScreenProps<'Route'>) => (
   <RouteDetail key={route.params.id} id={route.params.id} />
 );
 
-export function RouteDetail({ id }: { id: string }) {
+export const RouteDetail = ({ id }: { id: string }) => (
+  <PastOf entity="route" id={id}>
+    <RoutePage id={id} />
+  </PastOf>
+);
+
+function RoutePage({ id }: { id: string }) {
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
   const today = useToday();
+  const partial = useLacks('runs');
   const format = useFormat();
   const { perform } = useChanges();
   const [excusedId, excuse] = useState<string | null>(null);
@@ -112,7 +122,8 @@ export function RouteDetail({ id }: { id: string }) {
         tone="green"
         action={{ label: t('Map'), icon: 'map-outline', onPress: () => nav.navigate('FleetMap', { route: id }) }}
       >
-        <Timeline entries={past} empty={t('None yet. Each run is listed here once its day is over.')} />
+        <PastNotice gap="runs" />
+        <Timeline entries={past} empty={partial ? '' : t('None yet. Each run is listed here once its day is over.')} />
       </Section>
       {excused && <RunSheet route={route} run={excused} to="skipped" onClose={() => excuse(null)} />}
       {corrected && <RunCorrectionSheet run={corrected} onClose={() => correct(null)} />}

@@ -5,6 +5,7 @@ import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
 import { Trips } from '../../components/fleet/Trips';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { PastOf } from '../../components/history/PastOf';
 import { Readings } from '../../components/meters/Readings';
 import { ReadingSheet } from '../../components/meters/ReadingSheet';
 import { TargetPlans } from '../../components/preventive/TargetPlans';
@@ -23,7 +24,13 @@ export const VehicleScreen = ({ route }: ScreenProps<'Vehicle'>) => (
   <VehicleDetail key={route.params.id} id={route.params.id} />
 );
 
-export function VehicleDetail({ id }: { id: string }) {
+export const VehicleDetail = ({ id }: { id: string }) => (
+  <PastOf entity="vehicle" id={id}>
+    <VehiclePage id={id} />
+  </PastOf>
+);
+
+function VehiclePage({ id }: { id: string }) {
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();

@@ -5,22 +5,22 @@ import {
   countList,
   countOf,
   countTitle,
-  findingsOf,
   t,
-  totalsOf,
   unitName,
-  type DeviceView,
+  type CountResult,
   type Stocktake,
 } from '@fmm/core';
 import { useState } from 'react';
 import { ChoiceField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { ListFrame } from '../../components/frames/ListFrame';
+import { PastNotice } from '../../components/history/PastNotice';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { progressText } from '../../components/stocktakes/CountProgress';
 import { PillBar } from '../../components/ui/Pills';
 import type { RecordRowProps } from '../../components/ui/RecordRow';
 import { Text } from '../../components/ui/Text';
+import { useCountResults } from '../../hooks/history/useFigures';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -55,9 +55,11 @@ function StartSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-function resultParts(db: DeviceView, count: Stocktake): Pick<RecordRowProps, 'tone' | 'facts' | 'badges'> {
-  const findings = findingsOf(db, count);
-  const totals = totalsOf(findings);
+function resultParts(
+  count: Stocktake,
+  totals: CountResult | undefined,
+): Pick<RecordRowProps, 'tone' | 'facts' | 'badges'> {
+  if (!totals) return { tone: 'green' };
   const { found, missing, misplaced, unknown } = totals;
   const facts = [progressText(totals)];
   if (count.status === 'open') return { tone: 'blue', facts, badges: [{ label: t('Under way'), tone: 'blue' }] };
@@ -68,7 +70,7 @@ function resultParts(db: DeviceView, count: Stocktake): Pick<RecordRowProps, 'to
       missing > 0 && { label: t('{count, plural, other {# missing}}', { count: missing }), tone: 'red' },
       misplaced > 0 && { label: t('{count, plural, other {# misplaced}}', { count: misplaced }), tone: 'amber' },
       unknown > 0 && { label: t('{count, plural, other {# unknown}}', { count: unknown }), tone: 'violet' },
-      !findings.some(({ seenAt }) => seenAt) && { label: t('Nothing scanned'), tone: 'grey' },
+      !totals.anyScanned && { label: t('Nothing scanned'), tone: 'grey' },
       found > 0 && missing + misplaced + unknown === 0 && { label: t('All found'), tone: 'green' },
     ],
   };
@@ -81,6 +83,7 @@ export function StocktakeListScreen() {
   const [unit, setUnit] = useState<string>();
   const [starting, setStarting] = useState(false);
   const shown = countList(db, unit);
+  const { past, resultOf } = useCountResults(shown);
   const hasAny = countOf(db, 'stocktake') > 0;
   const add = useRoleMay()('stocktake create') && { label: t('Start a count'), onPress: () => setStarting(true) };
   return (
@@ -91,9 +94,12 @@ export function StocktakeListScreen() {
         count={{ count: shown.total, label: t('Shown'), icon: 'barcode', tone: 'green' }}
         filters={
           hasAny && (
-            <PillBar>
-              <UnitFilter value={unit} onChange={setUnit} />
-            </PillBar>
+            <>
+              <PillBar>
+                <UnitFilter value={unit} onChange={setUnit} />
+              </PillBar>
+              <PastNotice gap="countResults" past={past} />
+            </>
           )
         }
         onClearFilters={!!unit && (() => setUnit(undefined))}
@@ -105,7 +111,7 @@ export function StocktakeListScreen() {
           icon: 'barcode',
           title: unitName(db, count.unitId),
           subtitle: `${countTitle(count)}, ${format.date(count.closedAt ?? count.startedAt)}`,
-          ...resultParts(db, count),
+          ...resultParts(count, resultOf(count)),
           pending: db.isPending('stocktake', count.id),
           onPress: () => nav.navigate('Stocktake', { id: count.id }),
         })}

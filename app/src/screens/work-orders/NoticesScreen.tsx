@@ -1,12 +1,15 @@
 import { coded, noticesNewestFirst, orderLabel, phrase, t, userName, type Message, type Notice } from '@fmm/core';
 import { Attachments } from '../../components/attachments/Attachments';
 import { PageFrame } from '../../components/frames/PageFrame';
+import { PastNotice } from '../../components/history/PastNotice';
+import { PastOf } from '../../components/history/PastOf';
 import { ButtonRow } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Stack } from '../../components/ui/Stack';
 import { Heading, Text } from '../../components/ui/Text';
 import { OrderComments } from '../../components/work-orders/OrderComments';
+import { useLacks } from '../../hooks/history/usePast';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -29,6 +32,7 @@ function NoticeCard({ notice }: { notice: Notice }) {
   const { workOrderId: id } = notice;
   const name = userName(db, notice.userId);
   const order = db.get('workOrder', id);
+  const isBare = useLacks('orders');
   return (
     <Stack gap="sm">
       <Card>
@@ -56,8 +60,9 @@ function NoticeCard({ notice }: { notice: Notice }) {
           ]}
         />
       </Card>
-      {!order && <OrderComments orderId={id} mayAdd={false} />}
-      {!order && <Attachments parentType="workOrder" parentId={id} />}
+      <PastNotice gap="orders" />
+      {!order && !isBare && <OrderComments orderId={id} mayAdd={false} />}
+      {!order && !isBare && <Attachments parentType="workOrder" parentId={id} />}
     </Stack>
   );
 }
@@ -74,7 +79,9 @@ export function NoticesScreen() {
         />
       )}
       {notices.map((notice) => (
-        <NoticeCard key={notice.id} notice={notice} />
+        <PastOf key={notice.id} entity="workOrder" id={notice.workOrderId}>
+          <NoticeCard notice={notice} />
+        </PastOf>
       ))}
     </PageFrame>
   );

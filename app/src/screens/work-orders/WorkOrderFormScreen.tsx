@@ -11,13 +11,16 @@ import {
   TARGETS,
   titleOf,
 } from '@fmm/core';
+import { useState } from 'react';
 import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { PastOf } from '../../components/history/PastOf';
 import { Section } from '../../components/ui/Card';
 import { PlaceFields } from '../../components/work-orders/PlaceFields';
 import { useDraftFiles } from '../../hooks/attachments/useDraftFiles';
+import { useLacks } from '../../hooks/history/usePast';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -44,7 +47,23 @@ type Values = Record<(typeof FIELDS)[number], unknown>;
 const toPayload = ({ unitId, ...values }: Values): object =>
   values.targetType === 'none' ? { ...values, unitId } : values;
 
-export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
+export function WorkOrderFormScreen(props: ScreenProps<'WorkOrderForm'>) {
+  const id = props.route.params?.id;
+  const db = useRecords();
+  // Decided once, so that a form stays, with what was typed, if its order leaves the device meanwhile.
+  const [isAway] = useState(() => !db.get('workOrder', id));
+  if (!id || !isAway) return <OrderForm {...props} />;
+  return (
+    <PastOf entity="workOrder" id={id}>
+      <FetchedOrderForm {...props} />
+    </PastOf>
+  );
+}
+
+const FetchedOrderForm = (props: ScreenProps<'WorkOrderForm'>) =>
+  useLacks('orders') ? <NotFound entity="workOrder" /> : <OrderForm {...props} />;
+
+function OrderForm({ route }: ScreenProps<'WorkOrderForm'>) {
   const { params = {} } = route;
   const nav = useNav();
   const db = useRecords();

@@ -1,11 +1,22 @@
-import { coded, isUnfinished, MAINTAINERS, ORDER_STATUS_NAMES, orderList, PRIORITY_NAMES, t } from '@fmm/core';
+import {
+  coded,
+  isUnfinished,
+  listsClosedOrders,
+  MAINTAINERS,
+  ORDER_STATUS_NAMES,
+  orderList,
+  PRIORITY_NAMES,
+  t,
+} from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
+import { PastNotice } from '../../components/history/PastNotice';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { Pill, PillBar, Pills } from '../../components/ui/Pills';
 import { ORDER_OVERDUE } from '../../components/work-orders/order-look';
 import { orderRow } from '../../components/work-orders/order-row';
+import { useEarlierOrders } from '../../hooks/history/usePast';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
@@ -22,15 +33,21 @@ const FILTERS = { open: OPEN, overdue: ORDER_OVERDUE, waiting: WAITING, ...OTHER
 export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   const { status, unit, priority, mine } = route.params ?? {};
   const nav = useNav();
-  const db = useRecords();
+  const own = useRecords();
   const may = useRoleMay();
   const now = useNow();
   const units = useUnitOptions('own');
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('WorkOrder', { id }));
 
-  const assigneeId = mine && db.actor.id;
+  const assigneeId = mine && own.actor.id;
+  const past = useEarlierOrders({ search: query, status, unit, priority, assignee: assigneeId });
+  const db = past.view ?? own;
   const { isEmpty, total, counts, shown } = orderList(db, query, { status, unit, priority, assigneeId }, now);
+  // A count that would leave out older closed orders is not given.
+  const countsAll = own.wholeSince === null || (!status && past.state === 'whole' && past.leftOut === 0);
+  const countOf = (filter: keyof typeof counts) =>
+    countsAll || !listsClosedOrders(filter) ? counts[filter] : undefined;
   const create = may('workOrder create') && { label: t('Create'), onPress: () => nav.navigate('WorkOrderForm') };
   const invitation =
     db.actor.role === 'driver'
@@ -48,13 +65,13 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
       count={{ count: shown.total, label: t('Shown'), icon: 'construct' }}
       search={{ placeholder: t('Search number, title, tag or place'), value: query, onChange: setQuery }}
       filters={
-        !isEmpty && (
+        (!isEmpty || past.gaps.length > 0) && (
           <>
             <PillBar>
               <Pills
                 options={[
-                  { value: '', label: t(coded('orders.all', 'All')), count: total },
-                  ...optionsFrom(FILTERS).map((filter) => ({ ...filter, count: counts[filter.value] })),
+                  { value: '', label: t(coded('orders.all', 'All')), count: countsAll ? total : undefined },
+                  ...optionsFrom(FILTERS).map((filter) => ({ ...filter, count: countOf(filter.value) })),
                 ]}
                 value={status ?? ''}
                 onChange={(next) => nav.setParams({ status: next || undefined })}
@@ -79,6 +96,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
                 onChange={(next) => nav.setParams({ priority: next })}
               />
             </PillBar>
+            <PastNotice gap="orders" past={past} />
           </>
         )
       }

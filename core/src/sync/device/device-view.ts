@@ -1,5 +1,6 @@
 import type { Circumstances } from '../../commands/context';
 import { runOp, type Outcome } from '../../commands/run-op';
+import { Underlay } from '../../history/underlay';
 import { Overlay } from '../../records/overlay';
 import { SourceReader } from '../../records/reader';
 import type { Actor, Entity, Source } from '../../records/types';
@@ -64,17 +65,25 @@ export class DeviceView extends SourceReader {
   /** A first sync has brought what is current, and the past is still to come. Until then `wholeSince` lies ahead. */
   readonly awaitsPast: boolean;
 
-  constructor(private readonly replay: Replay) {
-    super(replay.world);
+  constructor(
+    private readonly replay: Replay,
+    source: Source = replay.world,
+  ) {
+    super(source);
     this.actor = replay.actor;
     this.horizon = replay.holdings.horizon;
     this.wholeSince = this.horizon.results;
     this.awaitsPast = replay.holdings.awaitsPast;
   }
 
+  /** This view with records from the server beneath it. What it says of its holdings is still about the device. */
+  over(past: Source): DeviceView {
+    return new DeviceView(this.replay, new Underlay(this.source, past));
+  }
+
   /** Whether this device has the order or count with all of its comments, answers, steps, files and lines. */
   hasDetails(entity: Entity, id: string): boolean {
-    return this.replay.holdings.hasDetails(entity, id) ?? this.get(entity, id) !== undefined;
+    return this.replay.holdings.hasDetails(entity, id) ?? this.replay.world.get(entity, id) !== undefined;
   }
 
   /** Whether the record has a change that the server hasn't taken yet. */

@@ -1,7 +1,9 @@
 import { makeOp, type Intent } from '../../commands/make-op';
 import { doubtAbout } from '../../commands/run-op';
+import { Underlay } from '../../history/underlay';
 import { t } from '../../language/translate';
 import { Overlay } from '../../records/overlay';
+import type { Source } from '../../records/types';
 import { subjectOf } from '../attention/subject';
 import { FORMAT, type Outdated } from '../format';
 import type { Op } from '../protocol';
@@ -54,9 +56,9 @@ export class Device {
   }
 
   /** Why this change would be refused right now, or null if it wouldn't be. */
-  objection(change: Intent | Op): string | null {
+  objection(change: Intent | Op, past?: Source): string | null {
     const { replay } = this.local;
-    const outcome = replay.run(this.asOp(change), new Overlay(replay.world));
+    const outcome = replay.run(this.asOp(change), new Overlay(past ? new Underlay(replay.world, past) : replay.world));
     return outcome.result === 'applied' ? null : t(outcome.reason);
   }
 

@@ -1,0 +1,5 @@
+export * from './figures';
+export * from './gaps';
+export * from './past-records';
+export * from './questions';
+export * from './underlay';
