@@ -32,9 +32,9 @@ export function counting(db: Reader, unitId: string): Intent[] {
 }
 
 /** A small town on a server whose clock the test moves on: three machines with a plan each, a van and its route. */
-export async function longLivedTown(foundedAt = '2021-03-10T09:00:00.000Z') {
+export async function longLivedTown(foundedAt = '2021-03-10T09:00:00.000Z', webRoot?: string) {
   let time = Date.parse(foundedAt);
-  const server = await startStandIn({ now: () => new Date((time += 1)).toISOString() });
+  const server = await startStandIn({ webRoot, now: () => new Date((time += 1)).toISOString() });
   const { admin, unitA, unitB } = await foundTestTown(server, { timeZone: 'Pacific/Auckland' });
   const technician = await admin.invite('technician', [unitA]);
   const today = () => new Date(time).toISOString().slice(0, 10);

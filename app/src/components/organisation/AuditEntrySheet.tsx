@@ -15,8 +15,8 @@ import {
   type AuditEntry,
   type FieldChange,
   type Message,
-  type Reader,
 } from '@fmm/core';
+import { useLacks } from '../../hooks/history/usePast';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import type { Tone } from '../../theme';
@@ -39,10 +39,15 @@ export const ACTION_LOOKS: Record<AuditAction, { label: Message; icon: IconName;
 export const auditedKind = ({ entity }: AuditEntry): string => (isEntity(entity) ? entityTitle(entity) : entity);
 
 /** A comment, a cost or another part goes under the name of the record that it belongs to. */
-export function auditedName(db: Reader, entry: AuditEntry): string {
-  const id = entry.partOf ?? entry.entityId;
-  const entity = ENTITIES.find((each) => (entry.partOf ? db.get(each, id) : each === entry.entity));
-  return (entity && recordLabel(db, entity, id)) ?? t('{kind}, since deleted', { kind: auditedKind(entry) });
+export function useAuditedName(): (entry: AuditEntry) => string {
+  const db = useRecords();
+  const mayBeOlder = useLacks('names');
+  return (entry) => {
+    const id = entry.partOf ?? entry.entityId;
+    const entity = ENTITIES.find((each) => (entry.partOf ? db.get(each, id) : each === entry.entity));
+    const kind = auditedKind(entry);
+    return (entity && recordLabel(db, entity, id)) ?? (mayBeOlder ? kind : t('{kind}, since deleted', { kind }));
+  };
 }
 
 /** What a new comment, cost or file says of itself. */
@@ -76,10 +81,11 @@ interface AuditEntrySheetProps {
 export function AuditEntrySheet({ entry, onShowRecord, onClose }: AuditEntrySheetProps) {
   const db = useRecords();
   const format = useFormat();
+  const nameOf = useAuditedName();
   const changes = useAuditChanges()(entry);
   return (
     <Sheet
-      title={auditedName(db, entry)}
+      title={nameOf(entry)}
       onClose={onClose}
       footer={<Button label={t("Show this record's history")} onPress={onShowRecord} />}
     >

@@ -1,4 +1,4 @@
-import { isRetired, serviceHistory, t, unitName, warrantyText, type Equipment } from '@fmm/core';
+import { isRetired, t, unitName, warrantyText, type Equipment } from '@fmm/core';
 import { useState } from 'react';
 import { AssetCode } from '../../components/assets/AssetCode';
 import { MoveSheet } from '../../components/assets/MoveSheet';
@@ -8,6 +8,7 @@ import { TagSheet } from '../../components/equipment/TagSheet';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
+import { PastOf } from '../../components/history/PastOf';
 import { Readings } from '../../components/meters/Readings';
 import { TargetPlans } from '../../components/preventive/TargetPlans';
 import { Section } from '../../components/ui/Card';
@@ -15,6 +16,7 @@ import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { MaintenanceHistory } from '../../components/work-orders/MaintenanceHistory';
 import { TargetOrders } from '../../components/work-orders/TargetOrders';
+import { useServiceHistory } from '../../hooks/history/useFigures';
 import { useViewpoint } from '../../hooks/planning/useOutlooks';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
@@ -30,7 +32,13 @@ export const EquipmentScreen = ({ route }: ScreenProps<'Equipment'>) => (
 
 export function EquipmentDetail({ id }: { id: string }) {
   const equipment = useRecords().get('equipment', id);
-  return equipment ? <FoundEquipment equipment={equipment} /> : <NotFound entity="equipment" />;
+  return equipment ? (
+    <PastOf entity="equipment" id={id}>
+      <FoundEquipment equipment={equipment} />
+    </PastOf>
+  ) : (
+    <NotFound entity="equipment" />
+  );
 }
 
 function FoundEquipment({ equipment }: { equipment: Equipment }) {
@@ -41,6 +49,7 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
   const viewpoint = useViewpoint();
   const painted = useAfterPaint();
   const { print } = useDocuments();
+  const history = useServiceHistory(equipment);
   const [task, setTask] = useState<'move' | 'tag'>();
   const deleteTool = useDeleteTool('equipment', id, useLeave());
   const asset = db.get('asset', equipment.assetId);
@@ -73,7 +82,7 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
         {
           label: t('Print history'),
           icon: 'print-outline',
-          onPress: () => print(() => serviceHistory(db, equipment, viewpoint)),
+          onPress: () => print(history),
         },
       ]}
     >

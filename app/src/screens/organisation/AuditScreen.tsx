@@ -11,13 +11,15 @@ import {
 } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
+import { PastNotice } from '../../components/history/PastNotice';
+import { LinkedPast } from '../../components/history/PastOf';
 import {
   ACTION_LOOKS,
   auditedKind,
-  auditedName,
   AuditEntrySheet,
   partWords,
   useAuditChanges,
+  useAuditedName,
 } from '../../components/organisation/AuditEntrySheet';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
@@ -47,13 +49,28 @@ const fetching = (): EmptyStateProps => ({
   message: t('It is kept on the server.'),
 });
 
+const ordersNamedIn = ({ diff }: AuditEntry): string[] =>
+  [diff.workOrderId?.from, diff.workOrderId?.to].filter((id) => typeof id === 'string');
+
 export function AuditScreen({ route }: ScreenProps<'Audit'>) {
   const { params: filter = {} } = route;
+  const log = useAuditLog(filter);
+  const named = log.items?.flatMap(({ entry }) => [entry.partOf ?? entry.entityId, ...ordersNamedIn(entry)]);
+  return (
+    <LinkedPast ids={named ?? []}>
+      <AuditList filter={filter} {...log} />
+    </LinkedPast>
+  );
+}
+
+type AuditListProps = ReturnType<typeof useAuditLog> & { filter: Parameters<typeof useAuditLog>[0] };
+
+function AuditList({ filter, items, problem, loadMore, reload }: AuditListProps) {
   const nav = useNav();
   const db = useRecords();
   const format = useFormat();
   const changesOf = useAuditChanges();
-  const { items, problem, loadMore, reload } = useAuditLog(filter);
+  const nameOf = useAuditedName();
   const [opened, setOpened] = useState<AuditEntry>();
   const people = [SYSTEM_USER_ID, ...db.all('user').map(({ id }) => id)]
     .map((id) => ({ value: id, label: userName(db, id) }))
@@ -66,7 +83,7 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
     return {
       icon,
       tone,
-      title: auditedName(db, entry),
+      title: nameOf(entry),
       subtitle: dotted(
         (!change || entry.partOf) && auditedKind(entry),
         change ? `${change.field}: ${change.text}` : partWords(entry),
@@ -134,6 +151,7 @@ export function AuditScreen({ route }: ScreenProps<'Audit'>) {
         onEndReached={problem ? undefined : loadMore}
         footer={
           <Stack gap="sm">
+            <PastNotice gap="names" />
             {items && problem && <Callout tone="red">{problem}</Callout>}
             {loadMore && <Button label={t('Show older entries')} onPress={loadMore} />}
           </Stack>

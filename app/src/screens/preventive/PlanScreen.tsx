@@ -27,6 +27,7 @@ import { useState } from 'react';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
+import { PastOf } from '../../components/history/PastOf';
 import { DUE_TONES, dueBadge, PLAN_ICON } from '../../components/preventive/plan-look';
 import { PlanHistory } from '../../components/preventive/PlanHistory';
 import { PlanSchedule } from '../../components/preventive/PlanSchedule';
@@ -207,7 +208,9 @@ export function PlanDetail({ id }: { id: string }) {
           </>
         }
       />
-      <PlanHistory plan={plan} />
+      <PastOf entity="preventivePlan" id={id}>
+        <PlanHistory plan={plan} />
+      </PastOf>
       {sheet === 'postpone' && <PostponeSheet plan={plan} onClose={close} />}
       {sheet === 'record' && <RecordWorkSheet plan={plan} onClose={close} />}
       {sheet === 'restart' && <RestartSheet plan={plan} onClose={close} />}

@@ -2,6 +2,9 @@ import { COUNT_OUTCOMES, countTitle, findingsInOrder, searchFindings, t, unitNam
 import { useMemo, useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { PageFrame } from '../../components/frames/PageFrame';
+import { PastNotice } from '../../components/history/PastNotice';
+import { PastOf } from '../../components/history/PastOf';
 import { CountActions, CountExport } from '../../components/stocktakes/CountActions';
 import { CountProgress } from '../../components/stocktakes/CountProgress';
 import { findingRow, outcomeName } from '../../components/stocktakes/finding-row';
@@ -10,6 +13,7 @@ import { SearchField } from '../../components/ui/Input';
 import { Pills } from '../../components/ui/Pills';
 import { Sheet } from '../../components/ui/Sheet';
 import { Row, Stack } from '../../components/ui/Stack';
+import { useLacks } from '../../hooks/history/usePast';
 import { useCount } from '../../hooks/stocktakes/useCount';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
@@ -32,12 +36,19 @@ const noneOf = (): Record<CountOutcome, { title: string; message: string }> => (
 
 const SIDE_BY_SIDE = { flexDirection: 'row', alignItems: 'center', gap: space.xl } as const;
 
-export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
+export const StocktakeScreen = (props: ScreenProps<'Stocktake'>) => (
+  <PastOf entity="stocktake" id={props.route.params.id}>
+    <CountPage {...props} />
+  </PastOf>
+);
+
+function CountPage({ route }: ScreenProps<'Stocktake'>) {
   const { id } = route.params;
   const show = COUNT_OUTCOMES.find((outcome) => outcome === route.params.show) ?? 'missing';
   const nav = useNav();
   const format = useFormat();
   const { db, count, findings, totals } = useCount(id);
+  const isBare = useLacks('countResults');
   const { tablet } = useWidthClass();
   const [query, setQuery] = useState('');
   const [openId, setOpenId] = useState<string>();
@@ -50,6 +61,22 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
   );
   if (!count) return <NotFound entity="stocktake" />;
 
+  const heading = {
+    title: unitName(db, count.unitId),
+    subtitle: dotted(
+      countTitle(count),
+      count.closedAt
+        ? t('Closed {date}', { date: format.date(count.closedAt) })
+        : t('Started {date}', { date: format.date(count.startedAt) }),
+    ),
+  };
+  if (isBare)
+    return (
+      <PageFrame {...heading}>
+        <PastNotice gap="countResults" />
+      </PageFrame>
+    );
+
   const opened = openId && findings.find((finding) => finding.id === openId);
   const options = COUNT_OUTCOMES.filter(
     (outcome) => totals[outcome] > 0 || outcome === show || (outcome !== 'moved' && outcome !== 'unchecked'),
@@ -61,13 +88,7 @@ export function StocktakeScreen({ route }: ScreenProps<'Stocktake'>) {
   return (
     <>
       <ListFrame
-        title={unitName(db, count.unitId)}
-        subtitle={dotted(
-          countTitle(count),
-          count.closedAt
-            ? t('Closed {date}', { date: format.date(count.closedAt) })
-            : t('Started {date}', { date: format.date(count.startedAt) }),
-        )}
+        {...heading}
         tools={[{ label: t('Export'), icon: 'download-outline', onPress: () => setExporting(true) }, deleteTool]}
         filters={
           <>

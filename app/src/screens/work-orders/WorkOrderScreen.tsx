@@ -15,6 +15,8 @@ import { OrderChecklist } from '../../components/checklists/OrderChecklist';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { useLeave } from '../../components/frames/TopBar';
+import { PastNotice } from '../../components/history/PastNotice';
+import { PastOf } from '../../components/history/PastOf';
 import { OrderPlan } from '../../components/preventive/OrderPlan';
 import { ButtonRow } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
@@ -29,6 +31,7 @@ import { OrderFacts } from '../../components/work-orders/OrderFacts';
 import { OrderProgress } from '../../components/work-orders/OrderProgress';
 import { OrderTimeline } from '../../components/work-orders/OrderTimeline';
 import { WarrantyNote } from '../../components/work-orders/WarrantyNote';
+import { useLacks } from '../../hooks/history/usePast';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
@@ -41,7 +44,13 @@ export const WorkOrderScreen = ({ route }: ScreenProps<'WorkOrder'>) => (
   <WorkOrderDetail key={route.params.id} id={route.params.id} />
 );
 
-export function WorkOrderDetail({ id }: { id: string }) {
+export const WorkOrderDetail = ({ id }: { id: string }) => (
+  <PastOf entity="workOrder" id={id}>
+    <OrderPage id={id} />
+  </PastOf>
+);
+
+function OrderPage({ id }: { id: string }) {
   const order = useRecords().get('workOrder', id);
   return order ? <FoundOrder order={order} /> : <NotFound entity="workOrder" />;
 }
@@ -54,6 +63,7 @@ function FoundOrder({ order }: { order: WorkOrder }) {
   const { steps, actions, sheet, closeSheet, assign } = useOrderActions(order);
   const deleteTool = useDeleteTool('workOrder', id, useLeave());
   const [finishes, setFinishes] = useState(0);
+  const detailed = !useLacks('orderDetails');
   const begun = order.status !== 'open' && order.status !== 'assigned';
   // Once work has begun, only instructions come between the timer and the checklist.
   const planFirst = !begun || !!db.get('preventivePlan', order.planId)?.instructions;
@@ -80,6 +90,7 @@ function FoundOrder({ order }: { order: WorkOrder }) {
     >
       <LostChanges orderId={id} />
       <OrderProgress order={order} />
+      <PastNotice gap="orderDetails" />
       {awaitsManager && order.type === 'corrective' && <Callout>{t('Waiting for a manager to assign it.')}</Callout>}
       {order.type === 'corrective' && isUnfinished(order) && <WarrantyNote targetId={order.targetId} />}
       <Columns
@@ -87,17 +98,17 @@ function FoundOrder({ order }: { order: WorkOrder }) {
           <>
             {!begun && <OrderFacts order={order} />}
             {planFirst && <OrderPlan order={order} />}
-            <OrderChecklist order={order} />
+            {detailed && <OrderChecklist order={order} />}
             {!planFirst && <OrderPlan order={order} />}
             {begun && <OrderFacts order={order} />}
           </>
         }
         second={
           <>
-            <Attachments parentType="workOrder" parentId={id} />
-            <OrderComments orderId={id} mayAdd={mayAddNotes(db.actor, order)} />
+            {detailed && <Attachments parentType="workOrder" parentId={id} />}
+            {detailed && <OrderComments orderId={id} mayAdd={mayAddNotes(db.actor, order)} />}
             <OrderCosts order={order} />
-            <OrderTimeline order={order} />
+            {detailed && <OrderTimeline order={order} />}
           </>
         }
       />
