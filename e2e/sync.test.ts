@@ -1,5 +1,6 @@
+import type { Intent } from '@fmm/core';
 import { expect, test } from 'vitest';
-import { DESKTOP, foundTestTown, Person, setUpApp } from './support/harness';
+import { DESKTOP, foundTestTown, newId, Person, rememberedSession, setUpApp } from './support/harness';
 
 const app = setUpApp();
 
@@ -134,4 +135,27 @@ test('every screen has a URL, Back works, and typed text is not lost without a q
   await person.sees('History');
   await person.tap('Back');
   await person.sees('Administrator · Test Town');
+});
+
+test('a first sync opens Home on what is current, and says that the rest is still coming', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  await admin.must(
+    ...Array.from({ length: 700 }, (_, at): Intent => [
+      'asset create',
+      newId(),
+      { tag: `T${at}`, name: 'Desk', unitId: unitA },
+    ]),
+  );
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const storageState = rememberedSession(admin);
+  const person = app.watch(await Person.arrive(app.browser, app.server.url, { storageState, serviceWorkers: 'block' }));
+  await person.page.context().route(/\/sync\?.*since=[^&]/, (route) => released.then(() => route.continue()));
+  await person.open('/');
+  await person.page.getByLabel(/Open orders$/).waitFor();
+  await person.sees('Fetching your records');
+  await person.screenshot('first-sync-home');
+  release();
+  await person.page.getByTestId('sync-banner').waitFor({ state: 'hidden' });
+  await person.sees('700 assets');
 });
