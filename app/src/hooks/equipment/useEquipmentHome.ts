@@ -1,7 +1,7 @@
 import { countOf, endingWarranties, expiringWarranties, t, warrantyText } from '@fmm/core';
 import { EQUIPMENT_ICON } from '../../components/equipment/equipment-look';
 import type { HomePart } from '../../types/home';
-import { useSyncStatus } from '../sync/useSyncStatus';
+import { useDeviceState } from '../sync/useDeviceState';
 import { useAfterPaint } from '../useAfterPaint';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
@@ -10,10 +10,10 @@ import { useToday } from '../useToday';
 export function useEquipmentHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
-  const { complete } = useSyncStatus();
+  const usable = useDeviceState((state) => state.usable);
   const today = useToday();
   // Reading the whole asset register, for the rare machine that was disposed of, must not hold up the first paint or sync.
-  const expiring = useAfterPaint() && complete ? expiringWarranties(db, today) : endingWarranties(db, today);
+  const expiring = useAfterPaint() && usable ? expiringWarranties(db, today) : endingWarranties(db, today);
   const [first] = expiring;
   const look = { icon: 'shield-checkmark', tone: 'amber' } as const;
   const minded = db.actor.role !== 'driver';
