@@ -13,6 +13,7 @@ export function useSaving(): (intents: readonly (Intent | Op)[], store: () => Pr
   const { confirm } = useFeedback();
   return useCallback(
     async (intents, store) => {
+      if (workspace.device.state.homeOnly) await workspace.device.readWhole();
       for (const message of workspace.device.doubts(intents)) {
         const meant = await confirm({ title: t('Is this right?'), message, confirm: t('Yes, save it') });
         if (!meant) return { saved: false, reason: message };

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ComponentType, ReactNode } from 'react';
 import { SheetKeeper } from '../components/form/SheetKeeper';
+import { WholeCopy } from '../components/frames/WholeCopy';
 import { useLanguage } from '../context/LanguageContext';
 import { useCopyReady } from '../hooks/sync/useCopyReady';
 import { useDeviceState } from '../hooks/sync/useDeviceState';
@@ -39,7 +40,10 @@ const linking: LinkingOptions<AnyRoutes> = {
   filter: (url) => !url.includes('signed-in'),
 };
 
-const screenLayout = ({ children }: { children: ReactNode }) => <SheetKeeper>{children}</SheetKeeper>;
+function screenLayout({ route, children }: { route: { name: string }; children: ReactNode }) {
+  const screen = <SheetKeeper>{children}</SheetKeeper>;
+  return route.name === 'Home' ? screen : <WholeCopy>{screen}</WholeCopy>;
+}
 
 /** One stack, rooted at Home, whose screens follow the person's role. */
 export function MemberNavigator() {

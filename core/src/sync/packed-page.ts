@@ -75,11 +75,19 @@ export function recordsIn(block: Block, known: SharedValues = new Map()): AnyRec
     ...Object.keys(lists).map((field) => [field, null]),
   ]) as AnyRecord;
   const records = (lists.id ?? []).map(() => ({ ...blank }));
+  // Equal texts share one string, which halves what the records take in memory.
+  const texts = new Map<unknown, unknown>();
   for (const [field, values] of Object.entries(lists)) {
     let value: unknown = null;
     for (let at = 0; at < values.length; at++) {
-      // Equal neighbours share one string, which saves memory.
-      if (values[at] !== value) value = values[at];
+      if (values[at] !== value) {
+        value = values[at];
+        if (typeof value === 'string') {
+          const first = texts.get(value);
+          if (first === undefined) texts.set(value, value);
+          else value = first;
+        }
+      }
       if (value !== null) (records[at] as AnyRecord)[field] = value;
     }
   }

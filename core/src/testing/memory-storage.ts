@@ -11,15 +11,22 @@ function memoryTexts(): KeyedTexts {
 
 function memoryPages(): PageLog {
   let pages: { key: number; text: string }[] = [];
+  let opening: string | undefined;
   return {
     readAfter: async (key) => pages.filter((page) => page.key > key),
     async append(after, texts, replace) {
       if ((pages.at(-1)?.key ?? 0) !== after) return null;
+      if (replace) opening = undefined;
       pages = [...(replace ? [] : pages), ...texts.map((text, at) => ({ key: after + 1 + at, text }))];
       return after + texts.length;
     },
     async clear() {
       pages = [];
+      opening = undefined;
+    },
+    readOpening: async () => opening,
+    async keepOpening(last, text) {
+      if (pages.at(-1)?.key === last) opening = text;
     },
   };
 }

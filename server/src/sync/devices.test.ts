@@ -136,6 +136,8 @@ test('20,000 assets and 2,000 queued changes are all there after a restart, and 
     .map(({ text }) => unpackPage(text))
     .flatMap(({ page, blocks }) => [...(page.changes.asset ?? []), ...blocks.flatMap(recordsIn)]);
   expect(stored.length).toBeLessThan(25_000);
-  const { view } = (await admin.device(storage)).state;
+  const reopened = await admin.device(storage);
+  await reopened.readWhole();
+  const { view } = reopened.state;
   expect([view.all('asset').length, view.find('asset', 'serial', 'S7').length]).toEqual([20_001, 2000]);
 });

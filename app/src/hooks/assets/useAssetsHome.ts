@@ -10,6 +10,7 @@ import {
   unitName,
 } from '@fmm/core';
 import type { HomePart } from '../../types/home';
+import { useDeviceState } from '../sync/useDeviceState';
 import { useOnlooker } from '../transfers/useOnlooker';
 import { useUnsentTransfer } from '../transfers/useUnsentTransfer';
 import { useChanges } from '../useChanges';
@@ -91,10 +92,11 @@ export function useAssetsHome(): HomePart {
   const inTransit = underWay.transit;
   const isDriver = db.actor.role === 'driver';
   const ready = useRegisterReady();
+  const homeOnly = useDeviceState((state) => state.homeOnly);
   const rows = [
     useUnsentTransfer(),
     ...useTransferRows(underWay),
-    ...useLoanRows(ready && !isDriver),
+    ...useLoanRows((ready || homeOnly) && !isDriver),
     ...useMoveNotices(),
   ];
   return {

@@ -1,6 +1,7 @@
 import { compareKeys, type Load, type TransferEnds } from '@fmm/core';
 import { useMemo } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
+import { useWholeCopy } from '../sync/useWholeCopy';
 import { useKeptWork, useWorkKeeper } from './useKeptWork';
 
 export interface TransferDraft extends Pick<Load, 'assetIds'>, Partial<Pick<Load, 'scans'>> {
@@ -13,10 +14,14 @@ export interface TransferDraft extends Pick<Load, 'assetIds'>, Partial<Pick<Load
 export function useTransferDrafts(): TransferDraft[] | undefined {
   const { device } = useWorkspace();
   const kept = useKeptWork<TransferDraft>('transfer-draft');
+  const whole = useWholeCopy(!!kept?.length);
   return useMemo(
     // The app may have been closed between sending a transfer and dropping its draft.
-    () => kept?.filter(({ id }) => !device.state.view.get('transfer', id)).sort((a, b) => compareKeys(b.id, a.id)),
-    [kept, device],
+    () =>
+      whole
+        ? kept?.filter(({ id }) => !device.state.view.get('transfer', id)).sort((a, b) => compareKeys(b.id, a.id))
+        : undefined,
+    [kept, whole, device],
   );
 }
 

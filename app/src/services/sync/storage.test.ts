@@ -95,3 +95,14 @@ test('a secure store that refuses once, as on a locked phone, costs nothing', as
   expect(await (await open()).pages.readAfter(0)).toHaveLength(1);
   expect(await AsyncStorage.getAllKeys()).toEqual(keys);
 });
+
+test('the opening page lies beside the log, and goes with it', async () => {
+  const { pages } = await open();
+  await pages.append(0, ['First', 'Second'], false);
+  await pages.keepOpening(1, 'Stale');
+  expect(await pages.readOpening()).toBeUndefined();
+  await pages.keepOpening(2, 'Home');
+  expect([await pages.readOpening(), (await pages.readAfter(0)).length]).toEqual(['Home', 2]);
+  await pages.append(2, ['Anew'], true);
+  expect(await pages.readOpening()).toBeUndefined();
+});

@@ -5,6 +5,9 @@ import { removeUnreadableFiles } from '../files/file-store';
 import { asyncStorageTexts, removeUnreadable } from './async-storage-texts';
 import { openDatabase, type Database } from './database';
 
+/** Below the log's first key. */
+const OPENING = 0;
+
 /* eslint-disable no-restricted-syntax -- SQL */
 function pageLog({ read, write }: Database): PageLog {
   return {
@@ -19,6 +22,16 @@ function pageLog({ read, write }: Database): PageLog {
       return after + texts.length;
     },
     clear: () => write((db) => db.execAsync('delete from page')),
+    async readOpening() {
+      const [row] = await read((db) =>
+        db.getAllAsync<{ text: string }>('select text from page where key = ?', OPENING),
+      );
+      return row?.text;
+    },
+    keepOpening: (last, text) =>
+      write(async (db) => {
+        await db.runAsync('replace into page select ?, ? where (select max(key) from page) = ?', OPENING, text, last);
+      }),
   };
 }
 

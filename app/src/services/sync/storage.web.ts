@@ -2,6 +2,9 @@ import type { DeviceStorage, KeyedTexts, PageLog } from '@fmm/core';
 import { openDB, type IDBPDatabase } from 'idb';
 import { asyncStorageTexts } from './async-storage-texts';
 
+/** Below the log's first key. */
+const OPENING = 0;
+
 function pageLog(db: IDBPDatabase): PageLog {
   return {
     readAfter: (key) => db.getAll('page', IDBKeyRange.lowerBound(key, true)),
@@ -25,6 +28,12 @@ function pageLog(db: IDBPDatabase): PageLog {
       return after + texts.length;
     },
     clear: () => db.clear('page'),
+    readOpening: async () => (await db.get('page', OPENING))?.text,
+    async keepOpening(last, text) {
+      const { store, done } = db.transaction('page', 'readwrite', { durability: 'relaxed' });
+      const isLast = (await store.openKeyCursor(null, 'prev'))?.key === last;
+      await Promise.all([isLast && store.put({ key: OPENING, text }), done]);
+    },
   };
 }
 

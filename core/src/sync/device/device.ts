@@ -46,6 +46,11 @@ export class Device {
     return this.local.reload();
   }
 
+  /** Reads what opening left in storage. Only Home can do without it. */
+  readWhole(): Promise<void> {
+    return this.local.inTurn(() => this.local.readWhole());
+  }
+
   /** Lets the change in hand finish and refuses all later ones, even of a sync that is under way. */
   close(): Promise<void> {
     return this.local.close();
@@ -80,6 +85,7 @@ export class Device {
   submit(intents: readonly Intent[]): Promise<Saved> {
     const { local } = this;
     return local.inTurn(async () => {
+      await local.readWhole();
       const trial = new Overlay(local.replay.world);
       const dependencies = new Dependencies(local.queue.entries);
       const entries: QueuedOp[] = [];
@@ -150,7 +156,8 @@ export class Device {
 
   /** Parses a little of the copy that nothing has read yet, and says whether more is left. For idle moments. */
   readAhead(): boolean {
-    return this.local.copy.records.readAhead();
+    const { copy } = this.local;
+    return !copy.homeOnly && copy.records.readAhead();
   }
 
   /** Leaving the organisation is not sent while this says that files have yet to be uploaded. */

@@ -155,6 +155,7 @@ export class Exchange {
       this.local.rebuild();
       this.local.announceCopy();
     }
+    await copy.keepOpeningQuick();
     if (this.tidied || !clock.lastServerTime) return;
     this.tidied = true;
     await this.sent.forgetOld(clock.lastServerTime);

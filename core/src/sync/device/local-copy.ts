@@ -6,18 +6,22 @@ import { FORMAT, formatOf } from '../format';
 import { blockOf, packPage, unpackPage, type PackedPage } from '../packed-page';
 import type { Page } from '../protocol';
 import { LazyRecords } from './lazy-records';
+import { openingPage, unpackOpening } from './opening-page';
 import type { PageLog } from './ports';
 
 const RECORDS_PER_BLOCK = 5000;
 // Weights are in characters. Reading one more page at start costs about as much as reading this many.
 const PAGE_WEIGHT = 4000;
 const LEAST_WEIGHT_TO_SHED = 1_000_000;
+const MOST_WEIGHT_TO_OPEN = 2_000_000;
 
 export type Head = Omit<Page, 'changes' | 'removed'>;
 
 /** The records that the server has sent: in memory for reading, and in a log of pages for restarts. */
 export class LocalCopy {
   head: Head | undefined = undefined;
+  /** Only the opening page and what followed it have been read. The log has the rest. */
+  homeOnly = false;
   private latest = new LazyRecords();
   /** An earlier format's copy, which stays in use until the one that replaces it is whole. */
   private outgoing: LazyRecords | undefined = undefined;
@@ -29,6 +33,9 @@ export class LocalCopy {
 
   /** Earlier pages still hold the name and address of someone who has since been erased. */
   private holdsErasedName = false;
+
+  /** What a start would have to read of the log itself, which is all that came after the opening page. */
+  private weightToOpen = 0;
 
   constructor(private readonly log: PageLog) {}
 
@@ -52,6 +59,33 @@ export class LocalCopy {
 
   get cursor(): string | null {
     return this.head?.cursor ?? null;
+  }
+
+  /** Begins with the opening page, if there is one, so that `readLog` can pass over all that it stands for. */
+  async readOpening(): Promise<void> {
+    const text = await this.log.readOpening();
+    const opening = text && unpackOpening(text);
+    if (!opening) return;
+    this.apply(opening, '');
+    this.homeOnly = true;
+    this.lastKey = opening.covers;
+  }
+
+  /** Gives whether there was anything left to read. */
+  async readWhole(): Promise<boolean> {
+    if (!this.homeOnly) return false;
+    const whole = new LocalCopy(this.log);
+    await whole.readLog();
+    Object.assign(this, whole, { weightToOpen: this.weightToOpen });
+    return true;
+  }
+
+  /** Writes a new opening page once a start would read too much without it. */
+  async keepOpeningQuick(): Promise<void> {
+    const { head } = this;
+    if (!head || head.more || head.filling || this.weightToOpen < MOST_WEIGHT_TO_OPEN) return;
+    await this.log.keepOpening(this.lastKey, openingPage(this.records, head, this.lastKey));
+    this.weightToOpen = 0;
   }
 
   /** Takes in what was stored since the last read, by an earlier run or another tab. */
@@ -91,7 +125,7 @@ export class LocalCopy {
    */
   async compactIfWorthIt(): Promise<boolean> {
     const { head, records, weight } = this;
-    if (!head || this.outgoing) return false;
+    if (!head || this.outgoing || this.homeOnly) return false;
     // Halfway through catching up, a record's parent may be yet to come, so nothing is dropped then.
     const { window } = head.more ? new Holdings(records) : this.holdings;
     const hasMoved = window.horizon.details !== null && head.windowMonth !== this.trimmedTo;
@@ -125,6 +159,8 @@ export class LocalCopy {
     this.outgoing = this.keptThrough(head);
     if (head.reset) {
       this.latest = new LazyRecords();
+      this.homeOnly = false;
+      this.weightToOpen = 0;
       // The outgoing copy's pages are still in the log, and must be shed.
       this.weight = { blocks: 0, rest: this.outgoing ? Infinity : 0 };
     }
@@ -134,6 +170,7 @@ export class LocalCopy {
     this.holdsErasedName = !head.reset && (this.holdsErasedName || this.erasesSomeone(packed.page));
     this.latest.add(packed);
     this.head = head;
+    this.weightToOpen += text.length + PAGE_WEIGHT;
     const inBlocks = packed.blocks.reduce((sum, { columns }) => sum + columns.length, 0);
     this.weight.blocks += inBlocks;
     this.weight.rest += text.length - inBlocks + PAGE_WEIGHT;

@@ -28,6 +28,8 @@ export interface DeviceState {
   usable: boolean;
   /** How far it has come towards that, from 0 to 1. */
   progress: number;
+  /** The app has opened with what Home shows. Until `readWhole`, the view lacks the rest. */
+  homeOnly: boolean;
   lastSyncedAt: Instant | null;
 }
 
@@ -51,7 +53,8 @@ export class LocalState {
   reload(): Promise<void> {
     return this.inTurn(async () => {
       const before = this.copy.head;
-      const [queueChanged] = await Promise.all([this.queue.load(), this.copy.readLog(), this.clock.load()]);
+      const [queueChanged] = await Promise.all([this.queue.load(), this.readCopy(), this.clock.load()]);
+      await this.readForQueue();
       if (!this.published || queueChanged || this.copy.head !== before) this.rebuild();
     });
   }
@@ -60,8 +63,14 @@ export class LocalState {
     return this.inTurn(async () => {
       await Promise.all([this.copy.readLog(), this.clock.load()]);
       this.queue.remember(edit);
+      await this.readForQueue();
       this.rebuild();
     });
+  }
+
+  /** Call it within a turn. */
+  async readWhole(): Promise<void> {
+    if (await this.copy.readWhole()) this.rebuild();
   }
 
   async close(): Promise<void> {
@@ -90,6 +99,7 @@ export class LocalState {
   }
 
   async saveQueue(edit: QueueEdit): Promise<void> {
+    if (edit.put.length > 0) await this.readWhole();
     await this.queue.save(edit);
     this.options.announce?.(edit);
   }
@@ -121,8 +131,19 @@ export class LocalState {
       complete,
       usable,
       progress,
+      homeOnly: this.copy.homeOnly,
       lastSyncedAt: this.clock.lastServerTime,
     };
     this.listeners.notify();
+  }
+
+  private async readCopy(): Promise<void> {
+    if (!this.published) await this.copy.readOpening();
+    await this.copy.readLog();
+  }
+
+  /** A command may read any record, so none is replayed on a part of the copy. */
+  private async readForQueue(): Promise<void> {
+    if (this.queue.entries.length > 0) await this.copy.readWhole();
   }
 }

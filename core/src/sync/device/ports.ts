@@ -11,6 +11,10 @@ export interface PageLog {
    */
   append(after: number, texts: string[], replace: boolean): Promise<number | null>;
   clear(): Promise<void>;
+  /** The page that a start reads in place of most of the log. It goes when the log is replaced or cleared. */
+  readOpening(): Promise<string | undefined>;
+  /** Stores nothing unless `last` is still the log's last key. */
+  keepOpening(last: number, text: string): Promise<void>;
 }
 
 /** Small texts by key. */
