@@ -50,6 +50,16 @@ export default defineConfig([
     rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_WORDS] },
   },
   {
+    files: ['app/src/{screens,components,hooks,context,navigation}/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'all', allowObjects: ['Promise'], message: 'Ask a named query in core, not for every record.' },
+      ],
+    },
+  },
+  {
     files: ['core/src/**'],
     ignores: ['**/*.test.ts'],
     rules: {

@@ -10,7 +10,7 @@ export function usePages<Item>(list: readonly Item[] | Paged<Item>) {
     const answer = 'total' in list ? list : paged(list);
     return {
       items: answer.first(wanted),
-      all: () => everyItem(answer),
+      everything: () => everyItem(answer),
       showMore: wanted < answer.total ? () => setWanted(2 * wanted) : undefined,
     };
   }, [list, wanted]);

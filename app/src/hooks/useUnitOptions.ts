@@ -1,4 +1,4 @@
-import { openUnits, seesEveryUnit } from '@fmm/core';
+import { seesEveryUnit, unitList } from '@fmm/core';
 import { useMemo } from 'react';
 import type { Option } from '../types/look';
 import { useRecords } from './useRecords';
@@ -6,11 +6,12 @@ import { useRecords } from './useRecords';
 /** Units to choose from: all that are open, or only those that this person works in. */
 export function useUnitOptions(which: 'all' | 'own'): Option[] {
   const db = useRecords();
-  const units = openUnits(db);
+  const units = unitList(db);
   const { role, unitIds } = db.actor;
   return useMemo(
     () =>
       units
+        .filter(({ archivedAt }) => !archivedAt)
         .filter(({ id }) => which === 'all' || seesEveryUnit(role) || unitIds.includes(id))
         .map(({ id, name }) => ({ value: id, label: name })),
     [units, which, role, unitIds],

@@ -1,7 +1,6 @@
 import { coded, type Message } from '../language/message';
 import { t } from '../language/translate';
 import type { Reader } from '../records/types';
-import { oncePerList } from '../values/collections';
 import { SYSTEM_USER_ID } from '../values/ids';
 import { byName } from '../values/text';
 import { DELETED_USER_NAME, seesEveryUnit, type Unit, type User } from './model';
@@ -20,9 +19,11 @@ export function userName(db: Reader, id: string | null): string {
   return typeof who === 'string' ? who : t(who);
 }
 
-const openByName = oncePerList((units: readonly Unit[]) => units.filter((unit) => !unit.archivedAt).sort(byName));
-
-export const openUnits = (db: Reader): readonly Unit[] => openByName(db.all('unit'));
+export const openUnits = (db: Reader): readonly Unit[] =>
+  db
+    .all('unit')
+    .filter((unit) => !unit.archivedAt)
+    .sort(byName);
 
 /** The units that a person sees, in words. */
 export const unitsOfUser = (db: Reader, { role, unitIds }: Pick<User, 'role' | 'unitIds'>): string =>

@@ -54,7 +54,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
   const selection = useSelection();
   const { desktop } = useWidthClass();
 
-  const { items, all, showMore } = usePages(props.items);
+  const { items, everything, showMore } = usePages(props.items);
 
   const renderItem = ({ item, index }: { item: Item; index: number }) => {
     const toggle = () => selection.toggle(item.id);
@@ -110,7 +110,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
             {selection.ids && selectionActions && (
               <SelectionBar
                 selection={selection}
-                items={all()}
+                items={everything()}
                 actions={(ids) => selectionActions(ids, () => selection.set(null))}
               />
             )}

@@ -1,4 +1,4 @@
-import { isAdmin, openUnits, seesEveryUnit, t, unitCount } from '@fmm/core';
+import { everyUser, isAdmin, openUnits, seesEveryUnit, supportInbox, t, unitCount } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useWaitingInvitations } from '../accounts/useWaitingInvitations';
 import { useNav } from '../useNav';
@@ -35,9 +35,9 @@ export function useOrganisationHome(): HomePart {
   };
   if (!isAdmin(db.actor)) return { rows: [noUnits, invited], tiles: [settings] };
 
-  const users = db.all('user');
+  const users = everyUser(db);
   const [leaver, ...others] = users.filter((user) => user.deletionRequestedAt);
-  const messages = db.all('supportMessage').filter((message) => !message.handledAt).length;
+  const messages = supportInbox(db).filter((message) => !message.handledAt).length;
   return {
     rows: [
       invited,

@@ -1,12 +1,13 @@
 import {
+  activeContracts,
   byLabel,
   canDoPlanWork,
-  isRetired,
+  everyUser,
   machineName,
+  plannableMachines,
   ROLE_NAMES,
   t,
   unitName,
-  type Machine,
   type PlanTarget,
 } from '@fmm/core';
 import { useMemo } from 'react';
@@ -17,32 +18,29 @@ import { useRecords } from '../useRecords';
 /** The machines that can be given a plan: those of one kind, or of both. */
 export function useMachineOptions(kind?: PlanTarget): Option[] {
   const db = useRecords();
-  return useMemo(() => {
-    const equipment = kind === 'vehicle' ? [] : db.all('equipment').filter((each) => !isRetired(db, each));
-    const machines: Machine[] = [...equipment, ...(kind === 'equipment' ? [] : db.all('vehicle'))];
-    return machines
-      .map((machine) => ({
-        value: machine.id,
-        label: machineName(machine),
-        detail: dotted(unitName(db, machine.unitId), 'assetId' in machine && db.get('asset', machine.assetId)?.tag),
-      }))
-      .sort(byLabel);
-  }, [db, kind]);
+  return useMemo(
+    () =>
+      plannableMachines(db, kind)
+        .map((machine) => ({
+          value: machine.id,
+          label: machineName(machine),
+          detail: dotted(unitName(db, machine.unitId), 'assetId' in machine && db.get('asset', machine.assetId)?.tag),
+        }))
+        .sort(byLabel),
+    [db, kind],
+  );
 }
 
 /** Who can be given work: in one unit, or anywhere. */
 export function useWorkerOptions(unitId?: string): Option[] {
-  return useRecords()
-    .all('user')
+  return everyUser(useRecords())
     .filter((user) => canDoPlanWork(user, unitId))
-    .map(({ id, displayName, role }) => ({ value: id, label: displayName, detail: t(ROLE_NAMES[role]) }))
-    .sort(byLabel);
+    .map(({ id, displayName, role }) => ({ value: id, label: displayName, detail: t(ROLE_NAMES[role]) }));
 }
 
 export function useContractOptions(chosenId: string | null): Option[] {
-  return useRecords()
-    .all('contract')
-    .filter(({ id, status }) => status === 'active' || id === chosenId)
-    .map(({ id, supplierName, number }) => ({ value: id, label: dotted(supplierName, number) }))
-    .sort(byLabel);
+  return activeContracts(useRecords(), chosenId).map(({ id, supplierName, number }) => ({
+    value: id,
+    label: dotted(supplierName, number),
+  }));
 }

@@ -3,6 +3,7 @@ import {
   coded,
   ENTITIES,
   entityTitle,
+  everyUser,
   rulesOf,
   SYSTEM_USER_ID,
   t,
@@ -72,7 +73,7 @@ function AuditList({ filter, items, problem, loadMore, reload }: AuditListProps)
   const changesOf = useAuditChanges();
   const nameOf = useAuditedName();
   const [opened, setOpened] = useState<AuditEntry>();
-  const people = [SYSTEM_USER_ID, ...db.all('user').map(({ id }) => id)]
+  const people = [SYSTEM_USER_ID, ...everyUser(db).map(({ id }) => id)]
     .map((id) => ({ value: id, label: userName(db, id) }))
     .sort(byLabel);
 

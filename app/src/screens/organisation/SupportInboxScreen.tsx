@@ -1,4 +1,4 @@
-import { coded, compareKeys, t, userName, type SupportMessage } from '@fmm/core';
+import { coded, supportInbox, t, userName, type SupportMessage } from '@fmm/core';
 import { Linking } from 'react-native';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { Badge } from '../../components/ui/Badge';
@@ -52,9 +52,7 @@ function MessageCard({ message: { id, createdBy, createdAt, text, handledAt } }:
 }
 
 export function SupportInboxScreen() {
-  const messages = [...useRecords().all('supportMessage')].sort(
-    (a, b) => Number(!!a.handledAt) - Number(!!b.handledAt) || compareKeys(b.createdAt, a.createdAt),
-  );
+  const messages = supportInbox(useRecords());
   return (
     <PageFrame title={t('Support messages')} subtitle={t('What your colleagues have asked')}>
       {messages.length === 0 && (

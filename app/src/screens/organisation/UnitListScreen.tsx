@@ -1,5 +1,5 @@
-import { byName, coded, openUnits, t, textSearch, unitHoldings, type Unit } from '@fmm/core';
-import { useMemo, useState } from 'react';
+import { coded, openUnits, t, textSearch, unitHoldings, unitList, type Unit } from '@fmm/core';
+import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitSheet } from '../../components/organisation/UnitSheet';
 import { useRecords } from '../../hooks/useRecords';
@@ -10,11 +10,7 @@ export function UnitListScreen() {
   const db = useRecords();
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<{ unitId?: string }>();
-  const all = db.all('unit');
-  const units = useMemo(
-    () => [...all].sort((a, b) => Number(!!a.archivedAt) - Number(!!b.archivedAt) || byName(a, b)),
-    [all],
-  );
+  const units = unitList(db);
   const add = { label: t('Add unit'), onPress: () => setSheet({}) };
   return (
     <>

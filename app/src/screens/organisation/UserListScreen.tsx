@@ -1,5 +1,4 @@
 import {
-  compareText,
   countBy,
   perLanguage,
   ROLE_NAMES,
@@ -7,9 +6,10 @@ import {
   t,
   textSearch,
   unitsOfUser,
+  userList,
   type User,
 } from '@fmm/core';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { badgeOf, MAIL_LOOKS, STANDING_BADGES } from '../../components/organisation/standing-look';
@@ -35,11 +35,7 @@ export function UserListScreen() {
   const [standing, setStanding] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('User', { id }));
 
-  const everyone = db.all('user');
-  const users = useMemo(
-    () => everyone.filter((user) => !user.erasedAt).sort((a, b) => compareText(a.displayName, b.displayName)),
-    [everyone],
-  );
+  const users = userList(db);
   const found = userSearch()(users, query);
   const counts = countBy(found, (user): string => standingOf(user, now));
   const pills = Object.entries(STANDING_BADGES)
