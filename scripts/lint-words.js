@@ -1,6 +1,6 @@
 const MARKED = /^(t|phrase|coded|reject|conflict)$/;
 const NAVIGATES = /^(navigate|push|replace|popTo)$/;
-const IS_WORDS = "/^[A-Z][a-z']*( |[.?:…]|$)|[a-z]{2,} [a-z]+ [a-z]{2,}/";
+const IS_WORDS = "/^[A-Z][a-z'-]*( |[.?:…]|$)|[a-z]{2,} [a-z]+ [a-z]{2,}/";
 const HAS_WORDS = '/[A-Za-z]{2,} | [a-z]{2,}/';
 
 /** Where text is no sentence for a user, or is marked for translation already. */

@@ -6,7 +6,7 @@ import type { Context } from './context';
 
 export interface Command<Schema extends AnyObjectSchema = AnyObjectSchema> {
   /** Finishes "You may not…" and names the op under Needs attention: "move an asset". */
-  act: Message | string;
+  act: Message;
   roles: readonly Role[];
   /** Checks the payload on device and server, and the form that makes it. */
   payload: Schema;

@@ -61,9 +61,9 @@ export class Context extends SourceReader<Overlay> {
   /** Every write, in order. */
   readonly writes: Write[] = [];
   /** Set this to tell the author that their op was applied, but not quite as they saw it. */
-  notice: Message | string | undefined;
+  notice: Message | undefined;
   /** Set this to answer `conflict` and still keep the writes: the server's status stands, and so does the work. */
-  overruled: Message | string | undefined;
+  overruled: Message | undefined;
   readonly numbersTaken: Record<string, number> = {};
   private readonly numbers: Circumstances['numbers'];
   private readonly holdings: Holdings | undefined;
@@ -95,7 +95,7 @@ export class Context extends SourceReader<Overlay> {
   }
 
   /** The instant for a date or time that a person typed. It can't lie ahead. */
-  pastInstant(typed: string | null | undefined, label: Message | string): Instant {
+  pastInstant(typed: string | null | undefined, label: Message): Instant {
     if (!typed) return this.now;
     const { timeZone } = this.organisation;
     const instant = isCalendarDate(typed) ? endOfDay(typed, timeZone) : toInstant(typed);

@@ -1,4 +1,4 @@
-import { worded, type Message, type Params, type ParamsOf, type Written } from '../language/message';
+import type { Message, Params, ParamsOf, Written } from '../language/message';
 
 /**
  * Thrown by a command to turn an op down; nothing that it wrote is kept. It is not an Error,
@@ -12,14 +12,14 @@ export class Refusal {
 }
 
 interface Refuse {
-  (reason: Message | string): never;
+  (reason: Message): never;
   <Text extends string>(code: string, text: Written<Text>, ...params: ParamsOf<Text>): never;
 }
 
 const refusing =
   (result: Refusal['result']): Refuse =>
-  (reason: Message | string, text?: string, params?: Params) => {
-    throw new Refusal(result, text === undefined ? worded(reason) : { code: reason as string, text, params });
+  (reason: Message | string, text: string = '', params?: Params) => {
+    throw new Refusal(result, typeof reason === 'string' ? { code: reason, text, params } : reason);
   };
 
 export const reject: Refuse = refusing('rejected');

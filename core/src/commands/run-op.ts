@@ -1,5 +1,5 @@
 import { ENGLISH, inLanguage } from '../language/language';
-import { coded, worded, type Message } from '../language/message';
+import { coded, type Message } from '../language/message';
 import { t } from '../language/translate';
 import { ROLE_NAMES } from '../organisation/model';
 import { Overlay } from '../records/overlay';
@@ -83,6 +83,5 @@ export function runOp(world: Overlay, op: Op, circumstances: Circumstances): Out
   }
   for (const { entity, after } of ctx.writes) world.written.put(entity, after);
   if (numbers) Object.assign(numbers, ctx.numbersTaken);
-  const [notice, overruled] = [ctx.notice, ctx.overruled].map((words) => (words ? worded(words) : undefined));
-  return { result: 'applied', writes: ctx.writes, notice, overruled };
+  return { result: 'applied', writes: ctx.writes, notice: ctx.notice, overruled: ctx.overruled };
 }

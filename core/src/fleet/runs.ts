@@ -5,7 +5,7 @@ import { coded, phrase } from '../language/message';
 import { t } from '../language/translate';
 import { longDate } from '../language/formats';
 import { odometerField } from '../meters/reading-fields';
-import { userName } from '../organisation/names';
+import { userName, whoIs } from '../organisation/names';
 import { choiceName } from '../records/choice-names';
 import type { Actor, Fields } from '../records/types';
 import type { CalendarDate } from '../values/dates';
@@ -60,7 +60,7 @@ function refuseStep(ctx: Context, run: RouteRun, to: RunStatus): never {
     });
   if (to === 'running') reject('run.notYet', 'This run is not until {date}', { date: { date: run.date } });
   if (to === 'planned' && run.startedAt) reject('run.wasStarted', "A run that was started can't be planned again");
-  return reject('run.notYours', 'Only {user} or a manager can change this run', { user: userName(ctx, run.driverId) });
+  return reject('run.notYours', 'Only {user} or a manager can change this run', { user: whoIs(ctx, run.driverId) });
 }
 
 function secondRunDoubt(ctx: Context, vehicleId: string): string | null {

@@ -53,6 +53,8 @@ export interface User extends Stamped {
   unitIds: string[];
   /** The units that they were last taken off, whose work their device may still hold. */
   pastUnits?: { unitId: string; until: Instant }[] | null;
+  /** The units that they were last given, of whose earlier work their device knew nothing. */
+  newUnits?: { unitId: string; since: Instant }[] | null;
   active: boolean;
   /** How often their access has ended. A session, link or calendar address holds only while this stays the same. */
   deactivations: number;
@@ -82,17 +84,15 @@ export interface OrganisationRecords {
 }
 
 export const organisationEntities: EntityTable<OrganisationRecords> = {
-  organisation: { noun: 'organisation', added: { closedAt: null, language: ENGLISH.tag } },
-  unit: { noun: 'unit' },
+  organisation: { added: { closedAt: null, language: ENGLISH.tag } },
+  unit: {},
   user: {
-    noun: 'user',
-    added: { pastUnits: null, deactivations: 0, language: null },
+    added: { pastUnits: null, newUnits: null, deactivations: 0, language: null },
     personal: ['email', 'displayName'],
     redact: (actor, user) =>
       isAdmin(actor) || actor.id === user.id ? user : { ...user, email: null, deletionRequestedAt: null },
   },
   supportMessage: {
-    noun: 'support message',
     personal: ['text'],
     audience: (actor, message) => isAdmin(actor) || actor.id === message.createdBy,
   },

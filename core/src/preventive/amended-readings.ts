@@ -159,7 +159,7 @@ export function amendPlans(ctx: Context, meter: Meter, amendment: Amendment): vo
         title: plan.title,
         due: meterAmount(plan.targetType, due),
       });
-      ctx.notice = sentences(typeof ctx.notice === 'object' && ctx.notice, told);
+      ctx.notice = sentences(ctx.notice, told);
     }
     reviewPlan(ctx, plan, due !== null && amendment.wrong !== null ? WRONG_READING : undefined);
   });

@@ -3,7 +3,7 @@ import type { Context } from '../commands/context';
 import { reject } from '../commands/refusal';
 import { coded, phrase } from '../language/message';
 import { MANAGERS } from '../organisation/model';
-import { unitName, userName } from '../organisation/names';
+import { unitName, whoIs } from '../organisation/names';
 import * as field from '../values/fields';
 import { dateIn } from '../values/zones';
 import { setOrderStatus } from '../work-orders/order-writes';
@@ -67,7 +67,7 @@ function checkedPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): Pr
     reject('plan.machineDisposed', "Equipment that was disposed of can't have a running plan");
   if (typed.assigneeId && !ableAssignee(ctx, typed.assigneeId, machine.unitId)) {
     reject('plan.assigneeElsewhere', "{name} can't be given work in {unit}", {
-      name: userName(ctx, ctx.need('user', typed.assigneeId).id),
+      name: whoIs(ctx, ctx.need('user', typed.assigneeId).id),
       unit: unitName(ctx, machine.unitId),
     });
   }

@@ -74,7 +74,6 @@ export interface ParentLink<R> {
  * its `units` or whose parent they see. An entity with neither is seen in every unit.
  */
 export interface EntityRules<R> {
-  noun?: string;
   /** Whether this person may see it at all, whatever its units. It must not change for a record. */
   audience?: (actor: Actor, record: R) => boolean;
   /** The fields that name its units. */

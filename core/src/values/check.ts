@@ -1,8 +1,12 @@
 import { ValidationError, type AnySchema } from 'yup';
-import { worded, type Message } from '../language/message';
+import { coded, isMessage, type Message } from '../language/message';
 
-/** Our schemas give Yup messages in place of text, and it hands them back as they are. */
-const messageOf = (error: ValidationError): Message => worded(error.errors[0] as unknown as Message);
+/** Our schemas give Yup messages in place of text, and it hands them back as they are. Its own are English text. */
+function messageOf({ errors: [error] }: ValidationError): Message {
+  return isMessage(error)
+    ? error
+    : coded('field.invalid', 'This value is not accepted: {detail}', { detail: String(error).slice(0, 300) });
+}
 
 function failureOf(schema: AnySchema, value: unknown, abortEarly: boolean): ValidationError | undefined {
   try {

@@ -51,12 +51,6 @@ export const byName = (a: { name: string }, b: { name: string }): number => comp
 export const byLabel = (a: { label: string }, b: { label: string }): number => compareText(a.label, b.label);
 export const byTitle = (a: { title: string }, b: { title: string }): number => compareText(a.title, b.title);
 
-const wholeNumbers = new Intl.NumberFormat('en');
-
-/** "1 asset", "1,406 assets". */
-export const counted = (count: number, one: string, many = `${one}s`): string =>
-  `${wholeNumbers.format(count)} ${count === 1 ? one : many}`;
-
 /** Makes a search in which every typed word must occur somewhere in an item's texts. */
 export function textSearch<T extends object>(textsOf: (item: T) => (string | null | undefined)[]) {
   const foldedItems = new WeakMap<T, string>();

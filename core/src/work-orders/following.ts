@@ -50,13 +50,17 @@ const orderChangesHands = reaction('workOrder', (ctx, { id, assigneeId }, before
   if (order) noteDeparture(ctx, order, { unitId: null, assigneeId: before.assigneeId, at: ctx.now });
 });
 
-const noteUnitsLeft = reaction('user', (ctx, user, before) => {
-  if (!before || seesEveryUnit(user.role)) return;
+const noteChangeOfUnits = reaction('user', (ctx, user, before) => {
+  if (!before || user.erasedAt || seesEveryUnit(user.role)) return;
+  if (user.role === before.role && user.unitIds === before.unitIds) return;
   const had = seesEveryUnit(before.role) ? ctx.all('unit').map(({ id }) => id) : before.unitIds;
-  const left = had.filter((unitId) => !user.unitIds.includes(unitId));
-  if (left.length === 0 || user.erasedAt) return;
-  const recent = (user.pastUnits ?? []).filter(({ until }) => isUnaware(ctx, until));
-  ctx.update('user', user.id, { pastUnits: [...recent, ...left.map((unitId) => ({ unitId, until: ctx.now }))] });
+  const left = had.filter((unitId) => !user.unitIds.includes(unitId)).map((unitId) => ({ unitId, until: ctx.now }));
+  const given = user.unitIds.filter((unitId) => !had.includes(unitId)).map((unitId) => ({ unitId, since: ctx.now }));
+  if (left.length + given.length === 0) return;
+  ctx.update('user', user.id, {
+    pastUnits: [...(user.pastUnits ?? []).filter(({ until }) => isUnaware(ctx, until)), ...left],
+    newUnits: [...(user.newUnits ?? []).filter(({ since }) => isUnaware(ctx, since)), ...given],
+  });
 });
 
 const assigneeChanges = reaction('user', (ctx, user, before) => {
@@ -80,6 +84,6 @@ export const followingReactions: Reaction[] = [
   orderChangesPlace,
   orderChangesHands,
   assigneeChanges,
-  noteUnitsLeft,
+  noteChangeOfUnits,
   dueDatesFollowZone,
 ];

@@ -18,15 +18,18 @@ export const isUnaware = (ctx: Context, change: Instant): boolean =>
 
 export const formerUnits = (ctx: Context) => ctx.get('user', ctx.actor.id)?.pastUnits ?? [];
 
-/** Whether the author works in the unit, or still did at that time. */
-export const hadUnitAt = (ctx: Context, unitId: string, at: Instant): boolean =>
-  ctx.worksIn(unitId) || formerUnits(ctx).some((left) => left.unitId === unitId && at <= left.until);
+/** Whether the author worked in the unit at that time, which lies no more than a few weeks back. */
+export function hadUnitAt(ctx: Context, unitId: string, at: Instant): boolean {
+  const user = ctx.get('user', ctx.actor.id);
+  if (user && user.createdAt > at) return false;
+  const leftAt = formerUnits(ctx).find((left) => left.unitId === unitId && left.until >= at)?.until;
+  const givenAt = user?.newUnits?.find((given) => given.unitId === unitId && given.since > at)?.since;
+  // The first change after that time tells how things stood then.
+  return leftAt ? !givenAt || leftAt < givenAt : !givenAt && ctx.worksIn(unitId);
+}
 
 /** Whether the author worked in the unit when they made the op. */
-export function workedIn(ctx: Context, unitId: string): boolean {
-  const member = (ctx.get('user', ctx.actor.id)?.createdAt ?? ctx.now) <= ctx.now;
-  return member && hadUnitAt(ctx, unitId, ctx.now);
-}
+export const workedIn = (ctx: Context, unitId: string): boolean => hadUnitAt(ctx, unitId, ctx.now);
 
 function departuresOf({ departures, deletedAt, unitId, assigneeId }: WorkOrder): Departure[] {
   return [...(departures ?? []), ...(deletedAt ? [{ unitId, assigneeId, at: deletedAt }] : [])];

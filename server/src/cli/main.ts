@@ -1,4 +1,3 @@
-import { counted } from '@fmm/core';
 import { Command, InvalidArgumentError } from 'commander';
 import { version } from '../../../package.json';
 import { LINK_MINUTES, makeSignInCode, signInLink } from '../accounts/sign-in-links';
@@ -13,6 +12,7 @@ import type { Services } from '../services';
 import { readDatabaseUrl, readSettings, SetupError } from '../settings';
 import { localUrl } from '../start-server';
 import { isDiskFull } from '../storage/outages';
+import { counted } from './counted';
 import { addOrganisationCommands } from './organisation-commands';
 import { addRestoreCommands, contents } from './restore-commands';
 import { serve, serveDemo } from './serve';

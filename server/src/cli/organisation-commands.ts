@@ -1,4 +1,5 @@
-import { counted, isAdmin } from '@fmm/core';
+import { counted } from './counted';
+import { isAdmin } from '@fmm/core';
 import type { Command } from 'commander';
 import { liftQuota, listOrganisations, organisationWithId, type Listed } from '../quota/organisations';
 import { removeOrganisation } from '../quota/remove-organisation';

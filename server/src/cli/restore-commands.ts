@@ -1,4 +1,5 @@
-import { counted, isCalendarDate, toInstant, type Instant } from '@fmm/core';
+import { counted } from './counted';
+import { isCalendarDate, toInstant, type Instant } from '@fmm/core';
 import { InvalidArgumentError, type Command } from 'commander';
 import { resolve } from 'node:path';
 import type { Choice } from '../operations/choose-backup';

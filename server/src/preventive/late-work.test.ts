@@ -162,3 +162,16 @@ test("someone who never could see an order, or whose it never was, can't finish 
   }
   expect((await town.admin.records()).find('maintenanceRecord', 'workOrderId', orderId)).toEqual([]);
 });
+
+test('someone who is given a unit after a machine has left it gains nothing on its order', async () => {
+  const scene = await offlineWith({ assigned: false, orderOpen: true });
+  const { orderId, manager } = scene;
+  const newcomer = await town.admin.invite('technician', []);
+  await manager(...MEANWHILE['the machine moves'](scene));
+  await manager(['user update', newcomer.user.id, { unitIds: [town.unitA] }]);
+  const results = await newcomer.send(
+    ['comment create', newId(), { workOrderId: orderId, text: 'Done' }],
+    ['workOrder status', orderId, { from: 'in_progress', to: 'done' }],
+  );
+  expect(results.map(({ reason }) => reason)).toEqual(Array(2).fill('Work order not found'));
+});

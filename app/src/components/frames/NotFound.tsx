@@ -10,7 +10,7 @@ import { Screen } from './Screen';
 import { TopBar, useLeave } from './TopBar';
 
 /** In place of a record that is not on this device or, without an entity, of a page that doesn't exist. */
-export function NotFound({ entity, what }: { entity?: Entity; what?: string }) {
+export function NotFound({ entity }: { entity?: Entity }) {
   const leave = useLeave();
   const { complete } = useSyncStatus();
   const mayBeOlder = useLacks('orders');
@@ -23,7 +23,7 @@ export function NotFound({ entity, what }: { entity?: Entity; what?: string }) {
       {mayBeOlder ? null : complete ? (
         <EmptyState
           icon="help-circle-outline"
-          title={what ? `${what} not found` : entity ? t(recordNotFound(entity)) : t('Page not found')}
+          title={entity ? t(recordNotFound(entity)) : t('Page not found')}
           message={t('It may have been deleted, or lie outside what you can see.')}
           action={{ label: t('Go back'), onPress: leave }}
         />

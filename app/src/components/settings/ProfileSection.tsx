@@ -16,7 +16,7 @@ export function ProfileSection() {
   return (
     <Section title={t('You')} icon="person" action={{ label: t('Change name'), onPress: () => setRenaming(true) }}>
       <InfoRow icon="person-outline" label={t('Name')} value={me.displayName} />
-      <InfoRow icon="mail-outline" label="E-mail" value={me.email} />
+      <InfoRow icon="mail-outline" label={t('E-mail')} value={me.email} />
       <InfoRow icon="key-outline" label={t('Access')} value={dotted(t(ROLE_NAMES[me.role]), unitsOfUser(db, me))} />
       {renaming && (
         <FormSheet

@@ -9,7 +9,6 @@ import {
   typedValues,
   valueLabel,
   whoChangedIt,
-  worded,
   type Message,
   type QueuedOp,
   type TypedValue,
@@ -37,6 +36,7 @@ export function ChangeDetails({ entry }: { entry: QueuedOp }) {
   const format = useFormat();
   const { op } = entry;
   const { label, tone } = CHANGE_LOOKS[entry.state];
+  const act = commandFor(op)?.act;
   const who = whoChangedIt(db, entry, format.time);
   const inWords = ({ kind, path, value }: TypedValue) => {
     if (typeof value === 'string' && kind !== 'text' && (isCalendarDate(value) || isInstant(value)))
@@ -51,7 +51,7 @@ export function ChangeDetails({ entry }: { entry: QueuedOp }) {
         <Stack grow gap="xs">
           <Heading level={3}>{changeTitle(db, entry)}</Heading>
           <Text variant="small" tone="secondary">
-            {dotted(capitalised(t(worded(commandFor(op)?.act ?? op.op))), format.time(op.createdAt))}
+            {dotted(act && capitalised(t(act)), format.time(op.createdAt))}
           </Text>
         </Stack>
         <Badge label={t(label)} tone={tone} />

@@ -66,7 +66,7 @@ export function SignInScreen() {
       {sendsMail && <AskForLink server={server} primary={!googleClientId} />}
       {info.data && !demoUsers && (
         <OneLineForm
-          label={googleClientId || sendsMail ? t('Or paste a sign-in link') : 'Sign-in link'}
+          label={googleClientId || sendsMail ? t('Or paste a sign-in link') : t('Sign-in link')}
           hint={
             googleClientId || sendsMail
               ? undefined

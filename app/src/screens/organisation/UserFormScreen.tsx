@@ -54,7 +54,7 @@ export function UserFormScreen({ route }: ScreenProps<'UserForm'>) {
             {!editing && (
               <TextField
                 name="email"
-                label="E-mail"
+                label={t('E-mail')}
                 hint={t('The address that they will sign in with.')}
                 inputMode="email"
                 autoCapitalize="none"

@@ -54,7 +54,7 @@ function FoundUser({ user }: { user: User }) {
       {standing === 'invited' && <InvitationSection user={user} text={invitation} />}
       {(standing === 'invited' || standing === 'active') && <MemberSignIn user={user} />}
       <Section title={t('Details')} icon="information">
-        <InfoRow icon="mail-outline" label="E-mail" value={user.email} />
+        <InfoRow icon="mail-outline" label={t('E-mail')} value={user.email} />
         <InfoRow icon="key-outline" label={t('Role')} value={`${t(ROLE_NAMES[role])}. ${t(ROLE_LOOKS[role].does)}.`} />
         <InfoRow icon="business-outline" label={t('Units')} value={!user.leftAt ? unitsOfUser(db, user) : null} />
         <InfoRow

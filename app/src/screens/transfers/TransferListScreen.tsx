@@ -1,14 +1,4 @@
-import {
-  assetCount,
-  coded,
-  countOf,
-  isTransferLate,
-  routeLabel,
-  t,
-  transferList,
-  transferTitle,
-  type TransferView,
-} from '@fmm/core';
+import { assetCount, coded, countOf, isTransferLate, phrase, routeLabel, t, transferList, transferTitle, type TransferView } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { transferBadges } from '../../components/transfers/transfer-look';
@@ -26,10 +16,10 @@ import { TransferDetail } from './TransferScreen';
 
 const viewOptions = () =>
   optionsFrom<TransferView>({
-    waiting: t('To receive'),
-    transit: t('In transit'),
-    late: t(coded('transferView.late', 'Late')),
-    closed: t(coded('transferView.closed', 'Closed')),
+    waiting: phrase('To receive'),
+    transit: phrase('In transit'),
+    late: coded('transferView.late', 'Late'),
+    closed: coded('transferView.closed', 'Closed'),
   });
 
 export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {

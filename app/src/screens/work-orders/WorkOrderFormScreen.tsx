@@ -97,7 +97,7 @@ function OrderForm({ route }: ScreenProps<'WorkOrderForm'>) {
           },
     ),
   );
-  if (missing) return <NotFound what={t('Work order')} />;
+  if (missing) return <NotFound entity="workOrder" />;
 
   const contracts = (isManager(db.actor) ? activeContracts(db, order?.contractId) : []).map((contract) => ({
     value: contract.id,

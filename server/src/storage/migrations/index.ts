@@ -30,6 +30,7 @@ import { meterReadAt } from './051-meter-read-at';
 import { sharedChecklists } from './052-shared-checklists';
 import { findIndexes } from './053-find-indexes';
 import { window } from './054-window';
+import { newUnits } from './060-new-units';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -66,4 +67,5 @@ export const migrations: Record<string, Migration> = {
   '052-shared-checklists': sharedChecklists,
   '053-find-indexes': findIndexes,
   '054-window': window,
+  '060-new-units': newUnits,
 };
