@@ -4,7 +4,14 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { UNTRANSLATED_WORDS } from './scripts/lint-words.js';
 
-const NO_CLOCK = 'core has no clock and no chance: take the time or the id as an argument.';
+const CLOCK_AND_CHANCE = [
+  "NewExpression[callee.name='Date'][arguments.length=0]",
+  "MemberExpression[object.name='Date'][property.name='now']",
+  "MemberExpression[object.name='Math'][property.name='random']",
+].map((selector) => ({
+  selector,
+  message: 'core has no clock and no chance: take the time or the id as an argument.',
+}));
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'app/android', 'app/ios']),
@@ -41,12 +48,8 @@ export default defineConfig([
   // Expo and Metro load these as CommonJS.
   { files: ['app/*.config.js', 'app/plugins/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
-    files: [
-      'app/src/components/{ui,form,scan}/**',
-      'app/src/hooks/{*.ts,settings/**}',
-      'app/src/services/{api.ts,crash-reports.ts,files/local-file.ts,sync/**}',
-    ],
-    ignores: ['**/*.test.*'],
+    files: ['app/App.tsx', 'app/src/**'],
+    ignores: ['**/*.test.*', '**/testing/**'],
     rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_WORDS] },
   },
   {
@@ -62,13 +65,12 @@ export default defineConfig([
   {
     files: ['core/src/**'],
     ignores: ['**/*.test.ts'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: NO_CLOCK },
-        { selector: "MemberExpression[object.name='Date'][property.name='now']", message: NO_CLOCK },
-        { selector: "MemberExpression[object.name='Math'][property.name='random']", message: NO_CLOCK },
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', ...CLOCK_AND_CHANCE] },
+  },
+  {
+    files: ['core/src/**'],
+    // The reader's headings and spellings are what files say, not what we do.
+    ignores: ['**/*.test.ts', '**/testing/**', 'core/src/spreadsheets/{headings,spellings}.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...CLOCK_AND_CHANCE, ...UNTRANSLATED_WORDS] },
   },
 ]);

@@ -18,6 +18,7 @@ import { SpokenNavigation } from './SpokenNavigation';
 
 type AnyRoutes = Record<string, object | undefined>;
 
+// eslint-disable-next-line no-restricted-syntax -- a route's name
 const HOME = 'Home';
 
 const Stack = createNativeStackNavigator<AnyRoutes>();

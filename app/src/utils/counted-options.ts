@@ -1,13 +1,16 @@
-import { countBy, t } from '@fmm/core';
+import { countBy, phrase, type Message } from '@fmm/core';
 import type { Option } from '../types/look';
 import { optionsFrom } from './lists';
 
 /** A list's filter pills: "All", and then each name with how many of the items have it. */
 export function countedOptions<Item>(
-  names: Parameters<typeof optionsFrom<string>>[0],
+  names: Record<string, Message>,
   items: readonly Item[],
   valueOf: (item: Item) => string,
 ): (Option & { count: number })[] {
   const counts = countBy(items, valueOf).set('', items.length);
-  return optionsFrom({ '': t('All'), ...names }).map((option) => ({ ...option, count: counts.get(option.value) ?? 0 }));
+  return optionsFrom({ '': phrase('All'), ...names }).map((option) => ({
+    ...option,
+    count: counts.get(option.value) ?? 0,
+  }));
 }

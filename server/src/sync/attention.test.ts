@@ -7,8 +7,8 @@ const answers = [];
 const server = await startStandIn({
   now: () => new Date(clock).toISOString(),
   prepare: (app) =>
-    app.addHook('onRequest', async (_request, reply) => {
-      const [status, headers = {}] = answers.shift() ?? [];
+    app.addHook('onRequest', async (request, reply) => {
+      const [status, headers = {}] = (request.method === 'POST' && answers.shift()) || [];
       if (status)
         return reply
           .code(status)
@@ -31,11 +31,13 @@ test.each([429, 503, 507])('a %i is no try, and the server is left alone for as 
   const { admin } = await foundTestTown(server);
   const device = await syncedDevice(admin);
   await device.submit([['unit create', newId(), { name: 'Depot' }]]);
+  const annex = await admin.add('unit', { name: 'Annex' });
   answers.push(...Array(6).fill([status]), [status, { 'retry-after': 90 }]);
   for (let time = 0; time < 7; time++) await expect(device.sync()).rejects.toMatchObject({ kind: 'busy' });
   aMinuteLater();
   await expect(device.sync()).rejects.toThrow('Not now');
   expect(device.state.queue).toMatchObject([{ state: 'pending', tries: 0 }]);
+  expect(device.state.view.get('unit', annex)).toBeDefined();
   aMinuteLater();
   await device.sync();
   expect(states(device)).toEqual([]);

@@ -45,8 +45,10 @@ function popup(points: readonly MapPoint[], count: number): HTMLElement {
 function showClusters(map: L.Map, points: readonly MapPoint[], palette: Palette): () => void {
   const index = new Supercluster<MapPoint>({ maxZoom: MAX_ZOOM, radius: 64, extent: 256 }).load(
     points.map((point) => ({
+      // eslint-disable-next-line no-restricted-syntax -- GeoJSON
       type: 'Feature',
       properties: point,
+      // eslint-disable-next-line no-restricted-syntax -- GeoJSON
       geometry: { type: 'Point', coordinates: [point.lng, point.lat] },
     })),
   );
@@ -72,6 +74,7 @@ function showClusters(map: L.Map, points: readonly MapPoint[], palette: Palette)
         title: 'cluster' in found ? t('{count, plural, one {# location} other {# locations}}', { count }) : found.title,
       })
         .on('click', open)
+        // eslint-disable-next-line no-restricted-syntax -- a key's name
         .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && open())
         .addTo(layer);
     }

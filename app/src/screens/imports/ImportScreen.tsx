@@ -17,6 +17,7 @@ import { useRoleMay } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 
 const KINDS = {
+  // eslint-disable-next-line no-restricted-syntax -- a route's name
   assets: { list: 'Assets', title: phrase('Import assets'), show: phrase('Show assets') },
   equipment: { list: 'EquipmentList', title: phrase('Import equipment'), show: phrase('Show equipment') },
 } as const;

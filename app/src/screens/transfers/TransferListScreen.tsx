@@ -1,4 +1,15 @@
-import { assetCount, coded, countOf, isTransferLate, phrase, routeLabel, t, transferList, transferTitle, type TransferView } from '@fmm/core';
+import {
+  assetCount,
+  coded,
+  countOf,
+  isTransferLate,
+  phrase,
+  routeLabel,
+  t,
+  transferList,
+  transferTitle,
+  type TransferView,
+} from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { transferBadges } from '../../components/transfers/transfer-look';

@@ -37,6 +37,7 @@ function inkOf({ data, width, height }: ImageData): Uint8Array {
 function browserFace(lib: PdfLibrary, { context }: PDFDocument, weight: string): Face {
   const canvas = document.createElement('canvas');
   const pen = canvas.getContext('2d', { willReadFrequently: true }) as CanvasRenderingContext2D;
+  // eslint-disable-next-line no-restricted-syntax -- CSS
   const font = `${weight} ${EM}px Arial, Helvetica, sans-serif`;
   const stencils = new Map<string, { image: PDFRef; width: number }>();
   const pixelsOf = (line: string) => Object.assign(pen, { font }).measureText(line).width;
@@ -45,6 +46,7 @@ function browserFace(lib: PdfLibrary, { context }: PDFDocument, weight: string):
     Object.assign(canvas, { width, height });
     // Between these two marks, a line runs in the direction of its own script.
     Object.assign(pen, { font }).fillText(`\u2068${line}\u2069`, 0, ABOVE);
+    // eslint-disable-next-line no-restricted-syntax -- a name in the PDF format
     const shape = { Subtype: 'Image', Width: width, Height: height, ImageMask: true, Decode: [1, 0] };
     const stream = context.flateStream(inkOf(pen.getImageData(0, 0, width, height)), { Type: 'XObject', ...shape });
     return { image: context.register(stream), width };
@@ -58,6 +60,7 @@ function browserFace(lib: PdfLibrary, { context }: PDFDocument, weight: string):
       page.pushOperators(
         lib.pushGraphicsState(),
         lib.concatTransformationMatrix(stencil.width * pixel, 0, 0, (ABOVE + BELOW) * pixel, x, y - BELOW * pixel),
+        // eslint-disable-next-line no-restricted-syntax -- a name in the PDF format
         lib.drawObject(page.node.newXObject('Line', stencil.image)),
         lib.popGraphicsState(),
       );

@@ -58,9 +58,15 @@ export class Exchange {
     const { head } = this.local.copy;
     if (!head || formatOf(head) !== FORMAT) await this.pull();
     do {
-      await this.push();
+      await this.push().catch((error: unknown) => this.pullDespite(error));
       await this.pull();
     } while (this.nextBatch().length > 0);
+  }
+
+  /** A server that has no room for changes, or no time, may still give those of others. */
+  private async pullDespite(refusal: unknown): Promise<never> {
+    if (refusal instanceof TransportError && refusal.kind === 'busy') await this.pull().catch(() => undefined);
+    throw refusal;
   }
 
   private async push(): Promise<void> {
