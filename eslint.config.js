@@ -13,6 +13,11 @@ const CLOCK_AND_CHANCE = [
   message: 'core has no clock and no chance: take the time or the id as an argument.',
 }));
 
+const EVERY_RECORD = {
+  selector: "CallExpression[callee.property.name='all'][callee.object.name!='Promise']",
+  message: 'Ask a named query in core, not for every record.',
+};
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'app/android', 'app/ios']),
   { files: ['app/**'], extends: [expo] },
@@ -55,12 +60,7 @@ export default defineConfig([
   {
     files: ['app/src/{screens,components,hooks,context,navigation}/**'],
     ignores: ['**/*.test.*'],
-    rules: {
-      'no-restricted-properties': [
-        'error',
-        { property: 'all', allowObjects: ['Promise'], message: 'Ask a named query in core, not for every record.' },
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_WORDS, EVERY_RECORD] },
   },
   {
     files: ['core/src/**'],

@@ -43,7 +43,7 @@ const linking: LinkingOptions<AnyRoutes> = {
 
 function screenLayout({ route, children }: { route: { name: string }; children: ReactNode }) {
   const screen = <SheetKeeper>{children}</SheetKeeper>;
-  return route.name === 'Home' ? screen : <WholeCopy>{screen}</WholeCopy>;
+  return route.name === HOME ? screen : <WholeCopy>{screen}</WholeCopy>;
 }
 
 /** One stack, rooted at Home, whose screens follow the person's role. */
