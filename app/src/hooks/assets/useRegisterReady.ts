@@ -10,8 +10,8 @@ import { useAfterPaint } from '../useAfterPaint';
  */
 export function useRegisterReady(): boolean {
   const { device } = useWorkspace();
-  const whole = useDeviceState(({ complete, homeOnly }) => complete && !homeOnly);
-  const ready = useAfterPaint() && whole;
+  const isThere = useDeviceState(({ usable, homeOnly }) => usable && !homeOnly);
+  const ready = useAfterPaint() && isThere;
   useEffect(() => {
     if (!ready) return;
     const timer = setTimeout(() => keptAssets(device.state.view));
