@@ -35,7 +35,7 @@ async function visit(path, options) {
 }
 
 test('a report and compliance over all the years come from the server, and offline give no figure', async () => {
-  const range = `?from=${addDays(town.today(), -1000)}&to=${town.today()}`;
+  const range = `?from=${addDays(town.today(), -1000)}&to=${addDays(town.today(), 1)}`;
   const jobs = db.all('maintenanceRecord').length;
   const person = await visit(`/reports/maintenance${range}`, { viewport: DESKTOP });
   const jobsDone = person.page.getByRole('group', { name: /^Jobs done: / });
@@ -75,16 +75,22 @@ test("a machine's history is whole with a connection, and without one says what 
   await person.sees(/^Orders closed before/);
   await person.goOnline();
   await person.sees('1 of 1 answered');
+  await person.tap('Edit');
+  await person.fill({ Title: 'The first service' });
+  await person.tap(/^Save/);
+  await person.tap('Yes, save it');
+  await person.page.getByRole('heading', { name: 'The first service' }).waitFor();
 });
 
 test('old orders, counts and names are found, and an old reading can be voided', async () => {
+  const { number, title } = (await town.admin.records()).get('workOrder', firstJob.id);
   const person = await visit('/work-orders', { viewport: DESKTOP });
   await person.sees(/^Orders closed before/);
-  await person.page.getByPlaceholder(/^Search number/).fill(`#${firstJob.number} ${firstJob.title}`);
-  await person.sees(new RegExp(`^#${firstJob.number} `));
+  await person.page.getByPlaceholder(/^Search number/).fill(`#${number} ${title}`);
+  await person.sees(new RegExp(`^#${number} `));
 
   await person.open(`/audit-log?entityId=${firstJob.id}`);
-  await person.sees(`#${firstJob.number} ${firstJob.title}`);
+  await person.sees(`#${number} ${title}`);
 
   await person.open('/counts');
   await expect.poll(() => person.page.getByText('1 unknown').count()).toBeGreaterThan(5);

@@ -7,11 +7,14 @@ import type { CalendarDate, Instant } from '../values/dates';
 import type { Target } from '../work-orders/model';
 import type { PastSubject } from './questions';
 
+const olderReadings = (date: { date: CalendarDate }) =>
+  coded('gap.readings', 'Not all readings from before {date} are on this device.', { date });
+
 /** What a screen may lack of the past, each with the horizon that it goes by and the words that tell of it. */
 const GAPS = {
   work: ['results', (date) => coded('gap.work', 'Work done before {date} is not on this device.', { date })],
-  hours: ['readings', (date) => coded('gap.readings', 'Readings before {date} are not on this device.', { date })],
-  odometer: ['results', (date) => coded('gap.readings', 'Readings before {date} are not on this device.', { date })],
+  hours: ['readings', olderReadings],
+  odometer: ['results', olderReadings],
   trips: ['results', (date) => coded('gap.trips', 'Trips before {date} are not on this device.', { date })],
   services: ['results', (date) => coded('gap.services', 'Services before {date} are not on this device.', { date })],
   runs: ['results', (date) => coded('gap.runs', 'Runs before {date} are not on this device.', { date })],

@@ -4,8 +4,10 @@ import {
   complianceToSend,
   countResult,
   groupBy,
-  reportToSend,
+  orderCostCents,
   REPORTS,
+  reportToSend,
+  type Entity,
   type HistoryAnswer,
   type HistoryQuery,
   type ReportFilter,
@@ -30,6 +32,13 @@ const DUTY = ['planId', 'orderId', 'title', 'unitId', 'assigneeId', 'dueOn'] as 
 const OUTCOME = ['outcome', 'onTime', 'settledAt', 'settledBy'] as const;
 const REASONS = ['reason', 'reasonCode', 'reasonParams', 'postponeReason'] as const;
 
+/** Whatever is found missing has the work done again, so all else is loaded by a run without the long lists. */
+async function rehearse(past: PastReader, longLists: Entity[], compute: () => Promise<unknown>): Promise<void> {
+  await past.read((db) => [db.all('unit'), db.all('user')]);
+  for (const entity of longLists) await past.narrow(entity, [], anyOf());
+  await compute();
+}
+
 async function narrowToJobs(past: PastReader, period: ReportFilter): Promise<void> {
   await past.narrow(
     'maintenanceRecord',
@@ -45,6 +54,9 @@ async function narrowToJobs(past: PastReader, period: ReportFilter): Promise<voi
       anyOf(notAfter('createdAt', period), notAfter('doneAt', period), notAfter('closedAt', period)),
     ),
   );
+  await past.read((db) => {
+    for (const { id, targetType } of db.all('workOrder')) if (targetType === 'none') orderCostCents(db, id);
+  });
 }
 
 export async function report(
@@ -52,14 +64,18 @@ export async function report(
   { kind, rows = 'first', ...filter }: HistoryQuery<'report'>,
 ): Promise<HistoryAnswer<'report'>> {
   const setting = await past.setting();
-  // Whatever is found missing later has the whole report worked out again.
-  await past.read((db) => [db.all('unit'), db.all('withdrawal')]);
-  if (kind === 'maintenance' || kind === 'financial') await narrowToJobs(past, filter);
-  if (kind === 'fleet') {
-    const fields = ['routeName', 'unitId', 'date', 'status', 'startKm', 'endKm'] as const;
-    await past.narrow('routeRun', fields, around('date', filter));
+  const compute = () => past.read((db) => REPORTS[kind].compute(db, filter, setting));
+  if (kind === 'maintenance' || kind === 'financial') {
+    await rehearse(past, ['maintenanceRecord', 'workOrder'], compute);
+    await narrowToJobs(past, filter);
+  } else if (kind === 'fleet') {
+    await past.narrow(
+      'routeRun',
+      ['routeName', 'unitId', 'date', 'status', 'startKm', 'endKm'],
+      around('date', filter),
+    );
   }
-  const computed = await past.read((db) => REPORTS[kind].compute(db, filter, setting));
+  const computed = await compute();
   return past.read(() => reportToSend(computed, rows));
 }
 
@@ -68,11 +84,8 @@ export async function compliance(
   { rows = 'first', ...query }: HistoryQuery<'compliance'>,
 ): Promise<HistoryAnswer<'compliance'>> {
   const viewpoint = await past.setting();
-  await past.read((db) => [db.all('unit'), db.all('user')]);
   const compute = () => past.read((db) => complianceOf(db, query, viewpoint));
-  // A run with no lines loads all that the plans need, so that the run over the years is made only once.
-  await past.narrow('planOccurrence', [], anyOf());
-  await compute();
+  await rehearse(past, ['planOccurrence'], compute);
   await past.narrow('planOccurrence', [...DUTY, ...OUTCOME, ...REASONS], around('dueOn', query));
   return complianceToSend(await compute(), rows);
 }

@@ -113,6 +113,11 @@ test('so is compliance, and both are in the language that is asked for', async (
   );
 });
 
+test('a period that ends before it starts is refused, and not answered with zeros', async () => {
+  const backwards = { kind: 'fleet', from: '2022-01-02', to: '2022-01-01' };
+  await expect(ask(town.admin, 'report', backwards)).rejects.toThrow('must not be after the last');
+});
+
 test('a device works out a report only if it has all that goes into it', async () => {
   const { view } = (await synced(town.admin)).state;
   const recent = { from: view.wholeSince, to: setting.today };

@@ -3,6 +3,7 @@ import {
   MOST_IDS_ASKED,
   OFFICE,
   PAST_SUBJECTS,
+  phrase,
   REPORT_KINDS,
   ROWS_WANTED,
   type HistoryQuery,
@@ -21,7 +22,10 @@ const ID_WITH_COMMA = 37;
 
 const period = {
   from: field.date('from').required(),
-  to: field.date('to').required(),
+  to: field
+    .date('to')
+    .required()
+    .test('order', phrase('The first day must not be after the last'), (to, { parent }) => !(parent.from > to)),
   rows: field.choice('rows', ROWS_WANTED),
 };
 const before = field.date('before').required();

@@ -1,4 +1,4 @@
-import { recordNotFound, t, type Entity } from '@fmm/core';
+import { entityTitle, recordNotFound, t, type Entity } from '@fmm/core';
 import { View } from 'react-native';
 import { useLacks } from '../../hooks/history/usePast';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
@@ -6,6 +6,8 @@ import { centred, space, widths } from '../../theme';
 import { PastNotice } from '../history/PastNotice';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loading';
+import { Stack } from '../ui/Stack';
+import { Heading } from '../ui/Text';
 import { Screen } from './Screen';
 import { TopBar, useLeave } from './TopBar';
 
@@ -18,7 +20,14 @@ export function NotFound({ entity }: { entity?: Entity }) {
     <Screen>
       <View style={[centred(widths.detail), { paddingHorizontal: space.gutter }]}>
         <TopBar />
-        <PastNotice gap="orders" />
+        {mayBeOlder && (
+          <Stack>
+            <Heading level={1} variant="title">
+              {entityTitle('workOrder')}
+            </Heading>
+            <PastNotice gap="orders" />
+          </Stack>
+        )}
       </View>
       {mayBeOlder ? null : complete ? (
         <EmptyState

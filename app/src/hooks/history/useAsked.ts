@@ -4,7 +4,6 @@ import { useEffect, useMemo, useRef } from 'react';
 import type { Fetching } from '../../context/PastContext';
 import { ApiError } from '../../services/api';
 import { useDeviceState } from '../sync/useDeviceState';
-import { useSyncStatus } from '../sync/useSyncStatus';
 
 interface Asking<Answer> {
   /** Tells one question from another. */
@@ -18,7 +17,7 @@ interface Asking<Answer> {
 
 /** Asks the server about the past, and again when the connection is back or this person's changes have reached it. */
 export function useAsked<Answer>({ key, ask, needed, keepsLast }: Asking<Answer>): Fetching & { answer?: Answer } {
-  const { offline } = useSyncStatus();
+  const lastSyncedAt = useDeviceState((state) => state.lastSyncedAt);
   const asker = useDeviceState(({ view: { actor, horizon } }) =>
     [actor.id, actor.role, actor.unitIds, horizon.details].join(),
   );
@@ -33,16 +32,18 @@ export function useAsked<Answer>({ key, ask, needed, keepsLast }: Asking<Answer>
     structuralSharing: false,
   });
 
-  const before = useRef({ offline, unsent });
+  const unanswered = error instanceof ApiError && error.status === undefined;
+  const before = useRef({ lastSyncedAt, unsent });
   useEffect(() => {
-    const isNews = unsent < before.current.unsent || (before.current.offline && !offline);
-    before.current = { offline, unsent };
+    const isBack = unanswered && !isFetching && lastSyncedAt !== before.current.lastSyncedAt;
+    const isNews = isBack || unsent < before.current.unsent;
+    before.current = { lastSyncedAt, unsent };
     if (needed && isNews) void refetch();
-  }, [needed, offline, unsent, refetch]);
+  }, [needed, unanswered, isFetching, lastSyncedAt, unsent, refetch]);
 
   const isWhole = !needed || (data !== undefined && !isPlaceholderData);
   const state = isWhole ? 'whole' : error && !isFetching ? 'failed' : 'fetching';
-  const problem = error instanceof ApiError && error.status === undefined ? undefined : error?.message;
+  const problem = unanswered ? undefined : error?.message;
   const answer = needed ? data : undefined;
   return useMemo(() => ({ state, problem, retry: () => void refetch(), answer }), [state, problem, refetch, answer]);
 }
