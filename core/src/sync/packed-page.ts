@@ -70,25 +70,25 @@ export function blockOf(entity: Entity, records: readonly AnyRecord[]): Block {
 export function recordsIn(block: Block, known: SharedValues = new Map()): AnyRecord[] {
   const { orgId, ...lists } = JSON.parse(block.columns) as Record<string, unknown[]>;
   if (lists.checklist) lists.checklist = fullList(lists.checklist, known);
-  const blank = Object.fromEntries([
+  // Setting a field is the slow part without a JIT, so each record starts as a copy of the first.
+  const first = Object.fromEntries([
     ['orgId', orgId],
-    ...Object.keys(lists).map((field) => [field, null]),
+    ...Object.entries(lists).map(([field, values]) => [field, values[0]]),
   ]) as AnyRecord;
-  const records = (lists.id ?? []).map(() => ({ ...blank }));
+  const records = (lists.id ?? []).map(() => ({ ...first }));
   // Equal texts share one string, which halves what the records take in memory.
   const texts = new Map<unknown, unknown>();
   for (const [field, values] of Object.entries(lists)) {
-    let value: unknown = null;
-    for (let at = 0; at < values.length; at++) {
-      if (values[at] !== value) {
-        value = values[at];
-        if (typeof value === 'string') {
-          const first = texts.get(value);
-          if (first === undefined) texts.set(value, value);
-          else value = first;
-        }
+    const usual = values[0];
+    for (let at = 1; at < values.length; at++) {
+      let value = values[at];
+      if (value === usual) continue;
+      if (typeof value === 'string') {
+        const shared = texts.get(value);
+        if (shared === undefined) texts.set(value, value);
+        else value = shared;
       }
-      if (value !== null) (records[at] as AnyRecord)[field] = value;
+      (records[at] as AnyRecord)[field] = value;
     }
   }
   return records;
