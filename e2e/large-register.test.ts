@@ -1,0 +1,30 @@
+import type { Intent } from '@fmm/core';
+import { expect, test } from 'vitest';
+import { foundTestTown, newId, setUpApp } from './support/harness';
+
+const app = setUpApp();
+
+test('with a large register the app opens with Home alone, and then the register scrolls to its end', async () => {
+  const { admin, unitA } = await foundTestTown(app.server);
+  for (let from = 0; from < 7000; from += 1000) {
+    const asset = (at: number) => ({
+      tag: `A${from + at}`,
+      name: `Stacking chair in grey ${from + at}`,
+      unitId: unitA,
+    });
+    await admin.must(...Array.from({ length: 1000 }, (_, at): Intent => ['asset create', newId(), asset(at)]));
+  }
+  const person = await app.visit(admin);
+  await person.sees('7,000 assets');
+  await person.page.reload();
+  await person.sees('The register');
+
+  await person.tap(/^Assets/);
+  await person.sees('Stacking chair in grey 0');
+  await person.page.mouse.move(200, 600);
+  const scrolledToLast = async () => {
+    await person.page.mouse.wheel(0, 1_000_000);
+    return person.text('Stacking chair in grey 6999').isVisible();
+  };
+  await expect.poll(scrolledToLast, { timeout: 40_000, interval: 200 }).toBe(true);
+});
