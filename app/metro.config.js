@@ -6,9 +6,19 @@ const base = (
   process.env.SENTRY_PROJECT ? require('@sentry/react-native/metro').getSentryExpoConfig : getDefaultConfig
 )(module.path);
 
+// The web build names a font of only the icons in use.
+const { ICON_FONT } = process.env;
+const resolveRequest = (context, name, platform) =>
+  (base.resolver.resolveRequest ?? context.resolveRequest)(
+    context,
+    ICON_FONT && name.endsWith('/Ionicons.ttf') ? ICON_FONT : name,
+    platform,
+  );
+
 module.exports = {
   ...base,
   watchFolders: [...base.watchFolders, join(module.path, '../languages')],
+  resolver: { ...base.resolver, resolveRequest },
   transformer: {
     ...base.transformer,
     // A module is evaluated when it is first used, not when the app starts. All of it is still in the one bundle.

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { buildIconFont } from './build-icon-font.js';
 import { buildLanguages } from './build-languages.js';
 import { AS_PROGRESS, EXPO_ENV, root, run } from './steps.js';
 
@@ -29,7 +30,7 @@ export async function buildWeb() {
   console.error('Building the web app…');
   run('npx expo export --platform web --output-dir dist', {
     cwd: join(root, 'app'),
-    env: EXPO_ENV,
+    env: { ...EXPO_ENV, ICON_FONT: await buildIconFont() },
     stdio: AS_PROGRESS,
   });
   await rm(web, { recursive: true, force: true });

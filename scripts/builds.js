@@ -22,6 +22,7 @@ export async function buildWhatIsStale() {
       'app/metro.config.js',
       'scripts/build-web.js',
       'scripts/build-languages.js',
+      'scripts/build-icon-font.js',
     ],
     async () => (await import('./build-web.js')).buildWeb(),
   );

@@ -6,10 +6,11 @@ const { expect, test } = require('@jest/globals');
 function generated(settings) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...settings };
   const json = execSync('npx expo config --type introspect --json', { cwd: join(module.path, '..'), env });
-  return JSON.parse(json)._internal.modResults;
+  const { locales, _internal } = JSON.parse(json);
+  return { locales, ..._internal.modResults };
 }
 
-const { ios, android } = generated({ EXPO_PUBLIC_GOOGLE_MAPS_KEY: 'maps-key' });
+const { ios, android, locales } = generated({ EXPO_PUBLIC_GOOGLE_MAPS_KEY: 'maps-key' });
 const gradle = Object.fromEntries(android.gradleProperties.map(({ key, value }) => [key, value]));
 
 test('iOS starts the app through a scene', () => {
@@ -19,6 +20,12 @@ test('iOS starts the app through a scene', () => {
 
 test('iOS asks for no entitlement that needs a paid account', () => {
   expect(ios.entitlements).toEqual({});
+});
+
+test('iOS gives its reasons for asking in each language', () => {
+  const reasons = Object.values(locales).map((locale) => locale.ios.NSCameraUsageDescription);
+  expect(new Set(reasons).size).toBe(reasons.length);
+  expect(ios.infoPlist).toMatchObject(locales.en.ios);
 });
 
 test("Android's queue has room for far more than 6 MB", () => {

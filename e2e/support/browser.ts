@@ -154,16 +154,16 @@ export class Person {
   }
 
   /** Waits until the app can start without a network, and then cuts it. */
-  async goOffline(): Promise<void> {
+  async goOffline(banner = 'Offline'): Promise<void> {
     await this.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
     await this.page.context().setOffline(true);
-    await this.sees(/^Offline/);
+    await this.sees(new RegExp(`^${banner}`));
   }
 
   /** Reconnects, and waits until nothing is pending. */
-  async goOnline(): Promise<void> {
+  async goOnline(banner = 'Offline'): Promise<void> {
     await this.page.context().setOffline(false);
-    await this.stopsSeeing(/^Offline/);
+    await this.stopsSeeing(new RegExp(`^${banner}`));
     await this.page.waitForFunction(() =>
       Object.entries(localStorage).every(
         ([key, entry]) =>

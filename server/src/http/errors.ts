@@ -1,4 +1,4 @@
-import { coded, inEnglish, inLanguage, problemWith, t, worded, type Message } from '@fmm/core';
+import { coded, inEnglish, inLanguage, problemWith, t, type Message } from '@fmm/core';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { AnyObjectSchema, InferType } from 'yup';
 import { languageOf } from '../language/languages';
@@ -9,16 +9,13 @@ const USUAL_WAITS: Partial<Record<number, number>> = { 429: 5, 503: 5, 507: 60 }
 
 /** A refusal whose message is fit to show to a person. */
 export class HttpError extends Error {
-  readonly words: Message;
-
   constructor(
     readonly statusCode: number,
     readonly code: string,
-    words: Message | string,
+    readonly words: Message,
     readonly retryAfterSeconds = USUAL_WAITS[statusCode],
   ) {
-    super(inEnglish(worded(words)));
-    this.words = worded(words);
+    super(inEnglish(words));
   }
 
   /** The `error` of a reply, in the language that the request asks for. */
@@ -29,9 +26,9 @@ export class HttpError extends Error {
 
 export const unauthorised = (message = coded('session.expired', 'Please sign in again')): HttpError =>
   new HttpError(401, 'unauthorised', message);
-export const forbidden = (message: Message | string): HttpError => new HttpError(403, 'forbidden', message);
-export const notFound = (message: Message | string): HttpError => new HttpError(404, 'not_found', message);
-export const badRequest = (message: Message | string): HttpError => new HttpError(400, 'bad_request', message);
+export const forbidden = (message: Message): HttpError => new HttpError(403, 'forbidden', message);
+export const notFound = (message: Message): HttpError => new HttpError(404, 'not_found', message);
+export const badRequest = (message: Message): HttpError => new HttpError(400, 'bad_request', message);
 export const stopping = (): HttpError =>
   new HttpError(503, 'stopping', coded('server.stopping', 'The server is restarting. Please try again in a moment.'));
 

@@ -41,6 +41,7 @@ test("mail and the calendar are in the reader's language, or else the organisati
   await admin.add('user', { email, role: 'driver' });
   await sendWaitingMail(server.services);
   expect(mail.lettersTo(email)[0]).toContain('Subject: Entrar em Test Town');
+  expect(mail.lettersTo(email)[0]).not.toMatch(/invited|signs you in/);
 
   const { path } = await admin.json('/calendar/feed', {});
   const calendar = async () => (await fetch(server.url + path)).text();

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@fmm/core';
+import { coded, DAY_MS, type Message } from '@fmm/core';
 import { ago, fromNow } from '../clock';
 import type { Job } from '../jobs/job';
 import type { Services } from '../services';
@@ -9,16 +9,20 @@ import { hasOrganisations } from './installation';
 
 const HOUR_MS = 3_600_000;
 
+const DISK_FULL = coded('backup.diskFull', 'The disk for backups is full.');
+const SEE_LOG = coded('backup.seeLog', "The server's log says why.");
+
 /** In words for an administrator. */
-export const whyItFailed = (error: unknown): string =>
-  isDiskFull(error) ? 'The disk for backups is full.' : "The server's log says why.";
+export const whyItFailed = (error: unknown): Message => (isDiskFull(error) ? DISK_FULL : SEE_LOG);
+
+export const notedProblem = (code: string): Message => (code === DISK_FULL.code ? DISK_FULL : SEE_LOG);
 
 /** Keeps the outcome for administrators, who see no log. */
 export async function backUpAndNote(services: Services): Promise<BackupSummary> {
   const note = (backupProblem: string | null) =>
     services.db.updateTable('installation').set({ backupProblem }).execute();
   const summary = await backUp(services).catch(async (error: unknown) => {
-    await note(whyItFailed(error));
+    await note(whyItFailed(error).code);
     throw error;
   });
   await note(null);

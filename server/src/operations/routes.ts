@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { addAuditEntry } from '../audit/entries';
 import { PUBLIC } from '../http/authentication';
+import { languageOf } from '../language/languages';
 import { operatorOf } from '../quota/standing';
 import type { Services } from '../services';
 import { serverHealth } from './health';
@@ -11,7 +12,9 @@ export function operationRoutes(app: FastifyInstance, services: Services): void 
     return { status: 'ok' };
   });
 
-  app.get('/server/health', async (request) => serverHealth(services, (await operatorOf(services, request)).orgId));
+  app.get('/server/health', async (request) =>
+    serverHealth(services, (await operatorOf(services, request)).orgId, languageOf(request)),
+  );
 
   app.post('/server/key-copy', async (request) => {
     const { orgId, id: userId } = await operatorOf(services, request);
@@ -28,6 +31,6 @@ export function operationRoutes(app: FastifyInstance, services: Services): void 
       const entry = { userId, entity: 'organisation', entityId: orgId, action: 'update', diff, at } as const;
       await addAuditEntry({ ...services, db: trx }, orgId, entry);
     });
-    return serverHealth(services, orgId);
+    return serverHealth(services, orgId, languageOf(request));
   });
 }

@@ -1,4 +1,5 @@
 import {
+  coded,
   endOfDay,
   ENTITIES,
   field,
@@ -17,7 +18,7 @@ import { findTerms } from '../storage/terms';
 import { partsOf, withOwners } from './audit-parts';
 
 const PAGE_SIZE = 100;
-const FOREIGN_CURSOR = 'cursor must come from an earlier page';
+const FOREIGN_CURSOR = coded('audit.foreignCursor', 'cursor must come from an earlier page');
 
 export const auditQuery = object({
   userId: field.id('userId'),
@@ -29,7 +30,7 @@ export const auditQuery = object({
   to: field.dateOrInstant('to'),
   cursor: field
     .text('cursor')
-    .matches(/^[\dTZ:.-]{24}_\d{1,15}$/, FOREIGN_CURSOR)
+    .matches(/^[\dTZ:.-]{24}_\d{1,15}$/, { message: FOREIGN_CURSOR })
     .test('time', FOREIGN_CURSOR, (cursor) => !cursor || !Number.isNaN(Date.parse(cursor.slice(0, 24)))),
 });
 

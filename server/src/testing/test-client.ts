@@ -138,7 +138,11 @@ export class TestClient {
 /** A new organisation with its administrator and two units. */
 export async function foundTestTown(
   server: Reachable,
-  { timeZone = 'UTC', language = 'en', email = `admin-${newId().slice(-8)}@example.org` } = {},
+  {
+    timeZone = 'UTC',
+    language = undefined as string | undefined,
+    email = `admin-${newId().slice(-8)}@example.org`,
+  } = {},
 ) {
   const admin = await TestClient.signIn(server, email);
   const details = { name: 'Test Town', firstUnit: 'Unit A', timeZone, language };
