@@ -7,7 +7,7 @@ const base = (
 )(module.path);
 
 // The web build names a font of only the icons in use.
-const { ICON_FONT } = process.env;
+const ICON_FONT = process.env.ICON_FONT;
 const resolveRequest = (context, name, platform) =>
   (base.resolver.resolveRequest ?? context.resolveRequest)(
     context,

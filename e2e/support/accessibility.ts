@@ -49,7 +49,9 @@ export function clippedText({ page }: Person): Promise<string[]> {
       for (const word of data.matchAll(/(?<!\\S)\\p{L}{2,12}(?![\\p{L}@-])/gu)) {
         range.setStart(texts.currentNode, word.index);
         range.setEnd(texts.currentNode, word.index + word[0].length);
-        if ([...range.getClientRects()].filter(({ width }) => width > 0).length > 1) found.add('broken: ' + word[0]);
+        // A word whose letters come from several fonts has several boxes on one line.
+        const [first, ...others] = [...range.getClientRects()].filter(({ width }) => width > 0);
+        if (others.some(({ top }) => top > first.top + first.height / 2)) found.add('broken: ' + word[0]);
       }
     }
     return [...found];

@@ -14,7 +14,7 @@ export function AssetCode({ asset }: { asset: Asset }) {
   const share = async () => shareCode(await new Promise<string>((drawn) => drawing.current?.toDataURL(drawn)));
   const print = () => nav.navigate('Labels', { asset: asset.id });
   return (
-    <Section title="QR code" icon="qr-code" tone="violet">
+    <Section title={t('QR code')} icon="qr-code" tone="violet">
       <QrCode
         value={asset.qrValue}
         label={t('QR code of {tag}', { tag: asset.tag })}

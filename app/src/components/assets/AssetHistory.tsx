@@ -129,9 +129,10 @@ export function AssetHistory({ asset }: { asset: Asset }) {
       icon: 'construct',
       tone: 'amber',
       title: kind === 'preventive' ? t('Preventive maintenance') : t('Corrective maintenance'),
-      detail: present([notes || (order && titleOf(order)), costCents > 0 && `Cost: ${format.money(costCents)}`]).join(
-        '\n',
-      ),
+      detail: present([
+        notes || (order && titleOf(order)),
+        costCents > 0 && t('Cost: {amount}', { amount: format.money(costCents) ?? '' }),
+      ]).join('\n'),
       byline: byline(createdBy, event.at),
       pending: db.isPending('maintenanceRecord', id),
     };

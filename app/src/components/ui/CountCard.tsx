@@ -1,6 +1,6 @@
 import { formatNumber } from '@fmm/core';
 import { View } from 'react-native';
-import { space, themedStyles, type Tone } from '../../theme';
+import { space, themedStyles, useWidthClass, type Tone } from '../../theme';
 import type { IconName } from '../../types/look';
 import { cardLook } from './Card';
 import { IconCircle } from './Icon';
@@ -18,11 +18,16 @@ export interface CountCardProps {
   compact?: boolean;
 }
 
+/** On a phone it would be broken beside the icon. */
+const LONG_WORD = /\S{9}/;
+
 export function CountCard({ count, label, icon, tone, onPress, compact }: CountCardProps) {
   const styles = useStyles();
   const figure = typeof count === 'number' ? formatNumber(count) : count;
-  const style = [styles.card, compact && styles.compact];
-  const content = compact ? (
+  const { tablet } = useWidthClass();
+  const stacked = compact || (!tablet && LONG_WORD.test(label));
+  const style = [styles.card, stacked && styles.compact];
+  const content = stacked ? (
     <>
       <Row wrap gap="xs" style={styles.figure}>
         <IconCircle name={icon} tone={tone} size={26} />
@@ -54,7 +59,13 @@ export function CountCard({ count, label, icon, tone, onPress, compact }: CountC
 
 const useStyles = themedStyles((palette) => ({
   card: { ...cardLook(palette), flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.md },
-  compact: { flexDirection: 'column', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  compact: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+  },
   figure: { minHeight: 30, justifyContent: 'center' },
   words: { flexShrink: 1 },
 }));
