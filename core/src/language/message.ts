@@ -57,7 +57,3 @@ export const coded = <Text extends string>(
 
 export const isMessage = (value: unknown): value is Message =>
   typeof value === 'object' && value !== null && 'code' in value && 'text' in value;
-
-/** For words that have no code yet. */
-export const worded = (words: Message | string): Message =>
-  typeof words === 'string' ? { code: '', text: words } : words;
