@@ -33,6 +33,8 @@ tr { break-inside: avoid; }
 td.number, td.date { white-space: nowrap; }
 .wide { font-size: 8pt; }
 .wide th, .wide td { padding: 1mm; }
+.wide td.date { white-space: normal; }
+.wide th.number { overflow-wrap: anywhere; min-width: 6em; }
 .signatures { display: flex; gap: 12mm; margin-top: 22mm; break-inside: avoid; }
 .signatures p { flex: 1; border-top: 0.75pt solid; padding-top: 1mm; }`;
 

@@ -15,8 +15,8 @@ export function SessionList({ sessions, problem, end }: Sessions) {
   return (
     <>
       {sessions.map((session) => (
-        <Row key={session.id}>
-          <Stack grow gap="xs">
+        <Row key={session.id} wrap>
+          <Stack grow gap="xs" style={{ minWidth: '55%' }}>
             <Text variant="label">{session.device ?? t('Unknown device')}</Text>
             <Text variant="small" tone="secondary">
               {dotted(

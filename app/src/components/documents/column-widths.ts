@@ -3,8 +3,8 @@ import { space } from '../../theme';
 
 /** A little more than a digit of the table's type takes. */
 const LETTER_WIDTH = 7.75;
-/** In letters: a title is bold, and so wider. */
-const BOLD_SPARE = 0.5;
+/** A title is bold, and so wider. */
+const BOLD_WIDTH = 1.15;
 const WRAP_AT = 10;
 const LONGEST_WORD = 20;
 const LONGEST_LINE = 40;
@@ -28,7 +28,7 @@ export function columnWidths(
     const whole = longest(texts);
     const unbroken = isNumeric(column) || column.kind === 'date';
     // One letter is spare, as a short word may be all wide letters.
-    const titleWord = longest(wordsOf([column.title])) + BOLD_SPARE;
+    const titleWord = longest(wordsOf([column.title])) * BOLD_WIDTH;
     const word = Math.min(Math.max(titleWord, unbroken ? 0 : longest(wordsOf(texts))) + 1, LONGEST_WORD);
     const least = Math.max(word, unbroken ? whole : Math.min(whole, WRAP_AT));
     const wanted = Math.min(Math.max(whole, column.title.length), LONGEST_LINE);

@@ -4,7 +4,7 @@ import { Grid } from '../ui/Grid';
 import { Text } from '../ui/Text';
 
 /** How many letters fit a card in a full row. A figure must not wrap, so longer ones get smaller type, then wider cards. */
-const LETTERS = { figure: 8, heading: 10, desktopFigure: 14 };
+const LETTERS = { figure: 8, heading: 9, desktopFigure: 14 };
 
 export function ReportTotals({ totals }: { totals: readonly { label: string; text: string }[] }) {
   const { tablet, desktop } = useWidthClass();
