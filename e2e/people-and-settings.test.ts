@@ -169,10 +169,11 @@ test("a crash reaches Sentry with the user's id and none of the record's text", 
   // Only the order's screen formats this quantity, so it crashes as it is drawn.
   await person.page.evaluate(() => {
     console.error('Zebrawood');
-    Number.prototype.toLocaleString = function () {
-      if (Number(this) === 7.5) throw new TypeError('Cannot show\n    at Zebrawood (safe:1:2)');
-      return String(this);
+    const format = (value) => {
+      if (value === 7.5) throw new TypeError('Cannot show\n    at Zebrawood (safe:1:2)');
+      return String(value);
     };
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: format });
   });
   await person.tap('Zebrawood safe');
   await person.sees('Something went wrong');
