@@ -158,9 +158,10 @@ test('nor is a paper or a CSV heading, though the person who prints it reads Eng
     await paper.setContent(await frame.getAttribute('srcdoc'));
     await frame.evaluate((printed) => printed.remove());
     await check(`paper of ${path}`, paper);
-    expect
-      .soft(await paper.evaluate(() => [document.documentElement.lang, document.body.scrollWidth <= innerWidth]), path)
-      .toEqual(['es', true]);
+    const overflowing = await paper.$$eval('body *', (all) =>
+      all.filter((each) => each.getBoundingClientRect().right > innerWidth + 1).map((each) => each.textContent),
+    );
+    expect([await paper.getAttribute('html', 'lang'), ...overflowing], path).toEqual(['es']);
   }
   expect([...faults(), ...english(headings)]).toEqual([]);
 });

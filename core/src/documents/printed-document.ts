@@ -31,20 +31,40 @@ th, .totals td { font-weight: 700; background: #f1f5f9; }
 tr { break-inside: avoid; }
 .number { text-align: right; }
 td.number, td.date { white-space: nowrap; }
-.wide { font-size: 8pt; }
 .wide th, .wide td { padding: 1mm; }
-.wide td.date { white-space: normal; }
-.wide th.number { overflow-wrap: anywhere; min-width: 6em; }
 .signatures { display: flex; gap: 12mm; margin-top: 22mm; break-inside: avoid; }
 .signatures p { flex: 1; border-top: 0.75pt solid; padding-top: 1mm; }`;
 
 const MOST_COLUMNS_IN_FULL_TYPE = 6;
+const styleOf = ({ length }: Table['columns']) => (length > MOST_COLUMNS_IN_FULL_TYPE ? 'wide' : 'usual');
+
+/** In points. */
+const PAGE_WIDTH = 504;
+const LEAST_TYPE = 5;
+const SIZES = { usual: { type: 10, padding: 12 }, wide: { type: 8, padding: 6 } };
+/** Of the type's size, for a bold letter of a broad font. */
+const LETTER_WIDTH = 0.68;
+
+/** The largest type in which no figure or word is broken. Languages and currencies differ much in length. */
+function typeToFit(columns: Table['columns'], lines: readonly (readonly string[])[]): number {
+  const longest = (texts: string[]) => texts.reduce((most, { length }) => Math.max(most, length), 0);
+  const letters = columns.reduce((sum, column, at) => {
+    const texts = lines.map((line) => line[at] ?? '');
+    const pieces = isNumeric(column) || column.kind === 'date' ? texts : texts.flatMap((text) => text.split(' '));
+    return sum + longest(pieces.concat(column.title.split(' ')));
+  }, 0);
+  const { type, padding } = SIZES[styleOf(columns)];
+  const fitting = (PAGE_WIDTH - columns.length * padding) / (letters * LETTER_WIDTH);
+  return Math.max(LEAST_TYPE, Math.min(type, Math.floor(fitting * 10) / 10));
+}
 
 function tableHtml({ title, columns, rows, totals }: Table, currency: string): Html {
   const aligned = columns.map((column) => (isNumeric(column) ? 'number' : (column.kind ?? '')));
-  const cells = (row: readonly Cell[]) =>
-    row.map((cell, at) => html`<td class="${aligned[at]}">${cellText(cell, columns[at]?.kind, currency)}</td>`);
-  return html`${title && html`<h2>${title}</h2>`}<table class="${columns.length > MOST_COLUMNS_IN_FULL_TYPE && 'wide'}"><thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${rows.slice().map((row) => html`<tr>${cells(row)}</tr>`)}${totals && html`<tr class="totals">${cells(totals)}</tr>`}</tbody></table>`;
+  const asText = (row: readonly Cell[]) => row.map((cell, at) => cellText(cell, columns[at]?.kind, currency));
+  const [lines, last] = [rows.slice().map(asText), totals && asText(totals)];
+  const cells = (line: string[]) => line.map((text, at) => html`<td class="${aligned[at]}">${text}</td>`);
+  const type = typeToFit(columns, last ? [...lines, last] : lines);
+  return html`${title && html`<h2>${title}</h2>`}<table class="${styleOf(columns)}" style="font-size: ${type}pt"><thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${lines.map((line) => html`<tr>${cells(line)}</tr>`)}${last && html`<tr class="totals">${cells(last)}</tr>`}</tbody></table>`;
 }
 
 export function documentAsHtml(
