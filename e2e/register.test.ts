@@ -81,9 +81,9 @@ test('a draft waits while another transfer is sent, and is gone once discarded',
 test('27,83 typed in a comma locale is 2783 cents after three saves, one of them in a dot locale', async () => {
   const { admin, ids } = await townWithPumps();
   for (const [locale, shown, name] of [
-    ['pt-BR', '1250,50', 'First'],
+    ['de-DE', '1250,50', 'First'],
     ['en-GB', '27.83', 'Second'],
-    ['pt-BR', '27,83', 'Third'],
+    ['de-DE', '27,83', 'Third'],
   ]) {
     const person = await app.visit(admin, `/assets/${ids[0]}`, { locale });
     await person.tap('Edit');

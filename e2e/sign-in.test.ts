@@ -15,7 +15,7 @@ const browser = await launchBrowser();
 afterAll(() => Promise.all([browser.close(), server.stop(), google.stop()]));
 
 test('a newcomer signs in with Google, creates an organisation, stays signed in and signs out', async () => {
-  const person = await Person.arrive(browser, server.url, { locale: 'pt-BR', timezoneId: 'America/Sao_Paulo' });
+  const person = await Person.arrive(browser, server.url, { locale: 'en-BR', timezoneId: 'America/Sao_Paulo' });
   // The consent screen is answered inside the browser: nothing is sent to Google.
   await person.page.context().route('https://accounts.google.com/**', async (route) => {
     const asked = Object.fromEntries(new URL(route.request().url()).searchParams);
