@@ -137,9 +137,10 @@ describe('a technician who has been offline', () => {
       deleted: [deletePlan],
       'deleted with its machine': [deletePlan, ['equipment delete', world.pump, {}]],
     };
+    const colleague = world.member('technician', [world.unitA]);
     world.goTo('2027-03-04');
     for (const intent of intents[change]) world.must(intent);
-    return week;
+    return { ...week, colleague };
   }
 
   test.each(CHANGES)('keeps the notes on work begun before it was %s', (change) => {
@@ -156,8 +157,8 @@ describe('a technician who has been offline', () => {
   });
 
   test.each(CHANGES)('keeps those on work started within 30 days of it being %s, and so does a colleague', (change) => {
-    const { world, orderId, syncWorkOf } = changedMeanwhile(change);
-    const [colleague, stranger] = [[world.unitA], []].map((unitIds) => world.member('technician', unitIds));
+    const { world, orderId, syncWorkOf, colleague } = changedMeanwhile(change);
+    const stranger = world.member('technician', []);
     expect(syncWorkOf('2027-04-05', { starting: true })).not.toContain('applied');
     expect(syncWorkOf('2027-03-06', { starting: true, by: stranger })).not.toContain('applied');
     expect(syncWorkOf('2027-03-06', { starting: true })).toEqual(['applied', 'applied', 'applied']);
