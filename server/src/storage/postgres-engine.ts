@@ -1,5 +1,6 @@
 import {
   CompiledQuery,
+  PostgresAdapter,
   PostgresDialect,
   PostgresDriver,
   sql,
@@ -50,6 +51,12 @@ class IdleLimitingDriver extends PostgresDriver {
   }
 }
 
+/** Kysely's lock belongs to a session, which a pooler hands on with the lock still held. Starts take turns anyway. */
+class UnlockedAdapter extends PostgresAdapter {
+  override async acquireMigrationLock(): Promise<void> {}
+  override async releaseMigrationLock(): Promise<void> {}
+}
+
 export function postgresEngine(url: string): Engine {
   const config: pg.ClientConfig = {
     connectionString: url,
@@ -62,7 +69,10 @@ export function postgresEngine(url: string): Engine {
   const driven = { pool: openPool(config), cursor: Cursor };
   return {
     name: 'postgresql',
-    dialect: Object.assign(new PostgresDialect(driven), { createDriver: () => new IdleLimitingDriver(driven) }),
+    dialect: Object.assign(new PostgresDialect(driven), {
+      createDriver: () => new IdleLimitingDriver(driven),
+      createAdapter: () => new UnlockedAdapter(),
+    }),
     locksRows: true,
     isAnyOf: (column, values) => sql`${sql.id(column)} = any(${values})`,
     asList: (values) => values,
