@@ -4,7 +4,7 @@ import { coded } from '../language/message';
 import type { Reader } from '../records/types';
 import type { Instant } from '../values/dates';
 import { orderUnitAt } from '../work-orders/order-facts';
-import { workedIn } from '../work-orders/late-work';
+import { hadUnitAt } from '../work-orders/late-work';
 import type { Departure } from '../work-orders/model';
 import { machineOf, type Machine, type OnMachine } from './plan-meter';
 
@@ -36,5 +36,5 @@ export function unitBeforeLosing(ctx: Context, target: OnMachine): string | unde
   const machine = machineOf(ctx, target);
   if (!machine || ctx.sees(target.targetType, machine) || ctx.now < machine.createdAt) return undefined;
   const unitId = machineUnitAt(ctx, machine, ctx.now);
-  return workedIn(ctx, unitId) ? unitId : undefined;
+  return hadUnitAt(ctx, unitId, ctx.now) ? unitId : undefined;
 }

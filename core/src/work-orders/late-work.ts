@@ -28,9 +28,6 @@ export function hadUnitAt(ctx: Context, unitId: string, at: Instant): boolean {
   return leftAt ? !givenAt || leftAt < givenAt : !givenAt && ctx.worksIn(unitId);
 }
 
-/** Whether the author worked in the unit when they made the op. */
-export const workedIn = (ctx: Context, unitId: string): boolean => hadUnitAt(ctx, unitId, ctx.now);
-
 function departuresOf({ departures, deletedAt, unitId, assigneeId }: WorkOrder): Departure[] {
   return [...(departures ?? []), ...(deletedAt ? [{ unitId, assigneeId, at: deletedAt }] : [])];
 }
