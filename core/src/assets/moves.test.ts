@@ -1,7 +1,16 @@
 import { describe, expect, test } from 'vitest';
 import { doubtAbout, makeOp, type Intent } from '../commands';
 import { TestWorld } from '../testing';
-import { assetByCode, assetHistory, loanReturn, movementsOf, overdueLoans, qrValueOf, recentDestinations } from '.';
+import {
+  assetByCode,
+  assetHistory,
+  loanReturn,
+  movementsOf,
+  overdueLoans,
+  qrValueOf,
+  recentDestinations,
+  systemReason,
+} from '.';
 
 function town() {
   const world = new TestWorld({ now: '2027-03-20T09:00:00.000Z' });
@@ -237,4 +246,14 @@ test('a likely slip in a date raises a question, and is still accepted', () => {
   expect(doubt(move(b, { movedAt: '2027-03-10' }))).toContain('acquired on 15 March 2027, after this move');
   world.must(move(b, { movedAt: '2027-03-16' }));
   expect(doubt(['asset update', id, { acquiredAt: '2027-03-18' }])).toContain('moved on 16 March 2027');
+});
+
+test('a reason that the app filled in keeps its code until someone rewrites it', () => {
+  const { world, b, c, id, move } = town();
+  world.must(move(b, systemReason('returned')));
+  world.must(move(c, { ...systemReason('returned'), reason: 'Sent on for repair' }));
+  expect(movementsOf(world, id)).toMatchObject([
+    { reason: 'Returned from loan', reasonCode: 'reason.returnedFromLoan' },
+    { reason: 'Sent on for repair', reasonCode: null },
+  ]);
 });

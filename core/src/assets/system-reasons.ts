@@ -18,5 +18,8 @@ export const systemReason = (name: keyof typeof SYSTEM_REASONS) => ({
   reasonCode: SYSTEM_REASONS[name].code,
 });
 
-export const reasonGiven = (typed: string, code: string | undefined): string | Message =>
-  byCode.get(code ?? '') ?? typed.trim();
+/** A refused op keeps its code when it is edited, so the code counts only while the words are still the app's. */
+export function reasonGiven(typed: string, code: string | undefined): string | Message {
+  const message = byCode.get(code ?? '');
+  return message?.text === typed ? message : typed.trim();
+}
