@@ -1,6 +1,6 @@
 import type { AnyObjectSchema, InferType } from 'yup';
 import type { Message } from '../language/message';
-import type { Role } from '../organisation/model';
+import type { Role } from '../records/roles';
 import type { Entity, Records } from '../records/types';
 import type { Context } from './context';
 

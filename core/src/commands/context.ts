@@ -1,10 +1,11 @@
+import type { Organisation, Unit } from '../areas/organisation/model';
 import type { Message, Params } from '../language/message';
-import { seesEveryUnit, type Organisation, type Unit } from '../organisation/model';
 import { fillAddedFields, hasStatusMark } from '../records/added-fields';
-import { ENTITY_NAMES, recordNotFound } from '../records/entity-names';
+import { entityName, recordNotFound } from '../records/entity-names';
 import type { Holdings } from '../records/holdings';
 import { Overlay } from '../records/overlay';
 import { SourceReader } from '../records/reader';
+import { seesEveryUnit } from '../records/roles';
 import { canSee } from '../records/scope';
 import type { Actor, AnyRecord, Entity, FieldName, Fields, Key, Records, Source } from '../records/types';
 import type { Op } from '../sync/protocol';
@@ -171,7 +172,7 @@ export class Context extends SourceReader<Overlay> {
   }
 
   create<E extends Entity>(entity: E, id: string, fields: Fields<E>, note?: AuditNote): Records[E] {
-    if (this.source.get(entity, id)) reject('record.exists', '{name} already exists', { name: ENTITY_NAMES[entity] });
+    if (this.source.get(entity, id)) reject('record.exists', '{name} already exists', { name: entityName(entity) });
     const { actor, now } = this;
     // The spread comes last: V8 is ten times slower at adding fields to a spread object.
     const record = {

@@ -1,19 +1,19 @@
 import type { InferType } from 'yup';
-import { assetCommands } from '../assets/commands';
-import { assetReactions } from '../assets/undoing';
-import { attachmentCommands, attachmentReactions } from '../attachments/commands';
-import { checklistCommands, checklistReactions } from '../checklists/commands';
-import { contractCommands } from '../contracts/commands';
-import { equipmentCommands, equipmentReactions } from '../equipment/commands';
-import { fleetCommands, fleetReactions } from '../fleet/commands';
-import { meterCommands } from '../meters/commands';
-import { organisationCommands } from '../organisation/commands';
-import type { Role } from '../organisation/model';
-import { preventiveCommands, preventiveReactions } from '../preventive/commands';
-import { withdrawalsFollowOrders } from '../reports/order-spells';
-import { stocktakeCommands, stocktakeReactions } from '../stocktakes/commands';
+import { assetCommands } from '../areas/assets/commands';
+import { assetReactions } from '../areas/assets/undoing';
+import { attachmentCommands, attachmentReactions } from '../areas/attachments/commands';
+import { checklistCommands, checklistReactions } from '../areas/checklists/commands';
+import { contractCommands } from '../areas/contracts/commands';
+import { equipmentCommands, equipmentReactions } from '../areas/equipment/commands';
+import { fleetCommands, fleetReactions } from '../areas/fleet/commands';
+import { meterCommands } from '../areas/meters/commands';
+import { organisationCommands } from '../areas/organisation/commands';
+import { preventiveCommands, preventiveReactions } from '../areas/preventive/commands';
+import { withdrawalsFollowOrders } from '../areas/reports/order-spells';
+import { stocktakeCommands, stocktakeReactions } from '../areas/stocktakes/commands';
+import { workOrderCommands, workOrderReactions } from '../areas/work-orders/commands';
+import type { Role } from '../records/roles';
 import { groupBy } from '../values/collections';
-import { workOrderCommands, workOrderReactions } from '../work-orders/commands';
 import type { Command, Reaction } from './command';
 
 /** Every op, keyed as "entity op". */

@@ -1,8 +1,8 @@
 import { ENGLISH, inLanguage } from '../language/language';
 import { coded, type Message } from '../language/message';
 import { t } from '../language/translate';
-import { ROLE_NAMES } from '../organisation/model';
 import { Overlay } from '../records/overlay';
+import { ROLE_NAMES } from '../records/roles';
 import type { Entity, Records, Source } from '../records/types';
 import type { Op } from '../sync/protocol';
 import { problemWith } from '../values/check';

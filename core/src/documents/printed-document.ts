@@ -1,4 +1,4 @@
-import type { Organisation } from '../organisation/model';
+import type { Organisation } from '../areas/organisation/model';
 import { html, printablePage, type Html } from './html';
 import { cellText, isNumeric, type Cell, type Table } from './table';
 

@@ -1,17 +1,17 @@
+import { titleOf, type TitleCode } from '../areas/work-orders/system-text';
 import { decimalMark } from '../language/formats';
 import { isMessage } from '../language/message';
 import { t } from '../language/translate';
-import { centsAsDecimal } from '../values/money';
 import { ID_PATTERN } from '../values/ids';
+import { centsAsDecimal } from '../values/money';
 import { asTypedNumber } from '../values/typed-numbers';
-import { titleOf, type TitleCode } from '../work-orders/system-text';
 import { CHOICE_NAMES } from './choice-names';
 import { ENTITIES } from './entities';
-import { ENTITY_NAMES } from './entity-names';
+import { entityName } from './entity-names';
 import { FIELD_NAMES } from './field-names';
 import type { AnyRecord, Entity, Reader } from './types';
 
-export const entityTitle = (entity: Entity): string => t(ENTITY_NAMES[entity]);
+export const entityTitle = (entity: Entity): string => t(entityName(entity));
 
 /** The code and name among a record's fields, if it has either. */
 export function nameIn(fields: Record<string, unknown>): string | undefined {

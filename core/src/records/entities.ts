@@ -1,14 +1,14 @@
-import { assetEntities } from '../assets/model';
-import { attachmentEntities } from '../attachments/model';
-import { checklistEntities } from '../checklists/model';
-import { stocktakeEntities } from '../stocktakes/model';
-import { contractEntities } from '../contracts/model';
-import { equipmentEntities } from '../equipment/model';
-import { fleetEntities } from '../fleet/model';
-import { organisationEntities } from '../organisation/model';
-import { preventiveEntities } from '../preventive/model';
-import { reportEntities } from '../reports/model';
-import { workOrderEntities } from '../work-orders/model';
+import { assetEntities } from '../areas/assets/model';
+import { attachmentEntities } from '../areas/attachments/model';
+import { checklistEntities } from '../areas/checklists/model';
+import { contractEntities } from '../areas/contracts/model';
+import { equipmentEntities } from '../areas/equipment/model';
+import { fleetEntities } from '../areas/fleet/model';
+import { organisationEntities } from '../areas/organisation/model';
+import { preventiveEntities } from '../areas/preventive/model';
+import { reportEntities } from '../areas/reports/model';
+import { stocktakeEntities } from '../areas/stocktakes/model';
+import { workOrderEntities } from '../areas/work-orders/model';
 import type { AnyRecord, Entity, EntityRules, EntityTable, Records } from './types';
 
 // Parents come before their children: the server writes tables in this order.

@@ -1,5 +1,5 @@
-import { seesEveryUnit } from '../organisation/model';
 import { ENTITIES, rulesOf } from './entities';
+import { seesEveryUnit } from './roles';
 import type { Actor, AnyRecord, Entity, ParentLink, Source, Stamped } from './types';
 
 export interface Located {

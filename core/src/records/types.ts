@@ -1,15 +1,17 @@
-import type { AssetRecords } from '../assets/model';
-import type { AttachmentRecords } from '../attachments/model';
-import type { ChecklistRecords } from '../checklists/model';
-import type { StocktakeRecords } from '../stocktakes/model';
-import type { ContractRecords } from '../contracts/model';
-import type { EquipmentRecords } from '../equipment/model';
-import type { FleetRecords } from '../fleet/model';
-import type { OrganisationRecords, Role } from '../organisation/model';
-import type { PreventiveRecords } from '../preventive/model';
-import type { ReportRecords } from '../reports/model';
+import type { AssetRecords } from '../areas/assets/model';
+import type { AttachmentRecords } from '../areas/attachments/model';
+import type { ChecklistRecords } from '../areas/checklists/model';
+import type { ContractRecords } from '../areas/contracts/model';
+import type { EquipmentRecords } from '../areas/equipment/model';
+import type { FleetRecords } from '../areas/fleet/model';
+import type { OrganisationRecords } from '../areas/organisation/model';
+import type { PreventiveRecords } from '../areas/preventive/model';
+import type { ReportRecords } from '../areas/reports/model';
+import type { StocktakeRecords } from '../areas/stocktakes/model';
+import type { WorkOrderRecords } from '../areas/work-orders/model';
+import type { Message } from '../language/message';
 import type { Instant } from '../values/dates';
-import type { WorkOrderRecords } from '../work-orders/model';
+import type { Role } from './roles';
 import type { WindowRule } from './window-rules';
 
 /** Who last changed a record's status, the version that this made, and the last one made by anyone else's change. */
@@ -74,6 +76,8 @@ export interface ParentLink<R> {
  * its `units` or whose parent they see. An entity with neither is seen in every unit.
  */
 export interface EntityRules<R> {
+  /** What a person calls it. */
+  name: Message;
   /** Whether this person may see it at all, whatever its units. It must not change for a record. */
   audience?: (actor: Actor, record: R) => boolean;
   /** The fields that name its units. */

@@ -1,6 +1,7 @@
+import type { Organisation } from '../areas/organisation/model';
 import type { AuditEntry } from '../commands/audit';
 import type { Params } from '../language/message';
-import type { Organisation, Role } from '../organisation/model';
+import type { Role } from '../records/roles';
 import type { AnyRecord, Entity } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 

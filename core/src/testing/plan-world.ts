@@ -1,10 +1,10 @@
-import { outlooksOf, type Outlook, type Viewpoint } from '../planning/agenda';
-import type { PreventivePlan } from '../preventive/model';
-import { openOrderOf } from '../preventive/occurrences';
+import { outlooksOf, type Outlook, type Viewpoint } from '../areas/agenda/agenda';
+import type { PreventivePlan } from '../areas/preventive/model';
+import { openOrderOf } from '../areas/preventive/occurrences';
+import type { WorkOrder } from '../areas/work-orders/model';
 import type { Actor } from '../records/types';
 import type { CalendarDate } from '../values/dates';
 import { dateIn } from '../values/zones';
-import type { WorkOrder } from '../work-orders/model';
 import { TestWorld } from './test-world';
 
 /** A world whose plans are worked through day by day. */

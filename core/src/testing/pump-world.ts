@@ -1,13 +1,13 @@
+import { dutiesOf } from '../areas/compliance/compliance';
+import { unitName } from '../areas/organisation/names';
+import type { PreventivePlan } from '../areas/preventive/model';
+import { currentOrderId, openOrderOf } from '../areas/preventive/occurrences';
+import { planHistory } from '../areas/preventive/plan-lists';
+import { opsToStart } from '../areas/preventive/start-work';
+import type { WorkOrder } from '../areas/work-orders/model';
 import type { Intent } from '../commands/make-op';
-import { unitName } from '../organisation/names';
-import { dutiesOf } from '../planning/compliance';
-import type { PreventivePlan } from '../preventive/model';
-import { currentOrderId, openOrderOf } from '../preventive/occurrences';
-import { planHistory } from '../preventive/plan-lists';
-import { opsToStart } from '../preventive/start-work';
 import type { Actor } from '../records/types';
 import type { CalendarDate } from '../values/dates';
-import type { WorkOrder } from '../work-orders/model';
 import { PlanWorld } from './plan-world';
 
 /** A test organisation with one machine, and short ways to plan and do its work. */

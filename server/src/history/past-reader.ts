@@ -42,7 +42,7 @@ export class PastReader {
 
   /** `compute` may be run several times, until all that it reads has been loaded. */
   read<T>(compute: (db: Reader) => T): Promise<T> {
-    return this.loading.settle(() => inLanguage(this.language, () => compute(this.reader)));
+    return this.loading.untilLoaded(() => inLanguage(this.language, () => compute(this.reader)));
   }
 
   async setting() {

@@ -7,7 +7,7 @@ import type { CounterRow, Db } from '../storage/schema';
 import { readCounter } from '../sync/counter';
 
 /** Makes a new organisation the operator's if it is the server's first, and otherwise a guest. */
-export async function settleStanding(trx: Db, counter: CounterRow): Promise<void> {
+export async function updateStanding(trx: Db, counter: CounterRow): Promise<void> {
   const { orgId } = counter;
   const other = await trx.selectFrom('counter').select('orgId').where('orgId', '!=', orgId).limit(1).execute();
   const standing = (counter.standing = other.length > 0 ? 'guest' : 'first');

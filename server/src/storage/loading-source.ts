@@ -59,7 +59,7 @@ export class LoadingSource implements Source {
   }
 
   /** `read` must change nothing outside itself, since only its last run counts. */
-  async settle<T>(read: () => T | Promise<T>): Promise<T> {
+  async untilLoaded<T>(read: () => T | Promise<T>): Promise<T> {
     for (const wants of this.wants.values()) wants.rounds = 0;
     for (;;) {
       await letOthersIn();

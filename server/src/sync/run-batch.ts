@@ -155,14 +155,14 @@ export async function rehearse(services: Services, counter: CounterRow, request:
     effort.spend(valuesIn(op.payload) * STEPS.check);
   }
   // Nearly every op reads these, and loading them first saves running the whole batch once more.
-  await source.settle(() => {
+  await source.untilLoaded(() => {
     source.get('organisation', author.orgId);
     source.get('user', author.id);
     for (const { op } of fresh) source.get(op.entity, op.entityId);
   });
   const edited = await loadEditTimes(services, counter, fresh);
   const input = { ...request, source, effort, earlier, edited, counter, log: services.log };
-  const batch = await source.settle(() => runBatch(input));
+  const batch = await source.untilLoaded(() => runBatch(input));
   for (const entity of ENTITIES) {
     for (const record of batch.world.written.all(entity)) effort.spendGradually(bulkOf(record) * STEPS.store);
   }

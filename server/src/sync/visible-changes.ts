@@ -46,7 +46,7 @@ export class VisibleChanges {
 
   /** Adds what the person may see of these changes. `source` supplies parents and children. */
   async add(changes: Changes, source: LoadingSource, { withDeleted = true } = {}): Promise<void> {
-    for (const { entity, records, inSight } of await source.settle(() => this.sift(changes, source))) {
+    for (const { entity, records, inSight } of await source.untilLoaded(() => this.sift(changes, source))) {
       if (records.length === 0) continue;
       const told = this.told.get(entity) ?? new Map<string, AnyRecord | null>();
       this.told.set(entity, told);

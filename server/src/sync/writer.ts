@@ -1,7 +1,7 @@
 import { ENTITIES, groupBy, inChunks, type Actor, type AnyRecord, type OpResult, type Source } from '@fmm/core';
 import { auditRows } from '../audit/entries';
 import { bytesIn, needRoom, needsNoRoom } from '../quota/room';
-import { settleStanding } from '../quota/standing';
+import { updateStanding } from '../quota/standing';
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
 import type { CounterRow, Db, Schema } from '../storage/schema';
@@ -53,7 +53,7 @@ export class Writer {
     const changesRecords = ENTITIES.some((entity) => batch.world.written.has(entity));
     const answers = batch.remembered ? [...batch.newAnswers] : [];
     if (!changesRecords && answers.length === 0) return;
-    if (!counter.standing) await settleStanding(trx, counter);
+    if (!counter.standing) await updateStanding(trx, counter);
     if (counter.standing !== 'guest' || !needsNoRoom(batch)) await this.needRoom();
     if (changesRecords) await this.storeChanges(batch);
     await this.insert('answeredOp', await answerRows(services, batch.author, answers), (row) => row);

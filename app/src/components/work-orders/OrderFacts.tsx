@@ -1,7 +1,7 @@
 import {
   coded,
   descriptionOf,
-  ENTITY_NAMES,
+  entityName,
   formatNumber,
   orderTargetLabel,
   PRIORITY_NAMES,
@@ -37,7 +37,7 @@ export function OrderFacts({ order }: { order: WorkOrder }) {
       {targetType !== 'none' && targetId && (
         <InfoRow
           icon={TARGET_ICONS[targetType]}
-          label={t(ENTITY_NAMES[targetType])}
+          label={t(entityName(targetType))}
           value={orderTargetLabel(db, order)}
           onPress={() => openTarget(targetType, targetId)}
         />

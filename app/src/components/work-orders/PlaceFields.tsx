@@ -1,4 +1,4 @@
-import { phrase, t, unitName, type Target, type WorkOrder, ENTITY_NAMES } from '@fmm/core';
+import { phrase, t, unitName, type Target, type WorkOrder, entityName } from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useRecords } from '../../hooks/useRecords';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
@@ -14,7 +14,7 @@ type Link = Pick<WorkOrder, 'targetType' | 'targetId'>;
 const LINKS = {
   none: phrase('Nothing'),
   asset: phrase('An asset'),
-  equipment: ENTITY_NAMES.equipment,
+  equipment: entityName('equipment'),
   vehicle: phrase('A vehicle'),
 };
 
@@ -26,7 +26,7 @@ function TargetField({ type, id }: { type: Target; id: string | null }) {
     <>
       <ChoiceField
         name="targetId"
-        label={t(ENTITY_NAMES[type])}
+        label={t(entityName(type))}
         options={options}
         hint={options.length === 0 ? t('There is none in your units yet.') : undefined}
       />

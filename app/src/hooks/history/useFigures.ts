@@ -27,7 +27,7 @@ import { useMemo } from 'react';
 import type { Fetching, PastInView } from '../../context/PastContext';
 import { askHistory } from '../../services/history';
 import { messageOf } from '../../utils/errors';
-import { useViewpoint } from '../planning/useOutlooks';
+import { useViewpoint } from '../agenda/useOutlooks';
 import { useDeviceState } from '../sync/useDeviceState';
 import type { Paper } from '../useDocuments';
 import { useOrganisation, useRecords } from '../useRecords';

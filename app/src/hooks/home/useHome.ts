@@ -6,7 +6,7 @@ import { useEquipmentHome } from '../equipment/useEquipmentHome';
 import { useFleetHome } from '../fleet/useFleetHome';
 import { useOperationsHome } from '../operations/useOperationsHome';
 import { useOrganisationHome } from '../organisation/useOrganisationHome';
-import { usePlanningHome } from '../planning/usePlanningHome';
+import { useAgendaHome } from '../agenda/useAgendaHome';
 import { usePreventiveHome } from '../preventive/usePreventiveHome';
 import { useReportsHome } from '../reports/useReportsHome';
 import { useStocktakesHome } from '../stocktakes/useStocktakesHome';
@@ -19,7 +19,7 @@ export function useHome() {
     useAssetsHome(),
     useStocktakesHome(),
     useEquipmentHome(),
-    usePlanningHome(),
+    useAgendaHome(),
     usePreventiveHome(),
     useFleetHome(),
     useContractsHome(),

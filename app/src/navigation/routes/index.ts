@@ -7,7 +7,7 @@ import { generalRoutes, type GeneralRoutes } from './general';
 import { importRoutes, type ImportRoutes } from './imports';
 import { inventoryRoutes, type InventoryRoutes } from './inventory';
 import { organisationRoutes, type OrganisationRoutes } from './organisation';
-import { planningRoutes, type PlanningRoutes } from './planning';
+import { agendaRoutes, type AgendaRoutes } from './agenda';
 import { preventiveRoutes, type PreventiveRoutes } from './preventive';
 import { reportRoutes, type ReportRoutes } from './reports';
 import { workOrderRoutes, type WorkOrderRoutes } from './work-orders';
@@ -19,7 +19,7 @@ export type Routes = GeneralRoutes &
   ImportRoutes &
   EquipmentRoutes &
   PreventiveRoutes &
-  PlanningRoutes &
+  AgendaRoutes &
   WorkOrderRoutes &
   ContractRoutes &
   FleetRoutes &
@@ -33,7 +33,7 @@ export const routes: RouteTable<Routes> = {
   ...importRoutes,
   ...equipmentRoutes,
   ...preventiveRoutes,
-  ...planningRoutes,
+  ...agendaRoutes,
   ...workOrderRoutes,
   ...contractRoutes,
   ...fleetRoutes,

@@ -1,4 +1,4 @@
-import { ENTITY_NAMES, MAINTAINERS, phrase, ROLES, seesCounts } from '@fmm/core';
+import { entityName, MAINTAINERS, phrase, ROLES, seesCounts } from '@fmm/core';
 import { LabelsScreen } from '../../screens/labels/LabelsScreen';
 import { StocktakeListScreen } from '../../screens/stocktakes/StocktakeListScreen';
 import { StocktakeScanScreen } from '../../screens/stocktakes/StocktakeScanScreen';
@@ -18,7 +18,7 @@ const roles = ROLES.filter((role) => seesCounts({ role }));
 export const inventoryRoutes: RouteTable<InventoryRoutes> = {
   Labels: { path: 'labels', title: phrase('Labels'), screen: () => LabelsScreen },
   Stocktakes: { path: 'counts', title: phrase('Counts'), screen: () => StocktakeListScreen, roles },
-  Stocktake: { path: 'counts/:id', title: ENTITY_NAMES.stocktake, screen: () => StocktakeScreen, roles },
+  Stocktake: { path: 'counts/:id', title: entityName('stocktake'), screen: () => StocktakeScreen, roles },
   StocktakeScan: {
     path: 'counts/:id/scan',
     title: phrase('Counting'),

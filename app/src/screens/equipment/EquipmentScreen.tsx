@@ -17,7 +17,7 @@ import { InfoRow } from '../../components/ui/InfoRow';
 import { MaintenanceHistory } from '../../components/work-orders/MaintenanceHistory';
 import { TargetOrders } from '../../components/work-orders/TargetOrders';
 import { useServiceHistory } from '../../hooks/history/useFigures';
-import { useViewpoint } from '../../hooks/planning/useOutlooks';
+import { useViewpoint } from '../../hooks/agenda/useOutlooks';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useDocuments } from '../../hooks/useDocuments';

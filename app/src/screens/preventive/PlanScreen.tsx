@@ -4,7 +4,7 @@ import {
   coded,
   dueMeterOf,
   dueText,
-  ENTITY_NAMES,
+  entityName,
   expectedCover,
   isPressing,
   isUnderWay,
@@ -133,7 +133,7 @@ export function PlanDetail({ id }: { id: string }) {
             <Section title={dueText(plan, due, today)} icon="alarm" tone={DUE_TONES[due.state]}>
               <InfoRow
                 icon={targetType === 'vehicle' ? 'car-outline' : 'hardware-chip-outline'}
-                label={targetType === 'vehicle' ? t('Vehicle') : t(ENTITY_NAMES.equipment)}
+                label={targetType === 'vehicle' ? t('Vehicle') : t(entityName('equipment'))}
                 value={machineName(machine)}
                 onPress={() =>
                   targetType === 'vehicle'

@@ -1,7 +1,7 @@
 import { t } from '@fmm/core';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { ServerHealth } from '../../components/operations/ServerHealth';
-import { ReminderSettings } from '../../components/planning/ReminderSettings';
+import { ReminderSettings } from '../../components/agenda/ReminderSettings';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { SyncSection, ThemeSection } from '../../components/settings/DeviceSections';
 import { InvitationsSection } from '../../components/settings/InvitationsSection';

@@ -32,7 +32,7 @@ import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
 
-const allSettled = () =>
+const allAnswered = () =>
   ({
     icon: 'checkmark-done',
     title: t('Nothing left in transit'),
@@ -92,7 +92,7 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
         <EmptyState
           {...(obstacle
             ? { icon: 'lock-closed-outline', title: t('Not yours to answer'), message: `${obstacle}.` }
-            : allSettled())}
+            : allAnswered())}
           action={{ label: t('View transfer'), onPress: () => nav.popTo('Transfer', { id: transfer.id }) }}
         />
       </PageFrame>

@@ -1,6 +1,6 @@
+import { openUnits, userName } from '../../areas/organisation/names';
 import { commandFor } from '../../commands/registry';
 import { t } from '../../language/translate';
-import { openUnits, userName } from '../../organisation/names';
 import { entityTitle, recordLabel } from '../../records/describe';
 import type { Entity, Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';

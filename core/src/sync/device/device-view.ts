@@ -1,11 +1,11 @@
 import type { Circumstances } from '../../commands/context';
 import { runOp, type Outcome } from '../../commands/run-op';
-import { Underlay } from '../../history/underlay';
+import type { Holdings } from '../../records/holdings';
+import type { Horizon } from '../../records/horizon';
 import { Overlay } from '../../records/overlay';
 import { SourceReader } from '../../records/reader';
 import type { Actor, Entity, Source } from '../../records/types';
-import type { Horizon } from '../../records/horizon';
-import type { Holdings } from '../../records/holdings';
+import { Underlay } from '../../records/underlay';
 import type { CalendarDate } from '../../values/dates';
 import type { Op } from '../protocol';
 import { isReplayed, isUnsent, type QueuedOp } from './queued-op';

@@ -1,9 +1,9 @@
 import { makeOp, type Intent } from '../../commands/make-op';
 import { doubtAbout } from '../../commands/run-op';
-import { Underlay } from '../../history/underlay';
 import { t } from '../../language/translate';
 import { Overlay } from '../../records/overlay';
 import type { Source } from '../../records/types';
+import { Underlay } from '../../records/underlay';
 import { subjectOf } from '../attention/subject';
 import { FORMAT, type Outdated } from '../format';
 import type { Op } from '../protocol';

@@ -125,8 +125,8 @@ export class Exchange {
       if (page.epoch !== local.copy.head?.epoch) await this.resendLostWork(page.epoch);
       const before = local.copy.cursor;
       const stored = await local.copy.store(packed, text);
-      const settled = stored && !page.more ? await this.settle(page) : 0;
-      if (local.copy.cursor !== before || settled > 0) local.rebuild();
+      const retired = stored && !page.more ? await this.retireCaughtUp(page) : 0;
+      if (local.copy.cursor !== before || retired > 0) local.rebuild();
       else local.publish(local.published.view);
       local.announceCopy();
       return stored;
@@ -134,24 +134,24 @@ export class Exchange {
   }
 
   /** Retires the ops whose results the copy now holds, and gives their number. */
-  private async settle({ position, serverTime }: Page): Promise<number> {
+  private async retireCaughtUp({ position, serverTime }: Page): Promise<number> {
     const { local } = this;
-    const settled = local.queue.entries.filter(({ appliedAt }) => appliedAt && appliedAt.position <= position);
-    if (settled.length > 0) {
-      await this.sent.add(settled, serverTime);
+    const retired = local.queue.entries.filter(({ appliedAt }) => appliedAt && appliedAt.position <= position);
+    if (retired.length > 0) {
+      await this.sent.add(retired, serverTime);
       await local.saveQueue({
-        put: settled.filter(({ state }) => state === 'noticed').map((entry) => ({ ...entry, appliedAt: undefined })),
-        drop: settled.filter(({ state }) => state === 'applied').map((entry) => entry.key),
+        put: retired.filter(({ state }) => state === 'noticed').map((entry) => ({ ...entry, appliedAt: undefined })),
+        drop: retired.filter(({ state }) => state === 'applied').map((entry) => entry.key),
       });
     }
     await local.clock.observe(serverTime, local.queue.entries.some(isUnsent));
-    return settled.length;
+    return retired.length;
   }
 
   private async resendLostWork(epoch: string): Promise<void> {
     const { local } = this;
-    const unsettled = local.queue.entries.filter(({ appliedAt }) => appliedAt && appliedAt.epoch !== epoch);
-    if (unsettled.length > 0) await this.sent.add(unsettled, local.clock.now());
+    const fromOldEpoch = local.queue.entries.filter(({ appliedAt }) => appliedAt && appliedAt.epoch !== epoch);
+    if (fromOldEpoch.length > 0) await this.sent.add(fromOldEpoch, local.clock.now());
     await this.sent.resendOutside(epoch, (put) => local.saveQueue({ put, drop: [] }));
   }
 

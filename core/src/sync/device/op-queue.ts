@@ -1,7 +1,7 @@
+import { stepsBeforeFinishing } from '../../areas/work-orders/lead-ups';
 import { NO_REASON_CODE } from '../../language/reasons';
 import { t } from '../../language/translate';
 import { compareKeys } from '../../values/text';
-import { stepsBeforeFinishing } from '../../work-orders/lead-ups';
 import { MAX_OPS_IN_BATCH, type PushReply } from '../protocol';
 import type { KeyedTexts } from './ports';
 import { heldBack, isLeaving, isUnsent, MAX_TRIES, upgraded, type QueuedOp } from './queued-op';

@@ -1,4 +1,4 @@
-import { equipmentOfAsset } from '../../equipment/register';
+import { equipmentOfAsset } from '../../areas/equipment/lookups';
 import { ENTITIES } from '../../records/entities';
 import { SourceReader } from '../../records/reader';
 import type { AnyRecord, Entity, Reader, Records, Source } from '../../records/types';

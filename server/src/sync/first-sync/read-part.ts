@@ -127,7 +127,7 @@ async function sifted(
   const records = await tables.load(db, actor.orgId, entity, match);
   const source = new LoadingSource(tables, db, actor.orgId);
   source.supply(entity, records);
-  const seen = await source.settle(() =>
+  const seen = await source.untilLoaded(() =>
     choose(source, records).filter((each) => !each.record.deletedAt && canSee(source, actor, each.entity, each.record)),
   );
   return [...groupBy(seen, (each) => each.entity)].map(([kind, group]) =>

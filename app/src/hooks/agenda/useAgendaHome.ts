@@ -1,0 +1,48 @@
+import { OFFICE, pressingCounts, t } from '@fmm/core';
+import type { HomePart } from '../../types/home';
+import { useNav } from '../useNav';
+import { useRecords } from '../useRecords';
+import { useViewpoint } from './useOutlooks';
+import { useKeepReminders } from './useReminders';
+
+export function useAgendaHome(): HomePart {
+  const nav = useNav();
+  const db = useRecords();
+  const { overdue, withinWeek } = pressingCounts(db, useViewpoint());
+  // Home lies under every other screen, so this runs for as long as someone is signed in.
+  useKeepReminders();
+  return {
+    counts: [
+      {
+        label: t('Preventive overdue'),
+        count: overdue,
+        icon: 'alarm',
+        tone: 'red',
+        onPress: () => nav.navigate('Agenda', { due: 'overdue' }),
+      },
+      {
+        label: t('Due in 7 days'),
+        count: withinWeek,
+        icon: 'calendar',
+        tone: 'green',
+        onPress: () => nav.navigate('Agenda', { due: 'week' }),
+      },
+    ],
+    tiles: [
+      {
+        label: t('Agenda'),
+        detail: t('Preventive work ahead'),
+        icon: 'calendar',
+        tone: 'green',
+        onPress: () => nav.navigate('Agenda'),
+      },
+      OFFICE.includes(db.actor.role) && {
+        label: t('Compliance'),
+        detail: t('Done on time'),
+        icon: 'ribbon',
+        tone: 'blue',
+        onPress: () => nav.navigate('Compliance'),
+      },
+    ],
+  };
+}

@@ -1,0 +1,159 @@
+import { AGENDA_GROUP_NAMES, coded, longDate, NOBODY, phrase, PLAN_READERS, t, type Job } from '@fmm/core';
+import { useState } from 'react';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { UnitFilter } from '../../components/organisation/UnitFilter';
+import { jobRow } from '../../components/agenda/job-row';
+import { MonthCalendar } from '../../components/agenda/MonthCalendar';
+import { YearChart } from '../../components/agenda/YearChart';
+import type { EmptyStateProps } from '../../components/ui/EmptyState';
+import { FilterPill } from '../../components/ui/OptionSheet';
+import { PillBar, Pills } from '../../components/ui/Pills';
+import { DUE_FILTERS, useAgenda, type AgendaParams } from '../../hooks/agenda/useAgenda';
+import { useWorkerOptions } from '../../hooks/preventive/usePlanOptions';
+import { useNav } from '../../hooks/useNav';
+import { useRecordPane } from '../../hooks/useRecordPane';
+import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { useWidthClass } from '../../theme';
+import { optionsFrom } from '../../utils/lists';
+import { PlanDetail } from '../preventive/PlanScreen';
+import { WorkOrderDetail } from '../work-orders/WorkOrderScreen';
+
+const VIEWS = { list: phrase('List'), month: phrase('Month'), year: phrase('52 weeks') };
+const DUE_OPTIONS = {
+  '': coded('agenda.all', 'All'),
+  overdue: AGENDA_GROUP_NAMES.overdue,
+  week: phrase('Due in 7 days'),
+};
+
+const NOTHING_DUE = {
+  list: phrase('Nothing is waiting here. Choose All to see what comes later.'),
+  month: phrase('No work falls on this day. Days with work show a number.'),
+  year: phrase('No work falls in this week. Choose another on the chart.'),
+};
+
+function WorkFilters({ unit, person }: AgendaParams) {
+  const nav = useNav();
+  const people = useWorkerOptions();
+  return (
+    <>
+      <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
+      <FilterPill
+        label={t('Person')}
+        all={t('Everyone')}
+        options={[{ value: NOBODY, label: t(coded('work.unassigned', 'Unassigned')) }, ...people]}
+        value={person}
+        onChange={(next) => nav.setParams({ person: next })}
+      />
+    </>
+  );
+}
+
+export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
+  const params = route.params ?? {};
+  const nav = useNav();
+  const db = useRecords();
+  const may = useRoleMay();
+  const today = useToday();
+  const { tablet } = useWidthClass();
+  const [query, setQuery] = useState('');
+  const agenda = useAgenda(params, query);
+  const { view, shown, jobs, day } = agenda;
+
+  const showRecord = (id: string) =>
+    db.get('workOrder', id) ? nav.navigate('WorkOrder', { id }) : nav.navigate('Plan', { id });
+  const { openId, open } = useRecordPane(showRecord);
+  const row = (job: Job) => {
+    const { orderId, plan } = job.outlook;
+    const id = (job.ahead === 0 && orderId) || plan.id;
+    return { ...jobRow(db, job, today), current: id === openId, onPress: () => open(id) };
+  };
+  const Detail = db.get('workOrder', openId) ? WorkOrderDetail : PlanDetail;
+  const clear = () => {
+    setQuery('');
+    nav.setParams({ unit: undefined, person: undefined });
+  };
+  const dueOptions = optionsFrom(DUE_OPTIONS).map((option) => ({
+    ...option,
+    count: jobs.filter(DUE_FILTERS[option.value] ?? Boolean).length,
+  }));
+  const empty: EmptyStateProps = agenda.hasPlans
+    ? { icon: 'checkmark-done', title: t('Nothing due'), message: t(NOTHING_DUE[view]) }
+    : {
+        icon: 'calendar-outline',
+        title: t('No preventive work yet'),
+        message: t('Work shows here once equipment or vehicles have plans.'),
+        action: may('preventivePlan create') && { label: t('Add a plan'), onPress: () => nav.navigate('PlanForm') },
+      };
+
+  return (
+    <ListFrame
+      title={t('Agenda')}
+      subtitle={t('Preventive work, as it comes due')}
+      search={
+        agenda.hasPlans ? { placeholder: t('Search plan or machine'), value: query, onChange: setQuery } : undefined
+      }
+      filters={
+        agenda.hasPlans && (
+          <>
+            <PillBar>
+              <Pills
+                options={optionsFrom(VIEWS)}
+                value={view}
+                onChange={(next) => nav.setParams({ view: next, day: undefined })}
+              />
+              {view !== 'list' && <WorkFilters {...params} />}
+            </PillBar>
+            {agenda.view === 'list' && (
+              <PillBar>
+                <Pills
+                  options={dueOptions}
+                  value={params.due ?? ''}
+                  onChange={(next) => nav.setParams({ due: next || undefined })}
+                />
+                <WorkFilters {...params} />
+              </PillBar>
+            )}
+            {agenda.view === 'month' && (
+              <MonthCalendar
+                day={day}
+                today={today}
+                jobsByDay={agenda.jobsByDay}
+                roomy={tablet && !openId}
+                onChoose={(next) => nav.setParams({ day: next })}
+              />
+            )}
+            {agenda.view === 'year' && (
+              <YearChart
+                roomy={tablet && !openId}
+                load={agenda.load}
+                chosen={agenda.week}
+                onChoose={({ from }) => nav.setParams({ day: from })}
+              />
+            )}
+          </>
+        )
+      }
+      onClearFilters={jobs.length === 0 && !!(query || params.unit || params.person) && clear}
+      items={shown}
+      groupOf={
+        view === 'list'
+          ? ({ outlook }) => t(AGENDA_GROUP_NAMES[outlook.group])
+          : view === 'month'
+            ? ({ dueOn }) => (dueOn === day ? longDate(day) : t('Overdue from earlier months'))
+            : undefined
+      }
+      row={row}
+      empty={empty}
+      pane={openId && <Detail key={openId} id={openId} />}
+      tools={[
+        PLAN_READERS.includes(db.actor.role) && {
+          label: t('Plans'),
+          icon: 'repeat',
+          onPress: () => nav.navigate('Plans'),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import { phrase } from '../../language/message';
+import { paged, query } from '../../records/query';
+import type { Reader } from '../../records/types';
+import { countBy, groupBy } from '../../values/collections';
+import type { CalendarDate } from '../../values/dates';
+import { MAX_CENTS } from '../../values/fields';
+import { compareKeys, compareText, naturalKey, textSearch } from '../../values/text';
+import { unitNameKey } from '../organisation/units';
+import { keptSorted } from './kept-sorted';
+import { isLoanOverdue } from './loans';
+import { ASSET_STATUS_NAMES, type Asset } from './model';
+import { LINE_STATE_NAMES } from './transfers';
+
+export const searchAssets = textSearch<Asset>((asset) => [asset.tag, asset.name, asset.serial, asset.location]);
+
+const highestFirst = (amount: number): string => String(9 * MAX_CENTS - amount);
+
+const thenByTag = (keyOf: (asset: Asset) => string) =>
+  keptSorted<Asset>((asset) => `${keyOf(asset)}\n${naturalKey(asset.tagKey)}`);
+
+export const assetsByTag = keptSorted<Asset>((asset) => naturalKey(asset.tagKey));
+
+export const REGISTER_ORDERS = {
+  tag: { label: phrase('By tag'), arrange: assetsByTag },
+  name: { label: phrase('By name'), arrange: thenByTag((asset) => naturalKey(asset.name)) },
+  room: {
+    label: phrase('By room'),
+    arrange: thenByTag((asset) => (asset.location ? naturalKey(asset.location) : '\uffff')),
+  },
+  value: { label: phrase('Highest value'), arrange: thenByTag((asset) => highestFirst(asset.valueCents ?? -1)) },
+  changed: { label: phrase('Last changed'), arrange: thenByTag((asset) => highestFirst(Date.parse(asset.updatedAt))) },
+};
+
+export type RegisterOrder = keyof typeof REGISTER_ORDERS;
+
+/** What the register can be narrowed to: a status, or a passing condition on top of one. */
+export const ASSET_STATE_NAMES = {
+  ...ASSET_STATUS_NAMES,
+  in_transit: LINE_STATE_NAMES.in_transit,
+  on_loan: phrase('On loan'),
+  overdue: phrase('Loan overdue'),
+};
+
+export type AssetState = keyof typeof ASSET_STATE_NAMES;
+
+function isInState(asset: Asset, state: string, today: CalendarDate): boolean {
+  if (state === 'in_transit') return asset.transferId !== null;
+  if (state === 'on_loan') return asset.loan !== null;
+  return state === 'overdue' ? isLoanOverdue(asset, today) : asset.status === state;
+}
+
+function countStates(assets: readonly Asset[], today: CalendarDate): Record<AssetState, number> {
+  const counts = { in_use: 0, storage: 0, repair: 0, disposed: 0, in_transit: 0, on_loan: 0, overdue: 0 };
+  for (const asset of assets) {
+    counts[asset.status]++;
+    if (asset.transferId) counts.in_transit++;
+    if (asset.loan) counts.on_loan++;
+    if (isLoanOverdue(asset, today)) counts.overdue++;
+  }
+  return counts;
+}
+
+/** Spellings that differ only in case, accents or spacing are one category. It is empty for none. */
+const categoryKey = (category: string | null): string => unitNameKey(category ?? '');
+
+/** Gathers what is kept for each spelling under its category's commonest one. No category is an empty name. */
+export function byCategory<T extends { count: number }>(spellings: ReadonlyMap<string | null, T>): [string, T[]][] {
+  const commonestFirst = [...spellings].sort(([a, x], [b, y]) => y.count - x.count || compareKeys(a ?? '', b ?? ''));
+  return [...groupBy(commonestFirst, ([spelling]) => categoryKey(spelling)).values()]
+    .map((group): [string, T[]] => [group[0]?.[0]?.trim() ?? '', group.map(([, kept]) => kept)])
+    .sort(([a], [b]) => compareText(a, b));
+}
+
+const spellings = query((db) => countBy(db.all('asset'), ({ category }) => category));
+
+export const assetCategories = query((db): string[] =>
+  byCategory(new Map([...spellings(db)].map(([spelling, count]) => [spelling, { count }]))).flatMap(
+    ([name]) => name || [],
+  ),
+);
+
+export interface RegisterFilters {
+  unit?: string;
+  /** It matches however each asset spells it. */
+  category?: string;
+  /** An `AssetState`. */
+  status?: string;
+  /** A `RegisterOrder`. */
+  sort?: string;
+}
+
+/** The register as a search, filters and an order leave it. */
+export const registerList = query((db, words: string, filters: RegisterFilters, today: CalendarDate) => {
+  const { unit, category, status, sort = 'tag' } = filters;
+  const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
+  const sorted = REGISTER_ORDERS[order].arrange(db.all('asset'));
+  let found = searchAssets(sorted, words);
+  if (unit) found = found.filter((asset) => asset.unitId === unit);
+  if (category) {
+    const wanted = new Set([...spellings(db).keys()].filter((each) => categoryKey(each) === categoryKey(category)));
+    found = found.filter((asset) => wanted.has(asset.category));
+  }
+  return {
+    isEmpty: sorted.length === 0,
+    order,
+    categories: assetCategories(db),
+    /** Before the status filter, whose pills show these figures. */
+    total: found.length,
+    counts: countStates(found, today),
+    shown: paged(status ? found.filter((asset) => isInState(asset, status, today)) : found),
+  };
+});
+
+/** By tag. */
+export const keptAssets = (db: Reader): Asset[] =>
+  assetsByTag(db.all('asset')).filter(({ status }) => status !== 'disposed');
+
+/** All that a unit holds and could send. */
+export const movableIn = (db: Reader, unitId: string): Asset[] =>
+  db
+    .find('asset', 'unitId', unitId)
+    .filter(({ status, transferId }) => status !== 'disposed' && !transferId)
+    .sort((a, b) => compareText(a.tag, b.tag));
+
+export const roomsOf = (assets: readonly Asset[]): { room: string; count: number }[] =>
+  [...countBy(assets, (asset) => asset.location)]
+    .flatMap(([room, count]) => (room ? [{ room, count }] : []))
+    .sort((a, b) => compareText(a.room, b.room));

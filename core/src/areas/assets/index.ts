@@ -1,0 +1,11 @@
+export * from './codes';
+export * from './model';
+export * from './asset-list';
+export * from './transfers';
+export { moveObstacle } from './perform-move';
+export { transferObstacle, type TransferEnds } from './send-transfer';
+export * from './transfer-document';
+export * from './history';
+export * from './load';
+export * from './loans';
+export { systemReason } from './system-reasons';

@@ -1,0 +1,174 @@
+import { coded, type Message } from '../../language/message';
+import { NO_REASON_CODE, type ReasonCode } from '../../language/reasons';
+import { t } from '../../language/translate';
+import type { EntityTable, Stamped } from '../../records/types';
+import type { CalendarDate, Instant } from '../../values/dates';
+
+export const ASSET_STATUSES = ['in_use', 'storage', 'repair', 'disposed'] as const;
+export type AssetStatus = (typeof ASSET_STATUSES)[number];
+
+export const ASSET_STATUS_NAMES: Record<AssetStatus, Message> = {
+  in_use: coded('assetStatus.in_use', 'In use'),
+  storage: coded('assetStatus.storage', 'In storage'),
+  repair: coded('assetStatus.repair', 'In repair'),
+  disposed: coded('assetStatus.disposed', 'Disposed'),
+};
+
+export const assetCount = (count: number): string => t('{count, plural, one {# asset} other {# assets}}', { count });
+
+export interface Loan {
+  lenderUnitId: string;
+  /** The room that it goes back to. */
+  lenderLocation: string | null;
+  returnBy: CalendarDate;
+}
+
+export interface Asset extends Stamped {
+  tag: string;
+  /** The tag without case or outer spaces, unique in the organisation. */
+  tagKey: string;
+  name: string;
+  category: string | null;
+  /** Whose books it is on. In transit, that is still the sender. */
+  unitId: string;
+  /** The room. */
+  location: string | null;
+  serial: string | null;
+  status: AssetStatus;
+  qrValue: string;
+  acquiredAt: CalendarDate | null;
+  valueCents: number | null;
+  lastMovementId: string | null;
+  /** Disposal is final, and never dated before the last movement. */
+  disposedAt: Instant | null;
+  /** The transfer that it is in transit on, and where that goes. */
+  transferId: string | null;
+  transitToUnitId: string | null;
+  loan: Loan | null;
+}
+
+export interface AssetMovement extends Stamped, ReasonCode {
+  assetId: string;
+  /** Its place in the asset's chain, from 1. */
+  step: number;
+  fromUnitId: string;
+  toUnitId: string;
+  fromLocation: string | null;
+  toLocation: string | null;
+  reason: string;
+  /** Who moved it or, on a transfer with receipt, who accepted it. */
+  userId: string;
+  /** Never earlier than the step before. `createdAt` is when the move was entered. */
+  movedAt: Instant;
+  transferId: string | null;
+  /** Kept here because not everyone who sees the asset sees the transfer. */
+  transferNumber: number | null;
+  /** The count whose correction this is. */
+  stocktakeId: string | null;
+  /** The movement that this one undoes. */
+  reversesId: string | null;
+  returnBy: CalendarDate | null;
+  /** The loan as it stood before, which a reversal restores. */
+  priorLoan: Loan | null;
+  /** The version that it gave the asset. An edit made on an earlier one did not know of it. */
+  assetVersion: number | null;
+}
+
+/** An asset as it was when it was sent, since either unit may lose sight of it. */
+export interface TransferLine {
+  assetId: string;
+  tag: string;
+  name: string;
+  serial: string | null;
+  valueCents: number | null;
+}
+
+export interface LeftOutLine extends Partial<ReasonCode> {
+  assetId: string;
+  /** Tag and name, unless the sender couldn't see the asset. */
+  label: string | null;
+  reason: string;
+}
+
+export type TransitOutcome = 'received' | 'refused' | 'recalled';
+
+export interface TransferAnswer {
+  outcome: TransitOutcome;
+  assetIds: string[];
+  note: string | null;
+  userId: string;
+  at: Instant;
+}
+
+/** A line whose move a manager has undone. */
+export interface UndoneLine {
+  assetId: string;
+  userId: string;
+  at: Instant;
+}
+
+export interface Transfer extends Stamped, ReasonCode {
+  number: number | null;
+  fromUnitId: string;
+  toUnitId: string;
+  reason: string;
+  /** The room at the destination. */
+  location: string | null;
+  returnBy: CalendarDate | null;
+  withReceipt: boolean;
+  status: 'in_transit' | 'closed';
+  lines: TransferLine[];
+  leftOut: LeftOutLine[];
+  answers: TransferAnswer[];
+  undone: UndoneLine[];
+}
+
+/** A tag that an asset once had. No other asset may take it. */
+interface FormerTag extends Stamped {
+  assetId: string;
+  tagKey: string;
+}
+
+/** Tells someone that their move did not hold: a later one overtook it, or their transfer was refused. */
+export interface MoveNotice extends Stamped {
+  userId: string;
+  assetId: string;
+  label: string;
+  /** Where they had put it. */
+  fromUnitId: string;
+  toUnitId: string;
+  /** The transfer that was refused. `assetId` and `label` then name the first asset that came back. */
+  transferId: string | null;
+}
+
+export interface AssetRecords {
+  asset: Asset;
+  transfer: Transfer;
+  assetMovement: AssetMovement;
+  formerTag: FormerTag;
+  moveNotice: MoveNotice;
+}
+
+const itsAsset = [{ field: 'assetId', entities: ['asset'] }] as const;
+
+export const assetEntities: EntityTable<AssetRecords> = {
+  asset: { name: coded('entity.asset', 'Asset'), units: ['unitId', 'transitToUnitId'] },
+  transfer: {
+    name: coded('entity.transfer', 'Transfer'),
+    units: ['fromUnitId', 'toUnitId'],
+    added: { undone: [], ...NO_REASON_CODE },
+  },
+  assetMovement: {
+    name: coded('entity.assetMovement', 'Movement'),
+    parents: itsAsset,
+    historyOnly: true,
+    added: { assetVersion: null, ...NO_REASON_CODE },
+  },
+  formerTag: { name: coded('entity.formerTag', 'Former tag'), parents: itsAsset, historyOnly: true },
+  moveNotice: {
+    name: coded('entity.moveNotice', 'Notice'),
+    audience: (actor, notice) => actor.id === notice.userId,
+    historyOnly: true,
+    added: { transferId: null },
+  },
+};

@@ -1,0 +1,69 @@
+import { command } from '../../commands/command';
+import { conflict, reject } from '../../commands/refusal';
+import { coded, phrase } from '../../language/message';
+import { MAINTAINERS, MANAGERS } from '../../records/roles';
+import * as field from '../../values/fields';
+import { unitName } from '../organisation/names';
+import { doubtMoveDate, doubtReturnDate } from './doubts';
+import { conflictIfMovedAway, isOvertaken, wasLentUnseen, winRace } from './move-races';
+import { moveObstacle, performMove } from './perform-move';
+import { reasonCodeField, reasonGiven } from './system-reasons';
+
+export const moveFields = {
+  fromUnitId: field.id('Source unit').required(),
+  toUnitId: field.id('Destination').required(),
+  reason: field.filledText('Reason', 300).required(),
+  reasonCode: reasonCodeField,
+  location: field.text('Room', 200).nullable(),
+  returnBy: field.date('Return date').nullable(),
+};
+
+export const moveAsset = command({
+  act: phrase('move an asset'),
+  roles: MAINTAINERS,
+  payload: field.shape({
+    ...moveFields,
+    afterMovementId: field.id('Last movement').nullable(),
+    movedAt: field.dateOrInstant('Date of the move').nullable(),
+  }),
+  run(ctx, id, { fromUnitId, afterMovementId, reasonCode, ...typed }) {
+    const move = { ...typed, reason: reasonGiven(typed.reason, reasonCode) };
+    conflictIfMovedAway(ctx, id, 'move');
+    const asset = ctx.need('asset', id);
+    const obstacle = moveObstacle(ctx, asset);
+    if (obstacle) reject(obstacle);
+    if (fromUnitId === move.toUnitId)
+      reject('asset.alreadyThere', 'The asset is already in {unit}', { unit: unitName(ctx, fromUnitId) });
+    const missedAMove =
+      afterMovementId === undefined ? isOvertaken(ctx, asset) : afterMovementId !== asset.lastMovementId;
+    if (asset.unitId === fromUnitId && !missedAMove) return void performMove(ctx, asset, move);
+    const endsLoan = !move.returnBy && wasLentUnseen(ctx, asset, fromUnitId);
+    winRace(ctx, asset, move.toUnitId, endsLoan);
+    if (asset.unitId !== move.toUnitId) performMove(ctx, asset, { ...move, endsLoan });
+    else ctx.update('asset', id, { loan: null, location: move.location?.trim() || undefined });
+  },
+  doubt: (ctx, id, { movedAt, returnBy }) =>
+    doubtMoveDate(ctx, [ctx.need('asset', id)], movedAt) ?? doubtReturnDate(ctx, returnBy),
+});
+
+export const reverseMove = command({
+  act: phrase('undo a move'),
+  roles: MANAGERS,
+  payload: field.shape({
+    movementId: field.id('Movement').required(),
+    reason: field.text('Reason', 300).nullable(),
+  }),
+  run(ctx, id, { movementId, reason }) {
+    const asset = ctx.need('asset', id);
+    const movement = ctx.need('assetMovement', movementId);
+    if (movement.assetId !== id) reject('movement.ofAnotherAsset', 'That movement belongs to another asset');
+    if (asset.lastMovementId !== movementId)
+      conflict('movement.notTheLast', '{tag} has moved since. Only its last move can be undone.', { tag: asset.tag });
+    performMove(ctx, asset, {
+      toUnitId: movement.fromUnitId,
+      location: movement.fromLocation,
+      reason: reason?.trim() || coded('reason.moveUndone', 'Move undone'),
+      reverses: movement,
+    });
+  },
+});

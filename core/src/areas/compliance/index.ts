@@ -1,0 +1,3 @@
+export * from './compliance';
+export * from './compliance-document';
+export * from './service-history';

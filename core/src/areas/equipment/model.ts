@@ -1,0 +1,37 @@
+import { coded } from '../../language/message';
+import type { EntityTable, Stamped } from '../../records/types';
+import type { CalendarDate, Instant } from '../../values/dates';
+
+export interface Equipment extends Stamped {
+  name: string;
+  unitId: string;
+  assetId: string | null;
+  serial: string | null;
+  manufacturer: string | null;
+  warrantyEnd: CalendarDate | null;
+  /** The latest reading of its hour meter. */
+  hours: number | null;
+  /** When that reading was taken. Null if there is none, or if only the log can tell what a new one follows. */
+  meterReadAt?: Instant | null;
+}
+
+interface MeterReading extends Stamped {
+  equipmentId: string;
+  hours: number;
+  readAt: Instant;
+  userId: string;
+}
+
+export interface EquipmentRecords {
+  equipment: Equipment;
+  meterReading: MeterReading;
+}
+
+export const equipmentEntities: EntityTable<EquipmentRecords> = {
+  equipment: { name: coded('entity.equipment', 'Equipment'), units: ['unitId'], added: { meterReadAt: null } },
+  meterReading: {
+    name: coded('entity.meterReading', 'Hour reading'),
+    parents: [{ field: 'equipmentId', entities: ['equipment'] }],
+    window: { dated: { reach: 'readings', by: ['readAt'], lastFor: 'equipmentId' } },
+  },
+};

@@ -1,0 +1,4 @@
+export * from './figures';
+export * from './gaps';
+export * from './past-records';
+export * from './questions';

@@ -1,0 +1,80 @@
+import { command } from '../../commands/command';
+import { phrase } from '../../language/message';
+import { EVERYONE_BUT_VIEWERS, MANAGERS } from '../../records/roles';
+import * as field from '../../values/fields';
+import { HIGHEST_READING } from './reading-fields';
+import { correctReading, enterReading, voidReading } from './reading-writes';
+
+const confirmJump = field.flag('Confirmation');
+const readAt = field.dateOrInstant('Date read').nullable();
+const hours = field.decimal('Reading', 0, HIGHEST_READING).required();
+const km = field.whole('Reading', 0, HIGHEST_READING).required();
+
+export const meterCommands = {
+  'meterReading create': command({
+    act: phrase('add an hour reading'),
+    roles: EVERYONE_BUT_VIEWERS,
+    payload: field.shape({
+      equipmentId: field.id('Equipment').required(),
+      hours,
+      readAt,
+      confirmJump,
+    }),
+    run(ctx, id, { equipmentId, hours, ...details }) {
+      enterReading(ctx, id, { targetType: 'equipment', targetId: equipmentId, value: hours, ...details });
+    },
+  }),
+
+  'odometerReading create': command({
+    act: phrase('add an odometer reading'),
+    roles: EVERYONE_BUT_VIEWERS,
+    payload: field.shape({
+      vehicleId: field.id('Vehicle').required(),
+      km,
+      readAt,
+      confirmJump,
+      lat: field.decimal('Latitude', -90, 90).nullable(),
+      lng: field.decimal('Longitude', -180, 180).nullable(),
+      note: field.text('Note', 300).nullable(),
+    }),
+    run(ctx, id, { vehicleId, km, ...details }) {
+      enterReading(ctx, id, { targetType: 'vehicle', targetId: vehicleId, value: km, ...details });
+    },
+  }),
+
+  'meterReading correct': command({
+    act: phrase('correct an hour reading'),
+    roles: MANAGERS,
+    payload: field.shape({ hours, confirmJump }),
+    run(ctx, id, { hours, confirmJump }) {
+      const targetId = ctx.need('meterReading', id).equipmentId;
+      correctReading(ctx, id, { targetType: 'equipment', targetId, value: hours, confirmJump });
+    },
+  }),
+
+  'odometerReading correct': command({
+    act: phrase('correct an odometer reading'),
+    roles: MANAGERS,
+    payload: field.shape({ km, confirmJump }),
+    run(ctx, id, { km, confirmJump }) {
+      const targetId = ctx.need('odometerReading', id).vehicleId;
+      correctReading(ctx, id, { targetType: 'vehicle', targetId, value: km, confirmJump });
+    },
+  }),
+
+  'meterReading void': command({
+    act: phrase('void an hour reading'),
+    roles: MANAGERS,
+    payload: field.nothing(),
+    run: (ctx, id) =>
+      voidReading(ctx, { targetType: 'equipment', targetId: ctx.need('meterReading', id).equipmentId }, id),
+  }),
+
+  'odometerReading void': command({
+    act: phrase('void an odometer reading'),
+    roles: MANAGERS,
+    payload: field.nothing(),
+    run: (ctx, id) =>
+      voidReading(ctx, { targetType: 'vehicle', targetId: ctx.need('odometerReading', id).vehicleId }, id),
+  }),
+};

@@ -1,0 +1,81 @@
+import { ENGLISH } from '../../language/language';
+import { coded } from '../../language/message';
+import { isAdmin, type Role } from '../../records/roles';
+import type { EntityTable, Stamped } from '../../records/types';
+import type { Instant } from '../../values/dates';
+
+export interface Organisation extends Stamped {
+  name: string;
+  timeZone: string;
+  currency: string;
+  /** For its papers, and for mail to people who haven't chosen one. */
+  language: string;
+  /** When its last member left. The records stay, and that person can reopen it. */
+  closedAt: Instant | null;
+}
+
+export interface Unit extends Stamped {
+  name: string;
+  address: string | null;
+  archivedAt: Instant | null;
+}
+
+/** A member, or an invitation for as long as `joinedAt` is null. */
+export interface User extends Stamped {
+  email: string | null;
+  displayName: string;
+  /** Null while they follow their device. */
+  language: string | null;
+  role: Role;
+  unitIds: string[];
+  /** The units that they were last taken off, whose work their device may still hold. */
+  pastUnits?: { unitId: string; until: Instant }[] | null;
+  /** The units that they were last given, of whose earlier work their device knew nothing. */
+  newUnits?: { unitId: string; since: Instant }[] | null;
+  active: boolean;
+  /** How often their access has ended. A session, link or calendar address holds only while this stays the same. */
+  deactivations: number;
+  invitedAt: Instant | null;
+  joinedAt: Instant | null;
+  leftAt: Instant | null;
+  deletionRequestedAt: Instant | null;
+  /** When the name, the address and the sign-in were removed. The id stays, for the history. */
+  erasedAt: Instant | null;
+}
+
+/** A call for help, from its author to the administrators. */
+export interface SupportMessage extends Stamped {
+  text: string;
+  handledAt: Instant | null;
+}
+
+export const DELETED_USER_NAME = coded('user.deleted', 'Deleted user');
+/** What is stored in place of an erased name. */
+export const DELETED_USER = DELETED_USER_NAME.text;
+
+export interface OrganisationRecords {
+  organisation: Organisation;
+  unit: Unit;
+  user: User;
+  supportMessage: SupportMessage;
+}
+
+export const organisationEntities: EntityTable<OrganisationRecords> = {
+  organisation: {
+    name: coded('entity.organisation', 'Organisation'),
+    added: { closedAt: null, language: ENGLISH.tag },
+  },
+  unit: { name: coded('entity.unit', 'Unit') },
+  user: {
+    name: coded('entity.user', 'User'),
+    added: { pastUnits: null, newUnits: null, deactivations: 0, language: null },
+    personal: ['email', 'displayName'],
+    redact: (actor, user) =>
+      isAdmin(actor) || actor.id === user.id ? user : { ...user, email: null, deletionRequestedAt: null },
+  },
+  supportMessage: {
+    name: coded('entity.supportMessage', 'Support message'),
+    personal: ['text'],
+    audience: (actor, message) => isAdmin(actor) || actor.id === message.createdBy,
+  },
+};

@@ -1,0 +1,166 @@
+import type { Context } from '../../commands/context';
+import { sentences } from '../../language/joined';
+import { coded } from '../../language/message';
+import type { CalendarDate, Instant } from '../../values/dates';
+import { dateIn } from '../../values/zones';
+import { figureTaken, shownAt, type Amendment } from '../meters/amendment';
+import { meterAmount, type Logged, type Meter } from '../meters/meter';
+import { biggestFirst, isSettledBy, turnAt } from './covering';
+import { missedByChanges } from './ledger';
+import type { PlanOccurrence, PlanPosition, PreventivePlan } from './model';
+import { openOccurrenceOf, plansOn } from './occurrences';
+import { firstWorkingDay, lastDayOnTime } from './plan-calendar';
+import { originalDueDate } from './plan-due';
+import { dueMeterOf, lastMeterOf, meterInterval, meterMark, roundMeter } from './plan-meter';
+import { afterSkip, afterWork, positionOf, withDueMeter } from './plan-position';
+import { reviewPlan } from './review';
+import { isOnTime } from './settle';
+
+const WRONG_READING = coded('plan.wrongReading', 'The reading that opened it was wrong');
+
+type SettledLine = PlanOccurrence & { positionBefore: PlanPosition; settledAt: Instant };
+
+/** The plan at one point of its past: as it stood, and as it would have stood with the right readings. */
+interface Both {
+  was: PreventivePlan;
+  is: PreventivePlan;
+  /** When it came to stand there. */
+  since: Instant;
+}
+
+const at = (plan: PreventivePlan, position: PlanPosition): PreventivePlan => ({
+  ...plan,
+  ...positionOf(position),
+  active: true,
+  meterReachedOn: null,
+});
+
+/** The services that were settled while the wrong figure stood, and all since, oldest first. */
+function linesToReplay(ctx: Context, plan: PreventivePlan, { readAt, wrong }: Amendment): SettledLine[] {
+  const lines = ctx
+    .find('planOccurrence', 'targetId', plan.targetId)
+    .filter((line): line is SettledLine => line.planId === plan.id && !!line.positionBefore)
+    .sort((a, b) => a.occurrence - b.occurrence);
+  const first = lines.findIndex(
+    ({ settledAt, reading }) => settledAt >= readAt || (wrong !== null && reading === wrong),
+  );
+  return first < 0 ? [] : lines.slice(first);
+}
+
+/** A plan that was set up to count from the wrong figure counts from the right one. */
+function withRightStart(plan: PreventivePlan, amendment: Amendment): PreventivePlan {
+  const [due, interval, last] = [dueMeterOf(plan), meterInterval(plan), lastMeterOf(plan)];
+  if (due === null || interval === null) return plan;
+  const start = last ?? roundMeter(due - interval);
+  const right = figureTaken(amendment, start, last === null ? plan.createdAt : (plan.lastDoneAt ?? ''));
+  if (right === start) return plan;
+  const restarted = {
+    ...plan,
+    lastDoneKm: plan.lastDoneKm === null ? null : right,
+    lastDoneHours: plan.lastDoneHours === null ? null : right,
+  };
+  return due === roundMeter(start + interval) ? withDueMeter(restarted, right + interval) : restarted;
+}
+
+/** The day on which the meter reached the due reading, or undefined if the amendment makes no difference to it. */
+function reachedAnew(ctx: Context, { was, is, since }: Both, { before, after }: Amendment, until?: Instant) {
+  const reachedOn = (plan: PreventivePlan, log: readonly Logged[]): CalendarDate | null => {
+    const first = log.find(({ value }) => value >= (dueMeterOf(plan) ?? Infinity));
+    if (!first || (until && first.readAt >= until)) return null;
+    return firstWorkingDay(plan, dateIn(first.readAt > since ? first.readAt : since, ctx.organisation.timeZone));
+  };
+  const day = reachedOn(is, after);
+  return day === reachedOn(was, before) ? undefined : day;
+}
+
+/** Judges a settled service again, and gives where it left the plan, both ways. */
+function replayLine(ctx: Context, line: SettledLine, both: Both, amendment: Amendment): Both {
+  const { was, is } = both;
+  const { settledAt } = line;
+  const on = dateIn(settledAt, ctx.organisation.timeZone);
+  const visit = ctx.get('planOccurrence', line.settledWithId);
+  const kind = line.outcome === 'done' ? 'done' : line.settledWithId ? 'covered' : 'skipped';
+  const oldMeter = line.reading ?? shownAt(amendment.before, settledAt);
+  const meter =
+    line.reading === null ? shownAt(amendment.after, settledAt) : figureTaken(amendment, oldMeter, settledAt);
+
+  const big = visit?.positionBefore && ctx.get('preventivePlan', visit.planId);
+  const calledFor = (plan: PreventivePlan, reading: number): boolean => {
+    const turn = turnAt(plan, reading, on);
+    return big && visit.positionBefore
+      ? isSettledBy(turn, turnAt(at(big, visit.positionBefore), reading, on))
+      : turn.pressing;
+  };
+  const counted = line.outcome !== 'withdrawn';
+  const counts = kind === 'done' || calledFor(is, meter) || (counted && !calledFor(was, oldMeter));
+
+  const reached = reachedAnew(ctx, both, amendment, settledAt);
+  const meterReachedOn = reached === undefined ? line.meterReachedOn : reached;
+  const redated = is.nextDueAt !== was.nextDueAt;
+  const limits = {
+    onTimeUntil: redated ? is.nextDueAt && lastDayOnTime(is, is.nextDueAt) : line.onTimeUntil,
+    onTimeMeter: dueMeterOf(is) === dueMeterOf(was) ? line.onTimeMeter : meterMark(is, 1),
+  };
+  const waited = visit?.onTime === true && (line.onTime === true || !ctx.source.get('workOrder', line.id));
+  ctx.update('planOccurrence', line.id, {
+    outcome: counts ? kind : 'withdrawn',
+    reading: line.reading === null ? null : meter,
+    dueOn: redated || reached !== undefined ? (originalDueDate({ ...is, meterReachedOn }) ?? on) : line.dueOn,
+    dueMeter: dueMeterOf(is),
+    meterReachedOn,
+    onTime: kind === 'skipped' ? null : waited || isOnTime(limits, on, meter),
+    positionBefore: positionOf(is),
+    ...limits,
+  });
+
+  const moved = (plan: PreventivePlan, reading: number) =>
+    kind === 'skipped' ? afterSkip(plan, reading, on) : afterWork(plan, { at: settledAt, on, reading });
+  return { was: counted ? moved(was, oldMeter) : was, is: counts ? moved(is, meter) : is, since: settledAt };
+}
+
+/** Where the plan next stood. What a manager typed in between stays; what followed from the service is put right. */
+function carriedTo(stood: PreventivePlan, { was, is, since }: Both): Both {
+  const fields = Object.keys(positionOf(stood)) as (keyof PlanPosition)[];
+  const right = fields.filter((name) => stood[name] === was[name]).map((name) => [name, is[name]]);
+  return { was: stood, is: { ...stood, ...Object.fromEntries(right) }, since };
+}
+
+function replayPlan(ctx: Context, plan: PreventivePlan, amendment: Amendment): PreventivePlan {
+  const lines = linesToReplay(ctx, plan, amendment);
+  const stoodBefore = (place: number) => at(plan, lines[place]?.positionBefore ?? plan);
+  const was = stoodBefore(0);
+  const since = was.lastDoneAt && was.lastDoneAt > plan.createdAt ? was.lastDoneAt : plan.createdAt;
+  const now = lines.reduce(
+    (both, line, place) => carriedTo(stoodBefore(place + 1), replayLine(ctx, line, both, amendment)),
+    { was, is: withRightStart(was, amendment), since },
+  );
+
+  // A reading that was only added lowers nothing.
+  const missed = plan.countsFrom && amendment.wrong !== null ? missedByChanges(ctx, plan) : [];
+  for (const { id, dueOn, meterReachedOn, dueMeter, settledAt } of missed) {
+    const neverDue = dueOn === meterReachedOn && shownAt(amendment.after, settledAt ?? '') < (dueMeter ?? 0);
+    if (neverDue) ctx.remove('planOccurrence', id);
+  }
+  const meterReachedOn = reachedAnew(ctx, now, amendment);
+  const amended = ctx.update('preventivePlan', plan.id, { ...positionOf(now.is), meterReachedOn });
+  const open = meterReachedOn !== undefined && openOccurrenceOf(ctx, amended);
+  if (open) ctx.update('planOccurrence', open.id, { meterReachedOn, dueOn: originalDueDate(amended) });
+  return amended;
+}
+
+/** Leaves the machine's plans, and its services since the reading, as if its log had always been the amended one. */
+export function amendPlans(ctx: Context, meter: Meter, amendment: Amendment): void {
+  const plans = biggestFirst(plansOn(ctx, meter.targetId));
+  const amended = plans.map((plan) => replayPlan(ctx, plan, amendment));
+  amended.forEach((plan, place) => {
+    const due = dueMeterOf(plan);
+    if (due !== null && due !== dueMeterOf(plans[place] ?? plan)) {
+      const told = coded('plan.redated', '{title} went by the wrong reading, and is now due at {due}.', {
+        title: plan.title,
+        due: meterAmount(plan.targetType, due),
+      });
+      ctx.notice = sentences(ctx.notice, told);
+    }
+    reviewPlan(ctx, plan, due !== null && amendment.wrong !== null ? WRONG_READING : undefined);
+  });
+}

@@ -1,0 +1,124 @@
+import type { InferType } from 'yup';
+import { isCalendarDate, type CalendarDate } from '../../values/dates';
+import * as field from '../../values/fields';
+import { dateIn } from '../../values/zones';
+import type { PreventivePlan } from './model';
+import { addIntervals, hasDateInterval, seriesDateAfter } from './plan-calendar';
+import { dueMeterOf, meterInterval, type OnMachine } from './plan-meter';
+import { withDate, withDueMeter, withStart } from './plan-position';
+import { BLANK_ROUTINE, routineFields, routineWith } from './routine';
+
+export const planFields = {
+  ...routineFields,
+  nextDueAt: field.date('Next due date').nullable(),
+  nextDueKm: field.whole('Next due reading', 0, 1e8).nullable(),
+  nextDueHours: field.decimal('Next due reading', 0, 1e8).nullable(),
+  lastDoneAt: field.dateOrInstant('Last done').nullable(),
+  lastDoneKm: field.whole('Reading when last done', 0, 1e8).nullable(),
+  lastDoneHours: field.decimal('Reading when last done', 0, 1e8).nullable(),
+  assigneeId: field.id('Assignee').nullable(),
+  contractId: field.id('Contract').nullable(),
+  coversPlanIds: field.ids('Covered plans', 50),
+  active: field.flag('Active'),
+};
+
+export type TypedPlan = InferType<ReturnType<typeof field.shape<typeof planFields>>>;
+
+export interface PlanSetting {
+  today: CalendarDate;
+  timeZone: string;
+  meter: number;
+}
+
+export const blankPlan = (id: string, { targetType, targetId }: OnMachine): PreventivePlan => ({
+  id,
+  orgId: '',
+  version: 0,
+  createdAt: '',
+  createdBy: '',
+  updatedAt: '',
+  deletedAt: null,
+  targetType,
+  targetId,
+  templateId: null,
+  imported: false,
+  assigneeId: null,
+  contractId: null,
+  coversPlanIds: [],
+  pauses: [],
+  lastDoneAt: null,
+  lastDoneKm: null,
+  lastDoneHours: null,
+  anchorDate: null,
+  scheduledFor: null,
+  nextDueAt: null,
+  nextDueKm: null,
+  nextDueHours: null,
+  postponedTo: null,
+  occurrence: 1,
+  opensOn: null,
+  active: true,
+  meterReachedOn: null,
+  postponeReason: null,
+  countsFrom: null,
+  briefChangedAt: null,
+  ...BLANK_ROUTINE,
+});
+
+const orKept = <T>(typed: T | undefined, kept: T): T => (typed === undefined ? kept : typed);
+
+/** The plan's next date under a new routine. A shorter interval brings a distant one in, on the same rhythm. */
+function keptDate(before: PreventivePlan, next: PreventivePlan, today: CalendarDate): CalendarDate | null {
+  const { nextDueAt } = before;
+  const shorter = hasDateInterval(next) && addIntervals(next, today) < addIntervals(before, today);
+  // A date that someone typed is given more room than one that the old interval gave.
+  const reach = addIntervals(next, today, before.scheduledFor === before.anchorDate ? 2 : 1);
+  const tooFar = shorter && nextDueAt && nextDueAt > reach;
+  return tooFar ? seriesDateAfter(next, nextDueAt, today) : nextDueAt;
+}
+
+/**
+ * The plan as it would stand after an edit; the form's preview and the commands both ask this. A typed due date or
+ * reading is taken as it is. Otherwise a new interval counts from the last service, where one is known.
+ */
+export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSetting): PreventivePlan {
+  let next: PreventivePlan = {
+    ...plan,
+    ...routineWith(plan, typed),
+    assigneeId: orKept(typed.assigneeId, plan.assigneeId),
+    contractId: orKept(typed.contractId, plan.contractId),
+    coversPlanIds: [...new Set(typed.coversPlanIds ?? plan.coversPlanIds)],
+    active: typed.active ?? plan.active,
+    lastDoneAt: orKept(typed.lastDoneAt, plan.lastDoneAt),
+    lastDoneKm: orKept(typed.lastDoneKm, plan.lastDoneKm),
+    lastDoneHours: orKept(typed.lastDoneHours, plan.lastDoneHours),
+  };
+  const differs = (...names: (keyof PreventivePlan)[]) => names.some((name) => next[name] !== plan[name]);
+
+  const newInterval = differs('intervalDays', 'intervalMonths');
+  if (typed.nextDueAt !== undefined && typed.nextDueAt !== plan.nextDueAt) {
+    next = { ...next, scheduledFor: typed.nextDueAt, anchorDate: typed.nextDueAt, postponedTo: null };
+  } else if (newInterval && !hasDateInterval(next)) {
+    next = { ...next, scheduledFor: null, anchorDate: null };
+  } else if (
+    !typed.nextDueAt &&
+    next.lastDoneAt &&
+    next.schedule === 'floating' &&
+    (newInterval || differs('lastDoneAt'))
+  ) {
+    next = { ...next, scheduledFor: null };
+  } else if (newInterval || differs('schedule')) {
+    const scheduledFor = keptDate(plan, next, setting.today);
+    next = withDate({ ...next, anchorDate: plan.nextDueAt }, scheduledFor);
+  }
+
+  const typedMeter = next.intervalKm === null ? typed.nextDueHours : typed.nextDueKm;
+  const oldMeter = dueMeterOf(plan);
+  if (typedMeter !== undefined) next = withDueMeter(next, typedMeter);
+  else if (differs('lastDoneKm', 'lastDoneHours')) next = withDueMeter(next, null);
+  else if (oldMeter !== null) {
+    next = withDueMeter(next, oldMeter - (meterInterval(plan) ?? 0) + (meterInterval(next) ?? 0));
+  }
+  const start = next.lastDoneAt ?? setting.today;
+  return withStart(next, isCalendarDate(start) ? start : dateIn(start, setting.timeZone), setting.meter);
+}

@@ -1,0 +1,103 @@
+import type { Intent } from '../../commands/make-op';
+import type { Table } from '../../documents/table';
+import { inLanguage, type Language } from '../../language/language';
+import { coded, isMessage, type Message } from '../../language/message';
+import { t } from '../../language/translate';
+import type { Reader } from '../../records/types';
+import { inChunks } from '../../values/collections';
+import { rowProblem, type ListedRow, type ReadList, type RowProblem } from './read-list';
+import { oneLine, type SheetLayout, type SheetOptions, type SheetQuestion } from './sheet';
+
+export const NO_NAME = coded('row.noName', 'It has no name');
+const ROWS_AT_A_TIME = 1000;
+
+export interface RowPlan extends ListedRow {
+  /** A row that both moves and changes something counts as moved. */
+  outcome: 'created' | 'updated' | 'moved' | 'unchanged';
+  /** What the preview shows of it. */
+  label: string;
+  change: string;
+  intents: Intent[];
+}
+
+export interface ImportPlan {
+  newUnits: string[];
+  unitIntents: Intent[];
+  rows: RowPlan[];
+  problems: RowProblem[];
+  questions: SheetQuestion[];
+  notes: string[];
+}
+
+export interface ImportReport extends SheetLayout, Record<RowPlan['outcome'], number> {
+  committed: boolean;
+  newUnits: string[];
+  problems: RowProblem[];
+  questions: SheetQuestion[];
+  notes: string[];
+  /** The first few rows of each outcome. */
+  examples: Pick<RowPlan, 'row' | 'outcome' | 'label' | 'change'>[];
+}
+
+export interface Planning {
+  list: ReadList;
+  options: SheetOptions;
+  /** What the report is worded in. */
+  language: Language;
+  /** All of the product's, as the file may be an export in any of them. */
+  languages: readonly Language[];
+  newId(): string;
+  /** `work` may be run several times, so it must only read. */
+  read<T>(work: (db: Reader) => T): Promise<T>;
+  /** Told how many rows are planned so far. Other work may run before it returns. */
+  planned(rows: number): Promise<void>;
+}
+
+/** What a row would do, or the reason why it is left out. */
+type RowPlanner = (row: ListedRow) => Omit<RowPlan, keyof ListedRow> | Message;
+
+/** Plans a list piece by piece. `plannerFor` looks up what a piece's rows need. */
+export async function planRows(
+  { list, language, planned }: Planning,
+  plannerFor: (rows: readonly ListedRow[]) => RowPlanner | Promise<RowPlanner>,
+): Promise<Pick<ImportPlan, 'rows' | 'problems'>> {
+  const rows: RowPlan[] = [];
+  const problems = [...list.problems];
+  let done = 0;
+  for (const piece of inChunks(list.rows, ROWS_AT_A_TIME)) {
+    const planRow = await plannerFor(piece);
+    for (const listed of piece) {
+      const { row, cells } = listed;
+      const plan = inLanguage(language, () => planRow(listed));
+      if (isMessage(plan)) problems.push(inLanguage(language, () => rowProblem(listed, plan)));
+      else
+        rows.push({ row, cells, outcome: plan.outcome, label: plan.label, change: plan.change, intents: plan.intents });
+    }
+    await planned((done += piece.length));
+  }
+  return { rows, problems };
+}
+
+type Plain = string | number | null | undefined;
+
+/** The filled values that differ from the record's by more than spacing. */
+export function differences<Values extends Record<string, Plain>>(
+  record: Record<keyof Values, Plain>,
+  values: Values,
+): Partial<Values> {
+  const differs = ([field, value]: [string, Plain]) =>
+    value !== undefined && oneLine(String(value)) !== oneLine(String(record[field] ?? ''));
+  return Object.fromEntries(Object.entries(values).filter(differs)) as Partial<Values>;
+}
+
+/** The rows that were left out, under the file's own headings, so that they can be mended and imported. */
+export function problemTable({ problems, columns }: Pick<ImportReport, 'problems' | 'columns'>): Table {
+  return {
+    columns: [t('Row'), t('Problem'), ...Object.values(columns)].map((title) => ({ title })),
+    rows: problems.map(({ row, reason, cells }) => [
+      row,
+      reason,
+      ...Object.keys(columns).map((field) => cells[field] ?? null),
+    ]),
+  };
+}

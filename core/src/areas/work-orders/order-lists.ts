@@ -1,0 +1,144 @@
+import { perLanguage } from '../../language/language';
+import { recordLabel } from '../../records/describe';
+import { paged, query } from '../../records/query';
+import type { Entity, Reader } from '../../records/types';
+import type { Instant } from '../../values/dates';
+import { compareKeys, foldText, textSearch } from '../../values/text';
+import { PRIORITIES, type MaintenanceRecord, type Notice, type OrderStatus, type WorkOrder } from './model';
+import { isOrderOverdue, orderNumber } from './order-facts';
+import { isUnfinished } from './order-writes';
+import { descriptionOf, titleOf } from './system-text';
+
+const NEVER = '9999';
+
+const newestFirst = (a: WorkOrder, b: WorkOrder): number =>
+  (b.number ?? Number.MAX_SAFE_INTEGER) - (a.number ?? Number.MAX_SAFE_INTEGER);
+
+const mostPressingFirst = (a: WorkOrder, b: WorkOrder): number =>
+  PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority) ||
+  compareKeys(a.dueAt ?? NEVER, b.dueAt ?? NEVER) ||
+  newestFirst(a, b);
+
+const lastClosedFirst = (a: WorkOrder, b: WorkOrder): number =>
+  compareKeys(b.closedAt ?? '', a.closedAt ?? '') || newestFirst(a, b);
+
+/** The orders that are still to do, by priority and then by due date. */
+export const toDoAmong = (orders: readonly WorkOrder[]): WorkOrder[] =>
+  orders.filter(isUnfinished).sort(mostPressingFirst);
+
+const ordersToDo = query((db): readonly WorkOrder[] => toDoAmong(db.all('workOrder')));
+
+/** What is still to do, and then what is closed, the last closed first. */
+export const ordersAsListed = query((db): readonly WorkOrder[] =>
+  ordersToDo(db).concat(
+    db
+      .all('workOrder')
+      .filter((order) => !isUnfinished(order))
+      .sort(lastClosedFirst),
+  ),
+);
+
+/** The newest first, for a budget or an expense to be linked to. */
+export const orderChoices = query((db) =>
+  [...db.all('workOrder')]
+    .sort((a, b) => compareKeys(b.createdAt, a.createdAt))
+    .map((order) => ({ value: order.id, label: `${orderNumber(order)} ${titleOf(order)}` })),
+);
+
+export const noticesNewestFirst = (db: Reader): Notice[] =>
+  [...db.all('notice')].sort((a, b) => compareKeys(b.updatedAt, a.updatedAt));
+
+/** The last cancelled first. They leave no maintenance record, so their target's page lists them. */
+export const cancelledOrders = (orders: readonly WorkOrder[]): WorkOrder[] =>
+  orders.filter(({ status }) => status === 'cancelled').sort(lastClosedFirst);
+
+/** What one person has to do: what they are working on, and then the most pressing. */
+export const ordersOf = (orders: readonly WorkOrder[], assigneeId: string): WorkOrder[] =>
+  orders
+    .filter((order) => order.assigneeId === assigneeId && isUnfinished(order))
+    .sort((a, b) => Number(b.status === 'in_progress') - Number(a.status === 'in_progress') || mostPressingFirst(a, b));
+
+const ownWordsSearch = perLanguage(() =>
+  textSearch<WorkOrder>((order) => [
+    order.number === null ? null : `#${order.number}`,
+    titleOf(order),
+    descriptionOf(order),
+    order.location,
+  ]),
+);
+
+// A plate is also found without its dashes and spaces, as in the fleet's own search.
+const searchedName = (db: Reader, entity: Entity, id: string): string =>
+  [recordLabel(db, entity, id), entity === 'vehicle' ? db.get(entity, id)?.plateKey : null].join('\n');
+
+/** Every typed word must occur in the order or in a name that its row shows: its tag or plate, unit or assignee. */
+export function searchOrders(db: Reader, orders: readonly WorkOrder[], typed: string): readonly WorkOrder[] {
+  const words = foldText(typed).split(/\s+/).filter(Boolean);
+  return words.reduce((left, word) => {
+    const byOwnWords = new Set(ownWordsSearch()(orders, word));
+    const named = new Map<string, boolean>();
+    const isNamed = (entity: Entity | 'none', id: string | null): boolean => {
+      if (entity === 'none' || !id) return false;
+      if (!named.has(id)) named.set(id, foldText(searchedName(db, entity, id)).includes(word));
+      return !!named.get(id);
+    };
+    return left.filter(
+      (order) =>
+        byOwnWords.has(order) ||
+        isNamed(order.targetType, order.targetId) ||
+        isNamed('unit', order.unitId) ||
+        isNamed('user', order.assigneeId),
+    );
+  }, orders);
+}
+
+/** A status, or the orders of any status that are late. */
+type OrderFilter = OrderStatus | 'overdue';
+
+export const matchesOrderFilter = (order: WorkOrder, filter: string, now: Instant): boolean =>
+  filter === 'overdue' ? isOrderOverdue(order, now) : order.status === filter;
+
+export function countOrders(orders: readonly WorkOrder[], now: Instant): Record<OrderFilter, number> {
+  const counts = { overdue: 0, open: 0, assigned: 0, in_progress: 0, waiting: 0, done: 0, cancelled: 0 };
+  for (const order of orders) {
+    counts[order.status]++;
+    if (isOrderOverdue(order, now)) counts.overdue++;
+  }
+  return counts;
+}
+
+interface OrderFilters {
+  /** An `OrderFilter`. */
+  status?: string;
+  unit?: string;
+  priority?: string;
+  assigneeId?: string;
+}
+
+export const orderList = query(
+  (db, words: string, { status, unit, priority, assigneeId }: OrderFilters, now: Instant) => {
+    const orders = ordersAsListed(db);
+    const found = searchOrders(db, orders, words).filter(
+      (order) =>
+        (!unit || order.unitId === unit) &&
+        (!priority || order.priority === priority) &&
+        (!assigneeId || order.assigneeId === assigneeId),
+    );
+    return {
+      isEmpty: orders.length === 0,
+      total: found.length,
+      counts: countOrders(found, now),
+      shown: paged(status ? found.filter((order) => matchesOrderFilter(order, status, now)) : found),
+    };
+  },
+);
+
+/** What Home tells of the orders that are still to do. */
+export const openWork = query((db, userId: string, now: Instant) => {
+  const toDo = ordersToDo(db);
+  return { total: toDo.length, counts: countOrders(toDo, now), mine: ordersOf(toDo, userId) };
+});
+
+/** The work done on an asset, a machine or a vehicle, newest first. */
+export const maintenanceOf = (db: Reader, targetId: string): MaintenanceRecord[] =>
+  [...db.find('maintenanceRecord', 'targetId', targetId)].sort((a, b) => compareKeys(b.doneAt, a.doneAt));

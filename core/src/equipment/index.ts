@@ -1,4 +1,0 @@
-export * from './equipment-list';
-export * from './model';
-export * from './register';
-export * from './warranty';

@@ -1,5 +1,0 @@
-export * from './figures';
-export * from './gaps';
-export * from './past-records';
-export * from './questions';
-export * from './underlay';
