@@ -40,6 +40,7 @@ export default defineConfig([
   {
     extends: [typescript.configs.recommended],
     rules: {
+      '@typescript-eslint/no-empty-object-type': ['error', { allowWithName: '^(Records|Commands)$' }],
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
@@ -61,6 +62,21 @@ export default defineConfig([
     files: ['app/src/{screens,components,hooks,context,navigation}/**'],
     ignores: ['**/*.test.*'],
     rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_WORDS, EVERY_RECORD] },
+  },
+  {
+    // Types too, which dependency-cruiser doesn't see.
+    files: ['core/src/{commands,documents,language,records,sync,values}/**'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['**/areas/**'], message: 'The engine knows no area: add a hook to `Area` or `EntityRules`.' },
+          ],
+        },
+      ],
+    },
   },
   {
     files: ['core/src/**'],

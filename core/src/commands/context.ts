@@ -1,4 +1,3 @@
-import type { Organisation, Unit } from '../areas/organisation/model';
 import type { Message, Params } from '../language/message';
 import { fillAddedFields, hasStatusMark } from '../records/added-fields';
 import { entityName, recordNotFound } from '../records/entity-names';
@@ -82,7 +81,7 @@ export class Context extends SourceReader<Overlay> {
     this.onServer = numbers !== undefined;
   }
 
-  get organisation(): Organisation {
+  get organisation(): Records['organisation'] {
     return this.need('organisation', this.actor.orgId);
   }
 
@@ -145,12 +144,12 @@ export class Context extends SourceReader<Overlay> {
   }
 
   /** A unit that records can be put in. */
-  needOpenUnit(unitId: string): Unit {
+  needOpenUnit(unitId: string): Records['unit'] {
     const unit = this.need('unit', unitId);
     return unit.archivedAt ? reject('unit.archived', '{unit} is archived', { unit: unit.name }) : unit;
   }
 
-  needOwnUnit(unitId: string): Unit {
+  needOwnUnit(unitId: string): Records['unit'] {
     const unit = this.needOpenUnit(unitId);
     return this.worksIn(unitId) ? unit : reject('unit.notYours', "You don't work in {unit}", { unit: unit.name });
   }

@@ -1,57 +1,40 @@
 import type { InferType } from 'yup';
-import { assetCommands } from '../areas/assets/commands';
-import { assetReactions } from '../areas/assets/undoing';
-import { attachmentCommands, attachmentReactions } from '../areas/attachments/commands';
-import { checklistCommands, checklistReactions } from '../areas/checklists/commands';
-import { contractCommands } from '../areas/contracts/commands';
-import { equipmentCommands, equipmentReactions } from '../areas/equipment/commands';
-import { fleetCommands, fleetReactions } from '../areas/fleet/commands';
-import { meterCommands } from '../areas/meters/commands';
-import { organisationCommands } from '../areas/organisation/commands';
-import { preventiveCommands, preventiveReactions } from '../areas/preventive/commands';
-import { withdrawalsFollowOrders } from '../areas/reports/order-spells';
-import { stocktakeCommands, stocktakeReactions } from '../areas/stocktakes/commands';
-import { workOrderCommands, workOrderReactions } from '../areas/work-orders/commands';
+import { registerEntities } from '../records/entities';
 import type { Role } from '../records/roles';
-import { groupBy } from '../values/collections';
+import type { EntityTable, Records } from '../records/types';
+import type { Op } from '../sync/protocol';
 import type { Command, Reaction } from './command';
 
-/** Every op, keyed as "entity op". */
-export const commands = {
-  ...organisationCommands,
-  ...assetCommands,
-  ...stocktakeCommands,
-  ...attachmentCommands,
-  ...equipmentCommands,
-  ...meterCommands,
-  ...workOrderCommands,
-  ...checklistCommands,
-  ...preventiveCommands,
-  ...contractCommands,
-  ...fleetCommands,
-};
+/** All that the engine learns of one area of the product. */
+export interface Area {
+  entities?: Partial<EntityTable<Records>>;
+  commands?: object;
+  reactions?: readonly Reaction[];
+  /** Those of a queue's ops that only lead up to a later one, and whose conflicts are therefore nobody's business. */
+  leadUps?: (ops: readonly Op[]) => Iterable<Op>;
+}
 
-export type OpName = keyof typeof commands;
-export type Payload<Name extends OpName> = InferType<(typeof commands)[Name]['payload']>;
+/** Each op's command, keyed as "entity op". The areas add theirs as they are registered. */
+export interface Commands {}
 
-const byName = new Map(Object.entries(commands) as [string, Command][]);
+export type OpName = keyof Commands;
+export type Payload<Name extends OpName> = InferType<Commands[Name]['payload']>;
+
+export const commands = {} as Commands;
+export const reactions = new Map<string, Reaction[]>();
+const areas: Area[] = [];
+
+export function registerArea(area: Area): void {
+  areas.push(area);
+  registerEntities(area.entities ?? {});
+  Object.assign(commands, area.commands);
+  for (const each of area.reactions ?? []) reactions.set(each.entity, [...(reactions.get(each.entity) ?? []), each]);
+}
 
 export const commandFor = ({ entity, op }: { entity: string; op: string }): Command | undefined =>
-  byName.get(`${entity} ${op}`);
+  (commands as unknown as Partial<Record<string, Command>>)[`${entity} ${op}`];
 
 export const roleMay = (role: Role, name: OpName): boolean => commands[name].roles.includes(role);
 
-export const reactions = groupBy<Reaction, string>(
-  [
-    ...assetReactions,
-    ...stocktakeReactions,
-    ...attachmentReactions,
-    ...equipmentReactions,
-    ...workOrderReactions,
-    ...checklistReactions,
-    ...preventiveReactions,
-    ...fleetReactions,
-    withdrawalsFollowOrders,
-  ],
-  (each) => each.entity,
-);
+export const leadUpsAmong = (ops: readonly Op[]): Set<Op> =>
+  new Set(areas.flatMap(({ leadUps }) => [...(leadUps?.(ops) ?? [])]));

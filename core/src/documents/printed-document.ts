@@ -1,4 +1,4 @@
-import type { Organisation } from '../areas/organisation/model';
+import type { Records } from '../records/types';
 import { html, printablePage, type Html } from './html';
 import { cellText, isNumeric, type Cell, type Table } from './table';
 
@@ -69,7 +69,7 @@ function tableHtml({ title, columns, rows, totals }: Table, currency: string): H
 
 export function documentAsHtml(
   { title, subtitle, facts, figure, tables, signatures }: PrintedDocument,
-  { name, currency }: Pick<Organisation, 'name' | 'currency'>,
+  { name, currency }: Pick<Records['organisation'], 'name' | 'currency'>,
 ): string {
   const parts = [
     html`<header><p>${name}</p><h1>${title}</h1><p>${subtitle}</p></header>`,

@@ -1,34 +1,21 @@
-import { assetEntities } from '../areas/assets/model';
-import { attachmentEntities } from '../areas/attachments/model';
-import { checklistEntities } from '../areas/checklists/model';
-import { contractEntities } from '../areas/contracts/model';
-import { equipmentEntities } from '../areas/equipment/model';
-import { fleetEntities } from '../areas/fleet/model';
-import { organisationEntities } from '../areas/organisation/model';
-import { preventiveEntities } from '../areas/preventive/model';
-import { reportEntities } from '../areas/reports/model';
-import { stocktakeEntities } from '../areas/stocktakes/model';
-import { workOrderEntities } from '../areas/work-orders/model';
 import type { AnyRecord, Entity, EntityRules, EntityTable, Records } from './types';
 
-// Parents come before their children: the server writes tables in this order.
-const entities: EntityTable<Records> = {
-  ...organisationEntities,
-  ...assetEntities,
-  ...equipmentEntities,
-  ...fleetEntities,
-  ...contractEntities,
-  ...preventiveEntities,
-  ...workOrderEntities,
-  ...reportEntities,
-  ...checklistEntities,
-  ...stocktakeEntities,
-  ...attachmentEntities,
-};
+const rules = new Map<string, unknown>();
+const names: Entity[] = [];
 
-export const ENTITIES = Object.keys(entities) as Entity[];
+/** In the order in which they were registered. Read it in functions: it is empty while modules load. */
+export const ENTITIES: readonly Entity[] = names;
 
-export const isEntity = (name: string): name is Entity => Object.hasOwn(entities, name);
+export function registerEntities(table: Partial<EntityTable<Records>>): void {
+  for (const [name, entityRules] of Object.entries(table)) {
+    rules.set(name, entityRules);
+    names.push(name as Entity);
+  }
+}
 
-export const rulesOf = (entity: Entity): EntityRules<AnyRecord> =>
-  entities[entity] as unknown as EntityRules<AnyRecord>;
+export const isEntity = (name: string): name is Entity => rules.has(name);
+
+export const rulesOf = (entity: Entity): EntityRules<AnyRecord> => rules.get(entity) as EntityRules<AnyRecord>;
+
+/** The `onHome` of an entity that Home doesn't read. */
+export const NOT_ON_HOME = (): never[] => [];

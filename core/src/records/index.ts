@@ -1,5 +1,4 @@
 export * from './added-fields';
-export { choiceName } from './choice-names';
 export * from './entities';
 export * from './overlay';
 export * from './query';
@@ -9,9 +8,7 @@ export * from './roles';
 export * from './scope';
 export type * from './types';
 export * from './underlay';
-export * from './describe';
 export * from './entity-names';
-export * from './field-names';
 export * from './horizon';
 export * from './window';
 export * from './window-rules';

@@ -1,14 +1,3 @@
-import type { AssetRecords } from '../areas/assets/model';
-import type { AttachmentRecords } from '../areas/attachments/model';
-import type { ChecklistRecords } from '../areas/checklists/model';
-import type { ContractRecords } from '../areas/contracts/model';
-import type { EquipmentRecords } from '../areas/equipment/model';
-import type { FleetRecords } from '../areas/fleet/model';
-import type { OrganisationRecords } from '../areas/organisation/model';
-import type { PreventiveRecords } from '../areas/preventive/model';
-import type { ReportRecords } from '../areas/reports/model';
-import type { StocktakeRecords } from '../areas/stocktakes/model';
-import type { WorkOrderRecords } from '../areas/work-orders/model';
 import type { Message } from '../language/message';
 import type { Instant } from '../values/dates';
 import type { Role } from './roles';
@@ -34,19 +23,8 @@ export interface Stamped {
   statusMark?: StatusMark | null;
 }
 
-export interface Records
-  extends
-    OrganisationRecords,
-    AssetRecords,
-    AttachmentRecords,
-    EquipmentRecords,
-    PreventiveRecords,
-    WorkOrderRecords,
-    ContractRecords,
-    ReportRecords,
-    ChecklistRecords,
-    StocktakeRecords,
-    FleetRecords {}
+/** Each entity's record, by its name. The areas add theirs as they are registered. */
+export interface Records {}
 
 export type Entity = keyof Records;
 export type Fields<E extends Entity> = Omit<Records[E], keyof Stamped>;
@@ -85,6 +63,11 @@ export interface EntityRules<R> {
   parents?: readonly ParentLink<R>[];
   /** When a device keeps it. Without this, it always does. */
   window?: WindowRule<R>;
+  /**
+   * What Home reads, if not all of them. Later pages are laid over these records, so one that is left out must not
+   * come to matter to Home unless it changes itself. Raise the opening page's `EDITION` when this comes to give more.
+   */
+  onHome?: (db: Reader) => readonly R[];
   /** Blanks what this person may not read. */
   redact?: (actor: Actor, record: R) => R;
   /** Fields whose values stay out of the audit log, which can never be erased. */

@@ -1,6 +1,12 @@
-import type { Past } from '../areas/history/questions';
 import { RecordStore } from './record-store';
 import type { AnyRecord, Entity, Key, Source } from './types';
+
+/** Records for a device to lay under its own. */
+export interface Past {
+  records: Partial<Record<Entity, AnyRecord[]>>;
+  /** How many more there are, where only the latest were sent. */
+  leftOut: number;
+}
 
 type List = readonly AnyRecord[];
 

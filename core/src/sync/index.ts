@@ -1,7 +1,4 @@
-export * from './attention/causes';
-export * from './attention/describe-change';
-export * from './attention/subject';
-export * from './attention/typed-values';
+export * from './device/subject';
 export * from './device/device';
 export type { DeviceView } from './device/device-view';
 export type { DeviceState } from './device/local-state';

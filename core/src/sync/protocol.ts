@@ -1,8 +1,7 @@
-import type { Organisation } from '../areas/organisation/model';
 import type { AuditEntry } from '../commands/audit';
 import type { Params } from '../language/message';
 import type { Role } from '../records/roles';
-import type { AnyRecord, Entity } from '../records/types';
+import type { AnyRecord, Entity, Records } from '../records/types';
 import type { CalendarDate, Instant } from '../values/dates';
 
 export const MAX_OPS_IN_BATCH = 1000;
@@ -86,7 +85,7 @@ export interface Invitation {
 
 export interface Membership {
   user: SessionUser;
-  organisation: Organisation | null;
+  organisation: Records['organisation'] | null;
   /** Other organisations that wait for this person, whether or not they belong to one now. */
   invitations: Invitation[];
   /** An invitation waits at their address, but Google doesn't vouch for it. The invitation's link opens it. */

@@ -1,3 +1,4 @@
+import '../areas/register';
 import type { Write } from '../commands/context';
 import { makeOp, type Intent } from '../commands/make-op';
 import { doubtAbout, runOp, type Outcome } from '../commands/run-op';

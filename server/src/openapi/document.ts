@@ -1,4 +1,4 @@
-import { commands } from '@fmm/core';
+import { commands, type Command } from '@fmm/core';
 import { version } from '../../../package.json';
 import { opSchema } from '../sync/incoming-ops';
 import { jsonSchemaOf, ref, type JsonSchema } from './json-schema';
@@ -16,7 +16,7 @@ const LANGUAGE = {
 
 /** One schema for each op that some role may send, under a name such as `asset.move`. */
 function opSchemas(): Record<string, JsonSchema> {
-  const sendable = Object.entries(commands).filter(([, { roles }]) => roles.length > 0);
+  const sendable = Object.entries<Command>({ ...commands }).filter(([, { roles }]) => roles.length > 0);
   return Object.fromEntries(
     sendable.map(([name, { act, roles, payload }]) => {
       const [entity, op] = name.split(' ');

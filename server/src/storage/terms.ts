@@ -10,7 +10,11 @@ export type Terms = ReadonlyMap<string, number>;
 type Access = Pick<Database, 'db' | 'engine' | 'statements'>;
 
 /** The numbers of those of these texts that have one. */
-export async function findTerms({ db, engine, statements }: Access, orgId: string, texts: string[]): Promise<Terms> {
+export async function findTerms(
+  { db, engine, statements }: Access,
+  orgId: string,
+  texts: readonly string[],
+): Promise<Terms> {
   const rows = await statements.run(db, 'terms', [orgId, engine.asList(texts)], () =>
     db.selectFrom('term').select(['id', 'text']).where('orgId', '=', orgId).where(engine.isAnyOf('text', texts)),
   );

@@ -1,6 +1,7 @@
 import { coded, type Message } from '../../language/message';
 import { NO_REASON_CODE, type ReasonCode } from '../../language/reasons';
 import { t } from '../../language/translate';
+import { NOT_ON_HOME } from '../../records/entities';
 import type { EntityTable, Stamped } from '../../records/types';
 import type { CalendarDate, Instant } from '../../values/dates';
 
@@ -12,6 +13,17 @@ export const ASSET_STATUS_NAMES: Record<AssetStatus, Message> = {
   storage: coded('assetStatus.storage', 'In storage'),
   repair: coded('assetStatus.repair', 'In repair'),
   disposed: coded('assetStatus.disposed', 'Disposed'),
+};
+
+export const CONDITIONS = ['new', 'good', 'fair', 'poor', 'unserviceable'] as const;
+export type Condition = (typeof CONDITIONS)[number];
+
+export const CONDITION_NAMES: Record<Condition, Message> = {
+  new: coded('condition.new', 'New'),
+  good: coded('condition.good', 'Good'),
+  fair: coded('condition.fair', 'Fair'),
+  poor: coded('condition.poor', 'Poor'),
+  unserviceable: coded('condition.unserviceable', 'Unserviceable'),
 };
 
 export const assetCount = (count: number): string => t('{count, plural, one {# asset} other {# assets}}', { count });
@@ -45,7 +57,36 @@ export interface Asset extends Stamped {
   transferId: string | null;
   transitToUnitId: string | null;
   loan: Loan | null;
+  condition: Condition | null;
+  brand: string | null;
+  model: string | null;
+  supplier: string | null;
+  notes: string | null;
+  /** The organisation's own fields, by their names. */
+  extra: Record<string, string> | null;
+  /** Who answers for it. With nobody here, the head of its unit does. */
+  custodianId: string | null;
+  /** The day on which it left the books. */
+  disposedOn: CalendarDate | null;
+  /** When a count last saw it. */
+  lastSeenAt: Instant | null;
+  /** When a count failed to find it, unless it has been seen since. */
+  missingSince: Instant | null;
 }
+
+/** What an asset starts without. */
+export const BLANK_ASSET_FIELDS = {
+  condition: null,
+  brand: null,
+  model: null,
+  supplier: null,
+  notes: null,
+  extra: null,
+  custodianId: null,
+  disposedOn: null,
+  lastSeenAt: null,
+  missingSince: null,
+} satisfies Partial<Asset>;
 
 export interface AssetMovement extends Stamped, ReasonCode {
   assetId: string;
@@ -152,14 +193,33 @@ export interface AssetRecords {
 const itsAsset = [{ field: 'assetId', entities: ['asset'] }] as const;
 
 export const assetEntities: EntityTable<AssetRecords> = {
-  asset: { name: coded('entity.asset', 'Asset'), units: ['unitId', 'transitToUnitId'] },
+  asset: {
+    name: coded('entity.asset', 'Asset'),
+    // The first tells Home that there is a register.
+    onHome: (db) =>
+      db
+        .all('asset')
+        .filter(
+          ({ id, loan, status }, at) =>
+            at === 0 || loan || (status === 'disposed' && db.find('equipment', 'assetId', id).length > 0),
+        ),
+    units: ['unitId', 'transitToUnitId'],
+    added: BLANK_ASSET_FIELDS,
+  },
   transfer: {
     name: coded('entity.transfer', 'Transfer'),
+    onHome: (db) =>
+      db
+        .all('transfer')
+        .filter(
+          ({ id, status }) => status === 'in_transit' || db.all('moveNotice').some((each) => each.transferId === id),
+        ),
     units: ['fromUnitId', 'toUnitId'],
     added: { undone: [], ...NO_REASON_CODE },
   },
   assetMovement: {
     name: coded('entity.assetMovement', 'Movement'),
+    onHome: NOT_ON_HOME,
     parents: itsAsset,
     historyOnly: true,
     added: { assetVersion: null, ...NO_REASON_CODE },

@@ -11,7 +11,7 @@ import { isManager } from '../work-orders/access';
 import { recordStatusChange } from '../work-orders/order-writes';
 import { LONGEST_TAG, qrValueOf, tagKeyOf } from './codes';
 import { doubtAcquisition } from './doubts';
-import { ASSET_STATUSES, type Asset } from './model';
+import { ASSET_STATUSES, BLANK_ASSET_FIELDS, type Asset } from './model';
 import { conflictIfMovedAway, missedLastMove } from './move-races';
 import { reasonCodeField, reasonGiven } from './system-reasons';
 
@@ -61,6 +61,7 @@ function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
     transferId: null,
     transitToUnitId: null,
     loan: null,
+    ...BLANK_ASSET_FIELDS,
   });
   ctx.needOwnUnit(fields.unitId);
   return asset;

@@ -22,6 +22,8 @@ export interface AttachmentRecords {
 export const attachmentEntities: EntityTable<AttachmentRecords> = {
   attachment: {
     name: coded('entity.attachment', 'Attachment'),
+    // The outbox looks for files that the server has lost.
+    onHome: (db) => db.all('attachment').filter(({ uploadState }) => uploadState === 'pending'),
     parents: [{ field: 'parentId', typeField: 'parentType', entities: ATTACHMENT_PARENTS }],
     window: { follows: 'details' },
   },

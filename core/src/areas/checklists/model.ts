@@ -1,4 +1,5 @@
 import { coded } from '../../language/message';
+import { NOT_ON_HOME } from '../../records/entities';
 import type { EntityTable, Stamped } from '../../records/types';
 import type { Instant } from '../../values/dates';
 import type { StepKind } from './steps';
@@ -28,6 +29,7 @@ export interface ChecklistRecords {
 export const checklistEntities: EntityTable<ChecklistRecords> = {
   checklistAnswer: {
     name: coded('entity.checklistAnswer', 'Checklist answer'),
+    onHome: NOT_ON_HOME,
     parents: [{ field: 'workOrderId', entities: ['workOrder'] }],
     window: { follows: 'details' },
   },

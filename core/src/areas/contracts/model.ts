@@ -1,4 +1,5 @@
 import { coded, type Message } from '../../language/message';
+import { NOT_ON_HOME } from '../../records/entities';
 import { OFFICE } from '../../records/roles';
 import type { Actor, EntityTable, Stamped } from '../../records/types';
 import type { CalendarDate, Instant } from '../../values/dates';
@@ -78,8 +79,9 @@ export const contractEntities: EntityTable<ContractRecords> = {
   contractAdjustment: { name: coded('entity.contractAdjustment', 'Adjustment'), audience },
   budget: {
     name: coded('entity.budget', 'Budget'),
+    onHome: NOT_ON_HOME,
     audience,
     added: { lineKeys: null, approvedAt: null, closedAt: null },
   },
-  expense: { name: coded('entity.expense', 'Expense'), audience },
+  expense: { name: coded('entity.expense', 'Expense'), onHome: NOT_ON_HOME, audience },
 };

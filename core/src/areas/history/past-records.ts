@@ -1,11 +1,12 @@
 import { ENTITIES } from '../../records/entities';
 import type { Entity, Reader, Records } from '../../records/types';
+import type { Past } from '../../records/underlay';
 import { isWindowed } from '../../records/window-rules';
 import type { ChecklistAnswer } from '../checklists/model';
 import { readingsOfRoute } from '../fleet/run-readings';
 import type { Target, WorkOrder } from '../work-orders/model';
 import { ordersAbout } from '../work-orders/targets';
-import type { Past, PastSubject } from './questions';
+import type { PastSubject } from './questions';
 
 type Found = { [E in Entity]?: readonly (Records[E] | undefined)[] };
 

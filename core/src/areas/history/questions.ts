@@ -1,4 +1,4 @@
-import type { AnyRecord, Entity } from '../../records/types';
+import type { Past } from '../../records/underlay';
 import type { CalendarDate } from '../../values/dates';
 import type { Compliance, ComplianceQuery } from '../compliance/compliance';
 import type { ReportKind } from '../reports/catalogue';
@@ -16,13 +16,6 @@ export const PAST_SUBJECTS = [
   'stocktake',
 ] as const;
 export type PastSubject = (typeof PAST_SUBJECTS)[number];
-
-/** Records for a device to lay under its own. */
-export interface Past {
-  records: Partial<Record<Entity, AnyRecord[]>>;
-  /** How many more there are, where only the latest were sent. */
-  leftOut: number;
-}
 
 export interface OrderSearch {
   search?: string;

@@ -158,6 +158,7 @@ export const preventiveEntities: EntityTable<PreventiveRecords> = {
   },
   planOccurrence: {
     name: coded('entity.planOccurrence', 'Occurrence'),
+    onHome: (db) => db.all('planOccurrence').filter(({ outcome }) => outcome === 'open'),
     parents: [itsTarget],
     historyOnly: true,
     added: NO_REASON_CODE,

@@ -1,10 +1,10 @@
 import type { Cell } from '../../documents/table';
 import { coded } from '../../language/message';
 import { t } from '../../language/translate';
-import { recordLabel } from '../../records/describe';
 import { sumOf } from '../../values/money';
 import { compareKeys } from '../../values/text';
 import { dateIn, endOfDay } from '../../values/zones';
+import { recordLabel } from '../describing/describe';
 import { unitName, userName } from '../organisation/names';
 import { WORK_KIND_NAMES } from '../work-orders/model';
 import { orderLabel, orderUnitAt } from '../work-orders/order-facts';

@@ -1,4 +1,5 @@
 import { coded } from '../../language/message';
+import { NOT_ON_HOME } from '../../records/entities';
 import { OFFICE } from '../../records/roles';
 import type { EntityTable, Stamped } from '../../records/types';
 import type { Instant } from '../../values/dates';
@@ -19,6 +20,7 @@ export interface ReportRecords {
 export const reportEntities: EntityTable<ReportRecords> = {
   withdrawal: {
     name: coded('entity.withdrawal', 'Withdrawal'),
+    onHome: NOT_ON_HOME,
     audience: (actor) => OFFICE.includes(actor.role),
     historyOnly: true,
   },

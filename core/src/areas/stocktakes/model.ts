@@ -1,4 +1,5 @@
 import { coded } from '../../language/message';
+import { NOT_ON_HOME } from '../../records/entities';
 import type { Actor, EntityTable, Stamped } from '../../records/types';
 import type { Instant } from '../../values/dates';
 
@@ -70,6 +71,7 @@ export const stocktakeEntities: EntityTable<StocktakeRecords> = {
   },
   stocktakeLine: {
     name: coded('entity.stocktakeLine', 'Count line'),
+    onHome: NOT_ON_HOME,
     parents: [{ field: 'stocktakeId', entities: ['stocktake'] }],
     added: { undoneAt: null },
     window: { follows: 'details' },

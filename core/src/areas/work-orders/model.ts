@@ -1,5 +1,6 @@
 import { coded, phrase, type Message } from '../../language/message';
 import { NO_REASON_CODE, type ReasonCode } from '../../language/reasons';
+import { NOT_ON_HOME } from '../../records/entities';
 import { MANAGERS } from '../../records/roles';
 import type { EntityTable, Stamped } from '../../records/types';
 import type { Instant } from '../../values/dates';
@@ -141,6 +142,7 @@ const itsPlan = { entity: 'preventivePlan', field: 'planId' } as const;
 export const workOrderEntities: EntityTable<WorkOrderRecords> = {
   workOrder: {
     name: coded('entity.workOrder', 'Work order'),
+    onHome: (db) => db.all('workOrder').filter(({ closedAt }) => closedAt === null),
     units: ['unitId'],
     parents: [itsTarget],
     added: { ...NO_TITLE_CODE, ...NO_DESCRIPTION_CODE },
@@ -152,11 +154,13 @@ export const workOrderEntities: EntityTable<WorkOrderRecords> = {
   },
   comment: {
     name: coded('entity.comment', 'Comment'),
+    onHome: NOT_ON_HOME,
     parents: [{ field: 'workOrderId', entities: ['workOrder'] }],
     window: { follows: 'details' },
   },
   costLine: {
     name: coded('entity.costLine', 'Cost line'),
+    onHome: NOT_ON_HOME,
     parents: [{ field: 'workOrderId', entities: ['workOrder'] }],
     window: { follows: 'parent' },
   },
@@ -167,6 +171,7 @@ export const workOrderEntities: EntityTable<WorkOrderRecords> = {
   },
   statusChange: {
     name: coded('entity.statusChange', 'Status change'),
+    onHome: NOT_ON_HOME,
     historyOnly: true,
     added: NO_REASON_CODE,
     parents: [{ field: 'parentId', typeField: 'parentType', entities: ['workOrder', 'asset'] }],
@@ -174,6 +179,7 @@ export const workOrderEntities: EntityTable<WorkOrderRecords> = {
   },
   maintenanceRecord: {
     name: coded('entity.maintenanceRecord', 'Maintenance record'),
+    onHome: NOT_ON_HOME,
     parents: [itsTarget],
     added: NO_TITLE_CODE,
     window: { dated: { reach: 'results', by: ['doneAt'], lastFor: 'targetId' }, neededBy: itsPlan },

@@ -1,8 +1,8 @@
 import { t } from '../../language/translate';
-import { recordLabel } from '../../records/describe';
 import type { Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';
 import { compareKeys } from '../../values/text';
+import { recordLabel } from '../describing/describe';
 import type { StatusChange, WorkOrder } from './model';
 import { isUnfinished } from './order-writes';
 import { titleOf } from './system-text';

@@ -1,9 +1,9 @@
 import { perLanguage } from '../../language/language';
-import { recordLabel } from '../../records/describe';
 import { paged, query } from '../../records/query';
 import type { Entity, Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';
 import { compareKeys, foldText, textSearch } from '../../values/text';
+import { recordLabel } from '../describing/describe';
 import { PRIORITIES, type MaintenanceRecord, type Notice, type OrderStatus, type WorkOrder } from './model';
 import { isOrderOverdue, orderNumber } from './order-facts';
 import { isUnfinished } from './order-writes';

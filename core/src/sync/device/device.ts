@@ -4,7 +4,6 @@ import { t } from '../../language/translate';
 import { Overlay } from '../../records/overlay';
 import type { Source } from '../../records/types';
 import { Underlay } from '../../records/underlay';
-import { subjectOf } from '../attention/subject';
 import { FORMAT, type Outdated } from '../format';
 import type { Op } from '../protocol';
 import type { DeviceClock } from './device-clock';
@@ -12,6 +11,7 @@ import { Exchange, type ExchangeOptions } from './exchange';
 import { LocalState, type DeviceState, type LocalOptions } from './local-state';
 import { forAnotherTry, type QueueEdit } from './op-queue';
 import { Dependencies, isStuck, waitingFor, type QueuedOp } from './queued-op';
+import { subjectOf } from './subject';
 
 export type DeviceOptions = LocalOptions & ExchangeOptions;
 

@@ -1,4 +1,4 @@
-import { stepsBeforeFinishing } from '../../areas/work-orders/lead-ups';
+import { leadUpsAmong } from '../../commands/registry';
 import { NO_REASON_CODE } from '../../language/reasons';
 import { t } from '../../language/translate';
 import { compareKeys } from '../../values/text';
@@ -86,7 +86,7 @@ export function afterReply(
 ): QueueEdit {
   const results = new Map(reply.results.map((result) => [result.opId, result]));
   const appliedAt = { epoch: reply.epoch, position: reply.position };
-  const leadUps = stepsBeforeFinishing(queue.map(({ op }) => op));
+  const leadUps = leadUpsAmong(queue.map(({ op }) => op));
   const isMoot = ({ op }: QueuedOp) => leadUps.has(op) && results.get(op.opId)?.result === 'conflict';
   const refused = new Set<string>();
   const answered = (entry: QueuedOp): QueuedOp => {

@@ -1,8 +1,8 @@
 import { reasonOf, type ReasonCode } from '../../language/reasons';
 import type { Instant } from '../../values/dates';
-import type { Subject } from '../attention/subject';
 import { FORMAT, formatOf } from '../format';
 import type { LastChange, Mark, Op } from '../protocol';
+import type { Subject } from './subject';
 
 export const MAX_TRIES = 5;
 

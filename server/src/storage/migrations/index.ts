@@ -31,6 +31,15 @@ import { sharedChecklists } from './052-shared-checklists';
 import { findIndexes } from './053-find-indexes';
 import { window } from './054-window';
 import { newUnits } from './060-new-units';
+import { assetFields } from './070-asset-fields';
+import { writeOffs } from './071-write-offs';
+import { custody } from './072-custody';
+import { papersAndRequests } from './073-papers-and-requests';
+import { roomsAndCampaigns } from './074-rooms-and-campaigns';
+import { calendars } from './075-calendars';
+import { rounds } from './076-rounds';
+import { handingOut } from './077-handing-out';
+import { importAnswers } from './078-import-answers';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -68,4 +77,13 @@ export const migrations: Record<string, Migration> = {
   '053-find-indexes': findIndexes,
   '054-window': window,
   '060-new-units': newUnits,
+  '070-asset-fields': assetFields,
+  '071-write-offs': writeOffs,
+  '072-custody': custody,
+  '073-papers-and-requests': papersAndRequests,
+  '074-rooms-and-campaigns': roomsAndCampaigns,
+  '075-calendars': calendars,
+  '076-rounds': rounds,
+  '077-handing-out': handingOut,
+  '078-import-answers': importAnswers,
 };

@@ -1,5 +1,5 @@
-import { nameIn } from '../../records/describe';
 import { isEntity } from '../../records/entities';
+import { nameIn } from '../../records/name-in';
 import type { Entity, Source } from '../../records/types';
 import type { Op } from '../protocol';
 

@@ -1,13 +1,13 @@
-import { openUnits, userName } from '../../areas/organisation/names';
 import { commandFor } from '../../commands/registry';
 import { t } from '../../language/translate';
-import { entityTitle, recordLabel } from '../../records/describe';
 import type { Entity, Reader } from '../../records/types';
+import type { DeviceView } from '../../sync/device/device-view';
+import type { QueuedOp } from '../../sync/device/queued-op';
+import { subjectOf } from '../../sync/device/subject';
+import type { LastChange } from '../../sync/protocol';
 import type { Instant } from '../../values/dates';
-import type { DeviceView } from '../device/device-view';
-import type { QueuedOp } from '../device/queued-op';
-import type { LastChange } from '../protocol';
-import { subjectOf } from './subject';
+import { entityTitle, recordLabel } from '../describing/describe';
+import { openUnits, userName } from '../organisation/names';
 import { typedValues, type TypedValue } from './typed-values';
 
 const aboutOf = (view: DeviceView, { about, op }: QueuedOp) => about ?? subjectOf(view.source, op);

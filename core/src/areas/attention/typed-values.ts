@@ -2,9 +2,9 @@ import type { SchemaDescription, SchemaFieldDescription } from 'yup';
 import { commandFor } from '../../commands/registry';
 import { t } from '../../language/translate';
 import type { Entity } from '../../records/types';
+import type { Op } from '../../sync/protocol';
 import { isInstant } from '../../values/dates';
 import { labelOf } from '../../values/fields';
-import type { Op } from '../protocol';
 
 /** One thing that a person typed or chose for an op, read from the schema of its payload. */
 export type TypedValue = {

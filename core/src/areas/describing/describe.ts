@@ -1,28 +1,17 @@
-import { titleOf, type TitleCode } from '../areas/work-orders/system-text';
-import { decimalMark } from '../language/formats';
-import { isMessage } from '../language/message';
-import { t } from '../language/translate';
-import { ID_PATTERN } from '../values/ids';
-import { centsAsDecimal } from '../values/money';
-import { asTypedNumber } from '../values/typed-numbers';
+import { decimalMark } from '../../language/formats';
+import { isMessage } from '../../language/message';
+import { t } from '../../language/translate';
+import { ENTITIES } from '../../records/entities';
+import { entityName } from '../../records/entity-names';
+import { nameIn } from '../../records/name-in';
+import type { AnyRecord, Entity, Reader } from '../../records/types';
+import { ID_PATTERN } from '../../values/ids';
+import { centsAsDecimal } from '../../values/money';
+import { asTypedNumber } from '../../values/typed-numbers';
 import { CHOICE_NAMES } from './choice-names';
-import { ENTITIES } from './entities';
-import { entityName } from './entity-names';
 import { FIELD_NAMES } from './field-names';
-import type { AnyRecord, Entity, Reader } from './types';
 
 export const entityTitle = (entity: Entity): string => t(entityName(entity));
-
-/** The code and name among a record's fields, if it has either. */
-export function nameIn(fields: Record<string, unknown>): string | undefined {
-  const { tag, number, plate, name, displayName, supplierName, fileName, email } = fields;
-  const title =
-    typeof fields.title === 'string' ? titleOf(fields as unknown as TitleCode & { title: string }) : undefined;
-  const code = tag ?? plate ?? (typeof number === 'number' ? `#${number}` : number);
-  return (
-    [code, name ?? title ?? displayName ?? supplierName ?? fileName ?? email].filter(Boolean).join(' ') || undefined
-  );
-}
 
 /** A record in a few words: "00123 Office chair", "#12 Leaking tap". */
 export function recordLabel(db: Reader, entity: Entity, id: string): string | undefined {
@@ -36,7 +25,7 @@ const MOST_LISTED = 20;
 
 /** The fields that hold one of a few words of ours. */
 const CHOICES =
-  /(^|\.)(status|from|to|role|priority|type|kind|schedule|targetType|parentType|outcome|uploadState|cause)$/;
+  /(^|\.)(status|from|to|role|priority|type|kind|schedule|targetType|parentType|outcome|uploadState|cause|condition)$/;
 
 function listLabel(db: Reader, field: string, values: readonly unknown[]): string {
   const listed = values

@@ -1,7 +1,9 @@
-import { coded, type Message } from '../language/message';
+import { coded, type Message } from '../../language/message';
+import { CONDITION_NAMES } from '../assets/model';
 
 /** Stored words such as a status, as they read among a record's fields in the audit log and under Needs attention. */
 export const CHOICE_NAMES: Readonly<Partial<Record<string, Message>>> = {
+  ...CONDITION_NAMES,
   active: coded('choice.active', 'active'),
   addendum: coded('choice.addendum', 'addendum'),
   admin: coded('choice.admin', 'administrator'),

@@ -1,4 +1,4 @@
-import { isStuck, waitingFor, type QueuedOp } from '../device/queued-op';
+import { isStuck, waitingFor, type QueuedOp } from '../../sync/device/queued-op';
 
 /** The changes that one thing has gone wrong with, or that have one thing to tell. */
 export interface Cause {

@@ -1,0 +1,3 @@
+export * from './causes';
+export * from './describe-change';
+export * from './typed-values';

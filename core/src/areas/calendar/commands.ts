@@ -1,0 +1,5 @@
+import type { Reaction } from '../../commands/command';
+
+export const calendarCommands = {};
+
+export const calendarReactions: Reaction[] = [];

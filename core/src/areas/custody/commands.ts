@@ -1,0 +1,5 @@
+import type { Reaction } from '../../commands/command';
+
+export const custodyCommands = {};
+
+export const custodyReactions: Reaction[] = [];

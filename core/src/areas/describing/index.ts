@@ -1,0 +1,3 @@
+export { choiceName } from './choice-names';
+export * from './describe';
+export * from './field-names';

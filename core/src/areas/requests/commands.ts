@@ -1,0 +1,5 @@
+import type { Reaction } from '../../commands/command';
+
+export const requestCommands = {};
+
+export const requestReactions: Reaction[] = [];

@@ -1,0 +1,5 @@
+import type { Reaction } from '../../commands/command';
+
+export const roomCommands = {};
+
+export const roomReactions: Reaction[] = [];

@@ -1,0 +1,5 @@
+import type { Reaction } from '../../commands/command';
+
+export const roundCommands = {};
+
+export const roundReactions: Reaction[] = [];

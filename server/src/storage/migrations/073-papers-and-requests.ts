@@ -1,0 +1,3 @@
+import type { Migration } from './record-table';
+
+export const papersAndRequests: Migration = async () => {};

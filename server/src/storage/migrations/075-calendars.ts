@@ -1,0 +1,3 @@
+import type { Migration } from './record-table';
+
+export const calendars: Migration = async () => {};
