@@ -107,7 +107,8 @@ export function useAssetsHome(): HomePart {
         detail: ready ? assetCount(countOf(db, 'asset')) : t('The register'),
         icon: 'cube',
         tone: 'blue',
-        onPress: () => nav.navigate('Assets'),
+        group: 'assets',
+        opens: 'Assets',
       },
       !isDriver && {
         label: t('Transfers'),
@@ -115,7 +116,9 @@ export function useAssetsHome(): HomePart {
           inTransit.length > 0 ? t('{count, number} in transit', { count: inTransit.length }) : t('Between units'),
         icon: 'paper-plane',
         tone: 'violet',
-        onPress: () => nav.navigate('Transfers'),
+        group: 'assets',
+        opens: 'Transfers',
+        waiting: underWay.waiting.length,
       },
     ],
   };

@@ -1,10 +1,8 @@
 import { activeContracts, coded, OFFICE, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
-import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
 
 export function useContractsHome(): HomePart {
-  const nav = useNav();
   const db = useRecords();
   const active = activeContracts(db);
   return {
@@ -14,7 +12,8 @@ export function useContractsHome(): HomePart {
         detail: t(coded('home.activeContracts', '{count, plural, other {# active}}', { count: active.length })),
         icon: 'document-text',
         tone: 'violet',
-        onPress: () => nav.navigate('Contracts'),
+        group: 'office',
+        opens: 'Contracts',
       },
     ],
   };

@@ -41,7 +41,9 @@ export function useEquipmentHome(): HomePart {
         detail: t('{count, plural, one {# machine} other {# machines}}', { count: countOf(db, 'equipment') }),
         icon: EQUIPMENT_ICON,
         tone: 'violet',
-        onPress: () => nav.navigate('EquipmentList'),
+        group: 'maintenance',
+        opens: 'EquipmentList',
+        waiting: minded ? expiring.length : 0,
       },
     ],
   };

@@ -30,7 +30,7 @@ export function useHome() {
   return {
     counts: parts.flatMap(({ counts }) => present(counts)),
     rows: parts
-      .flatMap(({ rows }) => present(rows))
+      .flatMap(({ decisions, rows }) => [...present(decisions), ...present(rows)])
       .sort((a, b) => Number(b.tone === 'red') - Number(a.tone === 'red')),
     tiles: parts.flatMap(({ tiles }) => present(tiles)),
   };

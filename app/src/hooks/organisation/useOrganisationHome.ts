@@ -13,8 +13,10 @@ export function useOrganisationHome(): HomePart {
     detail: t('Theme, sync and support'),
     icon: 'settings',
     tone: 'grey',
-    onPress: () => nav.navigate('Settings'),
+    group: 'organisation',
+    opens: 'Settings',
   } as const;
+  const openSettings = () => nav.navigate('Settings');
   const { role, unitIds } = db.actor;
   const noUnits = !seesEveryUnit(role) &&
     unitIds.length === 0 && {
@@ -22,7 +24,7 @@ export function useOrganisationHome(): HomePart {
       detail: t('Ask an administrator to give you some. Until then you see no records.'),
       icon: 'business' as const,
       tone: 'red' as const,
-      onPress: settings.onPress,
+      onPress: openSettings,
     };
   const invited = (invitations.length > 0 || needsLink) && {
     label: t('You are invited'),
@@ -31,7 +33,7 @@ export function useOrganisationHome(): HomePart {
       t('An invitation waits at your address'),
     icon: 'mail' as const,
     tone: 'violet' as const,
-    onPress: settings.onPress,
+    onPress: openSettings,
   };
   if (!isAdmin(db.actor)) return { rows: [noUnits, invited], tiles: [settings] };
 
@@ -67,21 +69,25 @@ export function useOrganisationHome(): HomePart {
         }),
         icon: 'people',
         tone: 'violet',
-        onPress: () => nav.navigate('Users'),
+        group: 'organisation',
+        opens: 'Users',
+        waiting: others.length + Number(!!leaver),
       },
       {
         label: t('Units'),
         detail: unitCount(openUnits(db).length),
         icon: 'business',
         tone: 'green',
-        onPress: () => nav.navigate('Units'),
+        group: 'organisation',
+        opens: 'Units',
       },
       {
         label: t('Audit log'),
         detail: t('Who changed what'),
         icon: 'list',
         tone: 'blue',
-        onPress: () => nav.navigate('Audit'),
+        group: 'organisation',
+        opens: 'Audit',
       },
       settings,
     ],

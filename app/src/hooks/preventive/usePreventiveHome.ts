@@ -1,11 +1,9 @@
 import { countOf, PLAN_READERS, planCount, t } from '@fmm/core';
 import { PLAN_ICON } from '../../components/preventive/plan-look';
 import type { HomePart } from '../../types/home';
-import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
 
 export function usePreventiveHome(): HomePart {
-  const nav = useNav();
   const db = useRecords();
   const { role } = db.actor;
   return {
@@ -15,7 +13,8 @@ export function usePreventiveHome(): HomePart {
         detail: planCount(countOf(db, 'preventivePlan')),
         icon: PLAN_ICON,
         tone: 'green',
-        onPress: () => nav.navigate('Plans'),
+        group: 'maintenance',
+        opens: 'Plans',
       },
     ],
   };

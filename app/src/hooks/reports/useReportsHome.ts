@@ -1,10 +1,8 @@
 import { OFFICE, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
-import { useNav } from '../useNav';
 import { useMe } from '../useRecords';
 
 export function useReportsHome(): HomePart {
-  const nav = useNav();
   const { role } = useMe();
   return {
     tiles: [
@@ -13,7 +11,8 @@ export function useReportsHome(): HomePart {
         detail: t('PDF and CSV'),
         icon: 'bar-chart',
         tone: 'blue',
-        onPress: () => nav.navigate('Reports'),
+        group: 'office',
+        opens: 'Reports',
       },
     ],
   };

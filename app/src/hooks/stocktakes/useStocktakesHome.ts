@@ -25,6 +25,15 @@ export function useStocktakesHome(): HomePart {
           onPress: only ? () => nav.navigate('Stocktake', { id: only.id }) : showAll,
         },
     ],
-    tiles: [{ ...look, label: t('Counts'), detail: t('Check what a unit holds'), onPress: showAll }],
+    tiles: [
+      {
+        ...look,
+        label: t('Counts'),
+        detail: t('Check what a unit holds'),
+        group: 'assets',
+        opens: 'Stocktakes',
+        waiting: mayCount ? open.length : 0,
+      },
+    ],
   };
 }

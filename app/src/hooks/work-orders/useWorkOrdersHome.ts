@@ -63,7 +63,9 @@ export function useWorkOrdersHome(): HomePart {
         detail: t('{count, plural, one {# order} other {# orders}} to do', { count: total }),
         icon: 'construct',
         tone: 'amber',
-        onPress: () => nav.navigate('WorkOrders'),
+        group: 'maintenance',
+        opens: 'WorkOrders',
+        waiting: isManager(actor) ? counts.open : mine.length,
       },
     ],
   };

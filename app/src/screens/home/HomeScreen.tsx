@@ -73,7 +73,7 @@ export function HomeScreen() {
             <View style={styles.panel}>
               <Grid columns={columns}>
                 {tiles.map((tile) => (
-                  <Tile key={tile.label} {...tile} />
+                  <Tile key={tile.label} {...tile} onPress={() => nav.navigate(tile.opens)} />
                 ))}
               </Grid>
             </View>
