@@ -1,6 +1,13 @@
 import type { Records } from '../records/types';
 import { html, printablePage, type Html } from './html';
+import { signatureHtml, type Signature } from './signature';
 import { cellText, isNumeric, type Cell, type Table } from './table';
+
+/** A line that has been signed on. `caption` says in what capacity, and when. */
+export interface SignedLine {
+  caption: string;
+  signature: Signature;
+}
 
 export interface PrintedDocument {
   title: string;
@@ -9,8 +16,8 @@ export interface PrintedDocument {
   /** Shown between the facts and the tables: a chart, for instance. */
   figure?: Html;
   tables: readonly Table[];
-  /** A line to sign on for each of these. */
-  signatures?: readonly string[];
+  /** A text is the caption of an empty line to sign on. */
+  signatures?: readonly (string | SignedLine)[];
 }
 
 export const DOCUMENT_MARGIN_MM = 16;
@@ -32,8 +39,11 @@ tr { break-inside: avoid; }
 .number { text-align: right; }
 td.number, td.date { white-space: nowrap; }
 .wide th, .wide td { padding: 1mm; }
-.signatures { display: flex; gap: 12mm; margin-top: 22mm; break-inside: avoid; }
-.signatures p { flex: 1; border-top: 0.75pt solid; padding-top: 1mm; }`;
+.signatures { display: flex; gap: 12mm; margin-top: 6mm; break-inside: avoid; }
+.signatures div { flex: 1; min-width: 0; overflow-wrap: anywhere; }
+.signatures p { margin: 0; border-top: 0.75pt solid; padding-top: 1mm; }
+.mark { display: flex; align-items: flex-end; height: 24mm; max-width: 100%; }
+.typed { font: italic 16pt serif; }`;
 
 const MOST_COLUMNS_IN_FULL_TYPE = 6;
 const styleOf = ({ length }: Table['columns']) => (length > MOST_COLUMNS_IN_FULL_TYPE ? 'wide' : 'usual');
@@ -67,6 +77,11 @@ function tableHtml({ title, columns, rows, totals }: Table, currency: string): H
   return html`${title && html`<h2>${title}</h2>`}<table class="${styleOf(columns)}" style="font-size: ${type}pt"><thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${lines.map((line) => html`<tr>${cells(line)}</tr>`)}${last && html`<tr class="totals">${cells(last)}</tr>`}</tbody></table>`;
 }
 
+const lineHtml = (line: string | SignedLine): Html =>
+  typeof line === 'string'
+    ? html`<div><span class="mark"></span><p>${line}</p></div>`
+    : html`<div>${signatureHtml(line.signature)}<p><b>${line.signature.name}</b><br />${line.caption}</p></div>`;
+
 export function documentAsHtml(
   { title, subtitle, facts, figure, tables, signatures }: PrintedDocument,
   { name, currency }: Pick<Records['organisation'], 'name' | 'currency'>,
@@ -76,7 +91,7 @@ export function documentAsHtml(
     facts && html`<dl>${facts.map(([label, value]) => html`<dt>${label}</dt><dd>${value}</dd>`)}</dl>`,
     figure,
     tables.map((table) => tableHtml(table, table.currency ?? currency)),
-    signatures && html`<div class="signatures">${signatures.map((signer) => html`<p>${signer}</p>`)}</div>`,
+    signatures && html`<div class="signatures">${signatures.map(lineHtml)}</div>`,
   ];
   return printablePage(title, CSS, html`${parts}`);
 }

@@ -2,7 +2,7 @@ import {
   answerTitle,
   assetCount,
   assetLabel,
-  handoverDocument,
+  transferDocument,
   isTransferLate,
   isTurnedBack,
   reasonOf,
@@ -102,7 +102,7 @@ function Found({ transfer }: { transfer: Transfer }) {
     return { lines: [...new Set([...inTransit, ...turnedBack, ...all])], waiting: inTransit };
   }, [transfer]);
   const sample = waiting.slice(0, 1).map(({ assetId }) => assetId);
-  const handover = () => handoverDocument(db, transfer, timeZone);
+  const handover = () => transferDocument(db, transfer, timeZone);
 
   return (
     <DetailFrame

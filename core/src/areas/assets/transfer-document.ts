@@ -46,7 +46,7 @@ function lineTables(transfer: Transfer): Table[] {
 }
 
 /** The paper that travels with a transfer, for both units to sign. */
-export function handoverDocument(db: Reader, transfer: Transfer, timeZone: string): PrintedDocument {
+export function transferDocument(db: Reader, transfer: Transfer, timeZone: string): PrintedDocument {
   const { fromUnitId, toUnitId, location, returnBy, answers, leftOut } = transfer;
   const place = (unitId: string) => [unitName(db, unitId), db.get('unit', unitId)?.address].filter(Boolean).join(', ');
   const receipts: Table = {

@@ -5,7 +5,7 @@ import { TestWorld } from '../../testing';
 import {
   assetHistory,
   countLines,
-  handoverDocument,
+  transferDocument,
   isTransferLate,
   loadReturn,
   stillLentOn,
@@ -128,7 +128,7 @@ test('the handover names both units, each line and the total as they were sent, 
   const { world, ids, send, transfer } = town(3);
   const id = send({ reason: '<b>Refit</b>' });
   world.must(['asset update', ids[0], { valueCents: 1 }]);
-  const handover = handoverDocument(world, transfer(id), 'UTC');
+  const handover = transferDocument(world, transfer(id), 'UTC');
   expect(handover.tables[0].totals).toEqual(['Total', '3 assets', null, null, 15_000]);
   const page = documentAsHtml(handover, { name: 'Test Town', currency: 'EUR' });
   for (const text of ['Transfer #1', 'Handed over for Unit A', 'Received for Unit B', 'T3', '&lt;b&gt;Refit']) {
@@ -171,7 +171,7 @@ test('when eight of ten are received, the handover totals those eight, and the s
   world.must(['transfer refuse', id, { assetIds: [ids[9]], note: 'Damaged' }], receiver);
   expect(world.all('moveNotice')).toHaveLength(1);
 
-  const totals = handoverDocument(world, transfer(id), 'UTC').tables.flatMap((table) => table.totals?.at(-1) ?? []);
+  const totals = transferDocument(world, transfer(id), 'UTC').tables.flatMap((table) => table.totals?.at(-1) ?? []);
   expect(totals).toEqual([40_000, 10_000]);
 });
 
