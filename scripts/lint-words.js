@@ -14,6 +14,7 @@ const EXEMPT = [
   'TaggedTemplateExpression > * > TemplateElement',
   'TSLiteralType *',
   'Property > .key',
+  "Property[key.name='opens'] > .value",
 ].join(', ');
 
 const message = 'Words for a person go through t, phrase or coded, so that they can be translated.';

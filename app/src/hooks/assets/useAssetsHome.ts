@@ -86,7 +86,6 @@ function useLoanRows(wanted: boolean): Rows {
 }
 
 export function useAssetsHome(): HomePart {
-  const nav = useNav();
   const db = useRecords();
   const underWay = transfersUnderWay(db, useOnlooker());
   const inTransit = underWay.transit;

@@ -1,4 +1,5 @@
 import { ROLE_NAMES, t } from '@fmm/core';
+import { CommonActions } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, View } from 'react-native';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
@@ -73,7 +74,7 @@ export function HomeScreen() {
             <View style={styles.panel}>
               <Grid columns={columns}>
                 {tiles.map((tile) => (
-                  <Tile key={tile.label} {...tile} onPress={() => nav.navigate(tile.opens)} />
+                  <Tile key={tile.label} {...tile} onPress={() => nav.dispatch(CommonActions.navigate(tile.opens))} />
                 ))}
               </Grid>
             </View>
