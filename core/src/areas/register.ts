@@ -4,7 +4,7 @@ import { assetEntities, type AssetRecords } from './assets/model';
 import { assetReactions } from './assets/undoing';
 import { attachmentCommands, attachmentReactions } from './attachments/commands';
 import { attachmentEntities, type AttachmentRecords } from './attachments/model';
-import { calendarCommands, calendarReactions } from './calendar/commands';
+import { calendarCommands } from './calendar/commands';
 import { calendarEntities, type CalendarRecords } from './calendar/model';
 import { checklistCommands, checklistReactions } from './checklists/commands';
 import { checklistEntities, type ChecklistRecords } from './checklists/model';
@@ -44,7 +44,7 @@ import { writeOffEntities, type WriteOffRecords } from './write-offs/model';
 // Tables are written, and reactions run, in this order.
 const AREAS = [
   { entities: organisationEntities, commands: organisationCommands },
-  { entities: calendarEntities, commands: calendarCommands, reactions: calendarReactions },
+  { entities: calendarEntities, commands: calendarCommands },
   { entities: assetEntities, commands: assetCommands, reactions: assetReactions },
   { entities: custodyEntities, commands: custodyCommands, reactions: custodyReactions },
   { entities: writeOffEntities, commands: writeOffCommands, reactions: writeOffReactions },

@@ -54,6 +54,7 @@ const OPS = [
   [MAINTAINERS, 'preventivePlan', 'open record'],
   [SERVER, 'preventivePlan', 'catchUp'],
   [MANAGERS, 'planTemplate', 'create update delete apply'],
+  [MANAGERS, 'holiday', 'create delete'],
 
   [MANAGERS, 'contract', 'create update status delete'],
   [MANAGERS, 'contractAdjustment', 'create delete'],

@@ -30,6 +30,7 @@ async function addPreventiveWork({ act, newId, units, people, read, day }: Sampl
     ['equipment create', targetId, { name: 'Generator', unitId: units.depot, warrantyEnd: day(200) }],
     ['meterReading create', newId(), { equipmentId: targetId, hours: 12.5 }],
     ['planTemplate create', newId(), service],
+    ['holiday create', newId(), { date: day(30), name: 'Town day' }],
     ['preventivePlan create', planId, { ...service, targetType: 'equipment', targetId, nextDueAt: day(0) }],
   ]);
   const dropped = newId();

@@ -7,6 +7,8 @@ import { ADMINS, SERVER_ONLY } from '../../records/roles';
 import * as field from '../../values/fields';
 import { unknownCurrencyDoubt } from '../../values/money';
 import { isTimeZone } from '../../values/zones';
+import { MONDAY_TO_FRIDAY } from '../calendar/model';
+import { setWorkingDays, workingDaysField } from '../calendar/working-days';
 import { languageField } from './language-field';
 
 const organisationFields = {
@@ -41,7 +43,14 @@ export const createOrganisation = command({
   }),
   run(ctx, id, payload) {
     const { name, timeZone = 'UTC', currency = 'USD', language = ENGLISH.tag } = payload;
-    ctx.create('organisation', id, { name: name.trim(), timeZone, currency, language, closedAt: null });
+    ctx.create('organisation', id, {
+      name: name.trim(),
+      timeZone,
+      currency,
+      language,
+      workingDays: MONDAY_TO_FRIDAY,
+      closedAt: null,
+    });
     ctx.create('unit', payload.unitId, { name: payload.firstUnit.trim(), address: null, archivedAt: null });
     ctx.create('user', payload.founderId, {
       email: payload.founderEmail ?? null,
@@ -83,9 +92,10 @@ function currencyChangeDoubt(ctx: Context, currency: string | undefined): string
 export const updateOrganisation = command({
   act: phrase("change the organisation's details"),
   roles: ADMINS,
-  payload: field.shape(organisationFields),
-  run(ctx, id, changes) {
+  payload: field.shape({ ...organisationFields, workingDays: workingDaysField }),
+  run(ctx, id, { workingDays, ...changes }) {
     ctx.need('organisation', id);
+    if (workingDays) setWorkingDays(ctx, workingDays);
     ctx.update('organisation', id, { ...changes, name: changes.name?.trim() });
   },
   doubt: (ctx, _id, { currency }) => currencyChangeDoubt(ctx, currency),

@@ -3,6 +3,7 @@ import { coded } from '../../language/message';
 import { isAdmin, type Role } from '../../records/roles';
 import type { EntityTable, Stamped } from '../../records/types';
 import type { Instant } from '../../values/dates';
+import { MONDAY_TO_FRIDAY } from '../calendar/model';
 
 export interface Organisation extends Stamped {
   name: string;
@@ -10,6 +11,8 @@ export interface Organisation extends Stamped {
   currency: string;
   /** For its papers, and for mail to people who haven't chosen one. */
   language: string;
+  /** Weekdays; 0 is Sunday. */
+  workingDays: number[];
   /** When its last member left. The records stay, and that person can reopen it. */
   closedAt: Instant | null;
 }
@@ -63,7 +66,7 @@ export interface OrganisationRecords {
 export const organisationEntities: EntityTable<OrganisationRecords> = {
   organisation: {
     name: coded('entity.organisation', 'Organisation'),
-    added: { closedAt: null, language: ENGLISH.tag },
+    added: { closedAt: null, language: ENGLISH.tag, workingDays: MONDAY_TO_FRIDAY },
   },
   unit: { name: coded('entity.unit', 'Unit') },
   user: {
