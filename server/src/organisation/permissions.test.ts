@@ -27,6 +27,10 @@ const OPS = [
   [MANAGERS, 'asset', 'delete reverse'],
   [MAINTAINERS, 'transfer', 'create receive refuse recall'],
   [MEMBERS, 'moveNotice', 'delete'],
+  [MAINTAINERS, 'custodian', 'create'],
+  [MANAGERS, 'custodian', 'update retire restore'],
+  [MAINTAINERS, 'handover', 'create'],
+  [MANAGERS, 'unit', 'appoint'],
   [MAINTAINERS, 'stocktake', 'create scan unscan'],
   [MANAGERS, 'stocktake', 'close accept delete'],
 

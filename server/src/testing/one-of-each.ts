@@ -13,6 +13,15 @@ async function addAssets({ act, newId, units, read }: SampleTown): Promise<void>
     ],
     2,
   );
+  const custodianId = newId();
+  await act(
+    'manager',
+    [
+      ['custodian create', custodianId, { name: 'Sample Storekeeper', reference: 'S-1' }],
+      ['handover create', newId(), { custodianId, assetIds: [id], headOfUnitIds: [units.depot] }],
+    ],
+    2,
+  );
   // The later of two rival moves leaves a notice for the author of the earlier.
   await act('admin', [['asset move', id, { fromUnitId: units.depot, toUnitId: units.school, reason }]], 1);
   await act('manager', [['asset move', id, { fromUnitId: units.depot, toUnitId: units.clinic, reason }]]);

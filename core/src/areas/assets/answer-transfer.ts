@@ -34,8 +34,12 @@ const answerTransfer = (outcome: TransitOutcome) =>
   command({
     act: ANSWERS[outcome].act,
     roles: MAINTAINERS,
-    payload: field.shape({ assetIds: transferAssetIds, note: field.text('Note', 300).nullable() }),
-    run(ctx, id, { assetIds, note }) {
+    payload: field.shape({
+      assetIds: transferAssetIds,
+      note: field.text('Note', 300).nullable(),
+      custodianId: field.id('Custodian').nullable(),
+    }),
+    run(ctx, id, { assetIds, note, ...chosen }) {
       const named = new Set(assetIds);
       for (const assetId of named) ctx.get('asset', assetId);
       const transfer = ctx.need('transfer', id);
@@ -56,11 +60,14 @@ const answerTransfer = (outcome: TransitOutcome) =>
         conflict('transfer.alreadyAnswered', 'These assets have already been received, refused or recalled');
 
       const { toUnitId, location, returnBy } = transfer;
+      // Whoever receives may name another custodian than the sender did, or none.
+      const { custodianId = transfer.custodianId } = chosen;
       const reason = reasonGiven(transfer.reason, transfer.reasonCode ?? undefined);
       const cite = { transferNumber: transfer.number, outcome };
       const assets = ctx.needAll('asset', answered);
       for (const asset of assets) {
-        if (outcome === 'received') writeMove(ctx, asset, { toUnitId, reason, location, returnBy, transfer });
+        if (outcome === 'received')
+          writeMove(ctx, asset, { toUnitId, reason, location, custodianId, returnBy, transfer });
         else ctx.update('asset', asset.id, { transferId: null, transitToUnitId: null }, { cite });
       }
       if (outcome === 'received') ctx.needOpenUnit(toUnitId);

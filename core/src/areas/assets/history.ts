@@ -57,7 +57,7 @@ export function recentDestinations(db: Reader, userId: string, of: 'moves' | 'tr
 export function moveAnyway(db: Reader, { op, state }: QueuedOp): Intent | undefined {
   const asset = state === 'conflict' && op.entity === 'asset' && op.op === 'move' && db.get('asset', op.entityId);
   if (!asset) return undefined;
-  const { toUnitId, reason, reasonCode, location, returnBy } = op.payload as Payload<'asset move'>;
+  const { toUnitId, reason, reasonCode, location, custodianId, returnBy } = op.payload as Payload<'asset move'>;
   const from = { fromUnitId: asset.unitId, afterMovementId: asset.lastMovementId };
-  return ['asset move', asset.id, { ...from, toUnitId, reason, reasonCode, location, returnBy }];
+  return ['asset move', asset.id, { ...from, toUnitId, reason, reasonCode, location, custodianId, returnBy }];
 }

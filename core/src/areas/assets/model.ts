@@ -111,6 +111,8 @@ export interface AssetMovement extends Stamped, ReasonCode {
   returnBy: CalendarDate | null;
   /** The loan as it stood before, which a reversal restores. */
   priorLoan: Loan | null;
+  /** Its own custodian before, which a reversal restores too. */
+  priorCustodianId: string | null;
   /** The version that it gave the asset. An edit made on an earlier one did not know of it. */
   assetVersion: number | null;
 }
@@ -155,6 +157,8 @@ export interface Transfer extends Stamped, ReasonCode {
   reason: string;
   /** The room at the destination. */
   location: string | null;
+  /** Who answers for the assets there, if not its head. */
+  custodianId: string | null;
   returnBy: CalendarDate | null;
   withReceipt: boolean;
   status: 'in_transit' | 'closed';
@@ -215,14 +219,14 @@ export const assetEntities: EntityTable<AssetRecords> = {
           ({ id, status }) => status === 'in_transit' || db.all('moveNotice').some((each) => each.transferId === id),
         ),
     units: ['fromUnitId', 'toUnitId'],
-    added: { undone: [], ...NO_REASON_CODE },
+    added: { undone: [], custodianId: null, ...NO_REASON_CODE },
   },
   assetMovement: {
     name: coded('entity.assetMovement', 'Movement'),
     onHome: NOT_ON_HOME,
     parents: itsAsset,
     historyOnly: true,
-    added: { assetVersion: null, ...NO_REASON_CODE },
+    added: { assetVersion: null, priorCustodianId: null, ...NO_REASON_CODE },
   },
   formerTag: { name: coded('entity.formerTag', 'Former tag'), parents: itsAsset, historyOnly: true },
   moveNotice: {

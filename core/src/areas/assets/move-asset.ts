@@ -15,6 +15,7 @@ export const moveFields = {
   reason: field.filledText('Reason', 300).required(),
   reasonCode: reasonCodeField,
   location: field.text('Room', 200).nullable(),
+  custodianId: field.id('Custodian').nullable(),
   returnBy: field.date('Return date').nullable(),
 };
 

@@ -5,6 +5,7 @@ import { citedReason, storedReason } from '../../language/reasons';
 import type { Reader } from '../../records/types';
 import type { CalendarDate, Instant } from '../../values/dates';
 import { dateIn } from '../../values/zones';
+import { changeCustody, stillServing } from '../custody/chains';
 import { unitName } from '../organisation/names';
 import type { Asset, AssetMovement, Loan, Transfer } from './model';
 
@@ -15,6 +16,8 @@ export interface Move {
   reason: string | Message;
   /** The new room. Without one the old room is cleared, and a loan that comes home gets its own back. */
   location?: string | null;
+  /** Who answers for it from now on. Without one, the head of the new unit does. */
+  custodianId?: string | null;
   /** A date or time, only if a person typed one. */
   movedAt?: string | null;
   returnBy?: CalendarDate | null;
@@ -102,6 +105,7 @@ export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement
     reversesId: move.reverses?.id ?? null,
     returnBy: move.returnBy ?? null,
     priorLoan: asset.loan,
+    priorCustodianId: asset.custodianId,
     assetVersion: asset.version + 1,
   });
   ctx.update(
@@ -124,5 +128,7 @@ export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement
       },
     },
   );
+  const custodianId = stillServing(ctx, move.reverses ? move.reverses.priorCustodianId : move.custodianId);
+  changeCustody(ctx, asset, custodianId, { at: movement.movedAt, movementId: movement.id });
   return movement;
 }

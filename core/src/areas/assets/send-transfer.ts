@@ -7,6 +7,7 @@ import { recordNotFound } from '../../records/entity-names';
 import { MAINTAINERS } from '../../records/roles';
 import type { Reader } from '../../records/types';
 import * as field from '../../values/fields';
+import { stillServing } from '../custody/chains';
 import { unitName } from '../organisation/names';
 import { assetLabel } from './codes';
 import { doubtMoveDate, doubtReturnDate } from './doubts';
@@ -73,6 +74,7 @@ export const sendTransfer = command({
   payload: field.shape({ ...moveFields, assetIds: transferAssetIds, withReceipt: field.flag('With receipt') }),
   run(ctx, id, { fromUnitId, toUnitId, assetIds, withReceipt = false, location, returnBy = null, ...typed }) {
     const reason = reasonGiven(typed.reason, typed.reasonCode);
+    const custodianId = stillServing(ctx, typed.custodianId);
     if (fromUnitId === toUnitId) reject('transfer.sameUnit', 'A transfer must go to another unit');
     const { load, leftOut } = sortLoad(ctx, assetIds, { fromUnitId, toUnitId });
     const source = ctx.need('unit', fromUnitId);
@@ -88,6 +90,7 @@ export const sendTransfer = command({
       toUnitId,
       ...storedReason(reason),
       location: location?.trim() || null,
+      custodianId,
       returnBy,
       withReceipt,
       status: withReceipt ? 'in_transit' : 'closed',
@@ -99,7 +102,7 @@ export const sendTransfer = command({
     const cite = { transferNumber: transfer.number };
     for (const asset of load) {
       if (withReceipt) ctx.update('asset', asset.id, { transferId: id, transitToUnitId: toUnitId }, { cite });
-      else writeMove(ctx, asset, { toUnitId, reason, location, returnBy, transfer });
+      else writeMove(ctx, asset, { toUnitId, reason, location, custodianId, returnBy, transfer });
     }
     if (leftOut.length > 0) {
       ctx.notice = coded(

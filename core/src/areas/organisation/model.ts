@@ -21,6 +21,8 @@ export interface Unit extends Stamped {
   name: string;
   address: string | null;
   archivedAt: Instant | null;
+  /** The custodian who answers for whatever in it has no other. */
+  headId?: string | null;
 }
 
 /** A member, or an invitation for as long as `joinedAt` is null. */
@@ -68,7 +70,7 @@ export const organisationEntities: EntityTable<OrganisationRecords> = {
     name: coded('entity.organisation', 'Organisation'),
     added: { closedAt: null, language: ENGLISH.tag, workingDays: MONDAY_TO_FRIDAY },
   },
-  unit: { name: coded('entity.unit', 'Unit') },
+  unit: { name: coded('entity.unit', 'Unit'), added: { headId: null } },
   user: {
     name: coded('entity.user', 'User'),
     added: { pastUnits: null, newUnits: null, deactivations: 0, language: null },

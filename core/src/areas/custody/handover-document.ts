@@ -1,0 +1,88 @@
+import type { PrintedDocument } from '../../documents/printed-document';
+import type { Table } from '../../documents/table';
+import { dateAndTime, longDate } from '../../language/formats';
+import { reasonOf } from '../../language/reasons';
+import { t } from '../../language/translate';
+import type { Reader } from '../../records/types';
+import { groupBy } from '../../values/collections';
+import type { CalendarDate } from '../../values/dates';
+import { sumOf } from '../../values/money';
+import { byTitle, compareText } from '../../values/text';
+import { assetCount, CONDITION_NAMES } from '../assets/model';
+import { unitName, userName } from '../organisation/names';
+import { handoverLine } from './hand-over';
+import { assetsHeldBy, unitsHeadedBy } from './holdings';
+import type { Custodian, Handover, HandoverLine } from './model';
+import { handoverTitle, partyLabel } from './names';
+
+type Fact = readonly [label: string, value: string];
+
+const factIf = (label: string, value: string | null): Fact[] => (value ? [[label, value]] : []);
+
+/** A table for each unit, in the order in which someone would walk its rooms. */
+function unitTables(db: Reader, lines: readonly HandoverLine[]): Table[] {
+  return [...groupBy(lines, ({ unitId }) => unitId)]
+    .map(([unitId, own]) => ({
+      title: unitName(db, unitId),
+      columns: [
+        ...[t('Tag'), t('Asset'), t('Serial number'), t('Room'), t('Condition')].map((title) => ({ title })),
+        { title: t('Value'), kind: 'money' as const },
+      ],
+      rows: own
+        .sort((a, b) => compareText(a.location ?? '', b.location ?? '') || compareText(a.tag, b.tag))
+        .map(({ tag, name, serial, location, condition, valueCents }) => [
+          tag,
+          name,
+          serial,
+          location,
+          condition && t(CONDITION_NAMES[condition]),
+          valueCents,
+        ]),
+      totals: [t('Total'), assetCount(own.length), null, null, null, sumOf(own, ({ valueCents }) => valueCents)],
+    }))
+    .sort(byTitle);
+}
+
+/** The paper by which someone comes to answer for assets. */
+export function custodyDocument(db: Reader, handover: Handover, timeZone: string): PrintedDocument {
+  const { receiver, giver, headOfUnitIds, lines, leftOut } = handover;
+  const notHandedOver: Table = {
+    title: t('Not handed over'),
+    columns: [{ title: t('Asset') }, { title: t('Reason') }],
+    rows: leftOut.map((line) => [line.label ?? t('Unknown asset'), reasonOf(line)]),
+  };
+  return {
+    title: handoverTitle(handover),
+    subtitle: assetCount(lines.length),
+    facts: [
+      [t('Custodian'), partyLabel(receiver)],
+      ...factIf(t('Previous custodian'), giver && partyLabel(giver)),
+      [t('Date'), dateAndTime(handover.createdAt, timeZone)],
+      [t('Done by'), userName(db, handover.createdBy)],
+      ...factIf(t('Head of'), headOfUnitIds.map((id) => unitName(db, id)).join(', ')),
+      ...factIf(t('Note'), handover.note),
+    ],
+    tables: [...unitTables(db, lines), ...(leftOut.length > 0 ? [notHandedOver] : [])],
+    signatures: [
+      ...(giver ? [t('Handed over by {name}: date and signature', { name: giver.name })] : []),
+      t('Received by {name}: date and signature', { name: receiver.name }),
+    ],
+  };
+}
+
+/** What someone answers for today. */
+export function holdingsDocument(db: Reader, custodian: Custodian, today: CalendarDate): PrintedDocument {
+  const lines = assetsHeldBy(db, custodian.id).map(handoverLine);
+  const headed = unitsHeadedBy(db, custodian.id).map(({ name }) => name);
+  return {
+    title: t('Assets held by {name}', { name: custodian.name }),
+    subtitle: assetCount(lines.length),
+    facts: [
+      [t('Custodian'), partyLabel(custodian)],
+      [t('Date'), longDate(today)],
+      ...factIf(t('Head of'), headed.join(', ')),
+    ],
+    tables: unitTables(db, lines),
+    signatures: [t('Confirmed by {name}: date and signature', { name: custodian.name })],
+  };
+}
