@@ -72,11 +72,14 @@ export function textSearch<T extends object>(textsOf: (item: T) => (string | nul
     last = { items, texts };
     return texts;
   });
-  return (items: readonly T[], query: string): readonly T[] => {
+  /** `alsoIn` gives an item's folded words that lie in other records, and so can change while the item doesn't. */
+  return (items: readonly T[], query: string, alsoIn?: (item: T) => string | undefined): readonly T[] => {
     const words = foldText(query).split(/\s+/).filter(Boolean);
     if (words.length === 0) return items;
     const texts = foldedList(items);
-    return items.filter((_, at) => words.every((word) => texts[at]?.includes(word)));
+    return items.filter((item, at) =>
+      words.every((word) => texts[at]?.includes(word) || alsoIn?.(item)?.includes(word)),
+    );
   };
 }
 

@@ -25,6 +25,11 @@ const OPS = [
 
   [MAINTAINERS, 'asset', 'create update status move loan'],
   [MANAGERS, 'asset', 'delete reverse'],
+  [MAINTAINERS, 'asset', 'updateMany'],
+  [MANAGERS, 'asset', 'deleteMany reinstate'],
+  [MAINTAINERS, 'assetField', 'create'],
+  [MANAGERS, 'assetField', 'update delete'],
+  [MANAGERS, 'writeOff', 'create reverse'],
   [MAINTAINERS, 'transfer', 'create receive refuse recall'],
   [MEMBERS, 'moveNotice', 'delete'],
   [MAINTAINERS, 'custodian', 'create'],

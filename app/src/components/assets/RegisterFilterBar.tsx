@@ -1,4 +1,4 @@
-import { ASSET_STATE_NAMES, REGISTER_ORDERS, t, type RegisterFilters } from '@fmm/core';
+import { ASSET_STATE_NAMES, CONDITION_NAMES, REGISTER_ORDERS, t, type RegisterFilters } from '@fmm/core';
 import type { Register } from '../../hooks/assets/useRegister';
 import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
@@ -37,6 +37,15 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
           options={register.categories.map((value) => ({ value, label: value }))}
           value={filters.category}
           onChange={(category) => onChange({ category })}
+        />
+      )}
+      {(register.hasConditions || !!filters.condition) && (
+        <FilterPill
+          label={t('Condition')}
+          all={t('Any condition')}
+          options={optionsFrom(CONDITION_NAMES)}
+          value={filters.condition}
+          onChange={(condition) => onChange({ condition })}
         />
       )}
       <FilterPill label={t('Sort')} options={orders()} value={register.order} onChange={(sort) => onChange({ sort })} />

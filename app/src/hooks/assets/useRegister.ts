@@ -1,7 +1,12 @@
-import { registerList, type RegisterFilters } from '@fmm/core';
+import { REGISTER_FILTER_NAMES, registerList, type RegisterFilters } from '@fmm/core';
 import { useEffect, useState } from 'react';
 import { useRecords } from '../useRecords';
 import { useToday } from '../useToday';
+
+const FILTER_NAMES = [...REGISTER_FILTER_NAMES, 'status'] as const;
+
+/** The parameters that take every filter off. */
+export const NO_FILTERS: RegisterFilters = Object.fromEntries(FILTER_NAMES.map((name) => [name, undefined]));
 
 /**
  * Follows the text a moment later, so that the field shows a letter before the search runs.
@@ -17,7 +22,9 @@ function useLagging(text: string): string {
 }
 
 /** The register as the search, filters and order leave it. */
-export const useRegister = (typed: string, { unit, category, status, sort }: RegisterFilters) =>
-  registerList(useRecords(), useLagging(typed), { unit, category, status, sort }, useToday());
+export function useRegister(typed: string, params: RegisterFilters) {
+  const filters = Object.fromEntries([...FILTER_NAMES, 'sort' as const].map((name) => [name, params[name]]));
+  return registerList(useRecords(), useLagging(typed), filters, useToday());
+}
 
 export type Register = ReturnType<typeof useRegister>;

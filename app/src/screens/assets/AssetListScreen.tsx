@@ -5,8 +5,8 @@ import { RegisterFilterBar } from '../../components/assets/RegisterFilterBar';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Stack';
-import { useRegister } from '../../hooks/assets/useRegister';
-import { useMakeEquipment } from '../../hooks/equipment/useMakeEquipment';
+import { NO_FILTERS, useRegister } from '../../hooks/assets/useRegister';
+import { useSelectionActions } from '../../hooks/assets/useSelectionActions';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -15,8 +15,6 @@ import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
-import type { Action, Optional } from '../../types/look';
-import { handOff } from '../../utils/hand-off';
 import { AssetDetail } from './AssetScreen';
 
 export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
@@ -26,7 +24,7 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
   const may = useRoleMay();
   const format = useFormat();
   const today = useToday();
-  const makeEquipment = useMakeEquipment();
+  const selection = useSelectionActions();
   const { exportCsv } = useDocuments();
   const [query, setQuery] = useState('');
   const register = useRegister(query, filters);
@@ -47,89 +45,82 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
     } as const);
   const clear = () => {
     setQuery('');
-    nav.setParams({ status: undefined, unit: undefined, category: undefined });
+    nav.setParams(NO_FILTERS);
   };
-  const selectionActions = (ids: string[], done: () => void): Optional<Action> => [
-    may('transfer create') && {
-      label: t('Transfer'),
-      kind: 'primary',
-      onPress: () => {
-        done();
-        nav.navigate('TransferForm', { selection: handOff(ids) });
-      },
-    },
-    { label: t('Labels'), onPress: () => nav.navigate('Labels', { selection: handOff(ids) }) },
-    makeEquipment(ids, done),
-  ];
 
   return (
-    <ListFrame
-      title={t('Assets')}
-      subtitle={t('What you hold, and where')}
-      count={{ count: register.shown.total, label: t('Shown'), icon: 'cube' }}
-      search={
-        register.isEmpty ? undefined : { placeholder: t('Search tag, name or room'), value: query, onChange: setQuery }
-      }
-      filters={
-        !register.isEmpty && (
-          <>
-            <RegisterFilterBar register={register} filters={filters} onChange={(changes) => nav.setParams(changes)} />
-            {!!filters.unit && (
-              <Row wrap gap="sm">
-                {may('transfer create') && (
-                  <Button
-                    label={t('Move everything')}
-                    onPress={() => nav.navigate('TransferForm', { from: filters.unit, start: 'everything' })}
-                  />
-                )}
-                <Button label={t('Unit labels')} onPress={() => nav.navigate('Labels', { unit: filters.unit })} />
-              </Row>
-            )}
-          </>
-        )
-      }
-      onClearFilters={!register.isEmpty && clear}
-      items={register.shown}
-      row={(asset) => ({
-        icon: 'cube',
-        tone: asset.disposedAt ? 'grey' : 'blue',
-        title: asset.name,
-        subtitle: asset.tag,
-        facts: [
-          unitName(db, asset.unitId),
-          asset.location,
-          ...(asTable ? [asset.category, format.money(asset.valueCents)] : []),
-        ],
-        badges: assetBadges(asset, today),
-        pending: db.isPending('asset', asset.id),
-        current: asset.id === openId,
-        onPress: () => open(asset.id),
-      })}
-      empty={{
-        icon: 'cube-outline',
-        title: t('No assets yet'),
-        message: importTool
-          ? t('Import the register that you keep in a spreadsheet, or add assets one by one.')
-          : add
-            ? t('Add the first asset of your units, or ask a manager to import the register.')
-            : t('Assets show here once a manager or a technician has registered them.'),
-        action: importTool ? { ...importTool, label: t('Import a spreadsheet') } : add,
-      }}
-      tools={[
-        { label: t('Scan'), icon: 'scan', onPress: () => nav.navigate('Scan') },
-        importTool,
-        register.shown.total > 0 && {
-          label: t('Export'),
-          icon: 'download-outline',
-          onPress: () =>
-            exportCsv(exportName('assets', filters.unit && unitName(db, filters.unit), filters.category, today), [
-              registerTable(db, everyItem(register.shown)),
-            ]),
-        },
-      ]}
-      add={(!register.isEmpty || !!importTool) && add}
-      selectionActions={selectionActions}
-      pane={openId && <AssetDetail key={openId} id={openId} />}
-    />
+    <>
+      <ListFrame
+        title={t('Assets')}
+        subtitle={t('What you hold, and where')}
+        count={{ count: register.shown.total, label: t('Shown'), icon: 'cube' }}
+        search={
+          register.isEmpty
+            ? undefined
+            : { placeholder: t('Search tag, name or room'), value: query, onChange: setQuery }
+        }
+        filters={
+          !register.isEmpty && (
+            <>
+              <RegisterFilterBar register={register} filters={filters} onChange={(changes) => nav.setParams(changes)} />
+              {!!filters.unit && (
+                <Row wrap gap="sm">
+                  {may('transfer create') && (
+                    <Button
+                      label={t('Move everything')}
+                      onPress={() => nav.navigate('TransferForm', { from: filters.unit, start: 'everything' })}
+                    />
+                  )}
+                  <Button label={t('Unit labels')} onPress={() => nav.navigate('Labels', { unit: filters.unit })} />
+                </Row>
+              )}
+            </>
+          )
+        }
+        onClearFilters={!register.isEmpty && clear}
+        items={register.shown}
+        row={(asset) => ({
+          icon: 'cube',
+          tone: asset.disposedAt ? 'grey' : 'blue',
+          title: asset.name,
+          subtitle: asset.tag,
+          facts: [
+            unitName(db, asset.unitId),
+            asset.location,
+            ...(asTable ? [asset.category, format.money(asset.valueCents)] : []),
+          ],
+          badges: assetBadges(asset, today),
+          pending: db.isPending('asset', asset.id),
+          current: asset.id === openId,
+          onPress: () => open(asset.id),
+        })}
+        empty={{
+          icon: 'cube-outline',
+          title: t('No assets yet'),
+          message: importTool
+            ? t('Import the register that you keep in a spreadsheet, or add assets one by one.')
+            : add
+              ? t('Add the first asset of your units, or ask a manager to import the register.')
+              : t('Assets show here once a manager or a technician has registered them.'),
+          action: importTool ? { ...importTool, label: t('Import a spreadsheet') } : add,
+        }}
+        tools={[
+          { label: t('Scan'), icon: 'scan', onPress: () => nav.navigate('Scan') },
+          importTool,
+          register.shown.total > 0 && {
+            label: t('Export'),
+            icon: 'download-outline',
+            onPress: () =>
+              exportCsv(exportName('assets', filters.unit && unitName(db, filters.unit), filters.category, today), [
+                registerTable(db, everyItem(register.shown)),
+              ]),
+          },
+        ]}
+        add={(!register.isEmpty || !!importTool) && add}
+        selectionActions={selection.actions}
+        pane={openId && <AssetDetail key={openId} id={openId} />}
+      />
+      {selection.sheet}
+    </>
   );
 }

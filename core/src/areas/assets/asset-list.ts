@@ -11,7 +11,17 @@ import { isLoanOverdue } from './loans';
 import { ASSET_STATUS_NAMES, type Asset } from './model';
 import { LINE_STATE_NAMES } from './transfers';
 
-export const searchAssets = textSearch<Asset>((asset) => [asset.tag, asset.name, asset.serial, asset.location]);
+export const searchAssets = textSearch<Asset>((asset) => [
+  asset.tag,
+  asset.name,
+  asset.serial,
+  asset.location,
+  asset.brand,
+  asset.model,
+  asset.supplier,
+  asset.notes,
+  ...Object.values(asset.extra ?? {}),
+]);
 
 const highestFirst = (amount: number): string => String(9 * MAX_CENTS - amount);
 
@@ -79,10 +89,22 @@ export const assetCategories = query((db): string[] =>
   ),
 );
 
-export interface RegisterFilters {
-  unit?: string;
+/** Each filter of the register, which makes a test from the value that was chosen. */
+const NARROWINGS = {
+  unit: (_db, unitId) => (asset) => asset.unitId === unitId,
   /** It matches however each asset spells it. */
-  category?: string;
+  category(db, category) {
+    const wanted = new Set([...spellings(db).keys()].filter((each) => categoryKey(each) === categoryKey(category)));
+    return (asset) => wanted.has(asset.category);
+  },
+  condition: (_db, condition) => (asset) => asset.condition === condition,
+} satisfies Record<string, (db: Reader, value: string) => (asset: Asset) => boolean>;
+
+export const REGISTER_FILTER_NAMES = Object.keys(NARROWINGS) as (keyof typeof NARROWINGS)[];
+
+const hasConditions = query((db) => db.all('asset').some(({ condition }) => condition !== null));
+
+export interface RegisterFilters extends Partial<Record<keyof typeof NARROWINGS, string>> {
   /** An `AssetState`. */
   status?: string;
   /** A `RegisterOrder`. */
@@ -91,19 +113,19 @@ export interface RegisterFilters {
 
 /** The register as a search, filters and an order leave it. */
 export const registerList = query((db, words: string, filters: RegisterFilters, today: CalendarDate) => {
-  const { unit, category, status, sort = 'tag' } = filters;
+  const { status, sort = 'tag' } = filters;
   const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
   const sorted = REGISTER_ORDERS[order].arrange(db.all('asset'));
   let found = searchAssets(sorted, words);
-  if (unit) found = found.filter((asset) => asset.unitId === unit);
-  if (category) {
-    const wanted = new Set([...spellings(db).keys()].filter((each) => categoryKey(each) === categoryKey(category)));
-    found = found.filter((asset) => wanted.has(asset.category));
+  for (const name of REGISTER_FILTER_NAMES) {
+    const value = filters[name];
+    if (value) found = found.filter(NARROWINGS[name](db, value));
   }
   return {
     isEmpty: sorted.length === 0,
     order,
     categories: assetCategories(db),
+    hasConditions: hasConditions(db),
     /** Before the status filter, whose pills show these figures. */
     total: found.length,
     counts: countStates(found, today),

@@ -9,3 +9,18 @@ export * from './history';
 export * from './load';
 export * from './loans';
 export { systemReason } from './system-reasons';
+export { MAX_ASSETS_AT_ONCE } from './batches';
+export { deletionObstacles } from './delete-assets';
+export { dateIfPast, disposalObstacle, disposalStepOf } from './disposal';
+export {
+  LONGEST_ASSET_TEXT,
+  LONGEST_FIELD_NAME,
+  MAX_OWN_FIELDS,
+  ownFieldKey,
+  ownFieldNamed,
+  ownFields,
+  ownFieldUses,
+  ownValue,
+  type OwnValues,
+} from './own-fields';
+export { LONGEST_ASSET_NAME } from './register-asset';

@@ -5,7 +5,11 @@ import { NOT_ON_HOME } from '../../records/entities';
 import type { EntityTable, Stamped } from '../../records/types';
 import type { CalendarDate, Instant } from '../../values/dates';
 
-export const ASSET_STATUSES = ['in_use', 'storage', 'repair', 'disposed'] as const;
+/** Those of an asset that is on the books. */
+export const KEPT_STATUSES = ['in_use', 'storage', 'repair'] as const;
+export type KeptStatus = (typeof KEPT_STATUSES)[number];
+
+export const ASSET_STATUSES = [...KEPT_STATUSES, 'disposed'] as const;
 export type AssetStatus = (typeof ASSET_STATUSES)[number];
 
 export const ASSET_STATUS_NAMES: Record<AssetStatus, Message> = {
@@ -35,6 +39,28 @@ export interface Loan {
   returnBy: CalendarDate;
 }
 
+/** What an asset's disposal ended, which a reversal brings back. */
+export interface Disposal {
+  /** Its step in the asset's timeline, which has the reason and the author. */
+  stepId: string;
+  writeOffId: string | null;
+  loan: Loan | null;
+  missingSince: Instant | null;
+  planIds: string[];
+  orderIds: string[];
+}
+
+/** A time for which an asset was off the books, until a manager reversed its disposal. */
+export interface Reversal {
+  unitId: string;
+  disposedAt: Instant;
+  reversedAt: Instant;
+  writeOffId: string | null;
+  /** The timeline's steps for the disposal and for its reversal. */
+  disposalStepId: string | null;
+  stepId: string;
+}
+
 export interface Asset extends Stamped {
   tag: string;
   /** The tag without case or outer spaces, unique in the organisation. */
@@ -51,8 +77,12 @@ export interface Asset extends Stamped {
   acquiredAt: CalendarDate | null;
   valueCents: number | null;
   lastMovementId: string | null;
-  /** Disposal is final, and never dated before the last movement. */
+  /** When it left the books, which is never before its last movement or reversal. */
   disposedAt: Instant | null;
+  /** Null too for a disposal that was made before these were kept. */
+  disposal: Disposal | null;
+  /** Oldest first. */
+  reversals: Reversal[] | null;
   /** The transfer that it is in transit on, and where that goes. */
   transferId: string | null;
   transitToUnitId: string | null;
@@ -84,9 +114,23 @@ export const BLANK_ASSET_FIELDS = {
   extra: null,
   custodianId: null,
   disposedOn: null,
+  disposal: null,
+  reversals: null,
   lastSeenAt: null,
   missingSince: null,
 } satisfies Partial<Asset>;
+
+/** Nothing in the books may be dated before this. It is empty if no disposal was ever reversed. */
+export const lastReversedAt = ({ reversals }: Asset): Instant => reversals?.at(-1)?.reversedAt ?? '';
+
+/** A column that the organisation has added to its register. Assets hold its values in `extra`, under its name. */
+export interface AssetField extends Stamped {
+  name: string;
+  nameKey: string;
+  /** The keys of the names that it had, which a device or a spreadsheet may still use. */
+  formerKeys: string[];
+  position: number;
+}
 
 export interface AssetMovement extends Stamped, ReasonCode {
   assetId: string;
@@ -188,6 +232,7 @@ export interface MoveNotice extends Stamped {
 
 export interface AssetRecords {
   asset: Asset;
+  assetField: AssetField;
   transfer: Transfer;
   assetMovement: AssetMovement;
   formerTag: FormerTag;
@@ -210,6 +255,7 @@ export const assetEntities: EntityTable<AssetRecords> = {
     units: ['unitId', 'transitToUnitId'],
     added: BLANK_ASSET_FIELDS,
   },
+  assetField: { name: coded('entity.assetField', 'Own field'), onHome: NOT_ON_HOME },
   transfer: {
     name: coded('entity.transfer', 'Transfer'),
     onHome: (db) =>

@@ -173,7 +173,7 @@ describe('the register', () => {
     expect(register('123').result).toBe('applied');
   });
 
-  test('disposal takes a manager and a reason, and is final', () => {
+  test('disposal takes a manager and a reason, and no change of status ends it', () => {
     const { world, a, b, id, asset, move } = town();
     const dispose = (reason?: string): Intent => ['asset status', id, { from: 'in_use', to: 'disposed', reason }];
     expect(world.attempt(dispose('Sold'), world.member('technician', [a]))).toEqual(refused('Only a manager'));
@@ -182,7 +182,9 @@ describe('the register', () => {
     expect(assetHistory(world, id)).toMatchObject([{ at: asset().disposedAt, change: { reason: 'Sold' } }]);
     expect(world.attempt(move(b))).toEqual(refused('disposed'));
     expect(world.attempt(['asset status', id, { from: 'in_use', to: 'repair' }]).result).toBe('conflict');
-    expect(world.attempt(['asset status', id, { from: 'disposed', to: 'in_use' }])).toEqual(refused('final'));
+    expect(world.attempt(['asset status', id, { from: 'disposed', to: 'in_use' }])).toEqual(
+      refused('until a manager reverses'),
+    );
   });
 
   test('an asset with history cannot be deleted', () => {

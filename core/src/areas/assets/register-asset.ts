@@ -1,29 +1,41 @@
 import { command } from '../../commands/command';
 import type { Context } from '../../commands/context';
-import { conflict, reject } from '../../commands/refusal';
-import { coded, phrase, type Message } from '../../language/message';
-import { citedReason } from '../../language/reasons';
-import { MAINTAINERS, MANAGERS } from '../../records/roles';
-import type { Reader } from '../../records/types';
+import { reject } from '../../commands/refusal';
+import { coded, phrase } from '../../language/message';
+import { MAINTAINERS } from '../../records/roles';
 import * as field from '../../values/fields';
 import { unitName } from '../organisation/names';
-import { isManager } from '../work-orders/access';
-import { recordStatusChange } from '../work-orders/order-writes';
 import { LONGEST_TAG, qrValueOf, tagKeyOf } from './codes';
 import { doubtAcquisition } from './doubts';
-import { ASSET_STATUSES, BLANK_ASSET_FIELDS, type Asset } from './model';
+import { BLANK_ASSET_FIELDS, CONDITIONS, KEPT_STATUSES, type Asset, type KeptStatus } from './model';
 import { conflictIfMovedAway, missedLastMove } from './move-races';
-import { reasonCodeField, reasonGiven } from './system-reasons';
+import { LONGEST_ASSET_TEXT, ownValuesField, underOwnNames, withOwnValues, type OwnValues } from './own-fields';
 
-const assetFields = {
-  tag: field.filledText('Tag', LONGEST_TAG),
-  name: field.filledText('Name', 500),
+/** Some registers have a paragraph in place of a name. */
+export const LONGEST_ASSET_NAME = 5000;
+
+/** What describes an asset, and so can be given to many at once. */
+export const assetDetails = {
+  name: field.filledText('Name', LONGEST_ASSET_NAME),
   category: field.text('Category').nullable(),
   location: field.text('Room', 200).nullable(),
   serial: field.text('Serial number').nullable(),
   acquiredAt: field.date('Date acquired').nullable(),
   valueCents: field.cents('Value').nullable(),
+  condition: field.choice('Condition', CONDITIONS).nullable(),
+  brand: field.text('Brand', 300).nullable(),
+  model: field.text('Model', 300).nullable(),
+  supplier: field.text('Supplier', 300).nullable(),
+  notes: field.text('Notes', LONGEST_ASSET_TEXT).nullable(),
+  extra: ownValuesField,
 };
+
+const assetFields = { tag: field.filledText('Tag', LONGEST_TAG), ...assetDetails };
+
+type Details = Partial<Pick<Asset, Exclude<keyof typeof assetDetails, 'extra'>>> & { extra?: OwnValues | null };
+
+/** A blank clears a text, and one that is left out stays as it is. */
+const cleared = (typed: string | null | undefined) => (typed === undefined ? undefined : typed?.trim() || null);
 
 /** Deleted assets and former tags count too, because a tag is never reused. */
 function isTagTaken(ctx: Pick<Context, 'source'>, tag: string, byOtherThan?: string): boolean {
@@ -38,8 +50,7 @@ function claimTag(ctx: Context, assetId: string, tag: string): { tag: string; ta
   return { tag: tag.trim(), tagKey: tagKeyOf(tag) };
 }
 
-type NewAsset = Pick<Asset, 'tag' | 'name' | 'unitId'> &
-  Partial<Pick<Asset, 'category' | 'location' | 'serial' | 'status' | 'acquiredAt' | 'valueCents'>>;
+type NewAsset = Pick<Asset, 'tag' | 'name' | 'unitId'> & Details & { status?: KeptStatus };
 
 /** Every asset starts here, whichever command registers it. */
 function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
@@ -62,11 +73,18 @@ function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
     transitToUnitId: null,
     loan: null,
     ...BLANK_ASSET_FIELDS,
+    condition: fields.condition ?? null,
+    brand: cleared(fields.brand) ?? null,
+    model: cleared(fields.model) ?? null,
+    supplier: cleared(fields.supplier) ?? null,
+    notes: cleared(fields.notes) ?? null,
+    extra: withOwnValues(null, underOwnNames(ctx, fields.extra)),
   });
   ctx.needOwnUnit(fields.unitId);
   return asset;
 }
 
+/** Registers an asset. In `extra`, a name that the organisation has no field for makes that field. */
 export const createAsset = command({
   act: phrase('register an asset'),
   roles: MAINTAINERS,
@@ -75,20 +93,36 @@ export const createAsset = command({
     tag: assetFields.tag.required(),
     name: assetFields.name.required(),
     unitId: field.id('Unit').required(),
-    status: field.choice('Status', ['in_use', 'storage', 'repair'] as const),
+    status: field.choice('Status', KEPT_STATUSES),
   }),
   run: (ctx, id, payload) => void registerAsset(ctx, id, payload),
   doubt: (ctx, id, { acquiredAt }) => doubtAcquisition(ctx, id, acquiredAt),
 });
 
+export const NOT_YOURS_TO_CHANGE = coded('asset.notYoursToChange', 'Only the unit that holds an asset can change it');
+
 /** The destination of a transfer sees an asset before it may change it. */
 export function needHeldAsset(ctx: Context, id: string): Asset {
   const asset = ctx.need('asset', id);
-  return ctx.worksIn(asset.unitId)
-    ? asset
-    : reject('asset.notYoursToChange', 'Only the unit that holds an asset can change it');
+  return ctx.worksIn(asset.unitId) ? asset : reject(NOT_YOURS_TO_CHANGE);
 }
 
+/** Every edit of an asset's details is written here. Whether it is allowed is for the caller to check. */
+export function editAssets(ctx: Context, assets: readonly Asset[], { extra, ...typed }: Details): void {
+  const ownValues = underOwnNames(ctx, extra);
+  const changes = {
+    ...typed,
+    name: typed.name?.trim(),
+    brand: cleared(typed.brand),
+    model: cleared(typed.model),
+    supplier: cleared(typed.supplier),
+    notes: cleared(typed.notes),
+  };
+  for (const asset of assets)
+    ctx.update('asset', asset.id, { ...changes, extra: withOwnValues(asset.extra, ownValues) });
+}
+
+/** Changes the fields that it gives, and within `extra` only the names that it gives. A blank clears one. */
 export const updateAsset = command({
   act: phrase('edit an asset'),
   roles: MAINTAINERS,
@@ -109,78 +143,8 @@ export const updateAsset = command({
     if (claimed && claimed.tagKey !== tagKey && ctx.find('formerTag', 'tagKey', tagKey).length === 0) {
       ctx.create('formerTag', ctx.newId('formerTag'), { assetId: id, tagKey });
     }
-    ctx.update('asset', id, { ...changes, name: changes.name?.trim(), ...claimed });
+    if (claimed) ctx.update('asset', id, claimed);
+    editAssets(ctx, [asset], changes);
   },
   doubt: (ctx, id, { acquiredAt }) => doubtAcquisition(ctx, id, acquiredAt),
-});
-
-function dispose(ctx: Context, asset: Asset, reason: string | Message | null): Partial<Asset> {
-  if (!isManager(ctx.actor))
-    reject('disposal.managersOnly', 'Only a manager or an administrator can dispose of an asset');
-  if (!reason) reject('disposal.needsReason', 'Give a reason for the disposal');
-  if (asset.transferId)
-    reject('disposal.inTransit', "An asset in transit can't be disposed of. Receive or recall it first.");
-  const lastMovedAt = ctx.get('assetMovement', asset.lastMovementId)?.movedAt ?? '';
-  return { disposedAt: lastMovedAt > ctx.now ? lastMovedAt : ctx.now, loan: null };
-}
-
-export const changeAssetStatus = command({
-  act: phrase('change the status of an asset'),
-  roles: MAINTAINERS,
-  payload: field.shape({
-    from: field.choice('Current status', ASSET_STATUSES).required(),
-    to: field.choice('Status', ASSET_STATUSES).required(),
-    reason: field.text('Reason', 300).nullable(),
-    reasonCode: reasonCodeField,
-  }),
-  run(ctx, id, { from, to, reason: typed, reasonCode }) {
-    const asset = needHeldAsset(ctx, id);
-    const reason = (typed && reasonGiven(typed, reasonCode)) || null;
-    if (asset.status !== from)
-      conflict(
-        'asset.statusKept',
-        '{tag} is now {status, select, in_use {in use} storage {in storage} repair {in repair} other {disposed}}, so its status was kept',
-        { tag: asset.tag, status: asset.status },
-      );
-    if (from === 'disposed') reject('disposal.final', "A disposal is final and can't be undone");
-    if (from === to)
-      reject(
-        'asset.sameStatus',
-        'The asset is already {status, select, in_use {in use} storage {in storage} repair {in repair} other {disposed}}',
-        { status: to },
-      );
-    const disposal = to === 'disposed' && dispose(ctx, asset, reason);
-    recordStatusChange(ctx, { parentType: 'asset', parentId: id, from, to, reason });
-    ctx.update(
-      'asset',
-      id,
-      { status: to, ...disposal },
-      { action: 'status', cite: reason ? citedReason(reason) : undefined },
-    );
-  },
-});
-
-function hasHistory(db: Reader, { id, unitId, lastMovementId }: Asset): boolean {
-  const traces = [
-    db.find('statusChange', 'parentId', id),
-    db.find('workOrder', 'targetId', id),
-    db.find('maintenanceRecord', 'targetId', id),
-    db.find('transfer', 'fromUnitId', unitId).filter(({ lines }) => lines.some(({ assetId }) => assetId === id)),
-  ];
-  return lastMovementId !== null || traces.some((found) => found.length > 0);
-}
-
-export const deleteAsset = command({
-  act: phrase('delete an asset'),
-  roles: MANAGERS,
-  payload: field.nothing(),
-  run(ctx, id) {
-    if (hasHistory(ctx, ctx.need('asset', id)))
-      reject('asset.hasHistory', 'An asset with history can only be disposed of');
-    if (ctx.find('equipment', 'assetId', id).length > 0)
-      reject('asset.hasEquipment', 'Delete or unlink its equipment first');
-    if (ctx.find('preventivePlan', 'targetId', id).length > 0)
-      reject('asset.hasPlans', 'Delete its preventive plans first');
-    ctx.remove('asset', id);
-  },
 });

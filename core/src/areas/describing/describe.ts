@@ -40,6 +40,12 @@ function listLabel(db: Reader, field: string, values: readonly unknown[]): strin
 export function valueLabel(db: Reader, field: string, value: unknown): string {
   if (value === null || value === undefined || value === '') return t('none');
   if (Array.isArray(value)) return listLabel(db, field, value);
+  if (field === 'extra')
+    return listLabel(
+      db,
+      '',
+      Object.entries(value).map(([name, text]) => `${name}: ${text || t('none')}`),
+    );
   if (isMessage(value)) return t(value);
   if (typeof value === 'object') {
     return Object.entries(value)

@@ -6,14 +6,14 @@ import { inEnglish } from '../../language/translate';
 import { MAINTAINERS, MANAGERS } from '../../records/roles';
 import * as field from '../../values/fields';
 import type { Asset } from '../assets/model';
-import { createAsset } from '../assets/register-asset';
+import { createAsset, LONGEST_ASSET_NAME } from '../assets/register-asset';
 import { HIGHEST_READING } from '../meters/reading-fields';
 import { addReading } from '../meters/reading-writes';
 import { unitName } from '../organisation/names';
 import { equipmentOfAsset, isRetired } from './lookups';
 
 const equipmentFields = {
-  name: field.filledText('Name', 500),
+  name: field.filledText('Name', LONGEST_ASSET_NAME),
   assetId: field.id('Asset').nullable(),
   serial: field.text('Serial number').nullable(),
   manufacturer: field.text('Manufacturer').nullable(),

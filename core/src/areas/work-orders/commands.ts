@@ -1,6 +1,6 @@
 import type { Reaction } from '../../commands/command';
 import { createCostLine, deleteCostLine } from './costs';
-import { workEndsWithItsAsset } from './disposal';
+import { disposalReactions } from './disposal';
 import { createOrder, deleteOrder, updateOrder } from './edit-order';
 import { followingReactions } from './following';
 import { createMaintenanceRecord, deleteMaintenanceRecord } from './maintenance-records';
@@ -21,4 +21,4 @@ export const workOrderCommands = {
   'notice delete': dismissNotice,
 };
 
-export const workOrderReactions: Reaction[] = [...followingReactions, workEndsWithItsAsset];
+export const workOrderReactions: Reaction[] = [...followingReactions, ...disposalReactions];

@@ -44,9 +44,15 @@ type Step = Pick<StatusChange, 'parentType' | 'parentId' | 'from' | 'to'> &
   Reason;
 
 /** Adds a step to the timeline of an order or an asset. */
-export function recordStatusChange(ctx: Context, { reason = null, assigneeId = null, ...step }: Step): void {
+export function recordStatusChange(ctx: Context, { reason = null, assigneeId = null, ...step }: Step): StatusChange {
   const id = ctx.newId('statusChange', step.parentId, step.to);
-  ctx.create('statusChange', id, { ...storedReason(reason), assigneeId, userId: ctx.actor.id, at: ctx.now, ...step });
+  return ctx.create('statusChange', id, {
+    ...storedReason(reason),
+    assigneeId,
+    userId: ctx.actor.id,
+    at: ctx.now,
+    ...step,
+  });
 }
 
 /** Writes a status with its timeline step. Whether the move is allowed is for the caller to check. */

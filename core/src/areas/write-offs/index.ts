@@ -1,1 +1,3 @@
 export * from './model';
+export * from './write-off-document';
+export * from './write-offs';

@@ -1,5 +1,47 @@
-import type { EntityTable } from '../../records/types';
+import { coded } from '../../language/message';
+import type { ReasonCode } from '../../language/reasons';
+import { NOT_ON_HOME } from '../../records/entities';
+import { seesEveryUnit } from '../../records/roles';
+import type { EntityTable, Stamped } from '../../records/types';
+import type { CalendarDate, Instant } from '../../values/dates';
+import type { Condition, LeftOutLine, TransferLine } from '../assets/model';
 
-export type WriteOffRecords = Record<never, never>;
+/** An asset as it was when it was written off. */
+export interface WriteOffLine extends TransferLine {
+  unitName: string;
+  condition: Condition | null;
+  acquiredAt: CalendarDate | null;
+}
 
-export const writeOffEntities: EntityTable<WriteOffRecords> = {};
+/** Lines that a manager put back on the books. */
+export interface WriteOffReversal {
+  assetIds: string[];
+  reason: string;
+  userId: string;
+  at: Instant;
+}
+
+export interface WriteOff extends Stamped, ReasonCode {
+  number: number | null;
+  /** The day on which its assets left the books. */
+  date: CalendarDate;
+  reason: string;
+  /** The process, minute or decree that allows it. */
+  reference: string | null;
+  lines: WriteOffLine[];
+  leftOut: LeftOutLine[];
+  reversals: WriteOffReversal[];
+}
+
+export interface WriteOffRecords {
+  writeOff: WriteOff;
+}
+
+export const writeOffEntities: EntityTable<WriteOffRecords> = {
+  writeOff: {
+    name: coded('entity.writeOff', 'Write-off'),
+    onHome: NOT_ON_HOME,
+    // One paper lists assets of any units.
+    audience: ({ role }) => seesEveryUnit(role),
+  },
+};
