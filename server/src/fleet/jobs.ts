@@ -1,5 +1,6 @@
 import { dateIn, missingRuns, SourceReader, type Intent } from '@fmm/core';
 import type { Job } from '../jobs/job';
+import { openOrganisations } from '../jobs/open-organisations';
 import type { Services } from '../services';
 import { anyTables } from '../storage/schema';
 import { opsFor, systemActor } from '../sync/apply-ops';
@@ -26,8 +27,9 @@ export async function planRuns(services: Services): Promise<void> {
     .distinct()
     .where('deletedAt', 'is', null)
     .execute();
-  for (const { orgId } of withRoutes) {
-    await planRunsOf(services, String(orgId)).catch((error: unknown) =>
+  const routed = new Set(withRoutes.map(({ orgId }) => orgId));
+  for (const { id: orgId } of (await openOrganisations(services)).filter(({ id }) => routed.has(id))) {
+    await planRunsOf(services, orgId).catch((error: unknown) =>
       services.log.error({ err: error, orgId }, "An organisation's runs could not be planned"),
     );
   }

@@ -1,5 +1,6 @@
 import { compareKeys, dateIn, inChunks, type Intent } from '@fmm/core';
 import type { Job } from '../jobs/job';
+import { openOrganisations } from '../jobs/open-organisations';
 import type { Services } from '../services';
 import { anyTables } from '../storage/schema';
 import { applyOps, opsFor, systemActor } from '../sync/apply-ops';
@@ -15,8 +16,7 @@ export async function openDueOrders(services: Services): Promise<number> {
   let lookedAt = 0;
   const tables = anyTables(services.db);
   const now = services.now();
-  const organisations = await tables.selectFrom('organisation').select(['id', 'timeZone']).execute();
-  for (const { id, timeZone } of organisations as { id: string; timeZone: string }[]) {
+  for (const { id, timeZone } of await openOrganisations(services)) {
     const due = await tables
       .selectFrom('preventivePlan')
       .select(['id', 'targetId'])

@@ -64,7 +64,7 @@ test('a step that fails, passes and fails again has one corrective order under o
     status: 'open',
     number: 2,
   });
-  expect(first.description).toBe('Found during #1 Monthly service: Seal is dry\nDrips fast');
+  expect(first.description).toBe('Found during #1 Monthly service: Pump: Seal is dry\nDrips fast');
   answer('seal', 'pass');
   expect(correctives()).toEqual([]);
   answer('seal', 'fail');

@@ -15,7 +15,7 @@ import { openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
 import { blankPlan, planFields, planWith, type TypedPlan } from './plan-draft';
 import { originalDueDate } from './plan-due';
 import { dueMeterOf, meterOf } from './plan-meter';
-import { isUntouched, withdrawOrder } from './plan-orders';
+import { isUntouched, orderTitleOf, withdrawOrder } from './plan-orders';
 import { foldCoveredOrders, reviewMachine } from './review';
 import { checkIntervals, COUNTS_HOURS, COUNTS_KM, coveredInTurn } from './routine';
 import { withoutStamps } from './without-stamps';
@@ -88,7 +88,7 @@ function passOnToOrder(ctx: Context, before: PreventivePlan, plan: PreventivePla
   const edited = <Name extends keyof PreventivePlan>(name: Name) =>
     plan[name] === before[name] ? undefined : plan[name];
   ctx.update('workOrder', order.id, {
-    title: edited('title'),
+    title: edited('title') && orderTitleOf(ctx, plan),
     priority: edited('priority'),
     contractId: edited('contractId'),
   });

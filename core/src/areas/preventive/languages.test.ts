@@ -32,11 +32,11 @@ test("a failed step's order is stored in English and read in any language, until
   const read = (language) => inLanguage(language, () => [titleOf(corrective()), descriptionOf(corrective())]);
   expect(corrective().title).toBe('Failed check: Pressão');
   expect(read(ENGLISH)[1]).toBe(
-    'Found during #1 Revisão: Pressão\nMeasured 4.0625 bar. Allowed: 2.5 to 4 bar.\nVaza {muito}',
+    'Found during #1 Revisão: Bomba: Pressão\nMeasured 4.0625 bar. Allowed: 2.5 to 4 bar.\nVaza {muito}',
   );
   expect(read(PORTUGUESE)).toEqual([
     'Não conforme: Pressão',
-    'Encontrado durante #1 Revisão: Pressão\nMedido: 4,0625 bar. Permitido: de 2,5 a 4 bar.\nVaza {muito}',
+    'Encontrado durante #1 Revisão: Bomba: Pressão\nMedido: 4,0625 bar. Permitido: de 2,5 a 4 bar.\nVaza {muito}',
   ]);
   expect(searchOrders(world, world.all('workOrder'), 'conforme')).toEqual([]);
   expect(inLanguage(SPANISH, () => searchOrders(world, world.all('workOrder'), 'conforme'))).toEqual([corrective()]);

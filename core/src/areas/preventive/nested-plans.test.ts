@@ -21,19 +21,19 @@ function monthlyAndYearly(yearlyFields = {}) {
 test.each([3, 7, 14])("the yearly visit settles that month's too, with one order, at %i days' notice", (leadDays) => {
   const { world, monthly, yearly, titles } = monthlyAndYearly({ leadDays });
   for (let day = 0; day <= 14; day++) world.goTo(addDays('2027-03-01', day));
-  expect(titles()).toEqual(['Yearly']);
+  expect(titles()).toEqual(['Yearly: Pump']);
   world.finish(yearly);
   expect([world.ledger(monthly), monthly().nextDueAt]).toEqual([['2027-03-15 covered'], '2027-04-15']);
   expect(world.all('maintenanceRecord')).toHaveLength(1);
   world.goTo('2027-04-08');
-  expect(titles()).toEqual(['Yearly', 'Monthly']);
+  expect(titles()).toEqual(['Yearly: Pump', 'Monthly: Pump']);
 });
 
 test('a bigger plan that is added later takes the place of an untouched order', () => {
   const world = new PumpWorld();
   const monthly = world.addPlan({ title: 'Monthly', intervalMonths: 1, nextDueAt: '2027-03-02' });
   world.addPlan({ title: 'Yearly', intervalMonths: 12, nextDueAt: '2027-03-02', coversPlanIds: [monthly.id] });
-  expect(world.all('workOrder')).toMatchObject([{ title: 'Yearly' }]);
+  expect(world.all('workOrder')).toMatchObject([{ title: 'Yearly: Pump' }]);
 });
 
 test('skipping, pausing or deleting the bigger one releases the smaller', () => {
@@ -55,7 +55,7 @@ test('reopening the bigger one unsettles the smaller, which waits again', () => 
   const id = world.finish(yearly);
   world.goTo('2027-04-10');
   world.must(['workOrder status', id, { from: 'done', to: 'in_progress' }]);
-  expect([titles(), world.ledger(monthly), monthly().nextDueAt]).toEqual([['Yearly'], [], '2027-03-15']);
+  expect([titles(), world.ledger(monthly), monthly().nextDueAt]).toEqual([['Yearly: Pump'], [], '2027-03-15']);
 });
 
 test('a smaller job that is under way is left to be finished by itself', () => {

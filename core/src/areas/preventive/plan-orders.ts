@@ -7,15 +7,20 @@ import type { CalendarDate, Instant } from '../../values/dates';
 import { endOfDay } from '../../values/zones';
 import type { WorkOrder } from '../work-orders/model';
 import { isUnfinished, openOrder, setOrderStatus } from '../work-orders/order-writes';
+import { serviceTitle } from '../work-orders/service-title';
 import { bookThePast, currentLine, keepAsMissed, plannedHolder, putOccurrence, type Holder } from './ledger';
 import { lastKnownMachine } from './machines';
 import type { PlanOccurrence, PreventivePlan } from './model';
 import { currentOrderId, openOccurrenceOf, openOrderOf } from './occurrences';
+import { machineName } from './plan-meter';
 
 export function orderDueAt(ctx: Context, plan: PreventivePlan, dueOn: CalendarDate | null): Instant | null {
   const day = plan.postponedTo ?? dueOn;
   return day && endOfDay(day, ctx.organisation.timeZone);
 }
+
+export const orderTitleOf = (ctx: Context, plan: PreventivePlan): string =>
+  serviceTitle(plan.title, machineName(lastKnownMachine(ctx, plan)));
 
 /** Makes the order for a line of the ledger, or brings it back under its old number if it was withdrawn. */
 export function putOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrence, holder: Holder): WorkOrder {
@@ -24,7 +29,7 @@ export function putOrder(ctx: Context, plan: PreventivePlan, line: PlanOccurrenc
   const fields = {
     unitId,
     assigneeId,
-    title: plan.title,
+    title: orderTitleOf(ctx, plan),
     location: ('assetId' in machine && ctx.get('asset', machine.assetId)?.location) || null,
     priority: plan.priority,
     type: 'preventive',

@@ -175,7 +175,7 @@ describe('editing', () => {
     const changes = { title: 'Overhaul', nextDueAt: '2027-03-07', assigneeId, checklist: [{ text: 'New step' }] };
     world.must(['preventivePlan update', plan.id, changes]);
     const order = world.orderOf(plan);
-    expect(order).toMatchObject({ id, title: 'Overhaul', status: 'assigned', dueAt: '2027-03-07T23:59:59.999Z' });
+    expect(order).toMatchObject({ id, title: 'Overhaul: Pump', status: 'assigned', dueAt: '2027-03-07T23:59:59.999Z' });
     expect(occurrenceOfOrder(world, order)).toMatchObject({ assigneeId, checklist: [{ text: 'Old step' }] });
   });
 

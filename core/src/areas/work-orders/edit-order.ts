@@ -10,6 +10,7 @@ import { endOfDay } from '../../values/zones';
 import { checkAssignment, isManager, isVehicleDefect } from './access';
 import { PRIORITIES, TARGETS, WORK_KINDS, type Target, type WorkOrder } from './model';
 import { isUnfinished, openOrder } from './order-writes';
+import { LONGEST_TITLE } from './service-title';
 import { storedDescription, storedTitle } from './system-text';
 import { needTarget } from './targets';
 
@@ -26,7 +27,11 @@ const chooseTarget = (type: Target): Message =>
 const orderFields = {
   title: field
     .text('Title', Infinity)
-    .test('length', TITLE_LENGTH, (title) => title == null || (title.trim().length >= 3 && title.trim().length <= 120)),
+    .test(
+      'length',
+      TITLE_LENGTH,
+      (title) => title == null || (title.trim().length >= 3 && title.trim().length <= LONGEST_TITLE),
+    ),
   description: field.text('Description', field.LONG_TEXT).nullable(),
   unitId: field.id('Unit'),
   location: field.text('Location', 200).nullable(),

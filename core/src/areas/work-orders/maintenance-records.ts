@@ -15,6 +15,7 @@ import { machineUnitAt, unitBeforeLosing } from '../preventive/machines';
 import type { Service } from '../preventive/settle';
 import { orderCostCents } from './costs';
 import { DATE_DONE, TARGETS, WORK_KINDS, type MaintenanceRecord, type Target, type WorkOrder } from './model';
+import { withoutMachine } from './service-title';
 import { storedTitle } from './system-text';
 import { needTarget } from './targets';
 
@@ -48,7 +49,7 @@ export function recordOrder(ctx: Context, order: WorkOrder, work: Service): Main
     targetId,
     unitId: work.unitId,
     kind: order.type,
-    title: order.title,
+    title: withoutMachine(order.title, order.planId ? ctx.get('planOccurrence', order.id)?.title : undefined),
     titleCode: order.titleCode,
     titleParams: order.titleParams,
     workOrderId: order.id,

@@ -15,6 +15,12 @@ export const orderLabel = (order: WorkOrder): string =>
 export const orderTargetLabel = (db: Reader, { targetType, targetId }: WorkOrder): string | undefined =>
   targetType !== 'none' && targetId ? recordLabel(db, targetType, targetId) : undefined;
 
+/** Beside the order's title, which may name its machine already. */
+export function targetBesideTitle(db: Reader, order: WorkOrder): string | undefined {
+  const label = orderTargetLabel(db, order);
+  return label && order.planId && order.title.includes(label) ? undefined : label;
+}
+
 export const isOrderOverdue = (order: WorkOrder, now: Instant): boolean =>
   order.dueAt !== null && order.dueAt < now && isUnfinished(order);
 

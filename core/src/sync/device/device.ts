@@ -67,6 +67,16 @@ export class Device {
     return outcome.result === 'applied' ? null : t(outcome.reason);
   }
 
+  /** Why each of these would be refused, once those before it that can be have been saved. */
+  objections(intents: readonly Intent[]): (string | null)[] {
+    const { replay } = this.local;
+    const trial = new Overlay(replay.world);
+    return intents.map((intent) => {
+      const outcome = replay.run(this.asOp(intent), trial);
+      return outcome.result === 'applied' ? null : t(outcome.reason);
+    });
+  }
+
   /** What looks like a slip in these changes, each point once. */
   doubts(changes: readonly (Intent | Op)[]): string[] {
     const { replay } = this.local;
