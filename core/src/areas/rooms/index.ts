@@ -1,1 +1,3 @@
 export * from './model';
+export * from './room-lists';
+export { roomIdOf, roomKey, tidyRoom } from './spelling';

@@ -1,0 +1,4 @@
+import type { Asset } from '../assets/model';
+
+/** A write-off leaves `missingSince` as it is, so that an asset whose write-off is reversed is missing again. */
+export const isMissing = ({ missingSince, status }: Asset): boolean => missingSince !== null && status !== 'disposed';
