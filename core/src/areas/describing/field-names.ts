@@ -39,6 +39,8 @@ export const FIELD_NAMES: Readonly<Partial<Record<string, Message>>> = {
   deletionRequestedAt: phrase('Deletion requested'),
   description: phrase('Description'),
   displayName: phrase('Name'),
+  weeklyHours: phrase('Hours a week'),
+  wantsSummary: phrase('Morning summary'),
   disposedAt: phrase('Disposed of'),
   disposedOn: phrase('Date of disposal'),
   doneAt: phrase('Date done'),

@@ -1,9 +1,10 @@
 import { createOrganisation, updateOrganisation } from './create-organisation';
 import { closeOrganisation, leaveOrganisation, reopenOrganisation } from './leaving';
-import { chooseLanguage, eraseUser, keepAccount, renameSelf, requestDeletion } from './own-account';
+import { chooseLanguage, chooseSummary, eraseUser, keepAccount, renameSelf, requestDeletion } from './own-account';
 import { askForSupport, closeSupportMessage } from './support';
 import { archiveUnit, createUnit, restoreUnit, updateUnit } from './units';
 import { inviteUser, joinOrganisation, renewInvitation, updateUser, withdrawInvitation } from './users';
+import { setWeeklyHours } from './working-hours';
 
 export const organisationCommands = {
   'organisation create': createOrganisation,
@@ -22,6 +23,8 @@ export const organisationCommands = {
   'user leave': leaveOrganisation,
   'user rename': renameSelf,
   'user chooseLanguage': chooseLanguage,
+  'user chooseSummary': chooseSummary,
+  'user setHours': setWeeklyHours,
   'user requestDeletion': requestDeletion,
   'user keep': keepAccount,
   'user erase': eraseUser,

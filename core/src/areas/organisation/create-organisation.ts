@@ -10,6 +10,7 @@ import { isTimeZone } from '../../values/zones';
 import { MONDAY_TO_FRIDAY } from '../calendar/model';
 import { setWorkingDays, workingDaysField } from '../calendar/working-days';
 import { languageField } from './language-field';
+import { NO_PREFERENCES } from './model';
 
 const organisationFields = {
   name: field.filledText('Name'),
@@ -55,7 +56,7 @@ export const createOrganisation = command({
     ctx.create('user', payload.founderId, {
       email: payload.founderEmail ?? null,
       displayName: payload.founderName,
-      language: null,
+      ...NO_PREFERENCES,
       role: 'admin',
       unitIds: [],
       active: true,

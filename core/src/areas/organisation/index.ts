@@ -18,3 +18,4 @@ export {
   standingOf,
   type Standing,
 } from './users';
+export { weeklyHoursOf } from './working-hours';

@@ -31,6 +31,10 @@ export interface User extends Stamped {
   displayName: string;
   /** Null while they follow their device. */
   language: string | null;
+  /** Read it through `weeklyHoursOf`. */
+  weeklyHours: number | null;
+  /** Whether they get the morning summary by mail, while they are a manager or an administrator. */
+  wantsSummary: boolean;
   role: Role;
   unitIds: string[];
   /** The units that they were last taken off, whose work their device may still hold. */
@@ -47,6 +51,8 @@ export interface User extends Stamped {
   /** When the name, the address and the sign-in were removed. The id stays, for the history. */
   erasedAt: Instant | null;
 }
+
+export const NO_PREFERENCES = { language: null, weeklyHours: null, wantsSummary: true } as const;
 
 /** A call for help, from its author to the administrators. */
 export interface SupportMessage extends Stamped {
@@ -73,7 +79,7 @@ export const organisationEntities: EntityTable<OrganisationRecords> = {
   unit: { name: coded('entity.unit', 'Unit'), added: { headId: null } },
   user: {
     name: coded('entity.user', 'User'),
-    added: { pastUnits: null, newUnits: null, deactivations: 0, language: null },
+    added: { pastUnits: null, newUnits: null, deactivations: 0, ...NO_PREFERENCES },
     personal: ['email', 'displayName'],
     redact: (actor, user) =>
       isAdmin(actor) || actor.id === user.id ? user : { ...user, email: null, deletionRequestedAt: null },

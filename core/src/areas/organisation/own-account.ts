@@ -34,6 +34,17 @@ export const chooseLanguage = command({
   },
 });
 
+/** Turns the caller's morning summary by mail on or off. Only managers and administrators are sent one. */
+export const chooseSummary = command({
+  act: phrase('turn your morning summary on or off'),
+  roles: ROLES,
+  payload: field.shape({ wantsSummary: field.flag('Morning summary').required() }),
+  run(ctx, id, { wantsSummary }) {
+    needSelf(ctx, id);
+    ctx.update('user', id, { wantsSummary });
+  },
+});
+
 export const requestDeletion = command({
   act: phrase('ask for your account to be deleted'),
   roles: ROLES,

@@ -6,7 +6,7 @@ import { t } from '../../language/translate';
 import { ADMINS, ROLE_NAMES, ROLES, SERVER_ONLY } from '../../records/roles';
 import { DAY_MS, type Instant } from '../../values/dates';
 import * as field from '../../values/fields';
-import { DELETED_USER, type User } from './model';
+import { DELETED_USER, NO_PREFERENCES, type User } from './model';
 
 export const INVITATION_DAYS = 30;
 
@@ -71,7 +71,7 @@ export const inviteUser = command({
     ctx.create('user', id, {
       email: address,
       displayName: displayName?.trim() ?? nameFromAddress(address),
-      language: null,
+      ...NO_PREFERENCES,
       role,
       unitIds: [...new Set(unitIds)],
       active: true,
