@@ -41,6 +41,9 @@ const BOOKKEEPING = new Set([
   'updatedAt',
   'statusMark',
   'meterReadAt',
+  // A count stamps every asset that it saw, and its own lines have their entries.
+  'lastSeenAt',
+  'unpaddedTag',
 ]);
 
 /** One write for each record that an op touched, from its first state to its last. */

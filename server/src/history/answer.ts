@@ -4,6 +4,7 @@ import { languageFor } from '../language/languages';
 import type { Services } from '../services';
 import { Effort, TooMuchWork, type Allowance } from '../workload/effort';
 import { longRead } from '../workload/long-read';
+import { campaign } from './campaign';
 import { compliance, counts, report } from './figures';
 import { PastReader } from './past-reader';
 import { locations, orders, record, records } from './records';
@@ -12,7 +13,7 @@ type Answers = {
   [Name in QuestionName]: (past: PastReader, query: HistoryQuery<Name>) => Promise<HistoryAnswer<Name>>;
 };
 
-const ANSWERS: Answers = { record, records, orders, locations, counts, report, compliance };
+const ANSWERS: Answers = { record, records, orders, locations, counts, campaign, report, compliance };
 
 export interface Question<Name extends QuestionName = QuestionName> {
   name: Name;

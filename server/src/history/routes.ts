@@ -52,6 +52,7 @@ export const HISTORY_ROUTES: Record<QuestionName, { query: AnyObjectSchema; role
   },
   locations: { query: object({ before }) },
   counts: { query: object({}) },
+  campaign: { roles: OFFICE, query: object({ id: field.id('id').required() }) },
   report: {
     roles: OFFICE,
     query: object({

@@ -140,6 +140,11 @@ export const REPLIES = {
   CountResults: having({
     results: { type: 'object', additionalProperties: having({ expected: whole, found: whole, missing: whole }) },
   }),
+  CampaignResult: having({
+    totals: having({ found: whole, elsewhere: whole, missing: whole, toFind: whole, unknown: whole }),
+    units: listOf(having({ id: text, progress: text, found: whole, missing: whole })),
+    lines: listOf(having({ outcome: text, assetId: orNull(text), unitId: text, countId: text })),
+  }),
   Report: having({
     totals: listOf(figure),
     chart: having({ title: text, bars: listOf(figure) }),

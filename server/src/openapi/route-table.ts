@@ -124,6 +124,11 @@ export function describeRoutes(): Record<string, DescribedRoute> {
       gives: 'Past',
     },
     'GET /history/counts': { summary: "Each count's result", query: history('counts'), gives: 'CountResults' },
+    'GET /history/campaign': {
+      summary: "A campaign's combined result",
+      query: history('campaign'),
+      gives: 'CampaignResult',
+    },
     'GET /history/report': { summary: 'A report over any period', query: history('report'), gives: 'Report' },
     'GET /history/compliance': {
       summary: 'Compliance over any period',

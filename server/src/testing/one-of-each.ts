@@ -8,7 +8,7 @@ async function addAssets({ act, newId, units, read }: SampleTown): Promise<void>
     'manager',
     [
       ['asset create', id, { tag: 'OLD-1', name: 'Ladder', unitId: units.townHall, valueCents: 12_350 }],
-      ['asset update', id, { tag: '00123' }],
+      ['asset update', id, { tag: '00123', location: 'Store room' }],
       ['transfer create', newId(), { fromUnitId: units.townHall, toUnitId: units.depot, reason, assetIds: [id] }],
     ],
     2,
@@ -25,6 +25,7 @@ async function addAssets({ act, newId, units, read }: SampleTown): Promise<void>
   // The later of two rival moves leaves a notice for the author of the earlier.
   await act('admin', [['asset move', id, { fromUnitId: units.depot, toUnitId: units.school, reason }]], 1);
   await act('manager', [['asset move', id, { fromUnitId: units.depot, toUnitId: units.clinic, reason }]]);
+  await act('manager', [['campaign create', newId(), { name: 'Inventory', unitIds: [units.clinic] }]]);
   const countId = await read((source) => countIdFor(new SourceReader(source), units.clinic));
   await act('technician', [
     ['stocktake create', countId, { unitId: units.clinic }],

@@ -1,4 +1,12 @@
-import { ASSET_STATE_NAMES, isLoanOverdue, t, type Asset, type AssetState, type CalendarDate } from '@fmm/core';
+import {
+  ASSET_STATE_NAMES,
+  isLoanOverdue,
+  isMissing,
+  t,
+  type Asset,
+  type AssetState,
+  type CalendarDate,
+} from '@fmm/core';
 import type { Tone } from '../../theme';
 import type { BadgeLook, Optional } from '../../types/look';
 
@@ -10,6 +18,7 @@ const TONES: Record<AssetState, Tone> = {
   in_transit: 'violet',
   on_loan: 'violet',
   overdue: 'red',
+  missing: 'red',
 };
 
 export const assetBadge = (state: AssetState): BadgeLook => ({
@@ -19,6 +28,7 @@ export const assetBadge = (state: AssetState): BadgeLook => ({
 
 export const assetBadges = (asset: Asset, today: CalendarDate): Optional<BadgeLook> => [
   assetBadge(asset.status),
+  isMissing(asset) && assetBadge('missing'),
   asset.transferId && assetBadge('in_transit'),
   asset.loan && assetBadge(isLoanOverdue(asset, today) ? 'overdue' : 'on_loan'),
 ];

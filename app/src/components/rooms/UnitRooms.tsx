@@ -75,7 +75,6 @@ export function UnitRooms({ unitId, moreActions }: UnitRoomsProps) {
   const mayChange = useRoleMay()('unit renameRoom');
   const [open, setOpen] = useState<RoomInUse & { step?: 'move' | 'rename' }>();
   const close = () => setOpen(undefined);
-  const filterFor = (room: string) => ({ unit: unitId, room });
   const leaving = (action: Action): Action => ({
     ...action,
     onPress() {
@@ -88,7 +87,7 @@ export function UnitRooms({ unitId, moreActions }: UnitRoomsProps) {
       leaving({
         label: t('See its assets'),
         icon: 'cube-outline',
-        onPress: () => nav.navigate('Assets', filterFor(chosen.room)),
+        onPress: () => nav.navigate('Assets', { unit: unitId, room: chosen.room }),
       }),
       mayChange && {
         label: t('Move its contents'),

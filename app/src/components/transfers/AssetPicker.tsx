@@ -1,9 +1,10 @@
-import { assetCount, assetLabel, movableIn, roomsOf, t, unitName } from '@fmm/core';
+import { assetCount, assetLabel, isInRoom, movableIn, roomsAmong, t, unitName } from '@fmm/core';
 import { useMemo } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
 import { dotted } from '../../utils/lists';
 import { useFormField } from '../form/fields';
+import { roomOptions } from '../rooms/RoomChoices';
 import { OptionSheet } from '../ui/OptionSheet';
 
 export type PickingWay = 'list' | 'everything';
@@ -66,14 +67,10 @@ export function AssetPicker({ way, chosen, onChange, onWay }: AssetPickerProps) 
   }
   const places = [
     { value: WHOLE_UNIT, label: t('All of {unit}', { unit }), detail: assetCount(assets.length) },
-    ...roomsOf(assets).map(({ room, count }) => ({
-      value: room,
-      label: room,
-      detail: assetCount(count),
-    })),
+    ...roomOptions(roomsAmong(assets)),
   ];
-  const empty = ([place]: string[]) => {
-    const there = assets.filter(({ location }) => place === WHOLE_UNIT || location === place);
+  const empty = ([place = WHOLE_UNIT]: string[]) => {
+    const there = place === WHOLE_UNIT ? assets : assets.filter(isInRoom(place));
     onChange([...new Set([...chosen, ...there.map(({ id }) => id)])]);
   };
   return <OptionSheet title={t('Move everything in…')} options={places} chosen={[]} onChange={empty} onClose={close} />;

@@ -1,4 +1,4 @@
-import { phrase } from '../../language/message';
+import { coded, phrase } from '../../language/message';
 import { paged, query } from '../../records/query';
 import type { Reader } from '../../records/types';
 import { countBy, groupBy } from '../../values/collections';
@@ -6,6 +6,9 @@ import type { CalendarDate } from '../../values/dates';
 import { MAX_CENTS } from '../../values/fields';
 import { compareKeys, compareText, naturalKey, textSearch } from '../../values/text';
 import { unitNameKey } from '../organisation/units';
+import { isInRoom } from '../rooms/room-lists';
+import { roomKey } from '../rooms/spelling';
+import { isMissing } from '../stocktakes/missing';
 import { keptSorted } from './kept-sorted';
 import { isLoanOverdue } from './loans';
 import { ASSET_STATUS_NAMES, type Asset } from './model';
@@ -35,7 +38,7 @@ export const REGISTER_ORDERS = {
   name: { label: phrase('By name'), arrange: thenByTag((asset) => naturalKey(asset.name)) },
   room: {
     label: phrase('By room'),
-    arrange: thenByTag((asset) => (asset.location ? naturalKey(asset.location) : '\uffff')),
+    arrange: thenByTag((asset) => (asset.location ? naturalKey(roomKey(asset.location)) : '\uffff')),
   },
   value: { label: phrase('Highest value'), arrange: thenByTag((asset) => highestFirst(asset.valueCents ?? -1)) },
   changed: { label: phrase('Last changed'), arrange: thenByTag((asset) => highestFirst(Date.parse(asset.updatedAt))) },
@@ -49,23 +52,26 @@ export const ASSET_STATE_NAMES = {
   in_transit: LINE_STATE_NAMES.in_transit,
   on_loan: phrase('On loan'),
   overdue: phrase('Loan overdue'),
+  missing: coded('countOutcome.missing', 'Missing'),
 };
 
 export type AssetState = keyof typeof ASSET_STATE_NAMES;
 
 function isInState(asset: Asset, state: string, today: CalendarDate): boolean {
   if (state === 'in_transit') return asset.transferId !== null;
+  if (state === 'missing') return isMissing(asset);
   if (state === 'on_loan') return asset.loan !== null;
   return state === 'overdue' ? isLoanOverdue(asset, today) : asset.status === state;
 }
 
 function countStates(assets: readonly Asset[], today: CalendarDate): Record<AssetState, number> {
-  const counts = { in_use: 0, storage: 0, repair: 0, disposed: 0, in_transit: 0, on_loan: 0, overdue: 0 };
+  const counts = { in_use: 0, storage: 0, repair: 0, disposed: 0, in_transit: 0, on_loan: 0, overdue: 0, missing: 0 };
   for (const asset of assets) {
     counts[asset.status]++;
     if (asset.transferId) counts.in_transit++;
     if (asset.loan) counts.on_loan++;
     if (isLoanOverdue(asset, today)) counts.overdue++;
+    if (isMissing(asset)) counts.missing++;
   }
   return counts;
 }
@@ -97,6 +103,7 @@ const NARROWINGS = {
     const wanted = new Set([...spellings(db).keys()].filter((each) => categoryKey(each) === categoryKey(category)));
     return (asset) => wanted.has(asset.category);
   },
+  room: (_db, room) => isInRoom(room),
   condition: (_db, condition) => (asset) => asset.condition === condition,
 } satisfies Record<string, (db: Reader, value: string) => (asset: Asset) => boolean>;
 
@@ -143,8 +150,3 @@ export const movableIn = (db: Reader, unitId: string): Asset[] =>
     .find('asset', 'unitId', unitId)
     .filter(({ status, transferId }) => status !== 'disposed' && !transferId)
     .sort((a, b) => compareText(a.tag, b.tag));
-
-export const roomsOf = (assets: readonly Asset[]): { room: string; count: number }[] =>
-  [...countBy(assets, (asset) => asset.location)]
-    .flatMap(([room, count]) => (room ? [{ room, count }] : []))
-    .sort((a, b) => compareText(a.room, b.room));

@@ -65,6 +65,8 @@ export interface Asset extends Stamped {
   tag: string;
   /** The tag without case or outer spaces, unique in the organisation. */
   tagKey: string;
+  /** Its `tagKey` without leading zeros, if it has any. */
+  unpaddedTag: string | null;
   name: string;
   category: string | null;
   /** Whose books it is on. In transit, that is still the sender. */
@@ -118,6 +120,7 @@ export const BLANK_ASSET_FIELDS = {
   reversals: null,
   lastSeenAt: null,
   missingSince: null,
+  unpaddedTag: null,
 } satisfies Partial<Asset>;
 
 /** Nothing in the books may be dated before this. It is empty if no disposal was ever reversed. */
@@ -204,6 +207,8 @@ export interface Transfer extends Stamped, ReasonCode {
   /** Who answers for the assets there, if not its head. */
   custodianId: string | null;
   returnBy: CalendarDate | null;
+  /** Each asset goes into a room with the name of the one that it leaves. */
+  keepRooms: boolean;
   withReceipt: boolean;
   status: 'in_transit' | 'closed';
   lines: TransferLine[];
@@ -216,6 +221,7 @@ export interface Transfer extends Stamped, ReasonCode {
 interface FormerTag extends Stamped {
   assetId: string;
   tagKey: string;
+  unpaddedTag: string | null;
 }
 
 /** Tells someone that their move did not hold: a later one overtook it, or their transfer was refused. */
@@ -265,7 +271,7 @@ export const assetEntities: EntityTable<AssetRecords> = {
           ({ id, status }) => status === 'in_transit' || db.all('moveNotice').some((each) => each.transferId === id),
         ),
     units: ['fromUnitId', 'toUnitId'],
-    added: { undone: [], custodianId: null, ...NO_REASON_CODE },
+    added: { undone: [], keepRooms: false, custodianId: null, ...NO_REASON_CODE },
   },
   assetMovement: {
     name: coded('entity.assetMovement', 'Movement'),
@@ -274,7 +280,12 @@ export const assetEntities: EntityTable<AssetRecords> = {
     historyOnly: true,
     added: { assetVersion: null, priorCustodianId: null, ...NO_REASON_CODE },
   },
-  formerTag: { name: coded('entity.formerTag', 'Former tag'), parents: itsAsset, historyOnly: true },
+  formerTag: {
+    name: coded('entity.formerTag', 'Former tag'),
+    parents: itsAsset,
+    historyOnly: true,
+    added: { unpaddedTag: null },
+  },
   moveNotice: {
     name: coded('entity.moveNotice', 'Notice'),
     audience: (actor, notice) => actor.id === notice.userId,

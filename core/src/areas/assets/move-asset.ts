@@ -4,6 +4,7 @@ import { coded, phrase } from '../../language/message';
 import { MAINTAINERS, MANAGERS } from '../../records/roles';
 import * as field from '../../values/fields';
 import { unitName } from '../organisation/names';
+import { spellRoom } from '../rooms/spelling';
 import { doubtMoveDate, doubtReturnDate } from './doubts';
 import { conflictIfMovedAway, isOvertaken, wasLentUnseen, winRace } from './move-races';
 import { moveObstacle, performMove } from './perform-move';
@@ -41,7 +42,7 @@ export const moveAsset = command({
     const endsLoan = !move.returnBy && wasLentUnseen(ctx, asset, fromUnitId);
     winRace(ctx, asset, move.toUnitId, endsLoan);
     if (asset.unitId !== move.toUnitId) performMove(ctx, asset, { ...move, endsLoan });
-    else ctx.update('asset', id, { loan: null, location: move.location?.trim() || undefined });
+    else ctx.update('asset', id, { loan: null, location: spellRoom(ctx, asset.unitId, move.location) ?? undefined });
   },
   doubt: (ctx, id, { movedAt, returnBy }) =>
     doubtMoveDate(ctx, [ctx.need('asset', id)], movedAt) ?? doubtReturnDate(ctx, returnBy),

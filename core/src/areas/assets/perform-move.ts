@@ -7,6 +7,7 @@ import type { CalendarDate, Instant } from '../../values/dates';
 import { dateIn } from '../../values/zones';
 import { changeCustody, stillServing } from '../custody/chains';
 import { unitName } from '../organisation/names';
+import { spellRoom } from '../rooms/spelling';
 import type { Asset, AssetMovement, Loan, Transfer } from './model';
 
 export const DATE_OF_MOVE = phrase('The date of a move');
@@ -22,7 +23,7 @@ export interface Move {
   movedAt?: string | null;
   returnBy?: CalendarDate | null;
   stocktakeId?: string;
-  transfer?: Pick<Transfer, 'id' | 'number'>;
+  transfer?: Pick<Transfer, 'id' | 'number' | 'createdAt' | 'keepRooms'>;
   reverses?: AssetMovement;
   /** It was made for good, by someone who did not know of the loan that the asset is now on. */
   endsLoan?: boolean;
@@ -78,16 +79,21 @@ function loanAfter({ loan, unitId, location }: Asset, { toUnitId, returnBy, reve
   return returnBy ? { lenderUnitId: unitId, lenderLocation: location, returnBy } : null;
 }
 
-function roomAfter({ loan }: Asset, { toUnitId, location, reverses }: Move): string | null {
-  const comesHome = !reverses && loan?.lenderUnitId === toUnitId;
-  return location?.trim() || (comesHome ? loan.lenderLocation : null);
+function roomAfter(ctx: Context, asset: Asset, move: Move, last: AssetMovement | undefined): string | null {
+  const { toUnitId, location, reverses, transfer } = move;
+  const comesHome = !reverses && asset.loan?.lenderUnitId === toUnitId;
+  return (
+    (transfer?.keepRooms ? spellRoom(ctx, toUnitId, asset.location) : null) ??
+    spellRoom(ctx, toUnitId, location, (reverses ?? transfer)?.createdAt) ??
+    (comesHome ? spellRoom(ctx, toUnitId, asset.loan?.lenderLocation, last?.createdAt) : null)
+  );
 }
 
 /** Adds the next link to an asset's chain. Whether the move is allowed is for the caller to check. */
 export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement {
   const { toUnitId, transfer, stocktakeId } = move;
   const last = ctx.get('assetMovement', asset.lastMovementId);
-  const location = roomAfter(asset, move);
+  const location = roomAfter(ctx, asset, move, last);
   const reason = storedReason(move.reason);
   const movement = ctx.create('assetMovement', ctx.newId('assetMovement', asset.id), {
     assetId: asset.id,

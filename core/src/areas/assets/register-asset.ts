@@ -5,7 +5,8 @@ import { coded, phrase } from '../../language/message';
 import { MAINTAINERS } from '../../records/roles';
 import * as field from '../../values/fields';
 import { unitName } from '../organisation/names';
-import { LONGEST_TAG, qrValueOf, tagKeyOf } from './codes';
+import { roomKey, spellRoom } from '../rooms/spelling';
+import { keysOfTag, LONGEST_TAG, qrValueOf, tagKeyOf } from './codes';
 import { doubtAcquisition } from './doubts';
 import { BLANK_ASSET_FIELDS, CONDITIONS, KEPT_STATUSES, type Asset, type KeptStatus } from './model';
 import { conflictIfMovedAway, missedLastMove } from './move-races';
@@ -45,23 +46,24 @@ function isTagTaken(ctx: Pick<Context, 'source'>, tag: string, byOtherThan?: str
   return holders.some(({ id }) => id !== byOtherThan) || formerHolders.some(({ assetId }) => assetId !== byOtherThan);
 }
 
-function claimTag(ctx: Context, assetId: string, tag: string): { tag: string; tagKey: string } {
+function claimTag(ctx: Context, assetId: string, tag: string): Pick<Asset, 'tag' | 'tagKey' | 'unpaddedTag'> {
   if (isTagTaken(ctx, tag, assetId)) reject('asset.tagTaken', 'Tag {tag} is already taken', { tag: tag.trim() });
-  return { tag: tag.trim(), tagKey: tagKeyOf(tag) };
+  return { tag: tag.trim(), ...keysOfTag(tag) };
 }
 
 type NewAsset = Pick<Asset, 'tag' | 'name' | 'unitId'> & Details & { status?: KeptStatus };
 
 /** Every asset starts here, whichever command registers it. */
 function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
-  const { tag, tagKey } = claimTag(ctx, id, fields.tag);
+  const location = spellRoom(ctx, fields.unitId, fields.location);
+  const { tag, tagKey, unpaddedTag } = claimTag(ctx, id, fields.tag);
   const asset = ctx.create('asset', id, {
     tag,
     tagKey,
     name: fields.name.trim(),
     category: fields.category ?? null,
     unitId: fields.unitId,
-    location: fields.location ?? null,
+    location,
     serial: fields.serial ?? null,
     status: fields.status ?? 'in_use',
     qrValue: qrValueOf(ctx.actor.orgId, id),
@@ -73,6 +75,7 @@ function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
     transitToUnitId: null,
     loan: null,
     ...BLANK_ASSET_FIELDS,
+    unpaddedTag,
     condition: fields.condition ?? null,
     brand: cleared(fields.brand) ?? null,
     model: cleared(fields.model) ?? null,
@@ -118,8 +121,10 @@ export function editAssets(ctx: Context, assets: readonly Asset[], { extra, ...t
     supplier: cleared(typed.supplier),
     notes: cleared(typed.notes),
   };
-  for (const asset of assets)
-    ctx.update('asset', asset.id, { ...changes, extra: withOwnValues(asset.extra, ownValues) });
+  for (const asset of assets) {
+    const location = typed.location === undefined ? undefined : spellRoom(ctx, asset.unitId, typed.location);
+    ctx.update('asset', asset.id, { ...changes, location, extra: withOwnValues(asset.extra, ownValues) });
+  }
 }
 
 /** Changes the fields that it gives, and within `extra` only the names that it gives. A blank clears one. */
@@ -131,7 +136,11 @@ export const updateAsset = command({
     conflictIfMovedAway(ctx, id, 'edit');
     const asset = needHeldAsset(ctx, id);
     const { tagKey } = asset;
-    if (changes.location !== undefined && changes.location !== asset.location && missedLastMove(ctx, asset)) {
+    if (
+      changes.location !== undefined &&
+      roomKey(changes.location) !== roomKey(asset.location) &&
+      missedLastMove(ctx, asset)
+    ) {
       // The room that was typed is one of the unit that the asset has left.
       delete changes.location;
       ctx.notice = coded('asset.roomKept', '{tag} was moved to {unit} meanwhile, so the room from that move was kept', {
@@ -141,7 +150,7 @@ export const updateAsset = command({
     }
     const claimed = tag ? claimTag(ctx, id, tag) : undefined;
     if (claimed && claimed.tagKey !== tagKey && ctx.find('formerTag', 'tagKey', tagKey).length === 0) {
-      ctx.create('formerTag', ctx.newId('formerTag'), { assetId: id, tagKey });
+      ctx.create('formerTag', ctx.newId('formerTag'), { assetId: id, ...keysOfTag(tagKey) });
     }
     if (claimed) ctx.update('asset', id, claimed);
     editAssets(ctx, [asset], changes);

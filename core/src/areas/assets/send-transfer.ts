@@ -9,6 +9,7 @@ import type { Reader } from '../../records/types';
 import * as field from '../../values/fields';
 import { stillServing } from '../custody/chains';
 import { unitName } from '../organisation/names';
+import { spellRoom } from '../rooms/spelling';
 import { assetLabel } from './codes';
 import { doubtMoveDate, doubtReturnDate } from './doubts';
 import type { Asset, LeftOutLine } from './model';
@@ -71,12 +72,22 @@ function sortLoad(ctx: Context, assetIds: string[], ends: { fromUnitId: string; 
 export const sendTransfer = command({
   act: phrase('send a transfer'),
   roles: MAINTAINERS,
-  payload: field.shape({ ...moveFields, assetIds: transferAssetIds, withReceipt: field.flag('With receipt') }),
-  run(ctx, id, { fromUnitId, toUnitId, assetIds, withReceipt = false, location, returnBy = null, ...typed }) {
+  payload: field.shape({
+    ...moveFields,
+    assetIds: transferAssetIds,
+    withReceipt: field.flag('With receipt'),
+    keepRooms: field.flag('Keep the rooms'),
+  }),
+  run(
+    ctx,
+    id,
+    { fromUnitId, toUnitId, assetIds, withReceipt = false, location, returnBy = null, keepRooms = false, ...typed },
+  ) {
     const reason = reasonGiven(typed.reason, typed.reasonCode);
     const custodianId = stillServing(ctx, typed.custodianId);
     if (fromUnitId === toUnitId) reject('transfer.sameUnit', 'A transfer must go to another unit');
     const { load, leftOut } = sortLoad(ctx, assetIds, { fromUnitId, toUnitId });
+    const room = spellRoom(ctx, toUnitId, location);
     const source = ctx.need('unit', fromUnitId);
     if (!ctx.worksIn(fromUnitId)) reject('unit.notYours', "You don't work in {unit}", { unit: source.name });
     ctx.needOpenUnit(toUnitId);
@@ -89,7 +100,8 @@ export const sendTransfer = command({
       fromUnitId,
       toUnitId,
       ...storedReason(reason),
-      location: location?.trim() || null,
+      location: room,
+      keepRooms,
       custodianId,
       returnBy,
       withReceipt,

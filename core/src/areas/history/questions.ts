@@ -3,6 +3,7 @@ import type { CalendarDate } from '../../values/dates';
 import type { Compliance, ComplianceQuery } from '../compliance/compliance';
 import type { ReportKind } from '../reports/catalogue';
 import type { ReportFilter } from '../reports/report';
+import type { CampaignResult } from '../stocktakes/campaign-result';
 import type { CountResult, SentReport } from './figures';
 
 /** The records that have a past of their own. */
@@ -39,6 +40,7 @@ export interface HistoryQuestions {
   orders: { query: OrderSearch & { before: CalendarDate }; answer: Past };
   locations: { query: { before: CalendarDate }; answer: Past };
   counts: { query: object; answer: { results: Record<string, CountResult> } };
+  campaign: { query: { id: string }; answer: CampaignResult };
   report: { query: ReportFilter & { kind: ReportKind; rows?: RowsWanted }; answer: SentReport };
   compliance: { query: ComplianceQuery & { rows?: RowsWanted }; answer: Compliance };
 }

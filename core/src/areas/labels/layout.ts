@@ -3,6 +3,7 @@ import { inChunks } from '../../values/collections';
 import * as field from '../../values/fields';
 import { compareText } from '../../values/text';
 import type { Asset } from '../assets/model';
+import { tidyRoom } from '../rooms/spelling';
 import { labelsPerSheet, type LabelStock } from './stocks';
 
 export type Labelled = Pick<Asset, 'tag' | 'name' | 'qrValue'>;
@@ -32,7 +33,7 @@ export const assetsToLabel = (db: Reader, unitId: string): Asset[] =>
   db
     .find('asset', 'unitId', unitId)
     .filter(({ status }) => status !== 'disposed')
-    .sort((a, b) => compareText(a.location ?? '', b.location ?? '') || compareText(a.tag, b.tag));
+    .sort((a, b) => compareText(tidyRoom(a.location), tidyRoom(b.location)) || compareText(a.tag, b.tag));
 
 /** What each position of each sheet holds. The positions before the start are null. */
 export const labelSheets = <T>(items: readonly T[], { stock, start }: LabelSetup): (T | null)[][] =>

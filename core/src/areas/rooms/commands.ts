@@ -5,7 +5,7 @@ import { t } from '../../language/translate';
 import { MAINTAINERS } from '../../records/roles';
 import * as field from '../../values/fields';
 import { isOvertaken } from '../assets/move-races';
-import { assetsInRoom, inRoom } from './room-lists';
+import { assetsInRoom, isInRoom } from './room-lists';
 import { nameRoom, roomIdOf, roomKey, roomMeant, spellRoom, tidyRoom } from './spelling';
 
 const MOST_ASSETS_PLACED = 10_000;
@@ -60,11 +60,11 @@ const renameRoom = command({
     const old = roomMeant(ctx, unitId, location, ctx.now);
     const other = roomMeant(ctx, unitId, name, ctx.now);
     const unit = ctx.needOwnUnit(unitId).name;
-    const contents = inRoom(assets, old?.name ?? location);
+    const contents = assets.filter(isInRoom(old?.name ?? location));
     if (contents.length === 0)
       conflict('room.gone', '{unit} has no room called {room}', { unit, room: tidyRoom(location) });
     const from = old ?? nameRoom(ctx, unitId, location);
-    const merges = other && other.id !== from.id && inRoom(assets, other.name).length > 0;
+    const merges = other && other.id !== from.id && assets.some(isInRoom(other.name));
     const to = merges ? other : nameRoom(ctx, unitId, name);
     if (to.id !== from.id) ctx.update('room', from.id, { becameId: to.id, renamedAt: ctx.now });
     for (const { id } of contents) ctx.update('asset', id, { location: to.name });

@@ -23,12 +23,14 @@ export function roomsAmong(assets: readonly Pick<Asset, 'location'>[]): RoomInUs
     .sort((a, b) => compareText(a.room, b.room));
 }
 
-/** Those of these assets that are in a room, however each spells it. */
-export function inRoom<Placed extends Pick<Asset, 'location'>>(assets: readonly Placed[], room: string): Placed[] {
+/** Tells whether an asset is in a room, however it spells it. */
+export function isInRoom(room: string): (asset: Pick<Asset, 'location'>) => boolean {
   const key = roomKey(room);
-  const spellings = new Set(assets.map(({ location }) => location));
-  const wanted = new Set([...spellings].filter((spelling) => roomKey(spelling) === key));
-  return assets.filter(({ location }) => wanted.has(location));
+  const verdicts = new Map<string | null, boolean>();
+  return ({ location }) => {
+    if (!verdicts.has(location)) verdicts.set(location, roomKey(location) === key);
+    return verdicts.get(location) === true;
+  };
 }
 
 const heldBy = (db: Reader, unitId: string): Asset[] =>
@@ -39,7 +41,8 @@ export const roomsIn = query((db, unitId: string | undefined) =>
   roomsAmong(unitId ? heldBy(db, unitId) : db.all('asset').filter(({ status }) => status !== 'disposed')),
 );
 
-export const assetsInRoom = (db: Reader, unitId: string, room: string): Asset[] => inRoom(heldBy(db, unitId), room);
+export const assetsInRoom = (db: Reader, unitId: string, room: string): Asset[] =>
+  heldBy(db, unitId).filter(isInRoom(room));
 
 export const roomChangesOf = (db: Reader, assetId: string): readonly RoomChange[] =>
   db.find('roomChange', 'assetId', assetId);

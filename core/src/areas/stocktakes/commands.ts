@@ -7,12 +7,14 @@ import { derivedId } from '../../values/ids';
 import { performMove } from '../assets/perform-move';
 import { moveBehind } from '../assets/undoing';
 import { unitName } from '../organisation/names';
+import { campaignCommands } from './campaigns';
 import { correctionObstacle, countIdFor, findingsOf, NO_CORRECTION } from './findings';
 import type { StocktakeLine } from './model';
+import { correctedAssetIds, correctRooms } from './room-corrections';
 import { scanCodes, takeBackScan, writeLine } from './scan';
+import { foundByMoving, reportFound, stampFindings, withdrawMissing } from './stamps';
 
-const MOST_CORRECTIONS = 10_000;
-
+/** Starts a count of a unit. Without `orJoin`, it conflicts if the unit has an open count under another id. */
 const startCount = command({
   act: phrase('start a count'),
   roles: MAINTAINERS,
@@ -41,6 +43,10 @@ const startCount = command({
   },
 });
 
+/**
+ * Fixes a count's result. What was scanned gets `lastSeenAt` and any condition that was noted, and what was not gets
+ * `missingSince`.
+ */
 const closeCount = command({
   act: phrase('close a count'),
   roles: MANAGERS,
@@ -49,24 +55,22 @@ const closeCount = command({
     const count = ctx.need('stocktake', id);
     if (count.status === 'closed') conflict('stocktake.closedAlready', 'This count is closed already');
     const superseded = new Set(ctx.find('stocktakeLine', 'stocktakeId', id).map((line) => line.id));
-    for (const { id: findingId, ...finding } of findingsOf(ctx, count)) {
+    const findings = findingsOf(ctx, count);
+    for (const { id: findingId, ...finding } of findings) {
       const lineId = superseded.delete(findingId) ? findingId : derivedId(id, 'asset', findingId);
       writeLine(ctx, lineId, { ...finding, stocktakeId: id });
     }
     for (const lineId of superseded) ctx.remove('stocktakeLine', lineId);
-    ctx.update('stocktake', id, { status: 'closed', closedAt: ctx.now, closedBy: ctx.actor.id }, { action: 'status' });
+    const closing = { status: 'closed', closedAt: ctx.now, closedBy: ctx.actor.id } as const;
+    stampFindings(ctx, ctx.update('stocktake', id, closing, { action: 'status' }), findings);
   },
 });
 
+/** Moves up to 10,000 misplaced assets to the unit whose closed count scanned them. */
 const acceptCorrections = command({
   act: phrase("accept a count's corrections"),
   roles: MANAGERS,
-  payload: field.shape({
-    assetIds: field
-      .ids('Assets', MOST_CORRECTIONS)
-      .min(1, coded('stocktake.noAssetChosen', 'Choose an asset'))
-      .required(),
-  }),
+  payload: field.shape({ assetIds: correctedAssetIds }),
   run(ctx, id, { assetIds }) {
     const count = ctx.need('stocktake', id);
     if (count.status === 'open') reject('stocktake.stillOpen', 'Close the count first');
@@ -108,14 +112,17 @@ const acceptCorrections = command({
   },
 });
 
+/** Deletes a count that no move cites. What it alone held to be missing is so no longer. */
 const deleteCount = command({
   act: phrase('delete a count'),
   roles: MANAGERS,
   payload: field.nothing(),
   run(ctx, id) {
-    const lines = ctx.find('stocktakeLine', 'stocktakeId', ctx.need('stocktake', id).id);
+    const count = ctx.need('stocktake', id);
+    const lines = ctx.find('stocktakeLine', 'stocktakeId', id);
     if (lines.some(({ movementId }) => movementId))
       reject('stocktake.cited', "Moves cite this count, so it can't be deleted");
+    withdrawMissing(ctx, count, lines);
     for (const line of lines) ctx.remove('stocktakeLine', line.id);
     ctx.remove('stocktake', id);
   },
@@ -127,7 +134,10 @@ export const stocktakeCommands = {
   'stocktake unscan': takeBackScan,
   'stocktake close': closeCount,
   'stocktake accept': acceptCorrections,
+  'stocktake correctRooms': correctRooms,
   'stocktake delete': deleteCount,
+  'asset found': reportFound,
+  ...campaignCommands,
 };
 
 const lineFollowsUndo = reaction('assetMovement', (ctx, movement) => {
@@ -138,4 +148,4 @@ const lineFollowsUndo = reaction('assetMovement', (ctx, movement) => {
   if (line) ctx.update('stocktakeLine', line.id, { undoneAt: undone ? movement.movedAt : null });
 });
 
-export const stocktakeReactions: Reaction[] = [lineFollowsUndo];
+export const stocktakeReactions: Reaction[] = [lineFollowsUndo, foundByMoving];

@@ -5,9 +5,10 @@ import { t } from '../../language/translate';
 import { entityName } from '../../records/entity-names';
 import type { Reader } from '../../records/types';
 import { groupBy } from '../../values/collections';
-import { foldText } from '../../values/text';
+import { CONDITION_NAMES } from '../assets/model';
 import type { Organisation } from '../organisation/model';
 import { unitName, userName } from '../organisation/names';
+import { roomKey } from '../rooms/spelling';
 import { findingsInOrder, findingsOf, totalsOf } from './findings';
 import { COUNT_OUTCOME_NAMES, type CountOutcome, type Finding, type Stocktake } from './model';
 
@@ -20,9 +21,7 @@ export function findingNote(db: Reader, count: Stocktake, finding: Finding): str
   const unit = unitName(db, listedUnitId);
   switch (outcome) {
     case 'found':
-      return location && listedLocation && foldText(location) !== foldText(listedLocation)
-        ? t('In another room')
-        : null;
+      return location && listedLocation && roomKey(location) !== roomKey(listedLocation) ? t('In another room') : null;
     case 'missing':
       return null;
     case 'misplaced':
@@ -59,6 +58,7 @@ export function countDocument(db: Reader, count: Stocktake, { timeZone }: Organi
   const outcomes = WORST_FIRST.filter((outcome) => outcome !== 'unchecked' || totals.unchecked > 0);
   const signed = (at: string, by: string | null) =>
     t('{when}, by {who}', { when: dateAndTime(at, timeZone), who: userName(db, by) });
+  const notesCondition = findings.some(({ condition }) => condition);
   const rows = outcomes
     .flatMap((outcome) => byOutcome.get(outcome) ?? [])
     .map((finding) => [
@@ -71,6 +71,7 @@ export function countDocument(db: Reader, count: Stocktake, { timeZone }: Organi
       finding.seenBy && userName(db, finding.seenBy),
       finding.seenAt && dateAndTime(finding.seenAt, timeZone),
       findingNote(db, count, finding),
+      ...(notesCondition ? [finding.condition && t(CONDITION_NAMES[finding.condition])] : []),
     ]);
   return {
     title: `${countTitle(count)}: ${unitName(db, count.unitId)}`,
@@ -82,7 +83,7 @@ export function countDocument(db: Reader, count: Stocktake, { timeZone }: Organi
       ],
       ...outcomes.map((outcome) => [t(COUNT_OUTCOME_NAMES[outcome]), formatNumber(totals[outcome])] as const),
     ],
-    tables: [{ columns: columns(), rows }],
+    tables: [{ columns: [...columns(), ...(notesCondition ? [{ title: t('Condition') }] : [])], rows }],
     signatures: [t('Counted by'), t('Approved by')],
   };
 }

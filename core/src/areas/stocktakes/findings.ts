@@ -8,6 +8,7 @@ import { compareKeys, compareText, textSearch } from '../../values/text';
 import { assetByCode, tagKeyOf } from '../assets/codes';
 import type { Asset } from '../assets/model';
 import { moveObstacle } from '../assets/perform-move';
+import { tidyRoom } from '../rooms/spelling';
 import { COUNT_OUTCOMES, type CountOutcome, type Finding, type Listing, type Stocktake } from './model';
 
 export const scannedLineId = (countId: string, code: string): string => derivedId(countId, 'code', tagKeyOf(code));
@@ -29,7 +30,7 @@ export function listingOf({ id, tag, name, unitId, location, valueCents }: Asset
 
 const isHeld = (asset: Asset, { unitId }: Stocktake): boolean => asset.unitId === unitId && asset.status !== 'disposed';
 
-function changedPlaceSince(db: Reader, asset: Asset, since: Instant): boolean {
+export function changedPlaceSince(db: Reader, asset: Asset, since: Instant): boolean {
   const changedAt = asset.disposedAt ?? db.get('assetMovement', asset.lastMovementId)?.createdAt;
   return changedAt !== undefined && changedAt > since;
 }
@@ -52,8 +53,22 @@ function reviewed(db: Reader, count: Stocktake, line: Finding): Finding {
 function unscanned(db: Reader, count: Stocktake, asset: Asset): Finding {
   const { startedAt } = count;
   const excused = !!asset.transferId || asset.createdAt > startedAt || changedPlaceSince(db, asset, startedAt);
-  const unseen = { code: null, seenAt: null, seenBy: null, location: null, movementId: null, undoneAt: null };
+  const unseen = {
+    code: null,
+    seenAt: null,
+    seenBy: null,
+    location: null,
+    condition: null,
+    movementId: null,
+    undoneAt: null,
+  };
   return { id: asset.id, outcome: excused ? 'moved' : 'missing', ...listingOf(asset, count), ...unseen };
+}
+
+/** The later of two sightings counts, but does not forget the condition that the earlier noted. */
+function asOneSighting(a: Finding, b: Finding): Finding {
+  const [later, earlier] = (a.seenAt ?? '') >= (b.seenAt ?? '') ? [a, b] : [b, a];
+  return { ...later, condition: later.condition ?? earlier.condition };
 }
 
 /** One finding for each asset and each unknown code. It follows the register until the count is closed. */
@@ -63,9 +78,10 @@ export function findingsOf(db: Reader, count: Stocktake): readonly Finding[] {
   const findings = new Map<string, Finding>();
   for (const line of lines) {
     const finding = reviewed(db, count, line);
-    // An asset may have been scanned by its label and by its tag. The later sighting counts.
+    // An asset may have been scanned by its label and by its tag.
     const key = finding.assetId ?? finding.id;
-    if ((finding.seenAt ?? '') >= (findings.get(key)?.seenAt ?? '')) findings.set(key, finding);
+    const twin = findings.get(key);
+    findings.set(key, twin ? asOneSighting(finding, twin) : finding);
   }
   for (const asset of db.find('asset', 'unitId', count.unitId)) {
     if (isHeld(asset, count) && !findings.has(asset.id)) findings.set(asset.id, unscanned(db, count, asset));
@@ -108,7 +124,7 @@ export const searchFindings = textSearch<Finding>((each) => [findingLabel(each),
 export const findingsInOrder = (findings: readonly Finding[]): Finding[] =>
   [...findings].sort(
     (a, b) =>
-      compareText(a.listedLocation ?? '', b.listedLocation ?? '') ||
+      compareText(tidyRoom(a.listedLocation), tidyRoom(b.listedLocation)) ||
       compareText(a.tag ?? a.code ?? '', b.tag ?? b.code ?? ''),
   );
 

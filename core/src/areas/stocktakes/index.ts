@@ -1,6 +1,10 @@
+export * from './campaign-document';
+export * from './campaign-result';
+export { campaignList, UNIT_PROGRESS_NAMES, unitsOfCampaign, type CampaignUnit, type UnitProgress } from './campaigns';
 export * from './count-document';
 export * from './findings';
 export * from './missing';
 export * from './model';
+export { isInAnotherRoom, roomCorrectionsOf } from './room-corrections';
 export { MOST_CODES_AT_ONCE } from './scan';
 export * from './stranded-scans';

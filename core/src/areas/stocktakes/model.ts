@@ -2,6 +2,7 @@ import { coded } from '../../language/message';
 import { NOT_ON_HOME } from '../../records/entities';
 import type { Actor, EntityTable, Stamped } from '../../records/types';
 import type { Instant } from '../../values/dates';
+import type { Condition } from '../assets/model';
 
 export interface Stocktake extends Stamped {
   /** Null until the server has given it one. */
@@ -12,6 +13,14 @@ export interface Stocktake extends Stamped {
   startedBy: string;
   closedAt: Instant | null;
   closedBy: string | null;
+}
+
+/** An inventory of many units. Its counts are those that its units make while it is open. */
+export interface Campaign extends Stamped {
+  name: string;
+  unitIds: string[];
+  startedAt: Instant;
+  closedAt: Instant | null;
 }
 
 /** `moved` came or went while the count was open. `unchecked` is a code that only the server can place. */
@@ -44,6 +53,8 @@ export interface Finding extends Listing {
   seenAt: Instant | null;
   seenBy: string | null;
   location: string | null;
+  /** As noted by whoever scanned it. Closing the count puts it on the asset. */
+  condition: Condition | null;
   /** The correction that a manager accepted. */
   movementId: string | null;
   /** When that move was undone. */
@@ -56,6 +67,7 @@ export interface StocktakeLine extends Stamped, Finding {
 }
 
 export interface StocktakeRecords {
+  campaign: Campaign;
   stocktake: Stocktake;
   stocktakeLine: StocktakeLine;
 }
@@ -63,6 +75,7 @@ export interface StocktakeRecords {
 export const seesCounts = ({ role }: Pick<Actor, 'role'>): boolean => role !== 'driver';
 
 export const stocktakeEntities: EntityTable<StocktakeRecords> = {
+  campaign: { name: coded('entity.campaign', 'Campaign'), audience: seesCounts },
   stocktake: {
     name: coded('entity.stocktake', 'Count'),
     audience: seesCounts,
@@ -73,7 +86,7 @@ export const stocktakeEntities: EntityTable<StocktakeRecords> = {
     name: coded('entity.stocktakeLine', 'Count line'),
     onHome: NOT_ON_HOME,
     parents: [{ field: 'stocktakeId', entities: ['stocktake'] }],
-    added: { undoneAt: null },
+    added: { undoneAt: null, condition: null },
     window: { follows: 'details' },
   },
 };

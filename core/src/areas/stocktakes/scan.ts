@@ -6,9 +6,12 @@ import { MAINTAINERS, seesEveryUnit } from '../../records/roles';
 import type { Fields } from '../../records/types';
 import * as field from '../../values/fields';
 import { assetByCode } from '../assets/codes';
+import { CONDITIONS } from '../assets/model';
+import { roomMeant, roomName, tidyRoom } from '../rooms/spelling';
 import { isManager } from '../work-orders/access';
 import { countedUnitId, countsNewestFirst, listingOf, NOT_LISTED, outcomeOfSighting, scannedLineId } from './findings';
 import type { Stocktake, StocktakeLine } from './model';
+import { stampFindings } from './stamps';
 
 const LONGEST_CODE = 300;
 export const MOST_CODES_AT_ONCE = 2000;
@@ -48,6 +51,10 @@ function countTaking(ctx: Context, id: string, unitId: string | null | undefined
   );
 }
 
+/**
+ * Counts up to 2,000 codes as seen now, in the room `location` and in this `condition`, if those are given. To note a
+ * condition afterwards, scan the code again. `unitId` finds the count after `orJoin`.
+ */
 export const scanCodes = command({
   act: phrase('scan in a count'),
   roles: MAINTAINERS,
@@ -56,21 +63,29 @@ export const scanCodes = command({
       .list('Codes', field.filledText('A code', LONGEST_CODE).required(), MOST_CODES_AT_ONCE)
       .min(1, coded('stocktake.noCodes', 'Scan at least one code'))
       .required(),
-    location: field.text('Room', 200).nullable(),
+    location: roomName.nullable(),
+    condition: field.choice('Condition', CONDITIONS).nullable(),
     unitId: field.id('Unit').nullable(),
   }),
-  run(ctx, namedId, { codes, location, unitId }) {
+  run(ctx, namedId, { codes, location, condition, unitId }) {
     const count = countTaking(ctx, namedId, unitId);
     const { id } = count;
     const finalLines = count.closedAt ? ctx.find('stocktakeLine', 'stocktakeId', id) : [];
     const finalByAsset = new Map(finalLines.map((line) => [line.assetId, line]));
+    const room = location && (roomMeant(ctx, count.unitId, location, ctx.now)?.name ?? tidyRoom(location));
+    const written: StocktakeLine[] = [];
 
     for (const code of codes) {
       const lineId = scannedLineId(id, code);
       const earlier = ctx.get('stocktakeLine', lineId);
       const result = classified(ctx, count, code, earlier);
       const final = result.assetId ? finalByAsset.get(result.assetId) : undefined;
-      if (final?.seenAt || (earlier?.seenAt && earlier.seenAt >= ctx.now)) continue;
+      const standing = final?.seenAt ? final : earlier?.seenAt && earlier.seenAt >= ctx.now && earlier;
+      if (standing) {
+        const isNews = condition && (!standing.condition || (standing.seenAt ?? '') <= ctx.now);
+        if (isNews) written.push(ctx.update('stocktakeLine', standing.id, { condition }));
+        continue;
+      }
       if (final) ctx.remove('stocktakeLine', final.id);
       const line = writeLine(ctx, lineId, {
         ...result,
@@ -80,15 +95,19 @@ export const scanCodes = command({
         code: code.trim(),
         seenAt: ctx.now,
         seenBy: ctx.actor.id,
-        location: location?.trim() || (earlier?.location ?? null),
+        location: room || (earlier?.location ?? null),
+        condition: condition ?? earlier?.condition ?? null,
         movementId: null,
         undoneAt: null,
       });
       if (count.closedAt) finalByAsset.set(line.assetId, line);
+      written.push(line);
     }
+    if (count.closedAt) stampFindings(ctx, count, written);
   },
 });
 
+/** Takes a code out of an open count. Only a manager can take back someone else's scan. */
 export const takeBackScan = command({
   act: phrase('take back a scan'),
   roles: MAINTAINERS,

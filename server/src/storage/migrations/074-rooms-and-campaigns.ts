@@ -1,5 +1,6 @@
 import { groupBy, inChunks, roomIdOf, roomsAmong, SYSTEM_USER_ID } from '@fmm/core';
-import { type Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
+import { addColumns } from './add-columns';
 import { createRecordTable, type Migration } from './record-table';
 
 interface Tables {
@@ -35,6 +36,13 @@ async function nameRoomsInUse(db: Kysely<Tables>): Promise<void> {
   }
 }
 
+async function addUnpaddedTags(db: Kysely<unknown>, table: string): Promise<void> {
+  const [tagKey, unpaddedTag] = [sql.id('tagKey'), sql.id('unpaddedTag')];
+  await addColumns(db, table, { unpaddedTag: 'text' });
+  await sql`update ${sql.id(table)} set ${unpaddedTag} = ltrim(${tagKey}, '0') where ${tagKey} like '0%'`.execute(db);
+  await db.schema.createIndex(`${table}_by_unpaddedTag`).on(table).columns(['orgId', 'unpaddedTag']).execute();
+}
+
 export const roomsAndCampaigns: Migration = async (db) => {
   await createRecordTable(db, 'room', {
     columns: { unitId: 'text', name: 'text', becameId: 'text?', renamedAt: 'text?' },
@@ -45,5 +53,11 @@ export const roomsAndCampaigns: Migration = async (db) => {
     references: { assetId: 'asset' },
     indexes: ['assetId'],
   });
+  await createRecordTable(db, 'campaign', {
+    columns: { name: 'text', unitIds: 'json', startedAt: 'text', closedAt: 'text?' },
+  });
+  await addColumns(db, 'transfer', { keepRooms: 'boolean' });
+  await addColumns(db, 'stocktakeLine', { condition: 'text' });
+  for (const table of ['asset', 'formerTag']) await addUnpaddedTags(db, table);
   await nameRoomsInUse(db as Kysely<Tables>);
 };
