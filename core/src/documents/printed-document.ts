@@ -68,13 +68,18 @@ function typeToFit(columns: Table['columns'], lines: readonly (readonly string[]
   return Math.max(LEAST_TYPE, Math.min(type, Math.floor(fitting * 10) / 10));
 }
 
-function tableHtml({ title, columns, rows, totals }: Table, currency: string): Html {
+function columnWidths(shares: readonly number[]): Html {
+  const whole = shares.reduce((sum, share) => sum + share, 0);
+  return html`<colgroup>${shares.map((share) => html`<col style="width: ${Math.round((100 * share) / whole)}%" />`)}</colgroup>`;
+}
+
+function tableHtml({ title, columns, shares, rows, totals }: Table, currency: string): Html {
   const aligned = columns.map((column) => (isNumeric(column) ? 'number' : (column.kind ?? '')));
   const asText = (row: readonly Cell[]) => row.map((cell, at) => cellText(cell, columns[at]?.kind, currency));
   const [lines, last] = [rows.slice().map(asText), totals && asText(totals)];
   const cells = (line: string[]) => line.map((text, at) => html`<td class="${aligned[at]}">${text}</td>`);
   const type = typeToFit(columns, last ? [...lines, last] : lines);
-  return html`${title && html`<h2>${title}</h2>`}<table class="${styleOf(columns)}" style="font-size: ${type}pt"><thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${lines.map((line) => html`<tr>${cells(line)}</tr>`)}${last && html`<tr class="totals">${cells(last)}</tr>`}</tbody></table>`;
+  return html`${title && html`<h2>${title}</h2>`}<table class="${styleOf(columns)}" style="font-size: ${type}pt">${shares && columnWidths(shares)}<thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${lines.map((line) => html`<tr>${cells(line)}</tr>`)}${last && html`<tr class="totals">${cells(last)}</tr>`}</tbody></table>`;
 }
 
 const lineHtml = (line: string | SignedLine): Html =>

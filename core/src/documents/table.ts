@@ -19,6 +19,8 @@ export interface Rows {
 export interface Table {
   title?: string;
   columns: readonly Column[];
+  /** How the printed width is shared among the columns, where tables that follow each other should line up. */
+  shares?: readonly number[];
   rows: Rows;
   /** How many rows there are in all, where `rows` may be only the first of them. */
   rowCount?: number;

@@ -1,7 +1,15 @@
 import { coded } from '../../language/message';
 import type { EntityTable, Stamped } from '../../records/types';
 
-export const ATTACHMENT_PARENTS = ['asset', 'equipment', 'vehicle', 'workOrder', 'contract', 'budget'] as const;
+export const ATTACHMENT_PARENTS = [
+  'asset',
+  'equipment',
+  'vehicle',
+  'workOrder',
+  'contract',
+  'budget',
+  'visit',
+] as const;
 export type AttachmentParent = (typeof ATTACHMENT_PARENTS)[number];
 
 export interface Attachment extends Stamped {

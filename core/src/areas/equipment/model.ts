@@ -8,6 +8,8 @@ export interface Equipment extends Stamped {
   assetId: string | null;
   serial: string | null;
   manufacturer: string | null;
+  /** As its plate gives it: "12,000 BTU/h", "6 kg". */
+  capacity?: string | null;
   warrantyEnd: CalendarDate | null;
   /** The latest reading of its hour meter. */
   hours: number | null;
@@ -28,7 +30,11 @@ export interface EquipmentRecords {
 }
 
 export const equipmentEntities: EntityTable<EquipmentRecords> = {
-  equipment: { name: coded('entity.equipment', 'Equipment'), units: ['unitId'], added: { meterReadAt: null } },
+  equipment: {
+    name: coded('entity.equipment', 'Equipment'),
+    units: ['unitId'],
+    added: { capacity: null, meterReadAt: null },
+  },
   meterReading: {
     name: coded('entity.meterReading', 'Hour reading'),
     parents: [{ field: 'equipmentId', entities: ['equipment'] }],

@@ -17,7 +17,7 @@ import { reviewMachine } from './review';
 import { isLatest, settleByRecord, unsettle } from './settle';
 
 /** The work was done, so its record is kept even if the plan was deleted, or left the author's sight, before it synced. */
-function planWorkedOn(ctx: Context, id: string): PreventivePlan {
+export function planWorkedOn(ctx: Context, id: string): PreventivePlan {
   const stored = ctx.source.get('preventivePlan', id) as PreventivePlan | undefined;
   const known = stored && (ctx.sees('preventivePlan', stored) || unitBeforeLosing(ctx, stored));
   return known ? stored : ctx.need('preventivePlan', id);
@@ -52,6 +52,36 @@ function movePlan(ctx: Context, plan: PreventivePlan, record: MaintenanceRecord,
   }
 }
 
+interface PaperWork {
+  doneAt?: string | null;
+  reading?: number | null;
+  costCents?: number | null;
+  notes?: string | null;
+}
+
+export function recordWork(
+  ctx: Context,
+  plan: PreventivePlan,
+  recordId: string,
+  { doneAt, reading = null, costCents, notes }: PaperWork,
+): MaintenanceRecord {
+  const { targetType, targetId, title } = plan;
+  if (targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
+    reject('reading.notWhole', 'An odometer reading must be a whole number');
+  }
+  const meter = targetType === 'vehicle' ? { odometerKm: reading } : { hours: reading };
+  const work = { targetType, targetId, kind: 'preventive', title, doneAt, costCents, notes, ...meter } as const;
+  const record = addRecord(ctx, recordId, work);
+  if (plan.deletedAt)
+    ctx.notice = coded('plan.recordAfterDeletion', '{title} had been deleted, so this work only adds to the history', {
+      title,
+    });
+  else movePlan(ctx, plan, record, reading);
+  logServiceReading(ctx, record);
+  reviewMachine(ctx, targetId);
+  return record;
+}
+
 /** For work that was done without an order, such as from a paper sheet. */
 export const recordPlanWork = command({
   act: phrase('record work on a plan'),
@@ -62,25 +92,7 @@ export const recordPlanWork = command({
     costCents: field.cents('Cost').nullable(),
     notes: field.text('Notes', field.LONG_TEXT).nullable(),
   }),
-  run(ctx, id, { doneAt, reading = null, costCents, notes }) {
-    const plan = planWorkedOn(ctx, id);
-    const { targetType, targetId, title } = plan;
-    if (targetType === 'vehicle' && reading !== null && !Number.isInteger(reading)) {
-      reject('reading.notWhole', 'An odometer reading must be a whole number');
-    }
-    const meter = targetType === 'vehicle' ? { odometerKm: reading } : { hours: reading };
-    const work = { targetType, targetId, kind: 'preventive', title, doneAt, costCents, notes, ...meter } as const;
-    const record = addRecord(ctx, ctx.newId('maintenanceRecord'), work);
-    if (plan.deletedAt)
-      ctx.notice = coded(
-        'plan.recordAfterDeletion',
-        '{title} had been deleted, so this work only adds to the history',
-        { title },
-      );
-    else movePlan(ctx, plan, record, reading);
-    logServiceReading(ctx, record);
-    reviewMachine(ctx, targetId);
-  },
+  run: (ctx, id, work) => void recordWork(ctx, planWorkedOn(ctx, id), ctx.newId('maintenanceRecord'), work),
   doubt: (ctx, _id, { doneAt }) => oldDateDoubt(ctx, doneAt, MOST_DAYS_BACK),
 });
 

@@ -1,1 +1,7 @@
+export * from './machine-facts';
 export * from './model';
+export * from './round-view';
+export * from './station-answers';
+export { latestTechnicalLead, technicalLeadOf } from './technical-lead';
+export { workOf } from './visits';
+export * from './work-sheet';

@@ -125,6 +125,9 @@ export interface MaintenanceRecord extends Stamped, TitleCode {
   hours: number | null;
   costCents: number;
   notes: string;
+  /** The round or the contractor's visit in which it was done. */
+  roundId?: string | null;
+  visitId?: string | null;
 }
 
 export interface WorkOrderRecords {
@@ -181,7 +184,7 @@ export const workOrderEntities: EntityTable<WorkOrderRecords> = {
     name: coded('entity.maintenanceRecord', 'Maintenance record'),
     onHome: NOT_ON_HOME,
     parents: [itsTarget],
-    added: NO_TITLE_CODE,
+    added: { ...NO_TITLE_CODE, roundId: null, visitId: null },
     window: { dated: { reach: 'results', by: ['doneAt'], lastFor: 'targetId' }, neededBy: itsPlan },
   },
 };
