@@ -65,6 +65,22 @@ async function addPreventiveWork({ act, newId, units, people, read, day }: Sampl
   ]);
 }
 
+async function addRounds({ act, newId, units, day }: SampleTown): Promise<void> {
+  const [targetId, planId, unitId, title] = [newId(), newId(), units.depot, 'Extinguisher check'];
+  await act('manager', [
+    ['equipment create', targetId, { name: 'Extinguisher', unitId, capacity: '6 kg' }],
+    [
+      'preventivePlan create',
+      planId,
+      { title, intervalDays: 30, targetType: 'equipment', targetId, nextDueAt: day(0) },
+    ],
+    ['unit nameLead', unitId, { name: 'Sample Engineer', registration: 'S-1' }],
+    ['preventivePlan notFound', planId, { occurrence: 1 }],
+    ['round create', newId(), { unitId, title, jobs: [{ planId, occurrence: 1 }], note: 'Store locked' }],
+    ['visit create', newId(), { planIds: [planId], company: 'Sample Fire Safety' }],
+  ]);
+}
+
 async function addTheRest({ act, newId, units, day }: SampleTown): Promise<void> {
   const [vehicleId, routeId, contractId, workOrderId] = [newId(), newId(), newId(), newId()];
   const lines = [{ description: 'Tiles', qty: 2, unitPriceCents: 500, totalCents: 1000 }];
@@ -89,5 +105,5 @@ async function addTheRest({ act, newId, units, day }: SampleTown): Promise<void>
 
 /** A record of every kind that an op can make. */
 export async function addOneOfEach(town: SampleTown): Promise<void> {
-  for (const add of [addAssets, addPreventiveWork, addTheRest]) await add(town);
+  for (const add of [addAssets, addPreventiveWork, addRounds, addTheRest]) await add(town);
 }

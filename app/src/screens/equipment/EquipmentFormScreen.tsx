@@ -13,7 +13,7 @@ import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { formValues } from '../../utils/form-values';
 
-const FIELDS = ['name', 'manufacturer', 'serial', 'unitId', 'assetId', 'warrantyEnd', 'hours'] as const;
+const FIELDS = ['name', 'manufacturer', 'serial', 'capacity', 'unitId', 'assetId', 'warrantyEnd', 'hours'] as const;
 
 function AssetField({ unitId, equipmentId }: { unitId: string | null; equipmentId: string }) {
   const db = useRecords();
@@ -67,6 +67,11 @@ export function EquipmentFormScreen({ route }: ScreenProps<'EquipmentForm'>) {
             <TextField name="name" label={t('Name')} />
             <TextField name="manufacturer" label={t('Manufacturer')} />
             <TextField name="serial" label={t('Serial number')} autoCapitalize="characters" />
+            <TextField
+              name="capacity"
+              label={t('Capacity')}
+              hint={t('As on its plate, such as 12,000 BTU/h or 6 kg.')}
+            />
             {!editing && (
               <NumberField name="hours" label={t('Hour meter')} hint={t('What it shows now, if it has one.')} />
             )}

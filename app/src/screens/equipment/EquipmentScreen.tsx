@@ -109,6 +109,7 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
                 value={warrantyText(equipment, viewpoint.today)}
               />
               <InfoRow icon="construct-outline" label={t('Manufacturer')} value={equipment.manufacturer} />
+              <InfoRow icon="resize-outline" label={t('Capacity')} value={equipment.capacity} />
               <InfoRow icon="barcode-outline" label={t('Serial number')} value={equipment.serial} />
               {asset && (
                 <InfoRow

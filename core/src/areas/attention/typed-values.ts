@@ -29,6 +29,7 @@ const UNTYPED = new Set([
     'movementId',
     'occurrence',
     'starting',
+    'partly',
     'orJoin',
     'reasonCode',
     'stepId',

@@ -17,6 +17,7 @@ const equipmentFields = {
   assetId: field.id('Asset').nullable(),
   serial: field.text('Serial number').nullable(),
   manufacturer: field.text('Manufacturer').nullable(),
+  capacity: field.text('Capacity').nullable(),
   warrantyEnd: field.date('End of warranty').nullable(),
 };
 
@@ -38,12 +39,16 @@ export const createEquipment = command({
     unitId: field.id('Unit').required(),
     hours: field.decimal('Hour meter', 0, HIGHEST_READING).nullable(),
   }),
-  run(ctx, id, { name, unitId, assetId = null, serial = null, manufacturer = null, warrantyEnd = null, hours }) {
+  run(
+    ctx,
+    id,
+    { name, unitId, assetId = null, serial = null, manufacturer = null, warrantyEnd = null, capacity = null, hours },
+  ) {
     // The asset decides: it may have moved since the form was filled in.
     const unit = ctx.needOwnUnit(assetId ? needFreeAsset(ctx, assetId).unitId : unitId);
     if (unit.id !== unitId)
       ctx.notice = coded('equipment.withItsAsset', '{name} is in {unit}, with its asset', { name, unit: unit.name });
-    const details = { name: name.trim(), assetId, serial, manufacturer, warrantyEnd };
+    const details = { name: name.trim(), assetId, serial, manufacturer, capacity, warrantyEnd };
     ctx.create('equipment', id, { ...details, unitId: unit.id, hours: hours ?? null });
     if (hours != null)
       addReading(ctx, ctx.newId('meterReading'), { targetType: 'equipment', targetId: id, value: hours });
