@@ -75,7 +75,7 @@ export const finishRound = command({
       )
       .required(),
     note: field.filledText('Note', 2000).required(),
-    signature: signatureField.nullable(),
+    signature: signatureField.nullable().optional().default(undefined),
   }),
   run(ctx, id, { unitId, title, jobs, note, signature = null }) {
     for (const job of jobs) askForJob(ctx, job);
