@@ -66,6 +66,11 @@ const OPS = [
   [MANAGERS, 'preventivePlan', 'create update delete skip postpone pause resume unrecord'],
   [MAINTAINERS, 'preventivePlan', 'open record'],
   [SERVER, 'preventivePlan', 'catchUp'],
+  [MAINTAINERS, 'preventivePlan', 'check notFound uncheck'],
+  [MAINTAINERS, 'round', 'create'],
+  [MAINTAINERS, 'visit', 'create update'],
+  [MANAGERS, 'visit', 'delete'],
+  [MANAGERS, 'unit', 'nameLead'],
   [MANAGERS, 'planTemplate', 'create update delete apply'],
   [MANAGERS, 'holiday', 'create delete'],
 
