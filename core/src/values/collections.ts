@@ -29,3 +29,5 @@ export function oncePerList<T, R>(compute: (list: readonly T[]) => R): (list: re
     return results.get(list) as R;
   };
 }
+
+export const sortedOnce = (numbers: readonly number[]): number[] => [...new Set(numbers)].sort((a, b) => a - b);

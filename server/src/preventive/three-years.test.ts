@@ -16,6 +16,7 @@ import {
   planOrderId,
   plansOn,
   startOfDay,
+  workCalendarOf,
 } from '@fmm/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -120,7 +121,12 @@ test('over three years no plan has two open orders, each occurrence counts once,
     const act = async (what, ...intents) => (await office.submit(intents)).saved && happened.add(what);
     await Promise.all([office, ...phones].map((device) => device.sync()));
     const lastDay = addDays(FIRST_DAY, DAYS - 1);
-    const forecast = plannedVisits(plansOn(office.state.view, punctual.targetId), FIRST_DAY, lastDay);
+    const forecast = plannedVisits(
+      plansOn(office.state.view, punctual.targetId),
+      workCalendarOf(office.state.view),
+      FIRST_DAY,
+      lastDay,
+    );
     const offlineUntil = phones.map(() => 0);
     let serverOffUntil = 0;
     let phoneHasSynced = false;

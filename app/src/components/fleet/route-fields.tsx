@@ -1,27 +1,11 @@
-import { t, weekdayName, WEEKDAYS } from '@fmm/core';
+import { t } from '@fmm/core';
 import { useVehicleOptions } from '../../hooks/fleet/useVehicleOptions';
 import { useRecords } from '../../hooks/useRecords';
 import { ChoiceField, useFormField } from '../form/fields';
-import { Labelled } from '../ui/Input';
-import { Pill } from '../ui/Pills';
-import { Row } from '../ui/Stack';
+import { WeekdayPills } from '../form/WeekdayPills';
 
 export function WeekdaysField() {
-  const { value: days, onChange, error } = useFormField<number[]>('scheduleDays');
-  return (
-    <Labelled label={t('Weekdays')} hint={t('A run appears on each of these days.')} error={error}>
-      <Row wrap gap="sm">
-        {WEEKDAYS.map((day) => (
-          <Pill
-            key={day}
-            label={weekdayName(day)}
-            selected={days.includes(day)}
-            onPress={() => onChange(days.includes(day) ? days.filter((each) => each !== day) : [...days, day])}
-          />
-        ))}
-      </Row>
-    </Labelled>
-  );
+  return <WeekdayPills name="scheduleDays" label={t('Weekdays')} hint={t('A run appears on each of these days.')} />;
 }
 
 /** Offers the vehicles of the form's unit. One chosen for another unit stays in view, so that it can be cleared. */

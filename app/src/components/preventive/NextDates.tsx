@@ -1,4 +1,14 @@
-import { dueMeterOf, followingDates, meterText, scheduleSentence, shortDate, t, type PreventivePlan } from '@fmm/core';
+import {
+  dueMeterOf,
+  followingDates,
+  meterText,
+  scheduleSentence,
+  shortDate,
+  t,
+  workCalendarOf,
+  type PreventivePlan,
+} from '@fmm/core';
+import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { Badge } from '../ui/Badge';
 import { Labelled } from '../ui/Input';
@@ -10,7 +20,8 @@ const DATES_SHOWN = 6;
 /** A plan's schedule as a sentence, and the dates that it will bring. */
 export function NextDates({ plan }: { plan: PreventivePlan }) {
   const today = useToday();
-  const dates = plan.active ? followingDates(plan, today, DATES_SHOWN) : [];
+  const calendar = workCalendarOf(useRecords());
+  const dates = plan.active ? followingDates(plan, calendar, today, DATES_SHOWN) : [];
   const dueMeter = plan.active ? dueMeterOf(plan) : null;
   const amount = dueMeter !== null && meterText(plan.targetType, dueMeter);
   return (

@@ -13,7 +13,8 @@ import {
 import { useFormikContext } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { optionsFrom } from '../../utils/lists';
-import { NumberField, SelectField, TextField, useFormField } from '../form/fields';
+import { CheckField, NumberField, SelectField, TextField, useFormField } from '../form/fields';
+import { WeekdayPills } from '../form/WeekdayPills';
 import { Section } from '../ui/Card';
 import { CheckRow } from '../ui/CheckRow';
 import { Grid } from '../ui/Grid';
@@ -22,6 +23,7 @@ import { NumberInput } from '../ui/NumberInput';
 import { Pill } from '../ui/Pills';
 import { Select } from '../ui/Select';
 import { Row, Stack } from '../ui/Stack';
+import { MonthlyOnField } from './MonthlyOnField';
 
 const UNIT_NAMES: Record<PeriodUnit, Message> = {
   day: coded('period.days', 'days'),
@@ -40,25 +42,45 @@ function PeriodField() {
   );
   const change = (every: number | null, unit: PeriodUnit) => {
     setPeriod({ every, unit });
-    void setValues({ ...values, ...intervalOfPeriod(every, unit) });
+    // A weekday rule belongs to its kind of period.
+    const weekdays = unit === 'week' ? values.weekdays : [];
+    const monthlyOn = unit === 'month' || unit === 'year' ? values.monthlyOn : null;
+    void setValues({ ...values, ...intervalOfPeriod(every, unit), weekdays, monthlyOn });
   };
   return (
-    <Grid columns={2}>
-      <NumberInput
-        label={t(coded('period.every', 'Every'))}
-        kind="whole"
-        value={period.every}
-        onChange={(every) => change(every, period.unit)}
-        error={errors.find(Boolean)}
-      />
+    <>
+      <Grid columns={2}>
+        <NumberInput
+          label={t(coded('period.every', 'Every'))}
+          kind="whole"
+          value={period.every}
+          onChange={(every) => change(every, period.unit)}
+          error={errors.find(Boolean)}
+        />
 
-      <Select
-        label={t('Period')}
-        options={optionsFrom(UNIT_NAMES)}
-        value={period.unit}
-        onChange={(unit) => change(period.every, unit)}
-      />
-    </Grid>
+        <Select
+          label={t('Period')}
+          options={optionsFrom(UNIT_NAMES)}
+          value={period.unit}
+          onChange={(unit) => change(period.every, unit)}
+        />
+      </Grid>
+      {period.unit === 'week' && (
+        <WeekdayPills
+          name="weekdays"
+          label={t('On these days')}
+          hint={t('With none, it keeps the weekday of its first date.')}
+        />
+      )}
+      {(period.unit === 'month' || period.unit === 'year') && <MonthlyOnField />}
+      {period.every !== null && (
+        <CheckField
+          name="workingDaysOnly"
+          label={t('Working days only')}
+          hint={t('A date on a day off moves to the next working day.')}
+        />
+      )}
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import {
   planWith,
   problemWith,
   t,
+  workCalendarOf,
   type PreventivePlan,
   type TypedPlan,
 } from '@fmm/core';
@@ -29,7 +30,8 @@ export const changesDueMark = ({ nextDueAt, nextDueKm, nextDueHours }: TypedPlan
 export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; typed: TypedPlan; editing: boolean }) {
   const { timeZone } = useOrganisation();
   const today = useToday();
-  const reading = meterValue(useRecords(), plan);
+  const db = useRecords();
+  const reading = meterValue(db, plan);
   const meter = reading ?? 0;
   // The preview needs no title, but can't reckon with a number that is half typed.
   const sound = !problemWith(commands['preventivePlan update'].payload, {
@@ -37,7 +39,9 @@ export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; t
     title: undefined,
     checklist: undefined,
   });
-  const draft = sound ? planWith(plan, { ...typed, title: '', checklist: [] }, { today, timeZone, meter }) : undefined;
+  const draft = sound
+    ? planWith(plan, { ...typed, title: '', checklist: [] }, { today, timeZone, meter, calendar: workCalendarOf(db) })
+    : undefined;
   const problem = draft ? intervalProblem(draft, plan.targetType) : phrase('Check the numbers and dates');
   const { intervalKm = plan.intervalKm, intervalHours = plan.intervalHours } = typed;
   const meterFields = intervalKm ? KM_FIELDS : intervalHours && HOURS_FIELDS;

@@ -6,11 +6,10 @@ import {
   daysBetween,
   field,
   hasDateInterval,
+  likePlanOn,
   intervalText,
   isCalendarDate,
   scheduleSentence,
-  shortDate,
-  spreadDate,
   starterNamed,
   startersBeside,
   t,
@@ -23,6 +22,7 @@ import {
 import { useState } from 'react';
 import { CheckField, ChoiceField, DateField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
+import { FirstDates } from '../../components/preventive/FirstDates';
 import { NoMachines } from '../../components/preventive/NoMachines';
 import { TEMPLATE_ICON } from '../../components/preventive/plan-look';
 import { ResponsibleFields } from '../../components/preventive/ResponsibleFields';
@@ -44,6 +44,7 @@ interface Values {
   targetIds: string[];
   firstDueAt: CalendarDate | null;
   spread: boolean;
+  adopt: boolean;
   assigneeId: string | null;
   contractId: string | null;
 }
@@ -74,6 +75,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
     targetIds: [...handedOff(route.params?.selection)],
     firstDueAt: today,
     spread: false,
+    adopt: true,
     assigneeId: null,
     contractId: null,
   });
@@ -88,7 +90,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
   ];
 
   /** What the form's values come to: the routine, the machines that will get it, and how their dates are spread. */
-  const outcomeOf = ({ template, targetIds, firstDueAt, spread, assigneeId, contractId }: Values) => {
+  const outcomeOf = ({ template, targetIds, firstDueAt, spread, adopt, assigneeId, contractId }: Values) => {
     const starter = starterNamed(template);
     const routine = starter ?? db.get('planTemplate', template);
     const templateId = starter ? starterId : (template ?? '');
@@ -99,11 +101,14 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
     });
     const first = routine && hasDateInterval(routine) && firstDueAt && isCalendarDate(firstDueAt) ? firstDueAt : null;
     const spreadDays = routine && first && spread ? daysBetween(first, addIntervals(routine, first)) : null;
+    const alike = new Set(routine ? chosen.filter((id) => likePlanOn(db, routine, id)) : []);
     return {
+      alike: alike.size,
+      fresh: adopt ? chosen.filter((id) => !alike.has(id)) : chosen,
       starter,
       routine,
       templateId,
-      payload: { targetIds: chosen, firstDueAt: first, spreadDays, assigneeId, contractId },
+      payload: { targetIds: chosen, firstDueAt: first, spreadDays, assigneeId, contractId, adopt },
     };
   };
 
@@ -130,14 +135,13 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
       onSaved={initial.targetIds.length === 1 ? undefined : () => nav.replace('Plans', { template: appliedId })}
     >
       {(values) => {
-        const { routine, payload } = outcomeOf(values);
+        const { routine, payload, alike, fresh } = outcomeOf(values);
         const { firstDueAt, spreadDays } = payload;
         const count = payload.targetIds.length;
         const leftOut = values.targetIds.length - count;
         const unread = routine?.intervalHours
           ? payload.targetIds.filter((id) => db.get('equipment', id)?.hours === null).length
           : 0;
-        const last = firstDueAt && count > 0 && spreadDate(firstDueAt, spreadDays ?? 0, count - 1, count);
         return (
           <>
             <Section title={t('What and where')} icon={TEMPLATE_ICON} tone="green">
@@ -152,6 +156,20 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
                   )}
                 </Callout>
               )}
+              {alike > 0 && (
+                <CheckField
+                  name="adopt"
+                  label={t(
+                    'Adopt {count, plural, one {# existing plan} other {# existing plans}} of the same interval',
+                    { count: alike },
+                  )}
+                  hint={
+                    values.adopt
+                      ? t("They keep their titles, dates and history, and take this template's steps.")
+                      : t('Those machines will have both plans.')
+                  }
+                />
+              )}
               {unread > 0 && (
                 <Callout tone="amber">
                   {t(
@@ -161,7 +179,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
                 </Callout>
               )}
             </Section>
-            {(!routine || hasDateInterval(routine)) && (
+            {(!routine || hasDateInterval(routine)) && (count === 0 || fresh.length > 0) && (
               <Section title={t('First dates')} icon="calendar" tone="violet">
                 <DateField
                   name="firstDueAt"
@@ -172,22 +190,11 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
                   <CheckField
                     name="spread"
                     label={t('Spread the first dates')}
-                    hint={t('Evenly over one interval, to level the load.')}
+                    hint={t("Over the working days of one interval, with each unit's machines together.")}
                   />
                 )}
-                {!!last && (
-                  <Callout>
-                    {last === firstDueAt
-                      ? t('{count, plural, one {# plan} other {# plans}}, first due on {date}.', {
-                          count,
-                          date: shortDate(last),
-                        })
-                      : t('{count, plural, one {# plan} other {# plans}}, first due from {first} to {last}.', {
-                          count,
-                          first: shortDate(firstDueAt),
-                          last: shortDate(last),
-                        })}
-                  </Callout>
+                {routine && !!firstDueAt && (
+                  <FirstDates routine={routine} targetIds={fresh} first={firstDueAt} spreadDays={spreadDays} />
                 )}
               </Section>
             )}

@@ -136,7 +136,7 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
                   name="coversPlanIds"
                   label={t('Covers these smaller plans')}
                   hint={t(
-                    "When they fall due together, only this plan's order opens, and finishing it settles them too.",
+                    "When they fall due together, only this plan's order opens. It carries their steps, and finishing it settles them too.",
                   )}
                   options={others.map((other) => ({
                     value: other.id,

@@ -12,6 +12,7 @@ import { openOccurrenceOf } from '../preventive/occurrences';
 import { dueDateOf, planDue, type PlanDue } from '../preventive/plan-due';
 import { dueMeterOf, machineName, machineOf, meterOf, type Machine } from '../preventive/plan-meter';
 import { estimatedDay, recentUse, type RecentUse } from './meter-estimate';
+import { workCalendarOf, type WorkCalendar } from '../calendar/work-calendar';
 
 export const AGENDA_GROUP_NAMES = {
   overdue: coded('agendaGroup.overdue', 'Overdue'),
@@ -44,6 +45,7 @@ export interface Outlook {
   group: AgendaGroup;
   /** A bigger service is about to settle it, so it is no job of its own. */
   covered: boolean;
+  calendar: WorkCalendar;
 }
 
 type Timing = Pick<Outlook, 'due' | 'dueOn' | 'estimated' | 'use' | 'group' | 'covered'>;
@@ -75,7 +77,13 @@ function timingOf(
   return { due, dueOn, estimated, use, group, covered: awaitedPlan(db, plan, due, today) !== undefined };
 }
 
-function outlookOf(db: Reader, plan: PreventivePlan, viewpoint: Viewpoint, weekEnd: CalendarDate): Outlook | null {
+function outlookOf(
+  db: Reader,
+  plan: PreventivePlan,
+  viewpoint: Viewpoint,
+  weekEnd: CalendarDate,
+  calendar: WorkCalendar,
+): Outlook | null {
   const machine = plan.active && machineOf(db, plan);
   if (!machine) return null;
   const { due, dueOn, estimated, use, group, covered } = timingOf(db, plan, machine, viewpoint, weekEnd);
@@ -95,13 +103,15 @@ function outlookOf(db: Reader, plan: PreventivePlan, viewpoint: Viewpoint, weekE
     use,
     group,
     covered,
+    calendar,
   };
 }
 
 /** It needs no open order, so a device that has been offline for a week shows what has come due. */
 export function outlooksOf(db: Reader, viewpoint: Viewpoint, plans = db.all('preventivePlan')): Outlook[] {
   const weekEnd = endOfWeekAhead(viewpoint.today);
-  return plans.map((plan) => outlookOf(db, plan, viewpoint, weekEnd)).filter((outlook) => outlook !== null);
+  const calendar = workCalendarOf(db);
+  return plans.map((plan) => outlookOf(db, plan, viewpoint, weekEnd, calendar)).filter((outlook) => outlook !== null);
 }
 
 export const everyOutlook = query((db, viewpoint: Viewpoint) => outlooksOf(db, viewpoint));

@@ -26,8 +26,9 @@ export function forecastOf(outlooks: readonly Outlook[], today: CalendarDate, un
         due.meterLeft === null ? { expected: plan, repeatsByMeter: false } : expectedPlan(plan, dueOn, use);
       series.set(expected, { outlook, repeatsByMeter, visits: 0 });
     }
+    const { calendar } = onMachine[0] as Outlook;
     const hasOpenOrder = (plan: PreventivePlan): boolean => !!series.get(plan)?.outlook.orderId;
-    for (const { plan, dueOn, coveredBy } of plannedVisits([...series.keys()], today, until, hasOpenOrder)) {
+    for (const { plan, dueOn, coveredBy } of plannedVisits([...series.keys()], calendar, today, until, hasOpenOrder)) {
       const own = series.get(plan) as Series;
       const ahead = own.visits++;
       if (!coveredBy)

@@ -3,7 +3,7 @@ import { addDays, DAY_MS, daysBetween, type CalendarDate } from '../../values/da
 import { dateIn } from '../../values/zones';
 import { readingsOf, type Meter } from '../meters/meter';
 import type { PreventivePlan } from '../preventive/model';
-import { addIntervals, firstWorkingDay, hasDateInterval, laterDate } from '../preventive/plan-calendar';
+import { addIntervals, firstActiveDay, hasDateInterval, laterDate } from '../preventive/plan-calendar';
 import { meterInterval } from '../preventive/plan-meter';
 
 const RECENT_DAYS = 90;
@@ -35,7 +35,7 @@ export function estimatedDay(
   today: CalendarDate,
 ): CalendarDate | null {
   const days = Math.ceil(left / use.perDay);
-  return days > FURTHEST_DAYS ? null : firstWorkingDay(plan, laterDate(addDays(use.lastReadOn, days), today));
+  return days > FURTHEST_DAYS ? null : firstActiveDay(plan, laterDate(addDays(use.lastReadOn, days), today));
 }
 
 /**
@@ -53,7 +53,14 @@ export function expectedPlan(
   const dateDays = hasDateInterval(plan) ? daysBetween(nextOn, addIntervals(plan, nextOn)) : FURTHEST_DAYS;
   return meterDays < dateDays
     ? {
-        expected: { ...next, schedule: 'floating', intervalDays: meterDays, intervalMonths: null },
+        expected: {
+          ...next,
+          schedule: 'floating',
+          intervalDays: meterDays,
+          intervalMonths: null,
+          monthlyOn: null,
+          weekdays: [],
+        },
         repeatsByMeter: true,
       }
     : { expected: next, repeatsByMeter: false };

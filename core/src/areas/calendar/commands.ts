@@ -2,6 +2,7 @@ import { command } from '../../commands/command';
 import { coded, phrase } from '../../language/message';
 import { MANAGERS } from '../../records/roles';
 import * as field from '../../values/fields';
+import { changeCalendar } from './redating';
 
 export const calendarCommands = {
   /**
@@ -21,7 +22,7 @@ export const calendarCommands = {
       const name = typedName.trim();
       if (ctx.all('holiday').some((each) => each.date === date && each.name === name))
         ctx.notice = coded('holiday.known', '{name} is already a holiday on {date}', { name, date: { date } });
-      else ctx.create('holiday', id, { date, name, rule, region });
+      else changeCalendar(ctx, () => ctx.create('holiday', id, { date, name, rule, region }));
     },
   }),
 
@@ -33,11 +34,13 @@ export const calendarCommands = {
     run(ctx, id, { everyYear }) {
       const { date, rule, region } = ctx.need('holiday', id);
       const series = everyYear && rule ? ctx.all('holiday') : [];
-      ctx.remove('holiday', id);
-      for (const other of series.filter((each) => each.id !== id && each.rule === rule && each.region === region)) {
-        if (other.date > date) ctx.remove('holiday', other.id);
-        else ctx.update('holiday', other.id, { rule: null });
-      }
+      changeCalendar(ctx, () => {
+        ctx.remove('holiday', id);
+        for (const other of series.filter((each) => each.id !== id && each.rule === rule && each.region === region)) {
+          if (other.date > date) ctx.remove('holiday', other.id);
+          else ctx.update('holiday', other.id, { rule: null });
+        }
+      });
     },
   }),
 };

@@ -73,7 +73,7 @@ function dutyOf(line: PlanOccurrence, today: CalendarDate): Duty | null {
 function unwrittenDuties(db: Reader, viewpoint: Viewpoint): Duty[] {
   const { today } = viewpoint;
   const late = db.all('preventivePlan').filter((plan) => (originalDueDate(plan) ?? today) < today);
-  return outlooksOf(db, viewpoint, late).flatMap(({ plan, unitId, assigneeId, covered }) => {
+  return outlooksOf(db, viewpoint, late).flatMap(({ plan, unitId, assigneeId }) => {
     const { id: planId, title, targetType, targetId } = plan;
     const shared = {
       planId,
@@ -86,9 +86,11 @@ function unwrittenDuties(db: Reader, viewpoint: Viewpoint): Duty[] {
       settledAt: null,
       reason: null,
     };
-    // The bigger service that it waits for may yet settle all of its dates on time.
-    const result = covered ? 'overdue' : 'missed';
-    const passed = unbookedDates(plan, addDays(today, -1)).map((dueOn): Duty => ({ ...shared, dueOn, result }));
+    const passed = unbookedDates(db, plan, addDays(today, -1)).map((dueOn): Duty => ({
+      ...shared,
+      dueOn,
+      result: 'missed',
+    }));
     const dueOn = unbookedDueDate(db, plan, today);
     return dueOn ? [{ ...shared, dueOn, result: 'overdue' } as const, ...passed] : passed;
   });

@@ -9,12 +9,13 @@ import { biggestFirst, isSettledBy, turnAt } from './covering';
 import { missedByChanges } from './ledger';
 import type { PlanOccurrence, PlanPosition, PreventivePlan } from './model';
 import { openOccurrenceOf, plansOn } from './occurrences';
-import { firstWorkingDay, lastDayOnTime } from './plan-calendar';
+import { firstActiveDay, lastDayOnTime } from './plan-calendar';
 import { originalDueDate } from './plan-due';
 import { dueMeterOf, lastMeterOf, meterInterval, meterMark, roundMeter } from './plan-meter';
 import { afterSkip, afterWork, positionOf, withDueMeter } from './plan-position';
 import { reviewPlan } from './review';
 import { isOnTime } from './settle';
+import { workCalendarOf } from '../calendar/work-calendar';
 
 const WRONG_READING = coded('plan.wrongReading', 'The reading that opened it was wrong');
 
@@ -67,7 +68,7 @@ function reachedAnew(ctx: Context, { was, is, since }: Both, { before, after }: 
   const reachedOn = (plan: PreventivePlan, log: readonly Logged[]): CalendarDate | null => {
     const first = log.find(({ value }) => value >= (dueMeterOf(plan) ?? Infinity));
     if (!first || (until && first.readAt >= until)) return null;
-    return firstWorkingDay(plan, dateIn(first.readAt > since ? first.readAt : since, ctx.organisation.timeZone));
+    return firstActiveDay(plan, dateIn(first.readAt > since ? first.readAt : since, ctx.organisation.timeZone));
   };
   const day = reachedOn(is, after);
   return day === reachedOn(was, before) ? undefined : day;
@@ -101,20 +102,24 @@ function replayLine(ctx: Context, line: SettledLine, both: Both, amendment: Amen
     onTimeUntil: redated ? is.nextDueAt && lastDayOnTime(is, is.nextDueAt) : line.onTimeUntil,
     onTimeMeter: dueMeterOf(is) === dueMeterOf(was) ? line.onTimeMeter : meterMark(is, 1),
   };
-  const waited = visit?.onTime === true && (line.onTime === true || !ctx.source.get('workOrder', line.id));
+  // 0.1.0 let a plan wait past its limit, and counted it as on time.
+  const excused = line.onTime === true && !isOnTime(line, on, oldMeter);
   ctx.update('planOccurrence', line.id, {
     outcome: counts ? kind : 'withdrawn',
     reading: line.reading === null ? null : meter,
     dueOn: redated || reached !== undefined ? (originalDueDate({ ...is, meterReachedOn }) ?? on) : line.dueOn,
     dueMeter: dueMeterOf(is),
     meterReachedOn,
-    onTime: kind === 'skipped' ? null : waited || isOnTime(limits, on, meter),
+    onTime: kind === 'skipped' ? null : excused || isOnTime(limits, on, meter),
     positionBefore: positionOf(is),
     ...limits,
   });
 
+  const calendar = workCalendarOf(ctx);
   const moved = (plan: PreventivePlan, reading: number) =>
-    kind === 'skipped' ? afterSkip(plan, reading, on) : afterWork(plan, { at: settledAt, on, reading });
+    kind === 'skipped'
+      ? afterSkip(plan, reading, on, calendar)
+      : afterWork(plan, { at: settledAt, on, reading }, calendar);
   return { was: counted ? moved(was, oldMeter) : was, is: counts ? moved(is, meter) : is, since: settledAt };
 }
 

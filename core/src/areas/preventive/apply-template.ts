@@ -4,7 +4,6 @@ import { sentences } from '../../language/joined';
 import { coded, phrase } from '../../language/message';
 import { MANAGERS } from '../../records/roles';
 import type { Reader } from '../../records/types';
-import { addDays, type CalendarDate } from '../../values/dates';
 import * as field from '../../values/fields';
 import { ableAssignee } from './assignees';
 import { addPlan } from './define-plan';
@@ -17,6 +16,8 @@ import type { Machine } from './plan-meter';
 import { foldCoveredOrders, reviewMachine } from './review';
 import { routineWith } from './routine';
 import { nestLikeTemplates } from './templates';
+import { adoptPlan, likePlanOn } from './adopt-plan';
+import { firstDates } from './spreading';
 
 const MOST_MACHINES_AT_ONCE = 2000;
 
@@ -24,10 +25,10 @@ const MOST_MACHINES_AT_ONCE = 2000;
 export const canTakeTemplate = (db: Reader, templateId: string, machine: Machine): boolean =>
   !isMachineDisposed(db, machine) && !plansOn(db, machine.id).some((plan) => plan.templateId === templateId);
 
-/** The first due date of the machine at `place` among `count`, spread evenly over some days. */
-export const spreadDate = (first: CalendarDate, spreadDays: number, place: number, count: number): CalendarDate =>
-  addDays(first, Math.floor((place * spreadDays) / count));
-
+/**
+ * Gives each machine a plan from the template. With `spreadDays`, first dates are shared out over the working days
+ * from `firstDueAt`. With `adopt`, a machine's own plan of the same interval takes the template's steps instead.
+ */
 export const applyTemplate = command({
   act: phrase('apply a template'),
   roles: MANAGERS,
@@ -41,26 +42,42 @@ export const applyTemplate = command({
     spreadDays: field.whole('Days to spread over', 0, 3660).nullable(),
     assigneeId: field.id('Assignee').nullable(),
     contractId: field.id('Contract').nullable(),
+    adopt: field.flag('Adopt like plans'),
   }),
-  run(ctx, id, { targetType = 'equipment', targetIds, firstDueAt, spreadDays, assigneeId = null, contractId }) {
+  run(
+    ctx,
+    id,
+    { targetType = 'equipment', targetIds, firstDueAt, spreadDays = null, assigneeId = null, contractId, adopt },
+  ) {
     const named = ctx.needAll(targetType, [...new Set(targetIds)]);
-    const routine = routineWith(ctx.need('planTemplate', id));
+    const template = ctx.need('planTemplate', id);
+    const routine = routineWith(template);
     if (assigneeId) ctx.need('user', assigneeId);
     if (spreadDays && !firstDueAt)
       reject('template.spreadNeedsDate', 'Give the first due date to spread the others from');
     const machines = named.filter((machine) => canTakeTemplate(ctx, id, machine));
-    let unassigned = 0;
-    machines.forEach(({ id: targetId, unitId }, place) => {
-      const blank = { ...blankPlan(ctx.newId('preventivePlan', targetId), { targetType, targetId }), templateId: id };
+    const likePlans = new Map(machines.map((machine) => [machine.id, likePlanOn(ctx, routine, machine.id)]));
+    const fresh = machines.filter((machine) => !adopt || !likePlans.get(machine.id));
+    const dated = firstDueAt && hasDateInterval(routine);
+    const dates = dated
+      ? firstDates(ctx, routine, fresh, { first: firstDueAt, spreadDays, today: ctx.today })
+      : undefined;
+    let [unassigned, doubled] = [0, 0];
+    for (const { id: targetId, unitId } of machines) {
       const able = ableAssignee(ctx, assigneeId, unitId);
-      if (assigneeId && !able) unassigned++;
-      const dated = firstDueAt && hasDateInterval(routine);
-      const nextDueAt = dated ? spreadDate(firstDueAt, spreadDays ?? 0, place, machines.length) : undefined;
-      const typed = { nextDueAt, contractId, assigneeId: able, ...routine };
+      const like = likePlans.get(targetId);
+      if (assigneeId && !able && !(adopt && like?.assigneeId)) unassigned++;
+      if (like && adopt) {
+        adoptPlan(ctx, like, template, { assigneeId: able ?? undefined, contractId: contractId ?? undefined });
+        continue;
+      }
+      if (like) doubled++;
+      const blank = { ...blankPlan(ctx.newId('preventivePlan', targetId), { targetType, targetId }), templateId: id };
+      const typed = { nextDueAt: dates?.get(targetId), contractId, assigneeId: able, ...routine };
       nestLikeTemplates(ctx, addPlan(ctx, blank, typed));
       reviewMachine(ctx, targetId);
       foldCoveredOrders(ctx, targetId);
-    });
+    }
     const leftOut = named.length - machines.length;
     ctx.notice = sentences(
       leftOut > 0 &&
@@ -68,6 +85,12 @@ export const applyTemplate = command({
           'template.leftOut',
           'Left out: {count, plural, one {# machine} other {# machines}} with this plan already, or disposed of.',
           { count: leftOut },
+        ),
+      doubled > 0 &&
+        coded(
+          'template.doubled',
+          '{count, plural, one {# machine has} other {# machines have}} another plan of the same interval too.',
+          { count: doubled },
         ),
       unassigned > 0 &&
         coded(

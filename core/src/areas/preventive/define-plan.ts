@@ -19,6 +19,8 @@ import { isUntouched, orderTitleOf, withdrawOrder } from './plan-orders';
 import { foldCoveredOrders, reviewMachine } from './review';
 import { checkIntervals, COUNTS_HOURS, COUNTS_KM, coveredInTurn } from './routine';
 import { withoutStamps } from './without-stamps';
+import { workCalendarOf } from '../calendar/work-calendar';
+import { passStepsUp } from './covered-steps';
 
 export const PLAN_STOPPED = coded('plan.stopped', 'The plan was stopped');
 export const PLAN_CHANGED = coded('plan.changed', 'The plan was changed');
@@ -28,6 +30,9 @@ export const PLAN_DELETED = coded('plan.deleted', 'The plan was deleted');
 const TERMS = [
   'intervalDays',
   'intervalMonths',
+  'monthlyOn',
+  'weekdays',
+  'workingDaysOnly',
   'schedule',
   'seasonMonths',
   'anchorDate',
@@ -55,7 +60,11 @@ function checkedPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): Pr
   const lastDoneAt = sameDay
     ? undefined
     : typed.lastDoneAt && ctx.pastInstant(typed.lastDoneAt, phrase('The last service'));
-  const plan = planWith(before, { ...typed, lastDoneAt }, { today: ctx.today, timeZone, meter: meterOf(machine) });
+  const plan = planWith(
+    before,
+    { ...typed, lastDoneAt },
+    { today: ctx.today, timeZone, meter: meterOf(machine), calendar: workCalendarOf(ctx) },
+  );
   checkIntervals(plan, plan.targetType);
   if (typed.nextDueKm != null && !plan.intervalKm)
     reject('plan.kmNeedsInterval', 'A reading in km needs an interval in km');
@@ -106,12 +115,15 @@ export function editPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan,
   if (dateWasWrong) unbookThePast(ctx, before);
   else if (newTerms) bookThePast(ctx, before);
 
-  const briefChangedAt = differs('assigneeId') || differs('checklist') ? ctx.now : undefined;
+  const briefChangedAt = differs('assigneeId') ? ctx.now : undefined;
   let plan = ctx.update('preventivePlan', before.id, { ...edited, briefChangedAt });
   // A date that the edit works out may lie in the past, when nobody could have known of it. A typed one is meant.
   const overdue = (originalDueDate(plan) ?? ctx.today) < ctx.today;
   if (newTerms && overdue && !typed.nextDueAt && !dateWasWrong) plan = countFromToday(ctx, plan);
 
+  const coversMore = plan.coversPlanIds.some((id) => !before.coversPlanIds.includes(id));
+  const restarted = plan.active && !before.active;
+  if (coversMore || restarted || differs('checklist')) passStepsUp(ctx, plan, coversMore || restarted);
   passOnToOrder(ctx, before, plan);
   const putOff =
     plan.nextDueAt !== before.nextDueAt || dueMeterOf(plan) !== dueMeterOf(before) || plan.leadDays < before.leadDays;

@@ -1,5 +1,7 @@
-export { canTakeTemplate, spreadDate } from './apply-template';
+export { likePlanOn } from './adopt-plan';
+export { canTakeTemplate } from './apply-template';
 export * from './assignees';
+export { stepsOfService } from './covered-steps';
 export { awaitedPlan } from './covering';
 export { isMachineDisposed } from './machines';
 export * from './model';
@@ -12,6 +14,7 @@ export * from './plan-meter';
 export * from './plan-wording';
 export * from './planned-visits';
 export * from './routine';
+export { firstDatesPreview, type Spread } from './spreading';
 export * from './start-work';
 export * from './starters';
 export { plansFromTemplate } from './templates';

@@ -8,10 +8,11 @@ import { ableAssignee } from './assignees';
 import { lastKnownMachine } from './machines';
 import type { PlanOccurrence, PreventivePlan } from './model';
 import { currentOrderId, openOccurrenceOf, openOrderOf } from './occurrences';
-import { datesPassedOver, firstWorkingDay, lastDayOnTime, laterDate } from './plan-calendar';
+import { datesPassedOver, firstActiveDay, lastDayOnTime, laterDate } from './plan-calendar';
 import { originalDueDate } from './plan-due';
 import { dueMeterOf, machineOf, meterMark, meterOf } from './plan-meter';
 import { withoutStamps } from './without-stamps';
+import { workCalendarOf } from '../calendar/work-calendar';
 
 export type Line = Fields<'planOccurrence'>;
 
@@ -61,9 +62,9 @@ function standIn(db: Reader, plan: PreventivePlan): PlanOccurrence | undefined {
 }
 
 /** The fixed dates that went by behind the current service, up to a day, and are not in the ledger yet. */
-export const unbookedDates = (plan: PreventivePlan, until: CalendarDate): CalendarDate[] =>
+export const unbookedDates = (db: Reader, plan: PreventivePlan, until: CalendarDate): CalendarDate[] =>
   plan.active && plan.nextDueAt
-    ? datesPassedOver(plan, plan.nextDueAt, until).filter((day) => !isBooked(plan, day))
+    ? datesPassedOver(plan, plan.nextDueAt, until, workCalendarOf(db)).filter((day) => !isBooked(plan, day))
     : [];
 
 /** The day of the plan's current service, if it has gone by and has no line in the ledger yet. */
@@ -80,7 +81,7 @@ export function withMeterReached(ctx: Context, plan: PreventivePlan): Preventive
   const known = plan.meterReachedOn ?? openOccurrenceOf(ctx, plan)?.meterReachedOn;
   // A change made offline may be older than what the plan knows.
   const today = known ? laterDate(ctx.today, dateIn(plan.updatedAt, ctx.organisation.timeZone)) : ctx.today;
-  return { ...plan, meterReachedOn: known && known <= today ? known : firstWorkingDay(plan, today) };
+  return { ...plan, meterReachedOn: known && known <= today ? known : firstActiveDay(plan, today) };
 }
 
 export const putOccurrence = (ctx: Context, id: string, fields: Line): PlanOccurrence =>
@@ -171,7 +172,7 @@ export function bookThePast(ctx: Context, plan: PreventivePlan, holder = current
   const dueOn = openOccurrenceOf(ctx, plan)?.dueOn ?? (plan.active ? originalDueDate(plan) : null);
   if (!dueOn || dueOn >= today) return plan;
   if (unbookedDueDate(ctx, plan, today)) bookAsMissed(ctx, plan, blankLine(plan, holder));
-  for (const day of unbookedDates(plan, addDays(today, -1)))
+  for (const day of unbookedDates(ctx, plan, addDays(today, -1)))
     bookAsMissed(ctx, plan, passedLine(plan, holder, day), 'passed');
   return { ...plan, countsFrom: countFromToday(ctx, plan).countsFrom };
 }

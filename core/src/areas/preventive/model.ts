@@ -16,6 +16,12 @@ export type PlanTarget = (typeof PLAN_TARGETS)[number];
 export const SCHEDULES = ['floating', 'fixed'] as const;
 type Schedule = (typeof SCHEDULES)[number];
 
+/** "First Monday": the week is 1 to 4, or -1 for the last, and Sunday is 0. */
+export interface MonthlyOn {
+  week: number;
+  weekday: number;
+}
+
 /** What is to be done and how often: all that a template gives to its plans. */
 export interface Routine {
   title: string;
@@ -25,6 +31,12 @@ export interface Routine {
   intervalMonths: number | null;
   intervalKm: number | null;
   intervalHours: number | null;
+  /** Only with an interval in months. */
+  monthlyOn: MonthlyOn | null;
+  /** Only with an interval in whole weeks. Sunday is 0. */
+  weekdays: number[];
+  /** A date on a day off moves to the next working day. */
+  workingDaysOnly: boolean;
   schedule: Schedule;
   leadDays: number;
   /** The months, 1 to 12, in which work may fall due. Empty means all year. */
@@ -47,7 +59,7 @@ export interface PlanPosition {
   lastDoneHours: number | null;
   /** A fixed schedule counts its dates from here, so that the 31st survives February. */
   anchorDate: CalendarDate | null;
-  /** The next date before pauses and the season have had their say. */
+  /** The next date before pauses, the season and working days have had their say. */
   scheduledFor: CalendarDate | null;
   nextDueAt: CalendarDate | null;
   nextDueKm: number | null;
@@ -72,7 +84,7 @@ export interface PreventivePlan extends Stamped, Routine, PlanPosition {
   /** When the scheduler must next look at it. Null while its order is open, or no date is awaited. */
   opensOn: CalendarDate | null;
   active: boolean;
-  /** The first working day on which the meter stood at the due reading, while that service is unsettled. */
+  /** The first day in season and in no pause on which the meter stood at the due reading, while that service is unsettled. */
   meterReachedOn: CalendarDate | null;
   /** Why it was last postponed. It holds while `postponedTo` does. */
   postponeReason: string | null;
@@ -144,16 +156,25 @@ export interface PreventiveRecords {
 
 const itsTarget = { field: 'targetId', typeField: 'targetType', entities: PLAN_TARGETS } as const;
 
+const ANY_DAY = { monthlyOn: null, weekdays: [], workingDaysOnly: false };
+
 export const preventiveEntities: EntityTable<PreventiveRecords> = {
   planTemplate: {
     name: coded('entity.planTemplate', 'Template'),
     audience: ({ role }) => PLAN_READERS.includes(role),
-    added: { starterName: null },
+    added: { ...ANY_DAY, starterName: null },
   },
   preventivePlan: {
     name: coded('entity.preventivePlan', 'Plan'),
     parents: [itsTarget],
-    added: { meterReachedOn: null, postponeReason: null, countsFrom: null, briefChangedAt: null, imported: false },
+    added: {
+      ...ANY_DAY,
+      meterReachedOn: null,
+      postponeReason: null,
+      countsFrom: null,
+      briefChangedAt: null,
+      imported: false,
+    },
     window: { needs: latestServiceOf },
   },
   planOccurrence: {

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { PumpWorld } from '../../testing';
 import { addDays } from '../../values/dates';
+import { workCalendarOf } from '../calendar';
+import { stepsOfOrder } from '../checklists/order-checklist';
 import { dueDateOf, expectedCover, plannedVisits } from '.';
 
 function monthlyAndYearly(yearlyFields = {}) {
@@ -49,13 +51,16 @@ test('skipping, pausing or deleting the bigger one releases the smaller', () => 
   }
 });
 
-test('reopening the bigger one unsettles the smaller, which waits again', () => {
+test.each([
+  ['waits again', '2027-03-16', ['Yearly: Pump']],
+  ['is past its limit and opens its own order', '2027-04-10', ['Yearly: Pump', 'Monthly: Pump']],
+])('reopening the bigger one unsettles the smaller, which %s', (_, day, orders) => {
   const { world, monthly, yearly, titles } = monthlyAndYearly();
   world.goTo('2027-03-15');
   const id = world.finish(yearly);
-  world.goTo('2027-04-10');
+  world.goTo(day);
   world.must(['workOrder status', id, { from: 'done', to: 'in_progress' }]);
-  expect([titles(), world.ledger(monthly), monthly().nextDueAt]).toEqual([['Yearly: Pump'], [], '2027-03-15']);
+  expect([titles(), world.ledger(monthly), monthly().nextDueAt]).toEqual([orders, [], '2027-03-15']);
 });
 
 test('a smaller job that is under way is left to be finished by itself', () => {
@@ -102,6 +107,7 @@ test('for any three nested plans, the forecast is what happens when work is done
     const until = addDays('2027-03-01', 250);
     const forecast = plannedVisits(
       world.all('preventivePlan'),
+      workCalendarOf(world),
       '2027-03-01',
       until,
       (plan) => !!world.orderOf(() => plan),
@@ -118,7 +124,7 @@ test('for any three nested plans, the forecast is what happens when work is done
       world.all('planOccurrence').filter(({ outcome, onTime }) => outcome === 'missed' || onTime === false),
     ).toEqual([]);
   });
-  fc.assert(property, { seed: 4, numRuns: 25 });
+  fc.assert(property, { seed: 4, numRuns: Number(process.env.PROPERTY_RUNS ?? 25) });
 }, 60_000);
 
 test('a smaller plan names the bigger one that will settle it, and only for that service', () => {
@@ -129,4 +135,45 @@ test('a smaller plan names the bigger one that will settle it, and only for that
   world.goTo('2027-03-20');
   world.finish(monthly);
   expect(expectedCover(world, monthly(), '2027-03-20').title).toBe('Yearly');
+});
+
+test("the bigger order carries the smaller plans' steps, each once, and can't be finished without them", () => {
+  const world = new PumpWorld();
+  const weekly = world.addPlan({ intervalDays: 7, checklist: [{ text: 'Listen', required: true }] });
+  const monthly = world.addPlan({ intervalMonths: 1, coversPlanIds: [weekly.id], checklist: [{ text: 'Grease' }] });
+  const checklist = [{ text: 'Strip down' }, { text: 'listen' }];
+  const yearly = world.addPlan({ intervalMonths: 12, coversPlanIds: [monthly.id], checklist });
+  const steps = () => stepsOfOrder(world, world.orderOf(yearly)).map(({ text }) => text);
+  expect(() => world.finish(yearly)).toThrow('required step "listen"');
+  expect(steps()).toEqual(['Strip down', 'listen', 'Grease']);
+  const added = world.addPlan({ intervalMonths: 3, checklist: [{ text: 'Align' }] });
+  world.must(['preventivePlan update', yearly.id, { coversPlanIds: [monthly.id, added.id] }]);
+  expect(steps()).toEqual(['Strip down', 'listen', 'Grease', 'Align']);
+});
+
+test('a smaller plan does not wait for a visit that would make it late', () => {
+  const { world, titles } = monthlyAndYearly({ nextDueAt: '2027-03-19', leadDays: 60 });
+  world.goTo('2027-03-08');
+  expect(titles()).toEqual(['Yearly: Pump', 'Monthly: Pump']);
+});
+
+test('while the bigger order is overdue, the smaller one opens on its last day on time', () => {
+  const { world, monthly, titles } = monthlyAndYearly();
+  for (const day of ['2027-03-08', '2027-03-17']) world.goTo(day);
+  expect(titles()).toEqual(['Yearly: Pump']);
+  world.goTo('2027-03-18');
+  expect(titles()).toEqual(['Yearly: Pump', 'Monthly: Pump']);
+  world.finish(monthly);
+  expect(world.ledger(monthly)).toEqual(['2027-03-15 done']);
+});
+
+test('by the meter, the smaller one waits only up to its last reading on time', () => {
+  const world = new PumpWorld();
+  world.read(0);
+  const small = world.addPlan({ intervalHours: 250, nextDueHours: 1000 });
+  world.addPlan({ intervalHours: 1000, coversPlanIds: [small.id] });
+  world.read(1024);
+  expect(world.orderOf(small)).toBeUndefined();
+  world.read(1025);
+  expect(world.orderOf(small)).toBeDefined();
 });

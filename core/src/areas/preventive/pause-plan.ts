@@ -6,16 +6,17 @@ import { MANAGERS } from '../../records/roles';
 import * as field from '../../values/fields';
 import { PLAN_CHANGED } from './define-plan';
 import type { PlanPause, PreventivePlan } from './model';
-import { firstWorkingDay } from './plan-calendar';
-import { positionOf, withDate } from './plan-position';
+import { firstActiveDay } from './plan-calendar';
+import { positionOf, redated } from './plan-position';
 import { reviewMachine } from './review';
+import { workCalendarOf } from '../calendar/work-calendar';
 
 const MOST_PAUSES = 50;
 const PLAN_PAUSED = coded('plan.paused', 'The plan was paused');
 
 function setPauses(ctx: Context, plan: PreventivePlan, pauses: PlanPause[], change: Message): void {
-  const paused = withDate({ ...plan, pauses }, plan.scheduledFor);
-  const postponedTo = plan.postponedTo && firstWorkingDay({ ...paused, seasonMonths: [] }, plan.postponedTo);
+  const paused = redated({ ...plan, pauses }, workCalendarOf(ctx), ctx.today);
+  const postponedTo = plan.postponedTo && firstActiveDay({ ...paused, seasonMonths: [] }, plan.postponedTo);
   ctx.update('preventivePlan', plan.id, { ...positionOf(paused), postponedTo, pauses });
   reviewMachine(ctx, plan.targetId, { planId: plan.id, change });
 }

@@ -1,10 +1,20 @@
 import { addDays, addMonths, daysBetween, type CalendarDate } from '../../values/dates';
 import type { PlanPause, PreventivePlan } from './model';
+import { workingDayFrom, type WorkCalendar } from '../calendar/work-calendar';
+import { dayInMonthOf, hasWeekdayRule, nearestRuleDay, ruleDayFrom, weekdayAfter } from './weekday-rules';
 
 /** All that decides on which dates a plan falls. */
 export type PlanCalendar = Pick<
   PreventivePlan,
-  'intervalDays' | 'intervalMonths' | 'schedule' | 'seasonMonths' | 'pauses' | 'anchorDate'
+  | 'intervalDays'
+  | 'intervalMonths'
+  | 'monthlyOn'
+  | 'weekdays'
+  | 'workingDaysOnly'
+  | 'schedule'
+  | 'seasonMonths'
+  | 'pauses'
+  | 'anchorDate'
 >;
 
 export type DateInterval = Pick<PlanCalendar, 'intervalDays' | 'intervalMonths'>;
@@ -25,18 +35,23 @@ export const addIntervals = (plan: DateInterval, date: CalendarDate, times = 1):
 
 /** The first date after `date` in the series that starts at `start`. */
 export function seriesDateAfter(plan: PlanCalendar, start: CalendarDate, date: CalendarDate): CalendarDate {
+  if (plan.weekdays.length > 0) return weekdayAfter(plan.weekdays, plan.intervalDays ?? 7, start, date);
+  const nth = (times: number) => {
+    const day = addIntervals(plan, start, times);
+    return plan.monthlyOn ? dayInMonthOf(day, plan.monthlyOn) : day;
+  };
   const passed = plan.intervalMonths
     ? (monthsSinceYearZero(date) - monthsSinceYearZero(start)) / plan.intervalMonths
     : daysBetween(start, date) / (plan.intervalDays ?? 1);
-  const near = addIntervals(plan, start, Math.floor(passed));
-  return near > date ? near : addIntervals(plan, start, Math.floor(passed) + 1);
+  const near = nth(Math.floor(passed));
+  return near > date ? near : nth(Math.floor(passed) + 1);
 }
 
 export const pauseOn = ({ pauses }: Pick<PlanCalendar, 'pauses'>, date: CalendarDate): PlanPause | undefined =>
   pauses.find(({ from, resumesOn }) => from <= date && date < resumesOn);
 
 /** The first day from `date` on that is in season and in no pause. */
-export function firstWorkingDay(plan: PlanCalendar, date: CalendarDate): CalendarDate {
+export function firstActiveDay(plan: PlanCalendar, date: CalendarDate): CalendarDate {
   for (let day = date; ;) {
     const pause = pauseOn(plan, day);
     if (pause) day = pause.resumesOn;
@@ -45,23 +60,37 @@ export function firstWorkingDay(plan: PlanCalendar, date: CalendarDate): Calenda
   }
 }
 
-/** What a due date becomes in a pause or out of season: the next scheduled date if fixed, else the first working day. */
-export function allowedDate(plan: PlanCalendar, date: CalendarDate): CalendarDate {
-  const resumed = firstWorkingDay(plan, date);
+/** What a due date becomes in a pause or out of season: the next scheduled date if fixed, else the day that work resumes. */
+function allowedDate(plan: PlanCalendar, date: CalendarDate): CalendarDate {
+  const resumed = firstActiveDay(plan, date);
   if (resumed === date || plan.schedule === 'floating' || !plan.anchorDate || !hasDateInterval(plan)) return resumed;
   for (let day = resumed, jumps = 0; jumps < MOST_JUMPS; jumps++) {
     const scheduled = seriesDateAfter(plan, plan.anchorDate, addDays(day, -1));
-    day = firstWorkingDay(plan, scheduled);
+    day = firstActiveDay(plan, scheduled);
     if (day === scheduled) return day;
   }
   return resumed;
 }
 
+/** The day on which a scheduled date is due. Moving to a working day may leave the season, but enters no pause. */
+export function dueDateFor(plan: PlanCalendar, scheduled: CalendarDate, calendar: WorkCalendar): CalendarDate {
+  const allowed = allowedDate(plan, scheduled);
+  const day = plan.workingDaysOnly ? workingDayFrom(calendar, allowed) : allowed;
+  return day !== allowed && pauseOn(plan, day) ? dueDateFor(plan, day, calendar) : day;
+}
+
+/** The plan's next date before it was moved to a working day. Later dates count from this one. */
+export const unmovedDate = (plan: PreventivePlan): CalendarDate | null =>
+  plan.workingDaysOnly && plan.scheduledFor ? allowedDate(plan, plan.scheduledFor) : plan.nextDueAt;
+
 /** The date that follows work which was due on one day and done on another, before pauses and the season. */
 export function dateAfterWork(plan: PlanCalendar, dueOn: CalendarDate, doneOn: CalendarDate): CalendarDate {
-  return plan.schedule === 'fixed'
-    ? seriesDateAfter(plan, plan.anchorDate ?? dueOn, laterDate(dueOn, doneOn))
-    : addIntervals(plan, doneOn);
+  const served = laterDate(dueOn, doneOn);
+  if (plan.schedule === 'fixed') return seriesDateAfter(plan, plan.anchorDate ?? dueOn, served);
+  if (!hasWeekdayRule(plan)) return addIntervals(plan, doneOn);
+  // Work counts as done on the rule's nearest day, or on the one that its due date was moved from.
+  const counted = doneOn === dueOn ? ruleDayFrom(plan, doneOn, -1) : nearestRuleDay(plan, doneOn);
+  return seriesDateAfter(plan, counted, laterDate(counted, served));
 }
 
 /** Where a stopped plan takes up again, so that the dates which went by meanwhile don't count as missed. */
@@ -70,17 +99,22 @@ export const restartDate = (plan: PlanCalendar, today: CalendarDate): CalendarDa
     plan,
     plan.schedule === 'fixed' && plan.anchorDate && hasDateInterval(plan)
       ? seriesDateAfter(plan, plan.anchorDate, addDays(today, -1))
-      : today,
+      : ruleDayFrom(plan, today),
   );
 
 const MOST_PASSED_OVER = 1000;
 
 /** The dates of a fixed schedule that went by between a due date and the day that it was settled. */
-export function datesPassedOver(plan: PlanCalendar, dueOn: CalendarDate, settledOn: CalendarDate): CalendarDate[] {
+export function datesPassedOver(
+  plan: PlanCalendar,
+  dueOn: CalendarDate,
+  settledOn: CalendarDate,
+  calendar: WorkCalendar,
+): CalendarDate[] {
   const dates: CalendarDate[] = [];
   if (plan.schedule !== 'fixed' || !hasDateInterval(plan)) return dates;
   for (let day = dueOn; dates.length < MOST_PASSED_OVER; dates.push(day)) {
-    day = allowedDate(plan, dateAfterWork(plan, day, day));
+    day = dueDateFor(plan, dateAfterWork(plan, day, day), calendar);
     if (day > settledOn) break;
   }
   return dates;

@@ -3,10 +3,12 @@ import { isCalendarDate, type CalendarDate } from '../../values/dates';
 import * as field from '../../values/fields';
 import { dateIn } from '../../values/zones';
 import type { PreventivePlan } from './model';
-import { addIntervals, hasDateInterval, seriesDateAfter } from './plan-calendar';
+import { addIntervals, hasDateInterval, seriesDateAfter, unmovedDate } from './plan-calendar';
 import { dueMeterOf, meterInterval, type OnMachine } from './plan-meter';
-import { withDate, withDueMeter, withStart } from './plan-position';
+import { redated, withDate, withDueMeter, withStart } from './plan-position';
 import { BLANK_ROUTINE, routineFields, routineWith } from './routine';
+import type { WorkCalendar } from '../calendar/work-calendar';
+import { nearestRuleDay, ruleDayFrom } from './weekday-rules';
 
 export const planFields = {
   ...routineFields,
@@ -28,6 +30,7 @@ export interface PlanSetting {
   today: CalendarDate;
   timeZone: string;
   meter: number;
+  calendar: WorkCalendar;
 }
 
 export const blankPlan = (id: string, { targetType, targetId }: OnMachine): PreventivePlan => ({
@@ -69,7 +72,7 @@ const orKept = <T>(typed: T | undefined, kept: T): T => (typed === undefined ? k
 
 /** The plan's next date under a new routine. A shorter interval brings a distant one in, on the same rhythm. */
 function keptDate(before: PreventivePlan, next: PreventivePlan, today: CalendarDate): CalendarDate | null {
-  const { nextDueAt } = before;
+  const nextDueAt = unmovedDate(before);
   const shorter = hasDateInterval(next) && addIntervals(next, today) < addIntervals(before, today);
   // A date that someone typed is given more room than one that the old interval gave.
   const reach = addIntervals(next, today, before.scheduledFor === before.anchorDate ? 2 : 1);
@@ -77,11 +80,19 @@ function keptDate(before: PreventivePlan, next: PreventivePlan, today: CalendarD
   return tooFar ? seriesDateAfter(next, nextDueAt, today) : nextDueAt;
 }
 
+/** A date that is still to come goes to the nearest day of the plan's rule that is too. */
+function onRuleDay(plan: PreventivePlan, date: CalendarDate | null, today: CalendarDate): CalendarDate | null {
+  if (!date || date < today) return date;
+  const nearest = nearestRuleDay(plan, date);
+  return nearest < today ? ruleDayFrom(plan, today) : nearest;
+}
+
 /**
  * The plan as it would stand after an edit; the form's preview and the commands both ask this. A typed due date or
  * reading is taken as it is. Otherwise a new interval counts from the last service, where one is known.
  */
 export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSetting): PreventivePlan {
+  const { today, calendar } = setting;
   let next: PreventivePlan = {
     ...plan,
     ...routineWith(plan, typed),
@@ -93,7 +104,8 @@ export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSe
     lastDoneKm: orKept(typed.lastDoneKm, plan.lastDoneKm),
     lastDoneHours: orKept(typed.lastDoneHours, plan.lastDoneHours),
   };
-  const differs = (...names: (keyof PreventivePlan)[]) => names.some((name) => next[name] !== plan[name]);
+  const differs = (...names: (keyof PreventivePlan)[]) =>
+    names.some((name) => JSON.stringify(next[name]) !== JSON.stringify(plan[name]));
 
   const newInterval = differs('intervalDays', 'intervalMonths');
   if (typed.nextDueAt !== undefined && typed.nextDueAt !== plan.nextDueAt) {
@@ -107,9 +119,14 @@ export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSe
     (newInterval || differs('lastDoneAt'))
   ) {
     next = { ...next, scheduledFor: null };
-  } else if (newInterval || differs('schedule')) {
-    const scheduledFor = keptDate(plan, next, setting.today);
-    next = withDate({ ...next, anchorDate: plan.nextDueAt }, scheduledFor);
+  } else if (newInterval || differs('schedule', 'monthlyOn', 'weekdays')) {
+    const kept = keptDate(plan, next, today);
+    const scheduledFor = differs('monthlyOn', 'weekdays') ? onRuleDay(next, kept, today) : kept;
+    next = withDate(
+      { ...next, anchorDate: scheduledFor === kept ? unmovedDate(plan) : scheduledFor },
+      scheduledFor,
+      calendar,
+    );
   }
 
   const typedMeter = next.intervalKm === null ? typed.nextDueHours : typed.nextDueKm;
@@ -119,6 +136,8 @@ export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSe
   else if (oldMeter !== null) {
     next = withDueMeter(next, oldMeter - (meterInterval(plan) ?? 0) + (meterInterval(next) ?? 0));
   }
-  const start = next.lastDoneAt ?? setting.today;
-  return withStart(next, isCalendarDate(start) ? start : dateIn(start, setting.timeZone), setting.meter);
+  const start = next.lastDoneAt ?? today;
+  next = withStart(next, isCalendarDate(start) ? start : dateIn(start, setting.timeZone), setting.meter, calendar);
+  const onlyDaysOff = plan.scheduledFor && !differs('scheduledFor', 'schedule', 'seasonMonths');
+  return onlyDaysOff ? redated({ ...next, nextDueAt: plan.nextDueAt }, calendar, today) : next;
 }

@@ -1,6 +1,6 @@
 import { addDays, daysBetween, type CalendarDate } from '../../values/dates';
 import type { PreventivePlan } from './model';
-import { firstWorkingDay, pauseOn } from './plan-calendar';
+import { firstActiveDay, pauseOn } from './plan-calendar';
 import { dueMeterOf, isMeterNear, roundMeter } from './plan-meter';
 
 /** From the most pressing to the least. */
@@ -38,7 +38,7 @@ export function planDue(plan: PreventivePlan, meter: number, today: CalendarDate
   const meterLeft = dueMeter === null ? null : roundMeter(dueMeter - meter);
   // A pause or the end of a season holds back a meter that comes due in it, and not one that was due before.
   const dueBefore = plan.meterReachedOn !== null && plan.meterReachedOn <= today;
-  const meterCounts = meterLeft !== null && !plan.postponedTo && (dueBefore || firstWorkingDay(plan, today) === today);
+  const meterCounts = meterLeft !== null && !plan.postponedTo && (dueBefore || firstActiveDay(plan, today) === today);
   const byDate = stateAt(daysLeft, (daysLeft ?? 0) <= plan.leadDays);
   const byMeter = meterCounts ? stateAt(meterLeft, isMeterNear(plan, meter)) : 'ok';
   const by = dueOn === null || DUE_STATES.indexOf(byMeter) < DUE_STATES.indexOf(byDate) ? 'meter' : 'date';
@@ -55,6 +55,6 @@ export function openingDay(plan: PreventivePlan, meter: number, today: CalendarD
   if (!plan.active) return null;
   if (plan.postponedTo) return addDays(plan.postponedTo, -plan.leadDays);
   const byDate = plan.nextDueAt && addDays(plan.nextDueAt, -plan.leadDays);
-  const byMeter = isMeterNear(plan, meter) ? (plan.meterReachedOn ?? firstWorkingDay(plan, today)) : null;
+  const byMeter = isMeterNear(plan, meter) ? (plan.meterReachedOn ?? firstActiveDay(plan, today)) : null;
   return byDate && byMeter ? (byDate < byMeter ? byDate : byMeter) : (byDate ?? byMeter);
 }

@@ -13,6 +13,7 @@ import { lastKnownMachine } from './machines';
 import type { PlanOccurrence, PreventivePlan } from './model';
 import { currentOrderId, openOccurrenceOf, openOrderOf } from './occurrences';
 import { machineName } from './plan-meter';
+import { stepsOfService } from './covered-steps';
 
 export function orderDueAt(ctx: Context, plan: PreventivePlan, dueOn: CalendarDate | null): Instant | null {
   const day = plan.postponedTo ?? dueOn;
@@ -52,7 +53,7 @@ export function openPlanOrder(ctx: Context, plan: PreventivePlan): WorkOrder {
   const id = currentOrderId(plan);
   const existing = ctx.get('workOrder', id);
   if (openOccurrenceOf(ctx, plan) && existing) return existing;
-  const line = putOccurrence(ctx, id, { ...currentLine(ctx, plan), orderId: id, checklist: plan.checklist });
+  const line = putOccurrence(ctx, id, { ...currentLine(ctx, plan), orderId: id, checklist: stepsOfService(ctx, plan) });
   ctx.update('preventivePlan', plan.id, { opensOn: null });
   return putOrder(ctx, plan, line, plannedHolder(ctx, plan));
 }

@@ -1,8 +1,18 @@
 import { daysBetween, type CalendarDate, type Instant } from '../../values/dates';
 import type { PlanPosition, PreventivePlan } from './model';
-import { addIntervals, allowedDate, dateAfterWork, hasDateInterval, laterDate, seriesDateAfter } from './plan-calendar';
+import {
+  addIntervals,
+  dateAfterWork,
+  dueDateFor,
+  hasDateInterval,
+  laterDate,
+  seriesDateAfter,
+  unmovedDate,
+} from './plan-calendar';
 import { planDue } from './plan-due';
 import { dueMeterOf, isMeterNear, lastMeterOf, meterInterval, roundMeter } from './plan-meter';
+import type { WorkCalendar } from '../calendar/work-calendar';
+import { nearestRuleDay } from './weekday-rules';
 
 /** A date further back than this is more likely a slip in its year. */
 export const MOST_DAYS_BACK = 300;
@@ -26,10 +36,21 @@ export const positionOf = (plan: PlanPosition): PlanPosition => ({
 });
 
 /** A postponed service keeps the date that it was postponed from, whatever pause or season falls on that. */
-export const withDate = (plan: PreventivePlan, scheduledFor: CalendarDate | null): PreventivePlan =>
+export const withDate = (
+  plan: PreventivePlan,
+  scheduledFor: CalendarDate | null,
+  calendar: WorkCalendar,
+): PreventivePlan =>
   plan.postponedTo && scheduledFor && scheduledFor === plan.scheduledFor
     ? plan
-    : { ...plan, scheduledFor, nextDueAt: scheduledFor && allowedDate(plan, scheduledFor) };
+    : { ...plan, scheduledFor, nextDueAt: scheduledFor && dueDateFor(plan, scheduledFor, calendar) };
+
+/** The plan under other pauses or days off. A date that has gone by stays, and none moves into the past. */
+export function redated(plan: PreventivePlan, calendar: WorkCalendar, today: CalendarDate): PreventivePlan {
+  if (!plan.nextDueAt || plan.nextDueAt < today) return plan;
+  const moved = withDate(plan, plan.scheduledFor, calendar);
+  return (moved.nextDueAt ?? today) < today ? { ...moved, nextDueAt: dueDateFor(plan, today, calendar) } : moved;
+}
 
 export const withDueMeter = (plan: PreventivePlan, due: number | null): PreventivePlan => ({
   ...plan,
@@ -38,12 +59,21 @@ export const withDueMeter = (plan: PreventivePlan, due: number | null): Preventi
 });
 
 /** Gives each of the plan's intervals something to count from, if it has nothing yet. */
-export function withStart(plan: PreventivePlan, startOn: CalendarDate, meter: number): PreventivePlan {
+export function withStart(
+  plan: PreventivePlan,
+  startOn: CalendarDate,
+  meter: number,
+  calendar: WorkCalendar,
+): PreventivePlan {
   const due = dueMeterOf(plan) ?? (lastMeterOf(plan) ?? meter) + (meterInterval(plan) ?? 0);
   const metered = withDueMeter(plan, due);
-  return plan.scheduledFor || !hasDateInterval(plan)
-    ? withDate(metered, plan.scheduledFor)
-    : withDate({ ...metered, anchorDate: startOn }, addIntervals(plan, startOn));
+  if (plan.scheduledFor || !hasDateInterval(plan)) return withDate(metered, plan.scheduledFor, calendar);
+  const anchorDate = plan.lastDoneAt ? nearestRuleDay(plan, startOn) : startOn;
+  return withDate(
+    { ...metered, anchorDate },
+    seriesDateAfter(plan, anchorDate, laterDate(anchorDate, startOn)),
+    calendar,
+  );
 }
 
 /** The first reading beyond both the due one and the meter, in whole intervals from the due one. */
@@ -68,9 +98,9 @@ export function isTooOldToCount(
   return next <= today && next <= (plan.nextDueAt ?? today);
 }
 
-export function afterWork(plan: PreventivePlan, { at, on, reading }: WorkDone): PreventivePlan {
+export function afterWork(plan: PreventivePlan, { at, on, reading }: WorkDone, calendar: WorkCalendar): PreventivePlan {
   // A later service is known, so this one only uses up its turn.
-  if (isOlderThanLast(plan, at)) return afterSkip(plan, reading, on);
+  if (isOlderThanLast(plan, at)) return afterSkip(plan, reading, on, calendar);
   const settled = { ...plan, postponedTo: null };
   const interval = meterInterval(plan);
   const byDate = hasDateInterval(plan);
@@ -85,19 +115,24 @@ export function afterWork(plan: PreventivePlan, { at, on, reading }: WorkDone): 
   // Beside a date, round readings would let a machine that was serviced by date run for two intervals.
   const keepsRoundReadings = plan.schedule === 'fixed' && !byDate;
   const nextMeter = keepsRoundReadings ? nextMultiple(plan, counted) : interval && counted + interval;
-  return withDate(withDueMeter(done, nextMeter), nextDate);
+  return withDate(withDueMeter(done, nextMeter), nextDate, calendar);
 }
 
 /** Nothing was done, so a date or a reading that has not yet come near still stands. */
-export function afterSkip(plan: PreventivePlan, meter: number, today: CalendarDate): PreventivePlan {
+export function afterSkip(
+  plan: PreventivePlan,
+  meter: number,
+  today: CalendarDate,
+  calendar: WorkCalendar,
+): PreventivePlan {
   let next: PreventivePlan = { ...plan, postponedTo: null };
   const meterNear = isMeterNear(plan, meter);
   const dateNear = (planDue(next, meter, today).daysLeft ?? Infinity) <= plan.leadDays;
   if (meterNear || !dateNear) next = withDueMeter(next, nextMultiple(plan, meter));
   if (plan.nextDueAt && (dateNear || !meterNear)) {
-    const start = (plan.schedule === 'fixed' && plan.anchorDate) || plan.nextDueAt;
+    const start = (plan.schedule === 'fixed' && plan.anchorDate) || (unmovedDate(plan) ?? plan.nextDueAt);
     const after = laterDate(plan.nextDueAt, today);
-    next = withDate(next, hasDateInterval(plan) ? seriesDateAfter(plan, start, after) : null);
+    next = withDate(next, hasDateInterval(plan) ? seriesDateAfter(plan, start, after) : null, calendar);
   }
   return next;
 }

@@ -1,12 +1,13 @@
-import { monthName, shortDate } from '../../language/formats';
+import { monthName, shortDate, weekdayName } from '../../language/formats';
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
 import type { CalendarDate } from '../../values/dates';
 import { meterText } from '../meters/meter';
-import type { PreventivePlan, Routine } from './model';
-import { firstWorkingDay, hasDateInterval, type DateInterval } from './plan-calendar';
+import type { MonthlyOn, PreventivePlan, Routine } from './model';
+import { firstActiveDay, hasDateInterval, type DateInterval } from './plan-calendar';
 import type { DueState, PlanDue } from './plan-due';
 import { dueMeterOf } from './plan-meter';
+import { daysSinceMonday } from './weekday-rules';
 
 export const DUE_STATE_NAMES: Record<DueState, Message> = {
   overdue: coded('dueState.overdue', 'Overdue'),
@@ -38,20 +39,46 @@ export const intervalOfPeriod = (every: number | null, unit: PeriodUnit): DateIn
   intervalMonths: every !== null && (unit === 'month' || unit === 'year') ? every * (unit === 'year' ? 12 : 1) : null,
 });
 
-/** "Every 3 months or 250 hours". */
+/** "first Monday", "last Friday". */
+export function monthlyOnText({ week, weekday }: MonthlyOn): string {
+  const words = { week: String(week), day: weekdayName(weekday) };
+  // In Portuguese, Saturday and Sunday have another gender than the rest.
+  return t(
+    weekday % 6 === 0
+      ? coded(
+          'plan.monthlyOnWeekend',
+          '{week, select, 1 {first {day}} 2 {second {day}} 3 {third {day}} 4 {fourth {day}} other {last {day}}}',
+          words,
+        )
+      : coded(
+          'plan.monthlyOn',
+          '{week, select, 1 {first {day}} 2 {second {day}} 3 {third {day}} 4 {fourth {day}} other {last {day}}}',
+          words,
+        ),
+  );
+}
+
+function withRule(interval: string, { monthlyOn, weekdays }: Routine): string {
+  const inOrder = [...weekdays].sort((a, b) => daysSinceMonday(a) - daysSinceMonday(b));
+  const days = monthlyOn ? monthlyOnText(monthlyOn) : inOrder.map((day) => weekdayName(day)).join(', ');
+  return days ? t(coded('plan.intervalOnDays', '{interval} ({days})', { interval, days })) : interval;
+}
+
+/** "Every 3 months or 250 hours", "Every month (first Monday)". */
 export function intervalText(routine: Routine): string {
   const period = periodOfPlan(routine);
   const amount = routine.intervalKm
     ? meterText('vehicle', routine.intervalKm)
     : meterText('equipment', routine.intervalHours ?? 0);
   if (!period) return t('Every {amount}', { amount });
-  const interval = t(
+  const every = t(
     coded(
       'plan.everyPeriod',
       '{unit, select, day {{every, plural, one {Every day} other {Every # days}}} week {{every, plural, one {Every week} other {Every # weeks}}} month {{every, plural, one {Every month} other {Every # months}}} other {{every, plural, one {Every year} other {Every # years}}}}',
       { ...period },
     ),
   );
+  const interval = withRule(every, routine);
   return routine.intervalKm || routine.intervalHours ? t('{interval} or {amount}', { interval, amount }) : interval;
 }
 
@@ -97,6 +124,7 @@ export function scheduleSentence(routine: Routine): string {
   const byMeter = routine.intervalKm !== null || routine.intervalHours !== null;
   return [
     rhythmSentence(routine, byDate, byMeter),
+    byDate && routine.workingDaysOnly && t('A date on a day off moves to the next working day.'),
     seasonSentence(routine.seasonMonths),
     openingSentence(routine.leadDays, byDate, byMeter),
   ]
@@ -116,7 +144,7 @@ function dueMarkText(plan: PreventivePlan, dueOn: CalendarDate | null): string {
 export function dueText(plan: PreventivePlan, due: PlanDue, today: CalendarDate): string {
   const { state, by, dueOn, daysLeft, meterLeft } = due;
   if (state === 'stopped') return t('Opens no more orders');
-  if (state === 'paused') return t('Resumes {date}', { date: shortDate(firstWorkingDay(plan, today)) });
+  if (state === 'paused') return t('Resumes {date}', { date: shortDate(firstActiveDay(plan, today)) });
   if (state === 'ok') return dueMarkText(plan, dueOn);
   if (by === 'date') {
     const days = Math.abs(daysLeft ?? 0);

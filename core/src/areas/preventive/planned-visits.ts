@@ -1,10 +1,11 @@
 import type { Reader } from '../../records/types';
 import { addDays, type CalendarDate } from '../../values/dates';
-import { biggestFirst, isSettledBy, waitsFor, type Turn } from './covering';
+import { biggestFirst, isSettledBy, waitOf, type Turn } from './covering';
 import type { PreventivePlan } from './model';
 import { openOccurrenceOf, plansOn } from './occurrences';
-import { allowedDate, dateAfterWork, hasDateInterval, laterDate } from './plan-calendar';
+import { dateAfterWork, dueDateFor, hasDateInterval, laterDate } from './plan-calendar';
 import { dueDateOf } from './plan-due';
+import { workCalendarOf, type WorkCalendar } from '../calendar/work-calendar';
 
 export interface PlannedVisit {
   plan: PreventivePlan;
@@ -27,11 +28,11 @@ interface Cursor {
   ended: boolean;
 }
 
-function advance(cursor: Cursor, doneOn: CalendarDate): void {
+function advance(cursor: Cursor, doneOn: CalendarDate, calendar: WorkCalendar): void {
   const { plan } = cursor;
   cursor.ended = !hasDateInterval(plan);
   if (cursor.ended) return;
-  cursor.scheduled = cursor.dueOn = allowedDate(plan, dateAfterWork(plan, cursor.scheduled, doneOn));
+  cursor.scheduled = cursor.dueOn = dueDateFor(plan, dateAfterWork(plan, cursor.scheduled, doneOn), calendar);
   cursor.opened = false;
   cursor.opensOn = doneOn;
 }
@@ -40,14 +41,14 @@ const openingOf = ({ plan, dueOn, opensOn }: Cursor): CalendarDate =>
   laterDate(addDays(dueOn, -plan.leadDays), opensOn);
 
 function turnOn(cursor: Cursor, day: CalendarDate): Turn {
-  const { plan, dueOn, opened } = cursor;
-  return { plan, dueOn, opened, pressing: openingOf(cursor) <= day };
+  const { plan, dueOn, scheduled, opened } = cursor;
+  return { plan, dueOn, scheduled, meter: null, opened, pressing: openingOf(cursor) <= day };
 }
 
 function isWaiting(small: Cursor, cursors: readonly Cursor[]): boolean {
   const day = openingOf(small);
-  const turn = turnOn(small, day);
-  return cursors.some((big) => !big.ended && waitsFor(turn, turnOn(big, day), day));
+  const turns = cursors.filter(({ ended }) => !ended).map((cursor) => turnOn(cursor, day));
+  return waitOf(turnOn(small, day), turns, day) !== undefined;
 }
 
 /**
@@ -56,6 +57,7 @@ function isWaiting(small: Cursor, cursors: readonly Cursor[]): boolean {
  */
 export function plannedVisits(
   plans: readonly PreventivePlan[],
+  calendar: WorkCalendar,
   today: CalendarDate,
   until: CalendarDate,
   hasOpenOrder: (plan: PreventivePlan) => boolean = () => false,
@@ -76,7 +78,7 @@ export function plannedVisits(
       if (small.ended || settled.has(small) || !isSettledBy(turnOn(small, doneOn), turnOn(cursor, doneOn))) continue;
       visit(small, doneOn, cursor.plan, settled);
     }
-    advance(cursor, doneOn);
+    advance(cursor, doneOn, calendar);
   };
   for (;;) {
     let next: Cursor | undefined;
@@ -85,7 +87,11 @@ export function plannedVisits(
       if (!nested || !isWaiting(cursor, cursors)) next = cursor;
     }
     if (!next || next.dueOn > until) return visits;
-    visit(next, laterDate(next.dueOn, today), null, new Set());
+    const doneOn = laterDate(next.dueOn, today);
+    // An order that has opened by then stays open, whatever this visit does to the plans above it.
+    const opening = nested ? cursors.filter((each) => openingOf(each) <= doneOn && !isWaiting(each, cursors)) : [];
+    for (const cursor of opening) cursor.opened = true;
+    visit(next, doneOn, null, new Set());
   }
 }
 
@@ -95,17 +101,28 @@ export function expectedCover(db: Reader, plan: PreventivePlan, today: CalendarD
   const plans = plansOn(db, plan.targetId);
   if (!dueOn || !plans.some(({ coversPlanIds }) => coversPlanIds.includes(plan.id))) return undefined;
   const longestWait = Math.max(...plans.map(({ leadDays }) => leadDays));
-  const visits = plannedVisits(plans, today, addDays(dueOn, longestWait), (each) => !!openOccurrenceOf(db, each));
+  const visits = plannedVisits(
+    plans,
+    workCalendarOf(db),
+    today,
+    addDays(dueOn, longestWait),
+    (each) => !!openOccurrenceOf(db, each),
+  );
   return visits.find((visit) => visit.plan.id === plan.id)?.coveredBy ?? undefined;
 }
 
 /** A plan's next due dates on its own, if work is done on time. */
-export function followingDates(plan: PreventivePlan, today: CalendarDate, count: number): CalendarDate[] {
+export function followingDates(
+  plan: PreventivePlan,
+  calendar: WorkCalendar,
+  today: CalendarDate,
+  count: number,
+): CalendarDate[] {
   const dueOn = dueDateOf(plan);
   if (!dueOn) return [];
   const cursor = { plan, scheduled: plan.nextDueAt ?? dueOn, dueOn, opensOn: today, opened: false, ended: false };
   const dates: CalendarDate[] = [];
-  for (; !cursor.ended && dates.length < count; advance(cursor, laterDate(cursor.dueOn, today))) {
+  for (; !cursor.ended && dates.length < count; advance(cursor, laterDate(cursor.dueOn, today), calendar)) {
     dates.push(cursor.dueOn);
   }
   return dates;

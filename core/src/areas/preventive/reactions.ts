@@ -19,7 +19,7 @@ const lineFollowsOrder = reaction('workOrder', (ctx, written, before) => {
   if (!order || !plan || line?.outcome !== 'open') return;
   const { today } = ctx;
   if ((line.dueOn ?? today) >= today) ctx.update('planOccurrence', line.id, holderOf(order));
-  else if (unbookedDates(plan, addDays(today, -1)).length > 0) bookThePast(ctx, plan, before);
+  else if (unbookedDates(ctx, plan, addDays(today, -1)).length > 0) bookThePast(ctx, plan, before);
 });
 
 function plansFollowMachine(ctx: Context, machine: Machine, before: Machine | undefined): void {

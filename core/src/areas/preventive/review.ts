@@ -2,7 +2,7 @@ import type { Context } from '../../commands/context';
 import { coded, type Message } from '../../language/message';
 import type { CalendarDate } from '../../values/dates';
 import { dateIn } from '../../values/zones';
-import { coveringPlan } from './covering';
+import { waitToday } from './covering';
 import { keepAsMissed, termsOfService, withMeterReached } from './ledger';
 import type { PlanOccurrence, PreventivePlan } from './model';
 import { openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
@@ -42,9 +42,10 @@ export function reviewPlan(ctx: Context, stored: PreventivePlan, change?: Messag
     const { today } = ctx;
     opensOn = openingDay(plan, meterOf(machineOf(ctx, plan)), today);
     if (opensOn && opensOn <= today) {
-      // A plan that waits is looked at again whenever the one that covers it changes.
-      if (!coveringPlan(ctx, plan, today)) openPlanOrder(ctx, plan);
-      opensOn = null;
+      // A plan that waits is also looked at again whenever its meter or the plan that covers it changes.
+      const wait = waitToday(ctx, plan, today);
+      if (!wait) openPlanOrder(ctx, plan);
+      opensOn = wait?.endsOn ?? null;
     }
   }
   ctx.update('preventivePlan', plan.id, { opensOn, meterReachedOn: plan.meterReachedOn });

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { PumpWorld } from '../../testing';
 import { dueText, followingDates, machineOf, meterOf, planDue, scheduleSentence } from '.';
+import { workCalendarOf } from '../calendar';
 
 const stateOf = (world, plan) => planDue(plan(), meterOf(machineOf(world, plan())), world.now.slice(0, 10));
 
@@ -9,7 +10,7 @@ describe('dates', () => {
     const world = new PumpWorld('2027-01-01');
     const plan = world.addPlan({ intervalMonths: 1, schedule: 'fixed', nextDueAt: '2027-01-05' });
     const fifths = Array.from({ length: 12 }, (_, at) => `2027-${String(at + 1).padStart(2, '0')}-05`);
-    expect(followingDates(plan(), '2027-01-01', 12)).toEqual(fifths);
+    expect(followingDates(plan(), workCalendarOf(world), '2027-01-01', 12)).toEqual(fifths);
     for (const fifth of fifths) {
       expect(plan().nextDueAt).toBe(fifth);
       world.goTo(fifth.replace(/05$/, '19'));
@@ -24,7 +25,7 @@ describe('dates', () => {
     expect(plan().nextDueAt).toBe('2027-02-28');
     world.finish(plan);
     expect(plan().nextDueAt).toBe('2027-03-31');
-    expect(followingDates(plan(), '2027-01-01', 12).at(-1)).toBe('2028-02-29');
+    expect(followingDates(plan(), workCalendarOf(world), '2027-01-01', 12).at(-1)).toBe('2028-02-29');
   });
 
   test.each([
@@ -90,7 +91,7 @@ describe('dates', () => {
   test('a yearly date that never meets its season falls on the first day of that season', () => {
     const world = new PumpWorld();
     const plan = world.addPlan({ intervalMonths: 12, schedule: 'fixed', nextDueAt: '2027-03-15', seasonMonths: [6] });
-    expect(followingDates(plan(), '2027-03-01', 2)).toEqual(['2027-06-01', '2028-06-01']);
+    expect(followingDates(plan(), workCalendarOf(world), '2027-03-01', 2)).toEqual(['2027-06-01', '2028-06-01']);
   });
 
   test('the first date follows from the last service, or else from today', () => {

@@ -22,6 +22,7 @@ import { originalDueDate } from './plan-due';
 import { machineOf, meterOf } from './plan-meter';
 import { isUntouched, withdrawOrder } from './plan-orders';
 import { afterSkip, afterWork, positionOf, withStart } from './plan-position';
+import { workCalendarOf } from '../calendar/work-calendar';
 
 const DONE_WITHOUT_IT = coded('plan.doneWithoutOrder', 'The work was done without it');
 const EARLIER_WORK_REOPENED = coded('plan.earlierWorkReopened', 'The work before it was reopened');
@@ -39,23 +40,15 @@ export const isOnTime = (line: Pick<Line, 'onTimeUntil' | 'onTimeMeter'>, on: Ca
   on <= (line.onTimeUntil ?? on) && reading <= (line.onTimeMeter ?? reading);
 
 /** Closes the current line of the ledger, adds those for the dates passed over, and moves the plan on. */
-function close(
-  ctx: Context,
-  plan: PreventivePlan,
-  next: PreventivePlan,
-  line: Line,
-  on: CalendarDate,
-  excused = false,
-) {
+function close(ctx: Context, plan: PreventivePlan, next: PreventivePlan, line: Line, on: CalendarDate) {
   const { settledAt, settledBy } = line;
   const holder = currentHolder(ctx, plan);
   const dueOn = line.dueOn ?? on;
   const closed = putOccurrence(ctx, currentOrderId(plan), { ...line, dueOn, positionBefore: positionOf(plan) });
-  for (const day of unbookedDates(plan, on)) {
+  for (const day of unbookedDates(ctx, plan, on)) {
     putOccurrence(ctx, derivedId(closed.id, day), {
       ...passedLine(plan, holder, day),
-      outcome: excused ? 'covered' : 'missed',
-      onTime: excused || null,
+      outcome: 'missed',
       settledAt,
       settledBy,
       settledWithId: closed.id,
@@ -74,25 +67,18 @@ function withoutOrder(ctx: Context, plan: PreventivePlan): Line {
 }
 
 /** Settles the plan as done, and then each smaller plan that it covers. `done` holds those settled by this visit. */
-function settleDone(
-  ctx: Context,
-  plan: PreventivePlan,
-  line: Line,
-  service: Service,
-  done: Set<string>,
-  excused = false,
-) {
+function settleDone(ctx: Context, plan: PreventivePlan, line: Line, service: Service, done: Set<string>) {
   const on = dateIn(service.at, ctx.organisation.timeZone);
   const reading = service.reading ?? meterOf(machineOf(ctx, plan));
   const settled = {
     ...line,
     unitId: line.dueOn && line.dueOn < on ? line.unitId : service.unitId,
-    onTime: excused || isOnTime(line, on, reading),
+    onTime: isOnTime(line, on, reading),
     settledAt: service.at,
     settledBy: service.by,
     reading: line.dueMeter === null ? service.reading : reading,
   };
-  const visit = close(ctx, plan, afterWork(plan, { at: service.at, on, reading }), settled, on, excused);
+  const visit = close(ctx, plan, afterWork(plan, { at: service.at, on, reading }, workCalendarOf(ctx)), settled, on);
   done.add(plan.id);
 
   for (const id of plan.coversPlanIds) {
@@ -102,8 +88,7 @@ function settleDone(
     if (!isSettledBy(turnAt(small, reading, on, !!order), turnAt(plan, reading, on))) continue;
     if (order && !isUntouched(ctx, order)) continue;
     const covered = { outcome: 'covered', settledWithId: visit.id, assigneeId: visit.assigneeId } as const;
-    // It was made to wait for the bigger visit, so it is not late if that was on time.
-    settleDone(ctx, small, { ...withoutOrder(ctx, small), ...covered }, service, done, !order && visit.onTime === true);
+    settleDone(ctx, small, { ...withoutOrder(ctx, small), ...covered }, service, done);
   }
 }
 
@@ -121,7 +106,7 @@ export function settleByRecord(ctx: Context, plan: PreventivePlan, service: Serv
 export function settleAsSkipped(ctx: Context, plan: PreventivePlan, reason: string): void {
   const { today, now, actor } = ctx;
   const line = { ...currentLine(ctx, plan), outcome: 'skipped', reason, settledAt: now, settledBy: actor.id } as const;
-  close(ctx, plan, afterSkip(plan, meterOf(machineOf(ctx, plan)), today), line, today);
+  close(ctx, plan, afterSkip(plan, meterOf(machineOf(ctx, plan)), today, workCalendarOf(ctx)), line, today);
 }
 
 /** Whether the occurrence is its plan's last settled one, and nobody has begun the next. */
@@ -140,11 +125,15 @@ export function unsettle(ctx: Context, line: PlanOccurrence): void {
   // The plan may have been edited since, so its old position is fitted to the intervals that it has now.
   const restored = { ...plan, ...line.positionBefore, meterReachedOn: line.meterReachedOn };
   const lostItsDates = !hasDateInterval(plan) && line.occurrence > 1;
-  const fitted = withStart(
+  const started = withStart(
     lostItsDates ? { ...restored, scheduledFor: null } : restored,
     ctx.today,
     meterOf(machineOf(ctx, plan)),
+    workCalendarOf(ctx),
   );
+  // Days off that were declared since don't move a date that has gone by.
+  const staysPut = plan.workingDaysOnly && !lostItsDates && (restored.nextDueAt ?? ctx.today) < ctx.today;
+  const fitted = staysPut ? { ...started, nextDueAt: restored.nextDueAt } : started;
   ctx.update('preventivePlan', plan.id, {
     ...positionOf(fitted),
     meterReachedOn: line.meterReachedOn,

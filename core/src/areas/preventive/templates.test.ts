@@ -23,10 +23,10 @@ test('a four-month template due 7 June on three pumps gives three orders, and fi
   expect(plans().map(({ nextDueAt }) => nextDueAt)).toEqual(['2027-06-07', '2027-10-07', '2027-06-07']);
 });
 
-test('first dates can be spread evenly', () => {
+test('spreading gives the few machines of one building one visit', () => {
   const { apply, plans } = withPumps(4);
   apply({ firstDueAt: '2027-06-01', spreadDays: 28 });
-  expect(plans().map(({ nextDueAt }) => nextDueAt.slice(5))).toEqual(['06-01', '06-08', '06-15', '06-22']);
+  expect(plans().map(({ nextDueAt }) => nextDueAt.slice(5))).toEqual(Array(4).fill('06-01'));
 });
 
 test('applying it twice doubles nothing, and says so', () => {

@@ -10,6 +10,8 @@ import type { PlanTemplate, PreventivePlan } from './model';
 import { plansOn } from './occurrences';
 import { BLANK_ROUTINE, checkIntervals, coveredInTurn, ROUTINE_FIELDS, routineFields, routineWith } from './routine';
 import type { TypedRoutine } from './routine';
+import { passStepsUp } from './covered-steps';
+import { hasWeekdayRule } from './weekday-rules';
 
 const templateFields = { ...routineFields, coversTemplateIds: field.ids('Covered templates', 20) };
 
@@ -31,7 +33,7 @@ export function nestLikeTemplates(ctx: Context, plan: PreventivePlan): void {
     const wanted = ctx.get('planTemplate', big.templateId)?.coversTemplateIds.includes(small.templateId ?? '');
     const coveredBy = (id: string) => ctx.get('preventivePlan', id)?.coversPlanIds ?? [];
     if (!wanted || big.coversPlanIds.includes(small.id) || coveredInTurn([small.id], coveredBy).has(big.id)) return;
-    ctx.update('preventivePlan', big.id, { coversPlanIds: [...big.coversPlanIds, small.id] });
+    passStepsUp(ctx, ctx.update('preventivePlan', big.id, { coversPlanIds: [...big.coversPlanIds, small.id] }), true);
   };
   for (const other of plansOn(ctx, plan.targetId)) {
     link(plan.id, other);
@@ -61,6 +63,9 @@ export const createTemplate = command({
 /** Only what was edited is passed on, so a plan keeps whatever else was changed on it alone. */
 function passOnToPlans(ctx: Context, before: PlanTemplate, template: PlanTemplate): void {
   const edited = ROUTINE_FIELDS.filter((name) => JSON.stringify(template[name]) !== JSON.stringify(before[name]));
+  // A weekday rule needs its interval, which a plan may have changed for itself.
+  const ruleEdited = edited.includes('monthlyOn') || edited.includes('weekdays');
+  if (ruleEdited && hasWeekdayRule(template)) edited.push('intervalDays', 'intervalMonths');
   const changes: TypedRoutine = Object.fromEntries(edited.map((name) => [name, template[name]]));
   const uncovered = before.coversTemplateIds.filter((id) => !template.coversTemplateIds.includes(id));
   const plans = plansFromTemplate(ctx, template.id);
