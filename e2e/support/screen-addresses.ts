@@ -7,6 +7,7 @@ const SHOWS: Record<string, Entity> = {
   assets: 'asset',
   transfers: 'transfer',
   counts: 'stocktake',
+  campaigns: 'campaign',
   equipment: 'equipment',
   plans: 'preventivePlan',
   templates: 'planTemplate',

@@ -8,6 +8,7 @@ const QUESTIONS = {
   asset: phrase('Delete this asset?'),
   attachment: phrase('Delete this attachment?'),
   budget: phrase('Delete this budget?'),
+  campaign: phrase('Delete this campaign? Its counts stay.'),
   contract: phrase('Delete this contract?'),
   contractAdjustment: phrase('Delete this adjustment?'),
   costLine: phrase('Delete this cost line?'),

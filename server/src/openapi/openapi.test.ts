@@ -61,9 +61,12 @@ test('the replies are as it says', async () => {
     'POST /server/key-copy': {},
   };
   const past = `?entity=asset&id=${parentId}&ids=${parentId}&kind=ledger&before=2030-01-01&from=2020-01-01&to=2030-01-01`;
+  const campaignId = await admin.add('campaign', { name: 'Inventory', unitIds: [unitA] });
+  const queryOf = (route) =>
+    route.endsWith('/campaign') ? `?id=${campaignId}` : route.includes('/history/') ? past : '';
   for (const [route, { gives }] of Object.entries(describeRoutes())) {
     if (gives.includes('/') || !(route.startsWith('GET') || route in bodies)) continue;
-    const path = route.split(' ')[1].replace('{id}', invited) + (route.includes('/history/') ? past : '');
+    const path = route.split(' ')[1].replace('{id}', invited) + queryOf(route);
     expect(faultsIn(gives, await admin.json(path, bodies[route])), route).toBeNull();
   }
   expect(faultsIn('Error', await (await admin.request('/auth/link', {})).json())).toBeNull();

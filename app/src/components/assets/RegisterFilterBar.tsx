@@ -3,6 +3,7 @@ import type { Register } from '../../hooks/assets/useRegister';
 import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
 import { UnitFilter } from '../organisation/UnitFilter';
+import { RoomFilter } from '../rooms/RoomFilter';
 import { FilterPill } from '../ui/OptionSheet';
 import { PillBar, Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
@@ -30,6 +31,7 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
   const choices = (
     <>
       <UnitFilter value={filters.unit} onChange={(unit) => onChange({ unit })} />
+      <RoomFilter unitId={filters.unit} value={filters.room} onChange={(room) => onChange({ room })} />
       {register.categories.length > 0 && (
         <FilterPill
           label={t('Category')}

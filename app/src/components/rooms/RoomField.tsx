@@ -18,3 +18,8 @@ export function RoomField({ name, unitId, ...labelled }: RoomFieldProps) {
     </>
   );
 }
+
+/** The `location` of a form in which another field names the unit. */
+export function RoomOfUnitField({ unitField, ...labelled }: Omit<LabelledProps, 'error'> & { unitField: string }) {
+  return <RoomField name="location" {...labelled} unitId={useFormField<string | null>(unitField).value} />;
+}

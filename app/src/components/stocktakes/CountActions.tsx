@@ -3,6 +3,7 @@ import {
   correctionsOf,
   countDocument,
   countTitle,
+  roomCorrectionsOf,
   t,
   unitName,
   type CountTotals,
@@ -39,6 +40,7 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
   const { id } = count;
   const open = count.status === 'open';
   const assetIds = !open && may('stocktake accept') ? correctionsOf(db, count, findings) : [];
+  const inOtherRooms = may('stocktake correctRooms') ? roomCorrectionsOf(db, count, findings) : [];
 
   const close = async () => {
     const message = t(
@@ -65,6 +67,16 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
       ]);
     }
   };
+  const roomsLabel = t('Correct {count, plural, one {# room} other {# rooms}}', { count: inOtherRooms.length });
+  const correctRooms = async () => {
+    const title = t(
+      'Put {count, plural, one {# asset in the room where it was} other {# assets in the rooms where they were}} scanned?',
+      { count: inOtherRooms.length },
+    );
+    const message = t('To correct only some, open them one by one under Found.');
+    if (await confirm({ title, message, confirm: roomsLabel }))
+      await perform(t('Rooms corrected'), ['stocktake correctRooms', id, { assetIds: inOtherRooms }]);
+  };
   return (
     <ButtonRow
       actions={[
@@ -82,6 +94,7 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
           kind: 'primary',
           onPress: accept,
         },
+        inOtherRooms.length > 0 && { label: roomsLabel, icon: 'location-outline', onPress: correctRooms },
       ]}
     />
   );

@@ -3,7 +3,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-export const progressText = ({ found, expected }: CountTotals): string =>
+export const progressText = ({ found, expected }: Pick<CountTotals, 'found' | 'expected'>): string =>
   t('{found, number} of {expected, number} found', { found, expected });
 
 export function CountProgress({ totals }: { totals: CountTotals }) {

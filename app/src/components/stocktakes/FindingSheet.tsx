@@ -1,11 +1,14 @@
 import {
+  CONDITION_NAMES,
   correctionObstacle,
   couldBeTag,
   findingLabel,
   findingNote,
+  isInAnotherRoom,
   t,
   unitName,
   userName,
+  type Condition,
   type Finding,
   type Intent,
   type Stocktake,
@@ -15,11 +18,14 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import type { Action } from '../../types/look';
-import { dotted } from '../../utils/lists';
+import { dotted, optionsFrom } from '../../utils/lists';
 import { ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { InfoRow } from '../ui/InfoRow';
+import { Labelled } from '../ui/Input';
+import { Pills } from '../ui/Pills';
 import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/Stack';
 import { outcomeName } from './finding-row';
 
 interface FindingSheetProps {
@@ -51,6 +57,13 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
     onClose();
     nav.navigate('AssetForm', { tag, unit: unitId, room: finding.location ?? undefined, then: 'back' });
   };
+  const notesCondition = status === 'open' && !!asset && !!code && may('stocktake scan');
+  const noteCondition = (condition: Condition) =>
+    void perform(t('Condition noted'), [
+      'stocktake scan',
+      id,
+      { codes: [code ?? ''], location: finding.location, condition, unitId },
+    ]);
   const actions = [
     newTag && ({ label: t('Register it'), icon: 'add', kind: 'primary', onPress: () => register(newTag) } as const),
     asset &&
@@ -65,6 +78,13 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
       awaitsCorrection &&
       change({ label: t('Accept correction'), kind: 'primary' }, t('Moved to {unit}', { unit: unitName(db, unitId) }), [
         'stocktake accept',
+        id,
+        { assetIds: [asset.id] },
+      ]),
+    asset &&
+      isInAnotherRoom(db, count, finding) &&
+      change({ label: t('Correct its room'), icon: 'location-outline', kind: 'primary' }, t('Room corrected'), [
+        'stocktake correctRooms',
         id,
         { assetIds: [asset.id] },
       ]),
@@ -93,6 +113,23 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
         label={t('Scanned')}
         value={seenAt && dotted(userName(db, seenBy), format.time(seenAt), finding.location)}
       />
+      {notesCondition ? (
+        <Labelled label={t('Condition')} hint={t('It goes into the register when the count is closed.')}>
+          <Row wrap gap="sm">
+            <Pills
+              options={optionsFrom(CONDITION_NAMES)}
+              value={finding.condition ?? undefined}
+              onChange={noteCondition}
+            />
+          </Row>
+        </Labelled>
+      ) : (
+        <InfoRow
+          icon="pulse-outline"
+          label={t('Condition')}
+          value={finding.condition && t(CONDITION_NAMES[finding.condition])}
+        />
+      )}
       {obstacle && <Callout tone="amber">{t(obstacle)}</Callout>}
       {awaitsCorrection && !obstacle && status === 'open' && (
         <Callout>{t('Once the count is closed, a manager can accept the correction that moves it here.')}</Callout>

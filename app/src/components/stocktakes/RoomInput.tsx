@@ -1,6 +1,7 @@
 import { assetByCode, t } from '@fmm/core';
 import { useRef } from 'react';
 import { useRecords } from '../../hooks/useRecords';
+import { RoomChoices } from '../rooms/RoomChoices';
 import { Input } from '../ui/Input';
 
 // A hand scanner sends a key every few milliseconds. No typist keeps that up.
@@ -8,13 +9,14 @@ const SCANNER_PACE_MS = 50;
 const SHORTEST_CODE = 3;
 
 interface RoomInputProps {
+  unitId: string;
   room: string;
   onChange: (room: string) => void;
   /** The room is named. `code` is what a hand scanner sent while the cursor was still here. */
   onDone: (room: string, code?: string) => void;
 }
 
-export function RoomInput({ room, onChange, onDone }: RoomInputProps) {
+export function RoomInput({ unitId, room, onChange, onDone }: RoomInputProps) {
   const db = useRecords();
   const burst = useRef({ from: 0, lastKeyAt: 0, text: room });
 
@@ -35,18 +37,26 @@ export function RoomInput({ room, onChange, onDone }: RoomInputProps) {
     onChange(named);
     if (code || byEnter) onDone(named, code);
   };
+  const choose = (chosen: string) => {
+    burst.current = { from: chosen.length, lastKeyAt: 0, text: chosen };
+    onChange(chosen);
+    onDone(chosen);
+  };
 
   return (
-    <Input
-      label={t('Room you are in')}
-      placeholder={t('Optional: noted with each scan')}
-      value={room}
-      onChangeText={change}
-      onSubmitEditing={() => finish(true)}
-      onBlur={() => finish(false)}
-      blurOnSubmit={false}
-      returnKeyType="next"
-      maxLength={200}
-    />
+    <>
+      <Input
+        label={t('Room you are in')}
+        placeholder={t('Optional: noted with each scan')}
+        value={room}
+        onChangeText={change}
+        onSubmitEditing={() => finish(true)}
+        onBlur={() => finish(false)}
+        blurOnSubmit={false}
+        returnKeyType="next"
+        maxLength={200}
+      />
+      <RoomChoices unitId={unitId} typed={room} onChoose={choose} />
+    </>
   );
 }

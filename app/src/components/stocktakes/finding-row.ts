@@ -1,4 +1,5 @@
 import {
+  CONDITION_NAMES,
   COUNT_OUTCOME_NAMES,
   findingLabel,
   findingNote,
@@ -13,7 +14,7 @@ import type { Tone } from '../../theme';
 import type { IconName } from '../../types/look';
 import type { RecordRowProps } from '../ui/RecordRow';
 
-const LOOKS: Record<CountOutcome, { icon: IconName; tone: Tone }> = {
+export const OUTCOME_LOOKS: Record<CountOutcome, { icon: IconName; tone: Tone }> = {
   found: { icon: 'checkmark', tone: 'green' },
   missing: { icon: 'search', tone: 'red' },
   misplaced: { icon: 'swap-horizontal', tone: 'amber' },
@@ -28,7 +29,7 @@ export const outcomeName = (outcome: CountOutcome, { status }: Stocktake): strin
 
 export function findingRow(db: DeviceView, count: Stocktake, finding: Finding): RecordRowProps {
   const { outcome, listedLocation, location, seenBy, movementId, undoneAt } = finding;
-  const { icon, tone } = LOOKS[outcome];
+  const { icon, tone } = OUTCOME_LOOKS[outcome];
   const look = { icon, tone: outcome === 'missing' && count.status === 'open' ? 'grey' : tone } as const;
   return {
     ...look,
@@ -37,6 +38,7 @@ export function findingRow(db: DeviceView, count: Stocktake, finding: Finding): 
     facts: [
       listedLocation && t('Listed in {room}', { room: listedLocation }),
       location && t('Scanned in {room}', { room: location }),
+      finding.condition && t(CONDITION_NAMES[finding.condition]),
       seenBy && userName(db, seenBy),
     ],
     badges: [

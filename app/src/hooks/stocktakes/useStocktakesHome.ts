@@ -1,4 +1,4 @@
-import { openCounts, seesCounts, t, unitName } from '@fmm/core';
+import { campaignList, closedUnitsText, openCounts, seesCounts, t, unitName, unitsOfCampaign } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useNav } from '../useNav';
 import { useRecords, useRoleMay } from '../useRecords';
@@ -12,8 +12,22 @@ export function useStocktakesHome(): HomePart {
   const only = open.length === 1 ? open[0] : undefined;
   const look = { icon: 'barcode', tone: 'green' } as const;
   const showAll = () => nav.navigate('Stocktakes');
+  const campaignRows = campaignList(db).map((campaign) => {
+    const units = mayCount && !campaign.closedAt ? unitsOfCampaign(db, campaign, db.actor) : [];
+    return (
+      units.some(({ progress }) => progress !== 'closed') &&
+      ({
+        icon: 'flag',
+        tone: 'violet',
+        label: campaign.name,
+        detail: closedUnitsText(units),
+        onPress: () => nav.navigate('Campaign', { id: campaign.id }),
+      } as const)
+    );
+  });
   return {
     rows: [
+      ...campaignRows,
       mayCount &&
         open.length > 0 && {
           ...look,

@@ -1,5 +1,6 @@
 import { entityName, MAINTAINERS, phrase, ROLES, seesCounts } from '@fmm/core';
 import { LabelsScreen } from '../../screens/labels/LabelsScreen';
+import { CampaignScreen } from '../../screens/stocktakes/CampaignScreen';
 import { StocktakeListScreen } from '../../screens/stocktakes/StocktakeListScreen';
 import { StocktakeScanScreen } from '../../screens/stocktakes/StocktakeScanScreen';
 import { StocktakeScreen } from '../../screens/stocktakes/StocktakeScreen';
@@ -8,6 +9,7 @@ import type { RouteTable } from '../route';
 export type InventoryRoutes = {
   /** `selection` is a key from `handOff`. */
   Labels: { selection?: string; asset?: string; unit?: string } | undefined;
+  Campaign: { id: string; show?: string };
   Stocktakes: undefined;
   Stocktake: { id: string; show?: string };
   StocktakeScan: { id: string };
@@ -17,6 +19,7 @@ const roles = ROLES.filter((role) => seesCounts({ role }));
 
 export const inventoryRoutes: RouteTable<InventoryRoutes> = {
   Labels: { path: 'labels', title: phrase('Labels'), screen: () => LabelsScreen },
+  Campaign: { path: 'campaigns/:id', title: entityName('campaign'), screen: () => CampaignScreen, roles },
   Stocktakes: { path: 'counts', title: phrase('Counts'), screen: () => StocktakeListScreen, roles },
   Stocktake: { path: 'counts/:id', title: entityName('stocktake'), screen: () => StocktakeScreen, roles },
   StocktakeScan: {

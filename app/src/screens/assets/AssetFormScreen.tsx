@@ -3,6 +3,7 @@ import { DraftFiles } from '../../components/attachments/DraftFiles';
 import { ChoiceField, DateField, NumberField, TextField, useFormField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { RoomOfUnitField } from '../../components/rooms/RoomField';
 import { Section } from '../../components/ui/Card';
 import { useDraftFiles } from '../../hooks/attachments/useDraftFiles';
 import { useChanges } from '../../hooks/useChanges';
@@ -62,8 +63,8 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
       </Section>
       <Section title={t('Where it is')} icon="location" tone="green">
         {!editing && <ChoiceField name="unitId" label={t('Unit')} options={units} />}
-        <TextField
-          name="location"
+        <RoomOfUnitField
+          unitField="unitId"
           label={t('Room')}
           hint={editing ? t('To take it to another unit, use Move.') : undefined}
         />

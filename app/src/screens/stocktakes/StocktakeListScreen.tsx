@@ -1,7 +1,6 @@
 import {
   coded,
   commands,
-  countIdFor,
   countList,
   countOf,
   countTitle,
@@ -16,35 +15,29 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { PastNotice } from '../../components/history/PastNotice';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
+import { CampaignSheet } from '../../components/stocktakes/CampaignSheet';
 import { progressText } from '../../components/stocktakes/CountProgress';
+import { CountsOverview } from '../../components/stocktakes/CountsOverview';
 import { PillBar } from '../../components/ui/Pills';
 import type { RecordRowProps } from '../../components/ui/RecordRow';
 import { Text } from '../../components/ui/Text';
 import { useCountResults } from '../../hooks/history/useFigures';
-import { useChanges } from '../../hooks/useChanges';
+import { useStartCount } from '../../hooks/stocktakes/useStartCount';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 
 function StartSheet({ onClose }: { onClose: () => void }) {
-  const db = useRecords();
-  const nav = useNav();
-  const { save } = useChanges();
+  const startCount = useStartCount();
   const units = useUnitOptions('own');
-  const start = async ({ unitId }: { unitId: string | null }) => {
-    const id = countIdFor(db, unitId ?? '');
-    const result = await save(['stocktake create', id, { unitId: unitId ?? '', orJoin: true }]);
-    if (result.saved) nav.navigate('Stocktake', { id });
-    return result;
-  };
   return (
     <FormSheet
       title={t('Start a count')}
       saveLabel={t('Start counting')}
       initial={{ unitId: onlyUnit(units) }}
       schema={commands['stocktake create'].payload}
-      onSave={start}
+      onSave={({ unitId }) => startCount(unitId ?? '')}
       onClose={onClose}
     >
       <ChoiceField name="unitId" label={t('Unit')} options={units} />
@@ -81,11 +74,12 @@ export function StocktakeListScreen() {
   const nav = useNav();
   const format = useFormat();
   const [unit, setUnit] = useState<string>();
-  const [starting, setStarting] = useState(false);
+  const [starting, setStarting] = useState<'count' | 'campaign'>();
   const shown = countList(db, unit);
   const { past, resultOf } = useCountResults(shown);
   const hasAny = countOf(db, 'stocktake') > 0;
-  const add = useRoleMay()('stocktake create') && { label: t('Start a count'), onPress: () => setStarting(true) };
+  const may = useRoleMay();
+  const add = may('stocktake create') && { label: t('Start a count'), onPress: () => setStarting('count') };
   return (
     <>
       <ListFrame
@@ -93,14 +87,15 @@ export function StocktakeListScreen() {
         subtitle={t('What each unit really holds')}
         count={{ count: shown.total, label: t('Shown'), icon: 'barcode', tone: 'green' }}
         filters={
-          hasAny && (
-            <>
+          <>
+            <CountsOverview />
+            {hasAny && (
               <PillBar>
                 <UnitFilter value={unit} onChange={setUnit} />
               </PillBar>
-              <PastNotice gap="countResults" past={past} />
-            </>
-          )
+            )}
+            <PastNotice gap="countResults" past={past} />
+          </>
         }
         onClearFilters={!!unit && (() => setUnit(undefined))}
         items={shown}
@@ -123,10 +118,18 @@ export function StocktakeListScreen() {
             : t('They show here once a manager or a technician counts a unit.'),
           action: add,
         }}
-        tools={[{ label: t('Print labels'), icon: 'print-outline', onPress: () => nav.navigate('Labels', { unit }) }]}
+        tools={[
+          may('campaign create') && {
+            label: t('Start a campaign'),
+            icon: 'flag-outline',
+            onPress: () => setStarting('campaign'),
+          },
+          { label: t('Print labels'), icon: 'print-outline', onPress: () => nav.navigate('Labels', { unit }) },
+        ]}
         add={hasAny && add}
       />
-      {starting && <StartSheet onClose={() => setStarting(false)} />}
+      {starting === 'count' && <StartSheet onClose={() => setStarting(undefined)} />}
+      {starting === 'campaign' && <CampaignSheet onClose={() => setStarting(undefined)} />}
     </>
   );
 }

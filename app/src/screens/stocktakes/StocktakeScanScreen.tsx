@@ -54,7 +54,7 @@ function Counting({ db, count, findings, totals }: ReturnType<typeof useCount> &
         <Callout tone="amber">{t('A manager has closed this count.')}</Callout>
       ) : (
         <>
-          <RoomInput room={room} onChange={setRoom} onDone={roomNamed} />
+          <RoomInput unitId={count.unitId} room={room} onChange={setRoom} onDone={roomNamed} />
           <CodeScanner
             mainJob
             fieldRef={codeField}

@@ -46,3 +46,5 @@ export const assetsInRoom = (db: Reader, unitId: string, room: string): Asset[] 
 
 export const roomChangesOf = (db: Reader, assetId: string): readonly RoomChange[] =>
   db.find('roomChange', 'assetId', assetId);
+
+export const hasRooms = query((db, unitId: string) => heldBy(db, unitId).some(({ location }) => location));

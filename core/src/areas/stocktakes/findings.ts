@@ -116,7 +116,8 @@ export function totalsOf(findings: readonly Finding[]): CountTotals {
   return { ...totals, expected: totals.found + totals.missing };
 }
 
-export const findingLabel = ({ tag, name, code }: Finding): string => (tag ? `${tag} ${name}` : (code ?? ''));
+export const findingLabel = ({ tag, name, code }: Pick<Finding, 'tag' | 'name' | 'code'>): string =>
+  tag ? `${tag} ${name}` : (code ?? '');
 
 export const searchFindings = textSearch<Finding>((each) => [findingLabel(each), each.listedLocation, each.location]);
 
