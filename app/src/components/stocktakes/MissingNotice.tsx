@@ -15,7 +15,7 @@ export function MissingNotice({ asset }: { asset: Asset }) {
     <Stack gap="sm">
       <Callout tone="red">
         {t('Missing since the count of {date}. It shows as missing until it is seen again or written off.', {
-          date: format.date(asset.missingSince),
+          date: format.date(asset.missingSince) ?? '',
         })}
       </Callout>
       <ButtonRow
