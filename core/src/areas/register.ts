@@ -27,7 +27,7 @@ import { preventiveCommands, preventiveReactions } from './preventive/commands';
 import { preventiveEntities, type PreventiveRecords } from './preventive/model';
 import { reportEntities, type ReportRecords } from './reports/model';
 import { withdrawalsFollowOrders } from './reports/order-spells';
-import { requestCommands, requestReactions } from './requests/commands';
+import { requestCommands } from './requests/commands';
 import { requestEntities, type RequestRecords } from './requests/model';
 import { roomCommands, roomReactions } from './rooms/commands';
 import { roomEntities, type RoomRecords } from './rooms/model';
@@ -49,7 +49,7 @@ const AREAS = [
   { entities: custodyEntities, commands: custodyCommands, reactions: custodyReactions },
   { entities: writeOffEntities, commands: writeOffCommands, reactions: writeOffReactions },
   { entities: roomEntities, commands: roomCommands, reactions: roomReactions },
-  { entities: requestEntities, commands: requestCommands, reactions: requestReactions },
+  { entities: requestEntities, commands: requestCommands },
   { entities: equipmentEntities, commands: equipmentCommands, reactions: equipmentReactions },
   { entities: fleetEntities, commands: fleetCommands, reactions: fleetReactions },
   { commands: meterCommands },

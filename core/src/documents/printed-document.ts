@@ -16,6 +16,12 @@ export interface PrintedDocument {
   /** Shown between the facts and the tables: a chart, for instance. */
   figure?: Html;
   tables: readonly Table[];
+  /** The organisation's own words, above the signatures. */
+  wording?: string | null;
+  /** A picture's `data:` address. */
+  crest?: string | null;
+  /** Comes after the signatures, and so is not signed for. */
+  annex?: Table;
   /** A text is the caption of an empty line to sign on. */
   signatures?: readonly (string | SignedLine)[];
 }
@@ -25,7 +31,8 @@ export const DOCUMENT_MARGIN_MM = 16;
 const CSS = String.raw`
 @page { margin: ${DOCUMENT_MARGIN_MM}mm; }
 body { font: 10pt/1.4 system-ui, sans-serif; color: #1f2937; margin: 0; }
-header { border-bottom: 2pt solid #0077b6; padding-bottom: 3mm; margin-bottom: 5mm; }
+header { display: flow-root; border-bottom: 2pt solid #0077b6; padding-bottom: 3mm; margin-bottom: 5mm; }
+header img { float: left; max-height: 20mm; max-width: 45mm; margin-right: 5mm; }
 header p { margin: 0; color: #4b5563; }
 h1 { font-size: 18pt; margin: 1mm 0; }
 h2 { font-size: 12pt; margin: 7mm 0 2mm; break-after: avoid; }
@@ -39,6 +46,7 @@ tr { break-inside: avoid; }
 .number { text-align: right; }
 td.number, td.date { white-space: nowrap; }
 .wide th, .wide td { padding: 1mm; }
+.wording { white-space: pre-wrap; overflow-wrap: anywhere; margin: 7mm 0 0; }
 .signatures { display: flex; gap: 12mm; margin-top: 6mm; break-inside: avoid; }
 .signatures div { flex: 1; min-width: 0; overflow-wrap: anywhere; }
 .signatures p { margin: 0; border-top: 0.75pt solid; padding-top: 1mm; }
@@ -88,15 +96,17 @@ const lineHtml = (line: string | SignedLine): Html =>
     : html`<div>${signatureHtml(line.signature)}<p><b>${line.signature.name}</b><br />${line.caption}</p></div>`;
 
 export function documentAsHtml(
-  { title, subtitle, facts, figure, tables, signatures }: PrintedDocument,
+  { title, subtitle, facts, figure, tables, wording, crest, signatures, annex }: PrintedDocument,
   { name, currency }: Pick<Records['organisation'], 'name' | 'currency'>,
 ): string {
   const parts = [
-    html`<header><p>${name}</p><h1>${title}</h1><p>${subtitle}</p></header>`,
+    html`<header>${crest && html`<img src="${crest}" alt="" />`}<p>${name}</p><h1>${title}</h1><p>${subtitle}</p></header>`,
     facts && html`<dl>${facts.map(([label, value]) => html`<dt>${label}</dt><dd>${value}</dd>`)}</dl>`,
     figure,
     tables.map((table) => tableHtml(table, table.currency ?? currency)),
+    wording && html`<p class="wording">${wording}</p>`,
     signatures && html`<div class="signatures">${signatures.map(lineHtml)}</div>`,
+    annex && tableHtml(annex, currency),
   ];
   return printablePage(title, CSS, html`${parts}`);
 }

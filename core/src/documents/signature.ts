@@ -1,4 +1,4 @@
-import { coded } from '../language/message';
+import { coded, phrase } from '../language/message';
 import { t } from '../language/translate';
 import * as field from '../values/fields';
 import { html, type Html } from './html';
@@ -22,14 +22,16 @@ const DRAWING = /^(?:M\d{1,3} \d{1,3}l0 0(?: -?\d{1,3} -?\d{1,3})*)+$/;
 /** Shorter steps add bytes and nothing that can be seen. */
 const LEAST_STEP = 3;
 
-export const signatureField = field.shape({
-  name: field.filledText("Signer's name").required(),
-  drawing: field
-    .text('Signature', MAX_DRAWING_LENGTH)
-    .matches(DRAWING, coded('signature.notDrawing', 'The signature must be a drawing'))
-    .nullable()
-    .defined(),
-});
+export const signatureField = field
+  .shape({
+    name: field.filledText("Signer's name").required(),
+    drawing: field
+      .text('Signature', MAX_DRAWING_LENGTH)
+      .matches(DRAWING, coded('signature.notDrawing', 'The signature must be a drawing'))
+      .nullable()
+      .defined(),
+  })
+  .label(phrase('Signature').text);
 
 /** A drawing while it is made, with where its pen is. */
 export interface Sketch {

@@ -34,6 +34,15 @@ export function inLanguage<T>(language: Language, write: () => T): T {
   }
 }
 
+let findLanguage: (locale: string) => Language = () => ENGLISH;
+
+/** Says where the languages are that a command may write a paper in. Both the server and the app do. */
+export function offerLanguages(find: typeof findLanguage): void {
+  findLanguage = find;
+}
+
+export const languageAtHand = (locale: string): Language => findLanguage(locale);
+
 /** Keeps what is slow to make, such as a formatter, for each language that it is wanted in. */
 export function perLanguage<T>(make: (language: Language, key: string) => T): (key?: string) => T {
   const made = new WeakMap<Language, Map<string, T>>();

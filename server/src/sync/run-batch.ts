@@ -4,6 +4,7 @@ import {
   canSee,
   coded,
   netWrites,
+  offerLanguages,
   ENTITIES,
   SourceReader,
   SYSTEM_USER_ID,
@@ -18,6 +19,7 @@ import {
   type Overlay,
   type Source,
 } from '@fmm/core';
+import { languageFor } from '../language/languages';
 import type { FastifyBaseLogger } from 'fastify';
 import { EditTimes, loadEditTimes, type StoredEditTimes } from '../operations/edit-times';
 import type { Services } from '../services';
@@ -27,6 +29,8 @@ import { CountedOverlay, Effort, STEPS, TooMuchWork } from '../workload/effort';
 import { letOthersIn } from '../workload/pace';
 import { bulkOf, valuesIn } from '../workload/sizes';
 import { acceptance, earlierAnswers, refusal } from './answers';
+
+offerLanguages(languageFor);
 
 export interface DatedOp {
   op: Op;

@@ -33,6 +33,18 @@ async function addAssets({ act, newId, units, read }: SampleTown): Promise<void>
   ]);
 }
 
+async function addPapers({ act, newId, units }: SampleTown): Promise<void> {
+  const [assetId, id] = [newId(), newId()];
+  const load = { fromUnitId: units.depot, toUnitId: units.school, reason: 'Spare', assetIds: [assetId] };
+  await act('admin', [
+    ['letterhead create', newId(), { part: 'transfer', text: 'Received in good order.' }],
+    ['asset create', assetId, { tag: 'SIGNED-1', name: 'Desk', unitId: units.depot }],
+    ['moveRequest create', id, load],
+    ['moveRequest approve', id, {}],
+    ['paper sign', id, { kind: 'transfer', party: 0, signature: { name: 'Sample Signer', drawing: 'M9 9l0 0 50 20' } }],
+  ]);
+}
+
 async function addPreventiveWork({ act, newId, units, people, read, day }: SampleTown): Promise<void> {
   const [targetId, planId] = [newId(), newId()];
   const service = { title: 'Service', intervalMonths: 6, checklist: [{ id: 'oil', text: 'Check the oil' }] };
@@ -105,5 +117,5 @@ async function addTheRest({ act, newId, units, day }: SampleTown): Promise<void>
 
 /** A record of every kind that an op can make. */
 export async function addOneOfEach(town: SampleTown): Promise<void> {
-  for (const add of [addAssets, addPreventiveWork, addRounds, addTheRest]) await add(town);
+  for (const add of [addAssets, addPapers, addPreventiveWork, addRounds, addTheRest]) await add(town);
 }

@@ -1,6 +1,7 @@
-import { commands, isLent, isLoanOverdue, loanReturn, t, transferTitle, unitName } from '@fmm/core';
+import { commands, isLent, isLoanOverdue, t, transferTitle, unitName } from '@fmm/core';
 import type { Asset, Intent, LentAsset, Transfer } from '@fmm/core';
 import { useState } from 'react';
+import { useLoanReturn } from '../../hooks/assets/useMove';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -8,6 +9,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { DateField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { AskedToMove } from '../requests/AskedToMove';
 import { ButtonRow } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -47,8 +49,10 @@ function InTransit({ asset, transfer }: { asset: Asset; transfer: Transfer }) {
 function OnLoan({ asset }: { asset: LentAsset }) {
   const db = useRecords();
   const format = useFormat();
-  const overdue = isLoanOverdue(asset, useToday());
-  const { allows, perform, save } = useChanges();
+  const today = useToday();
+  const overdue = isLoanOverdue(asset, today);
+  const giveBack = useLoanReturn()(asset);
+  const { allows, save } = useChanges();
   const [changing, setChanging] = useState(false);
   const date = format.date(asset.loan.returnBy);
   const lender = unitName(db, asset.loan.lenderUnitId);
@@ -59,13 +63,11 @@ function OnLoan({ asset }: { asset: LentAsset }) {
       </Text>
       <ButtonRow
         actions={[
-          allows(loanReturn(asset)) && {
-            label: t('Return'),
-            icon: 'return-down-back',
-            kind: 'primary',
-            onPress: () => perform(t('Returned to {lender}', { lender }), loanReturn(asset)),
+          giveBack && { ...giveBack, icon: 'return-down-back', kind: 'primary' },
+          allows(['asset loan', asset.id, { returnBy: today }]) && {
+            label: t('Change loan'),
+            onPress: () => setChanging(true),
           },
-          allows(['asset loan', asset.id, {}]) && { label: t('Change loan'), onPress: () => setChanging(true) },
         ]}
       />
       {changing && (
@@ -87,11 +89,12 @@ function OnLoan({ asset }: { asset: LentAsset }) {
   );
 }
 
-/** Shows only while an asset is in transit or on loan. */
+/** Shows only while an asset is asked for, in transit or on loan. */
 export function AssetWhereabouts({ asset }: { asset: Asset }) {
   const transfer = useRecords().get('transfer', asset.transferId);
   return (
     <>
+      <AskedToMove assetId={asset.id} />
       {transfer && <InTransit asset={asset} transfer={transfer} />}
       {isLent(asset) && <OnLoan asset={asset} />}
     </>

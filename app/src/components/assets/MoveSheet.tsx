@@ -1,33 +1,56 @@
-import { commands, t, unitName, type Asset, type Payload } from '@fmm/core';
+import { commands, permittedMove, wayToMove, t, unitName, type Asset, type Payload } from '@fmm/core';
 import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
+import { moveOutcome } from '../../hooks/assets/useMove';
 import { useChanges } from '../../hooks/useChanges';
-import { useRecords } from '../../hooks/useRecords';
+import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
-import { DateField, TextField } from '../form/fields';
+import { newId } from '../../utils/new-id';
+import { DateField, TextField, useFormField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { DestinationField, ReasonField, ReturnField, USUAL_REASON } from './move-fields';
+import { ApprovalNote, DestinationField, ReasonField, ReceiptField, ReturnField, USUAL_REASON } from './move-fields';
 
-const blankMove = () => ({ toUnitId: null, reason: t(USUAL_REASON), location: null, movedAt: null, returnBy: null });
+const blankMove = () => ({
+  withReceipt: false,
+  toUnitId: null,
+  reason: t(USUAL_REASON),
+  location: null,
+  movedAt: null,
+  returnBy: null,
+});
 
+/** With a receipt, the move is dated by that. */
+function MoveDateField() {
+  const { value: withReceipt } = useFormField<boolean>('withReceipt');
+  if (useOrganisation().movesNeedReceipt || withReceipt) return null;
+  return (
+    <DateField name="movedAt" label={t('Date of the move (optional)')} hint={t('Leave it empty if it moves today.')} />
+  );
+}
+
+type Values = { withReceipt: boolean };
+
+/** One asset's move, which the organisation's rules may make a transfer with receipt or a request. */
 export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
   const db = useRecords();
   const { save } = useChanges();
   const { toast } = useFeedback();
-  const [dated, setDated] = useState(false);
-  const toPayload = (values: object) =>
+  const [expanded, setExpanded] = useState(false);
+  const way = wayToMove(db);
+  const toPayload = ({ withReceipt: _, ...values }: Values) =>
     ({ ...values, fromUnitId: asset.unitId, afterMovementId: asset.lastMovementId }) as Payload<'asset move'>;
-  const move = async (values: object) => {
-    const result = await save(['asset move', asset.id, toPayload(values)]);
-    if (result.saved) toast(t('Asset moved'));
+  const move = async (values: Values) => {
+    const intent = permittedMove(db, ['asset move', asset.id, toPayload(values)], newId(), values.withReceipt);
+    const result = await save(intent);
+    if (result.saved) toast(moveOutcome(intent, t('Asset moved')));
     return result;
   };
   return (
     <FormSheet
       title={t('Move {tag}', { tag: asset.tag })}
-      saveLabel={t('Move asset')}
+      saveLabel={way === 'request' ? t('Send request') : t('Move asset')}
       initial={blankMove()}
       schema={commands['asset move'].payload}
       toPayload={toPayload}
@@ -35,22 +58,20 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
       onClose={onClose}
     >
       <Text tone="secondary">{t('Now in {place}', { place: dotted(unitName(db, asset.unitId), asset.location) })}</Text>
+      {way === 'request' && <ApprovalNote />}
       <DestinationField fromUnitId={asset.unitId} of="moves" />
       <ReasonField />
       <TextField name="location" label={t('Room (optional)')} />
-      <ReturnField tucked={!dated} />
-      {dated ? (
-        <DateField
-          name="movedAt"
-          label={t('Date of the move (optional)')}
-          hint={t('Leave it empty if it moves today.')}
-        />
+      <ReturnField tucked={!expanded} />
+      <ReceiptField tucked={!expanded} />
+      {expanded ? (
+        <MoveDateField />
       ) : (
         <Button
           kind="quiet"
           icon="calendar-outline"
-          label={t('Return date or earlier date')}
-          onPress={() => setDated(true)}
+          label={t('Receipt, return date or earlier date')}
+          onPress={() => setExpanded(true)}
         />
       )}
     </FormSheet>

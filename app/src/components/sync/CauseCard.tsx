@@ -1,6 +1,7 @@
 import { amendableValues, answerTo, t, type Cause, type QueuedOp } from '@fmm/core';
 import { Fragment } from 'react';
 import { useMoveAnyway } from '../../hooks/assets/useMoveAnyway';
+import { useMovesByTheRules } from '../../hooks/assets/useMovesByTheRules';
 import { useStrandedScans } from '../../hooks/stocktakes/useStrandedScans';
 import { useAttention } from '../../hooks/sync/useAttention';
 import { useRecords } from '../../hooks/useRecords';
@@ -21,12 +22,13 @@ export function CauseCard({ cause, onEdit }: { cause: Cause; onEdit: (entry: Que
   const { mayRetry, retry, discard, giveUp } = useAttention();
   const moveAnyway = useMoveAnyway();
   const intoCount = useStrandedScans(entries);
+  const byTheRules = useMovesByTheRules(entries);
   const remedyFor = (entry: QueuedOp): Action | undefined =>
     amendableValues(db, entry).length > 0
       ? { label: t('Edit'), icon: 'create-outline', kind: 'primary', onPress: () => onEdit(entry) }
       : moveAnyway(entry);
   const [only] = entries.length === 1 ? entries : [];
-  const remedy = intoCount || (only && remedyFor(only));
+  const remedy = intoCount || byTheRules || (only && remedyFor(only));
   const retriable = kind === 'noticed' ? [] : entries.filter(mayRetry);
   return (
     <Card>

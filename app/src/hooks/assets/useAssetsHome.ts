@@ -1,23 +1,13 @@
-import {
-  assetCount,
-  assetLabel,
-  countOf,
-  loanReturn,
-  overdueLoans,
-  routeLabel,
-  t,
-  transfersUnderWay,
-  unitName,
-} from '@fmm/core';
+import { assetCount, assetLabel, countOf, overdueLoans, routeLabel, t, transfersUnderWay, unitName } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useDeviceState } from '../sync/useDeviceState';
 import { useOnlooker } from '../transfers/useOnlooker';
 import { useUnsentTransfer } from '../transfers/useUnsentTransfer';
-import { useChanges } from '../useChanges';
 import { useFormat } from '../useFormat';
 import { useNav } from '../useNav';
-import { useRecords } from '../useRecords';
+import { useRecords, useRoleMay } from '../useRecords';
 import { useToday } from '../useToday';
+import { useLoanReturn } from './useMove';
 import { useMoveNotices } from './useMoveNotices';
 import { useRegisterReady } from './useRegisterReady';
 
@@ -56,7 +46,7 @@ function useLoanRows(wanted: boolean): Rows {
   const nav = useNav();
   const db = useRecords();
   const format = useFormat();
-  const { allows, perform } = useChanges();
+  const returnOf = useLoanReturn();
   const today = useToday();
   const overdue = wanted ? overdueLoans(db, today) : [];
   const look = { icon: 'hourglass-outline', tone: 'red' } as const;
@@ -68,10 +58,7 @@ function useLoanRows(wanted: boolean): Rows {
         label: t('Overdue loan: {asset}', { asset: assetLabel(asset) }),
         detail: t('Due back at {lender} on {date}', { lender, date: format.date(asset.loan.returnBy) }),
         onPress: () => nav.navigate('Asset', { id: asset.id }),
-        action: allows(loanReturn(asset)) && {
-          label: t('Return'),
-          onPress: () => perform(t('Returned to {lender}', { lender }), loanReturn(asset)),
-        },
+        action: returnOf(asset),
       };
     }),
     overdue.length > NAMED_ON_HOME && {
@@ -90,6 +77,7 @@ export function useAssetsHome(): HomePart {
   const underWay = transfersUnderWay(db, useOnlooker());
   const inTransit = underWay.transit;
   const isDriver = db.actor.role === 'driver';
+  const moves = useRoleMay()('asset move');
   const ready = useRegisterReady();
   const homeOnly = useDeviceState((state) => state.homeOnly);
   const rows = [
@@ -108,6 +96,14 @@ export function useAssetsHome(): HomePart {
         tone: 'blue',
         group: 'assets',
         opens: 'Assets',
+      },
+      moves && {
+        label: t('Move'),
+        detail: t('One asset or many'),
+        icon: 'swap-horizontal',
+        tone: 'green',
+        group: 'assets',
+        opens: 'Move',
       },
       !isDriver && {
         label: t('Transfers'),

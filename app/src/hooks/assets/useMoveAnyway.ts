@@ -1,8 +1,10 @@
-import { moveAnyway, t, type QueuedOp } from '@fmm/core';
+import { moveAnyway, permittedMove, t, type QueuedOp } from '@fmm/core';
 import type { Action } from '../../types/look';
+import { newId } from '../../utils/new-id';
 import { useAttention } from '../sync/useAttention';
 import { useChanges } from '../useChanges';
 import { useRecords } from '../useRecords';
+import { moveOutcome } from './useMove';
 
 /** Gives the button that makes a lost move again, if the asset can still go there. */
 export function useMoveAnyway(): (entry: QueuedOp) => Action | undefined {
@@ -10,10 +12,11 @@ export function useMoveAnyway(): (entry: QueuedOp) => Action | undefined {
   const { allows, perform } = useChanges();
   const { discard } = useAttention();
   return (entry) => {
-    const move = moveAnyway(db, entry);
+    const again = moveAnyway(db, entry);
+    const move = again && permittedMove(db, again, newId());
     if (!move || !allows(move)) return undefined;
     const onPress = async () => {
-      if (await perform(t('Asset moved'), move)) await discard(entry.key);
+      if (await perform(moveOutcome(move, t('Asset moved')), move)) await discard(entry.key);
     };
     return { label: t('Move anyway'), icon: 'swap-horizontal', kind: 'primary', onPress };
   };

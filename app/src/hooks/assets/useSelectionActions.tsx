@@ -15,7 +15,7 @@ export function useSelectionActions() {
 
   const actions = (ids: string[], done: () => void): Optional<Action> => [
     may('transfer create') && {
-      label: t('Transfer'),
+      label: t('Move'),
       kind: 'primary',
       onPress: () => {
         done();

@@ -9,6 +9,7 @@ import { useOrganisationHome } from '../organisation/useOrganisationHome';
 import { useAgendaHome } from '../agenda/useAgendaHome';
 import { usePreventiveHome } from '../preventive/usePreventiveHome';
 import { useReportsHome } from '../reports/useReportsHome';
+import { useRequestsHome } from '../requests/useRequestsHome';
 import { useStocktakesHome } from '../stocktakes/useStocktakesHome';
 import { useWorkOrdersHome } from '../work-orders/useWorkOrdersHome';
 
@@ -17,6 +18,7 @@ export function useHome() {
   const parts: HomePart[] = [
     useWorkOrdersHome(),
     useAssetsHome(),
+    useRequestsHome(),
     useStocktakesHome(),
     useEquipmentHome(),
     useAgendaHome(),

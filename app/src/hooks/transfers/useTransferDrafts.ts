@@ -1,4 +1,4 @@
-import { compareKeys, type Load, type TransferEnds } from '@fmm/core';
+import { compareKeys, isManager, type DeviceView, type Load, type TransferEnds } from '@fmm/core';
 import { useMemo } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useWholeCopy } from '../sync/useWholeCopy';
@@ -10,6 +10,12 @@ export interface TransferDraft extends Pick<Load, 'assetIds'>, Partial<Pick<Load
   values: TransferEnds;
 }
 
+function isUnsent(db: DeviceView, id: string): boolean {
+  const request = db.get('moveRequest', id);
+  if (request) return request.status === 'waiting' && isManager(db.actor);
+  return !db.get('transfer', id);
+}
+
 /** This person's unsent transfers as they stood when the screen came into view, the latest first. Undefined until read. */
 export function useTransferDrafts(): TransferDraft[] | undefined {
   const { device } = useWorkspace();
@@ -19,7 +25,7 @@ export function useTransferDrafts(): TransferDraft[] | undefined {
     // The app may have been closed between sending a transfer and dropping its draft.
     () =>
       whole
-        ? kept?.filter(({ id }) => !device.state.view.get('transfer', id)).sort((a, b) => compareKeys(b.id, a.id))
+        ? kept?.filter(({ id }) => isUnsent(device.state.view, id)).sort((a, b) => compareKeys(b.id, a.id))
         : undefined,
     [kept, whole, device],
   );

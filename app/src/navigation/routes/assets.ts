@@ -17,7 +17,9 @@ export type AssetRoutes = {
   Scan: undefined;
   Transfers: (PaneParams & { view?: string }) | undefined;
   Transfer: { id: string };
-  TransferForm: { selection?: string; from?: string; start?: 'everything' } | undefined;
+  /** With `ask` it makes a request, and with `request` it approves that one. */
+  TransferForm: { selection?: string; from?: string; start?: 'everything'; ask?: 'yes'; request?: string } | undefined;
+  Move: undefined;
   TransferReceipt: { id: string };
   TransferRecall: { id: string };
 };
@@ -31,10 +33,11 @@ export const assetRoutes: RouteTable<AssetRoutes> = {
   Transfer: { path: 'transfers/:id', title: phrase('Transfer'), screen: () => TransferScreen },
   TransferForm: {
     path: 'transfers/form',
-    title: phrase('New transfer'),
+    title: phrase('Move assets'),
     screen: () => TransferFormScreen,
     roles: MAINTAINERS,
   },
+  Move: { path: 'move', title: phrase('Move assets'), screen: () => TransferFormScreen, roles: MAINTAINERS },
   TransferReceipt: {
     path: 'transfers/:id/receive',
     title: phrase('Receive'),

@@ -10,11 +10,13 @@ import { organisationRoutes, type OrganisationRoutes } from './organisation';
 import { agendaRoutes, type AgendaRoutes } from './agenda';
 import { preventiveRoutes, type PreventiveRoutes } from './preventive';
 import { reportRoutes, type ReportRoutes } from './reports';
+import { requestRoutes, type RequestRoutes } from './requests';
 import { workOrderRoutes, type WorkOrderRoutes } from './work-orders';
 
 /** Every screen's name and parameters. A path must not be one of the server's routes. */
 export type Routes = GeneralRoutes &
   AssetRoutes &
+  RequestRoutes &
   InventoryRoutes &
   ImportRoutes &
   EquipmentRoutes &
@@ -29,6 +31,7 @@ export type Routes = GeneralRoutes &
 export const routes: RouteTable<Routes> = {
   ...generalRoutes,
   ...assetRoutes,
+  ...requestRoutes,
   ...inventoryRoutes,
   ...importRoutes,
   ...equipmentRoutes,

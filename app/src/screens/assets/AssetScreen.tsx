@@ -24,7 +24,6 @@ import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
-import { handOff } from '../../utils/hand-off';
 
 export const AssetScreen = ({ route }: ScreenProps<'Asset'>) => (
   <AssetDetail key={route.params.id} id={route.params.id} />
@@ -59,11 +58,6 @@ export function AssetDetail({ id }: { id: string }) {
       ]}
       actions={[
         movable && { label: t('Move'), icon: 'swap-horizontal', kind: 'primary', onPress: () => setSheet('move') },
-        movable && {
-          label: t('Transfer'),
-          icon: 'paper-plane-outline',
-          onPress: () => nav.push('TransferForm', { selection: handOff([id]) }),
-        },
         held && !asset.disposedAt && { label: t('Status'), icon: 'flag-outline', onPress: () => setSheet('status') },
       ]}
     >

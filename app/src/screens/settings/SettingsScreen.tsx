@@ -6,7 +6,9 @@ import { AccountSection } from '../../components/settings/AccountSection';
 import { SyncSection, ThemeSection } from '../../components/settings/DeviceSections';
 import { InvitationsSection } from '../../components/settings/InvitationsSection';
 import { LanguageSection } from '../../components/settings/LanguageSection';
+import { MoveRulesSection } from '../../components/settings/MoveRulesSection';
 import { OrganisationSection } from '../../components/settings/OrganisationSection';
+import { PapersSection } from '../../components/settings/PapersSection';
 import { ProfileSection } from '../../components/settings/ProfileSection';
 import { SessionsSection } from '../../components/settings/SessionsSection';
 import { SupportSection } from '../../components/settings/SupportSection';
@@ -35,6 +37,8 @@ export function SettingsScreen() {
         second={
           <>
             <OrganisationSection />
+            <MoveRulesSection />
+            <PapersSection />
             <ServerHealth />
             <SupportSection />
             <SessionsSection />

@@ -48,7 +48,7 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
   const views = viewOptions()
     .filter(({ value }) => sends || value !== 'waiting')
     .map((option) => ({ ...option, count: counts[option.value] }));
-  const add = sends && { label: t('New transfer'), onPress: () => nav.navigate('TransferForm') };
+  const add = sends && { label: t('Move assets'), onPress: () => nav.navigate('TransferForm') };
   const clear = () => {
     setQuery('');
     nav.setParams({ view: undefined });

@@ -2,7 +2,6 @@ import {
   answerTitle,
   assetCount,
   assetLabel,
-  transferDocument,
   isTransferLate,
   isTurnedBack,
   reasonOf,
@@ -19,6 +18,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { PaperSection } from '../../components/papers/PaperSection';
 import { LineRow, LINES_AT_FIRST } from '../../components/transfers/LineRow';
 import { lineBadge, transferBadges } from '../../components/transfers/transfer-look';
 import { Badge } from '../../components/ui/Badge';
@@ -28,6 +28,7 @@ import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { ShortList } from '../../components/ui/ShortList';
 import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
+import { usePaper } from '../../hooks/papers/usePaper';
 import { answerIntent } from '../../hooks/transfers/useAnswers';
 import { useLoadReturn } from '../../hooks/transfers/useLoadReturn';
 import { useChanges } from '../../hooks/useChanges';
@@ -102,7 +103,7 @@ function Found({ transfer }: { transfer: Transfer }) {
     return { lines: [...new Set([...inTransit, ...turnedBack, ...all])], waiting: inTransit };
   }, [transfer]);
   const sample = waiting.slice(0, 1).map(({ assetId }) => assetId);
-  const handover = () => transferDocument(db, transfer, timeZone);
+  const handover = usePaper('transfer', transfer).printable;
 
   return (
     <DetailFrame
@@ -155,6 +156,7 @@ function Found({ transfer }: { transfer: Transfer }) {
                 value={format.money(totalValueCents(lines.filter((line) => !isTurnedBack(line))) || null)}
               />
             </Section>
+            {desktop && <PaperSection kind="transfer" source={transfer} />}
             {desktop && <Steps transfer={transfer} />}
           </>
         }
@@ -186,6 +188,7 @@ function Found({ transfer }: { transfer: Transfer }) {
                 </ShortList>
               </View>
             </Section>
+            {!desktop && <PaperSection kind="transfer" source={transfer} />}
             {!desktop && <Steps transfer={transfer} />}
           </>
         }

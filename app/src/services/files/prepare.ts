@@ -17,6 +17,9 @@ import { shrinkImage } from './shrink-image';
 
 const NOT_A_PICTURE = phrase("It can't be read as a picture. Save it as JPEG or PNG and try again.");
 
+export const preparePicture = (file: LocalFile, longestSide?: number): Promise<Uint8Array> =>
+  shrinkImage(file, longestSide).catch(() => Promise.reject(new Error(t(NOT_A_PICTURE))));
+
 /** Readies a picked file for attaching, shrinking it if it is an image. Throws the reason if it can't be attached. */
 export async function prepareFile(file: LocalFile): Promise<NewFile> {
   const claimed = claimedMime(file.name, file.mime);
@@ -24,8 +27,6 @@ export async function prepareFile(file: LocalFile): Promise<NewFile> {
   if (file.size === 0) throw new Error(t(FILE_EMPTY));
   if (!isImage(claimed) && (file.size ?? 0) > LARGEST_FILE_BYTES) throw new Error(t(FILE_TOO_BIG));
   const mime = isImage(claimed) ? 'image/jpeg' : claimed;
-  const bytes = isImage(claimed)
-    ? await shrinkImage(file).catch(() => Promise.reject(new Error(t(NOT_A_PICTURE))))
-    : await bytesOf(file);
+  const bytes = isImage(claimed) ? await preparePicture(file) : await bytesOf(file);
   return { id: newId(), fileName: fileNameFor(file.name, mime), mime, bytes };
 }

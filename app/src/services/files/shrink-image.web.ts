@@ -3,9 +3,9 @@ import { light } from '../../theme/palettes';
 import type { LocalFile } from './pick';
 
 // In a browser, expo-image-manipulator resizes in JavaScript and turns transparent parts black.
-export async function shrinkImage({ blob }: LocalFile): Promise<Uint8Array> {
+export async function shrinkImage({ blob }: LocalFile, longestSide?: number): Promise<Uint8Array> {
   const original = await createImageBitmap(blob as Blob);
-  const { width, height } = storedImageSize(original.width, original.height);
+  const { width, height } = storedImageSize(original.width, original.height, longestSide);
   const canvas = new OffscreenCanvas(width, height);
   const drawing = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   drawing.fillStyle = light.paper;

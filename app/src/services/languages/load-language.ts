@@ -1,4 +1,4 @@
-import { bestLanguage, ENGLISH, localeFor, t, type Language } from '@fmm/core';
+import { bestLanguage, ENGLISH, localeFor, offerLanguages, t, type Language } from '@fmm/core';
 import { getLocales } from 'expo-localization';
 import { offeredTags, readCatalogue } from './files';
 
@@ -10,6 +10,9 @@ export const deviceLocale = (): string => deviceLocales()[0] ?? ENGLISH.locale;
 export const builtInLanguage = (): Language => ({ ...ENGLISH, locale: localeFor(ENGLISH.tag, deviceLocale()) });
 
 const loaded = new Map<string, Language>();
+
+// What the device writes stands only until the server's own arrives.
+offerLanguages((locale) => loaded.get(bestLanguage([locale], [...loaded.keys()]) ?? '') ?? ENGLISH);
 
 /** The language with this tag or, if none is given or it isn't on offer, the one that suits the device. */
 export async function loadLanguage(wanted: string | null): Promise<Language> {

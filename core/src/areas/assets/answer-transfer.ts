@@ -67,7 +67,7 @@ const answerTransfer = (outcome: TransitOutcome) =>
       const assets = ctx.needAll('asset', answered);
       for (const asset of assets) {
         if (outcome === 'received')
-          writeMove(ctx, asset, { toUnitId, reason, location, custodianId, returnBy, transfer });
+          writeMove(ctx, asset, { toUnitId, reason, location, custodianId, returnBy, transfer, received: true });
         else ctx.update('asset', asset.id, { transferId: null, transitToUnitId: null }, { cite });
       }
       if (outcome === 'received') ctx.needOpenUnit(toUnitId);

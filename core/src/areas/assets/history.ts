@@ -1,10 +1,10 @@
-import type { Intent } from '../../commands/make-op';
 import type { Payload } from '../../commands/registry';
 import type { Reader } from '../../records/types';
 import type { QueuedOp } from '../../sync/device/queued-op';
 import type { Instant } from '../../values/dates';
 import { compareKeys } from '../../values/text';
 import type { MaintenanceRecord, StatusChange } from '../work-orders/model';
+import type { MoveIntent } from './loans';
 import type { AssetMovement, Transfer, TransferAnswer } from './model';
 
 /** Oldest first. */
@@ -54,7 +54,7 @@ export function recentDestinations(db: Reader, userId: string, of: 'moves' | 'tr
 }
 
 /** For a move that lost to a later one: the same move made now, from where the asset has ended up. */
-export function moveAnyway(db: Reader, { op, state }: QueuedOp): Intent | undefined {
+export function moveAnyway(db: Reader, { op, state }: QueuedOp): MoveIntent | undefined {
   const asset = state === 'conflict' && op.entity === 'asset' && op.op === 'move' && db.get('asset', op.entityId);
   if (!asset) return undefined;
   const { toUnitId, reason, reasonCode, location, custodianId, returnBy } = op.payload as Payload<'asset move'>;

@@ -2,6 +2,7 @@ export * from './codes';
 export * from './model';
 export * from './asset-list';
 export * from './transfers';
+export { NEEDS_APPROVAL, NEEDS_RECEIPT } from './move-rules';
 export { moveObstacle } from './perform-move';
 export { transferObstacle, type TransferEnds } from './send-transfer';
 export * from './transfer-document';

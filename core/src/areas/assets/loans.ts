@@ -6,6 +6,8 @@ import { compareKeys } from '../../values/text';
 import type { Asset, Loan, Transfer } from './model';
 import { systemReason } from './system-reasons';
 
+export type MoveIntent = Extract<Intent, readonly ['asset move' | 'transfer create', ...unknown[]]>;
+
 export type LentAsset = Asset & { loan: Loan };
 
 export const isLent = (asset: Asset): asset is LentAsset => asset.loan !== null;
@@ -23,7 +25,7 @@ export const overdueLoans = query((db, today: CalendarDate): LentAsset[] =>
 );
 
 /** The move that takes a lent asset back to the room that it came from. */
-export const loanReturn = ({ id, unitId, lastMovementId, loan }: LentAsset): Intent => [
+export const loanReturn = ({ id, unitId, lastMovementId, loan }: LentAsset): MoveIntent => [
   'asset move',
   id,
   {
@@ -42,7 +44,7 @@ export const stillLentOn = (db: Reader, { lines, fromUnitId, toUnitId }: Transfe
   });
 
 /** The transfer that takes a lent load back, each asset to the room that it came from. */
-export const loadReturn = (id: string, lent: Transfer, assetIds: string[]): Intent => [
+export const loadReturn = (id: string, lent: Transfer, assetIds: string[]): MoveIntent => [
   'transfer create',
   id,
   {

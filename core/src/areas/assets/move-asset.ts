@@ -7,6 +7,7 @@ import { unitName } from '../organisation/names';
 import { spellRoom } from '../rooms/spelling';
 import { doubtMoveDate, doubtReturnDate } from './doubts';
 import { conflictIfMovedAway, isOvertaken, wasLentUnseen, winRace } from './move-races';
+import { checkApproval } from './move-rules';
 import { moveObstacle, performMove } from './perform-move';
 import { reasonCodeField, reasonGiven } from './system-reasons';
 
@@ -18,6 +19,7 @@ export const moveFields = {
   location: field.text('Room', 200).nullable(),
   custodianId: field.id('Custodian').nullable(),
   returnBy: field.date('Return date').nullable(),
+  movedAt: field.dateOrInstant('Date of the move').nullable(),
 };
 
 export const moveAsset = command({
@@ -26,7 +28,6 @@ export const moveAsset = command({
   payload: field.shape({
     ...moveFields,
     afterMovementId: field.id('Last movement').nullable(),
-    movedAt: field.dateOrInstant('Date of the move').nullable(),
   }),
   run(ctx, id, { fromUnitId, afterMovementId, reasonCode, ...typed }) {
     const move = { ...typed, reason: reasonGiven(typed.reason, reasonCode) };
@@ -41,8 +42,9 @@ export const moveAsset = command({
     if (asset.unitId === fromUnitId && !missedAMove) return void performMove(ctx, asset, move);
     const endsLoan = !move.returnBy && wasLentUnseen(ctx, asset, fromUnitId);
     winRace(ctx, asset, move.toUnitId, endsLoan);
-    if (asset.unitId !== move.toUnitId) performMove(ctx, asset, { ...move, endsLoan });
-    else ctx.update('asset', id, { loan: null, location: spellRoom(ctx, asset.unitId, move.location) ?? undefined });
+    if (asset.unitId !== move.toUnitId) return void performMove(ctx, asset, { ...move, endsLoan });
+    checkApproval(ctx);
+    ctx.update('asset', id, { loan: null, location: spellRoom(ctx, asset.unitId, move.location) ?? undefined });
   },
   doubt: (ctx, id, { movedAt, returnBy }) =>
     doubtMoveDate(ctx, [ctx.need('asset', id)], movedAt) ?? doubtReturnDate(ctx, returnBy),

@@ -9,6 +9,7 @@ import { changeCustody, stillServing } from '../custody/chains';
 import { unitName } from '../organisation/names';
 import { spellRoom } from '../rooms/spelling';
 import type { Asset, AssetMovement, Loan, Transfer } from './model';
+import { checkMoveRules } from './move-rules';
 
 export const DATE_OF_MOVE = phrase('The date of a move');
 
@@ -24,6 +25,8 @@ export interface Move {
   returnBy?: CalendarDate | null;
   stocktakeId?: string;
   transfer?: Pick<Transfer, 'id' | 'number' | 'createdAt' | 'keepRooms'>;
+  /** The destination confirms a transfer, which met the organisation's rules when it was sent. */
+  received?: true;
   reverses?: AssetMovement;
   /** It was made for good, by someone who did not know of the loan that the asset is now on. */
   endsLoan?: boolean;
@@ -89,10 +92,11 @@ function roomAfter(ctx: Context, asset: Asset, move: Move, last: AssetMovement |
   );
 }
 
-/** Adds the next link to an asset's chain. Whether the move is allowed is for the caller to check. */
+/** Adds the next link to an asset's chain. The organisation's rules are held here; the rest is for the caller to check. */
 export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement {
   const { toUnitId, transfer, stocktakeId } = move;
   const last = ctx.get('assetMovement', asset.lastMovementId);
+  if (!move.received) checkMoveRules(ctx, { withReceipt: false });
   const location = roomAfter(ctx, asset, move, last);
   const reason = storedReason(move.reason);
   const movement = ctx.create('assetMovement', ctx.newId('assetMovement', asset.id), {

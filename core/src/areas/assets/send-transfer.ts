@@ -6,6 +6,7 @@ import { storedReason } from '../../language/reasons';
 import { recordNotFound } from '../../records/entity-names';
 import { MAINTAINERS } from '../../records/roles';
 import type { Reader } from '../../records/types';
+import type { CalendarDate } from '../../values/dates';
 import * as field from '../../values/fields';
 import { stillServing } from '../custody/chains';
 import { unitName } from '../organisation/names';
@@ -15,6 +16,7 @@ import { doubtMoveDate, doubtReturnDate } from './doubts';
 import type { Asset, LeftOutLine } from './model';
 import { moveFields } from './move-asset';
 import { hasLeftOwnUnit, isOvertaken } from './move-races';
+import { checkMoveRules } from './move-rules';
 import { checkReturnDate, moveObstacle, writeMove } from './perform-move';
 import { reasonGiven } from './system-reasons';
 
@@ -47,7 +49,9 @@ export function transferObstacle(db: Reader, asset: Asset, { fromUnitId, toUnitI
 
 const OVERTAKEN = coded('transfer.lineOvertaken', 'The asset was moved after this transfer was made');
 
-function sortLoad(ctx: Context, assetIds: string[], ends: { fromUnitId: string; toUnitId: string }) {
+type Departure = TransferEnds & { fromUnitId: string };
+
+function sortLoad(ctx: Context, assetIds: string[], ends: Departure) {
   const load: Asset[] = [];
   const leftOut: (Omit<LeftOutLine, 'reason'> & { reason: Message })[] = [];
   for (const assetId of new Set(assetIds)) {
@@ -69,6 +73,31 @@ function sortLoad(ctx: Context, assetIds: string[], ends: { fromUnitId: string; 
   return { load, leftOut };
 }
 
+/** The assets that can go, for a transfer or a request for one. It refuses the op if none can. */
+export function prepareLoad(ctx: Context, assetIds: string[], ends: Departure, returnBy?: CalendarDate | null) {
+  const { fromUnitId, toUnitId } = ends;
+  if (fromUnitId === toUnitId) reject('transfer.sameUnit', 'A transfer must go to another unit');
+  const { load, leftOut } = sortLoad(ctx, assetIds, ends);
+  const source = ctx.need('unit', fromUnitId);
+  if (!ctx.worksIn(fromUnitId)) reject('unit.notYours', "You don't work in {unit}", { unit: source.name });
+  if (toUnitId) ctx.needOpenUnit(toUnitId);
+  if (returnBy) checkReturnDate(ctx, returnBy, ctx.now);
+  if (load.length === 0 && leftOut[0])
+    reject('transfer.nothingSent', 'None of these assets can be sent. {reason}.', { reason: leftOut[0].reason });
+  const lines = load.map(({ id: assetId, tag, name, serial, valueCents }) => ({
+    assetId,
+    tag,
+    name,
+    serial,
+    valueCents,
+  }));
+  return { load, lines, leftOut };
+}
+
+/**
+ * Sends assets from one unit to another under one number. `withReceipt` keeps them in transit until they are received,
+ * and is on by default where the organisation's moves need a receipt. `movedAt` counts only without one.
+ */
 export const sendTransfer = command({
   act: phrase('send a transfer'),
   roles: MAINTAINERS,
@@ -78,22 +107,13 @@ export const sendTransfer = command({
     withReceipt: field.flag('With receipt'),
     keepRooms: field.flag('Keep the rooms'),
   }),
-  run(
-    ctx,
-    id,
-    { fromUnitId, toUnitId, assetIds, withReceipt = false, location, returnBy = null, keepRooms = false, ...typed },
-  ) {
+  run(ctx, id, { fromUnitId, toUnitId, assetIds, location, returnBy = null, keepRooms = false, ...typed }) {
     const reason = reasonGiven(typed.reason, typed.reasonCode);
     const custodianId = stillServing(ctx, typed.custodianId);
-    if (fromUnitId === toUnitId) reject('transfer.sameUnit', 'A transfer must go to another unit');
-    const { load, leftOut } = sortLoad(ctx, assetIds, { fromUnitId, toUnitId });
+    const { load, lines, leftOut } = prepareLoad(ctx, assetIds, { fromUnitId, toUnitId }, returnBy);
+    const withReceipt = typed.withReceipt ?? ctx.organisation.movesNeedReceipt;
+    checkMoveRules(ctx, { withReceipt });
     const room = spellRoom(ctx, toUnitId, location);
-    const source = ctx.need('unit', fromUnitId);
-    if (!ctx.worksIn(fromUnitId)) reject('unit.notYours', "You don't work in {unit}", { unit: source.name });
-    ctx.needOpenUnit(toUnitId);
-    if (returnBy) checkReturnDate(ctx, returnBy, ctx.now);
-    if (load.length === 0 && leftOut[0])
-      reject('transfer.nothingSent', 'None of these assets can be sent. {reason}.', { reason: leftOut[0].reason });
 
     const transfer = ctx.create('transfer', id, {
       number: ctx.nextNumber('transfer'),
@@ -106,7 +126,7 @@ export const sendTransfer = command({
       returnBy,
       withReceipt,
       status: withReceipt ? 'in_transit' : 'closed',
-      lines: load.map(({ id: assetId, tag, name, serial, valueCents }) => ({ assetId, tag, name, serial, valueCents })),
+      lines,
       leftOut: leftOut.map((line) => ({ ...line, ...storedReason(line.reason) })),
       answers: [],
       undone: [],
@@ -114,7 +134,8 @@ export const sendTransfer = command({
     const cite = { transferNumber: transfer.number };
     for (const asset of load) {
       if (withReceipt) ctx.update('asset', asset.id, { transferId: id, transitToUnitId: toUnitId }, { cite });
-      else writeMove(ctx, asset, { toUnitId, reason, location, custodianId, returnBy, transfer });
+      else
+        writeMove(ctx, asset, { toUnitId, reason, location, custodianId, returnBy, movedAt: typed.movedAt, transfer });
     }
     if (leftOut.length > 0) {
       ctx.notice = coded(
@@ -124,9 +145,10 @@ export const sendTransfer = command({
       );
     }
   },
-  doubt: (ctx, _id, { assetIds, returnBy }) =>
+  doubt: (ctx, _id, { assetIds, returnBy, movedAt }) =>
     doubtMoveDate(
       ctx,
       assetIds.flatMap((assetId) => ctx.get('asset', assetId) ?? []),
+      movedAt,
     ) ?? doubtReturnDate(ctx, returnBy),
 });

@@ -4,6 +4,7 @@ import * as field from '../../values/fields';
 
 const SYSTEM_REASONS = {
   returned: coded('reason.returnedFromLoan', 'Returned from loan'),
+  counted: coded('reason.foundInACount', 'Found in a count'),
   imported: coded('reason.imported', 'Imported from a spreadsheet'),
 };
 

@@ -78,8 +78,8 @@ export function transferDocument(db: Reader, transfer: Transfer, timeZone: strin
     ],
     tables: [...lineTables(transfer), receipts, notSent].filter(({ rows }) => rows.length > 0),
     signatures: [
-      t('Handed over for {unit}: name, date and signature', { unit: unitName(db, fromUnitId) }),
-      t('Received for {unit}: name, date and signature', { unit: unitName(db, toUnitId) }),
+      t('Handed over for {unit}', { unit: unitName(db, fromUnitId) }),
+      t('Received for {unit}', { unit: unitName(db, toUnitId) }),
     ],
   };
 }

@@ -65,8 +65,12 @@ export function fileNameFor(name: string | null, mime: FileMime): string {
 }
 
 /** The size at which an image is stored. Small ones are never enlarged. */
-export function storedImageSize(width: number, height: number): { width: number; height: number } {
-  const scale = Math.min(1, LONGEST_IMAGE_SIDE / Math.max(width, height));
+export function storedImageSize(
+  width: number,
+  height: number,
+  longestSide = LONGEST_IMAGE_SIDE,
+): { width: number; height: number } {
+  const scale = Math.min(1, longestSide / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 

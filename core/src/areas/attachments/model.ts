@@ -9,6 +9,7 @@ export const ATTACHMENT_PARENTS = [
   'contract',
   'budget',
   'visit',
+  'paper',
 ] as const;
 export type AttachmentParent = (typeof ATTACHMENT_PARENTS)[number];
 

@@ -64,8 +64,8 @@ export function custodyDocument(db: Reader, handover: Handover, timeZone: string
     ],
     tables: [...unitTables(db, lines), ...(leftOut.length > 0 ? [notHandedOver] : [])],
     signatures: [
-      ...(giver ? [t('Handed over by {name}: date and signature', { name: giver.name })] : []),
-      t('Received by {name}: date and signature', { name: receiver.name }),
+      ...(giver ? [t('Handed over by {name}', { name: giver.name })] : []),
+      t('Received by {name}', { name: receiver.name }),
     ],
   };
 }

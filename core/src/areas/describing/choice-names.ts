@@ -1,4 +1,4 @@
-import { coded, type Message } from '../../language/message';
+import { coded, phrase, type Message } from '../../language/message';
 import { CONDITION_NAMES } from '../assets/model';
 
 /** Stored words such as a status, as they read among a record's fields in the audit log and under Needs attention. */
@@ -18,6 +18,8 @@ export const CHOICE_NAMES: Readonly<Partial<Record<string, Message>>> = {
   closed: coded('choice.closed', 'closed'),
   contract: coded('choice.contract', 'contract'),
   corrective: coded('choice.corrective', 'corrective'),
+  crest: phrase('Crest'),
+  declined: coded('requestStatus.declined', 'Declined'),
   disposed: coded('choice.disposed', 'disposed'),
   done: coded('choice.done', 'done'),
   draft: coded('choice.draft', 'draft'),
@@ -27,6 +29,7 @@ export const CHOICE_NAMES: Readonly<Partial<Record<string, Message>>> = {
   fixed: coded('choice.fixed', 'fixed'),
   floating: coded('choice.floating', 'floating'),
   found: coded('choice.found', 'found'),
+  handover: coded('entity.handover', 'Handover'),
   high: coded('choice.high', 'high'),
   in_progress: coded('choice.in_progress', 'in progress'),
   in_transit: coded('choice.in_transit', 'in transit'),
@@ -43,6 +46,7 @@ export const CHOICE_NAMES: Readonly<Partial<Record<string, Message>>> = {
   notFound: coded('choice.notFound', 'not found'),
   number: coded('choice.number', 'number'),
   open: coded('choice.open', 'open'),
+  paper: coded('entity.paper', 'Signed paper'),
   passFail: coded('choice.passFail', 'pass or fail'),
   pending: coded('choice.pending', 'pending'),
   photo: coded('choice.photo', 'photo'),
@@ -56,12 +60,14 @@ export const CHOICE_NAMES: Readonly<Partial<Record<string, Message>>> = {
   repair: coded('choice.repair', 'in repair'),
   running: coded('choice.running', 'running'),
   skipped: coded('choice.skipped', 'skipped'),
+  stocktake: phrase('Asset count'),
   storage: coded('choice.storage', 'in storage'),
   subtraction: coded('choice.subtraction', 'subtraction'),
   suspended: coded('choice.suspended', 'suspended'),
   technician: coded('choice.technician', 'technician'),
   text: coded('choice.text', 'text'),
   tick: coded('choice.tick', 'tick'),
+  transfer: phrase('Transfer'),
   transport: coded('choice.transport', 'transport'),
   unknown: coded('choice.unknown', 'unknown'),
   uploaded: coded('choice.uploaded', 'uploaded'),
@@ -73,6 +79,7 @@ export const CHOICE_NAMES: Readonly<Partial<Record<string, Message>>> = {
   withdrawn: coded('choice.withdrawn', 'withdrawn'),
   workOrder: coded('choice.workOrder', 'work order'),
   workshop: coded('choice.workshop', 'in the workshop'),
+  writeOff: coded('entity.writeOff', 'Write-off'),
 };
 
 /** A status as it reads within a sentence about a contract, a budget or a run. */

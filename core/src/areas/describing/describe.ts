@@ -25,7 +25,7 @@ const MOST_LISTED = 20;
 
 /** The fields that hold one of a few words of ours. */
 const CHOICES =
-  /(^|\.)(status|from|to|role|priority|type|kind|schedule|targetType|parentType|outcome|uploadState|cause|condition)$/;
+  /(^|\.)(status|from|to|role|priority|type|kind|part|schedule|targetType|parentType|outcome|uploadState|cause|condition)$/;
 
 function listLabel(db: Reader, field: string, values: readonly unknown[]): string {
   const listed = values

@@ -10,7 +10,7 @@ import { isTimeZone } from '../../values/zones';
 import { MONDAY_TO_FRIDAY } from '../calendar/model';
 import { setWorkingDays, workingDaysField } from '../calendar/working-days';
 import { languageField } from './language-field';
-import { NO_PREFERENCES } from './model';
+import { NO_MOVE_RULES, NO_PREFERENCES } from './model';
 
 const organisationFields = {
   name: field.filledText('Name'),
@@ -51,6 +51,7 @@ export const createOrganisation = command({
       language,
       workingDays: MONDAY_TO_FRIDAY,
       closedAt: null,
+      ...NO_MOVE_RULES,
     });
     ctx.create('unit', payload.unitId, { name: payload.firstUnit.trim(), address: null, archivedAt: null });
     ctx.create('user', payload.founderId, {
@@ -93,7 +94,12 @@ function currencyChangeDoubt(ctx: Context, currency: string | undefined): string
 export const updateOrganisation = command({
   act: phrase("change the organisation's details"),
   roles: ADMINS,
-  payload: field.shape({ ...organisationFields, workingDays: workingDaysField }),
+  payload: field.shape({
+    ...organisationFields,
+    workingDays: workingDaysField,
+    movesNeedApproval: field.flag("Technicians' moves need approval"),
+    movesNeedReceipt: field.flag('Moves need a receipt'),
+  }),
   run(ctx, id, { workingDays, ...changes }) {
     ctx.need('organisation', id);
     if (workingDays) setWorkingDays(ctx, workingDays);

@@ -13,9 +13,15 @@ export interface Organisation extends Stamped {
   language: string;
   /** Weekdays; 0 is Sunday. */
   workingDays: number[];
+  /** Whether a technician's move must be a request. */
+  movesNeedApproval: boolean;
+  /** Whether an asset changes unit only when its destination confirms it. */
+  movesNeedReceipt: boolean;
   /** When its last member left. The records stay, and that person can reopen it. */
   closedAt: Instant | null;
 }
+
+export const NO_MOVE_RULES = { movesNeedApproval: false, movesNeedReceipt: false };
 
 export interface Unit extends Stamped {
   name: string;
@@ -74,7 +80,7 @@ export interface OrganisationRecords {
 export const organisationEntities: EntityTable<OrganisationRecords> = {
   organisation: {
     name: coded('entity.organisation', 'Organisation'),
-    added: { closedAt: null, language: ENGLISH.tag, workingDays: MONDAY_TO_FRIDAY },
+    added: { closedAt: null, language: ENGLISH.tag, workingDays: MONDAY_TO_FRIDAY, ...NO_MOVE_RULES },
   },
   unit: { name: coded('entity.unit', 'Unit'), added: { headId: null } },
   user: {

@@ -1,1 +1,3 @@
 export * from './model';
+export * from './requests';
+export * from './way-to-move';

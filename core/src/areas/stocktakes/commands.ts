@@ -12,6 +12,7 @@ import { correctionObstacle, countIdFor, findingsOf, NO_CORRECTION } from './fin
 import type { StocktakeLine } from './model';
 import { correctedAssetIds, correctRooms } from './room-corrections';
 import { scanCodes, takeBackScan, writeLine } from './scan';
+import { sendCorrections, type Correction } from './send-corrections';
 import { foundByMoving, reportFound, stampFindings, withdrawMissing } from './stamps';
 
 /** Starts a count of a unit. Without `orJoin`, it conflicts if the unit has an open count under another id. */
@@ -79,6 +80,7 @@ const acceptCorrections = command({
     const place = { number: count.number ?? 0, unit: unitName(ctx, count.unitId) };
     const reason = coded('reason.foundInCount', 'Found in count #{number} of {unit}', place);
     const leftOut: Message[] = [];
+    const toSend: Correction[] = [];
     for (const line of chosen) {
       const asset = ctx.get('asset', line.assetId);
       const obstacle = correctionObstacle(ctx, count, line);
@@ -91,6 +93,10 @@ const acceptCorrections = command({
         );
         continue;
       }
+      if (ctx.organisation.movesNeedReceipt) {
+        toSend.push({ assetId: asset.id, fromUnitId: asset.unitId, location: line.location });
+        continue;
+      }
       const movement = performMove(ctx, asset, {
         toUnitId: count.unitId,
         location: line.location,
@@ -99,6 +105,7 @@ const acceptCorrections = command({
       });
       ctx.update('stocktakeLine', line.id, { movementId: movement.id });
     }
+    sendCorrections(ctx, count.unitId, toSend);
     if (leftOut.length === 0) return;
     const why = leftOut
       .slice(0, 5)

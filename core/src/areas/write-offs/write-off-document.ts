@@ -64,6 +64,6 @@ export function writeOffDocument(db: Reader, writeOff: WriteOff, timeZone: strin
     tables: [lineTable(writeOff), notWrittenOff, reversalTable(db, writeOff, timeZone)].filter(
       ({ rows }) => rows.length > 0,
     ),
-    signatures: [t('Proposed by: name, date and signature'), t('Approved by: name, date and signature')],
+    signatures: [t('Proposed by'), t('Approved by')],
   };
 }

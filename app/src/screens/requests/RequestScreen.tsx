@@ -1,0 +1,168 @@
+import {
+  assetCount,
+  assetLabel,
+  commands,
+  isReadyToApprove,
+  isTransferLate,
+  reasonOf,
+  requestSummary,
+  requestTitle,
+  routeLabel,
+  t,
+  transferObstacle,
+  transferTitle,
+  userName,
+  type MoveRequest,
+} from '@fmm/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { TextField } from '../../components/form/fields';
+import { FormSheet } from '../../components/form/FormSheet';
+import { DetailFrame } from '../../components/frames/DetailFrame';
+import { NotFound } from '../../components/frames/NotFound';
+import { requestBadge } from '../../components/requests/request-look';
+import { LineRow, LINES_AT_FIRST } from '../../components/transfers/LineRow';
+import { transferBadges } from '../../components/transfers/transfer-look';
+import { Callout } from '../../components/ui/Callout';
+import { Section } from '../../components/ui/Card';
+import { InfoRow } from '../../components/ui/InfoRow';
+import { RecordRow } from '../../components/ui/RecordRow';
+import { ShortList } from '../../components/ui/ShortList';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useApproval } from '../../hooks/requests/useApproval';
+import { useChanges } from '../../hooks/useChanges';
+import { useFormat } from '../../hooks/useFormat';
+import { useNav } from '../../hooks/useNav';
+import { useOrganisation, useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { dotted } from '../../utils/lists';
+
+export const RequestScreen = ({ route }: ScreenProps<'Request'>) => <RequestDetail id={route.params.id} />;
+
+export function RequestDetail({ id }: { id: string }) {
+  const request = useRecords().get('moveRequest', id);
+  return request ? <Found request={request} /> : <NotFound entity="moveRequest" />;
+}
+
+function WhatCameOfIt({ request: { id, note } }: { request: MoveRequest }) {
+  const nav = useNav();
+  const db = useRecords();
+  const today = useToday();
+  const { timeZone } = useOrganisation();
+  const transfer = db.get('transfer', id);
+  if (!transfer) return note && <Callout tone="red">{note}</Callout>;
+  return (
+    <RecordRow
+      icon="paper-plane"
+      tone="violet"
+      title={transferTitle(transfer)}
+      subtitle={routeLabel(db, transfer)}
+      facts={[assetCount(transfer.lines.length)]}
+      badges={transferBadges(transfer, isTransferLate(transfer, today, timeZone))}
+      onPress={() => nav.push('Transfer', { id })}
+    />
+  );
+}
+
+function AssetsAsked({ request: { lines, status, unitId, toUnitId } }: { request: MoveRequest }) {
+  const nav = useNav();
+  const db = useRecords();
+  return (
+    <Section title={assetCount(lines.length)} icon="cube" tone="violet">
+      <View>
+        <ShortList items={lines} first={LINES_AT_FIRST}>
+          {(line) => {
+            const asset = db.get('asset', line.assetId);
+            const problem =
+              asset && status === 'waiting' && transferObstacle(db, asset, { fromUnitId: unitId, toUnitId });
+            return (
+              <LineRow
+                key={line.assetId}
+                label={assetLabel(line)}
+                problem={problem ? t(problem) : null}
+                onPress={asset && (() => nav.push('Asset', { id: line.assetId }))}
+              />
+            );
+          }}
+        </ShortList>
+      </View>
+    </Section>
+  );
+}
+
+function Found({ request }: { request: MoveRequest }) {
+  const { id, status, terms, closedBy, closedAt } = request;
+  const nav = useNav();
+  const db = useRecords();
+  const format = useFormat();
+  const approval = useApproval();
+  const { confirm } = useFeedback();
+  const { allows, perform, save } = useChanges();
+  const [declining, setDeclining] = useState(false);
+  const decides = useRoleMay()('moveRequest approve') && status === 'waiting';
+  const withdraw = async () => {
+    if (
+      await confirm({
+        title: t('Withdraw this request?'),
+        message: requestSummary(db, request),
+        confirm: t('Withdraw'),
+      })
+    )
+      await perform(t('Request withdrawn'), ['moveRequest withdraw', id, {}]);
+  };
+
+  return (
+    <DetailFrame
+      icon="hand-right"
+      title={requestTitle(request)}
+      subtitle={requestSummary(db, request)}
+      badges={[requestBadge(status)]}
+      pending={db.isPending('moveRequest', id)}
+      actions={[
+        decides && { ...approval(request), icon: 'checkmark', kind: 'primary' },
+        decides &&
+          isReadyToApprove(request) && {
+            label: t('Approve with changes'),
+            onPress: () => nav.navigate('TransferForm', { request: id }),
+          },
+        decides && { label: t('Decline'), icon: 'close', onPress: () => setDeclining(true) },
+        allows(['moveRequest withdraw', id, {}]) && {
+          label: t('Withdraw'),
+          icon: 'arrow-undo-outline',
+          onPress: withdraw,
+        },
+      ]}
+    >
+      <WhatCameOfIt request={request} />
+      <Section title={t('Details')} icon="information">
+        {request.lines.length > 0 && <InfoRow icon="chatbox-outline" label={t('Reason')} value={reasonOf(request)} />}
+        <InfoRow icon="location-outline" label={t('Room at the destination')} value={terms.location} />
+        <InfoRow icon="hourglass-outline" label={t('Return by')} value={format.date(terms.returnBy ?? null)} />
+        <InfoRow
+          icon="person-outline"
+          label={t('Asked by')}
+          value={dotted(userName(db, request.createdBy), format.time(request.createdAt))}
+        />
+        <InfoRow
+          icon="checkmark-done-outline"
+          label={t('Closed by')}
+          value={closedBy && dotted(userName(db, closedBy), format.time(closedAt))}
+        />
+      </Section>
+      {request.lines.length > 0 && <AssetsAsked request={request} />}
+      {declining && (
+        <FormSheet
+          title={t('Decline the request')}
+          saveLabel={t('Decline')}
+          initial={{ reason: '' }}
+          schema={commands['moveRequest decline'].payload}
+          onSave={(values) => save(['moveRequest decline', id, values])}
+          onClose={() => setDeclining(false)}
+        >
+          <TextField name="reason" label={t('Reason')} hint={t('Whoever asked will read this.')} multiline autoFocus />
+        </FormSheet>
+      )}
+    </DetailFrame>
+  );
+}
