@@ -1,20 +1,22 @@
 import { coded, phrase } from '../../language/message';
+import { t } from '../../language/translate';
 import { paged, query } from '../../records/query';
 import type { Reader } from '../../records/types';
 import { countBy, groupBy } from '../../values/collections';
 import type { CalendarDate } from '../../values/dates';
 import { MAX_CENTS } from '../../values/fields';
-import { compareKeys, compareText, naturalKey, textSearch } from '../../values/text';
+import { compareKeys, compareText, foldText, naturalKey, textSearch } from '../../values/text';
 import { unitNameKey } from '../organisation/units';
 import { isInRoom } from '../rooms/room-lists';
 import { roomKey } from '../rooms/spelling';
 import { isMissing } from '../stocktakes/missing';
 import { keptSorted } from './kept-sorted';
 import { isLoanOverdue } from './loans';
-import { ASSET_STATUS_NAMES, type Asset } from './model';
+import { ASSET_STATUS_NAMES, CONDITION_NAMES, CONDITIONS, type Asset } from './model';
 import { LINE_STATE_NAMES } from './transfers';
 
-export const searchAssets = textSearch<Asset>((asset) => [
+/** What a search looks in. */
+export const wordsOfAsset = (asset: Asset) => [
   asset.tag,
   asset.name,
   asset.serial,
@@ -24,7 +26,9 @@ export const searchAssets = textSearch<Asset>((asset) => [
   asset.supplier,
   asset.notes,
   ...Object.values(asset.extra ?? {}),
-]);
+];
+
+export const searchAssets = textSearch(wordsOfAsset);
 
 const highestFirst = (amount: number): string => String(9 * MAX_CENTS - amount);
 
@@ -118,12 +122,18 @@ export interface RegisterFilters extends Partial<Record<keyof typeof NARROWINGS,
   sort?: string;
 }
 
+/** A condition is searched as the reader sees it, so its words can't be kept with the asset's own. */
+function conditionWords(): (asset: Asset) => string | undefined {
+  const words = new Map(CONDITIONS.map((condition) => [condition, foldText(t(CONDITION_NAMES[condition]))]));
+  return ({ condition }) => (condition ? words.get(condition) : undefined);
+}
+
 /** The register as a search, filters and an order leave it. */
 export const registerList = query((db, words: string, filters: RegisterFilters, today: CalendarDate) => {
   const { status, sort = 'tag' } = filters;
   const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
   const sorted = REGISTER_ORDERS[order].arrange(db.all('asset'));
-  let found = searchAssets(sorted, words);
+  let found = searchAssets(sorted, words, conditionWords());
   for (const name of REGISTER_FILTER_NAMES) {
     const value = filters[name];
     if (value) found = found.filter(NARROWINGS[name](db, value));

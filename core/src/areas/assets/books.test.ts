@@ -37,6 +37,8 @@ const KINDS = [
   'recall',
   'undo',
   'dispose',
+  'writeOff',
+  'reinstate',
 ] as const;
 const step = fc.record({
   kind: fc.constantFrom(...KINDS),
@@ -72,6 +74,10 @@ function intentFor(
       return ['asset reverse', id, { movementId: lastMovementId ?? id }];
     case 'dispose':
       return ['asset status', id, { from: status, to: 'disposed', reason: 'Worn out' }];
+    case 'writeOff':
+      return ['writeOff create', world.newId(), { assetIds: ids, reason: 'Sold', date: addDays(today, -1) }];
+    case 'reinstate':
+      return ['asset reinstate', id, { reason: 'A slip' }];
     default:
       return [`transfer ${kind}`, transferId ?? id, { assetIds: ids }];
   }
@@ -110,9 +116,11 @@ test('after any mix of moves, transfers, reversals and disposals, chains are unb
       }
       const from = addDays(START, offset - 3);
       const ledgers = unitLedgers(world, { from, to: addDays(from, length) }, 'America/Sao_Paulo');
-      for (const { opening, added, movedIn, movedOut, disposed, closing } of ledgers.values()) {
+      for (const { opening, added, movedIn, movedOut, disposed, reinstated, closing } of ledgers.values()) {
         for (const by of ['count', 'cents'] as const) {
-          expect(opening[by] + added[by] + movedIn[by] - movedOut[by] - disposed[by]).toBe(closing[by]);
+          expect(opening[by] + added[by] + movedIn[by] - movedOut[by] - disposed[by] + reinstated[by]).toBe(
+            closing[by],
+          );
         }
       }
     }),

@@ -4,6 +4,8 @@ import type { Reader } from '../../records/types';
 import { countBy } from '../../values/collections';
 import type { CalendarDate } from '../../values/dates';
 import { byName, textSearch } from '../../values/text';
+import { wordsOfAsset } from '../assets/asset-list';
+import type { Asset } from '../assets/model';
 import { plansOn } from '../preventive/occurrences';
 import { isRetired } from './lookups';
 import type { Equipment } from './model';
@@ -21,6 +23,7 @@ export const EQUIPMENT_GROUP_NAMES = {
 export interface ListedEquipment {
   id: string;
   equipment: Equipment;
+  asset: Asset | undefined;
   /** Its asset's. */
   tag: string | undefined;
   /** Those of `EQUIPMENT_GROUP_NAMES` that it is in. */
@@ -39,14 +42,15 @@ export const listEquipment = query((db, today: CalendarDate): ListedEquipment[] 
   equipmentByName(db).map((equipment) => ({
     id: equipment.id,
     equipment,
+    asset: db.get('asset', equipment.assetId),
     tag: db.get('asset', equipment.assetId)?.tag,
     groups: groupsOf(db, equipment, today),
   })),
 );
 
-export const searchEquipment = textSearch<ListedEquipment>(({ equipment, tag }) => [
+export const searchEquipment = textSearch<ListedEquipment>(({ equipment, asset }) => [
   equipment.name,
-  tag,
+  ...(asset ? wordsOfAsset(asset) : []),
   equipment.serial,
   equipment.manufacturer,
 ]);

@@ -33,7 +33,14 @@ function chainsIn(db: Reader): (asset: Asset) => Chain {
   return (asset) => (asset.lastMovementId && chains.get(asset.id)) || NEVER_MOVED;
 }
 
-const isDisposed = ({ disposedAt }: Asset, { at }: Close): boolean => disposedAt !== null && disposedAt <= at;
+const isOffTheBooks = ({ disposedAt, reversals }: Asset, { at }: Close): boolean =>
+  (disposedAt !== null && disposedAt <= at) ||
+  (reversals !== null && reversals.some((each) => each.disposedAt <= at && at < each.reversedAt));
+
+const wasEverDisposed = ({ disposedAt, reversals }: Asset, { at }: Close): boolean => {
+  const first = reversals?.[0]?.disposedAt ?? disposedAt;
+  return first !== null && first <= at;
+};
 
 /** With no date of purchase and a move dated before its registration, it was there from before the books began. */
 const isBroughtForward = ({ acquiredAt, createdAt }: Asset, first: AssetMovement): boolean =>
@@ -47,7 +54,7 @@ function isEntered(asset: Asset, chain: Chain, close: Close): boolean {
     asset.createdAt <= at ||
     (asset.acquiredAt !== null && asset.acquiredAt <= date) ||
     (first !== undefined && (first.movedAt <= at || isBroughtForward(asset, first))) ||
-    isDisposed(asset, close)
+    wasEverDisposed(asset, close)
   );
 }
 
@@ -57,7 +64,7 @@ function placeAt(asset: Asset, chain: Chain, close: Close): string {
   return asset.unitId;
 }
 
-export const LEDGER_COLUMNS = ['opening', 'added', 'movedIn', 'movedOut', 'disposed', 'closing'] as const;
+export const LEDGER_COLUMNS = ['opening', 'added', 'movedIn', 'movedOut', 'disposed', 'reinstated', 'closing'] as const;
 export type LedgerColumn = (typeof LEDGER_COLUMNS)[number];
 
 /** Some assets, by count and by value. */
@@ -81,6 +88,7 @@ const emptyLedger = (): UnitLedger => ({
   movedIn: noAmount(),
   movedOut: noAmount(),
   disposed: noAmount(),
+  reinstated: noAmount(),
   closing: noAmount(),
 });
 
@@ -99,25 +107,26 @@ export function unitLedgers(
   const end = closeOf(period.to, timeZone);
   const chainOf = chainsIn(db);
   const ledgers = new Tallies(emptyLedger);
+  const isWithin = (at: Instant | null) => at !== null && at > before.at && at <= end.at;
   for (const asset of db.all('asset')) {
     const chain = chainOf(asset);
     const enteredBefore = isEntered(asset, chain, before);
     if (!enteredBefore && !isEntered(asset, chain, end)) continue;
-    if (isDisposed(asset, before)) continue;
-    addTo(
-      enteredBefore
-        ? ledgers.of(placeAt(asset, chain, before)).opening
-        : ledgers.of(chain[0]?.fromUnitId ?? asset.unitId).added,
-      asset,
-    );
+    if (!enteredBefore) addTo(ledgers.of(chain[0]?.fromUnitId ?? asset.unitId).added, asset);
+    else if (!isOffTheBooks(asset, before)) addTo(ledgers.of(placeAt(asset, chain, before)).opening, asset);
     for (const { movedAt, fromUnitId, toUnitId } of chain) {
-      if (movedAt <= before.at || movedAt > end.at) continue;
+      if (!isWithin(movedAt)) continue;
       addTo(ledgers.of(fromUnitId).movedOut, asset);
       addTo(ledgers.of(toUnitId).movedIn, asset);
     }
-    if (isDisposed(asset, end)) {
-      addTo(ledgers.of(asset.unitId).disposed, asset);
-    } else {
+    if (asset.reversals) {
+      for (const { unitId, disposedAt, reversedAt } of asset.reversals) {
+        if (isWithin(disposedAt)) addTo(ledgers.of(unitId).disposed, asset);
+        if (isWithin(reversedAt)) addTo(ledgers.of(unitId).reinstated, asset);
+      }
+    }
+    if (isWithin(asset.disposedAt)) addTo(ledgers.of(asset.unitId).disposed, asset);
+    if (!isOffTheBooks(asset, end)) {
       const holder = placeAt(asset, chain, end);
       addTo(ledgers.of(holder).closing, asset);
       onHeld?.(asset, holder);
@@ -138,7 +147,8 @@ export function heldOn(
   const held = new Tallies<Asset[]>(() => []);
   for (const asset of assets) {
     const chain = chainOf(asset);
-    if (isEntered(asset, chain, close) && !isDisposed(asset, close)) held.of(placeAt(asset, chain, close)).push(asset);
+    if (isEntered(asset, chain, close) && !isOffTheBooks(asset, close))
+      held.of(placeAt(asset, chain, close)).push(asset);
   }
   return held;
 }

@@ -88,7 +88,9 @@ export const REPORTS: Record<ReportKind, ReportType> = {
   ledger: {
     title: phrase('Asset ledger'),
     summary: phrase('From opening to closing, by count and value'),
-    basis: phrase('Opening + added + moved in − moved out − disposed = closing. {basis}', { basis: ASSET_BASIS }),
+    basis: phrase('Opening + added + moved in − moved out − disposed + any reinstated = closing. {basis}', {
+      basis: ASSET_BASIS,
+    }),
     fileName: coded('fileName.ledger', 'ledger'),
     ofAssets: true,
     compute: ledgerReport,

@@ -24,6 +24,9 @@ export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency 
   const ledgers = byUnitName(db, byUnit, filter);
   const total = (column: LedgerColumn, measure: keyof Amount) =>
     sumOf(ledgers, ([, ledger]) => ledger[column][measure]);
+  const flows = (['added', 'movedIn', 'movedOut', 'disposed', 'reinstated'] as const).filter(
+    (column) => column !== 'reinstated' || total(column, 'count') > 0,
+  );
   const categories = byCategory(tallies).map(([name, amounts]) => ({
     name: name || t('No category'),
     count: sumOf(amounts, ({ count }) => count),
@@ -51,18 +54,13 @@ export const inventoryReport: ComputeReport = (db, filter, { timeZone, currency 
           { title: t('Unit') },
           { title: t('Assets held'), kind: 'number' },
           { title: t('Value held'), kind: 'money' },
-          ...numberColumns(
-            t(LEDGER_TITLES.added),
-            t(LEDGER_TITLES.movedIn),
-            t(LEDGER_TITLES.movedOut),
-            t(LEDGER_TITLES.disposed),
-          ),
+          ...numberColumns(...flows.map((column) => t(LEDGER_TITLES[column]))),
         ],
-        rows: ledgers.map(([name, { closing, added, movedIn, movedOut, disposed }]) => [
+        rows: ledgers.map(([name, { closing, ...ledger }]) => [
           name,
           closing.count,
           closing.cents,
-          ...[added, movedIn, movedOut, disposed].map(({ count }) => count),
+          ...flows.map((column) => ledger[column].count),
         ]),
       }),
       withTotals({

@@ -6,6 +6,7 @@ import type { Instant } from '../../values/dates';
 import { sumOf } from '../../values/money';
 import { compareKeys } from '../../values/text';
 import { dateIn } from '../../values/zones';
+import { disposalStepOf } from '../assets/disposal';
 import type { Asset } from '../assets/model';
 import { unitName, userName } from '../organisation/names';
 import { LEDGER_COLUMNS, unitLedgers, type LedgerColumn, type Amount } from './asset-books';
@@ -30,45 +31,82 @@ export const LEDGER_TITLES: Record<LedgerColumn, Message> = {
   movedIn: coded('ledger.movedIn', 'Moved in'),
   movedOut: coded('ledger.movedOut', 'Moved out'),
   disposed: coded('ledger.disposed', 'Disposed'),
+  reinstated: coded('ledger.reinstated', 'Reinstated'),
   closing: coded('ledger.closing', 'Closing'),
 };
 
-type DisposedAsset = Asset & { disposedAt: Instant };
+/** An asset leaving the books, or coming back. */
+interface Entry {
+  asset: Asset;
+  at: Instant;
+  unitId: string;
+  stepId: string | null | undefined;
+  writeOffId: string | null | undefined;
+}
 
-/** The assets behind the Disposed column. */
-function disposalTable(db: Reader, filter: ReportFilter, timeZone: string): ReportTable {
+/** The assets behind the Disposed and Reinstated columns. */
+function entriesIn(db: Reader, filter: ReportFilter, timeZone: string): Record<'disposals' | 'reversals', Entry[]> {
   const inPeriod = during(filter, timeZone);
-  const disposed = db
-    .all('asset')
-    .filter((asset): asset is DisposedAsset => inPeriod(asset.disposedAt) && inUnit(filter, asset.unitId))
-    .sort((a, b) => compareKeys(a.disposedAt, b.disposedAt));
+  const disposals: Entry[] = [];
+  const reversals: Entry[] = [];
+  for (const asset of db.all('asset')) {
+    const { disposedAt, disposal, unitId } = asset;
+    if (disposedAt)
+      disposals.push({ asset, at: disposedAt, unitId, stepId: disposal?.stepId, writeOffId: disposal?.writeOffId });
+    if (!asset.reversals) continue;
+    for (const reversal of asset.reversals) {
+      disposals.push({ ...reversal, asset, at: reversal.disposedAt, stepId: reversal.disposalStepId });
+      reversals.push({ ...reversal, asset, at: reversal.reversedAt });
+    }
+  }
+  const listed = (entries: Entry[]) =>
+    entries.filter(({ at, unitId }) => inPeriod(at) && inUnit(filter, unitId)).sort((a, b) => compareKeys(a.at, b.at));
+  return { disposals: listed(disposals), reversals: listed(reversals) };
+}
+
+function entryTable(db: Reader, title: string, entries: Entry[], timeZone: string): ReportTable {
+  const onPapers = entries.some(({ writeOffId }) => writeOffId);
   return listing({
-    title: t('Disposals'),
+    title,
     columns: [
       { title: t('Date'), kind: 'date' },
       ...textColumns(t('Tag'), t('Asset'), t('Unit'), t('Reason'), t(coded('column.doneBy', 'By'))),
+      ...(onPapers ? textColumns(t('Write-off')) : []),
       { title: t('Value'), kind: 'money' },
     ],
-    items: disposed,
-    row({ id, disposedAt, tag, name, unitId, valueCents }) {
-      const step = db.find('statusChange', 'parentId', id).find(({ to }) => to === 'disposed');
+    items: entries,
+    row({ asset, at, unitId, stepId, writeOffId }) {
+      const step = stepId ? db.get('statusChange', stepId) : disposalStepOf(db, asset);
       const [reason, by] = step ? [reasonOf(step), userName(db, step.userId)] : [null, null];
-      return [dateIn(disposedAt, timeZone), tag, name, unitName(db, unitId), reason, by, valueCents];
+      const writeOff = db.get('writeOff', writeOffId);
+      const paper = onPapers ? [writeOff ? `#${writeOff.number ?? '…'}` : null] : [];
+      return [
+        dateIn(at, timeZone),
+        asset.tag,
+        asset.name,
+        unitName(db, unitId),
+        reason,
+        by,
+        ...paper,
+        asset.valueCents,
+      ];
     },
-    totalCents: sumOf(disposed, ({ valueCents }) => valueCents),
+    totalCents: sumOf(entries, ({ asset }) => asset.valueCents),
   });
 }
 
-/** Opening + added + moved in − moved out − disposed = closing, for each unit. */
+/** Opening + added + moved in − moved out − disposed + reinstated = closing, for each unit. */
 export const ledgerReport: ComputeReport = (db, filter, { timeZone, currency }) => {
   const ledgers = byUnitName(db, unitLedgers(db, filter, timeZone), filter);
   const total = (measure: keyof Amount, column: LedgerColumn) =>
     sumOf(ledgers, ([, ledger]) => ledger[column][measure]);
+  const { disposals, reversals } = entriesIn(db, filter, timeZone);
+  const columns = LEDGER_COLUMNS.filter((column) => column !== 'reinstated' || reversals.length > 0);
   const table = (title: string, measure: keyof Amount, kind: 'number' | 'money'): ReportTable =>
     withTotals({
       title,
-      columns: [{ title: t('Unit') }, ...LEDGER_COLUMNS.map((column) => ({ title: t(LEDGER_TITLES[column]), kind }))],
-      rows: ledgers.map(([name, ledger]) => [name, ...LEDGER_COLUMNS.map((column) => ledger[column][measure])]),
+      columns: [{ title: t('Unit') }, ...columns.map((column) => ({ title: t(LEDGER_TITLES[column]), kind }))],
+      rows: ledgers.map(([name, ledger]) => [name, ...columns.map((column) => ledger[column][measure])]),
     });
   return {
     totals: [
@@ -80,7 +118,7 @@ export const ledgerReport: ComputeReport = (db, filter, { timeZone, currency }) 
     chart: filter.unitId
       ? {
           title: t('Assets in and out'),
-          bars: LEDGER_COLUMNS.map((column) => countFigure(t(LEDGER_TITLES[column]), total('count', column))),
+          bars: columns.map((column) => countFigure(t(LEDGER_TITLES[column]), total('count', column))),
         }
       : {
           title: t('Closing value by unit'),
@@ -92,7 +130,8 @@ export const ledgerReport: ComputeReport = (db, filter, { timeZone, currency }) 
     tables: [
       table(t('By count'), 'count', 'number'),
       table(t('By value ({currency})', { currency }), 'cents', 'money'),
-      disposalTable(db, filter, timeZone),
+      entryTable(db, t('Disposals'), disposals, timeZone),
+      ...(reversals.length > 0 ? [entryTable(db, t('Disposals reversed'), reversals, timeZone)] : []),
     ],
   };
 };

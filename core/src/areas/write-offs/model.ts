@@ -1,6 +1,5 @@
 import { coded } from '../../language/message';
 import type { ReasonCode } from '../../language/reasons';
-import { NOT_ON_HOME } from '../../records/entities';
 import { seesEveryUnit } from '../../records/roles';
 import type { EntityTable, Stamped } from '../../records/types';
 import type { CalendarDate, Instant } from '../../values/dates';
@@ -40,7 +39,8 @@ export interface WriteOffRecords {
 export const writeOffEntities: EntityTable<WriteOffRecords> = {
   writeOff: {
     name: coded('entity.writeOff', 'Write-off'),
-    onHome: NOT_ON_HOME,
+    // Any one tells Home that there are some, and the shortest is the quickest to read.
+    onHome: (db) => [...db.all('writeOff')].sort((a, b) => a.lines.length - b.lines.length).slice(0, 1),
     // One paper lists assets of any units.
     audience: ({ role }) => seesEveryUnit(role),
   },
