@@ -26,7 +26,7 @@ import { Section } from '../ui/Card';
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
 import { assetBadge } from './asset-look';
 
-function roomsText({ fromLocation, toLocation }: AssetMovement): string | null {
+function roomsText({ fromLocation, toLocation }: Pick<AssetMovement, 'fromLocation' | 'toLocation'>): string | null {
   if (fromLocation && toLocation) return `${fromLocation} → ${toLocation}`;
   return fromLocation
     ? t('Out of {room}', { room: fromLocation })
@@ -94,6 +94,18 @@ export function AssetHistory({ asset }: { asset: Asset }) {
 
   const entryOf = (event: AssetEvent): TimelineEntry => {
     if (event.kind === 'move') return moveEntry(event.movement);
+    if (event.kind === 'room') {
+      const { id, renamed, createdBy } = event.change;
+      return {
+        key: id,
+        icon: 'location',
+        tone: 'green',
+        title: renamed ? t('Room renamed') : t('Change of room'),
+        detail: roomsText(event.change),
+        byline: byline(createdBy, event.at),
+        pending: db.isPending('roomChange', id),
+      };
+    }
     if (event.kind === 'status') {
       const { id, to, userId } = event.change;
       const { label, tone } = assetBadge(to as AssetStatus);

@@ -3,6 +3,8 @@ import type { Reader } from '../../records/types';
 import type { QueuedOp } from '../../sync/device/queued-op';
 import type { Instant } from '../../values/dates';
 import { compareKeys } from '../../values/text';
+import type { RoomChange } from '../rooms/model';
+import { roomChangesOf } from '../rooms/room-lists';
 import type { MaintenanceRecord, StatusChange } from '../work-orders/model';
 import type { MoveIntent } from './loans';
 import type { AssetMovement, Transfer, TransferAnswer } from './model';
@@ -13,6 +15,7 @@ export const movementsOf = (db: Reader, assetId: string): AssetMovement[] =>
 
 export type AssetEvent = { at: Instant } & (
   | { kind: 'move'; movement: AssetMovement }
+  | { kind: 'room'; change: RoomChange }
   | { kind: 'status'; change: StatusChange }
   | { kind: 'maintenance'; record: MaintenanceRecord }
   | { kind: 'turnedBack'; transfer: Transfer; answer: TransferAnswer }
@@ -23,6 +26,7 @@ export function assetHistory(db: Reader, assetId: string): AssetEvent[] {
   const targetIds = [assetId, ...db.find('equipment', 'assetId', assetId).map(({ id }) => id)];
   const events: AssetEvent[] = [
     ...movementsOf(db, assetId).map((movement) => ({ kind: 'move' as const, at: movement.movedAt, movement })),
+    ...roomChangesOf(db, assetId).map((change) => ({ kind: 'room' as const, at: change.createdAt, change })),
     ...db
       .find('statusChange', 'parentId', assetId)
       .map((change) => ({ kind: 'status' as const, at: change.at, change })),
