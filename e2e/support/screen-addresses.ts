@@ -6,6 +6,7 @@ const ROUTES = new URL('../../app/src/navigation/routes/', import.meta.url);
 const SHOWS: Record<string, Entity> = {
   assets: 'asset',
   transfers: 'transfer',
+  'write-offs': 'writeOff',
   counts: 'stocktake',
   campaigns: 'campaign',
   equipment: 'equipment',

@@ -1,14 +1,13 @@
 import { ASSET_STATUS_NAMES, commands, isManager, t, type Asset, type AssetStatus } from '@fmm/core';
 import { useChanges } from '../../hooks/useChanges';
 import { useMe } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import { optionsFrom } from '../../utils/lists';
 import { TextField, useFormField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { CheckRow } from '../ui/CheckRow';
 import { Stack } from '../ui/Stack';
-import { DisposalWarning } from './DisposalWarning';
-
-const disposalReasons = () => [t('Beyond repair'), t('Obsolete'), t('Sold'), t('Donated'), t('Lost or stolen')];
+import { DisposalFields, DisposalWarning } from './DisposalFields';
 
 function StatusChoice({ current }: { current: AssetStatus }) {
   const { value, onChange } = useFormField<AssetStatus>('to');
@@ -32,8 +31,12 @@ function StatusChoice({ current }: { current: AssetStatus }) {
 
 export function StatusSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
   const { save } = useChanges();
-  const initial = { to: asset.status, reason: null };
-  const toPayload = (values: typeof initial) => ({ ...values, from: asset.status });
+  const initial = { to: asset.status, reason: null, date: useToday() };
+  const toPayload = ({ date, ...values }: typeof initial) => ({
+    ...values,
+    from: asset.status,
+    ...(values.to === 'disposed' && { date }),
+  });
   return (
     <FormSheet
       title={t('Status of {tag}', { tag: asset.tag })}
@@ -49,8 +52,8 @@ export function StatusSheet({ asset, onClose }: { asset: Asset; onClose: () => v
           <StatusChoice current={asset.status} />
           {to === 'disposed' ? (
             <>
-              <DisposalWarning assetId={asset.id} />
-              <TextField name="reason" label={t('Reason')} suggestions={disposalReasons()} />
+              <DisposalFields />
+              <DisposalWarning assets={[asset]} />
             </>
           ) : (
             <TextField name="reason" label={t('Reason (optional)')} />

@@ -6,6 +6,8 @@ import {
   type Asset,
   type AssetState,
   type CalendarDate,
+  CONDITION_NAMES,
+  type Condition,
 } from '@fmm/core';
 import type { Tone } from '../../theme';
 import type { BadgeLook, Optional } from '../../types/look';
@@ -32,3 +34,14 @@ export const assetBadges = (asset: Asset, today: CalendarDate): Optional<BadgeLo
   asset.transferId && assetBadge('in_transit'),
   asset.loan && assetBadge(isLoanOverdue(asset, today) ? 'overdue' : 'on_loan'),
 ];
+
+const CONDITION_TONES: Record<Condition, Tone> = {
+  new: 'green',
+  good: 'green',
+  fair: 'grey',
+  poor: 'amber',
+  unserviceable: 'red',
+};
+
+export const conditionBadge = ({ condition }: Asset): BadgeLook | null =>
+  condition && { label: t(CONDITION_NAMES[condition]), tone: CONDITION_TONES[condition] };

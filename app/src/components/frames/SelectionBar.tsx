@@ -15,12 +15,15 @@ interface SelectionBarProps {
 
 export function SelectionBar({ selection, items, actions }: SelectionBarProps) {
   const ids = [...(selection.ids ?? [])];
+  const hidden = ids.length - items.filter(({ id }) => selection.ids?.has(id)).length;
   return (
     <Footer width={widths.page}>
       <Stack gap="xs">
         <Row wrap gap="xs">
           <Text variant="strong" aria-live="polite" style={{ flexGrow: 1 }}>
-            {t('{count, number} selected', { count: ids.length })}
+            {hidden > 0
+              ? t('{count, number} selected, {hidden, number} not shown', { count: ids.length, hidden })
+              : t('{count, number} selected', { count: ids.length })}
           </Text>
           <Button
             kind="quiet"

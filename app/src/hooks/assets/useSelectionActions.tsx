@@ -1,5 +1,8 @@
 import { t } from '@fmm/core';
 import { useState, type ReactNode } from 'react';
+import { DeleteManySheet } from '../../components/assets/DeleteManySheet';
+import { EditManySheet } from '../../components/assets/EditManySheet';
+import { WriteOffSheet } from '../../components/write-offs/WriteOffSheet';
 import type { Action, Optional } from '../../types/look';
 import { handOff } from '../../utils/hand-off';
 import { useMakeEquipment } from '../equipment/useMakeEquipment';
@@ -12,6 +15,7 @@ export function useSelectionActions() {
   const may = useRoleMay();
   const makeEquipment = useMakeEquipment();
   const [sheet, setSheet] = useState<ReactNode>(null);
+  const close = () => setSheet(null);
 
   const actions = (ids: string[], done: () => void): Optional<Action> => [
     may('transfer create') && {
@@ -22,8 +26,27 @@ export function useSelectionActions() {
         nav.navigate('TransferForm', { selection: handOff(ids) });
       },
     },
+    may('asset updateMany') && {
+      label: t('Edit'),
+      onPress: () => setSheet(<EditManySheet assetIds={ids} onSaved={done} onClose={close} />),
+    },
     { label: t('Labels'), onPress: () => nav.navigate('Labels', { selection: handOff(ids) }) },
     makeEquipment(ids, done),
+    may('writeOff create') && {
+      label: t('Write off'),
+      onPress() {
+        const onSaved = (id: string) => {
+          done();
+          nav.navigate('WriteOff', { id });
+        };
+        setSheet(<WriteOffSheet assetIds={ids} onSaved={onSaved} onClose={close} />);
+      },
+    },
+    may('asset deleteMany') && {
+      label: t('Delete'),
+      kind: 'danger',
+      onPress: () => setSheet(<DeleteManySheet assetIds={ids} onDeleted={done} onClose={close} />),
+    },
   ];
-  return { actions, sheet, setSheet };
+  return { actions, sheet };
 }

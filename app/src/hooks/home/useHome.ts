@@ -12,6 +12,7 @@ import { useReportsHome } from '../reports/useReportsHome';
 import { useRequestsHome } from '../requests/useRequestsHome';
 import { useStocktakesHome } from '../stocktakes/useStocktakesHome';
 import { useWorkOrdersHome } from '../work-orders/useWorkOrdersHome';
+import { useWriteOffsHome } from '../write-offs/useWriteOffsHome';
 
 /** What every area puts on Home, in this order, but for the red rows, which come first. */
 export function useHome() {
@@ -20,6 +21,7 @@ export function useHome() {
     useAssetsHome(),
     useRequestsHome(),
     useStocktakesHome(),
+    useWriteOffsHome(),
     useEquipmentHome(),
     useAgendaHome(),
     usePreventiveHome(),

@@ -9,6 +9,7 @@ import { inventoryRoutes, type InventoryRoutes } from './inventory';
 import { organisationRoutes, type OrganisationRoutes } from './organisation';
 import { agendaRoutes, type AgendaRoutes } from './agenda';
 import { preventiveRoutes, type PreventiveRoutes } from './preventive';
+import { registerRoutes, type RegisterRoutes } from './register';
 import { reportRoutes, type ReportRoutes } from './reports';
 import { requestRoutes, type RequestRoutes } from './requests';
 import { workOrderRoutes, type WorkOrderRoutes } from './work-orders';
@@ -16,6 +17,7 @@ import { workOrderRoutes, type WorkOrderRoutes } from './work-orders';
 /** Every screen's name and parameters. A path must not be one of the server's routes. */
 export type Routes = GeneralRoutes &
   AssetRoutes &
+  RegisterRoutes &
   RequestRoutes &
   InventoryRoutes &
   ImportRoutes &
@@ -31,6 +33,7 @@ export type Routes = GeneralRoutes &
 export const routes: RouteTable<Routes> = {
   ...generalRoutes,
   ...assetRoutes,
+  ...registerRoutes,
   ...requestRoutes,
   ...inventoryRoutes,
   ...importRoutes,

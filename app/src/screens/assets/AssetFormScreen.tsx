@@ -1,6 +1,8 @@
-import { assetCategories, commands, foldText, t } from '@fmm/core';
+import { commands, t } from '@fmm/core';
+import { CategoryField, ConditionField } from '../../components/assets/detail-fields';
+import { editedOwnValues, OwnFieldInputs, ownInputs } from '../../components/assets/OwnFieldInputs';
 import { DraftFiles } from '../../components/attachments/DraftFiles';
-import { ChoiceField, DateField, NumberField, TextField, useFormField } from '../../components/form/fields';
+import { ChoiceField, DateField, NumberField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { RoomOfUnitField } from '../../components/rooms/RoomField';
@@ -9,21 +11,26 @@ import { useDraftFiles } from '../../hooks/attachments/useDraftFiles';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { useOrganisation, useRecords } from '../../hooks/useRecords';
+import { useOrganisation } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { formValues } from '../../utils/form-values';
 
-const FIELDS = ['tag', 'name', 'category', 'unitId', 'location', 'serial', 'acquiredAt', 'valueCents'] as const;
-
-const SUGGESTED = 4;
-
-/** Offers the categories in use, so that one kind of thing isn't filed under three spellings. */
-function CategoryField() {
-  const typed = foldText(useFormField<string | null>('category').value ?? '');
-  const known = assetCategories(useRecords()).filter((category) => foldText(category).includes(typed));
-  return <TextField name="category" label={t('Category')} suggestions={known.slice(0, SUGGESTED)} />;
-}
+const FIELDS = [
+  'tag',
+  'name',
+  'category',
+  'unitId',
+  'location',
+  'serial',
+  'acquiredAt',
+  'valueCents',
+  'condition',
+  'brand',
+  'model',
+  'supplier',
+  'notes',
+] as const;
 
 export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
   const { tag, unit, room, then } = route.params ?? {};
@@ -32,13 +39,15 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
   const draft = useDraftFiles();
   const { currency } = useOrganisation();
   const units = useUnitOptions('own');
-  const { id, editing, initial, missing, intentFor } = useRecordForm('asset', route.params?.id, (stored) =>
-    formValues(
+  const { id, editing, initial, missing, intentFor } = useRecordForm('asset', route.params?.id, (stored) => ({
+    ...formValues(
       FIELDS,
       stored ?? { tag, location: room, unitId: units.find(({ value }) => value === unit)?.value ?? onlyUnit(units) },
     ),
-  );
+    own: ownInputs(stored?.extra),
+  }));
   if (missing) return <NotFound entity="asset" />;
+  const toPayload = ({ own, ...values }: typeof initial) => ({ ...values, extra: editedOwnValues(initial.own, own) });
 
   return (
     <FormFrame
@@ -46,7 +55,11 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
       subtitle={editing ? undefined : t('Only the tag, the name and the unit are needed')}
       initial={initial}
       schema={commands['asset create'].payload}
-      onSave={(values) => (editing ? save(intentFor(values)) : draft.saveWith('asset', id, intentFor(values)))}
+      toPayload={toPayload}
+      onSave={(values) => {
+        const intent = intentFor(values, toPayload);
+        return editing ? save(intent) : draft.saveWith('asset', id, intent);
+      }}
       holdsWork={draft.files.length > 0}
       onSaved={editing || then === 'back' ? undefined : () => nav.replace('Asset', { id })}
     >
@@ -59,6 +72,8 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
         />
         <TextField name="name" label={t('Name')} />
         <CategoryField />
+        <TextField name="brand" label={t('Brand')} />
+        <TextField name="model" label={t('Model')} />
         <TextField name="serial" label={t('Serial number')} autoCapitalize="characters" />
       </Section>
       <Section title={t('Where it is')} icon="location" tone="green">
@@ -72,7 +87,13 @@ export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
       <Section title={t('Purchase')} icon="cash" tone="amber">
         <DateField name="acquiredAt" label={t('Date acquired')} />
         <NumberField name="valueCents" label={t('Value ({currency})', { currency })} kind="money" />
+        <TextField name="supplier" label={t('Supplier')} />
       </Section>
+      <Section title={t('Condition and notes')} icon="pulse" tone="green">
+        <ConditionField />
+        <TextField name="notes" label={t('Notes')} multiline />
+      </Section>
+      <OwnFieldInputs />
       {!editing && <DraftFiles draft={draft} />}
     </FormFrame>
   );

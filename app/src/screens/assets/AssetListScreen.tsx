@@ -1,4 +1,4 @@
-import { everyItem, exportName, isManager, registerTable, t, unitName } from '@fmm/core';
+import { CONDITION_NAMES, everyItem, exportName, isManager, registerTable, t, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { RegisterFilterBar } from '../../components/assets/RegisterFilterBar';
@@ -15,6 +15,7 @@ import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
+import { dotted } from '../../utils/lists';
 import { AssetDetail } from './AssetScreen';
 
 export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
@@ -83,11 +84,17 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
           icon: 'cube',
           tone: asset.disposedAt ? 'grey' : 'blue',
           title: asset.name,
-          subtitle: asset.tag,
+          subtitle: asTable ? dotted(asset.tag, asset.brand, asset.model) : asset.tag,
           facts: [
             unitName(db, asset.unitId),
             asset.location,
-            ...(asTable ? [asset.category, format.money(asset.valueCents)] : []),
+            ...(asTable
+              ? [
+                  asset.category,
+                  ...(register.hasConditions ? [asset.condition && t(CONDITION_NAMES[asset.condition])] : []),
+                  format.money(asset.valueCents),
+                ]
+              : []),
           ],
           badges: assetBadges(asset, today),
           pending: db.isPending('asset', asset.id),

@@ -2,6 +2,7 @@ import { moveObstacle, t, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { AssetCode } from '../../components/assets/AssetCode';
+import { AssetFacts, OwnFieldValues } from '../../components/assets/AssetFacts';
 import { AssetHistory } from '../../components/assets/AssetHistory';
 import { AssetWhereabouts } from '../../components/assets/AssetWhereabouts';
 import { MissingAsset } from '../../components/assets/MissingAsset';
@@ -16,6 +17,7 @@ import { Section } from '../../components/ui/Card';
 import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { TargetOrders } from '../../components/work-orders/TargetOrders';
+import { AssetDisposal } from '../../components/write-offs/AssetDisposal';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useChanges } from '../../hooks/useChanges';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
@@ -24,6 +26,9 @@ import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
+
+/** A name can be a whole paragraph, which would push everything else off the screen. */
+const LONGEST_TITLE = 160;
 
 export const AssetScreen = ({ route }: ScreenProps<'Asset'>) => (
   <AssetDetail key={route.params.id} id={route.params.id} />
@@ -43,12 +48,13 @@ export function AssetDetail({ id }: { id: string }) {
   const [wasHere] = useState(asset !== undefined);
   if (!asset) return <MissingAsset id={id} wasHere={wasHere} />;
 
+  const title = asset.name.length > LONGEST_TITLE ? `${asset.name.slice(0, LONGEST_TITLE)}…` : asset.name;
   const held = allows(['asset update', id, {}]);
   const movable = held && !moveObstacle(db, asset);
   return (
     <DetailFrame
       icon="cube"
-      title={asset.name}
+      title={title}
       subtitle={asset.tag}
       badges={assetBadges(asset, today)}
       pending={db.isPending('asset', id)}
@@ -61,20 +67,23 @@ export function AssetDetail({ id }: { id: string }) {
         held && !asset.disposedAt && { label: t('Status'), icon: 'flag-outline', onPress: () => setSheet('status') },
       ]}
     >
+      <AssetDisposal asset={asset} />
       <AssetWhereabouts asset={asset} />
       <LinkedEquipment asset={asset} />
       <Columns
         first={
           <>
             <Section title={t('Details')} icon="information">
+              {title !== asset.name && <InfoRow icon="reader-outline" label={t('Name')} value={asset.name} />}
               <InfoRow icon="business-outline" label={t('Unit')} value={unitName(db, asset.unitId)} />
               <InfoRow icon="location-outline" label={t('Room')} value={asset.location} />
               <InfoRow icon="pricetag-outline" label={t('Category')} value={asset.category} />
               <InfoRow icon="barcode-outline" label={t('Serial number')} value={asset.serial} />
               <InfoRow icon="calendar-outline" label={t('Acquired')} value={format.date(asset.acquiredAt)} />
               <InfoRow icon="cash-outline" label={t('Value')} value={format.money(asset.valueCents)} />
-              <InfoRow icon="trash-bin-outline" label={t('Disposed of')} value={format.date(asset.disposedAt)} />
+              <AssetFacts asset={asset} />
             </Section>
+            <OwnFieldValues asset={asset} />
             {painted && (
               <PastOf entity="asset" id={id}>
                 <AssetHistory asset={asset} />

@@ -10,6 +10,7 @@ import {
   type ListedEquipment,
 } from '@fmm/core';
 import { useState } from 'react';
+import { conditionBadge } from '../../components/assets/asset-look';
 import { EQUIPMENT_ICON, equipmentBadges } from '../../components/equipment/equipment-look';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
@@ -45,7 +46,7 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
     ...each,
     count: counts.get(each.value) ?? 0,
   }));
-  const row = ({ id, equipment, tag }: ListedEquipment): RecordRowProps => {
+  const row = ({ id, equipment, asset, tag }: ListedEquipment): RecordRowProps => {
     const next = planStandings(db, plansOn(db, id), today).find(({ plan }) => plan.active);
     const overdue = next?.due.state === 'overdue';
     const service = next ? dueText(next.plan, next.due, today) : group !== 'disposed' && t('No plan');
@@ -53,14 +54,18 @@ export function EquipmentListScreen({ route }: ScreenProps<'EquipmentList'>) {
       icon: EQUIPMENT_ICON,
       tone: 'violet',
       title: equipment.name,
-      subtitle: dotted(tag, equipment.serial),
+      subtitle: dotted(tag, asset?.brand, asset?.model, equipment.serial),
       facts: [
-        unitName(db, equipment.unitId),
+        dotted(unitName(db, equipment.unitId), asset?.location),
         WARRANTY_GROUPS.includes(group)
           ? t('Warranty to {date}', { date: format.date(equipment.warrantyEnd) ?? '' })
           : service,
       ],
-      badges: [overdue && { label: t('Service overdue'), tone: 'red' }, ...equipmentBadges(db, equipment, today)],
+      badges: [
+        overdue && { label: t('Service overdue'), tone: 'red' },
+        ...equipmentBadges(db, equipment, today),
+        asset && conditionBadge(asset),
+      ],
       pending: db.isPending('equipment', id),
       current: id === openId,
       onPress: () => open(id),

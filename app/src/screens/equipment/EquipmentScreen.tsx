@@ -1,6 +1,7 @@
 import { isRetired, t, unitName, warrantyText, type Equipment } from '@fmm/core';
 import { useState } from 'react';
 import { AssetCode } from '../../components/assets/AssetCode';
+import { AssetFacts, OwnFieldValues } from '../../components/assets/AssetFacts';
 import { MoveSheet } from '../../components/assets/MoveSheet';
 import { Attachments } from '../../components/attachments/Attachments';
 import { EQUIPMENT_ICON, equipmentBadges } from '../../components/equipment/equipment-look';
@@ -102,7 +103,8 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
                 }
               }
             >
-              <InfoRow icon="business-outline" label={t('Unit')} value={dotted(unit, asset?.location)} />
+              <InfoRow icon="business-outline" label={t('Unit')} value={unit} />
+              <InfoRow icon="location-outline" label={t('Room')} value={asset?.location} />
               <InfoRow
                 icon="shield-checkmark-outline"
                 label={t('Warranty')}
@@ -110,7 +112,8 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
               />
               <InfoRow icon="construct-outline" label={t('Manufacturer')} value={equipment.manufacturer} />
               <InfoRow icon="resize-outline" label={t('Capacity')} value={equipment.capacity} />
-              <InfoRow icon="barcode-outline" label={t('Serial number')} value={equipment.serial} />
+              <InfoRow icon="barcode-outline" label={t('Serial number')} value={equipment.serial ?? asset?.serial} />
+              {asset && <AssetFacts asset={asset} />}
               {asset && (
                 <InfoRow
                   icon="cube-outline"
@@ -120,6 +123,7 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
                 />
               )}
             </Section>
+            {asset && <OwnFieldValues asset={asset} />}
             {painted && <TargetOrders {...target} />}
             {painted && <Readings {...target} />}
             {painted && <Attachments parentType="equipment" parentId={id} />}

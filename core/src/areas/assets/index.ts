@@ -1,6 +1,7 @@
 export * from './codes';
 export * from './model';
 export * from './asset-list';
+export * from './selections';
 export * from './transfers';
 export { NEEDS_APPROVAL, NEEDS_RECEIPT } from './move-rules';
 export { moveObstacle } from './perform-move';

@@ -8,7 +8,7 @@ import { dateIn } from '../../values/zones';
 import { changeCustody, stillServing } from '../custody/chains';
 import { unitName } from '../organisation/names';
 import { spellRoom } from '../rooms/spelling';
-import type { Asset, AssetMovement, Loan, Transfer } from './model';
+import { lastReversedAt, type Asset, type AssetMovement, type Loan, type Transfer } from './model';
 import { checkMoveRules } from './move-rules';
 
 export const DATE_OF_MOVE = phrase('The date of a move');
@@ -59,19 +59,20 @@ export function checkReturnDate(ctx: Context, returnBy: CalendarDate, lentAt: In
     reject('loan.returnBeforeMove', "The return date can't be before the move");
 }
 
-function timeOfMove(ctx: Context, typed: Move['movedAt'], last: AssetMovement | undefined): Instant {
+/** A move follows the one before it, and never falls in a time that the asset was off the books. */
+function timeOfMove(ctx: Context, typed: Move['movedAt'], asset: Asset, last: AssetMovement | undefined): Instant {
   const movedAt = ctx.pastInstant(typed, DATE_OF_MOVE);
-  if (!last || movedAt >= last.movedAt) return movedAt;
-  if (typed) {
-    const { timeZone } = ctx.organisation;
-    const lastDay = dateIn(last.movedAt, timeZone);
-    if (dateIn(movedAt, timeZone) < lastDay) {
-      reject('move.beforePrevious', "A move can't be dated before the previous one, on {date}", {
-        date: { date: lastDay },
-      });
-    }
+  const reversedAt = lastReversedAt(asset);
+  const earliest = last && last.movedAt > reversedAt ? last.movedAt : reversedAt;
+  if (movedAt >= earliest) return movedAt;
+  const { timeZone } = ctx.organisation;
+  const date = { date: dateIn(earliest, timeZone) };
+  if (typed && dateIn(movedAt, timeZone) < date.date) {
+    if (earliest === reversedAt)
+      reject('move.beforeReversal', "A move can't be dated before the disposal was reversed, on {date}", { date });
+    reject('move.beforePrevious', "A move can't be dated before the previous one, on {date}", { date });
   }
-  return last.movedAt;
+  return earliest;
 }
 
 /** A loan lasts until the asset is back with its lender, whichever units it passes through. */
@@ -108,7 +109,7 @@ export function writeMove(ctx: Context, asset: Asset, move: Move): AssetMovement
     toLocation: location,
     ...reason,
     userId: ctx.actor.id,
-    movedAt: timeOfMove(ctx, move.movedAt, last),
+    movedAt: timeOfMove(ctx, move.movedAt, asset, last),
     transferId: transfer?.id ?? null,
     transferNumber: transfer?.number ?? null,
     stocktakeId: stocktakeId ?? null,

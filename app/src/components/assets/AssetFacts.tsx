@@ -1,0 +1,34 @@
+import { CONDITION_NAMES, ownFields, ownValue, t, type Asset } from '@fmm/core';
+import { useRecords } from '../../hooks/useRecords';
+import { Section } from '../ui/Card';
+import { InfoRow } from '../ui/InfoRow';
+import { ShortList } from '../ui/ShortList';
+
+/** The rows that an asset's page and its equipment's have in common. */
+export const AssetFacts = ({ asset }: { asset: Asset }) => (
+  <>
+    <InfoRow
+      icon="pulse-outline"
+      label={t('Condition')}
+      value={asset.condition && t(CONDITION_NAMES[asset.condition])}
+    />
+    <InfoRow icon="ribbon-outline" label={t('Brand')} value={asset.brand} />
+    <InfoRow icon="shapes-outline" label={t('Model')} value={asset.model} />
+    <InfoRow icon="storefront-outline" label={t('Supplier')} value={asset.supplier} />
+    <InfoRow icon="document-text-outline" label={t('Notes')} value={asset.notes} />
+  </>
+);
+
+const SHOWN_AT_FIRST = 8;
+
+export function OwnFieldValues({ asset }: { asset: Asset }) {
+  const filled = ownFields(useRecords()).filter(({ name }) => ownValue(asset, name));
+  if (filled.length === 0) return null;
+  return (
+    <Section title={t('Own fields')} icon="list" tone="violet">
+      <ShortList items={filled} first={SHOWN_AT_FIRST}>
+        {({ id, name }) => <InfoRow key={id} icon="ellipse-outline" label={name} value={ownValue(asset, name)} />}
+      </ShortList>
+    </Section>
+  );
+}
