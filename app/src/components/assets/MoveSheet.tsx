@@ -6,8 +6,9 @@ import { useChanges } from '../../hooks/useChanges';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
 import { newId } from '../../utils/new-id';
-import { DateField, TextField, useFormField } from '../form/fields';
+import { DateField, useFormField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { RoomOfUnitField } from '../rooms/RoomField';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { ApprovalNote, DestinationField, ReasonField, ReceiptField, ReturnField, USUAL_REASON } from './move-fields';
@@ -61,7 +62,7 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
       {way === 'request' && <ApprovalNote />}
       <DestinationField fromUnitId={asset.unitId} of="moves" />
       <ReasonField />
-      <TextField name="location" label={t('Room (optional)')} />
+      <RoomOfUnitField unitField="toUnitId" label={t('Room (optional)')} />
       <ReturnField tucked={!expanded} />
       <ReceiptField tucked={!expanded} />
       {expanded ? (

@@ -5,6 +5,7 @@ import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
 import { newId } from '../../utils/new-id';
 import { ChoiceField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { RoomOfUnitField } from '../rooms/RoomField';
 
 const schema = () =>
   commands['moveRequest create'].payload.shape({
@@ -37,7 +38,7 @@ export function AskSheet({ onClose }: { onClose: () => void }) {
         autoFocus
       />
       <ChoiceField name="toUnitId" label={t('Unit')} options={units} />
-      <TextField name="location" label={t('Room (optional)')} />
+      <RoomOfUnitField unitField="toUnitId" label={t('Room (optional)')} />
     </FormSheet>
   );
 }

@@ -23,9 +23,10 @@ import {
   ReturnField,
   USUAL_REASON,
 } from '../../components/assets/move-fields';
-import { ChoiceField, TextField } from '../../components/form/fields';
+import { ChoiceField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { TransferRoomFields } from '../../components/rooms/TransferRoomFields';
 import { LoadEditor } from '../../components/transfers/LoadEditor';
 import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
@@ -76,7 +77,7 @@ function KeepDraft({ id, load }: { id: string; load: Load }) {
 const Why = () => (
   <Section title={t('Why')} icon="document-text" tone="green">
     <ReasonField />
-    <TextField name="location" label={t('Room at the destination (optional)')} />
+    <TransferRoomFields />
     <ReturnField />
   </Section>
 );

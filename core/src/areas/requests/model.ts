@@ -15,6 +15,7 @@ export type RequestStatus = keyof typeof REQUEST_STATUS_NAMES;
 /** The rest of the transfer's payload, as it was asked for. */
 export interface RequestTerms {
   location?: string | null;
+  keepRooms?: boolean;
   returnBy?: CalendarDate | null;
   movedAt?: string | null;
   withReceipt?: boolean;
