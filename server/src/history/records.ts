@@ -2,6 +2,7 @@ import {
   asPast,
   compareKeys,
   locatedReadings,
+  NOBODY,
   pastOf,
   recordsWithIds,
   searchOrders,
@@ -34,11 +35,15 @@ async function latest(
 }
 
 export async function orders(past: PastReader, query: HistoryQuery<'orders'>): Promise<Past> {
-  const { before, search = '', status, priority, unit: unitId, assignee: assigneeId } = query;
-  const chosen = Object.entries({ status, priority, unitId, assigneeId }).filter(([, value]) => value);
+  const { before, search = '', status, priority, type, unit: unitId, assignee: assigneeId } = query;
+  const chosen = Object.entries({ status, priority, type, unitId, assigneeId }).filter(([, value]) => value);
   const conditions: Condition[] = [
     sql`${sql.id('closedAt')} < ${before}`,
-    ...chosen.map(([field, value]) => sql<boolean>`${sql.id(field)} = ${value}`),
+    ...chosen.map(([field, value]) =>
+      field === 'assigneeId' && value === NOBODY
+        ? sql<boolean>`${sql.id(field)} is null`
+        : sql<boolean>`${sql.id(field)} = ${value}`,
+    ),
   ];
   const words = ['title', 'titleCode', 'titleParams', 'description', 'descriptionCode', 'descriptionParams'] as const;
   await past.narrow(

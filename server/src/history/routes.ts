@@ -47,6 +47,7 @@ export const HISTORY_ROUTES: Record<QuestionName, { query: AnyObjectSchema; role
       status: field.text('status'),
       priority: field.text('priority'),
       unit: field.text('unit'),
+      type: field.text('type'),
       assignee: field.text('assignee'),
     }),
   },

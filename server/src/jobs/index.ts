@@ -2,7 +2,8 @@ import { fleetJobs } from '../fleet/jobs';
 import { operationJobs } from '../operations/jobs';
 import { organisationJobs } from '../organisation/jobs';
 import { preventiveJobs } from '../preventive/jobs';
+import { summaryJobs } from '../summary/summary-mail';
 import type { Job } from './job';
 
 /** What the server does by itself. Each job also runs at start, which makes up for downtime. */
-export const jobs: Job[] = [...preventiveJobs, ...fleetJobs, ...organisationJobs, ...operationJobs];
+export const jobs: Job[] = [...preventiveJobs, ...fleetJobs, ...organisationJobs, ...summaryJobs, ...operationJobs];

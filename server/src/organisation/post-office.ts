@@ -43,6 +43,35 @@ export async function lettersSince({ db }: Services, orgId: string, starts: stri
   return sent;
 }
 
+/** Those whose letter has not gone, and is not being sent. For letters that take work to write. */
+export async function stillToSend<Item>(
+  { db }: Services,
+  orgId: string,
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): Promise<Item[]> {
+  if (items.length === 0) return [];
+  const tried = await db
+    .selectFrom('sentMail')
+    .select(['key', 'problem'])
+    .where('orgId', '=', orgId)
+    .where('key', 'in', items.map(keyOf))
+    .execute();
+  const settled = new Set(tried.filter(({ problem }) => problem !== 'failed').map(({ key }) => key));
+  return items.filter((item) => !settled.has(keyOf(item)));
+}
+
+/** Marks letters as dealt with, where there turned out to be nothing to write. */
+export async function passOver(services: Services, letters: readonly Letter[]): Promise<void> {
+  for (const letter of letters) await claim(services, letter);
+}
+
+/** For a kind of letter whose keys never come round again. */
+export async function forgetLetters({ db }: Services, orgId: string, kind: string, before: string): Promise<void> {
+  const old = db.deleteFrom('sentMail').where('orgId', '=', orgId).where('at', '<', before);
+  await old.where('key', 'like', `${kind} %`).execute();
+}
+
 /** Gives true to the one process that may send this letter. */
 async function claim({ db, now }: Services, { orgId, key }: Letter): Promise<boolean> {
   const trying = { at: now(), problem: null };

@@ -6,7 +6,16 @@ import { WorkOrderScreen } from '../../screens/work-orders/WorkOrderScreen';
 import type { PaneParams, RouteTable } from '../route';
 
 export type WorkOrderRoutes = {
-  WorkOrders: (PaneParams & { status?: string; unit?: string; priority?: string; mine?: string }) | undefined;
+  WorkOrders:
+    | (PaneParams & {
+        status?: string;
+        unit?: string;
+        priority?: string;
+        type?: string;
+        assignee?: string;
+        mine?: string;
+      })
+    | undefined;
   WorkOrder: { id: string };
   WorkOrderForm: { id?: string; targetType?: string; targetId?: string } | undefined;
   Notices: undefined;

@@ -1,12 +1,15 @@
 import {
+  assigneeName,
   coded,
   isUnfinished,
   listsClosedOrders,
   MAINTAINERS,
+  NOBODY,
   ORDER_STATUS_NAMES,
   orderList,
   PRIORITY_NAMES,
   t,
+  WORK_KIND_NAMES,
 } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
@@ -17,6 +20,7 @@ import { Pill, PillBar, Pills } from '../../components/ui/Pills';
 import { ORDER_OVERDUE } from '../../components/work-orders/order-look';
 import { orderRow } from '../../components/work-orders/order-row';
 import { useEarlierOrders } from '../../hooks/history/usePast';
+import { useWorkerOptions } from '../../hooks/preventive/usePlanOptions';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
@@ -31,7 +35,7 @@ const { open: OPEN, waiting: WAITING, ...OTHER_STATUSES } = ORDER_STATUS_NAMES;
 const FILTERS = { open: OPEN, overdue: ORDER_OVERDUE, waiting: WAITING, ...OTHER_STATUSES };
 
 export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
-  const { status, unit, priority, mine } = route.params ?? {};
+  const { status, unit, priority, type, mine, assignee: chosenAssignee } = route.params ?? {};
   const nav = useNav();
   const own = useRecords();
   const may = useRoleMay();
@@ -40,14 +44,20 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   const [query, setQuery] = useState('');
   const { openId, open } = useRecordPane((id) => nav.navigate('WorkOrder', { id }));
 
-  const assigneeId = mine && own.actor.id;
-  const past = useEarlierOrders({ search: query, status, unit, priority, assignee: assigneeId });
+  const assignee = mine ? own.actor.id : chosenAssignee;
+  const filters = { status, unit, priority, type, assignee };
+  const past = useEarlierOrders({ search: query, ...filters });
   const db = past.view ?? own;
-  const { isEmpty, total, counts, shown } = orderList(db, query, { status, unit, priority, assigneeId }, now);
+  const { isEmpty, total, counts, shown } = orderList(db, query, filters, now);
   // A count that would leave out older closed orders is not given.
   const countsAll = own.wholeSince === null || (!status && past.state === 'whole' && past.leftOut === 0);
   const countOf = (filter: keyof typeof counts) =>
     countsAll || !listsClosedOrders(filter) ? counts[filter] : undefined;
+  const workers = useWorkerOptions();
+  const assignees = [{ value: NOBODY, label: assigneeName(db, null) }, ...workers];
+  // Someone who has left may still hold orders, and a link may ask for theirs.
+  if (assignee && !assignees.some(({ value }) => value === assignee))
+    assignees.push({ value: assignee, label: assigneeName(db, assignee) });
   const create = may('workOrder create') && { label: t('Create'), onPress: () => nav.navigate('WorkOrderForm') };
   const invitation =
     db.actor.role === 'driver'
@@ -55,7 +65,14 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
       : t('Open one when something needs repair.');
   const clear = () => {
     setQuery('');
-    nav.setParams({ status: undefined, unit: undefined, priority: undefined, mine: undefined });
+    nav.setParams({
+      status: undefined,
+      unit: undefined,
+      priority: undefined,
+      type: undefined,
+      mine: undefined,
+      assignee: undefined,
+    });
   };
 
   return (
@@ -82,7 +99,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
                 <Pill
                   label={t(coded('orders.mine', 'Mine'))}
                   selected={!!mine}
-                  onPress={() => nav.setParams({ mine: mine ? undefined : 'yes' })}
+                  onPress={() => nav.setParams({ mine: mine ? undefined : 'yes', assignee: undefined })}
                 />
               )}
               {(units.length > 1 || !!unit) && (
@@ -94,6 +111,20 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
                 options={optionsFrom(PRIORITY_NAMES)}
                 value={priority}
                 onChange={(next) => nav.setParams({ priority: next })}
+              />
+              <FilterPill<string>
+                label={t('Type')}
+                all={t('Any type')}
+                options={optionsFrom(WORK_KIND_NAMES)}
+                value={type}
+                onChange={(next) => nav.setParams({ type: next })}
+              />
+              <FilterPill
+                label={t('Assignee')}
+                all={t('Everyone')}
+                options={assignees}
+                value={mine ? undefined : assignee}
+                onChange={(next) => nav.setParams({ assignee: next, mine: undefined })}
               />
             </PillBar>
             <PastNotice gap="orders" past={past} />

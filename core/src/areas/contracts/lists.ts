@@ -1,7 +1,7 @@
 import { query } from '../../records/query';
 import type { Reader } from '../../records/types';
 import { compareKeys, compareText, textSearch } from '../../values/text';
-import type { Contract, ContractRecords } from './model';
+import type { Budget, Contract, ContractRecords } from './model';
 
 export const searchContracts = textSearch<Contract>((each) => [each.supplierName, each.number, each.supplierTaxId]);
 
@@ -14,6 +14,14 @@ export const contractsBySupplier = query((db): readonly Contract[] =>
 /** Those that can be chosen: the active ones, and the one that is chosen already. */
 export const activeContracts = (db: Reader, chosenId?: string | null): Contract[] =>
   contractsBySupplier(db).filter(({ id, status }) => status === 'active' || id === chosenId);
+
+/** The budgets that wait for a yes or no, the oldest first. */
+export const budgetsToApprove = query((db): readonly Budget[] =>
+  db
+    .all('budget')
+    .filter(({ status, contractId }) => status === 'draft' && db.get('contract', contractId)?.status === 'active')
+    .sort((a, b) => compareKeys(a.createdAt, b.createdAt)),
+);
 
 /** A contract's adjustments, budgets or expenses, newest first. */
 export function entriesOfContract<E extends 'contractAdjustment' | 'budget' | 'expense'>(

@@ -79,7 +79,7 @@ export const contractEntities: EntityTable<ContractRecords> = {
   contractAdjustment: { name: coded('entity.contractAdjustment', 'Adjustment'), audience },
   budget: {
     name: coded('entity.budget', 'Budget'),
-    onHome: NOT_ON_HOME,
+    onHome: (db) => db.all('budget').filter(({ status }) => status === 'draft'),
     audience,
     added: { lineKeys: null, approvedAt: null, closedAt: null },
   },

@@ -23,6 +23,8 @@ export interface OrderSearch {
   status?: string;
   unit?: string;
   priority?: string;
+  type?: string;
+  /** A user's id, or `NOBODY`. */
   assignee?: string;
 }
 

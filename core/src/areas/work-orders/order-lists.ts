@@ -3,6 +3,7 @@ import { paged, query } from '../../records/query';
 import type { Entity, Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';
 import { compareKeys, foldText, textSearch } from '../../values/text';
+import { passesWorkFilter } from '../agenda/agenda';
 import { recordLabel } from '../describing/describe';
 import { PRIORITIES, type MaintenanceRecord, type Notice, type OrderStatus, type WorkOrder } from './model';
 import { isOrderOverdue, orderNumber } from './order-facts';
@@ -112,17 +113,19 @@ interface OrderFilters {
   status?: string;
   unit?: string;
   priority?: string;
-  assigneeId?: string;
+  type?: string;
+  /** A user's id, or `NOBODY`. */
+  assignee?: string;
 }
 
 export const orderList = query(
-  (db, words: string, { status, unit, priority, assigneeId }: OrderFilters, now: Instant) => {
+  (db, words: string, { status, unit, priority, type, assignee }: OrderFilters, now: Instant) => {
     const orders = ordersAsListed(db);
     const found = searchOrders(db, orders, words).filter(
       (order) =>
-        (!unit || order.unitId === unit) &&
+        passesWorkFilter(order, { unit, person: assignee }) &&
         (!priority || order.priority === priority) &&
-        (!assigneeId || order.assigneeId === assigneeId),
+        (!type || order.type === type),
     );
     return {
       isEmpty: orders.length === 0,
@@ -136,7 +139,13 @@ export const orderList = query(
 /** What Home tells of the orders that are still to do. */
 export const openWork = query((db, userId: string, now: Instant) => {
   const toDo = ordersToDo(db);
-  return { total: toDo.length, counts: countOrders(toDo, now), mine: ordersOf(toDo, userId) };
+  return {
+    total: toDo.length,
+    counts: countOrders(toDo, now),
+    mine: ordersOf(toDo, userId),
+    // Assigning a corrective order is what approves it.
+    toApprove: toDo.filter(({ status, type }) => status === 'open' && type === 'corrective'),
+  };
 });
 
 /** The work done on an asset, a machine or a vehicle, newest first. */

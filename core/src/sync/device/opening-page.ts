@@ -6,7 +6,7 @@ import { blockOf, packPage, unpackPage, type PackedPage } from '../packed-page';
 import type { Page } from '../protocol';
 
 /** Raise it when Home comes to read more, so that a page which lacks that is passed over. */
-const EDITION = 2;
+const EDITION = 3;
 
 type Marks = { edition: number; covers: number };
 

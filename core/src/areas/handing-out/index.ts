@@ -1,0 +1,3 @@
+export * from './change-together';
+export * from './selected-work';
+export * from './people-grid';

@@ -1,0 +1,2 @@
+export * from './morning-summary';
+export * from './standing';
