@@ -71,7 +71,7 @@ export async function report(
   } else if (kind === 'fleet') {
     await past.narrow(
       'routeRun',
-      ['routeName', 'unitId', 'date', 'status', 'startKm', 'endKm'],
+      ['routeName', 'unitId', 'date', 'status', 'startKm', 'endKm', 'replacedKm'],
       around('date', filter),
     );
   }

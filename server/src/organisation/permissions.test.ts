@@ -54,6 +54,8 @@ const OPS = [
 
   [MAINTAINERS, 'equipment', 'create update tag'],
   [MANAGERS, 'equipment', 'delete'],
+  [MAINTAINERS, 'equipment', 'replaceMeter'],
+  [MAINTAINERS, 'vehicle', 'replaceMeter'],
   [WRITERS, 'meterReading', 'create'],
   [MANAGERS, 'meterReading', 'correct void'],
   [WRITERS, 'odometerReading', 'create'],

@@ -46,9 +46,9 @@ export function CorrectReadingSheet({ meter, reading, onClose }: CorrectReadingP
   };
   return (
     <FormSheet
-      title={t('Correct {meter}', { meter: meterText(targetType, reading.value) })}
+      title={t('Correct {meter}', { meter: meterText(targetType, reading.shown) })}
       saveLabel={t('Save correction')}
-      initial={{ [unit]: reading.value }}
+      initial={{ [unit]: reading.shown }}
       schema={schema}
       onSave={(typed) => correct(typed[unit] as number)}
       onClose={onClose}

@@ -21,11 +21,12 @@ import { dotted } from '../../utils/lists';
 import { PastNotice } from '../history/PastNotice';
 import { Button, IconButton } from '../ui/Button';
 import { Section } from '../ui/Card';
-import { PendingBadge } from '../ui/Badge';
+import { Badge, PendingBadge } from '../ui/Badge';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CorrectReadingSheet } from './CorrectReadingSheet';
 import { ReadingSheet } from './ReadingSheet';
+import { ReplaceMeterSheet } from './ReplaceMeterSheet';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -38,6 +39,7 @@ export function Readings({ targetType, targetId }: Meter) {
   const { perform } = useChanges();
   const { confirm } = useFeedback();
   const [adding, setAdding] = useState(false);
+  const [replacing, setReplacing] = useState(false);
   const [correcting, setCorrecting] = useState<Reading>();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const entity = READING_ENTITIES[targetType];
@@ -50,7 +52,17 @@ export function Readings({ targetType, targetId }: Meter) {
   const whenRead = ({ readAt }: Reading) =>
     readAt === endOfDay(dateIn(readAt, timeZone), timeZone) ? format.date(readAt) : format.time(readAt);
 
-  const strikeOut = async ({ id, value }: Reading) => {
+  const undoReplacement = async ({ id }: Reading) => {
+    const question = {
+      title: t('Undo the replacement of the meter?'),
+      message: t('Plans count on the old meter again. Its last reading stays, and can then be corrected.'),
+      confirm: t('Undo replacement'),
+      danger: true,
+    };
+    if (await confirm(question)) await perform(t('Replacement undone'), [READING_OPS[targetType].void, id, {}]);
+  };
+
+  const strikeOut = async ({ id, shown: value }: Reading) => {
     const question = {
       title: t('Void the reading of {meter}?', { meter: meterText(targetType, value) }),
       message: t(
@@ -74,23 +86,33 @@ export function Readings({ targetType, targetId }: Meter) {
         <Row key={reading.id}>
           <Stack grow gap="xs">
             <Row wrap gap="sm">
-              <Text variant="strong">{meterText(targetType, reading.value)}</Text>
+              <Text variant="strong">{meterText(targetType, reading.shown)}</Text>
+              {reading.bound && (
+                <Badge label={reading.bound === 'start' ? t('New meter') : t('Last on the old meter')} tone="violet" />
+              )}
               {db.isPending(entity, reading.id) && <PendingBadge />}
             </Row>
             <Text variant="small" tone="secondary">
               {dotted(whenRead(reading), userName(db, reading.userId))}
             </Text>
           </Stack>
-          {may(READING_OPS[targetType].correct) && (
+          {may(READING_OPS[targetType].correct) && !reading.bound && (
             <IconButton
-              label={t('Correct {meter}', { meter: meterText(targetType, reading.value) })}
+              label={t('Correct {meter}', { meter: meterText(targetType, reading.shown) })}
               icon="create-outline"
               onPress={() => setCorrecting(reading)}
             />
           )}
-          {may(READING_OPS[targetType].void) && (
+          {may(READING_OPS[targetType].void) && reading.bound === 'start' && (
             <IconButton
-              label={t('Void {meter}', { meter: meterText(targetType, reading.value) })}
+              label={t('Undo replacement')}
+              icon="arrow-undo-outline"
+              onPress={() => undoReplacement(reading)}
+            />
+          )}
+          {may(READING_OPS[targetType].void) && !reading.bound && (
+            <IconButton
+              label={t('Void {meter}', { meter: meterText(targetType, reading.shown) })}
               icon="close-circle-outline"
               onPress={() => strikeOut(reading)}
             />
@@ -101,6 +123,10 @@ export function Readings({ targetType, targetId }: Meter) {
         <Button kind="quiet" label={t('Earlier readings')} onPress={() => setShown(shown + 30)} />
       )}
       {readings.length <= shown && <PastNotice gap={targetType === 'vehicle' ? 'odometer' : 'hours'} />}
+      {mayAdd && may(READING_OPS[targetType].replace) && readings.length > 0 && (
+        <Button kind="quiet" label={t('Replace the meter')} icon="swap-horizontal" onPress={() => setReplacing(true)} />
+      )}
+      {replacing && <ReplaceMeterSheet {...meter} onClose={() => setReplacing(false)} />}
       {adding && <ReadingSheet targetType={targetType} targetId={targetId} onClose={() => setAdding(false)} />}
       {correcting && (
         <CorrectReadingSheet meter={meter} reading={correcting} onClose={() => setCorrecting(undefined)} />

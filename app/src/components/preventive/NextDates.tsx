@@ -1,7 +1,7 @@
 import {
   dueMeterOf,
+  dueMeterText,
   followingDates,
-  meterText,
   scheduleSentence,
   shortDate,
   t,
@@ -23,7 +23,7 @@ export function NextDates({ plan }: { plan: PreventivePlan }) {
   const calendar = workCalendarOf(useRecords());
   const dates = plan.active ? followingDates(plan, calendar, today, DATES_SHOWN) : [];
   const dueMeter = plan.active ? dueMeterOf(plan) : null;
-  const amount = dueMeter !== null && meterText(plan.targetType, dueMeter);
+  const amount = dueMeter !== null && dueMeter >= 0 && dueMeterText(plan);
   return (
     <>
       <Text>{scheduleSentence(plan)}</Text>

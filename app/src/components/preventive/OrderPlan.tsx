@@ -48,7 +48,7 @@ export function OrderPlan({ order }: { order: WorkOrder }) {
       <InfoRow
         icon="speedometer-outline"
         label={t(coded('work.dueReading', 'Due at'))}
-        value={line.dueMeter === null ? null : meterText(plan.targetType, line.dueMeter)}
+        value={line.dueMeter === null || line.dueMeter < 0 ? null : meterText(plan.targetType, line.dueMeter)}
       />
       <InfoRow
         icon="calendar-outline"

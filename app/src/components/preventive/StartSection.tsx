@@ -1,9 +1,11 @@
 import {
   commands,
   intervalProblem,
+  isMeterUnread,
+  machineOf,
   meterText,
   meterUnit,
-  meterValue,
+  meterOf,
   originalDueDate,
   phrase,
   planWith,
@@ -31,8 +33,7 @@ export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; t
   const { timeZone } = useOrganisation();
   const today = useToday();
   const db = useRecords();
-  const reading = meterValue(db, plan);
-  const meter = reading ?? 0;
+  const machine = machineOf(db, plan);
   // The preview needs no title, but can't reckon with a number that is half typed.
   const sound = !problemWith(commands['preventivePlan update'].payload, {
     ...typed,
@@ -40,15 +41,14 @@ export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; t
     checklist: undefined,
   });
   const draft = sound
-    ? planWith(plan, { ...typed, title: '', checklist: [] }, { today, timeZone, meter, calendar: workCalendarOf(db) })
+    ? planWith(plan, { ...typed, title: '', checklist: [] }, { today, timeZone, machine, calendar: workCalendarOf(db) })
     : undefined;
   const problem = draft ? intervalProblem(draft, plan.targetType) : phrase('Check the numbers and dates');
   const { intervalKm = plan.intervalKm, intervalHours = plan.intervalHours } = typed;
   const meterFields = intervalKm ? KM_FIELDS : intervalHours && HOURS_FIELDS;
-  const now =
-    reading === null
-      ? t('The meter has never been read, so it stands at zero.')
-      : t('The meter shows {meter} now.', { meter: meterText(plan.targetType, meter) });
+  const now = isMeterUnread(machine)
+    ? t('The meter has never been read.')
+    : t('The meter shows {meter} now.', { meter: meterText(plan.targetType, meterOf(machine)) });
   const unit = meterUnit(plan.targetType);
   return (
     <Section title={t('When it is due')} icon="calendar" tone="violet">
@@ -62,7 +62,11 @@ export function StartSection({ plan, typed, editing }: { plan: PreventivePlan; t
         <NumberField
           name={meterFields.last}
           label={t('Reading when last done ({unit})', { unit })}
-          hint={t('{now} Left empty, it counts from there.', { now })}
+          hint={
+            isMeterUnread(machine)
+              ? t("Left empty, it counts from the meter's first reading.")
+              : t('{now} Left empty, it counts from there.', { now })
+          }
         />
       )}
       {!!meterFields && (

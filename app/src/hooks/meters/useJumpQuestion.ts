@@ -1,4 +1,13 @@
-import { endOfDay, readingProblem, t, type CalendarDate, type Meter, type Reading } from '@fmm/core';
+import {
+  endOfDay,
+  machineOf,
+  readingProblem,
+  t,
+  timeOnOldMeter,
+  type CalendarDate,
+  type Meter,
+  type Reading,
+} from '@fmm/core';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useOrganisation, useRecords } from '../useRecords';
@@ -21,7 +30,10 @@ export function useJumpQuestion(): (meter: Meter, value: number, place?: Place) 
   return async (meter, value, place) => {
     const now = clock.now();
     const own = typeof place === 'string' ? undefined : place;
-    const at = typeof place === 'string' ? endOfDay(place, timeZone) : (own?.readAt ?? now);
+    const at =
+      typeof place === 'string'
+        ? (timeOnOldMeter(machineOf(db, meter), place, value, timeZone) ?? endOfDay(place, timeZone))
+        : (own?.readAt ?? now);
     const problem = readingProblem(db, meter, value, at < now ? at : now, own?.id);
     if (problem?.kind !== 'jump') return { confirmJump: false };
     const message = t(problem.message);

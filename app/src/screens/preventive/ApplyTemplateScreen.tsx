@@ -171,9 +171,9 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
                 />
               )}
               {unread > 0 && (
-                <Callout tone="amber">
+                <Callout>
                   {t(
-                    'No hour reading yet on {count, plural, one {# machine} other {# machines}}, so the hours count from zero. If that is wrong, add a reading first.',
+                    'No hour reading yet on {count, plural, one {# machine} other {# machines}}, so the hours will count from the first one.',
                     { count: unread },
                   )}
                 </Callout>

@@ -71,7 +71,9 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
   } = useRecordForm('preventivePlan', editedId, (stored) => {
     const dated = stored && { ...stored, lastDoneAt: stored.lastDoneAt && dateIn(stored.lastDoneAt, timeZone) };
     const values = formValues(FIELDS, dated ?? { ...BLANK_ROUTINE, targetId: givenTargetId, coversPlanIds: [] });
-    return { ...values, dateWasWrong: false } as Values;
+    // A reading that fell on a meter which has since been replaced is below zero on the new one, and can't be typed.
+    const offMeter = Object.entries(values).filter(([, value]) => typeof value === 'number' && value < 0);
+    return { ...values, ...Object.fromEntries(offMeter.map(([name]) => [name, null])), dateWasWrong: false } as Values;
   });
   if (missing) return <NotFound entity="preventivePlan" />;
 

@@ -13,6 +13,7 @@ import {
   machineOf,
   meterOf,
   meterText,
+  onMeterOfThen,
   openOrderOf,
   ORDER_STATUS_NAMES,
   orderNumber,
@@ -73,7 +74,7 @@ export function PlanDetail({ id }: { id: string }) {
   const waitsFor = awaitedPlan(db, plan, due, today);
   const work = workOn(plan);
   const early = !order && (!isPressing(due) || !!waitsFor);
-  const lastReading = lastMeterOf(plan);
+  const lastReading = onMeterOfThen(machine, lastMeterOf(plan), plan.lastDoneAt ?? plan.createdAt);
   const maySteer = may('preventivePlan skip') && (plan.active || !!order);
   const willWaitFor = plan.opensOn ? expectedCover(db, plan, today) : undefined;
   const restart = () =>

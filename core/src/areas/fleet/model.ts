@@ -2,6 +2,7 @@ import { coded, phrase, type Message, type Params } from '../../language/message
 import { MANAGERS, type Role } from '../../records/roles';
 import type { EntityTable, Stamped } from '../../records/types';
 import type { CalendarDate, Instant } from '../../values/dates';
+import type { MeterReplacement } from '../meters/replacements';
 
 export const VEHICLE_STATUSES = ['active', 'workshop', 'inactive'] as const;
 export type VehicleStatus = (typeof VEHICLE_STATUSES)[number];
@@ -40,8 +41,9 @@ export interface Vehicle extends Stamped {
   year: number | null;
   unitId: string;
   odometerKm: number;
-  /** As on equipment. */
+  /** These two are as on equipment. */
   meterReadAt?: Instant | null;
+  meterReplacements?: MeterReplacement[] | null;
   status: VehicleStatus;
   /** Where it was before, oldest first. Reports count kilometres under the unit that had it then. */
   pastUnits: { unitId: string; until: Instant }[];
@@ -52,6 +54,8 @@ export interface Vehicle extends Stamped {
 export interface OdometerReading extends Stamped {
   vehicleId: string;
   km: number;
+  /** How often the odometer had been replaced before. */
+  meterNumber?: number;
   readAt: Instant;
   userId: string;
   lat: number | null;
@@ -85,6 +89,8 @@ export interface RouteRun extends Stamped {
   status: RunStatus;
   startKm: number | null;
   endKm: number | null;
+  /** If the odometer was replaced on the way: what to add to `endKm`, to have it as the first one counted. */
+  replacedKm?: number;
   startedAt: Instant | null;
   /** Why it was skipped. */
   reason: string | null;
@@ -103,19 +109,19 @@ export const fleetEntities: EntityTable<FleetRecords> = {
   vehicle: {
     name: coded('entity.vehicle', 'Vehicle'),
     units: ['unitId'],
-    added: { pastStatuses: null, meterReadAt: null },
+    added: { pastStatuses: null, meterReadAt: null, meterReplacements: null },
   },
   odometerReading: {
     name: coded('entity.odometerReading', 'Odometer reading'),
     parents: [{ field: 'vehicleId', entities: ['vehicle'] }],
-    added: { noteCode: null, noteParams: null },
+    added: { noteCode: null, noteParams: null, meterNumber: 0 },
     window: { dated: { reach: 'results', by: ['readAt'], lastFor: 'vehicleId' } },
   },
   route: { name: coded('entity.route', 'Route'), units: ['unitId'] },
   routeRun: {
     name: coded('entity.routeRun', 'Run'),
     parents: [{ field: 'routeId', entities: ['route'] }],
-    added: { routeName: null },
+    added: { replacedKm: 0, routeName: null },
     window: { dated: { reach: 'results', by: ['date'] }, open: { field: 'status', value: 'running' } },
   },
 };

@@ -8,11 +8,12 @@ import type { CalendarDate, Instant } from '../../values/dates';
 import * as field from '../../values/fields';
 import { derivedId } from '../../values/ids';
 import { HIGHEST_READING } from '../meters/reading-fields';
-import { readingProblem } from '../meters/reading-rules';
+import { meterNumberOf, readingProblem } from '../meters/reading-rules';
 import { addReading, correctReading, type NewReading } from '../meters/reading-writes';
 import { isManager } from '../work-orders/access';
 import { RUNNERS, type OdometerReading, type RouteRun } from './model';
 import type { Run } from './schedule';
+import { meterNumberAt, meterShift } from '../meters/replacements';
 
 const ENDS = ['startKm', 'endKm'] as const;
 type End = (typeof ENDS)[number];
@@ -33,8 +34,21 @@ export function logOdometer(
   addReading(ctx, readingIdOf(run.id, end), { targetType: 'vehicle', ...reading });
 }
 
-export function checkDistance(startKm: number | null, endKm: number | null): void {
-  if (startKm !== null && endKm !== null && endKm < startKm) {
+/** The `replacedKm` of a run that ends at this time. */
+export function replacedKmOf(db: Reader, { id, vehicleId, startedAt }: RouteRun, endedAt: Instant): number {
+  const vehicle = db.get('vehicle', vehicleId);
+  if (!vehicle?.meterReplacements) return 0;
+  const first = meterNumberOf(
+    db,
+    { targetType: 'vehicle', targetId: vehicle.id },
+    startedAt ?? endedAt,
+    readingIdOf(id, 'startKm'),
+  );
+  return meterShift(vehicle, meterNumberAt(vehicle, endedAt), first);
+}
+
+export function checkDistance(startKm: number | null, endKm: number | null, replacedKm = 0): void {
+  if (startKm !== null && endKm !== null && endKm + replacedKm < startKm) {
     reject('run.endsBelowStart', "The run started at {km, number} km, so it can't end below that", { km: startKm });
   }
 }
@@ -72,9 +86,9 @@ export const correctRun = command({
     const targetId = ctx.need('vehicle', run.vehicleId ?? reject('run.noVehicle', 'This run took no vehicle')).id;
     if (!mayCorrectRun(ctx.actor, run, ctx.today)) reject('run.managerCorrects', 'Only a manager can correct this run');
     if (run.status === 'running' && right.endKm !== undefined) reject('run.notEnded', 'This run has not ended yet');
-    checkDistance(right.startKm ?? run.startKm, right.endKm ?? run.endKm);
+    checkDistance(right.startKm ?? run.startKm, right.endKm ?? run.endKm, run.replacedKm);
     // Each figure is checked against the other, so the end makes room for a start that rises past it.
-    const endFirst = (right.startKm ?? 0) > (run.endKm ?? Infinity);
+    const endFirst = (right.startKm ?? 0) > (run.endKm ?? Infinity) + (run.replacedKm ?? 0);
     for (const end of endFirst ? [...ENDS].reverse() : ENDS) {
       const km = right[end];
       if (km === undefined) continue;

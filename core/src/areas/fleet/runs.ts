@@ -12,7 +12,7 @@ import { odometerField } from '../meters/reading-fields';
 import { userName, whoIs } from '../organisation/names';
 import { isManager } from '../work-orders/access';
 import { RUN_STATUSES, RUNNERS, type Route, type RouteRun, type RunStatus } from './model';
-import { checkDistance, logOdometer } from './run-readings';
+import { checkDistance, logOdometer, replacedKmOf } from './run-readings';
 import { plannedRun, type Run } from './schedule';
 
 /** Stores a route's run for a day, unless it has one. Gives that day's run, whatever its id. */
@@ -119,8 +119,9 @@ export const changeRunStatus = command({
       );
     } else if (from === 'running') {
       if (to === 'done' && run.vehicleId && km === null) reject('run.noEndKm', 'Enter the odometer at the end');
-      checkDistance(run.startKm, km);
-      logOdometer(ctx, write({ endKm: km, reason: why }), 'endKm', details, route.name);
+      const replacedKm = replacedKmOf(ctx, run, details.readAt);
+      checkDistance(run.startKm, km, replacedKm);
+      logOdometer(ctx, write({ endKm: km, replacedKm, reason: why }), 'endKm', details, route.name);
     } else {
       write({ driverId: to === 'skipped' ? ctx.actor.id : null, reason: why });
     }

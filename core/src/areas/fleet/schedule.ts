@@ -83,5 +83,5 @@ export function runsOfTheDay(db: Reader, today: CalendarDate): RouteAndRun[] {
 export const isMissed = ({ status, date }: Pick<RouteRun, 'status' | 'date'>, today: CalendarDate): boolean =>
   status === 'planned' && date < today;
 
-export const runKm = ({ startKm, endKm }: Run): number | null =>
-  startKm === null || endKm === null ? null : endKm - startKm;
+export const runKm = ({ startKm, endKm, replacedKm = 0 }: Run): number | null =>
+  startKm === null || endKm === null ? null : endKm + replacedKm - startKm;

@@ -11,16 +11,21 @@ interface Trip {
 }
 
 /**
- * Each reading with the trip that it ends, oldest first. Two equal readings make no trip. Nor does the stretch up to
+ * Each reading with the trip that it ends, oldest first. Two equal readings make no trip, nor do two of different odometers.
+ * Nor does the stretch up to
  * a vehicle's first reading in the fleet: it was driven at some unknown time before the vehicle was registered.
  */
 function logOf(db: Reader, { id, createdAt }: Vehicle): { reading: OdometerReading; trip?: Trip }[] {
   const readings = [...db.find('odometerReading', 'vehicleId', id)].sort(
-    (a, b) => compareKeys(a.readAt, b.readAt) || a.km - b.km,
+    (a, b) => compareKeys(a.readAt, b.readAt) || (a.meterNumber ?? 0) - (b.meterNumber ?? 0) || a.km - b.km,
   );
   return readings.map((end, at) => {
     const start = readings[at - 1];
-    const isTrip = start && end.km > start.km && !(start.readAt < createdAt && createdAt <= end.readAt);
+    const isTrip =
+      start &&
+      start.meterNumber === end.meterNumber &&
+      end.km > start.km &&
+      !(start.readAt < createdAt && createdAt <= end.readAt);
     return { reading: end, trip: isTrip ? { km: end.km - start.km, start, end } : undefined };
   });
 }

@@ -3,6 +3,7 @@ import { DAY_MS, type Instant } from '../../values/dates';
 import { derivedId } from '../../values/ids';
 import { compareKeys } from '../../values/text';
 import type { Logged, Meter } from './meter';
+import { onPresentMeter } from './replacements';
 
 /** A change to a meter's past: a reading that was corrected, voided, or entered after its time. */
 export interface Amendment {
@@ -14,9 +15,9 @@ export interface Amendment {
   after: readonly Logged[];
 }
 
-/** A meter that has not been read stands at zero. */
+/** Before its first reading, a meter is taken to have stood there. One that has none stands at zero. */
 export const shownAt = (log: readonly Logged[], at: Instant): number =>
-  log.filter(({ readAt }) => readAt <= at).at(-1)?.value ?? 0;
+  (log.filter(({ readAt }) => readAt <= at).at(-1) ?? log[0])?.value ?? 0;
 
 const holds = (log: readonly Logged[], figure: number | null): boolean => log.some(({ value }) => value === figure);
 
@@ -43,7 +44,9 @@ export function amendRecords(
 ): void {
   const name = targetType === 'vehicle' ? 'odometerKm' : 'hours';
   for (const record of ctx.find('maintenanceRecord', 'targetId', targetId)) {
-    const copied = record[name] === amendment.wrong && isGone(amendment);
+    const copied =
+      onPresentMeter(ctx.get(targetType, targetId), record[name], record.doneAt) === amendment.wrong &&
+      isGone(amendment);
     if (!copied && !readingIds.includes(serviceReadingId(record.id))) continue;
     ctx.update('maintenanceRecord', record.id, { [name]: right });
     const order = ctx.get('workOrder', record.workOrderId);

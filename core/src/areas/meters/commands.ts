@@ -1,9 +1,10 @@
 import { command } from '../../commands/command';
 import { phrase } from '../../language/message';
-import { EVERYONE_BUT_VIEWERS, MANAGERS } from '../../records/roles';
+import { EVERYONE_BUT_VIEWERS, MAINTAINERS, MANAGERS } from '../../records/roles';
 import * as field from '../../values/fields';
 import { HIGHEST_READING } from './reading-fields';
-import { correctReading, enterReading, voidReading } from './reading-writes';
+import { correctReading, enterReading } from './reading-writes';
+import { replacementDoubt, replaceMeter, voidOrUndo } from './replace-meter';
 
 const confirmJump = field.flag('Confirmation');
 const readAt = field.dateOrInstant('Date read').nullable();
@@ -67,7 +68,7 @@ export const meterCommands = {
     roles: MANAGERS,
     payload: field.nothing(),
     run: (ctx, id) =>
-      voidReading(ctx, { targetType: 'equipment', targetId: ctx.need('meterReading', id).equipmentId }, id),
+      voidOrUndo(ctx, { targetType: 'equipment', targetId: ctx.need('meterReading', id).equipmentId }, id),
   }),
 
   'odometerReading void': command({
@@ -75,6 +76,32 @@ export const meterCommands = {
     roles: MANAGERS,
     payload: field.nothing(),
     run: (ctx, id) =>
-      voidReading(ctx, { targetType: 'vehicle', targetId: ctx.need('odometerReading', id).vehicleId }, id),
+      voidOrUndo(ctx, { targetType: 'vehicle', targetId: ctx.need('odometerReading', id).vehicleId }, id),
+  }),
+
+  /**
+   * Fits a new hour meter: `finalHours` is the old one's last figure, and `hours` the new one's first. Later readings
+   * are typed as the new one shows them, and plans count on. Voiding its first reading undoes this.
+   */
+  'equipment replaceMeter': command({
+    act: phrase('replace an hour meter'),
+    roles: MAINTAINERS,
+    payload: field.shape({
+      finalHours: field.decimal('Last reading of the old meter', 0, HIGHEST_READING).required(),
+      hours,
+    }),
+    run: (ctx, targetId, { finalHours, hours }) =>
+      replaceMeter(ctx, { targetType: 'equipment', targetId }, { final: finalHours, start: hours }),
+    doubt: (ctx, targetId, { finalHours }) => replacementDoubt(ctx, { targetType: 'equipment', targetId }, finalHours),
+  }),
+
+  /** Fits a new odometer, as `equipment replaceMeter` does an hour meter. */
+  'vehicle replaceMeter': command({
+    act: phrase('replace an odometer'),
+    roles: MAINTAINERS,
+    payload: field.shape({ finalKm: field.whole('Last reading of the old meter', 0, HIGHEST_READING).required(), km }),
+    run: (ctx, targetId, { finalKm, km }) =>
+      replaceMeter(ctx, { targetType: 'vehicle', targetId }, { final: finalKm, start: km }),
+    doubt: (ctx, targetId, { finalKm }) => replacementDoubt(ctx, { targetType: 'vehicle', targetId }, finalKm),
   }),
 };

@@ -3,6 +3,7 @@ import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';
 import { compareKeys } from '../../values/text';
+import { meterShift, replacementsOf, shifted } from './replacements';
 
 /** An hour meter on equipment, or a vehicle's odometer. Both follow the same rules. */
 export interface Meter {
@@ -13,7 +14,13 @@ export interface Meter {
 /** A `meterReading` or an `odometerReading`, in the meter's own unit. */
 export interface Reading {
   id: string;
+  /** As the machine's present meter counts, so that the log rises through every replacement. */
   value: number;
+  /** As it was read. */
+  shown: number;
+  meterNumber: number;
+  /** Set on the last reading of a meter that was replaced, and on the first of the one that took its place. */
+  bound: 'final' | 'start' | null;
   readAt: Instant;
   userId: string;
 }
@@ -24,8 +31,18 @@ export type Logged = Pick<Reading, 'value' | 'readAt'>;
 export const READING_ENTITIES = { equipment: 'meterReading', vehicle: 'odometerReading' } as const;
 
 export const READING_OPS = {
-  equipment: { create: 'meterReading create', correct: 'meterReading correct', void: 'meterReading void' },
-  vehicle: { create: 'odometerReading create', correct: 'odometerReading correct', void: 'odometerReading void' },
+  equipment: {
+    create: 'meterReading create',
+    correct: 'meterReading correct',
+    void: 'meterReading void',
+    replace: 'equipment replaceMeter',
+  },
+  vehicle: {
+    create: 'odometerReading create',
+    correct: 'odometerReading correct',
+    void: 'odometerReading void',
+    replace: 'vehicle replaceMeter',
+  },
 } as const;
 
 /** The field that holds a reading. */
@@ -52,14 +69,29 @@ export function readingsOf(db: Reader, { targetType, targetId }: Meter): Reading
     targetType === 'vehicle'
       ? db.find('odometerReading', 'vehicleId', targetId)
       : db.find('meterReading', 'equipmentId', targetId);
-  return records
-    .map((each) => ({
-      id: each.id,
-      value: 'km' in each ? each.km : each.hours,
-      readAt: each.readAt,
-      userId: each.userId,
-    }))
-    .sort((a, b) => compareKeys(a.readAt, b.readAt) || a.value - b.value);
+  const machine = db.get(targetType, targetId);
+  const log = records
+    .map((each): Reading => {
+      const { id, readAt, userId } = each;
+      const [shown, meterNumber] = ['km' in each ? each.km : each.hours, each.meterNumber ?? 0];
+      return {
+        id,
+        value: shifted(shown, meterShift(machine, meterNumber)),
+        shown,
+        meterNumber,
+        bound: null,
+        readAt,
+        userId,
+      };
+    })
+    .sort((a, b) => compareKeys(a.readAt, b.readAt) || a.meterNumber - b.meterNumber || a.value - b.value);
+  replacementsOf(machine).forEach(({ at }, number) => {
+    const place = log.findIndex(({ meterNumber, readAt }) => meterNumber > number && readAt === at);
+    const [final, start] = [log[place - 1], log[place]];
+    if (start) start.bound = 'start';
+    if (final) final.bound = 'final';
+  });
+  return log;
 }
 
 /**

@@ -2,6 +2,7 @@ import { coded, type Message } from '../../language/message';
 import type { Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';
 import { latestBefore, meterAmount, meterValue, READING_ENTITIES, readingsOf, type Logged, type Meter } from './meter';
+import { meterNumberAt, meterShift, shifted } from './replacements';
 
 const LONGEST_PLAIN_TRIP_KM = 2000;
 const HOUR_MS = 3_600_000;
@@ -14,6 +15,12 @@ export interface ReadingProblem {
   message: Message;
   /** When the reading that it clashes with was taken. */
   neighbourAt: Instant;
+}
+
+/** Which of the machine's meters a reading is of: a stored one knows, and a new one goes by its time. */
+export function meterNumberOf(db: Reader, { targetType, targetId }: Meter, at: Instant, id?: string): number {
+  const stored = db.get(READING_ENTITIES[targetType], id);
+  return stored ? (stored.meterNumber ?? 0) : meterNumberAt(db.get(targetType, targetId), at);
 }
 
 function neighbours(db: Reader, meter: Meter, at: Instant, ownId?: string): { earlier?: Logged; later?: Logged } {
@@ -34,12 +41,14 @@ function neighbours(db: Reader, meter: Meter, at: Instant, ownId?: string): { ea
 export function readingProblem(
   db: Reader,
   meter: Meter,
-  value: number,
+  shown: number,
   at: Instant,
   ownId?: string,
 ): ReadingProblem | null {
   const { earlier, later } = neighbours(db, meter, at, ownId);
-  const amount = (figure: number): Message => meterAmount(meter.targetType, figure);
+  const shift = meterShift(db.get(meter.targetType, meter.targetId), meterNumberOf(db, meter, at, ownId));
+  const value = shifted(shown, shift);
+  const amount = (figure: number): Message => meterAmount(meter.targetType, shifted(figure, -shift));
   if (earlier && value < earlier.value) {
     const message = coded('reading.belowEarlier', 'The reading must be at least the last one, {last}', {
       last: amount(earlier.value),
@@ -59,7 +68,7 @@ export function readingProblem(
   const plausible = meter.targetType === 'vehicle' ? LONGEST_PLAIN_TRIP_KM : hoursPassed + GRACE_HOURS;
   if (gain <= plausible) return null;
   const message = coded('reading.jump', 'That is a jump of {gain} since the last reading. Confirm it if it is right.', {
-    gain: amount(gain),
+    gain: meterAmount(meter.targetType, gain),
   });
   return { kind: 'jump', message, neighbourAt: earlier.readAt };
 }

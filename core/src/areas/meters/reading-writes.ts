@@ -10,10 +10,12 @@ import { disposedAt, unitBeforeLosing } from '../preventive/machines';
 import { machineName, machineOf } from '../preventive/plan-meter';
 import { amendRecords, freshVoids, shownAt, voidedBefore } from './amendment';
 import { latestBefore, READING_ENTITIES, readingsOf, type Meter, type Reading } from './meter';
-import { readingProblem } from './reading-rules';
+import { meterNumberOf, readingProblem } from './reading-rules';
+import { startPlansAt } from '../preventive/meter-changes';
+import { onPresentMeter, timeOnOldMeter } from './replacements';
 
 export interface NewReading extends Meter {
-  /** In the meter's km or hours. */
+  /** In km or hours, as the meter of that time showed it. */
   value: number;
   /** Now, unless the reading was taken earlier. */
   readAt?: Instant;
@@ -32,7 +34,7 @@ function show(ctx: Context, { targetType, targetId }: Meter, value: number | nul
 }
 
 /** Gives the log. While the next reading may make up for a voided one, the machine doesn't vouch for its latest. */
-function showLatest(ctx: Context, meter: Meter): Reading[] {
+export function showLatest(ctx: Context, meter: Meter): Reading[] {
   const log = readingsOf(ctx, meter);
   const latest = log.at(-1);
   show(ctx, meter, latest?.value ?? null, latest && freshVoids(ctx, meter).voids.length === 0 ? latest.readAt : null);
@@ -68,7 +70,7 @@ export function addReading(ctx: Context, id: string, reading: NewReading): void 
   checkReading(ctx, reading, readAt);
   const latest = latestBefore(ctx, reading, readAt);
   const before = latest ? [latest] : readingsOf(ctx, reading);
-  const taken = { readAt, userId: ctx.actor.id };
+  const taken = { readAt, userId: ctx.actor.id, meterNumber: meterNumberOf(ctx, reading, readAt) };
   if (reading.targetType === 'vehicle') {
     if (!Number.isInteger(value)) reject('reading.notWholeKm', 'An odometer reading must be a whole number of km');
     createOrRevive(ctx, 'odometerReading', id, {
@@ -82,6 +84,7 @@ export function addReading(ctx: Context, id: string, reading: NewReading): void 
   } else {
     createOrRevive(ctx, 'meterReading', id, { equipmentId: targetId, hours: value, ...taken });
   }
+  if (before.length === 0) startPlansAt(ctx, reading, value);
   if (latest) show(ctx, reading, value, readAt);
   const after = latest ? [latest, { value, readAt }] : showLatest(ctx, reading);
   // One that comes after its time may show that a service fell due earlier than was known.
@@ -100,10 +103,13 @@ function beforeHigherOnes(ctx: Context, log: readonly Reading[], { value, readAt
 /** A reading as a person types it, perhaps with the day on which it was taken. It may make up for a voided one. */
 export function enterReading(ctx: Context, id: string, typed: TypedReading): void {
   const machine = (unitBeforeLosing(ctx, typed) && machineOf(ctx, typed)) || ctx.need(typed.targetType, typed.targetId);
-  const dated = ctx.pastInstant(typed.readAt, phrase('The date read'));
+  const dated =
+    timeOnOldMeter(machine, typed.readAt, typed.value, ctx.organisation.timeZone) ??
+    ctx.pastInstant(typed.readAt, phrase('The date read'));
   const follows = (latestBefore(ctx, typed, dated)?.value ?? Infinity) <= typed.value;
   const before = follows ? [] : readingsOf(ctx, typed);
-  const readAt = beforeHigherOnes(ctx, before, typed) ?? dated;
+  const readAt =
+    beforeHigherOnes(ctx, before, { ...typed, value: onPresentMeter(machine, typed.value, dated) }) ?? dated;
   const disposal = disposedAt(ctx, machine);
   if (disposal && disposal <= readAt)
     reject('order.targetDisposed', '{name} has been disposed of', { name: machineName(machine) });
@@ -127,8 +133,16 @@ export function enterReading(ctx: Context, id: string, typed: TypedReading): voi
 /** Changes a reading or, given null, voids it. The meter, the histories and the plans that went by it all follow. */
 function amendReading(ctx: Context, meter: Meter, id: string, right: number | null): void {
   const before = readingsOf(ctx, meter);
-  const { value: wrong, readAt } =
-    before.find((each) => each.id === id) ?? reject('reading.notFound', 'Reading not found');
+  const {
+    value: wrong,
+    readAt,
+    bound,
+  } = before.find((each) => each.id === id) ?? reject('reading.notFound', 'Reading not found');
+  if (bound)
+    reject(
+      'reading.ofReplacement',
+      "This reading belongs to a replacement of the meter. Void the new meter's first reading, and replace it again.",
+    );
   // Whatever went by this figure is put right, however long the meter had stood at it.
   needLogFrom(ctx, meter, before.find(({ value }) => value === wrong)?.readAt ?? readAt);
   if (right === null) ctx.remove(READING_ENTITIES[meter.targetType], id);

@@ -7,6 +7,7 @@ import { serviceReadingId } from './amendment';
 import { meterValue, READING_ENTITIES, type Meter } from './meter';
 import { readingProblem } from './reading-rules';
 import { addReading, needLogFrom, voidReading } from './reading-writes';
+import { onPresentMeter } from './replacements';
 
 function logReading(ctx: Context, id: string, meter: Meter, value: number, readAt: Instant): void {
   needLogFrom(ctx, meter, readAt);
@@ -16,7 +17,8 @@ function logReading(ctx: Context, id: string, meter: Meter, value: number, readA
     // Work dated by its day alone may have come before that day's other readings.
     if (problem.kind === 'belowEarlier' && dateIn(problem.neighbourAt, timeZone) === dateIn(readAt, timeZone)) return;
     // A reading is dated when it was typed, which may be after the work. The meter has passed this one, so it stands.
-    if (problem.kind === 'aboveLater' && value <= (meterValue(ctx, meter) ?? 0)) return;
+    const counted = onPresentMeter(ctx.get(meter.targetType, meter.targetId), value, readAt);
+    if (problem.kind === 'aboveLater' && counted <= (meterValue(ctx, meter) ?? 0)) return;
   }
   if (problem?.kind === 'jump')
     ctx.notice = coded(

@@ -11,11 +11,13 @@ import type { PlanOccurrence, PlanPosition, PreventivePlan } from './model';
 import { openOccurrenceOf, plansOn } from './occurrences';
 import { firstActiveDay, lastDayOnTime } from './plan-calendar';
 import { originalDueDate } from './plan-due';
-import { dueMeterOf, lastMeterOf, meterInterval, meterMark, roundMeter } from './plan-meter';
+import { dueMeterOf, lastMeterOf, machineOf, meterInterval, meterMark } from './plan-meter';
 import { afterSkip, afterWork, positionOf, withDueMeter } from './plan-position';
 import { reviewPlan } from './review';
 import { isOnTime } from './settle';
 import { workCalendarOf } from '../calendar/work-calendar';
+import { meterShift, roundMeter } from '../meters/replacements';
+import { shiftedFigures } from './meter-changes';
 
 const WRONG_READING = coded('plan.wrongReading', 'The reading that opened it was wrong');
 
@@ -36,11 +38,20 @@ const at = (plan: PreventivePlan, position: PlanPosition): PreventivePlan => ({
   meterReachedOn: null,
 });
 
+const shiftOf = (ctx: Context, line: PlanOccurrence): number => meterShift(machineOf(ctx, line), line.meterNumber);
+
+/** The log counts as the present meter does, so the replay must too. */
+const withPresentFigures = (ctx: Context, line: PlanOccurrence): PlanOccurrence => ({
+  ...line,
+  ...shiftedFigures(line, shiftOf(ctx, line)),
+});
+
 /** The services that were settled while the wrong figure stood, and all since, oldest first. */
 function linesToReplay(ctx: Context, plan: PreventivePlan, { readAt, wrong }: Amendment): SettledLine[] {
   const lines = ctx
     .find('planOccurrence', 'targetId', plan.targetId)
-    .filter((line): line is SettledLine => line.planId === plan.id && !!line.positionBefore)
+    .flatMap((line) => (line.planId === plan.id ? withPresentFigures(ctx, line) : []))
+    .filter((line): line is SettledLine => !!line.positionBefore)
     .sort((a, b) => a.occurrence - b.occurrence);
   const first = lines.findIndex(
     ({ settledAt, reading }) => settledAt >= readAt || (wrong !== null && reading === wrong),
@@ -79,7 +90,8 @@ function replayLine(ctx: Context, line: SettledLine, both: Both, amendment: Amen
   const { was, is } = both;
   const { settledAt } = line;
   const on = dateIn(settledAt, ctx.organisation.timeZone);
-  const visit = ctx.get('planOccurrence', line.settledWithId);
+  const covering = ctx.get('planOccurrence', line.settledWithId);
+  const visit = covering && withPresentFigures(ctx, covering);
   const kind = line.outcome === 'done' ? 'done' : line.settledWithId ? 'covered' : 'skipped';
   const oldMeter = line.reading ?? shownAt(amendment.before, settledAt);
   const meter =
@@ -106,13 +118,14 @@ function replayLine(ctx: Context, line: SettledLine, both: Both, amendment: Amen
   const excused = line.onTime === true && !isOnTime(line, on, oldMeter);
   ctx.update('planOccurrence', line.id, {
     outcome: counts ? kind : 'withdrawn',
-    reading: line.reading === null ? null : meter,
     dueOn: redated || reached !== undefined ? (originalDueDate({ ...is, meterReachedOn }) ?? on) : line.dueOn,
-    dueMeter: dueMeterOf(is),
     meterReachedOn,
     onTime: kind === 'skipped' ? null : excused || isOnTime(limits, on, meter),
-    positionBefore: positionOf(is),
-    ...limits,
+    onTimeUntil: limits.onTimeUntil,
+    ...shiftedFigures(
+      { ...limits, reading: line.reading === null ? null : meter, dueMeter: dueMeterOf(is), positionBefore: is },
+      -shiftOf(ctx, line),
+    ),
   });
 
   const calendar = workCalendarOf(ctx);
@@ -142,12 +155,16 @@ function replayPlan(ctx: Context, plan: PreventivePlan, amendment: Amendment): P
 
   // A reading that was only added lowers nothing.
   const missed = plan.countsFrom && amendment.wrong !== null ? missedByChanges(ctx, plan) : [];
-  for (const { id, dueOn, meterReachedOn, dueMeter, settledAt } of missed) {
+  for (const { id, dueOn, meterReachedOn, dueMeter, settledAt } of missed.map((line) =>
+    withPresentFigures(ctx, line),
+  )) {
     const neverDue = dueOn === meterReachedOn && shownAt(amendment.after, settledAt ?? '') < (dueMeter ?? 0);
     if (neverDue) ctx.remove('planOccurrence', id);
   }
   const meterReachedOn = reachedAnew(ctx, now, amendment);
-  const amended = ctx.update('preventivePlan', plan.id, { ...positionOf(now.is), meterReachedOn });
+  // It counted from the meter's only reading, which is gone.
+  const awaitsReading = (amendment.after.length === 0 && dueMeterOf(now.is) !== dueMeterOf(plan)) || undefined;
+  const amended = ctx.update('preventivePlan', plan.id, { ...positionOf(now.is), meterReachedOn, awaitsReading });
   const open = meterReachedOn !== undefined && openOccurrenceOf(ctx, amended);
   if (open) ctx.update('planOccurrence', open.id, { meterReachedOn, dueOn: originalDueDate(amended) });
   return amended;

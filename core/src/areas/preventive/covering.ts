@@ -34,10 +34,11 @@ const limitOf = ({ plan, scheduled, dueOn }: Turn): CalendarDate | null =>
   scheduled && dueOn ? laterDate(lastDayOnTime(plan, scheduled), dueOn) : dueOn;
 
 /** The latest day on which the service is done if all goes to plan, since it may wait for a bigger one in turn. */
-function visitDay(turn: Turn, turns: readonly Turn[]): CalendarDate | null {
+function visitDay(turn: Turn, turns: readonly Turn[], today: CalendarDate): CalendarDate | null {
   let day = turn.dueOn;
-  for (const big of turn.opened ? [] : turns.filter((each) => covers(each, turn))) {
-    const bigDay = visitDay(big, turns);
+  const goesAlone = turn.opened || (turn.pressing && !waitOf(turn, turns, today));
+  for (const big of goesAlone ? [] : turns.filter((each) => covers(each, turn))) {
+    const bigDay = visitDay(big, turns, today);
     if (day && bigDay && bigDay <= (limitOf(turn) ?? bigDay)) day = laterDate(day, bigDay);
   }
   return day;
@@ -61,7 +62,7 @@ export function waitOf(small: Turn, turns: readonly Turn[], day: CalendarDate): 
     if (!isNear || !meterAllowsWait(small, big)) continue;
     const limit = limitOf(small);
     const byMeter = big.meter !== null && !big.plan.postponedTo && isMeterNear(big.plan, big.meter);
-    const visitOn = visitDay(big, turns);
+    const visitOn = visitDay(big, turns, day);
     if (limit && visitOn && visitOn > limit && !byMeter) continue;
     const endsOn = limit && visitOn === limit ? addDays(limit, 1) : limit;
     if (!endsOn || day < endsOn) return { big: big.plan, endsOn };

@@ -14,7 +14,7 @@ import { PLAN_TARGETS, type PreventivePlan } from './model';
 import { openOccurrenceOf, openOrderOf, plansOn } from './occurrences';
 import { blankPlan, planFields, planWith, type TypedPlan } from './plan-draft';
 import { originalDueDate } from './plan-due';
-import { dueMeterOf, meterOf } from './plan-meter';
+import { dueMeterOf } from './plan-meter';
 import { isUntouched, orderTitleOf, withdrawOrder } from './plan-orders';
 import { foldCoveredOrders, reviewMachine } from './review';
 import { checkIntervals, COUNTS_HOURS, COUNTS_KM, coveredInTurn } from './routine';
@@ -63,7 +63,7 @@ function checkedPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan): Pr
   const plan = planWith(
     before,
     { ...typed, lastDoneAt },
-    { today: ctx.today, timeZone, meter: meterOf(machine), calendar: workCalendarOf(ctx) },
+    { today: ctx.today, timeZone, machine, calendar: workCalendarOf(ctx) },
   );
   checkIntervals(plan, plan.targetType);
   if (typed.nextDueKm != null && !plan.intervalKm)

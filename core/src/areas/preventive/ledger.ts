@@ -13,6 +13,7 @@ import { originalDueDate } from './plan-due';
 import { dueMeterOf, machineOf, meterMark, meterOf } from './plan-meter';
 import { withoutStamps } from './without-stamps';
 import { workCalendarOf } from '../calendar/work-calendar';
+import { presentMeterNumber } from '../meters/replacements';
 
 export type Line = Fields<'planOccurrence'>;
 
@@ -110,6 +111,7 @@ const blankLine = (plan: PreventivePlan, holder: Holder): Line => ({
   postponeReason: plan.postponedTo && plan.postponeReason,
   recordId: null,
   settledWithId: null,
+  meterNumber: 0,
   ...holderOf(holder),
   ...UNSETTLED,
   ...deadlines(plan),
@@ -127,8 +129,14 @@ export const passedLine = (plan: PreventivePlan, holder: Holder, day: CalendarDa
 });
 
 function bookAsMissed(ctx: Context, plan: PreventivePlan, line: Line, kind: 'due' | 'passed' = 'due'): void {
+  const meterNumber = presentMeterNumber(machineOf(ctx, plan));
   const missed = { outcome: 'missed', orderId: null, settledAt: ctx.now, settledBy: ctx.actor.id } as const;
-  putOccurrence(ctx, derivedId(currentOrderId(plan), line.dueOn ?? '', kind), { ...line, ...missed, checklist: [] });
+  putOccurrence(ctx, derivedId(currentOrderId(plan), line.dueOn ?? '', kind), {
+    ...line,
+    ...missed,
+    checklist: [],
+    meterNumber,
+  });
 }
 
 /** What a service that is already overdue keeps, whatever is changed afterwards. */

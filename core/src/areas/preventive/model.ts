@@ -86,6 +86,8 @@ export interface PreventivePlan extends Stamped, Routine, PlanPosition {
   active: boolean;
   /** The first day in season and in no pause on which the meter stood at the due reading, while that service is unsettled. */
   meterReachedOn: CalendarDate | null;
+  /** Its meter has never been read, so its readings count from zero until the first one moves them. */
+  awaitsReading: boolean;
   /** Why it was last postponed. It holds while `postponedTo` does. */
   postponeReason: string | null;
   /** The ledger holds all that counts before this day, so no earlier date is worked out from the plan. */
@@ -125,6 +127,8 @@ export interface PlanOccurrence extends Stamped, ReasonCode {
   dueOn: CalendarDate | null;
   /** In the target's km or hours. */
   dueMeter: number | null;
+  /** Once it is settled: which of the machine's meters its figures are of. An open line's are of the present one. */
+  meterNumber: number;
   meterReachedOn: CalendarDate | null;
   /** The last date and the highest reading that are still on time. */
   onTimeUntil: CalendarDate | null;
@@ -169,6 +173,7 @@ export const preventiveEntities: EntityTable<PreventiveRecords> = {
     parents: [itsTarget],
     added: {
       ...ANY_DAY,
+      awaitsReading: false,
       meterReachedOn: null,
       postponeReason: null,
       countsFrom: null,
@@ -182,7 +187,7 @@ export const preventiveEntities: EntityTable<PreventiveRecords> = {
     onHome: (db) => db.all('planOccurrence').filter(({ outcome }) => outcome === 'open'),
     parents: [itsTarget],
     historyOnly: true,
-    added: NO_REASON_CODE,
+    added: { ...NO_REASON_CODE, meterNumber: 0 },
     window: {
       dated: { reach: 'results', by: ['settledAt', 'dueOn'] },
       open: { field: 'settledAt', value: null },

@@ -15,6 +15,7 @@ import { lastMeterOf, meterInterval, meterOf } from './plan-meter';
 import { isOlderThanLast, isTooOldToCount, MOST_DAYS_BACK } from './plan-position';
 import { reviewMachine } from './review';
 import { isLatest, settleByRecord, unsettle } from './settle';
+import { onPresentMeter } from '../meters/replacements';
 
 /** The work was done, so its record is kept even if the plan was deleted, or left the author's sight, before it synced. */
 export function planWorkedOn(ctx: Context, id: string): PreventivePlan {
@@ -28,7 +29,8 @@ function movePlan(ctx: Context, plan: PreventivePlan, record: MaintenanceRecord,
   const { doneAt: at, doneBy: by, unitId } = record;
   const { timeZone } = ctx.organisation;
   const on = dateIn(at, timeZone);
-  const meterMoved = (reading ?? meterOf(needMachine(ctx, plan))) > (lastMeterOf(plan) ?? Infinity);
+  const machine = needMachine(ctx, plan);
+  const meterMoved = (onPresentMeter(machine, reading, at) ?? meterOf(machine)) > (lastMeterOf(plan) ?? Infinity);
   const sameDay = lastDoneAt !== null && dateIn(lastDoneAt, timeZone) === on;
   if (isOlderThanLast(plan, at) || (sameDay && !meterMoved)) {
     ctx.notice = coded(

@@ -4,11 +4,12 @@ import * as field from '../../values/fields';
 import { dateIn } from '../../values/zones';
 import type { PreventivePlan } from './model';
 import { addIntervals, hasDateInterval, seriesDateAfter, unmovedDate } from './plan-calendar';
-import { dueMeterOf, meterInterval, type OnMachine } from './plan-meter';
+import { dueMeterOf, isMeterUnread, meterInterval, meterOf, type Machine, type OnMachine } from './plan-meter';
 import { redated, withDate, withDueMeter, withStart } from './plan-position';
 import { BLANK_ROUTINE, routineFields, routineWith } from './routine';
 import type { WorkCalendar } from '../calendar/work-calendar';
 import { nearestRuleDay, ruleDayFrom } from './weekday-rules';
+import { onPresentMeter } from '../meters/replacements';
 
 export const planFields = {
   ...routineFields,
@@ -29,7 +30,7 @@ export type TypedPlan = InferType<ReturnType<typeof field.shape<typeof planField
 export interface PlanSetting {
   today: CalendarDate;
   timeZone: string;
-  meter: number;
+  machine: Machine | undefined;
   calendar: WorkCalendar;
 }
 
@@ -62,6 +63,7 @@ export const blankPlan = (id: string, { targetType, targetId }: OnMachine): Prev
   opensOn: null,
   active: true,
   meterReachedOn: null,
+  awaitsReading: false,
   postponeReason: null,
   countsFrom: null,
   briefChangedAt: null,
@@ -92,7 +94,11 @@ function onRuleDay(plan: PreventivePlan, date: CalendarDate | null, today: Calen
  * reading is taken as it is. Otherwise a new interval counts from the last service, where one is known.
  */
 export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSetting): PreventivePlan {
-  const { today, calendar } = setting;
+  const { today, calendar, machine } = setting;
+  const lastDoneAt = orKept(typed.lastDoneAt, plan.lastDoneAt);
+  // The last service's reading is typed as the meter of that day showed it.
+  const counted = (figure?: number | null) =>
+    figure != null && lastDoneAt ? onPresentMeter(machine, figure, lastDoneAt) : figure;
   let next: PreventivePlan = {
     ...plan,
     ...routineWith(plan, typed),
@@ -100,9 +106,9 @@ export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSe
     contractId: orKept(typed.contractId, plan.contractId),
     coversPlanIds: [...new Set(typed.coversPlanIds ?? plan.coversPlanIds)],
     active: typed.active ?? plan.active,
-    lastDoneAt: orKept(typed.lastDoneAt, plan.lastDoneAt),
-    lastDoneKm: orKept(typed.lastDoneKm, plan.lastDoneKm),
-    lastDoneHours: orKept(typed.lastDoneHours, plan.lastDoneHours),
+    lastDoneAt,
+    lastDoneKm: orKept(counted(typed.lastDoneKm), plan.lastDoneKm),
+    lastDoneHours: orKept(counted(typed.lastDoneHours), plan.lastDoneHours),
   };
   const differs = (...names: (keyof PreventivePlan)[]) =>
     names.some((name) => JSON.stringify(next[name]) !== JSON.stringify(plan[name]));
@@ -136,8 +142,12 @@ export function planWith(plan: PreventivePlan, typed: TypedPlan, setting: PlanSe
   else if (oldMeter !== null) {
     next = withDueMeter(next, oldMeter - (meterInterval(plan) ?? 0) + (meterInterval(next) ?? 0));
   }
+  const hasOwnStart =
+    (typedMeter != null && typedMeter !== oldMeter) || (typed.lastDoneKm ?? typed.lastDoneHours ?? null) !== null;
+  const startsNow = dueMeterOf(next) === null && isMeterUnread(machine);
+  next.awaitsReading = meterInterval(next) !== null && !hasOwnStart && (plan.awaitsReading || startsNow);
   const start = next.lastDoneAt ?? today;
-  next = withStart(next, isCalendarDate(start) ? start : dateIn(start, setting.timeZone), setting.meter, calendar);
+  next = withStart(next, isCalendarDate(start) ? start : dateIn(start, setting.timeZone), meterOf(machine), calendar);
   const onlyDaysOff = plan.scheduledFor && !differs('scheduledFor', 'schedule', 'seasonMonths');
   return onlyDaysOff ? redated({ ...next, nextDueAt: plan.nextDueAt }, calendar, today) : next;
 }

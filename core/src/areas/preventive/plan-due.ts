@@ -1,7 +1,8 @@
 import { addDays, daysBetween, type CalendarDate } from '../../values/dates';
 import type { PreventivePlan } from './model';
 import { firstActiveDay, pauseOn } from './plan-calendar';
-import { dueMeterOf, isMeterNear, roundMeter } from './plan-meter';
+import { dueMeterOf, isMeterNear } from './plan-meter';
+import { roundMeter } from '../meters/replacements';
 
 /** From the most pressing to the least. */
 export const DUE_STATES = ['overdue', 'due', 'soon', 'ok', 'paused', 'stopped'] as const;

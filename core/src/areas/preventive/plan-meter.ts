@@ -2,12 +2,10 @@ import type { Reader } from '../../records/types';
 import type { Equipment } from '../equipment/model';
 import type { Vehicle } from '../fleet/model';
 import type { PreventivePlan, Routine } from './model';
+import { roundMeter } from '../meters/replacements';
 
 export type Machine = Equipment | Vehicle;
 export type OnMachine = Pick<PreventivePlan, 'targetType' | 'targetId'>;
-
-/** Hours have decimals, and 0.1 + 0.2 must still reach 0.3. */
-export const roundMeter = (value: number): number => Math.round(value * 1000) / 1000;
 
 export const machineOf = (db: Reader, { targetType, targetId }: OnMachine): Machine | undefined =>
   db.get(targetType, targetId);
@@ -18,6 +16,9 @@ export const machineName = (machine: Machine): string =>
 /** The odometer of a vehicle or the hour meter of equipment. One that was never read stands at zero. */
 export const meterOf = (machine: Machine | undefined): number =>
   machine && 'plate' in machine ? machine.odometerKm : (machine?.hours ?? 0);
+
+export const isMeterUnread = (machine: Machine | undefined): boolean =>
+  machine && 'plate' in machine ? machine.odometerKm === 0 && !machine.meterReadAt : (machine?.hours ?? null) === null;
 
 export const meterInterval = (plan: Pick<Routine, 'intervalKm' | 'intervalHours'>): number | null =>
   plan.intervalKm ?? plan.intervalHours;

@@ -10,9 +10,10 @@ import {
   unmovedDate,
 } from './plan-calendar';
 import { planDue } from './plan-due';
-import { dueMeterOf, isMeterNear, lastMeterOf, meterInterval, roundMeter } from './plan-meter';
+import { dueMeterOf, isMeterNear, lastMeterOf, meterInterval } from './plan-meter';
 import type { WorkCalendar } from '../calendar/work-calendar';
 import { nearestRuleDay } from './weekday-rules';
+import { roundMeter } from '../meters/replacements';
 
 /** A date further back than this is more likely a slip in its year. */
 export const MOST_DAYS_BACK = 300;
@@ -105,7 +106,7 @@ export function afterWork(plan: PreventivePlan, { at, on, reading }: WorkDone, c
   const interval = meterInterval(plan);
   const byDate = hasDateInterval(plan);
   const nextDate = byDate ? dateAfterWork(plan, plan.nextDueAt ?? on, on) : null;
-  const counted = Math.max(reading, lastMeterOf(plan) ?? 0);
+  const counted = Math.max(reading, lastMeterOf(plan) ?? reading);
   const done = {
     ...settled,
     lastDoneAt: at,

@@ -132,9 +132,15 @@ export function scheduleSentence(routine: Routine): string {
     .join(' ');
 }
 
+/** "1,250 hours", or "250 hours after its first reading". */
+export function dueMeterText(plan: PreventivePlan): string {
+  const amount = meterText(plan.targetType, dueMeterOf(plan) ?? 0);
+  return plan.awaitsReading ? t('{amount} after its first reading', { amount }) : amount;
+}
+
 function dueMarkText(plan: PreventivePlan, dueOn: CalendarDate | null): string {
   const dueMeter = dueMeterOf(plan);
-  const amount = meterText(plan.targetType, dueMeter ?? 0);
+  const amount = dueMeterText(plan);
   if (!dueOn) return t('Due at {amount}', { amount });
   const date = shortDate(dueOn);
   return dueMeter === null ? t('Due {date}', { date }) : t('Due {date} or {amount}', { date, amount });

@@ -47,7 +47,12 @@ function turnOn(cursor: Cursor, day: CalendarDate): Turn {
 
 function isWaiting(small: Cursor, cursors: readonly Cursor[]): boolean {
   const day = openingOf(small);
-  const turns = cursors.filter(({ ended }) => !ended).map((cursor) => turnOn(cursor, day));
+  const turns = cursors.flatMap((cursor) => {
+    if (cursor.ended) return [];
+    const turn = turnOn(cursor, day);
+    const isAbove = cursor.plan.coversPlanIds.includes(small.plan.id);
+    return isAbove && turn.pressing && !isWaiting(cursor, cursors) ? { ...turn, opened: true } : turn;
+  });
   return waitOf(turnOn(small, day), turns, day) !== undefined;
 }
 

@@ -19,10 +19,12 @@ import type { PlanOccurrence, PreventivePlan } from './model';
 import { currentOrderId, openOrderOf } from './occurrences';
 import { hasDateInterval } from './plan-calendar';
 import { originalDueDate } from './plan-due';
-import { machineOf, meterOf } from './plan-meter';
+import { isMeterUnread, machineOf, meterOf } from './plan-meter';
 import { isUntouched, withdrawOrder } from './plan-orders';
 import { afterSkip, afterWork, positionOf, withStart } from './plan-position';
 import { workCalendarOf } from '../calendar/work-calendar';
+import { meterNumberAt, meterShift, onPresentMeter } from '../meters/replacements';
+import { shiftedFigures, startPlansAt } from './meter-changes';
 
 const DONE_WITHOUT_IT = coded('plan.doneWithoutOrder', 'The work was done without it');
 const EARLIER_WORK_REOPENED = coded('plan.earlierWorkReopened', 'The work before it was reopened');
@@ -32,7 +34,7 @@ export interface Service {
   by: string;
   /** Where the machine was then. */
   unitId: string;
-  /** Without one, the meter is taken as it stands. */
+  /** As the meter of that time showed it. Without one, the meter is taken as it stands. */
   reading: number | null;
 }
 
@@ -44,7 +46,11 @@ function close(ctx: Context, plan: PreventivePlan, next: PreventivePlan, line: L
   const { settledAt, settledBy } = line;
   const holder = currentHolder(ctx, plan);
   const dueOn = line.dueOn ?? on;
-  const closed = putOccurrence(ctx, currentOrderId(plan), { ...line, dueOn, positionBefore: positionOf(plan) });
+  const machine = machineOf(ctx, plan);
+  // The history shows the figures of the meter that the machine had when the work was done.
+  const meterNumber = meterNumberAt(machine, settledAt ?? ctx.now);
+  const figures = shiftedFigures({ ...line, positionBefore: positionOf(plan) }, -meterShift(machine, meterNumber));
+  const closed = putOccurrence(ctx, currentOrderId(plan), { ...line, ...figures, dueOn, meterNumber });
   for (const day of unbookedDates(ctx, plan, on)) {
     putOccurrence(ctx, derivedId(closed.id, day), {
       ...passedLine(plan, holder, day),
@@ -69,14 +75,16 @@ function withoutOrder(ctx: Context, plan: PreventivePlan): Line {
 /** Settles the plan as done, and then each smaller plan that it covers. `done` holds those settled by this visit. */
 function settleDone(ctx: Context, plan: PreventivePlan, line: Line, service: Service, done: Set<string>) {
   const on = dateIn(service.at, ctx.organisation.timeZone);
-  const reading = service.reading ?? meterOf(machineOf(ctx, plan));
+  const machine = machineOf(ctx, plan);
+  const given = onPresentMeter(machine, service.reading, service.at);
+  const reading = given ?? meterOf(machine);
   const settled = {
     ...line,
     unitId: line.dueOn && line.dueOn < on ? line.unitId : service.unitId,
     onTime: isOnTime(line, on, reading),
     settledAt: service.at,
     settledBy: service.by,
-    reading: line.dueMeter === null ? service.reading : reading,
+    reading: line.dueMeter === null ? given : reading,
   };
   const visit = close(ctx, plan, afterWork(plan, { at: service.at, on, reading }, workCalendarOf(ctx)), settled, on);
   done.add(plan.id);
@@ -92,11 +100,20 @@ function settleDone(ctx: Context, plan: PreventivePlan, line: Line, service: Ser
   }
 }
 
-export function settleByOrder(ctx: Context, plan: PreventivePlan, service: Service): void {
+/** A service may bring the meter's first reading, from which the plan counts before the service is judged. */
+function readyFor(ctx: Context, plan: PreventivePlan, { reading }: Service): PreventivePlan {
+  if (reading === null || !isMeterUnread(machineOf(ctx, plan))) return plan;
+  startPlansAt(ctx, plan, reading);
+  return ctx.get('preventivePlan', plan.id) ?? plan;
+}
+
+export function settleByOrder(ctx: Context, stored: PreventivePlan, service: Service): void {
+  const plan = readyFor(ctx, stored, service);
   settleDone(ctx, plan, { ...currentLine(ctx, plan), outcome: 'done' }, service, new Set());
 }
 
-export function settleByRecord(ctx: Context, plan: PreventivePlan, service: Service, recordId: string): void {
+export function settleByRecord(ctx: Context, stored: PreventivePlan, service: Service, recordId: string): void {
+  const plan = readyFor(ctx, stored, service);
   const order = openOrderOf(ctx, plan);
   if (order && !isUntouched(ctx, order))
     reject('plan.orderBegun', "Work on this plan's order has begun. Finish that order instead");
@@ -123,7 +140,8 @@ export function unsettle(ctx: Context, line: PlanOccurrence): void {
   const nextOrder = openOrderOf(ctx, plan);
   if (nextOrder) withdrawOrder(ctx, nextOrder, EARLIER_WORK_REOPENED);
   // The plan may have been edited since, so its old position is fitted to the intervals that it has now.
-  const restored = { ...plan, ...line.positionBefore, meterReachedOn: line.meterReachedOn };
+  const figures = shiftedFigures(line, meterShift(machineOf(ctx, plan), line.meterNumber));
+  const restored = { ...plan, ...figures.positionBefore, meterReachedOn: line.meterReachedOn };
   const lostItsDates = !hasDateInterval(plan) && line.occurrence > 1;
   const started = withStart(
     lostItsDates ? { ...restored, scheduledFor: null } : restored,
@@ -149,6 +167,6 @@ export function unsettle(ctx: Context, line: PlanOccurrence): void {
     } else ctx.remove('planOccurrence', other.id);
   }
   if (line.orderId)
-    ctx.update('planOccurrence', line.id, { ...UNSETTLED, dueOn: originalDueDate(fitted) && line.dueOn });
+    ctx.update('planOccurrence', line.id, { ...figures, ...UNSETTLED, dueOn: originalDueDate(fitted) && line.dueOn });
   else ctx.remove('planOccurrence', line.id);
 }

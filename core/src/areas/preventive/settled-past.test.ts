@@ -70,6 +70,7 @@ describe('a plan that is overdue by its meter', () => {
     ['the end of its season', (world) => world.goTo('2027-04-10')],
   ])('stays so through %s', (_, happen) => {
     const world = new PumpWorld();
+    world.read(0);
     const plan = world.addPlan({ intervalHours: 100, seasonMonths: [3, 5] });
     world.read(130);
     happen(world, plan);
@@ -80,6 +81,7 @@ describe('a plan that is overdue by its meter', () => {
 
   test('fell due on the day of a reading that is typed in later', () => {
     const world = new PumpWorld();
+    world.read(0);
     world.addPlan({ intervalHours: 100 });
     world.goTo('2027-03-20');
     world.read(180);

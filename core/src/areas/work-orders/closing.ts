@@ -13,7 +13,7 @@ import { isTooOldToCount, MOST_DAYS_BACK } from '../preventive/plan-position';
 import { reviewMachine } from '../preventive/review';
 import { isLatest, settleAsSkipped, settleByOrder, unsettle, type Service } from '../preventive/settle';
 import { isUnaware, sawOlderCopy, tellManagers } from './late-work';
-import { oldDateDoubt, recordOrder, voidRecord } from './maintenance-records';
+import { oldDateDoubt, recordOrder, timeOfWork, voidRecord } from './maintenance-records';
 import { DATE_DONE, type WorkOrder } from './model';
 import { orderUnitAt } from './order-facts';
 import { setOrderStatus } from './order-writes';
@@ -60,7 +60,7 @@ export function checkedWork(
   const obstacle = order.planId && checklistObstacle(ctx, order);
   if (obstacle && !missedNewSteps(ctx, order)) reject(obstacle);
   if (obstacle) tellManagers(ctx, order, 'checklist', true);
-  const at = ctx.pastInstant(doneAt, DATE_DONE);
+  const at = timeOfWork(ctx, order, doneAt, reading);
   return { at, by, reading, unitId: orderUnitAt(order, at) };
 }
 

@@ -18,6 +18,7 @@ import { DATE_DONE, TARGETS, WORK_KINDS, type MaintenanceRecord, type Target, ty
 import { withoutMachine } from './service-title';
 import { storedTitle } from './system-text';
 import { needTarget } from './targets';
+import { timeOnOldMeter } from '../meters/replacements';
 
 // Old paper sheets are typed up too, so only a date in another era is surely a slip.
 const MOST_DAYS_OF_HISTORY = 20 * 365;
@@ -27,6 +28,17 @@ export function oldDateDoubt(ctx: Context, typed: string | null | undefined, mos
   return daysBetween(day, ctx.today) > mostDays
     ? t('The work is dated {day}. Check the year.', { day: longDate(day) })
     : null;
+}
+
+/** When work was done. On a day that its machine's meter was replaced, its reading tells whether before or after. */
+export function timeOfWork(
+  ctx: Context,
+  { targetType, targetId }: Pick<WorkOrder, 'targetType' | 'targetId'>,
+  doneAt: string | null | undefined,
+  reading: number | null | undefined,
+): Instant {
+  const machine = targetType === 'equipment' || targetType === 'vehicle' ? ctx.get(targetType, targetId) : undefined;
+  return timeOnOldMeter(machine, doneAt, reading, ctx.organisation.timeZone) ?? ctx.pastInstant(doneAt, DATE_DONE);
 }
 
 export function voidRecord(ctx: Context, record: MaintenanceRecord): void {
@@ -93,7 +105,7 @@ function unitOfWork(ctx: Context, targetType: Target, targetId: string, at: Inst
 export function addRecord(ctx: Context, id: string, work: InferType<typeof typedWork>): MaintenanceRecord {
   const { targetType, targetId, kind = 'corrective', title, doneAt, odometerKm, hours, costCents, notes } = work;
   const formerUnitId = targetType === 'asset' ? undefined : unitBeforeLosing(ctx, { targetType, targetId });
-  const at = ctx.pastInstant(doneAt, DATE_DONE);
+  const at = timeOfWork(ctx, work, doneAt, odometerKm ?? hours);
   return ctx.create('maintenanceRecord', id, {
     targetType,
     targetId,
