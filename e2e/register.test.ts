@@ -41,7 +41,7 @@ test('a transfer is filled by camera, outlives a reload without a network, and p
     const person = await visitAs(browser, admin, '/transfers');
     person.page.on('dialog', (dialog) => void dialog.accept());
     await person.goOffline();
-    await person.tap('New transfer');
+    await person.tap('Move assets');
     await person.sees(/^1 asset\b/);
     await person.fill({ 'Tag or code': '002\n', 'Room at the destination (optional)': 'Cellar' });
     await person.tap('Unit B');
@@ -66,15 +66,15 @@ test('a draft waits while another transfer is sent, and is gone once discarded',
   await person.fill({ 'Tag or code': '001\n' });
   await person.sees(/^1 asset\b/);
   await person.open(`/assets/${ids[1]}`);
-  for (const name of ['Transfer', 'Unit B', 'Send transfer']) await person.tap(name);
+  for (const name of ['Move', 'Unit B', 'Send transfer']) await person.tap(name);
   await person.sees('Transfer #1');
 
   await person.open('/transfers');
-  await person.tap('New transfer');
+  await person.tap('Move assets');
   await person.sees('001 Pump');
   await person.tap('Back');
   await person.sees(/^Discard/);
-  for (const name of ['Discard', 'New transfer']) await person.tap(name);
+  for (const name of ['Discard', 'Move assets']) await person.tap(name);
   await person.sees('Nothing is on this transfer yet');
 });
 

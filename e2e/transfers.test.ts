@@ -24,7 +24,7 @@ test('ten chairs are sent with receipt while offline; the destination receives n
   const receiver = await app.visit(await admin.invite('technician', [unitB]));
 
   await sender.goOffline();
-  await sender.tap('New transfer');
+  await sender.tap('Move assets');
   await sender.tap('Unit B');
   await sender.tap('Send with receipt');
   await sender.field('Tag or code').pressSequentially(`${tags[0]}\n${tags[0]}\n`);
@@ -101,7 +101,7 @@ test('"Move everything" empties one room, and a selection is sent and recalled',
   await person.tap('Back');
   await person.tap('Select');
   await person.tap('Select all');
-  await person.tap('Transfer');
+  await person.tap('Move');
   await person.tap('Unit B');
   await person.tap('Send with receipt');
   await person.tap('Send transfer');

@@ -29,6 +29,8 @@ describe('a signature', () => {
     (drawing) => expect(problem(drawing)).not.toBeNull(),
   );
 
+  it('says plainly why it is refused', () => expect(problem('M1')?.code).toBe('signature.notDrawing'));
+
   it('prints a typed name as text', () => {
     expect(problem(null)).toBeNull();
     expect(signatureHtml({ name: '<b>Ana', drawing: null }).markup).toContain('&lt;b&gt;Ana');

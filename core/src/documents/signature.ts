@@ -27,7 +27,7 @@ export const signatureField = field
     name: field.filledText("Signer's name").required(),
     drawing: field
       .text('Signature', MAX_DRAWING_LENGTH)
-      .matches(DRAWING, coded('signature.notDrawing', 'The signature must be a drawing'))
+      .matches(DRAWING, { message: coded('signature.notDrawing', 'The signature must be a drawing') })
       .nullable()
       .defined(),
   })

@@ -1,7 +1,6 @@
 import {
   assetCount,
   correctionsOf,
-  countDocument,
   countTitle,
   roomCorrectionsOf,
   t,
@@ -10,12 +9,16 @@ import {
   type Finding,
   type Stocktake,
 } from '@fmm/core';
+import { useState } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
+import { usePaper } from '../../hooks/papers/usePaper';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useOrganisation, useRecords, useRoleMay } from '../../hooks/useRecords';
 import { ExportButtons } from '../documents/ExportButtons';
+import { PaperSection } from '../papers/PaperSection';
 import { ButtonRow } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
 
 interface CountActionsProps {
   count: Stocktake;
@@ -25,9 +28,9 @@ interface CountActionsProps {
 
 export function CountExport({ count }: { count: Stocktake }) {
   const db = useRecords();
-  const organisation = useOrganisation();
+  const { printable } = usePaper('stocktake', count);
   const name = `${countTitle(count).replace('#', '')} ${unitName(db, count.unitId)}`;
-  return <ExportButtons name={name} document={() => countDocument(db, count, organisation)} />;
+  return <ExportButtons name={name} document={printable} />;
 }
 
 /** The next step of a count: scan and close while it is open, and then accept its corrections. */
@@ -37,6 +40,9 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
   const may = useRoleMay();
   const { confirm } = useFeedback();
   const { perform } = useChanges();
+  const { signed, maySign } = usePaper('stocktake', count);
+  const { movesNeedReceipt } = useOrganisation();
+  const [showsPaper, setShowsPaper] = useState(false);
   const { id } = count;
   const open = count.status === 'open';
   const assetIds = !open && may('stocktake accept') ? correctionsOf(db, count, findings) : [];
@@ -60,7 +66,8 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
         confirm: t('Accept'),
       })
     ) {
-      await perform(t('{count, plural, one {# asset} other {# assets}} moved', { count: assetIds.length }), [
+      const moved = t('{count, plural, one {# asset} other {# assets}} moved', { count: assetIds.length });
+      await perform(movesNeedReceipt ? t('Sent. The destination has to confirm it.') : moved, [
         'stocktake accept',
         id,
         { assetIds },
@@ -78,24 +85,37 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
       await perform(t('Rooms corrected'), ['stocktake correctRooms', id, { assetIds: inOtherRooms }]);
   };
   return (
-    <ButtonRow
-      actions={[
-        open &&
-          may('stocktake scan') && {
-            label: t('Scan'),
-            icon: 'scan',
+    <>
+      {' '}
+      <ButtonRow
+        actions={[
+          open &&
+            may('stocktake scan') && {
+              label: t('Scan'),
+              icon: 'scan',
+              kind: 'primary',
+              onPress: () => nav.navigate('StocktakeScan', { id }),
+            },
+          open && may('stocktake close') && { label: t('Close count'), icon: 'lock-closed-outline', onPress: close },
+          assetIds.length > 0 && {
+            label: t('Accept {count, plural, one {# correction} other {# corrections}}', { count: assetIds.length }),
+            icon: 'swap-horizontal',
             kind: 'primary',
-            onPress: () => nav.navigate('StocktakeScan', { id }),
+            onPress: accept,
           },
-        open && may('stocktake close') && { label: t('Close count'), icon: 'lock-closed-outline', onPress: close },
-        assetIds.length > 0 && {
-          label: t('Accept {count, plural, one {# correction} other {# corrections}}', { count: assetIds.length }),
-          icon: 'swap-horizontal',
-          kind: 'primary',
-          onPress: accept,
-        },
-        inOtherRooms.length > 0 && { label: roomsLabel, icon: 'location-outline', onPress: correctRooms },
-      ]}
-    />
+          inOtherRooms.length > 0 && { label: roomsLabel, icon: 'location-outline', onPress: correctRooms },
+          (!!signed || maySign) && {
+            label: signed ? t('Signed paper') : t('Sign'),
+            icon: 'create-outline',
+            onPress: () => setShowsPaper(true),
+          },
+        ]}
+      />
+      {showsPaper && (
+        <Sheet title={countTitle(count)} onClose={() => setShowsPaper(false)} footer={<CountExport count={count} />}>
+          <PaperSection kind="stocktake" source={count} />
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -123,6 +123,8 @@ function TransferForm({ draft, selected, from, everything, ask, ...given }: Tran
         returnBy: null,
         withReceipt: false,
         ...asked,
+        // The form has no field for an earlier date that was asked for.
+        movedAt: null,
       },
   );
   const toPayload = (values: object) => ({ ...values, assetIds: load.assetIds }) as Payload<'transfer create'>;

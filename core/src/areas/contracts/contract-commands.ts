@@ -37,7 +37,9 @@ export const createContract = command({
     originalValueCents: contractFields.originalValueCents.required(),
     currency: field
       .text('Currency', 3)
-      .matches(/^[A-Z]{3}$/, coded('contract.badCurrency', 'Currency must be a three-letter code such as EUR'))
+      .matches(/^[A-Z]{3}$/, {
+        message: coded('contract.badCurrency', 'Currency must be a three-letter code such as EUR'),
+      })
       .nullable(),
     status: field.choice('Status', CONTRACT_STATUSES),
   }),

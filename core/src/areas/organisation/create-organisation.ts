@@ -21,9 +21,9 @@ const organisationFields = {
       coded('organisation.badTimeZone', 'Time zone must be a name such as Europe/Lisbon'),
       (name) => name == null || isTimeZone(name),
     ),
-  currency: field
-    .text('Currency', 3)
-    .matches(/^[A-Z]{3}$/, coded('organisation.badCurrency', 'Currency must be a three-letter code such as EUR')),
+  currency: field.text('Currency', 3).matches(/^[A-Z]{3}$/, {
+    message: coded('organisation.badCurrency', 'Currency must be a three-letter code such as EUR'),
+  }),
   language: languageField,
 };
 

@@ -42,12 +42,9 @@ export const withoutAccess = ({ active, deactivations }: User) => ({
   deactivations: deactivations + Number(active),
 });
 
-export const emailField = field
-  .text('E-mail', 254)
-  .matches(
-    /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/,
-    coded('user.badEmail', 'E-mail must be an address such as name@example.org'),
-  );
+export const emailField = field.text('E-mail', 254).matches(/^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/, {
+  message: coded('user.badEmail', 'E-mail must be an address such as name@example.org'),
+});
 
 export function keepAnAdmin(ctx: Context): void {
   const hasAdmin = ctx.find('user', 'role', 'admin').some((user) => user.active && user.joinedAt);

@@ -17,9 +17,9 @@ const MOST_SIGNATURES = 10;
 const paperFields = field.shape({
   kind: field.choice('Kind', PAPER_KINDS).required(),
   // What the signer's device showed. The organisation may have changed these by the time the op arrives.
-  locale: field
-    .text('Language', 20)
-    .matches(/^[a-z]{2,3}(-([A-Z]{2}|\d{3}))?$/, coded('paper.badLocale', 'Language must be a tag such as pt-BR')),
+  locale: field.text('Language', 20).matches(/^[a-z]{2,3}(-([A-Z]{2}|\d{3}))?$/, {
+    message: coded('paper.badLocale', 'Language must be a tag such as pt-BR'),
+  }),
   crestId: field.id('Crest').nullable(),
   wordingId: field.id('Wording').nullable(),
 });

@@ -29,7 +29,7 @@ export const setLetterhead = command({
     part: field.choice('Kind', ['crest', ...PAPER_KINDS] as const).required(),
     image: field
       .text('Crest', LONGEST_CREST)
-      .matches(PICTURE, coded('crest.notPicture', 'The crest must be a JPEG or PNG picture'))
+      .matches(PICTURE, { message: coded('crest.notPicture', 'The crest must be a JPEG or PNG picture') })
       .nullable(),
     text: field.text('Wording', field.LONG_TEXT).nullable(),
   }),
