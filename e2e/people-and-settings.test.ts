@@ -90,11 +90,14 @@ test('a unit is added, renamed and archived, but not while it holds something', 
   await person.fill({ Name: 'Annex' });
   await person.tap('Save');
   await person.tap('Annex');
+  await person.tap('Edit');
   await person.fill({ Name: 'Old annex' });
   await person.tap('Save');
-  await person.tap('Old annex');
+  await person.tap('Edit');
   await person.tap('Archive unit');
+  await person.tap('Back');
   await person.tap('Unit A');
+  await person.tap('Edit');
   await person.sees("Unit A can't be archived while it holds 1 asset");
   await expect
     .poll(async () => (await admin.records()).all('unit').filter((unit) => unit.archivedAt))

@@ -1,4 +1,4 @@
-import { seesEveryUnit, unitList } from '@fmm/core';
+import { seesUnit, unitList } from '@fmm/core';
 import { useMemo } from 'react';
 import type { Option } from '../types/look';
 import { useRecords } from './useRecords';
@@ -12,7 +12,7 @@ export function useUnitOptions(which: 'all' | 'own'): Option[] {
     () =>
       units
         .filter(({ archivedAt }) => !archivedAt)
-        .filter(({ id }) => which === 'all' || seesEveryUnit(role) || unitIds.includes(id))
+        .filter(({ id }) => which === 'all' || seesUnit({ role, unitIds }, id))
         .map(({ id, name }) => ({ value: id, label: name })),
     [units, which, role, unitIds],
   );

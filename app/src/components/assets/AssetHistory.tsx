@@ -15,6 +15,7 @@ import {
 } from '@fmm/core';
 import { useMemo } from 'react';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useCustodyEntry } from '../../hooks/custody/useCustodyEntry';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
@@ -60,6 +61,7 @@ export function AssetHistory({ asset }: { asset: Asset }) {
   const db = useRecords();
   const format = useFormat();
   const undo = useUndo(asset);
+  const custodyEntry = useCustodyEntry();
   const events = useMemo(() => assetHistory(db, asset.id), [db, asset.id]);
   const byline = (userId: string, at: string) => dotted(userName(db, userId), format.time(at));
 
@@ -106,6 +108,7 @@ export function AssetHistory({ asset }: { asset: Asset }) {
         pending: db.isPending('roomChange', id),
       };
     }
+    if (event.kind === 'custody') return custodyEntry(event);
     if (event.kind === 'status') {
       const { id, to, userId } = event.change;
       const { label, tone } = assetBadge(to as AssetStatus);

@@ -6,6 +6,7 @@ import { useChanges } from '../../hooks/useChanges';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
 import { newId } from '../../utils/new-id';
+import { NextCustodianField } from '../custody/CustodianField';
 import { DateField, useFormField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { RoomOfUnitField } from '../rooms/RoomField';
@@ -63,6 +64,7 @@ export function MoveSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
       <DestinationField fromUnitId={asset.unitId} of="moves" />
       <ReasonField />
       <RoomOfUnitField unitField="toUnitId" label={t('Room (optional)')} />
+      <NextCustodianField />
       <ReturnField tucked={!expanded} />
       <ReceiptField tucked={!expanded} />
       {expanded ? (

@@ -1,11 +1,13 @@
-import { ASSET_STATE_NAMES, CONDITION_NAMES, REGISTER_ORDERS, t, type RegisterFilters } from '@fmm/core';
+import { ASSET_STATE_NAMES, CONDITION_NAMES, REGISTER_ORDERS, t, unitName, type RegisterFilters } from '@fmm/core';
 import type { Register } from '../../hooks/assets/useRegister';
+import { useRecords } from '../../hooks/useRecords';
 import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
+import { CustodianFilter } from '../custody/custodian-pills';
 import { UnitFilter } from '../organisation/UnitFilter';
 import { RoomFilter } from '../rooms/RoomFilter';
 import { FilterPill } from '../ui/OptionSheet';
-import { PillBar, Pills } from '../ui/Pills';
+import { Pill, PillBar, Pills } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 
 const orders = () => Object.entries(REGISTER_ORDERS).map(([value, { label }]) => ({ value, label: t(label) }));
@@ -20,6 +22,8 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
   const states = optionsFrom(ASSET_STATE_NAMES)
     .map((option) => ({ ...option, count: register.counts[option.value] }))
     .filter(({ value, count }) => count > 0 || value === filters.status);
+  const db = useRecords();
+  const { boundFor, lentBy } = filters;
   const { tablet } = useWidthClass();
   const statePills = (
     <Pills
@@ -32,6 +36,23 @@ export function RegisterFilterBar({ register, filters, onChange }: RegisterFilte
     <>
       <UnitFilter value={filters.unit} onChange={(unit) => onChange({ unit })} />
       <RoomFilter unitId={filters.unit} value={filters.room} onChange={(room) => onChange({ room })} />
+      {!!boundFor && (
+        <Pill
+          selected
+          icon="close"
+          label={t('On its way to {unit}', { unit: unitName(db, boundFor) })}
+          onPress={() => onChange({ boundFor: undefined })}
+        />
+      )}
+      {!!lentBy && (
+        <Pill
+          selected
+          icon="close"
+          label={t('Borrowed from {lender}', { lender: unitName(db, lentBy) })}
+          onPress={() => onChange({ lentBy: undefined })}
+        />
+      )}
+      <CustodianFilter value={filters.custodian} onChange={(custodian) => onChange({ custodian })} />
       {register.categories.length > 0 && (
         <FilterPill
           label={t('Category')}

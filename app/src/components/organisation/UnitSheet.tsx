@@ -1,7 +1,6 @@
 import { commands, t, type Unit } from '@fmm/core';
 import { useFormikContext } from 'formik';
 import { useChanges } from '../../hooks/useChanges';
-import { useNav } from '../../hooks/useNav';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { formValues } from '../../utils/form-values';
 import { TextField } from '../form/fields';
@@ -11,22 +10,16 @@ import { Text } from '../ui/Text';
 
 const FIELDS = ['name', 'address'] as const;
 
-/** These close the sheet, so they are offered only while nothing typed would be lost. */
-function UnitActions({ unit: { id, archivedAt }, onDone }: { unit: Unit; onDone: () => void }) {
-  const nav = useNav();
+/** This closes the sheet, so it is offered only while nothing typed would be lost. */
+function Archiving({ unit: { id, archivedAt }, onDone }: { unit: Unit; onDone: () => void }) {
   const { perform, objection } = useChanges();
   if (useFormikContext().dirty) return null;
   const intent = [archivedAt ? 'unit restore' : 'unit archive', id, {}] as const;
   const reason = objection(intent);
-  const showAssets = () => {
-    onDone();
-    nav.navigate('Assets', { unit: id });
-  };
   return (
     <>
       <ButtonRow
         actions={[
-          !archivedAt && { label: t('Show its assets'), icon: 'cube-outline', onPress: showAssets },
           !reason && {
             label: archivedAt ? t('Restore unit') : t('Archive unit'),
             icon: 'archive-outline',
@@ -44,7 +37,7 @@ function UnitActions({ unit: { id, archivedAt }, onDone }: { unit: Unit; onDone:
   );
 }
 
-export function UnitSheet({ unitId, onClose }: { unitId: string | undefined; onClose: () => void }) {
+export function UnitSheet({ unitId, onClose }: { unitId?: string; onClose: () => void }) {
   const { save } = useChanges();
   const { record, initial, intentFor } = useRecordForm('unit', unitId, (stored) => formValues(FIELDS, stored ?? {}));
   return (
@@ -57,7 +50,7 @@ export function UnitSheet({ unitId, onClose }: { unitId: string | undefined; onC
     >
       <TextField name="name" label={t('Name')} />
       <TextField name="address" label={t('Address')} />
-      {record && <UnitActions unit={record} onDone={onClose} />}
+      {record && <Archiving unit={record} onDone={onClose} />}
     </FormSheet>
   );
 }

@@ -13,12 +13,14 @@ import {
   type Intent,
   type Stocktake,
 } from '@fmm/core';
+import { useState } from 'react';
 import { useChanges } from '../../hooks/useChanges';
 import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import type { Action } from '../../types/look';
 import { dotted, optionsFrom } from '../../utils/lists';
+import { NextCustodianPill } from '../custody/custodian-pills';
 import { ButtonRow } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { InfoRow } from '../ui/InfoRow';
@@ -40,6 +42,7 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
   const format = useFormat();
   const { allows, perform } = useChanges();
   const may = useRoleMay();
+  const [custodianId, setCustodianId] = useState<string>();
   const { id, status, unitId } = count;
   const { outcome, code, seenAt, seenBy, listedUnitId, movementId } = finding;
   const asset = db.get('asset', finding.assetId);
@@ -79,7 +82,7 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
       change({ label: t('Accept correction'), kind: 'primary' }, t('Moved to {unit}', { unit: unitName(db, unitId) }), [
         'stocktake accept',
         id,
-        { assetIds: [asset.id] },
+        { assetIds: [asset.id], custodianId },
       ]),
     asset &&
       isInAnotherRoom(db, count, finding) &&
@@ -129,6 +132,9 @@ export function FindingSheet({ count, finding, onClose }: FindingSheetProps) {
           label={t('Condition')}
           value={finding.condition && t(CONDITION_NAMES[finding.condition])}
         />
+      )}
+      {awaitsCorrection && !obstacle && status === 'closed' && may('stocktake accept') && (
+        <NextCustodianPill value={custodianId} onChange={setCustodianId} />
       )}
       {obstacle && <Callout tone="amber">{t(obstacle)}</Callout>}
       {awaitsCorrection && !obstacle && status === 'open' && (

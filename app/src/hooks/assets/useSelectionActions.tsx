@@ -5,6 +5,7 @@ import { EditManySheet } from '../../components/assets/EditManySheet';
 import { WriteOffSheet } from '../../components/write-offs/WriteOffSheet';
 import type { Action, Optional } from '../../types/look';
 import { handOff } from '../../utils/hand-off';
+import { useHandOver } from '../custody/useHandOver';
 import { useMakeEquipment } from '../equipment/useMakeEquipment';
 import { useNav } from '../useNav';
 import { useRoleMay } from '../useRecords';
@@ -14,6 +15,7 @@ export function useSelectionActions() {
   const nav = useNav();
   const may = useRoleMay();
   const makeEquipment = useMakeEquipment();
+  const handOver = useHandOver();
   const [sheet, setSheet] = useState<ReactNode>(null);
   const close = () => setSheet(null);
 
@@ -26,6 +28,7 @@ export function useSelectionActions() {
         nav.navigate('TransferForm', { selection: handOff(ids) });
       },
     },
+    handOver(ids, done),
     may('asset updateMany') && {
       label: t('Edit'),
       onPress: () => setSheet(<EditManySheet assetIds={ids} onSaved={done} onClose={close} />),

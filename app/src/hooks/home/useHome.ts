@@ -2,6 +2,7 @@ import type { HomePart } from '../../types/home';
 import { present } from '../../utils/lists';
 import { useAssetsHome } from '../assets/useAssetsHome';
 import { useContractsHome } from '../contracts/useContractsHome';
+import { useCustodyHome } from '../custody/useCustodyHome';
 import { useEquipmentHome } from '../equipment/useEquipmentHome';
 import { useFleetHome } from '../fleet/useFleetHome';
 import { useOperationsHome } from '../operations/useOperationsHome';
@@ -21,6 +22,7 @@ export function useHome() {
     useAssetsHome(),
     useRequestsHome(),
     useStocktakesHome(),
+    useCustodyHome(),
     useWriteOffsHome(),
     useEquipmentHome(),
     useAgendaHome(),

@@ -1,4 +1,4 @@
-import { everyUser, isAdmin, openUnits, seesEveryUnit, supportInbox, t, unitCount } from '@fmm/core';
+import { everyUser, isAdmin, openUnits, seesEveryUnit, seesUnit, supportInbox, t, unitCount } from '@fmm/core';
 import type { HomePart } from '../../types/home';
 import { useWaitingInvitations } from '../accounts/useWaitingInvitations';
 import { useNav } from '../useNav';
@@ -35,7 +35,15 @@ export function useOrganisationHome(): HomePart {
     tone: 'violet' as const,
     onPress: openSettings,
   };
-  if (!isAdmin(db.actor)) return { rows: [noUnits, invited], tiles: [settings] };
+  const units = {
+    label: t('Units'),
+    detail: unitCount(openUnits(db).filter(({ id }) => seesUnit(db.actor, id)).length),
+    icon: 'business',
+    tone: 'green',
+    group: 'organisation',
+    opens: 'Units',
+  } as const;
+  if (!isAdmin(db.actor)) return { rows: [noUnits, invited], tiles: [!noUnits && units, settings] };
 
   const users = everyUser(db);
   const [leaver, ...others] = users.filter((user) => user.deletionRequestedAt);
@@ -73,14 +81,7 @@ export function useOrganisationHome(): HomePart {
         opens: 'Users',
         waiting: others.length + Number(!!leaver),
       },
-      {
-        label: t('Units'),
-        detail: unitCount(openUnits(db).length),
-        icon: 'business',
-        tone: 'green',
-        group: 'organisation',
-        opens: 'Units',
-      },
+      units,
       {
         label: t('Audit log'),
         detail: t('Who changed what'),

@@ -1,4 +1,4 @@
-import { assetCount, t, type Intent } from '@fmm/core';
+import { assetCount, t, type Intent, type Payload } from '@fmm/core';
 import { useFeedback, type TextQuestion } from '../../context/FeedbackContext';
 import type { Action } from '../../types/look';
 import { useChanges } from '../useChanges';
@@ -40,14 +40,20 @@ const WORDINGS: Record<Verb, (count: number) => Wording> = {
 
 const OPS = { receive: 'transfer receive', refuse: 'transfer refuse', recall: 'transfer recall' } as const;
 
-export const answerIntent = (verb: Verb, transferId: string, assetIds: string[], note?: string): Intent => [
-  OPS[verb],
-  transferId,
-  { assetIds, note },
-];
+export const answerIntent = (
+  verb: Verb,
+  transferId: string,
+  assetIds: string[],
+  more?: Pick<Payload<'transfer receive'>, 'note' | 'custodianId'>,
+): Intent => [OPS[verb], transferId, { assetIds, ...more }];
 
 /** Gives the button that receives, refuses or recalls these assets of a transfer. */
-export function useAnswers(transferId: string, assetIds: string[], onAnswered: () => void): (verb: Verb) => Action {
+export function useAnswers(
+  transferId: string,
+  assetIds: string[],
+  onAnswered: () => void,
+  custodianId?: string | null,
+): (verb: Verb) => Action {
   const { perform } = useChanges();
   const { ask } = useFeedback();
   return (verb) => {
@@ -55,7 +61,10 @@ export function useAnswers(transferId: string, assetIds: string[], onAnswered: (
     const onPress = async () => {
       const note = question ? await ask(question) : undefined;
       if (note === null) return;
-      if (await perform(done, answerIntent(verb, transferId, assetIds, note))) onAnswered();
+      if (
+        await perform(done, answerIntent(verb, transferId, assetIds, verb === 'receive' ? { custodianId } : { note }))
+      )
+        onAnswered();
     };
     return { label, kind, onPress };
   };

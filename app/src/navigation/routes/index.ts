@@ -1,6 +1,7 @@
 import type { RouteTable } from '../route';
 import { assetRoutes, type AssetRoutes } from './assets';
 import { contractRoutes, type ContractRoutes } from './contracts';
+import { custodyRoutes, type CustodyRoutes } from './custody';
 import { equipmentRoutes, type EquipmentRoutes } from './equipment';
 import { fleetRoutes, type FleetRoutes } from './fleet';
 import { generalRoutes, type GeneralRoutes } from './general';
@@ -17,6 +18,7 @@ import { workOrderRoutes, type WorkOrderRoutes } from './work-orders';
 /** Every screen's name and parameters. A path must not be one of the server's routes. */
 export type Routes = GeneralRoutes &
   AssetRoutes &
+  CustodyRoutes &
   RegisterRoutes &
   RequestRoutes &
   InventoryRoutes &
@@ -33,6 +35,7 @@ export type Routes = GeneralRoutes &
 export const routes: RouteTable<Routes> = {
   ...generalRoutes,
   ...assetRoutes,
+  ...custodyRoutes,
   ...registerRoutes,
   ...requestRoutes,
   ...inventoryRoutes,

@@ -10,7 +10,7 @@ export type InventoryRoutes = {
   /** `selection` is a key from `handOff`. */
   Labels: { selection?: string; asset?: string; unit?: string } | undefined;
   Campaign: { id: string; show?: string };
-  Stocktakes: undefined;
+  Stocktakes: { unit?: string } | undefined;
   Stocktake: { id: string; show?: string };
   StocktakeScan: { id: string };
 };

@@ -9,6 +9,7 @@ import { MissingAsset } from '../../components/assets/MissingAsset';
 import { MoveSheet } from '../../components/assets/MoveSheet';
 import { StatusSheet } from '../../components/assets/StatusSheet';
 import { Attachments } from '../../components/attachments/Attachments';
+import { HolderRow } from '../../components/custody/HolderRow';
 import { LinkedEquipment } from '../../components/equipment/LinkedEquipment';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { useLeave } from '../../components/frames/TopBar';
@@ -18,6 +19,7 @@ import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { TargetOrders } from '../../components/work-orders/TargetOrders';
 import { AssetDisposal } from '../../components/write-offs/AssetDisposal';
+import { useHandOver } from '../../hooks/custody/useHandOver';
 import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useChanges } from '../../hooks/useChanges';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
@@ -40,6 +42,7 @@ export function AssetDetail({ id }: { id: string }) {
   const format = useFormat();
   const today = useToday();
   const { allows } = useChanges();
+  const handOver = useHandOver();
   const deleteTool = useDeleteTool('asset', id, useLeave());
   // The first time, history and orders have to be looked for among all that the device holds.
   const painted = useAfterPaint();
@@ -64,6 +67,7 @@ export function AssetDetail({ id }: { id: string }) {
       ]}
       actions={[
         movable && { label: t('Move'), icon: 'swap-horizontal', kind: 'primary', onPress: () => setSheet('move') },
+        held && !asset.disposedAt && handOver([id]),
         held && !asset.disposedAt && { label: t('Status'), icon: 'flag-outline', onPress: () => setSheet('status') },
       ]}
     >
@@ -75,8 +79,14 @@ export function AssetDetail({ id }: { id: string }) {
           <>
             <Section title={t('Details')} icon="information">
               {title !== asset.name && <InfoRow icon="reader-outline" label={t('Name')} value={asset.name} />}
-              <InfoRow icon="business-outline" label={t('Unit')} value={unitName(db, asset.unitId)} />
+              <InfoRow
+                icon="business-outline"
+                label={t('Unit')}
+                value={unitName(db, asset.unitId)}
+                onPress={() => nav.push('Unit', { id: asset.unitId })}
+              />
               <InfoRow icon="location-outline" label={t('Room')} value={asset.location} />
+              <HolderRow asset={asset} />
               <InfoRow icon="pricetag-outline" label={t('Category')} value={asset.category} />
               <InfoRow icon="barcode-outline" label={t('Serial number')} value={asset.serial} />
               <InfoRow icon="calendar-outline" label={t('Acquired')} value={format.date(asset.acquiredAt)} />

@@ -27,6 +27,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
+import type { ScreenProps } from '../../navigation/routes';
 
 function StartSheet({ onClose }: { onClose: () => void }) {
   const startCount = useStartCount();
@@ -69,11 +70,12 @@ function resultParts(
   };
 }
 
-export function StocktakeListScreen() {
+export function StocktakeListScreen({ route }: ScreenProps<'Stocktakes'>) {
   const db = useRecords();
   const nav = useNav();
   const format = useFormat();
-  const [unit, setUnit] = useState<string>();
+  const unit = route.params?.unit;
+  const setUnit = (next: string | undefined) => nav.setParams({ unit: next });
   const [starting, setStarting] = useState<'count' | 'campaign'>();
   const shown = countList(db, unit);
   const { past, resultOf } = useCountResults(shown);

@@ -9,8 +9,9 @@ import {
   type Transfer,
 } from '@fmm/core';
 import { usePreventRemove } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { NextCustodianPill } from '../../components/custody/custodian-pills';
 import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { LINES_AT_FIRST } from '../../components/transfers/LineRow';
@@ -70,6 +71,7 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
   const { objection } = useChanges();
   const { confirm } = useFeedback();
   const [load, setLoad] = useTicks(transfer.id, verbs.join('-'));
+  const [custodianId, setCustodianId] = useState(transfer.custodianId);
   const waiting = useMemo(() => linesInTransit(transfer), [transfer]);
   const waitingIds = waiting.map(({ assetId }) => assetId);
   const ticked = new Set(load?.assetIds);
@@ -83,7 +85,7 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
   });
 
   // The camera goes on reading while a question is open, and what it adds then has not been confirmed.
-  const actionFor = useAnswers(transfer.id, assetIds, () => setLoad((now) => loadWithout(now, assetIds)));
+  const actionFor = useAnswers(transfer.id, assetIds, () => setLoad((now) => loadWithout(now, assetIds)), custodianId);
 
   const obstacle = waiting.length > 0 && objection(answerIntent(verbs[0], transfer.id, waitingIds.slice(0, 1)));
   if (waiting.length === 0 || obstacle) {
@@ -126,6 +128,9 @@ function Ticking({ transfer, title, verbs }: AnsweringProps & { transfer: Transf
               button={t('Tick')}
               onCodes={(codes) => setLoad((now) => scanToAnswer(db, now, codes, transfer))}
             />
+            {verbs.includes('receive') && (
+              <NextCustodianPill value={custodianId ?? undefined} onChange={(next) => setCustodianId(next ?? null)} />
+            )}
           </Card>
         }
         second={

@@ -6,6 +6,8 @@ import { countBy, groupBy } from '../../values/collections';
 import type { CalendarDate } from '../../values/dates';
 import { MAX_CENTS } from '../../values/fields';
 import { compareKeys, compareText, foldText, naturalKey, textSearch } from '../../values/text';
+import { holderOf, NO_HOLDER } from '../custody/holdings';
+import { custodianWords } from '../custody/lists';
 import { unitNameKey } from '../organisation/units';
 import { isInRoom } from '../rooms/room-lists';
 import { roomKey } from '../rooms/spelling';
@@ -109,6 +111,10 @@ const NARROWINGS = {
   },
   room: (_db, room) => isInRoom(room),
   condition: (_db, condition) => (asset) => asset.condition === condition,
+  /** In their own name or as a head. */
+  custodian: (db, id) => (asset) => asset.status !== 'disposed' && (holderOf(db, asset) ?? NO_HOLDER) === id,
+  boundFor: (_db, unitId) => (asset) => asset.transitToUnitId === unitId,
+  lentBy: (_db, unitId) => (asset) => asset.loan?.lenderUnitId === unitId,
 } satisfies Record<string, (db: Reader, value: string) => (asset: Asset) => boolean>;
 
 export const REGISTER_FILTER_NAMES = Object.keys(NARROWINGS) as (keyof typeof NARROWINGS)[];
@@ -122,10 +128,15 @@ export interface RegisterFilters extends Partial<Record<keyof typeof NARROWINGS,
   sort?: string;
 }
 
-/** A condition is searched as the reader sees it, so its words can't be kept with the asset's own. */
-function conditionWords(): (asset: Asset) => string | undefined {
+/** A condition as the reader sees it, and the custodian: words that can't be kept with the asset's own. */
+function outsideWords(db: Reader): (asset: Asset) => string | undefined {
+  const custodians = custodianWords(db);
   const words = new Map(CONDITIONS.map((condition) => [condition, foldText(t(CONDITION_NAMES[condition]))]));
-  return ({ condition }) => (condition ? words.get(condition) : undefined);
+  return (asset) => {
+    const condition = asset.condition ? words.get(asset.condition) : undefined;
+    const holderId = custodians.size > 0 && asset.status !== 'disposed' && holderOf(db, asset);
+    return holderId ? `${condition ?? ''}\n${custodians.get(holderId) ?? ''}` : condition;
+  };
 }
 
 /** The register as a search, filters and an order leave it. */
@@ -133,7 +144,7 @@ export const registerList = query((db, words: string, filters: RegisterFilters, 
   const { status, sort = 'tag' } = filters;
   const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
   const sorted = REGISTER_ORDERS[order].arrange(db.all('asset'));
-  let found = searchAssets(sorted, words, conditionWords());
+  let found = searchAssets(sorted, words, outsideWords(db));
   for (const name of REGISTER_FILTER_NAMES) {
     const value = filters[name];
     if (value) found = found.filter(NARROWINGS[name](db, value));

@@ -24,6 +24,7 @@ export function deletionObstacles(db: Reader): (asset: Asset) => Message | null 
       db.find('equipment', 'assetId', id),
       db.find('preventivePlan', 'targetId', id),
       db.find('statusChange', 'parentId', id),
+      db.find('custodyChange', 'assetId', id),
       db.find('workOrder', 'targetId', id),
       db.find('maintenanceRecord', 'targetId', id),
     ].map(({ length }) => length > 0);

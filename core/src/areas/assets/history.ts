@@ -5,6 +5,7 @@ import type { Instant } from '../../values/dates';
 import { compareKeys } from '../../values/text';
 import type { RoomChange } from '../rooms/model';
 import { roomChangesOf } from '../rooms/room-lists';
+import { custodyEvents, type CustodyEvent } from '../custody/history';
 import type { MaintenanceRecord, StatusChange } from '../work-orders/model';
 import type { MoveIntent } from './loans';
 import type { AssetMovement, Transfer, TransferAnswer } from './model';
@@ -16,6 +17,7 @@ export const movementsOf = (db: Reader, assetId: string): AssetMovement[] =>
 export type AssetEvent = { at: Instant } & (
   | { kind: 'move'; movement: AssetMovement }
   | { kind: 'room'; change: RoomChange }
+  | CustodyEvent
   | { kind: 'status'; change: StatusChange }
   | { kind: 'maintenance'; record: MaintenanceRecord }
   | { kind: 'turnedBack'; transfer: Transfer; answer: TransferAnswer }
@@ -24,9 +26,12 @@ export type AssetEvent = { at: Instant } & (
 /** All that has happened to an asset and its equipment, newest first. */
 export function assetHistory(db: Reader, assetId: string): AssetEvent[] {
   const targetIds = [assetId, ...db.find('equipment', 'assetId', assetId).map(({ id }) => id)];
+  const asset = db.get('asset', assetId);
+  const movements = movementsOf(db, assetId);
   const events: AssetEvent[] = [
-    ...movementsOf(db, assetId).map((movement) => ({ kind: 'move' as const, at: movement.movedAt, movement })),
     ...roomChangesOf(db, assetId).map((change) => ({ kind: 'room' as const, at: change.createdAt, change })),
+    ...movements.map((movement) => ({ kind: 'move' as const, at: movement.movedAt, movement })),
+    ...(asset ? custodyEvents(db, asset, movements) : []),
     ...db
       .find('statusChange', 'parentId', assetId)
       .map((change) => ({ kind: 'status' as const, at: change.at, change })),

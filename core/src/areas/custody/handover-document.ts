@@ -3,13 +3,14 @@ import type { Table } from '../../documents/table';
 import { dateAndTime, longDate } from '../../language/formats';
 import { reasonOf } from '../../language/reasons';
 import { t } from '../../language/translate';
-import type { Reader } from '../../records/types';
+import { seesEveryUnit } from '../../records/roles';
+import type { Actor, Reader } from '../../records/types';
 import { groupBy } from '../../values/collections';
 import type { CalendarDate } from '../../values/dates';
 import { sumOf } from '../../values/money';
 import { byTitle, compareText } from '../../values/text';
 import { assetCount, CONDITION_NAMES } from '../assets/model';
-import { unitName, userName } from '../organisation/names';
+import { unitName, unitsOfUser, userName } from '../organisation/names';
 import { handoverLine } from './hand-over';
 import { assetsHeldBy, unitsHeadedBy } from './holdings';
 import type { Custodian, Handover, HandoverLine } from './model';
@@ -63,15 +64,21 @@ export function custodyDocument(db: Reader, handover: Handover, timeZone: string
       ...factIf(t('Note'), handover.note),
     ],
     tables: [...unitTables(db, lines), ...(leftOut.length > 0 ? [notHandedOver] : [])],
+    // The receiver comes first, so that their place is the same whether or not the server finds a giver.
     signatures: [
-      ...(giver ? [t('Handed over by {name}', { name: giver.name })] : []),
       t('Received by {name}', { name: receiver.name }),
+      ...(giver ? [t('Handed over by {name}', { name: giver.name })] : []),
     ],
   };
 }
 
-/** What someone answers for today. */
-export function holdingsDocument(db: Reader, custodian: Custodian, today: CalendarDate): PrintedDocument {
+/** What someone answers for today. It says so if its `reader` sees only some units. */
+export function holdingsDocument(
+  db: Reader,
+  custodian: Custodian,
+  today: CalendarDate,
+  reader: Actor,
+): PrintedDocument {
   const lines = assetsHeldBy(db, custodian.id).map(handoverLine);
   const headed = unitsHeadedBy(db, custodian.id).map(({ name }) => name);
   return {
@@ -81,6 +88,7 @@ export function holdingsDocument(db: Reader, custodian: Custodian, today: Calend
       [t('Custodian'), partyLabel(custodian)],
       [t('Date'), longDate(today)],
       ...factIf(t('Head of'), headed.join(', ')),
+      ...factIf(t('Only in'), seesEveryUnit(reader.role) ? null : unitsOfUser(db, reader)),
     ],
     tables: unitTables(db, lines),
     signatures: [t('Confirmed by {name}: date and signature', { name: custodian.name })],

@@ -7,6 +7,7 @@ export * from './model';
 export * from './names';
 export { isErasable } from './own-account';
 export * from './signing-in';
+export * from './unit-summary';
 export { unitHoldings } from './units';
 export {
   emailField,

@@ -1,10 +1,10 @@
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
 import { seesEveryUnit } from '../../records/roles';
-import type { Reader } from '../../records/types';
+import type { Actor, Reader } from '../../records/types';
 import { SYSTEM_USER_ID } from '../../values/ids';
 import { byName } from '../../values/text';
-import { DELETED_USER_NAME, type Unit, type User } from './model';
+import { DELETED_USER_NAME, type Unit } from './model';
 
 export const unitName = (db: Reader, id: string | null): string => db.get('unit', id)?.name ?? t('Unknown unit');
 
@@ -26,8 +26,12 @@ export const openUnits = (db: Reader): readonly Unit[] =>
     .filter((unit) => !unit.archivedAt)
     .sort(byName);
 
+/** Whether this person has the unit's records. Everyone knows its name. */
+export const seesUnit = ({ role, unitIds }: Pick<Actor, 'role' | 'unitIds'>, unitId: string): boolean =>
+  seesEveryUnit(role) || unitIds.includes(unitId);
+
 /** The units that a person sees, in words. */
-export const unitsOfUser = (db: Reader, { role, unitIds }: Pick<User, 'role' | 'unitIds'>): string =>
+export const unitsOfUser = (db: Reader, { role, unitIds }: Pick<Actor, 'role' | 'unitIds'>): string =>
   seesEveryUnit(role) ? t('All units') : unitIds.map((id) => unitName(db, id)).join(', ') || t('No units');
 
 export const unitCount = (count: number): string => t('{count, plural, one {# unit} other {# units}}', { count });

@@ -33,7 +33,7 @@ const KINDS: { [Kind in PaperKind]: KindOfPaper<Records[Kind]> } = {
     name: coded('entity.handover', 'Handover'),
     roles: MAINTAINERS,
     document: (db, handover, { timeZone }) => custodyDocument(db, handover, timeZone),
-    signers: (_db, { giver, receiver }) => [...(giver ? [giver.name] : []), receiver.name],
+    signers: (_db, { giver, receiver }) => [receiver.name, giver?.name ?? null],
     events: handoverEvents,
   },
   transfer: {

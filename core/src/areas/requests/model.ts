@@ -16,6 +16,7 @@ export type RequestStatus = keyof typeof REQUEST_STATUS_NAMES;
 export interface RequestTerms {
   location?: string | null;
   keepRooms?: boolean;
+  custodianId?: string | null;
   returnBy?: CalendarDate | null;
   movedAt?: string | null;
   withReceipt?: boolean;

@@ -67,12 +67,12 @@ const closeCount = command({
   },
 });
 
-/** Moves up to 10,000 misplaced assets to the unit whose closed count scanned them. */
+/** Moves up to 10,000 misplaced assets to the unit whose closed count scanned them, and to `custodianId`. */
 const acceptCorrections = command({
   act: phrase("accept a count's corrections"),
   roles: MANAGERS,
-  payload: field.shape({ assetIds: correctedAssetIds }),
-  run(ctx, id, { assetIds }) {
+  payload: field.shape({ assetIds: correctedAssetIds, custodianId: field.id('Custodian').nullable() }),
+  run(ctx, id, { assetIds, custodianId }) {
     const count = ctx.need('stocktake', id);
     if (count.status === 'open') reject('stocktake.stillOpen', 'Close the count first');
     const lines = new Map(ctx.find('stocktakeLine', 'stocktakeId', id).map((line) => [line.assetId, line]));
@@ -100,12 +100,13 @@ const acceptCorrections = command({
       const movement = performMove(ctx, asset, {
         toUnitId: count.unitId,
         location: line.location,
+        custodianId,
         reason,
         stocktakeId: id,
       });
       ctx.update('stocktakeLine', line.id, { movementId: movement.id });
     }
-    sendCorrections(ctx, count.unitId, toSend);
+    sendCorrections(ctx, count.unitId, toSend, custodianId);
     if (leftOut.length === 0) return;
     const why = leftOut
       .slice(0, 5)

@@ -11,11 +11,24 @@ export interface Correction {
 }
 
 /** Where moves need a receipt, a count's corrections travel too: one transfer for each source and room. */
-export function sendCorrections(ctx: Context, toUnitId: string, corrections: readonly Correction[]): void {
+export function sendCorrections(
+  ctx: Context,
+  toUnitId: string,
+  corrections: readonly Correction[],
+  custodianId?: string | null,
+): void {
   for (const [key, load] of groupBy(corrections, ({ fromUnitId, location }) => fromUnitId + roomKey(location))) {
     const { fromUnitId, location } = load[0] as Correction;
     const assetIds = load.map(({ assetId }) => assetId);
-    const transfer = { fromUnitId, toUnitId, location, assetIds, withReceipt: true, ...systemReason('counted') };
+    const transfer = {
+      fromUnitId,
+      toUnitId,
+      location,
+      custodianId,
+      assetIds,
+      withReceipt: true,
+      ...systemReason('counted'),
+    };
     sendTransfer.run(ctx, ctx.newId('transfer', key), transfer);
   }
 }
