@@ -1,8 +1,13 @@
 import { CONDITION_NAMES, ownFields, ownValue, t, type Asset } from '@fmm/core';
+import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { Section } from '../ui/Card';
 import { InfoRow } from '../ui/InfoRow';
 import { ShortList } from '../ui/ShortList';
+
+const LastSeen = ({ asset }: { asset: Asset }) => (
+  <InfoRow icon="eye-outline" label={t('Last seen')} value={useFormat().date(asset.lastSeenAt)} />
+);
 
 /** The rows that an asset's page and its equipment's have in common. */
 export const AssetFacts = ({ asset }: { asset: Asset }) => (
@@ -16,6 +21,7 @@ export const AssetFacts = ({ asset }: { asset: Asset }) => (
     <InfoRow icon="shapes-outline" label={t('Model')} value={asset.model} />
     <InfoRow icon="storefront-outline" label={t('Supplier')} value={asset.supplier} />
     <InfoRow icon="document-text-outline" label={t('Notes')} value={asset.notes} />
+    <LastSeen asset={asset} />
   </>
 );
 

@@ -1,4 +1,4 @@
-import { commands, isLent, isLoanOverdue, t, transferTitle, unitName } from '@fmm/core';
+import { commands, isLent, isLoanOverdue, isMissing, t, transferTitle, unitName } from '@fmm/core';
 import type { Asset, Intent, LentAsset, Transfer } from '@fmm/core';
 import { useState } from 'react';
 import { useLoanReturn } from '../../hooks/assets/useMove';
@@ -10,6 +10,7 @@ import { useToday } from '../../hooks/useToday';
 import { DateField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { AskedToMove } from '../requests/AskedToMove';
+import { MissingNotice } from '../stocktakes/MissingNotice';
 import { ButtonRow } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -89,11 +90,12 @@ function OnLoan({ asset }: { asset: LentAsset }) {
   );
 }
 
-/** Shows only while an asset is asked for, in transit or on loan. */
+/** Shows only while an asset is missing, asked for, in transit or on loan. */
 export function AssetWhereabouts({ asset }: { asset: Asset }) {
   const transfer = useRecords().get('transfer', asset.transferId);
   return (
     <>
+      {isMissing(asset) && <MissingNotice asset={asset} />}
       <AskedToMove assetId={asset.id} />
       {transfer && <InTransit asset={asset} transfer={transfer} />}
       {isLent(asset) && <OnLoan asset={asset} />}
