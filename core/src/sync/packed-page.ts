@@ -2,8 +2,9 @@ import type { AnyRecord, Entity } from '../records/types';
 import type { Page } from './protocol';
 
 /**
- * Many records of one entity, as JSON text: their organisation's id, and a list for each other field. That is much
- * smaller than a list of records, twice as quick to parse, and what a database can write by itself.
+ * Many records of one entity, as JSON text: their organisation's id, and a list for each other field, or null for
+ * one that is null throughout. That is much smaller than a list of records, twice as quick to parse, and what a
+ * database can write by itself.
  */
 export interface Block {
   entity: Entity;
@@ -62,34 +63,38 @@ export function blockOf(entity: Entity, records: readonly AnyRecord[]): Block {
   // Records stored by different releases may differ in their fields.
   const fields = new Set<string>();
   for (const record of records) for (const field in record) fields.add(field);
-  const lists = Object.fromEntries([...fields].map((field) => [field, records.map((record) => record[field])]));
+  const listOf = (field: string) =>
+    records.some((record) => record[field] != null) ? records.map((record) => record[field]) : null;
+  const lists = Object.fromEntries([...fields].map((field) => [field, listOf(field)]));
   const checklist = lists.checklist && sharedList(lists.checklist);
   return { entity, columns: JSON.stringify({ ...lists, checklist, orgId: records[0]?.orgId }) };
 }
 
-export function recordsIn(block: Block, known: SharedValues = new Map()): AnyRecord[] {
-  const { orgId, ...lists } = JSON.parse(block.columns) as Record<string, unknown[]>;
-  if (lists.checklist) lists.checklist = fullList(lists.checklist, known);
+type Columns = Record<string, unknown[] | null>;
+
+export function recordsOfColumns({ orgId, ...lists }: Columns, shared?: (text: string) => string): AnyRecord[] {
   // Setting a field is the slow part without a JIT, so each record starts as a copy of the first.
   const first = Object.fromEntries([
     ['orgId', orgId],
-    ...Object.entries(lists).map(([field, values]) => [field, values[0]]),
+    ...Object.entries(lists).map(([field, values]) => [field, values && values[0]]),
   ]) as AnyRecord;
   const records = (lists.id ?? []).map(() => ({ ...first }));
-  // Equal texts share one string, which halves what the records take in memory.
-  const texts = new Map<unknown, unknown>();
   for (const [field, values] of Object.entries(lists)) {
+    if (!values) continue;
     const usual = values[0];
     for (let at = 1; at < values.length; at++) {
-      let value = values[at];
-      if (value === usual) continue;
-      if (typeof value === 'string') {
-        const shared = texts.get(value);
-        if (shared === undefined) texts.set(value, value);
-        else value = shared;
-      }
-      (records[at] as AnyRecord)[field] = value;
+      const value = values[at];
+      if (value !== usual)
+        (records[at] as AnyRecord)[field] = shared && typeof value === 'string' ? shared(value) : value;
     }
   }
   return records;
+}
+
+export function recordsIn(block: Block, known: SharedValues = new Map()): AnyRecord[] {
+  const columns = JSON.parse(block.columns) as Columns;
+  if (columns.checklist) columns.checklist = fullList(columns.checklist, known);
+  // Equal texts share one string, which halves what the records take in memory.
+  const texts = new Map<string, string>();
+  return recordsOfColumns(columns, (text) => texts.get(text) ?? (texts.set(text, text), text));
 }

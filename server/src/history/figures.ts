@@ -39,20 +39,27 @@ async function rehearse(past: PastReader, longLists: Entity[], compute: () => Pr
   await compute();
 }
 
-async function narrowToJobs(past: PastReader, period: ReportFilter): Promise<void> {
+const JOB = ['unitId', 'kind', 'doneAt', 'costCents'] as const;
+const SPELL = ['unitId', 'departures', 'status', 'type', 'targetType', 'createdAt', 'doneAt', 'closedAt'] as const;
+
+/** The few rows of a screen load their whole records. For an export, their fields come with the lists. */
+async function narrowToJobs(past: PastReader, period: ReportFilter, { onlyCosts = false, listsAll = false }) {
   await past.narrow(
     'maintenanceRecord',
-    ['unitId', 'kind', 'workOrderId', 'doneAt', 'doneBy', 'costCents', ...TITLE],
-    around('doneAt', period),
+    listsAll ? [...JOB, 'workOrderId', 'doneBy', 'targetType', 'targetId', ...TITLE] : JOB,
+    allOf(around('doneAt', period), onlyCosts ? sql`${sql.id('costCents')} <> 0` : allOf()),
+    { alsoById: listsAll, bare: true },
   );
   // An order that was finished offline may have been made on the server after it was closed.
   await past.narrow(
     'workOrder',
-    ['unitId', 'departures', 'status', 'type', 'assigneeId', 'createdAt', 'doneAt', 'closedAt', ...TITLE],
+    listsAll ? [...SPELL, 'number', 'assigneeId', ...TITLE] : SPELL,
     allOf(
       anyOf(isOpen('workOrder'), notBefore('closedAt', period), notBefore('createdAt', period)),
       anyOf(notAfter('createdAt', period), notAfter('doneAt', period), notAfter('closedAt', period)),
+      onlyCosts ? sql`${sql.id('targetType')} = 'none'` : allOf(),
     ),
+    { alsoById: listsAll, bare: true },
   );
   await past.read((db) => {
     for (const { id, targetType } of db.all('workOrder')) if (targetType === 'none') orderCostCents(db, id);
@@ -67,7 +74,7 @@ export async function report(
   const compute = () => past.read((db) => REPORTS[kind].compute(db, filter, setting));
   if (kind === 'maintenance' || kind === 'financial') {
     await rehearse(past, ['maintenanceRecord', 'workOrder'], compute);
-    await narrowToJobs(past, filter);
+    await narrowToJobs(past, filter, kind === 'financial' ? { onlyCosts: true } : { listsAll: rows === 'all' });
   } else if (kind === 'fleet') {
     await past.narrow(
       'routeRun',

@@ -14,8 +14,7 @@ import {
 } from '@fmm/core';
 import type { Services } from '../services';
 import { LoadingSource } from '../storage/loading-source';
-import { anyTables } from '../storage/schema';
-import { allOf, isLive, type Condition } from '../sync/first-sync/conditions';
+import { allOf, isLimitedToUnits, isLive, type Condition } from '../sync/first-sync/conditions';
 import { STEPS, type Effort } from '../workload/effort';
 import { SeenSource } from './seen-source';
 
@@ -52,29 +51,25 @@ export class PastReader {
 
   /**
    * From here on, `all` lists only the records that meet the condition, with only these fields. Years of whole records
-   * would take several times as long, and as much memory.
+   * would take several times as long, and as much memory. Their units and parents come too, unless they are to be
+   * `bare` and this person's scope doesn't need them. With `alsoById`, `get` gives those same records.
    */
-  async narrow<E extends Entity>(entity: E, fields: readonly FieldName<E>[], where: Condition) {
-    const { db, tables } = this.services;
-    const { orgId } = this.actor;
-    const { effort } = this;
-    const live = allOf(isLive, where);
-    effort.resume();
-    const affordable = anyTables(db)
-      .selectFrom(entity as Entity)
-      .select('orgId')
-      .where('orgId', '=', orgId)
-      .where(live)
-      .limit(Math.floor(effort.left / STEPS.load) + 1);
-    const { count } = await db
-      .selectFrom(affordable.as('some'))
-      .select(({ fn }) => fn.countAll().as('count'))
-      .executeTakeFirstOrThrow();
-    effort.spend(Number(count) * STEPS.load);
-
-    const { units = [], parents = [] } = rulesOf(entity);
+  async narrow<E extends Entity>(
+    entity: E,
+    fields: readonly FieldName<E>[],
+    where: Condition,
+    { alsoById = false, bare = false } = {},
+  ) {
+    const { services, actor, effort } = this;
+    const { units = [], parents = [] } = bare && !isLimitedToUnits(actor, entity) ? {} : rulesOf(entity);
     const forScope = [...units, ...parents.flatMap(({ field, typeField }) => [field, typeField ?? field])];
     const wanted = [...new Set(['id', 'deletedAt', ...forScope, ...fields])];
-    this.lists.set(entity, await tables.partsOf(db, orgId, entity, wanted, live));
+    effort.resume();
+    const most = Math.floor(effort.left / STEPS.load) + 1;
+    const records = await services.tables.partsOf(services.db, actor.orgId, entity, wanted, allOf(isLive, where), most);
+    // A list that was cut short always costs more than is left, so it is never taken for the whole.
+    effort.spend(records.length * STEPS.load);
+    this.lists.set(entity, records);
+    if (alsoById) this.loading.supply(entity, records);
   }
 }

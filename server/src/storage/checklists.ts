@@ -55,6 +55,18 @@ const parsed = new LRUCache<string, object>({
 /** Records are never changed in place, so they can share one list. */
 export const parseChecklist = (steps: string): object => parsed.memo(steps);
 
+/** The length of each of these checklists, by its id. */
+export async function checklistSizes(db: Db, engine: Engine, orgId: string, ids: string[]) {
+  if (ids.length === 0) return new Map<string | null, number>();
+  const rows = await db
+    .selectFrom('checklist')
+    .select(['id', sql<number>`octet_length(steps)`.as('size')])
+    .where('orgId', '=', orgId)
+    .where(engine.isAnyOf('id', [...new Set(ids)]))
+    .execute();
+  return new Map<string | null, number>(rows.map(({ id, size }) => [id, size]));
+}
+
 /** Turns a block's JSON list of checklist ids into its `SharedList`. */
 export async function sharedChecklists(db: Db, engine: Engine, orgId: string, idList: string): Promise<string> {
   const ids = JSON.parse(idList) as string[];

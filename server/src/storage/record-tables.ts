@@ -2,7 +2,7 @@ import {
   ENTITIES,
   fillAddedFields,
   inChunks,
-  recordsIn,
+  recordsOfColumns,
   type AnyRecord,
   type Block,
   type Entity,
@@ -75,6 +75,17 @@ const storable = (value: unknown): unknown => (typeof value === 'boolean' ? Numb
 
 const rowsIn = (db: Db, orgId: string, entity: Entity, { after, upTo }: Span) =>
   anyTables(db).selectFrom(entity).where('orgId', '=', orgId).where('seq', '>', after).where('seq', '<=', upTo);
+
+/** Any JSON value but null has a character that this finds. */
+const A_VALUE = /[^nul, ]/;
+
+/** A block's text, from the JSON list of each field. */
+function columnsText(orgId: string, lists: Row): string {
+  const members = Object.entries(lists).map(
+    ([field, list]) => `"${field}":${A_VALUE.test((list as string).slice(1, -1)) ? list : null}`,
+  );
+  return `{"orgId":${JSON.stringify(orgId)},${members.join()}}`;
+}
 
 /** Reads and writes records. Their columns are read from the database, so a migration is all it takes. */
 export class RecordTables {
@@ -155,15 +166,18 @@ export class RecordTables {
     return this.toRecords(entity, rows);
   }
 
-  /** About how many characters a row has. */
+  /** About how many characters a row has, without its checklist. */
   sizeOf(entity: Entity): RawBuilder<number> {
-    const { columns, hasChecklist } = this.layouts[entity];
-    const long = columns.filter(
-      ({ name, dataType }) => /^(text|json)/i.test(dataType) && !/^id$|Id$|At$|By$/.test(name),
-    );
-    const values = [...long.map(({ name }) => sql.id(name)), ...(hasChecklist ? [checklistOfRow(entity)] : [])];
-    const lengths = values.map((value) => sql`coalesce(length(cast(${value} as text)), 0)`);
+    const { columns, json } = this.layouts[entity];
+    const lengths = columns
+      .filter(({ name, dataType }) => /^(text|json)/i.test(dataType) && !/^id$|Id$|At$|By$|On$/.test(name))
+      .map(({ name }) => (json.includes(name) ? sql`cast(${sql.id(name)} as text)` : sql.id(name)))
+      .map((text) => sql`coalesce(octet_length(${text}), 0)`);
     return sql`(${sql.join([sql.lit(columns.length * CHARACTERS_IN_A_FIELD), ...lengths], sql` + `)})`;
+  }
+
+  checklistIdOf(entity: Entity): RawBuilder<unknown> {
+    return this.layouts[entity].hasChecklist ? sql.id(CHECKLIST_COLUMN) : sql`null`;
   }
 
   /** The records that meet every match and are not deleted, written out by the database itself. */
@@ -185,20 +199,17 @@ export class RecordTables {
     if (!lists?.id || lists.id === '[]') return undefined;
     if (hasChecklist)
       lists[CHECKLIST_FIELD] = await sharedChecklists(db, this.engine, orgId, lists[CHECKLIST_FIELD] as string);
-    const members = listed.map((field) => `"${field}":${lists[field]}`);
-    return { entity, columns: `{"orgId":${JSON.stringify(orgId)},${members.join()}}` };
+    return { entity, columns: columnsText(orgId, lists) };
   }
 
-  /** Some fields of the records that meet a condition. Lists are several times quicker to read than rows. */
-  async partsOf(db: Db, orgId: string, entity: Entity, fields: string[], where: RawBuilder<boolean>) {
-    const lists = await anyTables(db)
-      .selectFrom(entity)
-      .where('orgId', '=', orgId)
-      .where(where)
+  /** Some fields of up to `most` records that meet a condition. Lists are several times quicker to read than rows. */
+  async partsOf(db: Db, orgId: string, entity: Entity, fields: string[], where: RawBuilder<boolean>, most: number) {
+    const some = anyTables(db).selectFrom(entity).where('orgId', '=', orgId).where(where).select(fields).limit(most);
+    const lists = await db
+      .selectFrom(some.as('some'))
       .select(fields.map((field) => this.engine.jsonList(field, kindOf(this.layouts[entity], field)).as(field)))
       .executeTakeFirstOrThrow();
-    const members = fields.map((field) => `"${field}":${lists[field] ?? '[]'}`);
-    return recordsIn({ entity, columns: `{"orgId":${JSON.stringify(orgId)},${members.join()}}` });
+    return lists.id ? recordsOfColumns(JSON.parse(columnsText(orgId, lists))) : [];
   }
 
   /** Inserts records or, given the fields that changed, updates only those, so that other indexes stay untouched. */

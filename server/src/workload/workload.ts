@@ -1,5 +1,6 @@
 import type { Services } from '../services';
 import type { Allowance } from './effort';
+import { PagesAhead } from './pages-ahead';
 import type { SideJobs } from './side-jobs';
 import { SideProcess } from './side-process';
 import { Rota, Turns } from './turns';
@@ -79,6 +80,8 @@ export class Workload {
   /** For each organisation that has any, the long reads that are running or waiting. */
   readonly longReads = new Map<string, number>();
 
+  readonly pagesAhead = new PagesAhead();
+
   /** No other process can open a database in memory, so its server gives the jobs to run in place. */
   constructor(jobsInPlace?: SideJobs) {
     this.writing = new Side(jobsInPlace);
@@ -87,6 +90,6 @@ export class Workload {
   }
 
   async stop(): Promise<void> {
-    await Promise.all([this.writing.stop(), this.reading.stop(), this.reporting.stop()]);
+    await Promise.all([this.writing.stop(), this.reading.stop(), this.reporting.stop(), this.pagesAhead.stop()]);
   }
 }

@@ -8,6 +8,7 @@ import { recordLabel } from '../describing/describe';
 import { unitName, userName } from '../organisation/names';
 import { WORK_KIND_NAMES } from '../work-orders/model';
 import { orderLabel, orderUnitAt } from '../work-orders/order-facts';
+import { titleOf } from '../work-orders/system-text';
 import { orderSpells } from './order-spells';
 import { during } from './period';
 import {
@@ -43,15 +44,17 @@ export const maintenanceReport: ComputeReport = (db, filter, { timeZone, currenc
   const units = byUnitName(db, tallies, filter);
   const total = (name: 'opened' | 'open' | 'cents') => sumOf(units, ([, tally]) => tally[name]);
 
-  const row = ({ doneAt, workOrderId, title, kind, targetType, targetId, unitId, doneBy, costCents }: Job): Cell[] => {
-    const order = db.get('workOrder', workOrderId);
+  const row = ({ id, onBuilding, doneAt, kind, unitId, costCents }: Job): Cell[] => {
+    const record = onBuilding ? undefined : db.get('maintenanceRecord', id);
+    const order = db.get('workOrder', onBuilding ? id : record?.workOrderId);
+    const doneBy = onBuilding ? order?.assigneeId : record?.doneBy;
     return [
       dateIn(doneAt, timeZone),
-      order ? orderLabel(order) : title,
+      order ? orderLabel(order) : record ? titleOf(record) : null,
       t(WORK_KIND_NAMES[kind]),
-      (targetType !== 'none' && targetId && recordLabel(db, targetType, targetId)) || null,
+      (record && recordLabel(db, record.targetType, record.targetId)) ?? null,
       unitName(db, unitId),
-      doneBy && userName(db, doneBy),
+      doneBy ? userName(db, doneBy) : null,
       costCents,
     ];
   };

@@ -1,13 +1,12 @@
 import type { Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';
 import { orderCostCents } from '../work-orders/costs';
-import type { MaintenanceRecord, WorkOrder } from '../work-orders/model';
-import { titleOf } from '../work-orders/system-text';
+import type { MaintenanceRecord } from '../work-orders/model';
 import { during } from './period';
 import { inUnit, type ReportFilter } from './report';
 
-export type Job = Pick<MaintenanceRecord, 'unitId' | 'kind' | 'title' | 'workOrderId' | 'doneAt' | 'costCents'> &
-  Pick<WorkOrder, 'targetType' | 'targetId'> & { doneBy: string | null };
+/** What totals need. The id is its maintenance record's or, for work on the building, its order's. */
+export type Job = Pick<MaintenanceRecord, 'id' | 'unitId' | 'kind' | 'doneAt' | 'costCents'> & { onBuilding?: true };
 
 /**
  * The work finished in a period, under the unit where it was done. Work on an asset, a machine or
@@ -20,17 +19,7 @@ export function jobsDone(db: Reader, filter: ReportFilter, timeZone: string): Jo
   for (const order of db.all('workOrder')) {
     const { id, status, targetType, unitId, doneAt } = order;
     if (status !== 'done' || targetType !== 'none' || !doneAt || !counts(unitId, doneAt)) continue;
-    jobs.push({
-      unitId,
-      kind: order.type,
-      title: titleOf(order),
-      workOrderId: id,
-      doneAt,
-      doneBy: order.assigneeId,
-      costCents: orderCostCents(db, id),
-      targetType,
-      targetId: null,
-    });
+    jobs.push({ id, unitId, kind: order.type, doneAt, costCents: orderCostCents(db, id), onBuilding: true });
   }
   return jobs;
 }

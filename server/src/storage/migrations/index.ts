@@ -31,6 +31,7 @@ import { sharedChecklists } from './052-shared-checklists';
 import { findIndexes } from './053-find-indexes';
 import { window } from './054-window';
 import { newUnits } from './060-new-units';
+import { workByUnit } from './061-work-by-unit';
 import { assetFields } from './070-asset-fields';
 import { writeOffs } from './071-write-offs';
 import { custody } from './072-custody';
@@ -77,6 +78,7 @@ export const migrations: Record<string, Migration> = {
   '053-find-indexes': findIndexes,
   '054-window': window,
   '060-new-units': newUnits,
+  '061-work-by-unit': workByUnit,
   '070-asset-fields': assetFields,
   '071-write-offs': writeOffs,
   '072-custody': custody,

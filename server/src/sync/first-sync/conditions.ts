@@ -25,10 +25,18 @@ export function isOpen(entity: Entity): Condition {
   return open.value === null ? sql`${sql.id(open.field)} is null` : sql`${sql.id(open.field)} = ${sql.lit(open.value)}`;
 }
 
-/** The ways in which `canSee` finds a record to be in someone's units. Audiences are left to it. */
-function waysIntoUnits(engine: Engine, actor: Actor, entity: Entity): Condition[] {
+export function isLimitedToUnits(actor: Actor, entity: Entity): boolean {
   const { units, parents } = rulesOf(entity);
-  if (seesEveryUnit(actor.role) || (!units && !parents)) return [allOf()];
+  return !seesEveryUnit(actor.role) && !!(units || parents);
+}
+
+/**
+ * The ways in which `canSee` finds a record to be in someone's units. Audiences are left to it. Taken `loosely`, they
+ * ignore a parent's kind, and an index can then answer them alone.
+ */
+export function waysIntoUnits(engine: Engine, actor: Actor, entity: Entity, { loosely = false } = {}): Condition[] {
+  if (!isLimitedToUnits(actor, entity)) return [allOf()];
+  const { units, parents } = rulesOf(entity);
   const throughParents = (parents ?? []).flatMap(({ field, typeField, entities }) =>
     entities.map((parent): Condition => {
       // A query for each way, so that each has its index.
@@ -36,7 +44,7 @@ function waysIntoUnits(engine: Engine, actor: Actor, entity: Entity): Condition[
         (way) => sql`select id from ${sql.id(parent)} where ${sql.id('orgId')} = ${actor.orgId} and ${way}`,
       );
       const seen: Condition = sql`${sql.id(field)} in (${sql.join(queries, sql` union all `)})`;
-      return typeField ? allOf(sql`${sql.id(typeField)} = ${parent}`, seen) : seen;
+      return typeField && !loosely ? allOf(sql`${sql.id(typeField)} = ${parent}`, seen) : seen;
     }),
   );
   return [...(units ?? []).map((field) => engine.isAnyOf(field, actor.unitIds)), ...throughParents];

@@ -5,12 +5,14 @@ import {
   linksTo,
   rulesOf,
   windowRuleOf,
+  type Actor,
   type Entity,
   type Horizon,
   type WindowRule,
 } from '@fmm/core';
 import { sql } from 'kysely';
-import { allOf, anyOf, isLive, isOpen, isSince, not, type Condition } from './conditions';
+import type { Engine } from '../../storage/engine';
+import { allOf, anyOf, inUnitsOf, isLive, isOpen, isSince, not, type Condition } from './conditions';
 
 type Following = NonNullable<WindowRule<unknown>['follows']>;
 
@@ -24,20 +26,32 @@ export interface Part {
   where: Condition;
   /** An indexed condition before whose first row there is nothing to find, so that the years before go unread. */
   startsWith?: Condition;
+  /** A condition that all its rows meet, and that is indexed behind each field which leads to a unit. */
+  within?: Condition;
   /** What goes to the device: the rows, the records that follow them, or those that are kept for their sake. */
   sends: 'rows' | Following[] | 'needs';
 }
 
+interface Whose {
+  engine: Engine;
+  actor: Actor;
+}
+
 type Draft = Omit<Part, 'entity'>;
 
-function ownRows(orgId: string, entity: Entity, horizon: Horizon): Draft[] {
+function ownRows(whose: Whose, entity: Entity, horizon: Horizon): Draft[] {
   const { dated, open, follows } = windowRuleOf(entity);
-  const rows = (name: string, past: boolean, where: Condition, startsWith?: Condition): Draft => ({
+  const rows = (
+    name: string,
+    past: boolean,
+    where: Condition,
+    indexed?: Pick<Part, 'startsWith' | 'within'>,
+  ): Draft => ({
     name,
     past,
     where: allOf(isLive, where),
-    startsWith,
     sends: 'rows',
+    ...indexed,
   });
   if (follows) {
     const [{ typeField, entities = [] } = {}] = rulesOf(entity).parents ?? [];
@@ -46,35 +60,39 @@ function ownRows(orgId: string, entity: Entity, horizon: Horizon): Draft[] {
     const lasting = closable.map((parent): Condition => sql`${sql.id(typeField)} <> ${sql.lit(parent)}`);
     return [rows('lasting', false, allOf(...lasting))];
   }
-  if (!dated) return [rows('all', false, allOf())];
+  if (!dated) return [rows('all', false, allOf(), { within: allOf() })];
 
   const past = isHistory(entity);
   const cutoff = cutoffOf(horizon, dated.reach);
-  const parts = open ? [rows('open', false, isOpen(entity))] : [];
-  if (cutoff === null) return [...parts, rows('rest', past, not(isOpen(entity)))];
+  const parts = open ? [rows('open', false, isOpen(entity), { within: isOpen(entity) })] : [];
+  if (cutoff === null) return [...parts, rows('rest', past, not(isOpen(entity)), { within: allOf() })];
   const recent = dated.by.map((field) => isSince(field, cutoff));
   dated.by.forEach((field, at) => {
     const since = isSince(field, cutoff);
-    parts.push(rows(field, past, allOf(since, not(anyOf(isOpen(entity), ...recent.slice(0, at)))), since));
+    const where = allOf(since, not(anyOf(isOpen(entity), ...recent.slice(0, at))));
+    parts.push(rows(field, past, where, { startsWith: since, within: at === 0 ? since : undefined }));
   });
-  if (dated.lastFor) parts.push(rows('last', past, isLastBefore(orgId, entity, dated.lastFor, dated.by[0], cutoff)));
+  if (dated.lastFor) parts.push(rows('last', past, isLastBefore(whose, entity, dated.lastFor, dated.by[0], cutoff)));
   return parts;
 }
 
 /** One look into the index for each parent. */
 function isLastBefore(
-  orgId: string,
+  { engine, actor }: Whose,
   entity: Entity,
   parentField: string,
   dateField: string,
   cutoff: string,
 ): Condition {
+  const { orgId } = actor;
   const link = rulesOf(entity).parents?.find(({ field }) => field === parentField);
   const ofParent = (row: string) => sql`${sql.id(row, 'orgId')} = ${orgId} and ${sql.id(row, parentField)} = parent.id`;
   const date = (row: string) => sql.id(row, dateField);
   const queries = (link?.entities ?? []).map(
-    (parent) => sql`select own.seq from ${sql.id(parent)} as parent cross join ${sql.id(entity)} as own
-      where ${sql.id('parent', 'orgId')} = ${orgId} and ${ofParent('own')} and ${date('own')} = (
+    (parent) => sql`select own.seq
+      from (select id from ${sql.id(parent)} where ${sql.id('orgId')} = ${orgId} and ${inUnitsOf(engine, actor, parent)}) as parent
+      cross join ${sql.id(entity)} as own
+      where ${ofParent('own')} and ${date('own')} = (
         select ${date('other')} from ${sql.id(entity)} as other
         where ${ofParent('other')} and ${date('other')} < ${cutoff} and ${sql.id('other', 'deletedAt')} is null
         order by ${date('other')} desc limit 1)`,
@@ -94,24 +112,25 @@ function followers(entity: Entity, horizon: Horizon, floor: number): Draft[] {
   const startsWith = results === null ? undefined : isSince(open.field, results);
   const all: Following[] = ['parent', 'details'];
   return [
-    { name: 'ofOpen', past: false, where: allOf(isOpen(entity), counts), sends: all },
+    { name: 'ofOpen', past: false, where: allOf(isOpen(entity), counts), within: isOpen(entity), sends: all },
     { name: 'ofFresh', past: true, where: allOf(isFresh, counts, not(wentAsOpen)), startsWith, sends: all },
     {
       name: 'ofOlder',
       past: true,
       where: allOf(isLive, isSince(open.field, results), not(anyOf(isFresh, isOpen(entity)))),
       startsWith,
+      within: isSince(open.field, results),
       sends: ['parent'],
     },
   ];
 }
 
 /** The window as a list of parts, what is current first. `floor` is where the organisation stood at the beginning. */
-export function partsOfWindow(orgId: string, horizon: Horizon, floor: number): Part[] {
+export function partsOfWindow(whose: Whose, horizon: Horizon, floor: number): Part[] {
   const parts = ENTITIES.flatMap((entity) => {
-    const drafts = [...ownRows(orgId, entity, horizon), ...followers(entity, horizon, floor)];
+    const drafts = [...ownRows(whose, entity, horizon), ...followers(entity, horizon, floor)];
     if (windowRuleOf(entity).needs && horizon.details !== null) {
-      drafts.push({ name: 'needs', past: true, where: isLive, sends: 'needs' });
+      drafts.push({ name: 'needs', past: true, where: isLive, within: allOf(), sends: 'needs' });
     }
     return drafts.map((draft) => ({ ...draft, entity, name: `${entity}_${draft.name}` }));
   });

@@ -7,20 +7,15 @@ import {
   isSeenByUnitsAlone,
   linksTo,
   windowRuleOf,
-  type Actor,
   type AnyRecord,
   type Block,
   type Entity,
-  type Horizon,
   type Located,
   type Source,
 } from '@fmm/core';
-import { sql } from 'kysely';
-import type { Database } from '../../storage/database';
 import { LoadingSource } from '../../storage/loading-source';
 import type { Match } from '../../storage/record-tables';
-import { letOthersIn } from '../../workload/pace';
-import { allOf, inUnitsOf } from './conditions';
+import { rowsOf, type Reading, type Row } from './find-rows';
 import type { Part } from './parts';
 
 /** A page's room is counted in plain records, which have about this many characters. */
@@ -29,25 +24,10 @@ export const PLAIN_RECORD = 400;
 // About how many records come with each row of a part that sends others than its own.
 const RECORDS_WITH: Partial<Record<Entity, number>> = { workOrder: 12, preventivePlan: 12, stocktake: 1000 };
 
-export interface Reading {
-  database: Database;
-  actor: Actor;
-  horizon: Horizon;
-  floor: number;
-  /** Changes with every write to the organisation. */
-  moment: string;
-}
-
 export interface Stretch {
   blocks: Block[];
   /** The position from which the part goes on, or null at its end. */
   next: number | null;
-}
-
-interface Row {
-  id: string;
-  seq: number;
-  size: number;
 }
 
 /** The part's rows after a position, as far as fit into `room` plain records. */
@@ -55,41 +35,18 @@ export async function readPart(reading: Reading, part: Part, after: number, room
   const { entity, sends } = part;
   const bringsDetails = sends === 'needs' || (sends !== 'rows' && sends.includes('details'));
   const most = Math.ceil(room / (bringsDetails ? (RECORDS_WITH[entity] ?? 1) : 1));
-  const found = await rowsOf(reading, part, after || (await startOf(reading, part)), most);
+  const found = await rowsOf(reading, part, after, most);
   let left = room * PLAIN_RECORD;
   const rows = found.filter(({ size }, at) => (left -= size) >= 0 || at === 0);
   const last = rows.at(-1);
   if (!last) return { blocks: [], next: null };
-  const blocks = await blocksFor(
-    reading,
-    part,
-    rows.map(({ id }) => id),
-  );
+  const blocks = await blocksFor(reading, part, rows);
   return { blocks, next: rows.length === found.length && found.length < most ? null : last.seq };
 }
 
-async function startOf({ database, actor, floor }: Reading, { entity, startsWith }: Part): Promise<number> {
-  if (!startsWith) return 0;
-  // Adding nothing keeps the database from walking the positions in search of the least.
-  const { rows } = await sql<{ first: number | null }>`select min(seq + 0) as first from ${sql.id(entity)}
-    where ${sql.id('orgId')} = ${actor.orgId} and ${startsWith}`.execute(database.db);
-  return Math.min((rows[0]?.first ?? Infinity) - 1, floor);
-}
-
-// There is no last position: a row that changes meanwhile moves on, and is met further along.
-async function rowsOf({ database, actor }: Reading, part: Part, after: number, most: number): Promise<Row[]> {
-  const { db, engine, tables } = database;
-  const { entity, where, sends } = part;
-  await letOthersIn();
-  const size = sends === 'rows' ? tables.sizeOf(entity) : sql`0`;
-  const { rows } = await sql<Row>`select id, seq, ${size} as size from ${sql.id(entity)}
-    where ${sql.id('orgId')} = ${actor.orgId} and seq > ${after} and ${allOf(where, inUnitsOf(engine, actor, entity))}
-    order by seq limit ${most}`.execute(db);
-  return rows;
-}
-
-async function blocksFor(reading: Reading, { entity, sends }: Part, ids: string[]): Promise<Block[]> {
-  const match = { field: 'id', values: ids };
+async function blocksFor(reading: Reading, { entity, sends }: Part, rows: Row[]): Promise<Block[]> {
+  // Positions are quicker to look up than ids. A row that has changed since is sent with the later changes.
+  const match = { field: 'seq', values: rows.map(({ seq }) => seq) };
   if (sends === 'rows') return blocksOfMatch(reading, entity, match);
   if (sends === 'needs') {
     return sifted(reading, entity, match, (source, records) => {
@@ -97,6 +54,7 @@ async function blocksFor(reading: Reading, { entity, sends }: Part, ids: string[
       return records.flatMap((record) => window.keptFor(entity, record));
     });
   }
+  const ids = rows.map(({ id }) => id);
   const blocks: Block[] = [];
   for (const { child, link } of linksTo(entity)) {
     const { follows } = windowRuleOf(child);

@@ -28,7 +28,7 @@ export async function readWindow(
   const { orgId } = actor;
   const [organisation] = await database.tables.load(database.db, orgId, 'organisation');
   const horizon = horizonOf(filling.month, organisation?.createdAt ?? filling.month);
-  const parts = partsOfWindow(orgId, horizon, floor);
+  const parts = partsOfWindow({ engine: database.engine, actor }, horizon, floor);
   const firstOfPast = parts.findIndex(({ past }) => past);
   // A part that this release doesn't know means starting over, which only sends some records again.
   const known = parts.findIndex(({ name }) => name === filling.part);
