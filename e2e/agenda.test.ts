@@ -30,6 +30,8 @@ test('offline, the counts on Home open their lists, and the calendar and the 52 
   expect(await person.text(/Belt check|Oil change|Annual test/).count()).toBe(0);
   await person.tap('Home');
   await person.tap('2 Due in 7 days');
+  await person.page.getByRole('heading', { name: 'Unit B' }).waitFor();
+  await person.tap('By date');
   for (const text of ['Belt check', 'Next 7 days', 'Oil change']) await person.sees(text);
   expect(await person.text(/Late filter|Annual test/).count()).toBe(0);
 

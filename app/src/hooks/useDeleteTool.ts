@@ -19,6 +19,7 @@ const QUESTIONS = {
   route: phrase('Delete this route?'),
   stocktake: phrase('Delete this count?'),
   vehicle: phrase('Delete this vehicle?'),
+  visit: phrase('Delete this visit, and the records of all its machines?'),
   workOrder: phrase('Delete this work order?'),
 } satisfies Partial<Record<Entity, Message>>;
 

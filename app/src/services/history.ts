@@ -10,7 +10,9 @@ import {
 import { api } from './api';
 
 // A report over many years may wait for others, and sends nothing until it is done.
-const PATIENCE_MS = { report: 120_000, compliance: 120_000, orders: 60_000 } as Partial<Record<QuestionName, number>>;
+const PATIENCE_MS = { report: 120_000, compliance: 120_000, proof: 120_000, orders: 60_000 } as Partial<
+  Record<QuestionName, number>
+>;
 
 export const askHistory = <Name extends QuestionName>(
   name: Name,

@@ -6,5 +6,4 @@ export const present = <T>(entries: Optional<T> = []): T[] => entries.filter(Boo
 export const optionsFrom = <Value extends string>(names: Record<Value, Message>): Option<Value>[] =>
   (Object.entries(names) as [Value, Message][]).map(([value, name]) => ({ value, label: t(name) }));
 
-/** "00123 · Hill School · Room 4", without the parts that are missing. */
-export const dotted = (...parts: Optional<string>): string => present(parts).join(' · ');
+export { dotted } from '@fmm/core';

@@ -54,7 +54,7 @@ td.number, td.date { white-space: nowrap; }
 .typed { font: italic 16pt serif; }`;
 
 const MOST_COLUMNS_IN_FULL_TYPE = 6;
-const styleOf = ({ length }: Table['columns']) => (length > MOST_COLUMNS_IN_FULL_TYPE ? 'wide' : 'usual');
+const styleOf = ({ columns, small }: Table) => (small || columns.length > MOST_COLUMNS_IN_FULL_TYPE ? 'wide' : 'usual');
 
 /** In points. */
 const PAGE_WIDTH = 504;
@@ -64,14 +64,15 @@ const SIZES = { usual: { type: 10, padding: 12 }, wide: { type: 8, padding: 6 } 
 const LETTER_WIDTH = 0.68;
 
 /** The largest type in which no figure or word is broken. Languages and currencies differ much in length. */
-function typeToFit(columns: Table['columns'], lines: readonly (readonly string[])[]): number {
+function typeToFit(table: Table, lines: readonly (readonly string[])[]): number {
+  const { columns } = table;
   const longest = (texts: string[]) => texts.reduce((most, { length }) => Math.max(most, length), 0);
   const letters = columns.reduce((sum, column, at) => {
     const texts = lines.map((line) => line[at] ?? '');
     const pieces = isNumeric(column) || column.kind === 'date' ? texts : texts.flatMap((text) => text.split(' '));
     return sum + longest(pieces.concat(column.title.split(' ')));
   }, 0);
-  const { type, padding } = SIZES[styleOf(columns)];
+  const { type, padding } = SIZES[styleOf(table)];
   const fitting = (PAGE_WIDTH - columns.length * padding) / (letters * LETTER_WIDTH);
   return Math.max(LEAST_TYPE, Math.min(type, Math.floor(fitting * 10) / 10));
 }
@@ -81,13 +82,14 @@ function columnWidths(shares: readonly number[]): Html {
   return html`<colgroup>${shares.map((share) => html`<col style="width: ${Math.round((100 * share) / whole)}%" />`)}</colgroup>`;
 }
 
-function tableHtml({ title, columns, shares, rows, totals }: Table, currency: string): Html {
+function tableHtml(table: Table, currency: string): Html {
+  const { title, columns, shares, rows, totals } = table;
   const aligned = columns.map((column) => (isNumeric(column) ? 'number' : (column.kind ?? '')));
   const asText = (row: readonly Cell[]) => row.map((cell, at) => cellText(cell, columns[at]?.kind, currency));
   const [lines, last] = [rows.slice().map(asText), totals && asText(totals)];
   const cells = (line: string[]) => line.map((text, at) => html`<td class="${aligned[at]}">${text}</td>`);
-  const type = typeToFit(columns, last ? [...lines, last] : lines);
-  return html`${title && html`<h2>${title}</h2>`}<table class="${styleOf(columns)}" style="font-size: ${type}pt">${shares && columnWidths(shares)}<thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${lines.map((line) => html`<tr>${cells(line)}</tr>`)}${last && html`<tr class="totals">${cells(last)}</tr>`}</tbody></table>`;
+  const type = typeToFit(table, last ? [...lines, last] : lines);
+  return html`${title && html`<h2>${title}</h2>`}<table class="${styleOf(table)}" style="font-size: ${type}pt">${shares && columnWidths(shares)}<thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${lines.map((line) => html`<tr>${cells(line)}</tr>`)}${last && html`<tr class="totals">${cells(last)}</tr>`}</tbody></table>`;
 }
 
 const lineHtml = (line: string | SignedLine): Html =>

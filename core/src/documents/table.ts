@@ -21,6 +21,8 @@ export interface Table {
   columns: readonly Column[];
   /** How the printed width is shared among the columns, where tables that follow each other should line up. */
   shares?: readonly number[];
+  /** It is printed in small type, as a table with many columns is. */
+  small?: boolean;
   rows: Rows;
   /** How many rows there are in all, where `rows` may be only the first of them. */
   rowCount?: number;

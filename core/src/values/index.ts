@@ -1,6 +1,7 @@
 export * from './check';
 export * from './collections';
 export * from './dates';
+export * from './dotted';
 export * as field from './fields';
 export * from './ids';
 export * from './listeners';

@@ -7,13 +7,14 @@ import { longRead } from '../workload/long-read';
 import { campaign } from './campaign';
 import { compliance, counts, report } from './figures';
 import { PastReader } from './past-reader';
+import { proof } from './proof';
 import { locations, orders, record, records } from './records';
 
 type Answers = {
   [Name in QuestionName]: (past: PastReader, query: HistoryQuery<Name>) => Promise<HistoryAnswer<Name>>;
 };
 
-const ANSWERS: Answers = { record, records, orders, locations, counts, campaign, report, compliance };
+const ANSWERS: Answers = { record, records, orders, locations, counts, campaign, report, compliance, proof };
 
 export interface Question<Name extends QuestionName = QuestionName> {
   name: Name;

@@ -28,6 +28,7 @@ const period = {
     .test('order', phrase('The first day must not be after the last'), (to, { parent }) => !(parent.from > to)),
   rows: field.choice('rows', ROWS_WANTED),
 };
+const ofPlans = { template: field.text('template'), kind: field.text('kind', 300) };
 const before = field.date('before').required();
 
 /** Those without `roles` are for every member, who is given only what they may see. */
@@ -63,7 +64,17 @@ export const HISTORY_ROUTES: Record<QuestionName, { query: AnyObjectSchema; role
       userId: field.text('userId'),
     }),
   },
-  compliance: { roles: OFFICE, query: object({ ...period, unit: field.text('unit'), person: field.text('person') }) },
+  compliance: {
+    roles: OFFICE,
+    query: object({
+      ...period,
+      unit: field.text('unit'),
+      person: field.text('person'),
+      ...ofPlans,
+      contract: field.text('contract'),
+    }),
+  },
+  proof: { roles: OFFICE, query: object({ ...period, unit: field.id('unit').required(), ...ofPlans }) },
 };
 
 export function historyRoutes(app: FastifyInstance, services: Services): void {

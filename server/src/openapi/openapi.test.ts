@@ -60,7 +60,7 @@ test('the replies are as it says', async () => {
     'POST /calendar/feed': {},
     'POST /server/key-copy': {},
   };
-  const past = `?entity=asset&id=${parentId}&ids=${parentId}&kind=ledger&before=2030-01-01&from=2020-01-01&to=2030-01-01`;
+  const past = `?entity=asset&id=${parentId}&ids=${parentId}&unit=${parentId}&kind=ledger&before=2030-01-01&from=2020-01-01&to=2030-01-01`;
   const campaignId = await admin.add('campaign', { name: 'Inventory', unitIds: [unitA] });
   const queryOf = (route) =>
     route.endsWith('/campaign') ? `?id=${campaignId}` : route.includes('/history/') ? past : '';

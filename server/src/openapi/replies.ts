@@ -164,6 +164,7 @@ export const REPLIES = {
     people: listOf(score),
     shortfalls: listOf(having({ planId: text, dueOn: text, result: text })),
   }),
+  Proof: having({ totals: having({ score }), tables: listOf(having({ title: text })) }),
   FeedStatus: having({ feed: orNull(having({ scope: text, createdAt: instant })) }),
   FeedAddress: having({ path: text }),
   ServerHealth: having({

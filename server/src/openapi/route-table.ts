@@ -135,6 +135,11 @@ export function describeRoutes(): Record<string, DescribedRoute> {
       query: history('compliance'),
       gives: 'Compliance',
     },
+    'GET /history/proof': {
+      summary: "A building's proof of maintenance over any period",
+      query: history('proof'),
+      gives: 'Proof',
+    },
     'GET /calendar/feed': { summary: 'Whether the caller has a calendar feed', gives: 'FeedStatus' },
     'POST /calendar/feed': {
       summary: "Make or replace the caller's calendar feed",

@@ -119,6 +119,7 @@ const ROUTES = Object.entries({
   'GET /history/campaign': READERS,
   'GET /history/report': READERS,
   'GET /history/compliance': READERS,
+  'GET /history/proof': READERS,
   'GET /calendar/feed': MEMBERS,
   'POST /calendar/feed': MEMBERS,
   'POST /calendar/feed/revoke': MEMBERS,

@@ -7,13 +7,13 @@ import { AddFiles } from './AddFiles';
 import { FileGrid, FileTile } from './FileTile';
 
 /** The files of a record that isn't saved yet: a whole section of its form. */
-export function DraftFiles({ draft }: { draft: Draft }) {
+export function DraftFiles({ draft, title = t('Photos and files') }: { draft: Draft; title?: string }) {
   const { confirm } = useFeedback();
   const remove = async (id: string, name: string) => {
     if (await confirm({ title: t('Remove {name}?', { name }), confirm: t('Remove'), danger: true })) draft.remove(id);
   };
   return (
-    <Section title={t('Photos and files')} icon="images">
+    <Section title={title} icon="images">
       {draft.files.length > 0 && (
         <FileGrid>
           {draft.files.map(({ id, fileName, mime, bytes }) => (

@@ -1,4 +1,5 @@
 import { coded, everyUser, t, unitList, type PeriodPreset, type ReportFilter, type ReportType } from '@fmm/core';
+import type { ReactNode } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import { useWidthClass } from '../../theme';
 import { UnitFilter } from '../organisation/UnitFilter';
@@ -12,9 +13,11 @@ interface ReportFiltersProps {
   presets: readonly PeriodPreset[];
   filter: ReportFilter;
   onChange: (filter: ReportFilter) => void;
+  /** Further pills, which go before those for the period. */
+  children?: ReactNode;
 }
 
-export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onChange }: ReportFiltersProps) {
+export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onChange, children }: ReportFiltersProps) {
   const db = useRecords();
   const { tablet } = useWidthClass();
   const change = (part: Partial<ReportFilter>) => onChange({ ...filter, ...part });
@@ -37,6 +40,7 @@ export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onC
             onChange={(userId) => change({ userId })}
           />
         )}
+        {children}
         {presets.map(({ label, from, to }) => (
           <Pill key={label} label={label} selected={label === chosen?.label} onPress={() => change({ from, to })} />
         ))}

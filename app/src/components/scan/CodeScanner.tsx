@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { lazy, Suspense, useRef, useState, type RefObject } from 'react';
 import { Platform, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useWidthClass } from '../../theme';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Input } from '../ui/Input';
 import { Row, Stack } from '../ui/Stack';
 import { CameraFrame } from './CameraFrame';
@@ -20,18 +20,21 @@ export interface CodeScannerProps {
   mainJob?: boolean;
   /** A larger camera, which starts at a desk too. Otherwise a desk is asked for its camera only on request. */
   cameraFirst?: boolean;
+  /** For a screen that needs its room: the camera is a strip, with a switch whose state the screen keeps. */
+  camera?: { on: boolean; onChange: (on: boolean) => void };
   /** For giving the cursor back to the code's field. */
   fieldRef?: RefObject<TextInput | null>;
 }
 
-export function CodeScanner({ onCodes, button, mainJob, cameraFirst, fieldRef }: CodeScannerProps) {
+export function CodeScanner({ onCodes, button, mainJob, cameraFirst, camera, fieldRef }: CodeScannerProps) {
   const [typed, setTyped] = useState('');
   const ownRef = useRef<TextInput>(null);
   const field = fieldRef ?? ownRef;
   const focused = useIsFocused();
   const atDesk = useWidthClass().desktop && Platform.OS === 'web';
-  const [cameraOn, setCameraOn] = useState(!atDesk || cameraFirst);
-  const height = cameraFirst ? 280 : 180;
+  const [cameraWanted, setCameraWanted] = useState(!atDesk || cameraFirst);
+  const cameraOn = camera?.on ?? cameraWanted;
+  const height = camera ? 110 : cameraFirst ? 280 : 180;
   const submit = (text: string) => {
     const codes = text
       .split(BETWEEN_CODES)
@@ -74,14 +77,22 @@ export function CodeScanner({ onCodes, button, mainJob, cameraFirst, fieldRef }:
           />
         </Stack>
         <Button label={button} onPress={press} />
+        {camera && (
+          <IconButton
+            label={camera.on ? t('Turn the camera off') : t('Use the camera')}
+            icon={camera.on ? 'close' : 'camera'}
+            kind={camera.on ? undefined : 'primary'}
+            onPress={() => camera.onChange(!camera.on)}
+          />
+        )}
       </Row>
-      {!cameraOn && (
+      {!cameraOn && !camera && (
         <Button
           kind="quiet"
           label={t('Use the camera')}
           icon="camera-outline"
           style={{ alignSelf: 'flex-start' }}
-          onPress={() => setCameraOn(true)}
+          onPress={() => setCameraWanted(true)}
         />
       )}
     </Stack>

@@ -1,12 +1,12 @@
 import {
   coded,
+  doerOf,
   jobCount,
   maintenanceOf,
   meterText,
   sumOf,
   t,
   titleOf,
-  userName,
   WORK_KIND_NAMES,
   type MaintenanceRecord,
 } from '@fmm/core';
@@ -43,6 +43,8 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
 
   const actionFor = (record: MaintenanceRecord): Action | false => {
     const { id, workOrderId } = record;
+    const visit = db.get('visit', record.visitId);
+    if (visit) return { label: t('Visit and certificate'), onPress: () => nav.navigate('Visit', { id: visit.id }) };
     const remove = ['maintenanceRecord delete', id, {}] as const;
     const question = { title: t('Delete this record?'), message: titleOf(record), confirm: t('Delete'), danger: true };
     const order = db.get('workOrder', workOrderId);
@@ -69,7 +71,7 @@ export function MaintenanceHistory({ targetType, targetId }: TargetProps) {
     byline: dotted(
       format.date(record.doneAt),
       t(WORK_KIND_NAMES[record.kind]),
-      userName(db, record.doneBy),
+      doerOf(db, record),
       record.odometerKm !== null && meterText('vehicle', record.odometerKm),
       record.hours !== null && meterText('equipment', record.hours),
       record.costCents > 0 && format.money(record.costCents),

@@ -1,5 +1,6 @@
 import {
   agendaOf,
+  byBuilding,
   byDueDate,
   forecastEnd,
   forecastOf,
@@ -11,17 +12,17 @@ import {
   searchJobs,
   weekStartOf,
   yearLoadOf,
+  type BuildingJob,
   type Job,
   type WeekLoad,
   type WorkFilter,
 } from '@fmm/core';
 import { useMemo } from 'react';
 import { useRecords } from '../useRecords';
-import { useToday } from '../useToday';
-import { useOutlooks } from './useOutlooks';
+import { useOutlooks, useViewpoint } from './useOutlooks';
 
 export interface AgendaParams extends WorkFilter {
-  /** "month" or "year". Without it, the list. */
+  /** "buildings", "list", "month" or "year". */
   view?: string;
   /** One of `DUE_FILTERS`. */
   due?: string;
@@ -36,7 +37,8 @@ export const DUE_FILTERS: Record<string, (job: Job) => boolean> = {
 /** What the agenda shows for the view, the filters and the day in its URL. */
 export function useAgenda({ view, due, unit, person, day: typedDay }: AgendaParams, query: string) {
   const db = useRecords();
-  const today = useToday();
+  const viewpoint = useViewpoint();
+  const { today } = viewpoint;
   const outlooks = useOutlooks();
   const day = typedDay && isCalendarDate(typedDay) ? typedDay : today;
   const until = view === 'month' ? lastOfMonth(day) : view === 'year' ? forecastEnd(today) : null;
@@ -65,6 +67,9 @@ export function useAgenda({ view, due, unit, person, day: typedDay }: AgendaPara
       return { ...shared, view, shown: week.work.sort(byDueDate), load, week } as const;
     }
     const wanted = Object.entries(DUE_FILTERS).find(([name]) => name === due)?.[1];
-    return { ...shared, view: 'list', shown: wanted ? jobs.filter(wanted) : jobs } as const;
-  }, [db, outlooks, jobs, view, due, day, today]);
+    const shown: BuildingJob[] = wanted ? jobs.filter(wanted) : jobs;
+    return view === 'buildings'
+      ? ({ ...shared, view, shown: byBuilding(db, db.actor, shown, viewpoint) } as const)
+      : ({ ...shared, view: 'list', shown } as const);
+  }, [db, outlooks, jobs, view, due, day, today, viewpoint]);
 }

@@ -1,5 +1,6 @@
 import { OFFICE, pressingCounts, t } from '@fmm/core';
 import type { HomePart } from '../../types/home';
+import { useRoundRows } from '../rounds/useRoundRows';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
 import { useViewpoint } from './useOutlooks';
@@ -28,6 +29,7 @@ export function useAgendaHome(): HomePart {
         onPress: () => nav.navigate('Agenda', { due: 'week' }),
       },
     ],
+    rows: useRoundRows(),
     tiles: [
       {
         label: t('Agenda'),

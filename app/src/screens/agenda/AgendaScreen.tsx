@@ -1,10 +1,21 @@
-import { AGENDA_GROUP_NAMES, coded, longDate, NOBODY, phrase, PLAN_READERS, t, type Job } from '@fmm/core';
+import {
+  AGENDA_GROUP_NAMES,
+  coded,
+  longDate,
+  NOBODY,
+  phrase,
+  PLAN_READERS,
+  t,
+  unitName,
+  type BuildingJob,
+} from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { jobRow } from '../../components/agenda/job-row';
 import { MonthCalendar } from '../../components/agenda/MonthCalendar';
 import { YearChart } from '../../components/agenda/YearChart';
+import { roundRow } from '../../components/rounds/round-row';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { PillBar, Pills } from '../../components/ui/Pills';
@@ -14,21 +25,29 @@ import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { useContractorActions } from '../../hooks/visits/useContractorActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
 import { PlanDetail } from '../preventive/PlanScreen';
 import { WorkOrderDetail } from '../work-orders/WorkOrderScreen';
 
-const VIEWS = { list: phrase('List'), month: phrase('Month'), year: phrase('52 weeks') };
+const VIEWS = {
+  buildings: phrase('By building'),
+  list: phrase('By date'),
+  month: phrase('Month'),
+  year: phrase('52 weeks'),
+};
 const DUE_OPTIONS = {
   '': coded('agenda.all', 'All'),
   overdue: AGENDA_GROUP_NAMES.overdue,
   week: phrase('Due in 7 days'),
 };
 
+const NOTHING_WAITING = phrase('Nothing is waiting here. Choose All to see what comes later.');
 const NOTHING_DUE = {
-  list: phrase('Nothing is waiting here. Choose All to see what comes later.'),
+  buildings: NOTHING_WAITING,
+  list: NOTHING_WAITING,
   month: phrase('No work falls on this day. Days with work show a number.'),
   year: phrase('No work falls in this week. Choose another on the chart.'),
 };
@@ -58,16 +77,31 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
   const today = useToday();
   const { tablet } = useWidthClass();
   const [query, setQuery] = useState('');
-  const agenda = useAgenda(params, query);
-  const { view, shown, jobs, day } = agenda;
+  const agenda = useAgenda({ ...params, view: params.view ?? (tablet ? 'list' : 'buildings') }, query);
+  const contractorActions = useContractorActions();
+  const { view, jobs, day } = agenda;
+  const shown: readonly BuildingJob[] = agenda.shown;
+  const isListed = view === 'list' || view === 'buildings';
 
   const showRecord = (id: string) =>
     db.get('workOrder', id) ? nav.navigate('WorkOrder', { id }) : nav.navigate('Plan', { id });
   const { openId, open } = useRecordPane(showRecord);
-  const row = (job: Job) => {
+  const row = (job: BuildingJob) => {
     const { orderId, plan } = job.outlook;
+    const openRound = () => nav.navigate('Round', { unit: job.unitId, work: plan.title });
+    if (job.round) return { ...roundRow(db, job, job.round, today), onPress: openRound };
     const id = (job.ahead === 0 && orderId) || plan.id;
     return { ...jobRow(db, job, today), current: id === openId, onPress: () => open(id) };
+  };
+  const headings: Partial<Record<typeof view, (job: BuildingJob) => string>> = {
+    buildings: ({ later, unitId }) => (later ? t(AGENDA_GROUP_NAMES.later) : unitName(db, unitId)),
+    list: ({ outlook }) => t(AGENDA_GROUP_NAMES[outlook.group]),
+    month: ({ dueOn }) => (dueOn === day ? longDate(day) : t('Overdue from earlier months')),
+  };
+  const selectionActions = (ids: string[], done: () => void) => {
+    const wanted = new Set(ids);
+    const chosen = shown.filter(({ id }) => wanted.has(id)).flatMap((job) => job.round?.jobs ?? job);
+    return contractorActions({ planIds: [...new Set(chosen.map(({ outlook }) => outlook.plan.id))] }, done);
   };
   const Detail = db.get('workOrder', openId) ? WorkOrderDetail : PlanDetail;
   const clear = () => {
@@ -103,9 +137,9 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
                 value={view}
                 onChange={(next) => nav.setParams({ view: next, day: undefined })}
               />
-              {view !== 'list' && <WorkFilters {...params} />}
+              {!isListed && <WorkFilters {...params} />}
             </PillBar>
-            {agenda.view === 'list' && (
+            {isListed && (
               <PillBar>
                 <Pills
                   options={dueOptions}
@@ -137,13 +171,8 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
       }
       onClearFilters={jobs.length === 0 && !!(query || params.unit || params.person) && clear}
       items={shown}
-      groupOf={
-        view === 'list'
-          ? ({ outlook }) => t(AGENDA_GROUP_NAMES[outlook.group])
-          : view === 'month'
-            ? ({ dueOn }) => (dueOn === day ? longDate(day) : t('Overdue from earlier months'))
-            : undefined
-      }
+      groupOf={headings[view]}
+      selectionActions={PLAN_READERS.includes(db.actor.role) && selectionActions}
       row={row}
       empty={empty}
       pane={openId && <Detail key={openId} id={openId} />}

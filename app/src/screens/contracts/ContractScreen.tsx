@@ -14,6 +14,7 @@ import { AdjustmentSheet } from '../../components/contracts/AdjustmentSheet';
 import { contractBadge, overrunBadge } from '../../components/contracts/contract-look';
 import { ContractBalance } from '../../components/contracts/ContractBalance';
 import { ContractAdjustments, ContractBudgets, SpendingHistory } from '../../components/contracts/ContractEntries';
+import { ContractPlans } from '../../components/contracts/ContractPlans';
 import { ExpenseSheet } from '../../components/contracts/ExpenseSheet';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -95,6 +96,7 @@ export function ContractDetail({ id }: { id: string }) {
           <>
             <ContractBalance contract={contract} />
             <ContractBudgets contract={contract} />
+            <ContractPlans contract={contract} />
           </>
         }
         second={

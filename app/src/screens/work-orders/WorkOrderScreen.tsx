@@ -18,6 +18,7 @@ import { useLeave } from '../../components/frames/TopBar';
 import { PastNotice } from '../../components/history/PastNotice';
 import { PastOf } from '../../components/history/PastOf';
 import { OrderPlan } from '../../components/preventive/OrderPlan';
+import { RoundOfOrder } from '../../components/rounds/RoundNote';
 import { ButtonRow } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { Columns } from '../../components/ui/Columns';
@@ -99,6 +100,7 @@ function FoundOrder({ order }: { order: WorkOrder }) {
             {!begun && <OrderFacts order={order} />}
             {planFirst && <OrderPlan order={order} />}
             {detailed && <OrderChecklist order={order} />}
+            <RoundOfOrder order={order} />
             {!planFirst && <OrderPlan order={order} />}
             {begun && <OrderFacts order={order} />}
           </>

@@ -5,6 +5,7 @@ import { formatNumber, formatPercent, longDate } from '../../language/formats';
 import { coded, phrase } from '../../language/message';
 import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
+import { dotted } from '../../values/dotted';
 import { dateIn } from '../../values/zones';
 import { assigneeName, NOBODY, type Viewpoint } from '../agenda/agenda';
 import { unitName } from '../organisation/names';
@@ -20,6 +21,7 @@ import {
   type Duty,
   type Score,
 } from './compliance';
+import { planFilterWords } from './plan-filter';
 
 export const COMPLIANCE_BASIS = phrase(
   'Compliance is the work done on time, out of all that came due. On time is up to a tenth of the interval after the due date.',
@@ -105,7 +107,12 @@ export function complianceDocument(
   const whose = person && assigneeName(db, person === NOBODY ? null : person);
   return {
     title: t('Preventive maintenance compliance'),
-    subtitle: [periodText(query), unit ? unitName(db, unit) : t('All units'), whose].filter(Boolean).join(' · '),
+    subtitle: dotted(
+      periodText(query),
+      unit ? unitName(db, unit) : t('All units'),
+      whose,
+      ...planFilterWords(db, query),
+    ),
     facts: [
       [t('Compliance'), scoreText(total)],
       ...RESULTS.map((result) => [t(COMPLIANCE_RESULT_NAMES[result]), formatNumber(total[result])] as const),

@@ -12,6 +12,7 @@ import { unbookedDates, unbookedDueDate } from '../preventive/ledger';
 import type { PlanOccurrence } from '../preventive/model';
 import { originalDueDate } from '../preventive/plan-due';
 import { includesDate, type Period } from '../reports/period';
+import { planFilterOf, type PlanFilter } from './plan-filter';
 
 export const COMPLIANCE_RESULT_NAMES = {
   onTime: coded('compliance.onTime', 'On time'),
@@ -36,7 +37,7 @@ export interface Score extends Record<ComplianceResult, number> {
   due: number;
 }
 
-export type ComplianceQuery = Period & WorkFilter;
+export type ComplianceQuery = Period & WorkFilter & PlanFilter;
 
 export interface Compliance {
   total: Score;
@@ -96,7 +97,7 @@ function unwrittenDuties(db: Reader, viewpoint: Viewpoint): Duty[] {
   });
 }
 
-function scoreOf(name: string, duties: readonly Duty[]): Score {
+export function scoreOf(name: string, duties: readonly Duty[]): Score {
   const counts = { onTime: 0, late: 0, skipped: 0, missed: 0, overdue: 0 };
   for (const { result } of duties) counts[result]++;
   return { name, due: duties.length, ...counts };
@@ -107,6 +108,7 @@ export const dutiesOf = (db: Reader, query: ComplianceQuery, viewpoint: Viewpoin
   [...db.all('planOccurrence').map((line) => dutyOf(line, viewpoint.today)), ...unwrittenDuties(db, viewpoint)]
     .filter((duty) => duty !== null)
     .filter((duty) => includesDate(query, duty.dueOn) && passesWorkFilter(duty, query))
+    .filter(planFilterOf(db, query))
     .sort((a, b) => compareKeys(a.dueOn, b.dueOn));
 
 /** Occurrences done on time ÷ all that were due in the period. */

@@ -13,6 +13,7 @@ import type { Equipment } from '../equipment/model';
 import { warrantyText } from '../equipment/warranty';
 import { meterText } from '../meters/meter';
 import { unitName, userName } from '../organisation/names';
+import { doerOf } from '../rounds/visits';
 import { WORK_KIND_NAMES, type MaintenanceRecord, type WorkOrder } from '../work-orders/model';
 import { orderLabel } from '../work-orders/order-facts';
 import { titleOf } from '../work-orders/system-text';
@@ -60,7 +61,7 @@ export function serviceHistory(db: Reader, equipment: Equipment, { today, timeZo
       dayOf(each),
       nameOf(each),
       t(WORK_KIND_NAMES[each.kind]),
-      userName(db, each.doneBy),
+      doerOf(db, each),
       each.hours,
       each.notes,
       each.costCents,
@@ -75,6 +76,7 @@ export function serviceHistory(db: Reader, equipment: Equipment, { today, timeZo
     [t('Unit'), unitName(db, equipment.unitId)],
     [t('Asset tag'), db.get('asset', equipment.assetId)?.tag],
     [t('Manufacturer'), equipment.manufacturer],
+    [t('Capacity'), equipment.capacity],
     [t('Serial number'), equipment.serial],
     [t('Warranty'), warrantyText(equipment, today)],
     [t('Hour meter'), equipment.hours === null ? null : meterText('equipment', equipment.hours)],

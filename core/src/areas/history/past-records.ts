@@ -38,10 +38,12 @@ function orderWithDetails(db: Reader, id: string): Found {
   const answers = db.find('checklistAnswer', 'workOrderId', id);
   const causes = order ? causesOf(db, order) : [];
   const linked = [...answers.map((each) => each.correctiveOrderId), ...causes.map((each) => each.workOrderId)];
+  const records = db.find('maintenanceRecord', 'workOrderId', id);
   return {
     workOrder: [id, ...linked].map((each) => db.get('workOrder', each)),
     planOccurrence: [db.get('planOccurrence', id)],
-    maintenanceRecord: db.find('maintenanceRecord', 'workOrderId', id),
+    maintenanceRecord: records,
+    round: records.map(({ roundId }) => db.get('round', roundId)),
     checklistAnswer: [...answers, ...causes],
     comment: db.find('comment', 'workOrderId', id),
     costLine: db.find('costLine', 'workOrderId', id),

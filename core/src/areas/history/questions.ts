@@ -1,6 +1,7 @@
 import type { Past } from '../../records/underlay';
 import type { CalendarDate } from '../../values/dates';
 import type { Compliance, ComplianceQuery } from '../compliance/compliance';
+import type { Proof, ProofQuery } from '../compliance/proof';
 import type { ReportKind } from '../reports/catalogue';
 import type { ReportFilter } from '../reports/report';
 import type { CampaignResult } from '../stocktakes/campaign-result';
@@ -45,6 +46,8 @@ export interface HistoryQuestions {
   campaign: { query: { id: string }; answer: CampaignResult };
   report: { query: ReportFilter & { kind: ReportKind; rows?: RowsWanted }; answer: SentReport };
   compliance: { query: ComplianceQuery & { rows?: RowsWanted }; answer: Compliance };
+  /** `first` gives only its totals. */
+  proof: { query: ProofQuery & { rows?: RowsWanted }; answer: Proof };
 }
 
 export type QuestionName = keyof HistoryQuestions;

@@ -1,4 +1,4 @@
 export * from './catalogue';
-export { dayPresets, periodPresets, periodProblem, type Period, type PeriodPreset } from './period';
+export { dayPresets, periodPresets, periodProblem, periodText, type Period, type PeriodPreset } from './period';
 export type { Report, ReportFilter } from './report';
 export * from './report-document';

@@ -3,5 +3,5 @@ export * from './model';
 export * from './round-view';
 export * from './station-answers';
 export { latestTechnicalLead, technicalLeadOf } from './technical-lead';
-export { workOf } from './visits';
+export { doerOf, workOf, type WorkLink } from './visits';
 export * from './work-sheet';

@@ -1,7 +1,8 @@
 import { coded } from '../../language/message';
 import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
-import { compareText, foldText } from '../../values/text';
+import { compareText } from '../../values/text';
+import { roomKey } from '../rooms/spelling';
 import type { Target } from '../work-orders/model';
 
 /** What tells a person which machine is meant, and where to find it. Texts that it lacks are empty. */
@@ -13,6 +14,8 @@ export interface MachineFacts {
   /** The tag and the name. */
   label: string;
   room: string;
+  /** The same for every spelling of the room. */
+  roomKey: string;
   serial: string;
   make: string;
   capacity: string;
@@ -31,6 +34,7 @@ export function machineFacts(db: Reader, { targetType, targetId: id }: { targetT
     tag,
     label: `${tag} ${name}`.trim(),
     room: asset?.location?.trim() ?? '',
+    roomKey: roomKey(asset?.location),
     serial: equipment?.serial ?? asset?.serial ?? '',
     make: [equipment?.manufacturer ?? asset?.brand, asset?.model].filter(Boolean).join(' '),
     capacity: equipment?.capacity ?? '',
@@ -38,13 +42,11 @@ export function machineFacts(db: Reader, { targetType, targetId: id }: { targetT
   } satisfies MachineFacts;
 }
 
-export const isSameRoom = (a: MachineFacts, b: MachineFacts): boolean => foldText(a.room) === foldText(b.room);
+export const isSameRoom = (a: MachineFacts, b: MachineFacts): boolean => a.roomKey === b.roomKey;
 
 /** The order in which to walk a building. Machines without a room come last. */
 export const byRoom = (a: MachineFacts, b: MachineFacts): number =>
-  Number(!a.room) - Number(!b.room) ||
-  (isSameRoom(a, b) ? 0 : compareText(a.room, b.room)) ||
-  compareText(a.label, b.label);
+  Number(!a.room) - Number(!b.room) || compareText(a.roomKey, b.roomKey) || compareText(a.label, b.label);
 
 export const roomText = ({ room }: Pick<MachineFacts, 'room'>): string => room || t('No room given');
 

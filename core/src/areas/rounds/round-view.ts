@@ -1,7 +1,8 @@
 import { query } from '../../records/query';
+import { MAINTAINERS } from '../../records/roles';
 import type { Actor, Reader } from '../../records/types';
 import { groupBy } from '../../values/collections';
-import { compareKeys, foldText } from '../../values/text';
+import { compareKeys } from '../../values/text';
 import { dateIn } from '../../values/zones';
 import { outlooksOf, type Job, type Outlook, type Viewpoint } from '../agenda/agenda';
 import { assetByCode, tagKeyOf } from '../assets/codes';
@@ -46,6 +47,7 @@ function stateOf(db: Reader, plan: PreventivePlan, stop: RoundStop | undefined):
 /** Whether the job has come near enough to be done with the others, and this person may do it. */
 function joinsRound(db: Reader, actor: Actor, outlook: Outlook, { today, timeZone }: Viewpoint): boolean {
   const { plan, group, covered, orderId } = outlook;
+  if (!MAINTAINERS.includes(actor.role)) return false;
   if (stopOf(db, plan)?.roundId === null) return true;
   const order = db.get('workOrder', orderId);
   if (covered || (order && isBegunByOther(order, actor.id) && !isManager(actor))) return false;
@@ -73,7 +75,7 @@ export function stationsOf(db: Reader, actor: Actor, { unit, work }: RoundKey, v
 export const isWaiting = ({ state }: Station): boolean => state === 'waiting';
 
 export const roomsOfRound = (stations: readonly Station[]): Station[][] => [
-  ...groupBy(stations, ({ machine }) => foldText(machine.room)).values(),
+  ...groupBy(stations, ({ machine }) => machine.roomKey).values(),
 ];
 
 /** The last machine that this person dealt with, which is where they stand. */
@@ -86,8 +88,7 @@ export const lastStation = (stations: readonly Station[], userId: string): Stati
 export function nextStation(stations: readonly Station[], after: Station | undefined): Station | undefined {
   const at = after ? stations.indexOf(after) : -1;
   const waiting = [...stations.slice(at + 1), ...stations.slice(0, at + 1)].filter(isWaiting);
-  const room = after && foldText(after.machine.room);
-  return waiting.find(({ machine }) => foldText(machine.room) === room) ?? waiting[0];
+  return waiting.find(({ machine }) => machine.roomKey === after?.machine.roomKey) ?? waiting[0];
 }
 
 /** The round's machine behind a label, a tag, a plate or a serial number. */
@@ -113,9 +114,15 @@ export const unfinishedRounds = query((db, userId: string): (RoundKey & { checke
   }));
 });
 
+export interface RoundOfJobs {
+  jobs: Job[];
+  /** How many have been checked or not found. */
+  done: number;
+}
+
 /** A line of the agenda by building: a job, or the most pressing job of a round with all of that round's. */
 export interface BuildingJob extends Job {
-  round?: { jobs: Job[]; done: number };
+  round?: RoundOfJobs;
   /** It is not near yet, and is listed after all the buildings. */
   later?: boolean;
 }

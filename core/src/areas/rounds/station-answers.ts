@@ -3,6 +3,7 @@ import type { Reader } from '../../records/types';
 import type { AnswerValue } from '../checklists/answers';
 import { checklistOf, type ChecklistLine } from '../checklists/order-checklist';
 import type { ChecklistStep } from '../checklists/steps';
+import { stepsOfService } from '../preventive/covered-steps';
 import type { PreventivePlan } from '../preventive/model';
 import { openOrderOf } from '../preventive/occurrences';
 
@@ -15,7 +16,7 @@ export interface StepAnswer {
 /** The steps of a plan's current job, also before its order has opened. */
 export function linesOfJob(db: Reader, plan: PreventivePlan): ChecklistLine[] {
   const order = openOrderOf(db, plan);
-  return order ? checklistOf(db, order) : plan.checklist.map((step) => ({ step, answer: undefined }));
+  return order ? checklistOf(db, order) : stepsOfService(db, plan).map((step) => ({ step, answer: undefined }));
 }
 
 /** A tick or a verdict. "All pass" never makes up a number, a text or a photo. */

@@ -5,8 +5,10 @@ import { coded, phrase } from '../../language/message';
 import { t } from '../../language/translate';
 import { MAINTAINERS, MANAGERS } from '../../records/roles';
 import type { Reader } from '../../records/types';
+import { dotted } from '../../values/dotted';
 import * as field from '../../values/fields';
 import { dateIn, startOfDay } from '../../values/zones';
+import { userName } from '../organisation/names';
 import { biggestFirst } from '../preventive/covering';
 import type { PreventivePlan } from '../preventive/model';
 import { openOrderOf } from '../preventive/occurrences';
@@ -14,7 +16,7 @@ import { planWorkedOn, recordWork, unrecordPlanWork } from '../preventive/paper-
 import { isUntouched } from '../preventive/plan-orders';
 import { MOST_DAYS_BACK } from '../preventive/plan-position';
 import { addRecord, oldDateDoubt, voidRecord } from '../work-orders/maintenance-records';
-import { DATE_DONE } from '../work-orders/model';
+import { DATE_DONE, type MaintenanceRecord } from '../work-orders/model';
 import { byRoom, machineFacts } from './machine-facts';
 import { MOST_MACHINES_AT_ONCE } from './model';
 
@@ -135,9 +137,18 @@ export const deleteVisit = command({
   },
 });
 
+export type WorkLink = 'roundId' | 'visitId';
+
 /** The records of a round or a visit, each with its machine, by room. */
-export const workOf = (db: Reader, link: 'roundId' | 'visitId', id: string) =>
+export const workOf = (db: Reader, link: WorkLink, id: string) =>
   db
     .find('maintenanceRecord', link, id)
     .map((record) => ({ record, machine: machineFacts(db, record) }))
     .sort((a, b) => byRoom(a.machine, b.machine));
+
+/** Who did the work: the company with its certificate, or else the person. */
+export function doerOf(db: Reader, { doneBy, visitId }: MaintenanceRecord): string {
+  const visit = db.get('visit', visitId);
+  if (!visit) return userName(db, doneBy);
+  return dotted(visit.company, visit.certificate && t('Certificate {number}', { number: visit.certificate }));
+}

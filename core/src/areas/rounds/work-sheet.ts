@@ -5,6 +5,7 @@ import { coded } from '../../language/message';
 import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
 import type { CalendarDate } from '../../values/dates';
+import { dotted } from '../../values/dotted';
 import { compareText } from '../../values/text';
 import { dateIn } from '../../values/zones';
 import type { Viewpoint } from '../agenda/agenda';
@@ -17,6 +18,7 @@ import { openOrderOf } from '../preventive/occurrences';
 import { dueDateOf } from '../preventive/plan-due';
 import { machineOf, meterInterval } from '../preventive/plan-meter';
 import { textColumns } from '../reports/report';
+import { roomKey } from '../rooms/spelling';
 import type { WorkOrder } from '../work-orders/model';
 import { isUnfinished } from '../work-orders/order-writes';
 import { descriptionOf, titleOf } from '../work-orders/system-text';
@@ -57,9 +59,10 @@ function taskOfOrder(db: Reader, order: WorkOrder, timeZone: string): Task {
   const { id, unitId, targetType, targetId, number, dueAt, location } = order;
   const machine = targetType !== 'none' && targetId ? machineFacts(db, { targetType, targetId }) : undefined;
   const plan = db.get('preventivePlan', order.planId);
+  const room = machine?.room || (location ?? '');
   return {
     unitId,
-    machine: { id, ...NO_MACHINE, ...machine, room: machine?.room || (location ?? '') },
+    machine: { id, ...NO_MACHINE, ...machine, room, roomKey: roomKey(room) },
     title: plan?.title ?? titleOf(order),
     instructions: plan?.instructions || descriptionOf(order),
     number,
@@ -88,8 +91,6 @@ function blankFor({ kind, unit }: ChecklistStep): string {
   if (kind === 'tick') return boxes(t(coded('answer.done', 'Done')));
   return kind === 'photo' ? boxes(t('Photo taken')) : `${BLANK} ${unit ?? ''}`;
 }
-
-const dotted = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 function stepsTable(place: string, { machine, title, instructions, steps, plan }: Task): Table {
   const meter = plan && meterInterval(plan) !== null;
