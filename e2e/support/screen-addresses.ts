@@ -13,6 +13,8 @@ const SHOWS: Record<string, Entity> = {
   equipment: 'equipment',
   plans: 'preventivePlan',
   templates: 'planTemplate',
+  rounds: 'round',
+  visits: 'visit',
   'work-orders': 'workOrder',
   contracts: 'contract',
   budgets: 'budget',
