@@ -7,7 +7,7 @@ import { InfoRow } from '../ui/InfoRow';
 export function HolderRow({ asset }: { asset: Asset }) {
   const nav = useNav();
   const db = useRecords();
-  const id = asset.status !== 'disposed' && holderOf(db, asset);
+  const id = holderOf(db, asset);
   if (!id) return null;
   return (
     <InfoRow

@@ -23,6 +23,7 @@ import {
   ReturnField,
   USUAL_REASON,
 } from '../../components/assets/move-fields';
+import { NextCustodianField } from '../../components/custody/CustodianField';
 import { ChoiceField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -78,6 +79,7 @@ const Why = () => (
   <Section title={t('Why')} icon="document-text" tone="green">
     <ReasonField />
     <TransferRoomFields />
+    <NextCustodianField />
     <ReturnField />
   </Section>
 );

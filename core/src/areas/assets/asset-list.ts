@@ -134,7 +134,7 @@ function outsideWords(db: Reader): (asset: Asset) => string | undefined {
   const words = new Map(CONDITIONS.map((condition) => [condition, foldText(t(CONDITION_NAMES[condition]))]));
   return (asset) => {
     const condition = asset.condition ? words.get(asset.condition) : undefined;
-    const holderId = custodians.size > 0 && asset.status !== 'disposed' && holderOf(db, asset);
+    const holderId = custodians.size > 0 && holderOf(db, asset);
     return holderId ? `${condition ?? ''}\n${custodians.get(holderId) ?? ''}` : condition;
   };
 }

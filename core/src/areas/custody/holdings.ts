@@ -2,9 +2,9 @@ import type { Reader } from '../../records/types';
 import type { Asset } from '../assets/model';
 import type { Unit } from '../organisation/model';
 
-/** Who answers for an asset now: its own custodian, or else the head of its unit. */
+/** Who answers for an asset now: its own custodian, or else the head of its unit. Nobody does once it is disposed of. */
 export const holderOf = (db: Reader, asset: Asset): string | null =>
-  asset.custodianId ?? db.get('unit', asset.unitId)?.headId ?? null;
+  asset.status === 'disposed' ? null : (asset.custodianId ?? db.get('unit', asset.unitId)?.headId ?? null);
 
 export const unitsHeadedBy = (db: Reader, custodianId: string): Unit[] =>
   db.all('unit').filter(({ headId, archivedAt }) => headId === custodianId && !archivedAt);

@@ -21,13 +21,8 @@ export const custodianWords = query(
   (db) => new Map(everyCustodian(db).map(({ id, name, reference }) => [id, foldText(`${name}\n${reference ?? ''}`)])),
 );
 
-/** How many assets each custodian answers for. Null counts those that nobody does. */
-export const heldCounts = query((db) =>
-  countBy(
-    db.all('asset').filter(({ status }) => status !== 'disposed'),
-    (asset) => holderOf(db, asset),
-  ),
-);
+/** How many assets each custodian answers for. */
+export const heldCounts = query((db) => countBy(db.all('asset'), (asset) => holderOf(db, asset)));
 
 const newestFirst = (a: Handover, b: Handover): number =>
   compareKeys(b.createdAt, a.createdAt) || (b.number ?? 0) - (a.number ?? 0);

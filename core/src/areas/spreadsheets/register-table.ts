@@ -3,6 +3,8 @@ import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
 import { ASSET_STATUS_NAMES, CONDITION_NAMES, type Asset } from '../assets/model';
 import { ownFields, ownValue } from '../assets/own-fields';
+import { holderOf } from '../custody/holdings';
+import { custodianName } from '../custody/names';
 import { unitName } from '../organisation/names';
 import { ASSET_COLUMNS } from './headings';
 
@@ -10,6 +12,11 @@ import { ASSET_COLUMNS } from './headings';
 export function registerTable(db: Reader, assets: readonly Asset[]): Table {
   const { tag, name, category, unit, location, status, serial, acquiredAt, value } = ASSET_COLUMNS;
   const ownNames = ownFields(db).map((field) => field.name);
+  const hasCustodians = db.all('custodian').length > 0;
+  const holderName = (asset: Asset) => {
+    const id = holderOf(db, asset);
+    return id && custodianName(db, id);
+  };
   return {
     columns: [
       ...[tag, name, category, unit, location, status, serial].map(({ label }) => ({ title: t(label) })),
@@ -17,6 +24,7 @@ export function registerTable(db: Reader, assets: readonly Asset[]): Table {
       { title: t(value.label), kind: 'money' },
       ...[t('Condition'), t('Brand'), t('Model'), t('Supplier'), t('Notes')].map((title) => ({ title })),
       { title: t('Date of disposal'), kind: 'date' },
+      ...(hasCustodians ? [{ title: t('Custodian') }] : []),
       ...ownNames.map((title) => ({ title })),
     ],
     rows: assets.map((asset) => [
@@ -35,6 +43,7 @@ export function registerTable(db: Reader, assets: readonly Asset[]): Table {
       asset.supplier,
       asset.notes,
       asset.disposedOn,
+      ...(hasCustodians ? [holderName(asset)] : []),
       ...ownNames.map((ownName) => ownValue(asset, ownName)),
     ]),
   };
