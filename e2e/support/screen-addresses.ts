@@ -7,13 +7,10 @@ const SHOWS: Record<string, Entity> = {
   assets: 'asset',
   transfers: 'transfer',
   'write-offs': 'writeOff',
-<<<<<<< ours
   requests: 'moveRequest',
-=======
   custodians: 'custodian',
   handovers: 'handover',
   units: 'unit',
->>>>>>> theirs
   counts: 'stocktake',
   campaigns: 'campaign',
   equipment: 'equipment',
