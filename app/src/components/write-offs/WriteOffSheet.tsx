@@ -22,9 +22,9 @@ function Fields({ screen, date }: { screen: Screening; date: string | null }) {
   return (
     <>
       <Text variant="strong">{dotted(assetCount(able.length), format.money(cents || null))}</Text>
-      <HeldBack assets={heldBack} />
       <DisposalFields />
       <TextField name="reference" label={t('Reference (optional)')} hint={t('The process, minute or decree.')} />
+      <HeldBack assets={heldBack} />
       <DisposalWarning assets={able} />
     </>
   );

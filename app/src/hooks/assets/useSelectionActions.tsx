@@ -47,7 +47,6 @@ export function useSelectionActions() {
     },
     may('asset deleteMany') && {
       label: t('Delete'),
-      kind: 'danger',
       onPress: () => setSheet(<DeleteManySheet assetIds={ids} onDeleted={done} onClose={close} />),
     },
   ];

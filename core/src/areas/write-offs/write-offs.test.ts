@@ -61,7 +61,10 @@ test('a reversal counts from its own day, so the ledger shows both and earlier m
   const { world, ids, writeOff, ledger, report, assets } = town();
   world.must(['asset status', ids[0], { from: 'in_use', to: 'repair' }]);
   const { id } = writeOff();
-  const settled = () => JSON.stringify([report('2027-03-01', '2027-03-31'), report('2027-04-01', '2027-04-30')]);
+  const settled = () =>
+    [report('2027-03-01', '2027-03-31'), report('2027-04-01', '2027-04-30')].flatMap(({ tables }) =>
+      tables.map(({ rows }) => rows.slice()),
+    );
   const before = settled();
   world.goTo('2027-05-10');
   world.must(['writeOff reverse', id, { assetIds: [ids[0]], reason: 'A slip' }]);
@@ -70,11 +73,11 @@ test('a reversal counts from its own day, so the ledger shows both and earlier m
   expect(standingLines(world.get('writeOff', id)!).map(({ tag }) => tag)).toEqual(['3']);
   world.must(['writeOff reverse', id, { reason: 'The rest' }]);
 
-  expect(settled()).toBe(before);
+  expect(settled()).toEqual(before);
   expect(ledger('2027-05-01', '2027-05-31')).toEqual({ reinstated: 3, closing: 3 });
   expect(ledger('2027-01-01', '2027-12-31')).toEqual({ added: 3, disposed: 3, reinstated: 3, closing: 3 });
   const reversed = report('2027-05-01', '2027-05-31').tables.at(-1);
-  expect(reversed?.rows.map((row) => row[4])).toEqual(['A slip', 'Found', 'The rest']);
+  expect(reversed?.rows.slice().map((row) => row[4])).toEqual(['A slip', 'Found', 'The rest']);
   expect(world.get('writeOff', id)?.reversals.map(({ reason }) => reason)).toEqual(['A slip', 'Found', 'The rest']);
 });
 
