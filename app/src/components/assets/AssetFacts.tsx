@@ -9,6 +9,18 @@ const LastSeen = ({ asset }: { asset: Asset }) => (
   <InfoRow icon="eye-outline" label={t('Last seen')} value={useFormat().date(asset.lastSeenAt)} />
 );
 
+const LONGEST_TITLE = 160;
+
+/** A name can be a whole paragraph, which as a title would push everything else off the screen. */
+export function nameAsTitle(name: string): string {
+  const letters = [...name];
+  return letters.length > LONGEST_TITLE ? `${letters.slice(0, LONGEST_TITLE).join('')}…` : name;
+}
+
+/** Shows only if the title has cut the name short. */
+export const FullName = ({ name }: { name: string }) =>
+  nameAsTitle(name) !== name && <InfoRow icon="reader-outline" label={t('Name')} value={name} />;
+
 /** The rows that an asset's page and its equipment's have in common. */
 export const AssetFacts = ({ asset }: { asset: Asset }) => (
   <>

@@ -2,7 +2,7 @@ import { moveObstacle, t, unitName } from '@fmm/core';
 import { useState } from 'react';
 import { assetBadges } from '../../components/assets/asset-look';
 import { AssetCode } from '../../components/assets/AssetCode';
-import { AssetFacts, OwnFieldValues } from '../../components/assets/AssetFacts';
+import { AssetFacts, FullName, nameAsTitle, OwnFieldValues } from '../../components/assets/AssetFacts';
 import { AssetHistory } from '../../components/assets/AssetHistory';
 import { AssetWhereabouts } from '../../components/assets/AssetWhereabouts';
 import { MissingAsset } from '../../components/assets/MissingAsset';
@@ -29,9 +29,6 @@ import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 
-/** A name can be a whole paragraph, which would push everything else off the screen. */
-const LONGEST_TITLE = 160;
-
 export const AssetScreen = ({ route }: ScreenProps<'Asset'>) => (
   <AssetDetail key={route.params.id} id={route.params.id} />
 );
@@ -51,13 +48,12 @@ export function AssetDetail({ id }: { id: string }) {
   const [wasHere] = useState(asset !== undefined);
   if (!asset) return <MissingAsset id={id} wasHere={wasHere} />;
 
-  const title = asset.name.length > LONGEST_TITLE ? `${asset.name.slice(0, LONGEST_TITLE)}…` : asset.name;
   const held = allows(['asset update', id, {}]);
   const movable = held && !moveObstacle(db, asset);
   return (
     <DetailFrame
       icon="cube"
-      title={title}
+      title={nameAsTitle(asset.name)}
       subtitle={asset.tag}
       badges={assetBadges(asset, today)}
       pending={db.isPending('asset', id)}
@@ -78,7 +74,7 @@ export function AssetDetail({ id }: { id: string }) {
         first={
           <>
             <Section title={t('Details')} icon="information">
-              {title !== asset.name && <InfoRow icon="reader-outline" label={t('Name')} value={asset.name} />}
+              <FullName name={asset.name} />
               <InfoRow
                 icon="business-outline"
                 label={t('Unit')}

@@ -1,7 +1,7 @@
 import { isRetired, t, unitName, warrantyText, type Equipment } from '@fmm/core';
 import { useState } from 'react';
 import { AssetCode } from '../../components/assets/AssetCode';
-import { AssetFacts, OwnFieldValues } from '../../components/assets/AssetFacts';
+import { AssetFacts, FullName, nameAsTitle, OwnFieldValues } from '../../components/assets/AssetFacts';
 import { MoveSheet } from '../../components/assets/MoveSheet';
 import { Attachments } from '../../components/attachments/Attachments';
 import { EQUIPMENT_ICON, equipmentBadges } from '../../components/equipment/equipment-look';
@@ -61,7 +61,7 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
   return (
     <DetailFrame
       icon={EQUIPMENT_ICON}
-      title={equipment.name}
+      title={nameAsTitle(equipment.name)}
       subtitle={dotted(asset?.tag, unit)}
       badges={[
         ...equipmentBadges(db, equipment, viewpoint.today),
@@ -103,6 +103,7 @@ function FoundEquipment({ equipment }: { equipment: Equipment }) {
                 }
               }
             >
+              <FullName name={equipment.name} />
               <InfoRow icon="business-outline" label={t('Unit')} value={unit} />
               <InfoRow icon="location-outline" label={t('Room')} value={asset?.location} />
               <InfoRow

@@ -19,6 +19,7 @@ import { View } from 'react-native';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { PaperSection } from '../../components/papers/PaperSection';
+import { LeftOutLines } from '../../components/transfers/LeftOutLines';
 import { LineRow, LINES_AT_FIRST } from '../../components/transfers/LineRow';
 import { lineBadge, transferBadges } from '../../components/transfers/transfer-look';
 import { Badge } from '../../components/ui/Badge';
@@ -162,17 +163,7 @@ function Found({ transfer }: { transfer: Transfer }) {
         }
         second={
           <>
-            {leftOut.length > 0 && (
-              <Section title={t('Not sent')} icon="alert" tone="red">
-                <View>
-                  <ShortList items={leftOut} first={LINES_AT_FIRST}>
-                    {(line) => (
-                      <LineRow key={line.assetId} label={line.label ?? t('Unknown asset')} problem={reasonOf(line)} />
-                    )}
-                  </ShortList>
-                </View>
-              </Section>
-            )}
+            <LeftOutLines title={t('Not sent')} lines={leftOut} />
             <Section title={assetCount(lines.length)} icon="cube" tone="violet">
               <View>
                 <ShortList items={lines} first={LINES_AT_FIRST}>
