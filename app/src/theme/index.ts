@@ -5,6 +5,7 @@ import { forEachTone, light, type Palette, type Tone } from './palettes';
 import { useTextScale } from './text-scale';
 
 export * from './metrics';
+export { MENU_LINE } from './pointer';
 export { useTextScale };
 export * from './type-scale';
 export { forEachTone, type Palette, type Tone } from './palettes';
@@ -34,10 +35,26 @@ export const useInks = themedStyles((palette) => ({
   onSolid: { color: palette.onSolid },
 }));
 
-/** How much the window holds. Large text leaves room for less, and on a phone makes it `cramped`: one thing to a line. */
-export function useWidthClass(): { cramped: boolean; tablet: boolean; desktop: boolean } {
-  const room = useWindowDimensions().width / Math.max(1, useTextScale());
-  return { cramped: room < widths.phone, tablet: room >= widths.tablet, desktop: room >= widths.desktop };
+interface WidthClass {
+  /** Large text on a phone: one thing to a line. */
+  cramped: boolean;
+  tablet: boolean;
+  /** The window is wide enough for the side rail. */
+  rail: boolean;
+  /** What is left beside the rail is wide enough for two columns, or for a record beside its list. */
+  desktop: boolean;
+}
+
+const useGrowth = (): number => Math.max(1, useTextScale());
+
+export const useRailWidth = (): number => widths.rail * useGrowth();
+
+/** How much a screen holds. Large text leaves room for less. */
+export function useWidthClass(): WidthClass {
+  const whole = useWindowDimensions().width / useGrowth();
+  const rail = whole >= widths.desktop;
+  const room = rail ? whole - widths.rail : whole;
+  return { cramped: room < widths.phone, tablet: room >= widths.tablet, rail, desktop: room >= widths.desktop };
 }
 
 /** Fills the width up to a limit, and then stays in the middle. */

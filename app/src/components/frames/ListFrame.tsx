@@ -52,7 +52,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
   const styles = useStyles();
   const nav = useNav();
   const selection = useSelection();
-  const { desktop } = useWidthClass();
+  const { rail } = useWidthClass();
 
   const { items, everything, showMore } = usePages(props.items);
 
@@ -97,11 +97,11 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
           <View style={styles.column}>
             <TopBar
               narrow={!!pane}
-              tools={[!!selectionActions && items.length > 0 && !selection.ids && select, ...tools, desktop && addTool]}
+              tools={[!!selectionActions && items.length > 0 && !selection.ids && select, ...tools, rail && addTool]}
             />
           </View>
           {/* What acts on the list comes before it for the keyboard, which would never get past thousands of rows. */}
-          {!desktop && addTool && (
+          {!rail && addTool && (
             <Tap aria-label={addTool.label} onPress={addTool.onPress} style={styles.add}>
               <Icon name={addTool.icon} size={30} tone="onSolid" />
             </Tap>
@@ -114,7 +114,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
                 actions={(ids) => selectionActions(ids, () => selection.set(null))}
               />
             )}
-            <TableRows value={desktop && !pane}>
+            <TableRows value={rail && !pane}>
               <LongList
                 data={items}
                 renderItem={renderItem}

@@ -1,5 +1,6 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, space, themedStyles, usePalette, useWidthClass } from '../../theme';
+import { radius, space, TARGET, themedStyles, usePalette, useWidthClass } from '../../theme';
 import type { HomeRow } from '../../types/home';
 import { Button } from '../ui/Button';
 import { Icon, IconCircle } from '../ui/Icon';
@@ -26,17 +27,42 @@ export function ActionRow({ label, detail, icon, tone, onPress, action }: HomeRo
   );
 }
 
-export function Tile({ label, detail, icon, tone, onPress }: Omit<HomeRow, 'action'>) {
+export function Tile({ label, detail, icon, tone, onPress, flat }: Omit<HomeRow, 'action'> & { flat: boolean }) {
+  const styles = useStyles();
+  const backgroundColor = usePalette().tones[tone].tint;
+  return (
+    <Tap onPress={onPress} style={[styles.tile, flat ? styles.flat : styles.upright, { backgroundColor }]}>
+      <IconCircle name={icon} tone={tone} size={flat ? 40 : 56} />
+      <View style={flat ? styles.words : styles.below}>
+        <Text variant="strong" centred={!flat} style={styles.name}>
+          {label}
+        </Text>
+        <Text variant="small" tone="secondary" centred={!flat}>
+          {detail}
+        </Text>
+      </View>
+    </Tap>
+  );
+}
+
+/** A line in one of Home's cards, which opens what it tells of. */
+export function LinkLine({
+  label,
+  detail,
+  onPress,
+  children,
+}: Pick<HomeRow, 'label' | 'detail' | 'onPress'> & { children?: ReactNode }) {
   const styles = useStyles();
   return (
-    <Tap onPress={onPress} style={[styles.tile, { backgroundColor: usePalette().tones[tone].tint }]}>
-      <IconCircle name={icon} tone={tone} size={56} />
-      <Text variant="strong" centred style={styles.name}>
-        {label}
-      </Text>
-      <Text variant="small" tone="secondary" centred>
-        {detail}
-      </Text>
+    <Tap onPress={onPress} style={styles.line}>
+      <View style={styles.words}>
+        <Text variant="label">{label}</Text>
+        <Text variant="small" tone="secondary" numberOfLines={1}>
+          {detail}
+        </Text>
+      </View>
+      {children}
+      <Icon name="chevron-forward" size={16} />
     </Tap>
   );
 }
@@ -53,14 +79,10 @@ const useStyles = themedStyles(({ card, raisedShadow }) => ({
   link: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   action: { marginRight: space.md },
   words: { flex: 1, minWidth: 0 },
-  tile: {
-    flexGrow: 1,
-    minHeight: 140,
-    paddingVertical: space.lg,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.tile,
-    alignItems: 'center',
-    boxShadow: raisedShadow,
-  },
-  name: { marginTop: space.sm, fontWeight: '700' },
+  tile: { flexGrow: 1, borderRadius: radius.tile, alignItems: 'center', boxShadow: raisedShadow },
+  upright: { minHeight: 140, paddingVertical: space.lg, paddingHorizontal: space.sm, gap: space.sm },
+  flat: { flexDirection: 'row', padding: space.md, gap: space.md },
+  below: { alignSelf: 'stretch' },
+  name: { fontWeight: '700' },
+  line: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
 }));

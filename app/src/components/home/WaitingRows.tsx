@@ -6,11 +6,11 @@ import { Grid } from '../ui/Grid';
 import { Icon } from '../ui/Icon';
 import { Stack } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
-import { Text } from '../ui/Text';
+import { Heading, Text } from '../ui/Text';
 import { ActionRow } from './HomeLinks';
 
 /** What waits for this person. A long list is folded, so that the tiles stay within reach. */
-export function WaitingRows({ rows }: { rows: readonly HomeRow[] }) {
+export function WaitingRows({ title, rows }: { title?: string; rows: readonly HomeRow[] }) {
   const styles = useStyles();
   const { tablet, desktop } = useWidthClass();
   const [unfolded, setUnfolded] = useState(false);
@@ -19,6 +19,11 @@ export function WaitingRows({ rows }: { rows: readonly HomeRow[] }) {
   const folded = !unfolded && rows.length > room + 1;
   return (
     <Stack gap="sm">
+      {!!title && (
+        <Heading variant="strong" tone="onSolid">
+          {title}
+        </Heading>
+      )}
       <Grid columns={columns} filled>
         {(folded ? rows.slice(0, room) : rows).map((row, at) => (
           <ActionRow key={`${at} ${row.label}`} {...row} />

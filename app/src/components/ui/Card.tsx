@@ -24,15 +24,17 @@ interface SectionProps {
   icon: IconName;
   tone?: Tone;
   action?: Action | false;
+  /** Grows as tall as its neighbours in a `Grid`. */
+  fills?: boolean;
   children?: ReactNode;
 }
 
 /** A card with an icon heading: the building block of details and forms. */
-export function Section({ title, icon, tone, action, children }: SectionProps) {
+export function Section({ title, icon, tone, action, fills, children }: SectionProps) {
   const styles = useStyles();
   const { cramped } = useWidthClass();
   return (
-    <Card>
+    <Card style={fills && styles.fills}>
       {/* The action goes below where it doesn't fit beside the title, which depends on the language. */}
       <Row wrap gap="sm">
         <Row style={styles.heading}>
@@ -48,6 +50,7 @@ export function Section({ title, icon, tone, action, children }: SectionProps) {
 
 const useStyles = themedStyles((palette) => ({
   card: { ...cardLook(palette), padding: space.lg },
+  fills: { flexGrow: 1 },
   heading: { flexGrow: 1, maxWidth: '100%' },
   title: { flexShrink: 1 },
   action: { marginVertical: -space.xs, marginHorizontal: -space.sm, maxWidth: '100%' },

@@ -4,14 +4,11 @@ import { useRoundRows } from '../rounds/useRoundRows';
 import { useNav } from '../useNav';
 import { useRecords } from '../useRecords';
 import { useViewpoint } from './useOutlooks';
-import { useKeepReminders } from './useReminders';
 
 export function useAgendaHome(): HomePart {
   const nav = useNav();
   const db = useRecords();
   const { overdue, withinWeek } = pressingCounts(db, useViewpoint());
-  // Home lies under every other screen, so this runs for as long as someone is signed in.
-  useKeepReminders();
   return {
     counts: [
       {

@@ -80,12 +80,9 @@ export function useAssetsHome(): HomePart {
   const moves = useRoleMay()('asset move');
   const ready = useRegisterReady();
   const homeOnly = useDeviceState((state) => state.homeOnly);
-  const rows = [
-    useUnsentTransfer(),
-    ...useTransferRows(underWay),
-    ...useLoanRows((ready || homeOnly) && !isDriver),
-    ...useMoveNotices(),
-  ];
+  const chasesLoans = (ready || homeOnly) && !isDriver;
+  const today = useToday();
+  const rows = [useUnsentTransfer(), ...useTransferRows(underWay), ...useLoanRows(chasesLoans), ...useMoveNotices()];
   return {
     rows: isDriver ? [] : rows,
     tiles: [
@@ -96,6 +93,7 @@ export function useAssetsHome(): HomePart {
         tone: 'blue',
         group: 'assets',
         opens: 'Assets',
+        waiting: chasesLoans ? overdueLoans(db, today).length : 0,
       },
       moves && {
         label: t('Move'),

@@ -14,8 +14,10 @@ import { useRequestsHome } from '../requests/useRequestsHome';
 import { useStocktakesHome } from '../stocktakes/useStocktakesHome';
 import { useWorkOrdersHome } from '../work-orders/useWorkOrdersHome';
 import { useWriteOffsHome } from '../write-offs/useWriteOffsHome';
+import { useMe } from '../useRecords';
+import { tileGroups } from './area-groups';
 
-/** What every area puts on Home, in this order, but for the red rows, which come first. */
+/** What every area puts on Home and in the rail, in this order, but for the red rows, which come first. */
 export function useHome() {
   const parts: HomePart[] = [
     useWorkOrdersHome(),
@@ -24,9 +26,9 @@ export function useHome() {
     useStocktakesHome(),
     useCustodyHome(),
     useWriteOffsHome(),
-    useEquipmentHome(),
     useAgendaHome(),
     usePreventiveHome(),
+    useEquipmentHome(),
     useFleetHome(),
     useContractsHome(),
     useReportsHome(),
@@ -35,9 +37,13 @@ export function useHome() {
   ];
   return {
     counts: parts.flatMap(({ counts }) => present(counts)),
+    decisions: parts.flatMap(({ decisions }) => present(decisions)),
     rows: parts
-      .flatMap(({ decisions, rows }) => [...present(decisions), ...present(rows)])
+      .flatMap(({ rows }) => present(rows))
       .sort((a, b) => Number(b.tone === 'red') - Number(a.tone === 'red')),
-    tiles: parts.flatMap(({ tiles }) => present(tiles)),
+    groups: tileGroups(
+      parts.flatMap(({ tiles }) => present(tiles)),
+      useMe().role,
+    ),
   };
 }

@@ -49,8 +49,7 @@ export function useOrganisationHome(): HomePart {
   const [leaver, ...others] = users.filter((user) => user.deletionRequestedAt);
   const messages = supportInbox(db).filter((message) => !message.handledAt).length;
   return {
-    rows: [
-      invited,
+    decisions: [
       leaver && {
         label: t('Account deletion requested'),
         detail:
@@ -61,6 +60,9 @@ export function useOrganisationHome(): HomePart {
         tone: 'red',
         onPress: () => nav.navigate('User', { id: leaver.id }),
       },
+    ],
+    rows: [
+      invited,
       messages > 0 && {
         label: t('Support messages'),
         detail: t('{count, plural, one {# message to handle} other {# messages to handle}}', { count: messages }),

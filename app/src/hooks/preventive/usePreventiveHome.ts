@@ -1,4 +1,4 @@
-import { countOf, PLAN_READERS, planCount, t } from '@fmm/core';
+import { countOf, OFFICE, PLAN_READERS, planCount, t } from '@fmm/core';
 import { PLAN_ICON } from '../../components/preventive/plan-look';
 import type { HomePart } from '../../types/home';
 import { useRecords } from '../useRecords';
@@ -15,6 +15,14 @@ export function usePreventiveHome(): HomePart {
         tone: 'green',
         group: 'maintenance',
         opens: 'Plans',
+      },
+      OFFICE.includes(role) && {
+        label: t('Workload'),
+        detail: t('People by week'),
+        icon: 'people',
+        tone: 'blue',
+        group: 'maintenance',
+        opens: 'Workload',
       },
     ],
   };

@@ -1,4 +1,13 @@
-import { countOf, isManager, openWork, ORDER_STATUS_NAMES, orderLabel, orderTargetLabel, t, unitName } from '@fmm/core';
+import {
+  countOf,
+  isManager,
+  openWork,
+  ORDER_STATUS_NAMES,
+  orderLabel,
+  t,
+  targetBesideTitle,
+  unitName,
+} from '@fmm/core';
 import { orderIcon, STATUS_LOOKS } from '../../components/work-orders/order-look';
 import type { HomePart } from '../../types/home';
 import { dotted } from '../../utils/lists';
@@ -13,14 +22,28 @@ export function useWorkOrdersHome(): HomePart {
   const db = useRecords();
   const now = useNow();
   const { actor } = db;
-  const { total, counts, mine } = openWork(db, actor.id, now);
+  const { total, counts, mine, toApprove } = openWork(db, actor.id, now);
   const notices = isManager(actor) ? countOf(db, 'notice') : 0;
+  const [first] = toApprove;
   const list = (status: string) => () => nav.navigate('WorkOrders', { status });
   return {
     counts: [
       { label: t('Open orders'), count: counts.open, icon: 'document-text', tone: 'blue', onPress: list('open') },
       { label: t('Overdue orders'), count: counts.overdue, icon: 'alarm', tone: 'red', onPress: list('overdue') },
       { label: t('Waiting orders'), count: counts.waiting, icon: 'pause', tone: 'amber', onPress: list('waiting') },
+    ],
+    decisions: [
+      isManager(actor) &&
+        first && {
+          label: t('{count, plural, one {# order} other {# orders}} to assign', { count: toApprove.length }),
+          detail: t('Assigning an order approves it'),
+          icon: 'person-add',
+          tone: 'amber',
+          onPress: () =>
+            toApprove.length > 1
+              ? nav.navigate('WorkOrders', { status: 'open', type: 'corrective' })
+              : nav.navigate('WorkOrder', { id: first.id }),
+        },
     ],
     rows: [
       ...mine.slice(0, MY_ORDERS_SHOWN).map((order) => ({
@@ -29,7 +52,7 @@ export function useWorkOrdersHome(): HomePart {
           t('My work'),
           t(ORDER_STATUS_NAMES[order.status]),
           // An asset's name would make Home read the whole register.
-          (order.targetType !== 'asset' && orderTargetLabel(db, order)) || unitName(db, order.unitId),
+          (order.targetType !== 'asset' && targetBesideTitle(db, order)) || unitName(db, order.unitId),
         ),
         icon: orderIcon(order),
         tone: STATUS_LOOKS[order.status].tone,

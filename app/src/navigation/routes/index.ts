@@ -5,6 +5,7 @@ import { custodyRoutes, type CustodyRoutes } from './custody';
 import { equipmentRoutes, type EquipmentRoutes } from './equipment';
 import { fleetRoutes, type FleetRoutes } from './fleet';
 import { generalRoutes, type GeneralRoutes } from './general';
+import { handingOutRoutes, type HandingOutRoutes } from './handing-out';
 import { importRoutes, type ImportRoutes } from './imports';
 import { inventoryRoutes, type InventoryRoutes } from './inventory';
 import { organisationRoutes, type OrganisationRoutes } from './organisation';
@@ -26,6 +27,7 @@ export type Routes = GeneralRoutes &
   EquipmentRoutes &
   PreventiveRoutes &
   AgendaRoutes &
+  HandingOutRoutes &
   WorkOrderRoutes &
   ContractRoutes &
   FleetRoutes &
@@ -43,6 +45,7 @@ export const routes: RouteTable<Routes> = {
   ...equipmentRoutes,
   ...preventiveRoutes,
   ...agendaRoutes,
+  ...handingOutRoutes,
   ...workOrderRoutes,
   ...contractRoutes,
   ...fleetRoutes,

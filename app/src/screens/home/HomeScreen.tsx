@@ -1,11 +1,11 @@
-import { ROLE_NAMES, t } from '@fmm/core';
-import { CommonActions } from '@react-navigation/native';
+import { isManager, ROLE_NAMES, t } from '@fmm/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, View } from 'react-native';
 import { ROLE_LOOKS } from '../../components/accounts/role-look';
 import { Screen } from '../../components/frames/Screen';
 import { FirstSteps } from '../../components/home/FirstSteps';
-import { Tile } from '../../components/home/HomeLinks';
+import { Overview } from '../../components/home/Overview';
+import { TilePanel } from '../../components/home/TilePanel';
 import { WaitingRows } from '../../components/home/WaitingRows';
 import { IconButton } from '../../components/ui/Button';
 import { CountCard } from '../../components/ui/CountCard';
@@ -13,6 +13,7 @@ import { Grid } from '../../components/ui/Grid';
 import { Icon } from '../../components/ui/Icon';
 import { Row, Stack } from '../../components/ui/Stack';
 import { Heading, Text } from '../../components/ui/Text';
+import { useKeepReminders } from '../../hooks/agenda/useReminders';
 import { useHome } from '../../hooks/home/useHome';
 import { useNav } from '../../hooks/useNav';
 import { useMe, useOrganisation } from '../../hooks/useRecords';
@@ -25,12 +26,15 @@ function greeting(hour = new Date().getHours()): string {
 export function HomeScreen() {
   const styles = useStyles();
   const nav = useNav();
-  const { displayName, role } = useMe();
+  const me = useMe();
+  const { displayName, role } = me;
   const organisation = useOrganisation();
-  const { counts, rows, tiles } = useHome();
-  const { cramped, tablet, desktop } = useWidthClass();
+  const { counts, decisions, rows, groups } = useHome();
+  // Home lies under every other screen, so this runs for as long as someone is signed in.
+  useKeepReminders();
+  const { cramped, tablet, rail, desktop } = useWidthClass();
   const [top, middle, bottom] = usePalette().gradient;
-  const columns = desktop ? 6 : tablet ? 3 : 2;
+  const overview = isManager(me) && <Overview />;
   return (
     <Screen top={top} bottom={bottom}>
       <ScrollView contentContainerStyle={styles.grow}>
@@ -50,7 +54,7 @@ export function HomeScreen() {
           </Row>
         </LinearGradient>
         <LinearGradient colors={[middle, bottom]} style={styles.grow}>
-          <Stack gap="lg" style={[styles.column, styles.grow]}>
+          <Stack gap="lg" style={[styles.column, styles.content]}>
             <View>
               <Text tone="onSolid" centred>
                 {greeting()}
@@ -70,14 +74,12 @@ export function HomeScreen() {
                 ))}
               </Grid>
             )}
-            <WaitingRows rows={rows} />
-            <View style={styles.panel}>
-              <Grid columns={columns}>
-                {tiles.map((tile) => (
-                  <Tile key={tile.label} {...tile} onPress={() => nav.dispatch(CommonActions.navigate(tile.opens))} />
-                ))}
-              </Grid>
-            </View>
+            <WaitingRows title={t('Needs a decision')} rows={decisions} />
+            <WaitingRows title={decisions.length > 0 ? t('Also waiting') : undefined} rows={rows} />
+            {/* Without a rail the tiles are the only way on, so they come first. */}
+            {rail && overview}
+            <TilePanel groups={groups} />
+            {!rail && overview}
           </Stack>
         </LinearGradient>
       </ScrollView>
@@ -85,7 +87,7 @@ export function HomeScreen() {
   );
 }
 
-const useStyles = themedStyles(({ glass, smoke }) => ({
+const useStyles = themedStyles(({ smoke }) => ({
   grow: { flexGrow: 1 },
   column: { ...centred(widths.page), paddingHorizontal: space.gutter },
   icons: { justifyContent: 'space-between', paddingTop: space.lg, paddingBottom: space.sm },
@@ -97,12 +99,5 @@ const useStyles = themedStyles(({ glass, smoke }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  panel: {
-    flexGrow: 1,
-    padding: space.lg,
-    paddingBottom: space.xl,
-    backgroundColor: glass,
-    borderTopLeftRadius: radius.panel,
-    borderTopRightRadius: radius.panel,
-  },
+  content: { paddingBottom: space.xl },
 }));

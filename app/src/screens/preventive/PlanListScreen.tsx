@@ -20,6 +20,7 @@ import { PauseSheet } from '../../components/preventive/PlanSheets';
 import { ButtonRow } from '../../components/ui/Button';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { PillBar, Pills } from '../../components/ui/Pills';
+import { useWorkActions } from '../../hooks/handing-out/useWorkActions';
 import { useChanges } from '../../hooks/useChanges';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
@@ -39,6 +40,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
   const today = useToday();
   const { tablet } = useWidthClass();
   const { perform } = useChanges();
+  const { actions, sheet } = useWorkActions(db);
   const [query, setQuery] = useState('');
   const [pausing, setPausing] = useState<{ ids: string[]; done: () => void }>();
   const { openId, open } = useRecordPane((id) => nav.navigate('Plan', { id }));
@@ -72,10 +74,10 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
         ...resumptions,
       )) && done();
     return [
+      ...(actions ? actions(ids, done) : []),
       {
         label: t(coded('work.pause', 'Pause')),
         icon: 'pause',
-        kind: 'primary',
         onPress: () => setPausing({ ids, done }),
       },
       resumptions.length > 0 && { label: t(coded('work.resume', 'Resume')), icon: 'play', onPress: resume },
@@ -144,6 +146,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
         selectionActions={may('preventivePlan pause') && selectionActions}
         pane={openId && <PlanDetail key={openId} id={openId} />}
       />
+      {sheet}
       {pausing && <PauseSheet planIds={pausing.ids} onPaused={pausing.done} onClose={() => setPausing(undefined)} />}
     </>
   );

@@ -11,6 +11,7 @@ import { OrganisationSection } from '../../components/settings/OrganisationSecti
 import { PapersSection } from '../../components/settings/PapersSection';
 import { ProfileSection } from '../../components/settings/ProfileSection';
 import { SessionsSection } from '../../components/settings/SessionsSection';
+import { SummarySection } from '../../components/settings/SummarySection';
 import { SupportSection } from '../../components/settings/SupportSection';
 import { Columns } from '../../components/ui/Columns';
 import { useWidthClass } from '../../theme';
@@ -31,6 +32,7 @@ export function SettingsScreen() {
             <ThemeSection />
             <SyncSection />
             <ReminderSettings />
+            <SummarySection />
             <ProfileSection />
           </>
         }

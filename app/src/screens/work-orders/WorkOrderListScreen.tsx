@@ -19,6 +19,7 @@ import { FilterPill } from '../../components/ui/OptionSheet';
 import { Pill, PillBar, Pills } from '../../components/ui/Pills';
 import { ORDER_OVERDUE } from '../../components/work-orders/order-look';
 import { orderRow } from '../../components/work-orders/order-row';
+import { useWorkActions } from '../../hooks/handing-out/useWorkActions';
 import { useEarlierOrders } from '../../hooks/history/usePast';
 import { useWorkerOptions } from '../../hooks/preventive/usePlanOptions';
 import { useNav } from '../../hooks/useNav';
@@ -53,6 +54,7 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   const countsAll = own.wholeSince === null || (!status && past.state === 'whole' && past.leftOut === 0);
   const countOf = (filter: keyof typeof counts) =>
     countsAll || !listsClosedOrders(filter) ? counts[filter] : undefined;
+  const { actions, sheet } = useWorkActions(db);
   const workers = useWorkerOptions();
   const assignees = [{ value: NOBODY, label: assigneeName(db, null) }, ...workers];
   // Someone who has left may still hold orders, and a link may ask for theirs.
@@ -76,77 +78,81 @@ export function WorkOrderListScreen({ route }: ScreenProps<'WorkOrders'>) {
   };
 
   return (
-    <ListFrame
-      title={t('Work orders')}
-      subtitle={t('Most pressing first')}
-      count={{ count: shown.total, label: t('Shown'), icon: 'construct' }}
-      search={{ placeholder: t('Search number, title, tag or place'), value: query, onChange: setQuery }}
-      filters={
-        (!isEmpty || past.gaps.length > 0) && (
-          <>
-            <PillBar>
-              <Pills
-                options={[
-                  { value: '', label: t(coded('orders.all', 'All')), count: countsAll ? total : undefined },
-                  ...optionsFrom(FILTERS).map((filter) => ({ ...filter, count: countOf(filter.value) })),
-                ]}
-                value={status ?? ''}
-                onChange={(next) => nav.setParams({ status: next || undefined })}
-              />
-            </PillBar>
-            <PillBar>
-              {MAINTAINERS.includes(db.actor.role) && (
-                <Pill
-                  label={t(coded('orders.mine', 'Mine'))}
-                  selected={!!mine}
-                  onPress={() => nav.setParams({ mine: mine ? undefined : 'yes', assignee: undefined })}
+    <>
+      <ListFrame
+        title={t('Work orders')}
+        subtitle={t('Most pressing first')}
+        count={{ count: shown.total, label: t('Shown'), icon: 'construct' }}
+        search={{ placeholder: t('Search number, title, tag or place'), value: query, onChange: setQuery }}
+        filters={
+          (!isEmpty || past.gaps.length > 0) && (
+            <>
+              <PillBar>
+                <Pills
+                  options={[
+                    { value: '', label: t(coded('orders.all', 'All')), count: countsAll ? total : undefined },
+                    ...optionsFrom(FILTERS).map((filter) => ({ ...filter, count: countOf(filter.value) })),
+                  ]}
+                  value={status ?? ''}
+                  onChange={(next) => nav.setParams({ status: next || undefined })}
                 />
-              )}
-              {(units.length > 1 || !!unit) && (
-                <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
-              )}
-              <FilterPill<string>
-                label={t('Priority')}
-                all={t('Any priority')}
-                options={optionsFrom(PRIORITY_NAMES)}
-                value={priority}
-                onChange={(next) => nav.setParams({ priority: next })}
-              />
-              <FilterPill<string>
-                label={t('Type')}
-                all={t('Any type')}
-                options={optionsFrom(WORK_KIND_NAMES)}
-                value={type}
-                onChange={(next) => nav.setParams({ type: next })}
-              />
-              <FilterPill
-                label={t('Assignee')}
-                all={t('Everyone')}
-                options={assignees}
-                value={mine ? undefined : assignee}
-                onChange={(next) => nav.setParams({ assignee: next, mine: undefined })}
-              />
-            </PillBar>
-            <PastNotice gap="orders" past={past} />
-          </>
-        )
-      }
-      onClearFilters={!isEmpty && clear}
-      items={shown}
-      groupOf={
-        status
-          ? undefined
-          : (order) => (isUnfinished(order) ? t(coded('orders.toDo', 'To do')) : t(coded('orders.closed', 'Closed')))
-      }
-      row={(order) => ({ ...orderRow(db, order, now), current: order.id === openId, onPress: () => open(order.id) })}
-      empty={{
-        icon: 'construct-outline',
-        title: t('No work orders yet'),
-        message: create ? invitation : t('They appear here as your colleagues open them.'),
-        action: create,
-      }}
-      add={!isEmpty && create && { ...create, label: t('Create work order') }}
-      pane={openId && <WorkOrderDetail key={openId} id={openId} />}
-    />
+              </PillBar>
+              <PillBar>
+                {MAINTAINERS.includes(db.actor.role) && (
+                  <Pill
+                    label={t(coded('orders.mine', 'Mine'))}
+                    selected={!!mine}
+                    onPress={() => nav.setParams({ mine: mine ? undefined : 'yes', assignee: undefined })}
+                  />
+                )}
+                {(units.length > 1 || !!unit) && (
+                  <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
+                )}
+                <FilterPill<string>
+                  label={t('Priority')}
+                  all={t('Any priority')}
+                  options={optionsFrom(PRIORITY_NAMES)}
+                  value={priority}
+                  onChange={(next) => nav.setParams({ priority: next })}
+                />
+                <FilterPill<string>
+                  label={t('Type')}
+                  all={t('Any type')}
+                  options={optionsFrom(WORK_KIND_NAMES)}
+                  value={type}
+                  onChange={(next) => nav.setParams({ type: next })}
+                />
+                <FilterPill
+                  label={t('Assignee')}
+                  all={t('Everyone')}
+                  options={assignees}
+                  value={mine ? undefined : assignee}
+                  onChange={(next) => nav.setParams({ assignee: next, mine: undefined })}
+                />
+              </PillBar>
+              <PastNotice gap="orders" past={past} />
+            </>
+          )
+        }
+        onClearFilters={!isEmpty && clear}
+        items={shown}
+        groupOf={
+          status
+            ? undefined
+            : (order) => (isUnfinished(order) ? t(coded('orders.toDo', 'To do')) : t(coded('orders.closed', 'Closed')))
+        }
+        row={(order) => ({ ...orderRow(db, order, now), current: order.id === openId, onPress: () => open(order.id) })}
+        empty={{
+          icon: 'construct-outline',
+          title: t('No work orders yet'),
+          message: create ? invitation : t('They appear here as your colleagues open them.'),
+          action: create,
+        }}
+        add={!isEmpty && create && { ...create, label: t('Create work order') }}
+        selectionActions={actions}
+        pane={openId && <WorkOrderDetail key={openId} id={openId} />}
+      />
+      {sheet}
+    </>
   );
 }

@@ -8,7 +8,7 @@ import { ALREADY_SETTLED } from '../preventive/late-opening';
 import { isUnfinished } from '../work-orders/order-writes';
 import { isWholePlan, type SelectedWork } from './selected-work';
 
-type PlanEdit = Payload<'preventivePlan update'>;
+export type PlanEdit = Payload<'preventivePlan update'>;
 
 /** The ops for one piece of work, or why there can be none. */
 export type WorkChange = (work: SelectedWork) => Intent[] | string;

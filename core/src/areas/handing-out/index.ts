@@ -1,3 +1,4 @@
 export * from './change-together';
-export * from './selected-work';
+export * from './forms';
 export * from './people-grid';
+export * from './selected-work';

@@ -1,0 +1,96 @@
+import { t } from '@fmm/core';
+import { CommonActions, type NavigationState } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHome } from '../../hooks/home/useHome';
+import { useOrganisation } from '../../hooks/useRecords';
+import { space, themedStyles, usePalette, useRailWidth } from '../../theme';
+import type { AreaScreen } from '../../types/home';
+import { Text } from '../ui/Text';
+import { RailLink } from './RailLink';
+
+interface SideRailProps {
+  /** The stack, whose first screen is Home. */
+  state: NavigationState;
+  pathOf: (screen: string) => string;
+  /** Stands above the areas, and stays in view. */
+  search?: ReactNode;
+}
+
+/** The area of the topmost screen that has one: by its own screen, or else by the first word of its path. */
+function currentArea(areas: readonly AreaScreen[], { state, pathOf }: SideRailProps): AreaScreen | undefined {
+  const firstWord = (screen: string) => pathOf(screen).split('/')[0];
+  return state.routes
+    .map(({ name }) => areas.find((area) => area === name) ?? areas.find((area) => firstWord(area) === firstWord(name)))
+    .findLast(Boolean);
+}
+
+/** Leaves only Home under the area, so that screens don't pile up. An area that is open already keeps its filters. */
+function goingTo(area: AreaScreen | null, { routes }: NavigationState) {
+  const kept = routes
+    .map(({ key, name, params }) => ({ key, name, params }))
+    .slice(0, routes[1]?.name === area ? 2 : 1);
+  const stack = area && kept.length === 1 ? [...kept, { name: area }] : kept;
+  return CommonActions.reset({ index: stack.length - 1, routes: stack });
+}
+
+/** Home's tiles as a column beside every screen of a wide window. */
+export function SideRail(props: SideRailProps) {
+  const { state, pathOf, search } = props;
+  const styles = useStyles();
+  const { groups } = useHome();
+  const { name } = useOrganisation();
+  const { top, bottom, left } = useSafeAreaInsets();
+  const [, middle, deep] = usePalette().gradient;
+  const current = currentArea(
+    groups.flatMap(({ tiles }) => tiles.map(({ opens }) => opens)),
+    props,
+  );
+  return (
+    <LinearGradient colors={[middle, deep]} style={{ width: useRailWidth() }}>
+      <View
+        role="navigation"
+        aria-label={t('Areas')}
+        style={[styles.rail, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
+      >
+        <View style={styles.head}>
+          <Text variant="strong" tone="onSolid" numberOfLines={2} style={styles.inset}>
+            {name}
+          </Text>
+          {search}
+        </View>
+        <ScrollView contentContainerStyle={styles.areas}>
+          <RailLink label={t('Home')} icon="home" href="/" current={state.index === 0} action={goingTo(null, state)} />
+          {groups.map((group) => (
+            <View key={group.name} role="group" aria-label={group.name}>
+              <Text variant="caption" tone="onSolid" aria-hidden style={[styles.inset, styles.groupName]}>
+                {group.name}
+              </Text>
+              {group.tiles.map(({ label, icon, waiting, opens }) => (
+                <RailLink
+                  key={opens}
+                  label={label}
+                  icon={icon}
+                  waiting={waiting}
+                  current={opens === current}
+                  href={`/${pathOf(opens)}`}
+                  action={goingTo(opens, state)}
+                />
+              ))}
+            </View>
+          ))}
+        </ScrollView>
+      </View>
+    </LinearGradient>
+  );
+}
+
+const useStyles = themedStyles(({ smoke, glass }) => ({
+  rail: { flex: 1, backgroundColor: smoke, borderRightWidth: 1, borderColor: glass },
+  head: { paddingHorizontal: space.sm, paddingTop: space.lg, paddingBottom: space.sm, gap: space.sm },
+  inset: { paddingHorizontal: space.md },
+  areas: { padding: space.sm, paddingTop: space.xs },
+  groupName: { paddingTop: space.md, paddingBottom: 2, opacity: 0.75, textTransform: 'uppercase', letterSpacing: 0.6 },
+}));
