@@ -1,14 +1,20 @@
-import { coded, FEED_SCOPES, field, type FeedStatus } from '@fmm/core';
+import { coded, dateIn, FEED_SCOPES, field, SourceReader, type FeedStatus, type HolidayOffer } from '@fmm/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { hashOf, newSecret } from '../accounts/secrets';
 import { tiedTo } from '../accounts/sessions';
 import { memberOf, PUBLIC } from '../http/authentication';
 import { notFound, unauthorised, validated } from '../http/errors';
-import { readUser } from '../read-records';
+import { readRecords, readUser } from '../read-records';
 import type { Services } from '../services';
 import { calendarAside } from './calendar-file';
+import { holidayOffer } from './public-holidays';
 
 export const feedRequest = field.shape({ scope: field.choice('Scope', FEED_SCOPES) });
+
+export const holidayQuery = field.shape({
+  region: field.text('Country or state', 16),
+  language: field.text('Language', 8),
+});
 
 export function calendarRoutes(app: FastifyInstance, services: Services): void {
   const { db } = services;
@@ -16,6 +22,15 @@ export function calendarRoutes(app: FastifyInstance, services: Services): void {
     const { orgId, id: userId } = memberOf(request);
     return { orgId, userId };
   };
+
+  app.get('/calendar/holidays', async (request): Promise<HolidayOffer> => {
+    const { orgId } = memberOf(request);
+    const { region, language = 'en' } = validated(holidayQuery, request.query);
+    const organisation = await readRecords(services, orgId, (source) =>
+      new SourceReader(source).get('organisation', orgId),
+    );
+    return holidayOffer(region, language, dateIn(services.now(), organisation?.timeZone ?? 'UTC'));
+  });
 
   app.get('/calendar/feed', async (request): Promise<FeedStatus> => {
     const feed = await db

@@ -1,3 +1,4 @@
+import { calendarJobs } from '../calendar/renew-holidays';
 import { fleetJobs } from '../fleet/jobs';
 import { operationJobs } from '../operations/jobs';
 import { organisationJobs } from '../organisation/jobs';
@@ -6,4 +7,11 @@ import { summaryJobs } from '../summary/summary-mail';
 import type { Job } from './job';
 
 /** What the server does by itself. Each job also runs at start, which makes up for downtime. */
-export const jobs: Job[] = [...preventiveJobs, ...fleetJobs, ...organisationJobs, ...summaryJobs, ...operationJobs];
+export const jobs: Job[] = [
+  ...calendarJobs,
+  ...preventiveJobs,
+  ...fleetJobs,
+  ...organisationJobs,
+  ...summaryJobs,
+  ...operationJobs,
+];

@@ -165,6 +165,11 @@ export const REPLIES = {
     shortfalls: listOf(having({ planId: text, dueOn: text, result: text })),
   }),
   Proof: having({ totals: having({ score }), tables: listOf(having({ title: text })) }),
+  HolidayOffer: having({
+    countries: listOf(having({ code: text, name: text })),
+    states: listOf(having({ code: text, name: text })),
+    holidays: listOf(having({ rule: text, isPublic: flag, days: listOf(having({ date: text, name: text })) })),
+  }),
   FeedStatus: having({ feed: orNull(having({ scope: text, createdAt: instant })) }),
   FeedAddress: having({ path: text }),
   ServerHealth: having({

@@ -2,7 +2,7 @@ import { field, newOrganisationSchema, type QuestionName } from '@fmm/core';
 import { object } from 'yup';
 import { googleBody, invitationBody, linkBody, mailLinkBody, revokeBody, sessionsBody } from '../accounts/routes';
 import { downloadParams, uploadFields } from '../attachments/routes';
-import { feedRequest } from '../calendar/routes';
+import { feedRequest, holidayQuery } from '../calendar/routes';
 import { HISTORY_ROUTES } from '../history/routes';
 import { userParams } from '../organisation/access-routes';
 import { auditQuery } from '../organisation/audit-log';
@@ -139,6 +139,11 @@ export function describeRoutes(): Record<string, DescribedRoute> {
       summary: "A building's proof of maintenance over any period",
       query: history('proof'),
       gives: 'Proof',
+    },
+    'GET /calendar/holidays': {
+      summary: 'The countries whose holidays are known and, for a region such as BR or BR-SP, its states and holidays',
+      query: jsonSchemaOf(holidayQuery),
+      gives: 'HolidayOffer',
     },
     'GET /calendar/feed': { summary: 'Whether the caller has a calendar feed', gives: 'FeedStatus' },
     'POST /calendar/feed': {

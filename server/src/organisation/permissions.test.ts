@@ -120,6 +120,7 @@ const ROUTES = Object.entries({
   'GET /history/report': READERS,
   'GET /history/compliance': READERS,
   'GET /history/proof': READERS,
+  'GET /calendar/holidays': MEMBERS,
   'GET /calendar/feed': MEMBERS,
   'POST /calendar/feed': MEMBERS,
   'POST /calendar/feed/revoke': MEMBERS,

@@ -52,6 +52,7 @@ export function OrganisationSection() {
   const nav = useNav();
   const { name, timeZone, currency, language } = useOrganisation();
   const mayEdit = useRoleMay()('organisation update');
+  const mayPlan = useRoleMay()('holiday create');
   const [editing, setEditing] = useState(false);
   return (
     <Section
@@ -73,6 +74,14 @@ export function OrganisationSection() {
           label={t('Units')}
           value={unitCount(openUnits(db).length)}
           onPress={() => nav.navigate('Units')}
+        />
+      )}
+      {mayPlan && (
+        <InfoRow
+          icon="calendar-outline"
+          label={t('Plans')}
+          value={t('Working days and holidays')}
+          onPress={() => nav.navigate('WorkingDays')}
         />
       )}
       {editing && <OrganisationSheet onClose={() => setEditing(false)} />}

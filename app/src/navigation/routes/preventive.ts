@@ -1,4 +1,5 @@
 import { MANAGERS, phrase, PLAN_READERS } from '@fmm/core';
+import { WorkingDaysScreen } from '../../screens/calendar/WorkingDaysScreen';
 import { ApplyTemplateScreen } from '../../screens/preventive/ApplyTemplateScreen';
 import { PlanFormScreen } from '../../screens/preventive/PlanFormScreen';
 import { PlanListScreen } from '../../screens/preventive/PlanListScreen';
@@ -12,6 +13,7 @@ export type PreventiveRoutes = {
   Plans: (PaneParams & { state?: string; unit?: string; template?: string }) | undefined;
   Plan: { id: string };
   PlanForm: { id?: string; targetType?: string; targetId?: string } | undefined;
+  WorkingDays: undefined;
   Templates: PaneParams | undefined;
   Template: { id: string };
   TemplateForm: { id?: string; starter?: string } | undefined;
@@ -22,6 +24,12 @@ export const preventiveRoutes: RouteTable<PreventiveRoutes> = {
   Plans: { path: 'plans', title: phrase('Plans'), screen: () => PlanListScreen, roles: PLAN_READERS },
   Plan: { path: 'plans/:id', title: phrase('Plan'), screen: () => PlanScreen },
   PlanForm: { path: 'plans/form', title: phrase('Plan form'), screen: () => PlanFormScreen, roles: MANAGERS },
+  WorkingDays: {
+    path: 'working-days',
+    title: phrase('Working days'),
+    screen: () => WorkingDaysScreen,
+    roles: PLAN_READERS,
+  },
   Templates: { path: 'templates', title: phrase('Templates'), screen: () => TemplateListScreen, roles: PLAN_READERS },
   Template: { path: 'templates/:id', title: phrase('Template'), screen: () => TemplateScreen, roles: PLAN_READERS },
   TemplateForm: {

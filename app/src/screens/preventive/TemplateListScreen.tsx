@@ -38,6 +38,9 @@ export function TemplateListScreen() {
       title={t('Templates')}
       subtitle={t('One routine for many machines')}
       count={{ count: own.length, label: t(coded('templates.saved', 'Saved')), icon: TEMPLATE_ICON, tone: 'green' }}
+      tools={[
+        { label: t('Working days and holidays'), icon: 'calendar-outline', onPress: () => nav.navigate('WorkingDays') },
+      ]}
       search={{ placeholder: t('Search templates'), value: query, onChange: setQuery }}
       onClearFilters={!!query && (() => setQuery(''))}
       items={search([...own, ...starters], query)}

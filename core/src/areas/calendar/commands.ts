@@ -3,11 +3,12 @@ import { coded, phrase } from '../../language/message';
 import { MANAGERS } from '../../records/roles';
 import * as field from '../../values/fields';
 import { changeCalendar } from './redating';
+import { isHolidayKnown } from './holidays';
 
 export const calendarCommands = {
   /**
    * Makes a date a day off. Plans that keep to working days move the dates that are still to come.
-   * With a `rule` (`03-19`, or one from `GET /holidays` with its `region`), the server adds it for later years.
+   * With a `rule` (`03-19`, or one from `GET /calendar/holidays` with its `region`), the server adds it for later years.
    */
   'holiday create': command({
     act: phrase('add a holiday'),
@@ -20,7 +21,7 @@ export const calendarCommands = {
     }),
     run(ctx, id, { date, name: typedName, rule = null, region = null }) {
       const name = typedName.trim();
-      if (ctx.all('holiday').some((each) => each.date === date && each.name === name))
+      if (isHolidayKnown(ctx, { date, name }))
         ctx.notice = coded('holiday.known', '{name} is already a holiday on {date}', { name, date: { date } });
       else changeCalendar(ctx, () => ctx.create('holiday', id, { date, name, rule, region }));
     },

@@ -1,2 +1,3 @@
 export * from './model';
 export * from './work-calendar';
+export * from './holidays';
