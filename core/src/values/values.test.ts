@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { problemsByField, problemWith } from './check';
 import { addDays, addMonths, isCalendarDate, toInstant } from './dates';
+import * as field from './fields';
 import { centsAsDecimal, lineTotalCents, toCents } from './money';
 import { asTypedNumber, parseTypedNumber, possibleMeanings, typedValue } from './typed-numbers';
 import { dateIn, endOfDay, startOfDay } from './zones';
@@ -89,4 +91,24 @@ test.each([
 test('a number with one meaning is taken as typed', () => {
   const typed = ['10,000', '10.00', '0.125', '1250.500', ' '];
   expect(typed.map((text) => typedValue(text, 'decimal', '.'))).toEqual([10_000, 10, 0.125, 1250.5, null]);
+});
+
+test('leaving fields out of a check never changes its verdict', () => {
+  const schema = field.shape({
+    name: field.filledText('Name').required(),
+    room: field.text('Room', 3).nullable(),
+    kind: field.choice('Kind', ['loan', 'move']),
+    until: field.date('Until').when('kind', ([kind], date) => (kind === 'loan' ? date.required() : date)),
+  });
+  const value = fc.constantFrom(null, undefined, '', 'loan', 'abc', '2027-01-06', 7);
+  const values = fc.record({ name: value, room: value, kind: value, until: value, other: value }, { requiredKeys: [] });
+  const agree = (given) => (problemWith(schema, given) === null) === (problemsByField(schema, given).length === 0);
+  fc.assert(
+    fc.property(
+      values.map((given) => ({ ...given })),
+      agree,
+    ),
+    seeded,
+  );
+  expect(problemWith(schema, { name: 'Desk', kind: 'loan' })).toMatchObject({ code: 'field.required' });
 });

@@ -10,18 +10,23 @@ import {
   type Op,
   type OpResult,
 } from '@fmm/core';
+import { Ajv } from 'ajv';
 import { mixed, object, type InferType } from 'yup';
 import { validated } from '../http/errors';
+import { jsonSchemaOf } from '../openapi/json-schema';
 import { letOthersIn } from '../workload/pace';
 import { refusal } from './answers';
 import type { DatedOp } from './run-batch';
 
 const instant = (label: string) =>
-  field.text(label, 40).test(
-    'instant',
-    field.about((label) => coded('field.notInstant', '{label} must be a time in ISO 8601', { label })),
-    (value) => value == null || isInstant(value),
-  );
+  field
+    .text(label, 40)
+    .meta({ jsonSchema: { maxLength: 40, format: 'date-time' } })
+    .test(
+      'instant',
+      field.about((label) => coded('field.notInstant', '{label} must be a time in ISO 8601', { label })),
+      (value) => value == null || isInstant(value),
+    );
 
 const NOT_AN_OP = coded('op.notObject', 'An op must be an object');
 
@@ -43,9 +48,12 @@ export const batchSchema = object({
   sentAt: instant('sentAt').nullable(),
 });
 
+// Yup takes as long over an envelope as the rules over its op. Compiled, the same schema passes a sound one at once.
+const isSound = new Ajv({ formats: { 'date-time': isInstant }, allowUnionTypes: true }).compile(jsonSchemaOf(opSchema));
+
 /** Checks an op's envelope and moves its time from the device's clock to the server's. */
 function readOp(sent: unknown, sentAt: Instant | null | undefined, now: Instant): DatedOp | OpResult {
-  const problem = problemWith(opSchema, sent);
+  const problem = !isSound(sent) && problemWith(opSchema, sent);
   if (problem) {
     const opId = (sent as Partial<Op> | null)?.opId;
     return { opId: typeof opId === 'string' ? opId : '', ...refusal('rejected', problem) };
