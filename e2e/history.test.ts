@@ -105,3 +105,18 @@ test('old orders, counts and names are found, and an old reading can be voided',
   await person.stopsSeeing(/^200 h$/);
   expect((await town.admin.records()).find('meterReading', 'equipmentId', pump.id)).toHaveLength(QUARTERS - 1);
 });
+
+test('an expense is put against an order that has left the device', async () => {
+  const contractId = await town.admin.add('contract', { supplierName: 'Pump Works', originalValueCents: 100_000 });
+  const person = await visit(`/contracts/${contractId}`);
+  await person.tap('Add expense');
+  await person.page.getByLabel(/^Amount/).fill('25');
+  await person.tap(/^Work order: /);
+  await person.page.getByRole('searchbox').last().fill(`#${firstJob.number}`);
+  await person.page.getByRole('radio', { name: new RegExp(`^#${firstJob.number} `) }).click();
+  await person.tap('Save');
+  await person.sees(/depends on records that are not on this device/);
+  await person.tap('Save anyway');
+  const expenses = async () => (await town.admin.records()).find('expense', 'contractId', contractId);
+  await expect.poll(expenses).toMatchObject([{ workOrderId: firstJob.id, valueCents: 2500 }]);
+});

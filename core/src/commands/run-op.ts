@@ -1,6 +1,5 @@
 import { ENGLISH, inLanguage } from '../language/language';
 import { coded, type Message } from '../language/message';
-import { t } from '../language/translate';
 import { Overlay } from '../records/overlay';
 import { ROLE_NAMES } from '../records/roles';
 import type { Entity, Records, Source } from '../records/types';
@@ -39,14 +38,9 @@ function react(ctx: Context): void {
 /** The question to ask before this op is saved, if it would be applied and looks like a slip. */
 export function doubtAbout(source: Source, op: Op, circumstances: Circumstances): string | null {
   const command = commandFor(op);
-  if (!command || !(command.doubt || circumstances.holdings?.horizon.details)) return null;
+  if (!command?.doubt) return null;
   const outcome = runOp(new Overlay(source), op, circumstances);
-  if (outcome.result === 'applied' && outcome.leftToServer) {
-    return t(
-      'This change depends on records that are not on this device. The server will check it, and it will show here once it has been sent.',
-    );
-  }
-  if (!command.doubt || outcome.result !== 'applied') return null;
+  if (outcome.result !== 'applied' || outcome.leftToServer) return null;
   return command.doubt(new Context(source, op, circumstances), op.entityId, op.payload);
 }
 

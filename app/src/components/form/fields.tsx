@@ -7,7 +7,7 @@ import { ChoiceButton } from '../ui/ChoiceButton';
 import { DateInput } from '../ui/DateInput';
 import { Input, Labelled, type InputProps, type LabelledProps } from '../ui/Input';
 import { NumberInput, type NumberInputProps } from '../ui/NumberInput';
-import { OptionSheet } from '../ui/OptionSheet';
+import { OptionSheet, type FurtherOptions } from '../ui/OptionSheet';
 import { Pill } from '../ui/Pills';
 import { Select } from '../ui/Select';
 import { Row } from '../ui/Stack';
@@ -77,10 +77,11 @@ interface ChoiceFieldProps extends FieldProps {
   /** The value is then a list. */
   many?: boolean;
   clearable?: boolean;
+  further?: FurtherOptions;
 }
 
 /** A choice from a long list, made in a searchable sheet. */
-export function ChoiceField({ name, options, many, clearable, ...labelled }: ChoiceFieldProps) {
+export function ChoiceField({ name, options, many, clearable, further, ...labelled }: ChoiceFieldProps) {
   const { value, onChange, error } = useFormField<string | string[] | null>(name);
   const [open, setOpen] = useState(false);
   const chosen = [value ?? []].flat();
@@ -106,6 +107,7 @@ export function ChoiceField({ name, options, many, clearable, ...labelled }: Cho
           title={labelled.label}
           options={options}
           many={many}
+          further={further}
           chosen={chosen}
           onChange={choose}
           onClose={() => setOpen(false)}

@@ -1,5 +1,5 @@
 import { coded, t, textSearch } from '@fmm/core';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Option } from '../../types/look';
 import { ButtonRow } from './Button';
 import { CheckRow } from './CheckRow';
@@ -12,6 +12,12 @@ import { Text } from './Text';
 const SEARCH_FROM = 8;
 const search = textSearch<Option>((option) => [option.label, option.detail]);
 
+/** For options of which a search may bring more, with a word on how that stands. */
+export interface FurtherOptions {
+  onSearch: (text: string) => void;
+  notice: ReactNode;
+}
+
 interface OptionSheetProps {
   title: string;
   options: readonly Option[];
@@ -19,10 +25,11 @@ interface OptionSheetProps {
   onChange: (values: string[]) => void;
   onClose: () => void;
   many?: boolean;
+  further?: FurtherOptions;
 }
 
 /** A searchable list from which to choose one option, or several. */
-export function OptionSheet({ title, options, chosen, onChange, onClose, many }: OptionSheetProps) {
+export function OptionSheet({ title, options, chosen, onChange, onClose, many, further }: OptionSheetProps) {
   const [query, setQuery] = useState('');
   const shown = search(options, query);
   const choose = (value: string, checked: boolean) => {
@@ -40,7 +47,11 @@ export function OptionSheet({ title, options, chosen, onChange, onClose, many }:
       onChange={(checked) => choose(value, checked)}
     />
   );
-  const long = options.length > SEARCH_FROM;
+  const long = options.length > SEARCH_FROM || !!further;
+  const onSearch = (text: string) => {
+    setQuery(text);
+    further?.onSearch(text);
+  };
   const footer = many && (
     <ButtonRow
       actions={[
@@ -55,7 +66,8 @@ export function OptionSheet({ title, options, chosen, onChange, onClose, many }:
   );
   return (
     <Sheet title={title} onClose={onClose} tall={long} footer={footer}>
-      {long && <SearchField placeholder={t('Search')} value={query} onChange={setQuery} />}
+      {long && <SearchField placeholder={t('Search')} value={query} onChange={onSearch} />}
+      {further?.notice}
       {shown.length === 0 && (
         <Text tone="secondary">{query ? t('Nothing matches your search.') : t('There is nothing to choose yet.')}</Text>
       )}

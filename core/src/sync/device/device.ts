@@ -1,5 +1,6 @@
 import { makeOp, type Intent } from '../../commands/make-op';
 import { doubtAbout } from '../../commands/run-op';
+import { phrase } from '../../language/message';
 import { t } from '../../language/translate';
 import { Overlay } from '../../records/overlay';
 import type { Source } from '../../records/types';
@@ -12,6 +13,10 @@ import { LocalState, type DeviceState, type LocalOptions } from './local-state';
 import { forAnotherTry, type QueueEdit } from './op-queue';
 import { Dependencies, isStuck, waitingFor, type QueuedOp } from './queued-op';
 import { subjectOf } from './subject';
+
+const LEFT_TO_SERVER = phrase(
+  'This change depends on records that are not on this device. The server will check it, and it will show here once it has been sent.',
+);
 
 export type DeviceOptions = LocalOptions & ExchangeOptions;
 
@@ -85,8 +90,9 @@ export class Device {
     for (const op of changes.map((change) => this.asOp(change))) {
       const doubt = doubtAbout(trial, op, replay.circumstancesOf(op));
       if (doubt) doubts.add(doubt);
-      // A later change may build on this one.
-      if (changes.length > 1) replay.run(op, trial);
+      // A later change may build on this one, and this one on records that the device has dropped.
+      const outcome = changes.length > 1 || replay.holdings.horizon.details ? replay.run(op, trial) : undefined;
+      if (outcome?.result === 'applied' && outcome.leftToServer) doubts.add(t(LEFT_TO_SERVER));
     }
     return [...doubts];
   }
