@@ -12,7 +12,8 @@ import {
   type Payload,
   type Signature,
 } from '@fmm/core';
-import { useState } from 'react';
+import { useFormikContext } from 'formik';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { CustodianField } from '../../components/custody/CustodianField';
 import { CheckField, TextField, useFormField } from '../../components/form/fields';
@@ -91,6 +92,20 @@ function AssetTicks({ assets }: { assets: readonly Asset[] }) {
   );
 }
 
+/** Mount it afresh for each receiver, so that one person's signature never ends up on another's paper. */
+function Signing({ receiverId }: { receiverId: string }) {
+  const db = useRecords();
+  const { setFieldValue } = useFormikContext();
+  useEffect(() => void setFieldValue('signature', null), [setFieldValue]);
+  const wording = letterheadOf(db, 'handover')?.text;
+  return (
+    <Section title={t('Signature (optional)')} icon="pencil" tone="green">
+      {!!wording && <Callout>{wording}</Callout>}
+      <SignatureField name="signature" signer={custodianName(db, receiverId)} />
+    </Section>
+  );
+}
+
 export function HandoverFormScreen({ route }: ScreenProps<'HandoverForm'>) {
   const { selection, from, unit } = route.params ?? {};
   const nav = useNav();
@@ -104,7 +119,6 @@ export function HandoverFormScreen({ route }: ScreenProps<'HandoverForm'>) {
   const [{ assets, unfit, headOf, mayRetire }] = useState(() =>
     handoverDraft(db, db.actor, handedOff(selection), { from, unit }),
   );
-  const wording = letterheadOf(db, 'handover')?.text;
   const giver = from && custodianName(db, from);
 
   if (assets.length === 0 && headOf.length === 0) {
@@ -173,10 +187,7 @@ export function HandoverFormScreen({ route }: ScreenProps<'HandoverForm'>) {
                 )}
                 <TextField name="note" label={t('Note (optional)')} />
               </Section>
-              <Section title={t('Signature (optional)')} icon="pencil" tone="green">
-                {!!wording && <Callout>{wording}</Callout>}
-                <SignatureField name="signature" signer={values.custodianId && custodianName(db, values.custodianId)} />
-              </Section>
+              {values.custodianId && <Signing key={values.custodianId} receiverId={values.custodianId} />}
             </>
           }
           second={

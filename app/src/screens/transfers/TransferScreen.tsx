@@ -2,6 +2,7 @@ import {
   answerTitle,
   assetCount,
   assetLabel,
+  custodianName,
   isTransferLate,
   isTurnedBack,
   reasonOf,
@@ -150,6 +151,11 @@ function Found({ transfer }: { transfer: Transfer }) {
             <Section title={t('Details')} icon="information">
               <InfoRow icon="chatbox-outline" label={t('Reason')} value={reasonOf(transfer)} />
               <InfoRow icon="location-outline" label={t('Room at the destination')} value={transfer.location} />
+              <InfoRow
+                icon="id-card-outline"
+                label={t('New custodian')}
+                value={transfer.custodianId && custodianName(db, transfer.custodianId)}
+              />
               <InfoRow icon="hourglass-outline" label={t('Return by')} value={format.date(transfer.returnBy)} />
               <InfoRow
                 icon="cash-outline"

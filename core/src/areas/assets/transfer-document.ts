@@ -6,6 +6,7 @@ import { reasonOf } from '../../language/reasons';
 import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
 import { groupBy } from '../../values/collections';
+import { custodianName } from '../custody/names';
 import { unitName, userName } from '../organisation/names';
 import { assetCount, type Transfer } from './model';
 import {
@@ -74,6 +75,7 @@ export function transferDocument(db: Reader, transfer: Transfer, timeZone: strin
       [t('Sent by'), userName(db, transfer.createdBy)],
       [t('Reason'), reasonOf(transfer)],
       ...(location ? [[t('Room'), location] as const] : []),
+      ...(transfer.custodianId ? [[t('New custodian'), custodianName(db, transfer.custodianId)] as const] : []),
       ...(returnBy ? [[t('Return by'), longDate(returnBy)] as const] : []),
     ],
     tables: [...lineTables(transfer), receipts, notSent].filter(({ rows }) => rows.length > 0),

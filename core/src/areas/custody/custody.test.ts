@@ -6,6 +6,7 @@ import { TestWorld } from '../../testing';
 import { registerList } from '../assets/asset-list';
 import { assetHistory } from '../assets/history';
 import { REPORTS } from '../reports/catalogue';
+import { transferAsked } from '../requests';
 import { registerTable } from '../spreadsheets/register-table';
 import { headChangesOf } from './chains';
 import { custodyDocument, holdingsDocument } from './handover-document';
@@ -121,6 +122,14 @@ test('custody changes when a transfer is received, to whom the sender or else th
   world.must(['transfer receive', id, { assetIds: [desk] }]);
   world.must(['transfer receive', id, { assetIds: [lamp], custodianId: cy }]);
   expect([desk, lamp].map(holder)).toEqual([bo, cy]);
+});
+
+test('a request keeps the custodian that it named until it is approved', () => {
+  const { world, unitA, unitB, bo, desk, holder } = town();
+  const asked = { fromUnitId: unitA, toUnitId: unitB, reason: 'Needed', custodianId: bo, assetIds: [desk] };
+  const request = world.add('moveRequest', asked, world.member('technician', [unitA]));
+  world.must(['moveRequest approve', request.id, transferAsked(world, request)]);
+  expect(holder(desk)).toBe(bo);
 });
 
 test("a count's correction can name the custodian", () => {
