@@ -13,7 +13,6 @@ test("a planner adds a state's holidays, and offline a day of the town's that mo
   await person.fill({ Title: 'Fuel check', Every: '1', 'Next due date': '2099-02-02' });
   await person.tap(/^On a weekday of the month/);
   await person.tap(/^Working days only/);
-  await person.screenshot('cal-form');
   for (const text of ['Every month (first Monday)', '2 Mar 2099', '6 Apr 2099']) await person.sees(text);
   await person.tap('Save');
   await person.sees('Due 2 Feb 2099');
@@ -23,14 +22,12 @@ test("a planner adds a state's holidays, and offline a day of the town's that mo
   await person.field('Country').selectOption('BR');
   await person.field('State or province').selectOption('BR-SP');
   await person.sees('Revolução Constitucionalista');
-  await person.screenshot('cal-offer');
   await person.tap(/^Add \d+ holidays/);
   await person.sees('Holidays added');
   await person.goOffline();
   await person.tap('Add holiday');
   await person.fill({ Name: 'Town day', Date: '2099-02-02' });
   await person.tap('Save');
-  await person.screenshot('cal-days');
   await person.goOnline();
   await expect
     .poll(async () => (await admin.records()).all('preventivePlan'), WAIT)
@@ -60,17 +57,14 @@ test("offline, a meter is replaced and a template adopts the machine's plan", as
   await person.goOffline();
   await person.tap('Replace the meter');
   await person.fill({ 'The old meter stopped at (hours)': '1200' });
-  await person.screenshot('cal-replace');
   await person.tap('Save replacement');
   await person.sees('Due at 50 hours');
-  await person.screenshot('cal-meter');
 
   await person.open(`/templates/apply?template=${templateId}`);
   await person.tap(/^Machines/);
   await person.tap('Select all');
   await person.tap('Done');
   await person.sees('Adopt 1 existing plan of the same interval');
-  await person.screenshot('cal-adopt');
   await person.tap('Create plans');
   await person.goOnline();
   await expect

@@ -30,6 +30,7 @@ const DAYS = 1096;
 const SEED = 2027;
 
 const fixed = { schedule: 'fixed' };
+const workdays = { workingDaysOnly: true };
 const SUMMER = [4, 5, 6, 7, 8, 9];
 
 /** Always done on its day, so that it can be held against the forecast. The yearly plan covers the monthly. */
@@ -37,6 +38,24 @@ const PUNCTUAL = [
   { title: 'Monthly', intervalMonths: 1, nextDueAt: '2027-01-31', ...fixed },
   { title: 'Yearly', intervalMonths: 12, nextDueAt: '2027-02-28', leadDays: 14, ...fixed },
   { title: 'Summer', intervalDays: 45, nextDueAt: '2027-04-10', seasonMonths: SUMMER },
+  {
+    title: 'First Monday',
+    intervalMonths: 1,
+    monthlyOn: { week: 1, weekday: 1 },
+    nextDueAt: '2027-02-01',
+    ...workdays,
+  },
+  { title: 'Twice in a fortnight', intervalDays: 14, weekdays: [1, 4], nextDueAt: '2027-01-07', ...workdays, ...fixed },
+  { title: 'On the 1st', intervalMonths: 1, nextDueAt: '2027-04-01', ...workdays, ...fixed },
+];
+
+const HOLIDAYS = [2027, 2028, 2029].flatMap((year) =>
+  ['01-01', '07-04', '07-05', '09-06', '11-01', '12-25'].map((day) => `${year}-${day}`),
+);
+/** They are set on the first day, and so is the forecast. */
+const PAUSES = [
+  { from: '2027-08-02', resumesOn: '2027-08-21' },
+  { from: '2028-12-20', resumesOn: '2029-01-08' },
 ];
 
 /** Left to chance, on each of two machines. The second covers the first. */
@@ -59,6 +78,7 @@ function doWork(device, plan) {
 
 async function setUp(server) {
   const { admin, unitA, unitB } = await foundTestTown(server, { timeZone: ZONE });
+  for (const date of HOLIDAYS) await admin.add('holiday', { date, name: 'Holiday' });
   const machines = [];
   for (const [at, plans] of [PUNCTUAL, UNRULY, UNRULY].entries()) {
     const assetId = await admin.add('asset', { tag: `M${at}`, name: 'Machine', unitId: unitA });
@@ -68,6 +88,8 @@ async function setUp(server) {
       const coversPlanIds = planIds.length === 1 ? [...planIds] : [];
       planIds.push(await admin.add('preventivePlan', { targetType: 'equipment', targetId, coversPlanIds, ...plan }));
     }
+    for (const id of at === 0 ? planIds.slice(2) : [])
+      await admin.must(...PAUSES.map((pause) => ['preventivePlan pause', id, pause]));
     machines.push({ assetId, targetId });
   }
   const technicians = [await admin.invite('technician', [unitA, unitB]), await admin.invite('technician', [unitA])];
@@ -144,7 +166,7 @@ test('over three years no plan has two open orders, each occurrence counts once,
         phoneHasSynced = false;
       }
 
-      for (const title of ['Yearly', 'Monthly', 'Summer']) {
+      for (const title of ['Yearly', ...PUNCTUAL.map((plan) => plan.title)]) {
         const plan = plansOn(office.state.view, punctual.targetId).find((each) => each.title === title);
         if (dueDateOf(plan) === today) expect(await doWork(office, plan)).toEqual({ saved: true });
       }
@@ -157,6 +179,13 @@ test('over three years no plan has two open orders, each occurrence counts once,
       if (chance(12)) {
         const hours = view.get('equipment', targetId).hours + pick([10, 25, 60]);
         await act('reading', ['meterReading create', newId(), { equipmentId: targetId, hours, confirmJump: true }]);
+      } else if (chance(1)) {
+        const { hours } = view.get('equipment', targetId);
+        const left = () =>
+          unrulyPlans(office).map((each) => planDue(each, meterOf(machineOf(office.state.view, each)), today));
+        const before = left();
+        await act('new meter', ['equipment replaceMeter', targetId, { finalHours: hours, hours: pick([0, 3, 900]) }]);
+        expect(left()).toEqual(before);
       } else if (chance(3)) await act('skip', ['preventivePlan skip', plan.id, { occurrence, reason: 'No access' }]);
       else if (chance(2)) await act('paper', ['preventivePlan record', plan.id, { doneAt: addDays(today, -3) }]);
       else if (chance(2)) {
@@ -214,10 +243,19 @@ test('over three years no plan has two open orders, each occurrence counts once,
         .sort(compareKeys),
     );
     expect(kept.map(({ dueOn }) => dueOn)).toContain('2028-02-29');
+    const onWorkdays = kept.filter(({ planId }) => db.get('preventivePlan', planId).workingDaysOnly);
+    const isPaused = (day) => PAUSES.some(({ from, resumesOn }) => from <= day && day < resumesOn);
+    const isOff = (day) => HOLIDAYS.includes(day) || new Date(day).getUTCDay() % 6 === 0 || isPaused(day);
+    expect(onWorkdays.filter(({ dueOn, onTime }) => isOff(dueOn) || !onTime)).toEqual([]);
+    const months = onWorkdays.flatMap(({ title, dueOn }) => (title === 'On the 1st' ? dueOn.slice(0, 7) : []));
+    // April 2027 to December 2029, but for the two that fall in the pauses.
+    expect([months.length, new Set(months).size]).toEqual([31, 31]);
     for (const { outcome } of db.all('planOccurrence')) happened.add(outcome);
     expect([...happened]).toEqual(
       expect.arrayContaining(
-        'outage,offline work,conflict,reading,skip,paper,postponement,reopening,move,covered,missed'.split(','),
+        'outage,offline work,conflict,reading,new meter,skip,paper,postponement,reopening,move,covered,missed'.split(
+          ',',
+        ),
       ),
     );
   } finally {

@@ -34,7 +34,7 @@ export function PublicHolidaysSheet({ lastRegion, onClose }: { lastRegion: strin
     <Sheet
       title={t('Public holidays')}
       onClose={onClose}
-      footer={chosen.length > 0 && <Button label={addLabel} onPress={add} />}
+      footer={chosen.length > 0 && <Button kind="primary" label={addLabel} onPress={add} />}
     >
       {countries.length > 0 && (
         <Select

@@ -26,7 +26,7 @@ export function MonthlyOnField() {
       {value && (
         <Grid columns={2}>
           <Select
-            label={t('Week of the month')}
+            label={t(coded('weekOfMonth.which', 'Which'))}
             options={WEEKS.map(([week, name]) => ({ value: String(week), label: t(name) }))}
             value={String(value.week)}
             onChange={(week) => onChange({ ...value, week: Number(week) })}

@@ -1,4 +1,4 @@
-import { holidaysByDate, shortDate, t, weekdayName, weekdayOf, WEEKDAYS, type Holiday } from '@fmm/core';
+import { coded, holidaysByDate, shortDate, t, weekdayName, weekdayOf, WEEKDAYS, type Holiday } from '@fmm/core';
 import { useState } from 'react';
 import { AddHolidaySheet, DeleteHolidaySheet, WorkingDaysSheet } from '../../components/calendar/HolidaySheets';
 import { PublicHolidaysSheet } from '../../components/calendar/PublicHolidaysSheet';
@@ -23,7 +23,7 @@ export function WorkingDaysScreen() {
   const close = () => setSheet(undefined);
   const coming = holidaysByDate(db).filter(({ date }) => date >= today);
   return (
-    <PageFrame title={t('Working days')} subtitle={t('Plans can keep to them, and spreading does')}>
+    <PageFrame title={t('Working days')} subtitle={t('When planned work may fall due')}>
       <Section
         title={t('The week')}
         icon="calendar"
@@ -56,9 +56,9 @@ export function WorkingDaysScreen() {
               key={holiday.id}
               icon={holiday.rule ? 'repeat' : 'calendar-outline'}
               label={dotted(
-                weekdayName(weekdayOf(holiday.date)),
+                weekdayName(weekdayOf(holiday.date), 'short'),
                 shortDate(holiday.date),
-                !!holiday.rule && t('Every year'),
+                !!holiday.rule && t(coded('holiday.yearly', 'Yearly')),
               )}
               value={holiday.name}
               trailing={

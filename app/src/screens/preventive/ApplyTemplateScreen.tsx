@@ -53,6 +53,8 @@ const SCHEMA = field
   .shape({ template: field.text('Template').required(coded('template.missing', 'Choose a template')) })
   .concat(commands['planTemplate apply'].payload);
 
+const TITLES_NAMED = 3;
+
 const kindFor = (routine: Routine | undefined): PlanTarget | undefined =>
   routine?.intervalKm ? 'vehicle' : routine?.intervalHours ? 'equipment' : undefined;
 
@@ -101,9 +103,12 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
     });
     const first = routine && hasDateInterval(routine) && firstDueAt && isCalendarDate(firstDueAt) ? firstDueAt : null;
     const spreadDays = routine && first && spread ? daysBetween(first, addIntervals(routine, first)) : null;
-    const alike = new Set(routine ? chosen.filter((id) => likePlanOn(db, routine, id)) : []);
+    const alike = new Map(
+      chosen.flatMap((id) => (routine && likePlanOn(db, routine, id)) ?? []).map((plan) => [plan.targetId, plan.title]),
+    );
     return {
       alike: alike.size,
+      alikeTitles: [...new Set(alike.values())].slice(0, TITLES_NAMED).join(', '),
       fresh: adopt ? chosen.filter((id) => !alike.has(id)) : chosen,
       starter,
       routine,
@@ -135,7 +140,7 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
       onSaved={initial.targetIds.length === 1 ? undefined : () => nav.replace('Plans', { template: appliedId })}
     >
       {(values) => {
-        const { routine, payload, alike, fresh } = outcomeOf(values);
+        const { routine, payload, alike, alikeTitles, fresh } = outcomeOf(values);
         const { firstDueAt, spreadDays } = payload;
         const count = payload.targetIds.length;
         const leftOut = values.targetIds.length - count;
@@ -165,7 +170,10 @@ export function ApplyTemplateScreen({ route }: ScreenProps<'ApplyTemplate'>) {
                   )}
                   hint={
                     values.adopt
-                      ? t("They keep their titles, dates and history, and take this template's steps.")
+                      ? t(
+                          "Such as: {titles}. They keep their titles, dates and history, and take this template's steps.",
+                          { titles: alikeTitles },
+                        )
                       : t('Those machines will have both plans.')
                   }
                 />

@@ -14,10 +14,11 @@ import { originalDueDate } from './plan-due';
 import { dueMeterOf, lastMeterOf, machineOf, meterInterval, meterMark } from './plan-meter';
 import { afterSkip, afterWork, positionOf, withDueMeter } from './plan-position';
 import { reviewPlan } from './review';
-import { isOnTime } from './settle';
+import { isOnTime, settleCovered } from './settle';
 import { workCalendarOf } from '../calendar/work-calendar';
-import { meterShift, roundMeter } from '../meters/replacements';
+import { meterShift, onMeterOfThen, roundMeter } from '../meters/replacements';
 import { shiftedFigures } from './meter-changes';
+import { compareKeys } from '../../values/text';
 
 const WRONG_READING = coded('plan.wrongReading', 'The reading that opened it was wrong');
 
@@ -143,7 +144,7 @@ function carriedTo(stood: PreventivePlan, { was, is, since }: Both): Both {
   return { was: stood, is: { ...stood, ...Object.fromEntries(right) }, since };
 }
 
-function replayPlan(ctx: Context, plan: PreventivePlan, amendment: Amendment): PreventivePlan {
+function replayPlan(ctx: Context, plan: PreventivePlan, amendment: Amendment): void {
   const lines = linesToReplay(ctx, plan, amendment);
   const stoodBefore = (place: number) => at(plan, lines[place]?.positionBefore ?? plan);
   const was = stoodBefore(0);
@@ -167,16 +168,45 @@ function replayPlan(ctx: Context, plan: PreventivePlan, amendment: Amendment): P
   const amended = ctx.update('preventivePlan', plan.id, { ...positionOf(now.is), meterReachedOn, awaitsReading });
   const open = meterReachedOn !== undefined && openOccurrenceOf(ctx, amended);
   if (open) ctx.update('planOccurrence', open.id, { meterReachedOn, dueOn: originalDueDate(amended) });
-  return amended;
+}
+
+/** A bigger service that left the plan alone, only because a wrong figure had put it far off, settles it after all. */
+function coverAnew(ctx: Context, plan: PreventivePlan, amendment: Amendment): void {
+  const lastTurn = linesToReplay(ctx, plan, amendment).at(-1)?.settledAt ?? plan.createdAt;
+  const visits = plansOn(ctx, plan.targetId)
+    .filter(({ coversPlanIds }) => coversPlanIds.includes(plan.id))
+    .flatMap((big) => linesToReplay(ctx, big, amendment).map((visit) => ({ big, visit })))
+    // A plan that was briefed anew since may not have covered this one then.
+    .filter(
+      ({ big, visit }) =>
+        visit.onTime !== null && visit.settledAt > lastTurn && visit.settledAt >= (big.briefChangedAt ?? ''),
+    )
+    .sort((a, b) => compareKeys(a.visit.settledAt, b.visit.settledAt));
+  for (const { big, visit } of visits) {
+    const { settledAt, settledBy, unitId } = visit;
+    const reading = visit.reading ?? shownAt(amendment.after, settledAt);
+    const turn = turnAt(at(big, visit.positionBefore), reading, dateIn(settledAt, ctx.organisation.timeZone));
+    const service = {
+      at: settledAt,
+      by: settledBy ?? ctx.actor.id,
+      unitId,
+      reading: onMeterOfThen(machineOf(ctx, plan), reading, settledAt),
+    };
+    settleCovered(ctx, plan.id, { visit, big: turn, reading }, service, new Set([big.id]));
+  }
 }
 
 /** Leaves the machine's plans, and its services since the reading, as if its log had always been the amended one. */
 export function amendPlans(ctx: Context, meter: Meter, amendment: Amendment): void {
   const plans = biggestFirst(plansOn(ctx, meter.targetId));
-  const amended = plans.map((plan) => replayPlan(ctx, plan, amendment));
-  amended.forEach((plan, place) => {
+  for (const plan of plans) replayPlan(ctx, plan, amendment);
+  const amended = (plan: PreventivePlan) => ctx.get('preventivePlan', plan.id) ?? plan;
+  for (const plan of plans)
+    if (dueMeterOf(amended(plan)) !== dueMeterOf(plan)) coverAnew(ctx, amended(plan), amendment);
+  for (const before of plans) {
+    const plan = amended(before);
     const due = dueMeterOf(plan);
-    if (due !== null && due !== dueMeterOf(plans[place] ?? plan)) {
+    if (due !== null && due !== dueMeterOf(before)) {
       const told = coded('plan.redated', '{title} went by the wrong reading, and is now due at {due}.', {
         title: plan.title,
         due: meterAmount(plan.targetType, due),
@@ -184,5 +214,5 @@ export function amendPlans(ctx: Context, meter: Meter, amendment: Amendment): vo
       ctx.notice = sentences(ctx.notice, told);
     }
     reviewPlan(ctx, plan, due !== null && amendment.wrong !== null ? WRONG_READING : undefined);
-  });
+  }
 }

@@ -4,7 +4,7 @@ import { coded } from '../../language/message';
 import type { CalendarDate, Instant } from '../../values/dates';
 import { derivedId } from '../../values/ids';
 import { dateIn } from '../../values/zones';
-import { isSettledBy, turnAt } from './covering';
+import { isSettledBy, turnAt, type Turn } from './covering';
 import {
   currentHolder,
   currentLine,
@@ -88,16 +88,33 @@ function settleDone(ctx: Context, plan: PreventivePlan, line: Line, service: Ser
   };
   const visit = close(ctx, plan, afterWork(plan, { at: service.at, on, reading }, workCalendarOf(ctx)), settled, on);
   done.add(plan.id);
+  const big = turnAt(plan, reading, on);
+  for (const id of plan.coversPlanIds) settleCovered(ctx, id, { visit, big, reading }, service, done);
+}
 
-  for (const id of plan.coversPlanIds) {
-    const small = ctx.get('preventivePlan', id);
-    if (!small?.active || done.has(id) || service.at <= (small.lastDoneAt ?? '')) continue;
-    const order = openOrderOf(ctx, small);
-    if (!isSettledBy(turnAt(small, reading, on, !!order), turnAt(plan, reading, on))) continue;
-    if (order && !isUntouched(ctx, order)) continue;
-    const covered = { outcome: 'covered', settledWithId: visit.id, assigneeId: visit.assigneeId } as const;
-    settleDone(ctx, small, { ...withoutOrder(ctx, small), ...covered }, service, done);
-  }
+interface Cover {
+  visit: PlanOccurrence;
+  /** The bigger plan as it stood before the visit. */
+  big: Turn;
+  /** As the present meter counts. */
+  reading: number;
+}
+
+/** Settles a smaller plan by a bigger one's visit, if that calls for it and nobody has begun its own order. */
+export function settleCovered(
+  ctx: Context,
+  planId: string,
+  { visit, big, reading }: Cover,
+  service: Service,
+  done: Set<string>,
+): void {
+  const small = ctx.get('preventivePlan', planId);
+  if (!small?.active || done.has(planId) || service.at <= (small.lastDoneAt ?? '')) return;
+  const order = openOrderOf(ctx, small);
+  const on = dateIn(service.at, ctx.organisation.timeZone);
+  if (!isSettledBy(turnAt(small, reading, on, !!order), big) || (order && !isUntouched(ctx, order))) return;
+  const covered = { outcome: 'covered', settledWithId: visit.id, assigneeId: visit.assigneeId } as const;
+  settleDone(ctx, small, { ...withoutOrder(ctx, small), ...covered }, service, done);
 }
 
 /** A service may bring the meter's first reading, from which the plan counts before the service is judged. */

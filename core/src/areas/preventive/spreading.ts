@@ -1,7 +1,7 @@
 import { query } from '../../records/query';
 import type { Reader } from '../../records/types';
 import { groupBy } from '../../values/collections';
-import { addDays, type CalendarDate } from '../../values/dates';
+import { addDays, daysBetween, type CalendarDate } from '../../values/dates';
 import { sumOf } from '../../values/money';
 import { workCalendarOf, workingDayFrom, workingDaysIn } from '../calendar/work-calendar';
 import type { Routine } from './model';
@@ -12,6 +12,7 @@ import { hasWeekdayRule, isRuleDay, ruleDayFrom } from './weekday-rules';
 
 const MINUTES_IN_A_DAYS_WORK = 8 * 60;
 const USUAL_MINUTES = 30;
+const DAYS_FORESEEN = 400;
 
 const minutesOf = ({ estimatedMinutes }: Routine): number => estimatedMinutes ?? USUAL_MINUTES;
 
@@ -30,9 +31,11 @@ function daysToFill(db: Reader, routine: Routine, first: CalendarDate, spreadDay
 /** The minutes of work that other plans bring on each of these days. */
 function bookedMinutes(db: Reader, days: readonly CalendarDate[], today: CalendarDate): number[] {
   const calendar = workCalendarOf(db);
+  const last = days.at(-1) ?? today;
+  const until = daysBetween(today, last) > DAYS_FORESEEN ? addDays(today, DAYS_FORESEEN) : last;
   const minutes = new Map<CalendarDate, number>();
   for (const plan of db.all('preventivePlan')) {
-    for (const { dueOn } of plannedVisits([plan], calendar, today, days.at(-1) ?? today))
+    for (const { dueOn } of plannedVisits([plan], calendar, today, until))
       minutes.set(dueOn, (minutes.get(dueOn) ?? 0) + minutesOf(plan));
   }
   return days.map((day) => minutes.get(day) ?? 0);
