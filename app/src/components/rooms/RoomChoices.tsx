@@ -6,7 +6,6 @@ import { OptionSheet } from '../ui/OptionSheet';
 import { Pill } from '../ui/Pills';
 import { Row } from '../ui/Stack';
 
-const MOST_PILLS = 4;
 const search = textSearch<RoomInUse>(({ room }) => [room]);
 
 export const roomOptions = (rooms: readonly RoomInUse[]): Option[] =>
@@ -16,16 +15,18 @@ interface RoomChoicesProps {
   unitId: string;
   typed: string;
   onChoose: (room: string) => void;
+  /** How many rooms are one tap away. */
+  most?: number;
 }
 
 /** Goes under a field in which a room is typed: the unit's rooms that fit what is there, and a way to all of them. */
-export function RoomChoices({ unitId, typed, onChoose }: RoomChoicesProps) {
+export function RoomChoices({ unitId, typed, onChoose, most = 4 }: RoomChoicesProps) {
   const rooms = roomsIn(useRecords(), unitId);
   const [listing, setListing] = useState(false);
   if (rooms.length === 0) return null;
   const key = roomKey(typed);
   const same = rooms.find(({ room }) => roomKey(room) === key);
-  const fitting = same && rooms.length <= MOST_PILLS ? rooms : search(rooms, typed).slice(0, MOST_PILLS);
+  const fitting = same && rooms.length <= most ? rooms : search(rooms, typed).slice(0, most);
   const offered = same && !fitting.includes(same) ? [same, ...fitting.slice(0, -1)] : fitting;
   return (
     <Row wrap gap="sm">

@@ -56,7 +56,7 @@ export function RoomInput({ unitId, room, onChange, onDone }: RoomInputProps) {
         returnKeyType="next"
         maxLength={200}
       />
-      <RoomChoices unitId={unitId} typed={room} onChoose={choose} />
+      <RoomChoices unitId={unitId} typed={room} onChoose={choose} most={2} />
     </>
   );
 }

@@ -38,11 +38,11 @@ export function findingRow(db: DeviceView, count: Stocktake, finding: Finding): 
     facts: [
       listedLocation && t('Listed in {room}', { room: listedLocation }),
       location && t('Scanned in {room}', { room: location }),
-      finding.condition && t(CONDITION_NAMES[finding.condition]),
       seenBy && userName(db, seenBy),
     ],
     badges: [
       { label: outcomeName(outcome, count), tone: look.tone },
+      finding.condition && { label: t(CONDITION_NAMES[finding.condition]), tone: 'grey' },
       movementId &&
         (undoneAt ? { label: t('Correction undone'), tone: 'amber' } : { label: t('Corrected'), tone: 'green' }),
     ],
