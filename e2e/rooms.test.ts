@@ -1,5 +1,8 @@
+import { DAY_MS, toInstant } from '@fmm/core';
+import { longLivedTown } from '@fmm/server/testing';
 import { readFileSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { WEB_ROOT } from './support/browser';
 import { DESKTOP, foundTestTown, setUpApp } from './support/harness';
 
 const app = setUpApp();
@@ -73,4 +76,22 @@ test('a campaign is started, counted and exported offline, and its missing asset
   const stored = async (tag) => (await admin.records()).find('asset', 'tag', tag)[0];
   await expect.poll(() => stored('003')).toMatchObject({ missingSince: null, lastSeenAt: expect.any(String) });
   expect(await stored('001')).toMatchObject({ location: 'Attic', condition: 'poor', lastSeenAt: expect.any(String) });
+});
+
+test("once a count's lines have left the device, its campaign's result comes from the server", async () => {
+  const town = await longLivedTown(toInstant(Date.now() - 90 * DAY_MS), WEB_ROOT);
+  onTestFinished(town.server.stop);
+  const { admin, unitA, unitB } = town;
+  const id = await admin.add('campaign', { name: 'Long inventory', unitIds: [unitA, unitB] });
+  const countId = await admin.add('stocktake', { unitId: unitA });
+  await admin.must(['stocktake scan', countId, { codes: ['M0', 'M1', 'M2', 'D1'] }], ['stocktake close', countId, {}]);
+  await town.pass(90);
+  const person = await app.visit(admin, '/counts');
+  await person.sees('1 asset is still missing');
+  await person.goOffline();
+  await person.tap('Long inventory');
+  await person.sees('1 of 2 units closed');
+  await person.sees(/^The results of counts closed before/);
+  await person.goOnline();
+  await person.sees('4 of 5 found');
 });
