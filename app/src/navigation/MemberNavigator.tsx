@@ -1,16 +1,24 @@
 import { t } from '@fmm/core';
-import { DarkTheme, DefaultTheme, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import type { ComponentType, ReactNode } from 'react';
+import { View } from 'react-native';
 import { SheetKeeper } from '../components/form/SheetKeeper';
 import { WholeCopy } from '../components/frames/WholeCopy';
+import { SideRail } from '../components/rail/SideRail';
 import { useLanguage } from '../context/LanguageContext';
 import { useCopyReady } from '../hooks/sync/useCopyReady';
 import { useDeviceState } from '../hooks/sync/useDeviceState';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { UnknownScreen } from '../screens/home/UnknownScreen';
-import { usePalette } from '../theme';
+import { usePalette, useWidthClass } from '../theme';
 import { dotted } from '../utils/lists';
 import type { RouteEntry } from './route';
 import { routes } from './routes';
@@ -23,11 +31,12 @@ const HOME = 'Home';
 
 const Stack = createNativeStackNavigator<AnyRoutes>();
 const entries = Object.entries(routes) as [string, RouteEntry<unknown>][];
+const paths = new Map(entries.map(([name, { path }]) => [name, path]));
 
 const linking: LinkingOptions<AnyRoutes> = {
   prefixes: [createURL('/')],
   // A screen opened by its URL has Home under it, so that Back leads somewhere.
-  config: { initialRouteName: HOME, screens: Object.fromEntries(entries.map(([name, { path }]) => [name, path])) },
+  config: { initialRouteName: HOME, screens: Object.fromEntries(paths) },
   // Under one key, Home is kept when the browser jumps to an address, instead of being built again.
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
@@ -46,6 +55,25 @@ function screenLayout({ route, children }: { route: { name: string }; children: 
   return route.name === HOME ? screen : <WholeCopy>{screen}</WholeCopy>;
 }
 
+const pathOf = (screen: string): string => paths.get(screen) ?? '';
+
+interface DeskProps {
+  state: NavigationState;
+  children: ReactNode;
+}
+
+/** The stack keeps its place in the tree as the rail comes and goes, so that a resized window loses nothing typed. */
+function Desk({ state, children }: DeskProps) {
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {useWidthClass().rail && <SideRail state={state} pathOf={pathOf} />}
+      <View style={{ flex: 1, minWidth: 0 }}>{children}</View>
+    </View>
+  );
+}
+
+const stackLayout = ({ state, children }: DeskProps) => <Desk state={state}>{children}</Desk>;
+
 /** One stack, rooted at Home, whose screens follow the person's role. */
 export function MemberNavigator() {
   const { dark, page } = usePalette();
@@ -63,7 +91,12 @@ export function MemberNavigator() {
       theme={{ ...base, colors: { ...base.colors, background: page } }}
       documentTitle={{ formatter: (options) => dotted(options?.title ?? t('Home'), t('Facility Maintenance')) }}
     >
-      <Stack.Navigator initialRouteName={HOME} screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+      <Stack.Navigator
+        initialRouteName={HOME}
+        screenOptions={{ headerShown: false }}
+        layout={stackLayout}
+        screenLayout={screenLayout}
+      >
         {entries.map(([name, { title, screen, roles }]) => (
           <Stack.Screen
             key={name}
