@@ -36,6 +36,8 @@ export const SHEETS: [path: string, ...taps: (string | RegExp)[]][] = [
   ['/plans/form', /^Equipment or vehicle/],
   ['/plans/:id', 'Postpone'],
   ['/plans/:id', 'Skip'],
+  ['/plans', 'Select', 'Select all', 'Assign'],
+  ['/plans', 'Select', 'Select all', 'Edit'],
   ['/users/form', /^Units/],
   ['/units', 'Add unit', 'Save'],
   ['/audit-log', /Signed in/],

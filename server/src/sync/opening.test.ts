@@ -1,9 +1,11 @@
 import {
   addDays,
+  budgetsToApprove,
   countOf,
   expiringWarranties,
   FORMAT,
   loanReturn,
+  morningSummary,
   openCounts,
   openWork,
   overdueLoans,
@@ -63,6 +65,8 @@ function shownOnHome({ state: { view } }: Device) {
     loans: overdueLoans(view, today()),
     warranties: expiringWarranties(view, today()),
     transfers: { waiting, transit, late },
+    summary: morningSummary(view, viewpoint),
+    budgets: budgetsToApprove(view),
     counts: openCounts(view),
     hasAssets: countOf(view, 'asset') > 0,
   };

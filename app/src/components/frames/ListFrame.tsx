@@ -52,7 +52,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
   const styles = useStyles();
   const nav = useNav();
   const selection = useSelection();
-  const { rail } = useWidthClass();
+  const { rail, desktop } = useWidthClass();
 
   const { items, everything, showMore } = usePages(props.items);
 
@@ -114,7 +114,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
                 actions={(ids) => selectionActions(ids, () => selection.set(null))}
               />
             )}
-            <TableRows value={rail && !pane}>
+            <TableRows value={desktop && !pane}>
               <LongList
                 data={items}
                 renderItem={renderItem}

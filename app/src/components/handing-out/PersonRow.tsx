@@ -12,7 +12,7 @@ import {
 import { View } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
 import { radius, space, TARGET, themedStyles, usePalette, useWidthClass } from '../../theme';
-import { dotted } from '../../utils/lists';
+import { dotted, present } from '../../utils/lists';
 import { cardLook } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Stack';
@@ -41,7 +41,7 @@ function Cell({ name, cell, onPress }: { name: string; cell: WeekCell; onPress: 
         </Text>
       </Row>
       <Text variant="small" tone="secondary" style={styles.grows}>
-        {dotted(jobCount(tasks.length), lacking)}
+        {present([jobCount(tasks.length), lacking]).join('\n')}
       </Text>
       {available !== null && (
         <View style={styles.track}>

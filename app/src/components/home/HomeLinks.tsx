@@ -12,7 +12,7 @@ export function ActionRow({ label, detail, icon, tone, onPress, action }: HomeRo
   const { cramped } = useWidthClass();
   return (
     <View style={[styles.row, !cramped && styles.oneLine, { borderLeftColor: usePalette().tones[tone].accent }]}>
-      <Tap onPress={onPress} style={[styles.link, !cramped && styles.words]}>
+      <Tap onPress={onPress} style={[styles.link, !cramped && styles.besideAction]}>
         {!cramped && <Icon name={icon} tone={tone} size={24} />}
         <View style={styles.words}>
           <Text variant="strong">{label}</Text>
@@ -22,7 +22,7 @@ export function ActionRow({ label, detail, icon, tone, onPress, action }: HomeRo
         </View>
         {!action && <Icon name="chevron-forward" />}
       </Tap>
-      {action && <Button {...action} style={cramped ? styles.actionBelow : styles.action} />}
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
@@ -74,10 +74,17 @@ const useStyles = themedStyles(({ card, raisedShadow }) => ({
     borderLeftWidth: 5,
     backgroundColor: card,
   },
-  oneLine: { flexDirection: 'row', alignItems: 'center' },
-  actionBelow: { margin: space.md, marginTop: 0 },
+  // The action goes below where it would squeeze the words.
+  oneLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+  },
+  besideAction: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  action: { marginRight: space.md },
+  action: { marginHorizontal: space.md, marginVertical: space.sm },
   words: { flex: 1, minWidth: 0 },
   tile: { flexGrow: 1, borderRadius: radius.tile, alignItems: 'center', boxShadow: raisedShadow },
   upright: { minHeight: 140, paddingVertical: space.lg, paddingHorizontal: space.sm, gap: space.sm },

@@ -1,12 +1,23 @@
-import { formatPercent, recentMonths, scoreText, t, wholePercent, type recentStanding } from '@fmm/core';
-import { useOverview } from '../../hooks/home/useOverview';
+import {
+  countOf,
+  formatPercent,
+  recentMonths,
+  scoreText,
+  t,
+  unitsBehind,
+  wholePercent,
+  type Compliance,
+} from '@fmm/core';
+import { useRecentCompliance, useSummary } from '../../hooks/home/useOverview';
 import { useNav } from '../../hooks/useNav';
+import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useWidthClass } from '../../theme';
 import { dotted } from '../../utils/lists';
 import { scoreTone } from '../compliance/compliance-look';
 import { Badge } from '../ui/Badge';
-import { Card, Section } from '../ui/Card';
+import { ButtonRow } from '../ui/Button';
+import { Section } from '../ui/Card';
 import { Grid } from '../ui/Grid';
 import { Loading } from '../ui/Loading';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -15,7 +26,8 @@ import { Text } from '../ui/Text';
 import { LinkLine } from './HomeLinks';
 import { SummaryCard } from './SummaryCard';
 
-function Standing({ months, behind }: ReturnType<typeof recentStanding>) {
+function Standing({ compliance }: { compliance: Compliance }) {
+  const behind = unitsBehind(useRecords(), compliance);
   const nav = useNav();
   const period = recentMonths(useToday());
   const { tablet } = useWidthClass();
@@ -23,7 +35,7 @@ function Standing({ months, behind }: ReturnType<typeof recentStanding>) {
   return (
     <Grid columns={tablet ? 2 : 1}>
       <Section title={t('Compliance by month')} icon="ribbon" tone="green" action={details} fills>
-        {months.map((score) => (
+        {compliance.months.map((score) => (
           <Stack key={score.name} gap="xs">
             <Row wrap gap="xs" style={{ justifyContent: 'space-between' }}>
               <Text variant="small">{score.name}</Text>
@@ -56,18 +68,28 @@ function Standing({ months, behind }: ReturnType<typeof recentStanding>) {
   );
 }
 
+function RecentCompliance() {
+  const { compliance, workOutHere } = useRecentCompliance();
+  if (compliance) return compliance.total.due > 0 && <Standing compliance={compliance} />;
+  return (
+    <Section title={t('Compliance by month')} icon="ribbon" tone="green">
+      {workOutHere ? (
+        <ButtonRow snug actions={[{ label: t('Work it out on this device'), onPress: workOutHere }]} />
+      ) : (
+        <Loading message={t('Working out compliance…')} />
+      )}
+    </Section>
+  );
+}
+
 /** The part of a manager's Home that comes after its first paint. */
 export function Overview() {
-  const { summary, standing, awaitsStanding } = useOverview();
+  const summary = useSummary();
+  const hasPlans = countOf(useRecords(), 'preventivePlan') > 0;
   return (
     <>
       {!!summary?.length && <SummaryCard lines={summary} />}
-      {awaitsStanding && (
-        <Card>
-          <Loading message={t('Working out compliance…')} />
-        </Card>
-      )}
-      {!!standing?.total.due && <Standing {...standing} />}
+      {summary && hasPlans && <RecentCompliance />}
     </>
   );
 }

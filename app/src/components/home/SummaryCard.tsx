@@ -16,7 +16,7 @@ export function SummaryCard({ lines }: { lines: readonly SummaryLine[] }) {
   const { tablet, desktop } = useWidthClass();
   const open: Record<SummaryTopic, () => void> = {
     overdueJobs: () => nav.navigate('Agenda', { due: 'overdue' }),
-    overdueOrders: () => nav.navigate('WorkOrders', { status: 'overdue' }),
+    overdueOrders: () => nav.navigate('WorkOrders', { status: 'overdue', type: 'corrective' }),
     lateTransfers: () => nav.navigate('Transfers', { view: 'late' }),
     overdueLoans: () => nav.navigate('Assets', { status: 'overdue' }),
     jobsToday: () => nav.navigate('Agenda', { due: 'week' }),

@@ -15,7 +15,7 @@ export function WaitingRows({ title, rows }: { title?: string; rows: readonly Ho
   const { tablet, desktop } = useWidthClass();
   const [unfolded, setUnfolded] = useState(false);
   if (rows.length === 0) return null;
-  const [columns, room] = desktop ? [3, 6] : tablet ? [2, 6] : [1, 3];
+  const [columns, room] = desktop && !rows.some(({ action }) => action) ? [3, 6] : tablet ? [2, 6] : [1, 3];
   const folded = !unfolded && rows.length > room + 1;
   return (
     <Stack gap="sm">

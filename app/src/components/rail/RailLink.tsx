@@ -55,9 +55,11 @@ const useStyles = themedStyles(({ glass, tones }) => ({
     alignItems: 'center',
     gap: space.md,
     borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
   pointed: { backgroundColor: glass },
-  current: { backgroundColor: tones.blue.tint },
+  current: { backgroundColor: tones.blue.tint, borderColor: tones.blue.accent },
   label: { flex: 1, minWidth: 0 },
   badge: {
     minWidth: 24,

@@ -31,7 +31,7 @@ export function CodeScanner({ onCodes, button, mainJob, cameraFirst, camera, fie
   const ownRef = useRef<TextInput>(null);
   const field = fieldRef ?? ownRef;
   const focused = useIsFocused();
-  const atDesk = useWidthClass().desktop && Platform.OS === 'web';
+  const atDesk = useWidthClass().rail && Platform.OS === 'web';
   const [cameraWanted, setCameraWanted] = useState(!atDesk || cameraFirst);
   const cameraOn = camera?.on ?? cameraWanted;
   const height = camera ? 110 : cameraFirst ? 280 : 180;

@@ -3,9 +3,9 @@ import {
   dateIn,
   isUnfinished,
   orderNumber,
+  orderTargetLabel,
   shortDate,
   t,
-  targetBesideTitle,
   titleOf,
   unitName,
   userName,
@@ -27,7 +27,8 @@ export function orderRow(db: DeviceView, order: WorkOrder, now: Instant): Record
     icon: orderIcon(order),
     tone: STATUS_LOOKS[order.status].tone,
     title: titleOf(order),
-    subtitle: dotted(orderNumber(order), targetBesideTitle(db, order)),
+    // A row may cut its title short of the machine's name.
+    subtitle: dotted(orderNumber(order), orderTargetLabel(db, order)),
     // The date comes first, since a phone shortens a long line at its end.
     facts: [
       date && (isUnfinished(order) ? t('Due {date}', { date }) : t(coded('order.closedOn', 'Closed {date}', { date }))),

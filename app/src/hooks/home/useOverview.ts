@@ -1,8 +1,18 @@
-import { countOf, holdsPeriod, recentMonths, recentStanding, summaryOnHome } from '@fmm/core';
+import {
+  holdsPeriod,
+  recentCompliance,
+  recentMonths,
+  summaryOnHome,
+  type Compliance,
+  type SummaryLine,
+} from '@fmm/core';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { askHistory } from '../../services/history';
 import { useViewpoint } from '../agenda/useOutlooks';
+import { useAsked } from '../history/useAsked';
 import { useDeviceState } from '../sync/useDeviceState';
+import { useSyncStatus } from '../sync/useSyncStatus';
 import { useWholeCopy } from '../sync/useWholeCopy';
 import { useAfterPaint } from '../useAfterPaint';
 import { useRecords } from '../useRecords';
@@ -22,20 +32,44 @@ function useWhileInFront<Result>(workOut: () => Result | undefined): Result | un
   return result;
 }
 
-/** The morning's summary, and recent compliance. Each is undefined until this device has all that it needs. */
-export function useOverview() {
+/** Undefined until this device has all that is current. The opening page has what it reads. */
+export function useSummary(): SummaryLine[] | undefined {
   const db = useRecords();
   const viewpoint = useViewpoint();
+  const complete = useDeviceState((state) => state.complete);
+  return useWhileInFront(
+    useCallback(() => (complete ? summaryOnHome(db, viewpoint) : undefined), [complete, db, viewpoint]),
+  );
+}
+
+interface RecentCompliance {
+  compliance?: Compliance;
+  /** Given when the server can't be asked. It reads the rest of this device's records. */
+  workOutHere?: () => void;
+}
+
+/**
+ * The opening page lacks the ledger, and reading the whole copy for it would cost what that page saves. So until
+ * something else has read the copy, the server is asked. Nothing is unsent for so long, so it gives the same figures.
+ */
+export function useRecentCompliance(): RecentCompliance {
+  const db = useRecords();
+  const viewpoint = useViewpoint();
+  const period = recentMonths(viewpoint.today);
   const painted = useAfterPaint();
-  const ready = useDeviceState((state) => state.complete) && painted;
-  const hasPlans = countOf(db, 'preventivePlan') > 0;
-  const summary = useWhileInFront(
-    useCallback(() => (ready ? summaryOnHome(db, viewpoint) : undefined), [ready, db, viewpoint]),
+  const complete = useDeviceState((state) => state.complete);
+  const [wantedHere, setWantedHere] = useState(false);
+  const whole = useWholeCopy(wantedHere);
+  const holds = whole && complete && holdsPeriod(db, period);
+  const here = useWhileInFront(
+    useCallback(() => (holds ? recentCompliance(db, viewpoint) : undefined), [holds, db, viewpoint]),
   );
-  // The opening page has the summary's records, but not the ledger.
-  const whole = useWholeCopy(!!summary && hasPlans) && ready && holdsPeriod(db, recentMonths(viewpoint.today));
-  const standing = useWhileInFront(
-    useCallback(() => (whole ? recentStanding(db, viewpoint) : undefined), [whole, db, viewpoint]),
-  );
-  return { summary, standing, awaitsStanding: hasPlans && !standing };
+  const asked = useAsked({
+    key: ['compliance', period, viewpoint.today],
+    ask: () => askHistory('compliance', period),
+    needed: painted && !whole,
+  });
+  const { offline } = useSyncStatus();
+  const unanswered = !whole && !wantedHere && (offline || asked.state === 'failed');
+  return { compliance: here ?? asked.answer, workOutHere: unanswered ? () => setWantedHere(true) : undefined };
 }

@@ -20,12 +20,12 @@ import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { FilterPill } from '../../components/ui/OptionSheet';
 import { PillBar, Pills } from '../../components/ui/Pills';
 import { DUE_FILTERS, useAgenda, type AgendaParams } from '../../hooks/agenda/useAgenda';
+import { useWorkActions } from '../../hooks/handing-out/useWorkActions';
 import { useWorkerOptions } from '../../hooks/preventive/usePlanOptions';
 import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import { useContractorActions } from '../../hooks/visits/useContractorActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
@@ -78,7 +78,7 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
   const { tablet } = useWidthClass();
   const [query, setQuery] = useState('');
   const agenda = useAgenda({ ...params, view: params.view ?? (tablet ? 'list' : 'buildings') }, query);
-  const contractorActions = useContractorActions();
+  const { actions, sheet } = useWorkActions(db);
   const { view, jobs, day } = agenda;
   const shown: readonly BuildingJob[] = agenda.shown;
   const isListed = view === 'list' || view === 'buildings';
@@ -101,7 +101,12 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
   const selectionActions = (ids: string[], done: () => void) => {
     const wanted = new Set(ids);
     const chosen = shown.filter(({ id }) => wanted.has(id)).flatMap((job) => job.round?.jobs ?? job);
-    return contractorActions({ planIds: [...new Set(chosen.map(({ outlook }) => outlook.plan.id))] }, done);
+    return actions
+      ? actions(
+          chosen.map(({ id }) => id),
+          done,
+        )
+      : [];
   };
   const Detail = db.get('workOrder', openId) ? WorkOrderDetail : PlanDetail;
   const clear = () => {
@@ -122,67 +127,70 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
       };
 
   return (
-    <ListFrame
-      title={t('Agenda')}
-      subtitle={t('Preventive work, as it comes due')}
-      search={
-        agenda.hasPlans ? { placeholder: t('Search plan or machine'), value: query, onChange: setQuery } : undefined
-      }
-      filters={
-        agenda.hasPlans && (
-          <>
-            <PillBar>
-              <Pills
-                options={optionsFrom(VIEWS)}
-                value={view}
-                onChange={(next) => nav.setParams({ view: next, day: undefined })}
-              />
-              {!isListed && <WorkFilters {...params} />}
-            </PillBar>
-            {isListed && (
+    <>
+      <ListFrame
+        title={t('Agenda')}
+        subtitle={t('Preventive work, as it comes due')}
+        search={
+          agenda.hasPlans ? { placeholder: t('Search plan or machine'), value: query, onChange: setQuery } : undefined
+        }
+        filters={
+          agenda.hasPlans && (
+            <>
               <PillBar>
                 <Pills
-                  options={dueOptions}
-                  value={params.due ?? ''}
-                  onChange={(next) => nav.setParams({ due: next || undefined })}
+                  options={optionsFrom(VIEWS)}
+                  value={view}
+                  onChange={(next) => nav.setParams({ view: next, day: undefined })}
                 />
-                <WorkFilters {...params} />
+                {!isListed && <WorkFilters {...params} />}
               </PillBar>
-            )}
-            {agenda.view === 'month' && (
-              <MonthCalendar
-                day={day}
-                today={today}
-                jobsByDay={agenda.jobsByDay}
-                roomy={tablet && !openId}
-                onChoose={(next) => nav.setParams({ day: next })}
-              />
-            )}
-            {agenda.view === 'year' && (
-              <YearChart
-                roomy={tablet && !openId}
-                load={agenda.load}
-                chosen={agenda.week}
-                onChoose={({ from }) => nav.setParams({ day: from })}
-              />
-            )}
-          </>
-        )
-      }
-      onClearFilters={jobs.length === 0 && !!(query || params.unit || params.person) && clear}
-      items={shown}
-      groupOf={headings[view]}
-      selectionActions={PLAN_READERS.includes(db.actor.role) && selectionActions}
-      row={row}
-      empty={empty}
-      pane={openId && <Detail key={openId} id={openId} />}
-      tools={[
-        PLAN_READERS.includes(db.actor.role) && {
-          label: t('Plans'),
-          icon: 'repeat',
-          onPress: () => nav.navigate('Plans'),
-        },
-      ]}
-    />
+              {isListed && (
+                <PillBar>
+                  <Pills
+                    options={dueOptions}
+                    value={params.due ?? ''}
+                    onChange={(next) => nav.setParams({ due: next || undefined })}
+                  />
+                  <WorkFilters {...params} />
+                </PillBar>
+              )}
+              {agenda.view === 'month' && (
+                <MonthCalendar
+                  day={day}
+                  today={today}
+                  jobsByDay={agenda.jobsByDay}
+                  roomy={tablet && !openId}
+                  onChoose={(next) => nav.setParams({ day: next })}
+                />
+              )}
+              {agenda.view === 'year' && (
+                <YearChart
+                  roomy={tablet && !openId}
+                  load={agenda.load}
+                  chosen={agenda.week}
+                  onChoose={({ from }) => nav.setParams({ day: from })}
+                />
+              )}
+            </>
+          )
+        }
+        onClearFilters={jobs.length === 0 && !!(query || params.unit || params.person) && clear}
+        items={shown}
+        groupOf={headings[view]}
+        selectionActions={actions && selectionActions}
+        row={row}
+        empty={empty}
+        pane={openId && <Detail key={openId} id={openId} />}
+        tools={[
+          PLAN_READERS.includes(db.actor.role) && {
+            label: t('Plans'),
+            icon: 'repeat',
+            onPress: () => nav.navigate('Plans'),
+          },
+        ]}
+      />
+      {sheet}
+    </>
   );
 }

@@ -31,7 +31,7 @@ export function AssetListScreen({ route }: ScreenProps<'Assets'>) {
   const register = useRegister(query, filters);
   const { openId, open } = useRecordPane((id) => nav.navigate('Asset', { id }));
 
-  const asTable = useWidthClass().rail && !openId;
+  const asTable = useWidthClass().desktop && !openId;
 
   const add = may('asset create') && {
     label: t('Add asset'),

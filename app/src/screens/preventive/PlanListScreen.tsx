@@ -73,14 +73,15 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
         t('Resumed {count, plural, one {# plan} other {# plans}}', { count: resumptions.length }),
         ...resumptions,
       )) && done();
+    const pauses = may('preventivePlan pause');
     return [
       ...(actions ? actions(ids, done) : []),
-      {
+      pauses && {
         label: t(coded('work.pause', 'Pause')),
         icon: 'pause',
         onPress: () => setPausing({ ids, done }),
       },
-      resumptions.length > 0 && { label: t(coded('work.resume', 'Resume')), icon: 'play', onPress: resume },
+      pauses && resumptions.length > 0 && { label: t(coded('work.resume', 'Resume')), icon: 'play', onPress: resume },
     ];
   };
 
@@ -143,7 +144,7 @@ export function PlanListScreen({ route }: ScreenProps<'Plans'>) {
         }}
         tools={inTopBar ? templateTools : []}
         add={!isEmpty && add}
-        selectionActions={may('preventivePlan pause') && selectionActions}
+        selectionActions={actions && selectionActions}
         pane={openId && <PlanDetail key={openId} id={openId} />}
       />
       {sheet}

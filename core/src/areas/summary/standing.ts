@@ -1,7 +1,8 @@
 import { query } from '../../records/query';
+import type { Reader } from '../../records/types';
 import { addMonths, type CalendarDate } from '../../values/dates';
 import type { Viewpoint } from '../agenda/agenda';
-import { complianceOf, type Score } from '../compliance/compliance';
+import { complianceOf, type Compliance, type Score } from '../compliance/compliance';
 import { unitName } from '../organisation/names';
 import type { Period } from '../reports/period';
 
@@ -14,14 +15,17 @@ export const recentMonths = (today: CalendarDate): Period => ({
   to: today,
 });
 
+export const recentCompliance = query((db, viewpoint: Viewpoint) =>
+  complianceOf(db, recentMonths(viewpoint.today), viewpoint),
+);
+
 const furthestBehindFirst = (a: Score, b: Score): number =>
   b.overdue - a.overdue || a.onTime / a.due - b.onTime / b.due;
 
-/** Recent compliance by month, and the units with the most work still overdue, and then the least done on time. */
-export const recentStanding = query((db, viewpoint: Viewpoint) => {
-  const { total, months, units, shortfalls } = complianceOf(db, recentMonths(viewpoint.today), viewpoint);
-  const behind = units.filter(({ onTime, due }) => onTime < due).sort(furthestBehindFirst);
-  const unitIds = [...new Set(shortfalls.map(({ unitId }) => unitId))];
-  const withId = (score: Score) => ({ ...score, unitId: unitIds.find((id) => unitName(db, id) === score.name) });
-  return { total, months, behind: behind.slice(0, MOST_UNITS).map(withId) };
-});
+/** The units with the most work still overdue, and then those with the least done on time. */
+export const unitsBehind = (db: Reader, { units }: Compliance): (Score & { unitId?: string })[] =>
+  units
+    .filter(({ onTime, due }) => onTime < due)
+    .sort(furthestBehindFirst)
+    .slice(0, MOST_UNITS)
+    .map((score) => ({ ...score, unitId: db.all('unit').find(({ id }) => unitName(db, id) === score.name)?.id }));
