@@ -122,3 +122,13 @@ test('a technician asks in words; one request is met from another unit, and one 
   for (const text of ['We have none', 'Your request was approved']) await technician.sees(text);
   expect((await admin.records()).get('asset', chair)?.unitId).toBe(unitB);
 });
+
+test('Move on a selection from two units sends one transfer from each', async () => {
+  const { admin, unitB } = await townWithChair();
+  await admin.add('asset', { tag: 'D1', name: 'Desk', unitId: unitB });
+  const depot = await admin.add('unit', { name: 'Depot' });
+  const person = await app.visit(admin, '/assets');
+  for (const name of ['Select', 'Select all', 'Move', 'Depot', 'Move assets']) await person.tap(name);
+  await person.sees('2 assets moved');
+  await expect.poll(async () => (await admin.records()).find('transfer', 'toUnitId', depot)).toHaveLength(2);
+});

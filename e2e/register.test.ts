@@ -60,13 +60,13 @@ test('a transfer is filled by camera, outlives a reload without a network, and p
 });
 
 test('a draft waits while another transfer is sent, and is gone once discarded', async () => {
-  const { admin, ids } = await townWithPumps();
+  const { admin } = await townWithPumps();
   const person = await app.visit(admin, '/transfers/form');
   person.page.on('dialog', (dialog) => void dialog.accept());
   await person.fill({ 'Tag or code': '001\n' });
   await person.sees(/^1 asset\b/);
-  await person.open(`/assets/${ids[1]}`);
-  for (const name of ['Move', 'Unit B', 'Send transfer']) await person.tap(name);
+  await person.open('/assets');
+  for (const name of ['Select', 'Select all', 'Move', 'Unit B', 'Send transfer']) await person.tap(name);
   await person.sees('Transfer #1');
 
   await person.open('/transfers');

@@ -124,6 +124,7 @@ test('a scan fixes the paper and stays, but one that never arrived can be taken 
   const parent = { parentType: 'paper', parentId: id };
   await admin.must(['paper keep', id, { kind: 'stocktake' }]);
   const unsent = await admin.add('attachment', { ...parent, mime: 'application/pdf', sizeBytes: 9 });
+  expect(await refusal(await admin.invite('manager'), ['attachment delete', unsent, {}])).toMatch(/can't be removed/);
   await admin.must(['attachment withdraw', unsent, {}]);
   expect((await admin.records()).get('paper', id)).toBeUndefined();
 

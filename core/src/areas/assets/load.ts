@@ -1,9 +1,10 @@
 import { t } from '../../language/translate';
 import { recordNotFound } from '../../records/entity-names';
 import type { Reader } from '../../records/types';
-import { countBy } from '../../values/collections';
+import { countBy, groupBy } from '../../values/collections';
 import { assetByCode, assetLabel } from './codes';
 import type { Asset, Transfer } from './model';
+import { moveObstacle } from './perform-move';
 import { transferObstacle, type TransferEnds } from './send-transfer';
 import { trackedLines } from './transfers';
 
@@ -48,6 +49,17 @@ export function loadWithout(load: Load, done: readonly string[]): Load {
 export function likelySource(db: Reader, assetIds: readonly string[]): string | null {
   const counts = countBy(assetIds, (id) => db.get('asset', id)?.unitId);
   return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0] ?? null;
+}
+
+/** Those of these assets that can go to a unit, as one load for each unit that holds some. */
+export function loadsByUnit(db: Reader, assetIds: readonly string[], toUnitId: string | null) {
+  const going = assetIds
+    .flatMap((id) => db.get('asset', id) ?? [])
+    .filter((asset) => !moveObstacle(db, asset, toUnitId));
+  return [...groupBy(going, ({ unitId }) => unitId)].map(([fromUnitId, assets]) => ({
+    fromUnitId,
+    assetIds: assets.map(({ id }) => id),
+  }));
 }
 
 /** With no source chosen, the first asset decides it. */

@@ -99,10 +99,11 @@ const paperHoldsItsRecord = PAPER_KINDS.map((kind) =>
   }),
 );
 
-/** A scan that never arrived may go, and a paper that then has no signature of either kind was never signed. */
-const scanStays = reaction('attachment', (ctx, { parentType, parentId, deletedAt, fileKey }) => {
+/** A scan that failed, or that its author takes back unsent, may go, and a paper that then has no signature of either kind was never signed. */
+const scanStays = reaction('attachment', (ctx, { parentType, parentId, deletedAt, uploadState, createdBy }) => {
   if (parentType !== 'paper' || !deletedAt) return;
-  if (fileKey) reject('paper.scanStays', "The scan of a signed paper can't be removed");
+  const mayGo = uploadState === 'failed' || (uploadState === 'pending' && createdBy === ctx.actor.id);
+  if (!mayGo) reject('paper.scanStays', "The scan of a signed paper can't be removed");
   const isBare = ctx.get('paper', parentId)?.signatures.length === 0;
   if (isBare && ctx.find('attachment', 'parentId', parentId).length === 0) ctx.remove('paper', parentId);
 });
