@@ -26,10 +26,10 @@ test('an administrator previews a register, answers its questions, imports it an
   await person.tap('Create 1 unit');
   await person.sees('Unit A → Unit B');
   await person.sees('Row 5: It has no tag');
-  await person.sees('Ignored: Kept in');
+  await person.sees('Those that are ticked are kept as your own fields');
   await person.tap('Change');
   await person.field('Room column').selectOption('Kept in');
-  await person.stopsSeeing('Ignored: Kept in');
+  await person.stopsSeeing('Those that are ticked are kept as your own fields');
   expect((await admin.records()).all('asset')).toHaveLength(1);
 
   await person.tap('Import 2 rows');

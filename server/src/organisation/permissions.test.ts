@@ -33,6 +33,7 @@ const OPS = [
   [MANAGERS, 'writeOff', 'create reverse'],
   [MAINTAINERS, 'transfer', 'create receive refuse recall'],
   [MEMBERS, 'moveNotice', 'delete'],
+  [SERVER, 'importMemory', 'save'],
   [MAINTAINERS, 'moveRequest', 'create withdraw'],
   [MANAGERS, 'moveRequest', 'approve decline'],
   [WRITERS, 'moveRequest', 'read'],

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { organisationOf } from '../accounts/membership';
 import { memberOf } from '../http/authentication';
 import { validated } from '../http/errors';
+import { languageOf } from '../language/languages';
 import type { Services } from '../services';
 import { readApart } from '../spreadsheets/read-apart';
 import { uploadedSheet } from '../spreadsheets/upload';
@@ -20,7 +21,8 @@ export function organisationRoutes(app: FastifyInstance, services: Services): vo
   app.post('/imports/people', async (request) => {
     const admin = memberOf(request, ADMINS);
     const { bytes, options } = await uploadedSheet(request);
-    return inviteList(services, admin, await readApart({ bytes, kind: 'people', options }), options);
+    const list = await readApart({ bytes, kind: 'people', options, language: languageOf(request) });
+    return inviteList(services, admin, list, options);
   });
 
   accessRoutes(app, services);

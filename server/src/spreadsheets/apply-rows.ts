@@ -53,7 +53,7 @@ export async function checkRows(
   return (await readRecords(services, actor.orgId, (source) => rehearse(source, actor, groups))).slice(1);
 }
 
-/** Undoes a transaction in which the rules took only a part of some rows. */
+/** Undoes a transaction in which the rules took only a part of some rows, or none of a new unit's. */
 class RowsTorn extends Error {
   constructor(readonly refusals: Refusals) {
     super();
@@ -75,7 +75,13 @@ async function applyWhole(writer: Writer, actor: Actor, groups: readonly DatedOp
   return refusals;
 }
 
-/** Stores the new units and the rows in one transaction. A row is stored whole or not at all. */
+/** Of these units, those that a row is stored in. */
+export function unitsInUse(units: readonly Intent[], rows: readonly RowPlan[], refusals: Refusals = []): Intent[] {
+  const used = new Set(rows.map(({ unitId }, at) => (refusals[at] ? undefined : unitId)));
+  return units.filter(([, id]) => used.has(id));
+}
+
+/** Stores the rows, and the new units that they are in, in one transaction. A row is stored whole or not at all. */
 export async function storeRows(
   services: Services,
   actor: Actor,
@@ -84,12 +90,15 @@ export async function storeRows(
 ): Promise<Refusals> {
   try {
     return await writeTo(services, actor.orgId, async (writer) => {
-      if (newUnits.length > 0) await applyAll(writer, actor, newUnits, services.now());
-      return applyWhole(writer, actor, opsOfEach(services, rows));
+      const units = unitsInUse(newUnits, rows);
+      if (units.length > 0) await applyAll(writer, actor, units, services.now());
+      const refusals = await applyWhole(writer, actor, opsOfEach(services, rows));
+      if (unitsInUse(units, rows, refusals).length < units.length) throw new RowsTorn(refusals);
+      return refusals;
     });
   } catch (error) {
     if (!(error instanceof RowsTorn)) throw error;
-    const rest = rows.map((row, at) => (error.refusals[at] ? { ...row, intents: [] } : row));
+    const rest = rows.map((row, at) => (error.refusals[at] ? { ...row, intents: [], unitId: undefined } : row));
     const refusals = await storeRows(services, actor, newUnits, rest);
     return refusals.map((refusal, at) => error.refusals[at] ?? refusal);
   }

@@ -61,7 +61,15 @@ test('so does one in a language that is added later, even if its words mean othe
   const list = await readFile({ bytes, kind: 'assets', options, ownHeadings: ownHeadingsOf('assets', languages) });
 
   const { admin } = await foundTestTown(server);
-  const job = { actor: admin.user, list, options, language: ENGLISH, languages, planner: planAssetImport };
+  const job = {
+    actor: admin.user,
+    kind: 'assets',
+    list,
+    options,
+    language: ENGLISH,
+    languages,
+    planner: planAssetImport,
+  };
   await runImport(server.services, { ...job, tell: () => undefined });
   expect(await registerOf(admin)).toEqual(await register());
 });
@@ -72,8 +80,10 @@ test('the importer answers in the language asked for, and stores its reasons in 
   const gone = await admin.add('asset', { tag: 'A2', name: 'Lamp', unitId });
   await admin.must(['asset status', gone, { from: 'in_use', to: 'disposed', reason: 'Broken' }]);
   const file = 'Tag,Name,Unit,Value\nA1,Desk,Unit B,\nA2,Lamp,Unit B,\nA3,Stool,,\nA4,Bench,Unit A,dear';
-  const reasonsIn = async (language, options) =>
-    (await posted('/imports/assets', admin, file, language, options)).problems.map(({ reason }) => reason);
+  async function reasonsIn(language, options) {
+    const { problems, warnings } = await posted('/imports/assets', admin, file, language, options);
+    return [...problems, ...warnings].map(({ reason }) => reason);
+  }
 
   expect(await reasonsIn(undefined)).toEqual([
     "A disposed asset can't be moved",

@@ -1,3 +1,4 @@
+import { t } from '@fmm/core';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { workbookOf } from '../testing';
@@ -50,17 +51,17 @@ describe('a register', () => {
 
   test('takes a filled column before an empty rival, and says what it ignored', async () => {
     const { layout } = await register('Asset ID,Barcode,Name,Colour\n,B-1,Desk,Red');
-    expect(layout).toMatchObject({ columns: { tag: 'Barcode', name: 'Name' }, ignored: ['Asset ID', 'Colour'] });
+    expect(layout).toMatchObject({ columns: { tag: 'Barcode', name: 'Name' }, ignored: ['Asset ID'] });
   });
 
   test('with strange headings asks for the columns, and takes the answer', async () => {
-    const file = 'Inventar\nKennung;Bezeichnung\nK1;Tisch';
+    const file = 'Inventar\nKennung;Bezeichnung;Ort\nK1;Tisch;Keller';
     expect(await register(file)).toMatchObject({
-      layout: { headings: ['Kennung', 'Bezeichnung'] },
+      layout: { headings: ['Kennung', 'Bezeichnung', 'Ort'] },
       questions: [{ option: 'columns' }],
     });
     const answered = await register(file, { columns: { tag: 'Kennung', name: 'Bezeichnung' } });
-    expect(answered.rows).toEqual([{ row: 3, cells: { tag: 'K1', name: 'Tisch' } }]);
+    expect(answered.rows).toEqual([{ row: 3, cells: { tag: 'K1', name: 'Tisch' }, own: ['Keller'] }]);
     await expect(register(file, { columns: { tag: 'Nummer' } })).rejects.toThrow('No column is called “Nummer”');
   });
 
@@ -101,14 +102,15 @@ describe('a register', () => {
     ]);
   });
 
-  test('lists each row that it cannot read', async () => {
+  test('lists each cell and row that it cannot read', async () => {
     const { rows, problems } = await register(
       'Tag;Name;Value;Acquired\nA;Desk;ten;\nB;Desk;;31/02/2024\n7,4E+11;Desk;;\nTag;Name;Value;Acquired',
     );
-    expect(rows).toEqual([]);
+    expect(rows.map(({ unread }) => unread.map(({ why }) => t(why)))).toEqual([
+      ['“ten” under “Value” is not an amount'],
+      ['“31/02/2024” under “Acquired” is not a date'],
+    ]);
     expect(problems.map(({ row, reason }) => `${row} ${reason}`)).toEqual([
-      '2 “ten” under “Value” is not an amount',
-      '3 “31/02/2024” under “Acquired” is not a date',
       expect.stringMatching(/^4 .* has lost digits/),
       '5 It repeats the header',
     ]);
@@ -130,8 +132,8 @@ test('a total under a register or a service list is no record', async () => {
 test('a service list gives its intervals in days, months or hours', async () => {
   const written = ['2 weeks', 'Quarterly', 'a cada 1 ano', '"1,000 h"', '45', 'now and then'];
   const list = await services(['Equipment,Interval (days)', ...written.map((each) => `Pump,${each}`)].join('\n'));
-  expect(column(list, 'interval')).toEqual(['14 days', '3 months', '12 months', '1000 hours', '45 days']);
-  expect(list.problems).toMatchObject([{ row: 7 }]);
+  expect(column(list, 'interval')).toEqual(['14 days', '3 months', '12 months', '1000 hours', '45 days', undefined]);
+  expect(list.rows.at(-1).unread).toMatchObject([{ field: 'interval', text: 'now and then' }]);
 });
 
 describe('a budget', () => {

@@ -4,6 +4,7 @@ import {
   ENGLISH,
   HEADER_DEPTH,
   inLanguage,
+  LARGEST_SHEET_BYTES,
   likeness,
   readBudget,
   readList,
@@ -16,26 +17,41 @@ import {
   type SheetKind,
   type SheetOptions,
 } from '@fmm/core/reading';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { DAMAGED, filledRows } from './rows';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const WORKBOOK_STARTS = ['504b', 'd0cf11e0'];
+// A short file has too few accents to tell code pages apart, so only the Western one is offered.
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
 function parseCsv(text: string, delimiter: string, preview = 0) {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview, newline: '\n' });
   return { sheet: { name: 'CSV', rows: filledRows(data) }, data, errors };
 }
 
-function openText({ bytes, kind, options, ownHeadings }: ReadingJob): Sheet {
-  const vocabulary = vocabularyOf(kind, ownHeadings);
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
+function openText(job: ReadingJob): Sheet {
+  const { bytes } = job;
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: LARGEST_SHEET_BYTES });
+  const text = iconv.decode(bytes, encoding ?? 'utf8').replace(/\r\n?/g, '\n');
   if (/^%PDF|^\s*<[!?a-z]|\0/i.test(text))
     throw new UnreadableFile(
       coded('sheet.wrongType', 'This is not a CSV, XLS or XLSX file, or it holds characters that are not text.'),
     );
+  const sheet = splitText(text, job);
+  // A spreadsheet that opened a CSV file as one column saves each line as one quoted cell.
+  const isWrapped =
+    job.kind !== 'people' && text.startsWith('"') && sheet.rows.every(({ cells }) => cells.length === 1);
+  if (!isWrapped) return sheet;
+  const lines: string[] = [];
+  for (const { row, cells } of sheet.rows) lines[row - 1] = String(cells[0]);
+  return SEPARATORS.some((separator) => lines[0]?.includes(separator)) ? splitText(lines.join('\n'), job) : sheet;
+}
+
+function splitText(text: string, { kind, options, ownHeadings }: ReadingJob): Sheet {
+  const vocabulary = vocabularyOf(kind, ownHeadings);
   // Title rows and decimal commas mislead a count of separators, so take the one that reveals the header.
   const [best] = SEPARATORS.map((separator) => {
     const { sheet, data } = parseCsv(text, separator, HEADER_DEPTH * 2);
@@ -82,6 +98,7 @@ export async function readFile(job: ReadingJob) {
   const sheets = await openFile(job);
   return inLanguage(language, () => {
     if (kind === 'people') return readPeople(sheets, options);
-    return kind === 'budget' ? readBudget(sheets, options) : readList(sheets, vocabularyOf(kind, ownHeadings), options);
+    if (kind === 'budget') return readBudget(sheets, options);
+    return readList(sheets, vocabularyOf(kind, ownHeadings), options, kind === 'assets');
   });
 }

@@ -43,7 +43,13 @@ function ask(job: ReadingJob, { megabytes, seconds }: typeof CAPS): Promise<Answ
 }
 
 function keyOf({ bytes, kind, options, language }: ReadingJob): string {
-  const { commit: _commit, createUnits: _createUnits, defaultUnitId: _defaultUnitId, ...howToRead } = options;
+  const {
+    commit: _commit,
+    createUnits: _createUnits,
+    defaultUnitId: _unit,
+    statuses: _statuses,
+    ...howToRead
+  } = options;
   return `${createHash('sha256').update(bytes).digest('hex')} ${kind} ${language?.tag} ${language?.locale} ${JSON.stringify(howToRead)}`;
 }
 

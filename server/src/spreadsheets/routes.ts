@@ -5,6 +5,7 @@ import { everyLanguage, languageOf } from '../language/languages';
 import type { Services } from '../services';
 import { answerWithProgress } from './progress-lines';
 import { readApart } from './read-apart';
+import { readAsAnswered } from './read-as-answered';
 import { runImport, type ImportJob } from './run-import';
 import { uploadedSheet } from './upload';
 
@@ -21,8 +22,9 @@ export function spreadsheetRoutes(app: FastifyInstance, services: Services): voi
       return answerWithProgress(request, reply, async (tell) => {
         tell({ stage: 'reading', done: 0, total: 0 });
         const [language, languages] = [languageOf(request), everyLanguage()];
-        const list = await readApart({ bytes, kind, options, language, ownHeadings: ownHeadingsOf(kind, languages) });
-        return runImport(services, { actor, list, options, language, languages, planner, tell });
+        const job = { bytes, kind, options, language, ownHeadings: ownHeadingsOf(kind, languages) };
+        const answered = await readAsAnswered(services, actor.orgId, job);
+        return runImport(services, { actor, kind, ...answered, language, languages, planner, tell });
       });
     });
   }

@@ -1,14 +1,21 @@
 import {
+  asWritten,
   coded,
+  dateIn,
   inLanguage,
   recordNotFound,
+  rememberIntents,
   retold,
   roleMay,
   SourceReader,
+  t,
   type Actor,
+  type Answers,
+  type ImportKind,
   type ImportPlan,
   type ImportProgress,
   type ImportReport,
+  type Intent,
   type Planning,
   type RowPlan,
 } from '@fmm/core';
@@ -18,16 +25,23 @@ import { v7 as newId } from 'uuid';
 import { badRequest, forbidden, HttpError, refusalFor } from '../http/errors';
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
-import { checkRows, storeRows, type Refusals } from './apply-rows';
+import { applyAll, systemActor } from '../sync/apply-ops';
+import { writeTo } from '../sync/writer';
+import { checkRows, storeRows, unitsInUse, type Refusals } from './apply-rows';
 
 const EXAMPLES_OF_EACH = 100;
+const MOST_WARNINGS = 500;
 const MOST_NEW_UNITS = 1000;
+/** An op that lists many records is as much work as that many ops. */
+const ID_BYTES = 40;
 const OPS_IN_A_PIECE = 1000;
 
 const oneAtATime = pLimit(1);
 
 export interface ImportJob extends Pick<Planning, 'list' | 'options' | 'language' | 'languages'> {
   actor: Actor;
+  kind: ImportKind;
+  remembered?: Answers;
   planner: (planning: Planning) => Promise<ImportPlan>;
   tell(progress: ImportProgress): void;
 }
@@ -42,7 +56,9 @@ async function planImport(services: Services, job: ImportJob): Promise<ImportPla
     tell({ stage: 'matching', done, total: list.rows.length });
     return letOthersIn();
   };
-  const plan = await planner({ list, options, language, languages, newId, read, planned });
+  const timeZone = await read((db) => db.get('organisation', actor.orgId)?.timeZone ?? 'UTC');
+  const today = dateIn(services.now(), timeZone);
+  const plan = await planner({ list, options, language, languages, today, newId, read, planned });
   if (plan.unitIntents.length > 0 && !roleMay(actor.role, 'unit create')) {
     throw forbidden(
       coded(
@@ -62,10 +78,10 @@ async function planImport(services: Services, job: ImportJob): Promise<ImportPla
 }
 
 /** Other requests are served between pieces, so one with more work to a row has fewer rows. */
-function* piecesOf(rows: readonly RowPlan[]): Generator<RowPlan[]> {
+function* piecesOf<Row>(rows: readonly Row[], weightOf: (row: Row) => number): Generator<Row[]> {
   let [from, ops] = [0, 0];
-  for (const [at, { intents }] of rows.entries()) {
-    ops += Math.max(1, intents.length);
+  for (const [at, row] of rows.entries()) {
+    ops += Math.max(1, weightOf(row));
     if (ops < OPS_IN_A_PIECE && at < rows.length - 1) continue;
     yield rows.slice(from, at + 1);
     [from, ops] = [at + 1, 0];
@@ -73,11 +89,42 @@ function* piecesOf(rows: readonly RowPlan[]): Generator<RowPlan[]> {
 }
 
 function addToReport(report: ImportReport, rows: readonly RowPlan[], refusals: Refusals): void {
-  rows.forEach(({ row, cells, outcome, label, change }, at) => {
+  rows.forEach((plan, at) => {
+    const { row, outcome, label, change, warnings = [] } = plan;
     const { reason, code = '', params } = refusals[at] ?? {};
-    if (reason) report.problems.push({ row, reason: retold(reason, code, params), code, cells });
-    else if (++report[outcome] <= EXAMPLES_OF_EACH && change) report.examples.push({ row, outcome, label, change });
+    if (reason) return report.problems.push({ row, reason: retold(reason, code, params), code, ...asWritten(plan) });
+    if (++report[outcome] <= EXAMPLES_OF_EACH && change) report.examples.push({ row, outcome, label, change });
+    for (const why of warnings.slice(0, MOST_WARNINGS - report.warnings.length))
+      report.warnings.push({ row, reason: t(why), code: why.code });
   });
+}
+
+function closingNotes({ remembered = {} }: ImportJob, accepted: readonly RowPlan[]): string[] {
+  const count = accepted.filter(({ warnings }) => warnings?.length).length;
+  return [
+    ...(count > 0
+      ? [
+          t(
+            '{count, plural, one {# row is imported with a cell} other {# rows are imported with cells}} that could not be read.',
+            { count },
+          ),
+        ]
+      : []),
+    ...(Object.keys(remembered).length > 0 ? [t('Answers from an earlier import are used for this file.')] : []),
+  ];
+}
+
+/** Writes what follows from the stored rows as a whole, and remembers the answers. */
+async function finish(services: Services, job: ImportJob, closing: Intent[][]): Promise<void> {
+  const { actor, kind, list, options } = job;
+  const apply = (author: Actor, intents: Intent[]) =>
+    writeTo(services, actor.orgId, (writer) => applyAll(writer, author, intents, services.now()));
+  for (const piece of piecesOf(closing, (group) => JSON.stringify(group).length / ID_BYTES)) {
+    await letOthersIn();
+    await apply(actor, piece.flat());
+  }
+  const answers = rememberIntents(kind, list.layout, options);
+  if (answers.length > 0) await apply(systemActor(actor.orgId), answers);
 }
 
 function stoppedPartWay(error: unknown, { created, updated, moved }: ImportReport, services: Services): unknown {
@@ -93,26 +140,44 @@ function stoppedPartWay(error: unknown, { created, updated, moved }: ImportRepor
 }
 
 async function carryOut(services: Services, job: ImportJob): Promise<ImportReport> {
-  const { actor, list, options, tell } = job;
-  const { rows, unitIntents, ...plan } = await planImport(services, job);
+  const { actor, list, options, remembered = {}, tell } = job;
+  const { rows, unitIntents, closingIntents, ...plan } = await planImport(services, job);
   const committed = !!options.commit && plan.questions.length === 0;
   const counts = { created: 0, updated: 0, moved: 0, unchanged: 0 };
-  const report: ImportReport = { ...list.layout, ...plan, ...counts, committed, examples: [] };
+  const report: ImportReport = {
+    ...list.layout,
+    ...plan,
+    ...counts,
+    ownFields: list.ownFields,
+    remembered,
+    committed,
+    examples: [],
+    warnings: [],
+  };
+  const accepted: RowPlan[] = [];
+  let unitsToMake = unitIntents;
   let done = 0;
   try {
-    for (const piece of piecesOf(rows)) {
+    for (const piece of piecesOf(rows, ({ intents }) => intents.length)) {
       tell({ stage: committed ? 'storing' : 'checking', done, total: rows.length });
       await letOthersIn();
       if (committed) await services.copy?.keepPace();
       const refusals = committed
-        ? await storeRows(services, actor, done === 0 ? unitIntents : [], piece)
+        ? await storeRows(services, actor, unitsToMake, piece)
         : await checkRows(services, actor, unitIntents, piece);
       inLanguage(job.language, () => addToReport(report, piece, refusals));
+      const made = unitsInUse(unitsToMake, piece, refusals);
+      unitsToMake = unitsToMake.filter((unit) => !made.includes(unit));
+      accepted.push(...piece.filter((_, at) => !refusals[at]));
       done += piece.length;
     }
+    if (committed) await finish(services, job, closingIntents?.(accepted) ?? []);
   } catch (error) {
     throw committed ? stoppedPartWay(error, report, services) : error;
   }
+  const unmade = new Set(unitsToMake.map(([, , unit]) => (unit as { name: string }).name));
+  report.newUnits = report.newUnits.filter((name) => !unmade.has(name));
+  report.notes = [...list.notes, ...plan.notes, ...inLanguage(job.language, () => closingNotes(job, accepted))];
   report.problems.sort((a, b) => a.row - b.row);
   return report;
 }

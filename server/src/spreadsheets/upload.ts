@@ -1,17 +1,56 @@
-import { coded, field, LARGEST_SHEET_BYTES, ROLES, SHEET_TOO_LARGE, type SheetOptions } from '@fmm/core';
+import {
+  ASSET_STATUSES,
+  coded,
+  field,
+  LARGEST_SHEET_BYTES,
+  ROLES,
+  SHEET_TOO_LARGE,
+  type AssetStatus,
+  type Message,
+  type SheetOptions,
+} from '@fmm/core';
 import type { FastifyRequest } from 'fastify';
-import { object } from 'yup';
+import { mixed } from 'yup';
 import { badRequest, HttpError, validated } from '../http/errors';
+
+/** An object whose keys are the caller's own words. */
+const answers = <Value>(complaint: Message, jsonSchema: object, fits: (value: unknown) => boolean) =>
+  mixed<Record<string, Value>>()
+    .meta({ jsonSchema: { type: 'object', additionalProperties: jsonSchema } })
+    .test(
+      'answers',
+      complaint,
+      (given = {}) => typeof given === 'object' && !Array.isArray(given) && Object.values(given ?? {}).every(fits),
+    );
+
+const ticks = (option: string) =>
+  answers<boolean>(
+    coded('import.badTicks', '{option} must give true or false for each entry', { option }),
+    { type: 'boolean' },
+    (value) => typeof value === 'boolean',
+  );
 
 export const optionsSchema = field.shape({
   commit: field.flag('commit'),
   sheet: field.text('sheet', 200),
-  headerRow: field.whole('headerRow', 1, 1_048_576),
-  columns: object()
-    .typeError(coded('import.columnsNotObject', 'columns must be an object'))
-    .test('headings', coded('import.badColumns', 'columns must give a heading, or null, for each field'), (columns) =>
-      Object.values(columns ?? {}).every((heading) => heading === null || typeof heading === 'string'),
-    ),
+  headerRow: field.whole('headerRow', 0, 1_048_576),
+  columns: answers<string | null>(
+    coded('import.badColumns', 'columns must give a heading, or null, for each field'),
+    { type: ['string', 'null'] },
+    (heading) => heading === null || typeof heading === 'string',
+  ),
+  statuses: answers<AssetStatus>(
+    coded('import.badStatuses', 'statuses must give one of these for each word: {statuses}', {
+      statuses: ASSET_STATUSES.join(', '),
+    }),
+    { enum: [...ASSET_STATUSES] },
+    (status) => ASSET_STATUSES.some((each) => each === status),
+  ),
+  ownFields: ticks('ownFields'),
+  sums: ticks('sums'),
+  makeTags: field.flag('makeTags'),
+  makeNames: field.flag('makeNames'),
+  multiply: field.flag('multiply'),
   createUnits: field.flag('createUnits'),
   defaultUnitId: field.id('defaultUnitId'),
   defaultRole: field.choice('defaultRole', ROLES),
@@ -34,7 +73,7 @@ export async function uploadedSheet(request: FastifyRequest): Promise<{ bytes: B
   if (!request.isMultipart()) throw badRequest(coded('request.notMultipart', 'Send the file as multipart form data'));
   let bytes: Buffer | undefined;
   let options: unknown = {};
-  const limits = { fileSize: LARGEST_SHEET_BYTES, files: 1, fields: 5, fieldSize: 20_000 };
+  const limits = { fileSize: LARGEST_SHEET_BYTES, files: 1, fields: 5, fieldSize: 100_000 };
   try {
     for await (const part of request.parts({ limits })) {
       if (part.type === 'file') bytes = await part.toBuffer();

@@ -78,7 +78,7 @@ export function ExtractionReview({ source, currency }: { source: Attachment; cur
     if (taken) fill(taken);
   }, [taken]);
 
-  const empty = taken?.lines.length === 0;
+  const empty = taken?.lines.length === 0 && taken.questions.length === 0;
   return (
     <>
       {wanted && !taken && offline && (
@@ -97,7 +97,27 @@ export function ExtractionReview({ source, currency }: { source: Attachment; cur
       )}
       {reading && <Loading message={t('Reading the file')} />}
       {empty && <Callout tone="amber">{t(NO_VALUES_FOUND)}</Callout>}
-      {taken && <SheetQuestions questions={taken.questions} options={options} onChange={setOptions} />}
+      {!!taken?.withoutTotal && !options.multiply && (
+        <Button
+          label={t('Fill in quantity × price for {count, plural, one {# row} other {# rows}}', {
+            count: taken.withoutTotal,
+          })}
+          icon="calculator-outline"
+          onPress={() => setOptions({ ...options, multiply: true })}
+        />
+      )}
+      {taken?.notes.map((note) => (
+        <Callout key={note}>{note}</Callout>
+      ))}
+      {taken && (
+        <SheetQuestions
+          kind="budget"
+          layout={taken}
+          questions={taken.questions}
+          options={options}
+          onChange={setOptions}
+        />
+      )}
       <LineEditor
         currency={currency}
         printedTotalCents={taken?.questions.length ? undefined : taken?.printedTotalCents}

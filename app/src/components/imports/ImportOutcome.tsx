@@ -1,4 +1,4 @@
-import { coded, problemTable, t, type ImportReport } from '@fmm/core';
+import { coded, problemTable, t, type ImportKind, type ImportReport } from '@fmm/core';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useWidthClass } from '../../theme';
 import { Button } from '../ui/Button';
@@ -27,10 +27,10 @@ const RowNote = ({ title, detail }: { title: string; detail: string }) => (
 );
 
 /** What an import will do, or has done, and the rows that it leaves out. */
-export function ImportOutcome({ report }: { report: ImportReport }) {
+export function ImportOutcome({ kind, report }: { kind: ImportKind; report: ImportReport }) {
   const { tablet } = useWidthClass();
   const { exportCsv } = useDocuments();
-  const { problems, examples, notes, committed } = report;
+  const { problems, examples, notes, warnings, committed } = report;
   return (
     <>
       <Grid columns={tablet ? 4 : 2}>
@@ -61,6 +61,14 @@ export function ImportOutcome({ report }: { report: ImportReport }) {
             icon="download-outline"
             onPress={() => exportCsv(t('Rows left out'), [problemTable(report)])}
           />
+        </Section>
+      )}
+      {warnings.length > 0 && (
+        <Section title={t('Cells that could not be read')} icon="document-text" tone="amber">
+          {kind === 'assets' && <Text tone="secondary">{t("Their text is kept in the asset's notes.")}</Text>}
+          <ShortList items={warnings} first={3}>
+            {({ row, reason }) => <Text key={`${row} ${reason}`}>{t('Row {row}: {reason}', { row, reason })}</Text>}
+          </ShortList>
         </Section>
       )}
       {OUTCOMES.map(({ outcome, label, icon, tone }) => {

@@ -8,14 +8,13 @@ import {
   type Vocabulary,
 } from '@fmm/core';
 import { useState } from 'react';
-import { useWidthClass } from '../../theme';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
-import { Grid } from '../ui/Grid';
 import { NumberInput } from '../ui/NumberInput';
 import { Select } from '../ui/Select';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { ColumnPickers, samplesUnder } from './ColumnPickers';
 
 interface SheetChoicesProps {
   kind: SheetKind;
@@ -29,18 +28,8 @@ interface SheetChoicesProps {
 const asOptions = (names: readonly string[]) => names.map((name) => ({ value: name, label: name }));
 
 function Controls({ kind, layout, options, onChange }: SheetChoicesProps) {
-  const { tablet } = useWidthClass();
   const [headerRow, setHeaderRow] = useState<number | null>(layout.headerRow);
-  const vocabulary: Vocabulary = VOCABULARIES[kind];
   const { sheet } = layout;
-  const chooseColumn = (field: string, heading: string) => {
-    const others = Object.keys(vocabulary).map((each) => [
-      each,
-      layout.columns[each] === heading ? null : (layout.columns[each] ?? null),
-    ]);
-    const columns = { ...Object.fromEntries(others), [field]: heading || null };
-    onChange({ ...options, sheet, headerRow: layout.headerRow, columns });
-  };
   return (
     <>
       {layout.sheets.length > 1 && (
@@ -51,27 +40,28 @@ function Controls({ kind, layout, options, onChange }: SheetChoicesProps) {
           onChange={(next) => onChange({ ...options, sheet: next, headerRow: undefined, columns: undefined })}
         />
       )}
-      <Row style={{ alignItems: 'flex-end' }}>
+      <Row>
         <Stack grow>
-          <NumberInput label={t('Header row')} kind="whole" value={headerRow} onChange={setHeaderRow} />
+          <NumberInput
+            label={t('Header row')}
+            hint={t('0 if there is none')}
+            kind="whole"
+            value={headerRow}
+            onChange={setHeaderRow}
+          />
         </Stack>
         <Button
           label={t('Use this row')}
-          disabled={!headerRow}
+          disabled={headerRow === null}
           onPress={() => onChange({ ...options, sheet, headerRow: headerRow ?? undefined, columns: undefined })}
         />
       </Row>
-      <Grid columns={tablet ? 2 : 1}>
-        {Object.entries(vocabulary).map(([field, { label }]) => (
-          <Select
-            key={field}
-            label={t('{label} column', { label })}
-            options={[{ value: '', label: t(coded('import.noColumn', 'None')) }, ...asOptions(layout.headings)]}
-            value={layout.columns[field] ?? ''}
-            onChange={(heading) => chooseColumn(field, heading)}
-          />
-        ))}
-      </Grid>
+      <ColumnPickers
+        kind={kind}
+        layout={layout}
+        columns={layout.columns}
+        onChange={(columns) => onChange({ ...options, sheet, headerRow: layout.headerRow, columns })}
+      />
     </>
   );
 }
@@ -89,23 +79,30 @@ export function SheetChoices(props: SheetChoicesProps) {
       action={!changing && { label: t('Change'), onPress: () => setChanging(true) }}
     >
       <Text tone="secondary">
-        {layout.sheets.length > 1
-          ? t('Only the sheet “{sheet}” is read. Its header is in row {headerRow}.', {
-              sheet: layout.sheet,
-              headerRow: layout.headerRow,
-            })
-          : t('The header is in row {headerRow}.', { headerRow: layout.headerRow })}
+        {layout.headerRow === 0
+          ? t('The file has no header, so every row is read.')
+          : layout.sheets.length > 1
+            ? t('Only the sheet “{sheet}” is read. Its header is in row {headerRow}.', {
+                sheet: layout.sheet,
+                headerRow: layout.headerRow,
+              })
+            : t('The header is in row {headerRow}.', { headerRow: layout.headerRow })}
       </Text>
       {changing ? (
         <Controls key={`${layout.sheet} ${layout.headerRow}`} {...props} />
       ) : (
-        <Stack gap="xs">
+        <Stack gap="sm">
           {Object.entries(layout.columns).map(([field, heading]) => (
-            <Row key={field}>
+            <Row key={field} style={{ alignItems: 'flex-start' }}>
               <Text variant="label" style={{ flex: 2 }}>
                 {vocabulary[field] && t(vocabulary[field].label)}
               </Text>
-              <Text style={{ flex: 3 }}>{heading}</Text>
+              <Stack gap="xs" style={{ flex: 3, minWidth: 0 }}>
+                <Text>{heading}</Text>
+                <Text variant="small" tone="secondary" numberOfLines={1}>
+                  {samplesUnder(layout, heading)}
+                </Text>
+              </Stack>
             </Row>
           ))}
         </Stack>

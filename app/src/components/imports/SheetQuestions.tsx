@@ -1,4 +1,13 @@
-import { phrase, t, type Message, type SheetOptions, type SheetQuestion } from '@fmm/core';
+import {
+  phrase,
+  t,
+  type Extraction,
+  type Message,
+  type SheetKind,
+  type SheetLayout,
+  type SheetOptions,
+  type SheetQuestion,
+} from '@fmm/core';
 import { useState } from 'react';
 import { useUnitOptions } from '../../hooks/useUnitOptions';
 import { Callout } from '../ui/Callout';
@@ -8,6 +17,7 @@ import { ChoiceButton } from '../ui/ChoiceButton';
 import { Labelled } from '../ui/Input';
 import { OptionSheet } from '../ui/OptionSheet';
 import { Stack } from '../ui/Stack';
+import { ColumnAnswer, StatusAnswer, SumAnswer } from './ProposedAnswers';
 
 const ANSWERS: Record<'dateOrder' | 'decimalMark', { value: string; label: Message; detail: Message }[]> = {
   dateOrder: [
@@ -21,6 +31,8 @@ const ANSWERS: Record<'dateOrder' | 'decimalMark', { value: string; label: Messa
 };
 
 interface SheetQuestionsProps {
+  kind: SheetKind;
+  layout: SheetLayout & Partial<Pick<Extraction, 'maybeSums'>>;
   questions: readonly SheetQuestion[];
   options: SheetOptions;
   onChange: (options: SheetOptions) => void;
@@ -53,8 +65,8 @@ function DefaultUnit({ options, onChange }: Pick<SheetQuestionsProps, 'options' 
 }
 
 /** What the file leaves open. An answer stays in view, so that it can be changed. */
-export function SheetQuestions({ questions, options, onChange, offerUnit }: SheetQuestionsProps) {
-  const shown = (['columns', 'defaultUnitId', 'dateOrder', 'decimalMark'] as const)
+export function SheetQuestions({ kind, layout, questions, options, onChange, offerUnit }: SheetQuestionsProps) {
+  const shown = (['columns', 'defaultUnitId', 'dateOrder', 'decimalMark', 'statuses', 'sums'] as const)
     .map((option) => ({ option, asked: questions.find((question) => question.option === option) }))
     .filter(
       ({ option, asked }) =>
@@ -66,6 +78,20 @@ export function SheetQuestions({ questions, options, onChange, offerUnit }: Shee
       {shown.map(({ option, asked }) => (
         <Stack key={option} gap="sm">
           {asked && <Callout tone="amber">{asked.message}</Callout>}
+          {option === 'columns' && asked && (
+            <ColumnAnswer
+              key={JSON.stringify(asked)}
+              kind={kind}
+              layout={layout}
+              asked={asked}
+              options={options}
+              onChange={onChange}
+            />
+          )}
+          {option === 'statuses' && (
+            <StatusAnswer key={JSON.stringify(asked)} asked={asked} options={options} onChange={onChange} />
+          )}
+          {option === 'sums' && <SumAnswer rows={layout.maybeSums ?? []} options={options} onChange={onChange} />}
           {option === 'defaultUnitId' && <DefaultUnit options={options} onChange={onChange} />}
           {(option === 'dateOrder' || option === 'decimalMark') &&
             ANSWERS[option].map(({ value, label, detail }) => (

@@ -1,10 +1,12 @@
-import { NO_UNIT, phrase, t, type ImportKind } from '@fmm/core';
+import { NO_UNIT, phrase, t, withAnswers, type ImportKind } from '@fmm/core';
 import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { ImportInvitation } from '../../components/imports/ImportInvitation';
 import { ImportOutcome } from '../../components/imports/ImportOutcome';
 import { ImportProgressLine } from '../../components/imports/ImportProgressLine';
+import { MissingTagsAndNames } from '../../components/imports/MissingTagsAndNames';
 import { NewUnits } from '../../components/imports/NewUnits';
+import { OwnColumns } from '../../components/imports/OwnColumns';
 import { SheetChoices } from '../../components/imports/SheetChoices';
 import { SheetQuestions } from '../../components/imports/SheetQuestions';
 import { Button, ButtonRow } from '../../components/ui/Button';
@@ -35,6 +37,7 @@ function Import({ kind }: { kind: ImportKind }) {
   const changes = report ? report.created + report.updated + report.moved : 0;
   const unitsOpen = !!report?.newUnits.length && may('unit create') && options.createUnits === undefined;
   const waiting = unitsOpen || !!report?.questions.length;
+  const columnsOpen = !!report?.questions.some(({ option }) => option === 'columns');
   const another = { label: t('Choose another file'), onPress: choose };
 
   function nextStep() {
@@ -73,16 +76,19 @@ function Import({ kind }: { kind: ImportKind }) {
           <Callout tone="green">
             {t('Imported {count, plural, one {# row} other {# rows}}.', { count: changes })}
           </Callout>
-          <ImportOutcome report={report} />
+          <ImportOutcome kind={kind} report={report} />
         </>
       ) : (
         <Stack gap="lg" pointerEvents={committing ? 'none' : 'auto'}>
           <SheetQuestions
+            kind={kind}
+            layout={report}
             questions={report.questions}
-            options={options}
+            options={withAnswers(options, report.remembered)}
             onChange={preview}
             offerUnit={report.problems.some(({ code }) => code === NO_UNIT.code)}
           />
+          {kind === 'assets' && <MissingTagsAndNames report={report} options={options} onChange={preview} />}
           {report.newUnits.length > 0 && (
             <NewUnits
               names={report.newUnits}
@@ -90,14 +96,9 @@ function Import({ kind }: { kind: ImportKind }) {
               onChange={(createUnits) => preview({ ...options, createUnits })}
             />
           )}
-          {!waiting && <ImportOutcome report={report} />}
-          <SheetChoices
-            kind={kind}
-            layout={report}
-            options={options}
-            onChange={preview}
-            open={report.questions.some(({ option }) => option === 'columns')}
-          />
+          {!waiting && <ImportOutcome kind={kind} report={report} />}
+          <SheetChoices kind={kind} layout={report} options={options} onChange={preview} />
+          {!columnsOpen && <OwnColumns report={report} options={options} onChange={preview} />}
         </Stack>
       )}
     </PageFrame>

@@ -1,5 +1,22 @@
-import type { EntityTable } from '../../records/types';
+import { coded } from '../../language/message';
+import { NOT_ON_HOME } from '../../records/entities';
+import { MANAGERS } from '../../records/roles';
+import type { EntityTable, Stamped } from '../../records/types';
 
-export type ImportRecords = Record<never, never>;
+/** What was answered for files with certain headings, or about status words in any file. */
+interface ImportMemory extends Stamped {
+  /** Import options, as JSON: their keys are a file's own headings and words. */
+  answers: string;
+}
 
-export const importEntities: EntityTable<ImportRecords> = {};
+export interface ImportRecords {
+  importMemory: ImportMemory;
+}
+
+export const importEntities: EntityTable<ImportRecords> = {
+  importMemory: {
+    name: coded('entity.importMemory', 'Answers to an import'),
+    onHome: NOT_ON_HOME,
+    audience: ({ role }) => MANAGERS.includes(role),
+  },
+};

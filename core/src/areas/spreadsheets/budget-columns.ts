@@ -1,7 +1,10 @@
+import { t } from '../../language/translate';
 import type { DecimalMark } from '../../values/typed-numbers';
-import { assignColumns, type FoundTable, type SheetColumn } from './find-table';
-import { headingKey } from './headings';
-import { textIn, type SheetOptions, type SheetQuestion } from './sheet';
+import { byHeading, candidatesFor, columnsQuestion, noteOn, type Candidate, type Taken } from './assign-columns';
+import { hasCurrency, isMoney, isWhole } from './cell-kinds';
+import type { FieldRule } from './field-rule';
+import type { FoundTable, SheetColumn } from './find-table';
+import type { SheetOptions, SheetQuestion } from './sheet';
 import { NUMBERS, spellColumn, type SpeltColumn } from './spellings';
 
 /** A row's numbers, as plain digits. */
@@ -12,74 +15,141 @@ export interface Figures {
 }
 
 type Values = (string | undefined)[];
-type Trio = [qty: SheetColumn | undefined, price: SheetColumn | undefined, total: SheetColumn | undefined];
+type Trio = [qty: Candidate | undefined, price: Candidate | undefined, total: Candidate | undefined];
+type Rivals = [qtys: Candidate[], prices: Candidate[], totals: Candidate[]];
+type Speller = (column: SheetColumn) => SpeltColumn<DecimalMark>;
 
-const MOST_RIVALS = 4;
+interface Try {
+  trio: Trio;
+  values: Values[];
+  /** How many rows multiply out. */
+  agreed: number;
+}
+
+const FIGURES = ['qty', 'unitPrice', 'total'] as const;
+const MOST_NAMED_RIVALS = 4;
+const MOST_RIVALS = 8;
+const ROWS_TRIED_BY_CONTENTS = 300;
 
 /** A rough test for telling columns and rows apart. `lineProblem` is the rule. */
 export const multipliesOut = ({ qty, price, total }: Figures): boolean =>
   Number(total) !== 0 && Math.abs(Number(qty) * Number(price) - Number(total)) < 0.0151;
 
-const timesOut = ([qtys, prices, totals = []]: Values[]): number =>
-  totals.filter((total, at) => multipliesOut({ qty: qtys?.[at], price: prices?.[at], total })).length;
+const timesOut = ([qtys, prices, totals = []]: Values[], rows: number): number =>
+  totals.slice(0, rows).filter((total, at) => multipliesOut({ qty: qtys?.[at], price: prices?.[at], total })).length;
 
 /** Every way to take a quantity, a price and a total from different columns, the best named first. */
-function triosIn(rivals: FoundTable['rivals']): Trio[] {
-  const choices = (field: string, ...used: (SheetColumn | undefined)[]) => {
-    const free = (rivals[field] ?? []).filter((column) => !used.includes(column)).slice(0, MOST_RIVALS);
+function triosIn([qtys, prices, totals]: Rivals, most: number): Trio[] {
+  const choices = (rivals: Candidate[], ...used: (Candidate | undefined)[]) => {
+    const free = rivals.filter(({ column }) => used.every((each) => each?.column !== column)).slice(0, most);
     return free.length > 0 ? free : [undefined];
   };
-  return choices('total').flatMap((total) =>
-    choices('qty', total).flatMap((qty) => choices('unitPrice', total, qty).map((price): Trio => [qty, price, total])),
+  return choices(totals).flatMap((total) =>
+    choices(qtys, total).flatMap((qty) => choices(prices, total, qty).map((price): Trio => [qty, price, total])),
   );
 }
 
-/** Among rival columns, takes the quantity, price and total that multiply out most often. */
-export function chooseFigures(table: FoundTable, options: SheetOptions) {
-  const { body, rivals } = table;
+function spellerOf({ body }: FoundTable): Speller {
   const spelt = new Map<SheetColumn, SpeltColumn<DecimalMark>>();
-  const spell = (column: SheetColumn) => {
-    if (!spelt.has(column)) spelt.set(column, spellColumn(NUMBERS, body, column.place, column.heading));
-    return spelt.get(column) as SpeltColumn<DecimalMark>;
+  return (column) => {
+    const found = spelt.get(column) ?? spellColumn(NUMBERS, body, column.place, column.heading);
+    spelt.set(column, found);
+    return found;
   };
-  const holdsNumbers = (column: SheetColumn) => spell(column).values('.').some(Boolean);
-  const numeric = (field: string) => (rivals[field] ?? []).filter(holdsNumbers);
-  const [qty, unitPrice, total] = [numeric('qty'), numeric('unitPrice'), numeric('total')];
-  // A list with nothing but a price on each row: that price is the row's total.
-  const priceIsTotal = total.length + qty.length === 0 && options.columns?.unitPrice === undefined;
-  const trios = triosIn(priceIsTotal ? { total: unitPrice } : { qty, unitPrice, total });
+}
 
-  const marks = options.decimalMark ? [options.decimalMark] : NUMBERS.ways;
+/** Each trio under each decimal mark, those that multiply out most often first. */
+function tryOut(trios: Trio[], spell: Speller, { decimalMark }: SheetOptions, rows = Infinity): Try[] {
+  const marks = decimalMark ? [decimalMark] : NUMBERS.ways;
   const tries = trios.flatMap((trio) =>
     marks.map((mark) => {
-      const values = trio.map((column) => (column ? spell(column).values(mark) : []));
-      return { trio, mark, values, agreed: timesOut(values) };
+      const values = trio.map((each) => (each ? spell(each.column).values(mark) : []));
+      return { trio, values, agreed: timesOut(values, rows) };
     }),
   );
-  const best = tries.reduce((kept, next) => (next.agreed > kept.agreed ? next : kept));
-  const tied = tries.some((each) => each !== best && each.trio === best.trio && each.agreed === best.agreed);
-  const question = tied ? best.trio.map((column) => column && spell(column).question).find(Boolean) : undefined;
-  const questions: SheetQuestion[] = question ? [question] : [];
+  return tries.sort((a, b) => b.agreed - a.agreed);
+}
 
-  const free = (column: SheetColumn) => !best.trio.includes(column);
-  // "Item" is as often a running number as a description, so it serves only where it holds words.
-  const items = table.columns.filter(
-    ({ heading, place }) =>
-      options.columns?.description === undefined &&
-      headingKey(heading) === 'item' &&
-      body.some(({ cells }) => /\p{L}{3}/u.test(textIn(cells[place]))),
-  );
-  const only = (column: SheetColumn | undefined) => (column ? [column] : []);
-  const taken = assignColumns({
-    body,
-    rivals: {
-      description: [...(rivals.description ?? []), ...items].filter(free),
-      qty: only(best.trio[0]),
-      unitPrice: only(best.trio[1]),
-      total: only(best.trio[2]),
-    },
+/** Arithmetic finds the figures that no heading names. It is `sure` if no other columns would do as well. */
+function byArithmetic(table: FoundTable, rivals: Rivals, spell: Speller, options: SheetOptions) {
+  const whole = triosIn(rivals, MOST_RIVALS).filter((trio) => trio.every(Boolean));
+  const tries = tryOut(whole, spell, options, ROWS_TRIED_BY_CONTENTS).filter(({ agreed, values }) => {
+    const rows = values[2]?.slice(0, ROWS_TRIED_BY_CONTENTS).filter((_, at) => values.every((each) => each[at]));
+    return agreed > (rows?.length ?? 0) / 2;
   });
+  const likeQuantity = (each: Candidate | undefined) => {
+    const profile = each && table.profileOf(each.column);
+    return profile ? profile.share(isWhole) - profile.share(hasCurrency) : 0;
+  };
+  const lead = ({ trio: [qty, price] }: Try) => likeQuantity(qty) - likeQuantity(price);
+  const [best] = tries.sort((a, b) => b.agreed - a.agreed || lead(b) - lead(a));
+  if (!best) return undefined;
+  const columns = best.trio.map((each) => each?.column);
+  const differs = ({ trio }: Try) => trio.some((each) => !columns.includes(each?.column));
+  const swapped = ({ trio }: Try) => trio[0]?.column !== columns[0];
+  const sure = !tries.some((each) =>
+    differs(each) ? each.agreed > best.agreed / 2 : swapped(each) && lead(best) < 0.5,
+  );
+  return { trio: best.trio, sure };
+}
+
+/** The quantity, price and total: by their headings if those multiply out, or else by what the columns hold. */
+function findTrios(table: FoundTable, spell: Speller, options: SheetOptions): { trios: Trio[]; sure: boolean } {
+  const all = FIGURES.map((field) => candidatesFor(table, field).filter(({ ground }) => ground !== 'empty')) as Rivals;
+  const named = all.map((rivals) => rivals.filter(byHeading)) as Rivals;
+  const [qtys, prices, totals] = named;
+  const unnamed = (at: 0 | 1 | 2) =>
+    all[at].filter(({ column }) => !named.flat().some((each) => each.column === column));
+  const trios = triosIn(named, MOST_NAMED_RIVALS);
+  if (trios.some((trio) => trio.every(Boolean))) return { trios, sure: true };
+
+  // "Unit price" and "Value" are both prices by name, so a total may be among the prices.
+  const open: Rivals = [
+    qtys.length > 0 ? qtys : unnamed(0),
+    prices.length > 0 ? prices : unnamed(1),
+    totals.length > 0 ? totals : all[2],
+  ];
+  const found = byArithmetic(table, open, spell, options);
+  if (found) return { trios: [found.trio], sure: found.sure };
+  if (totals.length > 0) return { trios, sure: true };
+  // A list with nothing but a price on each row: that price is the row's total.
+  if (qtys.length === 0 && prices.length > 0 && options.columns?.unitPrice === undefined)
+    return { trios: triosIn([[], [], prices], MOST_NAMED_RIVALS), sure: true };
+  const amounts = unnamed(2).filter(({ column }) => !table.profileOf(column).countsUp);
+  const money = amounts.filter(({ column }) => table.profileOf(column).mostly(isMoney));
+  if (qtys.length > 0 && prices.length > 0 && money.length === 0) return { trios, sure: true };
+  const total = money.at(-1) ?? amounts.at(-1);
+  const alone = amounts.length === 1 && money.length === 1 && qtys.length + prices.length === 0;
+  return { trios: [[qtys[0], prices[0], total]], sure: !total || alone };
+}
+
+/** Takes the quantity, price and total that multiply out most often, and a description from the other columns. */
+export function chooseFigures(table: FoundTable, options: SheetOptions) {
+  const spell = spellerOf(table);
+  const { trios, sure } = findTrios(table, spell, options);
+  const [best, ...others] = tryOut(trios, spell, options) as [Try, ...Try[]];
+  const isFree = ({ column }: Candidate) => best.trio.every((each) => each?.column !== column);
+  const [description, ...texts] = candidatesFor(table, 'description').filter(isFree);
+  const picks = [['description', description] as const, ...FIGURES.map((field, at) => [field, best.trio[at]] as const)];
+  const taken: Taken = Object.fromEntries(picks.flatMap(([field, pick]) => (pick ? [[field, pick.column]] : [])));
+  const notes = picks.flatMap(([field, pick]) => {
+    const rivals = candidatesFor(table, field).filter(
+      (each) => byHeading(each) && isFree(each) && each.column !== pick?.column,
+    );
+    const columns = rivals.map(({ column }) => column);
+    return pick ? noteOn(table.vocabulary[field] as FieldRule, pick, columns) : [];
+  });
+
+  const questions: SheetQuestion[] = [];
+  const textInDoubt = table.foreign && description?.ground === 'guess' && texts.length > 0;
+  if (taken.total && (!sure || textInDoubt)) questions.push(columnsQuestion(table, ['description', ...FIGURES], taken));
+  if (table.headerRow === 0 && questions.length === 0)
+    notes.unshift(t('The file has no header, so every row is read.'));
+  const tied = others.some(({ trio, agreed }) => trio === best.trio && agreed === best.agreed);
+  const mark = tied ? best.trio.map((each) => each && spell(each.column).question).find(Boolean) : undefined;
+  if (mark) questions.push(mark);
+
   const [qtys, prices, totals] = best.values;
-  const figures = body.map((_, at): Figures => ({ qty: qtys?.[at], price: prices?.[at], total: totals?.[at] }));
-  return { taken, figures, questions };
+  const figures = table.body.map((_, at): Figures => ({ qty: qtys?.[at], price: prices?.[at], total: totals?.[at] }));
+  return { taken, figures, questions, notes };
 }

@@ -1,6 +1,8 @@
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
-import { headingKey, type Vocabulary } from './headings';
+import { isDate, isNumber } from './cell-kinds';
+import { ColumnProfile } from './column-profile';
+import { FIT, headingKey, type FieldRule, type Vocabulary } from './field-rule';
 import { forHeader } from './own-headings';
 import {
   MOST_SHEET_ROWS,
@@ -17,6 +19,8 @@ import {
 /** The header is looked for in this many filled rows from the top. */
 export const HEADER_DEPTH = 40;
 const LONGEST_HEADING = 100;
+const MOST_WORDS = 6;
+const ROWS_COMPARED = 5;
 
 export interface SheetColumn {
   place: number;
@@ -28,17 +32,23 @@ export interface SheetColumn {
 
 export interface FoundTable {
   sheet: string;
+  /** 0 if there is no header. */
   headerRow: number;
   columns: SheetColumn[];
-  /** For each field, the columns that could hold it, best first. */
-  rivals: Record<string, SheetColumn[]>;
   body: SheetRow[];
+  /** The fields, as they apply to this header. */
+  vocabulary: Vocabulary;
+  /** The person's column for a field, or null for none. */
+  chosen: Map<string, SheetColumn | null>;
+  /** Whether the headings say too little to go by, and the person has not stepped in. */
+  foreign: boolean;
+  profileOf(column: SheetColumn): ColumnProfile;
 }
 
 const headingAt = (row: SheetRow | undefined, place: number): string =>
   oneLine(textIn(row?.cells[place])).slice(0, LONGEST_HEADING);
 
-function columnsOf(upper: SheetRow, lower: SheetRow | undefined, width: number): SheetColumn[] {
+function columnsOf(upper: SheetRow | undefined, lower: SheetRow | undefined, width: number): SheetColumn[] {
   const taken = new Set<string>();
   let spanning = '';
   return Array.from({ length: width }, (_, place) => {
@@ -62,52 +72,79 @@ const continuesHeader = (upper: SheetRow, lower: SheetRow): boolean =>
   lower.cells.some((_, place) => headingAt(lower, place) && !headingAt(upper, place)) &&
   lower.cells.every((cell) => !/^[\d.,]+$/.test(textIn(cell)));
 
-function rivalsIn(columns: SheetColumn[], vocabulary: Vocabulary, chosen: SheetOptions['columns'] = {}) {
-  const named = (heading: string | null | undefined) =>
-    heading
-      ? (columns.find((column) => column.heading === heading) ??
-        columns.find(({ names }) => names.some((name) => headingKey(name) === headingKey(heading))))
-      : undefined;
-  const spokenFor = Object.values(chosen).map(named);
-  const headings = columns.map(({ heading }) => heading);
-  const entries = Object.entries(forHeader(vocabulary, headings)).map(([field, { fit }]): [string, SheetColumn[]] => {
-    if (chosen[field] !== undefined) return [field, columns.filter((column) => column === named(chosen[field]))];
-    const fits = columns
-      .filter((column) => !spokenFor.includes(column))
-      .map((column) => ({ column, fit: Math.max(0, ...column.names.map(fit)) }));
-    const fitting = fits.filter((each) => each.fit > 0).sort((a, b) => b.fit - a.fit);
-    return [field, fitting.map(({ column }) => column)];
+export function fitOf({ fit }: FieldRule, { names }: SheetColumn): number {
+  const fits = names.map(fit);
+  const best = Math.max(FIT.none, ...fits);
+  return best === FIT.none && fits.includes(FIT.denied) ? FIT.denied : best;
+}
+
+const columnCalled = (columns: SheetColumn[], heading: string): SheetColumn | undefined =>
+  columns.find((column) => column.heading === heading) ??
+  columns.find(({ names }) => names.some((name) => headingKey(name) === headingKey(heading)));
+
+/** The fields that a header names, each by a column of its own. */
+function fieldsNamed(columns: SheetColumn[], vocabulary: Vocabulary, chosen: SheetOptions['columns'] = {}) {
+  const free = new Set(columns.filter(({ names }) => names.length > 0));
+  const filled = free.size;
+  // A lone or wordy cell may be a line that was split at the wrong separator, with any word in it.
+  const isLoose = ({ heading }: SheetColumn) => filled === 1 || headingKey(heading).split(' ').length > MOST_WORDS;
+  const enough = (column: SheetColumn) => (isLoose(column) ? (FIT.like + FIT.named) / 2 : FIT.like);
+  return Object.entries(vocabulary).flatMap(([field, rule]) => {
+    const heading = chosen[field];
+    const fitting = [...free].filter((column) => heading === undefined && fitOf(rule, column) >= enough(column));
+    const [column] = heading
+      ? [columnCalled([...free], heading)]
+      : fitting.sort((a, b) => fitOf(rule, b) - fitOf(rule, a));
+    return column && free.delete(column) ? [rule] : [];
   });
-  return Object.fromEntries(entries);
 }
 
-/** Gives each field its best column that is still free, and one that holds something before one that is empty. */
-export function assignColumns({ rivals, body }: Pick<FoundTable, 'rivals' | 'body'>): Record<string, SheetColumn> {
-  const assigned: Record<string, SheetColumn> = {};
-  for (const [field, columns] of Object.entries(rivals)) {
-    const free = columns.filter((column) => !Object.values(assigned).includes(column));
-    const best = free.find(({ place }) => body.some(({ cells }) => textIn(cells[place]))) ?? free[0];
-    if (best) assigned[field] = best;
-  }
-  return assigned;
+/** Short codes keep their letters, so that a heading such as "C1" is not taken for the tag "M1" under it. */
+function shapeOf(text: string): string {
+  if (isNumber(text) || isDate(text)) return '9';
+  return (/\d{3}/.test(text) ? text.replace(/\p{L}+/gu, 'a') : text).replace(/\d+/g, '9');
 }
 
-function headersIn({ name, rows }: Sheet, vocabulary: Vocabulary, options: SheetOptions) {
+/** How many of a row's cells are numbers, dates or codes like those under them. */
+const dataCellsIn = (row: SheetRow, below: SheetRow[]): number =>
+  row.cells.filter((_, place) => {
+    const shape = shapeOf(headingAt(row, place));
+    const under = below.map((each) => headingAt(each, place)).filter(Boolean);
+    return shape.includes('9') && (below.length === 0 ? shape === '9' : under.map(shapeOf).includes(shape));
+  }).length;
+
+const filledIn = ({ cells }: SheetRow): number => cells.filter((cell) => textIn(cell)).length;
+
+function headersIn({ name, rows }: Sheet, whole: Vocabulary, options: SheetOptions) {
   const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
   const { headerRow } = options;
-  const starts = headerRow ? rows.filter(({ row }) => row === headerRow) : rows.slice(0, HEADER_DEPTH);
+  const top = rows.slice(0, HEADER_DEPTH);
+  const fullest = Math.max(...top.map(filledIn));
+  const starts = headerRow ? rows.filter(({ row }) => row === headerRow) : top;
   return starts.flatMap((upper) => {
     const at = rows.indexOf(upper);
     const next = rows[at + 1];
+    const dataCells = dataCellsIn(upper, rows.slice(at + 1, at + 1 + ROWS_COMPARED));
+    const filled = filledIn(upper);
+    const followsItsLike = top.slice(0, at).some((row) => filledIn(row) >= filled);
+    const hasFigures = upper.cells.some((cell) => shapeOf(textIn(cell)).includes('9'));
     return (next && continuesHeader(upper, next) ? [undefined, next] : [undefined]).map((lower) => {
       const columns = columnsOf(upper, lower, width);
-      const rivals = rivalsIn(columns, vocabulary, options.columns);
-      const fields = Object.keys(assignColumns({ rivals, body: [] }));
-      const known = fields.length + fields.filter((field) => vocabulary[field]?.needed).length * 2;
-      // With no known heading, the first full row is the likeliest header.
-      const fullness = upper.cells.filter((cell) => textIn(cell)).length / (width + 1);
-      const score = known === 0 ? fullness - (lower ? 1 : 0) : known - (lower ? 0.5 : 0);
-      return { sheet: name, headerRow: upper.row, columns, rivals, rows, bodyFrom: at + (lower ? 2 : 1), score };
+      const headings = columns.map(({ heading }) => heading);
+      const vocabulary = forHeader(whole, headings);
+      const named = fieldsNamed(columns, vocabulary, options.columns);
+      const needed = named.filter((rule) => rule.needed).length;
+      // A title, or a row of data, may have a word in it that is also a heading.
+      const inTheBody = followsItsLike && (hasFigures ? named.length < 3 : named.length < 2 && needed === 0);
+      const byChance =
+        (filled === 1 && fullest > 1 && !lower) || (needed < 2 && (dataCells >= named.length || inTheBody));
+      const known = byChance ? 0 : named.length + needed * 2;
+      // With no known heading, the first row that is about as full as any is the likeliest header.
+      const fullness = (filled > fullest * 0.7 || filled >= fullest - 1 ? fullest : filled) / (fullest + 2);
+      const score = known === 0 ? (filled > 1 ? fullness : fullness / 2) - (lower ? 1 : 0) : known - (lower ? 0.5 : 0);
+      const [foreign, isData] = [known === 0 || (needed === 0 && named.length < 2), known === 0 && dataCells > 0];
+      const bodyFrom = at + (lower ? 2 : 1);
+      return { sheet: name, headerRow: upper.row, columns, vocabulary, rows, bodyFrom, score, foreign, isData, at };
     });
   });
 }
@@ -139,10 +176,18 @@ export function findTable(sheets: readonly Sheet[], vocabulary: Vocabulary, opti
     throw new UnreadableFile(
       coded('sheet.emptyHeader', "Row {row} is empty, so it can't be the header.", { row: options.headerRow ?? 1 }),
     );
-  const { rows, bodyFrom, score: _score, ...table } = best;
+  const { sheet, rows } = best;
+  const headless = options.headerRow === 0 || (options.headerRow === undefined && best.isData);
+  const columns = headless ? columnsOf(undefined, undefined, best.columns.length) : best.columns;
+  const bodyFrom = headless ? (best.isData ? best.at : 0) : best.bodyFrom;
+  const chosen: FoundTable['chosen'] = new Map();
   for (const [field, heading] of Object.entries(options.columns ?? {})) {
-    if (heading && !table.rivals[field]?.length)
-      throw new UnreadableFile(coded('sheet.noSuchColumn', 'No column is called {name}.', { name: quoted(heading) }));
+    const column = heading ? columnCalled(columns, heading) : null;
+    if (column === undefined)
+      throw new UnreadableFile(
+        coded('sheet.noSuchColumn', 'No column is called {name}.', { name: quoted(heading ?? '') }),
+      );
+    chosen.set(field, column);
   }
   if (rows.length - bodyFrom > MOST_SHEET_ROWS) {
     throw new UnreadableFile(
@@ -151,19 +196,30 @@ export function findTable(sheets: readonly Sheet[], vocabulary: Vocabulary, opti
       }),
     );
   }
-  return { ...table, body: rows.slice(bodyFrom) };
+  const body = rows.slice(bodyFrom);
+  const profiles: ColumnProfile[] = [];
+  return {
+    sheet,
+    headerRow: headless ? 0 : best.headerRow,
+    columns,
+    body,
+    vocabulary: best.vocabulary,
+    chosen,
+    foreign: (headless || best.foreign) && chosen.size === 0,
+    profileOf: ({ place }) => (profiles[place] ??= new ColumnProfile(body, place)),
+  };
 }
 
 export function layoutOf(sheets: readonly Sheet[], table: FoundTable, taken: Record<string, SheetColumn>): SheetLayout {
   const columns = Object.fromEntries(Object.entries(taken).map(([field, { heading }]) => [field, heading]));
-  const headings = table.columns
-    .filter(({ names, place }) => names.length > 0 || table.body.some(({ cells }) => textIn(cells[place])))
-    .map(({ heading }) => heading);
+  const shown = table.columns.filter((column) => column.names.length > 0 || table.profileOf(column).samples.length > 0);
+  const headings = shown.map(({ heading }) => heading);
   return {
     sheet: table.sheet,
     sheets: sheets.filter(({ rows }) => rows.length > 0).map(({ name }) => name),
     headerRow: table.headerRow,
     headings,
+    samples: shown.map((column) => table.profileOf(column).samples),
     columns,
     ignored: headings.filter((heading) => !Object.values(columns).includes(heading)),
   };
@@ -174,7 +230,7 @@ export function frameReason({ cells, row }: SheetRow, table: FoundTable, taken: 
   if (taken.length > 1 && taken.every(({ place, names }) => names.includes(oneLine(textIn(cells[place]))))) {
     return coded('row.repeatsHeader', 'It repeats the header');
   }
-  if (row !== table.body[0]?.row) return undefined;
+  if (row > (table.body[1]?.row ?? row)) return undefined;
   const texts = cells.map(textIn).filter(Boolean);
   const countsUp =
     texts.length > 2 && texts.every((text, at) => Number(text.replace(/[()]/g, '').replace(',', '.')) === at + 1);

@@ -5,10 +5,14 @@ import { coded, isMessage, type Message } from '../../language/message';
 import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
 import { inChunks } from '../../values/collections';
+import type { CalendarDate } from '../../values/dates';
+import type { OwnColumn } from './own-columns';
 import { rowProblem, type ListedRow, type ReadList, type RowProblem } from './read-list';
+import type { Answers } from './remembered-answers';
 import { oneLine, type SheetLayout, type SheetOptions, type SheetQuestion } from './sheet';
 
 export const NO_NAME = coded('row.noName', 'It has no name');
+export const NO_TAG = coded('row.noTag', 'It has no tag');
 const ROWS_AT_A_TIME = 1000;
 
 export interface RowPlan extends ListedRow {
@@ -18,6 +22,12 @@ export interface RowPlan extends ListedRow {
   label: string;
   change: string;
   intents: Intent[];
+  /** The unit that it ends up in. A new unit is made only for a row that is stored. */
+  unitId?: string;
+  /** Whom its asset goes to once the rows are stored. */
+  handover?: { assetId: string; name: string };
+  /** What it could not take as it stands. None of these leaves it out. */
+  warnings?: Message[];
 }
 
 export interface ImportPlan {
@@ -27,6 +37,8 @@ export interface ImportPlan {
   problems: RowProblem[];
   questions: SheetQuestion[];
   notes: string[];
+  /** What follows the stored rows as a whole, in groups that each stand or fall together. */
+  closingIntents?(stored: readonly RowPlan[]): Intent[][];
 }
 
 export interface ImportReport extends SheetLayout, Record<RowPlan['outcome'], number> {
@@ -35,6 +47,11 @@ export interface ImportReport extends SheetLayout, Record<RowPlan['outcome'], nu
   problems: RowProblem[];
   questions: SheetQuestion[];
   notes: string[];
+  ownFields: OwnColumn[];
+  /** The first few cells that could not be read, in rows that are imported all the same. */
+  warnings: Pick<RowProblem, 'row' | 'reason' | 'code'>[];
+  /** Earlier answers that were used where the options gave none. */
+  remembered: Answers;
   /** The first few rows of each outcome. */
   examples: Pick<RowPlan, 'row' | 'outcome' | 'label' | 'change'>[];
 }
@@ -46,6 +63,7 @@ export interface Planning {
   language: Language;
   /** All of the product's, as the file may be an export in any of them. */
   languages: readonly Language[];
+  today: CalendarDate;
   newId(): string;
   /** `work` may be run several times, so it must only read. */
   read<T>(work: (db: Reader) => T): Promise<T>;
@@ -67,11 +85,9 @@ export async function planRows(
   for (const piece of inChunks(list.rows, ROWS_AT_A_TIME)) {
     const planRow = await plannerFor(piece);
     for (const listed of piece) {
-      const { row, cells } = listed;
       const plan = inLanguage(language, () => planRow(listed));
       if (isMessage(plan)) problems.push(inLanguage(language, () => rowProblem(listed, plan)));
-      else
-        rows.push({ row, cells, outcome: plan.outcome, label: plan.label, change: plan.change, intents: plan.intents });
+      else rows.push(Object.assign(plan, listed));
     }
     await planned((done += piece.length));
   }
@@ -91,13 +107,19 @@ export function differences<Values extends Record<string, Plain>>(
 }
 
 /** The rows that were left out, under the file's own headings, so that they can be mended and imported. */
-export function problemTable({ problems, columns }: Pick<ImportReport, 'problems' | 'columns'>): Table {
+export function problemTable({
+  problems,
+  columns,
+  ownFields,
+}: Pick<ImportReport, 'problems' | 'columns' | 'ownFields'>): Table {
+  const ownHeadings = ownFields.filter(({ kept }) => kept).map(({ heading }) => heading);
   return {
-    columns: [t('Row'), t('Problem'), ...Object.values(columns)].map((title) => ({ title })),
-    rows: problems.map(({ row, reason, cells }) => [
+    columns: [t('Row'), t('Problem'), ...Object.values(columns), ...ownHeadings].map((title) => ({ title })),
+    rows: problems.map(({ row, reason, cells, own = [] }) => [
       row,
       reason,
       ...Object.keys(columns).map((field) => cells[field] ?? null),
+      ...own,
     ]),
   };
 }

@@ -1,7 +1,8 @@
 import { inLanguage, type Language } from '../../language/language';
 import { t } from '../../language/translate';
 import { foldText } from '../../values/text';
-import { VOCABULARIES, type FieldRule, type SheetKind, type Vocabulary } from './headings';
+import { FIT, type FieldRule, type Vocabulary } from './field-rule';
+import { VOCABULARIES, type SheetKind } from './headings';
 
 /** For each field, its heading in each of the product's languages. */
 export type OwnHeadings = Record<string, string[]>;
@@ -17,18 +18,22 @@ export const vocabularyOf = (kind: SheetKind, own: OwnHeadings = {}): Vocabulary
   eachRule(VOCABULARIES[kind], (rule, field) => ({
     ...rule,
     ownHeadings: own[field],
-    fit: (heading) => rule.fit(heading) || (own[field]?.includes(foldText(heading)) ? 0.5 : 0),
+    fit: (heading) => Math.max(rule.fit(heading), own[field]?.includes(foldText(heading)) ? FIT.like : FIT.denied),
   }));
 
 /** A header with all of one language's headings is ours, and is read so, whatever its words mean in other languages. */
 export function forHeader(vocabulary: Vocabulary, headings: readonly string[]): Vocabulary {
   const rules = Object.values(vocabulary);
   const written = new Set(headings.map(foldText));
-  const isWhole = (at: number) => rules.every(({ ownHeadings }) => written.has(ownHeadings?.[at] as string));
+  const isWhole = (at: number) =>
+    rules.every(({ ownHeadings, seldom }) => seldom || written.has(ownHeadings?.[at] as string));
   const language = rules[0]?.ownHeadings?.findIndex((_, at) => isWhole(at)) ?? -1;
   if (language < 0) return vocabulary;
   return eachRule(vocabulary, (rule) => ({
     ...rule,
-    fit: (heading) => Number(foldText(heading) === rule.ownHeadings?.[language]),
+    ...(written.has(rule.ownHeadings?.[language] as string) && {
+      holds: undefined,
+      fit: (heading: string) => (foldText(heading) === rule.ownHeadings?.[language] ? FIT.named : FIT.none),
+    }),
   }));
 }

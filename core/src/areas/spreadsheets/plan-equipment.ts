@@ -112,12 +112,13 @@ export async function planEquipmentImport(planning: Planning): Promise<ImportPla
     firstRows.set(id, row.row);
     const service = serviceIntents(servicing, id, row);
     if (lastDone && !interval && !match) datesWithoutPlan++;
+    const more = { unitId: unit?.id, warnings: row.unread?.map(({ why }) => why) };
     const details = { name, serial, manufacturer, warrantyEnd };
     if (!match) {
       if (!name || !unit) return NO_NAME;
       const change = newIn(unitCalled ?? units.nameOf(unit.id), readInterval(interval ?? ''));
       const intents: Intent[] = [['equipment create', id, { ...details, name, unitId: unit.id }], ...service];
-      return { outcome: 'created', label: name, change, intents };
+      return { outcome: 'created', label: name, change, intents, ...more };
     }
     const changes = differences(match, details);
     const changed = Object.keys(changes).map(fieldLabel);
@@ -131,6 +132,7 @@ export async function planEquipmentImport(planning: Planning): Promise<ImportPla
       label: match.name,
       change: [...route, ...changed, ...service.map(() => t('Plan'))].join(', '),
       intents,
+      ...more,
     };
   });
   const unused = inLanguage(language, () =>

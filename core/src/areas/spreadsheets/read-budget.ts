@@ -39,7 +39,12 @@ export interface Extraction extends SheetLayout {
   lines: ExtractedLine[];
   skipped: SkippedRow[];
   printedTotalCents?: number;
+  /** The rows that may be lines or sums, which the option `sums` settles. */
+  maybeSums: { row: number; text: string; totalCents: number }[];
+  /** How many rows have a quantity and a price but no total, which the option `multiply` fills in. */
+  withoutTotal: number;
   questions: SheetQuestion[];
+  notes: string[];
 }
 
 interface Entry extends Figures {
@@ -146,6 +151,25 @@ function skipSections(entries: Entry[]): void {
   for (const place of sectionSums(amountsOf(lines), amountsOf(totals))) (lines[place] as Entry).skip = A_SUM;
 }
 
+/** Among amounts alone, the described rows that only arithmetic calls sums, with no printed total to bear it out. */
+function sumsInDoubt(entries: Entry[], wholes: Entry[]): Entry[] {
+  const lines = entries.filter(({ skip }) => !skip);
+  const sums = entries.filter(({ skip, saysTotal, text }) => skip === A_SUM && !saysTotal && text);
+  const total = sumOf(lines, ({ totalCents = 0 }) => totalCents);
+  if (wholes.some(({ saysTotal, totalCents }) => totalCents === total && (saysTotal || sums.length > 1))) return [];
+  const inCapitals = ({ text }: Entry) => text !== text.toLowerCase() && text === text.toUpperCase();
+  return lines.some(inCapitals) ? sums : sums.filter((sum) => !inCapitals(sum));
+}
+
+function sumsQuestion(doubted: Entry[]): SheetQuestion {
+  const [{ row, text }] = doubted as [Entry];
+  const message = t(
+    '{text} in row {row} equals the sum of the rows next to it{more, plural, =0 {} one {, and so does # other row} other {, and so do # other rows}}. Is it a total, or a line of its own?',
+    { text: quoted(text), row, more: doubted.length - 1 },
+  );
+  return { option: 'sums', message, proposed: Object.fromEntries(doubted.map((each) => [each.row, true])) };
+}
+
 function lineOf({ row, text, qty: written, price, totalCents = 0 }: Entry): BudgetLine {
   const description = text || t('Row {row}', { row });
   const derived = price && Number(price) !== 0 ? new Big(totalCents).div(100).div(price).round(4).toNumber() : 1;
@@ -157,13 +181,21 @@ function lineOf({ row, text, qty: written, price, totalCents = 0 }: Entry): Budg
 /** Finds a supplier's lines. Every row under the header comes back as a line or as a skipped row. */
 export function readBudget(sheets: readonly Sheet[], options: SheetOptions): Extraction {
   const table = findTable(sheets, BUDGET_COLUMNS, options);
-  const { taken, figures, questions } = chooseFigures(table, options);
-  const entries = entriesOf(table, taken, figures);
+  const { taken, figures, questions, notes } = chooseFigures(table, options);
+  const lacksTotal = (row: Figures): row is Figures & Record<'qty' | 'price', string> =>
+    row.total === undefined && !!row.qty && !!row.price;
+  const withTotal = (row: Figures) =>
+    options.multiply && lacksTotal(row) ? { ...row, total: new Big(row.qty).times(row.price).toFixed(2) } : row;
+  const entries = entriesOf(table, taken, figures.map(withTotal));
   const isLine = ({ skip, qty, price }: Entry) =>
     !skip && (qty !== undefined || !taken.qty) && (price !== undefined || !taken.unitPrice);
   const plainList = !taken.qty && !taken.unitPrice;
   if (plainList) skipSections(entries);
-  const wholes = skipSums(entries, isLine, plainList);
+  let wholes = skipSums(entries, isLine, plainList);
+  const doubted = plainList ? sumsInDoubt(entries, wholes) : [];
+  for (const entry of doubted) if (options.sums?.[entry.row] === false) entry.skip = undefined;
+  wholes = wholes.filter(({ skip }) => skip);
+  if (doubted.some(({ row }) => options.sums?.[row] === undefined)) questions.push(sumsQuestion(doubted));
 
   const lines: ExtractedLine[] = [];
   const skipped: SkippedRow[] = [];
@@ -187,6 +219,9 @@ export function readBudget(sheets: readonly Sheet[], options: SheetOptions): Ext
     lines,
     skipped,
     printedTotalCents: sectionsOnly ? undefined : last,
+    maybeSums: doubted.map(({ row, text, totalCents = 0 }) => ({ row, text, totalCents })),
+    withoutTotal: figures.filter(lacksTotal).length,
     questions,
+    notes,
   };
 }

@@ -1,9 +1,13 @@
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
+import { MAX_CENTS } from '../../values/fields';
 import { centsAsDecimal, toCents } from '../../values/money';
-import { assignColumns, findTable, frameReason, layoutOf, type SheetColumn } from './find-table';
-import type { Vocabulary } from './headings';
+import { assignColumns } from './assign-columns';
+import { saysNoNumber } from './column-profile';
+import type { Vocabulary } from './field-rule';
+import { findTable, frameReason, layoutOf, type SheetColumn } from './find-table';
 import { readInterval } from './intervals';
+import { ownColumnsOf, type OwnColumn } from './own-columns';
 import {
   oneLine,
   quoted,
@@ -23,35 +27,58 @@ export type ImportKind = 'assets' | 'equipment';
 export interface ListedRow {
   row: number;
   cells: Partial<Record<string, string>>;
+  /** Its cell in each of the own columns that are kept. */
+  own?: string[];
+  unread?: UnreadCell[];
 }
 
-export interface RowProblem extends ListedRow {
+/** An optional cell that is not what its field needs. */
+export interface UnreadCell {
+  field: string;
+  text: string;
+  why: Message;
+}
+
+export interface RowProblem extends Omit<ListedRow, 'unread'> {
   reason: string;
   code: string;
 }
 
-export const rowProblem = ({ row, cells }: ListedRow, why: Message): RowProblem => ({
-  row,
+/** All that a row held, with the cells that could not be read. */
+export const asWritten = ({ cells, own, unread = [] }: ListedRow): Pick<ListedRow, 'cells' | 'own'> => ({
+  cells: { ...cells, ...Object.fromEntries(unread.map(({ field, text }) => [field, text])) },
+  own,
+});
+
+export const rowProblem = (listed: ListedRow, why: Message): RowProblem => ({
+  row: listed.row,
   reason: t(why),
   code: why.code,
-  cells,
+  ...asWritten(listed),
 });
+
+export const tooLong = (cell: Record<'text' | 'heading', string>): Message =>
+  coded('row.tooLong', '{text} under {heading} is too long for its field', cell);
 
 export interface ReadList {
   layout: SheetLayout;
+  ownFields: OwnColumn[];
   rows: ListedRow[];
   problems: RowProblem[];
   questions: SheetQuestion[];
+  notes: string[];
 }
 
 interface ColumnReader {
-  /** Undefined where the cell is not what the field needs. */
+  /** Undefined where the cell is not what the field needs, and blank where it says "none". */
   value(text: string, at: number): string | undefined;
   complaint?(cell: Record<'text' | 'heading', string>): Message;
   question?: SheetQuestion;
 }
 
-const ROUNDED_BY_EXCEL = /^\d([.,]\d+)?E\+\d+$/i;
+const ROUNDED_BY_EXCEL = /^\d([.,]\d+)?E\+\d{2,}$/i;
+const MUCH_LONGER = 10;
+const POINT_ZERO = /^(\d+)[.,]0$/;
 
 function readerFor(
   field: string,
@@ -66,7 +93,9 @@ function readerFor(
   switch (field) {
     case 'value': {
       const { values, question } = spelt(NUMBERS, options.decimalMark);
-      const value = (_: string, at: number) => values[at] && centsAsDecimal(toCents(values[at]));
+      const isAmount = (digits: string) => Number(digits) >= 0 && Number(digits) * 100 <= MAX_CENTS;
+      const value = (_: string, at: number) =>
+        values[at] && isAmount(values[at]) ? centsAsDecimal(toCents(values[at])) : undefined;
       return {
         value,
         question,
@@ -74,6 +103,7 @@ function readerFor(
       };
     }
     case 'acquiredAt':
+    case 'disposedOn':
     case 'warrantyEnd':
     case 'lastDone': {
       const { values, question } = spelt(DATES, options.dateOrder);
@@ -97,9 +127,14 @@ function readerFor(
           ),
       };
     case 'tag':
-    case 'serial':
+    case 'serial': {
+      // Some programs write whole numbers as 29121.0, but among 1.1 and 1.2, 1.0 is a tag.
+      const numbered = body.some(({ cells }) => /^\d+[.,][1-9]$/.test(textIn(cells[place])));
       return {
-        value: (text) => (ROUNDED_BY_EXCEL.test(text) ? undefined : text),
+        value(text) {
+          if (ROUNDED_BY_EXCEL.test(text)) return undefined;
+          return saysNoNumber(text) ? '' : numbered ? text : text.replace(POINT_ZERO, '$1');
+        },
         complaint: (cell) =>
           coded(
             'row.lostDigits',
@@ -107,27 +142,48 @@ function readerFor(
             cell,
           ),
       };
+    }
+    case 'notes':
+      return { value: (text) => text };
     default:
       return { value: oneLine };
   }
 }
 
-/** Reads a register or a service list. Every row under the header comes back as a row or as a problem. */
-export function readList(sheets: readonly Sheet[], vocabulary: Vocabulary, options: SheetOptions): ReadList {
-  const table = findTable(sheets, vocabulary, options);
-  const taken = assignColumns(table);
-  const list: ReadList = { layout: layoutOf(sheets, table, taken), rows: [], problems: [], questions: [] };
-  const missing = Object.entries(vocabulary).filter(([field, { needed }]) => needed && !taken[field]);
-  if (missing.length > 0) {
-    const fields = missing.map(([field]) => field).join('_');
-    const message = t(
-      'Choose the column that holds {fields, select, tag {the tag} name {the name} other {the tag and the name}}.',
-      { fields },
-    );
-    return { ...list, questions: [{ option: 'columns', message }] };
-  }
+/** "TOTAL" can be a tag, but not beside a count or a blank where the name should be. */
+const isTotalRow = ({ tag, name = '' }: ListedRow['cells']): boolean =>
+  tag ? isTotalLabel(tag) && (/^(\d|$)/.test(name) || isTotalLabel(name)) : isTotalLabel(name);
 
+/** The needed fields that the options say how to make. */
+const madeOnRequest = ({ makeTags, makeNames }: SheetOptions): string[] => [
+  ...(makeTags ? ['tag'] : []),
+  ...(makeNames ? ['name'] : []),
+];
+
+/**
+ * Reads a register or a service list. Every row under the header comes back as a row or as a problem.
+ * `keepsOwn` says that its records can hold the organisation's own fields.
+ */
+export function readList(
+  sheets: readonly Sheet[],
+  vocabulary: Vocabulary,
+  options: SheetOptions,
+  keepsOwn: boolean,
+): ReadList {
+  const table = findTable(sheets, vocabulary, options);
+  const { taken, notes, questions } = assignColumns(table, madeOnRequest(options));
   const columns = Object.values(taken);
+  const own = keepsOwn ? ownColumnsOf(table, columns, options) : [];
+  const kept = own.filter((column) => column.kept);
+  const layout = layoutOf(sheets, table, taken);
+  layout.ignored = layout.ignored.filter((heading) => !kept.some((column) => column.heading === heading));
+  const ownFields = own.map(({ place: _place, ...column }) => column);
+  const longer = sheets.find(({ rows }) => rows.length > (table.body.length + 1) * MUCH_LONGER);
+  if (longer && longer.name !== table.sheet && !options.sheet)
+    notes.push(t('The sheet {name} is much longer, and is not read.', { name: quoted(longer.name) }));
+  const list: ReadList = { layout, ownFields, rows: [], problems: [], questions, notes };
+  if (questions.length > 0) return list;
+
   const readers = Object.entries(taken).map(([field, column]) => ({
     field,
     ...column,
@@ -137,18 +193,21 @@ export function readList(sheets: readonly Sheet[], vocabulary: Vocabulary, optio
     if (question && !list.questions.some(({ option }) => option === question.option)) list.questions.push(question);
   }
   table.body.forEach((sheetRow, at) => {
-    const cells: ListedRow['cells'] = {};
+    const listed: ListedRow = { row: sheetRow.row, cells: {} };
     let reason = frameReason(sheetRow, table, columns);
     for (const { field, place, heading, value, complaint } of readers) {
       const text = textIn(sheetRow.cells[place]);
       if (!text) continue;
       const read = value(text, at);
-      cells[field] = read ?? text;
-      if (read === undefined) reason ??= complaint?.({ text: quoted(text), heading: quoted(heading) });
+      const why = read === undefined && complaint?.({ text: quoted(text), heading: quoted(heading) });
+      if (why && !vocabulary[field]?.needed) (listed.unread ??= []).push({ field, text, why });
+      else if (read !== '') listed.cells[field] = read ?? text;
+      if (why && vocabulary[field]?.needed) reason ??= why;
     }
-    if (isTotalLabel(cells.tag ?? cells.name ?? '')) reason = A_SUM;
-    if (reason) list.problems.push(rowProblem({ row: sheetRow.row, cells }, reason));
-    else list.rows.push({ row: sheetRow.row, cells });
+    if (kept.length > 0) listed.own = kept.map(({ place }) => textIn(sheetRow.cells[place]));
+    if (isTotalRow(listed.cells)) reason = A_SUM;
+    if (reason) list.problems.push(rowProblem(listed, reason));
+    else list.rows.push(listed);
   });
   return list;
 }

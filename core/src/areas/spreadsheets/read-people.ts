@@ -1,5 +1,6 @@
 import { coded } from '../../language/message';
-import { assignColumns, findTable, frameReason, layoutOf } from './find-table';
+import { assignColumns } from './assign-columns';
+import { findTable, frameReason, layoutOf } from './find-table';
 import { VOCABULARIES } from './headings';
 import {
   oneLine,
@@ -67,7 +68,7 @@ function asTexts(rows: SheetRow[]): PeopleList['rows'] {
 /** Reads a list of people, with a header or without one. */
 export function readPeople(sheets: readonly Sheet[], options: SheetOptions): PeopleList {
   const table = findTable(sheets, VOCABULARIES.people, options);
-  const taken = assignColumns(table);
+  const { taken } = assignColumns(table);
   const headings = table.columns.filter(({ names }) => names.length > 0);
   const { email } = taken;
   // A title such as "Staff e-mails" over several columns is no header, and nor is someone's address at email.com.

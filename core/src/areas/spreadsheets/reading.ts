@@ -2,7 +2,9 @@
 export { ENGLISH, inLanguage, type Language } from '../../language/language';
 export { coded, type Message } from '../../language/message';
 export { HEADER_DEPTH, likeness } from './find-table';
-export { VOCABULARIES, type SheetKind, type Vocabulary } from './headings';
+export type { Vocabulary } from './field-rule';
+export { VOCABULARIES, type SheetKind } from './headings';
+export type { OwnColumn } from './own-columns';
 export * from './own-headings';
 export * from './read-budget';
 export * from './read-list';

@@ -3,6 +3,7 @@ import { coded, type Message } from '../../language/message';
 import { inEnglish } from '../../language/translate';
 import type { Role } from '../../records/roles';
 import type { DecimalMark } from '../../values/typed-numbers';
+import type { AssetStatus } from '../assets/model';
 
 export const LARGEST_SHEET_BYTES = 25 * 1024 * 1024;
 export const MOST_SHEET_ROWS = 250_000;
@@ -28,6 +29,7 @@ export type DateOrder = 'dmy' | 'mdy';
 export interface SheetOptions {
   commit?: boolean;
   sheet?: string;
+  /** 0 says that there is no header. */
   headerRow?: number;
   /** The heading of each field's column. Null leaves the field out. */
   columns?: Record<string, string | null>;
@@ -37,6 +39,16 @@ export interface SheetOptions {
   defaultRole?: Role;
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;
+  /** What each of the file's status words means. */
+  statuses?: Record<string, AssetStatus>;
+  /** By heading, whether a column with no field of ours is kept as one of the organisation's own. */
+  ownFields?: Record<string, boolean>;
+  makeTags?: boolean;
+  makeNames?: boolean;
+  /** By row number, whether a budget's row only adds up others. */
+  sums?: Record<string, boolean>;
+  /** Gives a budget's rows that have no total their quantity × price. */
+  multiply?: boolean;
 }
 
 /** What was taken from a file, for the person to check. */
@@ -45,6 +57,8 @@ export interface SheetLayout {
   sheets: string[];
   headerRow: number;
   headings: string[];
+  /** A few cells from under each of the headings. */
+  samples: string[][];
   columns: Record<string, string>;
   ignored: string[];
 }
@@ -53,6 +67,10 @@ export interface SheetQuestion {
   /** The option that answers it. */
   option: keyof SheetOptions;
   message: string;
+  /** A value for that option which would do, and is most likely right. */
+  proposed?: SheetOptions[keyof SheetOptions];
+  /** The fields whose columns are asked for. */
+  fields?: string[];
 }
 
 /** A file that can't be read at all. */

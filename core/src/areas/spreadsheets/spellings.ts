@@ -113,6 +113,8 @@ export function spellColumn<Way extends string>(
   const [first, second] = [proves(0), proves(1)];
   const proven = first === second ? undefined : ways[first ? 0 : 1];
   const open = proven ? undefined : rows[meanings.findIndex(([a, b]) => a && b && a !== b)];
+  const valuesIn = (way: 0 | 1) => meanings.map((both) => both[way] ?? both[1 - way]);
+  const inEachWay: (string | undefined)[][] = [];
   return {
     proven,
     question: open && {
@@ -124,6 +126,9 @@ export function spellColumn<Way extends string>(
         question,
       }),
     },
-    values: (otherwise) => meanings.map(([a, b]) => ((proven ?? otherwise) === ways[1] ? (b ?? a) : (a ?? b))),
+    values(otherwise) {
+      const way = (proven ?? otherwise) === ways[1] ? 1 : 0;
+      return (inEachWay[way] ??= valuesIn(way));
+    },
   };
 }

@@ -4,7 +4,7 @@ import { foldText } from '../../values/text';
 export const A_SUM = coded('row.isTotal', 'It is a total of other rows');
 
 const SAYS_TOTAL =
-  /^(sub[ -]?|grand |gran |valor |importe |custo |preco )?(totals?|totais|soma|suma)\b(?! station)|\b(sub[ -]?)?total\W*$|\b(carried|brought) forward/;
+  /^(sub[ -]?|grand |gran |valor |importe |custo |preco )?(totals?|totais|soma|suma)\b(?! station)|\b(sub[ -]?)?total\W*$|\b(carried|brought) forward|^(amount |balance |net |valor )?(payable|due|a pagar)\W*$/;
 const SAYS_PART = /\bsub[ -]?total|\b(section|page|secao|seccion|capitulo|parcial)\b|forward/;
 const ONLY_TOTAL = /^((sub|grand|gran)[ -]?)?(totals?|totais|soma|suma)( geral| general)?\W*$/;
 

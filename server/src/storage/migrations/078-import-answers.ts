@@ -1,3 +1,5 @@
-import type { Migration } from './record-table';
+import { createRecordTable, type Migration } from './record-table';
 
-export const importAnswers: Migration = async () => {};
+export const importAnswers: Migration = async (db) => {
+  await createRecordTable(db, 'importMemory', { columns: { answers: 'text' } });
+};
