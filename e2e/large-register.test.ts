@@ -1,4 +1,4 @@
-import type { Intent } from '@fmm/core';
+import { addDays, type Intent } from '@fmm/core';
 import { expect, test } from 'vitest';
 import { foundTestTown, newId, setUpApp } from './support/harness';
 
@@ -14,8 +14,18 @@ test('with a large register the app opens with Home alone, and then the register
     });
     await admin.must(...Array.from({ length: 1000 }, (_, at): Intent => ['asset create', newId(), asset(at)]));
   }
+  const targetId = await admin.add('equipment', { name: 'Pump', unitId: unitA });
+  const nextDueAt = addDays(new Date().toISOString().slice(0, 10), -2);
+  await admin.add('preventivePlan', { targetType: 'equipment', targetId, title: 'Oil', intervalMonths: 6, nextDueAt });
   const person = await app.visit(admin);
   await person.sees('7,000 assets');
+  await person.page.reload();
+  // Compliance comes from the server, or offline when it is asked for, so the register stays unread.
+  for (const text of ['0% (0 of 1)', 'The register']) await person.sees(text);
+  await person.goOffline();
+  await person.page.reload();
+  await person.tap('Work it out on this device');
+  await person.sees('0% (0 of 1)');
   await person.page.reload();
   await person.sees('The register');
 

@@ -1,11 +1,15 @@
 import { t } from '@fmm/core';
 import type { Selection } from '../../hooks/useSelection';
-import { widths } from '../../theme';
+import { useWidthClass, widths } from '../../theme';
 import type { Action, Optional } from '../../types/look';
+import { present } from '../../utils/lists';
 import { Button, ButtonRow, IconButton } from '../ui/Button';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Footer } from './PageFrame';
+
+/** On a phone, more buttons than this with their icons would cover half of the list. */
+const MOST_WITH_ICONS = 4;
 
 interface SelectionBarProps {
   selection: Selection;
@@ -16,6 +20,10 @@ interface SelectionBarProps {
 export function SelectionBar({ selection, items, actions }: SelectionBarProps) {
   const ids = [...(selection.ids ?? [])];
   const hidden = ids.length - items.filter(({ id }) => selection.ids?.has(id)).length;
+  const { tablet } = useWidthClass();
+  const offered = ids.length > 0 ? present(actions(ids)) : [];
+  const buttons =
+    tablet || offered.length <= MOST_WITH_ICONS ? offered : offered.map((each) => ({ ...each, icon: undefined }));
   return (
     <Footer width={widths.page}>
       <Stack gap="xs">
@@ -32,7 +40,7 @@ export function SelectionBar({ selection, items, actions }: SelectionBarProps) {
           />
           <IconButton label={t('Stop selecting')} icon="close" onPress={() => selection.set(null)} />
         </Row>
-        {ids.length > 0 && <ButtonRow actions={actions(ids)} />}
+        <ButtonRow actions={buttons} />
       </Stack>
     </Footer>
   );

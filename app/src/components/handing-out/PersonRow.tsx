@@ -23,6 +23,7 @@ import { cellTone, hoursText } from './cell-look';
 function Cell({ name, cell, onPress }: { name: string; cell: WeekCell; onPress: () => void }) {
   const styles = useStyles();
   const { from, tasks, hours, available, untimed } = cell;
+  const { tablet } = useWidthClass();
   const tone = cellTone(cell);
   const { tint, accent } = usePalette().tones[tone];
   const over = isOverbooked(cell);
@@ -36,7 +37,7 @@ function Cell({ name, cell, onPress }: { name: string; cell: WeekCell; onPress: 
     >
       <Row wrap gap="xs">
         {over && <Icon name="warning" size={14} tone={tone} />}
-        <Text variant="label" tone={tone} style={styles.shrinks}>
+        <Text variant={tablet ? 'label' : 'caption'} tone={tone} style={styles.shrinks}>
           {hoursText(cell)}
         </Text>
       </Row>

@@ -1,5 +1,6 @@
 import {
   holdsPeriod,
+  pressingCounts,
   recentCompliance,
   recentMonths,
   summaryOnHome,
@@ -65,7 +66,9 @@ export function useRecentCompliance(): RecentCompliance {
     useCallback(() => (holds ? recentCompliance(db, viewpoint) : undefined), [holds, db, viewpoint]),
   );
   const asked = useAsked({
-    key: ['compliance', period, viewpoint.today],
+    // The count is there so that the question is asked again as overdue work gets done.
+    key: ['recent compliance', period, pressingCounts(db, viewpoint).overdue],
+    keepsLast: true,
     ask: () => askHistory('compliance', period),
     needed: painted && !whole,
   });
