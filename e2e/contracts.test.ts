@@ -93,6 +93,25 @@ test('a file chosen offline is kept and read later, and its lines are mended bef
     .toMatchObject([{ totalCents: 6495, lines: [{ qty: 1 }, { qty: 1 }, { description: 'Delivery' }] }]);
 });
 
+test('a sheet without totals is multiplied out on request, and a line that may be a sum is asked about', async () => {
+  const { admin, contractId } = await withContract();
+  const person = await app.visit(admin, `/contracts/${contractId}`);
+  const totals = async () => (await admin.records()).all('budget').map(({ totalCents }) => totalCents);
+  await upload(person, 'Upload budget', 'parts.csv', 'Description,Qty,Unit price\nValve,2,7.50\nSeal,5,1');
+  await person.sees('No values found; enter manually');
+  await person.tap('Fill in quantity × price for 2 rows');
+  await person.stopsSeeing('No values found');
+  await person.tap('Accept lines');
+  await expect.poll(totals).toEqual([2000]);
+
+  await person.open(`/contracts/${contractId}`);
+  await upload(person, 'Upload budget', 'work.csv', 'Service,Amount\nSurvey,10\nReport,20\nRepairs,30');
+  await person.tap('“Repairs” is a line of its own');
+  await person.stopsSeeing('equals the sum of the rows');
+  await person.tap('Accept lines');
+  await expect.poll(totals).toContain(6000);
+});
+
 test('a sheet without values asks for lines by hand, and a PDF is shown beside them', async () => {
   const { admin, contractId } = await withContract();
   const person = await app.visit(admin, `/contracts/${contractId}`);

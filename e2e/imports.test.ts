@@ -78,3 +78,32 @@ test('the blank sheet, once filled, imports with every column, and the screen sa
     { location: 'Attic', category: 'Furniture', acquiredAt: '2024-02-01', valueCents: 950, serial: 'S7' },
   ]);
 });
+
+test('a register in strange words is imported by accepting what is proposed, without its personal data', async () => {
+  const { admin } = await foundTestTown(app.server);
+  const person = await app.visit(admin, '/import/assets');
+  const file = [
+    'Kennung;Bezeichnung;Haus;Status;Kontakt;Seit',
+    'K-10;Desk;Unit A;Active;desk@example.org;2019-03-31',
+    'K-11;Van;Unit A;Sold;van@example.org;2020-03-31',
+    ';Lamp;Unit B;Active;;long ago',
+  ];
+  await upload(person, 'Choose a file', 'register.csv', file.join('\n'));
+  await person.sees('K-10 · K-11');
+  await person.field('Unit column').selectOption('Haus');
+  await person.tap('Use these columns');
+  await person.sees('Which status is meant by “Active”, “Sold”?');
+  await person.tap('Use these statuses');
+  await person.sees('Row 4: It has no tag');
+  await person.tap('Make tags for rows that have none');
+  await person.sees('Row 4: “long ago” under “Seit” is not a date');
+  await person.sees('Looks like personal data');
+  await person.tap('Import 3 rows');
+  await person.sees('Imported 3 rows');
+  const assets = (await admin.records()).all('asset');
+  expect(assets.map(({ name, status, extra, notes }) => [name, status, extra, notes]).sort()).toEqual([
+    ['Desk', 'in_use', null, null],
+    ['Lamp', 'in_use', null, 'Seit: long ago'],
+    ['Van', 'disposed', null, null],
+  ]);
+});

@@ -97,6 +97,11 @@ test('tags and serials are read as their labels have them', async () => {
   expect(cellsOf(await register('Tag,Name\n1.0,Desk\n1.1,Drawer'))[0].tag).toBe('1.0');
 });
 
+test('a total gets no made tag, in whichever column it says so', async () => {
+  const list = await register('Site,Tag,Name,Value\nEast,,Desk,10\nTotal,,,10', { makeTags: true });
+  expect(list).toMatchObject({ rows: [{ row: 2 }], problems: [{ row: 3, code: 'row.isTotal' }] });
+});
+
 test('lines that are each one quoted cell are opened', async () => {
   expect(cellsOf(await register('"Tag,""Name"""\n"A1,""Desk, oak"""'))).toEqual([{ tag: 'A1', name: 'Desk, oak' }]);
 });

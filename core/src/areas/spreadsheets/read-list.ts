@@ -151,8 +151,10 @@ function readerFor(
 }
 
 /** "TOTAL" can be a tag, but not beside a count or a blank where the name should be. */
-const isTotalRow = ({ tag, name = '' }: ListedRow['cells']): boolean =>
-  tag ? isTotalLabel(tag) && (/^(\d|$)/.test(name) || isTotalLabel(name)) : isTotalLabel(name);
+function isTotalRow({ tag, name }: ListedRow['cells'], { cells }: SheetRow): boolean {
+  if (tag) return isTotalLabel(tag) && (!name || /^\d/.test(name) || isTotalLabel(name));
+  return name ? isTotalLabel(name) : cells.some((cell) => isTotalLabel(textIn(cell)));
+}
 
 /** The needed fields that the options say how to make. */
 const madeOnRequest = ({ makeTags, makeNames }: SheetOptions): string[] => [
@@ -205,7 +207,7 @@ export function readList(
       if (why && vocabulary[field]?.needed) reason ??= why;
     }
     if (kept.length > 0) listed.own = kept.map(({ place }) => textIn(sheetRow.cells[place]));
-    if (isTotalRow(listed.cells)) reason = A_SUM;
+    if (isTotalRow(listed.cells, sheetRow)) reason = A_SUM;
     if (reason) list.problems.push(rowProblem(listed, reason));
     else list.rows.push(listed);
   });
