@@ -18,6 +18,9 @@ export const custodyChangesOf = (db: Reader, assetId: string): CustodyChange[] =
 export const headChangesOf = (db: Reader, unitId: string): HeadChange[] =>
   [...db.find('headChange', 'unitId', unitId)].sort(byStep);
 
+/** If it hasn't, nothing in its history is dated later either, and a thousand histories can go unread. */
+export const hasChangedSince = ({ updatedAt }: Asset, at: Instant): boolean => updatedAt > at;
+
 interface Cause {
   at: Instant;
   handover?: Pick<Handover, 'id' | 'number'>;
@@ -28,10 +31,12 @@ interface Cause {
 export function changeCustody(ctx: Context, asset: Asset, toCustodianId: string | null, cause: Cause): void {
   if (asset.custodianId === toCustodianId) return;
   const { at, handover, movementId = null } = cause;
-  const last = custodyChangesOf(ctx, asset.id).at(-1);
+  const last = hasChangedSince(asset, at) ? custodyChangesOf(ctx, asset.id).at(-1) : undefined;
+  const note = handover && { cite: { handoverNumber: handover.number } };
+  const { version } = ctx.update('asset', asset.id, { custodianId: toCustodianId }, note);
   ctx.create('custodyChange', ctx.newId('custodyChange', asset.id), {
     assetId: asset.id,
-    step: (last?.step ?? 0) + 1,
+    step: version,
     fromCustodianId: asset.custodianId,
     toCustodianId,
     at: notBefore(at, last),
@@ -39,8 +44,6 @@ export function changeCustody(ctx: Context, asset: Asset, toCustodianId: string 
     handoverNumber: handover?.number ?? null,
     movementId,
   });
-  const note = handover && { cite: { handoverNumber: handover.number } };
-  ctx.update('asset', asset.id, { custodianId: toCustodianId }, note);
 }
 
 /** Adds the next link to a unit's chain of heads. Nothing else sets `headId`. */

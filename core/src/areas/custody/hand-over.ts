@@ -11,7 +11,7 @@ import { assetLabel } from '../assets/codes';
 import type { Asset } from '../assets/model';
 import { hasLeftOwnUnit, isOvertaken } from '../assets/move-races';
 import type { Unit } from '../organisation/model';
-import { changeCustody, changeHead, custodyChangesOf } from './chains';
+import { changeCustody, changeHead, custodyChangesOf, hasChangedSince } from './chains';
 import { needServingCustodian, retire, retirementObstacle } from './custodians';
 import { holderOf } from './holdings';
 import type { Custodian, HandoverLine, Party } from './model';
@@ -31,7 +31,9 @@ const HANDED_OVER = coded('handover.lineOvertaken', 'Someone else answers for th
 
 function obstacleTo(ctx: Context, asset: Asset, { fromCustodianId, inUnits }: Expected): Message | null {
   // Read before any verdict, so that the server loads both in one round.
-  const [last, movedLater] = [custodyChangesOf(ctx, asset.id).at(-1), isOvertaken(ctx, asset)];
+  const [last, movedLater] = hasChangedSince(asset, ctx.now)
+    ? [custodyChangesOf(ctx, asset.id).at(-1), isOvertaken(ctx, asset)]
+    : [];
   if (asset.status === 'disposed') return coded('handover.lineDisposed', 'The asset has been disposed of');
   if (!ctx.worksIn(asset.unitId))
     return coded('asset.notYoursToChange', 'Only the unit that holds an asset can change it');
@@ -130,7 +132,8 @@ export const handOver = command({
       leftOut: leftOut.map((line) => ({ ...line, ...storedReason(line.reason) })),
     });
     for (const asset of assets) {
-      const arrivedAt = ctx.get('assetMovement', asset.lastMovementId)?.movedAt ?? '';
+      const arrivedAt =
+        (hasChangedSince(asset, ctx.now) && ctx.get('assetMovement', asset.lastMovementId)?.movedAt) || '';
       changeCustody(ctx, asset, custodianId, { at: arrivedAt > ctx.now ? arrivedAt : ctx.now, handover });
     }
     for (const unit of units) changeHead(ctx, unit, custodianId, id);

@@ -45,7 +45,7 @@ export interface Handover extends Stamped {
 /** A link in an asset's chain of custodians. Null at either end stands for the head of its unit. */
 export interface CustodyChange extends Stamped {
   assetId: string;
-  /** Its place in the chain, from 1. */
+  /** The version that it gave the asset, which orders the chain without a look at the links before. */
   step: number;
   fromCustodianId: string | null;
   toCustodianId: string | null;

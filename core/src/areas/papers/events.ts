@@ -3,6 +3,7 @@ import type { Reader, Records } from '../../records/types';
 import { groupBy } from '../../values/collections';
 import type { Instant } from '../../values/dates';
 import { assetLabel } from '../assets/codes';
+import { custodyChangesOf } from '../custody/chains';
 import type { TransferLine } from '../assets/model';
 import { answerTitle } from '../assets/transfers';
 
@@ -48,9 +49,8 @@ export function writeOffEvents(_db: Reader, { lines, reversals }: Records['write
 export function handoverEvents(db: Reader, { id, lines }: Records['handover']): PaperEvent[] {
   const detail = detailer(lines);
   const endings = lines.flatMap(({ assetId }) => {
-    const chain = db.find('custodyChange', 'assetId', assetId);
-    const own = chain.find(({ handoverId }) => handoverId === id);
-    return chain.filter(({ step }) => own && step === own.step + 1);
+    const chain = custodyChangesOf(db, assetId);
+    return chain.filter((_, at) => chain[at - 1]?.handoverId === id);
   });
   return [...groupBy(endings, ({ at }) => at)].map(([at, changes]) => ({
     at,
