@@ -19,7 +19,7 @@ export function useSaving(): (intents: readonly (Intent | Op)[], store: () => Pr
         if (!meant) return { saved: false, reason: message };
       }
       const result = await store().catch((): Saved => ({ saved: false, reason: t(NOT_STORED) }));
-      if (result.saved) workspace.syncSoon();
+      if (result.saved) workspace.syncAfterChange();
       return result;
     },
     [workspace, confirm],

@@ -42,7 +42,7 @@ dd { margin: 0; font-weight: 600; overflow-wrap: anywhere; }
 table { width: 100%; border-collapse: collapse; }
 th, td { text-align: left; vertical-align: top; padding: 1.2mm 2mm; border-bottom: 0.5pt solid #d1d5db; overflow-wrap: break-word; }
 th, .totals td { font-weight: 700; background: #f1f5f9; }
-tr { break-inside: avoid; }
+tr, table.short { break-inside: avoid; }
 .number { text-align: right; }
 td.number, td.date { white-space: nowrap; }
 .wide th, .wide td { padding: 1mm; }
@@ -53,6 +53,7 @@ td.number, td.date { white-space: nowrap; }
 .mark { display: flex; align-items: flex-end; height: 24mm; max-width: 100%; }
 .typed { font: italic 16pt serif; }`;
 
+const MOST_ROWS_KEPT_TOGETHER = 12;
 const MOST_COLUMNS_IN_FULL_TYPE = 6;
 const styleOf = ({ columns, small }: Table) => (small || columns.length > MOST_COLUMNS_IN_FULL_TYPE ? 'wide' : 'usual');
 
@@ -89,7 +90,7 @@ function tableHtml(table: Table, currency: string): Html {
   const [lines, last] = [rows.slice().map(asText), totals && asText(totals)];
   const cells = (line: string[]) => line.map((text, at) => html`<td class="${aligned[at]}">${text}</td>`);
   const type = typeToFit(table, last ? [...lines, last] : lines);
-  return html`${title && html`<h2>${title}</h2>`}<table class="${styleOf(table)}" style="font-size: ${type}pt">${shares && columnWidths(shares)}<thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${lines.map((line) => html`<tr>${cells(line)}</tr>`)}${last && html`<tr class="totals">${cells(last)}</tr>`}</tbody></table>`;
+  return html`${title && html`<h2>${title}</h2>`}<table class="${styleOf(table)}${lines.length <= MOST_ROWS_KEPT_TOGETHER && ' short'}" style="font-size: ${type}pt">${shares && columnWidths(shares)}<thead><tr>${columns.map((column, at) => html`<th class="${aligned[at]}">${column.title}</th>`)}</tr></thead><tbody>${lines.map((line) => html`<tr>${cells(line)}</tr>`)}${last && html`<tr class="totals">${cells(last)}</tr>`}</tbody></table>`;
 }
 
 const lineHtml = (line: string | SignedLine): Html =>

@@ -1,4 +1,5 @@
 import {
+  addDays,
   checkOf,
   complianceOf,
   dateIn,
@@ -19,7 +20,7 @@ const checklist = [
   { id: 'filter', text: 'Filter clean', kind: 'passFail', required: true },
   { id: 'air', text: 'Air', kind: 'number', max: 16, unit: '°C' },
 ];
-let town, whole, viewpoint, template, period, unit;
+let town, whole, viewpoint, template, period, unit, recentProofs;
 
 const ask = (name, query) => town.admin.json(`/history/${name}?${new URLSearchParams(query)}`);
 const plansOf = (db) => db.all('preventivePlan').filter(({ title }) => title === WORK);
@@ -71,6 +72,12 @@ beforeAll(async () => {
   const later = await offline(technician);
   await walk(later, 'Second round');
   await later.sync();
+  const { view } = (await offline(admin)).state;
+  const recent = { unit, from: view.horizon.details, to: addDays(town.today(), 1) };
+  const then = { timeZone: 'Pacific/Auckland', today: dateIn(town.server.services.now(), 'Pacific/Auckland') };
+  expect(gapInProof(view, recent, then.timeZone)).toBeUndefined();
+  const onDevice = proofOf(view, evidenceOf(view, recent, then), then);
+  recentProofs = [JSON.parse(JSON.stringify(onDevice)), await ask('proof', { ...recent, rows: 'all' })];
   // Its work stays in the proof of the building where it was done.
   const { assetId } = (await admin.records()).get('equipment', targetIds[1]);
   await admin.must(['asset move', assetId, { fromUnitId: unit, toUnitId: unitB, reason: 'Needed there' }]);
@@ -110,6 +117,11 @@ test('the server gives the proof and the compliance that a whole copy would, how
   }
   expect(dueCounts[0]).toBeGreaterThan(4);
   expect(dueCounts.slice(1)).toEqual([4, 4, 0]);
+});
+
+test("within its window, a device makes the server's proof by itself", () => {
+  expect(recentProofs[0].totals.services).toBe(2);
+  expect(recentProofs[0]).toEqual(recentProofs[1]);
 });
 
 test('a device knows exactly what it lacks for a proof', async () => {

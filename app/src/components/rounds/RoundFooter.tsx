@@ -1,7 +1,7 @@
 import { t, type Station } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { TARGET, widths } from '../../theme';
+import { space, TARGET, widths } from '../../theme';
 import type { Action } from '../../types/look';
 import { dotted } from '../../utils/lists';
 import { Footer } from '../frames/PageFrame';
@@ -48,7 +48,7 @@ export function RoundFooter({ main, other, children }: RoundFooterProps) {
 }
 
 const styles = StyleSheet.create({
-  last: { minHeight: TARGET, marginTop: -8 },
+  last: { minHeight: TARGET, marginTop: -space.sm },
   grow: { flex: 1, minWidth: 0 },
   buttons: { alignItems: 'stretch' },
   other: { flexGrow: 1, maxWidth: '100%' },

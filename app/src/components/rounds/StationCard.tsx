@@ -2,6 +2,7 @@ import { isWaiting, roomText, t, userName, type Station } from '@fmm/core';
 import type { StationWork } from '../../hooks/rounds/useStation';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
+import { space } from '../../theme';
 import { dotted } from '../../utils/lists';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
@@ -26,7 +27,7 @@ export function StationCard({ station, work }: { station: Station; work: Station
     theirs && t("{name}'s job", { name: userName(db, assigneeId) }),
   );
   return (
-    <Card style={{ gap: 8 }}>
+    <Card style={{ gap: space.sm }}>
       <Stack gap="xs" aria-live="polite">
         <Row gap="xs">
           <Icon name="location" size={16} tone="blue" />

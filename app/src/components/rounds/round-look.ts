@@ -1,4 +1,14 @@
-import { coded, isWaiting, t, type Message, type Station, type StopState } from '@fmm/core';
+import {
+  coded,
+  isWaiting,
+  machineCount,
+  t,
+  unitName,
+  type Message,
+  type Reader,
+  type Station,
+  type StopState,
+} from '@fmm/core';
 import type { Tone } from '../../theme';
 import type { IconName } from '../../types/look';
 import { dotted } from '../../utils/lists';
@@ -9,6 +19,9 @@ export const STOP_LOOKS: Record<StopState, { name: Message; icon: IconName; tone
   failed: { name: coded('stop.failed', 'Failed'), icon: 'close-circle', tone: 'red' },
   notFound: { name: coded('stop.notFound', 'Not found'), icon: 'help-circle', tone: 'amber' },
 };
+
+export const roundName = (db: Reader, unitId: string, machines: number): string =>
+  `${unitName(db, unitId)}: ${machineCount(machines)}`;
 
 export function tallyOf(stations: readonly Station[]) {
   const count = (state: StopState) => stations.filter((station) => station.state === state).length;

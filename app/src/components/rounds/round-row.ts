@@ -1,6 +1,7 @@
-import { machineCount, t, unitName, type Job, type RoundOfJobs, type CalendarDate, type DeviceView } from '@fmm/core';
+import { t, type Job, type RoundOfJobs, type CalendarDate, type DeviceView } from '@fmm/core';
 import { jobRow } from '../agenda/job-row';
 import type { RecordRowProps } from '../ui/RecordRow';
+import { roundName } from './round-look';
 
 /** A round reads as its most pressing job does, with its size and how far it has come. */
 export function roundRow(db: DeviceView, job: Job, { jobs, done }: RoundOfJobs, today: CalendarDate): RecordRowProps {
@@ -9,7 +10,7 @@ export function roundRow(db: DeviceView, job: Job, { jobs, done }: RoundOfJobs, 
   return {
     icon: 'walk',
     tone,
-    title: `${unitName(db, job.unitId)}: ${machineCount(jobs.length)}`,
+    title: roundName(db, job.unitId, jobs.length),
     subtitle: job.outlook.plan.title,
     facts: [false, oneAssignee ? facts[1] : t('Several people')],
     badges: [

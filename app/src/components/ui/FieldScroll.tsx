@@ -1,12 +1,22 @@
-import { useRef, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import { Platform, ScrollView, TextInput, type LayoutChangeEvent, type ScrollViewProps, type View } from 'react-native';
 import { space } from '../../theme';
 
+interface FieldScrollProps extends ScrollViewProps {
+  /** When this changes, it goes back to its top. */
+  subject?: string;
+}
+
 /** Scrolls content that may hold fields, and keeps the one being typed in clear of the keyboard. */
-export function FieldScroll(props: ScrollViewProps) {
+export function FieldScroll({ subject, ...props }: FieldScrollProps) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
+  const shown = useRef(subject);
+  useEffect(() => {
+    if (subject !== shown.current) scroll.current?.scrollTo({ y: 0, animated: false });
+    shown.current = subject;
+  }, [subject]);
   const showField = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (!content.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top, _width, height) => {

@@ -1,12 +1,13 @@
-import { coded, isSameRoom, isWaiting, machineCount, t, unitName, type RoundKey, type Station } from '@fmm/core';
-import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { coded, isSameRoom, isWaiting, t, type RoundKey, type Station } from '@fmm/core';
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { Screen } from '../../components/frames/Screen';
 import { TopBar } from '../../components/frames/TopBar';
 import { FinishRoundSheet } from '../../components/rounds/FinishRoundSheet';
 import { STOP_LOOKS, tallyOf, tallyText } from '../../components/rounds/round-look';
 import { LastCheck, RoundFooter } from '../../components/rounds/RoundFooter';
+import { RoundHeading } from '../../components/rounds/RoundHeading';
 import { RoomList, StationList } from '../../components/rounds/RoundRooms';
 import { StationCard } from '../../components/rounds/StationCard';
 import { CodeScanner } from '../../components/scan/CodeScanner';
@@ -14,12 +15,12 @@ import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FieldScroll } from '../../components/ui/FieldScroll';
-import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Sheet } from '../../components/ui/Sheet';
-import { Stack } from '../../components/ui/Stack';
+import { Row, Stack } from '../../components/ui/Stack';
 import { Heading, Text } from '../../components/ui/Text';
 import { useRound } from '../../hooks/rounds/useRound';
 import { useRoundSave, useStation } from '../../hooks/rounds/useStation';
+import { useCatchTyping } from '../../hooks/scan/useCatchTyping';
 import { useNav } from '../../hooks/useNav';
 import { usePreference } from '../../hooks/usePreference';
 import { useRecords } from '../../hooks/useRecords';
@@ -75,7 +76,7 @@ function Walk({
   onFinish,
 }: WalkProps) {
   const db = useRecords();
-  const { tablet, cramped } = useWidthClass();
+  const { tablet } = useWidthClass();
   const work = useStation(current ?? first);
   const { notFound, takeBack } = useRoundSave();
   const [cameraOn, setCameraOn] = usePreference('round camera', false);
@@ -83,7 +84,8 @@ function Walk({
   const codeField = useRef<TextInput>(null);
   const usesHandScanner = useRef(false);
 
-  // A hand scanner types wherever the cursor is, and its Enter would press the button that was last tapped.
+  useCatchTyping(codeField);
+  // On a phone, a hand scanner types only into a field that has the cursor.
   const readyToScan = () => usesHandScanner.current && codeField.current?.focus();
   const thenScan = (act: () => Promise<boolean>) => async () => (await act()) && readyToScan();
   const choose = (station: Station) => {
@@ -102,7 +104,7 @@ function Walk({
       return takeBack(station);
     });
 
-  const { waiting, failed } = tallyOf(stations);
+  const { waiting } = tallyOf(stations);
   const finish: Action = { label: t('Finish the round'), icon: 'flag', onPress: onFinish };
   const buttons = (): { main: Action; other?: Action | false } => {
     if (!current) return { main: finish };
@@ -119,29 +121,6 @@ function Walk({
     };
   };
 
-  const head: ReactNode = (
-    <Stack gap="sm">
-      <View>
-        <Heading level={1}>{`${unitName(db, unit)}: ${machineCount(stations.length)}`}</Heading>
-        <Text variant="small" tone="secondary">
-          {`${title} · ${tallyText(stations)}`}
-        </Text>
-      </View>
-      <ProgressBar
-        label={t('Machines visited')}
-        fraction={1 - waiting / stations.length}
-        tone={failed ? 'amber' : 'green'}
-      />
-      <CodeScanner
-        mainJob
-        fieldRef={codeField}
-        button={t('Find')}
-        camera={{ on: cameraOn, onChange: setCameraOn }}
-        onCodes={scanned}
-      />
-      {!!problem && <Callout tone="red">{problem}</Callout>}
-    </Stack>
-  );
   const lists = { current, onChoose: choose };
   const inRoom = current ? stations.filter(({ machine }) => isSameRoom(machine, current.machine)) : [];
   const toMind = stations.filter(({ state }) => state === 'failed' || state === 'notFound');
@@ -154,37 +133,46 @@ function Walk({
             !!current && waiting < stations.length && { ...finish, icon: 'flag-outline' },
           ]}
         />
-        {!cramped && head}
       </View>
-      <View style={[styles.column, styles.split]}>
-        {/* Mounted afresh for each machine, so that it starts at its top. The camera stays outside, and keeps running. */}
-        <FieldScroll key={current?.id} style={styles.grow} contentContainerStyle={styles.content}>
-          {cramped && head}
-          {current ? (
-            <StationCard station={current} work={work} />
-          ) : (
-            <Section title={t('Every machine has been visited')} icon="checkmark-done" tone="green">
-              <Text tone="secondary">{t('Finish the round with one note, and the orders are closed.')}</Text>
-              <StationList stations={toMind} {...lists} />
-            </Section>
+      <FieldScroll subject={current?.id} contentContainerStyle={[styles.column, styles.content]}>
+        <RoundHeading round={{ unit, work: title }} stations={stations} />
+        <CodeScanner
+          mainJob
+          fieldRef={codeField}
+          button={t('Find')}
+          camera={{ on: cameraOn, onChange: setCameraOn }}
+          onCodes={scanned}
+        />
+        {!!problem && <Callout tone="red">{problem}</Callout>}
+        <Row gap="lg" style={styles.split}>
+          <Stack grow gap="lg">
+            {current ? (
+              <StationCard station={current} work={work} />
+            ) : (
+              <Section title={t('Every machine has been visited')} icon="checkmark-done" tone="green">
+                <Text variant="strong">{tallyText(stations)}</Text>
+                <Text tone="secondary">{t('Finish the round with one note, and the orders are closed.')}</Text>
+                <StationList stations={toMind} {...lists} />
+              </Section>
+            )}
+            {inRoom.length > 1 && (
+              <Stack gap="xs">
+                <Heading variant="label" tone="secondary">
+                  {t('In this room')}
+                </Heading>
+                <StationList stations={inRoom} {...lists} />
+              </Stack>
+            )}
+          </Stack>
+          {tablet && (
+            <View style={styles.side}>
+              <Section title={t('Rooms')} icon="location">
+                <RoomList stations={stations} {...lists} />
+              </Section>
+            </View>
           )}
-          {inRoom.length > 1 && (
-            <Stack gap="xs">
-              <Heading variant="label" tone="secondary">
-                {t('In this room')}
-              </Heading>
-              <StationList stations={inRoom} {...lists} />
-            </Stack>
-          )}
-        </FieldScroll>
-        {tablet && (
-          <ScrollView style={styles.side} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            <Section title={t('Rooms')} icon="location">
-              <RoomList stations={stations} {...lists} />
-            </Section>
-          </ScrollView>
-        )}
-      </View>
+        </Row>
+      </FieldScroll>
       <RoundFooter {...buttons()}>
         {last && last !== current && <LastCheck station={last} onTakeBack={undo(last)} />}
       </RoundFooter>
@@ -199,8 +187,7 @@ function Walk({
 
 const styles = StyleSheet.create({
   column: { ...centred(widths.detail), paddingHorizontal: space.gutter },
-  split: { flex: 1, minHeight: 0, flexDirection: 'row', gap: space.lg },
-  grow: { flex: 1 },
-  side: { flexGrow: 0, width: 280 },
-  content: { gap: space.lg, paddingVertical: space.md },
+  content: { gap: space.md, paddingBottom: space.lg },
+  split: { alignItems: 'flex-start' },
+  side: { width: 280 },
 });

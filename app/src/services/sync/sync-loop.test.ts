@@ -55,6 +55,14 @@ test("new changes don't use up the tries of a failing server", async () => {
   expect(triedAt).toEqual([120]);
 });
 
+test('changes made offline in quick succession bring one try, after the last', async () => {
+  for (let change = 0; change < 5; change++) {
+    loop.syncAfterChange();
+    expect(await triesInTheNext(1)).toEqual([]);
+  }
+  expect(await triesInTheNext(5)).toEqual([106]);
+});
+
 test("Android's reports of the same network change nothing", async () => {
   const wifi = { isConnected: true, isInternetReachable: true, type: 'WIFI' };
   mockNetworkChanged(wifi);

@@ -5,6 +5,7 @@ import { messageOf } from '../../utils/errors';
 import { listenForEvents } from './event-stream';
 
 const POLL_MS = 30_000;
+const LULL_MS = 2000;
 export const backoffMs = (failures: number): number => Math.min(POLL_MS, 1000 * 2 ** failures);
 
 export interface SyncStatus {
@@ -20,6 +21,7 @@ export class SyncLoop {
   private stopped = false;
   private failures = 0;
   private backingOff = false;
+  private offline = false;
   private network: string | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private stream: AbortController | undefined;
@@ -39,6 +41,12 @@ export class SyncLoop {
   /** Syncs unless the server has just failed: trying at each new change would use up an op's five tries. */
   syncSoon(): void {
     if (!this.backingOff) void this.syncNow();
+  }
+
+  /** Offline, it waits for a lull: packing a long queue for a try that will fail would slow every tap. */
+  syncAfterChange(): void {
+    if (this.offline && !this.running) this.syncIn(LULL_MS);
+    else this.syncSoon();
   }
 
   syncNow(): Promise<void> {
@@ -73,6 +81,7 @@ export class SyncLoop {
         await this.device.sync();
         this.failures = 0;
         this.backingOff = false;
+        this.offline = false;
         this.report({ offline: false, problem: null });
         void this.listen();
       } catch (error) {
@@ -80,6 +89,7 @@ export class SyncLoop {
         // Time spent offline must not lengthen the wait after the first try that reaches the server.
         if (!offline && !this.backingOff) this.failures = 0;
         this.backingOff = !offline;
+        this.offline = offline;
         this.wanted &&= offline;
         this.report({ offline, problem: offline ? null : messageOf(error) });
         this.syncIn(backoffMs(++this.failures));

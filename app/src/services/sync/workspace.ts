@@ -73,6 +73,10 @@ export class Workspace {
     this.loop?.syncSoon();
   }
 
+  syncAfterChange(): void {
+    this.loop?.syncAfterChange();
+  }
+
   async syncNow(): Promise<void> {
     this.uploader?.resume();
     if (this.loop) await this.loop.syncNow();

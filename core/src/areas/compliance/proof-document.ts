@@ -41,6 +41,7 @@ const numberOf = (order: WorkOrder | undefined): string | null => (order?.number
 const machinesTable = ({ machines }: Evidence): ProofTable => ({
   title: t('Machines'),
   columns: textColumns(t('Room'), t('Tag'), t('Machine'), t('Manufacturer'), t('Serial number'), t('Capacity')),
+  small: true,
   rows: machines.map(({ room, tag, name, make, serial, capacity }) => [room, tag, name, make, serial, capacity]),
 });
 
@@ -56,11 +57,15 @@ function scheduleTable({ plans, machines }: Evidence): ProofTable {
   const namesOf = (ids: Set<string>) =>
     ids.size === machines.length && ids.size > 1
       ? t('All {count, plural, other {# machines}}', { count: ids.size })
-      : machines.flatMap(({ id, tag, name }) => (ids.has(id) ? tag || name : [])).join(', ');
+      : machines
+          .flatMap(({ id, tag, name }) => (ids.has(id) ? tag || name : []))
+          .sort(compareText)
+          .join(', ');
   return {
     title: t('Schedule'),
     columns: textColumns(t('Work'), t('How often'), t('Checklist'), t('Machines')),
-    shares: [2, 2, 4, 3],
+    shares: [2, 2, 4, 4],
+    small: true,
     rows: [...groupBy(routines, ({ words }) => words.join('\n'))]
       .sort(([a], [b]) => compareText(a, b))
       .map(([, alike]) => [...(alike[0]?.words ?? []), namesOf(new Set(alike.map(({ targetId }) => targetId)))]),

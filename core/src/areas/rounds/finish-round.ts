@@ -4,6 +4,7 @@ import { signatureField } from '../../documents/signature';
 import { sentences } from '../../language/joined';
 import { coded, phrase } from '../../language/message';
 import { MAINTAINERS, MANAGERS } from '../../records/roles';
+import { toInstant } from '../../values/dates';
 import * as field from '../../values/fields';
 import { checklistObstacle } from '../checklists/order-checklist';
 import { logServiceReading } from '../meters/service-reading';
@@ -11,8 +12,8 @@ import { planOrderId } from '../preventive/occurrences';
 import { checkedWork, finishOrder } from '../work-orders/closing';
 import { formerUnits, isUnaware, tellManagers } from '../work-orders/late-work';
 import { recordOrder } from '../work-orders/maintenance-records';
-import type { WorkOrder } from '../work-orders/model';
-import { setOrderStatus } from '../work-orders/order-writes';
+import type { OrderStatus, WorkOrder } from '../work-orders/model';
+import { recordStatusChange } from '../work-orders/order-writes';
 import { occurrenceField, readingObstacle } from './check-machine';
 import { MOST_MACHINES_AT_ONCE, stopIdOf, type JobKey, type RoundStop } from './model';
 
@@ -30,10 +31,24 @@ function askForJob(ctx: Context, job: JobKey): void {
   if (machine && 'assetId' in machine) ctx.get('asset', machine.assetId);
 }
 
+/** Takes and starts the order. A timeline goes by the clock, so these steps are dated just before the finish. */
 function begin(ctx: Context, order: WorkOrder, assigneeId: string): WorkOrder {
-  const taken = order.status === 'open' ? setOrderStatus(ctx, order, 'assigned', { assigneeId }) : order;
-  if (taken.status !== 'assigned') return taken;
-  return setOrderStatus(ctx, taken, 'in_progress', taken.assigneeId === assigneeId ? {} : { assigneeId });
+  const { id, status } = order;
+  if (status !== 'open' && status !== 'assigned') return order;
+  const step = (from: OrderStatus, to: OrderStatus, msBefore: number, taken: boolean) => {
+    const at = toInstant(Date.parse(ctx.now) - msBefore);
+    recordStatusChange(ctx, {
+      parentType: 'workOrder',
+      parentId: id,
+      from,
+      to,
+      at,
+      assigneeId: taken ? assigneeId : null,
+    });
+  };
+  if (status === 'open' || order.assigneeId !== assigneeId) step(status, 'assigned', 2, true);
+  step('assigned', 'in_progress', 1, false);
+  return ctx.update('workOrder', id, { status: 'in_progress', assigneeId });
 }
 
 type Closing = 'finished' | 'historyOnly' | 'unanswered';

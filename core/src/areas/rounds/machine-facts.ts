@@ -11,7 +11,7 @@ export interface MachineFacts {
   name: string;
   /** Its asset's tag, or its plate. */
   tag: string;
-  /** The tag and the name. */
+  /** The tag and the name, unless the name has the tag in it. */
   label: string;
   room: string;
   /** The same for every spelling of the room. */
@@ -32,7 +32,7 @@ export function machineFacts(db: Reader, { targetType, targetId: id }: { targetT
     id,
     name: name || tag,
     tag,
-    label: `${tag} ${name}`.trim(),
+    label: name.split(' ').includes(tag) ? name : `${tag} ${name}`.trim(),
     room: asset?.location?.trim() ?? '',
     roomKey: roomKey(asset?.location),
     serial: equipment?.serial ?? asset?.serial ?? '',

@@ -60,7 +60,9 @@ function joinsRound(db: Reader, actor: Actor, outlook: Outlook, { today, timeZon
 export function stationsOf(db: Reader, actor: Actor, { unit, work }: RoundKey, viewpoint: Viewpoint): Station[] {
   const plans = [...db.find('equipment', 'unitId', unit), ...db.find('vehicle', 'unitId', unit)]
     .flatMap(({ id }) => plansOn(db, id))
-    .filter(({ title }) => title === work);
+    .filter(({ title }) => title === work)
+    // A machine that was checked before its plan was stopped still needs its round finished.
+    .map((plan) => (!plan.active && stopOf(db, plan)?.outcome === 'checked' ? { ...plan, active: true } : plan));
   return outlooksOf(db, viewpoint, plans)
     .filter((outlook) => joinsRound(db, actor, outlook, viewpoint))
     .map((outlook) => {
@@ -105,7 +107,7 @@ export function stationByCode(db: Reader, stations: readonly Station[], code: st
 export const unfinishedRounds = query((db, userId: string): (RoundKey & { checked: number })[] => {
   const keys = db.all('roundStop').flatMap((stop): RoundKey[] => {
     const plan = stop.outcome === 'checked' && stop.userId === userId && db.get('preventivePlan', stop.planId);
-    const machine = plan && plan.active && plan.occurrence === stop.occurrence && machineOf(db, plan);
+    const machine = plan && plan.occurrence === stop.occurrence && machineOf(db, plan);
     return machine ? [{ unit: machine.unitId, work: plan.title }] : [];
   });
   return [...groupBy(keys, ({ unit, work }) => unit + work).values()].map((alike) => ({

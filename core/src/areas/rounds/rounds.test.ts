@@ -120,6 +120,27 @@ describe('a round', () => {
     expect(world.get('preventivePlan', plans[0].id).nextDueHours).toBe(160);
   });
 
+  test('after a meter is replaced, the reading is what the new one shows', () => {
+    const { world, ana, plans, finish } = school([], { intervalHours: 100 });
+    const { id, targetId } = plans[0];
+    world.add('meterReading', { equipmentId: targetId, hours: 50 });
+    world.must(['equipment replaceMeter', targetId, { finalHours: 50, hours: 0 }]);
+    world.must(checkOf(plans[0], [], { reading: 10 }), ana);
+    finish();
+    const { nextDueHours } = world.get('preventivePlan', id);
+    expect(nextDueHours - world.get('equipment', targetId).hours).toBe(100);
+    expect(world.find('meterReading', 'equipmentId', targetId).at(-1).userId).toBe(ana.id);
+  });
+
+  test('a check outlives the stopping of its plan', () => {
+    const { world, plans, stations, pass, finish, orderOf } = school();
+    pass(plans[1]);
+    world.must(['preventivePlan update', plans[1].id, { active: false }]);
+    expect(stations().map(({ state }) => state)).toContain('passed');
+    finish();
+    expect(orderOf(plans[1]).status).toBe('done');
+  });
+
   test.each([false, true])('of two checks the first stands and no fault is lost (finished between: %s)', (between) => {
     const { world, ana, ben, plans, pass, fail, mark, finish, correctives } = school();
     pass(plans[0]);

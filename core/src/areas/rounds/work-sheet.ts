@@ -120,6 +120,7 @@ export function workSheet(db: Reader, work: ChosenWork, { today, timeZone }: Vie
       ...textColumns(t('Room'), t('Machine'), t('Capacity'), t('Work'), t('Order')),
       { title: t(coded('work.dueDate', 'Due')), kind: 'date' },
     ],
+    small: true,
     rows: tasks
       .filter((task) => task.unitId === unitId)
       .map(({ machine, title, number, dueOn }) => {

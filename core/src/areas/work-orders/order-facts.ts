@@ -3,7 +3,7 @@ import type { Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';
 import { compareKeys } from '../../values/text';
 import { recordLabel } from '../describing/describe';
-import { ORDER_STATUSES, type StatusChange, type WorkOrder } from './model';
+import type { StatusChange, WorkOrder } from './model';
 import { isUnfinished } from './order-writes';
 import { titleOf } from './system-text';
 
@@ -30,11 +30,9 @@ export function orderUnitAt({ unitId, departures }: Pick<WorkOrder, 'unitId' | '
   return later?.sort((a, b) => compareKeys(a.at, b.at))[0]?.unitId ?? unitId;
 }
 
-const stageOf = ({ to }: StatusChange): number => (ORDER_STATUSES as readonly string[]).indexOf(to);
-
-/** An order's steps, oldest first. A round takes, starts and finishes an order at one moment. */
+/** An order's steps, oldest first. */
 export const orderSteps = (db: Reader, orderId: string): StatusChange[] =>
-  [...db.find('statusChange', 'parentId', orderId)].sort((a, b) => compareKeys(a.at, b.at) || stageOf(a) - stageOf(b));
+  [...db.find('statusChange', 'parentId', orderId)].sort((a, b) => compareKeys(a.at, b.at));
 
 /** How long the order has been in progress up to `now`, without its pauses. */
 export function workedMs(steps: readonly StatusChange[], now: Instant): number {
