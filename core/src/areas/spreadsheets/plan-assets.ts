@@ -19,6 +19,13 @@ import { UnitFinder } from './unit-finder';
 const statusChange = (id: string, from: AssetStatus, { status: to, disposedOn: date }: AssetRow): Intent[] =>
   to && to !== from ? [['asset status', id, { from, to, ...systemReason('imported'), ...(date && { date }) }]] : [];
 
+/** A payload is checked quicker without the fields that it leaves undefined. */
+function given<Payload extends object>(payload: Payload): Payload {
+  const filled: Partial<Payload> = {};
+  for (const field in payload) if (payload[field] !== undefined) filled[field] = payload[field];
+  return filled as Payload;
+}
+
 const asExtra = (own: AssetRow['own']) => (own.length > 0 ? Object.fromEntries(own) : undefined);
 
 /** Works out what a register would change. Assets are matched on their tag. */
@@ -49,7 +56,7 @@ export async function planAssetImport(planning: Planning): Promise<ImportPlan> {
       [
         'asset create',
         id,
-        { tag, unitId, status: status === 'disposed' ? undefined : status, notes, extra, ...details, name },
+        given({ tag, unitId, status: status === 'disposed' ? undefined : status, notes, extra, ...details, name }),
       ],
       ...(disposed ? statusChange(id, 'in_use', values) : []),
     ];
