@@ -186,6 +186,8 @@ test('a technician hands over only in their units, and sees a paper whole or not
   expect(own).toMatchObject({ lines: [{ tag: 'desk' }], leftOut: [{ label: null }] });
   const sees = (paper) => canSee(world.source, technician, 'handover', paper);
   expect([own, give(ana, desk, pump)].map(sees)).toEqual([true, false]);
+  world.add('writeOff', { assetIds: [pump], reason: 'Broken' });
+  expect(sees(give(bo, desk, pump)), 'it names the pump as left out').toBe(false);
   const usurping = { custodianId: bo, assetIds: [], headOfUnitIds: [unitA] };
   expect(() => world.add('handover', usurping, technician)).toThrow('Only a manager');
   expect(holdingsDocument(world, world.get('custodian', ana), '2027-03-01', technician).facts).toContainEqual([

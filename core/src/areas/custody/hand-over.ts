@@ -45,19 +45,22 @@ function obstacleTo(ctx: Context, asset: Asset, { fromCustodianId, inUnits }: Ex
 function sortAssets(ctx: Context, assetIds: readonly string[], expected: Expected) {
   const assets: Asset[] = [];
   const leftOut: { assetId: string; label: string | null; reason: Message }[] = [];
+  // The paper names what it leaves out too, so those units count among its own.
+  const namedUnitIds = new Set<string>();
   for (const assetId of new Set(assetIds)) {
     const asset = ctx.get('asset', assetId);
     if (asset && ctx.sees('asset', asset)) {
       const reason = obstacleTo(ctx, asset, expected);
       if (reason) leftOut.push({ assetId, label: assetLabel(asset), reason });
       else assets.push(asset);
+      if (ctx.worksIn(asset.unitId)) namedUnitIds.add(asset.unitId);
     } else if (asset && ctx.actor.unitIds.some((unitId) => hasLeftOwnUnit(ctx, assetId, unitId))) {
       leftOut.push({ assetId, label: assetLabel(asset), reason: MOVED });
     } else {
       leftOut.push({ assetId, label: null, reason: recordNotFound('asset') });
     }
   }
-  return { assets, leftOut };
+  return { assets, leftOut, namedUnitIds };
 }
 
 /** The one person who answered for all of this, if there is one. */
@@ -99,7 +102,10 @@ export const handOver = command({
       reject('handover.managersOnly', 'Only a manager or an administrator can change a head or retire a custodian');
     if (fromCustodianId === custodianId) reject('handover.toSelf', 'Choose someone else to hand over to');
     if (isLeaving && !fromCustodianId) reject('handover.nobodyToRetire', 'Say who is to be retired');
-    const { assets, leftOut } = sortAssets(ctx, assetIds, { fromCustodianId, inUnits: unitIds && new Set(unitIds) });
+    const { assets, leftOut, namedUnitIds } = sortAssets(ctx, assetIds, {
+      fromCustodianId,
+      inUnits: unitIds && new Set(unitIds),
+    });
     const receiver = needServingCustodian(ctx, custodianId);
     const asked = ctx.needAll('unit', [...new Set(headOfUnitIds)]);
     const units = asked.filter(
@@ -126,7 +132,7 @@ export const handOver = command({
       fromCustodianId: giver?.id ?? null,
       giver: giver && partyOf(giver),
       note: note?.trim() || null,
-      unitIds: [...new Set([...assets.map(({ unitId }) => unitId), ...units.map((unit) => unit.id)])],
+      unitIds: [...new Set([...namedUnitIds, ...units.map((unit) => unit.id)])],
       headOfUnitIds: units.map((unit) => unit.id),
       lines: assets.map(handoverLine),
       leftOut: leftOut.map((line) => ({ ...line, ...storedReason(line.reason) })),
