@@ -51,6 +51,8 @@ export function screenAddresses(db: Reader): [path: string, address: string][] {
   return [...tables.join('').matchAll(/path: '([^'*]*)'/g)].flatMap(([, path = '']): [string, string][] => {
     const [area = ''] = path.split('/');
     if (path.includes(':kind')) return (KINDS[area] ?? []).map((kind) => [`/${area}/${kind}`, `/${area}/${kind}`]);
+    const round = ['agenda/round', 'compliance/proof'].includes(path) && db.all('round').at(-1);
+    if (round) return [[`/${path}`, `/${path}?unit=${round.unitId}&work=${encodeURIComponent(round.title)}`]];
     if (!path.includes(':id')) return [[`/${path}`, `/${path}`]];
     const record = db.all(SHOWS[area] as Entity).at(-1);
     return record ? [[`/${path}`, `/${path.replace(':id', record.id)}`]] : [];
