@@ -38,7 +38,7 @@ test('a planner hands out 131 orders from the grid, offline, and hears of the on
   await planner.tap('Change the other 131');
   await planner.sees('Changed 131 of 132');
   await planner.tap('Back');
-  await planner.tap(/65.5 \/ .* Overbooked · 131 jobs/);
+  await planner.tap(/65.5 \/ .* 131 jobs · Overbooked/);
   await planner.goOnline();
   expect((await admin.records()).find('workOrder', 'assigneeId', id)).toHaveLength(131);
 

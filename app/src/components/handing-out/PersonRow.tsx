@@ -31,7 +31,7 @@ function Cell({ name, cell, onPress }: { name: string; cell: WeekCell; onPress: 
   const week = t('Week of {date}', { date: dayAndMonth(from) });
   return (
     <Tap
-      aria-label={dotted(name, week, hoursText(cell), over && t('Overbooked'), jobCount(tasks.length), lacking)}
+      aria-label={dotted(name, week, hoursText(cell), jobCount(tasks.length), lacking, over && t('Overbooked'))}
       onPress={onPress}
       style={[styles.cell, { backgroundColor: tint }]}
     >

@@ -57,7 +57,7 @@ export function LinkLine({
     <Tap onPress={onPress} style={styles.line}>
       <View style={styles.words}>
         <Text variant="label">{label}</Text>
-        <Text variant="small" tone="secondary" numberOfLines={1}>
+        <Text variant="small" tone="secondary">
           {detail}
         </Text>
       </View>

@@ -1,7 +1,6 @@
 import { groupBy, SUMMARY_HEADINGS, t, type SummaryHeading, type SummaryLine, type SummaryTopic } from '@fmm/core';
 import { useNav } from '../../hooks/useNav';
 import { useWidthClass, type Tone } from '../../theme';
-import { dotted } from '../../utils/lists';
 import { Section } from '../ui/Card';
 import { Grid } from '../ui/Grid';
 import { Stack } from '../ui/Stack';
@@ -34,8 +33,13 @@ export function SummaryCard({ lines }: { lines: readonly SummaryLine[] }) {
             <Heading level={3} variant="label" tone={TONES[heading]}>
               {t(SUMMARY_HEADINGS[heading])}
             </Heading>
-            {under.map(({ topic, text, names }) => (
-              <LinkLine key={topic} label={text} detail={dotted(...names)} onPress={open[topic]} />
+            {under.map(({ topic, text, count, names: [listed = ''] }) => (
+              <LinkLine
+                key={topic}
+                label={text}
+                detail={count > 1 ? t('{listed} and {more, number} more', { listed, more: count - 1 }) : listed}
+                onPress={open[topic]}
+              />
             ))}
           </Stack>
         ))}
