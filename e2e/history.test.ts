@@ -116,7 +116,7 @@ test('an expense is put against an order that has left the device', async () => 
   await person.page.getByRole('radio', { name: new RegExp(`^#${firstJob.number} `) }).click();
   await person.tap('Save');
   await person.sees(/depends on records that are not on this device/);
-  await person.tap('Save anyway');
+  await person.tap('Yes, save it');
   const expenses = async () => (await town.admin.records()).find('expense', 'contractId', contractId);
   await expect.poll(expenses).toMatchObject([{ workOrderId: firstJob.id, valueCents: 2500 }]);
 });

@@ -20,10 +20,16 @@ import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { cellTone, hoursText } from './cell-look';
 
-function Cell({ name, cell, onPress }: { name: string; cell: WeekCell; onPress: () => void }) {
+interface CellProps {
+  name: string;
+  cell: WeekCell;
+  roomy: boolean;
+  onPress: () => void;
+}
+
+function Cell({ name, cell, roomy, onPress }: CellProps) {
   const styles = useStyles();
   const { from, tasks, hours, available, untimed } = cell;
-  const { tablet } = useWidthClass();
   const tone = cellTone(cell);
   const { tint, accent } = usePalette().tones[tone];
   const over = isOverbooked(cell);
@@ -35,12 +41,10 @@ function Cell({ name, cell, onPress }: { name: string; cell: WeekCell; onPress: 
       onPress={onPress}
       style={[styles.cell, { backgroundColor: tint }]}
     >
-      <Row wrap gap="xs">
+      <Text variant={roomy ? 'label' : 'caption'} tone={tone}>
+        {hoursText(cell)}
         {over && <Icon name="warning" size={14} tone={tone} />}
-        <Text variant={tablet ? 'label' : 'caption'} tone={tone} style={styles.shrinks}>
-          {hoursText(cell)}
-        </Text>
-      </Row>
+      </Text>
       <Text variant="small" tone="secondary" style={styles.grows}>
         {present([jobCount(tasks.length), lacking]).join('\n')}
       </Text>
@@ -109,7 +113,7 @@ export function PersonRow({ person, cells, onOpen, onSetHours }: PersonRowProps)
       )}
       <View style={[styles.cells, tablet && styles.fills]}>
         {cells.map((cell) => (
-          <Cell key={cell.from} name={name} cell={cell} onPress={() => onOpen(cell)} />
+          <Cell key={cell.from} name={name} cell={cell} roomy={tablet} onPress={() => onOpen(cell)} />
         ))}
       </View>
     </View>
