@@ -1,31 +1,29 @@
 import { formatNumber, isSameRoom, isWaiting, roomsOfRound, roomText, t, type Station } from '@fmm/core';
-import { radius, space, TARGET, themedStyles, type Tone } from '../../theme';
+import { radius, space, TARGET, themedStyles, useWidthClass, type Tone } from '../../theme';
 import type { IconName } from '../../types/look';
-import { dotted } from '../../utils/lists';
 import { Icon } from '../ui/Icon';
 import { ShortList } from '../ui/ShortList';
 import { Stack } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
-import { checkedText, STOP_LOOKS, tallyOf } from './round-look';
+import { STOP_LOOKS, tallyOf } from './round-look';
 
 interface LineProps {
   icon: IconName;
   tone: Tone;
   text: string;
   aside: string;
-  /** What `aside` means, where it is only figures. */
-  spoken?: string;
   current: boolean;
   onPress: () => void;
 }
 
-function Line({ icon, tone, text, aside, spoken = aside, current, onPress }: LineProps) {
+function Line({ icon, tone, text, aside, current, onPress }: LineProps) {
   const styles = useStyles();
+  const { cramped } = useWidthClass();
   return (
-    <Tap aria-label={dotted(text, spoken)} onPress={onPress} style={[styles.line, current && styles.current]}>
-      <Icon name={icon} size={22} tone={tone} />
-      <Text variant={current ? 'strong' : 'body'} style={styles.text}>
+    <Tap onPress={onPress} style={[styles.line, !cramped && styles.inRow, current && styles.current]}>
+      {!cramped && <Icon name={icon} size={22} tone={tone} />}
+      <Text variant={current ? 'strong' : 'body'} style={!cramped && styles.text}>
         {text}
       </Text>
       <Text variant="small" tone={tone}>
@@ -71,7 +69,6 @@ export function RoomList({ stations, current, onChoose }: RoundListProps) {
               tone={tone}
               text={roomText(first.machine)}
               aside={`${formatNumber(checked)}/${formatNumber(inRoom.length)}`}
-              spoken={checkedText(checked, inRoom.length)}
               current={!!current && isSameRoom(current.machine, first.machine)}
               onPress={() => onChoose(first)}
             />
@@ -87,10 +84,8 @@ const useStyles = themedStyles(({ tones }) => ({
     minHeight: TARGET,
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
   },
+  inRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   current: { backgroundColor: tones.blue.tint },
   text: { flex: 1, minWidth: 0 },
 }));
