@@ -176,3 +176,15 @@ test('an open count, a line that is not there, and a crest that is no picture ar
     expect(await refusal(admin, ['letterhead create', newId(), { part: 'crest', image }])).toMatch(/JPEG or PNG/);
   expect((await admin.records()).all('paper')).toEqual([]);
 });
+
+test('a paper of thousands of lines is written in the organisation’s language too', async () => {
+  const assetIds = Array.from({ length: 4000 }, () => newId());
+  for (let at = 0; at < assetIds.length; at += 500)
+    await admin.must(
+      ...assetIds.slice(at, at + 500).map((id) => ['asset create', id, { tag: id, name: 'Chair', unitId: unitA }]),
+    );
+  const id = newId();
+  await admin.must(['transfer create', id, load({ assetIds })], signing('transfer', id));
+  const [table] = (await admin.records()).get('paper', id).document.tables;
+  expect([table.rows.length, table.columns.at(-1).title]).toEqual([4000, 'Valor']);
+});

@@ -87,7 +87,7 @@ export function PaperSection<Kind extends PaperKind>({ kind, source }: { kind: K
           kind={kind}
           id={source.id}
           line={signing}
-          signer={kindOfPaper(kind).signers(db, source)[signing.party]}
+          signer={kindOfPaper(kind).signers(db, source, db.actor.id)[signing.party]}
           wording={signed ? signed.document.wording : letterheadOf(db, kind)?.text}
           onClose={() => setSigning(undefined)}
         />

@@ -19,6 +19,7 @@ import { useNav } from '../../hooks/useNav';
 import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
+import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
 import { RequestDetail } from './RequestScreen';
 
@@ -26,6 +27,7 @@ export function RequestListScreen({ route }: ScreenProps<'Requests'>) {
   const nav = useNav();
   const db = useRecords();
   const format = useFormat();
+  const { tablet } = useWidthClass();
   const may = useRoleMay();
   const [query, setQuery] = useState('');
   const [asking, setAsking] = useState(false);
@@ -51,7 +53,7 @@ export function RequestListScreen({ route }: ScreenProps<'Requests'>) {
         filters={
           <>
             <ButtonRow
-              snug
+              snug={tablet}
               actions={[
                 asks && { label: t('Ask for things'), kind: 'primary', onPress: () => setAsking(true) },
                 asks && { label: t('Send things away'), onPress: () => nav.navigate('TransferForm', { ask: 'yes' }) },

@@ -21,12 +21,16 @@ interface KindOfPaper<Source> {
   /** A signature made offline may arrive after later changes. `at` is when it was made. */
   document(db: Reader, source: Source, organisation: Organisation, at: Instant | null): PrintedDocument;
   /** Who is expected to sign on each line, where that is known. */
-  signers(db: Reader, source: Source): (string | null)[];
+  signers(db: Reader, source: Source, me: string): (string | null)[];
   events(db: Reader, source: Source): PaperEvent[];
 }
 
 const upTo = <Step extends { at: Instant }>(time: Instant | null, steps: Step[]): Step[] =>
   steps.filter(({ at }) => !time || at <= time);
+
+/** Whoever entered a step may not be who signs for it, and a wrong name could never be taken off. */
+const nameIfMine = (db: Reader, userId: string | null | undefined, me: string) =>
+  userId === me ? userName(db, me) : null;
 
 const KINDS: { [Kind in PaperKind]: KindOfPaper<Records[Kind]> } = {
   handover: {
@@ -45,9 +49,9 @@ const KINDS: { [Kind in PaperKind]: KindOfPaper<Records[Kind]> } = {
         { ...transfer, answers: upTo(at, transfer.answers), undone: upTo(at, transfer.undone) },
         timeZone,
       ),
-    signers: (db, { createdBy, answers }) => [
-      userName(db, createdBy),
-      answers[0] ? userName(db, answers[0].userId) : null,
+    signers: (db, { createdBy, answers }, me) => [
+      nameIfMine(db, createdBy, me),
+      nameIfMine(db, answers[0]?.userId, me),
     ],
     events: transferEvents,
   },
@@ -56,7 +60,7 @@ const KINDS: { [Kind in PaperKind]: KindOfPaper<Records[Kind]> } = {
     roles: MAINTAINERS,
     obstacle: ({ status }) => (status === 'open' ? coded('stocktake.stillOpen', 'Close the count first') : null),
     document: countDocument,
-    signers: (db, { startedBy, closedBy }) => [userName(db, startedBy), userName(db, closedBy)],
+    signers: (db, { startedBy, closedBy }, me) => [nameIfMine(db, startedBy, me), nameIfMine(db, closedBy, me)],
     events: countEvents,
   },
   writeOff: {
@@ -64,7 +68,7 @@ const KINDS: { [Kind in PaperKind]: KindOfPaper<Records[Kind]> } = {
     roles: MANAGERS,
     document: (db, writeOff, { timeZone }, at) =>
       writeOffDocument(db, { ...writeOff, reversals: upTo(at, writeOff.reversals) }, timeZone),
-    signers: (db, { createdBy }) => [userName(db, createdBy)],
+    signers: (db, { createdBy }, me) => [nameIfMine(db, createdBy, me)],
     events: writeOffEvents,
   },
 };
