@@ -48,6 +48,8 @@ function keyOf({ bytes, kind, options, language }: ReadingJob): string {
     createUnits: _createUnits,
     defaultUnitId: _unit,
     statuses: _statuses,
+    interval: _interval,
+    checklists: _checklists,
     ...howToRead
   } = options;
   return `${createHash('sha256').update(bytes).digest('hex')} ${kind} ${language?.tag} ${language?.locale} ${JSON.stringify(howToRead)}`;
@@ -61,6 +63,6 @@ export async function readApart<Kind extends SheetKind>(job: ReadingJob<Kind>, c
   const answer = await twoAtOnce(ask, job, caps);
   if ('refusal' in answer) throw new HttpError(422, 'unreadable_file', answer.refusal);
   if ('fault' in answer) throw new Error(`The reading process failed: ${answer.fault}`);
-  if (job.kind === 'assets' || job.kind === 'equipment') recentReadings.set(key, answer.json);
+  if (job.kind !== 'budget' && job.kind !== 'people') recentReadings.set(key, answer.json);
   return JSON.parse(answer.json) as Reading<Kind>;
 }

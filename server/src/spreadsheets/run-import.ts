@@ -78,11 +78,12 @@ async function planImport(services: Services, job: ImportJob): Promise<ImportPla
 }
 
 /** Other requests are served between pieces, so one with more work to a row has fewer rows. */
-function* piecesOf<Row>(rows: readonly Row[], weightOf: (row: Row) => number): Generator<Row[]> {
+function* piecesOf<Row extends object>(rows: readonly Row[], weightOf: (row: Row) => number): Generator<Row[]> {
   let [from, ops] = [0, 0];
   for (const [at, row] of rows.entries()) {
     ops += Math.max(1, weightOf(row));
-    if (ops < OPS_IN_A_PIECE && at < rows.length - 1) continue;
+    const next = rows[at + 1];
+    if (next && (ops < OPS_IN_A_PIECE || ('follows' in next && next.follows))) continue;
     yield rows.slice(from, at + 1);
     [from, ops] = [at + 1, 0];
   }

@@ -26,7 +26,7 @@ const KINDS = {
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const { kind } = route.params;
-  return kind === 'assets' || kind === 'equipment' ? <Import key={kind} kind={kind} /> : <NotFound />;
+  return Object.hasOwn(KINDS, kind) ? <Import key={kind} kind={kind} /> : <NotFound />;
 }
 
 function Import({ kind }: { kind: ImportKind }) {

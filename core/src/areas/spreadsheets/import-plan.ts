@@ -24,13 +24,23 @@ export interface RowPlan extends ListedRow {
   intents: Intent[];
   /** The unit that it ends up in. A new unit is made only for a row that is stored. */
   unitId?: string;
+  /** It needs what the row before it makes, so the two are checked and stored in one piece. */
+  follows?: boolean;
   /** Whom its asset goes to once the rows are stored. */
   handover?: { assetId: string; name: string };
   /** What it could not take as it stands. None of these leaves it out. */
   warnings?: Message[];
 }
 
+/** A task for which plans are made, with the template or starter that its name suggests. */
+export interface ImportedTask {
+  name: string;
+  plans: number;
+  proposed: string | null;
+}
+
 export interface ImportPlan {
+  tasks?: ImportedTask[];
   newUnits: string[];
   unitIntents: Intent[];
   rows: RowPlan[];
@@ -43,6 +53,7 @@ export interface ImportPlan {
 
 export interface ImportReport extends SheetLayout, Record<RowPlan['outcome'], number> {
   committed: boolean;
+  tasks?: ImportedTask[];
   newUnits: string[];
   problems: RowProblem[];
   questions: SheetQuestion[];

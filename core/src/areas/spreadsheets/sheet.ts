@@ -45,6 +45,10 @@ export interface SheetOptions {
   ownFields?: Record<string, boolean>;
   makeTags?: boolean;
   makeNames?: boolean;
+  /** Such as "12 months", for rows that give a due date and no interval. */
+  interval?: string;
+  /** By task, the template or starter whose checklist its plans take. Null is none. */
+  checklists?: Record<string, string | null>;
   /** By row number, whether a budget's row only adds up others. */
   sums?: Record<string, boolean>;
   /** Gives a budget's rows that have no total their quantity × price. */
