@@ -11,6 +11,7 @@ export * from './areas/contracts';
 export * from './areas/custody';
 export * from './areas/describing';
 export * from './areas/equipment';
+export * from './areas/exports';
 export * from './areas/fleet';
 export * from './areas/handing-out';
 export * from './areas/history';
