@@ -8,11 +8,14 @@ import {
   type RowPlan,
   type Source,
 } from '@fmm/core';
+import { HttpError } from '../http/errors';
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
-import { applyAll, opsFor } from '../sync/apply-ops';
+import { opsFor } from '../sync/apply-ops';
+import { reasonIn } from '../sync/result-words';
 import type { DatedOp } from '../sync/run-batch';
 import { writeTo, type Writer } from '../sync/writer';
+import type { Journal } from './journal';
 
 /** For each row, the reason if the rules refuse it. */
 export type Refusals = (Pick<OpResult, 'reason' | 'code' | 'params'> | undefined)[];
@@ -60,11 +63,20 @@ class RowsTorn extends Error {
   }
 }
 
-async function applyWhole(writer: Writer, actor: Actor, groups: readonly DatedOp[][]): Promise<Refusals> {
-  const ops = groups.flat();
+/** Runs the groups after some ops that must all be applied. */
+export async function rehearseWhole(
+  writer: Writer,
+  author: Actor,
+  needed: DatedOp[],
+  groups: readonly DatedOp[][] = [],
+) {
+  const ops = needed.concat(...groups);
   ops.forEach(({ op }, place) => (op.opId = String(place)));
-  const results = await writer.apply(actor, ops);
-  let answered = 0;
+  const batch = await writer.rehearse({ author, ops });
+  const { results } = batch;
+  const lacking = results.slice(0, needed.length).find(({ result }) => result !== 'applied');
+  if (lacking) throw new HttpError(422, 'refused', reasonIn(lacking));
+  let answered = needed.length;
   let torn = false;
   const refusals = groups.map(({ length }) => {
     const refused = results.slice(answered, (answered += length)).filter(({ result }) => result !== 'applied');
@@ -72,7 +84,7 @@ async function applyWhole(writer: Writer, actor: Actor, groups: readonly DatedOp
     return refused[0];
   });
   if (torn) throw new RowsTorn(refusals);
-  return refusals;
+  return { batch, refusals };
 }
 
 /** Of these units, those that a row is stored in. */
@@ -81,9 +93,12 @@ export function unitsInUse(units: readonly Intent[], rows: readonly RowPlan[], r
   return units.filter(([, id]) => used.has(id));
 }
 
+const LEFT_OUT: Partial<RowPlan> = { outcome: 'unchanged', intents: [], sayings: [], unitId: undefined };
+
 /** Stores the rows, and the new units that they are in, in one transaction. A row is stored whole or not at all. */
 export async function storeRows(
   services: Services,
+  journal: Journal,
   actor: Actor,
   newUnits: readonly Intent[],
   rows: readonly RowPlan[],
@@ -91,15 +106,24 @@ export async function storeRows(
   try {
     return await writeTo(services, actor.orgId, async (writer) => {
       const units = unitsInUse(newUnits, rows);
-      if (units.length > 0) await applyAll(writer, actor, units, services.now());
-      const refusals = await applyWhole(writer, actor, opsOfEach(services, rows));
+      const { batch, refusals } = await rehearseWhole(
+        writer,
+        actor,
+        opsFor(units, services.now()),
+        opsOfEach(services, rows),
+      );
       if (unitsInUse(units, rows, refusals).length < units.length) throw new RowsTorn(refusals);
+      await journal.store(
+        writer,
+        batch,
+        rows.filter((_, at) => !refusals[at]),
+      );
       return refusals;
     });
   } catch (error) {
     if (!(error instanceof RowsTorn)) throw error;
-    const rest = rows.map((row, at) => (error.refusals[at] ? { ...row, intents: [], unitId: undefined } : row));
-    const refusals = await storeRows(services, actor, newUnits, rest);
+    const rest = rows.map((row, at) => (error.refusals[at] ? { ...row, ...LEFT_OUT } : row));
+    const refusals = await storeRows(services, journal, actor, newUnits, rest);
     return refusals.map((refusal, at) => error.refusals[at] ?? refusal);
   }
 }

@@ -48,6 +48,8 @@ function keyOf({ bytes, kind, options, language }: ReadingJob): string {
     createUnits: _createUnits,
     defaultUnitId: _unit,
     statuses: _statuses,
+    overwrite: _overwrite,
+    sameAssets: _sameAssets,
     interval: _interval,
     checklists: _checklists,
     ...howToRead

@@ -11,6 +11,7 @@ import {
   t,
   type Actor,
   type Answers,
+  type AssetKeys,
   type ImportKind,
   type ImportPlan,
   type ImportProgress,
@@ -19,18 +20,22 @@ import {
   type Planning,
   type RowPlan,
 } from '@fmm/core';
+import { sql } from 'kysely';
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { v7 as newId } from 'uuid';
 import { badRequest, forbidden, HttpError, refusalFor } from '../http/errors';
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
-import { applyAll, systemActor } from '../sync/apply-ops';
+import { applyAll, opsFor, systemActor } from '../sync/apply-ops';
 import { writeTo } from '../sync/writer';
-import { checkRows, storeRows, unitsInUse, type Refusals } from './apply-rows';
+import { checkRows, rehearseWhole, storeRows, unitsInUse, type Refusals } from './apply-rows';
+import { Journal } from './journal';
+import { recall } from './recall';
 
 const EXAMPLES_OF_EACH = 100;
 const MOST_WARNINGS = 500;
+const MOST_DIFFERENCES = 500;
 const MOST_NEW_UNITS = 1000;
 /** An op that lists many records is as much work as that many ops. */
 const ID_BYTES = 40;
@@ -38,12 +43,22 @@ const OPS_IN_A_PIECE = 1000;
 
 const oneAtATime = pLimit(1);
 
+/** Two imports of one file would each plan to make the same records, so they take turns, also across processes. */
+export const inImportTurn = <T>({ engine, db }: Services, work: () => Promise<T>): Promise<T> =>
+  oneAtATime(() => engine.inTurn(db, work));
+
 export interface ImportJob extends Pick<Planning, 'list' | 'options' | 'language' | 'languages'> {
   actor: Actor;
   kind: ImportKind;
+  fileName?: string;
   remembered?: Answers;
   planner: (planning: Planning) => Promise<ImportPlan>;
   tell(progress: ImportProgress): void;
+}
+
+async function assetKeys({ tables, db }: Services, orgId: string): Promise<AssetKeys[]> {
+  const [fields, live] = [['id', 'tagKey', 'serial'], sql<boolean>`"deletedAt" is null`];
+  return (await tables.partsOf(db, orgId, 'asset', fields, live, Number.MAX_SAFE_INTEGER)) as unknown as AssetKeys[];
 }
 
 async function planImport(services: Services, job: ImportJob): Promise<ImportPlan> {
@@ -58,7 +73,18 @@ async function planImport(services: Services, job: ImportJob): Promise<ImportPla
   };
   const timeZone = await read((db) => db.get('organisation', actor.orgId)?.timeZone ?? 'UTC');
   const today = dateIn(services.now(), timeZone);
-  const plan = await planner({ list, options, language, languages, today, newId, read, planned });
+  const plan = await planner({
+    list,
+    options,
+    language,
+    languages,
+    today,
+    newId,
+    read,
+    planned,
+    recall: (ids) => recall(services, actor.orgId, ids),
+    assetKeys: () => assetKeys(services, actor.orgId),
+  });
   if (plan.unitIntents.length > 0 && !roleMay(actor.role, 'unit create')) {
     throw forbidden(
       coded(
@@ -95,6 +121,10 @@ function addToReport(report: ImportReport, rows: readonly RowPlan[], refusals: R
     const { reason, code = '', params } = refusals[at] ?? {};
     if (reason) return report.problems.push({ row, reason: retold(reason, code, params), code, ...asWritten(plan) });
     if (++report[outcome] <= EXAMPLES_OF_EACH && change) report.examples.push({ row, outcome, label, change });
+    for (const { list, ...difference } of plan.differences ?? []) {
+      if (report[list].count++ < MOST_DIFFERENCES) report[list].listed.push({ row, label, ...difference });
+      if (difference.overwritten) report[list].overwritten++;
+    }
     for (const why of warnings.slice(0, MOST_WARNINGS - report.warnings.length))
       report.warnings.push({ row, reason: t(why), code: why.code });
   });
@@ -116,16 +146,19 @@ function closingNotes({ remembered = {} }: ImportJob, accepted: readonly RowPlan
 }
 
 /** Writes what follows from the stored rows as a whole, and remembers the answers. */
-async function finish(services: Services, job: ImportJob, closing: Intent[][]): Promise<void> {
+async function finish(services: Services, job: ImportJob, journal: Journal, closing: Intent[][]): Promise<void> {
   const { actor, kind, list, options } = job;
-  const apply = (author: Actor, intents: Intent[]) =>
-    writeTo(services, actor.orgId, (writer) => applyAll(writer, author, intents, services.now()));
   for (const piece of piecesOf(closing, (group) => JSON.stringify(group).length / ID_BYTES)) {
     await letOthersIn();
-    await apply(actor, piece.flat());
+    await writeTo(services, actor.orgId, async (writer) => {
+      const { batch } = await rehearseWhole(writer, actor, opsFor(piece.flat(), services.now()));
+      await journal.store(writer, batch);
+    });
   }
-  const answers = rememberIntents(kind, list.layout, options);
-  if (answers.length > 0) await apply(systemActor(actor.orgId), answers);
+  await writeTo(services, actor.orgId, async (writer) => {
+    await applyAll(writer, systemActor(actor.orgId), rememberIntents(kind, list.layout, options), services.now());
+    await journal.close(writer);
+  });
 }
 
 function stoppedPartWay(error: unknown, { created, updated, moved }: ImportReport, services: Services): unknown {
@@ -154,7 +187,10 @@ async function carryOut(services: Services, job: ImportJob): Promise<ImportRepor
     committed,
     examples: [],
     warnings: [],
+    conflicts: { count: 0, overwritten: 0, listed: [] },
+    outdated: { count: 0, overwritten: 0, listed: [] },
   };
+  const journal = new Journal(services, job);
   const accepted: RowPlan[] = [];
   let unitsToMake = unitIntents;
   let done = 0;
@@ -164,7 +200,7 @@ async function carryOut(services: Services, job: ImportJob): Promise<ImportRepor
       await letOthersIn();
       if (committed) await services.copy?.keepPace();
       const refusals = committed
-        ? await storeRows(services, actor, unitsToMake, piece)
+        ? await storeRows(services, journal, actor, unitsToMake, piece)
         : await checkRows(services, actor, unitIntents, piece);
       inLanguage(job.language, () => addToReport(report, piece, refusals));
       const made = unitsInUse(unitsToMake, piece, refusals);
@@ -172,13 +208,14 @@ async function carryOut(services: Services, job: ImportJob): Promise<ImportRepor
       accepted.push(...piece.filter((_, at) => !refusals[at]));
       done += piece.length;
     }
-    if (committed) await finish(services, job, closingIntents?.(accepted) ?? []);
+    if (committed) await finish(services, job, journal, closingIntents?.(accepted) ?? []);
   } catch (error) {
     throw committed ? stoppedPartWay(error, report, services) : error;
   }
   const unmade = new Set(unitsToMake.map(([, , unit]) => (unit as { name: string }).name));
   report.newUnits = report.newUnits.filter((name) => !unmade.has(name));
   report.notes = [...list.notes, ...plan.notes, ...inLanguage(job.language, () => closingNotes(job, accepted))];
+  report.number = journal.number;
   report.problems.sort((a, b) => a.row - b.row);
   return report;
 }
@@ -189,7 +226,6 @@ async function carryOut(services: Services, job: ImportJob): Promise<ImportRepor
  */
 export function runImport(services: Services, job: ImportJob): Promise<ImportReport> {
   if (!job.options.commit || job.list.questions.length > 0) return carryOut(services, job);
-  // Two imports of one file would each plan to make the same records, so they take turns, also across processes.
   if (oneAtATime.activeCount + oneAtATime.pendingCount > 0) job.tell({ stage: 'waiting', done: 0, total: 0 });
-  return oneAtATime(() => services.engine.inTurn(services.db, () => carryOut(services, job)));
+  return inImportTurn(services, () => carryOut(services, job));
 }

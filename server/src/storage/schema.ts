@@ -1,4 +1,4 @@
-import type { FeedScope, LinkWay, SignInWay } from '@fmm/core';
+import type { FeedScope, LinkWay, PastImport, SignInWay } from '@fmm/core';
 import type { Generated, Kysely } from 'kysely';
 
 /** An organisation's row that every write locks. It orders changes and hands out numbers. */
@@ -132,6 +132,11 @@ export interface Schema {
   keyCopy: { orgId: string; confirmedAt: string };
   /** `steps` is JSON. */
   checklist: { orgId: string; id: string; steps: string };
+  pastImport: PastImport & { orgId: string };
+  /** `journal` is JSON: a `JournalPiece`. */
+  importPiece: { orgId: string; number: number; place: number; journal: string };
+  /** What files last said of a record, and when one first did, in milliseconds since 1970. */
+  importedRow: { orgId: string; id: string; since: number; said: string };
   counter: CounterRow;
   scopeChange: ScopeChangeRow;
   term: { id: Generated<number>; orgId: string; text: string };

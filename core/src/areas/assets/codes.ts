@@ -3,7 +3,7 @@ import type { Asset } from './model';
 
 export const tagKeyOf = (tag: string): string => tag.trim().toLowerCase();
 
-const withoutLeadingZeros = (tagKey: string): string => tagKey.replace(/^0+/, '');
+export const withoutLeadingZeros = (tagKey: string): string => tagKey.replace(/^0+/, '');
 
 /** What an asset is looked up by. */
 export function keysOfTag(tag: string): Pick<Asset, 'tagKey' | 'unpaddedTag'> {

@@ -1,1 +1,3 @@
 export * from './model';
+export * from './said';
+export * from './traces';

@@ -2,6 +2,23 @@ import { coded } from '../../language/message';
 import { NOT_ON_HOME } from '../../records/entities';
 import { MANAGERS } from '../../records/roles';
 import type { EntityTable, Stamped } from '../../records/types';
+import type { Instant } from '../../values/dates';
+
+/** An import that changed something. Only the server keeps these. */
+export interface PastImport {
+  number: number;
+  kind: string;
+  fileName: string;
+  userId: string;
+  at: Instant;
+  created: number;
+  updated: number;
+  moved: number;
+  /** Null while it runs, and if it broke off. */
+  finishedAt: Instant | null;
+  undoneAt: Instant | null;
+  undoneBy: string | null;
+}
 
 /** What was answered for files with certain headings, or about status words in any file. */
 interface ImportMemory extends Stamped {

@@ -6,9 +6,11 @@ import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
 import { inChunks } from '../../values/collections';
 import type { CalendarDate } from '../../values/dates';
+import type { AssetKeys, Lookalike } from './asset-matcher';
 import type { OwnColumn } from './own-columns';
 import { rowProblem, type ListedRow, type ReadList, type RowProblem } from './read-list';
 import type { Answers } from './remembered-answers';
+import type { Difference, Recollection, Saying } from './row-merge';
 import { oneLine, type SheetLayout, type SheetOptions, type SheetQuestion } from './sheet';
 
 export const NO_NAME = coded('row.noName', 'It has no name');
@@ -27,7 +29,10 @@ export interface RowPlan extends ListedRow {
   /** It needs what the row before it makes, so the two are checked and stored in one piece. */
   follows?: boolean;
   /** Whom its asset goes to once the rows are stored. */
-  handover?: { assetId: string; name: string };
+  handover?: { assetId: string; custodianId: string };
+  /** These two are a `RowMerge`'s outcome. */
+  differences?: Difference[];
+  sayings?: Saying[];
   /** What it could not take as it stands. None of these leaves it out. */
   warnings?: Message[];
 }
@@ -47,12 +52,24 @@ export interface ImportPlan {
   problems: RowProblem[];
   questions: SheetQuestion[];
   notes: string[];
+  lookalikes?: Lookalike[];
   /** What follows the stored rows as a whole, in groups that each stand or fall together. */
   closingIntents?(stored: readonly RowPlan[]): Intent[][];
 }
 
-export interface ImportReport extends SheetLayout, Record<RowPlan['outcome'], number> {
+/** How many values a file and people differ on, how many of them it overwrites, and the first few. */
+export interface Differences {
+  count: number;
+  overwritten: number;
+  listed: (Omit<Difference, 'list'> & Pick<RowPlan, 'row' | 'label'>)[];
+}
+
+export interface ImportReport
+  extends SheetLayout, Record<RowPlan['outcome'], number>, Record<Difference['list'], Differences> {
   committed: boolean;
+  /** What it is undone by, once it has changed something. */
+  number?: number;
+  lookalikes?: Lookalike[];
   tasks?: ImportedTask[];
   newUnits: string[];
   problems: RowProblem[];
@@ -78,6 +95,10 @@ export interface Planning {
   newId(): string;
   /** `work` may be run several times, so it must only read. */
   read<T>(work: (db: Reader) => T): Promise<T>;
+  /** What files have said under these ids, and what people have changed of their records. */
+  recall(ids: readonly string[]): Promise<Recollection>;
+  /** Of the whole register. */
+  assetKeys(): Promise<AssetKeys[]>;
   /** Told how many rows are planned so far. Other work may run before it returns. */
   planned(rows: number): Promise<void>;
 }

@@ -13,4 +13,6 @@ export * from './progress';
 export * from './reading';
 export * from './register-table';
 export * from './remembered-answers';
+export type { Difference, HandEdit, Recalled, Recollection } from './row-merge';
+export type { AssetKeys, Lookalike } from './asset-matcher';
 export { NO_UNIT } from './unit-finder';

@@ -3,21 +3,16 @@ import { inLanguage } from '../../language/language';
 import { coded, isMessage } from '../../language/message';
 import { t } from '../../language/translate';
 import { tagKeyOf } from '../assets/codes';
-import type { Asset, AssetStatus } from '../assets/model';
-import { ownFields, ownValue } from '../assets/own-fields';
-import { systemReason } from '../assets/system-reasons';
-import { fieldLabel } from '../describing/describe';
-import { roomKey } from '../rooms';
-import { assetRowReader, notesFor, tagMaker, type AssetRow } from './asset-row';
+import type { Asset } from '../assets/model';
+import { ownFields } from '../assets/own-fields';
+import { AssetMatcher } from './asset-matcher';
+import { assetRowReader, notesFor, tagMaker } from './asset-row';
 import { CustodianFinder } from './custodian-finder';
-import { differences, NO_NAME, NO_TAG, planRows, type ImportPlan, type Planning } from './import-plan';
-import type { ListedRow } from './read-list';
-import { oneLine } from './sheet';
+import { NO_NAME, NO_TAG, planRows, type ImportPlan, type Planning } from './import-plan';
+import { asExtra, noteNewAsset, reviseAsset, statusChange, type AssetReading } from './revise-asset';
+import { RowMerge } from './row-merge';
 import { StateWords } from './status-words';
 import { UnitFinder } from './unit-finder';
-
-const statusChange = (id: string, from: AssetStatus, { status: to, disposedOn: date }: AssetRow): Intent[] =>
-  to && to !== from ? [['asset status', id, { from, to, ...systemReason('imported'), ...(date && { date }) }]] : [];
 
 /** A payload is checked quicker without the fields that it leaves undefined. */
 function given<Payload extends object>(payload: Payload): Payload {
@@ -26,28 +21,25 @@ function given<Payload extends object>(payload: Payload): Payload {
   return filled as Payload;
 }
 
-const asExtra = (own: AssetRow['own']) => (own.length > 0 ? Object.fromEntries(own) : undefined);
-
-/** Works out what a register would change. Assets are matched on their tag. */
+/** Works out what a register would change. */
 export async function planAssetImport(planning: Planning): Promise<ImportPlan> {
   const { list, options, language, languages, today, newId, read } = planning;
   const words = new StateWords(languages, options.statuses);
   const units = await UnitFinder.open(planning);
   const custodians = await read((db) => new CustodianFinder(db, newId));
   const readRow = assetRowReader({ list, words, today, fields: await read(ownFields) });
+  const matcher = await AssetMatcher.open(planning);
   const makeTag = tagMaker();
   const firstRows = new Map<string, number>();
   let namedAfterModel = 0;
 
-  const handoverOf = (asset: Pick<Asset, 'id' | 'unitId' | 'custodianId'>, { custodian: name, status }: AssetRow) =>
-    name && status !== 'disposed' && !custodians.holds(name, asset) ? { assetId: asset.id, name } : undefined;
-
-  function register(tag: string, { cells }: ListedRow, values: AssetRow) {
+  function register(tag: string, reading: AssetReading) {
+    const { values, unitName } = reading;
     const { details, status, warnings } = values;
     const { brand, model, category } = details;
     const name = details.name ?? model ?? (options.makeNames ? (category ?? brand ?? tag) : undefined);
     if (!name) return NO_NAME;
-    const unit = units.find(cells.unit);
+    const unit = units.find(unitName);
     if (isMessage(unit)) return unit;
     if (!details.name && model) namedAfterModel++;
     const [id, unitId, disposed] = [newId(), unit.id, status === 'disposed'];
@@ -60,75 +52,44 @@ export async function planAssetImport(planning: Planning): Promise<ImportPlan> {
       ],
       ...(disposed ? statusChange(id, 'in_use', values) : []),
     ];
-    const place = { unit: cells.unit ?? units.nameOf(unitId) };
+    const place = { unit: unitName ?? units.nameOf(unitId) };
     const change = disposed ? t('New and disposed of in {unit}', place) : t('New in {unit}', place);
-    const handover = handoverOf({ id, unitId, custodianId: null }, values);
+    const handover = noteNewAsset(id, unitId, reading);
     return { outcome: 'created', label: `${tag} ${name}`, change, intents, unitId, handover, warnings } as const;
   }
 
-  function editsTo(asset: Asset, values: AssetRow, moves: boolean) {
-    const { details, wholeName, own } = values;
-    // Someone may have given the asset the whole paragraph as its name, and an export then holds it.
-    const keepsName = !!wholeName && oneLine(asset.name) === wholeName;
-    const keepsRoom = moves || roomKey(details.location ?? null) === roomKey(asset.location);
-    const kept = keepsName ? values.kept.slice(1) : values.kept;
-    const changes = differences(asset, {
-      ...details,
-      name: keepsName ? undefined : details.name,
-      location: keepsRoom ? undefined : details.location,
-      notes: notesFor({ ...values, kept }, asset.notes),
-    });
-    const ownChanges = own.filter(([name, text]) => oneLine(text) !== oneLine(ownValue(asset, name) ?? ''));
-    const labels = Object.keys(changes).map((field) => (field === 'location' ? t('Room') : fieldLabel(field)));
-    return {
-      changes: { ...changes, extra: asExtra(ownChanges) },
-      changed: [...labels, ...ownChanges.map(([name]) => name)],
-    };
-  }
-
-  function revise(asset: Asset, { cells }: ListedRow, values: AssetRow) {
-    const unit = cells.unit ? units.find(cells.unit) : { id: asset.unitId };
-    if (isMessage(unit)) return unit;
-    const { id } = asset;
-    const [unitId, moves] = [unit.id, unit.id !== asset.unitId];
-    const { changes, changed } = editsTo(asset, values, moves);
-    const newStatus = statusChange(id, asset.status, values);
-    const { location } = values.details;
-    const intents: Intent[] = [];
-    if (changed.length > 0) intents.push(['asset update', id, changes]);
-    if (moves)
-      intents.push([
-        'asset move',
-        id,
-        { fromUnitId: asset.unitId, toUnitId: unitId, ...systemReason('imported'), location },
-      ]);
-    intents.push(...newStatus);
-    const held = { id, unitId, custodianId: moves ? null : asset.custodianId };
-    const handover = asset.status === 'disposed' || asset.transferId ? undefined : handoverOf(held, values);
-    const change = [
-      ...(moves ? [`${units.nameOf(asset.unitId)} → ${cells.unit}`] : []),
-      ...changed,
-      ...(handover ? [t('Custodian')] : []),
-      ...newStatus.map(() => t('Status: {status}', { status: cells.status ?? cells.disposedOn ?? '' })),
-    ].join(', ');
+  function revise(asset: Asset, reading: AssetReading, newTag: string | undefined) {
+    const revision = reviseAsset(asset, reading);
+    if (isMessage(revision)) return revision;
+    const { moves, changed, intents, unitId, handover } = revision;
+    if (newTag) {
+      intents.unshift(['asset update', asset.id, { tag: newTag }]);
+      changed.unshift(t('New tag: {tag}', { tag: newTag }));
+    }
+    const change = changed.join(', ');
     const outcome = moves ? 'moved' : change ? 'updated' : 'unchanged';
-    const { warnings } = values;
+    const { warnings } = reading.values;
     return { outcome, label: `${asset.tag} ${asset.name}`, change, intents, unitId, handover, warnings } as const;
   }
 
   const plan = await planRows(planning, async (rows) => {
     const tags = new Map(rows.map((row) => [row, row.cells.tag ?? (options.makeTags ? makeTag(row) : undefined)]));
-    const keys = [...tags.values()].flatMap((tag) => (tag ? tagKeyOf(tag) : []));
-    const assets = await read((db) => new Map(keys.map((key) => [key, db.find('asset', 'tagKey', key)[0]])));
+    const assets = await matcher.assetsOf(tags);
+    const past = await planning.recall([...assets.values()].map(({ id }) => id));
     return (row) => {
       const tag = tags.get(row);
       if (!tag) return NO_TAG;
-      const key = tagKeyOf(tag);
-      const first = firstRows.get(key);
+      const [key, asset] = [tagKeyOf(tag), assets.get(row)];
+      const first = firstRows.get(key) ?? (asset && firstRows.get(asset.id));
       if (first) return coded('row.tagRepeated', 'Tag {tag} is already in row {row}', { tag, row: first });
       firstRows.set(key, row.row);
-      const asset = assets.get(key);
-      return asset ? revise(asset, row, readRow(row)) : register(tag, row, readRow(row));
+      if (asset) firstRows.set(asset.id, row.row);
+      const merge = new RowMerge(past, options, row.row);
+      const reading = { values: readRow(row), unitName: row.cells.unit, merge, units, custodians };
+      const planned = asset
+        ? revise(asset, reading, asset.by === 'serial' ? row.cells.tag : undefined)
+        : register(tag, reading);
+      return isMessage(planned) ? planned : Object.assign(planned, merge.outcome());
     };
   });
 
@@ -144,7 +105,8 @@ export async function planAssetImport(planning: Planning): Promise<ImportPlan> {
     return {
       ...plan,
       ...outcome,
-      questions: [...outcome.questions, ...statuses],
+      questions: [...outcome.questions, ...statuses, ...matcher.questions()],
+      lookalikes: matcher.lookalikes,
       notes: namedAfterModel > 0 ? [named] : [],
       closingIntents: (stored) => custodians.handovers(stored),
     };

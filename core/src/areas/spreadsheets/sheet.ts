@@ -43,6 +43,10 @@ export interface SheetOptions {
   statuses?: Record<string, AssetStatus>;
   /** By heading, whether a column with no field of ours is kept as one of the organisation's own. */
   ownFields?: Record<string, boolean>;
+  /** Whether the file's value replaces a person's: by a difference's key, or for all `conflicts` or all `outdated`. */
+  overwrite?: Record<string, boolean>;
+  /** By a row's tag, or `*` for the rest, whether it is the asset that it looks like. */
+  sameAssets?: Record<string, boolean>;
   makeTags?: boolean;
   makeNames?: boolean;
   /** Such as "12 months", for rows that give a due date and no interval. */

@@ -38,6 +38,13 @@ export class UnitFinder {
     return this.names.get(id) ?? t('Unknown unit');
   }
 
+  /** The id of the unit of this name, if there is one yet. */
+  known(name: string): string | undefined {
+    const finding = this.bySpelling.get(name) ?? this.byKey.get(unitNameKey(name));
+    if (finding) this.bySpelling.set(name, finding);
+    return finding && 'id' in finding && this.names.has(finding.id) ? finding.id : undefined;
+  }
+
   /** The unit of this name, or without a name the default one. */
   find(name: string | undefined): Finding {
     const { options, list } = this.planning;

@@ -41,6 +41,7 @@ import { calendars } from './075-calendars';
 import { rounds } from './076-rounds';
 import { handingOut } from './077-handing-out';
 import { importAnswers } from './078-import-answers';
+import { pastImports } from './080-past-imports';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -88,4 +89,5 @@ export const migrations: Record<string, Migration> = {
   '076-rounds': rounds,
   '077-handing-out': handingOut,
   '078-import-answers': importAnswers,
+  '080-past-imports': pastImports,
 };
