@@ -17,20 +17,20 @@ export async function servicesOn(
   dataKey: Buffer,
   settings: Settings,
   overrides: Overrides = {},
+  workload = new Workload(sideJobs),
 ): Promise<Services> {
   const database = await openDatabase(connection);
   const { identify = googleIdentifier(settings), systemTime = Date.now, log = openLog() } = overrides;
   const lastCommit = await lastCommitIn(database.db);
   const guarded = new GuardedClock({ systemTime, steadyTime: () => performance.now(), lastCommit, log });
   const [now, clock] = overrides.now ? [overrides.now] : [guarded.now, guarded];
-  const { backupDir } = settings;
-  const copy = backupDir ? new RunningCopy({ ...database, settings, dataKey, now }, backupDir) : undefined;
   const feed = new ChangeFeed(database, now, log);
-  return { ...database, settings, dataKey, clock, copy, identify, now, log, feed, workload: new Workload(sideJobs) };
+  const services = { ...database, settings, dataKey, clock, copy: undefined, identify, now, log, feed, workload };
+  return settings.backupDir ? { ...services, copy: new RunningCopy(services, settings.backupDir) } : services;
 }
 
 /** Opens the installation that the settings describe, making it if it is new. */
 export async function openServices(settings: Settings, overrides?: Overrides): Promise<Services> {
   const { dataKey, ...connection } = await openInstallation(settings);
-  return { ...(await servicesOn(connection, dataKey, settings, overrides)), workload: new Workload() };
+  return servicesOn(connection, dataKey, settings, overrides, new Workload());
 }

@@ -66,11 +66,9 @@ async function rowsWith({ db, engine }: Connection, table: string, key: string[]
 export class NotedRows {
   /** The notes that have been read. Ids can commit out of their order, so a range would not do. */
   readonly runs: Run[] = [];
+  private readonly keys = new Map<string, string[]>();
 
-  constructor(
-    private readonly snapshot: Connection,
-    private readonly keys: Map<string, string[]>,
-  ) {}
+  constructor(private readonly snapshot: Connection) {}
 
   async *all(): AsyncGenerator<ChangedRows> {
     for await (const notes of pagesOfNotes(this.snapshot.db)) {

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { cpSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { pino } from 'pino';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { purgeFiles } from '../attachments/purge-files';
 import { openServices } from '../open-services';
 import { migrations } from '../storage/migrations';
@@ -54,6 +54,8 @@ const withoutEpochs = (rows) => rows.map((row) => row.replace(/"epoch":"\w+"|"re
 test('imports, numbers, sign-outs, erasures and purges since the last backup all come back, encrypted meanwhile', async () => {
   const town = await copiedTown();
   const { installation, server, admin, unitA } = town;
+  server.services.workload.bounds.inPlaceNotes = 100;
+  const aside = vi.spyOn(server.services.workload.reading, 'run');
   const list = ['Tag,Name,Unit', ...Array.from({ length: 1200 }, (_, at) => `T${at},Grand piano,Unit A`)].join('\n');
   await admin.json('/imports/assets', sheetUpload(list, { commit: true }));
   const parentId = await admin.add('workOrder', { title: 'Leaking tap', unitId: unitA });
@@ -62,6 +64,7 @@ test('imports, numbers, sign-outs, erasures and purges since the last backup all
   const [kept, purged] = [await upload(), await upload()];
   const [leaver, erased] = [await admin.invite('manager'), await admin.invite('manager')];
   await server.services.copy.catchUp();
+  expect(aside).toHaveResolvedWith(expect.objectContaining({ runs: expect.any(Array) }));
   await leaver.json('/auth/logout', {});
   await admin.must(['user update', erased.user.id, { active: false }]);
   await admin.json(`/users/${erased.user.id}/erase`, {});

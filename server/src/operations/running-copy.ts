@@ -1,31 +1,21 @@
 import type { Instant } from '@fmm/core';
 import { randomBytes } from 'node:crypto';
-import { basename, join } from 'node:path';
+import { basename } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { Services } from '../services';
-import { latestMigration } from '../storage/database';
-import type { CopyHeadRow } from '../storage/schema';
 import { letOthersIn } from '../workload/pace';
 import { backUp, markOf } from './back-up';
-import { saveBackupFile, type Line } from './backup-file';
-import { countNotes, NotedRows, type Run } from './changed-rows';
-import { copyFiles, filesIn, storedAmong } from './file-copy';
+import { countNotes } from './changed-rows';
+import { storedAmong } from './file-copy';
 import { hasOrganisations } from './installation';
-import { partName, partsOf } from './parts';
+import { partsOf } from './parts';
+import { copyHead, writePart, type WrittenPart } from './write-part';
 
 const NOTES_CLEARED_AT_A_TIME = 5000;
 
 /** Bulk writes wait for a pass that has been going for this long, but not for one that seems to hang. */
 const SLOW_PASS_MS = { from: 1000, to: 8000 };
-
-type Needs = Pick<Services, 'db' | 'engine' | 'settings' | 'dataKey' | 'now'>;
-
-interface Written {
-  head: CopyHeadRow;
-  next: Partial<CopyHeadRow>;
-  runs: Run[];
-}
 
 /**
  * Keeps BACKUP_DIR up with the database. A history begins with a full backup, and each part holds the rows that
@@ -38,13 +28,12 @@ export class RunningCopy {
   private caughtUpAt: Instant | undefined;
   private checkedHistory: string | undefined;
   /** A part that the database has not taken note of, as on a full disk. It need not be written again. */
-  private written: Written | undefined;
+  private written: WrittenPart | undefined;
   private pass: { startedAt: number; ended: Promise<unknown> } | undefined;
   private readonly oneAtATime = pLimit(1);
-  private readonly keys = new Map<string, string[]>();
 
   constructor(
-    private readonly services: Needs,
+    private readonly services: Services,
     private readonly folder: string,
   ) {}
 
@@ -68,7 +57,7 @@ export class RunningCopy {
 
   /** For how long changes may have been waiting to be copied. Null if nothing has been copied yet. */
   async secondsBehind(): Promise<number | null> {
-    const head = await this.head();
+    const head = await copyHead(this.services.db);
     if (head && !this.failure && !(await this.hasNotes())) return 0;
     const since = [head?.copiedAt ?? '', this.caughtUpAt ?? ''].sort().at(-1);
     return since ? Math.max(1, Math.ceil((Date.parse(this.services.now()) - Date.parse(since)) / 1000)) : null;
@@ -79,17 +68,13 @@ export class RunningCopy {
     try {
       if (!(await this.canGoOn()) && !(mayBegin && (await this.begin()))) return;
       await this.advance();
-      if (await this.hasNotes()) this.written = await this.writePart();
+      if (await this.hasNotes()) this.written = await this.nextPart(mayBegin);
       await this.advance();
       [this.caughtUpAt, this.failure] = [startedAt, undefined];
     } catch (error) {
       this.failure = error;
       throw error;
     }
-  }
-
-  private head(db = this.services.db): Promise<CopyHeadRow | undefined> {
-    return db.selectFrom('copyHead').selectAll().executeTakeFirst();
   }
 
   private async hasNotes(): Promise<boolean> {
@@ -99,7 +84,7 @@ export class RunningCopy {
   /** Not if the folder was emptied or swapped, or if the database was put back by other means and is behind its copy. */
   private async canGoOn(): Promise<boolean> {
     const { db, engine } = this.services;
-    const head = await this.head();
+    const head = await copyHead(this.services.db);
     if (!head || (await storedAmong(this.folder, [head.lastFile]).catch(() => [])).length === 0) return false;
     if (this.checkedHistory === head.history) return true;
     const parts = partsOf(this.folder, head.history);
@@ -127,25 +112,15 @@ export class RunningCopy {
     return true;
   }
 
-  private writePart(): Promise<Written | undefined> {
-    const { db, engine, settings, dataKey, now } = this.services;
-    return engine.snapshot(db, async (frozen) => {
-      const [head, notes] = [await this.head(frozen), await countNotes(frozen)];
-      if (!head || notes === 0) return undefined;
-      const { history, position } = head;
-      const step = { from: position, to: position + notes, at: now() };
-      const noted = new NotedRows({ db: frozen, engine }, this.keys);
-      const files = await storedAmong(filesIn(settings.dataDir), await noted.files());
-      await copyFiles(filesIn(settings.dataDir), filesIn(this.folder), files);
-      async function* lines(): AsyncGenerator<Line> {
-        yield step;
-        yield* noted.all();
-      }
-      const lastFile = partName(history, step);
-      const manifest = { madeAt: step.at, migration: latestMigration(), files, mark: { history, position } };
-      await saveBackupFile(join(this.folder, lastFile), dataKey, manifest, lines());
-      return { head, next: { position: step.to, lastFile, copiedAt: step.at }, runs: noted.runs };
-    });
+  /** Copying rows costs as much as writing them, so a server leaves a large part to another processor. */
+  private async nextPart(isServer: boolean): Promise<WrittenPart | undefined> {
+    const { services } = this;
+    const { reading, bounds } = services.workload;
+    const here = () => writePart(services, this.folder);
+    if (!isServer || (await countNotes(services.db)) <= bounds.inPlaceNotes) return here();
+    const aside = () => reading.run(services, 'writePartAside', { folder: this.folder, askedAt: Date.now() });
+    // The side process ends before the last pass, and hides why it failed.
+    return reading.rota.take('copy', aside).catch(here);
   }
 
   /** If another process got there first, its part counts, and the notes that it left are copied again. */
