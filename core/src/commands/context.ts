@@ -204,10 +204,16 @@ export class Context extends SourceReader<Overlay> {
     return this.source.get(entity, id) && this.change(entity, id, { ...changes, deletedAt: null });
   }
 
-  private change<E extends Entity>(entity: E, id: string, changes: object, note?: AuditNote): Records[E] {
+  private change<E extends Entity>(
+    entity: E,
+    id: string,
+    changes: Record<string, unknown>,
+    note?: AuditNote,
+  ): Records[E] {
     const before = this.source.get(entity, id) ?? reject(recordNotFound(entity));
     let after: AnyRecord | undefined;
-    for (const [field, value] of Object.entries(changes)) {
+    for (const field in changes) {
+      const value = changes[field];
       if (value !== undefined && !same(value, before[field])) (after ??= { ...before })[field] = value;
     }
     if (!after) return before as unknown as Records[E];

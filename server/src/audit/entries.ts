@@ -12,10 +12,11 @@ export async function auditRows(
   orgId: string,
   entries: readonly NewEntry[],
 ): Promise<Schema['auditEntry'][]> {
-  const packed = entries.map((entry) => ({ entry, ...packDiff(entry) }));
-  const texts = packed.flatMap(({ entry, shape }) => [entry.userId, entry.entity, entry.action, shape]);
+  const packed = entries.map((entry) => [entry, packDiff(entry)] as const);
+  const texts = new Set<string>();
+  for (const [{ userId, entity, action }, { shape }] of packed) texts.add(userId).add(entity).add(action).add(shape);
   const term = await numberTerms(access, orgId, texts);
-  return packed.map(({ entry, shape, values }) => ({
+  return packed.map(([entry, { shape, values }]) => ({
     userTerm: term(entry.userId),
     entityTerm: term(entry.entity),
     entityId: entry.entityId,

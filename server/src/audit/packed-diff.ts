@@ -15,8 +15,10 @@ export interface PackedDiff {
 export function packDiff({ diff, userId, at }: Told): PackedDiff {
   const places: string[] = [];
   const values: unknown[] = [];
-  for (const [field, change] of Object.entries(diff)) {
-    for (const [side, value] of Object.entries(change)) {
+  for (const field in diff) {
+    const change = diff[field] as Record<string, unknown>;
+    for (const side in change) {
+      const value = change[side];
       if (value === undefined) continue;
       const own = value === at ? '.at' : value === userId ? '.userId' : '';
       places.push(`${field}.${side}${own}`);

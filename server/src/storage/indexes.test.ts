@@ -46,7 +46,8 @@ test('each field that is given to `find` has an index', async () => {
     from sqlite_master t, pragma_table_info(t.name) c`);
   const indexed = await names(sql`select t.name || '.' || c.name as name
     from sqlite_master t, pragma_index_list(t.name) i, pragma_index_info(i.name) c
-    where not i.partial and (c.seqno = 0 or c.seqno = 1 and 'orgId' = (select name from pragma_index_info(i.name) where seqno = 0))`);
+    where (not i.partial or (select sql from sqlite_master where name = i.name) like '%) where "' || c.name || '" is not null')
+      and (c.seqno = 0 or c.seqno = 1 and 'orgId' = (select name from pragma_index_info(i.name) where seqno = 0))`);
   await connection.db.destroy();
 
   const searched = new Set([...findsInSource(), ...parentLinks].filter((name) => columns.includes(name)));

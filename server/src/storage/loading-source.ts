@@ -19,14 +19,14 @@ function addKey(keys: Map<string, Set<Key>>, field: string, value: Key): void {
 }
 
 /**
- * Lets plain, synchronous rules read the database. A read of something not yet loaded is noted
- * and answered with nothing; `settle` then loads all that was noted and runs the code again.
+ * Lets plain, synchronous rules read the database. A read of something not yet loaded is noted and answered with
+ * nothing. `untilLoaded` then loads all that was noted, and runs the code again unless nothing was the right answer.
  */
 export class LoadingSource implements Source {
   private readonly records = new RecordStore();
   private readonly wants = new Map<Entity, Wants>();
   /** Whether anything that was read in this round was not there yet. */
-  incomplete = false;
+  private incomplete = false;
 
   constructor(
     private readonly tables: RecordTables,
@@ -64,34 +64,39 @@ export class LoadingSource implements Source {
     for (;;) {
       await letOthersIn();
       this.incomplete = false;
+      let run: { result: T } | undefined;
       try {
-        const result = await read();
-        if (!this.incomplete) return result;
+        run = { result: await read() };
       } catch (error) {
         if (!this.incomplete || error instanceof TooMuchWork) throw error;
       }
-      for (const [entity, wants] of this.wants) await this.load(entity, wants);
+      let missed = 0;
+      for (const [entity, wants] of this.wants) missed += await this.load(entity, wants);
+      if (run && missed === 0) return run.result;
     }
   }
 
-  private async load(entity: Entity, wants: Wants): Promise<void> {
+  /** Gives the number of records that the last run asked for and didn't get. */
+  private async load(entity: Entity, wants: Wants): Promise<number> {
+    let missed = 0;
     if (wants.missing.size > 0 && ++wants.rounds > ROUNDS_BEFORE_LOADING_ALL) wants.whole = 'wanted';
     if (wants.whole === 'wanted') {
-      await this.fetch(entity);
+      missed = await this.fetch(entity);
       wants.whole = 'loaded';
     } else {
       for (const [field, wanted] of wants.missing) {
         const values = [...wanted];
         const held = field === 'id' ? [] : values.flatMap((value) => this.records.find(entity, field, value));
         const except = held.map(({ id }) => id);
-        await this.fetch(entity, { field, values, except });
+        missed += held.length + (await this.fetch(entity, { field, values, except }));
         for (const value of values) addKey(wants.loaded, field, value);
       }
     }
     wants.missing.clear();
+    return missed;
   }
 
-  private async fetch(entity: Entity, only?: Match): Promise<void> {
+  private async fetch(entity: Entity, only?: Match): Promise<number> {
     const { effort } = this;
     effort?.resume();
     effort?.spend((only?.values.length ?? 0) * STEPS.read);
@@ -100,6 +105,7 @@ export class LoadingSource implements Source {
     // A list that was cut short always costs more than is left, so it is never taken for the whole.
     effort?.spend(records.length * STEPS.load);
     this.supply(entity, records);
+    return records.length;
   }
 
   /** Gives true if the answer is known, and otherwise notes the question. */

@@ -54,11 +54,8 @@ export function openSqlite(file: string, key: Buffer): Sqlite.Database {
 // The driver's own row objects take twice as long to make as copies of one blank row.
 function prepare(connection: Sqlite.Database, text: string): SqliteStatement {
   const statement = connection.prepare<unknown[], unknown[]>(text);
-  if (!statement.reader) return statement as SqliteStatement;
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
+  const { reader } = statement;
+  const names = (reader ? statement.raw().columns() : []).map(({ name }) => name);
   const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
   const asRow = (values: unknown[]) => {
     const row = { ...blank };
@@ -66,8 +63,9 @@ function prepare(connection: Sqlite.Database, text: string): SqliteStatement {
     return row;
   };
   return {
-    reader: true,
-    run: (parameters) => statement.run(parameters),
+    reader,
+    // The driver reads arguments more quickly than a list.
+    run: (parameters) => statement.run(...parameters),
     all: (parameters) => statement.all(parameters).map(asRow),
     *iterate(parameters) {
       for (const values of statement.iterate(parameters)) yield asRow(values);

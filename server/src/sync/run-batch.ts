@@ -18,9 +18,9 @@ import {
   type Outcome,
   type Overlay,
   type Source,
+  type Write,
 } from '@fmm/core';
 import { languageFor } from '../language/languages';
-import type { FastifyBaseLogger } from 'fastify';
 import { EditTimes, loadEditTimes, type StoredEditTimes } from '../operations/edit-times';
 import type { Services } from '../services';
 import { LoadingSource } from '../storage/loading-source';
@@ -71,13 +71,18 @@ export interface Batch extends BatchRequest {
   numbers: Record<string, number>;
 }
 
+/** One run through the ops. Only the last counts, so what follows from a run is worked out afterwards. */
+interface Run extends Omit<Batch, 'audit' | 'scopeChanges'> {
+  applied: { writes: Write[]; at: Instant }[];
+  failures: { err: unknown; op: string }[];
+}
+
 interface BatchInput extends BatchRequest {
   source: LoadingSource;
   effort: Effort;
   earlier: ReadonlyMap<string, Answer>;
   edited: StoredEditTimes;
   counter: CounterRow;
-  log: FastifyBaseLogger;
 }
 
 export const COULD_NOT_APPLY = coded('op.couldNotApply', 'The server could not apply this change');
@@ -90,8 +95,8 @@ function currentActor(world: Overlay, author: Actor): Actor | undefined {
   return user?.active ? user : undefined;
 }
 
-function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: BatchInput): Answer {
-  const actor = currentActor(batch.world, author);
+function answerTo({ op, at }: DatedOp, batch: Run): Answer {
+  const actor = currentActor(batch.world, batch.author);
   if (!actor) return refusal('rejected', NO_LONGER_A_MEMBER);
   const version = op.baseVersion === undefined ? undefined : batch.world.get(op.entity, op.entityId)?.version;
   let outcome: Outcome;
@@ -99,27 +104,22 @@ function answerTo({ op, at }: DatedOp, batch: Batch, { author, source, log }: Ba
     outcome = batch.editTimes.run(batch.world, op, { actor, now: at, numbers: batch.numbers });
   } catch (error) {
     if (error instanceof TooMuchWork) throw error;
-    if (!source.incomplete) log.error({ err: error, op: `${op.entity} ${op.op}` }, 'A command failed');
+    batch.failures.push({ err: error, op: `${op.entity} ${op.op}` });
     return refusal('rejected', COULD_NOT_APPLY);
   }
   if (outcome.result !== 'applied') {
     const answer = refusal(outcome.result, outcome.reason);
     return outcome.result === 'conflict' ? { ...answer, showsRecord: true } : answer;
   }
-  for (const write of source.incomplete ? [] : netWrites(outcome.writes)) {
-    const change = auditedChange(write);
-    if (change) batch.audit.push({ change, at });
-    const units = write.before && unitsAffected(write.entity, write.before, write.after);
-    if (units) batch.scopeChanges.push({ entity: write.entity, entityId: write.after.id, units });
-  }
+  batch.applied.push({ writes: outcome.writes, at });
   if (outcome.overruled) return { ...refusal('conflict', outcome.overruled), showsRecord: true };
   return { ...acceptance(outcome.notice), showsRecord: version !== op.baseVersion || undefined };
 }
 
-async function runBatch(input: BatchInput): Promise<Batch> {
+async function runBatch(input: BatchInput): Promise<Run> {
   const { author, ops, remembered, source, effort, counter } = input;
   const world = new CountedOverlay(source, effort);
-  const batch: Batch = {
+  const batch: Run = {
     author,
     ops,
     remembered,
@@ -128,8 +128,8 @@ async function runBatch(input: BatchInput): Promise<Batch> {
     world,
     results: [],
     newAnswers: new Map(),
-    audit: [],
-    scopeChanges: [],
+    applied: [],
+    failures: [],
     editTimes: new EditTimes(counter, input.edited),
     numbers: JSON.parse(counter.numbers) as Record<string, number>,
   };
@@ -138,7 +138,7 @@ async function runBatch(input: BatchInput): Promise<Batch> {
     effort.resume();
     const { opId, entity, entityId } = dated.op;
     let answer = input.earlier.get(opId) ?? batch.newAnswers.get(opId);
-    if (!answer) batch.newAnswers.set(opId, (answer = answerTo(dated, batch, input)));
+    if (!answer) batch.newAnswers.set(opId, (answer = answerTo(dated, batch)));
     const { showsRecord, ...told } = answer;
     const record = showsRecord && world.get(entity, entityId);
     const actor = record && !record.deletedAt && currentActor(world, author);
@@ -146,6 +146,21 @@ async function runBatch(input: BatchInput): Promise<Batch> {
     batch.results.push({ opId, ...told, server });
   }
   return batch;
+}
+
+async function tracesOf(applied: Run['applied']): Promise<Pick<Batch, 'audit' | 'scopeChanges'>> {
+  const audit: Batch['audit'] = [];
+  const scopeChanges: ScopeChange[] = [];
+  for (const { writes, at } of applied) {
+    await letOthersIn();
+    for (const write of netWrites(writes)) {
+      const change = auditedChange(write);
+      if (change) audit.push({ change, at });
+      const units = write.before && unitsAffected(write.entity, write.before, write.after);
+      if (units) scopeChanges.push({ entity: write.entity, entityId: write.after.id, units });
+    }
+  }
+  return { audit, scopeChanges };
 }
 
 /** Runs ops in memory, in order, on the organisation as it stands at this counter. Nothing is stored. */
@@ -165,10 +180,11 @@ export async function rehearse(services: Services, counter: CounterRow, request:
     for (const { op } of fresh) source.get(op.entity, op.entityId);
   });
   const edited = await loadEditTimes(services, counter, fresh);
-  const input = { ...request, source, effort, earlier, edited, counter, log: services.log };
-  const batch = await source.untilLoaded(() => runBatch(input));
+  const input = { ...request, source, effort, earlier, edited, counter };
+  const { applied, failures, ...batch } = await source.untilLoaded(() => runBatch(input));
+  for (const failure of failures) services.log.error(failure, 'A command failed');
   for (const entity of ENTITIES) {
     for (const record of batch.world.written.all(entity)) effort.spendGradually(bulkOf(record) * STEPS.store);
   }
-  return batch;
+  return { ...batch, ...(await tracesOf(applied)) };
 }

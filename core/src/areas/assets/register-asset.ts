@@ -113,8 +113,7 @@ export function needHeldAsset(ctx: Context, id: string): Asset {
 /** Every edit of an asset's details is written here. Whether it is allowed is for the caller to check. */
 export function editAssets(ctx: Context, assets: readonly Asset[], { extra, ...typed }: Details): void {
   const ownValues = underOwnNames(ctx, extra);
-  const changes = {
-    ...typed,
+  const tidied = {
     name: typed.name?.trim(),
     brand: cleared(typed.brand),
     model: cleared(typed.model),
@@ -123,7 +122,9 @@ export function editAssets(ctx: Context, assets: readonly Asset[], { extra, ...t
   };
   for (const asset of assets) {
     const location = typed.location === undefined ? undefined : spellRoom(ctx, asset.unitId, typed.location);
-    ctx.update('asset', asset.id, { ...changes, location, extra: withOwnValues(asset.extra, ownValues) });
+    const own = { location, extra: withOwnValues(asset.extra, ownValues) };
+    // V8 is ten times slower at adding fields to a spread object.
+    ctx.update('asset', asset.id, Object.assign({}, typed, tidied, own));
   }
 }
 

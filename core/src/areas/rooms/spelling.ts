@@ -8,7 +8,8 @@ import type { Room } from './model';
 
 export const roomName = field.text('Room', 200);
 
-export const tidyRoom = (typed: string | null | undefined): string => (typed ?? '').trim().replace(/\s+/g, ' ');
+export const tidyRoom = (typed: string | null | undefined): string =>
+  (typed ?? '').trim().replace(/\s{2,}|[^\S ]/g, ' ');
 
 /** Names that differ only in case, accents or spacing are one room. It is empty for none. */
 export const roomKey = (name: string | null | undefined): string => foldText(tidyRoom(name));
@@ -19,11 +20,11 @@ const recentIds = new Map<string, string>();
 
 /** Two devices that each name a new room offline arrive at the same record. */
 export function roomIdOf(unitId: string, name: string): string {
-  const place = `${unitId}\n${roomKey(name)}`;
+  const place = unitId + name;
   let id = recentIds.get(place);
   if (id === undefined) {
     if (recentIds.size === MOST_IDS_KEPT) recentIds.clear();
-    recentIds.set(place, (id = derivedId('room', place)));
+    recentIds.set(place, (id = derivedId('room', unitId, roomKey(name))));
   }
   return id;
 }

@@ -41,6 +41,7 @@ import { calendars } from './075-calendars';
 import { rounds } from './076-rounds';
 import { handingOut } from './077-handing-out';
 import { importAnswers } from './078-import-answers';
+import { sparseIndexes } from './079-sparse-indexes';
 import { pastImports } from './080-past-imports';
 import type { Migration } from './record-table';
 
@@ -89,5 +90,6 @@ export const migrations: Record<string, Migration> = {
   '076-rounds': rounds,
   '077-handing-out': handingOut,
   '078-import-answers': importAnswers,
+  '079-sparse-indexes': sparseIndexes,
   '080-past-imports': pastImports,
 };
