@@ -4,7 +4,6 @@ import { signatureField } from '../../documents/signature';
 import { sentences } from '../../language/joined';
 import { coded, phrase } from '../../language/message';
 import { MAINTAINERS, MANAGERS } from '../../records/roles';
-import { toInstant } from '../../values/dates';
 import * as field from '../../values/fields';
 import { checklistObstacle } from '../checklists/order-checklist';
 import { logServiceReading } from '../meters/service-reading';
@@ -12,7 +11,7 @@ import { planOrderId } from '../preventive/occurrences';
 import { checkedWork, finishOrder } from '../work-orders/closing';
 import { formerUnits, isUnaware, tellManagers } from '../work-orders/late-work';
 import { recordOrder } from '../work-orders/maintenance-records';
-import type { OrderStatus, WorkOrder } from '../work-orders/model';
+import type { WorkOrder } from '../work-orders/model';
 import { recordStatusChange } from '../work-orders/order-writes';
 import { occurrenceField, readingObstacle } from './check-machine';
 import { MOST_MACHINES_AT_ONCE, stopIdOf, type JobKey, type RoundStop } from './model';
@@ -31,23 +30,14 @@ function askForJob(ctx: Context, job: JobKey): void {
   if (machine && 'assetId' in machine) ctx.get('asset', machine.assetId);
 }
 
-/** Takes and starts the order. A timeline goes by the clock, so these steps are dated just before the finish. */
+/** Takes and starts the order. */
 function begin(ctx: Context, order: WorkOrder, assigneeId: string): WorkOrder {
   const { id, status } = order;
   if (status !== 'open' && status !== 'assigned') return order;
-  const step = (from: OrderStatus, to: OrderStatus, msBefore: number, taken: boolean) => {
-    const at = toInstant(Date.parse(ctx.now) - msBefore);
-    recordStatusChange(ctx, {
-      parentType: 'workOrder',
-      parentId: id,
-      from,
-      to,
-      at,
-      assigneeId: taken ? assigneeId : null,
-    });
-  };
-  if (status === 'open' || order.assigneeId !== assigneeId) step(status, 'assigned', 2, true);
-  step('assigned', 'in_progress', 1, false);
+  const timeline = { parentType: 'workOrder', parentId: id } as const;
+  if (status === 'open' || order.assigneeId !== assigneeId)
+    recordStatusChange(ctx, { ...timeline, from: status, to: 'assigned', assigneeId });
+  recordStatusChange(ctx, { ...timeline, from: 'assigned', to: 'in_progress' });
   return ctx.update('workOrder', id, { status: 'in_progress', assigneeId });
 }
 

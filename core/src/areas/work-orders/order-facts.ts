@@ -1,5 +1,6 @@
 import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
+import { groupBy } from '../../values/collections';
 import type { Instant } from '../../values/dates';
 import { compareKeys } from '../../values/text';
 import { recordLabel } from '../describing/describe';
@@ -30,9 +31,29 @@ export function orderUnitAt({ unitId, departures }: Pick<WorkOrder, 'unitId' | '
   return later?.sort((a, b) => compareKeys(a.at, b.at))[0]?.unitId ?? unitId;
 }
 
+/** Steps of one instant have no order but that each starts from the status that the last one left. */
+function inSequence(tied: StatusChange[], status: string | undefined): StatusChange[] {
+  if (tied.length < 2) return tied;
+  const isReached = (step: StatusChange) => tied.some((other) => other !== step && other.to === step.from);
+  const following = tied.filter((step) => (status ? step.from === status : !isReached(step)));
+  const next =
+    following.find(({ from, to }) => from === to) ??
+    following.find(({ to }) => tied.some(({ from }) => from === to)) ??
+    following[0] ??
+    (tied[0] as StatusChange);
+  const rest = tied.filter((step) => step !== next);
+  return [next, ...inSequence(rest, next.to)];
+}
+
 /** An order's steps, oldest first. */
-export const orderSteps = (db: Reader, orderId: string): StatusChange[] =>
-  [...db.find('statusChange', 'parentId', orderId)].sort((a, b) => compareKeys(a.at, b.at));
+export function orderSteps(db: Reader, orderId: string): StatusChange[] {
+  const byTime = [...db.find('statusChange', 'parentId', orderId)].sort((a, b) =>
+    compareKeys(a.at + a.id, b.at + b.id),
+  );
+  const steps: StatusChange[] = [];
+  for (const tied of groupBy(byTime, ({ at }) => at).values()) steps.push(...inSequence(tied, steps.at(-1)?.to));
+  return steps;
+}
 
 /** How long the order has been in progress up to `now`, without its pauses. */
 export function workedMs(steps: readonly StatusChange[], now: Instant): number {

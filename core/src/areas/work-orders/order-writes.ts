@@ -40,7 +40,7 @@ export const noteDeparture = (ctx: Context, order: WorkOrder, departure: Departu
 type Reason = { reason?: string | Message | null };
 
 type Step = Pick<StatusChange, 'parentType' | 'parentId' | 'from' | 'to'> &
-  Partial<Pick<StatusChange, 'assigneeId' | 'at'>> &
+  Partial<Pick<StatusChange, 'assigneeId'>> &
   Reason;
 
 /** Adds a step to the timeline of an order or an asset. */

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { TestWorld } from '../../testing';
 import { ORDER_STATUSES } from './model';
@@ -168,6 +169,22 @@ describe('status moves', () => {
     world.now = minutesOn(200);
     move('in_progress');
     expect(asStopwatch(workedMs(orderSteps(world, id), minutesOn(245)))).toBe('1:05:00');
+  });
+
+  test.each([
+    ['', 'open assigned in_progress done'],
+    ['', 'assigned assigned in_progress done'],
+    ['assigned', 'in_progress done in_progress'],
+    ['in_progress', 'done in_progress done'],
+    ['assigned', 'in_progress waiting in_progress done'],
+  ])('steps of one instant are in order however they are stored: %s, then %s', (earlier, tied) => {
+    const statuses = `${earlier} ${tied}`.trim().split(' ');
+    const steps = statuses.slice(1).map((to, at) => ({ from: statuses[at], to, at: earlier && at === 0 ? '1' : '2' }));
+    const property = fc.property(fc.shuffledSubarray(steps, { minLength: steps.length }), (stored) => {
+      const find = () => stored.map((step, id) => ({ ...step, id }));
+      expect(orderSteps({ find }, 'order')).toMatchObject(steps);
+    });
+    fc.assert(property, { seed: 1, numRuns: 30 });
   });
 
   test('closing needs a comment or a photo, and one that is still uploading counts', () => {
