@@ -8,7 +8,7 @@ import type { Reader } from '../../records/types';
 import type { CalendarDate, Instant } from '../../values/dates';
 import { dateIn } from '../../values/zones';
 import { recordStatusChange } from '../work-orders/order-writes';
-import { lastReversedAt, type Asset, type AssetStatus, type Disposal } from './model';
+import type { Asset, AssetStatus, Disposal, Reversal } from './model';
 
 const DATE_OF_DISPOSAL = phrase('The date of a disposal');
 
@@ -16,24 +16,21 @@ const DATE_OF_DISPOSAL = phrase('The date of a disposal');
 export const disposalTime = (ctx: Context, date?: CalendarDate | null): Instant =>
   ctx.pastInstant(date, DATE_OF_DISPOSAL);
 
-/** The last time that the books put the asset anywhere, or nothing. */
-function lastBookedAt(db: Reader, asset: Asset): Instant {
-  const [movedAt, reversedAt] = [db.get('assetMovement', asset.lastMovementId)?.movedAt ?? '', lastReversedAt(asset)];
-  return movedAt > reversedAt ? movedAt : reversedAt;
-}
+const lastMovedAt = (db: Reader, asset: Asset): Instant => db.get('assetMovement', asset.lastMovementId)?.movedAt ?? '';
+
+const laterOf = (a: Instant, b: Instant): Instant => (a > b ? a : b);
 
 /** Why an asset can't be disposed of, or null. `pastDate` is the disposal's day, if that is before today. */
 export function disposalObstacle(db: Reader, asset: Asset, timeZone: string, pastDate?: CalendarDate): Message | null {
   if (asset.status === 'disposed') return coded('disposal.already', 'The asset has been disposed of already');
   if (asset.transferId)
     return coded('disposal.inTransit', "An asset in transit can't be disposed of. Receive or recall it first.");
-  const bookedAt = lastBookedAt(db, asset);
-  const bookedOn = bookedAt && dateIn(bookedAt, timeZone);
-  if (!pastDate || pastDate >= bookedOn) return null;
-  const params = { date: { date: bookedOn } };
-  return bookedAt === lastReversedAt(asset)
-    ? coded('disposal.beforeReversal', "A disposal can't be dated before the last was reversed, on {date}", params)
-    : coded('disposal.beforeMove', "A disposal can't be dated before the asset's last move, on {date}", params);
+  const movedAt = lastMovedAt(db, asset);
+  const movedOn = movedAt && dateIn(movedAt, timeZone);
+  if (!pastDate || pastDate >= movedOn) return null;
+  return coded('disposal.beforeMove', "A disposal can't be dated before the asset's last move, on {date}", {
+    date: { date: movedOn },
+  });
 }
 
 /** Today's date is no claim about the past: a disposal made offline follows whatever move came before it arrived. */
@@ -46,11 +43,14 @@ interface Grounds {
   writeOff?: { id: string; number: number | null };
 }
 
+/** A disposal that is made again with an earlier date takes the reversal back with it, so that none overlaps another. */
+const reversedBy = (at: Instant, reversal: Reversal): Reversal =>
+  reversal.reversedAt > at ? { ...reversal, reversedAt: laterOf(at, reversal.disposedAt) } : reversal;
+
 /** Takes an asset off the books. The caller has checked `disposalObstacle`. */
 export function disposeOf(ctx: Context, asset: Asset, { at, reason, writeOff }: Grounds): void {
   const { id, status, loan, missingSince } = asset;
-  const bookedAt = lastBookedAt(ctx, asset);
-  const disposedAt = bookedAt > at ? bookedAt : at;
+  const disposedAt = laterOf(at, lastMovedAt(ctx, asset));
   const step = recordStatusChange(ctx, { parentType: 'asset', parentId: id, from: status, to: 'disposed', reason });
   ctx.update(
     'asset',
@@ -62,6 +62,7 @@ export function disposeOf(ctx: Context, asset: Asset, { at, reason, writeOff }: 
       loan: null,
       missingSince: null,
       disposal: { stepId: step.id, writeOffId: writeOff?.id ?? null, loan, missingSince, planIds: [], orderIds: [] },
+      reversals: asset.reversals?.map((reversal) => reversedBy(disposedAt, reversal)),
     },
     { action: 'status', cite: { ...citedReason(reason), ...(writeOff && { writeOffNumber: writeOff.number }) } },
   );
@@ -76,6 +77,10 @@ export const disposalStepOf = (db: Reader, { id, disposal }: Asset) =>
 const loanToResume = (db: Reader, disposal: Disposal | null) =>
   disposal?.loan && !db.get('unit', disposal.loan.lenderUnitId)?.archivedAt ? disposal.loan : null;
 
+/** A count may have come across it while it was written off. */
+const stillMissingSince = ({ disposal, lastSeenAt }: Asset): Instant | null =>
+  disposal?.missingSince && disposal.missingSince > (lastSeenAt ?? '') ? disposal.missingSince : null;
+
 /** Puts a disposed asset back on the books from now on, so that the periods in between stay as they were reported. */
 export function putBack(ctx: Context, asset: Asset, reason: string): void {
   const { id, unitId, disposal, disposedAt } = asset;
@@ -86,7 +91,7 @@ export function putBack(ctx: Context, asset: Asset, reason: string): void {
   const reversal = {
     unitId,
     disposedAt,
-    reversedAt: disposedAt > ctx.now ? disposedAt : ctx.now,
+    reversedAt: laterOf(disposedAt, ctx.now),
     writeOffId: disposal?.writeOffId ?? null,
     disposalStepId: disposing?.id ?? null,
     stepId: step.id,
@@ -99,7 +104,7 @@ export function putBack(ctx: Context, asset: Asset, reason: string): void {
       disposedAt: null,
       disposedOn: null,
       loan: loanToResume(ctx, disposal),
-      missingSince: disposal?.missingSince ?? null,
+      missingSince: stillMissingSince(asset),
       disposal: null,
       reversals: [...(asset.reversals ?? []), reversal],
     },

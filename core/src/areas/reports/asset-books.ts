@@ -37,10 +37,8 @@ const isOffTheBooks = ({ disposedAt, reversals }: Asset, { at }: Close): boolean
   (disposedAt !== null && disposedAt <= at) ||
   (reversals !== null && reversals.some((each) => each.disposedAt <= at && at < each.reversedAt));
 
-const wasEverDisposed = ({ disposedAt, reversals }: Asset, { at }: Close): boolean => {
-  const first = reversals?.[0]?.disposedAt ?? disposedAt;
-  return first !== null && first <= at;
-};
+const wasEverDisposed = ({ disposedAt, reversals }: Asset, { at }: Close): boolean =>
+  (disposedAt !== null && disposedAt <= at) || (reversals !== null && reversals.some((each) => each.disposedAt <= at));
 
 /** With no date of purchase and a move dated before its registration, it was there from before the books began. */
 const isBroughtForward = ({ acquiredAt, createdAt }: Asset, first: AssetMovement): boolean =>
