@@ -76,6 +76,33 @@ describe('what a count leaves on the register', () => {
     expect(missingTags()).toEqual(['A3']);
   });
 
+  test('it is not missing again if a count came across it while it was written off', () => {
+    close(start(unitA, 'A1', 'A2'));
+    world.add('writeOff', { assetIds: [ids.A3], reason: 'Lost' });
+    close(start(unitA, 'A1', 'A2', 'A3'));
+    world.must(['asset reinstate', ids.A3, { reason: 'It turned up' }]);
+    expect(missingTags()).toEqual([]);
+  });
+
+  test('it stays missing when its whole unit is moved on paper, until it is seen there', () => {
+    close(start(unitA, 'A1', 'A2'));
+    world.add('transfer', { fromUnitId: unitA, toUnitId: unitC, reason: 'Merged', assetIds: [ids.A1, ids.A2, ids.A3] });
+    expect(missingTags()).toEqual(['A3']);
+    close(start(unitC, 'A1', 'A2', 'A3'));
+    expect(missingTags()).toEqual([]);
+  });
+
+  test('deleting a count leaves missing what a later count missed too', () => {
+    const first = start(unitA, 'A1', 'A2');
+    close(first);
+    const second = start(unitA, 'A1', 'A2');
+    close(second);
+    world.must(['stocktake delete', first, {}]);
+    expect(missingTags()).toEqual(['A3']);
+    world.must(['stocktake delete', second, {}]);
+    expect(missingTags()).toEqual([]);
+  });
+
   test('a scan that arrives after the closing stamps its asset, but does not outweigh a later count', () => {
     const first = start(unitA, 'A1');
     const offline = world.now;

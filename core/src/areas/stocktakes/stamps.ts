@@ -55,9 +55,17 @@ export function stampFindings(ctx: Context, count: Stocktake, findings: readonly
 
 /** What only a deleted count held to be missing is so no longer. */
 export function withdrawMissing(ctx: Context, count: Stocktake, findings: readonly Finding[]): void {
+  const { closedAt } = count;
+  if (!closedAt) return;
   for (const { assetId, outcome } of findings) {
-    const asset = outcome === 'missing' && count.closedAt ? ctx.get('asset', assetId) : undefined;
-    if (asset?.missingSince === count.closedAt) ctx.update('asset', asset.id, { missingSince: null });
+    const asset = outcome === 'missing' ? ctx.get('asset', assetId) : undefined;
+    if (asset?.missingSince !== closedAt) continue;
+    const missedAgainAt = ctx
+      .find('stocktakeLine', 'assetId', asset.id)
+      .flatMap((line) => (line.outcome === 'missing' && ctx.get('stocktake', line.stocktakeId)?.closedAt) || [])
+      .sort()
+      .find((at) => at > closedAt);
+    ctx.update('asset', asset.id, { missingSince: missedAgainAt ?? null });
   }
 }
 
@@ -72,7 +80,10 @@ export const reportFound = command({
   },
 });
 
-/** Whoever moves or receives an asset has it before them. Undoing a move is only paperwork. */
-export const foundByMoving = reaction('assetMovement', (ctx, { assetId, reversesId }) => {
-  if (!reversesId && ctx.get('asset', assetId)?.missingSince) ctx.update('asset', assetId, { missingSince: null });
+/** Whoever moves one asset, or receives it, has it before them. Undoing a move or moving a whole list is only paperwork. */
+export const foundByMoving = reaction('assetMovement', (ctx, { assetId, reversesId, transferId }) => {
+  if (reversesId || !ctx.get('asset', assetId)?.missingSince) return;
+  const transfer = ctx.get('transfer', transferId);
+  if (!transfer || transfer.withReceipt || transfer.lines.length === 1)
+    ctx.update('asset', assetId, { missingSince: null });
 });
