@@ -8,6 +8,7 @@ jest.mock('expo-network', () => ({
     return { remove: () => undefined };
   },
 }));
+jest.mock('./event-stream', () => ({ listenForEvents: async () => undefined }));
 
 let loop, failure, triedAt;
 
@@ -81,4 +82,19 @@ test("a phone that hops between networks doesn't use up the tries of a failing s
   }
   expect(triedAt).toEqual([120]);
   expect(await triesInTheNext(6)).toEqual([122, 126]);
+});
+
+test('a network that is lost while the last answer is being stored shows as offline', async () => {
+  loop.stop();
+  let stored;
+  const sync = jest
+    .fn()
+    .mockReturnValueOnce(new Promise((resolve) => (stored = resolve)))
+    .mockRejectedValue(new TransportError('offline', 'No answer'));
+  const report = jest.fn();
+  loop = new SyncLoop({ sync }, report);
+  mockNetworkChanged({ isConnected: false });
+  stored();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(report).toHaveBeenLastCalledWith({ offline: true, problem: null });
 });

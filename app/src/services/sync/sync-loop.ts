@@ -67,7 +67,11 @@ export class SyncLoop {
     if (network === this.network) return;
     this.network = network;
     this.stream?.abort();
-    if (isConnected === false) return this.report({ offline: true, problem: null });
+    if (isConnected === false) {
+      // A sync that has its answer already will end well, and must not have the last word.
+      if (this.running) this.wanted = true;
+      return this.report({ offline: true, problem: null });
+    }
     // The first request on a new network often fails, and must not wait out a back-off built up offline.
     if (!this.backingOff) this.failures = 0;
     this.syncSoon();
