@@ -18,8 +18,9 @@ async function school(count, checklist = CHECKS) {
   const nextDueAt = app.server.services.now().slice(0, 10);
   const intents = Array.from({ length: count }, (_, at) => {
     const [assetId, targetId, place] = [newId(), newId(), { name: 'Extinguisher', unitId }];
+    const location = `Room ${1 + Math.floor(at / 4)}`;
     return [
-      ['asset create', assetId, { ...place, tag: `E-${at + 1}`, location: `Room ${1 + Math.floor(at / 4)}` }],
+      ['asset create', assetId, { ...place, tag: `E-${at + 1}`, category: 'Extinguishers', location }],
       ['equipment create', targetId, { ...place, assetId, capacity: '6 kg' }],
       ['preventivePlan create', newId(), { ...routine, targetType: 'equipment', targetId, nextDueAt }],
     ];
@@ -48,7 +49,7 @@ test('offline on a phone, 40 extinguishers take at most 50 taps: one fails, and 
   await countTaps();
   await person.goOffline();
   await person.tap(/^Agenda/);
-  await person.tap('Unit A: 40 machines');
+  await person.tap('Unit A: 40 extinguishers');
 
   // A hand scanner types wherever the cursor is, and ends with Enter.
   const scan = (tag) => page.keyboard.type(`${tag}\n`);
@@ -126,7 +127,7 @@ test("offline, a contractor gets a work sheet, their visit is recorded once, and
   const person = await app.visit(admin, '/agenda?view=buildings', { viewport: DESKTOP });
   await person.goOffline();
   await person.tap('Select');
-  await person.tap('Unit A: 3 machines');
+  await person.tap('Unit A: 3 extinguishers');
   await person.tap('Work sheet');
   expect(await printed(person)).toMatch(/Room 1 · E-3 Extinguisher.*Hose sound/);
   await person.tap('Record visit');

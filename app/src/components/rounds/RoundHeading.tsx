@@ -11,7 +11,7 @@ export function RoundHeading({ round, stations }: { round: RoundKey; stations: r
   const { length } = stations;
   return (
     <Stack gap="xs">
-      <Heading level={1}>{roundName(useRecords(), round.unit, length)}</Heading>
+      <Heading level={1}>{roundName(useRecords(), round.unit, stations)}</Heading>
       <Text variant="small" tone="secondary">
         {round.work}
       </Text>

@@ -1,7 +1,7 @@
 import {
   coded,
   isWaiting,
-  machineCount,
+  likeMachines,
   t,
   unitName,
   type Message,
@@ -20,8 +20,10 @@ export const STOP_LOOKS: Record<StopState, { name: Message; icon: IconName; tone
   notFound: { name: coded('stop.notFound', 'Not found'), icon: 'help-circle', tone: 'amber' },
 };
 
-export const roundName = (db: Reader, unitId: string, machines: number): string =>
-  `${unitName(db, unitId)}: ${machineCount(machines)}`;
+export const roundName = (db: Reader, unitId: string, jobs: readonly Pick<Station, 'outlook'>[]): string => {
+  const plans = jobs.map(({ outlook }) => outlook.plan);
+  return `${unitName(db, unitId)}: ${likeMachines(db, plans)}`;
+};
 
 export function tallyOf(stations: readonly Station[]) {
   const count = (state: StopState) => stations.filter((station) => station.state === state).length;

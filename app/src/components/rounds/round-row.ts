@@ -10,7 +10,7 @@ export function roundRow(db: DeviceView, job: Job, { jobs, done }: RoundOfJobs, 
   return {
     icon: 'walk',
     tone,
-    title: roundName(db, job.unitId, jobs.length),
+    title: roundName(db, job.unitId, jobs),
     subtitle: job.outlook.plan.title,
     facts: [false, oneAssignee ? facts[1] : t('Several people')],
     badges: [

@@ -1,3 +1,4 @@
+export * from './like-machines';
 export * from './machine-facts';
 export * from './model';
 export * from './round-view';

@@ -5,6 +5,7 @@ import { agendaOf } from '../agenda/agenda';
 import { complianceOf } from '../compliance/compliance';
 import { currentOrderId } from '../preventive/occurrences';
 import { orderSteps } from '../work-orders/order-facts';
+import { likeMachines } from './like-machines';
 import { byBuilding, lastStation, nextStation, stationByCode, stationsOf, unfinishedRounds } from './round-view';
 import { checkOf, linesOfJob, passesFor, stepsToAsk } from './station-answers';
 import { workOf } from './visits';
@@ -42,6 +43,22 @@ function school(checklist = CHECKLIST, routine = {}) {
 }
 
 describe('a round', () => {
+  test.each([
+    [['Extinguisher 1', 'extinguisher 2'], 'Extinguishers', '2 extinguishers'],
+    [['Extintor de incêndio', 'Extintor de incêndio'], 'Extintores de incêndio', '2 extintores de incêndio'],
+    [['UPS unit', 'UPS unit B-2'], 'UPS units', '2 UPS units'],
+    [['Extinguisher, 6 kg', 'Extinguisher, foam'], 'Fire safety', '2 × Extinguisher'],
+    [['Extinguisher'], 'Extinguishers', '1 × Extinguisher'],
+    [['Boiler', 'Pump'], 'Pumps', '2 machines'],
+  ])('is named for its machines: %j in %s are "%s"', (names, category, expected) => {
+    const world = new PlanWorld('2027-03-01');
+    const plans = names.map((name, at) => {
+      const assetId = world.add('asset', { tag: `T${at}`, name, category, unitId: world.unitA }).id;
+      return { targetType: 'equipment', targetId: world.add('equipment', { name, assetId, unitId: world.unitA }).id };
+    });
+    expect(likeMachines(world, plans)).toBe(expected);
+  });
+
   test('goes room by room, stays in the room of the last machine, and finds a machine by its tag', () => {
     const { world, ana, plans, stations, pass } = school();
     expect(stations().map(({ machine }) => machine.tag)).toEqual(['E-1', 'E-2', 'E-0', 'E-3']);
