@@ -15,6 +15,7 @@ const SHIPPED_UNCOMPILED = [
 ];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/native-stand-ins.ts'],

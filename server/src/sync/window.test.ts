@@ -63,7 +63,7 @@ test('what falls out of the window leaves the device and its storage', async () 
 
 test("a plan's latest service stays with its answers, however old", async () => {
   const { view } = (await synced(technician)).state;
-  const [latest] = view.find('workOrder', 'title', 'Service 1').filter(({ status }) => status === 'done');
+  const [latest] = view.find('workOrder', 'title', 'Service 1: Pump 1').filter(({ status }) => status === 'done');
   expect(latest.closedAt < view.horizon.details).toBe(true);
   expect([
     view.hasDetails('workOrder', latest.id),
