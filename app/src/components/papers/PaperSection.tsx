@@ -14,10 +14,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { useOrganisation, useRecords } from '../../hooks/useRecords';
 import { dotted } from '../../utils/lists';
 import { SignatureView } from '../signatures/SignatureView';
+import { LineRow } from '../transfers/LineRow';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { ShortList } from '../ui/ShortList';
-import { Row, Stack } from '../ui/Stack';
+import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { PaperScans } from './PaperScans';
 import { SignSheet, type LineToSign } from './SignSheet';
@@ -62,12 +63,11 @@ export function PaperSection<Kind extends PaperKind>({ kind, source }: { kind: K
       ))}
       {maySign &&
         unsigned.map((line) => (
-          <Row key={line.party}>
-            <Stack grow>
-              <Text>{line.caption}</Text>
-            </Stack>
-            <Button label={t('Sign')} icon="create-outline" onPress={() => setSigning(line)} />
-          </Row>
+          <LineRow
+            key={line.party}
+            label={line.caption}
+            trailing={<Button label={t('Sign')} icon="create-outline" onPress={() => setSigning(line)} />}
+          />
         ))}
       <PaperScans kind={kind} id={source.id} mayAdd={maySign} />
       {later.length > 0 && (

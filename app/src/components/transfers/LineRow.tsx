@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 /** A load may hold thousands, so its lines come a page at a time. */
 export const LINES_AT_FIRST = 30;
 
-interface LineRowProps {
+export interface LineRowProps {
   label: string;
   detail?: string | null;
   /** Why it can't go. */

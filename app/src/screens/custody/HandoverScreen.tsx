@@ -1,25 +1,13 @@
-import {
-  assetCount,
-  assetLabel,
-  handoverTitle,
-  partyLabel,
-  reasonOf,
-  t,
-  totalValueCents,
-  unitName,
-  userName,
-  type Handover,
-} from '@fmm/core';
-import { View } from 'react-native';
+import { handoverTitle, partyLabel, t, totalValueCents, unitName, userName, type Handover } from '@fmm/core';
 import { partiesLabel } from '../../components/custody/handover-look';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { PaperSection } from '../../components/papers/PaperSection';
-import { LineRow, LINES_AT_FIRST } from '../../components/transfers/LineRow';
+import { AssetLines } from '../../components/transfers/AssetLines';
+import { LeftOutLines } from '../../components/transfers/LeftOutLines';
 import { Section } from '../../components/ui/Card';
 import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
-import { ShortList } from '../../components/ui/ShortList';
 import { usePaper } from '../../hooks/papers/usePaper';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useFormat } from '../../hooks/useFormat';
@@ -100,31 +88,13 @@ function Found({ handover }: { handover: Handover }) {
         }
         second={
           <>
-            {leftOut.length > 0 && (
-              <Section title={t('Not handed over')} icon="alert" tone="red">
-                <View>
-                  <ShortList items={leftOut} first={LINES_AT_FIRST}>
-                    {(line) => (
-                      <LineRow key={line.assetId} label={line.label ?? t('Unknown asset')} problem={reasonOf(line)} />
-                    )}
-                  </ShortList>
-                </View>
-              </Section>
-            )}
-            <Section title={assetCount(lines.length)} icon="cube" tone="violet">
-              <View>
-                <ShortList items={lines} first={LINES_AT_FIRST}>
-                  {(line) => (
-                    <LineRow
-                      key={line.assetId}
-                      label={assetLabel(line)}
-                      detail={dotted(unitName(db, line.unitId), line.location, format.money(line.valueCents))}
-                      onPress={db.get('asset', line.assetId) && (() => nav.push('Asset', { id: line.assetId }))}
-                    />
-                  )}
-                </ShortList>
-              </View>
-            </Section>
+            <LeftOutLines title={t('Not handed over')} lines={leftOut} />
+            <AssetLines
+              lines={lines}
+              about={(line) => ({
+                detail: dotted(unitName(db, line.unitId), line.location, format.money(line.valueCents)),
+              })}
+            />
           </>
         }
       />

@@ -1,7 +1,7 @@
 import {
   assetCount,
-  assetLabel,
   commands,
+  custodianName,
   isReadyToApprove,
   isTransferLate,
   reasonOf,
@@ -15,19 +15,17 @@ import {
   type MoveRequest,
 } from '@fmm/core';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { requestBadge } from '../../components/requests/request-look';
-import { LineRow, LINES_AT_FIRST } from '../../components/transfers/LineRow';
+import { AssetLines } from '../../components/transfers/AssetLines';
 import { transferBadges } from '../../components/transfers/transfer-look';
 import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
 import { InfoRow } from '../../components/ui/InfoRow';
 import { RecordRow } from '../../components/ui/RecordRow';
-import { ShortList } from '../../components/ui/ShortList';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useApproval } from '../../hooks/requests/useApproval';
 import { useChanges } from '../../hooks/useChanges';
@@ -66,28 +64,16 @@ function WhatCameOfIt({ request: { id, note } }: { request: MoveRequest }) {
 }
 
 function AssetsAsked({ request: { lines, status, unitId, toUnitId } }: { request: MoveRequest }) {
-  const nav = useNav();
   const db = useRecords();
   return (
-    <Section title={assetCount(lines.length)} icon="cube" tone="violet">
-      <View>
-        <ShortList items={lines} first={LINES_AT_FIRST}>
-          {(line) => {
-            const asset = db.get('asset', line.assetId);
-            const problem =
-              asset && status === 'waiting' && transferObstacle(db, asset, { fromUnitId: unitId, toUnitId });
-            return (
-              <LineRow
-                key={line.assetId}
-                label={assetLabel(line)}
-                problem={problem ? t(problem) : null}
-                onPress={asset && (() => nav.push('Asset', { id: line.assetId }))}
-              />
-            );
-          }}
-        </ShortList>
-      </View>
-    </Section>
+    <AssetLines
+      lines={lines}
+      about={({ assetId }) => {
+        const asset = status === 'waiting' && db.get('asset', assetId);
+        const problem = asset && transferObstacle(db, asset, { fromUnitId: unitId, toUnitId });
+        return { problem: problem ? t(problem) : null };
+      }}
+    />
   );
 }
 
@@ -138,6 +124,12 @@ function Found({ request }: { request: MoveRequest }) {
       <Section title={t('Details')} icon="information">
         {request.lines.length > 0 && <InfoRow icon="chatbox-outline" label={t('Reason')} value={reasonOf(request)} />}
         <InfoRow icon="location-outline" label={t('Room at the destination')} value={terms.location} />
+        <InfoRow
+          icon="id-card-outline"
+          label={t('New custodian')}
+          value={terms.custodianId && custodianName(db, terms.custodianId)}
+        />
+        <InfoRow icon="calendar-outline" label={t('Date of the move')} value={format.date(terms.movedAt ?? null)} />
         <InfoRow icon="hourglass-outline" label={t('Return by')} value={format.date(terms.returnBy ?? null)} />
         <InfoRow
           icon="person-outline"

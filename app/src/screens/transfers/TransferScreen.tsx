@@ -16,19 +16,17 @@ import {
   type Transfer,
 } from '@fmm/core';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { PaperSection } from '../../components/papers/PaperSection';
+import { AssetLines } from '../../components/transfers/AssetLines';
 import { LeftOutLines } from '../../components/transfers/LeftOutLines';
-import { LineRow, LINES_AT_FIRST } from '../../components/transfers/LineRow';
 import { lineBadge, transferBadges } from '../../components/transfers/transfer-look';
 import { Badge } from '../../components/ui/Badge';
 import { Callout } from '../../components/ui/Callout';
 import { Section } from '../../components/ui/Card';
 import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
-import { ShortList } from '../../components/ui/ShortList';
 import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
 import { usePaper } from '../../hooks/papers/usePaper';
 import { answerIntent } from '../../hooks/transfers/useAnswers';
@@ -170,21 +168,13 @@ function Found({ transfer }: { transfer: Transfer }) {
         second={
           <>
             <LeftOutLines title={t('Not sent')} lines={leftOut} />
-            <Section title={assetCount(lines.length)} icon="cube" tone="violet">
-              <View>
-                <ShortList items={lines} first={LINES_AT_FIRST}>
-                  {(line) => (
-                    <LineRow
-                      key={line.assetId}
-                      label={assetLabel(line)}
-                      detail={dotted(format.money(line.valueCents), line.answer?.note)}
-                      trailing={<Badge {...lineBadge(line.state)} />}
-                      onPress={db.get('asset', line.assetId) && (() => nav.push('Asset', { id: line.assetId }))}
-                    />
-                  )}
-                </ShortList>
-              </View>
-            </Section>
+            <AssetLines
+              lines={lines}
+              about={(line) => ({
+                detail: dotted(format.money(line.valueCents), line.answer?.note),
+                trailing: <Badge {...lineBadge(line.state)} />,
+              })}
+            />
             {!desktop && <PaperSection kind="transfer" source={transfer} />}
             {!desktop && <Steps transfer={transfer} />}
           </>

@@ -1,33 +1,20 @@
-import {
-  assetCount,
-  assetLabel,
-  reasonOf,
-  reversedIds,
-  sumOf,
-  t,
-  userName,
-  writeOffTitle,
-  type WriteOff,
-} from '@fmm/core';
+import { assetCount, reasonOf, reversedIds, sumOf, t, userName, writeOffTitle, type WriteOff } from '@fmm/core';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { DetailFrame } from '../../components/frames/DetailFrame';
 import { NotFound } from '../../components/frames/NotFound';
 import { PaperSection } from '../../components/papers/PaperSection';
+import { AssetLines } from '../../components/transfers/AssetLines';
 import { LeftOutLines } from '../../components/transfers/LeftOutLines';
-import { LineRow, LINES_AT_FIRST } from '../../components/transfers/LineRow';
 import { Badge } from '../../components/ui/Badge';
 import { Section } from '../../components/ui/Card';
 import { Columns } from '../../components/ui/Columns';
 import { InfoRow } from '../../components/ui/InfoRow';
-import { ShortList } from '../../components/ui/ShortList';
 import { Timeline, type TimelineEntry } from '../../components/ui/Timeline';
 import { ReverseSheet } from '../../components/write-offs/ReverseSheet';
 import { reversedBadge, writeOffBadges } from '../../components/write-offs/write-off-look';
 import { usePaper } from '../../hooks/papers/usePaper';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useFormat } from '../../hooks/useFormat';
-import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { dotted } from '../../utils/lists';
@@ -66,7 +53,6 @@ function Steps({ writeOff: { lines, reversals, createdBy, createdAt } }: { write
 
 function Found({ writeOff }: { writeOff: WriteOff }) {
   const { id, lines } = writeOff;
-  const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
   const format = useFormat();
@@ -117,21 +103,13 @@ function Found({ writeOff }: { writeOff: WriteOff }) {
         second={
           <>
             <LeftOutLines title={t('Not written off')} lines={writeOff.leftOut} />
-            <Section title={assetCount(lines.length)} icon="cube" tone="violet">
-              <View>
-                <ShortList items={lines} first={LINES_AT_FIRST}>
-                  {(line) => (
-                    <LineRow
-                      key={line.assetId}
-                      label={assetLabel(line)}
-                      detail={dotted(line.unitName, format.money(line.valueCents))}
-                      trailing={reversed.has(line.assetId) && <Badge {...reversedBadge()} />}
-                      onPress={() => nav.push('Asset', { id: line.assetId })}
-                    />
-                  )}
-                </ShortList>
-              </View>
-            </Section>
+            <AssetLines
+              lines={lines}
+              about={(line) => ({
+                detail: dotted(line.unitName, format.money(line.valueCents)),
+                trailing: reversed.has(line.assetId) && <Badge {...reversedBadge()} />,
+              })}
+            />
           </>
         }
       />

@@ -8,6 +8,7 @@ import type { Reader } from '../../records/types';
 import { groupBy } from '../../values/collections';
 import { custodianName } from '../custody/names';
 import { unitName, userName } from '../organisation/names';
+import { leftOutTable } from './left-out-table';
 import { assetCount, type Transfer } from './model';
 import {
   answerTitle,
@@ -60,11 +61,7 @@ export function transferDocument(db: Reader, transfer: Transfer, timeZone: strin
       note,
     ]),
   };
-  const notSent: Table = {
-    title: t('Not sent'),
-    columns: [{ title: t('Asset') }, { title: t('Reason') }],
-    rows: leftOut.map((line) => [line.label ?? t('Unknown asset'), reasonOf(line)]),
-  };
+  const notSent = leftOutTable(t('Not sent'), leftOut);
   return {
     title: t('Handover: {transfer}', { transfer: transferTitle(transfer) }),
     subtitle: routeLabel(db, transfer),

@@ -1,7 +1,6 @@
 import type { PrintedDocument } from '../../documents/printed-document';
 import type { Table } from '../../documents/table';
 import { dateAndTime, longDate } from '../../language/formats';
-import { reasonOf } from '../../language/reasons';
 import { t } from '../../language/translate';
 import { seesEveryUnit } from '../../records/roles';
 import type { Actor, Reader } from '../../records/types';
@@ -9,6 +8,7 @@ import { groupBy } from '../../values/collections';
 import type { CalendarDate } from '../../values/dates';
 import { sumOf } from '../../values/money';
 import { byTitle, compareText } from '../../values/text';
+import { leftOutTable } from '../assets/left-out-table';
 import { assetCount, CONDITION_NAMES } from '../assets/model';
 import { unitName, unitsOfUser, userName } from '../organisation/names';
 import { handoverLine } from './hand-over';
@@ -47,11 +47,7 @@ function unitTables(db: Reader, lines: readonly HandoverLine[]): Table[] {
 /** The paper by which someone comes to answer for assets. */
 export function custodyDocument(db: Reader, handover: Handover, timeZone: string): PrintedDocument {
   const { receiver, giver, headOfUnitIds, lines, leftOut } = handover;
-  const notHandedOver: Table = {
-    title: t('Not handed over'),
-    columns: [{ title: t('Asset') }, { title: t('Reason') }],
-    rows: leftOut.map((line) => [line.label ?? t('Unknown asset'), reasonOf(line)]),
-  };
+  const notHandedOver = leftOutTable(t('Not handed over'), leftOut);
   return {
     title: handoverTitle(handover),
     subtitle: assetCount(lines.length),

@@ -6,6 +6,7 @@ import { reasonOf } from '../../language/reasons';
 import { t } from '../../language/translate';
 import type { Reader } from '../../records/types';
 import { sumOf } from '../../values/money';
+import { leftOutTable } from '../assets/left-out-table';
 import { assetCount, CONDITION_NAMES } from '../assets/model';
 import { userName } from '../organisation/names';
 import type { WriteOff } from './model';
@@ -46,11 +47,7 @@ function reversalTable(db: Reader, { lines, reversals }: WriteOff, timeZone: str
 /** The paper of a write-off. Its lines stay as they were, and reversals are listed after them. */
 export function writeOffDocument(db: Reader, writeOff: WriteOff, timeZone: string): PrintedDocument {
   const { date, reference, createdAt, createdBy, leftOut } = writeOff;
-  const notWrittenOff: Table = {
-    title: t('Not written off'),
-    columns: [{ title: t('Asset') }, { title: t('Reason') }],
-    rows: leftOut.map((line) => [line.label ?? t('Unknown asset'), reasonOf(line)]),
-  };
+  const notWrittenOff = leftOutTable(t('Not written off'), leftOut);
   return {
     title: writeOffTitle(writeOff),
     subtitle: longDate(date),
