@@ -8,10 +8,11 @@ import {
   type Membership,
   type User,
 } from '@fmm/core';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { object } from 'yup';
-import { PUBLIC } from '../http/authentication';
-import { badRequest, HttpError, unauthorised, validated } from '../http/errors';
+import { badRequest, HttpError, unauthorised } from '../http/errors';
+import type { Api } from '../http/route-schema';
+import { NOTHING } from '../openapi/shapes';
 import { eraseOwnAccount } from '../organisation/erase-account';
 import { mailSignInLinks } from '../organisation/link-mail';
 import { languageOf } from '../language/languages';
@@ -23,22 +24,23 @@ import { alreadyAMember, enter, noLongerOpen } from './entering';
 import { foundOrganisation, membershipAlone, membershipOf } from './membership';
 import { PHONE_RETURN_POLICY, phoneReturnPage } from './phone-return-page';
 import { lastMembership, prospectsOf } from './prospects';
+import { MEMBERSHIP, SESSION, SESSIONS } from './replies';
 import { endChosen, ownSessions, summariesOf } from './session-list';
 import { deleteSession } from './sessions';
 import { signIn } from './sign-in';
 import { memberShownBy, signInWithCode } from './sign-in-links';
 
-export const googleBody = object({
+const googleBody = object({
   idToken: field.text('idToken', 8000).required(),
   nonceSecret: field.text('nonceSecret', 200),
 });
-export const linkBody = object({ code: field.text('code', 200).required() });
-export const mailLinkBody = object({ email: emailField.required() });
-export const invitationBody = object({ orgId: field.id('orgId'), code: field.text('code', 200) });
-export const revokeBody = object({ tokenHash: field.text('tokenHash', 64).required() });
+const linkBody = object({ code: field.text('code', 200).required() });
+const mailLinkBody = object({ email: emailField.required() });
+const invitationBody = object({ orgId: field.id('orgId'), code: field.text('code', 200) });
+const revokeBody = object({ tokenHash: field.text('tokenHash', 64).required() });
 export const sessionsBody = object({ ids: field.list('ids', field.text('id', 32).required(), 1000).required() });
 
-export function accountRoutes(app: FastifyInstance, services: Services): void {
+export function accountRoutes(app: Api, services: Services): void {
   /** Every route that reaches past one membership gets its account here, and a link's session has none. */
   async function accountOf({ caller }: FastifyRequest): Promise<AccountRow> {
     const account = caller.accountId && (await readAccount(services.db, caller.accountId));
@@ -60,86 +62,148 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     return membershipOf(services, await accountOf(request), user);
   }
 
-  app.post('/auth/google', PUBLIC, async ({ body, headers }) => {
-    const { idToken, nonceSecret } = validated(googleBody, body);
-    const account = await accountFor(services, await services.identify(idToken, nonceSecret));
-    return signIn(services, account, { way: 'google', userAgent: headers['user-agent'] });
-  });
-
-  app.post('/auth/link', PUBLIC, async ({ body, headers }) =>
-    signInWithCode(services, validated(linkBody, body).code, headers['user-agent']),
+  app.post(
+    '/auth/google',
+    { schema: { summary: 'Sign in with a Google ID token', access: 'anyone', body: googleBody, reply: SESSION } },
+    async ({ body, headers }) => {
+      const { idToken, nonceSecret } = body;
+      const account = await accountFor(services, await services.identify(idToken, nonceSecret));
+      return signIn(services, account, { way: 'google', userAgent: headers['user-agent'] });
+    },
   );
 
-  app.post('/auth/mail-link', PUBLIC, async ({ body, log }) => {
-    const { email } = validated(mailLinkBody, body);
-    if (!services.settings.mail)
-      throw new HttpError(
-        409,
-        'no_mail',
-        coded('account.noMail', 'This server sends no mail. Ask an administrator for a link.'),
+  app.post(
+    '/auth/link',
+    { schema: { summary: "Sign in with a link's code", access: 'anyone', body: linkBody, reply: SESSION } },
+    async ({ body, headers }) => signInWithCode(services, body.code, headers['user-agent']),
+  );
+
+  app.post(
+    '/auth/mail-link',
+    { schema: { summary: 'Ask for a sign-in link by mail', access: 'anyone', body: mailLinkBody, reply: NOTHING } },
+    async ({ body, log }) => {
+      if (!services.settings.mail)
+        throw new HttpError(
+          409,
+          'no_mail',
+          coded('account.noMail', 'This server sends no mail. Ask an administrator for a link.'),
+        );
+      // Not awaited, so that neither the answer nor its delay tells who has an account.
+      mailSignInLinks(services, emailKey(body.email)).catch((err: unknown) =>
+        log.error({ err }, 'A link was not mailed'),
       );
-    // Not awaited, so that neither the answer nor its delay tells who has an account.
-    mailSignInLinks(services, emailKey(email)).catch((err: unknown) => log.error({ err }, 'A link was not mailed'));
-    return {};
-  });
-
-  app.get('/auth/return', PUBLIC, (request, reply) =>
-    reply
-      .type('text/html')
-      .header('content-security-policy', PHONE_RETURN_POLICY)
-      .send(inLanguage(languageOf(request), phoneReturnPage)),
+      return {};
+    },
   );
 
-  app.get('/auth/me', async (request) => {
-    const { accountId, user } = request.caller;
-    return user && !accountId
-      ? membershipAlone(services, user)
-      : membershipOf(services, await accountOf(request), user);
-  });
+  app.get(
+    '/auth/return',
+    { schema: { summary: "Pass Google's answer on to the phone app", access: 'anyone', reply: 'text/html' } },
+    (request, reply) =>
+      reply
+        .type('text/html')
+        .header('content-security-policy', PHONE_RETURN_POLICY)
+        .send(inLanguage(languageOf(request), phoneReturnPage)),
+  );
 
-  app.post('/auth/logout', async ({ caller }) => {
-    await deleteSession(services, caller.sessionHash);
-    return {};
-  });
+  app.get(
+    '/auth/me',
+    {
+      schema: { summary: 'The caller, their organisation and their invitations', access: 'session', reply: MEMBERSHIP },
+    },
+    async (request) => {
+      const { accountId, user } = request.caller;
+      return user && !accountId
+        ? membershipAlone(services, user)
+        : membershipOf(services, await accountOf(request), user);
+    },
+  );
+
+  app.post(
+    '/auth/logout',
+    { schema: { summary: 'End this session', access: 'session', reply: NOTHING } },
+    async ({ caller }) => {
+      await deleteSession(services, caller.sessionHash);
+      return {};
+    },
+  );
 
   // A device that signed out offline has forgotten its token, and keeps only this much.
-  app.post('/auth/revoke', PUBLIC, async ({ body }) => {
-    await deleteSession(services, validated(revokeBody, body).tokenHash);
-    return {};
-  });
+  app.post(
+    '/auth/revoke',
+    {
+      schema: {
+        summary: "End a session, given its token's SHA-256",
+        access: 'anyone',
+        body: revokeBody,
+        reply: NOTHING,
+      },
+    },
+    async ({ body }) => {
+      await deleteSession(services, body.tokenHash);
+      return {};
+    },
+  );
 
-  app.get('/auth/sessions', async ({ caller }) => ({
-    sessions: summariesOf(await ownSessions(services, caller), caller),
-  }));
+  app.get(
+    '/auth/sessions',
+    { schema: { summary: 'Where the caller is signed in', access: 'session', reply: SESSIONS } },
+    async ({ caller }) => ({
+      sessions: summariesOf(await ownSessions(services, caller), caller),
+    }),
+  );
 
-  app.post('/auth/sessions/end', async ({ caller, body }) => {
-    const { ids } = validated(sessionsBody, body);
-    await endChosen(services, await ownSessions(services, caller), ids);
-    return {};
-  });
+  app.post(
+    '/auth/sessions/end',
+    { schema: { summary: "End some of the caller's sessions", access: 'session', body: sessionsBody, reply: NOTHING } },
+    async ({ caller, body }) => {
+      await endChosen(services, await ownSessions(services, caller), body.ids);
+      return {};
+    },
+  );
 
-  app.post('/auth/join', async (request) => {
-    const { orgId, code } = validated(invitationBody, request.body);
-    if (!orgId && !code)
-      throw badRequest(coded('account.nothingToJoin', "Give the orgId of an invitation, or its link's code"));
-    const account = await freeAccountOf(request, code ? undefined : orgId);
-    const { open, closed } = await prospectsOf(services, account);
-    const chosen = code
-      ? await memberShownBy(services, code, account)
-      : [...open, ...closed].find((user) => user.orgId === orgId);
-    if (!chosen) throw noLongerOpen();
-    return welcome(request, await enter(services, account, chosen, request.caller.sessionHash));
-  });
+  app.post(
+    '/auth/join',
+    {
+      schema: {
+        summary: 'Accept an invitation, or reopen an organisation',
+        access: 'session',
+        body: invitationBody,
+        reply: MEMBERSHIP,
+      },
+    },
+    async (request) => {
+      const { orgId, code } = request.body;
+      if (!orgId && !code)
+        throw badRequest(coded('account.nothingToJoin', "Give the orgId of an invitation, or its link's code"));
+      const account = await freeAccountOf(request, code ? undefined : orgId);
+      const { open, closed } = await prospectsOf(services, account);
+      const chosen = code
+        ? await memberShownBy(services, code, account)
+        : [...open, ...closed].find((user) => user.orgId === orgId);
+      if (!chosen) throw noLongerOpen();
+      return welcome(request, await enter(services, account, chosen, request.caller.sessionHash));
+    },
+  );
 
-  app.post('/auth/erase', async (request) => {
-    await eraseOwnAccount(services, (await freeAccountOf(request)).id);
-    return {};
-  });
+  app.post(
+    '/auth/erase',
+    { schema: { summary: 'Delete the account of a caller who belongs nowhere', access: 'session', reply: NOTHING } },
+    async (request) => {
+      await eraseOwnAccount(services, (await freeAccountOf(request)).id);
+      return {};
+    },
+  );
 
-  app.post('/organisations', async (request) => {
-    const details = validated(newOrganisationSchema, request.body);
-    const account = await freeAccountOf(request);
-    const { user, unit } = await foundOrganisation(services, account, details, request.caller.sessionHash);
-    return { ...(await welcome(request, user)), unit };
-  });
+  app.post(
+    '/organisations',
+    {
+      schema: { summary: 'Create an organisation', access: 'session', body: newOrganisationSchema, reply: MEMBERSHIP },
+    },
+    async (request) => {
+      const account = await freeAccountOf(request);
+      const { user, unit } = await foundOrganisation(services, account, request.body, request.caller.sessionHash);
+      return { ...(await welcome(request, user)), unit };
+    },
+  );
 }

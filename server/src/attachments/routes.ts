@@ -5,31 +5,35 @@ import {
   EVERYONE_BUT_VIEWERS,
   field,
   LARGEST_FILE_BYTES,
+  ROLES,
   type UploadReply,
 } from '@fmm/core';
 import type { MultipartFile } from '@fastify/multipart';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { v7 as newId } from 'uuid';
 import { object } from 'yup';
 import { memberOf } from '../http/authentication';
 import { badRequest, HttpError, notFound, validated } from '../http/errors';
+import type { Api } from '../http/route-schema';
+import { having, named, text } from '../openapi/shapes';
 import type { Services } from '../services';
 import { FileVault } from './file-vault';
 import { NO_PARENT, storeAttachment, visibleAttachment, type ReceivedFile } from './store-attachment';
 
-export const uploadFields = object({
+const uploadFields = object({
   id: field.id('id'),
   parentType: field.choice('parentType', ATTACHMENT_PARENTS),
   parentId: field.id('parentId'),
   caption: field.text('Caption', 300),
 });
-export const downloadParams = object({ id: field.id('id').required() });
+const downloadParams = object({ id: field.id('id').required() });
+const UPLOAD = named('Upload', having({ id: text, fileKey: text, url: text }));
 
 const LIMITS = { fileSize: LARGEST_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 };
 
 // RFC 8187 reserves four characters that a URL doesn't.
-const asHeaderText = (text: string): string =>
-  encodeURIComponent(text).replace(/['()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
+const asHeaderText = (name: string): string =>
+  encodeURIComponent(name).replace(/['()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
 
 async function receive(vault: FileVault, { file, filename, mimetype }: MultipartFile): Promise<ReceivedFile> {
   const fileKey = await vault.receive(file);
@@ -61,38 +65,46 @@ async function readForm(request: FastifyRequest, vault: FileVault, form: Form): 
   }
 }
 
-export function attachmentRoutes(app: FastifyInstance, services: Services): void {
+export function attachmentRoutes(app: Api, services: Services): void {
   const vault = new FileVault(services);
   app.addHook('onReady', () => vault.sweep());
 
-  app.post('/attachments', async (request): Promise<UploadReply> => {
-    const actor = memberOf(request, EVERYONE_BUT_VIEWERS);
-    const form: Form = { fields: new Map() };
-    try {
-      await readForm(request, vault, form);
-      const { id, ...details } = validated(uploadFields, Object.fromEntries(form.fields));
-      if (!form.file) throw badRequest(coded('upload.noFile', 'A file is required'));
-      if (!id && !details.parentId) throw badRequest(NO_PARENT);
-      return await storeAttachment(services, vault, actor, { ...details, id: id ?? newId() }, form.file);
-    } finally {
-      if (form.file) await vault.drop(form.file.fileKey);
-    }
-  });
+  app.post(
+    '/attachments',
+    { schema: { summary: 'Upload a file', access: EVERYONE_BUT_VIEWERS, form: uploadFields, reply: UPLOAD } },
+    async (request): Promise<UploadReply> => {
+      const actor = memberOf(request);
+      const form: Form = { fields: new Map() };
+      try {
+        await readForm(request, vault, form);
+        const { id, ...details } = validated(uploadFields, Object.fromEntries(form.fields));
+        if (!form.file) throw badRequest(coded('upload.noFile', 'A file is required'));
+        if (!id && !details.parentId) throw badRequest(NO_PARENT);
+        return await storeAttachment(services, vault, actor, { ...details, id: id ?? newId() }, form.file);
+      } finally {
+        if (form.file) await vault.drop(form.file.fileKey);
+      }
+    },
+  );
 
-  app.get('/attachments/:id', { compress: false }, async (request, reply) => {
-    const { id } = validated(downloadParams, request.params);
-    const attachment = await visibleAttachment(services, memberOf(request), id);
-    if (!attachment.fileKey) throw notFound(coded('upload.notYet', 'The file has not been uploaded yet'));
-    const bytes = await vault.read(attachment.fileKey);
-    // Whatever the file holds, a browser only saves it and never runs it.
-    return reply
-      .headers({
-        'content-type': attachment.mime,
-        'content-length': attachment.sizeBytes,
-        'content-disposition': `attachment; filename*=UTF-8''${asHeaderText(attachmentName(attachment))}`,
-        'content-security-policy': "sandbox; default-src 'none'",
-        'x-content-type-options': 'nosniff',
-      })
-      .send(bytes);
-  });
+  app.get(
+    '/attachments/:id',
+    { schema: { summary: 'Download a file', access: ROLES, params: downloadParams, reply: '*/*' }, compress: false },
+    async (request, reply) => {
+      const { id } = request.params;
+      const attachment = await visibleAttachment(services, memberOf(request), id);
+      if (!attachment.fileKey) throw notFound(coded('upload.notYet', 'The file has not been uploaded yet'));
+      const bytes = await vault.read(attachment.fileKey);
+      // Whatever the file holds, a browser only saves it and never runs it.
+      return reply
+        .headers({
+          'content-type': attachment.mime,
+          'content-length': attachment.sizeBytes,
+          'content-disposition': `attachment; filename*=UTF-8''${asHeaderText(attachmentName(attachment))}`,
+          'content-security-policy': "sandbox; default-src 'none'",
+          'x-content-type-options': 'nosniff',
+        })
+        .send(bytes);
+    },
+  );
 }

@@ -5,18 +5,19 @@ import {
   PAST_SUBJECTS,
   phrase,
   REPORT_KINDS,
+  ROLES,
   ROWS_WANTED,
   type HistoryQuery,
   type QuestionName,
-  type Role,
 } from '@fmm/core';
-import type { FastifyInstance } from 'fastify';
-import { object, type AnyObjectSchema } from 'yup';
+import type { FastifySchema } from 'fastify';
+import { object } from 'yup';
 import { memberOf } from '../http/authentication';
-import { validated } from '../http/errors';
+import type { Api } from '../http/route-schema';
 import { languageOf } from '../language/languages';
 import type { Services } from '../services';
 import { answer } from './answer';
+import { CAMPAIGN_RESULT, COMPLIANCE, COUNT_RESULTS, PAST, PROOF, REPORT } from './replies';
 
 const ID_WITH_COMMA = 37;
 
@@ -31,18 +32,29 @@ const period = {
 const ofPlans = { template: field.text('template'), kind: field.text('kind', 300) };
 const before = field.date('before').required();
 
-/** Those without `roles` are for every member, who is given only what they may see. */
-export const HISTORY_ROUTES: Record<QuestionName, { query: AnyObjectSchema; roles?: readonly Role[] }> = {
+/** Each member is given only what they may see. */
+const SCHEMAS: Record<QuestionName, FastifySchema> = {
   record: {
-    query: object({
+    summary: "One record's whole history, or its details",
+    access: ROLES,
+    reply: PAST,
+    querystring: object({
       entity: field.choice('entity', PAST_SUBJECTS).required(),
       id: field.id('id').required(),
       with: field.choice('with', ['answers']),
     }),
   },
-  records: { query: object({ ids: field.text('ids', MOST_IDS_ASKED * ID_WITH_COMMA).required() }) },
+  records: {
+    summary: 'Records that devices may have dropped, by id',
+    access: ROLES,
+    reply: PAST,
+    querystring: object({ ids: field.text('ids', MOST_IDS_ASKED * ID_WITH_COMMA).required() }),
+  },
   orders: {
-    query: object({
+    summary: 'The latest orders closed before a day that match',
+    access: ROLES,
+    reply: PAST,
+    querystring: object({
       before,
       search: field.text('search', 300),
       status: field.text('status'),
@@ -52,12 +64,24 @@ export const HISTORY_ROUTES: Record<QuestionName, { query: AnyObjectSchema; role
       assignee: field.text('assignee'),
     }),
   },
-  locations: { query: object({ before }) },
-  counts: { query: object({}) },
-  campaign: { roles: OFFICE, query: object({ id: field.id('id').required() }) },
+  locations: {
+    summary: 'The latest odometer readings with a place before a day',
+    access: ROLES,
+    reply: PAST,
+    querystring: object({ before }),
+  },
+  counts: { summary: "Each count's result", access: ROLES, reply: COUNT_RESULTS, querystring: object({}) },
+  campaign: {
+    summary: "A campaign's combined result",
+    access: OFFICE,
+    reply: CAMPAIGN_RESULT,
+    querystring: object({ id: field.id('id').required() }),
+  },
   report: {
-    roles: OFFICE,
-    query: object({
+    summary: 'A report over any period',
+    access: OFFICE,
+    reply: REPORT,
+    querystring: object({
       kind: field.choice('kind', REPORT_KINDS).required(),
       ...period,
       unitId: field.text('unitId'),
@@ -65,8 +89,10 @@ export const HISTORY_ROUTES: Record<QuestionName, { query: AnyObjectSchema; role
     }),
   },
   compliance: {
-    roles: OFFICE,
-    query: object({
+    summary: 'Compliance over any period',
+    access: OFFICE,
+    reply: COMPLIANCE,
+    querystring: object({
       ...period,
       unit: field.text('unit'),
       person: field.text('person'),
@@ -74,15 +100,19 @@ export const HISTORY_ROUTES: Record<QuestionName, { query: AnyObjectSchema; role
       contract: field.text('contract'),
     }),
   },
-  proof: { roles: OFFICE, query: object({ ...period, unit: field.id('unit').required(), ...ofPlans }) },
+  proof: {
+    summary: "A building's proof of maintenance over any period",
+    access: OFFICE,
+    reply: PROOF,
+    querystring: object({ ...period, unit: field.id('unit').required(), ...ofPlans }),
+  },
 };
 
-export function historyRoutes(app: FastifyInstance, services: Services): void {
-  for (const name of Object.keys(HISTORY_ROUTES) as QuestionName[]) {
-    const { query: schema, roles } = HISTORY_ROUTES[name];
-    app.get(`/history/${name}`, async (request, reply) => {
-      const actor = memberOf(request, roles);
-      const query = validated(schema, request.query) as HistoryQuery<QuestionName>;
+export function historyRoutes(app: Api, services: Services): void {
+  for (const name of Object.keys(SCHEMAS) as QuestionName[]) {
+    app.get(`/history/${name}`, { schema: SCHEMAS[name] }, async (request, reply) => {
+      const actor = memberOf(request);
+      const query = request.query as HistoryQuery<QuestionName>;
       const text = await answer(services, { name, query, actor, locale: languageOf(request).locale });
       return reply.type('application/json; charset=utf-8').send(text);
     });

@@ -9,26 +9,25 @@ declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller;
   }
-  interface FastifyContextConfig {
-    /** Every other route needs a session. */
-    public?: boolean;
-  }
 }
 
-export const PUBLIC = { config: { public: true } };
-
-export function requireSessions(app: FastifyInstance, services: Services, countRequest: CountRequest): void {
+/** Lets in only those whom a route's `access` names. */
+export function checkAccess(app: FastifyInstance, services: Services, countRequest: CountRequest): void {
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     try {
-      if (request.routeOptions.config.public) return;
+      if (request.routeOptions.schema?.access === 'anyone') return;
       const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
       if (!token) throw unauthorised(coded('session.none', 'Please sign in'));
       request.caller = await callerFor(services, token);
     } finally {
       await countRequest(request);
     }
+  });
+  app.addHook('preValidation', async (request) => {
+    const access = request.routeOptions.schema?.access;
+    if (typeof access === 'object') memberOf(request, access);
   });
 }
 

@@ -2,15 +2,17 @@ import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import type { ServerInfo } from '@fmm/core';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { SERVER_INFO } from '../accounts/replies';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { requireSameFormat } from '../sync/format-check';
-import { PUBLIC, requireSessions } from './authentication';
+import { checkAccess } from './authentication';
 import { BodiesInHand } from './bodies-in-hand';
 import { readCertificate } from './certificate';
 import { replyWithError } from './errors';
 import { parseJsonBodies } from './json-body';
 import { FORM_LIMITS, limitRequestRate, limitStreams, LONGEST_REQUEST_MS, MOST_BODY_BYTES } from './limits';
+import { checkRequestsWithYup } from './route-schema';
 import { routes } from './routes';
 import { addSecurityHeaders } from './security-headers';
 import { finishRequestsOnClose } from './shutdown';
@@ -65,12 +67,17 @@ export async function buildApp(
       globalDecompression: false,
     });
     await api.register(multipart, { limits: FORM_LIMITS });
-    requireSessions(api, services, await limitRequestRate(api, settings));
+    checkAccess(api, services, await limitRequestRate(api, settings));
     requireSameFormat(api);
     limitStreams(api, settings);
     bodies.watch(api);
-    api.get('/auth/options', PUBLIC, async () => serverInfo(settings, demoUsers));
+    checkRequestsWithYup(api);
     for (const addRoutes of routes) addRoutes(api, services);
+    api.get(
+      '/auth/options',
+      { schema: { summary: 'What the app needs to know before sign-in', access: 'anyone', reply: SERVER_INFO } },
+      async () => serverInfo(settings, demoUsers),
+    );
   });
   await serveWebApp(app, webRoot);
   return app;

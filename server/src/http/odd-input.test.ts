@@ -5,9 +5,9 @@ import { sampleData } from '../demo/sample-data';
 import { foundSampleTown } from '../demo/sample-town';
 import { jobs } from '../jobs';
 import { jsonSchemaOf } from '../openapi/json-schema';
-import { describeRoutes } from '../openapi/route-table';
 import { COULD_NOT_APPLY } from '../sync/run-batch';
 import { newId, sampleFiles, startStandIn, TestClient, uploadForm } from '../testing';
+import { routesIn, servedDescription } from '../testing/described-routes';
 import { OddInput } from '../testing/odd-input';
 
 const SEED = Number(process.env.TEST_SEED ?? 1);
@@ -90,7 +90,7 @@ function oddRequest({ path, query, json, form }) {
   };
 }
 
-const routes = Object.entries(describeRoutes()).filter(([route]) => route !== 'GET /events');
+const routes = routesIn(await servedDescription()).filter(([route]) => route !== 'GET /events');
 
 test.each(routes)('%s answers malformed input with a clear error', async (route, described) => {
   const caller = () => {

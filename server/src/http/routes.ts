@@ -1,4 +1,3 @@
-import type { FastifyInstance } from 'fastify';
 import { accountRoutes } from '../accounts/routes';
 import { attachmentRoutes } from '../attachments/routes';
 import { calendarRoutes } from '../calendar/routes';
@@ -9,9 +8,11 @@ import { organisationRoutes } from '../organisation/routes';
 import { spreadsheetRoutes } from '../spreadsheets/routes';
 import type { Services } from '../services';
 import { syncRoutes } from '../sync/routes';
+import type { Api } from './route-schema';
 
-/** Each area's routes. They need a session unless they are marked `PUBLIC`. */
-export const routes: ((app: FastifyInstance, services: Services) => void)[] = [
+/** Each area's routes. The description comes first, to hear of all the others. */
+export const routes: ((app: Api, services: Services) => void)[] = [
+  openApiRoutes,
   accountRoutes,
   syncRoutes,
   attachmentRoutes,
@@ -20,5 +21,4 @@ export const routes: ((app: FastifyInstance, services: Services) => void)[] = [
   historyRoutes,
   organisationRoutes,
   operationRoutes,
-  openApiRoutes,
 ];

@@ -1,9 +1,18 @@
 import { commands, type Command } from '@fmm/core';
+import type { FastifySchema } from 'fastify';
+import { isSchema, type Schema } from 'yup';
 import { version } from '../../../package.json';
 import { opSchema } from '../sync/incoming-ops';
 import { jsonSchemaOf, ref, type JsonSchema } from './json-schema';
-import { REPLIES } from './replies';
-import { describeRoutes, type DescribedRoute } from './route-table';
+import { having, named, text } from './shapes';
+
+export interface DescribedRoute {
+  method: string;
+  url: string;
+  schema: FastifySchema;
+}
+
+const ERROR = named('Error', having({ error: having({ code: text, message: text }) }));
 
 const asJson = (schema: JsonSchema) => ({ 'application/json': { schema } });
 
@@ -35,7 +44,10 @@ function opSchemas(): Record<string, JsonSchema> {
 const parametersIn = (place: 'path' | 'query', { properties = {}, required = [] }: JsonSchema = {}) =>
   Object.entries(properties).map(([name, schema]) => ({ name, in: place, required: required.includes(name), schema }));
 
-function operationFor({ summary, open, path, query, json, form, gives }: DescribedRoute) {
+function operationFor({ summary, description, access, reply, ...parts }: FastifySchema) {
+  const [path, query, json, form] = [parts.params, parts.querystring, parts.body, parts.form].map((part) =>
+    isSchema(part) ? jsonSchemaOf(part as Schema) : undefined,
+  );
   const file = { type: 'string', contentMediaType: 'application/octet-stream' };
   const multipart = form && {
     'multipart/form-data': { schema: { ...form, properties: { ...form.properties, file }, required: ['file'] } },
@@ -43,7 +55,8 @@ function operationFor({ summary, open, path, query, json, form, gives }: Describ
   const content = json ? asJson(json) : multipart;
   return {
     summary,
-    ...(open && { security: [] }),
+    description,
+    ...(access === 'anyone' && { security: [] }),
     parameters: [
       ...parametersIn('path', path),
       ...parametersIn('query', query),
@@ -51,28 +64,38 @@ function operationFor({ summary, open, path, query, json, form, gives }: Describ
     ],
     ...(content && { requestBody: { required: true, content } }),
     responses: {
-      200: { description: 'Done', content: gives.includes('/') ? { [gives]: {} } : asJson(ref(gives)) },
-      default: { description: 'Refused or failed. The message is fit to show.', content: asJson(ref('Error')) },
+      200: { description: 'Done', content: typeof reply === 'string' ? { [reply]: {} } : asJson(reply) },
+      default: { description: 'Refused or failed. The message is fit to show.', content: asJson(ERROR) },
     },
   };
 }
 
-export function openApiDocument() {
+/** A copy in which each `named` schema is a reference. The schemas themselves go into `found`. */
+function withReferences(value: unknown, found: Record<string, unknown>): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map((each) => withReferences(each, found));
+  const { $id: name, ...rest } = value as JsonSchema;
+  const copy = Object.fromEntries(Object.entries(rest).map(([key, each]) => [key, withReferences(each, found)]));
+  if (typeof name !== 'string') return copy;
+  found[name] = copy;
+  return ref(name);
+}
+
+export function openApiDocument(routes: DescribedRoute[]) {
   const paths: Record<string, Record<string, object>> = {};
-  for (const [route, described] of Object.entries(describeRoutes())) {
-    const [method, path] = route.split(' ') as [string, string];
-    (paths[path] ??= {})[method.toLowerCase()] = operationFor(described);
-  }
+  for (const { method, url, schema } of routes)
+    (paths[url.replace(/:(\w+)/g, '{$1}')] ??= {})[method.toLowerCase()] = operationFor(schema);
   const ops = opSchemas();
+  const schemas = { Envelope: jsonSchemaOf(opSchema), Op: { oneOf: Object.keys(ops).map(ref) }, ...ops };
   return {
     openapi: '3.1.0',
     info: { title: 'Facility Maintenance Management', version },
     security: [{ session: [] }],
-    paths,
+    paths: withReferences(paths, schemas),
     components: {
       parameters: { language: LANGUAGE },
       securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
-      schemas: { ...REPLIES, Envelope: jsonSchemaOf(opSchema), Op: { oneOf: Object.keys(ops).map(ref) }, ...ops },
+      schemas,
     },
   };
 }

@@ -3,14 +3,14 @@ import { Validator } from '@seriousme/openapi-schema-validator';
 import Ajv from 'ajv/dist/2020';
 import { expect, onTestFinished, test } from 'vitest';
 import { foundTestTown, newId, sampleFiles, startStandIn, uploadForm } from '../testing';
-import { describeRoutes } from './route-table';
+import { routesIn } from '../testing/described-routes';
 
 async function described() {
-  const served = {};
+  const served = [];
   const server = await startStandIn({
     prepare: (app) =>
-      app.addHook('onRoute', ({ method, url, config }) => {
-        if (method !== 'HEAD') served[`${method} ${url.replace(/:(\w+)/g, '{$1}')}`] = config?.public;
+      app.addHook('onRoute', ({ method, url }) => {
+        if (method !== 'HEAD') served.push(`${method} ${url.replace(/:(\w+)/g, '{$1}')}`);
       }),
   });
   onTestFinished(server.stop);
@@ -20,11 +20,14 @@ async function described() {
   return { server, served, document, faultsIn };
 }
 
-test('the description is valid OpenAPI, and has every route and which of them need a session', async () => {
+test('the description is valid OpenAPI, and has every route', async () => {
   const { served, document } = await described();
   expect(await new Validator().validate(document)).toEqual({ valid: true });
-  const routes = Object.entries(describeRoutes()).map(([route, { open }]) => [route, open]);
-  expect(Object.fromEntries(routes)).toStrictEqual(served);
+  expect(
+    routesIn(document)
+      .map(([route]) => route)
+      .sort(),
+  ).toEqual(served.sort());
 });
 
 test('it accepts and refuses the ops that the server does', async () => {
@@ -43,7 +46,7 @@ test('it accepts and refuses the ops that the server does', async () => {
 });
 
 test('the replies are as it says', async () => {
-  const { server, faultsIn } = await described();
+  const { server, document, faultsIn } = await described();
   const { admin, unitA } = await foundTestTown(server);
   const parentId = await admin.add('asset', { tag: 'T1', name: 'Desk', unitId: unitA });
   const register = uploadForm({}, 'list.csv', 'Tag,Name,Unit\nT2,Chair,Unit C\n,Lamp,Unit A\n');
@@ -64,10 +67,10 @@ test('the replies are as it says', async () => {
   const campaignId = await admin.add('campaign', { name: 'Inventory', unitIds: [unitA] });
   const queryOf = (route) =>
     route.endsWith('/campaign') ? `?id=${campaignId}` : route.includes('/history/') ? past : '';
-  for (const [route, { gives }] of Object.entries(describeRoutes())) {
-    if (gives.includes('/') || !(route.startsWith('GET') || route in bodies)) continue;
+  for (const [route, { reply }] of routesIn(document)) {
+    if (!reply?.$ref || !(route.startsWith('GET') || route in bodies)) continue;
     const path = route.split(' ')[1].replace('{id}', invited) + queryOf(route);
-    expect(faultsIn(gives, await admin.json(path, bodies[route])), route).toBeNull();
+    expect(faultsIn(reply.$ref.split('/').at(-1), await admin.json(path, bodies[route])), route).toBeNull();
   }
   expect(faultsIn('Error', await (await admin.request('/auth/link', {})).json())).toBeNull();
 });

@@ -1,29 +1,46 @@
 import { ADMINS } from '@fmm/core';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { organisationOf } from '../accounts/membership';
 import { memberOf } from '../http/authentication';
-import { validated } from '../http/errors';
+import type { Api } from '../http/route-schema';
 import { languageOf } from '../language/languages';
 import type { Services } from '../services';
 import { readApart } from '../spreadsheets/read-apart';
-import { uploadedSheet } from '../spreadsheets/upload';
+import { sheetForm, uploadedSheet } from '../spreadsheets/upload';
 import { accessRoutes } from './access-routes';
 import { auditQuery, readAudit } from './audit-log';
 import { inviteList } from './invite-list';
+import { AUDIT_PAGE, PEOPLE_IMPORT } from './replies';
 
-export function organisationRoutes(app: FastifyInstance, services: Services): void {
-  app.get('/audit', async (request) => {
-    const { orgId } = memberOf(request, ADMINS);
-    const given = Object.entries(request.query as object).filter(([, value]) => value !== '');
-    return readAudit(services, await organisationOf(services, orgId), validated(auditQuery, Object.fromEntries(given)));
-  });
+async function dropEmptyFilters(request: FastifyRequest): Promise<void> {
+  request.query = Object.fromEntries(Object.entries(request.query as object).filter(([, value]) => value !== ''));
+}
 
-  app.post('/imports/people', async (request) => {
-    const admin = memberOf(request, ADMINS);
-    const { bytes, options } = await uploadedSheet(request);
-    const list = await readApart({ bytes, kind: 'people', options, language: languageOf(request) });
-    return inviteList(services, admin, list, options);
-  });
+export function organisationRoutes(app: Api, services: Services): void {
+  app.get(
+    '/audit',
+    {
+      schema: { summary: 'The audit log, newest first', access: ADMINS, querystring: auditQuery, reply: AUDIT_PAGE },
+      preValidation: dropEmptyFilters,
+    },
+    async (request) => {
+      const { orgId } = memberOf(request);
+      return readAudit(services, await organisationOf(services, orgId), request.query);
+    },
+  );
+
+  app.post(
+    '/imports/people',
+    {
+      schema: { summary: 'Preview or invite a list of people', access: ADMINS, form: sheetForm, reply: PEOPLE_IMPORT },
+    },
+    async (request) => {
+      const admin = memberOf(request);
+      const { bytes, options } = await uploadedSheet(request);
+      const list = await readApart({ bytes, kind: 'people', options, language: languageOf(request) });
+      return inviteList(services, admin, list, options);
+    },
+  );
 
   accessRoutes(app, services);
 }

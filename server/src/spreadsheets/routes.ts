@@ -1,36 +1,51 @@
 import { MANAGERS, ownHeadingsOf, planAssetImport, planEquipmentImport, type ImportKind } from '@fmm/core';
-import type { FastifyInstance } from 'fastify';
 import { memberOf } from '../http/authentication';
+import type { Api } from '../http/route-schema';
 import { everyLanguage, languageOf } from '../language/languages';
 import type { Services } from '../services';
 import { answerWithProgress } from './progress-lines';
 import { readApart } from './read-apart';
 import { readAsAnswered } from './read-as-answered';
+import { EXTRACTION, IMPORT } from './replies';
 import { runImport, type ImportJob } from './run-import';
-import { uploadedSheet } from './upload';
+import { sheetForm, uploadedSheet } from './upload';
 
-const IMPORTS: [ImportKind, ImportJob['planner']][] = [
-  ['assets', planAssetImport],
-  ['equipment', planEquipmentImport],
+const IMPORTS: [ImportKind, ImportJob['planner'], summary: string][] = [
+  ['assets', planAssetImport, 'Preview or import an asset register'],
+  ['equipment', planEquipmentImport, 'Preview or import an equipment list'],
 ];
 
-export function spreadsheetRoutes(app: FastifyInstance, services: Services): void {
-  for (const [kind, planner] of IMPORTS) {
-    app.post(`/imports/${kind}`, async (request, reply) => {
-      const actor = memberOf(request, MANAGERS);
-      const { bytes, options } = await uploadedSheet(request);
-      return answerWithProgress(request, reply, async (tell) => {
-        tell({ stage: 'reading', done: 0, total: 0 });
-        const [language, languages] = [languageOf(request), everyLanguage()];
-        const job = { bytes, kind, options, language, ownHeadings: ownHeadingsOf(kind, languages) };
-        const answered = await readAsAnswered(services, actor.orgId, job);
-        return runImport(services, { actor, kind, ...answered, language, languages, planner, tell });
-      });
-    });
+export function spreadsheetRoutes(app: Api, services: Services): void {
+  for (const [kind, planner, summary] of IMPORTS) {
+    app.post(
+      `/imports/${kind}`,
+      { schema: { summary, access: MANAGERS, form: sheetForm, reply: IMPORT } },
+      async (request, reply) => {
+        const actor = memberOf(request);
+        const { bytes, options } = await uploadedSheet(request);
+        return answerWithProgress(request, reply, async (tell) => {
+          tell({ stage: 'reading', done: 0, total: 0 });
+          const [language, languages] = [languageOf(request), everyLanguage()];
+          const job = { bytes, kind, options, language, ownHeadings: ownHeadingsOf(kind, languages) };
+          const answered = await readAsAnswered(services, actor.orgId, job);
+          return runImport(services, { actor, kind, ...answered, language, languages, planner, tell });
+        });
+      },
+    );
   }
 
-  app.post('/budgets/extract', async (request) => {
-    memberOf(request, MANAGERS);
-    return readApart({ ...(await uploadedSheet(request)), kind: 'budget', language: languageOf(request) });
-  });
+  app.post(
+    '/budgets/extract',
+    {
+      schema: {
+        summary: "Read a budget's lines from a spreadsheet",
+        access: MANAGERS,
+        form: sheetForm,
+        reply: EXTRACTION,
+      },
+    },
+    async (request) => {
+      return readApart({ ...(await uploadedSheet(request)), kind: 'budget', language: languageOf(request) });
+    },
+  );
 }

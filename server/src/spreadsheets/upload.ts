@@ -10,7 +10,7 @@ import {
   type SheetOptions,
 } from '@fmm/core';
 import type { FastifyRequest } from 'fastify';
-import { mixed } from 'yup';
+import { mixed, object } from 'yup';
 import { badRequest, HttpError, validated } from '../http/errors';
 
 /** An object whose keys are the caller's own words. */
@@ -57,6 +57,9 @@ export const optionsSchema = field.shape({
   dateOrder: field.choice('dateOrder', ['dmy', 'mdy'] as const),
   decimalMark: field.choice('decimalMark', ['.', ','] as const),
 });
+
+/** The `form` of a route that reads it with `uploadedSheet`. */
+export const sheetForm = object({ options: optionsSchema });
 
 function optionsIn(sent: unknown): SheetOptions {
   let parsed = sent;

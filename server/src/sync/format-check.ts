@@ -19,8 +19,8 @@ export function appFormatOf({ headers, query }: FastifyRequest): number | undefi
 /** Turns away an app of another format, whose copy our records would damage. It may still sign in and out. */
 export function requireSameFormat(app: FastifyInstance): void {
   app.addHook('onRequest', async (request) => {
-    const { config, url } = request.routeOptions;
-    if (config.public || url?.startsWith('/auth/')) return;
+    const { schema, url } = request.routeOptions;
+    if (schema?.access === 'anyone' || url?.startsWith('/auth/')) return;
     const format = appFormatOf(request);
     const outdated = format !== undefined && whoIsOutdated(format, FORMAT);
     if (outdated) throw new HttpError(409, outdated, format === 1 ? HOW_TO_UPDATE : OUTDATED[outdated]);

@@ -11,9 +11,9 @@ import {
   type OpResult,
 } from '@fmm/core';
 import { Ajv } from 'ajv';
+import type { FastifyRequest } from 'fastify';
 import { mixed, object, type InferType } from 'yup';
-import { validated } from '../http/errors';
-import { jsonSchemaOf } from '../openapi/json-schema';
+import { jsonSchemaOf, ref } from '../openapi/json-schema';
 import { letOthersIn } from '../workload/pace';
 import { refusal } from './answers';
 import type { DatedOp } from './run-batch';
@@ -44,9 +44,23 @@ export const opSchema = object({
 
 export const batchSchema = object({
   // Each op is checked by itself, so that a bad one doesn't stop the others.
-  ops: field.list('ops', mixed().nullable(), MAX_OPS_IN_BATCH).required(),
+  ops: field
+    .list(
+      'ops',
+      mixed()
+        .nullable()
+        .meta({ jsonSchema: ref('Op') }),
+      MAX_OPS_IN_BATCH,
+    )
+    .required(),
   sentAt: instant('sentAt').nullable(),
 });
+
+/** Yup looks at every entry even of a list that is too long, so it gets only enough to refuse. */
+export async function cutOverlongBatch(request: FastifyRequest): Promise<void> {
+  const ops = (request.body as { ops?: unknown } | undefined)?.ops;
+  if (Array.isArray(ops) && ops.length > MAX_OPS_IN_BATCH) request.body = { ops: ops.slice(0, MAX_OPS_IN_BATCH + 1) };
+}
 
 // Yup takes as long over an envelope as the rules over its op. Compiled, the same schema passes a sound one at once.
 const isSound = new Ajv({ formats: { 'date-time': isInstant }, allowUnionTypes: true }).compile(jsonSchemaOf(opSchema));
@@ -68,11 +82,10 @@ function readOp(sent: unknown, sentAt: Instant | null | undefined, now: Instant)
 }
 
 /** Each op of a request's body, or the answer to one whose envelope is wrong. */
-export async function readBatch(body: unknown, now: Instant): Promise<(DatedOp | OpResult)[]> {
-  // Yup looks at every entry even of a list that is too long.
-  const sent = (body as { ops?: unknown } | undefined)?.ops;
-  const isTooLong = Array.isArray(sent) && sent.length > MAX_OPS_IN_BATCH;
-  const { ops, sentAt } = validated(batchSchema, isTooLong ? { ops: sent.slice(0, MAX_OPS_IN_BATCH + 1) } : body);
+export async function readBatch(
+  { ops, sentAt }: InferType<typeof batchSchema>,
+  now: Instant,
+): Promise<(DatedOp | OpResult)[]> {
   const incoming = [];
   for (const op of ops) {
     await letOthersIn();

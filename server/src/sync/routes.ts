@@ -1,15 +1,15 @@
-import { field, type OpResult, type PushReply } from '@fmm/core';
-import type { FastifyInstance } from 'fastify';
+import { field, ROLES, type OpResult, type PushReply } from '@fmm/core';
 import { object } from 'yup';
 import { memberOf } from '../http/authentication';
-import { validated } from '../http/errors';
+import type { Api } from '../http/route-schema';
 import { languageOf } from '../language/languages';
 import type { Services } from '../services';
 import { readCounter } from './counter';
 import { appFormatOf } from './format-check';
-import { readBatch } from './incoming-ops';
+import { batchSchema, cutOverlongBatch, readBatch } from './incoming-ops';
 import { nameLastChanges } from './last-changes';
 import { pushOps } from './push-ops';
+import { PAGE, RESULTS } from './replies';
 import { resultsIn } from './result-words';
 import { pageBytes } from './serve-page';
 
@@ -17,53 +17,76 @@ const HEARTBEAT_MS = 20_000;
 // A device that stops reading is dropped before its events fill the server's memory.
 const MOST_UNREAD_BYTES = 2_000_000;
 
-export const pageQuery = object({ since: field.text('since', 200), form: field.choice('form', ['packed']) });
+const pageQuery = object({ since: field.text('since', 200), form: field.choice('form', ['packed']) });
 
-export function syncRoutes(app: FastifyInstance, services: Services): void {
-  app.get('/sync', async (request, reply) => {
-    const { since, form } = validated(pageQuery, request.query);
-    const inBlocks = form === 'packed';
-    const bytes = await pageBytes(services, { actor: memberOf(request), since: since || null, inBlocks });
-    return reply.type(`${inBlocks ? 'text/plain' : 'application/json'}; charset=utf-8`).send(bytes);
-  });
+export function syncRoutes(app: Api, services: Services): void {
+  app.get(
+    '/sync',
+    { schema: { summary: 'The next page of records and changes', access: ROLES, querystring: pageQuery, reply: PAGE } },
+    async (request, reply) => {
+      const { since, form } = request.query;
+      const inBlocks = form === 'packed';
+      const bytes = await pageBytes(services, { actor: memberOf(request), since: since || null, inBlocks });
+      return reply.type(`${inBlocks ? 'text/plain' : 'application/json'}; charset=utf-8`).send(bytes);
+    },
+  );
 
-  app.post('/sync/ops', { bodyLimit: 16_000_000 }, async (request): Promise<PushReply> => {
-    const author = memberOf(request);
-    const serverTime = services.now();
-    const incoming = await readBatch(request.body, serverTime);
-    const dated = incoming.filter((each) => 'op' in each);
-    const fromApp = appFormatOf(request) !== undefined;
-    const answers = await pushOps(services, author, dated, { fromApp });
-    if (fromApp) await nameLastChanges(services, author, dated, answers);
-    const { epoch, position } = await readCounter(services, author.orgId);
-    let answered = 0;
-    const results = incoming.map((each) => ('op' in each ? (answers[answered++] as OpResult) : each));
-    return { results: resultsIn(languageOf(request), results), epoch, position, serverTime };
-  });
+  app.post(
+    '/sync/ops',
+    {
+      schema: { summary: 'Make changes, in order', access: ROLES, body: batchSchema, reply: RESULTS },
+      bodyLimit: 16_000_000,
+      preValidation: cutOverlongBatch,
+    },
+    async (request): Promise<PushReply> => {
+      const author = memberOf(request);
+      const serverTime = services.now();
+      const incoming = await readBatch(request.body, serverTime);
+      const dated = incoming.filter((each) => 'op' in each);
+      const fromApp = appFormatOf(request) !== undefined;
+      const answers = await pushOps(services, author, dated, { fromApp });
+      if (fromApp) await nameLastChanges(services, author, dated, answers);
+      const { epoch, position } = await readCounter(services, author.orgId);
+      let answered = 0;
+      const results = incoming.map((each) => ('op' in each ? (answers[answered++] as OpResult) : each));
+      return { results: resultsIn(languageOf(request), results), epoch, position, serverTime };
+    },
+  );
 
-  app.get('/events', { exposeHeadRoute: false }, (request, reply) => {
-    const actor = memberOf(request);
-    const stream = reply.hijack().raw;
-    if (stream.destroyed) return;
-    stream.writeHead(200, {
-      'content-type': 'text/event-stream',
-      'cache-control': 'no-store',
-      'x-accel-buffering': 'no',
-    });
-    const write = (text: string) => {
-      if (stream.writableLength > MOST_UNREAD_BYTES) stream.destroy();
-      else if (!stream.writableEnded) stream.write(text);
-    };
-    const heartbeat = setInterval(() => write(': alive\n\n'), HEARTBEAT_MS);
-    const leave = services.feed.join({
-      actor,
-      sessionHash: request.caller.sessionHash,
-      send: (event, data) => write(`event: ${event}\ndata: ${data}\n\n`),
-      close: () => stream.end(),
-    });
-    stream.on('close', () => {
-      clearInterval(heartbeat);
-      leave();
-    });
-  });
+  app.get(
+    '/events',
+    {
+      schema: {
+        summary: 'A "change" event after each commit that the caller may see',
+        access: ROLES,
+        reply: 'text/event-stream',
+      },
+      exposeHeadRoute: false,
+    },
+    (request, reply) => {
+      const actor = memberOf(request);
+      const stream = reply.hijack().raw;
+      if (stream.destroyed) return;
+      stream.writeHead(200, {
+        'content-type': 'text/event-stream',
+        'cache-control': 'no-store',
+        'x-accel-buffering': 'no',
+      });
+      const write = (text: string) => {
+        if (stream.writableLength > MOST_UNREAD_BYTES) stream.destroy();
+        else if (!stream.writableEnded) stream.write(text);
+      };
+      const heartbeat = setInterval(() => write(': alive\n\n'), HEARTBEAT_MS);
+      const leave = services.feed.join({
+        actor,
+        sessionHash: request.caller.sessionHash,
+        send: (event, data) => write(`event: ${event}\ndata: ${data}\n\n`),
+        close: () => stream.end(),
+      });
+      stream.on('close', () => {
+        clearInterval(heartbeat);
+        leave();
+      });
+    },
+  );
 }

@@ -1,0 +1,27 @@
+import type { JsonSchema } from './json-schema';
+
+type Fields = Record<string, JsonSchema>;
+
+export const text = { type: 'string' };
+export const whole = { type: 'integer' };
+export const number = { type: 'number' };
+export const flag = { type: 'boolean' };
+export const anyObject = { type: 'object' };
+export const instant = { type: 'string', format: 'date-time' };
+
+export const orNull = (schema: JsonSchema): JsonSchema => ({ anyOf: [schema, { type: 'null' }] });
+export const listOf = (items: JsonSchema): JsonSchema => ({ type: 'array', items });
+export const mapOf = (values: JsonSchema): JsonSchema => ({ type: 'object', additionalProperties: values });
+
+export const having = (always: Fields, sometimes: Fields = {}): JsonSchema => ({
+  type: 'object',
+  required: Object.keys(always),
+  properties: { ...always, ...sometimes },
+});
+
+export const meaning = (schema: JsonSchema, description: string): JsonSchema => ({ ...schema, description });
+
+/** The description lists it once, under this name, and refers to it wherever it is used. */
+export const named = (name: string, schema: JsonSchema): JsonSchema => ({ $id: name, ...schema });
+
+export const NOTHING = named('Nothing', anyObject);
