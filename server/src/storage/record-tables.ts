@@ -166,6 +166,11 @@ export class RecordTables {
     return this.toRecords(entity, rows);
   }
 
+  /** The size of a row that holds no text. */
+  leastSizeOf(entity: Entity): number {
+    return this.layouts[entity].columns.length * CHARACTERS_IN_A_FIELD;
+  }
+
   /** About how many characters a row has, without its checklist. */
   sizeOf(entity: Entity): RawBuilder<number> {
     const { columns, json } = this.layouts[entity];
@@ -173,7 +178,7 @@ export class RecordTables {
       .filter(({ name, dataType }) => /^(text|json)/i.test(dataType) && !/^id$|Id$|At$|By$|On$/.test(name))
       .map(({ name }) => (json.includes(name) ? sql`cast(${sql.id(name)} as text)` : sql.id(name)))
       .map((text) => sql`coalesce(octet_length(${text}), 0)`);
-    return sql`(${sql.join([sql.lit(columns.length * CHARACTERS_IN_A_FIELD), ...lengths], sql` + `)})`;
+    return sql`(${sql.join([sql.lit(this.leastSizeOf(entity)), ...lengths], sql` + `)})`;
   }
 
   checklistIdOf(entity: Entity): RawBuilder<unknown> {

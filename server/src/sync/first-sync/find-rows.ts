@@ -1,4 +1,4 @@
-import type { Actor, Horizon } from '@fmm/core';
+import { recordsOfColumns, type Actor, type Horizon } from '@fmm/core';
 import { sql } from 'kysely';
 import { checklistSizes } from '../../storage/checklists';
 import type { Database } from '../../storage/database';
@@ -60,11 +60,18 @@ export async function rowsOf(reading: Reading, part: Part, after: number, most: 
   const start = own || after > 0 ? after : await startOf(reading, part);
   const size = sends === 'rows' ? tables.sizeOf(entity) : sql`0`;
   const checklist = sends === 'rows' ? tables.checklistIdOf(entity) : sql`null`;
-  const { rows } = await sql<Row & { checklist: string | null }>`
-    select id, seq, ${size} as size, ${checklist} as checklist from ${sql.id(entity)}
+  const found = sql`select id, seq, ${size} as size, ${checklist} as checklist from ${sql.id(entity)}
     where ${sql.id('orgId')} = ${actor.orgId} and seq > ${start}
       and ${allOf(own ?? allOf(), where, inUnitsOf(engine, actor, entity))}
-    order by seq limit ${sql.lit(most)}`.execute(db);
+    order by seq limit ${sql.lit(most)}`;
+  // Lists are several times quicker to read than rows.
+  const lists = await db
+    .selectFrom(sql`(${found})`.as('found'))
+    .select(['id', 'seq', 'size', 'checklist'].map((field) => engine.jsonList(field, 'plain').as(field)))
+    .executeTakeFirstOrThrow();
+  const columns = Object.entries(lists).map(([field, list]) => [field, JSON.parse(list as string) as unknown[] | null]);
+  const rows = recordsOfColumns(Object.fromEntries(columns)) as unknown as (Row & { checklist: string | null })[];
+  rows.sort((a, b) => a.seq - b.seq);
 
   // A block lists each checklist once.
   const sizes = await checklistSizes(

@@ -34,7 +34,8 @@ export interface Stretch {
 export async function readPart(reading: Reading, part: Part, after: number, room: number): Promise<Stretch> {
   const { entity, sends } = part;
   const bringsDetails = sends === 'needs' || (sends !== 'rows' && sends.includes('details'));
-  const most = Math.ceil(room / (bringsDetails ? (RECORDS_WITH[entity] ?? 1) : 1));
+  const ownBulk = sends === 'rows' ? reading.database.tables.leastSizeOf(entity) / PLAIN_RECORD : 1;
+  const most = Math.ceil(room / (bringsDetails ? (RECORDS_WITH[entity] ?? 1) : Math.max(1, ownBulk)));
   const found = await rowsOf(reading, part, after, most);
   let left = room * PLAIN_RECORD;
   const rows = found.filter(({ size }, at) => (left -= size) >= 0 || at === 0);
