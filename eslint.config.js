@@ -18,6 +18,12 @@ const EVERY_RECORD = {
   message: 'Ask a named query in core, not for every record.',
 };
 
+const LOOSE_SPACE = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|Heading|Callout)$/]) > JSXExpressionContainer > Literal',
+  message: 'A phone takes text, even a space, only inside a Text.',
+};
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'app/android', 'app/ios']),
   { files: ['app/**'], extends: [expo] },
@@ -61,7 +67,7 @@ export default defineConfig([
   {
     files: ['app/src/{screens,components,hooks,context,navigation}/**'],
     ignores: ['**/*.test.*'],
-    rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_WORDS, EVERY_RECORD] },
+    rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_WORDS, EVERY_RECORD, LOOSE_SPACE] },
   },
   {
     // Types too, which dependency-cruiser doesn't see.

@@ -86,7 +86,6 @@ export function CountActions({ count, findings, totals }: CountActionsProps) {
   };
   return (
     <>
-      {' '}
       <ButtonRow
         actions={[
           open &&
