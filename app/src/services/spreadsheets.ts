@@ -8,7 +8,9 @@ import {
   type ImportKind,
   type ImportProgress,
   type ImportReport,
+  type PastImports,
   type SheetOptions,
+  type UndoReport,
 } from '@fmm/core';
 import type { AxiosRequestConfig } from 'axios';
 import { api, ApiError } from './api';
@@ -64,6 +66,11 @@ export async function importSheet(
   if (!report) throw new ApiError(error?.message ?? t(CUT_OFF), undefined, error?.code);
   return report;
 }
+
+export const fetchPastImports = (before?: number): Promise<PastImports> => api({ url: '/imports', params: { before } });
+
+export const undoImport = (number: number, commit: boolean): Promise<UndoReport> =>
+  api({ method: 'post', url: `/imports/${number}/undo`, data: { commit } }, { patienceMs: PATIENCE_MS });
 
 export const extractBudget = (file: LocalFile, options: SheetOptions): Promise<Extraction> =>
   sendSheet('/budgets/extract', file, options);

@@ -16,7 +16,7 @@ import { equipmentCommands, equipmentReactions } from './equipment/commands';
 import { equipmentEntities, type EquipmentRecords } from './equipment/model';
 import { fleetCommands, fleetReactions } from './fleet/commands';
 import { fleetEntities, type FleetRecords } from './fleet/model';
-import { importCommands, importReactions } from './imports/commands';
+import { importCommands } from './imports/commands';
 import { importEntities, type ImportRecords } from './imports/model';
 import { meterCommands } from './meters/commands';
 import { organisationCommands } from './organisation/commands';
@@ -68,7 +68,7 @@ const AREAS = [
   { entities: reportEntities, reactions: [withdrawalsFollowOrders] },
   { entities: stocktakeEntities, commands: stocktakeCommands, reactions: stocktakeReactions },
   { entities: paperEntities, commands: paperCommands, reactions: paperReactions },
-  { entities: importEntities, commands: importCommands, reactions: importReactions },
+  { entities: importEntities, commands: importCommands },
   { entities: attachmentEntities, commands: attachmentCommands, reactions: attachmentReactions },
 ] as const satisfies readonly Area[];
 

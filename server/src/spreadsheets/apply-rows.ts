@@ -9,12 +9,13 @@ import {
   type Source,
 } from '@fmm/core';
 import { HttpError } from '../http/errors';
-import { readRecords } from '../read-records';
 import type { Services } from '../services';
+import { LoadingSource } from '../storage/loading-source';
 import { opsFor } from '../sync/apply-ops';
 import { reasonIn } from '../sync/result-words';
 import type { DatedOp } from '../sync/run-batch';
 import { writeTo, type Writer } from '../sync/writer';
+import { foresee } from './foresee';
 import type { Journal } from './journal';
 
 /** For each row, the reason if the rules refuse it. */
@@ -53,7 +54,9 @@ export async function checkRows(
   rows: readonly RowPlan[],
 ): Promise<Refusals> {
   const groups = [opsFor(newUnits, services.now()), ...opsOfEach(services, rows)];
-  return (await readRecords(services, actor.orgId, (source) => rehearse(source, actor, groups))).slice(1);
+  const source = new LoadingSource(services.tables, services.db, actor.orgId);
+  await source.untilLoaded(() => foresee(source, groups.flat()));
+  return (await source.untilLoaded(() => rehearse(source, actor, groups))).slice(1);
 }
 
 /** Undoes a transaction in which the rules took only a part of some rows, or none of a new unit's. */
@@ -72,7 +75,7 @@ export async function rehearseWhole(
 ) {
   const ops = needed.concat(...groups);
   ops.forEach(({ op }, place) => (op.opId = String(place)));
-  const batch = await writer.rehearse({ author, ops });
+  const batch = await writer.rehearse({ author, ops, foresee });
   const { results } = batch;
   const lacking = results.slice(0, needed.length).find(({ result }) => result !== 'applied');
   if (lacking) throw new HttpError(422, 'refused', reasonIn(lacking));

@@ -42,7 +42,7 @@ export async function changesTo({ db, engine }: Connection, orgId: string, ids: 
 
 type OwnValues = Record<string, string> | null;
 
-function editsIn({ diff, at }: Change): HandEdit[] {
+export function editsIn({ diff, at }: Change): HandEdit[] {
   return Object.entries(diff).flatMap(([field, { from, to }]) => {
     if (field !== 'extra') return { field, from, to, at };
     const [before, after] = [from, to].map((own) => new Map(Object.entries((own as OwnValues) ?? {})));

@@ -8,9 +8,10 @@ import { readApart } from './read-apart';
 import { readAsAnswered } from './read-as-answered';
 import { EXTRACTION, IMPORT } from './replies';
 import { runImport, type ImportJob } from './run-import';
+import { undoRoutes } from './undo-routes';
 import { sheetForm, uploadedSheet } from './upload';
 
-const IMPORTS: [ImportKind, ImportJob['planner'], summary: string][] = [
+export const IMPORTS: [ImportKind, ImportJob['planner'], summary: string][] = [
   ['assets', planAssetImport, 'Preview or import an asset register'],
   ['equipment', planEquipmentImport, 'Preview or import an equipment list'],
 ];
@@ -22,17 +23,19 @@ export function spreadsheetRoutes(app: Api, services: Services): void {
       { schema: { summary, access: MANAGERS, form: sheetForm, reply: IMPORT } },
       async (request, reply) => {
         const actor = memberOf(request);
-        const { bytes, options } = await uploadedSheet(request);
+        const { bytes, options, fileName } = await uploadedSheet(request);
         return answerWithProgress(request, reply, async (tell) => {
           tell({ stage: 'reading', done: 0, total: 0 });
           const [language, languages] = [languageOf(request), everyLanguage()];
           const job = { bytes, kind, options, language, ownHeadings: ownHeadingsOf(kind, languages) };
           const answered = await readAsAnswered(services, actor.orgId, job);
-          return runImport(services, { actor, kind, ...answered, language, languages, planner, tell });
+          return runImport(services, { actor, kind, fileName, ...answered, language, languages, planner, tell });
         });
       },
     );
   }
+
+  undoRoutes(app, services);
 
   app.post(
     '/budgets/extract',

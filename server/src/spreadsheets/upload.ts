@@ -50,6 +50,14 @@ export const optionsSchema = field.shape({
   sums: ticks('sums'),
   makeTags: field.flag('makeTags'),
   makeNames: field.flag('makeNames'),
+  overwrite: ticks('overwrite').meta({
+    description:
+      "Whether the file's value replaces a person's: by the `key` of a listed value, or for all `conflicts` or all `outdated`.",
+  }),
+  sameAssets: ticks('sameAssets').meta({
+    description:
+      'By the tag of one of the `lookalikes`, or `*` for the rest: true if it is that asset, false if a new one.',
+  }),
   multiply: field.flag('multiply'),
   createUnits: field.flag('createUnits'),
   defaultUnitId: field.id('defaultUnitId'),
@@ -71,15 +79,24 @@ function optionsIn(sent: unknown): SheetOptions {
   return validated(optionsSchema, parsed);
 }
 
+const LONGEST_FILE_NAME = 200;
+
+interface Upload {
+  bytes: Buffer;
+  fileName: string;
+  options: SheetOptions;
+}
+
 /** The `file` and `options` parts of a request, in either order. */
-export async function uploadedSheet(request: FastifyRequest): Promise<{ bytes: Buffer; options: SheetOptions }> {
+export async function uploadedSheet(request: FastifyRequest): Promise<Upload> {
   if (!request.isMultipart()) throw badRequest(coded('request.notMultipart', 'Send the file as multipart form data'));
   let bytes: Buffer | undefined;
+  let name = '';
   let options: unknown = {};
   const limits = { fileSize: LARGEST_SHEET_BYTES, files: 1, fields: 5, fieldSize: 100_000 };
   try {
     for await (const part of request.parts({ limits })) {
-      if (part.type === 'file') bytes = await part.toBuffer();
+      if (part.type === 'file') [name, bytes] = [part.filename ?? '', await part.toBuffer()];
       else if (part.fieldname === 'options') options = part.value;
     }
   } catch (error) {
@@ -89,5 +106,6 @@ export async function uploadedSheet(request: FastifyRequest): Promise<{ bytes: B
     throw badRequest(coded('import.uploadIncomplete', 'The upload was incomplete. Send one file, and try again.'));
   }
   if (!bytes) throw badRequest(coded('import.noFile', 'Choose a file'));
-  return { bytes, options: optionsIn(options) };
+  const fileName = name.slice(0, LONGEST_FILE_NAME).replace(/[\p{Control}\p{Surrogate}]/gu, '');
+  return { bytes, fileName, options: optionsIn(options) };
 }

@@ -55,6 +55,8 @@ export interface BatchRequest {
   /** Ops that may be sent again must be remembered, so that a repeat gets its first answer. */
   remembered?: boolean;
   effort?: Effort;
+  /** Reads what the ops are known to need, so that it is loaded before they first run. */
+  foresee?(source: Source, ops: readonly DatedOp[]): void;
 }
 
 /** What some ops come to, before any of it is stored. */
@@ -178,6 +180,7 @@ export async function rehearse(services: Services, counter: CounterRow, request:
     source.get('organisation', author.orgId);
     source.get('user', author.id);
     for (const { op } of fresh) source.get(op.entity, op.entityId);
+    request.foresee?.(source, fresh);
   });
   const edited = await loadEditTimes(services, counter, fresh);
   const input = { ...request, source, effort, earlier, edited, counter };

@@ -4,6 +4,8 @@ import { PageFrame } from '../../components/frames/PageFrame';
 import { ImportInvitation } from '../../components/imports/ImportInvitation';
 import { ImportOutcome } from '../../components/imports/ImportOutcome';
 import { ImportProgressLine } from '../../components/imports/ImportProgressLine';
+import { LaterWork } from '../../components/imports/LaterWork';
+import { Lookalikes } from '../../components/imports/Lookalikes';
 import { MissingTagsAndNames } from '../../components/imports/MissingTagsAndNames';
 import { NewUnits } from '../../components/imports/NewUnits';
 import { OwnColumns } from '../../components/imports/OwnColumns';
@@ -65,7 +67,10 @@ function Import({ kind }: { kind: ImportKind }) {
     <PageFrame
       title={t(KINDS[kind].title)}
       subtitle={fileName}
-      tools={[!!report && !step && { ...another, icon: 'folder-open-outline' }]}
+      tools={[
+        !!report && !step && { ...another, icon: 'folder-open-outline' },
+        !step && { label: t('Past imports'), icon: 'time-outline', onPress: () => nav.navigate('PastImports') },
+      ]}
       footer={nextStep()}
     >
       {offline && <Callout tone="amber">{t('Importing needs the server. Connect, and try again.')}</Callout>}
@@ -77,6 +82,13 @@ function Import({ kind }: { kind: ImportKind }) {
             {t('Imported {count, plural, one {# row} other {# rows}}.', { count: changes })}
           </Callout>
           <ImportOutcome kind={kind} report={report} />
+          {!!report.number && (
+            <Button
+              label={t('Undo this import')}
+              icon="arrow-undo-outline"
+              onPress={() => nav.replace('UndoImport', { number: String(report.number) })}
+            />
+          )}
         </>
       ) : (
         <Stack gap="lg" pointerEvents={committing ? 'none' : 'auto'}>
@@ -96,6 +108,8 @@ function Import({ kind }: { kind: ImportKind }) {
               onChange={(createUnits) => preview({ ...options, createUnits })}
             />
           )}
+          <Lookalikes report={report} options={options} onChange={preview} />
+          {!waiting && <LaterWork report={report} options={options} onChange={preview} />}
           {!waiting && <ImportOutcome kind={kind} report={report} />}
           <SheetChoices kind={kind} layout={report} options={options} onChange={preview} />
           {!columnsOpen && <OwnColumns report={report} options={options} onChange={preview} />}

@@ -82,7 +82,7 @@ const stillMissingSince = ({ disposal, lastSeenAt }: Asset): Instant | null =>
   disposal?.missingSince && disposal.missingSince > (lastSeenAt ?? '') ? disposal.missingSince : null;
 
 /** Puts a disposed asset back on the books from now on, so that the periods in between stay as they were reported. */
-export function putBack(ctx: Context, asset: Asset, reason: string): void {
+export function putBack(ctx: Context, asset: Asset, reason: string | Message): void {
   const { id, unitId, disposal, disposedAt } = asset;
   if (!disposedAt) reject('disposal.none', '{tag} is not disposed of', { tag: asset.tag });
   const disposing = disposalStepOf(ctx, asset);

@@ -1,7 +1,8 @@
-import { command, type Reaction } from '../../commands/command';
+import { command } from '../../commands/command';
 import { phrase } from '../../language/message';
 import { SERVER_ONLY } from '../../records/roles';
 import * as field from '../../values/fields';
+import { undoImported } from './undo-import';
 
 /** The server keeps the answers that an import was made with, in place of earlier ones. */
 const rememberAnswers = command({
@@ -14,6 +15,4 @@ const rememberAnswers = command({
   },
 });
 
-export const importCommands = { 'importMemory save': rememberAnswers };
-
-export const importReactions: Reaction[] = [];
+export const importCommands = { 'importMemory save': rememberAnswers, 'importMemory undo': undoImported };

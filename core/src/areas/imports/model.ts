@@ -3,6 +3,7 @@ import { NOT_ON_HOME } from '../../records/entities';
 import { MANAGERS } from '../../records/roles';
 import type { EntityTable, Stamped } from '../../records/types';
 import type { Instant } from '../../values/dates';
+import type { Undoable } from './traces';
 
 /** An import that changed something. Only the server keeps these. */
 export interface PastImport {
@@ -18,6 +19,23 @@ export interface PastImport {
   finishedAt: Instant | null;
   undoneAt: Instant | null;
   undoneBy: string | null;
+}
+
+export interface PastImports {
+  imports: PastImport[];
+  /** Asks for the next page. Null on the last. */
+  before: number | null;
+}
+
+/** What undoing an import would do, or has done. */
+export interface UndoReport {
+  import: PastImport;
+  committed: boolean;
+  removed: Partial<Record<Undoable, number>>;
+  restored: Partial<Record<Undoable, number>>;
+  /** How many records stay, wholly or in part, and the first few of them. */
+  staying: number;
+  stays: { entity: Undoable; id: string; label: string; reason: string; code: string }[];
 }
 
 /** What was answered for files with certain headings, or about status words in any file. */

@@ -91,7 +91,7 @@ export function addPlan(ctx: Context, blank: PreventivePlan, typed: TypedPlan): 
 }
 
 /** An order that nobody has begun takes over what was edited. Its checklist stays as it was. */
-function passOnToOrder(ctx: Context, before: PreventivePlan, plan: PreventivePlan): void {
+export function passOnToOrder(ctx: Context, before: PreventivePlan, plan: PreventivePlan): void {
   const order = openOrderOf(ctx, plan);
   if (!order || !isUntouched(ctx, order)) return;
   const edited = <Name extends keyof PreventivePlan>(name: Name) =>

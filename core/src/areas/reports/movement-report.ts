@@ -28,8 +28,10 @@ const oldestFirst = oncePerList((movements: readonly AssetMovement[]) =>
 export const movementReport: ComputeReport = (db, filter, { timeZone, currency }) => {
   const inPeriod = during(filter, timeZone);
   const movements = oldestFirst(db.all('assetMovement')).filter(
-    ({ movedAt, fromUnitId, toUnitId, userId }) =>
+    ({ movedAt, fromUnitId, toUnitId, userId, assetId }) =>
       inPeriod(movedAt) &&
+      // An undone import leaves the movements of the assets that it took away.
+      db.get('asset', assetId) &&
       (inUnit(filter, fromUnitId) || inUnit(filter, toUnitId)) &&
       (!filter.userId || filter.userId === userId),
   );

@@ -19,6 +19,8 @@ const lastOpenedAt = (order: WorkOrder, withdrawals: readonly Withdrawal[] = [])
 export const withdrawalsFollowOrders = reaction('workOrder', (ctx, order, before) => {
   const { id, planId, unitId, departures, deletedAt } = order;
   if (!planId || !before || !before.deletedAt === !deletedAt) return;
+  // An order that goes with its plan and its line, as when an import is undone, was never due.
+  if (deletedAt && !ctx.get('preventivePlan', planId) && !ctx.get('planOccurrence', id)) return;
   const earlier = ctx.find('withdrawal', 'workOrderId', id);
   if (deletedAt) {
     const kept = { workOrderId: id, unitId, departures, openedAt: lastOpenedAt(order, earlier), restoredAt: null };

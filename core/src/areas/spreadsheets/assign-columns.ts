@@ -18,6 +18,8 @@ export interface Assignment {
   taken: Taken;
   notes: string[];
   questions: SheetQuestion[];
+  /** The fields whose columns were taken for what they hold, and not for their headings. */
+  guessed?: string[];
 }
 
 const GROUNDS = ['name', 'likeness', 'hint', 'contents', 'guess', 'empty'] as const;
@@ -124,7 +126,9 @@ export function assignColumns(table: FoundTable, spared: readonly string[] = [])
     const pick = picks.get(field);
     const others = candidates.filter(({ column, ground }) => isFree(column) && ground !== 'empty');
     if (!pick) {
-      if (needed) doubted.push(field);
+      // Tags beside other columns, none of which could be names, are an update.
+      if (needed && !(field === 'name' && !foreign && picks.has('tag') && table.columns.length > 1))
+        doubted.push(field);
       else if (rule.weighty && !rule.needed) notes.push(...noteOnGuesses(table, rule, others));
       continue;
     }
@@ -146,9 +150,12 @@ export function assignColumns(table: FoundTable, spared: readonly string[] = [])
   const taken = Object.fromEntries(
     fields.flatMap(({ field }) => (picks.has(field) ? [[field, (picks.get(field) as Candidate).column]] : [])),
   );
+  const guessed = [...picks].flatMap(([field, { ground }]) =>
+    ground === 'contents' || ground === 'guess' ? field : [],
+  );
   const unexplained = foreign && table.columns.some((column) => isFree(column) && table.profileOf(column).filled > 0);
   if (doubted.length === 0 && !unexplained && !(foreign && table.headerRow === 0))
-    return { taken, notes, questions: [] };
+    return { taken, notes, questions: [], guessed };
   const asked = foreign ? fields.filter(({ field, rule }) => rule.weighty || picks.has(field)) : [];
   const open = [...new Set([...asked.map(({ field }) => field), ...doubted])];
   return { taken, notes: [], questions: [columnsQuestion(table, open, taken)] };

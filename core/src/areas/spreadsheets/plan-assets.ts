@@ -9,8 +9,10 @@ import { AssetMatcher } from './asset-matcher';
 import { assetRowReader, notesFor, tagMaker } from './asset-row';
 import { CustodianFinder } from './custodian-finder';
 import { NO_NAME, NO_TAG, planRows, type ImportPlan, type Planning } from './import-plan';
+import type { ReadList } from './read-list';
 import { asExtra, noteNewAsset, reviseAsset, statusChange, type AssetReading } from './revise-asset';
 import { RowMerge } from './row-merge';
+import { quoted, type SheetQuestion } from './sheet';
 import { StateWords } from './status-words';
 import { UnitFinder } from './unit-finder';
 
@@ -19,6 +21,21 @@ function given<Payload extends object>(payload: Payload): Payload {
   const filled: Partial<Payload> = {};
   for (const field in payload) if (payload[field] !== undefined) filled[field] = payload[field];
   return filled as Payload;
+}
+
+/** A column that was only guessed to hold names, and would rename most of the assets, is more likely an update of something else. */
+function doubtNames(
+  { guessed, layout }: ReadList,
+  { known, differing }: Record<'known' | 'differing', number>,
+): SheetQuestion[] {
+  if (!guessed?.includes('name') || differing <= known / 2) return [];
+  const message = t(
+    'These assets have other names than those under {heading}. Choose that column only to rename them.',
+    {
+      heading: quoted(layout.columns.name ?? ''),
+    },
+  );
+  return [{ option: 'columns', message, fields: ['name'], proposed: { name: null } }];
 }
 
 /** Works out what a register would change. */
@@ -31,6 +48,7 @@ export async function planAssetImport(planning: Planning): Promise<ImportPlan> {
   const matcher = await AssetMatcher.open(planning);
   const makeTag = tagMaker();
   const firstRows = new Map<string, number>();
+  const names = { known: 0, differing: 0 };
   let namedAfterModel = 0;
 
   function register(tag: string, reading: AssetReading) {
@@ -83,7 +101,11 @@ export async function planAssetImport(planning: Planning): Promise<ImportPlan> {
       const first = firstRows.get(key) ?? (asset && firstRows.get(asset.id));
       if (first) return coded('row.tagRepeated', 'Tag {tag} is already in row {row}', { tag, row: first });
       firstRows.set(key, row.row);
-      if (asset) firstRows.set(asset.id, row.row);
+      if (asset) {
+        firstRows.set(asset.id, row.row);
+        names.known++;
+        if (row.cells.name !== asset.name) names.differing++;
+      }
       const merge = new RowMerge(past, options, row.row);
       const reading = { values: readRow(row), unitName: row.cells.unit, merge, units, custodians };
       const planned = asset
@@ -105,7 +127,7 @@ export async function planAssetImport(planning: Planning): Promise<ImportPlan> {
     return {
       ...plan,
       ...outcome,
-      questions: [...outcome.questions, ...statuses, ...matcher.questions()],
+      questions: [...outcome.questions, ...statuses, ...matcher.questions(), ...doubtNames(list, names)],
       lookalikes: matcher.lookalikes,
       notes: namedAfterModel > 0 ? [named] : [],
       closingIntents: (stored) => custodians.handovers(stored),

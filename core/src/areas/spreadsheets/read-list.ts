@@ -67,6 +67,7 @@ export interface ReadList {
   problems: RowProblem[];
   questions: SheetQuestion[];
   notes: string[];
+  guessed?: string[];
 }
 
 interface ColumnReader {
@@ -173,7 +174,7 @@ export function readList(
   keepsOwn: boolean,
 ): ReadList {
   const table = findTable(sheets, vocabulary, options);
-  const { taken, notes, questions } = assignColumns(table, madeOnRequest(options));
+  const { taken, notes, questions, guessed } = assignColumns(table, madeOnRequest(options));
   const columns = Object.values(taken);
   const own = keepsOwn ? ownColumnsOf(table, columns, options) : [];
   const kept = own.filter((column) => column.kept);
@@ -183,7 +184,7 @@ export function readList(
   const longer = sheets.find(({ rows }) => rows.length > (table.body.length + 1) * MUCH_LONGER);
   if (longer && longer.name !== table.sheet && !options.sheet)
     notes.push(t('The sheet {name} is much longer, and is not read.', { name: quoted(longer.name) }));
-  const list: ReadList = { layout, ownFields, rows: [], problems: [], questions, notes };
+  const list: ReadList = { layout, ownFields, rows: [], problems: [], questions, notes, guessed };
   if (questions.length > 0) return list;
 
   const readers = Object.entries(taken).map(([field, column]) => ({
