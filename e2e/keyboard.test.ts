@@ -8,7 +8,7 @@ const app = setUpApp();
 const focusedName = ({ page }: Person) =>
   page.evaluate(() => {
     const control = document.activeElement;
-    if (!control?.matches('button, input, textarea, select, [role=checkbox], [role=radio]')) return '';
+    if (!control?.matches('button, input, textarea, select, [role=checkbox], [role=radio], [role=row]')) return '';
     return (control.ariaLabel ?? control.textContent).replace(/[\ue000-\uf8ff]/g, '');
   });
 

@@ -17,6 +17,7 @@
       #root { display: flex; }
       /* Two rings, so that one shows on any ground. */
       :focus-visible { outline: 2px solid #023e8a !important; outline-offset: 1px; box-shadow: 0 0 0 5px #bae6fd !important; }
+      [role='grid'] :focus-visible { outline-color: #3b82f6 !important; outline-offset: -2px; box-shadow: none !important; }
       [tabindex='-1']:focus-visible { outline: none !important; box-shadow: none !important; }
       input { text-overflow: ellipsis; }
       textarea[rows='1']::placeholder { white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }

@@ -59,13 +59,14 @@ export class Person {
     return (await sheets.count()) > 0 ? sheets.last() : this.page;
   }
 
-  /** A button, checkbox or radio: the one with exactly this name, or else the first whose name holds it. */
+  /** A button, checkbox, radio or table row: the one with exactly this name, or else the first whose name holds it. */
   private async control(name: string | RegExp): Promise<Locator> {
     const named = (within: Page | Locator, exact: boolean) =>
       within
         .getByRole('button', { name, exact })
         .or(within.getByRole('checkbox', { name, exact }))
-        .or(within.getByRole('radio', { name, exact }));
+        .or(within.getByRole('radio', { name, exact }))
+        .or(within.getByRole('rowgroup').getByRole('row', { name, exact }));
     // Which sheet is in front can change while we wait, so each short try looks afresh.
     for (const deadline = Date.now() + PATIENCE_MS; ;) {
       const front = await this.front();

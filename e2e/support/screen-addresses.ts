@@ -29,7 +29,7 @@ const KINDS: Record<string, readonly string[]> = { reports: REPORT_KINDS, import
 
 /** One of each kind of sheet and dialog: where it is, and the taps that bring it up. */
 export const SHEETS: [path: string, ...taps: (string | RegExp)[]][] = [
-  ['/assets', 'Unit'],
+  ['/audit-log', 'User'],
   ['/assets/:id', 'Move', 'Move asset'],
   ['/assets/:id', 'Status'],
   ['/transfers/:id', 'Sign', 'Save signature'],

@@ -10,7 +10,9 @@ export function useKeepFocus(shown: boolean): RefObject<View | null> {
     if (!shown || !element) return;
     const cameFrom = document.activeElement as HTMLElement | null;
     element.tabIndex = -1;
-    if (!element.contains(cameFrom) && !cameFrom?.closest('[aria-modal]'))
+    // The arrow keys go on working in a table while its records open beside it.
+    const besideTable = element.closest('[role=main]')?.contains(cameFrom?.closest('[role=grid]') ?? null);
+    if (!element.contains(cameFrom) && !besideTable && !cameFrom?.closest('[aria-modal]'))
       (lastFocused.current?.isConnected ? lastFocused.current : element).focus({ preventScroll: true });
     const remember = ({ target }: FocusEvent) => void (lastFocused.current = target as HTMLElement);
     element.addEventListener('focusin', remember);

@@ -3,11 +3,15 @@ import { readPreference, writePreference } from '../services/preferences';
 
 /** Like `useState`, but this device remembers the value. */
 export function usePreference<T>(name: string, initial: T): [T, (value: T) => void] {
-  const [value, setValue] = useState<T>();
-  useEffect(() => void readPreference<T>(name).then((saved) => setValue((chosen) => chosen ?? saved)), [name]);
+  const [values, setValues] = useState<Record<string, T | undefined>>({});
+  useEffect(() => {
+    void readPreference<T>(name).then(
+      (saved) => saved === undefined || setValues((chosen) => ({ [name]: saved, ...chosen })),
+    );
+  }, [name]);
   const choose = (next: T) => {
-    setValue(next);
+    setValues((chosen) => ({ ...chosen, [name]: next }));
     void writePreference(name, next);
   };
-  return [value ?? initial, choose];
+  return [values[name] ?? initial, choose];
 }

@@ -4,6 +4,7 @@ export interface Selection {
   /** Null while the list is not in selecting mode. */
   ids: ReadonlySet<string> | null;
   set(ids: Iterable<string> | null): void;
+  add(items: readonly { id: string }[]): void;
   toggle(id: string): void;
 }
 
@@ -12,6 +13,7 @@ export function useSelection(): Selection {
   return {
     ids,
     set: (next) => setIds(next && new Set(next)),
+    add: (items) => setIds((chosen) => new Set([...(chosen ?? []), ...items.map(({ id }) => id)])),
     toggle: (id) =>
       setIds((chosen) => {
         const next = new Set(chosen);

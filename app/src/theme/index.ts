@@ -5,7 +5,7 @@ import { forEachTone, light, type Palette, type Tone } from './palettes';
 import { useTextScale } from './text-scale';
 
 export * from './metrics';
-export { MENU_LINE } from './pointer';
+export { MENU_LINE, TABLE_LINE } from './pointer';
 export { useTextScale };
 export * from './type-scale';
 export { forEachTone, type Palette, type Tone } from './palettes';
@@ -45,7 +45,7 @@ interface WidthClass {
   desktop: boolean;
 }
 
-const useGrowth = (): number => Math.max(1, useTextScale());
+export const useGrowth = (): number => Math.max(1, useTextScale());
 
 export const useRailWidth = (): number => widths.rail * useGrowth();
 

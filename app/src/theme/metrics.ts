@@ -1,5 +1,5 @@
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24 } as const;
-export const radius = { control: 12, card: 16, tile: 20, sheet: 24, panel: 30, round: 999 } as const;
+export const radius = { dense: 8, control: 12, card: 16, tile: 20, sheet: 24, panel: 30, round: 999 } as const;
 export const widths = {
   phone: 290,
   tablet: 700,

@@ -1,4 +1,7 @@
 import { TARGET } from './metrics';
 
 // A mouse needs less room than a thumb.
-export const MENU_LINE: number = matchMedia('(any-pointer: coarse)').matches ? TARGET : 30;
+const byTouch = matchMedia('(any-pointer: coarse)').matches;
+
+export const MENU_LINE: number = byTouch ? TARGET : 30;
+export const TABLE_LINE: number = byTouch ? TARGET : 32;

@@ -4,3 +4,4 @@ export * from './html';
 export * from './printed-document';
 export * from './signature';
 export * from './table';
+export * from './list-columns';

@@ -13,6 +13,7 @@ import type { Tone } from '../../theme';
 import type { BadgeLook, Optional } from '../../types/look';
 
 const TONES: Record<AssetState, Tone> = {
+  held: 'green',
   in_use: 'green',
   storage: 'blue',
   repair: 'amber',

@@ -1,6 +1,6 @@
 import { t } from '@fmm/core';
 import type { Selection } from '../../hooks/useSelection';
-import { useWidthClass, widths } from '../../theme';
+import { space, useWidthClass, widths } from '../../theme';
 import type { Action, Optional } from '../../types/look';
 import { present } from '../../utils/lists';
 import { Button, ButtonRow, IconButton } from '../ui/Button';
@@ -15,9 +15,10 @@ interface SelectionBarProps {
   selection: Selection;
   items: readonly { id: string }[];
   actions: (ids: string[]) => Optional<Action>;
+  inOneLine: boolean;
 }
 
-export function SelectionBar({ selection, items, actions }: SelectionBarProps) {
+export function SelectionBar({ selection, items, actions, inOneLine }: SelectionBarProps) {
   const ids = [...(selection.ids ?? [])];
   const hidden = ids.length - items.filter(({ id }) => selection.ids?.has(id)).length;
   const { tablet } = useWidthClass();
@@ -28,19 +29,20 @@ export function SelectionBar({ selection, items, actions }: SelectionBarProps) {
     <Footer width={widths.page}>
       <Stack gap="xs">
         <Row wrap gap="xs">
-          <Text variant="strong" aria-live="polite" style={{ flexGrow: 1 }}>
+          <Text variant="strong" aria-live="polite" style={!inOneLine && { flexGrow: 1 }}>
             {hidden > 0
               ? t('{count, number} selected, {hidden, number} not shown', { count: ids.length, hidden })
               : t('{count, number} selected', { count: ids.length })}
           </Text>
-          <Button
-            kind="quiet"
-            label={t('Select all')}
-            onPress={() => selection.set([...ids, ...items.map(({ id }) => id)])}
-          />
+          {inOneLine && (
+            <Stack grow style={{ marginLeft: space.md }}>
+              <ButtonRow snug actions={buttons} />
+            </Stack>
+          )}
+          <Button kind="quiet" label={t('Select all')} onPress={() => selection.add(items)} />
           <IconButton label={t('Stop selecting')} icon="close" onPress={() => selection.set(null)} />
         </Row>
-        <ButtonRow actions={buttons} />
+        {!inOneLine && <ButtonRow actions={buttons} />}
       </Stack>
     </Footer>
   );

@@ -1,5 +1,5 @@
 import { t } from '@fmm/core';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNav } from '../../hooks/useNav';
 import { space, TARGET, useWidthClass } from '../../theme';
@@ -24,9 +24,11 @@ interface TopBarProps {
   onGradient?: boolean;
   /** Too narrow for labelled tools, whatever the window's width. */
   narrow?: boolean;
+  /** A title, beside the rail. It takes the place of the way Home, which the rail has. */
+  children?: ReactNode;
 }
 
-export function TopBar({ tools, onGradient, narrow }: TopBarProps) {
+export function TopBar({ tools, onGradient, narrow, children }: TopBarProps) {
   const nav = useNav();
   const leave = useLeave();
   const inPane = useContext(ClosePane) !== null;
@@ -39,10 +41,10 @@ export function TopBar({ tools, onGradient, narrow }: TopBarProps) {
         onPress={leave}
         onGradient={onGradient}
       />
-      {!inPane && (
+      {!inPane && !children && (
         <IconButton label={t('Home')} icon="home-outline" onPress={() => nav.popTo('Home')} onGradient={onGradient} />
       )}
-      <View style={{ flex: 1 }} />
+      {children ?? <View style={{ flex: 1 }} />}
       <Row wrap gap={onGradient ? 'sm' : 'xs'} style={{ flexShrink: 1, justifyContent: 'flex-end' }}>
         {present(tools).map((tool) =>
           labelled ? (

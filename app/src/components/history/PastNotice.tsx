@@ -1,4 +1,4 @@
-import { gapText, t, type Gap } from '@fmm/core';
+import { gapText, leftOutText, t, type Gap } from '@fmm/core';
 import { useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { PastContext, type PastInView } from '../../context/PastContext';
@@ -25,17 +25,7 @@ export function PastNotice({ gap, past, instead = false }: PastNoticeProps) {
   const { tones } = usePalette();
   const { gaps, state, problem, retry, leftOut } = past ?? inherited;
   if (!lack || !gaps.includes(gap)) return null;
-  if (state === 'whole') {
-    if (leftOut === 0) return null;
-    return (
-      <Callout>
-        {t(
-          '{count, plural, one {# older record is} other {# older records are}} left out. Narrow your choice to see more.',
-          { count: leftOut },
-        )}
-      </Callout>
-    );
-  }
+  if (state === 'whole') return leftOut > 0 && <Callout>{leftOutText(leftOut)}</Callout>;
   if (state === 'fetching') {
     const fetching = t('Fetching older records from the server…');
     return (

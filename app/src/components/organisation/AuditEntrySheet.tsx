@@ -39,10 +39,10 @@ export const ACTION_LOOKS: Record<AuditAction, { label: Message; icon: IconName;
 export const auditedKind = ({ entity }: AuditEntry): string => (isEntity(entity) ? entityTitle(entity) : entity);
 
 /** A comment, a cost or another part goes under the name of the record that it belongs to. */
-export function useAuditedName(): (entry: AuditEntry) => string {
+export function useAuditedName(): (entry: AuditEntry, mayBeOlder?: boolean) => string {
   const db = useRecords();
-  const mayBeOlder = useLacks('names');
-  return (entry) => {
+  const lacksNames = useLacks('names');
+  return (entry, mayBeOlder = lacksNames) => {
     const id = entry.partOf ?? entry.entityId;
     const entity = ENTITIES.find((each) => (entry.partOf ? db.get(each, id) : each === entry.entity));
     const kind = auditedKind(entry);

@@ -6,6 +6,7 @@ import { radius, space, TARGET, themedStyles, usePalette } from '../../theme';
 import type { Action, IconName, Optional } from '../../types/look';
 import { messageOf } from '../../utils/errors';
 import { present } from '../../utils/lists';
+import { useDenseLook } from './dense';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Tap } from './Tap';
@@ -48,18 +49,19 @@ function Working({ tone, children }: { tone: (typeof TEXT_TONES)[keyof typeof TE
 export function Button({ label, icon, onPress, kind = 'secondary', busy, disabled, style }: ButtonProps) {
   const styles = useStyles();
   const [working, press] = usePress(onPress);
+  const dense = useDenseLook();
   const tone = TEXT_TONES[kind];
-  const picture = icon && <Icon name={icon} tone={tone} />;
+  const picture = icon && <Icon name={icon} tone={tone} size={dense && 16} />;
   return (
     <Tap
       aria-label={label}
       aria-busy={busy || working}
       disabled={disabled || busy}
       onPress={press}
-      style={[styles.button, styles[kind], style]}
+      style={[styles.button, styles[kind], style, dense]}
     >
       {busy || working ? <Working tone={tone}>{picture}</Working> : picture}
-      <Text variant="button" tone={tone} centred style={styles.label}>
+      <Text variant={dense ? 'label' : 'button'} tone={tone} centred style={styles.label}>
         {label}
       </Text>
     </Tap>
@@ -94,9 +96,11 @@ interface IconButtonProps {
   onGradient?: boolean;
   /** See `Tap`. */
   repeats?: boolean;
+  /** Whether what it unfolds is showing. */
+  expanded?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, kind, onGradient, repeats }: IconButtonProps) {
+export function IconButton({ label, icon, onPress, kind, onGradient, repeats, expanded }: IconButtonProps) {
   const styles = useStyles();
   const [, press] = usePress(onPress);
   const primary = kind === 'primary';
@@ -108,6 +112,7 @@ export function IconButton({ label, icon, onPress, kind, onGradient, repeats }: 
     <Tap
       ref={tooltip}
       aria-label={label}
+      aria-expanded={expanded}
       repeats={repeats}
       onPress={press}
       style={[styles.round, primary && styles.primary, onGradient && styles.onGradient]}

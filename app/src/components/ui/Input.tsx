@@ -1,8 +1,9 @@
 import { t } from '@fmm/core';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { radius, space, themedStyles, typeScale, usePalette, type Palette } from '../../theme';
+import { radius, space, TARGET, themedStyles, typeScale, usePalette, type Palette } from '../../theme';
 import { IconButton } from './Button';
+import { useDenseLook } from './dense';
 import { Icon } from './Icon';
 import { selectOnFocus } from './select-on-focus';
 import { Stack } from './Stack';
@@ -75,6 +76,7 @@ export interface SearchFieldProps {
 export function SearchField({ placeholder, value, onChange }: SearchFieldProps) {
   const styles = useStyles();
   const { secondary } = usePalette();
+  const dense = useDenseLook();
   return (
     <View style={styles.search}>
       <TextInput
@@ -87,10 +89,10 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps) 
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        style={[styles.input, styles.searchInput, value !== '' && styles.clearable]}
+        style={[styles.input, styles.searchInput, dense, dense && styles.denseSearch, value !== '' && styles.clearable]}
       />
       <View style={styles.lens}>
-        <Icon name="search" />
+        <Icon name="search" size={dense && 16} />
       </View>
       {value !== '' && (
         <View style={styles.clear}>
@@ -108,11 +110,12 @@ const useStyles = themedStyles((palette) => ({
   wrong: wrongLook(palette),
   search: { justifyContent: 'center' },
   searchInput: {
-    minHeight: 52,
+    minHeight: TARGET,
     paddingLeft: 44,
     borderRadius: radius.card,
     backgroundColor: palette.card,
   },
+  denseSearch: { paddingLeft: 38, fontSize: typeScale.cell.fontSize },
   clearable: { paddingRight: 48 },
   lens: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clear: { position: 'absolute', right: space.xs },

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { RefObject } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import { markRow, tabInRowOrder } from './row-order';
 
@@ -11,7 +12,7 @@ const DRAWING = { drawDistance: 150, overrideProps: { initialDrawBatchSize: 8, .
 const Cell = ({ index, ...props }: ViewProps & { index: number }) => <View {...props} {...markRow(index)} />;
 
 /** Fills its place and scrolls, drawing only the rows that are in view. */
-export function LongList<Item>(props: FlashListProps<Item>) {
+export function LongList<Item>(props: FlashListProps<Item> & { ref?: RefObject<FlashListRef<Item> | null> }) {
   return (
     <View style={{ flex: 1 }} {...tabInRowOrder(props.data?.length ?? 0)}>
       <FlashList

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { radius, space, TARGET, themedStyles } from '../../theme';
 import type { IconName, Option } from '../../types/look';
+import { useDenseLook } from './dense';
 import { Icon } from './Icon';
+import { Row } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -22,7 +24,7 @@ export function Pill({ label, count, selected, icon, onPress }: PillProps) {
       aria-pressed={selected}
       accessibilityState={{ selected }}
       onPress={onPress}
-      style={[styles.pill, selected && styles.selected]}
+      style={[styles.pill, useDenseLook(), selected && styles.selected]}
     >
       <Text variant="label" tone={selected ? 'onSolid' : undefined} numberOfLines={1} style={styles.label}>
         {label}
@@ -37,7 +39,7 @@ export function Pill({ label, count, selected, icon, onPress }: PillProps) {
   );
 }
 
-interface PillsProps<Value extends string> {
+export interface PillsProps<Value extends string> {
   options: readonly (Option<Value> & { count?: number })[];
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -56,9 +58,15 @@ export function Pills<Value extends string>({ options, value, onChange }: PillsP
   ));
 }
 
-/** A line of pills that scrolls sideways, out to the edges of the page. */
-export function PillBar({ children }: { children: ReactNode }) {
+/** A line of pills that scrolls sideways, out to the edges of the page. A mouse can't drag one, so with room it `wraps`. */
+export function PillBar({ children, wraps }: { children: ReactNode; wraps?: boolean }) {
   const styles = useStyles();
+  if (wraps)
+    return (
+      <Row wrap gap="sm">
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal

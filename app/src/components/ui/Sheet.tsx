@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, View, type ModalProps } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { centred, radius, space, themedStyles, useWidthClass } from '../../theme';
 import { IconButton } from './Button';
+import { Dense } from './dense';
 import { isSecondTap } from './double-tap';
 import { FieldScroll } from './FieldScroll';
 import { GestureRoot, SwipeDown } from './Gestures';
@@ -80,12 +81,14 @@ export function Sheet(props: SheetProps) {
       onRequestClose={feedback?.backOut ?? props.onClose}
       aria-label={props.title}
     >
-      <GestureRoot>
-        <Covered when={!!feedback?.backOut}>
-          <SheetPanel {...props} />
-        </Covered>
-        {feedback?.content}
-      </GestureRoot>
+      <Dense value={false}>
+        <GestureRoot>
+          <Covered when={!!feedback?.backOut}>
+            <SheetPanel {...props} />
+          </Covered>
+          {feedback?.content}
+        </GestureRoot>
+      </Dense>
     </Modal>
   );
 }

@@ -26,7 +26,8 @@ export function tabInRowOrder(rowCount: number): ViewProps {
     const from = event.target as HTMLElement;
     const step = event.shiftKey ? -1 : 1;
     const inPage = [...list.querySelectorAll<HTMLElement>(CONTROLS)];
-    if (!inPage.includes(from)) return;
+    // A table is one stop, and the arrow keys move within it.
+    if (!inPage.includes(from) || from.closest('[role=grid]')) return;
 
     const nextRow = rowOf(from) + step;
     const stillToBeDrawn = nextRow >= 0 && nextRow < rowCount && !list.querySelector(`[data-row="${nextRow}"]`);

@@ -34,15 +34,19 @@ export const METER_LABELS = { vehicle: phrase('Odometer (km)'), equipment: phras
 
 export const ORDER_OVERDUE = coded('order.overdue', 'Overdue');
 
-const PRESSING: Partial<Record<Priority, Tone>> = { high: 'amber', urgent: 'red' };
+export const PRESSING: Partial<Record<Priority, Tone>> = { high: 'amber', urgent: 'red' };
 
 export const orderIcon = (order: WorkOrder): IconName => (order.type === 'preventive' ? 'calendar' : 'construct');
+
+export const orderStatusBadges = (order: WorkOrder, now: Instant): Optional<BadgeLook> => [
+  { label: t(ORDER_STATUS_NAMES[order.status]), tone: STATUS_LOOKS[order.status].tone },
+  isOrderOverdue(order, now) && { label: t(ORDER_OVERDUE), tone: 'red' },
+];
 
 export function orderBadges(order: WorkOrder, now: Instant): Optional<BadgeLook> {
   const tone = PRESSING[order.priority];
   return [
-    { label: t(ORDER_STATUS_NAMES[order.status]), tone: STATUS_LOOKS[order.status].tone },
-    isOrderOverdue(order, now) && { label: t(ORDER_OVERDUE), tone: 'red' },
+    ...orderStatusBadges(order, now),
     tone && isUnfinished(order) && { label: t(PRIORITY_NAMES[order.priority]), tone },
   ];
 }

@@ -9,28 +9,25 @@ import {
   unitName,
   type BuildingJob,
 } from '@fmm/core';
-import { useState } from 'react';
-import { ListFrame } from '../../components/frames/ListFrame';
-import { UnitFilter } from '../../components/organisation/UnitFilter';
-import { jobRow } from '../../components/agenda/job-row';
+import { jobListing } from '../../components/agenda/job-listing';
 import { MonthCalendar } from '../../components/agenda/MonthCalendar';
 import { YearChart } from '../../components/agenda/YearChart';
-import { roundRow } from '../../components/rounds/round-row';
+import { ListFrame } from '../../components/frames/ListFrame';
+import { UnitFilter } from '../../components/organisation/UnitFilter';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { FilterPill } from '../../components/ui/OptionSheet';
-import { PillBar, Pills } from '../../components/ui/Pills';
-import { DUE_FILTERS, useAgenda, type AgendaParams } from '../../hooks/agenda/useAgenda';
+import { Pills } from '../../components/ui/Pills';
+import { DUE_FILTERS, useAgenda } from '../../hooks/agenda/useAgenda';
 import { useWorkActions } from '../../hooks/handing-out/useWorkActions';
+import { useListAddress, useParams } from '../../hooks/lists/useListAddress';
+import { useOpenId } from '../../hooks/lists/useRecordPane';
 import { useWorkerOptions } from '../../hooks/preventive/usePlanOptions';
 import { useNav } from '../../hooks/useNav';
-import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
-import type { ScreenProps } from '../../navigation/routes';
 import { useWidthClass } from '../../theme';
 import { optionsFrom } from '../../utils/lists';
-import { PlanDetail } from '../preventive/PlanScreen';
-import { WorkOrderDetail } from '../work-orders/WorkOrderScreen';
+import { recordOfJob, useWorkPane } from './useWorkPane';
 
 const VIEWS = {
   buildings: phrase('By building'),
@@ -52,47 +49,26 @@ const NOTHING_DUE = {
   year: phrase('No work falls in this week. Choose another on the chart.'),
 };
 
-function WorkFilters({ unit, person }: AgendaParams) {
-  const nav = useNav();
-  const people = useWorkerOptions();
-  return (
-    <>
-      <UnitFilter value={unit} onChange={(next) => nav.setParams({ unit: next })} />
-      <FilterPill
-        label={t('Person')}
-        all={t('Everyone')}
-        options={[{ value: NOBODY, label: t(coded('work.unassigned', 'Unassigned')) }, ...people]}
-        value={person}
-        onChange={(next) => nav.setParams({ person: next })}
-      />
-    </>
-  );
-}
-
-export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
-  const params = route.params ?? {};
+export function AgendaScreen() {
+  const address = useListAddress('unit', 'person', 'due');
+  const [params, setParams] = useParams('view', 'day');
   const nav = useNav();
   const db = useRecords();
   const may = useRoleMay();
   const today = useToday();
   const { tablet } = useWidthClass();
-  const [query, setQuery] = useState('');
-  const agenda = useAgenda({ ...params, view: params.view ?? (tablet ? 'list' : 'buildings') }, query);
+  const agenda = useAgenda(
+    { ...address.filters, ...params, view: params.view ?? (tablet ? 'list' : 'buildings') },
+    address.query,
+  );
   const { actions, sheet } = useWorkActions(db);
   const { view, jobs, day } = agenda;
   const shown: readonly BuildingJob[] = agenda.shown;
   const isListed = view === 'list' || view === 'buildings';
 
-  const showRecord = (id: string) =>
-    db.get('workOrder', id) ? nav.navigate('WorkOrder', { id }) : nav.navigate('Plan', { id });
-  const { openId, open } = useRecordPane(showRecord);
-  const row = (job: BuildingJob) => {
-    const { orderId, plan } = job.outlook;
-    const openRound = () => nav.navigate('Round', { unit: job.unitId, work: plan.title });
-    if (job.round) return { ...roundRow(db, job, job.round, today), onPress: openRound };
-    const id = (job.ahead === 0 && orderId) || plan.id;
-    return { ...jobRow(db, job, today), current: id === openId, onPress: () => open(id) };
-  };
+  const people = useWorkerOptions();
+  const [openId] = useOpenId();
+  const pane = useWorkPane((job: BuildingJob) => (job.round ? undefined : recordOfJob(job)));
   const headings: Partial<Record<typeof view, (job: BuildingJob) => string>> = {
     buildings: ({ later, unitId }) => (later ? t(AGENDA_GROUP_NAMES.later) : unitName(db, unitId)),
     list: ({ outlook }) => t(AGENDA_GROUP_NAMES[outlook.group]),
@@ -107,11 +83,6 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
           done,
         )
       : [];
-  };
-  const Detail = db.get('workOrder', openId) ? WorkOrderDetail : PlanDetail;
-  const clear = () => {
-    setQuery('');
-    nav.setParams({ unit: undefined, person: undefined });
   };
   const dueOptions = optionsFrom(DUE_OPTIONS).map((option) => ({
     ...option,
@@ -130,58 +101,38 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
     <>
       <ListFrame
         title={t('Agenda')}
-        subtitle={t('Preventive work, as it comes due')}
-        search={
-          agenda.hasPlans ? { placeholder: t('Search plan or machine'), value: query, onChange: setQuery } : undefined
-        }
+        address={address}
+        search={t('Search plan or machine')}
+        views={{
+          options: optionsFrom(VIEWS),
+          value: view,
+          onChange: (next) => setParams({ view: next, day: undefined }),
+        }}
         filters={
-          agenda.hasPlans && (
-            <>
-              <PillBar>
-                <Pills
-                  options={optionsFrom(VIEWS)}
-                  value={view}
-                  onChange={(next) => nav.setParams({ view: next, day: undefined })}
-                />
-                {!isListed && <WorkFilters {...params} />}
-              </PillBar>
-              {isListed && (
-                <PillBar>
-                  <Pills
-                    options={dueOptions}
-                    value={params.due ?? ''}
-                    onChange={(next) => nav.setParams({ due: next || undefined })}
-                  />
-                  <WorkFilters {...params} />
-                </PillBar>
-              )}
-              {agenda.view === 'month' && (
-                <MonthCalendar
-                  day={day}
-                  today={today}
-                  jobsByDay={agenda.jobsByDay}
-                  roomy={tablet && !openId}
-                  onChoose={(next) => nav.setParams({ day: next })}
-                />
-              )}
-              {agenda.view === 'year' && (
-                <YearChart
-                  roomy={tablet && !openId}
-                  load={agenda.load}
-                  chosen={agenda.week}
-                  onChoose={({ from }) => nav.setParams({ day: from })}
-                />
-              )}
-            </>
-          )
+          <>
+            {isListed && <Pills options={dueOptions} {...address.filter('due')} value={address.filters.due ?? ''} />}
+            <UnitFilter {...address.filter('unit')} />
+            <FilterPill
+              label={t('Person')}
+              all={t('Everyone')}
+              options={[{ value: NOBODY, label: t(coded('work.unassigned', 'Unassigned')) }, ...people]}
+              {...address.filter('person')}
+            />
+          </>
         }
-        onClearFilters={jobs.length === 0 && !!(query || params.unit || params.person) && clear}
+        isEmpty={!agenda.hasPlans}
+        hasMatches={jobs.length > 0}
+        listing={jobListing}
+        pane={pane}
+        opener={({ unitId, outlook }) =>
+          () =>
+            nav.navigate('Round', { unit: unitId, work: outlook.plan.title })
+          }
+
         items={shown}
         groupOf={headings[view]}
         selectionActions={actions && selectionActions}
-        row={row}
         empty={empty}
-        pane={openId && <Detail key={openId} id={openId} />}
         tools={[
           PLAN_READERS.includes(db.actor.role) && {
             label: t('Plans'),
@@ -189,7 +140,25 @@ export function AgendaScreen({ route }: ScreenProps<'Agenda'>) {
             onPress: () => nav.navigate('Plans'),
           },
         ]}
-      />
+      >
+        {agenda.hasPlans && agenda.view === 'month' && (
+          <MonthCalendar
+            day={day}
+            today={today}
+            jobsByDay={agenda.jobsByDay}
+            roomy={tablet && !openId}
+            onChoose={(next) => setParams({ day: next })}
+          />
+        )}
+        {agenda.hasPlans && agenda.view === 'year' && (
+          <YearChart
+            roomy={tablet && !openId}
+            load={agenda.load}
+            chosen={agenda.week}
+            onChoose={({ from }) => setParams({ day: from })}
+          />
+        )}
+      </ListFrame>
       {sheet}
     </>
   );

@@ -1,5 +1,6 @@
-import { assetCount, commands, ownFieldUses, t } from '@fmm/core';
+import { commands, ownFieldUses, t } from '@fmm/core';
 import { useState } from 'react';
+import { ownFieldListing, type UsedField } from '../../components/assets/asset-listing';
 import { TextField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
 import { ListFrame } from '../../components/frames/ListFrame';
@@ -7,8 +8,6 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useAddOwnField } from '../../hooks/assets/useAddOwnField';
 import { useChanges } from '../../hooks/useChanges';
 import { useRecords } from '../../hooks/useRecords';
-
-type UsedField = ReturnType<typeof ownFieldUses>[number];
 
 function FieldSheet({ field: { id, name, count }, onClose }: { field: UsedField; onClose: () => void }) {
   const { save, perform } = useChanges();
@@ -48,16 +47,10 @@ export function OwnFieldsScreen() {
     <>
       <ListFrame
         title={t('Own fields')}
+        listing={ownFieldListing}
+        opener={(field) => () => setOpen(field)}
         subtitle={t('The columns that you have added to the register')}
         items={fields}
-        row={(field) => ({
-          icon: 'list',
-          tone: 'violet',
-          title: field.name,
-          facts: [assetCount(field.count)],
-          pending: db.isPending('assetField', field.id),
-          onPress: () => setOpen(field),
-        })}
         empty={{
           icon: 'list-outline',
           title: t('No own fields yet'),

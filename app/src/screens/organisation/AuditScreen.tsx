@@ -14,36 +14,26 @@ import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { PastNotice } from '../../components/history/PastNotice';
 import { LinkedPast } from '../../components/history/PastOf';
-import {
-  ACTION_LOOKS,
-  auditedKind,
-  AuditEntrySheet,
-  partWords,
-  useAuditChanges,
-  useAuditedName,
-} from '../../components/organisation/AuditEntrySheet';
+import { AuditEntrySheet } from '../../components/organisation/AuditEntrySheet';
+import { useAuditListing } from '../../components/organisation/useAuditListing';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { DateInput } from '../../components/ui/DateInput';
 import type { EmptyStateProps } from '../../components/ui/EmptyState';
 import { Grid } from '../../components/ui/Grid';
 import { FilterPill } from '../../components/ui/OptionSheet';
-import { Pill, PillBar } from '../../components/ui/Pills';
+import { Pill } from '../../components/ui/Pills';
 import { Stack } from '../../components/ui/Stack';
+import { useListAddress, type ListAddress } from '../../hooks/lists/useListAddress';
 import { useAuditLog } from '../../hooks/organisation/useAuditLog';
-import { useFormat } from '../../hooks/useFormat';
-import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
-import type { ScreenProps } from '../../navigation/routes';
 import type { Option } from '../../types/look';
-import { dotted } from '../../utils/lists';
 
 const kinds = (): Option[] =>
   ENTITIES.filter((entity) => !rulesOf(entity).historyOnly)
     .map((entity) => ({ value: entity, label: entityTitle(entity) }))
     .sort(byLabel);
 
-const NO_FILTER = { userId: undefined, entity: undefined, entityId: undefined, from: undefined, to: undefined };
 const fetching = (): EmptyStateProps => ({
   icon: 'hourglass-outline',
   title: t('Fetching the log…'),
@@ -53,97 +43,57 @@ const fetching = (): EmptyStateProps => ({
 const ordersNamedIn = ({ diff }: AuditEntry): string[] =>
   [diff.workOrderId?.from, diff.workOrderId?.to].filter((id) => typeof id === 'string');
 
-export function AuditScreen({ route }: ScreenProps<'Audit'>) {
-  const { params: filter = {} } = route;
-  const log = useAuditLog(filter);
+export function AuditScreen() {
+  const address = useListAddress<string>('userId', 'entity', 'entityId', 'from', 'to');
+  const log = useAuditLog(address.filters);
   const named = log.items?.flatMap(({ entry }) => [entry.partOf ?? entry.entityId, ...ordersNamedIn(entry)]);
   return (
     <LinkedPast ids={named ?? []}>
-      <AuditList filter={filter} {...log} />
+      <AuditList address={address} {...log} />
     </LinkedPast>
   );
 }
 
-type AuditListProps = ReturnType<typeof useAuditLog> & { filter: Parameters<typeof useAuditLog>[0] };
+type AuditListProps = ReturnType<typeof useAuditLog> & { address: ListAddress };
 
-function AuditList({ filter, items, problem, loadMore, reload }: AuditListProps) {
-  const nav = useNav();
+function AuditList({ address, items, problem, loadMore, exports, reload }: AuditListProps) {
+  const { filters, setFilters } = address;
   const db = useRecords();
-  const format = useFormat();
-  const changesOf = useAuditChanges();
-  const nameOf = useAuditedName();
+  const listing = useAuditListing();
   const [opened, setOpened] = useState<AuditEntry>();
   const people = [SYSTEM_USER_ID, ...everyUser(db).map(({ id }) => id)]
     .map((id) => ({ value: id, label: userName(db, id) }))
     .sort(byLabel);
 
-  const row = ({ entry }: { entry: AuditEntry }) => {
-    const { label, icon, tone } = ACTION_LOOKS[entry.action];
-    const change = entry.action === 'create' || entry.action === 'delete' ? undefined : changesOf(entry)[0];
-    const author = userName(db, entry.userId);
-    return {
-      icon,
-      tone,
-      title: nameOf(entry),
-      subtitle: dotted(
-        (!change || entry.partOf) && auditedKind(entry),
-        change ? `${change.field}: ${change.text}` : partWords(entry),
-      ),
-      facts: [entry.userId === SYSTEM_USER_ID ? author : t('By {name}', { name: author }), format.time(entry.at)],
-      badges: [{ label: t(label), tone }],
-      onPress: () => setOpened(entry),
-    };
-  };
   const retry = { label: t('Try again'), onPress: reload };
   return (
     <>
       <ListFrame
         title={t('Audit log')}
-        subtitle={t('Who changed what, newest first')}
-        tools={[{ label: t('Refresh'), icon: 'refresh', onPress: reload }]}
+        address={items && address}
         filters={
           <>
-            <PillBar>
-              {!!filter.entityId && (
-                <Pill
-                  label={t('One record')}
-                  icon="close"
-                  selected
-                  onPress={() => nav.setParams({ entityId: undefined })}
-                />
-              )}
-              <FilterPill
-                label={t('User')}
-                all={t('Everyone')}
-                options={people}
-                value={filter.userId}
-                onChange={(userId) => nav.setParams({ userId })}
-              />
-              <FilterPill
-                label={t('Kind of record')}
-                all={t('All records')}
-                options={kinds()}
-                value={filter.entity}
-                onChange={(entity) => nav.setParams({ entity })}
-              />
-            </PillBar>
-            <Stack style={{ maxWidth: 480 }}>
-              <Grid columns={2}>
-                {(['from', 'to'] as const).map((end) => (
-                  <DateInput
-                    key={end}
-                    label={end === 'from' ? t(coded('audit.fromDate', 'From')) : t(coded('audit.toDate', 'To'))}
-                    value={filter[end] ?? null}
-                    onChange={(date) => nav.setParams({ [end]: date ?? undefined })}
-                  />
-                ))}
-              </Grid>
-            </Stack>
+            {!!filters.entityId && (
+              <Pill label={t('One record')} icon="close" selected onPress={() => setFilters({ entityId: undefined })} />
+            )}
+            <FilterPill label={t('User')} all={t('Everyone')} options={people} {...address.filter('userId')} />
+            <FilterPill
+              label={t('Kind of record')}
+              all={t('All records')}
+              options={kinds()}
+              {...address.filter('entity')}
+            />
           </>
         }
-        onClearFilters={!!items && (() => nav.setParams(NO_FILTER))}
+        listing={listing}
+        opener={({ entry }) =>
+          () =>
+            setOpened(entry)
+          }
+        exports={exports}
+
+        tools={[{ label: t('Refresh'), icon: 'refresh', onPress: reload }]}
         items={items ?? []}
-        row={row}
         empty={
           problem
             ? { icon: 'cloud-offline-outline', title: t("The log can't be shown"), message: problem, action: retry }
@@ -157,14 +107,28 @@ function AuditList({ filter, items, problem, loadMore, reload }: AuditListProps)
             {loadMore && <Button label={t('Show older entries')} onPress={loadMore} />}
           </Stack>
         }
-      />
+      >
+        <Stack style={{ maxWidth: 480 }}>
+          <Grid columns={2}>
+            {(['from', 'to'] as const).map((end) => (
+              <DateInput
+                key={end}
+                label={end === 'from' ? t(coded('audit.fromDate', 'From')) : t(coded('audit.toDate', 'To'))}
+                value={filters[end] ?? null}
+                onChange={(date) => setFilters({ [end]: date ?? undefined })}
+              />
+            ))}
+          </Grid>
+        </Stack>
+      </ListFrame>
       {opened && (
         <AuditEntrySheet
           entry={opened}
           onClose={() => setOpened(undefined)}
           onShowRecord={() => {
             setOpened(undefined);
-            nav.setParams({ ...NO_FILTER, entityId: opened.partOf ?? opened.entityId });
+            address.clear();
+            setFilters({ entityId: opened.partOf ?? opened.entityId });
           }}
         />
       )}

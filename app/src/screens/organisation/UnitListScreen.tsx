@@ -1,9 +1,10 @@
-import { coded, custodianName, seesUnit, t, textSearch, unitHoldings, unitList, type Unit } from '@fmm/core';
+import { seesUnit, t, textSearch, unitList, type Unit } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
+import { unitListing } from '../../components/organisation/organisation-listing';
 import { UnitSheet } from '../../components/organisation/UnitSheet';
+import { useListAddress } from '../../hooks/lists/useListAddress';
 import { useNav } from '../../hooks/useNav';
-import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { UnitDetail } from './UnitScreen';
 
@@ -11,40 +12,21 @@ const searchUnits = textSearch<Unit>((unit) => [unit.name, unit.address]);
 
 export function UnitListScreen() {
   const db = useRecords();
-  const [query, setQuery] = useState('');
+  const address = useListAddress();
   const nav = useNav();
   const [adding, setAdding] = useState(false);
-  const { openId, open } = useRecordPane((id) => nav.navigate('Unit', { id }));
   const units = unitList(db).filter(({ id }) => seesUnit(db.actor, id));
   const add = useRoleMay()('unit create') && { label: t('Add unit'), onPress: () => setAdding(true) };
   return (
     <>
       <ListFrame
         title={t('Units')}
-        subtitle={t('Your buildings, sites and departments')}
-        count={{
-          count: units.filter(({ archivedAt }) => !archivedAt).length,
-          label: t(coded('units.inUse', 'In use')),
-          icon: 'business',
-          tone: 'green',
-        }}
-        search={{ placeholder: t('Search name or address'), value: query, onChange: setQuery }}
-        onClearFilters={units.length > 0 && (() => setQuery(''))}
-        items={searchUnits(units, query)}
-        row={(unit) => ({
-          icon: 'business',
-          tone: unit.archivedAt ? 'grey' : 'blue',
-          title: unit.name,
-          subtitle: unit.address,
-          facts: [
-            t(unitHoldings(db, unit.id) ?? coded('unit.empty', 'Empty')),
-            unit.headId && custodianName(db, unit.headId),
-          ],
-          badges: [unit.archivedAt && { label: t(coded('unit.archivedBadge', 'Archived')), tone: 'grey' }],
-          pending: db.isPending('unit', unit.id),
-          current: unit.id === openId,
-          onPress: () => open(unit.id),
-        })}
+        address={address}
+        search={t('Search name or address')}
+        isEmpty={units.length === 0}
+        listing={unitListing}
+        pane={{ Detail: UnitDetail, openScreen: (id) => nav.navigate('Unit', { id }) }}
+        items={searchUnits(units, address.query)}
         empty={{
           icon: 'business-outline',
           title: t('No units yet'),
@@ -54,7 +36,6 @@ export function UnitListScreen() {
           action: add,
         }}
         add={add}
-        pane={openId && <UnitDetail key={openId} id={openId} />}
       />
       {adding && <UnitSheet onClose={() => setAdding(false)} />}
     </>

@@ -16,15 +16,15 @@ import { useState } from 'react';
 import { ExportButtons } from '../../components/documents/ExportButtons';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { NotFound } from '../../components/frames/NotFound';
+import { type Tool } from '../../components/frames/TopBar';
 import { PastNotice } from '../../components/history/PastNotice';
-import { foundOf, lineRow, unitRow } from '../../components/stocktakes/campaign-rows';
+import { foundOf } from '../../components/stocktakes/campaign-rows';
 import { CampaignSheet } from '../../components/stocktakes/CampaignSheet';
+import { campaignLineListing, campaignUnitListing } from '../../components/stocktakes/count-listing';
 import { progressText } from '../../components/stocktakes/CountProgress';
-import { ButtonRow } from '../../components/ui/Button';
-import { Pills } from '../../components/ui/Pills';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Sheet } from '../../components/ui/Sheet';
-import { Row, Stack } from '../../components/ui/Stack';
+import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useCampaign } from '../../hooks/stocktakes/useCampaign';
@@ -35,7 +35,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import type { Action } from '../../types/look';
+import { type Optional } from '../../types/look';
 import { dotted, optionsFrom } from '../../utils/lists';
 
 const PROGRESS_ORDER: UnitProgress[] = ['open', 'notStarted', 'closed'];
@@ -45,7 +45,7 @@ export function CampaignScreen({ route }: ScreenProps<'Campaign'>) {
   return campaign ? <CampaignPage campaign={campaign} show={route.params.show} /> : <NotFound entity="campaign" />;
 }
 
-function useClosing({ id, closedAt }: Campaign, units: readonly CampaignUnit[]): Action | false {
+function useClosing({ id, closedAt }: Campaign, units: readonly CampaignUnit[]): Tool | false {
   const { objection, perform } = useChanges();
   const { confirm, toast } = useFeedback();
   const closing: Intent = ['campaign close', id, {}];
@@ -84,8 +84,6 @@ function CampaignPage({ campaign, show }: { campaign: Campaign; show: string | u
   const unitsInOrder = units
     .map((unit) => ({ ...unit, label: unitName(db, unit.id) }))
     .sort((a, b) => PROGRESS_ORDER.indexOf(a.progress) - PROGRESS_ORDER.indexOf(b.progress) || byLabel(a, b));
-  const items: (CampaignUnit | CampaignLine)[] =
-    result && outcome ? result.lines.filter((line) => line.outcome === outcome) : unitsInOrder;
 
   const offerToStart = async (unitId: string) => {
     const title = t('Start counting {unit}?', { unit: unitName(db, unitId) });
@@ -111,69 +109,69 @@ function CampaignPage({ campaign, show }: { campaign: Campaign; show: string | u
   const groupOfUnit = ({ progress }: CampaignUnit) =>
     dotted(t(UNIT_PROGRESS_NAMES[progress]), formatNumber(units.filter((each) => each.progress === progress).length));
 
+  const tools: Optional<Tool> = [
+    !!paper && { label: t('Export'), icon: 'download-outline', onPress: () => setSheet('export') },
+    !closedAt &&
+      may('campaign update') && { label: t('Edit'), icon: 'create-outline', onPress: () => setSheet('edit') },
+    deleteTool,
+  ];
+  const page = {
+    title: name,
+    subtitle: closedAt
+      ? t('Closed {date}', { date: format.date(closedAt) })
+      : t('Started {date}', { date: format.date(startedAt) }),
+    tools,
+    exports: false,
+    shortcut: closing,
+    summary: (
+      <>
+        <Stack gap="xs">
+          <Text variant="strong">{closedUnitsText(units)}</Text>
+          <ProgressBar
+            label={t('Units closed')}
+            tone="green"
+            fraction={units.filter(({ progress }) => progress === 'closed').length / units.length}
+          />
+          {result && units.some(({ count }) => count) && (
+            <Text tone="secondary">{progressText(foundOf(result.totals))}</Text>
+          )}
+        </Stack>
+        <PastNotice gap="countResults" past={past} />
+      </>
+    ),
+    views: result && {
+      options: [{ value: '', label: t('Units'), count: units.length }, ...outcomes],
+      value: outcome,
+      onChange: (next: string) => nav.setParams({ show: next || undefined }),
+    },
+    empty: {
+      icon: 'checkmark-done',
+      title: t('Nothing to show'),
+      message: outcome
+        ? t('No count of this campaign has such a result.')
+        : t('None of your units is part of this campaign.'),
+    },
+  } as const;
+
   return (
     <>
-      <ListFrame
-        title={name}
-        subtitle={
-          closedAt
-            ? t('Closed {date}', { date: format.date(closedAt) })
-            : t('Started {date}', { date: format.date(startedAt) })
-        }
-        tools={[
-          !!paper && { label: t('Export'), icon: 'download-outline', onPress: () => setSheet('export') },
-          !closedAt &&
-            may('campaign update') && { label: t('Edit'), icon: 'create-outline', onPress: () => setSheet('edit') },
-          deleteTool,
-        ]}
-        filters={
-          <>
-            <Stack gap="xs">
-              <Text variant="strong">{closedUnitsText(units)}</Text>
-              <ProgressBar
-                label={t('Units closed')}
-                tone="green"
-                fraction={units.filter(({ progress }) => progress === 'closed').length / units.length}
-              />
-              {result && units.some(({ count }) => count) && (
-                <Text tone="secondary">{progressText(foundOf(result.totals))}</Text>
-              )}
-            </Stack>
-            <PastNotice gap="countResults" past={past} />
-            {closing && <ButtonRow snug actions={[closing]} />}
-            {result && (
-              <Row wrap gap="sm">
-                <Pills
-                  options={[{ value: '', label: t('Units'), count: units.length }, ...outcomes]}
-                  value={outcome ?? ''}
-                  onChange={(next) => nav.setParams({ show: next || undefined })}
-                />
-              </Row>
-            )}
-          </>
-        }
-        items={items}
-        groupOf={(item) => ('progress' in item ? groupOfUnit(item) : unitName(db, item.unitId))}
-        row={(item) =>
-          'progress' in item
-            ? {
-                ...unitRow(
-                  db,
-                  item,
-                  result?.units.find((each) => each.id === item.id),
-                ),
-                onPress: openUnit(item),
-              }
-            : { ...lineRow(db, item), onPress: () => openLine(item) }
-        }
-        empty={{
-          icon: 'checkmark-done',
-          title: t('Nothing to show'),
-          message: outcome
-            ? t('No count of this campaign has such a result.')
-            : t('None of your units is part of this campaign.'),
-        }}
-      />
+      {result && outcome ? (
+        <ListFrame
+          {...page}
+          listing={campaignLineListing}
+          items={result.lines.filter((line) => line.outcome === outcome)}
+          groupOf={({ unitId }) => unitName(db, unitId)}
+          opener={(line) => () => openLine(line)}
+        />
+      ) : (
+        <ListFrame
+          {...page}
+          listing={campaignUnitListing(result?.units)}
+          items={unitsInOrder}
+          groupOf={groupOfUnit}
+          opener={openUnit}
+        />
+      )}
       {sheet === 'edit' && <CampaignSheet campaign={campaign} onClose={() => setSheet(undefined)} />}
       {sheet === 'export' && paper && (
         <Sheet title={t('Export the result')} onClose={() => setSheet(undefined)}>

@@ -1,14 +1,4 @@
-import {
-  coded,
-  commands,
-  countList,
-  countOf,
-  countTitle,
-  t,
-  unitName,
-  type CountResult,
-  type Stocktake,
-} from '@fmm/core';
+import { coded, commands, countList, countOf, t } from '@fmm/core';
 import { useState } from 'react';
 import { ChoiceField } from '../../components/form/fields';
 import { FormSheet } from '../../components/form/FormSheet';
@@ -16,18 +6,15 @@ import { ListFrame } from '../../components/frames/ListFrame';
 import { PastNotice } from '../../components/history/PastNotice';
 import { UnitFilter } from '../../components/organisation/UnitFilter';
 import { CampaignSheet } from '../../components/stocktakes/CampaignSheet';
-import { progressText } from '../../components/stocktakes/CountProgress';
+import { countListing } from '../../components/stocktakes/count-listing';
 import { CountsOverview } from '../../components/stocktakes/CountsOverview';
-import { PillBar } from '../../components/ui/Pills';
-import type { RecordRowProps } from '../../components/ui/RecordRow';
 import { Text } from '../../components/ui/Text';
 import { useCountResults } from '../../hooks/history/useFigures';
+import { useListAddress } from '../../hooks/lists/useListAddress';
 import { useStartCount } from '../../hooks/stocktakes/useStartCount';
-import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { onlyUnit, useUnitOptions } from '../../hooks/useUnitOptions';
-import type { ScreenProps } from '../../navigation/routes';
 
 function StartSheet({ onClose }: { onClose: () => void }) {
   const startCount = useStartCount();
@@ -49,33 +36,11 @@ function StartSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-function resultParts(
-  count: Stocktake,
-  totals: CountResult | undefined,
-): Pick<RecordRowProps, 'tone' | 'facts' | 'badges'> {
-  if (!totals) return { tone: 'green' };
-  const { found, missing, misplaced, unknown } = totals;
-  const facts = [progressText(totals)];
-  if (count.status === 'open') return { tone: 'blue', facts, badges: [{ label: t('Under way'), tone: 'blue' }] };
-  return {
-    tone: 'green',
-    facts,
-    badges: [
-      missing > 0 && { label: t('{count, plural, other {# missing}}', { count: missing }), tone: 'red' },
-      misplaced > 0 && { label: t('{count, plural, other {# misplaced}}', { count: misplaced }), tone: 'amber' },
-      unknown > 0 && { label: t('{count, plural, other {# unknown}}', { count: unknown }), tone: 'violet' },
-      !totals.anyScanned && { label: t('Nothing scanned'), tone: 'grey' },
-      found > 0 && missing + misplaced + unknown === 0 && { label: t('All found'), tone: 'green' },
-    ],
-  };
-}
-
-export function StocktakeListScreen({ route }: ScreenProps<'Stocktakes'>) {
+export function StocktakeListScreen() {
   const db = useRecords();
+  const address = useListAddress('unit');
+  const { unit } = address.filters;
   const nav = useNav();
-  const format = useFormat();
-  const unit = route.params?.unit;
-  const setUnit = (next: string | undefined) => nav.setParams({ unit: next });
   const [starting, setStarting] = useState<'count' | 'campaign'>();
   const shown = countList(db, unit);
   const { past, resultOf } = useCountResults(shown);
@@ -86,32 +51,18 @@ export function StocktakeListScreen({ route }: ScreenProps<'Stocktakes'>) {
     <>
       <ListFrame
         title={t('Counts')}
-        subtitle={t('What each unit really holds')}
-        count={{ count: shown.total, label: t('Shown'), icon: 'barcode', tone: 'green' }}
-        filters={
-          <>
-            <CountsOverview />
-            {hasAny && (
-              <PillBar>
-                <UnitFilter value={unit} onChange={setUnit} />
-              </PillBar>
-            )}
-            <PastNotice gap="countResults" past={past} />
-          </>
-        }
-        onClearFilters={!!unit && (() => setUnit(undefined))}
+        address={address}
+        filters={<UnitFilter {...address.filter('unit')} />}
+        isEmpty={!hasAny}
+        listing={countListing(resultOf)}
+        opener={({ id }) =>
+          () =>
+            nav.navigate('Stocktake', { id })
+          }
         items={shown}
         groupOf={({ status }) =>
           status === 'open' ? t(coded('counts.open', 'Open')) : t(coded('counts.closed', 'Closed'))
         }
-        row={(count) => ({
-          icon: 'barcode',
-          title: unitName(db, count.unitId),
-          subtitle: `${countTitle(count)}, ${format.date(count.closedAt ?? count.startedAt)}`,
-          ...resultParts(count, resultOf(count)),
-          pending: db.isPending('stocktake', count.id),
-          onPress: () => nav.navigate('Stocktake', { id: count.id }),
-        })}
         empty={{
           icon: 'barcode-outline',
           title: t('No counts yet'),
@@ -129,7 +80,10 @@ export function StocktakeListScreen({ route }: ScreenProps<'Stocktakes'>) {
           { label: t('Print labels'), icon: 'print-outline', onPress: () => nav.navigate('Labels', { unit }) },
         ]}
         add={hasAny && add}
-      />
+      >
+        <CountsOverview />
+        <PastNotice gap="countResults" past={past} />
+      </ListFrame>
       {starting === 'count' && <StartSheet onClose={() => setStarting(undefined)} />}
       {starting === 'campaign' && <CampaignSheet onClose={() => setStarting(undefined)} />}
     </>

@@ -5,15 +5,15 @@ import { NotFound } from '../../components/frames/NotFound';
 import { PageFrame } from '../../components/frames/PageFrame';
 import { PastNotice } from '../../components/history/PastNotice';
 import { PastOf } from '../../components/history/PastOf';
+import { findingListing } from '../../components/stocktakes/count-listing';
 import { CountActions, CountExport } from '../../components/stocktakes/CountActions';
 import { CountProgress } from '../../components/stocktakes/CountProgress';
-import { findingRow, outcomeName } from '../../components/stocktakes/finding-row';
+import { outcomeName } from '../../components/stocktakes/finding-row';
 import { FindingSheet } from '../../components/stocktakes/FindingSheet';
-import { SearchField } from '../../components/ui/Input';
-import { Pills } from '../../components/ui/Pills';
 import { Sheet } from '../../components/ui/Sheet';
-import { Row, Stack } from '../../components/ui/Stack';
+import { Stack } from '../../components/ui/Stack';
 import { useLacks } from '../../hooks/history/usePast';
+import { useListAddress } from '../../hooks/lists/useListAddress';
 import { useCount } from '../../hooks/stocktakes/useCount';
 import { useDeleteTool } from '../../hooks/useDeleteTool';
 import { useFormat } from '../../hooks/useFormat';
@@ -45,19 +45,20 @@ export const StocktakeScreen = (props: ScreenProps<'Stocktake'>) => (
 function CountPage({ route }: ScreenProps<'Stocktake'>) {
   const { id } = route.params;
   const show = COUNT_OUTCOMES.find((outcome) => outcome === route.params.show) ?? 'missing';
+  const address = useListAddress();
+  const { query: typed, setQuery } = address;
   const nav = useNav();
   const format = useFormat();
   const { db, count, findings, totals } = useCount(id);
   const isBare = useLacks('countResults');
   const { tablet } = useWidthClass();
-  const [query, setQuery] = useState('');
   const [openId, setOpenId] = useState<string>();
   const [exporting, setExporting] = useState(false);
   const deleteTool = useDeleteTool('stocktake', count?.id ?? id, () => nav.popTo('Stocktakes'));
   // A search looks through every result, since it asks what became of one asset.
   const shown = useMemo(
-    () => findingsInOrder(query ? searchFindings(findings, query) : findings.filter(({ outcome }) => outcome === show)),
-    [findings, query, show],
+    () => findingsInOrder(typed ? searchFindings(findings, typed) : findings.filter(({ outcome }) => outcome === show)),
+    [findings, typed, show],
   );
   if (!count) return <NotFound entity="stocktake" />;
 
@@ -81,7 +82,7 @@ function CountPage({ route }: ScreenProps<'Stocktake'>) {
   const options = COUNT_OUTCOMES.filter(
     (outcome) => totals[outcome] > 0 || outcome === show || (outcome !== 'moved' && outcome !== 'unchecked'),
   ).map((outcome) => ({ value: outcome, label: outcomeName(outcome, count), count: totals[outcome] }));
-  const choose = (outcome: CountOutcome) => {
+  const choose = (outcome: string) => {
     setQuery('');
     nav.setParams({ show: outcome });
   };
@@ -89,24 +90,22 @@ function CountPage({ route }: ScreenProps<'Stocktake'>) {
     <>
       <ListFrame
         {...heading}
-        tools={[{ label: t('Export'), icon: 'download-outline', onPress: () => setExporting(true) }, deleteTool]}
-        filters={
-          <>
-            <Stack style={tablet && SIDE_BY_SIDE}>
-              <Stack grow={tablet}>
-                <CountProgress totals={totals} />
-              </Stack>
-              <CountActions count={count} findings={findings} totals={totals} />
+        summary={
+          <Stack style={tablet && SIDE_BY_SIDE}>
+            <Stack grow={tablet}>
+              <CountProgress totals={totals} />
             </Stack>
-            <SearchField placeholder={t('Search tag, name or room')} value={query} onChange={setQuery} />
-            <Row wrap gap="sm">
-              <Pills options={options} value={query ? undefined : show} onChange={choose} />
-            </Row>
-          </>
+            <CountActions count={count} findings={findings} totals={totals} />
+          </Stack>
         }
-        onClearFilters={!!query && (() => setQuery(''))}
+        address={address}
+        search={t('Search tag, name or room')}
+        views={{ options, value: typed ? undefined : show, onChange: choose }}
+        exports={false}
+        listing={findingListing(count)}
+        opener={(finding) => () => setOpenId(finding.id)}
+        tools={[{ label: t('Export'), icon: 'download-outline', onPress: () => setExporting(true) }, deleteTool]}
         items={shown}
-        row={(finding) => ({ ...findingRow(db, count, finding), onPress: () => setOpenId(finding.id) })}
         empty={{ icon: show === 'found' ? 'scan' : 'checkmark-done', ...noneOf()[show] }}
       />
       {!!opened && <FindingSheet count={count} finding={opened} onClose={() => setOpenId(undefined)} />}

@@ -1,27 +1,12 @@
-import {
-  assetCount,
-  coded,
-  countOf,
-  isTransferLate,
-  phrase,
-  routeLabel,
-  t,
-  transferList,
-  transferTitle,
-  type TransferView,
-} from '@fmm/core';
-import { useState } from 'react';
+import { coded, countOf, phrase, t, transferList, type TransferView } from '@fmm/core';
 import { ListFrame } from '../../components/frames/ListFrame';
-import { transferBadges } from '../../components/transfers/transfer-look';
-import { PillBar, Pills } from '../../components/ui/Pills';
+import { transferListing } from '../../components/transfers/transfer-listing';
 import { RecordRow } from '../../components/ui/RecordRow';
+import { useListAddress } from '../../hooks/lists/useListAddress';
 import { useOnlooker } from '../../hooks/transfers/useOnlooker';
 import { useUnsentTransfer } from '../../hooks/transfers/useUnsentTransfer';
-import { useFormat } from '../../hooks/useFormat';
 import { useNav } from '../../hooks/useNav';
-import { useRecordPane } from '../../hooks/useRecordPane';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
-import type { ScreenProps } from '../../navigation/routes';
 import { optionsFrom } from '../../utils/lists';
 import { TransferDetail } from './TransferScreen';
 
@@ -33,68 +18,35 @@ const viewOptions = () =>
     closed: coded('transferView.closed', 'Closed'),
   });
 
-export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
+export function TransferListScreen() {
+  const address = useListAddress('view');
   const nav = useNav();
   const db = useRecords();
-  const format = useFormat();
   const sends = useRoleMay()('transfer create');
   const onlooker = useOnlooker();
   const unsent = useUnsentTransfer();
-  const [query, setQuery] = useState('');
-  const { openId, open } = useRecordPane((id) => nav.navigate('Transfer', { id }));
 
-  const view = viewOptions().find(({ value }) => value === route.params?.view)?.value;
-  const { isEmpty, total, counts, shown } = transferList(db, query, view, onlooker);
+  const view = viewOptions().find(({ value }) => value === address.filters.view)?.value;
+  const { isEmpty, total, counts, shown } = transferList(db, address.query, view, onlooker);
   const views = viewOptions()
     .filter(({ value }) => sends || value !== 'waiting')
     .map((option) => ({ ...option, count: counts[option.value] }));
   const add = sends && { label: t('Move assets'), onPress: () => nav.navigate('TransferForm') };
-  const clear = () => {
-    setQuery('');
-    nav.setParams({ view: undefined });
-  };
 
   return (
     <ListFrame
       title={t('Transfers')}
-      subtitle={t('Loads sent between units')}
-      count={{ count: shown.total, label: t('Shown'), icon: 'paper-plane' }}
-      search={!isEmpty ? { placeholder: t('Search number, unit or tag'), value: query, onChange: setQuery } : undefined}
-      filters={
-        <>
-          {!isEmpty && (
-            <PillBar>
-              <Pills
-                options={[{ value: '', label: t('All'), count: total }, ...views]}
-                value={view ?? ''}
-                onChange={(next) => nav.setParams({ view: next || undefined })}
-              />
-            </PillBar>
-          )}
-          {unsent && (
-            <RecordRow
-              icon={unsent.icon}
-              tone={unsent.tone}
-              title={unsent.label}
-              subtitle={unsent.detail}
-              onPress={unsent.onPress}
-            />
-          )}
-        </>
-      }
-      onClearFilters={!isEmpty && clear}
+      address={address}
+      search={t('Search number, unit or tag')}
+      views={{
+        options: [{ value: '', label: t('All'), count: total }, ...views],
+        ...address.filter('view'),
+        value: view,
+      }}
+      isEmpty={isEmpty}
+      listing={transferListing}
+      pane={{ Detail: TransferDetail, openScreen: (id) => nav.navigate('Transfer', { id }) }}
       items={shown}
-      row={(transfer) => ({
-        icon: 'paper-plane',
-        tone: transfer.status === 'in_transit' ? 'violet' : 'blue',
-        title: routeLabel(db, transfer),
-        subtitle: transferTitle(transfer),
-        facts: [assetCount(transfer.lines.length), format.date(transfer.createdAt)],
-        badges: transferBadges(transfer, isTransferLate(transfer, onlooker.today, onlooker.timeZone)),
-        pending: db.isPending('transfer', transfer.id),
-        current: transfer.id === openId,
-        onPress: () => open(transfer.id),
-      })}
       empty={
         sends && isEmpty && countOf(db, 'asset') === 0
           ? {
@@ -113,7 +65,16 @@ export function TransferListScreen({ route }: ScreenProps<'Transfers'>) {
             }
       }
       add={!isEmpty && add}
-      pane={openId && <TransferDetail id={openId} />}
-    />
+    >
+      {unsent && (
+        <RecordRow
+          icon={unsent.icon}
+          tone={unsent.tone}
+          title={unsent.label}
+          subtitle={unsent.detail}
+          onPress={unsent.onPress}
+        />
+      )}
+    </ListFrame>
   );
 }

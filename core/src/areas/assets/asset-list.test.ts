@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { TestWorld } from '../../testing';
 import { textSearch } from '../../values/text';
-import { REGISTER_ORDERS, searchAssets, type Asset, type RegisterOrder } from '.';
+import { searchAssets, sortedRegister, type Asset } from '.';
 import { keptSorted } from './kept-sorted';
 
 const world = new TestWorld();
@@ -16,14 +16,14 @@ for (const asset of [
 }
 const tags = (assets: readonly Asset[]) => assets.map(({ tag }) => tag).join(' ');
 
-test.each<[RegisterOrder, string]>([
+test.each([
   ['tag', '99 00123 a2 A10'],
   ['name', 'A10 99 00123 a2'],
   ['room', '99 00123 A10 a2'],
   ['value', 'a2 A10 99 00123'],
   ['changed', '99 00123 a2 A10'],
 ])('the order "%s" reads numbers and accents as a person would', (order, expected) => {
-  expect(tags(REGISTER_ORDERS[order].arrange(world.all('asset')))).toBe(expected);
+  expect(tags(sortedRegister(world, order))).toBe(expected);
 });
 
 test('search finds a tag, name, serial or room, whatever the case and accents', () => {

@@ -4,17 +4,15 @@ import { paged, query } from '../../records/query';
 import type { Reader } from '../../records/types';
 import { countBy, groupBy } from '../../values/collections';
 import type { CalendarDate } from '../../values/dates';
-import { MAX_CENTS } from '../../values/fields';
-import { compareKeys, compareText, foldText, naturalKey, textSearch } from '../../values/text';
+import { compareKeys, compareText, foldText, textSearch } from '../../values/text';
 import { holderOf, NO_HOLDER } from '../custody/holdings';
 import { custodianWords } from '../custody/lists';
 import { unitNameKey } from '../organisation/units';
 import { isInRoom } from '../rooms/room-lists';
-import { roomKey } from '../rooms/spelling';
 import { isMissing } from '../stocktakes/missing';
-import { keptSorted } from './kept-sorted';
 import { isLoanOverdue } from './loans';
 import { ASSET_STATUS_NAMES, CONDITION_NAMES, CONDITIONS, type Asset } from './model';
+import { assetsByTag, sortedRegister } from './register-columns';
 import { LINE_STATE_NAMES } from './transfers';
 
 /** What a search looks in. */
@@ -32,28 +30,9 @@ export const wordsOfAsset = (asset: Asset) => [
 
 export const searchAssets = textSearch(wordsOfAsset);
 
-const highestFirst = (amount: number): string => String(9 * MAX_CENTS - amount);
-
-const thenByTag = (keyOf: (asset: Asset) => string) =>
-  keptSorted<Asset>((asset) => `${keyOf(asset)}\n${naturalKey(asset.tagKey)}`);
-
-export const assetsByTag = keptSorted<Asset>((asset) => naturalKey(asset.tagKey));
-
-export const REGISTER_ORDERS = {
-  tag: { label: phrase('By tag'), arrange: assetsByTag },
-  name: { label: phrase('By name'), arrange: thenByTag((asset) => naturalKey(asset.name)) },
-  room: {
-    label: phrase('By room'),
-    arrange: thenByTag((asset) => (asset.location ? naturalKey(roomKey(asset.location)) : '\uffff')),
-  },
-  value: { label: phrase('Highest value'), arrange: thenByTag((asset) => highestFirst(asset.valueCents ?? -1)) },
-  changed: { label: phrase('Last changed'), arrange: thenByTag((asset) => highestFirst(Date.parse(asset.updatedAt))) },
-};
-
-export type RegisterOrder = keyof typeof REGISTER_ORDERS;
-
 /** What the register can be narrowed to: a status, or a passing condition on top of one. */
 export const ASSET_STATE_NAMES = {
+  held: phrase('On the books'),
   ...ASSET_STATUS_NAMES,
   in_transit: LINE_STATE_NAMES.in_transit,
   on_loan: phrase('On loan'),
@@ -64,6 +43,7 @@ export const ASSET_STATE_NAMES = {
 export type AssetState = keyof typeof ASSET_STATE_NAMES;
 
 function isInState(asset: Asset, state: string, today: CalendarDate): boolean {
+  if (state === 'held') return asset.status !== 'disposed';
   if (state === 'in_transit') return asset.transferId !== null;
   if (state === 'missing') return isMissing(asset);
   if (state === 'on_loan') return asset.loan !== null;
@@ -79,7 +59,7 @@ function countStates(assets: readonly Asset[], today: CalendarDate): Record<Asse
     if (isLoanOverdue(asset, today)) counts.overdue++;
     if (isMissing(asset)) counts.missing++;
   }
-  return counts;
+  return { ...counts, held: assets.length - counts.disposed };
 }
 
 /** Spellings that differ only in case, accents or spacing are one category. It is empty for none. */
@@ -124,7 +104,7 @@ const hasConditions = query((db) => db.all('asset').some(({ condition }) => cond
 export interface RegisterFilters extends Partial<Record<keyof typeof NARROWINGS, string>> {
   /** An `AssetState`. */
   status?: string;
-  /** A `RegisterOrder`. */
+  /** See `orderNamed`. */
   sort?: string;
 }
 
@@ -141,9 +121,8 @@ function outsideWords(db: Reader): (asset: Asset) => string | undefined {
 
 /** The register as a search, filters and an order leave it. */
 export const registerList = query((db, words: string, filters: RegisterFilters, today: CalendarDate) => {
-  const { status, sort = 'tag' } = filters;
-  const order = Object.hasOwn(REGISTER_ORDERS, sort) ? (sort as RegisterOrder) : 'tag';
-  const sorted = REGISTER_ORDERS[order].arrange(db.all('asset'));
+  const { status, sort } = filters;
+  const sorted = sortedRegister(db, sort);
   let found = searchAssets(sorted, words, outsideWords(db));
   for (const name of REGISTER_FILTER_NAMES) {
     const value = filters[name];
@@ -151,7 +130,6 @@ export const registerList = query((db, words: string, filters: RegisterFilters, 
   }
   return {
     isEmpty: sorted.length === 0,
-    order,
     categories: assetCategories(db),
     hasConditions: hasConditions(db),
     /** Before the status filter, whose pills show these figures. */

@@ -26,3 +26,4 @@ export {
   type OwnValues,
 } from './own-fields';
 export { LONGEST_ASSET_NAME } from './register-asset';
+export * from './register-columns';

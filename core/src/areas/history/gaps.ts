@@ -1,4 +1,5 @@
 import { coded, type Message } from '../../language/message';
+import { t } from '../../language/translate';
 import { ENTITIES } from '../../records/entities';
 import type { Reach } from '../../records/horizon';
 import type { Stamped } from '../../records/types';
@@ -52,6 +53,12 @@ export function gapText({ horizon, awaitsPast }: DeviceView, gap: Gap): Message 
   if (date === null) return null;
   return awaitsPast ? coded('gap.stillArriving', 'Past records are still arriving on this device.') : words({ date });
 }
+
+export const leftOutText = (count: number): string | false =>
+  count > 0 &&
+  t('{count, plural, one {# older record is} other {# older records are}} left out. Narrow your choice to see more.', {
+    count,
+  });
 
 /** A device keeps each log's last entry before its horizon, so a newer record without one has nothing earlier. */
 function startsBefore(db: DeviceView, reach: Reach, owner: Stamped | undefined, times: readonly Instant[]): boolean {

@@ -18,7 +18,8 @@ export interface PlanStanding {
 
 const FAR_OFF = 1e6;
 
-const rankOf = ({ state, daysLeft }: PlanDue): number =>
+/** The lower, the more pressing. */
+export const dueRank = ({ state, daysLeft }: PlanDue): number =>
   DUE_STATES.indexOf(state) * 2 * FAR_OFF + (daysLeft ?? FAR_OFF);
 
 /** Where each plan stands today, the most pressing first. */
@@ -29,7 +30,7 @@ export function planStandings(db: Reader, plans: readonly PreventivePlan[], toda
     if (machine) standings.push({ id: plan.id, plan, machine, due: planDue(plan, meterOf(machine), today) });
   }
   // Thousands of plans share a few hundred ranks, so sorting the ranks is far less work than sorting the plans.
-  return [...groupBy(standings, ({ due }) => rankOf(due))]
+  return [...groupBy(standings, ({ due }) => dueRank(due))]
     .sort(([a], [b]) => a - b)
     .flatMap(([, alike]) => alike.sort((a, b) => compareKeys(a.id, b.id)));
 }

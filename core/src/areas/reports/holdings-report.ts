@@ -3,7 +3,7 @@ import { groupBy } from '../../values/collections';
 import { sumOf } from '../../values/money';
 import { compareText } from '../../values/text';
 import { endOfDay } from '../../values/zones';
-import { assetsByTag } from '../assets/asset-list';
+import { assetsByTag } from '../assets/register-columns';
 import { holdersAt } from '../custody/history';
 import { custodianName } from '../custody/names';
 import { heldOn } from './asset-books';

@@ -93,11 +93,11 @@ export function searchOrders(db: Reader, orders: readonly WorkOrder[], typed: st
   }, orders);
 }
 
-/** A status, or the orders of any status that are late. */
-type OrderFilter = OrderStatus | 'overdue';
+/** A status, or the orders of any status that are late, or still to do. */
+type OrderFilter = OrderStatus | 'overdue' | 'toDo';
 
 export const matchesOrderFilter = (order: WorkOrder, filter: string, now: Instant): boolean =>
-  filter === 'overdue' ? isOrderOverdue(order, now) : order.status === filter;
+  filter === 'overdue' ? isOrderOverdue(order, now) : filter === 'toDo' ? isUnfinished(order) : order.status === filter;
 
 export function countOrders(orders: readonly WorkOrder[], now: Instant): Record<OrderFilter, number> {
   const counts = { overdue: 0, open: 0, assigned: 0, in_progress: 0, waiting: 0, done: 0, cancelled: 0 };
@@ -105,7 +105,7 @@ export function countOrders(orders: readonly WorkOrder[], now: Instant): Record<
     counts[order.status]++;
     if (isOrderOverdue(order, now)) counts.overdue++;
   }
-  return counts;
+  return { ...counts, toDo: orders.length - counts.done - counts.cancelled };
 }
 
 interface OrderFilters {
