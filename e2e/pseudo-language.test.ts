@@ -45,9 +45,14 @@ function englishFinder(db: Reader | null) {
   ]
     .filter((text) => wordsIn(text).length > 0)
     .sort((a, b) => b.length - a.length);
+  // A round is named with the start of its machines' names, or with their category.
+  const withoutMachines = (text: string) =>
+    text.replace(/(?<=: \d+ (?:× )?)\p{L}.*$/u, (name) =>
+      typed.some((theirs) => theirs.toLowerCase().startsWith(name.toLowerCase())) ? '' : name,
+    );
   return (texts: string[]): string[] =>
     texts.flatMap((text) => {
-      const ours = typed.reduce((rest, theirs) => rest.replaceAll(theirs, ' '), text);
+      const ours = typed.reduce((rest, theirs) => rest.replaceAll(theirs, ' '), withoutMachines(text));
       const left = wordsIn(ours).filter((word) => !NO_WORDS_OF_OURS.has(word.toLowerCase()));
       return left.length > 0 ? [`English (${left.join(' ')}): ${text}`] : [];
     });

@@ -87,7 +87,7 @@ const useStyles = themedStyles(({ card, raisedShadow }) => ({
   action: { marginHorizontal: space.md, marginVertical: space.sm },
   words: { flex: 1, minWidth: 0 },
   tile: { flexGrow: 1, borderRadius: radius.tile, alignItems: 'center', boxShadow: raisedShadow },
-  upright: { minHeight: 140, paddingVertical: space.lg, paddingHorizontal: space.sm, gap: space.sm },
+  upright: { minHeight: 140, paddingVertical: space.lg, paddingHorizontal: space.xs, gap: space.sm },
   flat: { flexDirection: 'row', padding: space.md, gap: space.md },
   below: { alignSelf: 'stretch' },
   name: { fontWeight: '700' },

@@ -13,7 +13,7 @@ export function TilePanel({ groups }: { groups: readonly TileGroup[] }) {
   const nav = useNav();
   const { tablet, desktop } = useWidthClass();
   return (
-    <Stack gap="lg" style={styles.panel}>
+    <Stack gap="lg" style={[styles.panel, !tablet && styles.narrow]}>
       {groups.map(({ name, tiles }, at) => {
         const flat = tablet && at > 0;
         return (
@@ -40,4 +40,6 @@ export function TilePanel({ groups }: { groups: readonly TileGroup[] }) {
 
 const useStyles = themedStyles(({ smoke }) => ({
   panel: { padding: space.lg, backgroundColor: smoke, borderRadius: radius.panel },
+  // Two tiles across must each hold a long word.
+  narrow: { paddingHorizontal: space.md },
 }));
