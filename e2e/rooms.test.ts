@@ -44,6 +44,25 @@ test('a technician chooses, empties and merges rooms offline, and the unit is mo
   expect(await places()).toMatchObject({ A1: 'Sala 3' });
 });
 
+test("a unit's figures lead to lists of just what they counted", async () => {
+  const { admin, unitA: unitId } = await foundTestTown(app.server);
+  await admin.add('asset', { tag: 'A1', name: 'Desk', unitId });
+  await admin.add('writeOff', {
+    assetIds: [await admin.add('asset', { tag: 'A2', name: 'Gone', unitId })],
+    reason: 'Sold',
+  });
+  await admin.add('workOrder', { title: 'Leak', unitId });
+  const cancelled = await admin.add('workOrder', { title: 'Gone', unitId });
+  await admin.must(['workOrder status', cancelled, { from: 'open', to: 'cancelled', reason: 'A twin' }]);
+  const person = await app.visit(admin, `/units/${unitId}`);
+  for (const [figure, row] of Object.entries({ 'Assets held': 'Desk', 'Unfinished work orders': 'Leak' })) {
+    await person.tap(figure);
+    await person.sees(row);
+    expect(await person.text('Gone').count()).toBe(0);
+    await person.tap('Back');
+  }
+});
+
 test('a campaign is started, counted and exported offline, and its missing asset is found', async () => {
   const { admin, unitA, unitB } = await foundTestTown(app.server);
   for (const [tag, location] of [

@@ -33,7 +33,7 @@ export function UnitWork({ unitId: unit, summary }: { unitId: string; summary: U
         icon="clipboard-outline"
         label={t('Unfinished work orders')}
         value={formatNumber(summary.ordersToDo)}
-        onPress={() => nav.push('WorkOrders', { unit })}
+        onPress={() => nav.push('WorkOrders', { unit, status: 'toDo' })}
       />
     </Section>
   );

@@ -87,7 +87,7 @@ export function UnitRooms({ unitId, moreActions }: UnitRoomsProps) {
       leaving({
         label: t('See its assets'),
         icon: 'cube-outline',
-        onPress: () => nav.navigate('Assets', { unit: unitId, room: chosen.room }),
+        onPress: () => nav.navigate('Assets', { unit: unitId, room: chosen.room, status: 'held' }),
       }),
       mayChange && {
         label: t('Move its contents'),

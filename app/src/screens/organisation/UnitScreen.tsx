@@ -38,14 +38,14 @@ function Overview({ unit }: { unit: Unit }) {
           count={summary.assets}
           label={t('Assets held')}
           icon="cube"
-          onPress={() => nav.push('Assets', { unit: id })}
+          onPress={() => nav.push('Assets', { unit: id, status: 'held' })}
         />
         <CountCard
           count={format.money(summary.cents)}
           label={t('Value held')}
           icon="cash"
           tone="green"
-          onPress={() => nav.push('Assets', { unit: id, sort: 'value' })}
+          onPress={() => nav.push('Assets', { unit: id, status: 'held', sort: 'value' })}
         />
       </Grid>
       <Columns
