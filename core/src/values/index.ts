@@ -7,5 +7,6 @@ export * from './ids';
 export * from './listeners';
 export * from './money';
 export * from './text';
+export * from './text-search';
 export * from './typed-numbers';
 export * from './zones';

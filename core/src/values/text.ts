@@ -1,5 +1,3 @@
-import { oncePerList } from './collections';
-
 const PLAIN_ASCII = /^[ -~]*$/;
 
 /** Text without case or accents, for searching and matching. */
@@ -50,37 +48,5 @@ export const compareKeys = (a: string, b: string): number => (a < b ? -1 : a > b
 export const byName = (a: { name: string }, b: { name: string }): number => compareText(a.name, b.name);
 export const byLabel = (a: { label: string }, b: { label: string }): number => compareText(a.label, b.label);
 export const byTitle = (a: { title: string }, b: { title: string }): number => compareText(a.title, b.title);
-
-/** Makes a search in which every typed word must occur somewhere in an item's texts. */
-export function textSearch<T extends object>(textsOf: (item: T) => (string | null | undefined)[]) {
-  const foldedItems = new WeakMap<T, string>();
-  const folded = (item: T): string => {
-    let text = foldedItems.get(item);
-    if (text === undefined) foldedItems.set(item, (text = foldText(textsOf(item).join('\n'))));
-    return text;
-  };
-  // A list that has changed is much like the one before, and finding an item's text by its place is quickest.
-  let last = { items: [] as readonly T[], texts: [] as string[] };
-  const foldedList = oncePerList((items: readonly T[]) => {
-    const before = last;
-    let shift = 0;
-    const texts = items.map((item, at) => {
-      if (before.items[at + shift + 1] === item) shift++;
-      else if (at + shift > 0 && before.items[at + shift - 1] === item) shift--;
-      return before.items[at + shift] === item ? (before.texts[at + shift] as string) : folded(item);
-    });
-    last = { items, texts };
-    return texts;
-  });
-  /** `alsoIn` gives an item's folded words that lie in other records, and so can change while the item doesn't. */
-  return (items: readonly T[], query: string, alsoIn?: (item: T) => string | undefined): readonly T[] => {
-    const words = foldText(query).split(/\s+/).filter(Boolean);
-    if (words.length === 0) return items;
-    const texts = foldedList(items);
-    return items.filter((item, at) =>
-      words.every((word) => texts[at]?.includes(word) || alsoIn?.(item)?.includes(word)),
-    );
-  };
-}
 
 export const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { TestWorld } from '../../testing';
-import { textSearch } from '../../values/text';
+import { textSearch } from '../../values/text-search';
 import { searchAssets, sortedRegister, type Asset } from '.';
 import { keptSorted } from './kept-sorted';
 

@@ -1,34 +1,18 @@
 import { coded, phrase } from '../../language/message';
-import { t } from '../../language/translate';
 import { paged, query } from '../../records/query';
 import type { Reader } from '../../records/types';
 import { countBy, groupBy } from '../../values/collections';
 import type { CalendarDate } from '../../values/dates';
-import { compareKeys, compareText, foldText, textSearch } from '../../values/text';
+import { compareKeys, compareText } from '../../values/text';
 import { holderOf, NO_HOLDER } from '../custody/holdings';
-import { custodianWords } from '../custody/lists';
 import { unitNameKey } from '../organisation/units';
 import { isInRoom } from '../rooms/room-lists';
 import { isMissing } from '../stocktakes/missing';
+import { searchRegister } from './asset-search';
 import { isLoanOverdue } from './loans';
-import { ASSET_STATUS_NAMES, CONDITION_NAMES, CONDITIONS, type Asset } from './model';
+import { ASSET_STATUS_NAMES, type Asset } from './model';
 import { assetsByTag, sortedRegister } from './register-columns';
 import { LINE_STATE_NAMES } from './transfers';
-
-/** What a search looks in. */
-export const wordsOfAsset = (asset: Asset) => [
-  asset.tag,
-  asset.name,
-  asset.serial,
-  asset.location,
-  asset.brand,
-  asset.model,
-  asset.supplier,
-  asset.notes,
-  ...Object.values(asset.extra ?? {}),
-];
-
-export const searchAssets = textSearch(wordsOfAsset);
 
 /** What the register can be narrowed to: a status, or a passing condition on top of one. */
 export const ASSET_STATE_NAMES = {
@@ -108,22 +92,11 @@ export interface RegisterFilters extends Partial<Record<keyof typeof NARROWINGS,
   sort?: string;
 }
 
-/** A condition as the reader sees it, and the custodian: words that can't be kept with the asset's own. */
-function outsideWords(db: Reader): (asset: Asset) => string | undefined {
-  const custodians = custodianWords(db);
-  const words = new Map(CONDITIONS.map((condition) => [condition, foldText(t(CONDITION_NAMES[condition]))]));
-  return (asset) => {
-    const condition = asset.condition ? words.get(asset.condition) : undefined;
-    const holderId = custodians.size > 0 && holderOf(db, asset);
-    return holderId ? `${condition ?? ''}\n${custodians.get(holderId) ?? ''}` : condition;
-  };
-}
-
 /** The register as a search, filters and an order leave it. */
 export const registerList = query((db, words: string, filters: RegisterFilters, today: CalendarDate) => {
   const { status, sort } = filters;
   const sorted = sortedRegister(db, sort);
-  let found = searchAssets(sorted, words, outsideWords(db));
+  let found = searchRegister(db, sorted, words);
   for (const name of REGISTER_FILTER_NAMES) {
     const value = filters[name];
     if (value) found = found.filter(NARROWINGS[name](db, value));

@@ -1,6 +1,7 @@
 export * from './codes';
 export * from './model';
 export * from './asset-list';
+export * from './asset-search';
 export * from './selections';
 export * from './transfers';
 export { NEEDS_APPROVAL, NEEDS_RECEIPT } from './move-rules';

@@ -1,14 +1,17 @@
+import { perLanguage } from '../../language/language';
 import { coded, type Message } from '../../language/message';
 import { reasonOf } from '../../language/reasons';
 import { t } from '../../language/translate';
 import { paged, query } from '../../records/query';
+import { linkedNames, recordSearch } from '../../records/record-search';
 import type { Reader } from '../../records/types';
-import { oncePerList } from '../../values/collections';
 import { daysBetween, type CalendarDate } from '../../values/dates';
 import { sumOf } from '../../values/money';
-import { compareKeys, foldText } from '../../values/text';
+import { compareKeys } from '../../values/text';
+import { textSearch } from '../../values/text-search';
 import { dateIn } from '../../values/zones';
 import { unitName } from '../organisation/names';
+import { assetLabel } from './codes';
 import type { Transfer, TransferAnswer, TransferLine, TransitOutcome } from './model';
 
 /** A transfer that is still in transit after this many days is late. */
@@ -102,19 +105,11 @@ export const transfersUnderWay = (
 ): Record<Exclude<TransferView, 'closed'>, Transfer[]> =>
   underHeadings(db.find('transfer', 'status', 'in_transit'), onlooker);
 
-const lineTexts = oncePerList((lines: readonly TransferLine[]) =>
-  foldText(lines.map(({ tag, name }) => `${tag} ${name}`).join('\n')),
-);
-
 /** By number, unit, reason, or the tag or name of an asset that it carries. */
-export function searchTransfers(db: Reader, transfers: readonly Transfer[], typed: string): readonly Transfer[] {
-  const words = foldText(typed).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return transfers;
-  return transfers.filter((transfer) => {
-    const heading = foldText(`${transferTitle(transfer)} ${routeLabel(db, transfer)} ${reasonOf(transfer)}`);
-    return words.every((word) => heading.includes(word) || lineTexts(transfer.lines).includes(word));
-  });
-}
+export const searchTransfers = recordSearch<Transfer>(
+  perLanguage(() => textSearch((each) => [transferTitle(each), reasonOf(each), ...each.lines.map(assetLabel)])),
+  linkedNames(['fromUnitId', 'unit'], ['toUnitId', 'unit']),
+);
 
 /** The newest first. */
 export const transferList = query((db, words: string, view: TransferView | undefined, onlooker: TransferOnlooker) => {

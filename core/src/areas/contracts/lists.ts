@@ -1,6 +1,7 @@
 import { query } from '../../records/query';
 import type { Reader } from '../../records/types';
-import { compareKeys, compareText, textSearch } from '../../values/text';
+import { compareKeys, compareText } from '../../values/text';
+import { textSearch } from '../../values/text-search';
 import type { Budget, Contract, ContractRecords } from './model';
 
 export const searchContracts = textSearch<Contract>((each) => [each.supplierName, each.number, each.supplierTaxId]);

@@ -1,7 +1,8 @@
 import { paged, query } from '../../records/query';
 import { countBy } from '../../values/collections';
 import { sumOf } from '../../values/money';
-import { byName, compareKeys, compareText, foldText, textSearch } from '../../values/text';
+import { byName, compareKeys, compareText } from '../../values/text';
+import { textSearch } from '../../values/text-search';
 import { assetsHeldBy, holderOf, unitsHeadedBy } from './holdings';
 import type { Custodian, Handover } from './model';
 import { isForgotten } from './names';
@@ -15,11 +16,6 @@ export const everyCustodian = query((db): readonly Custodian[] =>
 );
 
 export const searchCustodians = textSearch<Custodian>(({ name, reference }) => [name, reference]);
-
-/** What the register's search finds each custodian's assets by. */
-export const custodianWords = query(
-  (db) => new Map(everyCustodian(db).map(({ id, name, reference }) => [id, foldText(`${name}\n${reference ?? ''}`)])),
-);
 
 /** How many assets each custodian answers for. */
 export const heldCounts = query((db) => countBy(db.all('asset'), (asset) => holderOf(db, asset)));

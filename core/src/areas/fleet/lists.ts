@@ -1,6 +1,7 @@
 import { query } from '../../records/query';
 import type { Reader } from '../../records/types';
-import { byName, compareText, textSearch } from '../../values/text';
+import { byName, compareText } from '../../values/text';
+import { textSearch } from '../../values/text-search';
 import type { OdometerReading, Route, Vehicle } from './model';
 
 export const byPlate = (a: Vehicle, b: Vehicle): number => compareText(a.plate, b.plate);

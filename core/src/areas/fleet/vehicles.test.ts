@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { inLanguage } from '../../language/language';
 import { TestWorld } from '../../testing';
-import { searchOrders } from '../work-orders/order-lists';
+import { searchOrders } from '../work-orders/order-search';
 import { readingNote } from './reading-notes';
 import { tripsAndNotes, tripsOf } from './trips';
 

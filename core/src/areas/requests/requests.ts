@@ -1,13 +1,16 @@
+import { perLanguage } from '../../language/language';
 import { reasonOf } from '../../language/reasons';
 import { t } from '../../language/translate';
 import { paged, query } from '../../records/query';
+import { linkedNames, recordSearch } from '../../records/record-search';
 import type { Reader } from '../../records/types';
 import { countBy } from '../../values/collections';
-import { compareKeys, foldText } from '../../values/text';
+import { compareKeys } from '../../values/text';
+import { textSearch } from '../../values/text-search';
 import { assetLabel } from '../assets/codes';
 import { assetCount } from '../assets/model';
 import { reasonCodeField } from '../assets/system-reasons';
-import { unitName, userName } from '../organisation/names';
+import { unitName } from '../organisation/names';
 import type { MoveRequest, RequestStatus } from './model';
 
 export const requestTitle = ({ number }: MoveRequest): string =>
@@ -52,20 +55,14 @@ export const unreadAnswers = (db: Reader, userId: string): MoveRequest[] =>
 export const requestToMove = (db: Reader, assetId: string): MoveRequest | undefined =>
   waitingRequests(db).find(({ lines }) => lines.some((line) => line.assetId === assetId));
 
-const searchText = (db: Reader, request: MoveRequest): string =>
-  foldText(
-    [requestTitle(request), requestSummary(db, request), reasonOf(request), userName(db, request.createdBy)]
-      .concat(request.lines.map(assetLabel))
-      .join('\n'),
-  );
+export const searchRequests = recordSearch<MoveRequest>(
+  perLanguage(() => textSearch((each) => [requestTitle(each), reasonOf(each), ...each.lines.map(assetLabel)])),
+  linkedNames(['unitId', 'unit'], ['toUnitId', 'unit'], ['createdBy', 'user']),
+);
 
 /** Those that wait first, and then the newest. */
 export const requestList = query((db, typed: string, status: RequestStatus | undefined) => {
-  const words = foldText(typed).split(/\s+/).filter(Boolean);
-  const matches = (text: string) => words.every((word) => text.includes(word));
-  const found = db
-    .all('moveRequest')
-    .filter((request) => words.length === 0 || matches(searchText(db, request)))
+  const found = [...searchRequests(db, db.all('moveRequest'), typed)]
     .sort((a, b) => Number(!!a.closedAt) - Number(!!b.closedAt) || compareKeys(b.createdAt, a.createdAt));
   return {
     total: found.length,

@@ -7,5 +7,6 @@ export * from './order-facts';
 export { mayReassign, movesFor, type OrderMove } from './order-status';
 export { isUnfinished } from './order-writes';
 export * from './order-lists';
+export * from './order-search';
 export { ordersAbout } from './targets';
 export * from './system-text';

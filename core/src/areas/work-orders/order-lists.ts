@@ -1,14 +1,13 @@
-import { perLanguage } from '../../language/language';
 import { paged, query } from '../../records/query';
-import type { Entity, Reader } from '../../records/types';
+import type { Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';
-import { compareKeys, foldText, textSearch } from '../../values/text';
+import { compareKeys } from '../../values/text';
 import { passesWorkFilter } from '../agenda/agenda';
-import { recordLabel } from '../describing/describe';
 import { PRIORITIES, type MaintenanceRecord, type Notice, type OrderStatus, type WorkOrder } from './model';
 import { isOrderOverdue, orderNumber } from './order-facts';
+import { searchOrders } from './order-search';
 import { isUnfinished } from './order-writes';
-import { descriptionOf, titleOf } from './system-text';
+import { titleOf } from './system-text';
 
 const NEVER = '9999';
 
@@ -58,40 +57,6 @@ export const ordersOf = (orders: readonly WorkOrder[], assigneeId: string): Work
   orders
     .filter((order) => order.assigneeId === assigneeId && isUnfinished(order))
     .sort((a, b) => Number(b.status === 'in_progress') - Number(a.status === 'in_progress') || mostPressingFirst(a, b));
-
-const ownWordsSearch = perLanguage(() =>
-  textSearch<WorkOrder>((order) => [
-    order.number === null ? null : `#${order.number}`,
-    titleOf(order),
-    descriptionOf(order),
-    order.location,
-  ]),
-);
-
-// A plate is also found without its dashes and spaces, as in the fleet's own search.
-const searchedName = (db: Reader, entity: Entity, id: string): string =>
-  [recordLabel(db, entity, id), entity === 'vehicle' ? db.get(entity, id)?.plateKey : null].join('\n');
-
-/** Every typed word must occur in the order or in a name that its row shows: its tag or plate, unit or assignee. */
-export function searchOrders(db: Reader, orders: readonly WorkOrder[], typed: string): readonly WorkOrder[] {
-  const words = foldText(typed).split(/\s+/).filter(Boolean);
-  return words.reduce((left, word) => {
-    const byOwnWords = new Set(ownWordsSearch()(orders, word));
-    const named = new Map<string, boolean>();
-    const isNamed = (entity: Entity | 'none', id: string | null): boolean => {
-      if (entity === 'none' || !id) return false;
-      if (!named.has(id)) named.set(id, foldText(searchedName(db, entity, id)).includes(word));
-      return !!named.get(id);
-    };
-    return left.filter(
-      (order) =>
-        byOwnWords.has(order) ||
-        isNamed(order.targetType, order.targetId) ||
-        isNamed('unit', order.unitId) ||
-        isNamed('user', order.assigneeId),
-    );
-  }, orders);
-}
 
 /** A status, or the orders of any status that are late, or still to do. */
 type OrderFilter = OrderStatus | 'overdue' | 'toDo';

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { TestWorld } from '../../testing';
 import { ORDER_STATUSES } from './model';
 import { asStopwatch, orderSteps, workedMs } from './order-facts';
-import { countOrders, ordersAsListed, ordersOf, searchOrders } from './order-lists';
+import { countOrders, ordersAsListed, ordersOf } from './order-lists';
+import { searchOrders } from './order-search';
 import { movesFor } from './order-status';
 
 function workshop(options = {}) {

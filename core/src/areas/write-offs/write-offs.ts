@@ -2,7 +2,8 @@ import { reasonOf } from '../../language/reasons';
 import { t } from '../../language/translate';
 import { paged, query } from '../../records/query';
 import { oncePerList } from '../../values/collections';
-import { compareKeys, textSearch } from '../../values/text';
+import { compareKeys } from '../../values/text';
+import { textSearch } from '../../values/text-search';
 import type { WriteOff, WriteOffLine, WriteOffReversal } from './model';
 
 export const writeOffTitle = ({ number }: Pick<WriteOff, 'number'>): string =>
