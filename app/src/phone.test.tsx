@@ -45,6 +45,12 @@ test('a phone is pointed at a server, signs in, and keeps its work sealed while 
   await tap(/^Assets/);
   fireEvent.changeText(await screen.findByLabelText(/^Search/), 'phone-1');
   expect(await screen.findByText('Stepladder')).toBeOnTheScreen();
+
+  await tap('Find anything');
+  const field = await screen.findByLabelText(/^Name, number/);
+  fireEvent.changeText(field, 'PHONE-1');
+  fireEvent(field, 'submitEditing');
+  expect(await screen.findByText('QR code')).toBeOnTheScreen();
 });
 
 test.each([

@@ -26,6 +26,7 @@ export * from './areas/reports';
 export * from './areas/requests';
 export * from './areas/rooms';
 export * from './areas/rounds';
+export * from './areas/search';
 export * from './areas/spreadsheets';
 export * from './areas/stocktakes';
 export * from './areas/summary';

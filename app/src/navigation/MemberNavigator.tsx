@@ -20,8 +20,9 @@ import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { UnknownScreen } from '../screens/home/UnknownScreen';
 import { usePalette, useWidthClass } from '../theme';
 import { dotted } from '../utils/lists';
-import type { RouteEntry } from './route';
+import { mayOpen, type RouteEntry } from './route';
 import { routes } from './routes';
+import { SearchHost } from './SearchHost';
 import { SpokenNavigation } from './SpokenNavigation';
 
 type AnyRoutes = Record<string, object | undefined>;
@@ -72,7 +73,11 @@ function Desk({ state, children }: DeskProps) {
   );
 }
 
-const stackLayout = ({ state, children }: DeskProps) => <Desk state={state}>{children}</Desk>;
+const stackLayout = ({ state, children }: DeskProps) => (
+  <SearchHost>
+    <Desk state={state}>{children}</Desk>
+  </SearchHost>
+);
 
 /** One stack, rooted at Home, whose screens follow the person's role. */
 export function MemberNavigator() {
@@ -97,12 +102,12 @@ export function MemberNavigator() {
         layout={stackLayout}
         screenLayout={screenLayout}
       >
-        {entries.map(([name, { title, screen, roles }]) => (
+        {entries.map(([name, entry]) => (
           <Stack.Screen
             key={name}
             name={name}
-            getComponent={() => (!roles || roles.includes(role) ? screen() : UnknownScreen) as ComponentType}
-            options={{ title: t(title) }}
+            getComponent={() => (mayOpen(role, entry) ? entry.screen() : UnknownScreen) as ComponentType}
+            options={{ title: t(entry.title) }}
           />
         ))}
       </Stack.Navigator>

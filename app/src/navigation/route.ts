@@ -11,6 +11,9 @@ export interface RouteEntry<Params> {
   roles?: readonly Role[];
 }
 
+export const mayOpen = (role: Role, { roles }: Pick<RouteEntry<never>, 'roles'>): boolean =>
+  !roles || roles.includes(role);
+
 export type RouteTable<Area> = { [Name in keyof Area]: RouteEntry<Area[Name]> };
 
 /** What a list that can show a record beside itself keeps in its URL. */

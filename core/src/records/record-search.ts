@@ -14,15 +14,18 @@ type InOtherRecords<T> = (db: Reader, items: readonly T[]) => Elsewhere<T>;
 
 /** `own` is a function, so that it can be `perLanguage`. */
 export function recordSearch<T>(own: () => TextSearch<T>, elsewhere?: InOtherRecords<T>): RecordSearch<T> {
-  return Object.assign((db: Reader, items: readonly T[], typed: string) => own()(items, typed, elsewhere?.(db, items)), {
-    rate: (db: Reader, items: readonly T[], typed: string, onMatch: OnMatch<T>) =>
-      own().rate(items, typed, onMatch, elsewhere?.(db, items)),
-    *prepare(db: Reader, items: readonly T[]) {
-      yield* own().prepare(items);
-      // Any word makes it read what it needs.
-      yield void elsewhere?.(db, items)('?');
+  return Object.assign(
+    (db: Reader, items: readonly T[], typed: string) => own()(items, typed, elsewhere?.(db, items)),
+    {
+      rate: (db: Reader, items: readonly T[], typed: string, onMatch: OnMatch<T>) =>
+        own().rate(items, typed, onMatch, elsewhere?.(db, items)),
+      *prepare(db: Reader, items: readonly T[]) {
+        yield* own().prepare(items);
+        // Any word makes it read what it needs.
+        yield void elsewhere?.(db, items)('?');
+      },
     },
-  });
+  );
 }
 
 // A plate is also found without its dashes and spaces, as in the fleet's own search.

@@ -14,7 +14,8 @@ test('a search finds what looking at each item would, while a long list changes'
       const elsewhere = (word) => (word === 'b' ? (texts) => texts.length === 1 : undefined);
       for (const [at, removed, added, typed] of edits) {
         list = list.toSpliced(at, removed, ...added);
-        const has = (texts, word) => texts.some((each) => foldText(each ?? '').includes(word)) || elsewhere(word)?.(texts);
+        const has = (texts, word) =>
+          texts.some((each) => foldText(each ?? '').includes(word)) || elsewhere(word)?.(texts);
         const expected = list.filter((texts) => typedWords(typed).every((word) => has(texts, word)));
         expect(search(list, typed, elsewhere)).toEqual(expected);
       }

@@ -5,6 +5,7 @@ import { useNav } from '../../hooks/useNav';
 import { space, TARGET, useWidthClass } from '../../theme';
 import type { Action, IconName, Optional } from '../../types/look';
 import { present } from '../../utils/lists';
+import { SearchIcon } from '../search/SearchButtons';
 import { Button, IconButton } from '../ui/Button';
 import { Row } from '../ui/Stack';
 
@@ -44,6 +45,7 @@ export function TopBar({ tools, onGradient, narrow, children }: TopBarProps) {
       {!inPane && !children && (
         <IconButton label={t('Home')} icon="home-outline" onPress={() => nav.popTo('Home')} onGradient={onGradient} />
       )}
+      {!inPane && <SearchIcon onGradient={onGradient} />}
       {children ?? <View style={{ flex: 1 }} />}
       <Row wrap gap={onGradient ? 'sm' : 'xs'} style={{ flexShrink: 1, justifyContent: 'flex-end' }}>
         {present(tools).map((tool) =>

@@ -1,13 +1,13 @@
 import { t } from '@fmm/core';
 import { CommonActions, type NavigationState } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHome } from '../../hooks/home/useHome';
 import { useOrganisation } from '../../hooks/useRecords';
 import { space, themedStyles, usePalette, useRailWidth } from '../../theme';
 import type { AreaScreen } from '../../types/home';
+import { RailSearch } from '../search/SearchButtons';
 import { Text } from '../ui/Text';
 import { RailLink } from './RailLink';
 
@@ -15,8 +15,6 @@ interface SideRailProps {
   /** The stack, whose first screen is Home. */
   state: NavigationState;
   pathOf: (screen: string) => string;
-  /** Stands above the areas, and stays in view. */
-  search?: ReactNode;
 }
 
 /** The area of the topmost screen that has one: by its own screen, or else by the first word of its path. */
@@ -38,7 +36,7 @@ function goingTo(area: AreaScreen | null, { routes }: NavigationState) {
 
 /** Home's tiles as a column beside every screen of a wide window. */
 export function SideRail(props: SideRailProps) {
-  const { state, pathOf, search } = props;
+  const { state, pathOf } = props;
   const styles = useStyles();
   const { groups } = useHome();
   const { name } = useOrganisation();
@@ -59,7 +57,7 @@ export function SideRail(props: SideRailProps) {
           <Text variant="strong" tone="onSolid" numberOfLines={2} style={styles.inset}>
             {name}
           </Text>
-          {search}
+          <RailSearch />
         </View>
         <ScrollView contentContainerStyle={styles.areas}>
           <RailLink label={t('Home')} icon="home" href="/" current={state.index === 0} action={goingTo(null, state)} />

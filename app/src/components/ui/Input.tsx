@@ -73,7 +73,12 @@ export interface SearchFieldProps {
   onChange: (text: string) => void;
 }
 
-export function SearchField({ placeholder, value, onChange }: SearchFieldProps) {
+export function SearchField({
+  placeholder,
+  value,
+  onChange,
+  ...props
+}: SearchFieldProps & Omit<InputProps, keyof LabelledProps | 'onChange'>) {
   const styles = useStyles();
   const { secondary } = usePalette();
   const dense = useDenseLook();
@@ -89,6 +94,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps) 
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        {...props}
         style={[styles.input, styles.searchInput, dense, dense && styles.denseSearch, value !== '' && styles.clearable]}
       />
       <View style={styles.lens}>

@@ -7,6 +7,7 @@ import { FirstSteps } from '../../components/home/FirstSteps';
 import { Overview } from '../../components/home/Overview';
 import { TilePanel } from '../../components/home/TilePanel';
 import { WaitingRows } from '../../components/home/WaitingRows';
+import { SearchIcon } from '../../components/search/SearchButtons';
 import { IconButton } from '../../components/ui/Button';
 import { CountCard } from '../../components/ui/CountCard';
 import { Grid } from '../../components/ui/Grid';
@@ -41,16 +42,21 @@ export function HomeScreen() {
         {/* The gradient's light top holds only icons, since white text wouldn't read on it. */}
         <LinearGradient colors={[top, middle]}>
           <Row style={[styles.column, styles.icons]}>
-            <IconButton label={t('Scan a code')} icon="scan" onGradient onPress={() => nav.navigate('Scan')} />
+            <Row grow gap="sm">
+              <IconButton label={t('Scan a code')} icon="scan" onGradient onPress={() => nav.navigate('Scan')} />
+              <SearchIcon onGradient />
+            </Row>
             <View style={styles.emblem}>
               <Icon name={ROLE_LOOKS[role].icon} size={32} tone="onSolid" />
             </View>
-            <IconButton
-              label={t('Open settings')}
-              icon="settings-outline"
-              onGradient
-              onPress={() => nav.navigate('Settings')}
-            />
+            <Row grow style={styles.end}>
+              <IconButton
+                label={t('Open settings')}
+                icon="settings-outline"
+                onGradient
+                onPress={() => nav.navigate('Settings')}
+              />
+            </Row>
           </Row>
         </LinearGradient>
         <LinearGradient colors={[middle, bottom]} style={styles.grow}>
@@ -90,7 +96,8 @@ export function HomeScreen() {
 const useStyles = themedStyles(({ smoke }) => ({
   grow: { flexGrow: 1 },
   column: { ...centred(widths.page), paddingHorizontal: space.gutter },
-  icons: { justifyContent: 'space-between', paddingTop: space.lg, paddingBottom: space.sm },
+  icons: { paddingTop: space.lg, paddingBottom: space.sm },
+  end: { justifyContent: 'flex-end' },
   emblem: {
     width: 64,
     height: 64,

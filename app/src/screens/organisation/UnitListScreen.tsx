@@ -1,4 +1,4 @@
-import { seesUnit, t, textSearch, unitList, type Unit } from '@fmm/core';
+import { searchUnits, seesUnit, t, unitList } from '@fmm/core';
 import { useState } from 'react';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { unitListing } from '../../components/organisation/organisation-listing';
@@ -7,8 +7,6 @@ import { useListAddress } from '../../hooks/lists/useListAddress';
 import { useNav } from '../../hooks/useNav';
 import { useRecords, useRoleMay } from '../../hooks/useRecords';
 import { UnitDetail } from './UnitScreen';
-
-const searchUnits = textSearch<Unit>((unit) => [unit.name, unit.address]);
 
 export function UnitListScreen() {
   const db = useRecords();

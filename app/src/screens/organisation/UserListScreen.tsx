@@ -1,4 +1,4 @@
-import { countBy, perLanguage, ROLE_NAMES, standingOf, t, textSearch, userList, type User } from '@fmm/core';
+import { countBy, searchUsers, standingOf, t, userList } from '@fmm/core';
 import { ListFrame } from '../../components/frames/ListFrame';
 import { userListing } from '../../components/organisation/organisation-listing';
 import { STANDING_BADGES } from '../../components/organisation/standing-look';
@@ -9,10 +9,6 @@ import { useRecords } from '../../hooks/useRecords';
 import { useNow } from '../../hooks/work-orders/useNow';
 import { UserDetail } from './UserScreen';
 
-const userSearch = perLanguage(() =>
-  textSearch<User>((user) => [user.displayName, user.email, t(ROLE_NAMES[user.role])]),
-);
-
 export function UserListScreen() {
   const address = useListAddress('standing');
   const { standing } = address.filters;
@@ -22,7 +18,7 @@ export function UserListScreen() {
   const mailOf = useInvitationMail();
 
   const users = userList(db);
-  const found = userSearch()(users, address.query);
+  const found = searchUsers()(users, address.query);
   const counts = countBy(found, (user): string => standingOf(user, now));
   const pills = Object.entries(STANDING_BADGES)
     .map(([value, { label }]) => ({ value, label: t(label), count: counts.get(value) ?? 0 }))

@@ -36,7 +36,7 @@ export const custodyOf = query((db, id: string) => {
   };
 });
 
-const searchHandovers = textSearch<Handover>(({ number, receiver, giver, note, lines }) => [
+export const searchHandovers = textSearch<Handover>(({ number, receiver, giver, note, lines }) => [
   number === null ? null : `#${number}`,
   receiver.name,
   receiver.reference,

@@ -38,7 +38,7 @@ export function planStandings(db: Reader, plans: readonly PreventivePlan[], toda
 
 export const searchPlans = textSearch<PlanStanding>(({ plan, machine }) => [plan.title, machineName(machine)]);
 
-const everyStanding = query((db, today: CalendarDate) => planStandings(db, db.all('preventivePlan'), today));
+export const everyStanding = query((db, today: CalendarDate) => planStandings(db, db.all('preventivePlan'), today));
 
 interface PlanFilters {
   state?: string;

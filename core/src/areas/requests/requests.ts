@@ -62,8 +62,9 @@ export const searchRequests = recordSearch<MoveRequest>(
 
 /** Those that wait first, and then the newest. */
 export const requestList = query((db, typed: string, status: RequestStatus | undefined) => {
-  const found = [...searchRequests(db, db.all('moveRequest'), typed)]
-    .sort((a, b) => Number(!!a.closedAt) - Number(!!b.closedAt) || compareKeys(b.createdAt, a.createdAt));
+  const found = [...searchRequests(db, db.all('moveRequest'), typed)].sort(
+    (a, b) => Number(!!a.closedAt) - Number(!!b.closedAt) || compareKeys(b.createdAt, a.createdAt),
+  );
   return {
     total: found.length,
     counts: countBy(found, (request) => request.status),

@@ -18,7 +18,7 @@ export const reversedIds = oncePerList(
 export const standingLines = ({ lines, reversals }: WriteOff): WriteOffLine[] =>
   lines.filter(({ assetId }) => !reversedIds(reversals).has(assetId));
 
-const search = textSearch<WriteOff>((writeOff) => [
+export const searchWriteOffs = textSearch<WriteOff>((writeOff) => [
   `#${writeOff.number ?? ''}`,
   reasonOf(writeOff),
   writeOff.reference,
@@ -31,5 +31,5 @@ const newestFirst = query((db) =>
 
 export const writeOffList = query((db, words: string) => {
   const all = newestFirst(db);
-  return { isEmpty: all.length === 0, shown: paged(search(all, words)) };
+  return { isEmpty: all.length === 0, shown: paged(searchWriteOffs(all, words)) };
 });

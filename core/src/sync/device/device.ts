@@ -3,7 +3,7 @@ import { doubtAbout } from '../../commands/run-op';
 import { phrase } from '../../language/message';
 import { t } from '../../language/translate';
 import { Overlay } from '../../records/overlay';
-import type { Source } from '../../records/types';
+import type { Entity, Source } from '../../records/types';
 import { Underlay } from '../../records/underlay';
 import { FORMAT, type Outdated } from '../format';
 import type { Op } from '../protocol';
@@ -171,9 +171,9 @@ export class Device {
   }
 
   /** Parses a little of the copy that nothing has read yet, and says whether more is left. For idle moments. */
-  readAhead(): boolean {
+  readAhead(entities?: readonly Entity[]): boolean {
     const { copy } = this.local;
-    return !copy.homeOnly && copy.records.readAhead();
+    return !copy.homeOnly && copy.records.readAhead(entities);
   }
 
   /** Leaving the organisation is not sent while this says that files have yet to be uploaded. */

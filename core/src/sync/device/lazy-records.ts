@@ -31,14 +31,15 @@ export class LazyRecords implements Source {
     }
   }
 
-  /** Does one block's worth of what waits, and says whether any is left. */
-  readAhead(): boolean {
+  /** Does one block's worth of what waits, of these entities or of any, and says whether any is left. */
+  readAhead(entities: readonly Entity[] = [...this.waiting.keys()]): boolean {
     for (const [entity, steps] of this.waiting) {
+      if (!entities.includes(entity)) continue;
       steps.shift()?.();
       if (steps.length === 0) this.waiting.delete(entity);
       break;
     }
-    return this.waiting.size > 0;
+    return entities.some((entity) => this.waiting.has(entity));
   }
 
   private put(entity: Entity, records: readonly AnyRecord[]): void {

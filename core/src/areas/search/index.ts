@@ -1,0 +1,2 @@
+export * from './find-anything';
+export { SEARCH_KINDS, type SearchKind } from './kinds';
