@@ -3,6 +3,7 @@ import type { Reader } from '../../records/types';
 import type { Instant } from '../../values/dates';
 import { compareKeys } from '../../values/text';
 import { passesWorkFilter } from '../agenda/agenda';
+import { keptInOrder } from '../assets/kept-sorted';
 import { PRIORITIES, type MaintenanceRecord, type Notice, type OrderStatus, type WorkOrder } from './model';
 import { isOrderOverdue, orderNumber } from './order-facts';
 import { searchOrders } from './order-search';
@@ -28,15 +29,16 @@ export const toDoAmong = (orders: readonly WorkOrder[]): WorkOrder[] =>
 
 const ordersToDo = query((db): readonly WorkOrder[] => toDoAmong(db.all('workOrder')));
 
-/** What is still to do, and then what is closed, the last closed first. */
-export const ordersAsListed = query((db): readonly WorkOrder[] =>
-  ordersToDo(db).concat(
-    db
-      .all('workOrder')
-      .filter((order) => !isUnfinished(order))
-      .sort(lastClosedFirst),
-  ),
+const asListed = (a: WorkOrder, b: WorkOrder): number =>
+  Number(isUnfinished(b)) - Number(isUnfinished(a)) || (isUnfinished(a) ? mostPressingFirst : lastClosedFirst)(a, b);
+
+const keptAsListed = keptInOrder<WorkOrder>(
+  (orders) => toDoAmong(orders).concat(orders.filter((order) => !isUnfinished(order)).sort(lastClosedFirst)),
+  asListed,
 );
+
+/** What is still to do, and then what is closed, the last closed first. */
+export const ordersAsListed = (db: Reader): readonly WorkOrder[] => keptAsListed(db.all('workOrder'));
 
 /** The newest first, for a budget or an expense to be linked to. */
 export const orderChoices = query((db) =>
