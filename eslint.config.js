@@ -92,7 +92,7 @@ export default defineConfig([
   {
     files: ['core/src/**'],
     // The reader's headings and spellings are what files say, not what we do.
-    ignores: ['**/*.test.ts', '**/testing/**', 'core/src/areas/spreadsheets/{headings,spellings}.ts'],
+    ignores: ['**/*.test.ts', '**/testing/**', 'core/src/areas/spreadsheets/{headings,machine-headings,spellings}.ts'],
     rules: { 'no-restricted-syntax': ['error', ...CLOCK_AND_CHANCE, ...UNTRANSLATED_WORDS] },
   },
 ]);

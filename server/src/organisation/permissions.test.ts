@@ -130,6 +130,7 @@ const ROUTES = Object.entries({
   'POST /imports/:number/undo': MANAGERS,
   'POST /imports/assets': MANAGERS,
   'POST /imports/equipment': MANAGERS,
+  'POST /imports/vehicles': MANAGERS,
   'POST /budgets/extract': MANAGERS,
   'GET /audit': ADMINS,
   'POST /imports/people': ADMINS,

@@ -99,6 +99,6 @@ export async function readFile(job: ReadingJob) {
   return inLanguage(language, () => {
     if (kind === 'people') return readPeople(sheets, options);
     if (kind === 'budget') return readBudget(sheets, options);
-    return readList(sheets, vocabularyOf(kind, ownHeadings), options, kind === 'assets');
+    return readList(sheets, vocabularyOf(kind, ownHeadings), options, kind);
   });
 }

@@ -1,4 +1,11 @@
-import { MANAGERS, ownHeadingsOf, planAssetImport, planEquipmentImport, type ImportKind } from '@fmm/core';
+import {
+  MANAGERS,
+  ownHeadingsOf,
+  planAssetImport,
+  planEquipmentImport,
+  planVehicleImport,
+  type ImportKind,
+} from '@fmm/core';
 import { memberOf } from '../http/authentication';
 import type { Api } from '../http/route-schema';
 import { everyLanguage, languageOf } from '../language/languages';
@@ -13,7 +20,8 @@ import { sheetForm, uploadedSheet } from './upload';
 
 export const IMPORTS: [ImportKind, ImportJob['planner'], summary: string][] = [
   ['assets', planAssetImport, 'Preview or import an asset register'],
-  ['equipment', planEquipmentImport, 'Preview or import an equipment list'],
+  ['equipment', planEquipmentImport, 'Preview or import an equipment list or a schedule'],
+  ['vehicles', planVehicleImport, 'Preview or import a list of vehicles'],
 ];
 
 export function spreadsheetRoutes(app: Api, services: Services): void {

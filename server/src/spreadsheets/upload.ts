@@ -2,6 +2,7 @@ import {
   ASSET_STATUSES,
   coded,
   field,
+  isDateInterval,
   LARGEST_SHEET_BYTES,
   ROLES,
   SHEET_TOO_LARGE,
@@ -57,6 +58,24 @@ export const optionsSchema = field.shape({
   sameAssets: ticks('sameAssets').meta({
     description:
       'By the tag of one of the `lookalikes`, or `*` for the rest: true if it is that asset, false if a new one.',
+  }),
+  interval: field
+    .text('interval')
+    .test(
+      'interval',
+      coded('import.badInterval', 'interval must be a time such as “90 days” or “12 months”'),
+      (text) => text === undefined || isDateInterval(String(text)),
+    )
+    .meta({
+      description: 'Such as `12 months`: the interval of new plans whose rows give a due date or a task, and none.',
+    }),
+  checklists: answers<string | null>(
+    coded('import.badChecklists', "checklists must give a template's id, or null, for each task"),
+    { type: ['string', 'null'] },
+    (id) => id === null || typeof id === 'string',
+  ).meta({
+    description:
+      'By the name of one of the reply’s `tasks`, the id of a template or starter whose checklist its new plans take.',
   }),
   multiply: field.flag('multiply'),
   createUnits: field.flag('createUnits'),

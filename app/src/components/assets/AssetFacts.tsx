@@ -39,14 +39,18 @@ export const AssetFacts = ({ asset }: { asset: Asset }) => (
 
 const SHOWN_AT_FIRST = 8;
 
-export function OwnFieldValues({ asset }: { asset: Asset }) {
-  const filled = ownFields(useRecords()).filter(({ name }) => ownValue(asset, name));
+export function OwnValuesSection({ record, names }: { record: Pick<Asset, 'extra'>; names: readonly string[] }) {
+  const filled = names.filter((name) => ownValue(record, name));
   if (filled.length === 0) return null;
   return (
     <Section title={t('Own fields')} icon="list" tone="violet">
       <ShortList items={filled} first={SHOWN_AT_FIRST}>
-        {({ id, name }) => <InfoRow key={id} icon="ellipse-outline" label={name} value={ownValue(asset, name)} />}
+        {(name) => <InfoRow key={name} icon="ellipse-outline" label={name} value={ownValue(record, name)} />}
       </ShortList>
     </Section>
   );
 }
+
+export const OwnFieldValues = ({ asset }: { asset: Asset }) => (
+  <OwnValuesSection record={asset} names={ownFields(useRecords()).map(({ name }) => name)} />
+);

@@ -25,11 +25,17 @@ export function editedOwnValues(initial: OwnInputs, inputs: OwnInputs): OwnValue
 
 const ONE_LINE = 60;
 
+export function OwnFieldInput({ name }: { name: string }) {
+  const text = useFormikContext<{ own: OwnInputs }>().initialValues.own[inputKey(name)] ?? '';
+  return (
+    <TextField name={`own.${inputKey(name)}`} label={name} multiline={text.length > ONE_LINE || text.includes('\n')} />
+  );
+}
+
 /** The section of the asset form whose values are under `own`. */
 export function OwnFieldInputs() {
   const nav = useNav();
   const fields = ownFields(useRecords());
-  const { own } = useFormikContext<{ own: OwnInputs }>().initialValues;
   const addField = useAddOwnField();
   const manages = useRoleMay()('assetField update') && fields.length > 0;
   return (
@@ -44,11 +50,9 @@ export function OwnFieldInputs() {
           {t('For whatever else your register holds, such as an invoice number or a colour.')}
         </Text>
       )}
-      {fields.map(({ id, name }) => {
-        const text = own[inputKey(name)] ?? '';
-        const long = text.length > ONE_LINE || text.includes('\n');
-        return <TextField key={id} name={`own.${inputKey(name)}`} label={name} multiline={long} />;
-      })}
+      {fields.map(({ id, name }) => (
+        <OwnFieldInput key={id} name={name} />
+      ))}
       <Button {...addField} />
     </Section>
   );

@@ -22,7 +22,9 @@ interface ColumnPickersProps {
 export function ColumnPickers({ kind, layout, columns, fields, onChange }: ColumnPickersProps) {
   const { tablet } = useWidthClass();
   const vocabulary: Vocabulary = VOCABULARIES[kind];
-  const offered = Object.entries(vocabulary).filter(([field]) => fields?.includes(field) ?? true);
+  const offered = Object.entries(vocabulary).filter(
+    ([field, { exportOnly }]) => fields?.includes(field) ?? !exportOnly,
+  );
   const options = [
     { value: '', label: t(coded('import.noColumn', 'None')) },
     ...layout.headings.map((heading) => ({ value: heading, label: heading })),

@@ -9,18 +9,22 @@ import { Text } from '../ui/Text';
 const BLANK_SHEETS: Record<ImportKind, Message> = {
   assets: phrase('assets to import'),
   equipment: phrase('equipment to import'),
+  vehicles: phrase('vehicles to import'),
 };
 
 const TITLES: Record<ImportKind, Message> = {
   assets: phrase('Bring in your register'),
   equipment: phrase('Bring in your service list'),
+  vehicles: phrase('Bring in your fleet'),
 };
 
 /** What to choose, before there is a preview. Without `onChoose` a file has been chosen already. */
 export function ImportInvitation({ kind, onChoose }: { kind: ImportKind; onChoose: (() => unknown) | false }) {
   const { exportCsv } = useDocuments();
   const vocabulary: Vocabulary = VOCABULARIES[kind];
-  const fields = Object.values(vocabulary);
+  const fields = Object.entries(vocabulary).flatMap(([field, rule]) =>
+    rule.exportOnly || field === 'period' ? [] : rule,
+  );
   const labels = (wanted: boolean) =>
     fields.flatMap(({ label, needed = false }) => (needed === wanted ? t(label) : []));
   const blankSheet = { columns: fields.map(({ label }) => ({ title: t(label) })), rows: [] };

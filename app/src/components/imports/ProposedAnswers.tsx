@@ -1,7 +1,10 @@
 import {
+  AS_VEHICLE_STATUS,
   ASSET_STATUS_NAMES,
   ASSET_STATUSES,
   t,
+  VEHICLE_STATUS_NAMES,
+  type AssetStatus,
   type Extraction,
   type SheetKind,
   type SheetLayout,
@@ -39,8 +42,21 @@ export function ColumnAnswer({ kind, layout, asked, options, onChange }: ColumnA
   );
 }
 
+/** A vehicle that was disposed of is kept as an inactive one, and gets no plans. */
+const statusName = (kind: SheetKind, status: AssetStatus): string =>
+  t(
+    kind === 'vehicles' && status !== 'disposed'
+      ? VEHICLE_STATUS_NAMES[AS_VEHICLE_STATUS[status]]
+      : ASSET_STATUS_NAMES[status],
+  );
+
 /** A status for each of the file's words. Proposals wait to be accepted; after that a change counts at once. */
-export function StatusAnswer({ asked, options, onChange }: AnswerProps & { asked?: SheetQuestion }) {
+export function StatusAnswer({
+  kind,
+  asked,
+  options,
+  onChange,
+}: AnswerProps & { kind: SheetKind; asked?: SheetQuestion }) {
   const { tablet } = useWidthClass();
   const [draft, setDraft] = useState(asked?.proposed as SheetOptions['statuses']);
   const statuses = { ...options.statuses, ...draft };
@@ -52,7 +68,7 @@ export function StatusAnswer({ asked, options, onChange }: AnswerProps & { asked
           <Select
             key={word}
             label={t('“{word}” means', { word })}
-            options={ASSET_STATUSES.map((value) => ({ value, label: t(ASSET_STATUS_NAMES[value]) }))}
+            options={ASSET_STATUSES.map((value) => ({ value, label: statusName(kind, value) }))}
             value={status}
             onChange={(next) => (asked ? setDraft : answer)({ ...statuses, [word]: next })}
           />

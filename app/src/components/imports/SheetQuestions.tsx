@@ -17,6 +17,7 @@ import { ChoiceButton } from '../ui/ChoiceButton';
 import { Labelled } from '../ui/Input';
 import { OptionSheet } from '../ui/OptionSheet';
 import { Stack } from '../ui/Stack';
+import { IntervalAnswer } from './IntervalAnswer';
 import { ColumnAnswer, StatusAnswer, SumAnswer } from './ProposedAnswers';
 
 const ANSWERS: Record<'dateOrder' | 'decimalMark', { value: string; label: Message; detail: Message }[]> = {
@@ -66,7 +67,7 @@ function DefaultUnit({ options, onChange }: Pick<SheetQuestionsProps, 'options' 
 
 /** What the file leaves open. An answer stays in view, so that it can be changed. */
 export function SheetQuestions({ kind, layout, questions, options, onChange, offerUnit }: SheetQuestionsProps) {
-  const shown = (['columns', 'defaultUnitId', 'dateOrder', 'decimalMark', 'statuses', 'sums'] as const)
+  const shown = (['columns', 'defaultUnitId', 'dateOrder', 'decimalMark', 'statuses', 'interval', 'sums'] as const)
     .map((option) => ({ option, asked: questions.find((question) => question.option === option) }))
     .filter(
       ({ option, asked }) =>
@@ -89,8 +90,9 @@ export function SheetQuestions({ kind, layout, questions, options, onChange, off
             />
           )}
           {option === 'statuses' && (
-            <StatusAnswer key={JSON.stringify(asked)} asked={asked} options={options} onChange={onChange} />
+            <StatusAnswer key={JSON.stringify(asked)} kind={kind} asked={asked} options={options} onChange={onChange} />
           )}
+          {option === 'interval' && <IntervalAnswer asked={asked} options={options} onChange={onChange} />}
           {option === 'sums' && <SumAnswer rows={layout.maybeSums ?? []} options={options} onChange={onChange} />}
           {option === 'defaultUnitId' && <DefaultUnit options={options} onChange={onChange} />}
           {(option === 'dateOrder' || option === 'decimalMark') &&

@@ -42,7 +42,14 @@ export function FleetScreen() {
           : t('Vehicles show here once a manager adds them.'),
         action: add,
       }}
-      tools={[vehicles.length > 0 && { label: t('Map'), icon: 'map-outline', onPress: () => nav.navigate('FleetMap') }]}
+      tools={[
+        vehicles.length > 0 && { label: t('Map'), icon: 'map-outline', onPress: () => nav.navigate('FleetMap') },
+        add && {
+          label: t('Import'),
+          icon: 'cloud-upload-outline',
+          onPress: () => nav.navigate('Import', { kind: 'vehicles' }),
+        },
+      ]}
       add={vehicles.length > 0 && add}
     />
   );

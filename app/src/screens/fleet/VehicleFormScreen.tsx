@@ -1,4 +1,5 @@
 import { coded, commands, t, VEHICLE_STATUS_NAMES } from '@fmm/core';
+import { editedOwnValues, OwnFieldInput, ownInputs } from '../../components/assets/OwnFieldInputs';
 import { ChoiceField, NumberField, SelectField, TextField } from '../../components/form/fields';
 import { FormFrame } from '../../components/frames/FormFrame';
 import { NotFound } from '../../components/frames/NotFound';
@@ -11,15 +12,17 @@ import type { ScreenProps } from '../../navigation/routes';
 import { formValues } from '../../utils/form-values';
 import { optionsFrom } from '../../utils/lists';
 
-const FIELDS = ['plate', 'model', 'year', 'unitId', 'status', 'odometerKm'] as const;
+const FIELDS = ['plate', 'model', 'year', 'unitId', 'status', 'odometerKm', 'notes'] as const;
 
 export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
   const nav = useNav();
   const { save } = useChanges();
   const units = useUnitOptions('own');
-  const { id, editing, initial, missing, intentFor } = useRecordForm('vehicle', route.params?.id, (stored) =>
-    formValues(FIELDS, stored ?? { status: 'active', unitId: onlyUnit(units) }),
-  );
+  const { id, editing, record, initial, missing, intentFor } = useRecordForm('vehicle', route.params?.id, (stored) => ({
+    ...formValues(FIELDS, stored ?? { status: 'active', unitId: onlyUnit(units) }),
+    own: ownInputs(stored?.extra),
+  }));
+  const toPayload = ({ own, ...values }: typeof initial) => ({ ...values, extra: editedOwnValues(initial.own, own) });
   if (missing) return <NotFound entity="vehicle" />;
 
   return (
@@ -27,7 +30,8 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
       title={editing ? t('Edit vehicle') : t('New vehicle')}
       initial={initial}
       schema={commands['vehicle create'].payload}
-      onSave={(values) => save(intentFor(values))}
+      toPayload={toPayload}
+      onSave={(values) => save(intentFor(values, toPayload))}
       onSaved={editing ? undefined : () => nav.replace('Vehicle', { id })}
     >
       <Section title={t('Vehicle')} icon="car" tone="violet">
@@ -51,7 +55,15 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>) {
           hint={editing ? t('In another unit, it comes off its present routes.') : undefined}
         />
         <SelectField name="status" label={t('Status')} options={optionsFrom(VEHICLE_STATUS_NAMES)} />
+        <TextField name="notes" label={t('Notes')} multiline />
       </Section>
+      {record?.extra && (
+        <Section title={t('Own fields')} icon="list" tone="violet">
+          {Object.keys(record.extra).map((name) => (
+            <OwnFieldInput key={name} name={name} />
+          ))}
+        </Section>
+      )}
     </FormFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { t, unitName } from '@fmm/core';
 import { useState } from 'react';
+import { OwnValuesSection } from '../../components/assets/AssetFacts';
 import { Attachments } from '../../components/attachments/Attachments';
 import { kmText, vehicleBadge } from '../../components/fleet/fleet-look';
 import { Trips } from '../../components/fleet/Trips';
@@ -78,7 +79,9 @@ function VehiclePage({ id }: { id: string }) {
                   onPress={() => nav.navigate('Route', { id: route.id })}
                 />
               ))}
+              <InfoRow icon="document-text-outline" label={t('Notes')} value={vehicle.notes} />
             </Section>
+            <OwnValuesSection record={vehicle} names={Object.keys(vehicle.extra ?? {})} />
             <TargetOrders {...target} />
             <TargetPlans {...target} />
             <Readings {...target} />

@@ -11,6 +11,7 @@ import { NewUnits } from '../../components/imports/NewUnits';
 import { OwnColumns } from '../../components/imports/OwnColumns';
 import { SheetChoices } from '../../components/imports/SheetChoices';
 import { SheetQuestions } from '../../components/imports/SheetQuestions';
+import { TaskChecklists } from '../../components/imports/TaskChecklists';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
 import { Stack } from '../../components/ui/Stack';
@@ -24,6 +25,8 @@ const KINDS = {
   // eslint-disable-next-line no-restricted-syntax -- a route's name
   assets: { list: 'Assets', title: phrase('Import assets'), show: phrase('Show assets') },
   equipment: { list: 'EquipmentList', title: phrase('Import equipment'), show: phrase('Show equipment') },
+  // eslint-disable-next-line no-restricted-syntax -- a route's name
+  vehicles: { list: 'Fleet', title: phrase('Import vehicles'), show: phrase('Show vehicles') },
 } as const;
 
 export function ImportScreen({ route }: ScreenProps<'Import'>) {
@@ -100,7 +103,9 @@ function Import({ kind }: { kind: ImportKind }) {
             onChange={preview}
             offerUnit={report.problems.some(({ code }) => code === NO_UNIT.code)}
           />
-          {kind === 'assets' && <MissingTagsAndNames report={report} options={options} onChange={preview} />}
+          {kind !== 'vehicles' && (
+            <MissingTagsAndNames kind={kind} report={report} options={options} onChange={preview} />
+          )}
           {report.newUnits.length > 0 && (
             <NewUnits
               names={report.newUnits}
@@ -111,6 +116,7 @@ function Import({ kind }: { kind: ImportKind }) {
           <Lookalikes report={report} options={options} onChange={preview} />
           {!waiting && <LaterWork report={report} options={options} onChange={preview} />}
           {!waiting && <ImportOutcome kind={kind} report={report} />}
+          {!waiting && <TaskChecklists tasks={report.tasks} options={options} onChange={preview} />}
           <SheetChoices kind={kind} layout={report} options={options} onChange={preview} />
           {!columnsOpen && <OwnColumns report={report} options={options} onChange={preview} />}
         </Stack>

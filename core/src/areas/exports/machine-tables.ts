@@ -7,6 +7,7 @@ import { groupBy } from '../../values/collections';
 import { foldText } from '../../values/text';
 import { asTypedNumber } from '../../values/typed-numbers';
 import { dateIn } from '../../values/zones';
+import { ownValue } from '../assets/own-fields';
 import type { Equipment } from '../equipment/model';
 import { VEHICLE_STATUS_NAMES, type Vehicle } from '../fleet/model';
 import { unitName, userName } from '../organisation/names';
@@ -71,6 +72,11 @@ export const vehicleTable = (db: Reader, vehicles: readonly Vehicle[]): Table =>
     [t('Unit'), ({ unitId }) => unitName(db, unitId)],
     [t('Odometer'), odometerOf, 'number'],
     [t('Status'), ({ status }) => t(VEHICLE_STATUS_NAMES[status])],
+    [t('Notes'), ({ notes }) => notes],
+    ...[...new Set(vehicles.flatMap(({ extra }) => Object.keys(extra ?? {})))].map((name): Written<Vehicle> => [
+      name,
+      (vehicle) => ownValue(vehicle, name),
+    ]),
   ]);
 
 export function planTable(db: Reader, plans: readonly PreventivePlan[]): Table {

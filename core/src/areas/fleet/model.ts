@@ -45,6 +45,9 @@ export interface Vehicle extends Stamped {
   meterReadAt?: Instant | null;
   meterReplacements?: MeterReplacement[] | null;
   status: VehicleStatus;
+  notes: string | null;
+  /** Texts by name, from the columns of an imported file that have no field of ours. */
+  extra: Record<string, string> | null;
   /** Where it was before, oldest first. Reports count kilometres under the unit that had it then. */
   pastUnits: { unitId: string; until: Instant }[];
   /** Its earlier statuses, oldest first. Null until the status first changes. */
@@ -109,7 +112,7 @@ export const fleetEntities: EntityTable<FleetRecords> = {
   vehicle: {
     name: coded('entity.vehicle', 'Vehicle'),
     units: ['unitId'],
-    added: { pastStatuses: null, meterReadAt: null, meterReplacements: null },
+    added: { pastStatuses: null, meterReadAt: null, meterReplacements: null, notes: null, extra: null },
   },
   odometerReading: {
     name: coded('entity.odometerReading', 'Odometer reading'),

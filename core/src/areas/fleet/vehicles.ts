@@ -7,6 +7,7 @@ import { MANAGERS } from '../../records/roles';
 import { editedText } from '../../values/edited-text';
 import * as field from '../../values/fields';
 import { foldText } from '../../values/text';
+import { LONGEST_ASSET_TEXT, ownValuesField, withOwnValues, type OwnValues } from '../assets/own-fields';
 import { odometerField } from '../meters/reading-fields';
 import { addReading } from '../meters/reading-writes';
 import { VEHICLE_STATUSES } from './model';
@@ -17,9 +18,15 @@ const vehicleFields = {
   year: field.whole('Year', 1900, 2199).nullable(),
   unitId: field.id('Unit'),
   status: field.choice('Status', VEHICLE_STATUSES),
+  notes: field.text('Notes', LONGEST_ASSET_TEXT).nullable(),
+  extra: ownValuesField,
 };
 
-const plateKeyOf = (plate: string): string => foldText(plate).replace(/[\s.-]/g, '');
+/** A vehicle's own fields are not the register's, so they are kept under the names that they come with. */
+const ownChanges = (typed: OwnValues | null | undefined) =>
+  new Map(Object.entries(typed ?? {}).map(([name, text]) => [name.trim(), text?.trim() || null]));
+
+export const plateKeyOf = (plate: string): string => foldText(plate).replace(/[\s.-]/g, '');
 
 function claimPlate(ctx: Context, vehicleId: string, plate: string): { plate: string; plateKey: string } {
   const plateKey = plateKeyOf(plate);
@@ -41,7 +48,7 @@ export const createVehicle = command({
     unitId: vehicleFields.unitId.required(),
     odometerKm: odometerField.nullable(),
   }),
-  run(ctx, id, { plate, model, year = null, unitId, status = 'active', odometerKm = null }) {
+  run(ctx, id, { plate, model, year = null, unitId, status = 'active', odometerKm = null, notes, extra }) {
     ctx.create('vehicle', id, {
       ...claimPlate(ctx, id, plate),
       model: model?.trim() ?? '',
@@ -49,6 +56,8 @@ export const createVehicle = command({
       unitId,
       status,
       odometerKm: odometerKm ?? 0,
+      notes: notes?.trim() || null,
+      extra: withOwnValues(null, ownChanges(extra)),
       pastUnits: [],
       pastStatuses: null,
     });
@@ -65,7 +74,7 @@ export const updateVehicle = command({
   act: phrase('edit a vehicle'),
   roles: MANAGERS,
   payload: field.shape(vehicleFields),
-  run(ctx, id, { plate, model, unitId, year, status }) {
+  run(ctx, id, { plate, model, unitId, year, status, notes, extra }) {
     const vehicle = ctx.need('vehicle', id);
     const pastStatuses = [...(vehicle.pastStatuses ?? []), { status: vehicle.status, until: ctx.now }];
     const moved = unitId !== undefined && unitId !== vehicle.unitId;
@@ -76,6 +85,8 @@ export const updateVehicle = command({
       ...(plate && claimPlate(ctx, id, plate)),
       ...(moved && { unitId, pastUnits: [...vehicle.pastUnits, { unitId: vehicle.unitId, until: ctx.now }] }),
       model: editedText(model),
+      notes: notes === undefined ? undefined : notes?.trim() || null,
+      extra: withOwnValues(vehicle.extra, ownChanges(extra)),
     });
   },
   doubt: (ctx, _id, { year }) => yearDoubt(ctx, year),

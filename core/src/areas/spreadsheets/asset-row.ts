@@ -10,12 +10,22 @@ import { quoted } from './sheet';
 import type { StateWords } from './status-words';
 
 /** What the register takes in each field. */
-const LONGEST = { category: 120, location: 200, serial: 120, brand: 300, model: 300, supplier: 300, custodian: 120 };
+const LONGEST = {
+  category: 120,
+  location: 200,
+  serial: 120,
+  brand: 300,
+  model: 300,
+  supplier: 300,
+  custodian: 120,
+  manufacturer: 120,
+  capacity: 120,
+};
 const LONGEST_WHOLE_NAME = 500;
 const SHORT_NAME = 120;
 
 /** Up to the last clause or word that fits. */
-function shortened(name: string): string {
+export function shortened(name: string): string {
   const start = name.slice(0, SHORT_NAME);
   const end = [start.search(/[,;.:] [^,;.:]*$/), start.lastIndexOf(' ')].find((at) => at > SHORT_NAME / 4);
   return `${end ? start.slice(0, end) : [...start].slice(0, -1).join('')}…`;
@@ -101,6 +111,7 @@ export function assetRowReader({ list, words, fields, today }: Register) {
         valueCents: value === undefined ? undefined : toCents(value),
         condition: condition ?? words.conditionAsStatus(cells.status),
       },
+      ofEquipment: { manufacturer: cells.manufacturer, capacity: cells.capacity },
       wholeName: whole,
       notes: cells.notes,
       kept,

@@ -28,9 +28,11 @@ const CLEAR_LEAD = 0.03;
 const MOST_GUESSES_NAMED = 2;
 const MOST_RIVALS_NAMED = 4;
 
-function weigh(table: FoundTable, rule: FieldRule, column: SheetColumn): Candidate | undefined {
+function weigh(table: FoundTable, field: string, column: SheetColumn): Candidate | undefined {
+  const rule = table.vocabulary[field] as FieldRule;
   const fit = fitOf(rule, column);
   if (fit === FIT.denied || (fit === FIT.none && !rule.holds)) return undefined;
+  if ((rule.byHeadingOnly && fit < FIT.like) || table.rulesOut?.(field, column)) return undefined;
   const profile = table.profileOf(column);
   if (profile.filled === 0) return fit >= FIT.like ? { column, ground: 'empty', score: fit } : undefined;
   const evidence = rule.holds?.(profile);
@@ -51,7 +53,7 @@ export function candidatesFor(table: FoundTable, field: string): Candidate[] {
   const spokenFor = [...table.chosen.values()];
   return table.columns
     .filter((column) => !spokenFor.includes(column))
-    .flatMap((column) => weigh(table, table.vocabulary[field] as FieldRule, column) ?? [])
+    .flatMap((column) => weigh(table, field, column) ?? [])
     .sort((a, b) => GROUNDS.indexOf(a.ground) - GROUNDS.indexOf(b.ground) || b.score - a.score);
 }
 
@@ -72,10 +74,12 @@ export function noteOn({ label }: FieldRule, { column, ground }: Candidate, riva
     : [];
 }
 
+const isUnnamed = ({ vocabulary }: FoundTable, column: SheetColumn): boolean =>
+  Object.values(vocabulary).every((rule) => fitOf(rule, column) < FIT.like);
+
 /** Points to the few columns that might hold a field which got none. */
-function noteOnGuesses({ vocabulary }: FoundTable, { label }: FieldRule, guesses: readonly Candidate[]): string[] {
-  const isUnnamed = (column: SheetColumn) => Object.values(vocabulary).every((rule) => fitOf(rule, column) < FIT.like);
-  const columns = guesses.map(({ column }) => column).filter(isUnnamed);
+function noteOnGuesses(table: FoundTable, { label }: FieldRule, guesses: readonly Candidate[]): string[] {
+  const columns = guesses.map(({ column }) => column).filter((column) => isUnnamed(table, column));
   if (columns.length === 0 || columns.length > MOST_GUESSES_NAMED) return [];
   return [t('No column is read as {label}. It may be one of these: {rivals}.', { label, rivals: headingsOf(columns) })];
 }
@@ -129,6 +133,7 @@ export function assignColumns(table: FoundTable, spared: readonly string[] = [])
       // Tags beside other columns, none of which could be names, are an update.
       if (needed && !(field === 'name' && !foreign && picks.has('tag') && table.columns.length > 1))
         doubted.push(field);
+      else if (rule.expected && others.length > 0) doubted.push(field);
       else if (rule.weighty && !rule.needed) notes.push(...noteOnGuesses(table, rule, others));
       continue;
     }
@@ -137,7 +142,14 @@ export function assignColumns(table: FoundTable, spared: readonly string[] = [])
     // A guess stands only for a field that the file must have, and that no other column could hold.
     const shaky = pick.ground === 'guess' && (!needed || candidates.length > 1);
     if (!settled && (rule.weighty || foreign) && (close || shaky)) doubted.push(field);
-    const rivals = others.filter((each) => each.ground !== 'guess' && (!settled || each.ground !== 'contents'));
+    // A room stands in for a unit, or a description for a name, only if no unknown heading hides the real one.
+    const standsIn = fields.some(
+      (other) =>
+        !picks.has(other.field) && other.candidates.some((each) => each.column === pick.column && byHeading(each)),
+    );
+    const rivals = others.filter(({ ground, column }) =>
+      ground === 'guess' ? standsIn && isUnnamed(table, column) : !settled || ground !== 'contents',
+    );
     notes.push(
       ...noteOn(
         rule,

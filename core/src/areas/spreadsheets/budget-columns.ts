@@ -1,7 +1,7 @@
 import { t } from '../../language/translate';
 import type { DecimalMark } from '../../values/typed-numbers';
 import { byHeading, candidatesFor, columnsQuestion, noteOn, type Candidate, type Taken } from './assign-columns';
-import { hasCurrency, isMoney, isWhole } from './cell-kinds';
+import { hasCurrency, isMoney, isWhole, isSmallCount } from './cell-kinds';
 import type { FieldRule } from './field-rule';
 import type { FoundTable, SheetColumn } from './find-table';
 import type { SheetOptions, SheetQuestion } from './sheet';
@@ -113,8 +113,12 @@ function findTrios(table: FoundTable, spell: Speller, options: SheetOptions): { 
   if (found) return { trios: [found.trio], sure: found.sure };
   if (totals.length > 0) return { trios, sure: true };
   // A list with nothing but a price on each row: that price is the row's total.
-  if (qtys.length === 0 && prices.length > 0 && options.columns?.unitPrice === undefined)
-    return { trios: triosIn([[], [], prices], MOST_NAMED_RIVALS), sure: true };
+  if (qtys.length === 0 && prices.length > 0 && options.columns?.unitPrice === undefined) {
+    const counts = unnamed(0).map(({ column }) => table.profileOf(column));
+    const perUnit = prices.every(({ column }) => /unit/i.test(column.heading));
+    const hidesQuantity = perUnit && counts.some((each) => each.mostly(isSmallCount) && !each.countsUp);
+    return { trios: triosIn([[], [], prices], MOST_NAMED_RIVALS), sure: !hidesQuantity };
+  }
   const amounts = unnamed(2).filter(({ column }) => !table.profileOf(column).countsUp);
   const money = amounts.filter(({ column }) => table.profileOf(column).mostly(isMoney));
   if (qtys.length > 0 && prices.length > 0 && money.length === 0) return { trios, sure: true };

@@ -12,6 +12,8 @@ export const isNumber: CellTest = (text) => NUMBERS.read(text).some(Boolean);
 
 export const isWhole = matching(/^\d+([.,]0+)?$/);
 
+export const isSmallCount = matching(/^[1-9]\d{0,2}$/);
+
 export const hasCurrency: CellTest = (text) => /\p{Sc}|S\/|[A-Z]{3}/u.test(text) && isNumber(text);
 
 /** With a currency, or with cents. A workbook drops the last zero of 12.50. */
@@ -46,6 +48,29 @@ export const isWords: CellTest = (text) =>
   /\p{L}{2}/u.test(text) && ![isCode, isNumber, isDate, isEmail, isLink, isYesOrNo, isMeasure].some((is) => is(text));
 
 export const isInterval: CellTest = (text) => text.length > 1 && readInterval(text) !== undefined;
+
+/** As a heading. "Days" and "Hours" head figures instead. */
+export const namesInterval: CellTest = (text) => /\d|(ly|al|mente|ri[ao])$/.test(foldText(text)) && isInterval(text);
+
+/** "3 m" and "40,000 km" can be intervals, but are more often lengths and readings. */
+export const isDistance = matching(/^[\d., ]+k?ms?$/);
+
+/** "Weekly" or "months", with no count. */
+export const isPeriod: CellTest = (text) => !/\d/.test(text) && isInterval(text);
+
+export const withoutMeterUnit = (text: string): string => text.trim().replace(/ ?(kms?|h|hrs?|hours|horas)\.?$/i, '');
+
+export const isReading: CellTest = (text) => isNumber(withoutMeterUnit(text));
+
+export const isCapacity = matching(/^\d[\d., ]*(btus?(\/h)?|kva|kw|hp|cv|tr)$/);
+
+/** As most countries' plates are: five to eight letters and digits, with some of each. */
+export const isPlate: CellTest = (text) =>
+  /^(?=.*\d.*\d)(?=.*[a-z].*[a-z])(?!.*[a-z]{5})[a-z\d]{5,8}$/i.test(text.replace(/[ .-]/g, ''));
+
+export const namesWork = matching(
+  /\b(inspe[ck]\w+|check|clean(ing)?|replace(ment)?|change|test(ing|e|ar)?|lubri[cf]\w+|grease|calibra(te|tion|r|cao|cion)|overhaul|servic(e|ing)|maintenance|adjust|tighten|drain|flush|rotate|verif\w+|limp(eza|ar|ieza|iar)|higieniza\w+|troca|trocar|cambi(o|ar)|revis(ao|ion|ar)|recarga|ajust(e|ar)|prueba|manutencao|mantenimiento|preventiv\w+|substitui\w+|lava(r|gem|do))\b/,
+);
 
 export const namesSite = matching(
   /\b(school|escol[ae]|escuela|colegio|creche|campus|hospital|clinica?|posto|ubs|sede|building|predio|edificio|depot|branch|filial|sucursal|secretaria|library|biblioteca|plant|planta)\b/,

@@ -1,5 +1,6 @@
 import * as cell from './cell-kinds';
 import type { CellTest, ColumnProfile } from './column-profile';
+import { isMonthName } from './spellings';
 import { conditionCalled, isStatusWord } from './status-words';
 
 /**
@@ -15,6 +16,9 @@ const isConditionWord: CellTest = (text) => conditionCalled(text) !== undefined;
 const isNotText = (column: ColumnProfile): boolean =>
   mostlyAny(column, cell.isDate, cell.isMoney, cell.isEmail, cell.isLink);
 const isState = (column: ColumnProfile): boolean => mostlyAny(column, isStatusWord, isConditionWord);
+const isLongNumber: CellTest = (each) => /^\d{10,}$/.test(each);
+const isNearDate: CellTest = (each) =>
+  cell.isDate(each) || /^20[2-4]\d[01]\d[0-3]\d$|^4[3-9](?!000|500)\d{3}$/.test(each);
 const repeats = ({ filled, uniqueness }: ColumnProfile): boolean => filled > 2 && uniqueness <= 0.5;
 
 const MOST_STATUS_WORDS = 40;
@@ -41,13 +45,16 @@ export const name: Holds = (column) => {
 const place =
   (named: CellTest): Holds =>
   (column) => {
-    if (mostlyAny(column, cell.isDate, cell.isEmail, cell.isLink, cell.hasCurrency, cell.isMeasure)) return 'never';
+    if (mostlyAny(column, cell.isDate, cell.isEmail, cell.isLink, cell.hasCurrency, cell.isMeasure, isMonthName))
+      return 'never';
     if (column.mostly(cell.isNumber) && named === cell.namesSite) return 'unlikely';
     const recurs = repeats(column) && column.distinct > 1 && column.mostly(cell.isWords) && !isState(column);
     return column.mostly(named) || (recurs && named === cell.namesSite) ? 'likely' : undefined;
   };
 
 export const unit = place(cell.namesSite);
+/** Nothing else in a list of vehicles is called after schools and depots. */
+export const vehicleUnit: Holds = (column) => (column.mostly(cell.namesSite) ? 'telling' : unit(column));
 export const room = place(cell.namesRoom);
 
 export const status: Holds = (column) => {
@@ -64,6 +71,7 @@ export const condition: Holds = (column) => {
 
 export const money: Holds = (column) => {
   if (column.share(cell.isNumber) === 0) return column.filled > 2 ? 'never' : 'unlikely';
+  if (column.mostly(isLongNumber)) return 'unlikely';
   if (column.share(cell.isNumber) > 0.9 && column.share(cell.isMoney) > 0.5) return 'telling';
   return column.mostly(cell.isNumber) && !column.countsUp ? 'likely' : undefined;
 };
@@ -74,8 +82,48 @@ export const date: Holds = (column) => {
   return column.filled > 2 ? 'never' : 'unlikely';
 };
 
-export const interval: Holds = (column) =>
-  column.mostly(cell.isInterval) ? 'telling' : column.mostly(cell.isDate) ? 'never' : undefined;
+/** "Days until due" and "Next service (km)" hold figures, some of which a spreadsheet would show as dates. */
+export const dueDate: Holds = (column) => (column.share(isNearDate) > 0 ? date(column) : 'never');
+
+export const interval: Holds = (column) => {
+  if (mostlyAny(column, cell.isDate, cell.isYesOrNo)) return 'never';
+  return column.mostly(cell.isInterval) && !column.mostly(cell.isDistance) ? 'telling' : undefined;
+};
+
+export const period: Holds = (column) => (column.mostly(cell.isPeriod) ? undefined : 'never');
+
+export const task: Holds = (column) => {
+  if (words(column) || mostlyAny(column, cell.isInterval, cell.isCode, isStatusWord)) return 'never';
+  return column.mostly(cell.namesWork) && column.fullness > 0.5 ? 'telling' : undefined;
+};
+
+export const person: Holds = (column) => (column.mostly(cell.isEmail) ? undefined : words(column));
+
+/** Unlike a register's, it repeats for each task. */
+export const machineTag: Holds = (column) => {
+  if (isNotText(column)) return 'never';
+  const isOther = column.countsUp || mostlyAny(column, cell.isYear, cell.isInterval, cell.isCapacity);
+  return column.mostly(cell.isCode) && !isOther ? 'likely' : undefined;
+};
+
+/** "S.No" also heads row numbers, which start again under each heading. */
+export const machineSerial: Holds = (column) =>
+  column.mostly(cell.isSmallCount) && column.uniqueness < 1 ? 'never' : undefined;
+
+export const capacity: Holds = (column) => (column.mostly(cell.isCapacity) ? 'telling' : undefined);
+
+export const plate: Holds = (column) => text(column) ?? (column.mostly(cell.isPlate) ? 'likely' : undefined);
+
+/** In much of Latin America, "Modelo" is the year. */
+export const vehicleModel: Holds = (column) =>
+  column.mostly(cell.isYear) ? 'never' : (text(column) ?? (name(column) === 'likely' ? 'likely' : undefined));
+
+export const reading: Holds = (column) => {
+  if (column.share(cell.isReading) === 0) return 'never';
+  return column.mostly(cell.isReading) && !column.countsUp && !column.mostly(cell.isYear) ? 'likely' : undefined;
+};
+
+export const year: Holds = (column) => (column.mostly(cell.isYear) ? 'telling' : undefined);
 
 /** Which figure it is, only arithmetic can tell. */
 export const figure: Holds = (column) => {

@@ -35,8 +35,14 @@ export interface FieldRule {
   needed?: boolean;
   /** A wrong or missing column would spoil the import, so a doubt is a question. */
   weighty?: boolean;
+  /** Nearly every file has it, so a column that may hold it is a question. */
+  expected?: boolean;
   /** A header can be the product's own without it. */
   seldom?: boolean;
+  /** What a column holds is never enough to make it this field. */
+  byHeadingOnly?: boolean;
+  /** It is read only from the product's own exports, and is not offered. */
+  exportOnly?: boolean;
   fit(heading: string): number;
   holds?: Holds;
 }
@@ -45,7 +51,7 @@ export interface FieldRule {
 export type Vocabulary = Record<string, FieldRule>;
 
 /** Patterns are tried on a heading's `headingKey`. */
-interface Clues extends Pick<FieldRule, 'needed' | 'weighty' | 'seldom' | 'holds'> {
+interface Clues extends Pick<FieldRule, 'needed' | 'weighty' | 'expected' | 'seldom' | 'byHeadingOnly' | 'holds'> {
   /** Whole headings, with commas between them, or patterns that are as good. Best first. */
   names: string | (string | RegExp)[];
   /** Whole headings that often mean something else. */

@@ -1,6 +1,6 @@
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
-import { isDate, isNumber } from './cell-kinds';
+import { isDate, isNumber, namesInterval } from './cell-kinds';
 import { ColumnProfile } from './column-profile';
 import { FIT, headingKey, type FieldRule, type Vocabulary } from './field-rule';
 import { forHeader } from './own-headings';
@@ -43,6 +43,8 @@ export interface FoundTable {
   /** Whether the headings say too little to go by, and the person has not stepped in. */
   foreign: boolean;
   profileOf(column: SheetColumn): ColumnProfile;
+  /** Whether the other columns show that this one does not hold the field. */
+  rulesOut?(field: string, column: SheetColumn): boolean;
 }
 
 const headingAt = (row: SheetRow | undefined, place: number): string =>
@@ -71,6 +73,17 @@ const continuesHeader = (upper: SheetRow, lower: SheetRow): boolean =>
   lower.row === upper.row + 1 &&
   lower.cells.some((_, place) => headingAt(lower, place) && !headingAt(upper, place)) &&
   lower.cells.every((cell) => !/^[\d.,]+$/.test(textIn(cell)));
+
+/** Daily, Weekly and Monthly under one merged heading name no field, but are no data either. */
+const namesIntervals = ({ cells }: SheetRow): boolean => {
+  const texts = cells.map(textIn).filter(Boolean);
+  return texts.length > 1 && texts.filter(namesInterval).length > texts.length / 2;
+};
+
+function lowerRowsOf(upper: SheetRow, next: SheetRow | undefined): (SheetRow | undefined)[] {
+  if (!next || !continuesHeader(upper, next)) return [undefined];
+  return namesIntervals(next) ? [next] : [undefined, next];
+}
 
 export function fitOf({ fit }: FieldRule, { names }: SheetColumn): number {
   const fits = names.map(fit);
@@ -128,7 +141,7 @@ function headersIn({ name, rows }: Sheet, whole: Vocabulary, options: SheetOptio
     const filled = filledIn(upper);
     const followsItsLike = top.slice(0, at).some((row) => filledIn(row) >= filled);
     const hasFigures = upper.cells.some((cell) => shapeOf(textIn(cell)).includes('9'));
-    return (next && continuesHeader(upper, next) ? [undefined, next] : [undefined]).map((lower) => {
+    return lowerRowsOf(upper, next).map((lower) => {
       const columns = columnsOf(upper, lower, width);
       const headings = columns.map(({ heading }) => heading);
       const vocabulary = forHeader(whole, headings);
@@ -138,7 +151,7 @@ function headersIn({ name, rows }: Sheet, whole: Vocabulary, options: SheetOptio
       const inTheBody = followsItsLike && (hasFigures ? named.length < 3 : named.length < 2 && needed === 0);
       const byChance =
         (filled === 1 && fullest > 1 && !lower) || (needed < 2 && (dataCells >= named.length || inTheBody));
-      const known = byChance ? 0 : named.length + needed * 2;
+      const known = byChance ? 0 : named.length + needed * 2 + Number(!!lower && namesIntervals(lower));
       // With no known heading, the first row that is about as full as any is the likeliest header.
       const fullness = (filled > fullest * 0.7 || filled >= fullest - 1 ? fullest : filled) / (fullest + 2);
       const score = known === 0 ? (filled > 1 ? fullness : fullness / 2) - (lower ? 1 : 0) : known - (lower ? 0.5 : 0);

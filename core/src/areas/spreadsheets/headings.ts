@@ -22,21 +22,27 @@ const serial = fieldRule(phrase('Serial number'), {
   holds: holds.serial,
 });
 
-const MAKERS = { names: 'manufacturer, make, brand, fabricante, marca', holds: holds.words };
-const MAKER_WORDS = /^(?!.*\bmodel).*\b(manufacturer|brand|fabricante|marca)\b/;
-const OF_SOMETHING_ELSE = /\b(id|cod|code|codigo|cnpj|cpf|ruc|dni|e ?mail|phone|telefon[eo]|contact)\b/;
+export const OF_SOMETHING_ELSE = /\b(id|cod|code|codigo|cnpj|cpf|ruc|dni|e ?mail|phone|telefon[eo]|contact)\b/;
 const LEAVING = 'dispos|retire|writ\\w+ off|baixa|baja|descarte|desfazimento|alienacao';
 
-export const ASSET_COLUMNS = {
-  tag: fieldRule(phrase('Tag'), {
-    names: `tag, asset tag, tag number, codigo patrimonial, cod patrimonial, patrimonio, numero de patrimonio,
+export const TAG_CLUES = {
+  names: `tag, asset tag, tag number, codigo patrimonial, cod patrimonial, patrimonio, numero de patrimonio,
       numero patrimonial, tombamento, numero de tombamento, tombo, plaqueta, etiqueta, asset number, asset id, asset code,
       inventory number, numero de inventario, codigo de inventario, codigo do bem, codigo del bien, codigo de activo,
       barcode, bar code, codigo de barras`,
-    vague: 'code, codigo, cod, placa, id, number',
-    like: /\b(tag|patrim\w*|tomb\w+|plaqueta|chapa|bar ?code)\b|^(?=.*\b(n|id|cod|code|codigo|ref|clave|placa)\b).*\b(asset|inventory|inventario|bem|bien|ac?tivo|property)\b/,
-    hint: /\b(n|id|cod|code|codigo|ref|reference|clave|identifi\w+|registro|rp|inventario|asset|bem|ac?tivo)\b/,
-    not: /\b(seri(al|e)|service tag|model\w*|invoice|order|nota|nf|factura|empenho|process?o|conta|cuenta|account|parent|phone|cpf|dni|valor|value)\b/,
+  vague: 'code, codigo, cod, placa, id, number',
+  like: /\b(tag|patrim\w*|tomb\w+|plaqueta|chapa|bar ?code|barras|qr)\b|^(?=.*\b(n|id|cod|code|codigo|ref|clave|placa)\b).*\b(asset|inventory|inventario|bem|bien|ac?tivo|property)\b/,
+  hint: /\b(n|id|cod|code|codigo|ref|reference|clave|identifi\w+|registro|rp|inventario|asset|bem|ac?tivo)\b/,
+  not: /\b(seri(al|e)|service tag|model\w*|invoice|order|nota|nf|factura|empenho|process?o|conta|cuenta|account|parent|phone|cpf|dni)\b|^valor (?!cod)|(?<!code )\bvalue\b/,
+};
+
+/** Someone may be responsible for the record, the purchase or the count. Any word but these says so. */
+const OF_CUSTODY = String.raw`name|nome|nombre|person|pessoa|persona|user|usuario|servidor|funcionario|employee|officer|party|current|ac?tual|primary|principal|direc?to|for|pel[oa]|por|asset|item|equip\w+|bem|bien|ac?tivo|patrimoni\w+|guarda|carga|uso`;
+const KEEPER = String.raw`custodi\w+|respons[ai]\w+|detentor\w*|resguardante|assignee`;
+
+export const ASSET_COLUMNS = {
+  tag: fieldRule(phrase('Tag'), {
+    ...TAG_CLUES,
     holds: holds.tag,
     needed: true,
     weighty: true,
@@ -76,7 +82,7 @@ export const ASSET_COLUMNS = {
       data de aquisicao, data de compra, fecha de adquisicion, fecha de compra, fecha de alta, data de entrada,
       fecha de ingreso, aquisicao, adquisicion`,
     vague: 'date, data, fecha',
-    like: /^(?=.*\b(date|data|dt|fecha|fec|year|ano)\b).*\b(a[cd]?quis|acquired|adq|compra|purchas)/,
+    like: /^(?=.*\b(date|data|dta?|fecha|fec|year|ano)\b).*\b(a[cd]?quis|acquired|adq|compra|purchas)/,
     hint: /\b(a[cd]?quis|bought|received|in service|capitali|incorpora|entrada|ingreso|alta\b|tombamento)/,
     not: new RegExp(
       `\\b(${LEAVING}|warrant|garant|expir|venc|eol|due|next|last|ultim|proxim|updat|atualiz|actualiz|creat|audit|check|valor|value|cost|price|forma|tipo|modo)`,
@@ -100,7 +106,13 @@ export const ASSET_COLUMNS = {
     holds: holds.condition,
     seldom: true,
   }),
-  brand: fieldRule(phrase('Brand'), { ...MAKERS, like: MAKER_WORDS, not: OF_SOMETHING_ELSE, seldom: true }),
+  brand: fieldRule(phrase('Brand'), {
+    names: 'manufacturer, make, brand, fabricante, marca',
+    like: /^(?!.*\bmodel).*\b(manufacturer|brand|fabricante|marca)\b/,
+    holds: holds.words,
+    not: OF_SOMETHING_ELSE,
+    seldom: true,
+  }),
   model: fieldRule(phrase('Model'), {
     names: 'model, modelo, model name, model number',
     like: /\bmodelo?\b/,
@@ -117,14 +129,13 @@ export const ASSET_COLUMNS = {
   custodian: fieldRule(phrase('Custodian'), {
     names: `custodian, responsavel, responsable, custodio, detentor, resguardante, carga atual, assigned to, asignado a,
       checked out to, holder, keeper, assigned user, employee, servidor, funcionario, usuario, user`,
-    like: /\b(custodi|respons[ai]|detentor|resguardante|assignee)/,
-    not: new RegExp(`${OF_SOMETHING_ELSE.source}|\\b(setor|unidade?|area|centro|dep\\w+|cargo|matricula|termo)\\b`),
+    like: new RegExp(`^((${OF_CUSTODY}) )*(${KEEPER})( (${OF_CUSTODY}|${KEEPER}))*$`),
     holds: holds.words,
     seldom: true,
   }),
   disposedOn: fieldRule(phrase('Date of disposal'), {
     names: 'date of disposal, disposal date, disposed on, data da baixa, fecha de baja',
-    like: new RegExp(`^(?=.*\\b(date|data|dt|fecha|fec|on|at|em)\\b).*\\b(${LEAVING})`),
+    like: new RegExp(`^(?=.*\\b(date|data|dta?|fecha|fec|on|at|em)\\b).*\\b(${LEAVING})`),
     not: /\b(plan|expect|estimat|previs|schedul|target)/,
     holds: (column) => (holds.date(column) === 'never' ? 'never' : undefined),
     seldom: true,
@@ -133,41 +144,6 @@ export const ASSET_COLUMNS = {
     names: `notes, note, asset notes, comments, comment, remarks, observacoes, observacao, observaciones, observacion, obs,
       notas, comentarios, description, descricao, descripcion`,
     seldom: true,
-  }),
-} satisfies Vocabulary;
-
-const EQUIPMENT_COLUMNS = {
-  name: fieldRule(phrase('Name'), {
-    names: `equipment, equipment name, equipamento, equipo, nome do equipamento, nombre del equipo, name, nome, nombre,
-      machine, maquina, asset name, denominacion, description, descricao, descripcion, asset, item`,
-    like: /\b(denomina|descri)/,
-    hint: /\b(equip\w+|machine|maquina|device|name|nome|nombre)\b/,
-    holds: holds.name,
-    needed: true,
-    weighty: true,
-  }),
-  unit,
-  serial,
-  manufacturer: fieldRule(phrase('Manufacturer'), { ...MAKERS, like: MAKER_WORDS }),
-  warrantyEnd: fieldRule(phrase('Warranty ends'), {
-    names: 'warranty end, warranty ends, fim da garantia',
-    like: /\b(warranty|garantia)\b/,
-    holds: holds.date,
-  }),
-  interval: fieldRule(phrase('Service interval'), {
-    names: 'service interval',
-    like: /\b(interval|fre[qc]uen|periodicidad|every\b)/,
-    not: /\b(warranty|garantia|life|vida|age|idade|edad|hours run|meter)\b/,
-    holds: holds.interval,
-    weighty: true,
-  }),
-  lastDone: fieldRule(phrase('Last serviced'), {
-    names: 'last serviced, last service, last done',
-    like: /\b(last (serv|maint|insp)|ultim[ao]\b)/,
-    hint: /\b(last|ult|previous|anterior|done|serviced|realizad[ao]|executad[ao]|ejecutad[ao])\b/,
-    not: /\b(next|due|proxim|venc|purchas|compra|a[cd]?quis|instal|updat|modif)/,
-    holds: holds.date,
-    weighty: true,
   }),
 } satisfies Vocabulary;
 
@@ -200,7 +176,7 @@ export const BUDGET_COLUMNS = {
   }),
 } satisfies Vocabulary;
 
-const PEOPLE_COLUMNS = {
+export const PEOPLE_COLUMNS = {
   email: fieldRule(phrase('E-mail'), {
     names:
       'e-mail, email, e-mail address, email address, mail, correo electronico, correo, correio eletronico, google account',
@@ -223,11 +199,3 @@ const PEOPLE_COLUMNS = {
     like: /^(units?|unidades?)\b/,
   }),
 } satisfies Vocabulary;
-
-export const VOCABULARIES = {
-  assets: ASSET_COLUMNS,
-  equipment: EQUIPMENT_COLUMNS,
-  budget: BUDGET_COLUMNS,
-  people: PEOPLE_COLUMNS,
-};
-export type SheetKind = keyof typeof VOCABULARIES;

@@ -11,7 +11,7 @@ import type { OwnColumn } from './own-columns';
 import { rowProblem, type ListedRow, type ReadList, type RowProblem } from './read-list';
 import type { Answers } from './remembered-answers';
 import type { Difference, Recollection, Saying } from './row-merge';
-import { oneLine, type SheetLayout, type SheetOptions, type SheetQuestion } from './sheet';
+import type { SheetLayout, SheetOptions, SheetQuestion } from './sheet';
 
 export const NO_NAME = coded('row.noName', 'It has no name');
 export const NO_TAG = coded('row.noTag', 'It has no tag');
@@ -124,18 +124,6 @@ export async function planRows(
     await planned((done += piece.length));
   }
   return { rows, problems };
-}
-
-type Plain = string | number | null | undefined;
-
-/** The filled values that differ from the record's by more than spacing. */
-export function differences<Values extends Record<string, Plain>>(
-  record: Record<keyof Values, Plain>,
-  values: Values,
-): Partial<Values> {
-  const differs = ([field, value]: [string, Plain]) =>
-    value !== undefined && oneLine(String(value)) !== oneLine(String(record[field] ?? ''));
-  return Object.fromEntries(Object.entries(values).filter(differs)) as Partial<Values>;
 }
 
 /** The rows that were left out, under the file's own headings, so that they can be mended and imported. */

@@ -2,13 +2,17 @@ export {
   NO_NAME,
   NO_TAG,
   problemTable,
+  type ImportedTask,
   type ImportPlan,
   type ImportReport,
   type Planning,
   type RowPlan,
 } from './import-plan';
+export { isDateInterval } from './intervals';
+export { listsTasksOnly } from './outlines';
 export * from './plan-assets';
 export * from './plan-equipment';
+export { AS_VEHICLE_STATUS, planVehicleImport } from './plan-vehicles';
 export * from './progress';
 export * from './reading';
 export * from './register-table';

@@ -2,7 +2,7 @@ import { inLanguage, type Language } from '../../language/language';
 import { t } from '../../language/translate';
 import { foldText } from '../../values/text';
 import { FIT, type FieldRule, type Vocabulary } from './field-rule';
-import { VOCABULARIES, type SheetKind } from './headings';
+import { VOCABULARIES, type SheetKind } from './vocabularies';
 
 /** For each field, its heading in each of the product's languages. */
 export type OwnHeadings = Record<string, string[]>;
@@ -18,7 +18,8 @@ export const vocabularyOf = (kind: SheetKind, own: OwnHeadings = {}): Vocabulary
   eachRule(VOCABULARIES[kind], (rule, field) => ({
     ...rule,
     ownHeadings: own[field],
-    fit: (heading) => Math.max(rule.fit(heading), own[field]?.includes(foldText(heading)) ? FIT.like : FIT.denied),
+    fit: (heading) =>
+      Math.max(rule.fit(heading), !rule.exportOnly && own[field]?.includes(foldText(heading)) ? FIT.like : FIT.denied),
   }));
 
 /** A header with all of one language's headings is ours, and is read so, whatever its words mean in other languages. */

@@ -1,15 +1,14 @@
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
-import { MAX_CENTS } from '../../values/fields';
-import { centsAsDecimal, toCents } from '../../values/money';
-import { assignColumns } from './assign-columns';
-import { saysNoNumber } from './column-profile';
+import { assignColumns, type Taken } from './assign-columns';
+import { columnReaders } from './column-readers';
 import type { Vocabulary } from './field-rule';
-import { findTable, frameReason, layoutOf, type SheetColumn } from './find-table';
-import { readInterval } from './intervals';
+import { findTable, frameReason, layoutOf } from './find-table';
+import { BETWEEN_INTERVALS, intervalKey, readInterval } from './intervals';
+import { assignMachineColumns } from './machine-columns';
+import { listsTasksOnly, outlineNamer } from './outlines';
 import { ownColumnsOf, type OwnColumn } from './own-columns';
 import {
-  oneLine,
   quoted,
   textIn,
   type Sheet,
@@ -18,10 +17,10 @@ import {
   type SheetQuestion,
   type SheetRow,
 } from './sheet';
-import { DATES, NUMBERS, spellColumn, type Spelling } from './spellings';
+import { ticksIn } from './ticks';
 import { A_SUM, isTotalLabel } from './total-words';
 
-export type ImportKind = 'assets' | 'equipment';
+export type ImportKind = 'assets' | 'equipment' | 'vehicles';
 
 /** A row's filled cells by field. Dates are `YYYY-MM-DD`, amounts "1234.56" and intervals "90 days". */
 export interface ListedRow {
@@ -60,6 +59,13 @@ export const rowProblem = (listed: ListedRow, why: Message): RowProblem => ({
 export const tooLong = (cell: Record<'text' | 'heading', string>): Message =>
   coded('row.tooLong', '{text} under {heading} is too long for its field', cell);
 
+export const notInterval = (cell: Record<'text' | 'heading', string>): Message =>
+  coded(
+    'row.notInterval',
+    '{text} under {heading} is not an interval such as “90 days”, “6 months” or “250 hours”',
+    cell,
+  );
+
 export interface ReadList {
   layout: SheetLayout;
   ownFields: OwnColumn[];
@@ -70,89 +76,26 @@ export interface ReadList {
   guessed?: string[];
 }
 
-interface ColumnReader {
-  /** Undefined where the cell is not what the field needs, and blank where it says "none". */
-  value(text: string, at: number): string | undefined;
-  complaint?(cell: Record<'text' | 'heading', string>): Message;
-  question?: SheetQuestion;
-}
-
-const ROUNDED_BY_EXCEL = /^\d([.,]\d+)?E\+\d{2,}$/i;
 const MUCH_LONGER = 10;
-const POINT_ZERO = /^(\d+)[.,]0$/;
 
-function readerFor(
-  field: string,
-  { place, heading }: SheetColumn,
-  body: SheetRow[],
-  options: SheetOptions,
-): ColumnReader {
-  const spelt = <Way extends string>(spelling: Spelling<Way>, chosen: Way | undefined) => {
-    const column = spellColumn(spelling, body, place, heading);
-    return { values: column.values(chosen), question: chosen ? undefined : column.question };
-  };
-  switch (field) {
-    case 'value': {
-      const { values, question } = spelt(NUMBERS, options.decimalMark);
-      const isAmount = (digits: string) => Number(digits) >= 0 && Number(digits) * 100 <= MAX_CENTS;
-      const value = (_: string, at: number) =>
-        values[at] && isAmount(values[at]) ? centsAsDecimal(toCents(values[at])) : undefined;
-      return {
-        value,
-        question,
-        complaint: (cell) => coded('row.notAmount', '{text} under {heading} is not an amount', cell),
-      };
+/** Puts a row's count, period and ticks together as its `interval`. */
+function gatherIntervals(listed: ListedRow, taken: Taken, marks: ReturnType<typeof ticksIn>): void {
+  const { interval, period, ...cells } = listed.cells;
+  const text = [interval, period].filter(Boolean).join(' ');
+  const heading = (taken.interval ?? taken.period)?.heading ?? '';
+  const keys = new Set<string>();
+  for (const mark of text ? [{ text, heading, intervals: readInterval(text, heading) }, ...marks] : marks) {
+    if (mark.intervals) keys.add(intervalKey(mark.intervals));
+    else {
+      const why = notInterval({ text: quoted(mark.text), heading: quoted(mark.heading) });
+      (listed.unread ??= []).push({ field: 'interval', text: mark.text, why });
     }
-    case 'acquiredAt':
-    case 'disposedOn':
-    case 'warrantyEnd':
-    case 'lastDone': {
-      const { values, question } = spelt(DATES, options.dateOrder);
-      return {
-        value: (_, at) => values[at],
-        question,
-        complaint: (cell) => coded('row.notDate', '{text} under {heading} is not a date', cell),
-      };
-    }
-    case 'interval':
-      return {
-        value(text) {
-          const interval = readInterval(text, heading);
-          return interval && `${interval.count} ${interval.unit}`;
-        },
-        complaint: (cell) =>
-          coded(
-            'row.notInterval',
-            '{text} under {heading} is not an interval such as “90 days”, “6 months” or “250 hours”',
-            cell,
-          ),
-      };
-    case 'tag':
-    case 'serial': {
-      // Some programs write whole numbers as 29121.0, but among 1.1 and 1.2, 1.0 is a tag.
-      const numbered = body.some(({ cells }) => /^\d+[.,][1-9]$/.test(textIn(cells[place])));
-      return {
-        value(text) {
-          if (ROUNDED_BY_EXCEL.test(text)) return undefined;
-          return saysNoNumber(text) ? '' : numbered ? text : text.replace(POINT_ZERO, '$1');
-        },
-        complaint: (cell) =>
-          coded(
-            'row.lostDigits',
-            '{text} under {heading} has lost digits in the spreadsheet. Format the column as text and fill it in again',
-            cell,
-          ),
-      };
-    }
-    case 'notes':
-      return { value: (text) => text };
-    default:
-      return { value: oneLine };
   }
+  listed.cells = keys.size > 0 ? { ...cells, interval: [...keys].join(BETWEEN_INTERVALS) } : cells;
 }
 
 /** "TOTAL" can be a tag, but not beside a count or a blank where the name should be. */
-function isTotalRow({ tag, name }: ListedRow['cells'], { cells }: SheetRow): boolean {
+function isTotalRow({ plate, tag = plate, name }: ListedRow['cells'], { cells }: SheetRow): boolean {
   if (tag) return isTotalLabel(tag) && (!name || /^\d/.test(name) || isTotalLabel(name));
   return name ? isTotalLabel(name) : cells.some((cell) => isTotalLabel(textIn(cell)));
 }
@@ -163,23 +106,28 @@ const madeOnRequest = ({ makeTags, makeNames }: SheetOptions): string[] => [
   ...(makeNames ? ['name'] : []),
 ];
 
-/**
- * Reads a register or a service list. Every row under the header comes back as a row or as a problem.
- * `keepsOwn` says that its records can hold the organisation's own fields.
- */
+/** Reads a register or a list of machines. Every row under the header comes back as a row or as a problem. */
 export function readList(
   sheets: readonly Sheet[],
   vocabulary: Vocabulary,
   options: SheetOptions,
-  keepsOwn: boolean,
+  kind: ImportKind,
 ): ReadList {
   const table = findTable(sheets, vocabulary, options);
-  const { taken, notes, questions, guessed } = assignColumns(table, madeOnRequest(options));
+  const { taken, notes, questions, guessed, ticks } =
+    kind === 'assets'
+      ? { ...assignColumns(table, madeOnRequest(options)), ticks: [] }
+      : assignMachineColumns(table, options);
   const columns = Object.values(taken);
-  const own = keepsOwn ? ownColumnsOf(table, columns, options) : [];
+  const ticked = ticks.map(({ column }) => column);
+  const own = ownColumnsOf(table, [...columns, ...ticked], options);
   const kept = own.filter((column) => column.kept);
   const layout = layoutOf(sheets, table, taken);
-  layout.ignored = layout.ignored.filter((heading) => !kept.some((column) => column.heading === heading));
+  layout.ignored = layout.ignored.filter((heading) => ![...kept, ...ticked].some((each) => each.heading === heading));
+  if (ticked.length > 0) {
+    const headings = ticked.map(({ names }) => quoted(names.at(-1) ?? '')).join(', ');
+    notes.push(t('Intervals are read from the ticks under {headings}.', { headings }));
+  }
   const ownFields = own.map(({ place: _place, ...column }) => column);
   const longer = sheets.find(({ rows }) => rows.length > (table.body.length + 1) * MUCH_LONGER);
   if (longer && longer.name !== table.sheet && !options.sheet)
@@ -187,14 +135,11 @@ export function readList(
   const list: ReadList = { layout, ownFields, rows: [], problems: [], questions, notes, guessed };
   if (questions.length > 0) return list;
 
-  const readers = Object.entries(taken).map(([field, column]) => ({
-    field,
-    ...column,
-    ...readerFor(field, column, table.body, options),
-  }));
+  const readers = columnReaders(taken, table.body, options);
   for (const { question } of readers) {
     if (question && !list.questions.some(({ option }) => option === question.option)) list.questions.push(question);
   }
+  const nameInOutline = listsTasksOnly(taken) && outlineNamer();
   table.body.forEach((sheetRow, at) => {
     const listed: ListedRow = { row: sheetRow.row, cells: {} };
     let reason = frameReason(sheetRow, table, columns);
@@ -207,6 +152,8 @@ export function readList(
       else if (read !== '') listed.cells[field] = read ?? text;
       if (why && vocabulary[field]?.needed) reason ??= why;
     }
+    if (kind !== 'assets') gatherIntervals(listed, taken, ticksIn(sheetRow, ticks));
+    if (nameInOutline) reason ??= nameInOutline(listed.cells, sheetRow);
     if (kept.length > 0) listed.own = kept.map(({ place }) => textIn(sheetRow.cells[place]));
     if (isTotalRow(listed.cells, sheetRow)) reason = A_SUM;
     if (reason) list.problems.push(rowProblem(listed, reason));

@@ -1,7 +1,7 @@
 import { coded } from '../../language/message';
 import { assignColumns } from './assign-columns';
 import { findTable, frameReason, layoutOf } from './find-table';
-import { VOCABULARIES } from './headings';
+import { PEOPLE_COLUMNS } from './headings';
 import {
   oneLine,
   textIn,
@@ -67,7 +67,7 @@ function asTexts(rows: SheetRow[]): PeopleList['rows'] {
 
 /** Reads a list of people, with a header or without one. */
 export function readPeople(sheets: readonly Sheet[], options: SheetOptions): PeopleList {
-  const table = findTable(sheets, VOCABULARIES.people, options);
+  const table = findTable(sheets, PEOPLE_COLUMNS, options);
   const { taken } = assignColumns(table);
   const headings = table.columns.filter(({ names }) => names.length > 0);
   const { email } = taken;

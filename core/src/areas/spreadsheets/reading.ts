@@ -3,7 +3,7 @@ export { ENGLISH, inLanguage, type Language } from '../../language/language';
 export { coded, type Message } from '../../language/message';
 export { HEADER_DEPTH, likeness } from './find-table';
 export type { Vocabulary } from './field-rule';
-export { VOCABULARIES, type SheetKind } from './headings';
+export { VOCABULARIES, type SheetKind } from './vocabularies';
 export type { OwnColumn } from './own-columns';
 export * from './own-headings';
 export * from './read-budget';

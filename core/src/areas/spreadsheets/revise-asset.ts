@@ -34,6 +34,11 @@ export interface AssetRevision extends Pick<RowPlan, 'intents' | 'handover'> {
   changed: string[];
 }
 
+export interface Place {
+  unitId: string;
+  asNamed: boolean;
+}
+
 export const statusChange = (id: string, from: AssetStatus, { status: to, disposedOn: date }: AssetRow): Intent[] =>
   to && to !== from ? [['asset status', id, { from, to, ...systemReason('imported'), ...(date && { date }) }]] : [];
 
@@ -62,7 +67,7 @@ function shown(field: string, value: string | number | boolean): string {
 }
 
 /** Lines that an import keeps are added to a person's notes, so notes that hold them all agree with the file. */
-function newNotes(asset: Asset, values: AssetRow, merge: RowMerge): string | undefined {
+export function newNotes(asset: Pick<Asset, 'id' | 'notes'>, values: AssetRow, merge: RowMerge): string | undefined {
   const [file, merged] = [notesFor({ ...values, warnings: [] }), notesFor(values, asset.notes)];
   const now = oneLine(merged ?? '') === oneLine(asset.notes ?? '') ? file : asset.notes;
   return merge.takes(asset.id, { field: 'notes', label: () => t('Notes'), file, now }) ? merged : undefined;
@@ -92,7 +97,7 @@ export function unitAfter(
   record: { id: string; unitId: string },
   { unitName, merge, units }: Pick<AssetReading, 'unitName' | 'merge' | 'units'>,
   contested = false,
-): { unitId: string; asNamed: boolean } | Message {
+): Place | Message {
   const { id, unitId: now } = record;
   if (!unitName) return { unitId: now, asNamed: true };
   const known = units.known(unitName);
@@ -126,11 +131,14 @@ function handoverOf(asset: Asset, unitId: string, { values, merge, custodians }:
 
 /** What a row changes of an asset that is there already, or why the row is left out. */
 export function reviseAsset(asset: Asset, reading: AssetReading): AssetRevision | Message {
+  const place = unitAfter(asset, reading, !!asset.loan);
+  return isMessage(place) ? place : reviseAssetIn(place, asset, reading);
+}
+
+/** For an asset whose unit has been settled. */
+export function reviseAssetIn({ unitId, asNamed }: Place, asset: Asset, reading: AssetReading): AssetRevision {
   const { values, merge, units } = reading;
   const { id, unitId: fromUnitId } = asset;
-  const place = unitAfter(asset, reading, !!asset.loan);
-  if (isMessage(place)) return place;
-  const { unitId, asNamed } = place;
   const moves = unitId !== fromUnitId;
   const { changes, changed } = editsTo(asset, reading);
 

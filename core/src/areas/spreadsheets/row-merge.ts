@@ -1,3 +1,4 @@
+import { t } from '../../language/translate';
 import { fingerprint, packSaid, unpackSaid, type Said } from '../imports/said';
 import { oneLine, type SheetOptions } from './sheet';
 
@@ -63,6 +64,10 @@ export interface Saying {
 const textOf = (value: unknown): string => oneLine(String(value ?? ''));
 const owed = (field: string): string => `${field}.owed`;
 
+/** The fingerprint of what files last said of a record's field. */
+export const saidUnder = (past: Recollection, id: string, field: string): string | undefined =>
+  unpackSaid(past.get(id)?.said ?? '').get(fingerprint(field));
+
 /** Decides what one row may change: only what the file has changed since it was last imported, and nobody else has. */
 export class RowMerge {
   readonly differences: Difference[] = [];
@@ -71,7 +76,8 @@ export class RowMerge {
   constructor(
     private readonly past: Recollection,
     private readonly options: Pick<SheetOptions, 'overwrite'>,
-    private readonly row: number,
+    /** Where a record takes several rows, the one that is being read. */
+    public row: number,
   ) {}
 
   /** Remembers what the row says of a record, with no question of taking it: a new record's values, say. */
@@ -117,6 +123,12 @@ export class RowMerge {
         : !(editedSince || replaced || cell.contested) || this.overrules('conflicts', cell));
     if (taken && storedLast) this.swap(id, owed(field), file);
     return taken;
+  }
+
+  /** Whether to make what the row lists. If a file listed it before and it is not there, somebody has deleted it. */
+  makes(id: string, field: string, isThere: boolean, label: () => string): boolean {
+    const show = (there: boolean) => (there ? t('yes') : t('no'));
+    return this.takes(id, { field, label, file: true, now: isThere, show });
   }
 
   /** Of these plain values, those that are to be written to the record. */

@@ -50,6 +50,12 @@ export const NUMBERS: Spelling<DecimalMark> = {
 const MONTHS = 'jan|ene feb|fev mar apr|abr may|mai jun jul aug|ago sep|set oct|out nov dec|dez|dic'
   .split(' ')
   .map((starts) => new RegExp(`^(${starts})`));
+const MONTH_ENDINGS =
+  /^.{3}(\.|t|uary|ruary|ch|il|e|y|ust|t?ember|ober|e?r?eiro|r?e?ro|[czhi]?o|sto|t?i?embr[eo]|ubr[eo])?$/;
+
+export const isMonthName = (text: string): boolean =>
+  MONTH_ENDINGS.test(foldText(text)) && MONTHS.some((month) => month.test(foldText(text)));
+
 const TIME_OF_DAY = /(t|,?\s+)\d{1,2}:\d\d.*$/;
 const EXCEL_DAY_ZERO = '1899-12-30';
 

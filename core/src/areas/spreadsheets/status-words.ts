@@ -56,13 +56,15 @@ function meaningOf<Meaning>(words: Words<Meaning>, word: string): Meaning | unde
 
 export const conditionCalled = (word: string): Condition | undefined => meaningOf(CONDITION_WORDS, word);
 
+export const mayMeanDisposed = (word: string): boolean => meaningOf(LIKELY_STATUSES, word) === 'disposed';
+
 /** Whether the word is plainly a status. A name such as "Storage cabinet" is not. */
 export const isStatusWord = (word: string): boolean =>
   ON_THE_BOOKS.test(foldText(word)) ||
   !!meaningOf(STATUS_WORDS, word) ||
-  (!word.includes(' ') && meaningOf(LIKELY_STATUSES, word) === 'disposed');
+  (!word.includes(' ') && mayMeanDisposed(word));
 
-function inEveryLanguage<Key extends string>(names: Record<Key, Message>, languages: readonly Language[]) {
+export function inEveryLanguage<Key extends string>(names: Record<Key, Message>, languages: readonly Language[]) {
   const named = () => (Object.keys(names) as Key[]).map((key) => [foldText(t(names[key])), key] as const);
   return new Map(languages.flatMap((each) => inLanguage(each, named)));
 }

@@ -43,6 +43,7 @@ import { handingOut } from './077-handing-out';
 import { importAnswers } from './078-import-answers';
 import { sparseIndexes } from './079-sparse-indexes';
 import { pastImports } from './080-past-imports';
+import { vehicleFields } from './081-vehicle-fields';
 import type { Migration } from './record-table';
 
 /** Run in the order of their names. One that has been released is never edited. */
@@ -92,4 +93,5 @@ export const migrations: Record<string, Migration> = {
   '078-import-answers': importAnswers,
   '079-sparse-indexes': sparseIndexes,
   '080-past-imports': pastImports,
+  '081-vehicle-fields': vehicleFields,
 };
