@@ -8,6 +8,7 @@ export async function buildServer() {
     entryPoints: {
       cli: join(root, 'server/src/cli/main.ts'),
       'reading-process': join(root, 'server/src/spreadsheets/reading-process.ts'),
+      'export-process': join(root, 'server/src/exports/export-process.ts'),
       'side-main': join(root, 'server/src/workload/side-main.ts'),
     },
     outdir: join(root, 'dist'),

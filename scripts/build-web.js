@@ -45,7 +45,7 @@ export async function buildWeb() {
     importScripts: [keepLanguages],
     swDest: join(web, 'service-worker.js'),
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(auth|health)\b/, /\.\w+$/],
+    navigateFallbackDenylist: [/^\/(auth|exports|health)\b/, /\.\w+$/],
     maximumFileSizeToCacheInBytes: 10_000_000,
     clientsClaim: true,
     inlineWorkboxRuntime: true,

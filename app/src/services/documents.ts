@@ -2,6 +2,7 @@ import { DOCUMENT_MARGIN_MM } from '@fmm/core';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
 import { namedCopy, release } from './files/local-file';
 
 // Android reports back once an app is chosen, which may be well before that app has read the file.
@@ -43,3 +44,6 @@ export async function sharePdf(name: string, html: string, paper: PaperSize = A4
   const bytes = await new File(printed.uri).bytes().finally(() => release(printed));
   await shareFile(name, bytes, 'application/pdf');
 }
+
+/** For a file of any size: the browser writes it straight to storage, and goes on when the app is left. */
+export const downloadInBrowser = (address: string): Promise<void> => Linking.openURL(address);

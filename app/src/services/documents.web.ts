@@ -1,7 +1,13 @@
 import { t } from '@fmm/core';
+
+const save = (href: string, download: string): void =>
+  Object.assign(document.createElement('a'), { href, download }).click();
+
+export const downloadInBrowser = async (address: string): Promise<void> => save(address, '');
+
 export async function shareFile(name: string, content: string | Uint8Array, mimeType: string): Promise<void> {
   const url = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
-  Object.assign(document.createElement('a'), { href: url, download: name }).click();
+  save(url, name);
   setTimeout(() => URL.revokeObjectURL(url), 60_000);
 }
 

@@ -1,5 +1,5 @@
 import type { AuditPage } from '@fmm/core';
-import { api, post } from './api';
+import { api, connection, post } from './api';
 
 export interface AuditFilter {
   userId?: string;
@@ -14,3 +14,7 @@ export const fetchAudit = ({ entityId, ...filter }: AuditFilter, cursor: string 
   api({ url: '/audit', params: { ...filter, historyOf: entityId, cursor } });
 
 export const eraseAccount = (userId: string): Promise<unknown> => post(`/users/${userId}/erase`);
+
+/** From which the whole organisation can be downloaded, for a minute. */
+export const exportAddress = async (): Promise<string> =>
+  connection.server + (await post<{ path: string }>('/exports')).path;

@@ -1,8 +1,18 @@
-import type { Params } from '../language/message';
+import { coded, type Message, type Params } from '../language/message';
 import { retold } from '../language/translate';
 import { rulesOf } from '../records/entities';
 import type { Instant } from '../values/dates';
 import type { AuditAction, Write } from './context';
+
+export const AUDIT_ACTION_NAMES: Record<AuditAction, Message> = {
+  create: coded('auditAction.create', 'Created'),
+  update: coded('auditAction.update', 'Edited'),
+  delete: coded('auditAction.delete', 'Deleted'),
+  status: coded('auditAction.status', 'Status'),
+  move: coded('auditAction.move', 'Moved'),
+  login: coded('auditAction.login', 'Signed in'),
+  export: coded('auditAction.export', 'Downloaded everything'),
+};
 
 /** A field before and after. A personal field is marked `hidden` and carries no values. */
 export interface FieldChange {

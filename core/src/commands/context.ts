@@ -15,7 +15,7 @@ import { LeftToServer, resultsAbout, seeksDroppedDetails } from './left-to-serve
 import { reject } from './refusal';
 import { markAfterChange } from './status-marks';
 
-export type AuditAction = 'create' | 'update' | 'delete' | 'status' | 'move' | 'login';
+export type AuditAction = 'create' | 'update' | 'delete' | 'status' | 'move' | 'login' | 'export';
 
 export interface AuditNote {
   action?: AuditAction;

@@ -53,6 +53,6 @@ export function drawTo(sketch: Sketch, share: Point): Sketch {
 export function signatureHtml({ name, drawing }: Signature): Html {
   const { width, height, pen } = SIGNATURE_GRID;
   return drawing
-    ? html`<svg class="mark" role="img" aria-label="${t('Signature of {name}', { name })}" viewBox="0 0 ${width} ${height}"><path d="${drawing}" fill="none" stroke="black" stroke-width="${pen}" stroke-linecap="round" stroke-linejoin="round" /></svg>`
+    ? html`<svg xmlns="http://www.w3.org/2000/svg" class="mark" role="img" aria-label="${t('Signature of {name}', { name })}" viewBox="0 0 ${width} ${height}"><path d="${drawing}" fill="none" stroke="black" stroke-width="${pen}" stroke-linecap="round" stroke-linejoin="round" /></svg>`
     : html`<span class="mark typed">${name}</span>`;
 }

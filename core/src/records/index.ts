@@ -1,5 +1,8 @@
 export * from './added-fields';
 export * from './entities';
+export * from './entity-names';
+export * from './horizon';
+export * from './name-in';
 export * from './overlay';
 export * from './query';
 export * from './reader';
@@ -8,7 +11,5 @@ export * from './roles';
 export * from './scope';
 export type * from './types';
 export * from './underlay';
-export * from './entity-names';
-export * from './horizon';
 export * from './window';
 export * from './window-rules';

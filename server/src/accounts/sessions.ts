@@ -76,8 +76,9 @@ export function refusalOf(session: SessionRow, user: User | undefined, now: stri
 export const userInSession = async (services: Services, { orgId, userId }: SessionRow): Promise<User | undefined> =>
   orgId && userId ? readUser(services, orgId, userId) : undefined;
 
-export async function callerFor(services: Services, token: string): Promise<Caller> {
-  const sessionHash = hashOf(token);
+export const callerFor = (services: Services, token: string): Promise<Caller> => callerIn(services, hashOf(token));
+
+export async function callerIn(services: Services, sessionHash: string): Promise<Caller> {
   const { db, statements } = services;
   const [session] = await statements.run(db, 'session', [sessionHash], () =>
     db.selectFrom('session').selectAll().where('hash', '=', sessionHash),

@@ -13,6 +13,7 @@ import type { FastifyRequest } from 'fastify';
 import { v7 as newId } from 'uuid';
 import { object } from 'yup';
 import { memberOf } from '../http/authentication';
+import { downloadHeaders } from '../http/download-headers';
 import { badRequest, HttpError, notFound, validated } from '../http/errors';
 import type { Api } from '../http/route-schema';
 import { having, named, text } from '../openapi/shapes';
@@ -30,10 +31,6 @@ const downloadParams = object({ id: field.id('id').required() });
 const UPLOAD = named('Upload', having({ id: text, fileKey: text, url: text }));
 
 const LIMITS = { fileSize: LARGEST_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 };
-
-// RFC 8187 reserves four characters that a URL doesn't.
-const asHeaderText = (name: string): string =>
-  encodeURIComponent(name).replace(/['()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
 
 async function receive(vault: FileVault, { file, filename, mimetype }: MultipartFile): Promise<ReceivedFile> {
   const fileKey = await vault.receive(file);
@@ -95,14 +92,10 @@ export function attachmentRoutes(app: Api, services: Services): void {
       const attachment = await visibleAttachment(services, memberOf(request), id);
       if (!attachment.fileKey) throw notFound(coded('upload.notYet', 'The file has not been uploaded yet'));
       const bytes = await vault.read(attachment.fileKey);
-      // Whatever the file holds, a browser only saves it and never runs it.
       return reply
         .headers({
-          'content-type': attachment.mime,
+          ...downloadHeaders(attachmentName(attachment), attachment.mime),
           'content-length': attachment.sizeBytes,
-          'content-disposition': `attachment; filename*=UTF-8''${asHeaderText(attachmentName(attachment))}`,
-          'content-security-policy': "sandbox; default-src 'none'",
-          'x-content-type-options': 'nosniff',
         })
         .send(bytes);
     },

@@ -1,6 +1,7 @@
 import { accountRoutes } from '../accounts/routes';
 import { attachmentRoutes } from '../attachments/routes';
 import { calendarRoutes } from '../calendar/routes';
+import { exportRoutes } from '../exports/routes';
 import { historyRoutes } from '../history/routes';
 import { openApiRoutes } from '../openapi/routes';
 import { operationRoutes } from '../operations/routes';
@@ -17,6 +18,7 @@ export const routes: ((app: Api, services: Services) => void)[] = [
   syncRoutes,
   attachmentRoutes,
   spreadsheetRoutes,
+  exportRoutes,
   calendarRoutes,
   historyRoutes,
   organisationRoutes,

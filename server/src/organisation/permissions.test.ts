@@ -102,6 +102,7 @@ const ROUTES = Object.entries({
   'POST /auth/mail-link': ANYONE,
   'POST /auth/revoke': ANYONE,
   'GET /calendar/:token/agenda.ics': ANYONE,
+  'GET /exports/organisation.zip': ANYONE,
   'GET /auth/me': MEMBERS,
   'POST /auth/join': MEMBERS,
   'POST /auth/erase': MEMBERS,
@@ -139,6 +140,7 @@ const ROUTES = Object.entries({
   'POST /users/:id/link': ADMINS,
   'POST /users/:id/sessions/end': ADMINS,
   'POST /users/:id/erase': ADMINS,
+  'POST /exports': ADMINS,
   'GET /server/health': ADMINS,
   'POST /server/key-copy': ADMINS,
   // Last, since it ends the sessions.

@@ -106,6 +106,10 @@ export class RecordTables {
     this.layouts = Object.fromEntries(entries) as Record<Entity, Layout>;
   }
 
+  fieldsOf(entity: Entity): readonly string[] {
+    return this.layouts[entity].fields;
+  }
+
   /** A query on every organisation's rows. Pass what it gives to `toRecords`. */
   select(db: Db, entity: Entity) {
     return anyTables(db).selectFrom(entity).select(this.selection(entity)).$castTo<Row>();

@@ -21,7 +21,7 @@ async function othersChanges({ db }: Services, { id, orgId }: Actor, entityIds: 
     db,
     latest.map((row) => row.id),
   );
-  const changes = entries.filter(({ action }) => action !== 'create' && action !== 'login');
+  const changes = entries.filter(({ action }) => !['create', 'login', 'export'].includes(action));
   return groupBy(
     changes.sort((a, b) => b.id - a.id),
     ({ entityId }) => entityId,

@@ -2,29 +2,17 @@
 import { sql } from 'kysely';
 import { refusalFor } from '../http/errors';
 import { openLog } from '../log';
-import { servicesOn } from '../open-services';
-import { connectEmbedded } from '../operations/installation';
 import type { Services } from '../services';
-import { connect } from '../storage/database';
-import { postgresEngine } from '../storage/postgres-engine';
+import { openAside } from './open-aside';
 import { sideJobs, type SideJobs } from './side-jobs';
 import type { SideReply, SideRequest } from './side-process';
 
 const log = openLog();
 let opened: Services | undefined;
 
-async function open({ settings, dataKey, now }: SideRequest): Promise<Services> {
-  const { databaseUrl } = settings;
-  const connection = databaseUrl ? connect(postgresEngine(databaseUrl)) : connectEmbedded(settings, dataKey);
-  return servicesOn(connection, dataKey, settings, { log, now: () => now }).catch(async (error: unknown) => {
-    await connection.db.destroy();
-    throw error;
-  });
-}
-
 async function answer(request: SideRequest): Promise<SideReply> {
   try {
-    opened ??= await open(request);
+    opened ??= await openAside(request, log);
     const job = sideJobs[request.name as keyof SideJobs] as (services: Services, input: unknown) => Promise<unknown>;
     return { result: await job({ ...opened, now: () => request.now }, request.input) };
   } catch (error) {

@@ -86,7 +86,7 @@ export class Workload {
   readonly pagesAhead = new PagesAhead();
 
   /** No other process can open a database in memory, so its server gives the jobs to run in place. */
-  constructor(jobsInPlace?: SideJobs) {
+  constructor(readonly jobsInPlace?: SideJobs) {
     this.writing = new Side(jobsInPlace);
     this.reading = new Side(jobsInPlace);
     this.reporting = new Side(jobsInPlace);

@@ -1,5 +1,5 @@
 import {
-  coded,
+  AUDIT_ACTION_NAMES,
   diffInWords,
   ENTITIES,
   entityTitle,
@@ -28,12 +28,13 @@ import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export const ACTION_LOOKS: Record<AuditAction, { label: Message; icon: IconName; tone: Tone }> = {
-  create: { label: coded('auditAction.create', 'Created'), icon: 'add', tone: 'green' },
-  update: { label: coded('auditAction.update', 'Edited'), icon: 'create', tone: 'blue' },
-  delete: { label: coded('auditAction.delete', 'Deleted'), icon: 'trash', tone: 'red' },
-  status: { label: coded('auditAction.status', 'Status'), icon: 'flag', tone: 'violet' },
-  move: { label: coded('auditAction.move', 'Moved'), icon: 'swap-horizontal', tone: 'amber' },
-  login: { label: coded('auditAction.login', 'Signed in'), icon: 'log-in', tone: 'grey' },
+  create: { label: AUDIT_ACTION_NAMES.create, icon: 'add', tone: 'green' },
+  update: { label: AUDIT_ACTION_NAMES.update, icon: 'create', tone: 'blue' },
+  delete: { label: AUDIT_ACTION_NAMES.delete, icon: 'trash', tone: 'red' },
+  status: { label: AUDIT_ACTION_NAMES.status, icon: 'flag', tone: 'violet' },
+  move: { label: AUDIT_ACTION_NAMES.move, icon: 'swap-horizontal', tone: 'amber' },
+  login: { label: AUDIT_ACTION_NAMES.login, icon: 'log-in', tone: 'grey' },
+  export: { label: AUDIT_ACTION_NAMES.export, icon: 'archive', tone: 'grey' },
 };
 
 export const auditedKind = ({ entity }: AuditEntry): string => (isEntity(entity) ? entityTitle(entity) : entity);

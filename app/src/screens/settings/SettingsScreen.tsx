@@ -4,6 +4,7 @@ import { ServerHealth } from '../../components/operations/ServerHealth';
 import { ReminderSettings } from '../../components/agenda/ReminderSettings';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { SyncSection, ThemeSection } from '../../components/settings/DeviceSections';
+import { ExportSection } from '../../components/settings/ExportSection';
 import { InvitationsSection } from '../../components/settings/InvitationsSection';
 import { LanguageSection } from '../../components/settings/LanguageSection';
 import { MoveRulesSection } from '../../components/settings/MoveRulesSection';
@@ -41,6 +42,7 @@ export function SettingsScreen() {
             <OrganisationSection />
             <MoveRulesSection />
             <PapersSection />
+            <ExportSection />
             <ServerHealth />
             <SupportSection />
             <SessionsSection />

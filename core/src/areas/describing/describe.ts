@@ -27,6 +27,12 @@ const MOST_LISTED = 20;
 const CHOICES =
   /(^|\.)(status|from|to|role|priority|type|kind|part|schedule|targetType|parentType|outcome|uploadState|cause|condition)$/;
 
+/** One of our stored words in the language being spoken. Any other text stays as it is. */
+export function choiceLabel(field: string, text: string): string {
+  const name = CHOICES.test(field) && CHOICE_NAMES[text];
+  return name ? t(name) : text;
+}
+
 function listLabel(db: Reader, field: string, values: readonly unknown[]): string {
   const listed = values
     .slice(0, MOST_LISTED)
@@ -56,10 +62,7 @@ export function valueLabel(db: Reader, field: string, value: unknown): string {
   if (typeof value === 'number')
     return asTypedNumber(field.endsWith('Cents') ? centsAsDecimal(value) : value, decimalMark());
   const text = String(value);
-  if (!ID_PATTERN.test(text)) {
-    const name = CHOICES.test(field) && CHOICE_NAMES[text];
-    return name ? t(name) : text;
-  }
+  if (!ID_PATTERN.test(text)) return choiceLabel(field, text);
   const entity = ENTITIES.find((each) => db.get(each, text));
   return (entity && recordLabel(db, entity, text)) ?? t('a record that is not on this device');
 }
