@@ -136,6 +136,7 @@ test('the keyboard gets to what acts on a long list without passing its rows, an
   const FEW_TABS = 25;
 
   const atDesk = await app.visit(admin, '/assets', { viewport: DESKTOP });
+  await reach(atDesk, /^Chair 0C0/, 'ArrowDown');
   await reach(atDesk, /^Chair 1C1/, 'Enter');
   await reach(atDesk, 'Close details', 'Enter', FEW_TABS);
   await expect.poll(() => focusedName(atDesk)).toMatch(/^Chair 1C1/);

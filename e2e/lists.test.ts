@@ -58,6 +58,8 @@ test('18 rows fit at 1440 by 900, also beside an open record, and the table star
     await expect.poll(() => rowsInView(person), { ...PATIENTLY, message: path }).toBeGreaterThanOrEqual(18);
   }
   expect(await faultsOn(person)).toEqual([]);
+  await jumpTo(person.page, '/agenda?view=month');
+  expect(await faultsOn(person)).toEqual([]);
   await person.page.setViewportSize({ width: 1024, height: 768 });
   await person.page.getByRole('button', { name: 'Columns' }).waitFor();
   const { x, width } = await person.page.getByRole('grid').boundingBox();

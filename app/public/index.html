@@ -19,6 +19,7 @@
       :focus-visible { outline: 2px solid #023e8a !important; outline-offset: 1px; box-shadow: 0 0 0 5px #bae6fd !important; }
       [role='grid'] :focus-visible { outline-color: #3b82f6 !important; outline-offset: -2px; box-shadow: none !important; }
       [tabindex='-1']:focus-visible { outline: none !important; box-shadow: none !important; }
+      [role='grid'] { scrollbar-color: #94a3b899 transparent; }
       input { text-overflow: ellipsis; }
       textarea[rows='1']::placeholder { white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
       select { text-overflow: ellipsis; appearance: none; font-family: -apple-system, 'Segoe UI', Roboto, sans-serif !important; }

@@ -4,7 +4,7 @@ import type { Tone } from '../theme';
 import type { BadgeLook, Optional } from './look';
 
 export interface ColumnLook<Item> {
-  /** The least that it needs, where that is not the usual for its kind. */
+  /** Where it is not the usual for its kind. */
   width?: number;
   /** It names the row, and is always shown. Without one, the first column does. */
   main?: boolean;

@@ -60,31 +60,29 @@ export function MonthCalendar({ day, today, jobsByDay, roomy, onChoose }: MonthC
     const chosen = date === day;
     const past = date < today;
     return (
-      <Tap
-        key={place}
-        aria-label={
-          past
-            ? t('{date}: {count, plural, one {# overdue job} other {# overdue jobs}}', {
-                date: longDate(date),
-                count: jobs.length,
-              })
-            : `${longDate(date)}: ${jobCount(jobs.length)}`
-        }
-        aria-pressed={chosen}
-        onPress={() => onChoose(date)}
-        style={[
-          styles.place,
-          styles.day,
-          roomy && styles.roomyDay,
-          date === today && styles.today,
-          chosen && styles.chosen,
-        ]}
-      >
-        <Text variant="label" tone={chosen ? 'onSolid' : past ? 'secondary' : undefined}>
-          {Number(date.slice(8))}
-        </Text>
-        <DayJobs jobs={jobs} roomy={roomy} />
-      </Tap>
+      <View key={place} style={styles.place}>
+        {/* The button lies under the day's words, since its name says them otherwise. */}
+        <Tap
+          aria-label={
+            past
+              ? t('{date}: {count, plural, one {# overdue job} other {# overdue jobs}}', {
+                  date: longDate(date),
+                  count: jobs.length,
+                })
+              : `${longDate(date)}: ${jobCount(jobs.length)}`
+          }
+          aria-pressed={chosen}
+          onPress={() => onChoose(date)}
+          style={[styles.ground, date === today && styles.today, chosen && styles.chosen]}
+        />
+        <View aria-hidden style={[styles.day, roomy && styles.roomyDay]}>
+          {' '}
+          <Text variant="label" tone={chosen ? 'onSolid' : past ? 'secondary' : undefined}>
+            {Number(date.slice(8))}
+          </Text>
+          <DayJobs jobs={jobs} roomy={roomy} />
+        </View>
+      </View>
     );
   };
   return (
@@ -116,13 +114,18 @@ const useStyles = themedStyles(({ tones, border }) => ({
   day: {
     minHeight: 48,
     alignItems: 'center',
-    paddingTop: 3,
+    paddingTop: space.xs,
     gap: 2,
+    pointerEvents: 'none',
+  },
+  ground: {
+    position: 'absolute',
+    inset: 0,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  roomyDay: { minHeight: 66, padding: 3 },
+  roomyDay: { minHeight: 66, padding: space.xs },
   today: { borderColor: tones.blue.accent },
   chosen: { backgroundColor: tones.blue.solid },
   chip: {

@@ -1,7 +1,7 @@
 import { ASSET_STATE_NAMES, CONDITION_NAMES, t, unitName, type registerList } from '@fmm/core';
 import { type ListAddress } from '../../hooks/lists/useListAddress';
 import { useNav } from '../../hooks/useNav';
-import { useRecords, useRoleMay } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { optionsFrom } from '../../utils/lists';
 import { CustodianFilter } from '../custody/custodian-pills';
 import { UnitFilter } from '../organisation/UnitFilter';
@@ -31,7 +31,6 @@ export function RegisterFilters({
   const { unit: unitId, boundFor, lentBy } = filters;
   const db = useRecords();
   const nav = useNav();
-  const may = useRoleMay();
   return (
     <>
       <UnitFilter value={unitId} onChange={(unit) => onChange({ unit })} />
@@ -69,13 +68,6 @@ export function RegisterFilters({
           options={optionsFrom(CONDITION_NAMES)}
           value={filters.condition}
           onChange={(condition) => onChange({ condition })}
-        />
-      )}
-      {!!unitId && may('transfer create') && (
-        <Button
-          kind="quiet"
-          label={t('Move everything')}
-          onPress={() => nav.navigate('TransferForm', { from: unitId, start: 'everything' })}
         />
       )}
       {!!unitId && (

@@ -7,11 +7,11 @@ export const assetListing: Listing<Asset> = ({ db, today }) => {
   const usual: Record<string, ColumnLook<Asset>> = {
     name: {},
     tag: { width: 110, stays: true, onCard: true },
-    unit: { width: 160, onCard: true },
+    unit: { width: 150, stays: true, onCard: true },
     room: { onCard: true },
     category: {},
-    value: {},
-    status: { width: 140, stays: true, badges: (asset) => assetBadges(asset, today) },
+    value: { width: 130, stays: true },
+    status: { width: 130, stays: true, badges: (asset) => assetBadges(asset, today) },
   };
   return {
     name: 'assets',

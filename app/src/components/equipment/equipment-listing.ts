@@ -15,7 +15,7 @@ import { EQUIPMENT_ICON, equipmentBadges } from './equipment-look';
 
 /** A card has room for the next service or for the warranty, but not for both. */
 const listing =
-  (onCards: 'service' | 'warranty'): Listing<ListedEquipment> =>
+  (focus: 'service' | 'warranty'): Listing<ListedEquipment> =>
   ({ db, today }) => {
     const nextOn = ({ id }: ListedEquipment) =>
       planStandings(db, plansOn(db, id), today).find(({ plan }) => plan.active);
@@ -45,8 +45,9 @@ const listing =
           title: t('Next service'),
           width: 150,
           stays: true,
-          onCard: onCards === 'service',
+          onCard: focus === 'service',
           value: service,
+          tone: (machine) => nextOn(machine)?.due.state === 'overdue' && 'red',
           rank: (machine) => {
             const next = nextOn(machine);
             return next && dueRank(next.due);
@@ -56,17 +57,21 @@ const listing =
           id: 'warranty',
           title: t('Warranty end'),
           kind: 'date',
+          optional: focus === 'service',
           value: ({ equipment }) => equipment.warrantyEnd,
           onCard: ({ equipment: { warrantyEnd } }) =>
-            onCards === 'warranty' && warrantyEnd && t('Warranty to {date}', { date: shortDate(warrantyEnd) }),
+            focus === 'warranty' && warrantyEnd && t('Warranty to {date}', { date: shortDate(warrantyEnd) }),
         },
-        statusColumn(
-          (machine) => [
-            nextOn(machine)?.due.state === 'overdue' && { label: t('Service overdue'), tone: 'red' },
-            ...equipmentBadges(db, machine.equipment, today),
-          ],
-          220,
-        ),
+        {
+          ...statusColumn<ListedEquipment>(
+            (machine) => [
+              nextOn(machine)?.due.state === 'overdue' && { label: t('Service overdue'), tone: 'red' },
+              ...equipmentBadges(db, machine.equipment, today),
+            ],
+            270,
+          ),
+          stays: false,
+        },
         {
           id: 'condition',
           title: t('Condition'),

@@ -1,4 +1,4 @@
-import { formatNumber, t, type Paged } from '@fmm/core';
+import { formatNumber, sumOf, t, type Paged } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useListExport, type ExportTerms } from '../../hooks/lists/useListExport';
@@ -9,6 +9,7 @@ import { useSelection } from '../../hooks/useSelection';
 import { radius, space, themedStyles, useRailWidth, useWidthClass } from '../../theme';
 import type { Listing } from '../../types/listing';
 import type { Action, Optional } from '../../types/look';
+import { present } from '../../utils/lists';
 import { CardControls } from '../lists/CardControls';
 import { ColumnChoice } from '../lists/ColumnChoice';
 import type { ListBody, ListControls } from '../lists/list-props';
@@ -31,6 +32,10 @@ import { ClosePane, TopBar, type Tool } from './TopBar';
 
 /** A record that is open beside the table takes half of the room, up to this. */
 const WIDEST_PANE = 760;
+
+/** About what a title and tools with their names need to stay on one line. */
+const topBarWidth = (title: string, tools: readonly Tool[]): number =>
+  150 + 18 * title.length + sumOf(tools, ({ label }) => 45 + 9 * label.length);
 
 interface ListFrameProps<Item> extends ListControls, Pick<ListBody<Item>, 'title' | 'footer' | 'onEndReached'> {
   subtitle?: string;
@@ -71,7 +76,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
   const squeezed = !!pane.open;
   const room = useWindowDimensions().width - useRailWidth();
   const width = squeezed ? Math.max(room / 2, room - WIDEST_PANE) : room;
-  const columns = useTableColumns(rows.layout, roomForColumns(width - 2 * space.gutter, !!selectionActions), squeezed);
+  const columns = useTableColumns(rows, roomForColumns(width - 2 * space.gutter, !!selectionActions), squeezed);
 
   const count = rows.every.length;
   const partial = !!exports && !!exports.lacks;
@@ -123,6 +128,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
     </View>
   );
 
+  const deskTools = present([shortcut, ...tools, addTool]);
   if (asTable)
     return (
       <Screen>
@@ -130,7 +136,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
           <View style={squeezed ? [styles.besidePane, { width }] : styles.fill}>
             <Dense value>
               <View style={styles.gutters}>
-                <TopBar narrow={squeezed} tools={[shortcut, ...tools, addTool]}>
+                <TopBar narrow={squeezed || topBarWidth(title, deskTools) > width} tools={deskTools}>
                   {heading}
                 </TopBar>
               </View>
@@ -139,7 +145,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
                   <TableControls
                     {...controls}
                     squeezed={squeezed}
-                    columnChoice={count > 0 && <ColumnChoice all={rows.layout.columns} {...columns} />}
+                    columnChoice={count > 0 && <ColumnChoice {...columns} />}
                   />
                   <ListTable
                     {...body}

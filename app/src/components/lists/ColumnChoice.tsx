@@ -1,6 +1,5 @@
 import { coded, t } from '@fmm/core';
 import { useState } from 'react';
-import type { ShownColumn } from '../../types/listing';
 import { Button, ButtonRow } from '../ui/Button';
 import { CheckRow } from '../ui/CheckRow';
 import { Grid } from '../ui/Grid';
@@ -8,12 +7,7 @@ import { Sheet } from '../ui/Sheet';
 import { mainColumn } from './columns';
 import type { TableColumns } from './useTableColumns';
 
-export function ColumnChoice<Item>({
-  all,
-  shown,
-  choose,
-  reset,
-}: TableColumns<Item> & { all: readonly ShownColumn<Item>[] }) {
+export function ColumnChoice<Item>({ all, shown, choose, reset }: TableColumns<Item>) {
   const [open, setOpen] = useState(false);
   const ids = shown.map(({ id }) => id);
   const close = () => setOpen(false);

@@ -4,10 +4,10 @@ import { ScrollView, View } from 'react-native';
 import { radius, space, themedStyles } from '../../theme';
 import { cardLook } from '../ui/Card';
 import { LongList } from '../ui/LongList';
+import type { SizedColumn } from './fit-columns';
 import { headingOver, scrolledRows, type ListBody } from './list-props';
 import { tableInput } from './table-input';
 import { GroupLine, HeadLine, ItemLine, leadWidth, TotalsLine } from './TableLines';
-import type { SizedColumn } from './useTableColumns';
 import { useTableCursor, type OpenRecord } from './useTableCursor';
 
 const SCROLLBAR = 17;

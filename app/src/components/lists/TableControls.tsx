@@ -104,6 +104,6 @@ const useStyles = themedStyles(({ border, tones }) => ({
   chosenTab: { borderColor: tones.blue.text },
   toolbar: { alignItems: 'flex-start', marginBottom: space.xs },
   search: { flexBasis: 230, flexGrow: 1, maxWidth: 320 },
-  more: { flexGrow: 0, maxHeight: '60%' },
-  spaced: { gap: space.sm },
+  more: { flexGrow: 0, maxHeight: '60%', margin: -space.sm },
+  spaced: { gap: space.sm, padding: space.sm },
 }));

@@ -9,8 +9,8 @@ import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { isPending, textOf } from './columns';
+import type { SizedColumn } from './fit-columns';
 import { CELL_ROLE } from './table-input';
-import type { SizedColumn } from './useTableColumns';
 import type { Modifiers } from './useTableCursor';
 
 /** What comes before the first column: a tick box, or a margin. */

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import type { ListBody } from './list-props';
 import { focusRow, type TableKeys } from './table-input';
@@ -29,13 +29,9 @@ export function useTableCursor<Item extends { id: string }>(
   // A range is laid over what was selected before it, so that it can shrink again.
   const [range, setRange] = useState<{ fromId: string; over: string[] }>();
   if (range && !selection?.ids) setRange(undefined);
-  const at = useMemo(
-    () =>
-      Math.max(
-        0,
-        items.findIndex(({ id }) => id === cursor?.id),
-      ),
-    [items, cursor],
+  const at = Math.max(
+    0,
+    items.findIndex((item) => (cursor ? item.id === cursor.id : open?.isOf(item))),
   );
 
   // A row that is far off can take the focus only once a scroll has drawn it.

@@ -27,6 +27,7 @@ export const unitListing: Listing<Unit> = ({ db }) => ({
       id: 'holdings',
       title: t('Holdings'),
       width: 380,
+      stays: true,
       onCard: true,
       value: ({ id }) => t(unitHoldings(db, id) ?? coded('unit.empty', 'Empty')),
     },

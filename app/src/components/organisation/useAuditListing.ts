@@ -58,7 +58,7 @@ export function useAuditListing(): Listing<Logged> {
           text: ({ entry }) => format.time(entry.at),
         },
         {
-          ...statusColumn<Logged>((logged) => [{ ...lookOf(logged), label: t(lookOf(logged).label) }], 120),
+          ...statusColumn<Logged>((logged) => [{ tone: lookOf(logged).tone, label: t(lookOf(logged).label) }], 120),
           title: t('Action'),
         },
       ],

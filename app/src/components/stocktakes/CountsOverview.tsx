@@ -1,7 +1,8 @@
 import { campaignList, closedUnitsText, missingAssetCount, t, unitsOfCampaign } from '@fmm/core';
 import { useNav } from '../../hooks/useNav';
 import { useRecords } from '../../hooks/useRecords';
-import { RecordRow } from '../ui/RecordRow';
+import { useWidthClass } from '../../theme';
+import { RecordRow, TableRows } from '../ui/RecordRow';
 import { ShortList } from '../ui/ShortList';
 import { progressBadge } from './campaign-rows';
 
@@ -13,8 +14,9 @@ export function CountsOverview() {
   const campaigns = campaignList(db)
     .map((campaign) => ({ campaign, units: unitsOfCampaign(db, campaign, db.actor) }))
     .filter(({ units }) => units.length > 0);
+  const { rail } = useWidthClass();
   return (
-    <>
+    <TableRows value={rail}>
       {campaigns.length > 0 && (
         <ShortList items={campaigns} first={2}>
           {({ campaign: { id, name, closedAt }, units }) => (
@@ -39,6 +41,6 @@ export function CountsOverview() {
           onPress={() => nav.navigate('Assets', { status: 'missing' })}
         />
       )}
-    </>
+    </TableRows>
   );
 }

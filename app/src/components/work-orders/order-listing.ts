@@ -41,6 +41,7 @@ export const orderListing =
       { id: 'opened', title: t('Opened on'), ...PAST_DAY, optional: true, value: ({ createdAt }) => dayOf(createdAt) },
       {
         id: 'due',
+        stays: true,
         title: t('Due date'),
         kind: 'date',
         value: ({ dueAt }) => dayOf(dueAt),

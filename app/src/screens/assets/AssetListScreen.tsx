@@ -44,6 +44,14 @@ export function AssetListScreen() {
         listing={assetListing}
         presorted="tag"
         exports={{ covers: [filters.unit && unitName(db, filters.unit), filters.category] }}
+        shortcut={
+          !!filters.unit &&
+          may('transfer create') && {
+            label: t('Move everything'),
+            icon: 'swap-horizontal',
+            onPress: () => nav.navigate('TransferForm', { from: filters.unit, start: 'everything' }),
+          }
+        }
         tools={[{ label: t('Scan'), icon: 'scan', onPress: () => nav.navigate('Scan') }, importTool]}
         pane={{ Detail: AssetDetail, openScreen: (id) => nav.navigate('Asset', { id }) }}
         items={register.shown}

@@ -110,6 +110,7 @@ function CampaignPage({ campaign, show }: { campaign: Campaign; show: string | u
     dotted(t(UNIT_PROGRESS_NAMES[progress]), formatNumber(units.filter((each) => each.progress === progress).length));
 
   const tools: Optional<Tool> = [
+    closing,
     !!paper && { label: t('Export'), icon: 'download-outline', onPress: () => setSheet('export') },
     !closedAt &&
       may('campaign update') && { label: t('Edit'), icon: 'create-outline', onPress: () => setSheet('edit') },
@@ -122,7 +123,6 @@ function CampaignPage({ campaign, show }: { campaign: Campaign; show: string | u
       : t('Started {date}', { date: format.date(startedAt) }),
     tools,
     exports: false,
-    shortcut: closing,
     summary: (
       <>
         <Stack gap="xs">
