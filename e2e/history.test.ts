@@ -1,6 +1,7 @@
 import { addDays, countsNewestFirst, maintenanceOf, toInstant } from '@fmm/core';
 import { longLivedTown } from '@fmm/server/testing';
 import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { launchBrowser, WEB_ROOT } from './support/browser';
 import { DESKTOP, visitAs } from './support/harness';
@@ -86,8 +87,16 @@ test('old orders, counts and names are found, and an old reading can be voided',
   const { number, title } = (await town.admin.records()).get('workOrder', firstJob.id);
   const person = await visit('/work-orders', { viewport: DESKTOP });
   await person.sees(/^Orders closed before/);
+  const [download] = await Promise.all([person.page.waitForEvent('download'), person.tap('Export')]);
+  expect(readFileSync(await download.path(), 'utf8')).toContain(`\n${number},${title},`);
+  await person.goOffline();
+  await person.tap('Export');
+  await person.sees(/^Export only \d+ rows/);
+  const [part] = await Promise.all([person.page.waitForEvent('download'), person.tap('Export')]);
+  expect(part.suggestedFilename()).toMatch(/-partial\.csv$/);
+  await person.goOnline();
   await person.page.getByPlaceholder(/^Search number/).fill(`#${number} ${title}`);
-  await person.sees(new RegExp(`^#${number} `));
+  await person.page.getByRole('row', { name: `#${number} ${title}` }).waitFor();
 
   await person.open(`/audit-log?entityId=${firstJob.id}`);
   await person.sees(`#${number} ${title}`);

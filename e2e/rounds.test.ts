@@ -126,8 +126,7 @@ test("offline, a contractor gets a work sheet, their visit is recorded once, and
   const { admin, unitId, contractId } = await school(3);
   const person = await app.visit(admin, '/agenda?view=buildings', { viewport: DESKTOP });
   await person.goOffline();
-  await person.tap('Select');
-  await person.tap('Unit A: 3 extinguishers');
+  await person.tap(person.page.getByRole('row', { name: 'Unit A: 3 extinguishers' }).getByRole('checkbox'));
   await person.tap('Work sheet');
   expect(await printed(person)).toMatch(/Room 1 · E-3 Extinguisher.*Hose sound/);
   await person.tap('Record visit');

@@ -76,7 +76,6 @@ export function MonthCalendar({ day, today, jobsByDay, roomy, onChoose }: MonthC
           style={[styles.ground, date === today && styles.today, chosen && styles.chosen]}
         />
         <View aria-hidden style={[styles.day, roomy && styles.roomyDay]}>
-          {' '}
           <Text variant="label" tone={chosen ? 'onSolid' : past ? 'secondary' : undefined}>
             {Number(date.slice(8))}
           </Text>
