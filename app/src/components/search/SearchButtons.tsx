@@ -21,7 +21,7 @@ export function RailSearch() {
   return (
     <Tap aria-keyshortcuts="Control+K Meta+K /" onPress={open} style={styles.field}>
       <Icon name="search" size={18} tone="onSolid" />
-      <Text variant="label" tone="onSolid" style={styles.label}>
+      <Text variant="small" tone="onSolid" style={styles.label}>
         {t('Find anything')}
       </Text>
       <Text variant="caption" tone="onSolid" aria-hidden>

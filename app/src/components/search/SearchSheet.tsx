@@ -1,4 +1,4 @@
-import { sumOf, t } from '@fmm/core';
+import { sumOf, t, wordsForList } from '@fmm/core';
 import { useEffect, useRef } from 'react';
 import { Platform, ScrollView, View, type Role, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useOneSearch } from '../../hooks/search/useOneSearch';
@@ -43,6 +43,11 @@ export function SearchSheet({ ways, onClose }: { ways: SearchWays; onClose: () =
     event.preventDefault();
     search.move(step);
   };
+  const change = (text: string) => {
+    search.type(text);
+    // The button that clears the field has taken the focus.
+    if (!text) field.current?.focus();
+  };
   const submit = () => {
     search.enter();
     // The next scan replaces one that opened nothing.
@@ -63,7 +68,7 @@ export function SearchSheet({ ways, onClose }: { ways: SearchWays; onClose: () =
         ref={field}
         placeholder={t('Name, number, tag or scanned code')}
         value={typed}
-        onChange={search.type}
+        onChange={change}
         onKeyPress={keyPress}
         onSubmitEditing={submit}
         blurOnSubmit={false}
@@ -101,7 +106,7 @@ export function SearchSheet({ ways, onClose }: { ways: SearchWays; onClose: () =
                   {
                     label: t('Search older orders'),
                     kind: 'quiet',
-                    onPress: () => ways.listOf('workOrder')?.open(words),
+                    onPress: () => ways.listOf('workOrder')?.open(wordsForList('workOrder', words)),
                   },
                 ]}
               />

@@ -65,17 +65,23 @@ function byWords(db: Reader, kind: SearchKind, typed: string, today: CalendarDat
   return { kind, best, total };
 }
 
-/** "12" and "#12" are every kind's twelfth, and "order 12" or "transf #12" that of one kind. */
-function byNumber(db: Reader, kinds: readonly SearchKind[], typed: string, today: CalendarDate): Rated[] {
-  const [, name = '', digits] = /^(\D*\s)?#?(\d+)$/.exec(typed) ?? [];
-  if (!digits) return [];
-  const wanted = Number(digits);
-  return kinds.flatMap((kind) => {
-    const isNamed = typedWords(name).every((word) => ` ${foldText(entityTitle(kind))}`.includes(` ${word}`));
-    const item = isNamed && KINDS[kind].items(db, today).find(({ number }) => number === wanted);
-    // A bare "0012" is a tag, though it be one that this device doesn't know.
-    return item && !typed.startsWith('0') ? { kind, item, rating: BY_NUMBER } : [];
-  });
+/** "12" and "#12" are every kind's twelfth, and "order 12" or "transf #12" that of one kind. "0012" is a tag. */
+function numberMeant(kind: SearchKind, typed: string): number | undefined {
+  const [, name = '', digits] = /^(?!0)(\D*\s)?#?(\d+)$/.exec(typed) ?? [];
+  const isNamed = typedWords(name).every((word) => ` ${foldText(entityTitle(kind))}`.includes(` ${word}`));
+  return digits && isNamed ? Number(digits) : undefined;
+}
+
+/** A list's own search doesn't know "order 12". */
+export function wordsForList(kind: SearchKind, typed: string): string {
+  const number = numberMeant(kind, typed);
+  return number && /\s/.test(typed) ? `#${number}` : typed;
+}
+
+function byNumber(db: Reader, kind: SearchKind, typed: string, today: CalendarDate): Rated[] {
+  const wanted = numberMeant(kind, typed);
+  const item = wanted && KINDS[kind].items(db, today).find(({ number }) => number === wanted);
+  return item ? [{ kind, item, rating: BY_NUMBER }] : [];
 }
 
 /** Each record once, where it is rated best. A machine and its asset are one thing, unless its label was read. */
@@ -102,7 +108,7 @@ export const findAnything = query(
     const worded = kinds.map((kind) => byWords(db, kind, typed, today));
     const rated = withoutRepeats(db, [
       ...(tagged ? [{ kind: 'asset' as const, item: tagged, rating: BY_TAG }] : []),
-      ...byNumber(db, kinds, typed, today),
+      ...kinds.flatMap((kind) => byNumber(db, kind, typed, today)),
       ...worded.flatMap(({ best }) => best),
     ]);
     const [first = 0, second = 0] = rated.map(({ rating }) => rating);

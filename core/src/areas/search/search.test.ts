@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { findAnything, prepareSearch, SEARCH_KINDS } from '.';
+import { findAnything, prepareSearch, SEARCH_KINDS, wordsForList } from '.';
 import { TestWorld } from '../../testing/test-world';
 import { registerList } from '../assets';
 
@@ -92,4 +92,9 @@ test("an order is found by its unit's new name, and no longer by the old one", (
   expect(titles('tap unit')).toHaveLength(1);
   world.must(['unit update', world.unitA, { name: 'Library' }]);
   expect([titles('tap unit'), titles('tap libr')]).toEqual([[], ['#1 Leaking tap']]);
+});
+
+test('an order that has left the device is asked for as its list would find it', () => {
+  const asked = ['order 12', 'pump 12', '12'].map((typed) => wordsForList('workOrder', typed));
+  expect(asked).toEqual(['#12', 'pump 12', '12']);
 });
