@@ -101,7 +101,7 @@ test("once a count's lines have left the device, its campaign's result comes fro
   const town = await longLivedTown(toInstant(Date.now() - 90 * DAY_MS), WEB_ROOT);
   onTestFinished(town.server.stop);
   const { admin, unitA, unitB } = town;
-  const id = await admin.add('campaign', { name: 'Long inventory', unitIds: [unitA, unitB] });
+  await admin.add('campaign', { name: 'Long inventory', unitIds: [unitA, unitB] });
   const countId = await admin.add('stocktake', { unitId: unitA });
   await admin.must(['stocktake scan', countId, { codes: ['M0', 'M1', 'M2', 'D1'] }], ['stocktake close', countId, {}]);
   await town.pass(90);
