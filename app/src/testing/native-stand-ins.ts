@@ -91,3 +91,6 @@ jest.mock('expo-notifications', () => {
     getAllScheduledNotificationsAsync: async () => scheduled,
   };
 });
+
+// The preset's field lacks this method of the real one.
+jest.requireMock('react-native/Libraries/Components/TextInput/TextInput').default.prototype.setSelection = jest.fn();
