@@ -1,7 +1,6 @@
 import { addDays, countsNewestFirst, maintenanceOf, toInstant } from '@fmm/core';
 import { longLivedTown } from '@fmm/server/testing';
 import { readFile } from 'node:fs/promises';
-import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { launchBrowser, WEB_ROOT } from './support/browser';
 import { DESKTOP, visitAs } from './support/harness';
@@ -88,7 +87,7 @@ test('old orders, counts and names are found, and an old reading can be voided',
   const person = await visit('/work-orders', { viewport: DESKTOP });
   await person.sees(/^Orders closed before/);
   const [download] = await Promise.all([person.page.waitForEvent('download'), person.tap('Export')]);
-  expect(readFileSync(await download.path(), 'utf8')).toContain(`\n${number},${title},`);
+  expect(await readFile(await download.path(), 'utf8')).toContain(`\n${number},${title},`);
   await person.goOffline();
   await person.tap('Export');
   await person.sees(/^Export only \d+ rows/);

@@ -43,7 +43,7 @@ const listing =
         {
           id: 'service',
           title: t('Next service'),
-          width: 150,
+          width: 180,
           stays: true,
           onCard: focus === 'service',
           value: service,
