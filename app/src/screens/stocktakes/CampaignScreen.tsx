@@ -110,7 +110,6 @@ function CampaignPage({ campaign, show }: { campaign: Campaign; show: string | u
     dotted(t(UNIT_PROGRESS_NAMES[progress]), formatNumber(units.filter((each) => each.progress === progress).length));
 
   const tools: Optional<Tool> = [
-    closing,
     !!paper && { label: t('Export'), icon: 'download-outline', onPress: () => setSheet('export') },
     !closedAt &&
       may('campaign update') && { label: t('Edit'), icon: 'create-outline', onPress: () => setSheet('edit') },
@@ -122,6 +121,7 @@ function CampaignPage({ campaign, show }: { campaign: Campaign; show: string | u
       ? t('Closed {date}', { date: format.date(closedAt) })
       : t('Started {date}', { date: format.date(startedAt) }),
     tools,
+    shortcut: closing,
     exports: false,
     summary: (
       <>
