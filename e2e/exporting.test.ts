@@ -17,6 +17,6 @@ test('an administrator downloads everything from Settings, and finds that in the
   expect(download.suggestedFilename()).toMatch(/^Test-Town-[\d-]+\.zip$/);
   const [workbook] = Object.values(unzipSync(readFileSync(await download.path())));
   expect(Object.values(unzipSync(workbook)).some((part) => strFromU8(part).includes('00123 Ladder'))).toBe(true);
-  await page.goto(`${app.server.url}/audit`);
+  await person.open('/audit-log');
   await page.getByText('Downloaded everything').first().waitFor();
 });

@@ -24,7 +24,8 @@ export function zipped(entries: AsyncIterable<ZipEntry>): Readable {
         ? content
         : Readable.from(content, { objectMode: false, signal }).once('error', failed);
       signal.onabort = failed;
-      zip.entry(source, details, (error) => (error ? failed(error) : added(undefined)));
+      // Without a mode, unzip takes the archive for DOS's and garbles its accents.
+      zip.entry(source, { ...details, mode: 0o644 }, (error) => (error ? failed(error) : added(undefined)));
     });
 
   async function fill(): Promise<void> {

@@ -12,8 +12,10 @@ import type { Equipment } from '../equipment/model';
 import { VEHICLE_STATUS_NAMES, type Vehicle } from '../fleet/model';
 import { unitName, userName } from '../organisation/names';
 import type { PreventivePlan, Routine } from '../preventive/model';
+import { unmovedDate } from '../preventive/plan-calendar';
 import { isMeterUnread, machineOf, meterInterval } from '../preventive/plan-meter';
-import { termCells, termColumns } from './plan-terms';
+import { asLines } from './cell-spellings';
+import { NEW_PLAN_COLUMNS, termCells, termColumns } from './plan-terms';
 
 type Written<Item> = [title: string, cell: (item: Item) => Cell | undefined, kind?: CellKind];
 
@@ -79,11 +81,15 @@ export const vehicleTable = (db: Reader, vehicles: readonly Vehicle[]): Table =>
     ]),
   ]);
 
+/** One that counts from a first reading still to come would be taken for a fixed one. */
+const NO_DUE_READING = { nextDueHours: null, nextDueKm: null };
+
 export function planTable(db: Reader, plans: readonly PreventivePlan[]): Table {
   const timeZone = db.all('organisation')[0]?.timeZone ?? 'UTC';
   const equipment = ({ targetId }: PreventivePlan) => db.get('equipment', targetId);
   const vehicle = ({ targetId }: PreventivePlan) => db.get('vehicle', targetId);
   const contract = ({ contractId }: PreventivePlan) => db.get('contract', contractId);
+  const { covers, unmovedDate: unmoved } = NEW_PLAN_COLUMNS;
   const written: Written<PreventivePlan>[] = [
     [t('Tag'), (plan) => db.get('asset', equipment(plan)?.assetId)?.tag],
     [t('Name'), (plan) => equipment(plan)?.name ?? vehicle(plan)?.model],
@@ -94,6 +100,11 @@ export function planTable(db: Reader, plans: readonly PreventivePlan[]): Table {
     [t('Service interval'), plainInterval],
     [t('Last serviced'), ({ lastDoneAt }) => lastDoneAt && dateIn(lastDoneAt, timeZone), 'date'],
     [t('Next due'), ({ nextDueAt }) => nextDueAt, 'date'],
+    [t(unmoved.label), (plan) => (unmovedDate(plan) === plan.nextDueAt ? null : unmovedDate(plan)), 'date'],
+    [
+      t(covers.label),
+      ({ coversPlanIds }) => asLines(coversPlanIds.map((id) => [db.get('preventivePlan', id)?.title ?? ''])),
+    ],
     [t('Assignee'), ({ assigneeId }) => assigneeId && userName(db, assigneeId)],
     [t('Contract'), (plan) => contract(plan)?.number || contract(plan)?.supplierName],
     [t('Hour meter'), (plan) => equipment(plan)?.hours, 'number'],
@@ -102,6 +113,9 @@ export function planTable(db: Reader, plans: readonly PreventivePlan[]): Table {
   ];
   return {
     columns: [...columnsOf(written), ...termColumns()],
-    rows: plans.map((plan) => [...cellsOf(written, plan), ...termCells(plan)]),
+    rows: plans.map((plan) => [
+      ...cellsOf(written, plan),
+      ...termCells(plan.awaitsReading ? { ...plan, ...NO_DUE_READING } : plan),
+    ]),
   };
 }

@@ -57,6 +57,14 @@ export const PLAN_TERM_COLUMNS = Object.fromEntries(
   terms.map(({ field, label }) => [field, fieldRule(label, { names: [], seldom: true })]),
 ) as Record<Term, FieldRule>;
 
+/** These two count only for a plan that the row makes. */
+export const NEW_PLAN_COLUMNS = {
+  /** Its next date before that was moved to a working day, from which later dates count. */
+  unmovedDate: fieldRule(phrase('Date before days off'), { names: [], seldom: true }),
+  /** A line for each title. */
+  covers: fieldRule(phrase('Covers'), { names: [], seldom: true }),
+};
+
 export const termColumns = (): Column[] =>
   terms.map(({ label, spelling }) => ({ title: t(label), kind: spelling === AS_FIGURE ? 'number' : 'text' }));
 

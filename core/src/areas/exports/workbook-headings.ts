@@ -36,6 +36,7 @@ const MORE_NAMES: Readonly<Partial<Record<string, Message>>> = {
   recordId: phrase('Maintenance record'),
   renamed: phrase('Room renamed'),
   renamedAt: phrase('Renamed on'),
+  replacedKm: phrase('Km added for a replaced odometer'),
   restoredAt: phrase('Restored on'),
   reversesId: phrase('Reverses'),
   roundId: phrase('Round'),
@@ -56,7 +57,7 @@ const MORE_NAMES: Readonly<Partial<Record<string, Message>>> = {
 
 /** What the engine keeps for itself: marks, keys to search by, and what an undo would put back. */
 const BOOKKEEPING =
-  /^(orgId|version|statusMark|unpaddedTag|assetVersion|lastMovementId|briefChangedAt|positionBefore|starterName|stepId|prior\w+|(?!file)\w+Keys?)$/;
+  /^(orgId|version|statusMark|deactivations|unpaddedTag|assetVersion|lastMovementId|briefChangedAt|positionBefore|starterName|stepId|prior\w+|(?!file)\w+Keys?)$/;
 
 /** `besides` are the fields around it. The code and parameters of stored words are shown as those words. */
 export function isExported(field: string, besides: readonly string[]): boolean {

@@ -52,6 +52,7 @@ function readerFor(
     case 'disposedOn':
     case 'warrantyEnd':
     case 'nextDue':
+    case 'unmovedDate':
     case 'lastDone': {
       const { values, question } = spelt(DATES, options.dateOrder);
       return {
@@ -102,6 +103,7 @@ function readerFor(
     case 'notes':
     case 'instructions':
     case 'checklist':
+    case 'covers':
       return { value: (text) => text };
     default:
       return { value: oneLine };

@@ -1,5 +1,5 @@
 import { phrase, type Message } from '../../language/message';
-import { PLAN_TERM_COLUMNS } from '../exports/plan-terms';
+import { NEW_PLAN_COLUMNS, PLAN_TERM_COLUMNS } from '../exports/plan-terms';
 import * as holds from './evidence';
 import { fieldRule, type FieldRule, type Vocabulary } from './field-rule';
 import { ASSET_COLUMNS, OF_SOMETHING_ELSE, TAG_CLUES } from './headings';
@@ -88,7 +88,11 @@ const notes: FieldRule = {
   fit: (heading) => (/^descri/i.test(heading) ? 0 : ASSET_COLUMNS.notes.fit(heading)),
 };
 
-const { instructions: _instructions, priority: _priority, ...exportedTerms } = PLAN_TERM_COLUMNS;
+const {
+  instructions: _instructions,
+  priority: _priority,
+  ...exportedTerms
+} = { ...PLAN_TERM_COLUMNS, ...NEW_PLAN_COLUMNS };
 
 export const EQUIPMENT_COLUMNS = {
   name: fieldRule(phrase('Name'), {

@@ -31,7 +31,8 @@ const nameOf = ({ row: { cells } }: ListedMachine): string => unitNameKey(cells.
 
 /** How a row without tag or serial calls its machine, in two parts so that no two rows are taken for each other. */
 const listing = (machine: ListedMachine): string[] => {
-  const key = oneLine(`${nameOf(machine)} | ${placeKey(machine.row.cells)} | ${machine.madeTag ?? ''}`);
+  const { cells } = machine.row;
+  const key = cells.machineId ?? oneLine(`${nameOf(machine)} | ${placeKey(cells)} | ${machine.madeTag ?? ''}`);
   return [key, `again:${key}`];
 };
 
@@ -92,11 +93,7 @@ export async function matchEquipment(
   );
   const past = await recall(near.map(({ id }) => id));
   const byListing = groupBy(near, ({ id }) => [0, 1].map((at) => saidUnder(past, id, `listing:${at}`)).join());
-  claim((machine) =>
-    isPlain(machine) && !machine.row.cells.machineId
-      ? byListing.get(listing(machine).map(fingerprint).join())
-      : undefined,
-  );
+  claim((machine) => (isPlain(machine) ? byListing.get(listing(machine).map(fingerprint).join()) : undefined));
 
   // A namesake with another serial or tag is another machine.
   const mayBe = ({ row: { cells } }: ListedMachine, { id, serial }: Equipment) =>

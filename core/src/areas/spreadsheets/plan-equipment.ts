@@ -77,10 +77,11 @@ function newAsset({ id, name, unitId, tag, equipment, reading }: Subject, assetI
 
 function knownAsset(asset: Asset, { equipment, retags, cells: { tag }, reading, place }: Subject): AssetSide {
   const { values } = reading;
-  // The register has its own names and categories.
+  // The register has its own names and categories. A serial that the equipment has already is no news.
   const details = {
     ...values.details,
     name: undefined,
+    serial: equipment?.assetId && equipment.serial === values.details.serial ? undefined : values.details.serial,
     category: asset.category ? undefined : values.details.category,
   };
   const { intents, changed, handover } = reviseAssetIn(place, asset, { ...reading, values: { ...values, details } });

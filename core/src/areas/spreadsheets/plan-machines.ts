@@ -8,7 +8,7 @@ import type { ImportPlan, Planning, RowPlan } from './import-plan';
 import type { ListedMachine } from './listed-machines';
 import { rowProblem } from './read-list';
 import { RowMerge, type Recollection } from './row-merge';
-import { TaskPlanner, type Serviced, type TaskPlan } from './task-planner';
+import { coveringIntents, TaskPlanner, type Serviced, type TaskPlan } from './task-planner';
 
 const MACHINES_AT_A_TIME = 500;
 const NO_TASK: TaskPlan = { intents: [], changed: [], warnings: [], unplaced: [] };
@@ -77,10 +77,12 @@ export async function planMachines(
       const { differences } = merge;
       return machine.rows.map((row, at) => ({ ...row, ...skipped, intents: [], ...(at === 0 && { differences }) }));
     }
-    const ofTasks = tasks.match(machine.rows, plans, merge).map((wanted, at) => {
+    const matched = tasks.match(machine.rows, plans, merge);
+    const ofTasks = matched.map((wanted, at) => {
       merge.row = machine.rows[at]?.row as number;
       return placed.retired ? NO_TASK : tasks.plan(wanted, placed, machine.taskLines[at] ?? [], merge);
     });
+    ofTasks.findLast(({ intents }) => intents.length > 0)?.intents.push(...coveringIntents(matched.flat()));
     merge.row = machine.row.row;
     const own = placed.plan(ofTasks.flatMap(({ unplaced }) => unplaced));
     if (isMessage(own)) return own;

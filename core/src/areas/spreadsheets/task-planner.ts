@@ -2,7 +2,9 @@ import type { Intent } from '../../commands/make-op';
 import { inLanguage } from '../../language/language';
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
+import { addDays } from '../../values/dates';
 import { LONG_TEXT } from '../../values/fields';
+import { linesIn } from '../exports/cell-spellings';
 import { readPlanTerms } from '../exports/plan-terms';
 import { unitNameKey } from '../organisation/units';
 import type { PreventivePlan } from '../preventive/model';
@@ -43,6 +45,8 @@ interface Wanted {
   title: string | undefined;
   intervals: Intervals | undefined;
   plan?: PreventivePlan;
+  /** Of the plan that is made for it. */
+  madeId?: string;
 }
 
 const titleOf = (task: string | undefined) => (task && task.length > LONGEST_TITLE ? shortened(task) : task);
@@ -50,6 +54,17 @@ const sameTitle = ({ title }: Wanted, plan: PreventivePlan) =>
   !!title && unitNameKey(title) === unitNameKey(plan.title);
 const sameInterval = ({ intervals }: Wanted, plan: PreventivePlan) =>
   !!intervals && intervalKey(intervals) === intervalKey(plan);
+
+/** Lets a machine's new plans cover those that their rows name. These follow the making of all of them. */
+export function coveringIntents(wanted: readonly Wanted[]): Intent[] {
+  return wanted.flatMap(({ madeId, row }): Intent[] => {
+    if (!madeId || !row.cells.covers) return [];
+    const titles = linesIn(row.cells.covers).map(([title = '']) => unitNameKey(title));
+    const covered = wanted.filter((each) => each.row !== row && titles.includes(unitNameKey(each.title ?? '')));
+    const coversPlanIds = covered.flatMap((each) => each.madeId ?? each.plan?.id ?? []);
+    return [['preventivePlan update', madeId, { coversPlanIds }]];
+  });
+}
 
 /** Makes a plan for each task of a list, or brings it up to date. */
 export class TaskPlanner {
@@ -108,11 +123,12 @@ export class TaskPlanner {
   /** `lines` are the row's cells that have no field. A plan keeps them in its instructions. */
   plan(wanted: readonly Wanted[], machine: Serviced, lines: readonly string[], merge: RowMerge): TaskPlan {
     const { row } = wanted[0] as Wanted;
-    const { task, lastDone, nextDue } = row.cells;
+    const { task, lastDone, nextDue, unmovedDate } = row.cells;
     const result: TaskPlan = { intents: [], changed: [], warnings: taskWarnings(row), unplaced: [] };
     const kept = [...lines];
     const said = this.read(row, machine, kept, result.warnings);
-    for (const { title, plan, intervals: written } of wanted) {
+    for (const each of wanted) {
+      const { title, plan, intervals: written } = each;
       const reading = { ...said, title, intervals: this.countable(written, machine, result.warnings) };
       const isToBeMade = (intervals: Intervals) =>
         merge.makes(
@@ -126,7 +142,8 @@ export class TaskPlanner {
         isToBeMade(reading.intervals ?? plan);
         this.revise(plan, reading, merge, result);
       } else if (intervals) {
-        if (isToBeMade(intervals)) this.make({ ...reading, intervals }, machine, merge, result);
+        if (isToBeMade(intervals))
+          each.madeId = this.make({ ...reading, intervals, unmovedDate }, machine, merge, result);
       } else {
         if (nextDue && !this.standIn) this.withoutInterval++;
         else if (task)
@@ -227,12 +244,15 @@ export class TaskPlanner {
   }
 
   private make(
-    reading: PlanReading & { intervals: Intervals },
+    reading: PlanReading & { intervals: Intervals; unmovedDate?: string },
     machine: Serviced,
     merge: RowMerge,
     result: TaskPlan,
-  ): void {
-    const { title = t('Scheduled service'), intervals, terms, ...facts } = reading;
+  ): string {
+    const { title = t('Scheduled service'), intervals, terms, unmovedDate, ...facts } = reading;
+    // One that lies further off belongs to a due date that has been edited since.
+    if (unmovedDate && facts.nextDueAt && unmovedDate < facts.nextDueAt && facts.nextDueAt < addDays(unmovedDate, 7))
+      facts.nextDueAt = unmovedDate;
     const { targetType, targetId, name } = machine;
     const template = terms.checklist ? undefined : this.checklists.templateFor(title, name, intervals);
     const { checklist, instructions, estimatedMinutes } = template ?? {};
@@ -245,6 +265,7 @@ export class TaskPlanner {
     ]);
     result.changed.push(`${title} (${everyText(intervals)})`);
     noteNewPlan(id, reading, merge);
+    return id;
   }
 
   private revise(plan: PreventivePlan, reading: PlanReading, merge: RowMerge, result: TaskPlan): void {
