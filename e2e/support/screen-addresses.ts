@@ -53,6 +53,8 @@ export function screenAddresses(db: Reader): [path: string, address: string][] {
     if (path.includes(':kind')) return (KINDS[area] ?? []).map((kind) => [`/${area}/${kind}`, `/${area}/${kind}`]);
     const round = ['agenda/round', 'compliance/proof'].includes(path) && db.all('round').at(-1);
     if (round) return [[`/${path}`, `/${path}?unit=${round.unitId}&work=${encodeURIComponent(round.title)}`]];
+    // An import is no record, so its number can't be found here.
+    if (path.includes(':number')) return [];
     if (!path.includes(':id')) return [[`/${path}`, `/${path}`]];
     const record = db.all(SHOWS[area] as Entity).at(-1);
     return record ? [[`/${path}`, `/${path.replace(':id', record.id)}`]] : [];

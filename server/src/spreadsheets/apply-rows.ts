@@ -41,9 +41,12 @@ function rehearse(source: Source, actor: Actor, groups: readonly DatedOp[][]): R
   });
 }
 
+// An op's payload is checked only the first time that it runs, so an import takes over its preview's ops.
+const previewedOps = new WeakMap<RowPlan, DatedOp[]>();
+
 function opsOfEach({ now }: Services, rows: readonly RowPlan[]): DatedOp[][] {
   const at = now();
-  return rows.map(({ intents }) => opsFor(intents, at));
+  return rows.map((row) => previewedOps.get(row)?.map(({ op }) => ({ op, at })) ?? opsFor(row.intents, at));
 }
 
 /** Tries the rows as if the new units were there, and writes nothing. */
@@ -54,6 +57,7 @@ export async function checkRows(
   rows: readonly RowPlan[],
 ): Promise<Refusals> {
   const groups = [opsFor(newUnits, services.now()), ...opsOfEach(services, rows)];
+  rows.forEach((row, at) => previewedOps.set(row, groups[at + 1] ?? []));
   const source = new LoadingSource(services.tables, services.db, actor.orgId);
   await source.untilLoaded(() => foresee(source, groups.flat()));
   return (await source.untilLoaded(() => rehearse(source, actor, groups))).slice(1);

@@ -110,3 +110,15 @@ test('tags and one more column are an update, and never rename in silence', asyn
   expect(await send(file, { columns: questions[0].proposed })).toMatchObject({ updated: 1 });
   expect(await asset('A1')).toMatchObject({ name: 'Desk', status: 'storage', extra: { Finish: 'Dark oak veneer' } });
 });
+
+test('an import does what its preview said, unless the register has changed in between', async () => {
+  const { admin, send, unitA } = await importingTown(server);
+  const file = `Tag,Name\nA1,Desk\n${'T'.repeat(99)},Lamp`;
+  const { problems } = await send(file, { commit: false });
+  expect(problems).toHaveLength(1);
+  expect(await send(file)).toMatchObject({ created: 1, problems: [problems[0]] });
+
+  await send('Tag,Name\nB1,Saw', { commit: false });
+  await admin.add('asset', { tag: 'B1', name: 'Saw', unitId: unitA });
+  expect(await send('Tag,Name\nB1,Saw')).toMatchObject({ unchanged: 1, problems: [] });
+});

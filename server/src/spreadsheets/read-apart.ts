@@ -42,6 +42,8 @@ function ask(job: ReadingJob, { megabytes, seconds }: typeof CAPS): Promise<Answ
   });
 }
 
+export const hashOfFile = (bytes: Uint8Array): string => createHash('sha256').update(bytes).digest('hex');
+
 function keyOf({ bytes, kind, options, language }: ReadingJob): string {
   const {
     commit: _commit,
@@ -54,7 +56,7 @@ function keyOf({ bytes, kind, options, language }: ReadingJob): string {
     checklists: _checklists,
     ...howToRead
   } = options;
-  return `${createHash('sha256').update(bytes).digest('hex')} ${kind} ${language?.tag} ${language?.locale} ${JSON.stringify(howToRead)}`;
+  return `${hashOfFile(bytes)} ${kind} ${language?.tag} ${language?.locale} ${JSON.stringify(howToRead)}`;
 }
 
 /** Reads a file in a process of its own, so that no file can stall the server or use up its memory. */

@@ -11,9 +11,10 @@ import {
 import { readRecords } from '../read-records';
 import type { Services } from '../services';
 import type { ReadingJob } from './open-file';
-import { readApart } from './read-apart';
+import { hashOfFile, readApart } from './read-apart';
 
 interface AnsweredList {
+  fileHash: string;
   list: ReadList;
   options: SheetOptions;
   /** The earlier answers that bear on this file. */
@@ -39,6 +40,7 @@ export async function readAsAnswered(
   const written = new Set([...new Set(list.rows.map(({ cells }) => cells.status ?? ''))].map(foldText));
   const meant = Object.entries(statuses).filter(([word]) => written.has(foldText(word)));
   return {
+    fileHash: hashOfFile(job.bytes),
     list,
     options,
     remembered: { ...onReading, ...(meant.length > 0 && { statuses: Object.fromEntries(meant) }) },

@@ -31,6 +31,7 @@ import { applyAll, opsFor, systemActor } from '../sync/apply-ops';
 import { writeTo } from '../sync/writer';
 import { checkRows, rehearseWhole, storeRows, unitsInUse, type Refusals } from './apply-rows';
 import { Journal } from './journal';
+import { planOnce } from './previewed-plans';
 import { recall } from './recall';
 
 const EXAMPLES_OF_EACH = 100;
@@ -51,6 +52,7 @@ export interface ImportJob extends Pick<Planning, 'list' | 'options' | 'language
   actor: Actor;
   kind: ImportKind;
   fileName?: string;
+  fileHash?: string;
   remembered?: Answers;
   planner: (planning: Planning) => Promise<ImportPlan>;
   tell(progress: ImportProgress): void;
@@ -73,7 +75,7 @@ async function planImport(services: Services, job: ImportJob): Promise<ImportPla
   };
   const timeZone = await read((db) => db.get('organisation', actor.orgId)?.timeZone ?? 'UTC');
   const today = dateIn(services.now(), timeZone);
-  const plan = await planner({
+  const planning: Planning = {
     list,
     options,
     language,
@@ -84,7 +86,10 @@ async function planImport(services: Services, job: ImportJob): Promise<ImportPla
     planned,
     recall: (ids) => recall(services, actor.orgId, ids),
     assetKeys: () => assetKeys(services, actor.orgId),
-  });
+  };
+  const { commit = false, ...answers } = options;
+  const grounds = [job.kind, job.fileHash ?? list, answers, language.locale, today];
+  const plan = await planOnce(services, { orgId: actor.orgId, commit, grounds }, () => planner(planning));
   if (plan.unitIntents.length > 0 && !roleMay(actor.role, 'unit create')) {
     throw forbidden(
       coded(
@@ -185,6 +190,7 @@ async function carryOut(services: Services, job: ImportJob): Promise<ImportRepor
     ownFields: list.ownFields,
     remembered,
     committed,
+    problems: [...plan.problems],
     examples: [],
     warnings: [],
     conflicts: { count: 0, overwritten: 0, listed: [] },

@@ -181,3 +181,17 @@ test("a machine's move and its plan's new interval go back", async () => {
   expect([db.all('asset'), db.all('workOrder')]).toMatchObject([[], [{ unitId: unitA, status: 'open' }]]);
   expect(await send(changed, {}, 'equipment')).toMatchObject({ moved: 1, conflicts: { count: 0 } });
 });
+
+test('a machine goes with its asset, and a vehicle goes back to its former unit and reading', async () => {
+  const { admin, send, undo, unitA } = await importingTown(server);
+  const made = ['asset', 'equipment', 'preventivePlan', 'vehicle', 'odometerReading'];
+  await send('Tag,Equipment,Task,Interval\nG1,Generator,Oil,250 hours\nG1,Generator,Test run,Monthly', {}, 'equipment');
+  await send('Plate,Model,Unit,Odometer\nABC-1234,Van,Unit A,41000', {}, 'vehicles');
+  const later = 'Plate,Model,Unit,Odometer\nABC-1234,Van,Unit B,41200';
+  expect(await send(later, {}, 'vehicles')).toMatchObject({ moved: 1 });
+  expect(await counted(admin, ...made)).toEqual([1, 1, 2, 1, 2]);
+  expect((await undo(3)).stays).toEqual([]);
+  expect((await admin.records()).all('vehicle')).toMatchObject([{ unitId: unitA, odometerKm: 41000, pastUnits: [] }]);
+  for (const number of [2, 1]) await undo(number);
+  expect(await counted(admin, ...made)).toEqual([0, 0, 0, 0, 0]);
+});
