@@ -102,3 +102,8 @@ test('a unit price beside unnamed counts is not taken for a total in silence', a
   const { questions } = await read('budget')('Description,Foo,Unit price\nHinge,4,12.50\nScrew,20,0.40');
   expect(questions).toMatchObject([{ option: 'columns' }]);
 });
+
+test('a dated row is no header, whatever words it holds', async () => {
+  const row = (tag) => `${tag};Bomba;Sala 1;Marca Um;9000 BTU;Manutenção;15/09/2026`;
+  expect((await schedule(['Aa;Bb;Cc;Dd;Ee;Ff;Gg', row(4001), row(4002)].join('\n'))).layout.headerRow).toBe(1);
+});

@@ -126,6 +126,13 @@ describe('a schedule', () => {
     expect(await plans()).toMatchObject([{ title: 'Grease the bearings', intervalMonths: 2 }]);
   });
 
+  test("takes a tag that only a machine's first row gives, and no spreadsheet error for one", async () => {
+    const { send, all } = await town();
+    const rows = ['P-1,Pump,Unit A,Grease,month', ',Pump,Unit A,Paint,year', '#REF!,Fan,Unit A,Clean,year'];
+    expect(await send(['Tag,Equipment,Site,Task,Every', ...rows])).toMatchObject({ created: 3 });
+    expect(await all('equipment')).toMatchObject([{ name: 'Fan', assetId: null }, { name: 'Pump' }]);
+  });
+
   test('brings back a deleted machine only when told to', async () => {
     const { admin, send, all } = await town();
     const file = ['Equipment,Site', 'Ladder,Unit A'];

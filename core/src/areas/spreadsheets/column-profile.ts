@@ -7,9 +7,9 @@ const LONGEST_SAMPLE = 60;
 const LONGEST_LOOKED_AT = 300;
 
 const NO_NUMBER =
-  /^(s ?[/.-]? ?[ncsp][.o°º]?|(sin|sem|no|not|nao|without) (tag|serial|serie|numero|number|codigo|plaqueta|placa|etiqueta|patrimonio|tombo|tiene|tem|possui|consta|aplica|informado|available|applicable)( number| de serie)?|none|unknown|\?+)$/;
+  /^(s ?[/.-]? ?[ncsp][.o°º]?|(sin|sem|no|not|nao|without) (tag|serial|serie|numero|number|codigo|plaqueta|placa|etiqueta|patrimonio|tombo|tiene|tem|possui|consta|aplica|informado|available|applicable)( number| de serie)?|none|unknown|\?+|#[¡¿]?[a-z/0]+[!?])$/;
 
-/** "S/N" and its like, which stand where a tag or a serial is missing. */
+/** "S/N", "#REF!" and their like, which stand where a tag or a serial is missing. */
 export const saysNoNumber = (text: string): boolean => text.length < 30 && NO_NUMBER.test(foldText(text));
 
 export type CellTest = (text: string) => boolean;

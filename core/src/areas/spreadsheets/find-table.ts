@@ -141,6 +141,7 @@ function headersIn({ name, rows }: Sheet, whole: Vocabulary, options: SheetOptio
     const filled = filledIn(upper);
     const followsItsLike = top.slice(0, at).some((row) => filledIn(row) >= filled);
     const hasFigures = upper.cells.some((cell) => shapeOf(textIn(cell)).includes('9'));
+    const isDated = dataCells > 0 && upper.cells.some((cell) => isDate(textIn(cell)));
     return lowerRowsOf(upper, next).map((lower) => {
       const columns = columnsOf(upper, lower, width);
       const headings = columns.map(({ heading }) => heading);
@@ -148,7 +149,8 @@ function headersIn({ name, rows }: Sheet, whole: Vocabulary, options: SheetOptio
       const named = fieldsNamed(columns, vocabulary, options.columns);
       const needed = named.filter((rule) => rule.needed).length;
       // A title, or a row of data, may have a word in it that is also a heading.
-      const inTheBody = followsItsLike && (hasFigures ? named.length < 3 : named.length < 2 && needed === 0);
+      const inTheBody =
+        followsItsLike && (isDated || (hasFigures ? named.length < 3 : named.length < 2 && needed === 0));
       const byChance =
         (filled === 1 && fullest > 1 && !lower) || (needed < 2 && (dataCells >= named.length || inTheBody));
       const known = byChance ? 0 : named.length + needed * 2 + Number(!!lower && namesIntervals(lower));

@@ -52,9 +52,10 @@ function repeats({ plate, tag, serial, task }: Cells, row: number, sameMachine: 
 /** A task under blank or merged cells is for the machine above it. */
 function underMachine(row: ListedRow, above: ListedRow | undefined): ListedRow {
   const { cells } = row;
-  if (!above || !cells.task || IDENTITY.some((field) => cells[field])) return row;
-  if (cells.unit && cells.unit !== above.cells.unit) return row;
-  const inherited = [...IDENTITY, 'unit', 'location'].filter((field) => above.cells[field]);
+  if (!above || !cells.task || (cells.name && cells.task === above.cells.task)) return row;
+  const fields = [...IDENTITY, 'unit', 'location'];
+  if (fields.some((field) => cells[field] && cells[field] !== above.cells[field])) return row;
+  const inherited = fields.filter((field) => above.cells[field]);
   return { ...row, cells: { ...Object.fromEntries(inherited.map((field) => [field, above.cells[field]])), ...cells } };
 }
 

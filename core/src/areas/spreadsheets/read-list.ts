@@ -1,6 +1,6 @@
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
-import { assignColumns, type Taken } from './assign-columns';
+import { assignColumns, columnsQuestion, type Taken } from './assign-columns';
 import { columnReaders } from './column-readers';
 import type { Vocabulary } from './field-rule';
 import { findTable, frameReason, layoutOf } from './find-table';
@@ -130,8 +130,12 @@ export function readList(
   }
   const ownFields = own.map(({ place: _place, ...column }) => column);
   const longer = sheets.find(({ rows }) => rows.length > (table.body.length + 1) * MUCH_LONGER);
-  if (longer && longer.name !== table.sheet && !options.sheet)
+  if (longer && longer.name !== table.sheet && !options.sheet) {
     notes.push(t('The sheet {name} is much longer, and is not read.', { name: quoted(longer.name) }));
+    // Codes without names beside a long sheet are more likely its legend than an update.
+    if (!(taken.name ?? taken.plate ?? options.columns) && questions.length === 0)
+      questions.push(columnsQuestion(table, ['name'], taken));
+  }
   const list: ReadList = { layout, ownFields, rows: [], problems: [], questions, notes, guessed };
   if (questions.length > 0) return list;
 
