@@ -83,7 +83,8 @@ test('a hand scanner works straight after a room is typed, with or without Enter
   await keyboard.type('\nA101\n');
   await person.sees('Scanned in Room 1');
   await person.fill({ 'Room you are in': 'Room 2' });
-  await keyboard.type('A102\n');
+  // A scanner doesn't wait for one key to be handled before it sends the next.
+  await Promise.all([...'A102', 'Enter'].map((key) => keyboard.press(key)));
   await person.sees('Scanned in Room 2');
   await person.sees('Listed in Attic');
   await person.sees('2 of 2 found');

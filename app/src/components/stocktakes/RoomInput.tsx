@@ -19,12 +19,16 @@ interface RoomInputProps {
 export function RoomInput({ unitId, room, onChange, onDone }: RoomInputProps) {
   const db = useRecords();
   const burst = useRef({ from: 0, lastKeyAt: 0, text: room });
+  // A slow device handles a key long after it was pressed. Android tells of no presses on a real keyboard.
+  const pressedAt = useRef<number>(undefined);
 
   const change = (text: string) => {
     const { from, lastKeyAt, text: before } = burst.current;
     const isOneKey = text.length === before.length + 1;
-    const goesOn = isOneKey && Date.now() - lastKeyAt < SCANNER_PACE_MS;
-    burst.current = { from: goesOn ? from : text.length - Number(isOneKey), lastKeyAt: Date.now(), text };
+    const at = pressedAt.current ?? Date.now();
+    pressedAt.current = undefined;
+    const goesOn = isOneKey && Math.abs(at - lastKeyAt) < SCANNER_PACE_MS;
+    burst.current = { from: goesOn ? from : text.length - Number(isOneKey), lastKeyAt: at, text };
     onChange(text);
   };
   const finish = (byEnter: boolean) => {
@@ -49,6 +53,7 @@ export function RoomInput({ unitId, room, onChange, onDone }: RoomInputProps) {
         label={t('Room you are in')}
         placeholder={t('Optional: noted with each scan')}
         value={room}
+        onKeyPress={({ timeStamp }) => (pressedAt.current = timeStamp)}
         onChangeText={change}
         onSubmitEditing={() => finish(true)}
         onBlur={() => finish(false)}
