@@ -1,6 +1,12 @@
-/** A calendar date, `YYYY-MM-DD`. It belongs to the organisation's zone and sorts as text. */
+/**
+ * A calendar date, `YYYY-MM-DD`. It belongs to the organisation's zone and sorts as text.
+ * @format date
+ */
 export type CalendarDate = string;
-/** An instant as ISO 8601 in UTC with milliseconds, so it sorts as text. */
+/**
+ * An instant as ISO 8601 in UTC with milliseconds, so it sorts as text.
+ * @format date-time
+ */
 export type Instant = string;
 
 export const DAY_MS = 86_400_000;

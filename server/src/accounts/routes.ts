@@ -24,7 +24,7 @@ import { alreadyAMember, enter, noLongerOpen } from './entering';
 import { foundOrganisation, membershipAlone, membershipOf } from './membership';
 import { PHONE_RETURN_POLICY, phoneReturnPage } from './phone-return-page';
 import { lastMembership, prospectsOf } from './prospects';
-import { MEMBERSHIP, SESSION, SESSIONS } from './replies';
+import { FOUNDING, MEMBERSHIP, SESSION, SESSIONS } from './replies';
 import { endChosen, ownSessions, summariesOf } from './session-list';
 import { deleteSession } from './sessions';
 import { signIn } from './sign-in';
@@ -32,12 +32,16 @@ import { memberShownBy, signInWithCode } from './sign-in-links';
 
 const googleBody = object({
   idToken: field.text('idToken', 8000).required(),
-  nonceSecret: field.text('nonceSecret', 200),
+  nonceSecret: field
+    .text('nonceSecret', 200)
+    .meta({ description: 'If the ID token has a nonce: the text whose SHA-256 it is, in hexadecimal.' }),
 });
 const linkBody = object({ code: field.text('code', 200).required() });
 const mailLinkBody = object({ email: emailField.required() });
 const invitationBody = object({ orgId: field.id('orgId'), code: field.text('code', 200) });
-const revokeBody = object({ tokenHash: field.text('tokenHash', 64).required() });
+const revokeBody = object({
+  tokenHash: field.text('tokenHash', 64).required().meta({ description: 'In hexadecimal.' }),
+});
 export const sessionsBody = object({ ids: field.list('ids', field.text('id', 32).required(), 1000).required() });
 
 export function accountRoutes(app: Api, services: Services): void {
@@ -80,7 +84,15 @@ export function accountRoutes(app: Api, services: Services): void {
 
   app.post(
     '/auth/mail-link',
-    { schema: { summary: 'Ask for a sign-in link by mail', access: 'anyone', body: mailLinkBody, reply: NOTHING } },
+    {
+      schema: {
+        summary: 'Ask for a sign-in link by mail',
+        description: 'The answer is the same for any address. It is 409 `no_mail` if the server sends no mail.',
+        access: 'anyone',
+        body: mailLinkBody,
+        reply: NOTHING,
+      },
+    },
     async ({ body, log }) => {
       if (!services.settings.mail)
         throw new HttpError(
@@ -167,6 +179,8 @@ export function accountRoutes(app: Api, services: Services): void {
     {
       schema: {
         summary: 'Accept an invitation, or reopen an organisation',
+        description:
+          "Give the `orgId` of an invitation or of an organisation that the caller closed, or the `code` of an invitation's link. A member must leave their organisation first, or gets 409 `already_member`.",
         access: 'session',
         body: invitationBody,
         reply: MEMBERSHIP,
@@ -198,7 +212,14 @@ export function accountRoutes(app: Api, services: Services): void {
   app.post(
     '/organisations',
     {
-      schema: { summary: 'Create an organisation', access: 'session', body: newOrganisationSchema, reply: MEMBERSHIP },
+      schema: {
+        summary: 'Create an organisation',
+        description:
+          'The caller becomes its administrator, and their token goes on working. A member of another gets 409 `already_member`.',
+        access: 'session',
+        body: newOrganisationSchema,
+        reply: FOUNDING,
+      },
     },
     async (request) => {
       const account = await freeAccountOf(request);

@@ -22,13 +22,29 @@ import { FileVault } from './file-vault';
 import { NO_PARENT, storeAttachment, visibleAttachment, type ReceivedFile } from './store-attachment';
 
 const uploadFields = object({
-  id: field.id('id'),
+  id: field.id('id').meta({
+    description:
+      "With the id of the caller's pending attachment this supplies its bytes, and the parent may be left out. Otherwise it makes an attachment. The same id twice stores one file.",
+  }),
   parentType: field.choice('parentType', ATTACHMENT_PARENTS),
   parentId: field.id('parentId'),
   caption: field.text('Caption', 300),
 });
 const downloadParams = object({ id: field.id('id').required() });
 const UPLOAD = named('Upload', having({ id: text, fileKey: text, url: text }));
+
+const UPLOADING = `Takes a JPEG, PNG, WebP, GIF, HEIC, AVIF, BMP, TIFF, PDF, XLS, XLSX, CSV, DOC or DOCX file of up to
+${LARGEST_FILE_BYTES} bytes. Its content decides its type. The reply's \`url\` needs the bearer token.
+
+| Status | Code | When |
+|---|---|---|
+| 400 | bad_request, cut_short | The form is wrong or broke off |
+| 404 | attachment_gone | The attachment with that id was deleted, or never made |
+| 413 | too_big | The file is too large |
+| 415 | wrong_type | Not an allowed type, or not what its name says |
+| 422 | empty_file, cut_short, refused | No content, no end marker, or \`attachment create\` would be refused |
+
+A file that is refused for its size or content marks its pending attachment as failed.`;
 
 const LIMITS = { fileSize: LARGEST_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 };
 
@@ -68,7 +84,15 @@ export function attachmentRoutes(app: Api, services: Services): void {
 
   app.post(
     '/attachments',
-    { schema: { summary: 'Upload a file', access: EVERYONE_BUT_VIEWERS, form: uploadFields, reply: UPLOAD } },
+    {
+      schema: {
+        summary: 'Upload a file',
+        description: UPLOADING,
+        access: EVERYONE_BUT_VIEWERS,
+        form: uploadFields,
+        reply: UPLOAD,
+      },
+    },
     async (request): Promise<UploadReply> => {
       const actor = memberOf(request);
       const form: Form = { fields: new Map() };
@@ -86,7 +110,16 @@ export function attachmentRoutes(app: Api, services: Services): void {
 
   app.get(
     '/attachments/:id',
-    { schema: { summary: 'Download a file', access: ROLES, params: downloadParams, reply: '*/*' }, compress: false },
+    {
+      schema: {
+        summary: 'Download a file',
+        description: 'For whoever sees its record. It always comes as a download, with `nosniff` and a sandbox policy.',
+        access: ROLES,
+        params: downloadParams,
+        reply: '*/*',
+      },
+      compress: false,
+    },
     async (request, reply) => {
       const { id } = request.params;
       const attachment = await visibleAttachment(services, memberOf(request), id);

@@ -6,18 +6,22 @@ import { tiedTo } from '../accounts/sessions';
 import { memberOf } from '../http/authentication';
 import { notFound, unauthorised } from '../http/errors';
 import type { Api } from '../http/route-schema';
+import { having, named, text, typed } from '../openapi/shapes';
 import { readRecords, readUser } from '../read-records';
 import type { Services } from '../services';
 import { calendarAside } from './calendar-file';
 import { holidayOffer } from './public-holidays';
-import { FEED_ADDRESS, FEED_STATUS, HOLIDAY_OFFER } from './replies';
 
-const feedRequest = field.shape({ scope: field.choice('Scope', FEED_SCOPES) });
+const feedRequest = field.shape({
+  scope: field.choice('Scope', FEED_SCOPES).meta({
+    description: '`all`, the default, is all the work that the caller sees. `mine` is theirs and the unassigned.',
+  }),
+});
 const feedParams = object({ token: string().defined() });
 
 const holidayQuery = field.shape({
-  region: field.text('Country or state', 16),
-  language: field.text('Language', 8),
+  region: field.text('Country or state', 16).meta({ description: 'Such as `BR` or `BR-SP`.' }),
+  language: field.text('Language', 8).meta({ description: 'That of the names. By default, English.' }),
 });
 
 async function allowNoBody(request: FastifyRequest): Promise<void> {
@@ -38,7 +42,7 @@ export function calendarRoutes(app: Api, services: Services): void {
         summary: 'The countries whose holidays are known, and the states and holidays of one',
         access: ROLES,
         querystring: holidayQuery,
-        reply: HOLIDAY_OFFER,
+        reply: typed('HolidayOffer'),
       },
     },
     async (request): Promise<HolidayOffer> => {
@@ -53,7 +57,7 @@ export function calendarRoutes(app: Api, services: Services): void {
 
   app.get(
     '/calendar/feed',
-    { schema: { summary: 'Whether the caller has a calendar feed', access: ROLES, reply: FEED_STATUS } },
+    { schema: { summary: 'Whether the caller has a calendar feed', access: ROLES, reply: typed('FeedStatus') } },
     async (request): Promise<FeedStatus> => {
       const feed = await db
         .selectFrom('calendarFeed')
@@ -69,9 +73,10 @@ export function calendarRoutes(app: Api, services: Services): void {
     {
       schema: {
         summary: "Make or replace the caller's calendar feed",
+        description: 'Its `path` is given only this once, and any earlier one stops working.',
         access: ROLES,
         body: feedRequest,
-        reply: FEED_ADDRESS,
+        reply: named('FeedAddress', having({ path: text })),
       },
       preValidation: allowNoBody,
     },
@@ -90,7 +95,7 @@ export function calendarRoutes(app: Api, services: Services): void {
 
   app.post(
     '/calendar/feed/revoke',
-    { schema: { summary: "End the caller's calendar feed", access: ROLES, reply: FEED_STATUS } },
+    { schema: { summary: "End the caller's calendar feed", access: ROLES, reply: typed('FeedStatus') } },
     async (request): Promise<FeedStatus> => {
       await db
         .deleteFrom('calendarFeed')
@@ -102,7 +107,16 @@ export function calendarRoutes(app: Api, services: Services): void {
 
   app.get(
     '/calendar/:token/agenda.ics',
-    { schema: { summary: 'A calendar feed', access: 'anyone', params: feedParams, reply: 'text/calendar' } },
+    {
+      schema: {
+        summary: 'A calendar feed',
+        description:
+          'The first 2,000 jobs of the next 26 weeks, as all-day events. It answers 404 for an address that is not in use, and 401 once its owner has lost access.',
+        access: 'anyone',
+        params: feedParams,
+        reply: 'text/calendar',
+      },
+    },
     async ({ params }, reply) => {
       const feed = await db
         .selectFrom('calendarFeed')

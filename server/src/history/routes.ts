@@ -15,11 +15,17 @@ import { object } from 'yup';
 import { memberOf } from '../http/authentication';
 import type { Api } from '../http/route-schema';
 import { languageOf } from '../language/languages';
+import { RECORDS } from '../openapi/records';
+import { having, mapOf, meaning, named, typed, whole } from '../openapi/shapes';
 import type { Services } from '../services';
 import { answer } from './answer';
-import { CAMPAIGN_RESULT, COMPLIANCE, COUNT_RESULTS, PAST, PROOF, REPORT } from './replies';
 
 const ID_WITH_COMMA = 37;
+
+const PAST = named(
+  'Past',
+  having({ records: RECORDS, leftOut: meaning(whole, 'How many more there are, where only the latest were sent.') }),
+);
 
 const period = {
   from: field.date('from').required(),
@@ -27,9 +33,16 @@ const period = {
     .date('to')
     .required()
     .test('order', phrase('The first day must not be after the last'), (to, { parent }) => !(parent.from > to)),
-  rows: field.choice('rows', ROWS_WANTED),
+  rows: field
+    .choice('rows', ROWS_WANTED)
+    .meta({ description: '`first`, the default, gives 1,010 rows of each list, and of a proof only its totals.' }),
 };
-const ofPlans = { template: field.text('template'), kind: field.text('kind', 300) };
+const ofPlans = {
+  template: field.text('template').meta({ description: "A template's id." }),
+  kind: field
+    .text('kind', 300)
+    .meta({ description: "The category of the machine's asset, `vehicle`, or `equipment` for one that is no asset." }),
+};
 const before = field.date('before').required();
 
 /** Each member is given only what they may see. */
@@ -41,14 +54,21 @@ const SCHEMAS: Record<QuestionName, FastifySchema> = {
     querystring: object({
       entity: field.choice('entity', PAST_SUBJECTS).required(),
       id: field.id('id').required(),
-      with: field.choice('with', ['answers']),
+      with: field
+        .choice('with', ['answers'])
+        .meta({ description: "Gives a machine's services with their checklist answers." }),
     }),
   },
   records: {
     summary: 'Records that devices may have dropped, by id',
     access: ROLES,
     reply: PAST,
-    querystring: object({ ids: field.text('ids', MOST_IDS_ASKED * ID_WITH_COMMA).required() }),
+    querystring: object({
+      ids: field
+        .text('ids', MOST_IDS_ASKED * ID_WITH_COMMA)
+        .required()
+        .meta({ description: 'Joined with commas.' }),
+    }),
   },
   orders: {
     summary: 'The latest orders closed before a day that match',
@@ -61,7 +81,7 @@ const SCHEMAS: Record<QuestionName, FastifySchema> = {
       priority: field.text('priority'),
       unit: field.text('unit'),
       type: field.text('type'),
-      assignee: field.text('assignee'),
+      assignee: field.text('assignee').meta({ description: "A user's id, or `nobody`." }),
     }),
   },
   locations: {
@@ -70,28 +90,37 @@ const SCHEMAS: Record<QuestionName, FastifySchema> = {
     reply: PAST,
     querystring: object({ before }),
   },
-  counts: { summary: "Each count's result", access: ROLES, reply: COUNT_RESULTS, querystring: object({}) },
+  counts: {
+    summary: "Each count's result",
+    description: "By the count's id.",
+    access: ROLES,
+    reply: named('CountResults', having({ results: mapOf(typed('CountResult')) })),
+    querystring: object({}),
+  },
   campaign: {
     summary: "A campaign's combined result",
     access: OFFICE,
-    reply: CAMPAIGN_RESULT,
+    reply: typed('CampaignResult'),
     querystring: object({ id: field.id('id').required() }),
   },
   report: {
     summary: 'A report over any period',
+    description: "Both days count, in the organisation's time zone. It answers 413 past about 1,200,000 records.",
     access: OFFICE,
-    reply: REPORT,
+    reply: typed('SentReport'),
     querystring: object({
       kind: field.choice('kind', REPORT_KINDS).required(),
       ...period,
       unitId: field.text('unitId'),
-      userId: field.text('userId'),
+      userId: field.text('userId').meta({ description: 'Only the movement log narrows by person.' }),
     }),
   },
   compliance: {
     summary: 'Compliance over any period',
+    description:
+      'How much of the preventive work that was due in the period was done on time. It answers 413 past about 1,200,000 records.',
     access: OFFICE,
-    reply: COMPLIANCE,
+    reply: typed('Compliance'),
     querystring: object({
       ...period,
       unit: field.text('unit'),
@@ -103,7 +132,7 @@ const SCHEMAS: Record<QuestionName, FastifySchema> = {
   proof: {
     summary: "A building's proof of maintenance over any period",
     access: OFFICE,
-    reply: PROOF,
+    reply: typed('Proof'),
     querystring: object({ ...period, unit: field.id('unit').required(), ...ofPlans }),
   },
 };

@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import type { ServerInfo } from '@fmm/core';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { SERVER_INFO } from '../accounts/replies';
+import { typed } from '../openapi/shapes';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { requireSameFormat } from '../sync/format-check';
@@ -75,7 +75,9 @@ export async function buildApp(
     for (const addRoutes of routes) addRoutes(api, services);
     api.get(
       '/auth/options',
-      { schema: { summary: 'What the app needs to know before sign-in', access: 'anyone', reply: SERVER_INFO } },
+      {
+        schema: { summary: 'What the app needs to know before sign-in', access: 'anyone', reply: typed('ServerInfo') },
+      },
       async () => serverInfo(settings, demoUsers),
     );
   });

@@ -1,9 +1,10 @@
-import { commands, type Command } from '@fmm/core';
 import type { FastifySchema } from 'fastify';
 import { isSchema, type Schema } from 'yup';
 import { version } from '../../../package.json';
 import { opSchema } from '../sync/incoming-ops';
+import fromSource from './from-source.json';
 import { jsonSchemaOf, ref, type JsonSchema } from './json-schema';
+import { opSchemas } from './ops';
 import { having, named, text } from './shapes';
 
 export interface DescribedRoute {
@@ -11,6 +12,12 @@ export interface DescribedRoute {
   url: string;
   schema: FastifySchema;
 }
+
+const INTRODUCTION = [
+  'Read records with `GET /sync`, and change them with the ops of `POST /sync/ops`. Each op has a schema such as `asset.move`, and each record one such as `Asset`.',
+  'Dates are `YYYY-MM-DD`, times are ISO 8601 in UTC, money is whole cents, and ids are lower-case UUIDs that the sender makes. An unknown field in a payload is refused. Later releases may add fields to replies.',
+  "Technicians and drivers see and act only in their own units. A record that the caller may not see is treated as one that doesn't exist. What is said of managers holds for administrators too.",
+].join('\n\n');
 
 const ERROR = named('Error', having({ error: having({ code: text, message: text }) }));
 
@@ -23,26 +30,13 @@ const LANGUAGE = {
   schema: { type: 'string', examples: ['pt-BR', 'es'] },
 };
 
-/** One schema for each op that some role may send, under a name such as `asset.move`. */
-function opSchemas(): Record<string, JsonSchema> {
-  const sendable = Object.entries<Command>({ ...commands }).filter(([, { roles }]) => roles.length > 0);
-  return Object.fromEntries(
-    sendable.map(([name, { act, roles, payload }]) => {
-      const [entity, op] = name.split(' ');
-      const details = jsonSchemaOf(payload);
-      const schema = {
-        description: `To ${act}. Roles: ${roles.join(', ')}.`,
-        allOf: [ref('Envelope')],
-        properties: { entity: { const: entity }, op: { const: op }, payload: details },
-        ...(details.required && { required: ['payload'] }),
-      };
-      return [`${entity}.${op}`, schema];
-    }),
-  );
-}
-
 const parametersIn = (place: 'path' | 'query', { properties = {}, required = [] }: JsonSchema = {}) =>
   Object.entries(properties).map(([name, schema]) => ({ name, in: place, required: required.includes(name), schema }));
+
+function whoMayCall(access: FastifySchema['access']): string {
+  if (access === 'anyone') return 'It needs no token.';
+  return access === 'session' ? 'For anyone who is signed in.' : `Roles: ${access.join(', ')}.`;
+}
 
 function operationFor({ summary, description, access, reply, ...parts }: FastifySchema) {
   const [path, query, json, form] = [parts.params, parts.querystring, parts.body, parts.form].map((part) =>
@@ -55,7 +49,7 @@ function operationFor({ summary, description, access, reply, ...parts }: Fastify
   const content = json ? asJson(json) : multipart;
   return {
     summary,
-    description,
+    description: [description, whoMayCall(access)].filter(Boolean).join('\n\n'),
     ...(access === 'anyone' && { security: [] }),
     parameters: [
       ...parametersIn('path', path),
@@ -77,6 +71,7 @@ function withReferences(value: unknown, found: Record<string, unknown>): unknown
   const { $id: name, ...rest } = value as JsonSchema;
   const copy = Object.fromEntries(Object.entries(rest).map(([key, each]) => [key, withReferences(each, found)]));
   if (typeof name !== 'string') return copy;
+  if (name in fromSource.types) throw new Error(`${name} is also the name of one of core's types`);
   found[name] = copy;
   return ref(name);
 }
@@ -86,10 +81,15 @@ export function openApiDocument(routes: DescribedRoute[]) {
   for (const { method, url, schema } of routes)
     (paths[url.replace(/:(\w+)/g, '{$1}')] ??= {})[method.toLowerCase()] = operationFor(schema);
   const ops = opSchemas();
-  const schemas = { Envelope: jsonSchemaOf(opSchema), Op: { oneOf: Object.keys(ops).map(ref) }, ...ops };
+  const schemas = {
+    Envelope: jsonSchemaOf(opSchema),
+    Op: { oneOf: Object.keys(ops).map(ref) },
+    ...ops,
+    ...fromSource.types,
+  };
   return {
     openapi: '3.1.0',
-    info: { title: 'Facility Maintenance Management', version },
+    info: { title: 'Facility Maintenance Management', version, description: INTRODUCTION },
     security: [{ session: [] }],
     paths: withReferences(paths, schemas),
     components: {

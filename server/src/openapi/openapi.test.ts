@@ -1,13 +1,21 @@
-import { makeOp } from '@fmm/core';
+import { commands, ENTITIES, makeOp } from '@fmm/core';
 import { Validator } from '@seriousme/openapi-schema-validator';
 import Ajv from 'ajv/dist/2020';
+import Fastify from 'fastify';
 import { expect, onTestFinished, test } from 'vitest';
-import { foundTestTown, newId, sampleFiles, startStandIn, uploadForm } from '../testing';
-import { routesIn } from '../testing/described-routes';
+import { sampleData } from '../demo/sample-data';
+import { foundSampleTown } from '../demo/sample-town';
+import { foundTestTown, newId, sampleFiles, startStandIn, TestClient, uploadForm } from '../testing';
+import { faultFinder, routesIn } from '../testing/described-routes';
+import fromSource from './from-source.json';
+import { ref } from './json-schema';
+import { recordName } from './records';
+import { openApiRoutes } from './routes';
 
-async function described() {
+async function described(options) {
   const served = [];
   const server = await startStandIn({
+    ...options,
     prepare: (app) =>
       app.addHook('onRoute', ({ method, url }) => {
         if (method !== 'HEAD') served.push(`${method} ${url.replace(/:(\w+)/g, '{$1}')}`);
@@ -15,20 +23,55 @@ async function described() {
   });
   onTestFinished(server.stop);
   const document = await (await fetch(`${server.url}/openapi.json`)).json();
-  const ajv = new Ajv({ strict: false, validateFormats: false }).addSchema(document, 'api');
-  const faultsIn = (name, value) => (ajv.validate(`api#/components/schemas/${name}`, value) ? null : ajv.errorsText());
-  return { server, served, document, faultsIn };
+  return { server, served, document, faultsIn: faultFinder(document) };
 }
 
 test('the description is valid OpenAPI, and has every route', async () => {
   const { served, document } = await described();
   expect(await new Validator().validate(document)).toEqual({ valid: true });
+  // That validator doesn't look inside schemas.
+  const ajv = new Ajv();
+  for (const [name, schema] of Object.entries(document.components.schemas))
+    expect(ajv.validateSchema(schema), name).toBe(true);
   expect(
     routesIn(document)
       .map(([route]) => route)
       .sort(),
   ).toEqual(served.sort());
 });
+
+test('a route without a schema is refused', () => {
+  const app = Fastify();
+  openApiRoutes(app);
+  expect(() => app.get('/new', async () => ({}))).toThrow('GET /new needs a schema');
+});
+
+test("every op that can be sent is described by its command's comment, whose tags name fields of its payload", () => {
+  const sendable = Object.keys(commands).filter((name) => commands[name].roles.length > 0);
+  expect(sendable.filter((name) => !fromSource.ops[name])).toEqual([]);
+  for (const [name, { fields }] of Object.entries(fromSource.ops))
+    expect(Object.keys(commands[name].payload.fields), name).toEqual(expect.arrayContaining(Object.keys(fields)));
+});
+
+test("the sample town's records are as it says, and have no field that it lacks", async () => {
+  const { server, document, faultsIn } = await described({
+    async fill(services) {
+      const town = await foundSampleTown(services);
+      for (const add of sampleData) await add(town);
+    },
+  });
+  const records = await (await TestClient.signIn(server, 'admin@example.org')).records();
+  const { schemas } = document.components;
+  const faults = new Set();
+  for (const entity of ENTITIES) {
+    const known = { ...schemas.Stamped.properties, ...schemas[recordName(entity)].properties };
+    for (const record of records.all(entity)) {
+      const fault = faultsIn(ref(recordName(entity)), record) ?? Object.keys(record).find((name) => !(name in known));
+      if (fault) faults.add(`${entity}: ${fault}`);
+    }
+  }
+  expect([...faults]).toEqual([]);
+}, 120_000);
 
 test('it accepts and refuses the ops that the server does', async () => {
   const { server, faultsIn } = await described();
@@ -38,7 +81,7 @@ test('it accepts and refuses the ops that the server does', async () => {
   for (const payload of [...bad.map((change) => ({ ...good, ...change })), good]) {
     const op = JSON.parse(JSON.stringify(makeOp(['asset create', newId(), payload], newId(), server.services.now())));
     const { results } = await admin.json('/sync/ops', { ops: [op] });
-    expect([faultsIn('Op', op) === null, results[0].result === 'applied']).toEqual([
+    expect([faultsIn(ref('Op'), op) === null, results[0].result === 'applied']).toEqual([
       payload === good,
       payload === good,
     ]);
@@ -68,9 +111,9 @@ test('the replies are as it says', async () => {
   const queryOf = (route) =>
     route.endsWith('/campaign') ? `?id=${campaignId}` : route.includes('/history/') ? past : '';
   for (const [route, { reply }] of routesIn(document)) {
-    if (!reply?.$ref || !(route.startsWith('GET') || route in bodies)) continue;
+    if (!reply || !(route.startsWith('GET') || route in bodies)) continue;
     const path = route.split(' ')[1].replace('{id}', invited) + queryOf(route);
-    expect(faultsIn(reply.$ref.split('/').at(-1), await admin.json(path, bodies[route])), route).toBeNull();
+    expect(faultsIn(reply, await admin.json(path, bodies[route])), route).toBeNull();
   }
-  expect(faultsIn('Error', await (await admin.request('/auth/link', {})).json())).toBeNull();
+  expect(faultsIn(ref('Error'), await (await admin.request('/auth/link', {})).json())).toBeNull();
 });

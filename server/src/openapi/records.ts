@@ -1,13 +1,16 @@
-import { ENTITIES } from '@fmm/core';
-import type { JsonSchema } from './json-schema';
-import { having, instant, listOf, mapOf, named, text, whole } from './shapes';
+import { ENTITIES, type Entity } from '@fmm/core';
+import { ref, type JsonSchema } from './json-schema';
+import { having, listOf, meaning, named, typed } from './shapes';
 
-export const RECORD = named('Record', {
-  ...having({ id: text, orgId: text, version: whole, createdAt: instant, createdBy: text, updatedAt: instant }),
-  description: "With the entity's own fields besides.",
-});
+export const RECORD = named('Record', meaning(typed('Stamped'), "With the entity's own fields besides."));
 
-export const byEntity = (item: JsonSchema): JsonSchema => ({
-  ...mapOf(listOf(item)),
-  propertyNames: { enum: ENTITIES },
-});
+/** The name of an entity's schema: `WorkOrder` for `workOrder`. */
+export const recordName = (entity: string): string => entity.charAt(0).toUpperCase() + entity.slice(1);
+
+export const byEntity = (item: (entity: Entity) => JsonSchema): JsonSchema =>
+  having({}, Object.fromEntries(ENTITIES.map((entity) => [entity, listOf(item(entity))])));
+
+export const RECORDS = named(
+  'Records',
+  byEntity((entity) => ref(recordName(entity))),
+);

@@ -1,6 +1,6 @@
 import type { Api } from '../http/route-schema';
 import { openApiDocument, type DescribedRoute } from './document';
-import { anyObject } from './shapes';
+import { anyObject, named } from './shapes';
 
 export function openApiRoutes(app: Api): void {
   const routes: DescribedRoute[] = [];
@@ -12,7 +12,7 @@ export function openApiRoutes(app: Api): void {
   let document: string | undefined;
   app.get(
     '/openapi.json',
-    { schema: { summary: 'This description', access: 'anyone', reply: anyObject } },
+    { schema: { summary: 'This description', access: 'anyone', reply: named('Description', anyObject) } },
     (_request, reply) => reply.type('application/json').send((document ??= JSON.stringify(openApiDocument(routes)))),
   );
 }

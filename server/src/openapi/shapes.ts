@@ -1,4 +1,5 @@
-import type { JsonSchema } from './json-schema';
+import type fromSource from './from-source.json';
+import { ref, type JsonSchema } from './json-schema';
 
 type Fields = Record<string, JsonSchema>;
 
@@ -23,5 +24,8 @@ export const meaning = (schema: JsonSchema, description: string): JsonSchema => 
 
 /** The description lists it once, under this name, and refers to it wherever it is used. */
 export const named = (name: string, schema: JsonSchema): JsonSchema => ({ $id: name, ...schema });
+
+/** One of core's exported types, with its comments. `npm run reference` gathers those that are named in this way. */
+export const typed = (name: keyof typeof fromSource.types): JsonSchema => ref(name);
 
 export const NOTHING = named('Nothing', anyObject);

@@ -2,17 +2,24 @@ import { ADMINS } from '@fmm/core';
 import { addAuditEntry } from '../audit/entries';
 import type { Api } from '../http/route-schema';
 import { languageOf } from '../language/languages';
+import { having, named, typed } from '../openapi/shapes';
 import { operatorOf } from '../quota/standing';
 import type { Services } from '../services';
 import { serverHealth } from './health';
-import { HEALTH, SERVER_HEALTH } from './replies';
 
+const SERVER_HEALTH = named('ServerHealth', typed('ServerHealthReport'));
 const OPERATORS_ONLY = "Only in the server's first organisation.";
 
 export function operationRoutes(app: Api, services: Services): void {
   app.get(
     '/health',
-    { schema: { summary: 'Whether the server and its database are ready', access: 'anyone', reply: HEALTH } },
+    {
+      schema: {
+        summary: 'Whether the server and its database are ready',
+        access: 'anyone',
+        reply: named('Health', having({ status: { const: 'ok' } })),
+      },
+    },
     async () => {
       await services.db.selectFrom('installation').selectAll().execute();
       return { status: 'ok' };

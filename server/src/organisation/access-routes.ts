@@ -12,19 +12,17 @@ import type { FastifyRequest } from 'fastify';
 import { object } from 'yup';
 import { auditAccess } from '../accounts/audit';
 import { googleOnly } from '../accounts/entering';
-import { SESSIONS } from '../accounts/replies';
 import { sessionsBody } from '../accounts/routes';
 import { endChosen, sessionsOfMember, summariesOf } from '../accounts/session-list';
 import { isLeftToGoogle, makeMemberCode, signInLink } from '../accounts/sign-in-links';
 import { memberOf } from '../http/authentication';
 import { HttpError, notFound } from '../http/errors';
 import type { Api } from '../http/route-schema';
-import { NOTHING } from '../openapi/shapes';
+import { NOTHING, typed } from '../openapi/shapes';
 import { readUser } from '../read-records';
 import type { Services } from '../services';
 import { eraseAccount } from './erase-account';
 import { invitationMail } from './mail';
-import { INVITATION_MAIL, SIGN_IN_LINK } from './replies';
 
 const userParams = object({ id: field.id('id').required() });
 
@@ -39,13 +37,20 @@ export function accessRoutes(app: Api, services: Services): void {
 
   app.get(
     '/invitations/mail',
-    { schema: { summary: "What became of each invitation's mail", access: ADMINS, reply: INVITATION_MAIL } },
+    { schema: { summary: "What became of each invitation's mail", access: ADMINS, reply: typed('InvitationMail') } },
     (request) => invitationMail(services, memberOf(request).orgId),
   );
 
   app.get(
     '/users/:id/access',
-    { schema: { summary: 'How a member signs in, and where', access: ADMINS, params: userParams, reply: SESSIONS } },
+    {
+      schema: {
+        summary: 'How a member signs in, and where',
+        access: ADMINS,
+        params: userParams,
+        reply: typed('MemberAccess'),
+      },
+    },
     async (request): Promise<MemberAccess> => {
       const { user } = await parties(request);
       return {
@@ -60,9 +65,11 @@ export function accessRoutes(app: Api, services: Services): void {
     {
       schema: {
         summary: 'Make a one-time link to one membership',
+        description:
+          'It lasts 3 days, or until a newer one is made. The answer is 409 for someone who signs in with Google.',
         access: ADMINS,
         params: userParams,
-        reply: SIGN_IN_LINK,
+        reply: typed('MadeLink'),
       },
     },
     async (request): Promise<MadeLink> => {
@@ -103,7 +110,16 @@ export function accessRoutes(app: Api, services: Services): void {
 
   app.post(
     '/users/:id/erase',
-    { schema: { summary: "Erase a person's name and address", access: ADMINS, params: userParams, reply: NOTHING } },
+    {
+      schema: {
+        summary: "Erase a person's name and address",
+        description:
+          'For someone who has asked for it, has left or has been deactivated. Their work stays, under "Deleted user". A refusal is 422, with the reason.',
+        access: ADMINS,
+        params: userParams,
+        reply: NOTHING,
+      },
+    },
     async (request) => {
       const { admin, user } = await parties(request);
       await eraseAccount(services, admin, user);

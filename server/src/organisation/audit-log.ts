@@ -24,8 +24,9 @@ export const auditQuery = object({
   userId: field.id('userId'),
   entity: field.text('entity', 60),
   entityId: field.id('entityId'),
-  /** Like `entityId`, together with the record's comments, costs, files and other parts. */
-  historyOf: field.id('historyOf'),
+  historyOf: field
+    .id('historyOf')
+    .meta({ description: "Like `entityId`, together with the record's comments, costs, files and other parts." }),
   from: field.dateOrInstant('from'),
   to: field.dateOrInstant('to'),
   cursor: field

@@ -9,11 +9,12 @@ import {
 import { memberOf } from '../http/authentication';
 import type { Api } from '../http/route-schema';
 import { everyLanguage, languageOf } from '../language/languages';
+import { named, typed } from '../openapi/shapes';
 import type { Services } from '../services';
+import { describeExtraction, describeImport } from './descriptions';
 import { answerWithProgress } from './progress-lines';
 import { readApart } from './read-apart';
 import { readAsAnswered } from './read-as-answered';
-import { EXTRACTION, IMPORT } from './replies';
 import { runImport, type ImportJob } from './run-import';
 import { undoRoutes } from './undo-routes';
 import { sheetForm, uploadedSheet } from './upload';
@@ -28,7 +29,15 @@ export function spreadsheetRoutes(app: Api, services: Services): void {
   for (const [kind, planner, summary] of IMPORTS) {
     app.post(
       `/imports/${kind}`,
-      { schema: { summary, access: MANAGERS, form: sheetForm, reply: IMPORT } },
+      {
+        schema: {
+          summary,
+          description: describeImport(kind),
+          access: MANAGERS,
+          form: sheetForm,
+          reply: named('Import', typed('ImportReport')),
+        },
+      },
       async (request, reply) => {
         const actor = memberOf(request);
         const { bytes, options, fileName } = await uploadedSheet(request);
@@ -50,9 +59,10 @@ export function spreadsheetRoutes(app: Api, services: Services): void {
     {
       schema: {
         summary: "Read a budget's lines from a spreadsheet",
+        description: describeExtraction(),
         access: MANAGERS,
         form: sheetForm,
-        reply: EXTRACTION,
+        reply: typed('Extraction'),
       },
     },
     async (request) => {

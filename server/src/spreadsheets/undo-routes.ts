@@ -3,9 +3,9 @@ import { object, string } from 'yup';
 import { memberOf } from '../http/authentication';
 import type { Api } from '../http/route-schema';
 import { languageOf } from '../language/languages';
+import { typed } from '../openapi/shapes';
 import type { Services } from '../services';
 import { pastImports } from './past-imports';
-import { PAST_IMPORTS, UNDOING } from './replies';
 import { undoImport } from './undo-import';
 
 const importNumber = string().matches(/^[1-9]\d{0,8}$/, {
@@ -24,7 +24,7 @@ export function undoRoutes(app: Api, services: Services): void {
         summary: 'The imports that changed something, newest first',
         access: MANAGERS,
         querystring: object({ before: importNumber.meta({ description: 'From the page before.' }) }),
-        reply: PAST_IMPORTS,
+        reply: typed('PastImports'),
       },
     },
     (request) => pastImports(services.db, memberOf(request).orgId, Number(request.query.before)),
@@ -39,7 +39,7 @@ export function undoRoutes(app: Api, services: Services): void {
         access: MANAGERS,
         params: object({ number: importNumber.required().meta({ description: "From the import's reply." }) }),
         body: field.shape({ commit: field.flag('commit').meta({ description: 'Without it the call is a preview.' }) }),
-        reply: UNDOING,
+        reply: typed('UndoReport'),
       },
     },
     (request) =>

@@ -32,25 +32,29 @@ const ticks = (option: string) =>
   );
 
 export const optionsSchema = field.shape({
-  commit: field.flag('commit'),
-  sheet: field.text('sheet', 200),
-  headerRow: field.whole('headerRow', 0, 1_048_576),
+  commit: field
+    .flag('commit')
+    .meta({ description: 'Writes, unless a question is open. Without it the call is a preview.' }),
+  sheet: field.text('sheet', 200).meta({ description: "The sheet's name." }),
+  headerRow: field
+    .whole('headerRow', 0, 1_048_576)
+    .meta({ description: "The header's row number from 1, or 0 for none." }),
   columns: answers<string | null>(
     coded('import.badColumns', 'columns must give a heading, or null, for each field'),
     { type: ['string', 'null'] },
     (heading) => heading === null || typeof heading === 'string',
-  ),
+  ).meta({ description: "The heading of each field's column, as in the reply's `columns`. Null leaves a field out." }),
   statuses: answers<AssetStatus>(
     coded('import.badStatuses', 'statuses must give one of these for each word: {statuses}', {
       statuses: ASSET_STATUSES.join(', '),
     }),
     { enum: [...ASSET_STATUSES] },
     (status) => ASSET_STATUSES.some((each) => each === status),
-  ),
-  ownFields: ticks('ownFields'),
-  sums: ticks('sums'),
-  makeTags: field.flag('makeTags'),
-  makeNames: field.flag('makeNames'),
+  ).meta({ description: "What each of the file's status words means." }),
+  ownFields: ticks('ownFields').meta({ description: 'By heading, whether another column is kept as an own field.' }),
+  sums: ticks('sums').meta({ description: "By row number, whether a budget's row only adds up others." }),
+  makeTags: field.flag('makeTags').meta({ description: 'Makes tags for rows that have none.' }),
+  makeNames: field.flag('makeNames').meta({ description: 'Makes names for rows that have none.' }),
   overwrite: ticks('overwrite').meta({
     description:
       "Whether the file's value replaces a person's: by the `key` of a listed value, or for all `conflicts` or all `outdated`.",
@@ -77,12 +81,18 @@ export const optionsSchema = field.shape({
     description:
       'By the name of one of the reply’s `tasks`, the id of a template or starter whose checklist its new plans take.',
   }),
-  multiply: field.flag('multiply'),
-  createUnits: field.flag('createUnits'),
-  defaultUnitId: field.id('defaultUnitId'),
-  defaultRole: field.choice('defaultRole', ROLES),
-  dateOrder: field.choice('dateOrder', ['dmy', 'mdy'] as const),
-  decimalMark: field.choice('decimalMark', ['.', ','] as const),
+  multiply: field
+    .flag('multiply')
+    .meta({ description: "Gives a budget's rows that have no total their quantity × price." }),
+  createUnits: field.flag('createUnits').meta({ description: 'Creates unknown units. Only for administrators.' }),
+  defaultUnitId: field.id('defaultUnitId').meta({ description: 'The unit of new records that name none.' }),
+  defaultRole: field.choice('defaultRole', ROLES).meta({ description: 'For people whose row names no role.' }),
+  dateOrder: field
+    .choice('dateOrder', ['dmy', 'mdy'] as const)
+    .meta({ description: "For columns that don't settle it themselves." }),
+  decimalMark: field
+    .choice('decimalMark', ['.', ','] as const)
+    .meta({ description: "For columns that don't settle it themselves." }),
 });
 
 /** The `form` of a route that reads it with `uploadedSheet`. */

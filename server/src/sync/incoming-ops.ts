@@ -31,13 +31,22 @@ const instant = (label: string) =>
 const NOT_AN_OP = coded('op.notObject', 'An op must be an object');
 
 export const opSchema = object({
-  opId: field.id('opId').required(),
+  opId: field.id('opId').required().meta({
+    description:
+      'Made by the sender. A repeated one gets its first result and changes nothing, so a refused op needs a new one to be tried again.',
+  }),
   entity: field.choice('entity', ENTITIES).required(),
-  entityId: field.id('entityId').required(),
+  entityId: field
+    .id('entityId')
+    .required()
+    .meta({ description: 'The record that the op is about. For a `create`, a new id that the sender makes.' }),
   op: field.text('op', 40).required(),
   payload: object().typeError(coded('op.payloadNotObject', 'payload must be an object')).nullable(),
-  baseVersion: field.whole('baseVersion', 0, 1e9).nullable(),
-  createdAt: instant('createdAt').required(),
+  baseVersion: field.whole('baseVersion', 0, 1e9).nullable().meta({
+    description:
+      "The record's `version` as the sender saw it. With it, a `status` op conflicts if anyone else has changed the status since.",
+  }),
+  createdAt: instant('createdAt').required().meta({ description: 'When the person made the change.' }),
 })
   .typeError(NOT_AN_OP)
   .required(NOT_AN_OP);
@@ -53,7 +62,9 @@ export const batchSchema = object({
       MAX_OPS_IN_BATCH,
     )
     .required(),
-  sentAt: instant('sentAt').nullable(),
+  sentAt: instant('sentAt').nullable().meta({
+    description: "The time by the sender's clock. The server corrects each `createdAt` by the difference from its own.",
+  }),
 });
 
 /** Yup looks at every entry even of a list that is too long, so it gets only enough to refuse. */

@@ -17,12 +17,24 @@ const HEARTBEAT_MS = 20_000;
 // A device that stops reading is dropped before its events fill the server's memory.
 const MOST_UNREAD_BYTES = 2_000_000;
 
-const pageQuery = object({ since: field.text('since', 200), form: field.choice('form', ['packed']) });
+const pageQuery = object({
+  since: field.text('since', 200).meta({ description: 'The `cursor` of the last page.' }),
+  form: field.choice('form', ['packed']).meta({ description: 'For the app alone. It may change in any release.' }),
+});
 
 export function syncRoutes(app: Api, services: Services): void {
   app.get(
     '/sync',
-    { schema: { summary: 'The next page of records and changes', access: ROLES, querystring: pageQuery, reply: PAGE } },
+    {
+      schema: {
+        summary: 'The next page of records and changes',
+        description:
+          "Ask without `since`, and then with each page's `cursor` while `more` is true. Later, the last cursor gives what has changed since. A record in `changes` replaces the one that you hold. Cursors outlast an upgrade; a field that a release adds comes with each record's next change, or with a sync from the start.",
+        access: ROLES,
+        querystring: pageQuery,
+        reply: PAGE,
+      },
+    },
     async (request, reply) => {
       const { since, form } = request.query;
       const inBlocks = form === 'packed';
@@ -34,7 +46,14 @@ export function syncRoutes(app: Api, services: Services): void {
   app.post(
     '/sync/ops',
     {
-      schema: { summary: 'Make changes, in order', access: ROLES, body: batchSchema, reply: RESULTS },
+      schema: {
+        summary: 'Make changes, in order',
+        description:
+          'A refused op never stops the others. When no answer comes, or it is 429 `unfinished`, send the same ops again. An `update` takes only the changed fields, and the last to arrive wins each. A `delete` is soft. A `status` op names the status that its sender saw in `from`. The app adds `reasonCode` to a `reason` that it filled in itself; leave it out.',
+        access: ROLES,
+        body: batchSchema,
+        reply: RESULTS,
+      },
       bodyLimit: 16_000_000,
       preValidation: cutOverlongBatch,
     },
@@ -58,6 +77,8 @@ export function syncRoutes(app: Api, services: Services): void {
     {
       schema: {
         summary: 'A "change" event after each commit that the caller may see',
+        description:
+          'It begins with a `ready` event that has the current cursor. A small change carries a whole page, whose `follows` names the cursor that it continues: store it if that is your cursor, and otherwise ask `/sync`. A comment line comes every 20 seconds. When the stream ends, ask `/sync` and open it again.',
         access: ROLES,
         reply: 'text/event-stream',
       },

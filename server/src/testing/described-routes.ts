@@ -1,3 +1,4 @@
+import { Ajv2020 } from 'ajv/dist/2020';
 import type { JsonSchema } from '../openapi/json-schema';
 import { startStandIn } from '../stand-in/stand-in';
 
@@ -13,14 +14,23 @@ interface Description {
   paths: Record<string, Record<string, Operation>>;
 }
 
-/** `/openapi.json`, as a server gives it. */
+export const descriptionOf = async ({ url }: { url: string }): Promise<Description> =>
+  (await (await fetch(`${url}/openapi.json`)).json()) as Description;
+
+/** For tests that are made from the description, before their own server has started. */
 export async function servedDescription(): Promise<Description> {
   const server = await startStandIn();
   try {
-    return (await (await fetch(`${server.url}/openapi.json`)).json()) as Description;
+    return await descriptionOf(server);
   } finally {
     await server.stop();
   }
+}
+
+/** Gives what is wrong with a value by one of the description's schemas, or null. */
+export function faultFinder(description: Description): (schema: JsonSchema, value: unknown) => string | null {
+  const ajv = new Ajv2020({ strict: false, validateFormats: false }).addSchema(description, 'api');
+  return ({ $ref }, value) => (ajv.validate(`api${String($ref)}`, value) ? null : ajv.errorsText());
 }
 
 function parametersIn(place: string, { parameters }: Operation): JsonSchema | undefined {

@@ -87,6 +87,19 @@ const answerTransfer = (outcome: TransitOutcome) =>
     },
   });
 
+/**
+ * For the destination: moves in some or all of the assets in transit, dated at the receipt. Those that are no longer in
+ * transit are passed over with a `notice`; if none is left, the answer is `conflict`.
+ * @param custodianId Who answers for them, in place of whoever the sender named. Null is the unit's head.
+ */
 export const receiveTransfer = answerTransfer('received');
+/**
+ * For the destination: leaves assets in transit with the sender, who gets a `moveNotice`. Those that are no longer in
+ * transit are passed over with a `notice`; if none is left, the answer is `conflict`.
+ */
 export const refuseTransfer = answerTransfer('refused');
+/**
+ * For the sending unit: takes back assets in transit. Those that are no longer in transit are passed over with a
+ * `notice`; if none is left, the answer is `conflict`.
+ */
 export const recallTransfer = answerTransfer('recalled');

@@ -22,6 +22,17 @@ export const moveFields = {
   movedAt: field.dateOrInstant('Date of the move').nullable(),
 };
 
+/**
+ * Moves an asset to another unit and adds an `assetMovement`. Its equipment, plans and unfinished orders follow. Of two
+ * people's moves, the one made later wins, whichever arrives first; an earlier one that arrives second is a `conflict`.
+ * Where the organisation's moves need approval or a receipt, send `moveRequest create` or `transfer create` instead.
+ * @param fromUnitId The unit in which the sender saw it.
+ * @param afterMovementId The last movement that the sender saw, or null for none.
+ * @param location The room at the destination. Without one, the old room is cleared.
+ * @param custodianId Who answers for it there, if not the unit's head.
+ * @param returnBy Makes the move a loan.
+ * @param movedAt Dates the move back, as far as the asset's previous move.
+ */
 export const moveAsset = command({
   act: phrase('move an asset'),
   roles: MAINTAINERS,
@@ -50,6 +61,10 @@ export const moveAsset = command({
     doubtMoveDate(ctx, [ctx.need('asset', id)], movedAt) ?? doubtReturnDate(ctx, returnBy),
 });
 
+/**
+ * Undoes an asset's last movement by adding the reverse, which restores its room, loan and custodian.
+ * @param movementId The asset's `lastMovementId`. No earlier one can be undone.
+ */
 export const reverseMove = command({
   act: phrase('undo a move'),
   roles: MANAGERS,

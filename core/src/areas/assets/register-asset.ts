@@ -87,7 +87,10 @@ function registerAsset(ctx: Context, id: string, fields: NewAsset): Asset {
   return asset;
 }
 
-/** Registers an asset. In `extra`, a name that the organisation has no field for makes that field. */
+/**
+ * Registers an asset. In `extra`, a name that the organisation has no field for makes that field.
+ * @param tag Unique without case or outer spaces. It is never given to another asset, even after a deletion.
+ */
 export const createAsset = command({
   act: phrase('register an asset'),
   roles: MAINTAINERS,
@@ -128,7 +131,12 @@ export function editAssets(ctx: Context, assets: readonly Asset[], { extra, ...t
   }
 }
 
-/** Changes the fields that it gives, and within `extra` only the names that it gives. A blank clears one. */
+/**
+ * Changes the fields that it gives, and within `extra` only the names that it gives. A blank clears one. The unit
+ * changes only by a move, and the status by its own op.
+ * @param location The room. It is passed over with a `notice` if someone else has moved the asset since `baseVersion`
+ *   or `createdAt`.
+ */
 export const updateAsset = command({
   act: phrase('edit an asset'),
   roles: MAINTAINERS,

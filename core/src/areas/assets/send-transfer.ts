@@ -96,7 +96,9 @@ export function prepareLoad(ctx: Context, assetIds: string[], ends: Departure, r
 
 /**
  * Sends assets from one unit to another under one number. `withReceipt` keeps them in transit until they are received,
- * and is on by default where the organisation's moves need a receipt. `movedAt` counts only without one.
+ * and is on by default where the organisation's moves need a receipt. `movedAt` counts only without one. Assets that
+ * can't go are listed in the transfer's `leftOut`, and the rest still go.
+ * @param returnBy Makes the transfer a loan.
  */
 export const sendTransfer = command({
   act: phrase('send a transfer'),

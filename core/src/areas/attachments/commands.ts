@@ -29,6 +29,11 @@ const sizeBytes = field
   .max(LARGEST_FILE_BYTES, FILE_TOO_BIG)
   .required();
 
+/**
+ * Makes a pending attachment, whose bytes `POST /attachments` then supplies under the same id. That route can also do
+ * both at once. A record takes 20 files. Contracts and budgets are for managers, and drivers attach only to a vehicle's
+ * defects.
+ */
 const createAttachment = command({
   act: phrase('attach a file'),
   roles: EVERYONE_BUT_VIEWERS,
@@ -63,6 +68,7 @@ const createAttachment = command({
   },
 });
 
+/** Changes a file's caption, for its author or a manager. */
 const captionAttachment = command({
   act: phrase('caption a file'),
   roles: EVERYONE_BUT_VIEWERS,
@@ -100,6 +106,7 @@ const failAttachment = command({
   },
 });
 
+/** Lets its author take back an attachment that has not been uploaded. */
 const withdrawAttachment = command({
   act: phrase('withdraw a file'),
   roles: EVERYONE_BUT_VIEWERS,
@@ -119,6 +126,7 @@ function isSourceOfBudget(ctx: Context, { id, parentType, parentId }: Attachment
   return budgets.some((budget) => budget.sourceAttachmentId === id);
 }
 
+/** Deletes a file, unless a budget was made from it or it is a paper's signed copy. */
 const deleteAttachment = command({
   act: phrase('delete a file'),
   roles: MANAGERS,

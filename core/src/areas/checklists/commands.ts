@@ -6,7 +6,14 @@ import { needOrderForNote } from '../work-orders/notes';
 import { answerId } from './answers';
 import { givenAnswer, putAnswer, stepAnswered } from './give-answer';
 
-/** Answers one step of the order's checklist. A failed step opens a corrective order, and null takes an answer back. */
+/**
+ * Answers one step of the order's checklist. A failed step opens a corrective order, and null takes an answer back. It
+ * writes one `checklistAnswer` for each order and step. It is a `conflict` once the order is done, or if a colleague
+ * has given a later answer.
+ * @param stepId A step in the `checklist` of the `planOccurrence` that has the order's id.
+ * @param value `true` for a tick, `"pass"` or `"fail"`, a number, a text, or the id of an image attached to the order.
+ * @param step The step as the sender saw it. It is used only if the order has no step with that id, text and kind.
+ */
 const answerStep = command({
   act: phrase('answer a checklist step'),
   roles: MAINTAINERS,

@@ -56,7 +56,7 @@ export interface ProofTotals {
 /** The evidence in words, as the server sends it. */
 export interface Proof {
   totals: ProofTotals;
-  tables: (Table & { rows: Cell[][] })[];
+  tables: (Omit<Table, 'rows'> & { rows: Cell[][] })[];
 }
 
 const workIn = (db: Reader, query: ProofQuery, timeZone: string): MaintenanceRecord[] => {

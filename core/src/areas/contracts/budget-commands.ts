@@ -61,6 +61,11 @@ function checkLinks(
   }
 }
 
+/**
+ * Adds a draft budget to a contract.
+ * @param lines Each total must be quantity × unit price to within a cent. A discount has a negative price. Lines from
+ *   `POST /budgets/extract` can be sent as they are.
+ */
 export const createBudget = command({
   act: phrase('add a budget'),
   roles: MANAGERS,
@@ -77,6 +82,13 @@ export const createBudget = command({
   },
 });
 
+/**
+ * Changes a draft budget.
+ * @param lines Replaces every line.
+ * @param putLines Changes only the lines with these keys, from the budget's `lineKeys`. A key that it lacks adds a line
+ *   at the end.
+ * @param removeLines The keys of lines to remove.
+ */
 export const updateBudget = command({
   act: phrase('edit a budget'),
   roles: MANAGERS,
@@ -109,6 +121,11 @@ function checkApproval(ctx: Context, budget: Budget): void {
   if (budget.totalCents > contractStanding(ctx, contract).balanceCents) reject(INSUFFICIENT_BALANCE);
 }
 
+/**
+ * Approves or rejects a draft, or makes a rejected budget a draft again. An approval is final, needs an active contract
+ * with enough balance, and reserves the total.
+ * @param totalCents The total that the sender saw. An approval is a `conflict` if it has changed.
+ */
 export const changeBudgetStatus = command({
   act: phrase('approve or reject a budget'),
   roles: MANAGERS,
@@ -140,6 +157,7 @@ export const changeBudgetStatus = command({
   doubt: (ctx, id, { to }) => (to === 'approved' ? approvalDoubt(ctx, ctx.need('budget', id)) : null),
 });
 
+/** Frees what an approved budget still reserves. It keeps the status `approved`, and gets a `closedAt`. */
 export const closeBudget = command({
   act: phrase('close a budget'),
   roles: MANAGERS,
@@ -152,6 +170,7 @@ export const closeBudget = command({
   },
 });
 
+/** Makes a closed budget reserve its remainder again, if the balance allows. */
 export const undoBudgetClosing = command({
   act: phrase('undo the closing of a budget'),
   roles: MANAGERS,
@@ -164,6 +183,7 @@ export const undoBudgetClosing = command({
   },
 });
 
+/** Deletes a budget that has no expenses. */
 export const deleteBudget = command({
   act: phrase('delete a budget'),
   roles: MANAGERS,

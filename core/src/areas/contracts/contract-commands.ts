@@ -28,6 +28,10 @@ function checkContract(ctx: Context, contract: Contract): void {
     reject('contract.negativeValue', "The contract's value can't go below zero");
 }
 
+/**
+ * Adds a contract. Its balance is its value with adjustments, less its expenses and what approved budgets reserve.
+ * @param currency By default, the organisation's.
+ */
 export const createContract = command({
   act: phrase('add a contract'),
   roles: MANAGERS,
@@ -59,6 +63,7 @@ export const createContract = command({
   doubt: (ctx, _id, { startDate, endDate }) => termDoubt(ctx, { startDate, endDate }),
 });
 
+/** Changes a contract's terms, but not its currency or status. */
 export const updateContract = command({
   act: phrase('edit a contract'),
   roles: MANAGERS,
@@ -79,6 +84,7 @@ export const updateContract = command({
   },
 });
 
+/** Suspends, closes or reactivates a contract. Only an active one can have budgets approved. */
 export const changeContractStatus = command({
   act: phrase("change a contract's status"),
   roles: MANAGERS,
@@ -96,6 +102,7 @@ export const changeContractStatus = command({
   },
 });
 
+/** Deletes a contract to which no adjustment, budget, expense, order or plan refers. */
 export const deleteContract = command({
   act: phrase('delete a contract'),
   roles: MANAGERS,
@@ -113,6 +120,10 @@ export const deleteContract = command({
   },
 });
 
+/**
+ * Raises or lowers a contract's value, which can't go below zero.
+ * @param date By default, today.
+ */
 export const createAdjustment = command({
   act: phrase('adjust a contract'),
   roles: MANAGERS,
@@ -136,6 +147,7 @@ export const createAdjustment = command({
   },
 });
 
+/** Takes an adjustment off its contract. */
 export const deleteAdjustment = command({
   act: phrase('delete an adjustment'),
   roles: MANAGERS,

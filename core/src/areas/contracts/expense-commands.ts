@@ -36,7 +36,11 @@ export function orderAfterSwitch(
   return budget && !isOwn ? budget.workOrderId : workOrderId;
 }
 
-/** An expense is a fact, so neither the balance nor the contract's status stops it. */
+/**
+ * Records spending on a contract. An expense is a fact, so neither the balance nor the contract's status stops it.
+ * @param date By default, today.
+ * @param workOrderId By default, the order of its budget.
+ */
 export const createExpense = command({
   act: phrase('record an expense'),
   roles: MANAGERS,
@@ -65,6 +69,7 @@ export const createExpense = command({
   },
 });
 
+/** Changes an expense. With another budget it takes that budget's order, unless it names its own. */
 export const updateExpense = command({
   act: phrase('edit an expense'),
   roles: MANAGERS,
@@ -93,6 +98,7 @@ export const updateExpense = command({
   },
 });
 
+/** Takes an expense off its contract. */
 export const deleteExpense = command({
   act: phrase('delete an expense'),
   roles: MANAGERS,

@@ -48,9 +48,9 @@ export interface Budget extends Stamped {
   totalCents: number;
   status: BudgetStatus;
   lines: BudgetLine[];
-  /** Names each line, so that two people's edits can be merged. Read it through `keyedLines`. */
+  /** A key for each line, so that two people's edits can be merged. While it is null, they are "0", "1" and so on. */
   lineKeys: string[] | null;
-  /** Read it through `approvalTime`. */
+  /** Null too for a budget that was approved before this was kept. */
   approvedAt: Instant | null;
   /** From then on an approved budget reserves nothing. */
   closedAt: Instant | null;

@@ -30,6 +30,11 @@ function needFreeAsset(ctx: Context, assetId: string): Asset {
     : asset;
 }
 
+/**
+ * Registers a machine that gets serviced.
+ * @param assetId The asset that it is, whose unit then counts. An asset is at most one piece of equipment.
+ * @param hours The first reading of its hour meter.
+ */
 export const createEquipment = command({
   act: phrase('register equipment'),
   roles: MAINTAINERS,
@@ -55,6 +60,10 @@ export const createEquipment = command({
   },
 });
 
+/**
+ * Changes a machine's details. Its unit changes only when its asset moves.
+ * @param assetId Links it to an asset of the same unit.
+ */
 export const updateEquipment = command({
   act: phrase('edit equipment'),
   roles: MAINTAINERS,
@@ -77,7 +86,11 @@ export const updateEquipment = command({
   },
 });
 
-/** Only assets move and carry a QR code, so this comes before unlinked equipment's first move. */
+/**
+ * Makes the asset of equipment that has none. Only assets move and carry a QR code, so this comes before its first
+ * move.
+ * @param assetId A new id, which the asset takes.
+ */
 export const tagEquipment = command({
   act: phrase('give equipment an asset record'),
   roles: MAINTAINERS,
@@ -94,6 +107,7 @@ export const tagEquipment = command({
   },
 });
 
+/** Deletes equipment that has no plans, orders or history. */
 export const deleteEquipment = command({
   act: phrase('delete equipment'),
   roles: MANAGERS,

@@ -41,7 +41,7 @@ export interface Vehicle extends Stamped {
   year: number | null;
   unitId: string;
   odometerKm: number;
-  /** These two are as on equipment. */
+  /** Like `meterReplacements`, as on equipment. */
   meterReadAt?: Instant | null;
   meterReplacements?: MeterReplacement[] | null;
   status: VehicleStatus;
@@ -64,7 +64,7 @@ export interface OdometerReading extends Stamped {
   lat: number | null;
   lng: number | null;
   note: string | null;
-  /** Set where the system wrote the note. Read it through `readingNote`. */
+  /** Set where the system wrote the note. */
   noteCode: string | null;
   noteParams: Params | null;
 }

@@ -41,6 +41,10 @@ function replanToday(ctx: Context, route: Route, before?: Route): void {
   else ctx.update('routeRun', run.id, { unitId: route.unitId });
 }
 
+/**
+ * Adds a transport or mowing route. The server plans a run for each of its weekdays.
+ * @param unitId By default, the vehicle's.
+ */
 export const createRoute = command({
   act: phrase('add a route'),
   roles: MANAGERS,
@@ -62,6 +66,7 @@ export const createRoute = command({
   },
 });
 
+/** Changes a route. New weekdays hold from today; with none, it is retired. */
 export const updateRoute = command({
   act: phrase('edit a route'),
   roles: MANAGERS,
@@ -81,6 +86,7 @@ export const updateRoute = command({
   },
 });
 
+/** Deletes a route that has never been run. */
 export const deleteRoute = command({
   act: phrase('delete a route'),
   roles: MANAGERS,

@@ -73,6 +73,10 @@ const timeOf = (ctx: Context, run: RouteRun, end: End): Instant =>
   run.startedAt ??
   ctx.now;
 
+/**
+ * Corrects a run's odometer figures, whose readings keep their times. A driver can correct their own run, on its day or
+ * while it runs.
+ */
 export const correctRun = command({
   act: phrase("correct a run's odometer"),
   roles: RUNNERS,

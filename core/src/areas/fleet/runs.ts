@@ -25,6 +25,10 @@ export function planRun(ctx: Context, id: string, route: Route, date: CalendarDa
   return stored.id;
 }
 
+/**
+ * Makes a route's run for a day, by default today. It changes nothing if that run exists, and is a `conflict` if the
+ * day's run has another id.
+ */
 export const createRun = command({
   act: phrase('plan a run'),
   roles: RUNNERS,
@@ -74,6 +78,14 @@ function secondRunDoubt(ctx: Context, vehicleId: string): string | null {
   });
 }
 
+/**
+ * Starts, finishes or skips a run, or undoes the skip of one that never started. Whoever starts it becomes its driver.
+ * @param from The status that the sender saw.
+ * @param vehicleId On starting, another vehicle than the route's.
+ * @param km The odometer. It becomes a reading, with `readAt`, `confirmJump`, `lat` and `lng` as in
+ *   `odometerReading create`.
+ * @param reason Why it is skipped.
+ */
 export const changeRunStatus = command({
   act: phrase('start, finish or skip a run'),
   roles: RUNNERS,
@@ -82,7 +94,6 @@ export const changeRunStatus = command({
     to: field.choice('New status', RUN_STATUSES).required(),
     vehicleId: field.id('Vehicle').nullable(),
     km: odometerField.nullable(),
-    /** When the odometer was read, for a step that is entered afterwards. */
     readAt: field.dateOrInstant('Date read').nullable(),
     confirmJump: field.flag('Confirmation'),
     lat: field.decimal('Latitude', -90, 90).nullable(),

@@ -39,6 +39,10 @@ function claimPlate(ctx: Context, vehicleId: string, plate: string): { plate: st
 const yearDoubt = ({ today }: Context, year?: number | null): string | null =>
   year && year > Number(today.slice(0, 4)) + 1 ? t('The year {year} is still to come.', { year }) : null;
 
+/**
+ * Adds a vehicle. Plates are unique without case, spaces, dots or dashes.
+ * @param odometerKm Stored as its first reading.
+ */
 export const createVehicle = command({
   act: phrase('register a vehicle'),
   roles: MANAGERS,
@@ -70,6 +74,10 @@ export const createVehicle = command({
   doubt: (ctx, _id, { year }) => yearDoubt(ctx, year),
 });
 
+/**
+ * Changes a vehicle's details, but never its odometer. A new unit takes its plans and open orders along, and takes it
+ * off its routes.
+ */
 export const updateVehicle = command({
   act: phrase('edit a vehicle'),
   roles: MANAGERS,
@@ -92,6 +100,7 @@ export const updateVehicle = command({
   doubt: (ctx, _id, { year }) => yearDoubt(ctx, year),
 });
 
+/** Deletes a vehicle, unless it has been driven or worked on, or a plan or route uses it. */
 export const deleteVehicle = command({
   act: phrase('delete a vehicle'),
   roles: MANAGERS,

@@ -1,10 +1,10 @@
-import type { Cell } from '../../documents/table';
+import type { Cell, Table } from '../../documents/table';
 import type { DeviceView } from '../../sync/device/device-view';
 import type { Compliance } from '../compliance/compliance';
 import { REPORTS, type ReportKind } from '../reports/catalogue';
 import { placesOfOrder } from '../reports/order-spells';
 import { includesDate, type Period } from '../reports/period';
-import type { Report, ReportTable } from '../reports/report';
+import type { Report } from '../reports/report';
 import { totalsOf, type CountTotals } from '../stocktakes/findings';
 import type { Finding } from '../stocktakes/model';
 import type { RowsWanted } from './questions';
@@ -14,7 +14,7 @@ const FIRST_ROWS = 1010;
 
 /** A report as plain data. */
 export interface SentReport extends Omit<Report, 'tables'> {
-  tables: (Omit<ReportTable, 'rows'> & { rows: (readonly Cell[])[] })[];
+  tables: (Omit<Table, 'title' | 'rows'> & { title: string; rows: (readonly Cell[])[] })[];
 }
 
 export const reportToSend = (report: Report, wanted: RowsWanted): SentReport => ({

@@ -8,6 +8,7 @@ import type { Undoable } from './traces';
 /** An import that changed something. Only the server keeps these. */
 export interface PastImport {
   number: number;
+  /** The last part of the route that it was sent to. */
   kind: string;
   fileName: string;
   userId: string;
@@ -31,7 +32,9 @@ export interface PastImports {
 export interface UndoReport {
   import: PastImport;
   committed: boolean;
+  /** By entity. A unit or custodian that a remaining asset's history names is archived or retired instead. */
   removed: Partial<Record<Undoable, number>>;
+  /** By entity, the records whose changes go back. */
   restored: Partial<Record<Undoable, number>>;
   /** How many records stay, wholly or in part, and the first few of them. */
   staying: number;

@@ -12,6 +12,11 @@ const hours = field.decimal('Reading', 0, HIGHEST_READING).required();
 const km = field.whole('Reading', 0, HIGHEST_READING).required();
 
 export const meterCommands = {
+  /**
+   * Logs an hour meter's reading, which must lie between those before and after it. It can bring a service due.
+   * @param readAt When it was read, if not at the op's `createdAt`.
+   * @param confirmJump Needed for a jump of more hours than have passed since the last reading, plus 744.
+   */
   'meterReading create': command({
     act: phrase('add an hour reading'),
     roles: EVERYONE_BUT_VIEWERS,
@@ -26,6 +31,11 @@ export const meterCommands = {
     },
   }),
 
+  /**
+   * Logs an odometer's reading, which must lie between those before and after it. It can bring a service due.
+   * @param readAt When it was read, if not at the op's `createdAt`.
+   * @param confirmJump Needed for a jump of over 2,000 km.
+   */
   'odometerReading create': command({
     act: phrase('add an odometer reading'),
     roles: EVERYONE_BUT_VIEWERS,
@@ -43,6 +53,10 @@ export const meterCommands = {
     },
   }),
 
+  /**
+   * Corrects a reading, which keeps its date and must lie between its neighbours. Histories, plans and compliance
+   * become what the right figure would have given.
+   */
   'meterReading correct': command({
     act: phrase('correct an hour reading'),
     roles: MANAGERS,
@@ -53,6 +67,7 @@ export const meterCommands = {
     },
   }),
 
+  /** Corrects a reading as `meterReading correct` does, and the run that it belongs to. */
   'odometerReading correct': command({
     act: phrase('correct an odometer reading'),
     roles: MANAGERS,
@@ -63,6 +78,10 @@ export const meterCommands = {
     },
   }),
 
+  /**
+   * Removes a reading, which `/sync` then lists in `removed`. Plans and compliance go by the reading before it. Voiding
+   * a new meter's first reading undoes the replacement.
+   */
   'meterReading void': command({
     act: phrase('void an hour reading'),
     roles: MANAGERS,
@@ -71,6 +90,7 @@ export const meterCommands = {
       voidOrUndo(ctx, { targetType: 'equipment', targetId: ctx.need('meterReading', id).equipmentId }, id),
   }),
 
+  /** Removes a reading as `meterReading void` does. */
   'odometerReading void': command({
     act: phrase('void an odometer reading'),
     roles: MANAGERS,
@@ -80,8 +100,10 @@ export const meterCommands = {
   }),
 
   /**
-   * Fits a new hour meter: `finalHours` is the old one's last figure, and `hours` the new one's first. Later readings
-   * are typed as the new one shows them, and plans count on. Voiding its first reading undoes this.
+   * Fits a new hour meter. Later readings are as the new one shows them, and plans count on. Voiding its first reading
+   * undoes this.
+   * @param finalHours The old meter's last figure.
+   * @param hours The new meter's first.
    */
   'equipment replaceMeter': command({
     act: phrase('replace an hour meter'),
@@ -95,7 +117,11 @@ export const meterCommands = {
     doubt: (ctx, targetId, { finalHours }) => replacementDoubt(ctx, { targetType: 'equipment', targetId }, finalHours),
   }),
 
-  /** Fits a new odometer, as `equipment replaceMeter` does an hour meter. */
+  /**
+   * Fits a new odometer, as `equipment replaceMeter` does an hour meter.
+   * @param finalKm The old odometer's last figure.
+   * @param km The new odometer's first.
+   */
   'vehicle replaceMeter': command({
     act: phrase('replace an odometer'),
     roles: MAINTAINERS,

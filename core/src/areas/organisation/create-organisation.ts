@@ -91,6 +91,10 @@ function currencyChangeDoubt(ctx: Context, currency: string | undefined): string
   return doubts.filter(Boolean).join(' ') || null;
 }
 
+/**
+ * Changes the organisation's settings. After a change of zone, orders keep their due day. A change of currency converts
+ * no amounts.
+ */
 export const updateOrganisation = command({
   act: phrase("change the organisation's details"),
   roles: ADMINS,

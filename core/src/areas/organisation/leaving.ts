@@ -33,6 +33,10 @@ function leave(ctx: Context): void {
   closeOrKeepAnAdmin(ctx);
 }
 
+/**
+ * Ends the sender's own membership. The only member's leaving closes the organisation, and is refused while invitations
+ * are open.
+ */
 export const leaveOrganisation = command({
   act: phrase('leave the organisation'),
   roles: ROLES,
@@ -43,6 +47,10 @@ export const leaveOrganisation = command({
   },
 });
 
+/**
+ * Lets the only member close the organisation, which withdraws its invitations. Its records are kept, and
+ * `POST /auth/join` reopens it.
+ */
 export const closeOrganisation = command({
   act: phrase('close the organisation'),
   roles: ADMINS,

@@ -33,11 +33,12 @@ export interface Unit extends Stamped {
 
 /** A member, or an invitation for as long as `joinedAt` is null. */
 export interface User extends Stamped {
+  /** Hidden from colleagues who are not administrators. */
   email: string | null;
   displayName: string;
   /** Null while they follow their device. */
   language: string | null;
-  /** Read it through `weeklyHoursOf`. */
+  /** The hours that they have for maintenance in a week. Null is 40. */
   weeklyHours: number | null;
   /** Whether they get the morning summary by mail, while they are a manager or an administrator. */
   wantsSummary: boolean;

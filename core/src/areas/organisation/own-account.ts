@@ -14,6 +14,7 @@ const needSelf = (ctx: Context, id: string): User =>
     ? ctx.need('user', id)
     : reject('user.notOwnAccount', 'You can only do this for your own account');
 
+/** Changes the sender's own name. */
 export const renameSelf = command({
   act: phrase('change your name'),
   roles: ROLES,
@@ -24,6 +25,7 @@ export const renameSelf = command({
   },
 });
 
+/** Sets the sender's own language. Null follows their device. */
 export const chooseLanguage = command({
   act: phrase('choose your language'),
   roles: ROLES,
@@ -45,6 +47,7 @@ export const chooseSummary = command({
   },
 });
 
+/** Asks the administrators to delete the sender's own account, which `POST /users/{id}/erase` does. */
 export const requestDeletion = command({
   act: phrase('ask for your account to be deleted'),
   roles: ROLES,
@@ -54,6 +57,7 @@ export const requestDeletion = command({
   },
 });
 
+/** Takes back the sender's own request for deletion. */
 export const keepAccount = command({
   act: phrase('take back a request for deletion'),
   roles: ROLES,

@@ -3,6 +3,7 @@ import { phrase } from '../../language/message';
 import { ADMINS, ROLES } from '../../records/roles';
 import * as field from '../../values/fields';
 
+/** Sends a message to the organisation's administrators. */
 export const askForSupport = command({
   act: phrase('ask for support'),
   roles: ROLES,
@@ -12,6 +13,7 @@ export const askForSupport = command({
   },
 });
 
+/** Marks a support message as handled. */
 export const closeSupportMessage = command({
   act: phrase('mark a support message as handled'),
   roles: ADMINS,

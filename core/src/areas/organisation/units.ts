@@ -19,6 +19,7 @@ function freeName(ctx: Context, id: string, name: string): string {
   return rival ? reject('unit.nameTaken', 'There is already a unit called {name}', { name: rival.name }) : name.trim();
 }
 
+/** Adds a unit: a building or department that holds assets. */
 export const createUnit = command({
   act: phrase('add a unit'),
   roles: ADMINS,
@@ -28,6 +29,7 @@ export const createUnit = command({
   },
 });
 
+/** Changes a unit's name or address. */
 export const updateUnit = command({
   act: phrase('edit a unit'),
   roles: ADMINS,
@@ -66,6 +68,10 @@ export function unitHoldings(db: Reader, id: string): Message | null {
     : null;
 }
 
+/**
+ * Archives a unit that holds no assets, equipment, vehicles, routes or unfinished orders, awaits no transfer and has
+ * nothing out on loan. Disposed assets don't count.
+ */
 export const archiveUnit = command({
   act: phrase('archive a unit'),
   roles: ADMINS,
@@ -87,6 +93,7 @@ export const archiveUnit = command({
   },
 });
 
+/** Brings an archived unit back into use. */
 export const restoreUnit = command({
   act: phrase('restore a unit'),
   roles: ADMINS,

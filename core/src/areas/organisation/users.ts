@@ -51,6 +51,10 @@ export function keepAnAdmin(ctx: Context): void {
   if (!hasAdmin) reject('user.lastAdmin', 'An organisation must keep one active administrator');
 }
 
+/**
+ * Invites a person. The invitation is a `user` whose `joinedAt` is null, and it expires after 30 days.
+ * @param unitIds The units that a technician or driver works in. The other roles see all units.
+ */
 export const inviteUser = command({
   act: phrase('invite someone'),
   roles: ADMINS,
@@ -82,6 +86,10 @@ export const inviteUser = command({
   },
 });
 
+/**
+ * Changes a person's role, units, name or access. An organisation always keeps one active administrator.
+ * @param active False takes them off their unfinished orders, and ends their sessions, links and calendar feed.
+ */
 export const updateUser = command({
   act: phrase('change a user'),
   roles: ADMINS,
@@ -112,6 +120,7 @@ function checkInvitation(ctx: Context, id: string): void {
     reject('user.hasJoined', 'This person has joined. Deactivate them to end their access.');
 }
 
+/** Gives an invitation 30 more days. */
 export const renewInvitation = command({
   act: phrase('renew an invitation'),
   roles: ADMINS,
@@ -127,6 +136,7 @@ export function dropInvitation(ctx: Context, id: string): void {
   ctx.remove('user', id);
 }
 
+/** Withdraws an invitation. For a member, set `active` to false instead. */
 export const withdrawInvitation = command({
   act: phrase('withdraw an invitation'),
   roles: ADMINS,

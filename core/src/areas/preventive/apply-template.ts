@@ -26,8 +26,10 @@ export const canTakeTemplate = (db: Reader, templateId: string, machine: Machine
   !isMachineDisposed(db, machine) && !plansOn(db, machine.id).some((plan) => plan.templateId === templateId);
 
 /**
- * Gives each machine a plan from the template. With `spreadDays`, first dates are shared out over the working days
- * from `firstDueAt`. With `adopt`, a machine's own plan of the same interval takes the template's steps instead.
+ * Gives each machine a plan from the template. With `spreadDays`, first dates are shared out over the working days from
+ * `firstDueAt`. With `adopt`, a machine's own plan of the same interval takes the template's steps instead. A machine
+ * gets one plan from a template, however often it is applied.
+ * @param targetType By default, `equipment`.
  */
 export const applyTemplate = command({
   act: phrase('apply a template'),

@@ -132,6 +132,13 @@ export function editPlan(ctx: Context, before: PreventivePlan, typed: TypedPlan,
   foldCoveredOrders(ctx, plan.targetId);
 }
 
+/**
+ * Gives a machine or vehicle a plan, whose orders then open by themselves. It needs a title and at least one interval;
+ * with a period and a meter, the first to arrive counts.
+ * @param nextDueAt The first due date. Without it, one interval after `lastDoneAt`, or else from today.
+ * @param nextDueKm The first due reading. Without it, one interval after `lastDoneKm`, or else from the odometer.
+ * @param nextDueHours The same for an hour meter.
+ */
 export const createPlan = command({
   act: phrase('create a plan'),
   roles: MANAGERS,
@@ -150,6 +157,12 @@ export const createPlan = command({
   },
 });
 
+/**
+ * Changes a plan, but not its target. An order that nobody has begun follows, and is withdrawn if it is no longer due.
+ * Due dates that have gone by stay in compliance as missed.
+ * @param dateWasWrong Says that the old date or reading was mistyped, which drops the current service's missed dates.
+ * @param active False stops the plan.
+ */
 export const updatePlan = command({
   act: phrase('edit a plan'),
   roles: MANAGERS,
@@ -157,6 +170,7 @@ export const updatePlan = command({
   run: (ctx, id, { dateWasWrong, ...typed }) => editPlan(ctx, ctx.need('preventivePlan', id), typed, dateWasWrong),
 });
 
+/** Deletes a plan, unless its order is under way. Its past services and missed dates stay. */
 export const deletePlan = command({
   act: phrase('delete a plan'),
   roles: MANAGERS,

@@ -33,11 +33,13 @@ export interface Routine {
   intervalHours: number | null;
   /** Only with an interval in months. */
   monthlyOn: MonthlyOn | null;
-  /** Only with an interval in whole weeks. Sunday is 0. */
+  /** Only with an interval in whole weeks, counted from the first due date's week. Sunday is 0. */
   weekdays: number[];
   /** A date on a day off moves to the next working day. */
   workingDaysOnly: boolean;
+  /** `floating`, the default, counts from the last service. `fixed` keeps to its dates, and misses those passed over. */
   schedule: Schedule;
+  /** How many days before its date the order opens. By default, 7. */
   leadDays: number;
   /** The months, 1 to 12, in which work may fall due. Empty means all year. */
   seasonMonths: number[];
@@ -61,7 +63,9 @@ export interface PlanPosition {
   anchorDate: CalendarDate | null;
   /** The next date before pauses, the season and working days have had their say. */
   scheduledFor: CalendarDate | null;
+  /** The next date after pauses, the season and working days have had their say. */
   nextDueAt: CalendarDate | null;
+  /** Like the plan's other readings, as the machine's present meter counts. */
   nextDueKm: number | null;
   nextDueHours: number | null;
   /** Stands in for the due date and the meter until the current occurrence is settled. */
@@ -105,7 +109,7 @@ export interface PlanTemplate extends Stamped, Routine {
 
 export type OccurrenceOutcome = 'open' | 'done' | 'covered' | 'skipped' | 'missed' | 'withdrawn';
 
-/** One line of the ledger: a time that a plan came due, and what became of it. */
+/** One line of the ledger: a time that a plan came due, and what became of it. It has its order's id. */
 export interface PlanOccurrence extends Stamped, ReasonCode {
   planId: string;
   targetType: PlanTarget;

@@ -84,7 +84,12 @@ export function recordWork(
   return record;
 }
 
-/** For work that was done without an order, such as from a paper sheet. */
+/**
+ * Records a service that was done without an order, such as from a paper sheet. It makes a `maintenanceRecord`, moves
+ * the plan on and withdraws an order that nobody has begun. Work that is no newer than the last service only adds to
+ * the history.
+ * @param reading The meter at the time, in the machine's km or hours.
+ */
 export const recordPlanWork = command({
   act: phrase('record work on a plan'),
   roles: MAINTAINERS,
@@ -98,6 +103,7 @@ export const recordPlanWork = command({
   doubt: (ctx, _id, { doneAt }) => oldDateDoubt(ctx, doneAt, MOST_DAYS_BACK),
 });
 
+/** Voids the latest record that moved the plan on, and puts the plan back. */
 export const unrecordPlanWork = command({
   act: phrase('void work recorded on a plan'),
   roles: MANAGERS,

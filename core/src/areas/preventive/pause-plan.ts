@@ -21,6 +21,11 @@ function setPauses(ctx: Context, plan: PreventivePlan, pauses: PlanPause[], chan
   reviewMachine(ctx, plan.targetId, { planId: plan.id, change });
 }
 
+/**
+ * Lets no work fall due for a time, which doesn't count against compliance.
+ * @param from Its first day: today by default, and never in the past.
+ * @param resumesOn The first day after it.
+ */
 export const pausePlan = command({
   act: phrase('pause a plan'),
   roles: MANAGERS,
@@ -45,6 +50,10 @@ export const pausePlan = command({
   },
 });
 
+/**
+ * Ends a plan's pause.
+ * @param from Names a pause by its first day. Without it, the current one ends.
+ */
 export const resumePlan = command({
   act: phrase('resume a plan'),
   roles: MANAGERS,

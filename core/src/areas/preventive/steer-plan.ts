@@ -25,6 +25,13 @@ function needPlanAt(ctx: Context, id: string, occurrence: number | undefined): P
   return plan;
 }
 
+/**
+ * Opens the order of a plan's current occurrence, also before it is due. It succeeds if the order exists, and revives a
+ * withdrawn one. If the op was made before the plan was stopped or deleted, or before the sender lost sight of its
+ * machine, their work still gets an order: a cancelled one, or one in the new unit.
+ * @param occurrence The plan's `occurrence`.
+ * @param starting Someone is starting the work. They then get an order for up to 30 days after such a change too.
+ */
 export const openPlan = command({
   act: phrase("open a plan's order"),
   roles: MAINTAINERS,
@@ -61,6 +68,10 @@ export const catchUpPlan = command({
   },
 });
 
+/**
+ * Leaves out a plan's next service, which counts against compliance and can't be undone.
+ * @param occurrence The plan's `occurrence`. If the plan has moved past it, the answer is `conflict`.
+ */
 export const skipPlan = command({
   act: phrase('skip a service'),
   roles: MANAGERS,
@@ -70,6 +81,10 @@ export const skipPlan = command({
   },
 });
 
+/**
+ * Moves a plan's next service to the date `to`, once for each service. Compliance keeps the original date.
+ * @param occurrence The plan's `occurrence`. If the plan has moved past it, the answer is `conflict`.
+ */
 export const postponePlan = command({
   act: phrase('postpone a service'),
   roles: MANAGERS,

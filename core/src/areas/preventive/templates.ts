@@ -41,6 +41,7 @@ export function nestLikeTemplates(ctx: Context, plan: PreventivePlan): void {
   }
 }
 
+/** Adds a routine that can be applied to many machines. It needs a title and at least one interval. */
 export const createTemplate = command({
   act: phrase('create a template'),
   roles: MANAGERS,
@@ -82,6 +83,10 @@ function passOnToPlans(ctx: Context, before: PlanTemplate, template: PlanTemplat
   }
 }
 
+/**
+ * Changes a template.
+ * @param updatePlans Its plans take the fields that change, and keep the rest.
+ */
 export const updateTemplate = command({
   act: phrase('edit a template'),
   roles: MANAGERS,
@@ -97,6 +102,7 @@ export const updateTemplate = command({
   },
 });
 
+/** Deletes a template that no plan uses. */
 export const deleteTemplate = command({
   act: phrase('delete a template'),
   roles: MANAGERS,

@@ -57,9 +57,10 @@ export interface ImportPlan {
   closingIntents?(stored: readonly RowPlan[]): Intent[][];
 }
 
-/** How many values a file and people differ on, how many of them it overwrites, and the first few. */
+/** Values that a person has changed, which stay: `conflicts` where the file has changed too, and else `outdated`. */
 export interface Differences {
   count: number;
+  /** How many of them the option `overwrite` gave to the file. */
   overwritten: number;
   listed: (Omit<Difference, 'list'> & Pick<RowPlan, 'row' | 'label'>)[];
 }
@@ -69,10 +70,14 @@ export interface ImportReport
   committed: boolean;
   /** What it is undone by, once it has changed something. */
   number?: number;
+  /** Rows with an unknown tag that may be a known asset. The option `sameAssets` answers for them. */
   lookalikes?: Lookalike[];
   tasks?: ImportedTask[];
+  /** The names of unknown units. */
   newUnits: string[];
+  /** The rows that are left out. */
   problems: RowProblem[];
+  /** The options that must be given before anything is written. */
   questions: SheetQuestion[];
   notes: string[];
   ownFields: OwnColumn[];

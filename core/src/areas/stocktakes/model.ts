@@ -48,7 +48,7 @@ export interface Listing {
 export interface Finding extends Listing {
   id: string;
   outcome: CountOutcome;
-  /** These four are null for an asset that nobody scanned. */
+  /** Like the rest of the scan, it is null for an asset that nobody scanned. */
   code: string | null;
   seenAt: Instant | null;
   seenBy: string | null;

@@ -21,6 +21,10 @@ function carryCostToRecord(ctx: Context, orderId: string): void {
   }
 }
 
+/**
+ * Adds a cost to an order, for its assignee or a manager. After finishing, it also updates the maintenance record's
+ * cost.
+ */
 export const createCostLine = command({
   act: phrase('add a cost line'),
   roles: MAINTAINERS,
@@ -41,6 +45,7 @@ export const createCostLine = command({
   },
 });
 
+/** Removes a cost line. A technician can remove their own until the order is done. */
 export const deleteCostLine = command({
   act: phrase('remove a cost line'),
   roles: MAINTAINERS,

@@ -66,6 +66,11 @@ function dueInstant(ctx: Context, typed: string | null | undefined): Instant | n
   return isCalendarDate(typed) ? endOfDay(typed, ctx.organisation.timeZone) : toInstant(typed);
 }
 
+/**
+ * Opens an order, which the server numbers. It needs a unit or a target, whose unit it then takes. `assigneeId`,
+ * `contractId` and a preventive `type` are for managers. A driver can open orders only on vehicles.
+ * @param dueAt A date means the end of that day, in the organisation's time zone.
+ */
 export const createOrder = command({
   act: phrase('open a work order'),
   roles: EVERYONE_BUT_VIEWERS,
@@ -103,6 +108,9 @@ export const mayEditOrder = (actor: Actor, order: WorkOrder): boolean =>
   actor.role === 'technician' ||
   (actor.role === 'driver' && isVehicleDefect(order) && order.createdBy === actor.id);
 
+/**
+ * Changes an order's details. A plan's order keeps its target and due date. A driver can edit only their own defects.
+ */
 export const updateOrder = command({
   act: phrase('edit a work order'),
   roles: EVERYONE_BUT_VIEWERS,
@@ -145,6 +153,10 @@ export const updateOrder = command({
   },
 });
 
+/**
+ * Deletes an order, unless it belongs to a plan, has a maintenance record, or is named by a budget or an expense. Its
+ * number is not used again.
+ */
 export const deleteOrder = command({
   act: phrase('delete a work order'),
   roles: MANAGERS,

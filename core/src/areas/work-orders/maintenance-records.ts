@@ -123,6 +123,7 @@ export function addRecord(ctx: Context, id: string, work: InferType<typeof typed
   });
 }
 
+/** Adds work that had no order to a history. It moves no plan on; `preventivePlan record` does. */
 export const createMaintenanceRecord = command({
   act: phrase('record maintenance'),
   roles: MAINTAINERS,
@@ -131,6 +132,10 @@ export const createMaintenanceRecord = command({
   doubt: (ctx, _id, { doneAt }) => oldDateDoubt(ctx, doneAt, MOST_DAYS_OF_HISTORY),
 });
 
+/**
+ * Deletes a record that belongs to no finished order and no plan. For those, reopen the order or send
+ * `preventivePlan unrecord`.
+ */
 export const deleteMaintenanceRecord = command({
   act: phrase('delete a maintenance record'),
   roles: MANAGERS,

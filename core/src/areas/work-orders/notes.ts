@@ -22,6 +22,7 @@ export function needOrderForNote(ctx: Context, orderId: string): WorkOrder {
   return order;
 }
 
+/** Adds a comment to an order. */
 export const createComment = command({
   act: phrase('comment'),
   roles: EVERYONE_BUT_VIEWERS,
@@ -35,6 +36,7 @@ export const createComment = command({
   },
 });
 
+/** Clears the managers' notice that someone's work reached an order late. */
 export const dismissNotice = command({
   act: phrase('dismiss a notice'),
   roles: MANAGERS,

@@ -72,6 +72,17 @@ function needMove(ctx: Context, order: WorkOrder, from: OrderStatus, to: OrderSt
   return move;
 }
 
+/**
+ * Takes an order from `open` to `assigned`, on to `in_progress`, to `waiting` and back, and from either to `done`.
+ * Managers assign it, cancel it before it is done, and reopen it to `in_progress`. A technician works on their own
+ * orders, and can take an open preventive one. Finishing needs a comment or a photo, and an answer to each required
+ * step. It adds a `maintenanceRecord` to the order's target, and moves its plan on.
+ * @param from The status that the sender saw. If the order has another, the answer is `conflict`.
+ * @param assigneeId On assigning; by default, the sender.
+ * @param reason Needed for `waiting`, and to cancel a preventive order.
+ * @param doneAt When the work was done, if not at the op's `createdAt`.
+ * @param reading The meter at finishing, which joins its log. Without it, the meter is taken as it stands.
+ */
 export const changeOrderStatus = command({
   act: phrase("change an order's status"),
   roles: MAINTAINERS,
@@ -111,6 +122,10 @@ export const changeOrderStatus = command({
     to === 'done' ? finishingDoubt(ctx, needHeldOrder(ctx, id).order, { doneAt }) : null,
 });
 
+/**
+ * Hands an unfinished order to an active technician of its unit, or to a manager. An open order becomes `assigned`, and
+ * any other keeps its status. A technician can only take a preventive order that nobody has.
+ */
 export const reassignOrder = command({
   act: phrase('hand over a work order'),
   roles: MAINTAINERS,
