@@ -62,7 +62,8 @@ export async function buildApp(
   await app.register(async (api) => {
     await api.register(compress, {
       encodings: ['gzip'],
-      zlibOptions: { level: 1 },
+      // With room for a whole page, its packing goes on while this thread reads the next.
+      zlibOptions: { level: 1, chunkSize: 512 * 1024 },
       threshold: 4096,
       globalDecompression: false,
     });
