@@ -16,7 +16,7 @@ import { scoreTone } from './compliance-look';
 export function ProofBody({ query }: { query: ProofQuery }) {
   const nav = useNav();
   const db = useRecords();
-  const { tablet } = useWidthClass();
+  const { tablet, desktop } = useWidthClass();
   const { exportPdf } = useDocuments();
   const proof = useProof(query);
   const { result: totals, gap, fetching } = proof;
@@ -54,7 +54,7 @@ export function ProofBody({ query }: { query: ProofQuery }) {
     );
   }
   const name = reportFileName(db, 'proof', { ...query, unitId: query.unit });
-  const compact = !tablet;
+  const compact = !desktop;
   const percent = wholePercent(score);
   return (
     <>

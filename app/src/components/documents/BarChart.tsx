@@ -28,8 +28,8 @@ export function BarChart({ bars, max = Math.max(...bars.map(({ value }) => value
           <Text variant="small" numberOfLines={1} style={{ flex: 3 }}>
             {label}
           </Text>
-          {tablet && <View style={{ flex: 8 }}>{bar}</View>}
-          <Text variant="label" style={tablet && { flex: 2, textAlign: 'right' }}>
+          {tablet && <View style={{ flex: 7 }}>{bar}</View>}
+          <Text variant="label" style={tablet && { flex: 2.5, textAlign: 'right' }}>
             {text}
           </Text>
         </Row>

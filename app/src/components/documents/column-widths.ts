@@ -6,6 +6,8 @@ const LETTER_WIDTH = 7.75;
 /** A title is bold, and so wider. */
 const BOLD_WIDTH = 1.15;
 const WRAP_AT = 10;
+/** Long text gets a wider column, so that it takes about this many lines. */
+const FEW_LINES = 3;
 const LONGEST_WORD = 20;
 const LONGEST_LINE = 40;
 /** Keeps columns of short figures about evenly spaced. */
@@ -30,7 +32,10 @@ export function columnWidths(
     // One letter is spare, as a short word may be all wide letters.
     const titleWord = longest(wordsOf([column.title])) * BOLD_WIDTH;
     const word = Math.min(Math.max(titleWord, unbroken ? 0 : longest(wordsOf(texts))) + 1, LONGEST_WORD);
-    const least = Math.max(word, unbroken ? whole : Math.min(whole, WRAP_AT));
+    // A figure has a spare letter too, for its total in bold.
+    const oneLine = isNumeric(column) ? whole + 1 : whole;
+    const wrapped = Math.max(Math.min(whole, WRAP_AT), Math.min(whole / FEW_LINES, LONGEST_WORD));
+    const least = Math.max(word, unbroken ? oneLine : wrapped);
     const wanted = Math.min(Math.max(whole, column.title.length), LONGEST_LINE);
     return {
       width: Math.ceil(least * LETTER_WIDTH * textScale) + 2 * space.sm,

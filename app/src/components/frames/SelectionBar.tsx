@@ -21,15 +21,15 @@ interface SelectionBarProps {
 export function SelectionBar({ selection, items, actions, inOneLine }: SelectionBarProps) {
   const ids = [...(selection.ids ?? [])];
   const hidden = ids.length - items.filter(({ id }) => selection.ids?.has(id)).length;
-  const { tablet } = useWidthClass();
+  const { tablet, cramped } = useWidthClass();
   const offered = ids.length > 0 ? present(actions(ids)) : [];
   const buttons =
     tablet || offered.length <= MOST_WITH_ICONS ? offered : offered.map((each) => ({ ...each, icon: undefined }));
   return (
     <Footer width={widths.page}>
       <Stack gap="xs">
-        <Row wrap gap="xs">
-          <Text variant="strong" aria-live="polite" style={!inOneLine && { flexGrow: 1 }}>
+        <Row wrap={inOneLine || cramped} gap="xs">
+          <Text variant="strong" aria-live="polite" style={!inOneLine && { flexGrow: 1, flexShrink: 1 }}>
             {hidden > 0
               ? t('{count, number} selected, {hidden, number} not shown', { count: ids.length, hidden })
               : t('{count, number} selected', { count: ids.length })}

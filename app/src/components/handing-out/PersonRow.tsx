@@ -43,6 +43,7 @@ function Cell({ name, cell, roomy, onPress }: CellProps) {
     >
       <Text variant={roomy ? 'label' : 'caption'} tone={tone}>
         {hoursText(cell)}
+        {over && ' '}
         {over && <Icon name="warning" size={14} tone={tone} />}
       </Text>
       <Text variant="small" tone="secondary" style={styles.grows}>

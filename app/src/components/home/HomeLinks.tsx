@@ -82,7 +82,7 @@ const useStyles = themedStyles(({ card, raisedShadow }) => ({
     alignContent: 'center',
     justifyContent: 'flex-end',
   },
-  besideAction: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  besideAction: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   action: { marginHorizontal: space.md, marginVertical: space.sm },
   words: { flex: 1, minWidth: 0 },

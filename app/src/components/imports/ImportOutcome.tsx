@@ -35,7 +35,7 @@ export function ImportOutcome({ kind, report }: { kind: ImportKind; report: Impo
     <>
       <Grid columns={tablet ? 4 : 2}>
         {OUTCOMES.map(({ outcome, label, ...look }) => (
-          <CountCard key={outcome} count={report[outcome]} label={t(label)} {...look} />
+          <CountCard key={outcome} compact count={report[outcome]} label={t(label)} {...look} />
         ))}
       </Grid>
       {notes.map((note) => (

@@ -37,10 +37,10 @@ export const HitRow = memo(function HitRow({ kind, id, title, detail, elementId,
     >
       {!cramped && <IconCircle {...KIND_LOOKS[kind]} size={32} />}
       <Stack grow style={styles.words}>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="small" tone="secondary" numberOfLines={1}>
+        <Text variant="small" tone="secondary" numberOfLines={2}>
           {dotted(!title.startsWith(`${kindName} `) && kindName, detail)}
         </Text>
       </Stack>

@@ -23,7 +23,7 @@ export function LineRow({ label, detail, problem, trailing, onPress }: LineRowPr
   const row = (
     <Row wrap={cramped} style={styles.row}>
       <View style={cramped ? styles.wholeLine : styles.words}>
-        <Text numberOfLines={2}>{label}</Text>
+        <Text numberOfLines={3}>{label}</Text>
         {!!(problem ?? detail) && (
           <Text variant="small" tone={problem ? 'red' : 'secondary'}>
             {problem ?? detail}

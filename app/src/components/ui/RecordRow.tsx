@@ -47,7 +47,7 @@ export function RecordRow({
   const styles = useStyles();
   const asTable = useContext(TableRows);
   const { cramped } = useWidthClass();
-  const lines = asTable ? 1 : 2;
+  const lines = asTable ? 1 : 3;
   const marks = (
     <Row wrap gap="xs" style={asTable && styles.badgeColumn}>
       {pending && <PendingBadge />}

@@ -119,6 +119,7 @@ function Found({ custodian }: { custodian: Custodian }) {
             action={holds && { label: t('Show in the register'), onPress: () => nav.push('Assets', { custodian: id }) }}
           >
             {!seesEveryUnit(db.actor.role) && <Text tone="secondary">{t('Only those in your units are shown.')}</Text>}
+            {!holds && !!retiredAt && <Text tone="secondary">{t('They no longer answer for any asset.')}</Text>}
             {!holds && !retiredAt && may('handover create') && (
               <Text tone="secondary">
                 {t('To give them some, select assets in the register and choose Hand over.')}
