@@ -42,6 +42,7 @@ function Bar({ tone, icon, words, onPress, testID }: BarProps) {
       style={{
         minHeight: TARGET,
         paddingHorizontal: space.gutter,
+        paddingVertical: space.xs,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
