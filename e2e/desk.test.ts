@@ -66,6 +66,10 @@ test("the rail marks the area, works by keyboard and guards a form, and a manage
   await manager.tap('Back');
   for (const text of ['1 order to assign', '3 preventive jobs', '0% (0 of 3)', '2 jobs overdue now'])
     await manager.sees(text);
+  await manager.tap(rail.getByRole('link', { name: 'Plans' }));
+  await manager.page.waitForURL(/plans$/);
+  await manager.page.goBack();
+  await expect.poll(marked).toBe('Home');
   await manager.tap(/^Unit A/);
   await manager.sees('2 jobs came due');
   expect(await marked()).toBe('Compliance');

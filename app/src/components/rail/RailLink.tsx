@@ -50,10 +50,11 @@ export function RailLink({ label, icon, waiting, current, href, action }: RailLi
 const useStyles = themedStyles(({ glass, tones }) => ({
   link: {
     minHeight: MENU_LINE,
-    paddingHorizontal: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -1,7 +1,7 @@
 import { t } from '@fmm/core';
 import { CommonActions, type NavigationState } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHome } from '../../hooks/home/useHome';
 import { useOrganisation } from '../../hooks/useRecords';
@@ -26,12 +26,11 @@ function currentArea(areas: readonly AreaScreen[], { state, pathOf }: SideRailPr
 }
 
 /** Leaves only Home under the area, so that screens don't pile up. An area that is open already keeps its filters. */
-function goingTo(area: AreaScreen | null, { routes }: NavigationState) {
-  const kept = routes
-    .map(({ key, name, params }) => ({ key, name, params }))
-    .slice(0, routes[1]?.name === area ? 2 : 1);
-  const stack = area && kept.length === 1 ? [...kept, { name: area }] : kept;
-  return CommonActions.reset({ index: stack.length - 1, routes: stack });
+function goingTo(area: AreaScreen | null, state: NavigationState) {
+  const kept = state.routes.slice(0, state.routes[1]?.name === area ? 2 : 1);
+  const routes = area && kept.length === 1 ? [...kept, { name: area }] : kept;
+  // Without the rest of its state it would count as a new stack, and the browser's history would gain no step.
+  return CommonActions.reset({ ...state, index: routes.length - 1, routes } as NavigationState);
 }
 
 /** Home's tiles as a column beside every screen of a wide window. */
@@ -59,7 +58,7 @@ export function SideRail(props: SideRailProps) {
           </Text>
           <RailSearch />
         </View>
-        <ScrollView contentContainerStyle={styles.areas}>
+        <ScrollView style={styles.scrolled} contentContainerStyle={styles.areas}>
           <RailLink label={t('Home')} icon="home" href="/" current={state.index === 0} action={goingTo(null, state)} />
           {groups.map((group) => (
             <View key={group.name} role="group" aria-label={group.name}>
@@ -89,6 +88,7 @@ const useStyles = themedStyles(({ smoke, glass }) => ({
   rail: { flex: 1, backgroundColor: smoke, borderRightWidth: 1, borderColor: glass },
   head: { paddingHorizontal: space.sm, paddingTop: space.lg, paddingBottom: space.sm, gap: space.sm },
   inset: { paddingHorizontal: space.md },
-  areas: { padding: space.sm, paddingTop: space.xs },
-  groupName: { paddingTop: space.md, paddingBottom: 2, opacity: 0.75, textTransform: 'uppercase', letterSpacing: 0.6 },
+  scrolled: { scrollbarWidth: 'thin', scrollbarColor: `${glass} ${smoke}` } as ViewStyle,
+  areas: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  groupName: { paddingTop: 10, paddingBottom: 2, opacity: 0.75, textTransform: 'uppercase', letterSpacing: 0.6 },
 }));

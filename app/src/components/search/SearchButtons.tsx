@@ -35,7 +35,7 @@ const useStyles = themedStyles(({ glass, smoke }) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm,
     minHeight: MENU_LINE + space.xs,
     paddingHorizontal: space.md,
     backgroundColor: smoke,
