@@ -6,6 +6,8 @@ import type { BadgeLook, Optional } from './look';
 export interface ColumnLook<Item> {
   /** Where it is not the usual for its kind. */
   width?: number;
+  /** What its long values need. Up to this, it gets spare room before the others. */
+  fullWidth?: number;
   /** It names the row, and is always shown. Without one, the first column does. */
   main?: boolean;
   /** Hidden until someone chooses it. */

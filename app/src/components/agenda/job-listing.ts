@@ -10,7 +10,7 @@ import {
   type Task,
 } from '@fmm/core';
 import type { Listing } from '../../types/listing';
-import { statusColumn, TALLY, unitColumn } from '../lists/columns';
+import { DUE_WORDS, statusColumn, TALLY, unitColumn } from '../lists/columns';
 import { roundRow } from '../rounds/round-row';
 import { orderRow } from '../work-orders/order-row';
 import { jobRow } from './job-row';
@@ -36,7 +36,7 @@ export const jobListing: Listing<BuildingJob> = ({ db, today }) => {
           round?.jobs.some((job) => job.assigneeId !== assigneeId) ? t('Several people') : assigneeName(db, assigneeId),
       },
       { id: 'due', title: t('Due date'), kind: 'date', value: ({ dueOn }) => dueOn },
-      { ...statusColumn<BuildingJob>((job) => card(job).badges ?? []), rank: ({ dueOn }) => dueOn },
+      { ...statusColumn<BuildingJob>((job) => card(job).badges ?? []), ...DUE_WORDS, rank: ({ dueOn }) => dueOn },
     ],
     card,
   };
@@ -67,7 +67,7 @@ export const taskListing =
         unitColumn(db, unitIdOf),
         { id: 'date', title: t('Date'), kind: 'date', value: ({ day }) => day },
         { id: 'minutes', title: t('Minutes'), ...TALLY, value: ({ minutes }) => minutes },
-        statusColumn((task) => look(task).badges ?? []),
+        { ...statusColumn<Task>((task) => look(task).badges ?? []), ...DUE_WORDS },
       ],
       card: (task) => ({
         ...look(task),

@@ -11,7 +11,7 @@ export const assetListing: Listing<Asset> = ({ db, today }) => {
     room: { onCard: true },
     category: {},
     value: { width: 130, stays: true },
-    status: { width: 130, stays: true, badges: (asset) => assetBadges(asset, today) },
+    status: { width: 130, fullWidth: 180, stays: true, badges: (asset) => assetBadges(asset, today) },
   };
   return {
     name: 'assets',

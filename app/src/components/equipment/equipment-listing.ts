@@ -10,7 +10,7 @@ import {
 } from '@fmm/core';
 import type { Listing } from '../../types/listing';
 import { conditionBadge } from '../assets/asset-look';
-import { statusColumn, unitColumn } from '../lists/columns';
+import { DUE_WORDS, statusColumn, unitColumn } from '../lists/columns';
 import { EQUIPMENT_ICON, equipmentBadges } from './equipment-look';
 
 /** A card has room for the next service or for the warranty, but not for both. */
@@ -44,6 +44,7 @@ const listing =
           id: 'service',
           title: t('Next service'),
           width: 180,
+          ...DUE_WORDS,
           stays: true,
           onCard: focus === 'service',
           value: service,

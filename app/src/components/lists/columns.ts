@@ -7,6 +7,8 @@ import { dotted, present } from '../../utils/lists';
 export const AMOUNT = { kind: 'money', highestFirst: true, summed: true } as const;
 export const TALLY = { kind: 'number', highestFirst: true, summed: true } as const;
 export const PAST_DAY = { kind: 'date', highestFirst: true } as const;
+/** For words with a date in them, such as "Vence em 29 de mar. de 2027". */
+export const DUE_WORDS = { fullWidth: 220 } as const;
 
 export const statusColumn = <Item>(badges: (item: Item) => Optional<BadgeLook>, width = 150): ShownColumn<Item> => ({
   id: 'status',

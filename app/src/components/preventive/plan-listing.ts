@@ -12,7 +12,7 @@ import {
   type Routine,
 } from '@fmm/core';
 import type { Listing } from '../../types/listing';
-import { statusColumn, TALLY, unitColumn } from '../lists/columns';
+import { DUE_WORDS, statusColumn, TALLY, unitColumn } from '../lists/columns';
 import { DUE_TONES, dueBadge, PLAN_ICON, TEMPLATE_ICON } from './plan-look';
 
 export const planListing: Listing<PlanStanding> = ({ db, today }) => ({
@@ -44,6 +44,7 @@ export const planListing: Listing<PlanStanding> = ({ db, today }) => ({
           ? dueBadge(due.state)
           : { label: dueText(plan, due, today), tone: DUE_TONES[due.state] },
       ]),
+      ...DUE_WORDS,
       rank: ({ due }) => dueRank(due),
     },
   ],

@@ -12,7 +12,10 @@ export const transferListing: Listing<Transfer> = ({ db, today, timeZone, dayOf 
     { id: 'reason', title: t('Reason'), value: reasonOf },
     linesColumn(),
     dateColumn(({ createdAt }) => dayOf(createdAt)),
-    statusColumn((transfer) => transferBadges(transfer, isTransferLate(transfer, today, timeZone)), 165),
+    {
+      ...statusColumn<Transfer>((transfer) => transferBadges(transfer, isTransferLate(transfer, today, timeZone)), 165),
+      fullWidth: 290,
+    },
   ],
   card: ({ status }) => ({ icon: 'paper-plane', tone: status === 'in_transit' ? 'violet' : 'blue' }),
 });

@@ -23,7 +23,7 @@ export const orderListing =
     entity: 'workOrder',
     columns: [
       { ...numberColumn<WorkOrder>(), stays: true },
-      { id: 'title', title: t('Title'), main: true, width: 236, value: titleOf },
+      { id: 'title', fullWidth: 360, title: t('Title'), main: true, width: 236, value: titleOf },
       { id: 'target', title: t('Asset or machine'), optional: true, value: (order) => orderTargetLabel(db, order) },
       unitColumn(db, ({ unitId }) => unitId),
       { id: 'place', title: t('Place'), optional: true, value: ({ location }) => location },
