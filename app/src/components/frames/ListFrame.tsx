@@ -1,4 +1,4 @@
-import { formatNumber, sumOf, t, type Paged } from '@fmm/core';
+import { formatNumber, t, type Paged } from '@fmm/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useListExport, type ExportTerms } from '../../hooks/lists/useListExport';
@@ -9,7 +9,6 @@ import { useSelection } from '../../hooks/useSelection';
 import { radius, space, themedStyles, useRailWidth, useWidthClass } from '../../theme';
 import type { Listing } from '../../types/listing';
 import type { Action, Optional } from '../../types/look';
-import { present } from '../../utils/lists';
 import { CardControls } from '../lists/CardControls';
 import { ColumnChoice } from '../lists/ColumnChoice';
 import type { ListBody, ListControls } from '../lists/list-props';
@@ -25,17 +24,13 @@ import { Icon } from '../ui/Icon';
 import { Loading } from '../ui/Loading';
 import { Row, Stack } from '../ui/Stack';
 import { Tap } from '../ui/Tap';
-import { Heading, Text } from '../ui/Text';
 import { Screen } from './Screen';
 import { SelectionBar } from './SelectionBar';
+import { TitleBar, TitleLine } from './TitleBar';
 import { ClosePane, TopBar, type Tool } from './TopBar';
 
 /** A record that is open beside the table takes half of the room, up to this. */
 const WIDEST_PANE = 760;
-
-/** About what a title and tools with their names need to stay on one line. */
-const topBarWidth = (title: string, tools: readonly Tool[]): number =>
-  150 + 18 * title.length + sumOf(tools, ({ label }) => 45 + 9 * label.length);
 
 interface ListFrameProps<Item> extends ListControls, Pick<ListBody<Item>, 'title' | 'footer' | 'onEndReached'> {
   subtitle?: string;
@@ -96,20 +91,8 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
     onEndReached: props.onEndReached,
   };
 
-  const heading = (
-    <Row wrap style={styles.heading}>
-      <Heading level={1} variant="figure" style={styles.shrinking}>
-        {title}
-      </Heading>
-      {subtitle ? (
-        <Text tone="secondary" style={styles.shrinking}>
-          {subtitle}
-        </Text>
-      ) : (
-        count > 0 && <Badge tone="blue" label={`${formatNumber(count)}${partial ? '+' : ''}`} />
-      )}
-    </Row>
-  );
+  const badge = count > 0 && <Badge tone="blue" label={`${formatNumber(count)}${partial ? '+' : ''}`} />;
+  const heading = { title, subtitle, badge };
   const tools = [...(props.tools ?? []), !!exports && exportTool];
   const select: Tool = { label: t('Select'), icon: 'checkbox-outline', onPress: () => selection.set([]) };
   const addTool: Tool | undefined = add && !selection.ids ? { icon: 'add', ...add, kind: 'primary' } : undefined;
@@ -128,7 +111,6 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
     </View>
   );
 
-  const deskTools = present([shortcut, ...tools, addTool]);
   if (asTable)
     return (
       <Screen>
@@ -136,9 +118,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
           <View style={squeezed ? [styles.besidePane, { width }] : styles.fill}>
             <Dense value>
               <View style={styles.gutters}>
-                <TopBar narrow={squeezed || topBarWidth(title, deskTools) > width} tools={deskTools}>
-                  {heading}
-                </TopBar>
+                <TitleBar {...heading} tools={[shortcut, ...tools, addTool]} width={width} narrow={squeezed} />
               </View>
               {overSelectionBar(
                 <Stack grow gap="sm" style={[styles.gutters, styles.desk]}>
@@ -173,7 +153,7 @@ export function ListFrame<Item extends { id: string }>(props: ListFrameProps<Ite
   const header = (
     <>
       <Row wrap gap="xs">
-        {heading}
+        <TitleLine {...heading} />
         {shortcut && <Button kind="quiet" {...shortcut} icon={undefined} style={styles.shrinking} />}
       </Row>
       <CardControls {...controls} rows={rows} />
@@ -215,7 +195,6 @@ const useStyles = themedStyles(({ border, tones, raisedShadow }) => ({
   besidePane: { boxSizing: 'content-box', borderRightWidth: 1, borderColor: border },
   gutters: { paddingHorizontal: space.gutter },
   desk: { paddingBottom: space.lg },
-  heading: { flexGrow: 1, flexShrink: 1, columnGap: space.sm, rowGap: 0 },
   shrinking: { flexShrink: 1 },
   add: {
     position: 'absolute',

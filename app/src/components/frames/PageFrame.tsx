@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { centred, space, themedStyles, widths } from '../../theme';
+import { useWindowDimensions, View } from 'react-native';
+import { centred, space, themedStyles, useRailWidth, useWidthClass, widths } from '../../theme';
 import type { Optional } from '../../types/look';
 import { FieldScroll } from '../ui/FieldScroll';
 import { Heading, Text } from '../ui/Text';
 import { Screen } from './Screen';
+import { TitleBar } from './TitleBar';
 import { TopBar, type Tool } from './TopBar';
 
 export interface PageFrameProps {
@@ -17,9 +18,9 @@ export interface PageFrameProps {
   children?: ReactNode;
 }
 
-export function PageTitle({ title, subtitle }: Pick<PageFrameProps, 'title' | 'subtitle'>) {
+function PageTitle({ title, subtitle }: Pick<PageFrameProps, 'title' | 'subtitle'>) {
   return (
-    <View style={{ flexShrink: 1, flexGrow: 1 }}>
+    <View>
       <Heading level={1} variant="title">
         {title}
       </Heading>
@@ -37,22 +38,22 @@ export function Footer({ width, children }: { width: number; children: ReactNode
   );
 }
 
-/** A scrolling page under a big title: for whatever is not a list, a detail or a form. */
+/** A scrolling page under its title: for whatever is not a list, a detail or a form. */
 export function PageFrame({ title, subtitle, tools, width = 'form', footer, children }: PageFrameProps) {
   const styles = useStyles();
+  const { rail } = useWidthClass();
+  const room = Math.min(widths[width], useWindowDimensions().width - useRailWidth());
   const column = [styles.gutters, centred(widths[width])];
   return (
     <Screen>
       <View style={column}>
-        <TopBar tools={tools} />
+        {rail ? <TitleBar title={title} subtitle={subtitle} tools={tools} width={room} /> : <TopBar tools={tools} />}
       </View>
       <FieldScroll contentContainerStyle={[column, styles.content]}>
-        <View>
-          <PageTitle title={title} subtitle={subtitle} />
-        </View>
+        {!rail && <PageTitle title={title} subtitle={subtitle} />}
         {children}
       </FieldScroll>
-      {footer && <Footer width={widths[width]}>{footer}</Footer>}
+      {footer && <Footer width={widths.form}>{footer}</Footer>}
     </Screen>
   );
 }

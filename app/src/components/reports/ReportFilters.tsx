@@ -4,6 +4,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useWidthClass } from '../../theme';
 import { UnitFilter } from '../organisation/UnitFilter';
 import { DateInput } from '../ui/DateInput';
+import { Dense } from '../ui/dense';
 import { Grid } from '../ui/Grid';
 import { FilterPill } from '../ui/OptionSheet';
 import { Pill, PillBar } from '../ui/Pills';
@@ -19,7 +20,7 @@ interface ReportFiltersProps {
 
 export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onChange, children }: ReportFiltersProps) {
   const db = useRecords();
-  const { tablet } = useWidthClass();
+  const { tablet, rail } = useWidthClass();
   const change = (part: Partial<ReportFilter>) => onChange({ ...filter, ...part });
   // Archived units and former members are offered too, since reports look back.
   const units = unitList(db).map(({ id, name }) => ({ value: id, label: name }));
@@ -28,8 +29,8 @@ export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onC
     .map(({ id, displayName }) => ({ value: id, label: displayName }));
   const chosen = presets.find(({ from, to }) => from === filter.from && to === filter.to);
   return (
-    <>
-      <PillBar>
+    <Dense value={rail}>
+      <PillBar wraps={tablet}>
         <UnitFilter options={units} value={filter.unitId} onChange={(unitId) => change({ unitId })} />
         {byPerson && (
           <FilterPill
@@ -59,6 +60,6 @@ export function ReportFilters({ type: { oneDay, byPerson }, presets, filter, onC
           onChange={(to) => to && change({ to })}
         />
       </Grid>
-    </>
+    </Dense>
   );
 }
