@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { RefObject } from 'react';
+import { useLayoutEffect, useRef, type RefObject } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import { markRow, tabInRowOrder } from './row-order';
 
@@ -9,7 +9,15 @@ const STEADY_SCROLLBAR = Platform.select({ web: { style: { overflowY: 'scroll' }
 // Left alone, the list draws two rows at a time, measuring after each, and in a browser a second screenful as well.
 const DRAWING = { drawDistance: 150, overrideProps: { initialDrawBatchSize: 8, ...STEADY_SCROLLBAR } };
 
-const Cell = ({ index, ...props }: ViewProps & { index: number }) => <View {...props} {...markRow(index)} />;
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
+  // A browser reports a size a moment late, and the list throws if a filter has taken that row away meanwhile.
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => void (report.current = undefined);
+  }, [onLayout]);
+  return <View {...props} {...markRow(index)} onLayout={(event) => report.current?.(event)} />;
+}
 
 /** Fills its place and scrolls, drawing only the rows that are in view. */
 export function LongList<Item>(props: FlashListProps<Item> & { ref?: RefObject<FlashListRef<Item> | null> }) {
