@@ -28,7 +28,12 @@ export const orderListing =
       unitColumn(db, ({ unitId }) => unitId),
       { id: 'place', title: t('Place'), optional: true, value: ({ location }) => location },
       { id: 'type', title: t('Type'), optional: true, value: ({ type }) => t(WORK_KIND_NAMES[type]) },
-      { id: 'assignee', title: t('Assignee'), value: ({ assigneeId }) => assigneeId && userName(db, assigneeId) },
+      {
+        id: 'assignee',
+        width: 145,
+        title: t('Assignee'),
+        value: ({ assigneeId }) => assigneeId && userName(db, assigneeId),
+      },
       {
         id: 'priority',
         title: t('Priority'),
