@@ -119,7 +119,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
       <Columns
         first={
           <>
-            <Section title={t('Paper')} icon="copy">
+            <Section title={t(coded('labels.paper', 'Paper'))} icon="copy">
               {parts.length > 1 && (
                 <Select
                   label={t(coded('labels.part', 'Part'))}
