@@ -8,8 +8,11 @@ test('a manager imports a schedule with its interval and checklists, and then th
   const { admin } = await foundTestTown(app.server);
   const person = await app.visit(await admin.invite('manager'), '/import/equipment');
   const schedule = 'Tag,Equipment,Site,Room,Task,Next due\nX-1,Extinguisher,Unit A,Hall,Inspection,2040-03-15';
+  await person.page.getByRole('button').last().scrollIntoViewIfNeeded();
   await upload(person, 'Choose a file', 'schedule.csv', schedule);
   await person.sees('1 row has a due date and no interval');
+  // The preview opens at its top, however far the page before it was scrolled.
+  expect((await person.page.getByRole('heading', { level: 1 }).boundingBox()).y).toBeGreaterThan(0);
   await person.field('Interval for rows that have none').fill('1 month');
   await person.tap('Use this interval');
   await person.sees('Suggested: Extinguisher inspection');

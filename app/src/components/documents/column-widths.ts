@@ -7,7 +7,7 @@ const LETTER_WIDTH = 7.75;
 const BOLD_WIDTH = 1.15;
 const WRAP_AT = 10;
 /** Long text gets a wider column, so that it takes about this many lines. */
-const FEW_LINES = 3;
+const FEW_LINES = 4;
 const LONGEST_WORD = 20;
 const LONGEST_LINE = 40;
 /** Keeps columns of short figures about evenly spaced. */

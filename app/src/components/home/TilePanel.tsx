@@ -16,12 +16,13 @@ export function TilePanel({ groups }: { groups: readonly TileGroup[] }) {
     <Stack gap="lg" style={[styles.panel, !tablet && styles.narrow]}>
       {groups.map(({ name, tiles }, at) => {
         const flat = tablet && at > 0;
+        const tabletColumns = !flat && tiles.length === 4 ? 4 : 3;
         return (
           <Stack key={name} gap="sm">
             <Heading variant="strong" tone="onSolid">
               {name}
             </Heading>
-            <Grid columns={desktop ? (flat ? 4 : Math.min(6, Math.max(4, tiles.length))) : tablet ? 3 : 2}>
+            <Grid columns={desktop ? (flat ? 4 : Math.min(6, Math.max(4, tiles.length))) : tablet ? tabletColumns : 2}>
               {tiles.map((tile) => (
                 <Tile
                   key={tile.opens}

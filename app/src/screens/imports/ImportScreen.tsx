@@ -43,6 +43,8 @@ function Import({ kind }: { kind: ImportKind }) {
   const unitsOpen = !!report?.newUnits.length && may('unit create') && options.createUnits === undefined;
   const waiting = unitsOpen || !!report?.questions.length;
   const columnsOpen = !!report?.questions.some(({ option }) => option === 'columns');
+  // Each stage is a page of its own, so that it opens at its top, where the questions and the result are.
+  const stage = !report ? 'choosing' : report.committed ? 'imported' : 'previewing';
   const another = { label: t('Choose another file'), onPress: choose };
 
   function nextStep() {
@@ -68,6 +70,7 @@ function Import({ kind }: { kind: ImportKind }) {
 
   return (
     <PageFrame
+      key={stage}
       title={t(KINDS[kind].title)}
       subtitle={fileName}
       tools={[
