@@ -64,7 +64,7 @@ test('acceptance check 11: a viewer sees an order with no edit or status buttons
   const buttons = await person.page
     .getByRole('button')
     .evaluateAll((all) => all.map((each) => each.ariaLabel ?? each.textContent));
-  expect(buttons).toEqual(['Back', 'Home']);
+  expect(buttons).toEqual(['Back', 'Home', 'Find anything']);
 });
 
 test('a technician starts, pauses and finishes a job offline, and its machine gets the record', async () => {
