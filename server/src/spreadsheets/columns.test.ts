@@ -132,3 +132,36 @@ describe('a budget', () => {
     expect(totals(await budget(file, { multiply: true }))).toEqual([2513, 300]);
   });
 });
+
+describe('one unknown heading never hands its field to a rival in silence', () => {
+  test.each([
+    [register, 'Tag,Name,Foo,Location\n1,Saw,East School,Room 1', { unit: 'Foo' }],
+    [register, 'ID,Name,Foo\n,Saw,A1\n,Drill,A2', { tag: 'Foo' }],
+    [services, 'Equipment,Foo,Sala\nPump,Escola Leste,Sala 1', { unit: 'Foo', location: 'Sala' }],
+    [services, 'Name,Frequency,Foo\nOil change,Weekly,Pump', { name: 'Foo', task: 'Name' }],
+    [budget, 'Description,Qty,Rate,Foo,Amount paid\nPosts,4,5,20,10\nWire,2,3,6,6', { total: 'Foo' }],
+    [budget, 'Name,Qty,Foo,Price,Total (one),Total (all)\nPosts,2,4,5,10,20\nWire,1,2,3,4,6', { total: 'Total (all)' }],
+  ])('it is a question, which its proposal settles: %#', async (reader, file, proposed) => {
+    const { questions } = await reader(file);
+    expect(questions).toMatchObject([{ option: 'columns', proposed }]);
+    expect((await reader(file, { columns: questions[0].proposed })).questions).toEqual([]);
+  });
+
+  test.each([
+    [register, 'Foo,Barcode,Name\nA1,881,Saw\nA2,882,Drill', 'Tag is read from “Barcode”, and not from “Foo”.'],
+    [
+      register,
+      'Tag,Name,Foo,Sala\n1,A saw,Red,Sala 1\n2,Vice,Red,Sala 1\n3,Axe,Tan,Sala 2\n4,Awl,Tan,Sala 2',
+      'Unit is read from “Sala”, and not from “Foo”.',
+    ],
+    [budget, 'Description,Qty,Price,Foo,Total\nPosts,4,5,20,18', 'Total is read from “Total”, and not from “Foo”.'],
+    [budget, 'Component,Foo,Total\nPosts,Oak posts,18', 'Description is read from “Component”, and not from “Foo”.'],
+    [
+      register,
+      'Tag,Name,Status,Acquired,Foo\n1,Van,Disposed,2010-01-20,2015-06-30',
+      'No column is read as Date of disposal. It may be one of these: “Foo”.',
+    ],
+  ])('or a note, where the known heading may well be right: %#', async (reader, file, note) => {
+    expect(await reader(file)).toMatchObject({ questions: [], notes: [note] });
+  });
+});

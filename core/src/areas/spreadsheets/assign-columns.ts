@@ -1,5 +1,5 @@
 import { t } from '../../language/translate';
-import { FIT, type FieldRule } from './field-rule';
+import { FIT, headingKey, type FieldRule } from './field-rule';
 import { fitOf, type FoundTable, type SheetColumn } from './find-table';
 import { quoted, type SheetQuestion } from './sheet';
 
@@ -74,12 +74,12 @@ export function noteOn({ label }: FieldRule, { column, ground }: Candidate, riva
     : [];
 }
 
-const isUnnamed = ({ vocabulary }: FoundTable, column: SheetColumn): boolean =>
+export const isUnnamed = ({ vocabulary }: FoundTable, column: SheetColumn): boolean =>
   Object.values(vocabulary).every((rule) => fitOf(rule, column) < FIT.like);
 
 /** Points to the few columns that might hold a field which got none. */
-function noteOnGuesses(table: FoundTable, { label }: FieldRule, guesses: readonly Candidate[]): string[] {
-  const columns = guesses.map(({ column }) => column).filter((column) => isUnnamed(table, column));
+export function noteOnGuesses(table: FoundTable, { label }: FieldRule, guesses: readonly SheetColumn[]): string[] {
+  const columns = guesses.filter((column) => isUnnamed(table, column));
   if (columns.length === 0 || columns.length > MOST_GUESSES_NAMED) return [];
   return [t('No column is read as {label}. It may be one of these: {rivals}.', { label, rivals: headingsOf(columns) })];
 }
@@ -124,7 +124,23 @@ export function assignColumns(table: FoundTable, spared: readonly string[] = [])
     }
   }
 
+  // A known heading gives way, as a proposal, to an unknown one over cells that fit far better.
   const doubted: string[] = [];
+  for (const { field, rule, needed, candidates } of fields) {
+    const pick = picks.get(field);
+    if (!pick || isUnnamed(table, pick.column)) continue;
+    const outdoes = (column: SheetColumn) =>
+      pick.ground === 'empty' ? needed : rule.outdoes?.(table.profileOf(column), table.profileOf(pick.column));
+    const better = candidates.find(({ column }) => isFree(column) && isUnnamed(table, column) && outdoes(column));
+    if (!better || better.ground === 'hint') continue;
+    picks.set(field, better);
+    doubted.push(field);
+    for (const other of fields) {
+      const freed = other.candidates.find((each) => each.column === pick.column && byHeading(each));
+      if (freed && !picks.has(other.field) && isFree(freed.column)) picks.set(other.field, freed);
+    }
+  }
+
   const notes: string[] = [];
   for (const { field, rule, needed, candidates } of fields) {
     const pick = picks.get(field);
@@ -134,7 +150,14 @@ export function assignColumns(table: FoundTable, spared: readonly string[] = [])
       if (needed && !(field === 'name' && !foreign && picks.has('tag') && table.columns.length > 1))
         doubted.push(field);
       else if (rule.expected && others.length > 0) doubted.push(field);
-      else if (rule.weighty && !rule.needed) notes.push(...noteOnGuesses(table, rule, others));
+      else if (rule.weighty && !rule.needed)
+        notes.push(
+          ...noteOnGuesses(
+            table,
+            rule,
+            others.map(({ column }) => column),
+          ),
+        );
       continue;
     }
     const settled = byHeading(pick) || pick.ground === 'empty';
@@ -143,10 +166,12 @@ export function assignColumns(table: FoundTable, spared: readonly string[] = [])
     const shaky = pick.ground === 'guess' && (!needed || candidates.length > 1);
     if (!settled && (rule.weighty || foreign) && (close || shaky)) doubted.push(field);
     // A room stands in for a unit, or a description for a name, only if no unknown heading hides the real one.
-    const standsIn = fields.some(
-      (other) =>
-        !picks.has(other.field) && other.candidates.some((each) => each.column === pick.column && byHeading(each)),
-    );
+    const standsIn =
+      rule.secondBest?.test(headingKey(pick.column.heading)) ||
+      fields.some(
+        (other) =>
+          !picks.has(other.field) && other.candidates.some((each) => each.column === pick.column && byHeading(each)),
+      );
     const rivals = others.filter(({ ground, column }) =>
       ground === 'guess' ? standsIn && isUnnamed(table, column) : !settled || ground !== 'contents',
     );

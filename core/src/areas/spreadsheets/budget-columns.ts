@@ -1,9 +1,18 @@
 import { t } from '../../language/translate';
 import type { DecimalMark } from '../../values/typed-numbers';
-import { byHeading, candidatesFor, columnsQuestion, noteOn, type Candidate, type Taken } from './assign-columns';
+import {
+  byHeading,
+  candidatesFor,
+  columnsQuestion,
+  isUnnamed,
+  noteOn,
+  type Candidate,
+  type Taken,
+} from './assign-columns';
 import { hasCurrency, isMoney, isWhole, isSmallCount } from './cell-kinds';
-import type { FieldRule } from './field-rule';
+import { FIT, headingKey, type FieldRule } from './field-rule';
 import type { FoundTable, SheetColumn } from './find-table';
+import { BUDGET_COLUMNS } from './headings';
 import type { SheetOptions, SheetQuestion } from './sheet';
 import { NUMBERS, spellColumn, type SpeltColumn } from './spellings';
 
@@ -30,6 +39,7 @@ const FIGURES = ['qty', 'unitPrice', 'total'] as const;
 const MOST_NAMED_RIVALS = 4;
 const MOST_RIVALS = 8;
 const ROWS_TRIED_BY_CONTENTS = 300;
+const ADJUSTED = /\b(incl\w*|with|after|com|con|c|vat|gst|iva|igv|bdi)\b/;
 
 /** A rough test for telling columns and rows apart. `lineProblem` is the rule. */
 export const multipliesOut = ({ qty, price, total }: Figures): boolean =>
@@ -127,18 +137,45 @@ function findTrios(table: FoundTable, spell: Speller, options: SheetOptions): { 
   return { trios: [[qtys[0], prices[0], total]], sure: !total || alone };
 }
 
+/** The figures that multiply out more often than `best` once a column with an unknown heading is one of them. */
+function hiddenRival(table: FoundTable, best: Try, spell: Speller, options: SheetOptions): Try | undefined {
+  if (!best.trio.every(Boolean)) return undefined;
+  const all = FIGURES.map((field) => candidatesFor(table, field));
+  const trios = all.flatMap((open) => {
+    const unknown = open.filter((each) => !byHeading(each) && isUnnamed(table, each.column));
+    const rivals = all.map((each) => (each === open ? unknown : each.filter(byHeading))) as Rivals;
+    return triosIn(rivals, MOST_NAMED_RIVALS).filter((trio) => trio.every(Boolean));
+  });
+  const [rival] = tryOut(trios, spell, options, ROWS_TRIED_BY_CONTENTS);
+  return rival && rival.agreed > timesOut(best.values, ROWS_TRIED_BY_CONTENTS) ? rival : undefined;
+}
+
+/** Whether a rival puts the total in doubt. A plain "Total" may rightly be quantity × price with tax or a discount. */
+function contestsTotal({ trio: rival }: Try, { trio }: Try): boolean {
+  const [qty, price, total] = trio.map((each, at) => each?.column !== rival[at]?.column);
+  const heading = headingKey(trio[2]?.column.heading ?? '');
+  const mayBeAdjusted = BUDGET_COLUMNS.total.fit(heading) > FIT.like || ADJUSTED.test(heading);
+  return !!total && (qty || price || !mayBeAdjusted);
+}
+
 /** Takes the quantity, price and total that multiply out most often, and a description from the other columns. */
 export function chooseFigures(table: FoundTable, options: SheetOptions) {
   const spell = spellerOf(table);
   const { trios, sure } = findTrios(table, spell, options);
-  const [best, ...others] = tryOut(trios, spell, options) as [Try, ...Try[]];
+  const [first, ...others] = tryOut(trios, spell, options) as [Try, ...Try[]];
+  const hidden = hiddenRival(table, first, spell, options);
+  const best = hidden && contestsTotal(hidden, first) ? hidden : first;
   const isFree = ({ column }: Candidate) => best.trio.every((each) => each?.column !== column);
   const [description, ...texts] = candidatesFor(table, 'description').filter(isFree);
   const picks = [['description', description] as const, ...FIGURES.map((field, at) => [field, best.trio[at]] as const)];
   const taken: Taken = Object.fromEntries(picks.flatMap(([field, pick]) => (pick ? [[field, pick.column]] : [])));
-  const notes = picks.flatMap(([field, pick]) => {
+  const notes = picks.flatMap(([field, pick], at) => {
+    const mayHide = ({ column }: Candidate) =>
+      field === 'description'
+        ? isUnnamed(table, column) && !/descri/i.test(pick?.column.heading ?? '')
+        : hidden?.trio[at - 1]?.column === column;
     const rivals = candidatesFor(table, field).filter(
-      (each) => byHeading(each) && isFree(each) && each.column !== pick?.column,
+      (each) => (byHeading(each) || mayHide(each)) && isFree(each) && each.column !== pick?.column,
     );
     const columns = rivals.map(({ column }) => column);
     return pick ? noteOn(table.vocabulary[field] as FieldRule, pick, columns) : [];
@@ -146,7 +183,8 @@ export function chooseFigures(table: FoundTable, options: SheetOptions) {
 
   const questions: SheetQuestion[] = [];
   const textInDoubt = table.foreign && description?.ground === 'guess' && texts.length > 0;
-  if (taken.total && (!sure || textInDoubt)) questions.push(columnsQuestion(table, ['description', ...FIGURES], taken));
+  if (taken.total && (!sure || best !== first || textInDoubt))
+    questions.push(columnsQuestion(table, ['description', ...FIGURES], taken));
   if (table.headerRow === 0 && questions.length === 0)
     notes.unshift(t('The file has no header, so every row is read.'));
   const tied = others.some(({ trio, agreed }) => trio === best.trio && agreed === best.agreed);

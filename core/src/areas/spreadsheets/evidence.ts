@@ -11,6 +11,15 @@ export type Evidence = 'never' | 'unlikely' | 'likely' | 'telling' | undefined;
 
 export type Holds = (column: ColumnProfile) => Evidence;
 
+/** Whether a column with an unknown heading looks so much more like a field than the named one that it is a question. */
+export type Outdoes = (unknown: ColumnProfile, named: ColumnProfile) => boolean;
+
+export const sitesBesideRooms: Outdoes = (unknown, named) =>
+  unknown.mostly(cell.namesSite) && !named.mostly(cell.namesSite) && named.share(cell.namesRoom) > 0.3;
+
+export const machinesBesideTasks: Outdoes = (unknown, named) =>
+  named.mostly(cell.namesWork) && !unknown.mostly(cell.namesWork);
+
 const mostlyAny = (column: ColumnProfile, ...tests: CellTest[]): boolean => tests.some((test) => column.mostly(test));
 const isConditionWord: CellTest = (text) => conditionCalled(text) !== undefined;
 const isNotText = (column: ColumnProfile): boolean =>

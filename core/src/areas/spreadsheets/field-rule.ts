@@ -1,6 +1,6 @@
 import type { Message } from '../../language/message';
 import { foldText } from '../../values/text';
-import type { Holds } from './evidence';
+import type { Holds, Outdoes } from './evidence';
 
 const FILLERS = /\b(de|del|do|da|of|the|el|la)\b/g;
 const MOST_KEYS_KEPT = 5000;
@@ -45,13 +45,16 @@ export interface FieldRule {
   exportOnly?: boolean;
   fit(heading: string): number;
   holds?: Holds;
+  /** Headings that are taken for want of a better one, as patterns of their `headingKey`. */
+  secondBest?: RegExp;
+  outdoes?: Outdoes;
 }
 
 /** In the order in which fields get to choose among columns that fit them equally. */
 export type Vocabulary = Record<string, FieldRule>;
 
 /** Patterns are tried on a heading's `headingKey`. */
-interface Clues extends Pick<FieldRule, 'needed' | 'weighty' | 'expected' | 'seldom' | 'byHeadingOnly' | 'holds'> {
+interface Clues extends Omit<FieldRule, 'label' | 'ownHeadings' | 'exportOnly' | 'fit'> {
   /** Whole headings, with commas between them, or patterns that are as good. Best first. */
   names: string | (string | RegExp)[];
   /** Whole headings that often mean something else. */

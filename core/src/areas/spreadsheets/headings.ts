@@ -13,6 +13,7 @@ const unit = fieldRule(phrase('Unit'), {
   hint: /\b(unidade?|sede|site|campus|building|facility|school|escola|escuela|predio|edificio|planta?|location|local|locali[zs]\w+|ubicacion|dep(ar)?t\w*|setor|sector|dependencia|lotacao|orgao|centro (custo|costos?)|cost cent\w+)\b/,
   not: /\b(medida|measure|price|cost$|qty|checked out|colou?r|cor$|marca|brand|model|type|tipo)/,
   holds: holds.unit,
+  outdoes: holds.sitesBesideRooms,
   weighty: true,
 });
 
@@ -31,6 +32,7 @@ export const TAG_CLUES = {
       inventory number, numero de inventario, codigo de inventario, codigo do bem, codigo del bien, codigo de activo,
       barcode, bar code, codigo de barras`,
   vague: 'code, codigo, cod, placa, id, number',
+  secondBest: /bar ?code|barras|^(code|codigo|cod|id|n)$/,
   like: /\b(tag|patrim\w*|tomb\w+|plaqueta|chapa|bar ?code|barras|qr)\b|^(?=.*\b(n|id|cod|code|codigo|ref|clave|placa)\b).*\b(asset|inventory|inventario|bem|bien|ac?tivo|property)\b/,
   hint: /\b(n|id|cod|code|codigo|ref|reference|clave|identifi\w+|registro|rp|inventario|asset|bem|ac?tivo)\b/,
   not: /\b(seri(al|e)|service tag|model\w*|invoice|order|nota|nf|factura|empenho|process?o|conta|cuenta|account|parent|phone|cpf|dni)\b|^valor (?!cod)|(?<!code )\bvalue\b/,

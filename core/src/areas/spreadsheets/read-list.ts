@@ -1,9 +1,10 @@
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
-import { assignColumns, columnsQuestion, type Taken } from './assign-columns';
+import { assignColumns, columnsQuestion, noteOnGuesses, type Taken } from './assign-columns';
+import { isDate } from './cell-kinds';
 import { columnReaders } from './column-readers';
 import type { Vocabulary } from './field-rule';
-import { findTable, frameReason, layoutOf } from './find-table';
+import { findTable, frameReason, layoutOf, type FoundTable } from './find-table';
 import { BETWEEN_INTERVALS, intervalKey, readInterval } from './intervals';
 import { assignMachineColumns } from './machine-columns';
 import { listsTasksOnly, outlineNamer } from './outlines';
@@ -17,6 +18,7 @@ import {
   type SheetQuestion,
   type SheetRow,
 } from './sheet';
+import { mayMeanDisposed } from './status-words';
 import { ticksIn } from './ticks';
 import { A_SUM, isTotalLabel } from './total-words';
 
@@ -100,6 +102,16 @@ function isTotalRow({ plate, tag = plate, name }: ListedRow['cells'], { cells }:
   return name ? isTotalLabel(name) : cells.some((cell) => isTotalLabel(textIn(cell)));
 }
 
+/** A disposal without its date falls in this year's books, so the dates that may be it are named. */
+function noteOnDisposalDates(table: FoundTable, taken: Taken): string[] {
+  const rule = table.vocabulary.disposedOn;
+  if (!rule || taken.disposedOn || table.chosen.has('disposedOn')) return [];
+  if (!taken.status || table.profileOf(taken.status).share(mayMeanDisposed) === 0) return [];
+  const used = Object.values(taken);
+  const dates = table.columns.filter((column) => !used.includes(column) && table.profileOf(column).mostly(isDate));
+  return noteOnGuesses(table, rule, dates);
+}
+
 /** The needed fields that the options say how to make. */
 const madeOnRequest = ({ makeTags, makeNames }: SheetOptions): string[] => [
   ...(makeTags ? ['tag'] : []),
@@ -138,6 +150,7 @@ export function readList(
   }
   const list: ReadList = { layout, ownFields, rows: [], problems: [], questions, notes, guessed };
   if (questions.length > 0) return list;
+  notes.push(...noteOnDisposalDates(table, taken));
 
   const readers = columnReaders(taken, table.body, options);
   for (const { question } of readers) {
