@@ -71,6 +71,8 @@ test('imports, numbers, sign-outs, erasures and purges since the last backup all
   await admin.must(['attachment delete', purged.id, {}]);
   await purgeFiles(server.services, 0);
   const rows = await allRows(server.services, ['installation']);
+  const tables = rows.map((row) => row.split(' ')[0]);
+  expect(tables).toEqual(expect.arrayContaining(['pastImport', 'importPiece', 'importedRow']));
 
   await server.stop();
   expect(backupsIn(installation.settings.backupDir)).toHaveLength(1);

@@ -8,7 +8,7 @@ import { openDueOrders } from '../preventive/jobs';
 import { readSettings } from '../settings';
 import { anyTables } from '../storage/schema';
 import { readCounter } from '../sync/counter';
-import { foundTestTown, newId, sampleFiles, startStandIn, TestClient, uploadForm } from '../testing';
+import { foundTestTown, newId, sampleFiles, sheetUpload, startStandIn, TestClient, uploadForm } from '../testing';
 import { KEPT_INSTALLATIONS, SAMPLE_KEY } from '../testing/kept-installations';
 import { allRows, bytesUnder, TestInstallation } from '../testing/test-installation';
 import { liftQuota } from './organisations';
@@ -127,10 +127,13 @@ test('the operator lists organisations and removes one whole while the server ru
     await admin.must(...assetIds.map((id) => ['asset create', id, { tag: id, name: 'Desk', unitId }]));
     await admin.add('transfer', { fromUnitId: unitId, toUnitId, reason: 'Relocation', assetIds });
     await attach(town, 10);
+    await admin.json('/imports/assets', sheetUpload('Tag,Name,Unit\nT1,Lamp,Unit A', { commit: true }));
   }
   await guest.admin.must(['organisation update', guest.orgId, { name: 'Guest\u202e Town' }]);
   const rowsOf = async ({ orgId }) => (await allRows(server.services)).filter((row) => row.includes(orgId));
   const ownRows = await rowsOf(own);
+  const tables = (await rowsOf(guest)).map((row) => row.split(' ')[0]);
+  expect(tables).toEqual(expect.arrayContaining(['pastImport', 'importPiece', 'importedRow']));
 
   const { output } = await installation.run('organisations', 'list');
   expect(output).toMatch(/Yours, and the first[^]*Guest {2}Town\n {2}A guest: \d of 2,000 MB[^]*stranger@example.org/);
