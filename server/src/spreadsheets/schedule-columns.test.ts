@@ -107,3 +107,42 @@ test('a dated row is no header, whatever words it holds', async () => {
   const row = (tag) => `${tag};Bomba;Sala 1;Marca Um;9000 BTU;Manutenção;15/09/2026`;
   expect((await schedule(['Aa;Bb;Cc;Dd;Ee;Ff;Gg', row(4001), row(4002)].join('\n'))).layout.headerRow).toBe(1);
 });
+
+test.each([
+  [
+    'Equipment,Visit 1,Visit 2\nPump,April,October\nFan,,May\nLift,Jan,Mar\nOven,June,soon\nVan,,July',
+    [6, 12, 0, 0, 12],
+  ],
+  ['Equipamento;Meses\nBomba;fev, maio, ago e novembro', [3]],
+  ['Equipo,Ene,Feb,Jul\nBomba,x,,x\nMotor,,x,', [6, 12]],
+])('evenly spaced months are an interval, and others are reported: %j', async (file, months) => {
+  const list = await schedule(file);
+  expect(intervalsOf(list)).toEqual(months.map((count) => (count ? `${count} months` : undefined)));
+  expect(list.rows.map(({ unread }) => unread?.[0].why.code)).toEqual(
+    months.map((count) => (count ? undefined : 'row.unevenMonths')),
+  );
+});
+
+test('months that are not those of a service make no plan, and the report says so', async () => {
+  const list = await schedule('Equipment,Month installed\nPump,April');
+  expect(intervalsOf(list)).toEqual([undefined]);
+  expect(list.notes).toContain('No plan is made from the months in “Month installed”.');
+});
+
+test("a task's details are not proposed as its machine", async () => {
+  const { questions } = await schedule(
+    'Task,Frequency,Grade,Tools\nClean vents,Monthly,Basic,Ladder\nCheck belt,Weekly,Expert,Gauge',
+  );
+  expect(questions).toMatchObject([{ fields: ['name'], proposed: { name: null } }]);
+});
+
+test('full-width headings, numbers, dates and intervals are read, and names stay as written', async () => {
+  const assets = await register(
+    'Ｔａｇ,Ｎａｍｅ,Ｖａｌｕｅ（ＪＰＹ）,Ａｃｑｕｉｒｅｄ\n1,ＰＣ,￥１，２００．５０,２０２４／０３／１５\n2,Mat,10²,',
+  );
+  expect(assets.rows.map(({ cells }) => cells)).toEqual([
+    { tag: '1', name: 'ＰＣ', value: '1200.50', acquiredAt: '2024-03-15' },
+    { tag: '2', name: 'Mat' },
+  ]);
+  expect(intervalsOf(await schedule('Equipment,Frequency\nPump,６　ｍｏｎｔｈｓ'))).toEqual(['6 months']);
+});

@@ -24,6 +24,20 @@ async function town() {
 }
 
 describe('a schedule', () => {
+  test('with months by name makes plans that keep to those months, once', async () => {
+    const { send, plans } = await town();
+    const file = ['Equipment,Unit,Visit 1,Visit 2', 'Hoist,Unit A,April,October'];
+    await send(file);
+    const [plan] = await plans();
+    expect(plan).toMatchObject({
+      intervalMonths: 6,
+      schedule: 'fixed',
+      nextDueAt: expect.stringMatching(/-(04|10)-28$/),
+    });
+    expect(plan.nextDueAt >= inDays(-1) && plan.nextDueAt <= inDays(184)).toBe(true);
+    expect(await send(file)).toMatchObject({ created: 0, updated: 0 });
+  });
+
   test('links or makes each asset, and makes one named plan for each task', async () => {
     const { admin, unitA, send, all, plans } = await town();
     const assetId = await admin.add('asset', { tag: '7001', name: 'CHILLER, AIR COOLED', unitId: unitA });

@@ -1,12 +1,13 @@
 import { foldText } from '../../values/text';
 import type { CellTest } from './column-profile';
 import { readInterval } from './intervals';
+import { narrowed } from './sheet';
 import { DATES, NUMBERS } from './spellings';
 
 const matching =
   (pattern: RegExp): CellTest =>
   (text) =>
-    pattern.test(foldText(text));
+    pattern.test(foldText(narrowed(text)));
 
 export const isNumber: CellTest = (text) => NUMBERS.read(text).some(Boolean);
 
@@ -17,7 +18,8 @@ export const isSmallCount = matching(/^[1-9]\d{0,2}$/);
 export const hasCurrency: CellTest = (text) => /\p{Sc}|S\/|[A-Z]{3}/u.test(text) && isNumber(text);
 
 /** With a currency, or with cents. A workbook drops the last zero of 12.50. */
-export const isMoney: CellTest = (text) => hasCurrency(text) || (/[.,](\d\d|[1-9])$/.test(text) && isNumber(text));
+export const isMoney: CellTest = (text) =>
+  hasCurrency(text) || (/[.,](\d\d|[1-9])$/.test(narrowed(text)) && isNumber(text));
 
 /** Also a bare number that a spreadsheet would show as a date. */
 export const mayBeDate: CellTest = (text) => DATES.read(text).some(Boolean);
@@ -50,7 +52,8 @@ export const isWords: CellTest = (text) =>
 export const isInterval: CellTest = (text) => text.length > 1 && readInterval(text) !== undefined;
 
 /** As a heading. "Days" and "Hours" head figures instead. */
-export const namesInterval: CellTest = (text) => /\d|(ly|al|mente|ri[ao])$/.test(foldText(text)) && isInterval(text);
+export const namesInterval: CellTest = (text) =>
+  /\d|(ly|al|mente|ri[ao])$/.test(foldText(narrowed(text))) && isInterval(text);
 
 /** "3 m" and "40,000 km" can be intervals, but are more often lengths and readings. */
 export const isDistance = matching(/^[\d., ]+k?ms?$/);
@@ -58,7 +61,10 @@ export const isDistance = matching(/^[\d., ]+k?ms?$/);
 /** "Weekly" or "months", with no count. */
 export const isPeriod: CellTest = (text) => !/\d/.test(text) && isInterval(text);
 
-export const withoutMeterUnit = (text: string): string => text.trim().replace(/ ?(kms?|h|hrs?|hours|horas)\.?$/i, '');
+export const withoutMeterUnit = (text: string): string =>
+  narrowed(text)
+    .trim()
+    .replace(/ ?(kms?|h|hrs?|hours|horas)\.?$/i, '');
 
 export const isReading: CellTest = (text) => isNumber(withoutMeterUnit(text));
 

@@ -6,7 +6,7 @@ import type { Taken } from './assign-columns';
 import { withoutMeterUnit } from './cell-kinds';
 import { saysNoNumber } from './column-profile';
 import type { SheetColumn } from './find-table';
-import { oneLine, textIn, type SheetOptions, type SheetQuestion, type SheetRow } from './sheet';
+import { narrowed, oneLine, textIn, type SheetOptions, type SheetQuestion, type SheetRow } from './sheet';
 import { DATES, NUMBERS, spellColumn, type Spelling } from './spellings';
 
 interface ColumnReader {
@@ -79,7 +79,7 @@ function readerFor(
     case 'year':
       return {
         // "2019/2020" is the year of making and then the model's.
-        value: (text) => /^((?:19|20)\d\d)(?:[.,]0+| ?[/-] ?(?:\d\d){1,2})?$/.exec(text)?.[1],
+        value: (text) => /^((?:19|20)\d\d)(?:[.,]0+| ?[/-] ?(?:\d\d){1,2})?$/.exec(narrowed(text))?.[1],
         complaint: (cell) => coded('row.notYear', '{text} under {heading} is not a year', cell),
       };
     case 'plate':

@@ -1,6 +1,7 @@
 import type { Message } from '../../language/message';
 import { foldText } from '../../values/text';
 import type { Holds, Outdoes } from './evidence';
+import { narrowed } from './sheet';
 
 const FILLERS = /\b(de|del|do|da|of|the|el|la)\b/g;
 const MOST_KEYS_KEPT = 5000;
@@ -12,7 +13,7 @@ const keys = new Map<string, string>();
 export function headingKey(heading: string): string {
   let key = keys.get(heading);
   if (key !== undefined) return key;
-  key = foldText(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
+  key = foldText(narrowed(heading).replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/[a-z]?\$|[^a-z0-9]+/g, ' ')
     .replace(FILLERS, '')
     .replace(/\b(no|nr|nro|num|numero|number)\b/g, 'n')
@@ -74,7 +75,7 @@ export function fieldRule(label: Message, { names, vague, like, hint, not, ...re
     label,
     ...rest,
     fit(heading) {
-      const [key, stem] = [headingKey(heading), headingKey(heading.replace(/[([].*/, ''))];
+      const [key, stem] = [headingKey(heading), headingKey(heading.replace(/[([（［].*/, ''))];
       const denied = not?.test(key);
       const rankIn = (list: (string | RegExp)[]) => {
         const whole = list.findIndex((each) => (typeof each === 'string' ? each === key : !denied && each.test(key)));

@@ -1,4 +1,5 @@
 import { foldText } from '../../values/text';
+import { narrowed } from './sheet';
 import type { Routine } from '../preventive/model';
 
 export type Intervals = Pick<Routine, 'intervalDays' | 'intervalMonths' | 'intervalHours' | 'intervalKm'>;
@@ -65,7 +66,7 @@ const isByDate = ([measure]: Span): boolean => measure === 'intervalDays' || mea
  * A bare number takes its period from the heading.
  */
 export function readInterval(written: string, heading = ''): Intervals | undefined {
-  const parts = foldText(written)
+  const parts = foldText(narrowed(written))
     .replace(WHICHEVER_FIRST, '')
     .replace(/\(e?s\)/g, '')
     .replace(/(\d)[., ](?=\d{3}(?!\d))/g, '$1')

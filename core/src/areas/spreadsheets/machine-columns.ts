@@ -7,12 +7,15 @@ import { saysNoNumber } from './column-profile';
 import { FIT, headingKey, type FieldRule } from './field-rule';
 import { fitOf, type FoundTable, type SheetColumn } from './find-table';
 import { periodIn } from './intervals';
+import { monthColumnsOf, type MonthColumn } from './service-months';
 import { textIn, type SheetOptions, type SheetRow } from './sheet';
 import { isStatusWord, mayMeanDisposed } from './status-words';
 import { tickColumnsOf, type TickColumn } from './ticks';
 
 const PLAN_DETAILS = ['task', 'assignee', 'contract', 'instructions', 'priority'];
 const MOST_SLIPS = 0.25;
+
+const pairKey = (field: string, column: SheetColumn | undefined): string => `${field} ${column?.place}`;
 
 const keyIn = ({ cells }: SheetRow, column: SheetColumn | undefined): string =>
   column ? foldText(textIn(cells[column.place])) : '';
@@ -62,9 +65,9 @@ function isOtherCode(table: FoundTable, tag: SheetColumn, { task }: Taken): bool
 }
 
 /** The fields whose columns make no sense beside the others that were taken. */
-function misfits(table: FoundTable, taken: Taken, ticks: readonly TickColumn[]): string[] {
+function misfits(table: FoundTable, taken: Taken, timings: readonly SheetColumn[]): string[] {
   const { tag, serial, name, status, task, plate } = taken;
-  const isSchedule = ticks.length > 0 || taken.interval || taken.nextDue || taken.lastDone;
+  const isSchedule = timings.length > 0 || taken.interval || taken.nextDue || taken.lastDone;
   const words = [...new Set(status && !plate ? table.body.map((row) => keyIn(row, status)).filter(Boolean) : [])];
   // A hospital's "Servicio" is a ward.
   const isWard = task && /^servic(e|i?o)$/.test(headingKey(task.heading)) && !table.profileOf(task).share(namesWork);
@@ -80,25 +83,37 @@ function misfits(table: FoundTable, taken: Taken, ticks: readonly TickColumn[]):
   ].filter((field) => taken[field] && !table.chosen.has(field));
 }
 
+/** Several unknown columns of words, all after the tasks, are about those, so none is proposed as the machine. */
+const describeTasks = (names: readonly Candidate[], { task }: Taken): boolean =>
+  !!task && names.length > 1 && names.every(({ ground, column }) => ground === 'guess' && column.place > task.place);
+
 /** Assigns the columns of a list of machines, in which a row is a machine, a task or both. */
-export function assignMachineColumns(found: FoundTable, options: SheetOptions): Assignment & { ticks: TickColumn[] } {
+export function assignMachineColumns(
+  found: FoundTable,
+  options: SheetOptions,
+): Assignment & { ticks: TickColumn[]; months: MonthColumn[] } {
   const ticks = tickColumnsOf(found);
+  const months = monthColumnsOf(found);
+  const timings = [...ticks, ...months].map(({ column }) => column);
   const refused = new Set<string>();
   const table: FoundTable = {
     ...found,
     chosen: new Map([['period', null], ...Object.entries(countAndPeriod(found)), ...found.chosen]),
-    columns: found.columns.filter((column) => !ticks.some((tick) => tick.column === column)),
-    rulesOut: (field, { place }) => refused.has(`${field} ${place}`),
+    columns: found.columns.filter((column) => !timings.includes(column)),
+    rulesOut: (field, column) => refused.has(pairKey(field, column)),
   };
   for (;;) {
     const assignment = assignColumns(table, ['name']);
     const { taken } = assignment;
-    const unfit = misfits(table, taken, ticks);
-    for (const field of unfit) refused.add(`${field} ${taken[field]?.place}`);
+    const unfit = misfits(table, taken, timings);
+    for (const field of unfit) refused.add(pairKey(field, taken[field]));
     if (unfit.length > 0) continue;
     // Tags can do without names, unless a column may hold them.
     const isFree = ({ column }: Candidate) => !Object.values(taken).includes(column);
-    const spared = options.makeNames || (taken.tag && !candidatesFor(table, 'name').some(isFree));
-    return { ...(spared ? assignment : assignColumns(table)), ticks };
+    const names = table.vocabulary.name ? candidatesFor(table, 'name').filter(isFree) : [];
+    const spared = options.makeNames || (taken.tag && names.length === 0);
+    if (!table.foreign && !taken.name && describeTasks(names, taken))
+      for (const { column } of names) refused.add(pairKey('name', column));
+    return { ...(spared ? assignment : assignColumns(table)), ticks, months };
   }
 }

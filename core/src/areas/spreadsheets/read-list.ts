@@ -9,6 +9,7 @@ import { BETWEEN_INTERVALS, intervalKey, readInterval } from './intervals';
 import { assignMachineColumns } from './machine-columns';
 import { listsTasksOnly, outlineNamer } from './outlines';
 import { ownColumnsOf, type OwnColumn } from './own-columns';
+import { gatherMonths, notesOnMonths } from './service-months';
 import {
   quoted,
   textIn,
@@ -126,20 +127,22 @@ export function readList(
   kind: ImportKind,
 ): ReadList {
   const table = findTable(sheets, vocabulary, options);
-  const { taken, notes, questions, guessed, ticks } =
+  const { taken, notes, questions, guessed, ticks, months } =
     kind === 'assets'
-      ? { ...assignColumns(table, madeOnRequest(options)), ticks: [] }
+      ? { ...assignColumns(table, madeOnRequest(options)), ticks: [], months: [] }
       : assignMachineColumns(table, options);
   const columns = Object.values(taken);
   const ticked = ticks.map(({ column }) => column);
-  const own = ownColumnsOf(table, [...columns, ...ticked], options);
+  const used = [...columns, ...ticked, ...months.map(({ column }) => column)];
+  const own = ownColumnsOf(table, used, options);
   const kept = own.filter((column) => column.kept);
   const layout = layoutOf(sheets, table, taken);
-  layout.ignored = layout.ignored.filter((heading) => ![...kept, ...ticked].some((each) => each.heading === heading));
+  layout.ignored = layout.ignored.filter((heading) => ![...kept, ...used].some((each) => each.heading === heading));
   if (ticked.length > 0) {
     const headings = ticked.map(({ names }) => quoted(names.at(-1) ?? '')).join(', ');
     notes.push(t('Intervals are read from the ticks under {headings}.', { headings }));
   }
+  if (kind !== 'assets') notes.push(...notesOnMonths(table, months, used));
   const ownFields = own.map(({ place: _place, ...column }) => column);
   const longer = sheets.find(({ rows }) => rows.length > (table.body.length + 1) * MUCH_LONGER);
   if (longer && longer.name !== table.sheet && !options.sheet) {
@@ -170,6 +173,7 @@ export function readList(
       if (why && vocabulary[field]?.needed) reason ??= why;
     }
     if (kind !== 'assets') gatherIntervals(listed, taken, ticksIn(sheetRow, ticks));
+    if (months.length > 0) gatherMonths(listed, sheetRow, months);
     if (nameInOutline) reason ??= nameInOutline(listed.cells, sheetRow);
     if (kept.length > 0) listed.own = kept.map(({ place }) => textIn(sheetRow.cells[place]));
     if (isTotalRow(listed.cells, sheetRow)) reason = A_SUM;

@@ -100,6 +100,10 @@ export function textIn(cell: SheetCell): string {
   return text.startsWith("'") && STARTS_LIKE_FORMULA.test(text) ? text.slice(1).trim() : text;
 }
 
+/** Full-width letters, digits and marks as the usual ones. NFKC on the rest would read 10² as 102. */
+export const narrowed = (text: string): string =>
+  text.replace(/[\u3000\uff00-\uffef]+/g, (wide) => wide.normalize('NFKC'));
+
 export const oneLine = (text: string): string => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
 export const quoted = (text: string): string => `“${text.length > 60 ? `${text.slice(0, 60)}…` : text}”`;

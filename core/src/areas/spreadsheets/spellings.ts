@@ -3,7 +3,7 @@ import { t } from '../../language/translate';
 import { isCalendarDate, addDays, type CalendarDate } from '../../values/dates';
 import { foldText } from '../../values/text';
 import type { DecimalMark } from '../../values/typed-numbers';
-import { quoted, textIn, type DateOrder, type SheetCell, type SheetQuestion, type SheetRow } from './sheet';
+import { narrowed, quoted, textIn, type DateOrder, type SheetCell, type SheetQuestion, type SheetRow } from './sheet';
 
 /** A kind of value that has two spellings, which can give one cell two meanings. */
 export interface Spelling<Way extends string> {
@@ -36,7 +36,7 @@ export const NUMBERS: Spelling<DecimalMark> = {
       const digits = String(Number(cell.toPrecision(15)));
       return [digits, digits];
     }
-    const written = textIn(cell);
+    const written = narrowed(textIn(cell));
     if (written.length > LONGEST_VALUE) return NEITHER;
     const signed = written.replace(CURRENCY, '').trim();
     const negative = /^[-−](.+)$|^(.+)-$|^\((.+)\)$/.exec(signed);
@@ -53,8 +53,13 @@ const MONTHS = 'jan|ene feb|fev mar apr|abr may|mai jun jul aug|ago sep|set oct|
 const MONTH_ENDINGS =
   /^.{3}(\.|t|uary|ruary|ch|il|e|y|ust|t?ember|ober|e?r?eiro|r?e?ro|[czhi]?o|sto|t?i?embr[eo]|ubr[eo])?$/;
 
-export const isMonthName = (text: string): boolean =>
-  MONTH_ENDINGS.test(foldText(text)) && MONTHS.some((month) => month.test(foldText(text)));
+/** The month of this name, from 1. */
+export function monthCalled(text: string): number | undefined {
+  const name = foldText(narrowed(text));
+  return (MONTH_ENDINGS.test(name) && MONTHS.findIndex((month) => month.test(name)) + 1) || undefined;
+}
+
+export const isMonthName = (text: string): boolean => monthCalled(text) !== undefined;
 
 const TIME_OF_DAY = /(t|,?\s+)\d{1,2}:\d\d.*$/;
 const EXCEL_DAY_ZERO = '1899-12-30';
@@ -82,7 +87,7 @@ export const DATES: Spelling<DateOrder> = {
   option: 'dateOrder',
   question: phrase('Does the day or the month come first?'),
   read(cell) {
-    const written = textIn(cell);
+    const written = narrowed(textIn(cell));
     if (written.length > LONGEST_VALUE) return NEITHER;
     const text = foldText(written).replace(TIME_OF_DAY, '');
     const [, first, second, year] = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)$/.exec(text) ?? [];

@@ -2,7 +2,7 @@ import type { Intent } from '../../commands/make-op';
 import { inLanguage } from '../../language/language';
 import { coded, type Message } from '../../language/message';
 import { t } from '../../language/translate';
-import { addDays } from '../../values/dates';
+import { addDays, addMonths } from '../../values/dates';
 import { LONG_TEXT } from '../../values/fields';
 import { linesIn } from '../exports/cell-spellings';
 import { readPlanTerms } from '../exports/plan-terms';
@@ -17,6 +17,7 @@ import { taskWarnings } from './listed-machines';
 import type { ListedRow } from './read-list';
 import { everyText, noteNewPlan, planEdits, type PlanReading } from './revise-plan';
 import type { RowMerge } from './row-merge';
+import { dueInMonths } from './service-months';
 import { quoted } from './sheet';
 import { TaskChecklists } from './task-checklists';
 import { TaskTakers } from './task-takers';
@@ -143,7 +144,12 @@ export class TaskPlanner {
         this.revise(plan, reading, merge, result);
       } else if (intervals) {
         if (isToBeMade(intervals))
-          each.madeId = this.make({ ...reading, intervals, unmovedDate }, machine, merge, result);
+          each.madeId = this.make(
+            { ...this.inItsMonths(reading, row), intervals, unmovedDate },
+            machine,
+            merge,
+            result,
+          );
       } else {
         if (nextDue && !this.standIn) this.withoutInterval++;
         else if (task)
@@ -178,6 +184,16 @@ export class TaskPlanner {
       ],
       notes: datesWithoutPlan > 0 ? [unused] : [],
     };
+  }
+
+  /** A new plan keeps to the months that its row names, however late a service is done. */
+  private inItsMonths(reading: PlanReading, { cells: { months } }: ListedRow): PlanReading {
+    if (!months) return reading;
+    const { today } = this.planning;
+    const isDoneThisMonth = reading.lastDoneAt?.startsWith(today.slice(0, 8));
+    const from = isDoneThisMonth ? addMonths(`${today.slice(0, 8)}01`, 1) : today;
+    const nextDueAt = reading.nextDueAt ?? dueInMonths(months, from);
+    return { ...reading, nextDueAt, terms: { schedule: 'fixed', ...reading.terms } };
   }
 
   private isUntitled({ imported, title }: PreventivePlan): boolean {

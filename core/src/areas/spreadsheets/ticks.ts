@@ -2,7 +2,7 @@ import { foldText } from '../../values/text';
 import { namesInterval } from './cell-kinds';
 import type { FoundTable, SheetColumn } from './find-table';
 import { readInterval, type Intervals } from './intervals';
-import { textIn, type SheetRow } from './sheet';
+import { narrowed, textIn, type SheetRow } from './sheet';
 
 /** A column headed Daily, Monthly or "250 h", whose ticks say which rows have that interval. */
 export interface TickColumn {
@@ -10,9 +10,9 @@ export interface TickColumn {
   intervals: Intervals;
 }
 
-const isTick = (text: string): boolean =>
-  /^(x+|[✓✔☑✅√●•■*×]\ufe0f?|1|y|yes|s|si|sim|true|verdadeiro|verdadero)$/u.test(foldText(text));
-const isNoTick = (text: string): boolean => /^(0|n|no|nao|false|falso|☐)$/.test(foldText(text));
+export const isTick = (text: string): boolean =>
+  /^(x+|[✓✔☑✅√●•■*×]\ufe0f?|1|y|yes|s|si|sim|true|verdadeiro|verdadero)$/u.test(foldText(narrowed(text)));
+export const isNoTick = (text: string): boolean => /^(0|n|no|nao|false|falso|☐)$/.test(foldText(narrowed(text)));
 const isMark = (text: string): boolean => isTick(text) || isNoTick(text) || !!readInterval(text);
 
 export function tickColumnsOf(table: FoundTable): TickColumn[] {
