@@ -214,10 +214,15 @@ describe('importing a register', () => {
         .map((line) => JSON.parse(line));
       return lines.map((line) => (line.progress ? describeImportProgress(line.progress) : line));
     }
-    expect(await linesFor(longRegister)).toContain('Checking: 2,000 of 2,100 rows');
-    expect(await linesFor(longRegister, { commit: true })).toMatchObject([
+    expect(await linesFor(longRegister)).toMatchObject([
       'Reading the file…',
       ...['1,000', '2,000', '2,100'].map((done) => `Comparing with your records: ${done} of 2,100 rows`),
+      ...['0', '1,000', '2,000'].map((done) => `Checking: ${done} of 2,100 rows`),
+      { report: { created: 2100, committed: false } },
+    ]);
+    // Nothing has changed since the preview, so the rows aren't compared again.
+    expect(await linesFor(longRegister, { commit: true })).toMatchObject([
+      'Reading the file…',
       ...['0', '1,000', '2,000'].map((done) => `Storing: ${done} of 2,100 rows`),
       { report: { created: 2100, committed: true } },
     ]);
