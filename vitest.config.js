@@ -1,7 +1,8 @@
 import { defineConfig } from 'vitest/config';
 import { TEST_WORKERS } from './scripts/steps.js';
 
-const project = (name, include, options) => ({ test: { name, include: [include], ...options } });
+// Loading the product anew for each file would take longer than most files' tests.
+const project = (name, include, options) => ({ test: { name, include: [include], isolate: false, ...options } });
 
 export default defineConfig({
   test: {

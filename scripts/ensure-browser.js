@@ -5,5 +5,9 @@ export function ensureBrowser() {
   if (findBrowser()) return;
   const canUseApt = process.platform === 'linux' && process.getuid() === 0;
   const download = 'npx playwright-core install chromium';
-  run(canUseApt ? `(apt-get update -q && apt-get install -y -q chromium) || ${download} --with-deps` : download);
+  run(
+    canUseApt
+      ? `(apt-get update -q && apt-get install -y -q chromium chromium-headless-shell) || ${download} --with-deps`
+      : download,
+  );
 }

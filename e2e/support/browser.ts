@@ -20,7 +20,8 @@ export const DESKTOP = { width: 1440, height: 900 };
 export function launchBrowser(camera?: string): Promise<Browser> {
   const cameraFlags = ['--use-fake-ui-for-media-stream', '--use-fake-device-for-media-stream'];
   return chromium.launch({
-    executablePath: findBrowser(),
+    // Chromium without its window's parts runs these tests in about half the time.
+    executablePath: findBrowser('chromium-headless-shell'),
     // A scrollbar takes room from what it scrolls, as it does on most desktops.
     ignoreDefaultArgs: ['--hide-scrollbars'],
     args: ['--disable-quic', ...(camera ? [...cameraFlags, `--use-file-for-fake-video-capture=${camera}`] : [])],
