@@ -2,7 +2,9 @@ import { defineConfig } from 'vitest/config';
 import { TEST_WORKERS } from './scripts/steps.js';
 
 // Loading the product anew for each file would take longer than most files' tests.
-const project = (name, include, options) => ({ test: { name, include: [include], isolate: false, ...options } });
+export const SHARED_WORKERS = { isolate: false, unstubEnvs: true };
+
+const project = (name, include, options) => ({ test: { name, include: [include], ...SHARED_WORKERS, ...options } });
 
 export default defineConfig({
   test: {
