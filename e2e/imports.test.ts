@@ -49,7 +49,7 @@ test('a manager imports a service list without units into a default one', async 
   const person = await app.visit(await admin.invite('manager'), '/import/equipment');
   await upload(person, 'Choose a file', 'services.csv', 'Equipment,Frequency\nBoiler,Yearly');
   await person.choose('Default unit', 'Unit B');
-  await person.sees('serviced every 12 months');
+  await person.sees('Scheduled service (Every year)');
   await person.tap('Import 1 row');
   await person.sees('Imported 1 row');
   const db = await admin.records();
