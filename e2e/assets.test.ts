@@ -28,7 +28,7 @@ test('acceptance check 8: scanning a QR code opens its asset, and a random one i
     [qrValueOf(orgId, id), 'Projector'],
     ['https://example.org/menu', 'Asset not found'],
   ]) {
-    const browser = await launchBrowser(qrVideo(code));
+    const browser = await launchBrowser({ camera: qrVideo(code) });
     try {
       const person = await visitAs(browser, admin);
       await person.goOffline();

@@ -1,7 +1,8 @@
 import { LABEL_STOCKS, labelsAsHtml, labelsPerSheet, qrValueOf } from '@fmm/core';
 import { readFileSync } from 'node:fs';
-import { expect, test } from 'vitest';
-import { foundTestTown, newId, setUpApp } from './support/harness';
+import { expect, onTestFinished, test } from 'vitest';
+import { launchBrowser } from './support/browser';
+import { foundTestTown, newId, setUpApp, visitAs } from './support/harness';
 import { byPosition, codesIn, DOTS_PER_INCH, dotsOffPaper } from './support/label-reading';
 
 const app = setUpApp();
@@ -69,7 +70,9 @@ test('the page that a phone prints has its codes on the labels too', async () =>
 test('a selection is still there after a reload, and Print opens its PDF, with a stencil for a Greek name', async () => {
   const { admin, ids } = await townWithAssets(3);
   await admin.must(['asset update', ids[0], { name: 'Γραφείο' }]);
-  const person = await app.visit(admin, '/assets');
+  const browser = await launchBrowser({ whole: true });
+  onTestFinished(() => browser.close());
+  const person = app.watch(await visitAs(browser, admin, '/assets'));
   for (const name of ['Select', 'T1', 'T3', 'Labels']) await person.tap(name);
   await person.sees('2 labels on 1 sheet');
   await person.page.reload();

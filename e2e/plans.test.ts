@@ -47,7 +47,7 @@ test('a template goes on 50 machines; offline, a technician scans one, fails a s
   await expect.poll(async () => (await admin.records()).all('workOrder'), { timeout: 30_000 }).toHaveLength(50);
 
   const { id: targetId, assetId } = machines[16];
-  const browser = await launchBrowser(qrVideo(qrValueOf(orgId, assetId)));
+  const browser = await launchBrowser({ camera: qrVideo(qrValueOf(orgId, assetId)) });
   try {
     const technician = await visitAs(browser, await admin.invite('technician', [unitA]));
     await technician.sees('50 plans');

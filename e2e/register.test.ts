@@ -36,7 +36,7 @@ test('the register is exported, a selection is labelled and made equipment, and 
 
 test('a transfer is filled by camera, outlives a reload without a network, and prints its handover', async () => {
   const { admin, orgId, ids } = await townWithPumps();
-  const browser = await launchBrowser(qrVideo(qrValueOf(orgId, ids[0])));
+  const browser = await launchBrowser({ camera: qrVideo(qrValueOf(orgId, ids[0])) });
   try {
     const person = await visitAs(browser, admin, '/transfers');
     person.page.on('dialog', (dialog) => void dialog.accept());

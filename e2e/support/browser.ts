@@ -16,12 +16,17 @@ const AIM_SLACK = 40;
 const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1440, height: 900 };
 
-/** `camera` is a Y4M video that the browser shows in place of a camera. */
-export function launchBrowser(camera?: string): Promise<Browser> {
+interface BrowserNeeds {
+  /** A Y4M video that the browser shows in place of a camera. */
+  camera?: string;
+  /** Chromium's headless shell runs these tests in about half the time, but shows no PDF. */
+  whole?: boolean;
+}
+
+export function launchBrowser({ camera, whole = !!camera }: BrowserNeeds = {}): Promise<Browser> {
   const cameraFlags = ['--use-fake-ui-for-media-stream', '--use-fake-device-for-media-stream'];
   return chromium.launch({
-    // Chromium without its window's parts runs these tests in about half the time.
-    executablePath: findBrowser('chromium-headless-shell'),
+    executablePath: whole ? findBrowser() : findBrowser('chromium-headless-shell'),
     // A scrollbar takes room from what it scrolls, as it does on most desktops.
     ignoreDefaultArgs: ['--hide-scrollbars'],
     args: ['--disable-quic', ...(camera ? [...cameraFlags, `--use-file-for-fake-video-capture=${camera}`] : [])],
