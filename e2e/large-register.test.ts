@@ -4,6 +4,14 @@ import { foundTestTown, newId, setUpApp } from './support/harness';
 
 const app = setUpApp();
 
+/** Runs in the browser. The page is written a moment after the first sync, under the key 0. */
+const hasOpeningPage = (userId) =>
+  new Promise((told) => {
+    indexedDB.open(`copy-${userId}`).onsuccess = ({ target: { result: db } }) => {
+      db.transaction('page').objectStore('page').count(0).onsuccess = ({ target }) => told(target.result === 1);
+    };
+  });
+
 test('with a large register the app opens with Home alone, and then the register scrolls to its end', async () => {
   const { admin, unitA } = await foundTestTown(app.server);
   for (let from = 0; from < 7000; from += 1000) {
@@ -19,6 +27,7 @@ test('with a large register the app opens with Home alone, and then the register
   await admin.add('preventivePlan', { targetType: 'equipment', targetId, title: 'Oil', intervalMonths: 6, nextDueAt });
   const person = await app.visit(admin);
   await person.sees('7,000 assets');
+  await expect.poll(() => person.page.evaluate(hasOpeningPage, admin.user.id)).toBe(true);
   await person.page.reload();
   // Compliance comes from the server, or offline when it is asked for, so the register stays unread.
   for (const text of ['0% (0 of 1)', 'The register']) await person.sees(text);
