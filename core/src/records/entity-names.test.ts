@@ -5,7 +5,7 @@ import { inLanguage, t } from '../language';
 import { ENTITIES } from './entities';
 import { recordNotFound } from './entity-names';
 
-const FEMININE_NOUN = /^(\S+(as?|ção|dade|em|ión|ud)|Sede|Orden) /;
+const FEMININE_NOUN = /^(\S+(as?|ção|dade|gem|ión|ud)|Sede|Orde[mn]) /;
 
 test.each([
   { tag: 'pt-BR', locale: 'pt-BR', catalogue: ptBR },

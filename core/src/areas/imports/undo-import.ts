@@ -44,6 +44,7 @@ export const undoImported = command({
   roles: SERVER_ONLY,
   payload: field.shape({
     undoing: mixed<Undoing>()
+      .label('undoing')
       .meta({ jsonSchema: { type: 'object' } })
       .required(),
   }),
