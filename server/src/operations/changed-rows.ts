@@ -7,6 +7,7 @@ import { letOthersIn } from '../workload/pace';
 import { copiedTables, type TableRows } from './table-copy';
 
 const NOTES_AT_A_TIME = 500;
+const CHARACTERS_IN_A_KEY = 50;
 
 /** Rows as they now stand, and the keys of those that are gone. `key` names the columns of a key. */
 export interface ChangedRows extends TableRows {
@@ -42,6 +43,12 @@ export async function unwatchTables({ db, engine }: Connection): Promise<void> {
 export async function countNotes(db: Db): Promise<number> {
   const counting = db.selectFrom('uncopied').select(({ fn }) => fn.countAll<number>().as('notes'));
   return (await counting.executeTakeFirstOrThrow()).notes;
+}
+
+/** About how many rows are noted. One of PostgreSQL's notes names all the rows of a statement. */
+export async function estimateNotedRows(db: Db): Promise<number> {
+  const adding = db.selectFrom('uncopied').select(({ fn }) => fn.sum(fn('length', ['keys'])).as('characters'));
+  return Number((await adding.executeTakeFirstOrThrow()).characters) / CHARACTERS_IN_A_KEY;
 }
 
 async function* pagesOfNotes(db: Db, table?: string) {

@@ -54,7 +54,7 @@ const withoutEpochs = (rows) => rows.map((row) => row.replace(/"epoch":"\w+"|"re
 test('imports, numbers, sign-outs, erasures and purges since the last backup all come back, encrypted meanwhile', async () => {
   const town = await copiedTown();
   const { installation, server, admin, unitA } = town;
-  server.services.workload.bounds.inPlaceNotes = 100;
+  server.services.workload.bounds.inPlaceCopy = 100;
   const aside = vi.spyOn(server.services.workload.reading, 'run');
   const list = ['Tag,Name,Unit', ...Array.from({ length: 1200 }, (_, at) => `T${at},Grand piano,Unit A`)].join('\n');
   await admin.json('/imports/assets', sheetUpload(list, { commit: true }));

@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import type { Services } from '../services';
 import { letOthersIn } from '../workload/pace';
 import { backUp, markOf } from './back-up';
-import { countNotes } from './changed-rows';
+import { estimateNotedRows } from './changed-rows';
 import { storedAmong } from './file-copy';
 import { hasOrganisations } from './installation';
 import { partsOf } from './parts';
@@ -117,7 +117,7 @@ export class RunningCopy {
     const { services } = this;
     const { reading, bounds } = services.workload;
     const here = () => writePart(services, this.folder);
-    if (!isServer || (await countNotes(services.db)) <= bounds.inPlaceNotes) return here();
+    if (!isServer || (await estimateNotedRows(services.db)) <= bounds.inPlaceCopy) return here();
     const aside = () => reading.run(services, 'writePartAside', { folder: this.folder, askedAt: Date.now() });
     // The side process ends before the last pass, and hides why it failed.
     return reading.rota.take('copy', aside).catch(here);

@@ -11,7 +11,7 @@ export interface Bounds {
   /** An op whose payload holds more values is not even tried there. */
   inPlaceValues: number;
   /** The most changed rows that the serving process copies to BACKUP_DIR itself. */
-  inPlaceNotes: number;
+  inPlaceCopy: number;
   /** One transaction of several ops in a side process, for which colleagues' saves wait. */
   piece: number;
   /** One op, which can't be split: about 250,000 records. */
@@ -35,7 +35,7 @@ export interface Bounds {
 const BOUNDS: Bounds = {
   inPlace: { inAll: 400_000, atOnce: 30_000 },
   inPlaceValues: 1200,
-  inPlaceNotes: 2500,
+  inPlaceCopy: 2500,
   piece: 300_000,
   op: 14_000_000,
   request: 5_000_000,
